@@ -1,0 +1,4 @@
+export interface AssetStore {
+  /** `assetPath` is relative to `assets/`, as in `fonts/Inter-Regular.ttf`. */
+  readBytes(assetPath: string): Promise<Uint8Array>;
+}

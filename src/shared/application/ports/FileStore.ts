@@ -1,0 +1,40 @@
+import { createRuleErrorFactory } from '#shared/domain/errors';
+
+/** An opaque location that stays valid after a relaunch. Only the adapter interprets it. */
+export type FilePath = string;
+
+export interface FileEntry {
+  readonly path: FilePath;
+  /** The name that the user sees, with its extension. */
+  readonly name: string;
+}
+
+export type FileErrorCode =
+  | 'fileMissing'
+  | 'fileUnreadable'
+  | 'fileTooLarge'
+  | 'permissionDenied'
+  | 'diskFull'
+  | 'writeFailed';
+
+export const createFileError = createRuleErrorFactory<FileErrorCode>('files');
+
+export const MAXIMUM_FILE_SIZE_BYTES = 200_000_000;
+
+/** Every method rejects with an error from `createFileError`. */
+export interface FileStore {
+  /** The default location of new projects. */
+  readonly documentsDirectory: FilePath;
+  /** The location of files that the user does not see, such as thumbnails. */
+  readonly privateDirectory: FilePath;
+  /** Reads UTF-8 text. A file above `MAXIMUM_FILE_SIZE_BYTES` is refused before it is read. */
+  read(path: FilePath): Promise<string>;
+  /** Replaces the file through a temporary file, so a failure leaves the old content intact. */
+  write(path: FilePath, text: string): Promise<void>;
+  /** Writes a new file in `directory`. It never replaces an existing file. */
+  create(directory: FilePath, fileName: string, text: string): Promise<FileEntry>;
+  list(directory: FilePath): Promise<FileEntry[]>;
+  exists(path: FilePath): Promise<boolean>;
+  /** Deletes a file in `privateDirectory`. A missing file is not an error. */
+  remove(path: FilePath): Promise<void>;
+}

@@ -1,0 +1,6 @@
+export * from './AssetStore';
+export * from './DeviceInfo';
+export * from './DocumentPicker';
+export * from './FileStore';
+export * from './KeyValueStore';
+export * from './ShareSheet';

@@ -1,0 +1,61 @@
+import type { Bounds2, Point2 } from '../geometry';
+import type { Colour, Fill, Stroke } from './paint';
+
+/** The base name of a file in `assets/fonts`. */
+export type FontName = 'Inter-Regular' | 'Inter-SemiBold' | 'NotoSansSC-Regular';
+
+/** Polylines with one paint. Closed contours are filled by the even-odd rule. */
+export interface PathPrimitive {
+  readonly kind: 'path';
+  readonly contours: readonly (readonly Point2[])[];
+  readonly isClosed: boolean;
+  readonly stroke?: Stroke;
+  readonly fill?: Fill;
+}
+
+/** One line of text in one font, so that no output format has to lay text out. */
+export interface TextPrimitive {
+  readonly kind: 'text';
+  readonly text: string;
+  readonly font: FontName;
+  /** The left end of the baseline. */
+  readonly position: Point2;
+  /** The font size in paper mm. */
+  readonly size: number;
+  /** Counterclockwise about `position`, in radians. */
+  readonly rotation: number;
+  readonly colour: Colour;
+}
+
+export type Primitive = PathPrimitive | TextPrimitive;
+
+/** Groups are painted in ascending order of these values. */
+export const PAINT_ORDER = {
+  underlay: 0,
+  surfaceFill: 10,
+  surfacePattern: 20,
+  visibleLine: 30,
+  cutFill: 40,
+  cutPattern: 50,
+  cutLine: 60,
+  symbol: 70,
+  datum: 80,
+  annotation: 90,
+} as const;
+
+/** The unit of reuse: an unchanged group keeps its identity, so outputs can cache by reference. */
+export interface DisplayGroup {
+  readonly paintOrder: number;
+  /** Covers the geometry and text of `primitives`, without stroke widths. */
+  readonly bounds: Bounds2;
+  readonly primitives: readonly Primitive[];
+}
+
+/** A drawing in view coordinates: model mm, x to the right and y up. */
+export interface DisplayList {
+  /** View mm per paper mm: 100 for 1:100. */
+  readonly scale: number;
+  readonly bounds: Bounds2;
+  /** Sorted by `paintOrder`. */
+  readonly groups: readonly DisplayGroup[];
+}

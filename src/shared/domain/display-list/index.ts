@@ -1,0 +1,4 @@
+export * from './colourChannels';
+export * from './displayList';
+export * from './paint';
+export * from './TextContext';

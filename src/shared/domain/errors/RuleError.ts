@@ -1,0 +1,42 @@
+/** A length in mm, which the UI formats in the project's units. */
+export interface LengthParameter {
+  readonly lengthMm: number;
+}
+
+export type RuleErrorParameters = Readonly<Record<string, string | number | LengthParameter>>;
+
+export interface RuleErrorOptions {
+  /** The translation namespace that has the user's message at `errors.<code>`. */
+  readonly namespace: string;
+  readonly code: string;
+  /** Technical English, for developers. */
+  readonly message: string;
+  readonly parameters?: RuleErrorParameters;
+}
+
+/** An expected refusal. Any other error is a defect. */
+export class RuleError extends Error {
+  readonly namespace: string;
+  readonly code: string;
+  readonly parameters: RuleErrorParameters;
+
+  constructor({ namespace, code, message, parameters = {} }: RuleErrorOptions) {
+    super(message);
+    this.name = 'RuleError';
+    this.namespace = namespace;
+    this.code = code;
+    this.parameters = parameters;
+  }
+}
+
+export type RuleErrorFactory<Code extends string> = (
+  code: Code,
+  message: string,
+  parameters?: RuleErrorParameters,
+) => RuleError;
+
+export function createRuleErrorFactory<Code extends string>(
+  namespace: string,
+): RuleErrorFactory<Code> {
+  return (code, message, parameters) => new RuleError({ namespace, code, message, parameters });
+}

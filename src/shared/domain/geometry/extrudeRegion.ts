@@ -1,0 +1,54 @@
+import { convertToWorldPoint, convertToWorldVector, WORLD_FRAME, type Frame3 } from './frame3';
+import { getDirection2, type Point2 } from './point2';
+import { scale3, type Point3 } from './point3';
+import type { Region } from './region';
+import { createSolid, type Face, type Solid } from './solid';
+
+export interface ExtrusionOptions {
+  readonly minZ: number;
+  readonly maxZ: number;
+  /** The right-handed coordinate system of the region and of `minZ` and `maxZ`. */
+  readonly frame?: Frame3;
+  /** Tells whether the edge from `start` to `end` is a chord of an arc. */
+  readonly isCurvedEdge?: (start: Point2, end: Point2) => boolean;
+}
+
+/** Returns the closed prism of `region` along the z axis of `frame`. */
+export function extrudeRegion(
+  region: Region,
+  { minZ, maxZ, frame = WORLD_FRAME, isCurvedEdge }: ExtrusionOptions,
+): Solid {
+  // Each point of the region has its bottom vertex at an even index and its top vertex after it.
+  const vertices: Point3[] = [];
+  const faces: Face[] = [];
+  const bottomLoops = region.map(ring => {
+    const loop = ring.map((_point, index) => vertices.length + 2 * index);
+    ring.forEach((start, index) => {
+      const nextIndex = (index + 1) % ring.length;
+      const direction = getDirection2(start, ring[nextIndex]);
+      vertices.push(
+        convertToWorldPoint(frame, { x: start.x, y: start.y, z: minZ }),
+        convertToWorldPoint(frame, { x: start.x, y: start.y, z: maxZ }),
+      );
+      faces.push({
+        loops: [[loop[index], loop[nextIndex], loop[nextIndex] + 1, loop[index] + 1]],
+        normal: convertToWorldVector(frame, { x: direction.y, y: -direction.x, z: 0 }),
+        isCurved: isCurvedEdge?.(start, ring[nextIndex]) ?? false,
+      });
+    });
+    return loop;
+  });
+  faces.push(
+    {
+      loops: bottomLoops.map(loop => loop.map(vertexIndex => vertexIndex + 1)),
+      normal: frame.zAxis,
+      isCurved: false,
+    },
+    {
+      loops: bottomLoops.map(loop => loop.slice().reverse()),
+      normal: scale3(frame.zAxis, -1),
+      isCurved: false,
+    },
+  );
+  return createSolid(vertices, faces);
+}

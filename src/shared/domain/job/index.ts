@@ -1,0 +1,2 @@
+export * from './Job';
+export * from './runInBatches';

@@ -1,0 +1,3 @@
+export * from './createI18n';
+export * from './languages';
+export * from './translateError';

@@ -1,0 +1,9 @@
+import common from './common.json';
+import model from './model.json';
+import settings from './settings.json';
+
+export const pt = {
+  common,
+  model,
+  settings,
+};
