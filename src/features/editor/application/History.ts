@@ -1,0 +1,44 @@
+import { invertRecordChanges, type RecordChange } from '#features/model/domain';
+
+export const MAXIMUM_UNDO_STEP_COUNT = 200;
+
+type Step = readonly RecordChange[];
+
+/** The undo and redo stacks. `undo` and `redo` return the changes that the caller must apply. */
+export class History {
+  private undoSteps: Step[] = [];
+  private redoSteps: Step[] = [];
+
+  get canUndo(): boolean {
+    return this.undoSteps.length > 0;
+  }
+
+  get canRedo(): boolean {
+    return this.redoSteps.length > 0;
+  }
+
+  addStep(changes: Step): void {
+    this.undoSteps = [...this.undoSteps, changes].slice(-MAXIMUM_UNDO_STEP_COUNT);
+    this.redoSteps = [];
+  }
+
+  extendLastStep(changes: Step): void {
+    this.addStep((this.undoSteps.pop() ?? []).concat(changes));
+  }
+
+  undo(): Step {
+    return invertRecordChanges(moveLastStep(this.undoSteps, this.redoSteps));
+  }
+
+  redo(): Step {
+    return moveLastStep(this.redoSteps, this.undoSteps);
+  }
+}
+
+function moveLastStep(source: Step[], target: Step[]): Step {
+  const step = source.pop();
+  if (step) {
+    target.push(step);
+  }
+  return step ?? [];
+}

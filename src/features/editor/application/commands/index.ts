@@ -1,0 +1,4 @@
+export * from './deleteRecords';
+export * from './editRecords';
+export * from './listHostedIds';
+export * from './setParameter';

@@ -1,0 +1,45 @@
+import type { Id, ModelReader, PlanView, SpatialDefinition } from '#features/model/domain';
+import type { Primitive, TextContext } from '#shared/domain/display-list';
+import type { Bounds3, Curve, Region, Solid } from '#shared/domain/geometry';
+
+export interface ElementSolid {
+  readonly solid: Solid;
+  readonly materialId: Id;
+  /** True if plans draw the element's symbol instead of this solid, as for a door leaf. */
+  readonly isReplacedByPlanSymbol?: boolean;
+  /** Present for a layer of a wall or slab, so that its cut pattern can follow the layer. */
+  readonly layer?: {
+    readonly thickness: number;
+    /** In plan; absent for a slab. */
+    readonly centreLine?: Curve;
+  };
+}
+
+export interface ElementGeometry {
+  readonly solids: readonly ElementSolid[];
+  /** Empty if there are no solids. */
+  readonly bounds: Bounds3;
+}
+
+export interface GeometryContext {
+  readonly model: ModelReader;
+  /** Returns the geometry of another element. */
+  getGeometry(elementId: Id): ElementGeometry;
+}
+
+export interface PlanSymbolContext {
+  readonly model: ModelReader;
+  readonly view: Pick<PlanView, 'kind' | 'levelId' | 'scale' | 'detailLevel'>;
+  readonly cutElevation: number;
+  readonly text: TextContext;
+}
+
+/** The behaviour of one element category. */
+export interface ElementDefinition<Target> extends SpatialDefinition<Target> {
+  /** Closed solids in model coordinates, which 3D, every drawing and quantities share. */
+  buildSolids?(element: Target, context: GeometryContext): ElementSolid[];
+  /** Conventional graphics in plans and ceiling plans, in model coordinates. */
+  buildPlanSymbol?(element: Target, context: PlanSymbolContext): Primitive[];
+  /** The area that picks and highlights the element in plan, where its solids do not give one. */
+  getPlanRegions?(element: Target, model: ModelReader): readonly Region[];
+}

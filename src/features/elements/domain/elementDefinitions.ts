@@ -1,0 +1,14 @@
+import type { Category, Element, ElementOf } from '#features/model/domain';
+import type { ElementDefinition } from './ElementDefinition';
+
+/** A project that contains a category without a definition is refused when it is opened. */
+export const ELEMENT_DEFINITIONS: { readonly [C in Category]?: ElementDefinition<ElementOf<C>> } =
+  {};
+
+export function getElementDefinition(category: Category): ElementDefinition<Element> {
+  const definition = ELEMENT_DEFINITIONS[category];
+  if (!definition) {
+    throw new Error(`category "${category}" has no definition`);
+  }
+  return definition;
+}

@@ -1,0 +1,27 @@
+import type { Id, ModelChange, ModelReader } from '#features/model/domain';
+import { EMPTY_BOUNDS, mergeBounds3 } from '#shared/domain/geometry';
+import type { ElementGeometry } from './ElementDefinition';
+import { getElementDefinition } from './elementDefinitions';
+
+function buildElementGeometry(model: ModelReader, elementId: Id): ElementGeometry {
+  const element = model.getRecord('elements', elementId);
+  const context = { model, getGeometry: (id: Id) => getElementGeometry(model, id) };
+  const solids = getElementDefinition(element.category).buildSolids?.(element, context) ?? [];
+  return {
+    solids,
+    bounds: solids.map(({ solid }) => solid.bounds).reduce(mergeBounds3, EMPTY_BOUNDS),
+  };
+}
+
+/** Cached: the result keeps its identity until something that it was built from changes. */
+export function getElementGeometry(model: ModelReader, elementId: Id): ElementGeometry {
+  return model.derive(buildElementGeometry, elementId);
+}
+
+/** Returns the elements that `change` inserted, edited or deleted, or whose geometry it discarded. */
+export function listChangedElementIds(change: ModelChange): Id[] {
+  const editedIds = change.recordChanges
+    .filter(({ table }) => table === 'elements')
+    .map(({ id }) => id);
+  return Array.from(new Set([...editedIds, ...change.getInvalidatedKeys(buildElementGeometry)]));
+}

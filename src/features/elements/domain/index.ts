@@ -1,0 +1,4 @@
+export * from './createElementBase';
+export * from './ElementDefinition';
+export * from './elementDefinitions';
+export * from './elementGeometry';

@@ -1,0 +1,179 @@
+import type { Bounds3 } from '#shared/domain/geometry';
+import type { DefinitionTable } from './definition';
+import { DerivationCache } from './derivation';
+import type { Derivation, ModelChange, ObservableModel } from './derivation';
+import {
+  applyRecordChange,
+  invertRecordChanges,
+  MissingRecordError,
+  RecordReader,
+} from './document';
+import type { Document, RecordChange } from './document';
+import {
+  calculateElementExtent,
+  type ElementExtent,
+  type ElementIndex,
+} from './indexes/ElementIndex';
+import type { ReferenceIndex } from './indexes/ReferenceIndex';
+import type { Category, ElementOf, Id, RecordEntry, RecordOf, TableName } from './schema';
+
+interface PendingEdit {
+  readonly previousDocument: Document;
+  /** The net change of each record. */
+  readonly changes: Map<Id, RecordChange>;
+  readonly previousExtents: Map<Id, ElementExtent | undefined>;
+}
+
+export interface ModelIndexes {
+  readonly references: ReferenceIndex;
+  readonly elements: ElementIndex;
+}
+
+/** The open document, with its indexes and its derivation cache kept in step. See `loadModel`. */
+export class Model extends RecordReader implements ObservableModel {
+  private readonly cache = new DerivationCache();
+  private readonly listeners = new Set<(change: ModelChange) => void>();
+  private pendingEdit?: PendingEdit;
+
+  constructor(
+    document: Document,
+    readonly definitions: DefinitionTable,
+    readonly indexes: ModelIndexes,
+  ) {
+    super(document);
+  }
+
+  getDocument(): Document {
+    return this.document;
+  }
+
+  override findRecord<Table extends TableName>(table: Table, id: Id): RecordOf<Table> | undefined {
+    this.cache.trackRead(id);
+    return this.document[table].get(id);
+  }
+
+  override listRecords<Table extends TableName>(table: Table): RecordOf<Table>[] {
+    this.cache.trackRead(`table:${table}`);
+    return super.listRecords(table);
+  }
+
+  listDependents(id: Id): RecordEntry[] {
+    this.cache.trackRead(`dependents:${id}`);
+    const dependentIds = this.indexes.references.listDependentIds(id).sort();
+    return dependentIds.flatMap(dependentId => this.locateRecord(dependentId) ?? []);
+  }
+
+  searchElements<C extends Category>(bounds: Bounds3, categories?: readonly C[]): ElementOf<C>[] {
+    this.cache.trackSpatialQuery(bounds, categories);
+    const ids = this.indexes.elements.search(bounds, categories).sort();
+    return ids.map(id => this.document.elements.get(id) as ElementOf<C>);
+  }
+
+  derive<Value>(derivation: Derivation<Value>, key: string): Value {
+    return this.cache.getValue(this, derivation, key);
+  }
+
+  evict(derivation: Derivation<unknown>): void {
+    this.cache.evict(derivation);
+  }
+
+  subscribe(listener: (change: ModelChange) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  beginEdit(): void {
+    if (this.pendingEdit) {
+      throw new Error('beginEdit was called while another edit is pending');
+    }
+    this.pendingEdit = {
+      previousDocument: this.document,
+      changes: new Map(),
+      previousExtents: new Map(),
+    };
+    this.cache.begin();
+  }
+
+  applyChange(change: RecordChange): void {
+    const { changes } = this.getPendingEdit();
+    const { table, id } = change;
+    const before = changes.has(id) ? changes.get(id)?.before : change.before;
+    if (before === change.after) {
+      changes.delete(id);
+    } else {
+      changes.set(id, { ...change, before });
+    }
+
+    this.document = applyRecordChange(this.document, change);
+    this.cache.invalidateReaders(id);
+    this.cache.invalidateReaders(`table:${table}`);
+    for (const referencedId of this.indexes.references.applyChange(change)) {
+      this.cache.invalidateReaders(`dependents:${referencedId}`);
+    }
+    this.indexes.references
+      .collectAffectedIds([id])
+      .forEach(affectedId => this.reindexElement(affectedId));
+  }
+
+  getPendingChange(): ModelChange {
+    const invalidatedEntries = this.cache.listInvalidatedEntries();
+    return {
+      recordChanges: Array.from(this.getPendingEdit().changes.values()),
+      getInvalidatedKeys: derivation =>
+        invalidatedEntries.filter(entry => entry.derivation === derivation).map(entry => entry.key),
+    };
+  }
+
+  commitEdit(): void {
+    const change = this.getPendingChange();
+    this.cache.commit();
+    this.pendingEdit = undefined;
+    this.listeners.forEach(listener => listener(change));
+  }
+
+  rollBackEdit(): void {
+    const { previousDocument, changes, previousExtents } = this.getPendingEdit();
+    for (const change of invertRecordChanges(Array.from(changes.values()))) {
+      this.indexes.references.applyChange(change);
+    }
+    previousExtents.forEach((extent, id) => this.indexes.elements.replaceExtent(id, extent));
+    this.document = previousDocument;
+    this.cache.rollBack();
+    this.pendingEdit = undefined;
+  }
+
+  private getPendingEdit(): PendingEdit {
+    if (!this.pendingEdit) {
+      throw new Error('no edit is pending; call beginEdit first');
+    }
+    return this.pendingEdit;
+  }
+
+  private reindexElement(id: Id): void {
+    const { previousExtents } = this.getPendingEdit();
+    const extent = this.calculateExtent(id);
+    const previousExtent = this.indexes.elements.replaceExtent(id, extent);
+    if (!previousExtents.has(id)) {
+      previousExtents.set(id, previousExtent);
+    }
+    for (const changedExtent of [previousExtent, extent]) {
+      if (changedExtent) {
+        this.cache.invalidateSpatialQueries(changedExtent.bounds, changedExtent.category);
+      }
+    }
+  }
+
+  private calculateExtent(id: Id): ElementExtent | undefined {
+    const element = this.document.elements.get(id);
+    try {
+      return element && calculateElementExtent(element, this.definitions, this);
+    } catch (error) {
+      // In the middle of an edit an element can refer to a record that is deleted or not yet
+      // restored. It is indexed again when that reference is resolved.
+      if (error instanceof MissingRecordError) {
+        return undefined;
+      }
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,78 @@
+import type { Draft } from 'immer';
+import type {
+  Bounds3,
+  Curve,
+  Frame3,
+  Point2,
+  Point3,
+  Transform2,
+  Vector3,
+} from '#shared/domain/geometry';
+import type { ModelReader } from '../derivation';
+import type { RecordReader } from '../document';
+import type { Id } from '../schema';
+import type { ParameterDescriptor } from './ParameterDescriptor';
+import type { Transaction } from './Transaction';
+
+/** A move, rotation, reflection or uniform scaling in plan, and a vertical move. */
+export interface ModelTransform {
+  readonly plan: Transform2;
+  readonly offsetZ: number;
+}
+
+export interface TransformContext {
+  /** The model before any record was transformed. */
+  readonly model: ModelReader;
+  /** The records that get the same transform, hosted elements of transformed hosts included. */
+  readonly transformedIds: ReadonlySet<Id>;
+}
+
+/** A control on a selected record. A `flip` handle is tapped; the other kinds are dragged. */
+export interface Handle<Target> {
+  readonly key: string;
+  readonly kind: 'point' | 'edge' | 'bulge' | 'flip';
+  readonly position: Point3;
+  /** The axis that a drag is restricted to, or that a flip reverses. */
+  readonly direction?: Vector3;
+  moveTo(draft: Draft<Target>, position: Point3, model: ModelReader): void;
+}
+
+/** A line of a record in plan, which snaps and dimensions can refer to. */
+export interface Reference {
+  /** Identifies the line within its record, also after edits. */
+  readonly feature: string;
+  readonly kind: 'face' | 'centreLine' | 'baseLine' | 'end' | 'jamb' | 'edge' | 'datum';
+  readonly curve: Curve;
+}
+
+/** The behaviour of one kind of record. Code that edits records never switches on their kind. */
+export interface RecordDefinition<Target> {
+  /** The translation key of the kind's name, with its namespace. It takes a `count`. */
+  readonly labelKey: string;
+  readonly parameters: readonly ParameterDescriptor<Target>[];
+  /** Throws a `RuleError`. Runs when the record, or one that it depends on, has changed. */
+  validate?(record: Target, model: ModelReader): void;
+  /**
+   * Updates or deletes `record` after a record that it refers to was changed or deleted.
+   * A reference that still names a deleted record afterwards refuses the transaction.
+   */
+  updateFromDependencies?(record: Target, transaction: Transaction): void;
+  /** Drags joined records along after the user moved `before`. Skips those in `editedIds`. */
+  updateNeighbours?(before: Target, transaction: Transaction, editedIds: ReadonlySet<Id>): void;
+  /** The record that this one is moved, copied and deleted with. */
+  getHostId?(record: Target): Id | null;
+  /** The points that no edit may move while the record is pinned. */
+  getPinnedPoints?(record: Target, records: RecordReader): (Point2 | Point3)[];
+  transform?(draft: Draft<Target>, transform: ModelTransform, context: TransformContext): void;
+  /** `viewFrame` is the coordinate system of the view; its z axis points at the viewer. */
+  getHandles?(record: Target, model: ModelReader, viewFrame: Frame3): Handle<Target>[];
+  getReferences?(record: Target, model: ModelReader): Reference[];
+}
+
+export interface SpatialDefinition<Target> extends RecordDefinition<Target> {
+  /**
+   * The key of the spatial index. It may read only records that `record` refers to, directly or
+   * indirectly, so geometry that depends on neighbours (a mitre, a room outline) can exceed it.
+   */
+  getBounds(record: Target, records: RecordReader): Bounds3;
+}

@@ -1,0 +1,4 @@
+export * from './DefinitionTable';
+export * from './ParameterDescriptor';
+export * from './RecordDefinition';
+export * from './Transaction';

@@ -1,0 +1,32 @@
+import type { Bounds3 } from '#shared/domain/geometry';
+import type { RecordChange, RecordReader } from '../document';
+import type { Category, ElementOf, Id, RecordEntry } from '../schema';
+
+/** The records of the open document, their indexes, and cached values derived from them. */
+export interface ModelReader extends RecordReader {
+  /** Returns the records that refer to `id`, sorted by id. */
+  listDependents(id: Id): RecordEntry[];
+  /** Returns the elements whose `getBounds` overlaps or touches `bounds`, sorted by id. */
+  searchElements<C extends Category>(bounds: Bounds3, categories?: readonly C[]): ElementOf<C>[];
+  /** Returns the cached value of `derivation` for `key`, and computes it if necessary. */
+  derive<Value>(derivation: Derivation<Value>, key: string): Value;
+}
+
+/**
+ * A pure function of the model. The cache records every read that it makes through `model`, and
+ * discards its value when the result of one of those reads may have changed.
+ */
+export type Derivation<Value> = (model: ModelReader, key: string) => Value;
+
+export interface ModelChange {
+  readonly recordChanges: readonly RecordChange[];
+  /** Returns the keys whose cached values of `derivation` this change discarded. */
+  getInvalidatedKeys(derivation: Derivation<unknown>): string[];
+}
+
+export interface ObservableModel extends ModelReader {
+  /** Calls `listener` after each commit, undo and redo. Returns the function that unsubscribes. */
+  subscribe(listener: (change: ModelChange) => void): () => void;
+  /** Frees the cached values of a derivation that is no longer used. */
+  evict(derivation: Derivation<unknown>): void;
+}

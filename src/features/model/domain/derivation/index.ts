@@ -1,0 +1,2 @@
+export * from './DerivationCache';
+export * from './ModelReader';

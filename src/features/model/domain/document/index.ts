@@ -1,0 +1,5 @@
+export * from './Document';
+export * from './listReferencedIds';
+export * from './normalizeRecord';
+export * from './recordQueries';
+export * from './RecordReader';

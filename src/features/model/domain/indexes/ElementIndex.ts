@@ -1,0 +1,47 @@
+import { BoundsIndex, type Bounds3 } from '#shared/domain/geometry';
+import { getSpatialDefinition, type DefinitionTable } from '../definition';
+import type { RecordReader } from '../document';
+import type { Category, Element, Id } from '../schema';
+
+export interface ElementExtent {
+  readonly category: Category;
+  readonly bounds: Bounds3;
+}
+
+export function calculateElementExtent(
+  element: Element,
+  definitions: DefinitionTable,
+  records: RecordReader,
+): ElementExtent {
+  const { category } = element;
+  return {
+    category,
+    bounds: getSpatialDefinition(definitions, category).getBounds(element, records),
+  };
+}
+
+/** The spatial index of elements, with one tree for each category. */
+export class ElementIndex {
+  private readonly indexes = new Map<Category, BoundsIndex<Id>>();
+  private readonly extents = new Map<Id, ElementExtent>();
+
+  /** Sets or removes the extent of `id`, and returns its previous extent. */
+  replaceExtent(id: Id, extent: ElementExtent | undefined): ElementExtent | undefined {
+    const previousExtent = this.extents.get(id);
+    if (previousExtent) {
+      this.indexes.get(previousExtent.category)?.delete(id);
+      this.extents.delete(id);
+    }
+    if (extent) {
+      const index = this.indexes.get(extent.category) ?? new BoundsIndex();
+      index.set(id, extent.bounds);
+      this.indexes.set(extent.category, index);
+      this.extents.set(id, extent);
+    }
+    return previousExtent;
+  }
+
+  search(bounds: Bounds3, categories: readonly Category[] = Array.from(this.indexes.keys())): Id[] {
+    return categories.flatMap(category => this.indexes.get(category)?.search(bounds) ?? []);
+  }
+}

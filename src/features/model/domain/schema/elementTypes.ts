@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { categorySchema } from './category';
+import {
+  blobSchema,
+  idSchema,
+  lengthSchema,
+  parametersSchema,
+  parameterValueSchema,
+} from './values';
+
+/** In descending join priority. */
+export const layerFunctionSchema = z.enum(['structure', 'insulation', 'membrane', 'finish']);
+export type LayerFunction = z.infer<typeof layerFunctionSchema>;
+
+const layerSchema = z.object({
+  materialId: idSchema,
+  thickness: lengthSchema,
+  function: layerFunctionSchema,
+});
+export type Layer = z.infer<typeof layerSchema>;
+
+const layeredTypeSchema = z.object({
+  id: idSchema,
+  kind: z.literal('layered'),
+  category: categorySchema.extract(['wall', 'floor', 'ceiling', 'roof']),
+  name: z.string(),
+  /** From exterior to interior for a wall, otherwise from top to bottom. */
+  layers: z.array(layerSchema),
+});
+export type LayeredType = z.infer<typeof layeredTypeSchema>;
+
+/** A named set of values for the parameters of a family. */
+const familyTypeSchema = z.object({
+  id: idSchema,
+  kind: z.literal('family'),
+  category: categorySchema,
+  name: z.string(),
+  familyId: idSchema,
+  params: parametersSchema,
+  materials: z.array(z.object({ slot: z.string(), materialId: idSchema })),
+});
+export type FamilyType = z.infer<typeof familyTypeSchema>;
+
+export const elementTypeSchema = z.discriminatedUnion('kind', [
+  layeredTypeSchema,
+  familyTypeSchema,
+]);
+export type ElementType = z.infer<typeof elementTypeSchema>;
+
+export const componentFamilySchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  category: categorySchema,
+  parameters: z.array(
+    z.object({
+      name: z.string(),
+      kind: z.enum(['length', 'angle', 'integer', 'boolean', 'text']),
+      default: parameterValueSchema,
+    }),
+  ),
+  geometrySource: z.enum(['parametric', 'ifc']),
+  /** Selects the code that builds a parametric family. */
+  builderName: z.string().nullable(),
+  ifcBlob: blobSchema.nullable(),
+});
+export type ComponentFamily = z.infer<typeof componentFamilySchema>;

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import type { Category } from '../category';
+import { railingSchema, rampSchema, stairSchema } from './circulationElements';
+import { doorSchema, openingSchema, windowSchema } from './hostedElements';
+import {
+  componentSchema,
+  propertyLineSchema,
+  roomSchema,
+  roomSeparatorSchema,
+} from './planElements';
+import { ceilingSchema, dormerSchema, floorSchema, roofSchema } from './sketchElements';
+import { beamSchema, columnSchema, footingSchema, rebarSchema } from './structuralElements';
+import { curtainWallSchema, wallSchema } from './walls';
+
+export const elementSchema = z.discriminatedUnion('category', [
+  wallSchema,
+  curtainWallSchema,
+  doorSchema,
+  windowSchema,
+  openingSchema,
+  floorSchema,
+  ceilingSchema,
+  roofSchema,
+  dormerSchema,
+  stairSchema,
+  rampSchema,
+  railingSchema,
+  columnSchema,
+  beamSchema,
+  footingSchema,
+  rebarSchema,
+  componentSchema,
+  roomSchema,
+  roomSeparatorSchema,
+  propertyLineSchema,
+]);
+export type Element = z.infer<typeof elementSchema>;
+
+export type ElementOf<C extends Category> = Extract<Element, { category: C }>;

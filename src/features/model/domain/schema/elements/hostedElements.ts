@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { idSchema, lengthSchema } from '../values';
+import { elementBaseSchema, typedElementSchema } from './elementBase';
+
+const hostedFields = {
+  hostWallId: idSchema,
+  /** The distance along the host's base line from its start to the centre of the opening. */
+  offsetAlong: lengthSchema,
+  /** Measured from the host's level. */
+  sillHeight: lengthSchema,
+  /** `width` and `height` are the rough opening. */
+  width: lengthSchema,
+  height: lengthSchema,
+};
+
+const fillingSchema = typedElementSchema.extend({
+  ...hostedFields,
+  /** The hinge is at the jamb nearer the start of the host's base line unless flipped. */
+  isHandFlipped: z.boolean(),
+  /** The leaf opens to the left of the host's base line unless flipped. */
+  isFacingFlipped: z.boolean(),
+  mark: z.string(),
+});
+
+export const doorSchema = fillingSchema.extend({ category: z.literal('door') });
+export type Door = z.infer<typeof doorSchema>;
+
+export const windowSchema = fillingSchema.extend({ category: z.literal('window') });
+export type Window = z.infer<typeof windowSchema>;
+
+export const openingSchema = elementBaseSchema.extend({
+  category: z.literal('opening'),
+  ...hostedFields,
+});
+export type Opening = z.infer<typeof openingSchema>;
+
+export type HostedElement = Door | Window | Opening;

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { angleSchema, lengthSchema, point2Schema } from '../values';
+import { baseLineFields, elementBaseSchema, typedElementSchema } from './elementBase';
+
+export const roomSchema = elementBaseSchema.extend({
+  category: z.literal('room'),
+  point: point2Schema,
+  name: z.string(),
+  number: z.string(),
+});
+export type Room = z.infer<typeof roomSchema>;
+
+export const roomSeparatorSchema = elementBaseSchema.extend({
+  category: z.literal('roomSeparator'),
+  ...baseLineFields,
+});
+export type RoomSeparator = z.infer<typeof roomSeparatorSchema>;
+
+export const propertyLineSchema = elementBaseSchema.extend({
+  category: z.literal('propertyLine'),
+  ...baseLineFields,
+});
+export type PropertyLine = z.infer<typeof propertyLineSchema>;
+
+export const componentSchema = typedElementSchema.extend({
+  category: z.literal('component'),
+  point: point2Schema,
+  rotation: angleSchema,
+  baseOffset: lengthSchema,
+  isMirrored: z.boolean(),
+});

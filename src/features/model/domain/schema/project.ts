@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { LENGTH_UNITS } from '#shared/domain/units';
+import { angleSchema, dateTimeSchema, idSchema, lengthSchema } from './values';
+
+export const projectSchema = z.object({
+  id: z.uuid(),
+  name: z.string(),
+  units: z.enum(LENGTH_UNITS),
+  /** The name of a bundled template, not a record id. */
+  templateId: z.string(),
+  northAngle: angleSchema,
+  location: z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) }),
+  /** A stair whose riser height is outside this range gets a warning. */
+  riserRange: z.object({ minimum: lengthSchema, maximum: lengthSchema }),
+  createdAt: dateTimeSchema,
+  modifiedAt: dateTimeSchema,
+});
+export type Project = z.infer<typeof projectSchema>;
+
+export const phaseSchema = z.object({ id: idSchema, name: z.string(), order: z.int() });
+export type Phase = z.infer<typeof phaseSchema>;
+
+export const designOptionSchema = z.object({
+  id: idSchema,
+  set: z.string(),
+  name: z.string(),
+  primary: z.boolean(),
+});
+export type DesignOption = z.infer<typeof designOptionSchema>;

@@ -1,0 +1,3 @@
+export * from './getViewFrame';
+export * from './ViewContext';
+export * from './viewFactories';

@@ -1,0 +1,42 @@
+import type { CameraView, PlanView, SectionView, View } from '#features/model/domain';
+
+type ViewFields<Target extends View, RequiredKey extends keyof Target> = Partial<Target> &
+  Pick<Target, 'id' | 'name' | 'phaseId' | RequiredKey>;
+
+const DEFAULT_GRAPHICS = {
+  style: 'hidden',
+  scale: 100,
+  detailLevel: 'fine',
+  phaseFilter: 'all',
+  hiddenCategories: [],
+  filterIds: [],
+  templateId: null,
+  designOptionIds: [],
+  hiddenElementIds: [],
+  cropBox: null,
+  sun: null,
+} satisfies Partial<View>;
+
+const DEFAULT_VIEW_RANGES: Record<PlanView['kind'], PlanView['viewRange']> = {
+  plan: { top: 2300, cut: 1200, bottom: -300 },
+  ceilingPlan: { top: 4000, cut: 2300, bottom: 0 },
+};
+
+export function createPlanView(fields: ViewFields<PlanView, 'kind' | 'levelId'>): PlanView {
+  return {
+    ...DEFAULT_GRAPHICS,
+    viewRange: DEFAULT_VIEW_RANGES[fields.kind],
+    underlayLevelId: null,
+    ...fields,
+  };
+}
+
+export function createSectionView(
+  fields: ViewFields<SectionView, 'kind' | 'sectionLine'>,
+): SectionView {
+  return { ...DEFAULT_GRAPHICS, farClip: null, groundLine: [], ...fields };
+}
+
+export function createCameraView(fields: ViewFields<CameraView, 'kind' | 'camera'>): CameraView {
+  return { ...DEFAULT_GRAPHICS, style: 'shaded', sectionBox: null, ...fields };
+}

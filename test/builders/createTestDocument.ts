@@ -1,0 +1,98 @@
+import { createDocument } from '#features/model/domain';
+import { createPlanView } from '#features/views/domain';
+
+export function createMaterial(id, fields = {}) {
+  return {
+    id,
+    name: id,
+    class: '',
+    description: '',
+    cutPattern: 'none',
+    surfacePattern: 'none',
+    colour: '#C8C8C4',
+    cutColour: '#E4E4E2',
+    opacity: 1,
+    textureId: null,
+    textureScale: 1,
+    ...fields,
+  };
+}
+
+/** Each layer is `[materialId, thickness, function]`. */
+export function createLayeredType(id, category, layers) {
+  return {
+    id,
+    kind: 'layered',
+    category,
+    name: id,
+    layers: layers.map(([materialId, thickness, layerFunction = 'structure']) => ({
+      materialId,
+      thickness,
+      function: layerFunction,
+    })),
+  };
+}
+
+const RECORDS = {
+  project: [
+    {
+      id: '00000000-0000-4000-8000-000000000001',
+      name: 'Test project',
+      units: 'mm',
+      templateId: 'metric',
+      northAngle: 0,
+      location: { lat: 50, lon: 8 },
+      riserRange: { minimum: 150, maximum: 190 },
+      createdAt: '2027-01-01T00:00:00.000Z',
+      modifiedAt: '2027-01-01T00:00:00.000Z',
+    },
+  ],
+  phases: [{ id: 'phase-new', name: 'New construction', order: 0 }],
+  levels: [
+    { id: 'level-1', name: 'Level 1', elevation: 0, order: 0 },
+    { id: 'level-2', name: 'Level 2', elevation: 3000, order: 1 },
+  ],
+  materials: [
+    createMaterial('concrete', { cutPattern: 'concrete' }),
+    createMaterial('brick', {
+      cutPattern: 'brick',
+      surfacePattern: 'brickCourses',
+      colour: '#B9765A',
+      cutColour: '#F6D9CC',
+    }),
+    createMaterial('wool', { cutPattern: 'insulation', cutColour: '#FEF3C7' }),
+    createMaterial('plaster'),
+    createMaterial('timber', { cutPattern: 'timber', colour: '#8A6240' }),
+    createMaterial('glass', { colour: '#BFD9EA', opacity: 0.35 }),
+  ],
+  elementTypes: [
+    createLayeredType('wall-100', 'wall', [['concrete', 100]]),
+    createLayeredType('wall-200', 'wall', [['concrete', 200]]),
+    createLayeredType('wall-300', 'wall', [['concrete', 300]]),
+    createLayeredType('wall-cavity', 'wall', [
+      ['brick', 100, 'finish'],
+      ['wool', 100, 'insulation'],
+      ['concrete', 150],
+    ]),
+    createLayeredType('floor-200', 'floor', [['concrete', 200]]),
+    createLayeredType('ceiling-20', 'ceiling', [['plaster', 20, 'finish']]),
+  ],
+  views: [1, 2].map(number =>
+    createPlanView({
+      id: `plan-${number}`,
+      kind: 'plan',
+      name: `Level ${number}`,
+      levelId: `level-${number}`,
+      phaseId: 'phase-new',
+    }),
+  ),
+};
+
+/** A document without elements whose ids are readable. `additionalRecords` has an array per table. */
+export function createTestDocument(additionalRecords = {}) {
+  return createDocument(
+    [...Object.entries(RECORDS), ...Object.entries(additionalRecords)].flatMap(([table, records]) =>
+      records.map(record => ({ table, record })),
+    ),
+  );
+}
