@@ -1,0 +1,15 @@
+import type { AppServices } from '#shared/services';
+import { ErrorBoundary, ToastHost } from '#shared/ui';
+import { RootNavigator } from './src/app/navigation/RootNavigator';
+import { AppProviders } from './src/app/providers/AppProviders';
+
+export function App({ services }: { services: AppServices }): React.JSX.Element {
+  return (
+    <AppProviders services={services}>
+      <ErrorBoundary>
+        <RootNavigator />
+      </ErrorBoundary>
+      <ToastHost />
+    </AppProviders>
+  );
+}

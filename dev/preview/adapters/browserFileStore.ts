@@ -1,0 +1,84 @@
+import { createFileError, MAXIMUM_FILE_SIZE_BYTES } from '#shared/application/ports';
+import type { FileEntry, FileErrorCode, FilePath, FileStore } from '#shared/application/ports';
+
+const ERROR_CODES: Record<string, FileErrorCode> = {
+  NotFoundError: 'fileMissing',
+  NotAllowedError: 'permissionDenied',
+  QuotaExceededError: 'diskFull',
+};
+
+function convertError(error: Error, defaultCode: FileErrorCode): Error {
+  return createFileError(ERROR_CODES[error.name] ?? defaultCode, error.message);
+}
+
+async function getDirectoryHandle(name: string): Promise<FileSystemDirectoryHandle> {
+  const root = await navigator.storage.getDirectory();
+  return root.getDirectoryHandle(name, { create: true });
+}
+
+async function getFileHandle(
+  path: FilePath,
+  options?: FileSystemGetFileOptions,
+): Promise<FileSystemFileHandle> {
+  const [directoryName, fileName] = path.split('/');
+  return (await getDirectoryHandle(directoryName)).getFileHandle(fileName, options);
+}
+
+async function readFile(path: FilePath): Promise<string> {
+  const handle = await getFileHandle(path).catch(error =>
+    Promise.reject(convertError(error, 'fileUnreadable')),
+  );
+  const file = await handle.getFile();
+  if (file.size > MAXIMUM_FILE_SIZE_BYTES) {
+    throw createFileError('fileTooLarge', `"${path}" has ${file.size} bytes`);
+  }
+  return file.text();
+}
+
+/** The browser writes to a temporary file, and replaces the original on `close`. */
+export async function writeFile(path: FilePath, content: string | Blob): Promise<void> {
+  try {
+    const stream = await (await getFileHandle(path, { create: true })).createWritable();
+    await stream.write(content);
+    await stream.close();
+  } catch (error) {
+    throw convertError(error as Error, 'writeFailed');
+  }
+}
+
+function hasFile(path: FilePath): Promise<boolean> {
+  return getFileHandle(path).then(
+    () => true,
+    () => false,
+  );
+}
+
+/** Files in the origin private file system. A path is `<directory>/<file name>`. */
+export const browserFileStore: FileStore = {
+  documentsDirectory: 'Documents',
+  privateDirectory: 'Private',
+  read: readFile,
+  write: writeFile,
+  exists: hasFile,
+  create: async (directory, name, text) => {
+    const path = `${directory}/${name}`;
+    if (await hasFile(path)) {
+      throw createFileError('writeFailed', `"${path}" already exists`);
+    }
+    await writeFile(path, text);
+    return { path, name };
+  },
+  list: async directory => {
+    const entries: FileEntry[] = [];
+    for await (const name of (await getDirectoryHandle(directory)).keys()) {
+      entries.push({ path: `${directory}/${name}`, name });
+    }
+    return entries;
+  },
+  remove: async path => {
+    const [directoryName, fileName] = path.split('/');
+    if (await hasFile(path)) {
+      await (await getDirectoryHandle(directoryName)).removeEntry(fileName);
+    }
+  },
+};

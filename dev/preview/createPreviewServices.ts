@@ -1,0 +1,27 @@
+import type { AppServices } from '#shared/services';
+import { browserDocumentPicker } from './adapters/browserDocumentPicker';
+import { browserFileStore } from './adapters/browserFileStore';
+import { browserShareSheet } from './adapters/browserShareSheet';
+
+export function createPreviewServices(): AppServices {
+  return {
+    assetStore: {
+      readBytes: async assetPath => {
+        const response = await fetch(`/bundled/${assetPath}`);
+        return new Uint8Array(await response.arrayBuffer());
+      },
+    },
+    deviceInfo: {
+      getLanguageTags: () => navigator.languages,
+      // Browsers do not tell the measurement system.
+      isMetricRegion: () => true,
+    },
+    documentPicker: browserDocumentPicker,
+    fileStore: browserFileStore,
+    keyValueStore: {
+      getItem: async key => localStorage.getItem(key),
+      setItem: async (key, value) => localStorage.setItem(key, value),
+    },
+    shareSheet: browserShareSheet,
+  };
+}

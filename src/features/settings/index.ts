@@ -1,0 +1,2 @@
+export * from './hooks/useSettings';
+export * from './screens/SettingsScreen';

@@ -1,0 +1,3 @@
+export * from './AppServices';
+export * from './routes';
+export * from './ServicesContext';

@@ -1,0 +1,39 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { TextField, type TextFieldProps } from './TextField';
+
+export interface BufferedTextFieldProps extends Omit<TextFieldProps, 'onChangeText'> {
+  value: string;
+  /** Returns an error message if it refuses `text`, which then stays in the field. */
+  onCommit: (text: string) => string | undefined;
+}
+
+/** Commits an edit when the field loses focus or is removed. Focus alone commits nothing. */
+export function BufferedTextField({
+  value,
+  onCommit,
+  ...fieldProps
+}: BufferedTextFieldProps): React.JSX.Element {
+  const [edit, setEdit] = useState<{ text: string; baseValue: string; errorMessage?: string }>();
+  const activeEdit = edit?.baseValue === value ? edit : undefined;
+
+  function commitEdit(): void {
+    if (activeEdit && activeEdit.errorMessage === undefined) {
+      const errorMessage = activeEdit.text === value ? undefined : onCommit(activeEdit.text);
+      setEdit(errorMessage === undefined ? undefined : { ...activeEdit, errorMessage });
+    }
+  }
+
+  const commitOnUnmount = useEffectEvent(commitEdit);
+  useEffect(() => () => commitOnUnmount(), []);
+
+  return (
+    <TextField
+      selectTextOnFocus
+      value={activeEdit?.text ?? value}
+      errorMessage={activeEdit?.errorMessage}
+      onChangeText={text => setEdit({ text, baseValue: value })}
+      onBlur={commitEdit}
+      {...fieldProps}
+    />
+  );
+}

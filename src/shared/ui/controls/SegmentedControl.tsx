@@ -1,0 +1,49 @@
+import { Pressable, View } from 'react-native';
+import { AppText, Icon } from '../content';
+import type { Choice } from './Choice';
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  /** A choice with an icon shows only the icon. */
+  choices: readonly Choice<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  choices,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): React.JSX.Element {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-control bg-muted">
+      {choices.map(choice => {
+        const isSelected = choice.value === value;
+        const tone = isSelected ? 'foreground' : 'mutedForeground';
+        return (
+          <Pressable
+            key={choice.value}
+            role="radio"
+            aria-label={choice.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(choice.value)}
+            className="min-h-11 min-w-11 shrink grow p-[3px] active:opacity-60"
+          >
+            <View
+              className={`grow items-center justify-center rounded-inner px-[9px] ${isSelected ? 'bg-card' : ''}`}
+            >
+              {choice.icon ? (
+                <Icon icon={choice.icon} tone={tone} />
+              ) : (
+                <AppText variant="label" tone={tone} numberOfLines={1}>
+                  {choice.label}
+                </AppText>
+              )}
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

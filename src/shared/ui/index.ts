@@ -1,0 +1,6 @@
+export * from './content';
+export * from './controls';
+export * from './layout';
+export * from './overlays';
+export * from './quantities';
+export * from './theme';

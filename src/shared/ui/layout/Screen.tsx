@@ -1,0 +1,40 @@
+import { ChevronLeft } from 'lucide-react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { AppText } from '../content';
+import { IconButton } from '../controls';
+import { useSafeAreaPadding } from './useSafeAreaPadding';
+
+interface ScreenProps extends PropsWithChildren {
+  title: string;
+  onBack?: () => void;
+  leading?: ReactNode;
+  actions?: ReactNode;
+}
+
+/** A titled screen that stays clear of the system bars and the keyboard. */
+export function Screen({
+  title,
+  onBack,
+  leading,
+  actions,
+  children,
+}: ScreenProps): React.JSX.Element {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-1 bg-background" style={useSafeAreaPadding()}>
+      <View className="flex-row items-center gap-3 px-4 py-4 sm:px-10 sm:py-7">
+        {onBack && <IconButton label={t('actions.back')} icon={ChevronLeft} onPress={onBack} />}
+        {leading}
+        <AppText role="heading" variant="title" numberOfLines={1} className="flex-1">
+          {title}
+        </AppText>
+        {actions}
+      </View>
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+export * from './Card';
+export * from './EmptyState';
+export * from './ErrorBoundary';
+export * from './FloatingCard';
+export * from './Screen';
+export * from './useSafeAreaPadding';

@@ -1,0 +1,64 @@
+import { Check, type LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { AppText, Icon } from '../content';
+import { runAfterOverlayCloses } from './Overlay';
+import { Popover } from './Popover';
+
+export interface MenuItem {
+  readonly label: string;
+  readonly onPress: () => void;
+  readonly description?: string;
+  readonly icon?: LucideIcon;
+  /** A picture before the label, such as a material swatch. */
+  readonly preview?: ReactNode;
+  readonly isChecked?: boolean;
+  readonly isDestructive?: boolean;
+}
+
+interface MenuProps {
+  items: readonly MenuItem[];
+  renderTrigger: (openMenu: () => void) => ReactNode;
+  width?: number;
+}
+
+export function Menu({ items, ...popoverProps }: MenuProps): React.JSX.Element {
+  return (
+    <Popover
+      {...popoverProps}
+      renderContent={closeMenu =>
+        items.map((item, index) => <MenuRow key={index} item={item} onClose={closeMenu} />)
+      }
+    />
+  );
+}
+
+function MenuRow({ item, onClose }: { item: MenuItem; onClose: () => void }): React.JSX.Element {
+  const tone = item.isDestructive ? 'error' : 'foreground';
+  return (
+    <Pressable
+      role="menuitem"
+      aria-label={item.label}
+      aria-checked={item.isChecked}
+      onPress={() => {
+        onClose();
+        runAfterOverlayCloses(item.onPress);
+      }}
+      className="min-h-11 flex-row items-center gap-3 rounded-control px-3 py-1.5 active:bg-muted"
+    >
+      {item.icon && <Icon icon={item.icon} tone={tone} size={18} />}
+      {item.preview}
+      <View className="flex-1">
+        <AppText variant="label" tone={tone}>
+          {item.label}
+        </AppText>
+        {item.description !== undefined && (
+          <AppText variant="caption" tone="mutedForeground">
+            {item.description}
+          </AppText>
+        )}
+      </View>
+      {item.isChecked && <Icon icon={Check} tone="link" size={18} />}
+    </Pressable>
+  );
+}

@@ -1,0 +1,45 @@
+import { CircleAlert, Info } from 'lucide-react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { AppText, Icon } from '../content';
+import { FloatingCard } from '../layout';
+
+/** Clears the top bar and the tool bar of the workspace. */
+const TOP_OFFSET = 132;
+
+type ToastType = 'info' | 'error';
+
+function ToastCard({ type, message }: { type: ToastType; message?: string }): React.JSX.Element {
+  return (
+    <FloatingCard
+      role="alert"
+      pointerEvents="none"
+      className="mx-4 max-w-xl flex-row items-center gap-3 px-4 py-3"
+    >
+      {type === 'error' ? (
+        <Icon icon={CircleAlert} tone="error" />
+      ) : (
+        <Icon icon={Info} tone="link" />
+      )}
+      <AppText variant="label" className="shrink">
+        {message}
+      </AppText>
+    </FloatingCard>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  info: ({ text1 }) => <ToastCard type="info" message={text1} />,
+  error: ({ text1 }) => <ToastCard type="error" message={text1} />,
+};
+
+/** The app has one host, and each native modal another. The last one mounted shows the toast. */
+export function ToastHost(): React.JSX.Element {
+  return (
+    <Toast type="info" config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + TOP_OFFSET} />
+  );
+}
+
+export function showToast(message: string, type: ToastType = 'info'): void {
+  Toast.show({ type, text1: message });
+}

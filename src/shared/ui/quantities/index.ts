@@ -1,0 +1,3 @@
+export * from './LengthField';
+export * from './NumberField';
+export * from './useUnitFormat';

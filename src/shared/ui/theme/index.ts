@@ -1,0 +1,3 @@
+export * from './layoutBreakpoints';
+export * from './themeColours';
+export * from './ThemeProvider';

@@ -1,0 +1,49 @@
+import { createFileError } from '#shared/application/ports';
+
+/** An in-memory `FileStore`. Set `readErrorCode` or `writeErrorCode` to make it fail. */
+export class FakeFileStore {
+  documentsDirectory = 'documents';
+  privateDirectory = 'private';
+  files = new Map();
+  writtenPaths = [];
+  readErrorCode = undefined;
+  writeErrorCode = undefined;
+
+  async read(path) {
+    if (this.readErrorCode || !this.files.has(path)) {
+      throw createFileError(this.readErrorCode ?? 'fileMissing', `cannot read "${path}"`);
+    }
+    return this.files.get(path);
+  }
+
+  async write(path, text) {
+    if (this.writeErrorCode) {
+      throw createFileError(this.writeErrorCode, `cannot write "${path}"`);
+    }
+    this.files.set(path, text);
+    this.writtenPaths.push(path);
+  }
+
+  async create(directory, name, text) {
+    const path = `${directory}/${name}`;
+    if (this.files.has(path)) {
+      throw createFileError('writeFailed', `"${path}" already exists`);
+    }
+    await this.write(path, text);
+    return { path, name };
+  }
+
+  async list(directory) {
+    return [...this.files.keys()]
+      .filter(path => path.startsWith(`${directory}/`))
+      .map(path => ({ path, name: path.slice(directory.length + 1) }));
+  }
+
+  async exists(path) {
+    return this.files.has(path);
+  }
+
+  async remove(path) {
+    this.files.delete(path);
+  }
+}

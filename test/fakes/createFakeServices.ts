@@ -1,0 +1,27 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { FakeFileStore } from './FakeFileStore';
+
+export function createFakeServices(overrides = {}) {
+  const storedValues = new Map();
+  return {
+    assetStore: {
+      readBytes: async assetPath =>
+        new Uint8Array(readFileSync(join(__dirname, '../../assets', assetPath))),
+    },
+    deviceInfo: { getLanguageTags: () => ['en-GB'], isMetricRegion: () => true },
+    documentPicker: {
+      pickFile: jest.fn(async () => undefined),
+      pickDirectory: jest.fn(async () => undefined),
+    },
+    fileStore: new FakeFileStore(),
+    keyValueStore: {
+      getItem: async key => storedValues.get(key) ?? null,
+      setItem: async (key, value) => {
+        storedValues.set(key, value);
+      },
+    },
+    shareSheet: { shareFile: jest.fn(async () => true), saveFile: jest.fn(async () => true) },
+    ...overrides,
+  };
+}
