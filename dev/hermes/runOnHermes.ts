@@ -1,0 +1,62 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import { transformSync } from '@babel/core';
+import { buildSync } from 'esbuild';
+
+const BINARY_DIRECTORY = join(
+  dirname(require.resolve('hermes-engine-cli/package.json')),
+  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
+);
+
+function bundleScript(entryPath: string): string {
+  const { outputFiles } = buildSync({
+    entryPoints: [entryPath],
+    bundle: true,
+    write: false,
+    format: 'iife',
+    target: 'es2020',
+    define: { 'process.env.NODE_ENV': '"production"' },
+  });
+  // This VM has no classes, and its closures over `let` in loops capture the wrong value.
+  const result = transformSync(outputFiles[0].text, {
+    filename: 'bundle.js',
+    configFile: false,
+    compact: false,
+    presets: [
+      [
+        'module:@react-native/babel-preset',
+        { unstable_transformProfile: 'default', enableBabelRuntime: false, dev: false },
+      ],
+    ],
+  });
+  return result?.code ?? '';
+}
+
+/** Runs `entryPath` on the Hermes VM with the global `scriptInput`, and returns what it prints. */
+export function runOnHermes(entryPath: string, scriptInput: unknown = null): string {
+  const directory = mkdtempSync(join(tmpdir(), 'lintel-hermes-'));
+  const sourcePath = join(directory, 'script.js');
+  const bytecodePath = join(directory, 'script.hbc');
+  try {
+    writeFileSync(
+      sourcePath,
+      `var scriptInput = ${JSON.stringify(scriptInput)};\n${bundleScript(entryPath)}`,
+    );
+    execFileSync(join(BINARY_DIRECTORY, 'hermesc'), [
+      '-O',
+      '-w',
+      '-emit-binary',
+      '-out',
+      bytecodePath,
+      sourcePath,
+    ]);
+    return execFileSync(join(BINARY_DIRECTORY, 'hermes'), [bytecodePath], {
+      encoding: 'utf8',
+      maxBuffer: Infinity,
+    });
+  } finally {
+    rmSync(directory, { recursive: true });
+  }
+}

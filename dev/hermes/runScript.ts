@@ -1,0 +1,3 @@
+import { runOnHermes } from './runOnHermes';
+
+process.stdout.write(runOnHermes(process.argv[2]));
