@@ -43,6 +43,7 @@ const RECORDS = {
       northAngle: 0,
       location: { lat: 50, lon: 8 },
       riserRange: { minimum: 150, maximum: 190 },
+      defaultTypeIds: [],
       createdAt: '2027-01-01T00:00:00.000Z',
       modifiedAt: '2027-01-01T00:00:00.000Z',
     },

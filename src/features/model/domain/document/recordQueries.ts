@@ -52,6 +52,18 @@ export function listElementTypes(records: RecordReader, category: Category): Ele
     .sort((a, b) => a.name.localeCompare(b.name));
 }
 
+/** Returns the type of a new element: the project's default, or else the first by name. */
+export function findDefaultType(
+  records: RecordReader,
+  category: Category,
+): ElementType | undefined {
+  const defaultType = records
+    .getProject()
+    .defaultTypeIds.map(id => records.findRecord('elementTypes', id))
+    .find(type => type?.category === category);
+  return defaultType ?? listElementTypes(records, category)[0];
+}
+
 /** Sorted from the lowest to the highest. */
 export function listLevels(records: RecordReader): Level[] {
   return records

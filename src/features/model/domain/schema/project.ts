@@ -12,6 +12,8 @@ export const projectSchema = z.object({
   location: z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) }),
   /** A stair whose riser height is outside this range gets a warning. */
   riserRange: z.object({ minimum: lengthSchema, maximum: lengthSchema }),
+  /** At most one type of each category. The id of a deleted type is ignored. */
+  defaultTypeIds: z.array(idSchema),
   createdAt: dateTimeSchema,
   modifiedAt: dateTimeSchema,
 });
