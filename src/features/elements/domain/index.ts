@@ -2,3 +2,4 @@ export * from './createElementBase';
 export * from './ElementDefinition';
 export * from './elementDefinitions';
 export * from './elementGeometry';
+export * from './parameters';

@@ -1,9 +1,11 @@
 import common from './common.json';
+import elements from './elements.json';
 import model from './model.json';
 import settings from './settings.json';
 
 export const cs = {
   common,
+  elements,
   model,
   settings,
 };
