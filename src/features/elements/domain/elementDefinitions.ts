@@ -1,9 +1,11 @@
 import type { Category, Element, ElementOf } from '#features/model/domain';
 import type { ElementDefinition } from './ElementDefinition';
+import { wallDefinition } from './wall/wallDefinition';
 
 /** A project that contains a category without a definition is refused when it is opened. */
-export const ELEMENT_DEFINITIONS: { readonly [C in Category]?: ElementDefinition<ElementOf<C>> } =
-  {};
+export const ELEMENT_DEFINITIONS: { readonly [C in Category]?: ElementDefinition<ElementOf<C>> } = {
+  wall: wallDefinition,
+};
 
 export function getElementDefinition(category: Category): ElementDefinition<Element> {
   const definition = ELEMENT_DEFINITIONS[category];

@@ -3,3 +3,4 @@ export * from './ElementDefinition';
 export * from './elementDefinitions';
 export * from './elementGeometry';
 export * from './parameters';
+export * from './wall';

@@ -67,6 +67,18 @@ export interface RecordDefinition<Target> {
   /** `viewFrame` is the coordinate system of the view; its z axis points at the viewer. */
   getHandles?(record: Target, model: ModelReader, viewFrame: Frame3): Handle<Target>[];
   getReferences?(record: Target, model: ModelReader): Reference[];
+  /** The line or arc in plan of a record that can be trimmed, extended, split and offset. */
+  getCurve?(record: Target): Curve;
+  setCurve?(draft: Draft<Target>, curve: Curve): void;
+  /**
+   * Runs after a split has written both parts. `first` keeps the id and the start of the original,
+   * and everything that the original hosted.
+   */
+  completeSplit?(first: Target, second: Target, transaction: Transaction): void;
+  /** Gives a copy the values that must be unique, such as a mark. It is not in `model` yet. */
+  initializeCopy?(draft: Draft<Target>, model: ModelReader): void;
+  /** Copies the values that come from the type, such as a size, after `typeId` was changed. */
+  applyType?(draft: Draft<Target>, model: ModelReader): void;
 }
 
 export interface SpatialDefinition<Target> extends RecordDefinition<Target> {

@@ -1,0 +1,75 @@
+import { getLayeredType, getLevelElevation, getTotalThickness } from '#features/model/domain';
+import type { Layer, RecordReader, Wall } from '#features/model/domain';
+import { getCurveLength, type Curve } from '#shared/domain/geometry';
+
+/** Offsets are measured to the left of the base line, so `rightOffset < leftOffset`. */
+export interface WallLayerLayout extends Layer {
+  readonly leftOffset: number;
+  readonly rightOffset: number;
+}
+
+/** A wall's position and size before joins and openings. */
+export interface WallLayout {
+  /** The base line. */
+  readonly curve: Curve;
+  readonly length: number;
+  readonly thickness: number;
+  /** The offsets of the faces and of the centre line, measured to the left of `curve`. */
+  readonly leftOffset: number;
+  readonly rightOffset: number;
+  readonly centreOffset: number;
+  /** In the order of the type, from exterior to interior. */
+  readonly layers: readonly WallLayerLayout[];
+  readonly baseElevation: number;
+  readonly topElevation: number;
+}
+
+/** The fraction of the thickness that lies on the exterior side of the base line. */
+const EXTERIOR_FRACTIONS = { finishExt: 0, center: 0.5, finishInt: 1 };
+
+export function getWallCurve({ baseLine, bulge }: Pick<Wall, 'baseLine' | 'bulge'>): Curve {
+  return { start: baseLine[0], end: baseLine[1], bulge };
+}
+
+export function getWallLayout(wall: Wall, records: RecordReader): WallLayout {
+  const type = getLayeredType(records, wall.typeId);
+  const thickness = getTotalThickness(type);
+  const exteriorThickness = thickness * EXTERIOR_FRACTIONS[wall.locationLine];
+  const leftOffset = wall.flip ? thickness - exteriorThickness : exteriorThickness;
+  const curve = getWallCurve(wall);
+  const baseElevation = getLevelElevation(records, wall.levelId) + wall.baseOffset;
+  const { topConstraint } = wall;
+  return {
+    curve,
+    length: getCurveLength(curve),
+    thickness,
+    leftOffset,
+    rightOffset: leftOffset - thickness,
+    centreOffset: leftOffset - thickness / 2,
+    layers: layOutLayers(type.layers, exteriorThickness, wall.flip),
+    baseElevation,
+    topElevation:
+      topConstraint.kind === 'level'
+        ? getLevelElevation(records, topConstraint.levelId) + topConstraint.offset
+        : baseElevation + wall.height,
+  };
+}
+
+function layOutLayers(
+  layers: readonly Layer[],
+  exteriorThickness: number,
+  isFlipped: boolean,
+): WallLayerLayout[] {
+  let innerOffset = exteriorThickness;
+  return layers.map(layer => {
+    const outerOffset = innerOffset;
+    innerOffset -= layer.thickness;
+    return {
+      materialId: layer.materialId,
+      thickness: layer.thickness,
+      function: layer.function,
+      leftOffset: isFlipped ? -innerOffset : outerOffset,
+      rightOffset: isFlipped ? -outerOffset : innerOffset,
+    };
+  });
+}

@@ -1,0 +1,3 @@
+export * from './createWallDraft';
+export { getWallFootprint } from './getWallFootprint';
+export * from './getWallLayout';
