@@ -1,0 +1,5 @@
+import { createRuleErrorFactory } from '#shared/domain/errors';
+
+export const createExportError = createRuleErrorFactory<
+  'emptyDrawing' | 'imageTooLarge' | 'outOfMemory'
+>('export');

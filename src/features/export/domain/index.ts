@@ -1,0 +1,3 @@
+export * from './exportErrors';
+export * from './Page';
+export * from './writeSvg';

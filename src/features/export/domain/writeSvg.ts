@@ -1,0 +1,107 @@
+import {
+  formatSvgPathData,
+  resolvePrintColour,
+  roundSvgNumber,
+  type DisplayList,
+  type FontName,
+  type PathPrimitive,
+  type TextPrimitive,
+} from '#shared/domain/display-list';
+import { convertToDegrees, type Point2 } from '#shared/domain/geometry';
+import { runInBatches, type Job } from '#shared/domain/job';
+import { measureText, replaceUnprintableCharacters } from '#shared/domain/text';
+import { createPage } from './Page';
+
+type Attributes = Record<string, string | number | undefined>;
+type Projection = (point: Point2) => Point2;
+
+const LATIN_FAMILIES = 'Inter, Helvetica, Arial, sans-serif';
+
+const FONT_ATTRIBUTES: Record<FontName, Attributes> = {
+  'Inter-Regular': { 'font-family': LATIN_FAMILIES },
+  'Inter-SemiBold': { 'font-family': LATIN_FAMILIES, 'font-weight': 600 },
+  'NotoSansSC-Regular': { 'font-family': "'Noto Sans SC', 'PingFang SC', sans-serif" },
+};
+
+/** Returns an SVG document whose user unit is 1 paper mm, so that it prints to scale. */
+export function* writeSvg(displayList: DisplayList, title: string): Job<string> {
+  const { width, height, bounds } = createPage(displayList);
+  const projectPoint: Projection = ({ x, y }) => ({
+    x: (x - bounds.minX) / displayList.scale,
+    y: (bounds.maxY - y) / displayList.scale,
+  });
+  const rootAttributes = formatAttributes({
+    xmlns: 'http://www.w3.org/2000/svg',
+    width: `${roundSvgNumber(width)}mm`,
+    height: `${roundSvgNumber(height)}mm`,
+    viewBox: `0 0 ${roundSvgNumber(width)} ${roundSvgNumber(height)}`,
+    'fill-rule': 'evenodd',
+    'stroke-linecap': 'round',
+    'stroke-linejoin': 'round',
+    style: 'font-kerning:none;font-variant-ligatures:none',
+  });
+  const lines = [
+    '<?xml version="1.0" encoding="UTF-8"?>',
+    `<svg ${rootAttributes}>`,
+    `<title>${escapeXml(title)}</title>`,
+    `<rect ${formatAttributes({ width, height, fill: resolvePrintColour('paper') })}/>`,
+  ];
+  yield* runInBatches(
+    displayList.groups.flatMap(group => group.primitives),
+    primitive =>
+      lines.push(
+        primitive.kind === 'path'
+          ? formatPath(primitive, projectPoint)
+          : formatText(primitive, projectPoint),
+      ),
+  );
+  return `${lines.join('\n')}\n</svg>\n`;
+}
+
+function formatPath(path: PathPrimitive, projectPoint: Projection): string {
+  const { fill, stroke } = path;
+  const attributes = formatAttributes({
+    fill: fill ? resolvePrintColour(fill.colour) : 'none',
+    'fill-opacity': fill?.opacity,
+    stroke: stroke && resolvePrintColour(stroke.colour),
+    'stroke-width': stroke?.width,
+    'stroke-opacity': stroke?.opacity,
+    'stroke-dasharray': stroke?.dashes?.join(' '),
+  });
+  return `<path ${attributes} d="${formatSvgPathData(path, projectPoint)}"/>`;
+}
+
+function formatText(primitive: TextPrimitive, projectPoint: Projection): string {
+  const { text, font, size, rotation } = primitive;
+  const { x, y } = projectPoint(primitive.position);
+  const rotationArguments = [-convertToDegrees(rotation), x, y].map(roundSvgNumber).join(' ');
+  const attributes = formatAttributes({
+    x,
+    y,
+    transform: rotation === 0 ? undefined : `rotate(${rotationArguments})`,
+    ...FONT_ATTRIBUTES[font],
+    'font-size': size,
+    // Keeps the alignment in a viewer that substitutes another font.
+    textLength: measureText(text, font) * size,
+    fill: resolvePrintColour(primitive.colour),
+    'xml:space': 'preserve',
+  });
+  return `<text ${attributes}>${escapeXml(text)}</text>`;
+}
+
+function formatAttributes(attributes: Attributes): string {
+  return Object.entries(attributes)
+    .flatMap(([name, value]) =>
+      value === undefined
+        ? []
+        : `${name}="${typeof value === 'number' ? roundSvgNumber(value) : escapeXml(value)}"`,
+    )
+    .join(' ');
+}
+
+function escapeXml(text: string): string {
+  return replaceUnprintableCharacters(text).replace(
+    /[&<>"]/g,
+    character => `&#${character.charCodeAt(0)};`,
+  );
+}

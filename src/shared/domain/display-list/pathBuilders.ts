@@ -1,0 +1,31 @@
+import { addScaled2, createUnitVector, FULL_TURN, type Point2 } from '../geometry';
+import type { PathPrimitive } from './displayList';
+import type { Stroke } from './paint';
+
+const CIRCLE_SEGMENT_COUNT = 48;
+
+export type PathPaint = Pick<PathPrimitive, 'stroke' | 'fill'>;
+
+export function createPolylines(
+  contours: PathPrimitive['contours'],
+  stroke: Stroke,
+): PathPrimitive {
+  return { kind: 'path', contours, isClosed: false, stroke };
+}
+
+export function createPolyline(points: readonly Point2[], stroke: Stroke): PathPrimitive {
+  return createPolylines([points], stroke);
+}
+
+/** A ring inside another ring is a hole. */
+export function createPolygon(rings: PathPrimitive['contours'], paint: PathPaint): PathPrimitive {
+  return { kind: 'path', contours: rings, isClosed: true, ...paint };
+}
+
+/** `radius` is in view mm. */
+export function createCircle(centre: Point2, radius: number, paint: PathPaint): PathPrimitive {
+  const ring = Array.from({ length: CIRCLE_SEGMENT_COUNT }, (_, index) =>
+    addScaled2(centre, createUnitVector((FULL_TURN * index) / CIRCLE_SEGMENT_COUNT), radius),
+  );
+  return createPolygon([ring], paint);
+}

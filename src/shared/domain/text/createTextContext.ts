@@ -1,0 +1,17 @@
+import type { TextContext, Translate } from '../display-list/TextContext';
+import { formatArea, formatLength, type UnitFormat } from '../units';
+import { measureText } from './fontMetrics';
+
+interface TextContextOptions {
+  readonly translate: Translate;
+  readonly format: UnitFormat;
+}
+
+export function createTextContext({ translate, format }: TextContextOptions): TextContext {
+  return {
+    translate,
+    formatLength: lengthMm => formatLength(lengthMm, format),
+    formatArea: areaMm2 => formatArea(areaMm2, format),
+    measureText,
+  };
+}

@@ -1,0 +1,3 @@
+export * from './createTextContext';
+export { FONT_METRICS, measureText } from './fontMetrics';
+export * from './layOutText';
