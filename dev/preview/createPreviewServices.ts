@@ -1,6 +1,7 @@
 import type { AppServices } from '#shared/services';
 import { browserDocumentPicker } from './adapters/browserDocumentPicker';
 import { browserFileStore } from './adapters/browserFileStore';
+import { browserHardwareInput } from './adapters/browserHardwareInput';
 import { browserShareSheet } from './adapters/browserShareSheet';
 
 export function createPreviewServices(): AppServices {
@@ -18,6 +19,7 @@ export function createPreviewServices(): AppServices {
     },
     documentPicker: browserDocumentPicker,
     fileStore: browserFileStore,
+    hardwareInput: browserHardwareInput,
     keyValueStore: {
       getItem: async key => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { FakeFileStore } from './FakeFileStore';
+import { FakeHardwareInput } from './FakeHardwareInput';
 
 export function createFakeServices(overrides = {}) {
   const storedValues = new Map();
@@ -15,6 +16,7 @@ export function createFakeServices(overrides = {}) {
       pickDirectory: jest.fn(async () => undefined),
     },
     fileStore: new FakeFileStore(),
+    hardwareInput: new FakeHardwareInput(),
     keyValueStore: {
       getItem: async key => storedValues.get(key) ?? null,
       setItem: async (key, value) => {

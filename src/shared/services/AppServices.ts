@@ -3,6 +3,7 @@ import type {
   DeviceInfo,
   DocumentPicker,
   FileStore,
+  HardwareInput,
   KeyValueStore,
   ShareSheet,
 } from '#shared/application/ports';
@@ -13,6 +14,7 @@ export interface AppServices {
   readonly deviceInfo: DeviceInfo;
   readonly documentPicker: DocumentPicker;
   readonly fileStore: FileStore;
+  readonly hardwareInput: HardwareInput;
   readonly keyValueStore: KeyValueStore;
   readonly shareSheet: ShareSheet;
 }
