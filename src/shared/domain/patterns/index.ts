@@ -1,1 +1,4 @@
+export * from './clipPolyline';
+export * from './createCutPatternLines';
+export * from './createSurfacePatternLines';
 export * from './patternNames';
