@@ -1,11 +1,17 @@
 import common from './common.json';
 import elements from './elements.json';
+import files from './files.json';
 import model from './model.json';
 import settings from './settings.json';
+import templates from './templates.json';
+import tools from './tools.json';
 
 export const cs = {
   common,
   elements,
+  files,
   model,
   settings,
+  templates,
+  tools,
 };

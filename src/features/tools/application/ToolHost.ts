@@ -1,0 +1,49 @@
+import type { Editor } from '#features/editor/application';
+import type { Category, Command, ElementOf, Id, RecordChange, View } from '#features/model/domain';
+import type { AppSettings } from '#features/settings/domain';
+import type { ViewContext } from '#features/views/domain';
+import type { TextContext } from '#shared/domain/display-list';
+import type { RuleError } from '#shared/domain/errors';
+import type { UnitFormat } from '#shared/domain/units';
+import type { ToolId, ToolModeId } from '../domain';
+
+/** Something that only the workspace can do. */
+export type WorkspaceRequest =
+  | { readonly type: 'openView'; readonly viewId: Id }
+  | { readonly type: 'setViewStyle'; readonly style: View['style'] }
+  /** The workspace asks, then runs `deleteRecords(ids)`. `hostedCount` is 0 for a view's marker. */
+  | { readonly type: 'confirmDelete'; readonly ids: readonly Id[]; readonly hostedCount: number }
+  | { readonly type: 'openThreeDView' }
+  | { readonly type: 'zoomToFit' }
+  | { readonly type: 'save' }
+  | { readonly type: 'showShortcuts' }
+  | { readonly type: 'showViewSettings' };
+
+export interface ToolEnvironment {
+  /** The zoom, as view mm per screen point. */
+  readonly mmPerPoint: number;
+  readonly settings: Pick<AppSettings, 'snapping' | 'disabledSnapKinds'>;
+  readonly format: UnitFormat;
+  readonly text: TextContext;
+}
+
+/** A committed command, which a later command can replace within the same undo step. */
+export interface Commit<Value = unknown> {
+  readonly value: Value;
+  readonly recordChanges: readonly RecordChange[];
+}
+
+/** What the session offers to a tool or an action. A tool restarts when the view changes. */
+export interface ToolHost {
+  readonly editor: Editor;
+  readonly view: ViewContext;
+  getEnvironment(): ToolEnvironment;
+  getModeId(): ToolModeId | null;
+  getDraft<C extends Category>(category: C): ElementOf<C>;
+  /** Returns undefined after reporting a refusal. `replacedCommit` is reverted first. */
+  commitCommand<Value>(command: Command<Value>, replacedCommit?: Commit): Commit<Value> | undefined;
+  reportRefusal(error: RuleError): void;
+  sendRequest(request: WorkspaceRequest): void;
+  /** With `templateId`, the tool's draft takes the type and options of that element. */
+  activateTool(toolId: ToolId, templateId?: Id): void;
+}

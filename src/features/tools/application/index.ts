@@ -1,0 +1,6 @@
+export * from './session/createToolSession';
+export { KEY_BINDINGS, type KeyBinding } from './session/keyBindings';
+export * from './session/ToolSession';
+export type { ToolTableEntry } from './Tool';
+export type { ToolEnvironment, WorkspaceRequest } from './ToolHost';
+export { listToolEntries, TOOL_TABLE } from './toolTable';

@@ -1,0 +1,187 @@
+import type { PointerInput } from '#features/canvas/domain';
+import type { Category, Command, Element, ElementOf, Id } from '#features/model/domain';
+import type { ViewContext } from '#features/views/domain';
+import { RuleError } from '#shared/domain/errors';
+import type { ActionId, ToolId, ToolModeId } from '../../domain';
+import { getWorkLevelId } from '../getWorkLevelId';
+import type { RunningTool, ToolEntry, ToolEvent, ToolMode, ToolPresentation } from '../Tool';
+import type { Commit, ToolEnvironment, ToolHost } from '../ToolHost';
+import { listToolEntries, SELECT_ENTRY } from '../toolTable';
+import { runCommit } from './commits';
+import { ContactTracker } from './ContactTracker';
+import { ToolDrafts, type DraftEdit } from './ToolDrafts';
+import type { ToolSessionOptions } from './ToolSession';
+
+/** Starts the active tool in the current view and mode, and is its `ToolHost`. */
+export class ToolRunner {
+  environment: ToolEnvironment;
+  view?: ViewContext;
+  activeEntry: ToolEntry = SELECT_ENTRY;
+  draft: Element | null = null;
+  private viewId?: Id;
+  private modeId?: ToolModeId;
+  private runningTool?: RunningTool;
+  private isCommitting = false;
+  private readonly drafts: ToolDrafts;
+  private readonly contacts = new ContactTracker();
+
+  constructor(private readonly options: ToolSessionOptions) {
+    this.environment = options.environment;
+    this.drafts = new ToolDrafts(options.editor.model);
+  }
+
+  getMode(): ToolMode | undefined {
+    const { modes = [] } = this.activeEntry.tool;
+    return modes.find(mode => mode.id === this.modeId) ?? modes[0];
+  }
+
+  getPresentation(): ToolPresentation {
+    const presentation = this.hasView() ? this.runningTool?.getPresentation() : undefined;
+    return presentation ?? { promptKey: 'tools:prompts.select' };
+  }
+
+  /** False also after the view was deleted, until the workspace opens another. */
+  hasView(): boolean {
+    return (
+      this.viewId !== undefined &&
+      this.options.editor.model.findRecord('views', this.viewId) !== undefined
+    );
+  }
+
+  setView(view: ViewContext): void {
+    const { id, kind } = view.getView();
+    if (id !== this.viewId) {
+      this.drafts.removeLevelEdits();
+    }
+    this.view = view;
+    this.viewId = id;
+    this.startTool(this.activeEntry.viewKinds.includes(kind) ? this.activeEntry : SELECT_ENTRY);
+  }
+
+  activateTool(id: ToolId | ActionId, templateId?: Id): void {
+    const { editor } = this.options;
+    const { view } = this;
+    const entry =
+      view && listToolEntries(view.getView().kind).find(candidate => candidate.id === id);
+    if (!entry) {
+      return;
+    }
+    if ('run' in entry) {
+      if (!entry.isSelectionRequired || editor.store.getState().selectedIds.length > 0) {
+        entry.run(this.createHost(view));
+      }
+      return;
+    }
+    if (templateId) {
+      this.drafts.copyOptions(entry.id, editor.model.getRecord('elements', templateId));
+    }
+    if (!entry.tool.shouldKeepSelection) {
+      editor.setSelection([]);
+    }
+    this.modeId = undefined;
+    this.startTool(entry);
+  }
+
+  setMode(modeId: ToolModeId): void {
+    const previousStarter = this.getMode()?.start;
+    this.modeId = modeId;
+    if (this.getMode()?.start === previousStarter) {
+      this.sendEvent({ type: 'modeChanged' });
+    } else {
+      this.startTool(this.activeEntry);
+    }
+  }
+
+  editDraft(edit: DraftEdit): void {
+    this.drafts.addEdit(this.activeEntry.id, edit);
+    this.updateDraft();
+  }
+
+  sendEvent(event: ToolEvent): void {
+    if (this.hasView()) {
+      this.runningTool?.sendEvent(event);
+    }
+  }
+
+  handlePointer(input: PointerInput): void {
+    const pointer = this.contacts.trackInput(input);
+    if (pointer) {
+      this.sendEvent({ type: input.phase, pointer });
+    }
+  }
+
+  dropContact(): void {
+    this.contacts.dropContact();
+  }
+
+  handleModelChange(): void {
+    if (!this.isCommitting && this.hasView()) {
+      this.updateDraft();
+      this.sendEvent({ type: 'modelChanged' });
+    }
+  }
+
+  private startTool(entry: ToolEntry): void {
+    this.activeEntry = entry;
+    this.contacts.dropContact();
+    this.runningTool =
+      this.view && (this.getMode()?.start ?? entry.tool.start)(this.createHost(this.view));
+    this.updateDraft();
+  }
+
+  private updateDraft(): void {
+    const { model } = this.options.editor;
+    const { id, tool } = this.activeEntry;
+    try {
+      const levelId = this.view && getWorkLevelId(this.view.getView(), model);
+      const defaultDraft =
+        levelId && tool.createDraft?.(model, levelId, this.environment.text.translate);
+      this.draft = defaultDraft ? this.drafts.applyEdits(id, defaultDraft) : null;
+    } catch (error) {
+      // A draft is refused when the project has no type of its category.
+      if (!(error instanceof RuleError)) {
+        throw error;
+      }
+      this.options.onRefusal(error);
+      this.startTool(SELECT_ENTRY);
+    }
+  }
+
+  private getDraft<C extends Category>(category: C): ElementOf<C> {
+    if (this.draft?.category !== category) {
+      throw new TypeError(`tool "${this.activeEntry.id}" has no draft of category "${category}"`);
+    }
+    return this.draft as ElementOf<C>;
+  }
+
+  private commitCommand<Value>(
+    command: Command<Value>,
+    replacedCommit?: Commit,
+  ): Commit<Value> | undefined {
+    this.isCommitting = true;
+    try {
+      const result = runCommit(this.options.editor, command, replacedCommit);
+      if (result.isSuccess) {
+        return result.value;
+      }
+      this.options.onRefusal(result.error);
+      return undefined;
+    } finally {
+      this.isCommitting = false;
+    }
+  }
+
+  private createHost(view: ViewContext): ToolHost {
+    return {
+      editor: this.options.editor,
+      view,
+      getEnvironment: () => this.environment,
+      getModeId: () => this.getMode()?.id ?? null,
+      getDraft: category => this.getDraft(category),
+      commitCommand: (command, replacedCommit) => this.commitCommand(command, replacedCommit),
+      reportRefusal: this.options.onRefusal,
+      sendRequest: this.options.onRequest,
+      activateTool: (toolId, templateId) => this.activateTool(toolId, templateId),
+    };
+  }
+}

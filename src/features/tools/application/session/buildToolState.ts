@@ -1,0 +1,48 @@
+import isEqual from 'fast-deep-equal';
+import type { EditorState } from '#features/editor/application';
+import type { Primitive } from '#shared/domain/display-list';
+import { drawDimension, separateLabels, type ValueEntry } from '../../domain';
+import type { ToolRunner } from './ToolRunner';
+import type { ToolState } from './ToolSession';
+
+interface ToolStateSources {
+  readonly runner: ToolRunner;
+  readonly editorState: EditorState;
+  readonly entry: ValueEntry | null;
+  readonly selectionHighlight: readonly Primitive[];
+}
+
+/** Fields that React renders keep their identity from `previous` while they are unchanged. */
+export function buildToolState(
+  { runner, editorState, entry, selectionHighlight }: ToolStateSources,
+  previous?: ToolState,
+): ToolState {
+  const presentation = runner.getPresentation();
+  const { overlay = [], values = [] } = presentation;
+  const { mmPerPoint } = runner.environment;
+  const { id, tool } = runner.activeEntry;
+  const dimensionLines = values.flatMap(({ dimension }) =>
+    dimension ? drawDimension(dimension, mmPerPoint) : [],
+  );
+  return {
+    toolId: id,
+    modeIds: reuseIfEqual(tool.modes?.map(mode => mode.id) ?? [], previous?.modeIds),
+    modeId: runner.getMode()?.id ?? null,
+    promptKey: presentation.promptKey,
+    canFinish: presentation.canFinish ?? false,
+    canUndo: presentation.canUndo || editorState.canUndo,
+    canRedo: presentation.canRedo || editorState.canRedo,
+    draft: runner.draft,
+    overlay: selectionHighlight.concat(dimensionLines, overlay),
+    values: reuseIfEqual(separateLabels(values, mmPerPoint), previous?.values),
+    entry,
+    previewCommand: presentation.previewCommand,
+  };
+}
+
+function reuseIfEqual<Item>(
+  items: readonly Item[],
+  previousItems?: readonly Item[],
+): readonly Item[] {
+  return previousItems && isEqual(items, previousItems) ? previousItems : items;
+}

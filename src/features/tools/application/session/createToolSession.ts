@@ -1,0 +1,139 @@
+import { createStore } from 'zustand/vanilla';
+import type { PointerInput } from '#features/canvas/domain';
+import type { Primitive } from '#shared/domain/display-list';
+import { drawOutline } from '../../domain';
+import { buildToolState } from './buildToolState';
+import { createKeyHandler } from './createKeyHandler';
+import { EntryController } from './EntryController';
+import { ToolRunner } from './ToolRunner';
+import type { ToolSession, ToolSessionOptions, ToolState } from './ToolSession';
+
+export function createToolSession(options: ToolSessionOptions): ToolSession {
+  const { editor } = options;
+  const runner: ToolRunner = new ToolRunner({
+    ...options,
+    onRefusal: error => (keypad.entry ? keypad.showRefusal(error) : options.onRefusal(error)),
+  });
+  const keypad = new EntryController(runner);
+  let selectionHighlight: readonly Primitive[] | undefined;
+  let updateDepth = 0;
+  const store = createStore<ToolState>(() => buildState());
+
+  function buildState(previous?: ToolState): ToolState {
+    const editorState = editor.store.getState();
+    const { view } = runner;
+    selectionHighlight ??=
+      view && runner.hasView()
+        ? editorState.selectedIds.flatMap(id => drawOutline(view.getRecordOutline(id)))
+        : [];
+    return buildToolState(
+      { runner, editorState, entry: keypad.entry, selectionHighlight },
+      previous,
+    );
+  }
+
+  /** Wraps `update` so that the store changes once, after the outermost update. */
+  function publishAfter<Arguments extends unknown[]>(
+    update: (...args: Arguments) => void,
+  ): (...args: Arguments) => void {
+    return (...args) => {
+      updateDepth++;
+      try {
+        update(...args);
+      } finally {
+        updateDepth--;
+      }
+      if (updateDepth === 0) {
+        store.setState(buildState, true);
+      }
+    };
+  }
+
+  function closeEntryBefore<Arguments extends unknown[]>(
+    update: (...args: Arguments) => void,
+  ): (...args: Arguments) => void {
+    return publishAfter((...args) => {
+      keypad.closeEntry();
+      update(...args);
+    });
+  }
+
+  /** While a value is typed the preview stands still, and a contact only ends the entry. */
+  function handlePointer(input: PointerInput): void {
+    runner.environment = { ...runner.environment, mmPerPoint: input.mmPerPoint };
+    if (!keypad.entry) {
+      runner.handlePointer(input);
+    } else if (input.phase === 'down' && keypad.entry.text === '') {
+      keypad.closeEntry();
+    } else if (input.phase === 'down') {
+      keypad.confirmEntry();
+    } else if (input.phase === 'up' || input.phase === 'interrupt') {
+      runner.dropContact();
+    }
+  }
+
+  function cancel(): void {
+    if (keypad.entry) {
+      keypad.closeEntry();
+    } else if (runner.getPresentation().canCancel) {
+      runner.dropContact();
+      runner.sendEvent({ type: 'cancel' });
+    } else {
+      runner.activateTool('select');
+    }
+  }
+
+  const refreshOverlay = publishAfter(() => {
+    selectionHighlight = undefined;
+  });
+
+  const dispose = editor.store.subscribe(
+    publishAfter((state, previous) => {
+      refreshOverlay();
+      if (state.document !== previous.document) {
+        runner.handleModelChange();
+      }
+      if (state.selectedIds !== previous.selectedIds) {
+        runner.sendEvent({ type: 'selectionChanged' });
+      }
+    }),
+  );
+
+  const session: Omit<ToolSession, 'handleKey'> = {
+    store,
+    activateTool: closeEntryBefore(id => runner.activateTool(id)),
+    setMode: closeEntryBefore(modeId => runner.setMode(modeId)),
+    setDraftType: publishAfter(typeId => runner.editDraft({ kind: 'type', typeId })),
+    setDraftParameter: publishAfter((key, value) =>
+      runner.editDraft({ kind: 'parameter', key, value }),
+    ),
+    handlePointer: publishAfter(handlePointer),
+    openEntry: publishAfter(valueKey => keypad.openEntry(valueKey)),
+    setEntryText: publishAfter(text => keypad.setText(text)),
+    confirmEntry: publishAfter(() => keypad.confirmEntry()),
+    advanceEntry: publishAfter(() => keypad.advanceEntry()),
+    cancel: publishAfter(cancel),
+    finish: closeEntryBefore(() => {
+      if (runner.getPresentation().canFinish) {
+        runner.sendEvent({ type: 'complete' });
+      }
+    }),
+    undo: closeEntryBefore(() =>
+      runner.getPresentation().canUndo ? runner.sendEvent({ type: 'undo' }) : editor.undo(),
+    ),
+    redo: closeEntryBefore(() =>
+      runner.getPresentation().canRedo ? runner.sendEvent({ type: 'redo' }) : editor.redo(),
+    ),
+    setView: closeEntryBefore(view => {
+      runner.setView(view);
+      refreshOverlay();
+    }),
+    setEnvironment: publishAfter(changes => {
+      runner.environment = { ...runner.environment, ...changes };
+    }),
+    refreshOverlay,
+    dispose,
+  };
+  const requestSave = (): void => options.onRequest({ type: 'save' });
+  return { ...session, handleKey: createKeyHandler({ ...session, requestSave }) };
+}

@@ -1,0 +1,13 @@
+import { deleteRecords, listHostedIds } from '#features/editor/application';
+import type { ToolHost } from '../ToolHost';
+
+/** Asks first if more would be lost than the selection shows: hosted elements or a whole view. */
+export function deleteSelection({ editor, commitCommand, sendRequest }: ToolHost): void {
+  const ids = editor.store.getState().selectedIds;
+  const hostedCount = listHostedIds(editor, ids).length;
+  if (hostedCount > 0 || ids.some(id => editor.model.findRecord('views', id))) {
+    sendRequest({ type: 'confirmDelete', ids, hostedCount });
+  } else {
+    commitCommand(deleteRecords(ids));
+  }
+}
