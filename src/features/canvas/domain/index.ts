@@ -1,1 +1,11 @@
+export * from './createFittedShapes';
+export * from './createScreenColourResolver';
+export * from './floatingPlacement';
+export * from './gestures/GestureEffect';
+export * from './gestures/GestureState';
+export * from './gestures/gestureTransitions';
+export { createWheelStep, WHEEL_DELTA_PER_DOUBLING } from './gestures/pointerMovement';
+export * from './getLineScale';
 export * from './PointerInput';
+export * from './Rasterizer';
+export * from './Viewport';

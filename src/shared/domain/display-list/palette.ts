@@ -1,7 +1,7 @@
 import type { Colour, ColourRole, HexColour } from './paint';
 
-/** Returns the `#RRGGBB` value that an output uses for `colour`. */
-export type ColourResolver = (colour: Colour) => string;
+/** Returns the `#RRGGBB` value that an output uses for `colour`. Text is a `line`. */
+export type ColourResolver = (colour: Colour, usage: 'fill' | 'line') => string;
 
 const PRINT_COLOURS: Record<ColourRole, HexColour> = {
   ink: '#000000',

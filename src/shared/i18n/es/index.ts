@@ -1,3 +1,4 @@
+import canvas from './canvas.json';
 import common from './common.json';
 import elements from './elements.json';
 import files from './files.json';
@@ -7,6 +8,7 @@ import templates from './templates.json';
 import tools from './tools.json';
 
 export const es = {
+  canvas,
   common,
   elements,
   files,

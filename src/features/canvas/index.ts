@@ -1,0 +1,7 @@
+export * from './components/CanvasAnchor';
+export * from './components/DisplayListPicture';
+export * from './components/DrawingCanvas';
+export * from './hooks/useLayoutSize';
+export * from './hooks/usePointerGestures';
+export * from './hooks/useTextContext';
+export { createRasterizer } from './infrastructure';
