@@ -1,15 +1,25 @@
-import type { Id, ModelReader, PlanView, SpatialDefinition } from '#features/model/domain';
+import type {
+  Id,
+  LayerFunction,
+  ModelReader,
+  PlanView,
+  SpatialDefinition,
+} from '#features/model/domain';
 import type { Primitive, TextContext } from '#shared/domain/display-list';
 import type { Bounds3, Curve, Region, Solid } from '#shared/domain/geometry';
 
 export interface ElementSolid {
   readonly solid: Solid;
   readonly materialId: Id;
+  /** True for a mesh that encloses no volume, so that both sides of its faces are visible. */
+  readonly isOpen?: boolean;
   /** True if plans draw the element's symbol instead of this solid, as for a door leaf. */
   readonly isReplacedByPlanSymbol?: boolean;
   /** Present for a layer of a wall or slab, so that its cut pattern can follow the layer. */
   readonly layer?: {
     readonly thickness: number;
+    /** Decides which of two overlapping layers a drawing shows. The default is `structure`. */
+    readonly function?: LayerFunction;
     /** In plan; absent for a slab. */
     readonly centreLine?: Curve;
   };

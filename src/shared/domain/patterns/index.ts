@@ -2,3 +2,4 @@ export * from './clipPolyline';
 export * from './createCutPatternLines';
 export * from './createSurfacePatternLines';
 export * from './patternNames';
+export * from './findLayerBand';
