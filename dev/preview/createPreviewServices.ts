@@ -3,6 +3,7 @@ import { browserDocumentPicker } from './adapters/browserDocumentPicker';
 import { browserFileStore } from './adapters/browserFileStore';
 import { browserHardwareInput } from './adapters/browserHardwareInput';
 import { browserShareSheet } from './adapters/browserShareSheet';
+import { browserSceneRenderer } from './adapters/filament/browserSceneRenderer';
 
 export function createPreviewServices(): AppServices {
   return {
@@ -24,6 +25,7 @@ export function createPreviewServices(): AppServices {
       getItem: async key => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),
     },
+    sceneRenderer: browserSceneRenderer,
     shareSheet: browserShareSheet,
   };
 }

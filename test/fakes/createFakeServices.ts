@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeHardwareInput } from './FakeHardwareInput';
+import { FakeSceneRenderer } from './FakeSceneRenderer';
 
 export function createFakeServices(overrides = {}) {
   const storedValues = new Map();
@@ -23,6 +24,7 @@ export function createFakeServices(overrides = {}) {
         storedValues.set(key, value);
       },
     },
+    sceneRenderer: new FakeSceneRenderer(),
     shareSheet: { shareFile: jest.fn(async () => true), saveFile: jest.fn(async () => true) },
     ...overrides,
   };

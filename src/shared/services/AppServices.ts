@@ -7,6 +7,7 @@ import type {
   KeyValueStore,
   ShareSheet,
 } from '#shared/application/ports';
+import type { SceneRenderer } from './SceneRenderer';
 
 /** The adapters that an entry point passes to `App`. */
 export interface AppServices {
@@ -16,5 +17,6 @@ export interface AppServices {
   readonly fileStore: FileStore;
   readonly hardwareInput: HardwareInput;
   readonly keyValueStore: KeyValueStore;
+  readonly sceneRenderer: SceneRenderer;
   readonly shareSheet: ShareSheet;
 }

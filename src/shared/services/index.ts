@@ -1,3 +1,4 @@
 export * from './AppServices';
 export * from './routes';
+export * from './SceneRenderer';
 export * from './ServicesContext';

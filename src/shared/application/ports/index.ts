@@ -4,4 +4,5 @@ export * from './DocumentPicker';
 export * from './FileStore';
 export * from './HardwareInput';
 export * from './KeyValueStore';
+export * from './SceneSurface';
 export * from './ShareSheet';
