@@ -1,37 +1,36 @@
-import { runInBatches, type Job } from '#shared/domain/job';
+import { runInBatches, scaleProgress, type Job } from '#shared/domain/job';
 import type { DefinitionTable } from './definition';
-import { RecordReader, type Document } from './document';
+import { RecordReader, visitReferences, type Document } from './document';
 import { calculateElementExtent, ElementIndex } from './indexes/ElementIndex';
 import { ReferenceIndex } from './indexes/ReferenceIndex';
+import { validateReference } from './indexes/validateReference';
 import { Model } from './Model';
-import { createModelError } from './modelErrors';
-import { TABLE_NAMES, type Id } from './schema';
+import { visitRecords } from './visitRecords';
 
 /** Indexes `document`. Throws a `RuleError` if a record refers to one that does not exist. */
 export function* loadModel(document: Document, definitions: DefinitionTable): Job<Model> {
+  const references = yield* scaleProgress(indexReferences(document), 0, 0.4);
+  const elements = yield* scaleProgress(indexElements(document, definitions), 0.4, 1);
+  return new Model(document, definitions, { references, elements });
+}
+
+function* indexReferences(document: Document): Job<ReferenceIndex> {
   const records = new RecordReader(document);
-  const references = yield* indexReferences(records);
+  const references = new ReferenceIndex();
+  yield* visitRecords(document, ({ table, record }) => {
+    visitReferences(table, record, (id, fieldName) => {
+      validateReference(records, fieldName, id);
+      references.addReference(record.id, id);
+    });
+  });
+  return references;
+}
+
+function* indexElements(document: Document, definitions: DefinitionTable): Job<ElementIndex> {
+  const records = new RecordReader(document);
   const elements = new ElementIndex();
   yield* runInBatches(records.listRecords('elements'), element => {
     elements.replaceExtent(element.id, calculateElementExtent(element, definitions, records));
   });
-  return new Model(document, definitions, { references, elements });
-}
-
-function* indexReferences(records: RecordReader): Job<ReferenceIndex> {
-  const references = new ReferenceIndex();
-  const referencedIds = new Set<Id>();
-  for (const table of TABLE_NAMES) {
-    yield* runInBatches(records.listRecords(table), record => {
-      references
-        .applyChange({ table, id: record.id, after: record })
-        .forEach(id => referencedIds.add(id));
-    });
-  }
-  yield* runInBatches(Array.from(referencedIds), id => {
-    if (!records.locateRecord(id)) {
-      throw createModelError('danglingReference', `referenced record "${id}" does not exist`);
-    }
-  });
-  return references;
+  return elements;
 }

@@ -1,2 +1,3 @@
 export * from './Job';
 export * from './runInBatches';
+export * from './scaleProgress';

@@ -1,19 +1,25 @@
 import canvas from './canvas.json';
 import common from './common.json';
+import datums from './datums.json';
 import elements from './elements.json';
 import files from './files.json';
 import model from './model.json';
+import projects from './projects.json';
 import settings from './settings.json';
 import templates from './templates.json';
 import tools from './tools.json';
+import views from './views.json';
 
 export const de = {
   canvas,
   common,
+  datums,
   elements,
   files,
   model,
+  projects,
   settings,
   templates,
   tools,
+  views,
 };

@@ -6,6 +6,10 @@ import type { Id } from '../schema';
 export class ReferenceIndex {
   private readonly dependentIds = new MultiMap<Id, Id>();
 
+  addReference(dependentId: Id, referencedId: Id): void {
+    this.dependentIds.add(referencedId, dependentId);
+  }
+
   listDependentIds(id: Id): Id[] {
     return this.dependentIds.get(id);
   }

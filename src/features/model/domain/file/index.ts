@@ -1,0 +1,5 @@
+export { findRevisionId } from './fileHeader';
+export * from './loadProjectFile';
+export * from './parseProjectFile';
+export * from './ProjectRevision';
+export * from './serializeProjectFile';
