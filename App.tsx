@@ -1,3 +1,4 @@
+import { ProjectsProvider } from '#features/projects';
 import type { AppServices } from '#shared/services';
 import { ErrorBoundary, ToastHost } from '#shared/ui';
 import { RootNavigator } from './src/app/navigation/RootNavigator';
@@ -6,9 +7,11 @@ import { AppProviders } from './src/app/providers/AppProviders';
 export function App({ services }: { services: AppServices }): React.JSX.Element {
   return (
     <AppProviders services={services}>
-      <ErrorBoundary>
-        <RootNavigator />
-      </ErrorBoundary>
+      <ProjectsProvider>
+        <ErrorBoundary>
+          <RootNavigator />
+        </ErrorBoundary>
+      </ProjectsProvider>
       <ToastHost />
     </AppProviders>
   );

@@ -8,6 +8,8 @@ export class FakeFileStore {
   writtenPaths = [];
   readErrorCode = undefined;
   writeErrorCode = undefined;
+  /** The space for the temporary file of a write. */
+  freeByteCount = Infinity;
 
   async read(path) {
     if (this.readErrorCode || !this.files.has(path)) {
@@ -16,9 +18,23 @@ export class FakeFileStore {
     return this.files.get(path);
   }
 
+  async readPrefix(path, byteCount) {
+    return Buffer.from(await this.read(path)).toString('utf8', 0, byteCount);
+  }
+
   async write(path, text) {
+    if (!this.files.has(path)) {
+      throw createFileError('fileMissing', `cannot replace "${path}"`);
+    }
+    this.storeFile(path, text);
+  }
+
+  storeFile(path, text) {
     if (this.writeErrorCode) {
       throw createFileError(this.writeErrorCode, `cannot write "${path}"`);
+    }
+    if (Buffer.byteLength(text) > this.freeByteCount) {
+      throw createFileError('diskFull', `the write failed after ${this.freeByteCount} bytes`);
     }
     this.files.set(path, text);
     this.writtenPaths.push(path);
@@ -29,7 +45,7 @@ export class FakeFileStore {
     if (this.files.has(path)) {
       throw createFileError('writeFailed', `"${path}" already exists`);
     }
-    await this.write(path, text);
+    this.storeFile(path, text);
     return { path, name };
   }
 

@@ -24,11 +24,16 @@ async function getFileHandle(
   return (await getDirectoryHandle(directoryName)).getFileHandle(fileName, options);
 }
 
+async function getFile(path: FilePath): Promise<File> {
+  try {
+    return await (await getFileHandle(path)).getFile();
+  } catch (error) {
+    throw convertError(error as Error, 'fileUnreadable');
+  }
+}
+
 async function readFile(path: FilePath): Promise<string> {
-  const handle = await getFileHandle(path).catch(error =>
-    Promise.reject(convertError(error, 'fileUnreadable')),
-  );
-  const file = await handle.getFile();
+  const file = await getFile(path);
   if (file.size > MAXIMUM_FILE_SIZE_BYTES) {
     throw createFileError('fileTooLarge', `"${path}" has ${file.size} bytes`);
   }
@@ -58,6 +63,7 @@ export const browserFileStore: FileStore = {
   documentsDirectory: 'Documents',
   privateDirectory: 'Private',
   read: readFile,
+  readPrefix: async (path, byteCount) => (await getFile(path)).slice(0, byteCount).text(),
   write: writeFile,
   exists: hasFile,
   create: async (directory, name, text) => {

@@ -1,6 +1,9 @@
 import { createRuleErrorFactory } from '#shared/domain/errors';
 
-/** An opaque location that stays valid after a relaunch. Only the adapter interprets it. */
+/**
+ * An opaque location that stays valid after a relaunch. Only the adapter interprets it. A file has
+ * the same path whether it was created, listed or picked, so paths can be compared.
+ */
 export type FilePath = string;
 
 export interface FileEntry {
@@ -10,6 +13,7 @@ export interface FileEntry {
 }
 
 export type FileErrorCode =
+  | 'fileChanged'
   | 'fileMissing'
   | 'fileUnreadable'
   | 'fileTooLarge'
@@ -29,7 +33,12 @@ export interface FileStore {
   readonly privateDirectory: FilePath;
   /** Reads UTF-8 text. A file above `MAXIMUM_FILE_SIZE_BYTES` is refused before it is read. */
   read(path: FilePath): Promise<string>;
-  /** Replaces the file through a temporary file, so a failure leaves the old content intact. */
+  /** Reads at most the first `byteCount` bytes. Only their ASCII characters must be correct. */
+  readPrefix(path: FilePath, byteCount: number): Promise<string>;
+  /**
+   * Replaces an existing file through a temporary file, so a failure leaves the old content intact.
+   * It also runs while the app moves to the background, so it must not wait for a timer.
+   */
   write(path: FilePath, text: string): Promise<void>;
   /** Writes a new file in `directory`. It never replaces an existing file. */
   create(directory: FilePath, fileName: string, text: string): Promise<FileEntry>;

@@ -1,0 +1,48 @@
+import { startJob, type JobOptions, type JobOutcome } from '#shared/application/jobs';
+import { completeJob, type Job } from '#shared/domain/job';
+
+export class JobCancelledError extends Error {}
+
+/** Runs the jobs of one use case, one at a time, under the control of its caller. */
+export class JobRunner {
+  private mode: 'sliced' | 'uninterrupted' | 'cancelled' = 'sliced';
+  private stopSlices?: () => void;
+
+  constructor(private readonly options: JobOptions = {}) {}
+
+  /** Rejects with a `JobCancelledError` after `cancel`. */
+  async run<Result>(job: Job<Result>): Promise<Result> {
+    if (this.mode === 'sliced') {
+      const outcome = await this.runSlices(job);
+      if (!outcome.isCancelled) {
+        return outcome.value;
+      }
+    }
+    if (this.mode === 'cancelled') {
+      throw new JobCancelledError('the job runner was cancelled');
+    }
+    return completeJob(job);
+  }
+
+  cancel(): void {
+    this.mode = 'cancelled';
+    this.stopSlices?.();
+  }
+
+  /** Completes the current job and all later ones without waiting for a timer. */
+  disableSlicing(): void {
+    this.mode = 'uninterrupted';
+    this.stopSlices?.();
+  }
+
+  private runSlices<Result>(job: Job<Result>): Promise<JobOutcome<Result>> {
+    return new Promise((resolve, reject) => {
+      const runningJob = startJob(job, this.options);
+      runningJob.outcome.then(resolve, reject);
+      this.stopSlices = () => {
+        runningJob.cancel();
+        resolve({ isCancelled: true });
+      };
+    });
+  }
+}

@@ -1,0 +1,18 @@
+import type { Id } from '#features/model/domain';
+import type { FileStore } from '#shared/application/ports';
+import type { JobRunner } from './JobRunner';
+import type { RecentProjectStore } from './RecentProjectStore';
+
+export interface ProjectServices {
+  readonly fileStore: FileStore;
+  readonly recentProjects: RecentProjectStore;
+  readonly createId: () => Id;
+  readonly createProjectId: () => string;
+  /** Returns an ISO 8601 time in UTC. */
+  readonly getCurrentTime: () => string;
+}
+
+/** The services and the job runner of one call of a use case. */
+export interface ProjectTaskContext extends ProjectServices {
+  readonly jobRunner: JobRunner;
+}

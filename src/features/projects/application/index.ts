@@ -1,0 +1,7 @@
+export * from './createProject';
+export * from './JobRunner';
+export * from './openProject';
+export * from './ProjectServices';
+export * from './ProjectSession';
+export * from './recentProjectActions';
+export * from './RecentProjectStore';

@@ -1,0 +1,79 @@
+import {
+  createDocument,
+  findRevisionId,
+  RecordReader,
+  serializeProjectFile,
+} from '#features/model/domain';
+import type { Document, Project } from '#features/model/domain';
+import { createFileError, type FileEntry, type FilePath } from '#shared/application/ports';
+import { createProjectFileName } from '../domain';
+import type { ProjectTaskContext } from './ProjectServices';
+
+/** Includes the `revisionId`, also if another program moved it to the end of the header. */
+const HEADER_PREFIX_BYTE_COUNT = 16_384;
+
+/** The revision of a file that was last read or written. */
+export interface FileRevision {
+  readonly file: FileEntry;
+  readonly revisionId: string;
+  readonly modifiedAt: string;
+}
+
+interface SerializedRevision {
+  readonly text: string;
+  readonly revisionId: string;
+  readonly project: Project;
+}
+
+export function updateProjectRecord(document: Document, changes: Partial<Project>): Document {
+  const record = { ...new RecordReader(document).getProject(), ...changes };
+  return createDocument([{ table: 'project', record }], {
+    ...document,
+    project: document.project.clear(),
+  });
+}
+
+/** Writes `document` to a new file that is named after the project. */
+export async function createProjectFile(
+  document: Document,
+  directory: FilePath,
+  context: ProjectTaskContext,
+): Promise<FileRevision> {
+  const { text, revisionId, project } = await serializeRevision(document, context);
+  const existingFileNames = (await context.fileStore.list(directory)).map(({ name }) => name);
+  const fileName = createProjectFileName(project.name, existingFileNames);
+  const file = await context.fileStore.create(directory, fileName, text);
+  await context.recentProjects.recordUse(file, project, directory);
+  return { file, revisionId, modifiedAt: project.modifiedAt };
+}
+
+/** Refuses if the file no longer holds the revision `expected`. */
+export async function replaceProjectFile(
+  document: Document,
+  expected: Pick<FileRevision, 'file' | 'revisionId'>,
+  context: ProjectTaskContext,
+): Promise<FileRevision> {
+  const { file } = expected;
+  const { text, revisionId, project } = await serializeRevision(document, context);
+  const prefix = await context.fileStore.readPrefix(file.path, HEADER_PREFIX_BYTE_COUNT);
+  const storedRevisionId = findRevisionId(prefix);
+  if (storedRevisionId !== expected.revisionId) {
+    throw createFileError(
+      'fileChanged',
+      `"${file.name}" has revisionId "${storedRevisionId}", expected "${expected.revisionId}"`,
+    );
+  }
+  await context.fileStore.write(file.path, text);
+  await context.recentProjects.recordUse(file, project);
+  return { file, revisionId, modifiedAt: project.modifiedAt };
+}
+
+async function serializeRevision(
+  source: Document,
+  context: ProjectTaskContext,
+): Promise<SerializedRevision> {
+  const document = updateProjectRecord(source, { modifiedAt: context.getCurrentTime() });
+  const revisionId = context.createId();
+  const text = await context.jobRunner.run(serializeProjectFile({ document, revisionId }));
+  return { text, revisionId, project: new RecordReader(document).getProject() };
+}

@@ -1,0 +1,23 @@
+import { nanoid } from 'nanoid';
+import { useMemo, useState, type PropsWithChildren } from 'react';
+import { v4 as createUuid } from 'uuid';
+import { useServices } from '#shared/services';
+import { RecentProjectStore, type ProjectServices, type ProjectSession } from '../application';
+import { ProjectsContext } from '../hooks/ProjectsContext';
+
+/** 72 random bits. On Hermes a table lookup is 5 times faster than with nanoid's default of 21. */
+const ID_LENGTH = 12;
+
+export function ProjectsProvider({ children }: PropsWithChildren): React.JSX.Element {
+  const { fileStore, keyValueStore } = useServices();
+  const [session, setSession] = useState<ProjectSession>();
+  const [services] = useState<ProjectServices>(() => ({
+    fileStore,
+    recentProjects: new RecentProjectStore(keyValueStore),
+    createId: () => nanoid(ID_LENGTH),
+    createProjectId: () => createUuid(),
+    getCurrentTime: () => new Date().toISOString(),
+  }));
+  const value = useMemo(() => ({ services, session, setSession }), [services, session]);
+  return <ProjectsContext value={value}>{children}</ProjectsContext>;
+}

@@ -1,0 +1,2 @@
+export * from './createTemplateDocument';
+export { selectTemplateUnits, TEMPLATE_IDS, type TemplateId } from './projectTemplates';

@@ -1,0 +1,4 @@
+export * from './components/ProjectSessionGuard';
+export * from './components/ProjectsProvider';
+export * from './components/SaveStatus';
+export { useProjectSession } from './hooks/ProjectsContext';
