@@ -1,3 +1,8 @@
+import {
+  createFillingFamily,
+  createFillingType,
+  FILLING_BUILDER_NAMES,
+} from '#features/elements/domain';
 import { createDocument } from '#features/model/domain';
 import { createPlanView } from '#features/views/domain';
 
@@ -33,6 +38,20 @@ export function createLayeredType(id, category, layers) {
   };
 }
 
+const FAMILIES = FILLING_BUILDER_NAMES.map(builderName =>
+  createFillingFamily({ id: builderName, name: builderName, builderName }),
+);
+
+function createTestFillingType(id, familyId, params = {}) {
+  return createFillingType({
+    id,
+    name: id,
+    family: FAMILIES.find(family => family.id === familyId),
+    params,
+    materialIds: { frame: 'paint', leaf: 'timber', glass: 'glass', hardware: 'steel' },
+  });
+}
+
 const RECORDS = {
   project: [
     {
@@ -50,8 +69,8 @@ const RECORDS = {
   ],
   phases: [{ id: 'phase-new', name: 'New construction', order: 0 }],
   levels: [
-    { id: 'level-1', name: 'Level 1', elevation: 0, order: 0 },
-    { id: 'level-2', name: 'Level 2', elevation: 3000, order: 1 },
+    { id: 'level-1', name: 'Level 1', elevation: 0, order: 0, pinned: false },
+    { id: 'level-2', name: 'Level 2', elevation: 3000, order: 1, pinned: false },
   ],
   materials: [
     createMaterial('concrete', { cutPattern: 'concrete' }),
@@ -65,7 +84,10 @@ const RECORDS = {
     createMaterial('plaster'),
     createMaterial('timber', { cutPattern: 'timber', colour: '#8A6240' }),
     createMaterial('glass', { colour: '#BFD9EA', opacity: 0.35 }),
+    createMaterial('paint', { colour: '#F4F4F2' }),
+    createMaterial('steel', { cutPattern: 'steel', colour: '#9CA3AF' }),
   ],
+  families: FAMILIES,
   elementTypes: [
     createLayeredType('wall-100', 'wall', [['concrete', 100]]),
     createLayeredType('wall-200', 'wall', [['concrete', 200]]),
@@ -77,6 +99,13 @@ const RECORDS = {
     ]),
     createLayeredType('floor-200', 'floor', [['concrete', 200]]),
     createLayeredType('ceiling-20', 'ceiling', [['plaster', 20, 'finish']]),
+    createTestFillingType('door-900', 'singleDoor'),
+    createTestFillingType('door-double', 'doubleDoor', { width: 1600 }),
+    createTestFillingType('door-double-glazed', 'doubleGlazedDoor', { width: 1600 }),
+    createTestFillingType('door-glazed', 'glazedDoor'),
+    createTestFillingType('window-1200', 'casementWindow'),
+    createTestFillingType('window-double', 'doubleCasementWindow', { width: 2000 }),
+    createTestFillingType('window-fixed', 'fixedWindow'),
   ],
   views: [1, 2].map(number =>
     createPlanView({

@@ -5,7 +5,9 @@ export const levelSchema = z.object({
   id: idSchema,
   name: z.string(),
   elevation: lengthSchema,
+  /** The position in lists. It does not affect geometry. */
   order: z.int(),
+  pinned: z.boolean(),
 });
 export type Level = z.infer<typeof levelSchema>;
 
@@ -14,10 +16,14 @@ export const gridSchema = z.object({
   name: z.string(),
   start: point2Schema,
   end: point2Schema,
+  /** The ends that have a bubble in plans. */
+  bubbles: z.enum(['topLeft', 'bottomRight', 'both']),
   pinned: z.boolean(),
 });
 export type Grid = z.infer<typeof gridSchema>;
 
 /** The vertical plane through `start` and `end`. */
-export const referencePlaneSchema = gridSchema.extend({ start: point3Schema, end: point3Schema });
+export const referencePlaneSchema = gridSchema
+  .omit({ bubbles: true })
+  .extend({ start: point3Schema, end: point3Schema });
 export type ReferencePlane = z.infer<typeof referencePlaneSchema>;

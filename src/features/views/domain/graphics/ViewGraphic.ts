@@ -6,6 +6,7 @@ import type { RecordOutline, SnapCandidate } from '../ViewContext';
 /** What a view shows of a record that has no solids, in view coordinates. */
 export interface ViewGraphic {
   readonly recordId: Id;
+  readonly paintOrder: number;
   /** They already allow for the crop box, and heads and bubbles lie outside it. */
   readonly primitives: readonly Primitive[];
   /** Picks and highlights the record. */

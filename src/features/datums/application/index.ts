@@ -1,0 +1,4 @@
+export * from './copyLevel';
+export * from './createLevel';
+export * from './createReferencePlane';
+export * from './gridCommands';

@@ -1,0 +1,68 @@
+import type { Draft } from 'immer';
+import type {
+  Grid,
+  Handle,
+  ModelReader,
+  RecordDefinition,
+  ReferencePlane,
+} from '#features/model/domain';
+import { isPlanFrame } from '#features/views/domain';
+import { createRuleErrorFactory } from '#shared/domain/errors';
+import { getDirection2, getDistance2, transformCurve } from '#shared/domain/geometry';
+import type { Curve, Frame3 } from '#shared/domain/geometry';
+
+/** A vertical plane, which a plan shows as a line. */
+type DatumLine = Grid | ReferencePlane;
+
+const MINIMUM_LENGTH_MM = 10;
+
+const createDatumError = createRuleErrorFactory<'lineTooShort'>('datums');
+
+export function getDatumCurve({ start, end }: DatumLine): Curve {
+  return { start: { x: start.x, y: start.y }, end: { x: end.x, y: end.y } };
+}
+
+function setDatumCurve(draft: Draft<DatumLine>, { start, end }: Curve): void {
+  draft.start = { ...draft.start, x: start.x, y: start.y };
+  draft.end = { ...draft.end, x: end.x, y: end.y };
+}
+
+export function validateDatumLength({ id, start, end }: DatumLine): void {
+  const length = getDistance2(start, end);
+  if (length < MINIMUM_LENGTH_MM) {
+    throw createDatumError(
+      'lineTooShort',
+      `length of datum "${id}" must be at least ${MINIMUM_LENGTH_MM}, received ${length}`,
+      { minimum: { lengthMm: MINIMUM_LENGTH_MM } },
+    );
+  }
+}
+
+/** The ends slide along the line, so that a drag cannot skew a datum. */
+function getEndHandles<Datum extends DatumLine>(
+  datum: Datum,
+  _model: ModelReader,
+  frame: Frame3,
+): Handle<Datum>[] {
+  if (!isPlanFrame(frame)) {
+    return [];
+  }
+  const curve = getDatumCurve(datum);
+  return (['start', 'end'] as const).map(key => ({
+    key,
+    kind: 'point',
+    position: { ...curve[key], z: frame.origin.z },
+    direction: { ...getDirection2(curve.start, curve.end), z: 0 },
+    moveTo: (draft, position) => setDatumCurve(draft, { ...curve, [key]: position }),
+  }));
+}
+
+/** The behaviour that grids and reference planes share. */
+export const datumLineDefinition = {
+  getCurve: getDatumCurve,
+  setCurve: setDatumCurve,
+  getPinnedPoints: ({ start, end }) => [start, end],
+  getReferences: datum => [{ feature: 'line', kind: 'datum', curve: getDatumCurve(datum) }],
+  getHandles: getEndHandles,
+  transform: (draft, { plan }) => setDatumCurve(draft, transformCurve(plan, getDatumCurve(draft))),
+} satisfies Partial<RecordDefinition<DatumLine>>;

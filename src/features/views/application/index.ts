@@ -1,0 +1,5 @@
+export { createLevelPlan } from '../domain';
+export * from './createElevation';
+export * from './createSection';
+export * from './viewCommands';
+export * from './visibilityCommands';

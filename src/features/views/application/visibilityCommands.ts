@@ -1,0 +1,41 @@
+import type { Category, Command, Id } from '#features/model/domain';
+
+/** Ids of records that are not elements are ignored, so a whole selection can be passed. */
+export function hideElements({
+  viewId,
+  elementIds,
+}: {
+  viewId: Id;
+  elementIds: readonly Id[];
+}): Command {
+  return ({ model, putRecord }) => {
+    const view = model.getRecord('views', viewId);
+    const addedIds = elementIds.filter(id => model.findRecord('elements', id));
+    const hiddenElementIds = Array.from(new Set([...view.hiddenElementIds, ...addedIds]));
+    putRecord('views', { ...view, hiddenElementIds });
+  };
+}
+
+export function hideCategories({
+  viewId,
+  categories,
+}: {
+  viewId: Id;
+  categories: readonly Category[];
+}): Command {
+  return ({ model, putRecord }) => {
+    const view = model.getRecord('views', viewId);
+    const hiddenCategories = Array.from(new Set([...view.hiddenCategories, ...categories]));
+    putRecord('views', { ...view, hiddenCategories });
+  };
+}
+
+export function unhideAll(viewId: Id): Command {
+  return ({ model, putRecord }) => {
+    putRecord('views', {
+      ...model.getRecord('views', viewId),
+      hiddenElementIds: [],
+      hiddenCategories: [],
+    });
+  };
+}

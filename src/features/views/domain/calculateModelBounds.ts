@@ -1,0 +1,32 @@
+import { getElementDefinition } from '#features/elements/domain';
+import type { ModelReader } from '#features/model/domain';
+import {
+  calculateBounds3,
+  convertToLocalPoint,
+  getBoundsCorners,
+  INFINITE_BOUNDS,
+  mergeBounds3,
+} from '#shared/domain/geometry';
+import type { Bounds3, Frame3 } from '#shared/domain/geometry';
+
+const EMPTY_MODEL_BOUNDS = { minX: 0, minY: 0, minZ: 0, maxX: 12_000, maxY: 10_000, maxZ: 3000 };
+
+/**
+ * Returns the bounds of the building in the coordinates of `frame`; an empty model counts as a
+ * small house. It reads every element, so it is only for the defaults of a new view or datum.
+ */
+export function calculateModelBounds(model: ModelReader, frame: Frame3): Bounds3 {
+  const bounds = model.derive(calculateWorldBounds, '');
+  const corners = [bounds.minZ, bounds.maxZ].flatMap(z =>
+    getBoundsCorners(bounds).map(corner => convertToLocalPoint(frame, { ...corner, z })),
+  );
+  return calculateBounds3(corners);
+}
+
+function calculateWorldBounds(model: ModelReader): Bounds3 {
+  const elementBounds = model
+    .searchElements(INFINITE_BOUNDS)
+    .filter(element => element.category !== 'propertyLine')
+    .map(element => getElementDefinition(element.category).getBounds(element, model));
+  return elementBounds.length === 0 ? EMPTY_MODEL_BOUNDS : elementBounds.reduce(mergeBounds3);
+}

@@ -1,0 +1,54 @@
+import type { PlanView, RecordReader, SectionView, View } from '#features/model/domain';
+import { getDistance2, POINT_TOLERANCE_MM, type Bounds2 } from '#shared/domain/geometry';
+import { validateUniqueName } from '../recordNames';
+import { createViewError } from '../viewErrors';
+import { isPlanView, isSectionView, listViewsOfKind } from '../viewQueries';
+
+/** The least width, height and depth of a view. */
+export const MINIMUM_VIEW_SIZE_MM = 100;
+
+const SIZE_PARAMETERS = { minimum: { lengthMm: MINIMUM_VIEW_SIZE_MM } };
+
+export function validateView(view: View, records: RecordReader): void {
+  validateUniqueName(view, listViewsOfKind(records, view.kind));
+  if (view.cropBox) {
+    validateCropBox(view.cropBox);
+  }
+  if (isPlanView(view)) {
+    validateViewRange(view.viewRange);
+  }
+  if (isSectionView(view)) {
+    validateSection(view);
+  }
+}
+
+function isTooSmall(size: number): boolean {
+  return size < MINIMUM_VIEW_SIZE_MM - POINT_TOLERANCE_MM;
+}
+
+function validateCropBox({ minX, minY, maxX, maxY }: Bounds2): void {
+  const size = Math.min(maxX - minX, maxY - minY);
+  if (isTooSmall(size)) {
+    const message = `each side of cropBox must be at least ${MINIMUM_VIEW_SIZE_MM}, received ${size}`;
+    throw createViewError('cropBoxTooSmall', message, SIZE_PARAMETERS);
+  }
+}
+
+function validateViewRange({ top, cut, bottom }: PlanView['viewRange']): void {
+  if (bottom > cut || cut > top) {
+    const message = `viewRange must have bottom <= cut <= top, received ${bottom}, ${cut}, ${top}`;
+    throw createViewError('invalidViewRange', message, { cut: { lengthMm: cut } });
+  }
+}
+
+function validateSection({ sectionLine, farClip }: SectionView): void {
+  const length = getDistance2(...sectionLine);
+  if (isTooSmall(length)) {
+    const message = `sectionLine length must be at least ${MINIMUM_VIEW_SIZE_MM}, received ${length}`;
+    throw createViewError('sectionTooShort', message, SIZE_PARAMETERS);
+  }
+  if (farClip !== null && isTooSmall(farClip)) {
+    const message = `farClip must be at least ${MINIMUM_VIEW_SIZE_MM}, received ${farClip}`;
+    throw createViewError('farClipTooSmall', message, SIZE_PARAMETERS);
+  }
+}

@@ -1,0 +1,86 @@
+import type {
+  Handle,
+  ModelReader,
+  RecordDefinition,
+  SectionView,
+  View,
+} from '#features/model/domain';
+import {
+  calculateBounds2,
+  getBoundsCorners,
+  transformPoint,
+  type Frame3,
+} from '#shared/domain/geometry';
+import { createSequentialName, createUniqueName } from '#shared/domain/naming';
+import { getSectionFrame } from '../getViewFrame';
+import { NAME_PARAMETER } from '../recordNames';
+import { transformSection } from '../sectionLine';
+import { isFrameOfView, isPlanFrame, isSectionView, listViewsOfKind } from '../viewQueries';
+import { CROP_PARAMETER, getCropHandles } from './cropBox';
+import { getGroundLineHandles } from './getGroundLineHandles';
+import { getMarkerHandles } from './getMarkerHandles';
+import { GRAPHICS_PARAMETERS } from './graphicsParameters';
+import { SECTION_PARAMETERS } from './sectionParameters';
+import { updateViewFromDependencies } from './updateViewFromDependencies';
+import { validateView } from './validateView';
+import { VIEW_RANGE_PARAMETERS } from './viewRangeParameters';
+
+export const viewDefinition: RecordDefinition<View> = {
+  labelKey: 'views:view',
+  parameters: [
+    NAME_PARAMETER,
+    ...GRAPHICS_PARAMETERS,
+    ...VIEW_RANGE_PARAMETERS,
+    ...SECTION_PARAMETERS,
+    CROP_PARAMETER,
+  ],
+  validate: validateView,
+  updateFromDependencies: updateViewFromDependencies,
+  getHandles: getViewHandles,
+  getReferences: view => {
+    if (view.kind !== 'section') {
+      return [];
+    }
+    const [start, end] = view.sectionLine;
+    return [{ feature: 'line', kind: 'datum', curve: { start, end } }];
+  },
+  transform: (draft, { plan, offsetZ }) => {
+    if (isSectionView(draft)) {
+      transformSection(draft, plan, offsetZ);
+    } else if (draft.cropBox) {
+      draft.cropBox = calculateBounds2(
+        getBoundsCorners(draft.cropBox).map(corner => transformPoint(plan, corner)),
+      );
+    }
+  },
+  initializeCopy: (draft, model) => {
+    const createName = isSectionView(draft) ? createSequentialName : createUniqueName;
+    draft.name = createName(draft.name, listViewsOfKind(model, draft.kind));
+  },
+};
+
+/** In itself a view has the handles of its crop box and ground line; in a plan, of its marker. */
+function getViewHandles(view: View, model: ModelReader, frame: Frame3): Handle<View>[] {
+  if (isFrameOfView(frame, view, model)) {
+    const groundLineHandles = isSectionView(view) ? getGroundLineHandles(view, frame) : [];
+    return [...getCropHandles(view, frame), ...groundLineHandles.map(convertToViewHandle)];
+  }
+  if (!isSectionView(view) || !isPlanFrame(frame)) {
+    return [];
+  }
+  // The width of an elevation is that of its crop box, whose sides serve as the marker's ends.
+  const cropHandles = view.kind === 'elevation' ? getCropHandles(view, getSectionFrame(view)) : [];
+  const sideHandles = cropHandles.filter(handle => handle.direction?.z === 0);
+  return [...getMarkerHandles(view, frame.origin.z).map(convertToViewHandle), ...sideHandles];
+}
+
+function convertToViewHandle(handle: Handle<SectionView>): Handle<View> {
+  return {
+    ...handle,
+    moveTo: (draft, position, model) => {
+      if (isSectionView(draft)) {
+        handle.moveTo(draft, position, model);
+      }
+    },
+  };
+}

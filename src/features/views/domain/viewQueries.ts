@@ -1,0 +1,29 @@
+import isEqual from 'fast-deep-equal';
+import type { PlanView, RecordReader, SectionView, View } from '#features/model/domain';
+import type { Frame3 } from '#shared/domain/geometry';
+import { getViewFrame } from './getViewFrame';
+
+export function isPlanView(view: View): view is PlanView {
+  return view.kind === 'plan' || view.kind === 'ceilingPlan';
+}
+
+export function isSectionView(view: View): view is SectionView {
+  return view.kind === 'section' || view.kind === 'elevation';
+}
+
+/** Returns the views of one kind, in unspecified order. Their names are unique. */
+export function listViewsOfKind(records: RecordReader, kind: View['kind']): View[] {
+  return records.listRecords('views').filter(view => view.kind === kind);
+}
+
+export function isPlanFrame(frame: Frame3): boolean {
+  return Math.abs(frame.zAxis.z) === 1;
+}
+
+export function isFrameOfView(frame: Frame3, view: View, records: RecordReader): boolean {
+  return isEqual(frame, getViewFrame(view, records));
+}
+
+export function isDrawingView(view: View): view is PlanView | SectionView {
+  return isPlanView(view) || isSectionView(view);
+}
