@@ -3,5 +3,6 @@ export * from './components/DisplayListPicture';
 export * from './components/DrawingCanvas';
 export * from './hooks/useLayoutSize';
 export * from './hooks/usePointerGestures';
+export * from './hooks/useStableCallback';
 export * from './hooks/useTextContext';
 export { createRasterizer } from './infrastructure';

@@ -2,9 +2,11 @@ import canvas from './canvas.json';
 import common from './common.json';
 import datums from './datums.json';
 import elements from './elements.json';
+import export from './export.json';
 import files from './files.json';
 import model from './model.json';
 import projects from './projects.json';
+import scene from './scene.json';
 import settings from './settings.json';
 import templates from './templates.json';
 import tools from './tools.json';
@@ -15,9 +17,11 @@ export const pt = {
   common,
   datums,
   elements,
+  export,
   files,
   model,
   projects,
+  scene,
   settings,
   templates,
   tools,

@@ -1,0 +1,188 @@
+import isEqual from 'fast-deep-equal';
+import type { Editor } from '#features/editor/application';
+import { listChangedElementIds } from '#features/elements/domain';
+import type { CameraView, Command, Id, ModelChange } from '#features/model/domain';
+import type { SceneUpdate } from '#shared/application/ports';
+import { EMPTY_BOUNDS, isEmptyBounds, mergeBounds3, WORLD_FRAME } from '#shared/domain/geometry';
+import type { Bounds3, Point3 } from '#shared/domain/geometry';
+import type { Job } from '#shared/domain/job';
+import {
+  buildGroundMesh,
+  calculateGround,
+  chooseSceneOrigin,
+  convertToHighlight,
+  listChangedSeamIds,
+  listMeshParts,
+  pickElement,
+  writePalette,
+} from '../domain';
+import type { Ground, MeshContext, Ray, SceneColours } from '../domain';
+import { buildPreviewMeshes } from './buildPreviewMeshes';
+import { ElementChunks } from './ElementChunks';
+import { PendingUpdate } from './PendingUpdate';
+
+const NEUTRAL_COLOURS: SceneColours = { highlight: '#808080', ground: '#FFFFFF' };
+
+/** What the last update shows. */
+export interface SceneSummary {
+  readonly elementCount: number;
+  /** Of the elements and the preview. */
+  readonly bounds: Bounds3;
+  /** The model point at the origin of scene coordinates. */
+  readonly origin: Point3;
+  /** Absent in an empty scene. */
+  readonly ground?: Ground;
+}
+
+/** Follows the editor, and turns what has changed into updates for a `SceneSurface`. */
+export class SceneBuilder {
+  private readonly update = new PendingUpdate();
+  private readonly elements = new ElementChunks(this.update);
+  private readonly unsubscribeCallbacks: (() => void)[];
+  private colours = NEUTRAL_COLOURS;
+  private origin = WORLD_FRAME.origin;
+  private isPaletteStale = true;
+  /** The remainder of a pass over all elements. */
+  private unvisitedIds: Iterator<Id>;
+  private previewCommand?: Command<unknown>;
+  view: CameraView;
+  summary: SceneSummary = { elementCount: 0, bounds: EMPTY_BOUNDS, origin: this.origin };
+
+  /** Calls `onChange` whenever `buildUpdate` may have new work. */
+  constructor(
+    private readonly editor: Editor,
+    viewId: Id,
+    private readonly onChange?: () => void,
+  ) {
+    this.view = this.getCameraView(viewId);
+    this.unvisitedIds = this.iterateElementIds();
+    this.elements.setSelection(editor.store.getState().selectedIds);
+    this.unsubscribeCallbacks = [
+      editor.model.subscribe(change => this.handleModelChange(change)),
+      editor.store.subscribe(({ selectedIds }, previousState) => {
+        if (selectedIds !== previousState.selectedIds) {
+          this.elements.setSelection(selectedIds);
+          this.onChange?.();
+        }
+      }),
+    ];
+  }
+
+  setView(viewId: Id): void {
+    const view = this.getCameraView(viewId);
+    if (!isEqual({ ...view, camera: this.view.camera }, this.view)) {
+      this.unvisitedIds = this.iterateElementIds();
+    }
+    this.view = view;
+    this.onChange?.();
+  }
+
+  setColours(colours: SceneColours): void {
+    this.colours = colours;
+    this.isPaletteStale = true;
+    this.onChange?.();
+  }
+
+  setPreviewCommand(command: Command<unknown> | undefined): void {
+    if (command !== this.previewCommand) {
+      this.previewCommand = command;
+      this.onChange?.();
+    }
+  }
+
+  pickElement(ray: Ray): Id | undefined {
+    return pickElement(this.elements.table.listMeshes(), ray);
+  }
+
+  /** Returns the changes since the last result. It includes edits made between its steps. */
+  *buildUpdate(): Job<SceneUpdate> {
+    for (;;) {
+      while (this.rebuildNextItem()) {
+        yield;
+      }
+      const bounds = mergeBounds3(this.elements.table.getBounds(), this.rebuildPreview());
+      const origin = isEmptyBounds(bounds) ? this.origin : chooseSceneOrigin(bounds, this.origin);
+      if (origin === this.origin) {
+        return this.finishUpdate(bounds);
+      }
+      this.origin = origin;
+      this.elements.discardMeshes();
+    }
+  }
+
+  dispose(): void {
+    this.unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
+  }
+
+  private getCameraView(viewId: Id): CameraView {
+    const view = this.editor.model.getRecord('views', viewId);
+    if (!('camera' in view)) {
+      throw new Error(`view "${viewId}" must have a camera, but its kind is "${view.kind}"`);
+    }
+    return view;
+  }
+
+  private iterateElementIds(): Iterator<Id> {
+    return this.editor.store.getState().document.elements.keys();
+  }
+
+  private getMeshContext(): MeshContext {
+    return { model: this.editor.model, view: this.view, origin: this.origin };
+  }
+
+  private handleModelChange(change: ModelChange): void {
+    for (const id of [...listChangedElementIds(change), ...listChangedSeamIds(change)]) {
+      this.elements.invalidateElement(id);
+    }
+    for (const { table, id, after } of change.recordChanges) {
+      this.isPaletteStale ||= table === 'materials';
+      if (id === this.view.id && after) {
+        this.setView(id);
+      }
+    }
+    // The command was made for the previous document, and may refer to a deleted record.
+    this.previewCommand = undefined;
+    this.onChange?.();
+  }
+
+  private rebuildNextItem(): boolean {
+    const unvisited = this.unvisitedIds.next();
+    if (!unvisited.done) {
+      this.elements.invalidateElement(unvisited.value);
+    }
+    return (
+      this.elements.rebuildNextMesh(this.getMeshContext()) ||
+      this.elements.rebuildNextChunk() ||
+      this.elements.rebuildNextHighlight() ||
+      this.rebuildStalePalette()
+    );
+  }
+
+  private rebuildStalePalette(): boolean {
+    if (!this.isPaletteStale) {
+      return false;
+    }
+    this.isPaletteStale = false;
+    this.update.setPalette(writePalette(this.editor.model.listRecords('materials'), this.colours));
+    return true;
+  }
+
+  /** Returns the bounds of the preview. */
+  private rebuildPreview(): Bounds3 {
+    const meshes = this.previewCommand
+      ? buildPreviewMeshes(this.editor, this.previewCommand, this.getMeshContext())
+      : [];
+    this.update.setChunk('preview', listMeshParts(meshes).map(convertToHighlight));
+    return meshes.map(mesh => mesh.geometry.bounds).reduce(mergeBounds3, EMPTY_BOUNDS);
+  }
+
+  private finishUpdate(bounds: Bounds3): SceneUpdate {
+    const { origin } = this;
+    const ground = isEmptyBounds(bounds) ? undefined : calculateGround(bounds);
+    if (origin !== this.summary.origin || !isEqual(ground, this.summary.ground)) {
+      this.update.setChunk('ground', ground ? [buildGroundMesh(ground, origin)] : []);
+    }
+    this.summary = { elementCount: this.elements.table.meshCount, bounds, origin, ground };
+    return this.update.takeUpdate();
+  }
+}

@@ -1,0 +1,2 @@
+export { SceneBuilder } from './SceneBuilder';
+export { SceneSession } from './SceneSession';

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { AppText, Button, useThemeColours } from '#shared/ui';
+
+interface SceneStatusProps {
+  readonly elementCount: number | undefined;
+  readonly hasFailed: boolean;
+  readonly onRetry: () => void;
+}
+
+/** Covers the 3D view while it is loading, empty or has failed. */
+export function SceneStatus({
+  elementCount,
+  hasFailed,
+  onRetry,
+}: SceneStatusProps): React.JSX.Element | null {
+  const { t } = useTranslation('scene');
+  const { mutedForeground } = useThemeColours();
+  if (elementCount && !hasFailed) {
+    return null;
+  }
+  const isLoading = elementCount === undefined && !hasFailed;
+  return (
+    <View className="absolute inset-0 items-center justify-center gap-2 p-3">
+      {isLoading ? (
+        <ActivityIndicator color={mutedForeground} aria-label={t('loading')} />
+      ) : (
+        <AppText variant="caption" tone="mutedForeground" className="text-center">
+          {hasFailed ? t('failure') : t('empty')}
+        </AppText>
+      )}
+      {hasFailed && <Button label={t('retry')} onPress={onRetry} />}
+    </View>
+  );
+}

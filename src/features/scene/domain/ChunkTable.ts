@@ -1,0 +1,103 @@
+import type { Id } from '#features/model/domain';
+import { MultiMap } from '#shared/domain/collections';
+import { EMPTY_BOUNDS, mergeBounds3, type Bounds3 } from '#shared/domain/geometry';
+import type { ElementMesh } from './mesh/buildElementMesh';
+
+const RECENT_CHUNK_KEY = 'recent';
+const MAXIMUM_RECENT_COUNT = 48;
+
+/**
+ * Assigns element meshes to chunks. A changed mesh goes to one small chunk, so that further edits
+ * rewrite only that one. When it is full, its meshes return to the chunks of their cells.
+ */
+export class ChunkTable {
+  private readonly meshes = new Map<Id, ElementMesh>();
+  private readonly recentIds = new Set<Id>();
+  private readonly chunks = new MultiMap<string, ElementMesh>();
+  /** Undefined for a chunk that has changed since `getBounds`. */
+  private readonly chunkBounds = new Map<string, Bounds3 | undefined>();
+
+  constructor(private readonly onChunkChange: (chunkKey: string) => void) {}
+
+  get meshCount(): number {
+    return this.meshes.size;
+  }
+
+  findMesh(id: Id): ElementMesh | undefined {
+    return this.meshes.get(id);
+  }
+
+  listMeshes(): ElementMesh[] {
+    return Array.from(this.meshes.values());
+  }
+
+  listChunkMeshes(chunkKey: string): ElementMesh[] {
+    return this.chunks.get(chunkKey);
+  }
+
+  getChunkKey(mesh: ElementMesh): string {
+    return this.recentIds.has(mesh.id) ? RECENT_CHUNK_KEY : mesh.cellKey;
+  }
+
+  getBounds(): Bounds3 {
+    let totalBounds = EMPTY_BOUNDS;
+    this.chunkBounds.forEach((bounds, chunkKey) => {
+      totalBounds = mergeBounds3(totalBounds, bounds ?? this.measureChunk(chunkKey));
+    });
+    return totalBounds;
+  }
+
+  /** Removes the element if `mesh` is undefined. */
+  replaceMesh(id: Id, mesh: ElementMesh | undefined): void {
+    const previousMesh = this.meshes.get(id);
+    if (previousMesh === mesh) {
+      return;
+    }
+    if (previousMesh) {
+      this.removeFromChunk(previousMesh);
+      this.meshes.delete(id);
+    }
+    if (mesh) {
+      if (this.recentIds.size >= MAXIMUM_RECENT_COUNT) {
+        this.flushRecentChunk();
+      }
+      this.meshes.set(id, mesh);
+      this.recentIds.add(id);
+      this.addToChunk(mesh);
+    }
+  }
+
+  private flushRecentChunk(): void {
+    for (const mesh of this.chunks.get(RECENT_CHUNK_KEY)) {
+      this.removeFromChunk(mesh);
+      this.addToChunk(mesh);
+    }
+  }
+
+  private addToChunk(mesh: ElementMesh): void {
+    const chunkKey = this.getChunkKey(mesh);
+    this.chunks.add(chunkKey, mesh);
+    this.invalidateChunk(chunkKey);
+  }
+
+  private removeFromChunk(mesh: ElementMesh): void {
+    const chunkKey = this.getChunkKey(mesh);
+    this.chunks.delete(chunkKey, mesh);
+    this.recentIds.delete(mesh.id);
+    this.invalidateChunk(chunkKey);
+  }
+
+  private invalidateChunk(chunkKey: string): void {
+    this.chunkBounds.set(chunkKey, undefined);
+    this.onChunkChange(chunkKey);
+  }
+
+  private measureChunk(chunkKey: string): Bounds3 {
+    const bounds = this.chunks
+      .get(chunkKey)
+      .map(mesh => mesh.geometry.bounds)
+      .reduce(mergeBounds3, EMPTY_BOUNDS);
+    this.chunkBounds.set(chunkKey, bounds);
+    return bounds;
+  }
+}

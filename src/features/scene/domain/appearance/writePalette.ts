@@ -1,0 +1,63 @@
+import type { Material } from '#features/model/domain';
+import type { ScenePalette } from '#shared/application/ports';
+import { WORLD_FRAME } from '#shared/domain/geometry';
+import { UNLIT_MATERIAL, writeGlb } from '../glb/writeGlb';
+import { createMeshPart, getMaterialNodeName, NODE_NAMES } from '../mesh/MeshPart';
+import { WHITE_RADIANCE } from './daylight';
+import { invertToneMapping } from './invertToneMapping';
+
+export interface SceneColours {
+  readonly highlight: string;
+  readonly ground: string;
+}
+
+/** Edges lie on the model's own colours, so they do not follow the theme. */
+const EDGE_COLOUR = '#20262F';
+const HIGHLIGHT_OPACITY = 0.55;
+/** Below 1, so that highlighted edges are drawn after the plain edges that they cover. */
+const HIGHLIGHT_EDGE_OPACITY = 0.99;
+const GROUND_OPACITY = 0.9;
+
+/** Filament creates a material only for a node that has geometry. */
+const { origin, xAxis, yAxis, zAxis } = WORLD_FRAME;
+const TRIANGLE = { points: [origin, xAxis, yAxis], normals: [zAxis, zAxis, zAxis] };
+
+export function writePalette(materials: readonly Material[], colours: SceneColours): ScenePalette {
+  const gltfMaterials = {
+    [NODE_NAMES.edges]: createUnlitMaterial(EDGE_COLOUR, 1),
+    [NODE_NAMES.highlightEdges]: createUnlitMaterial(colours.highlight, HIGHLIGHT_EDGE_OPACITY),
+    [NODE_NAMES.highlightSurfaces]: createMaterial(colours.highlight, HIGHLIGHT_OPACITY),
+    [NODE_NAMES.ground]: createMaterial(colours.ground, GROUND_OPACITY),
+  };
+  for (const { id, colour, opacity } of materials) {
+    gltfMaterials[getMaterialNodeName(id)] = createMaterial(colour, opacity);
+  }
+  const nodes = Object.entries(gltfMaterials).map(([name, material]) => ({
+    name,
+    material,
+    parts: [createMeshPart(name, TRIANGLE, origin)],
+  }));
+  const opaqueMaterials = materials.filter(({ opacity }) => opacity === 1);
+  return {
+    glb: writeGlb(nodes),
+    shadowCasterNames: opaqueMaterials.map(({ id }) => getMaterialNodeName(id)),
+    overlayNames: [NODE_NAMES.edges, NODE_NAMES.highlightEdges, NODE_NAMES.highlightSurfaces],
+  };
+}
+
+function createMaterial(colour: string, opacity: number, whiteRadiance = WHITE_RADIANCE): object {
+  const radiance = invertToneMapping(colour);
+  const divisor = Math.max(whiteRadiance, ...radiance);
+  return {
+    alphaMode: opacity < 1 ? 'BLEND' : 'OPAQUE',
+    pbrMetallicRoughness: {
+      baseColorFactor: [...radiance.map(channel => channel / divisor), opacity],
+      metallicFactor: 0,
+      roughnessFactor: 1,
+    },
+  };
+}
+
+function createUnlitMaterial(colour: string, opacity: number): object {
+  return { ...createMaterial(colour, opacity, 1), ...UNLIT_MATERIAL };
+}

@@ -1,0 +1,57 @@
+import type { Id } from '#features/model/domain';
+import {
+  add3,
+  dot3,
+  isPointInRegion,
+  PARALLEL_TOLERANCE,
+  scale3,
+  subtract3,
+} from '#shared/domain/geometry';
+import type { Bounds3, Face, Point3, Solid } from '#shared/domain/geometry';
+import type { ElementMesh } from '../mesh/buildElementMesh';
+import { projectOntoFace } from '../mesh/projectOntoFace';
+import { getBoundsCentre } from '../sceneCoordinates';
+import type { Ray } from './cameraProjection';
+
+/** Returns the element that `ray` enters first. */
+export function pickElement(meshes: readonly ElementMesh[], ray: Ray): Id | undefined {
+  let nearestId: Id | undefined;
+  let nearestDistance = Infinity;
+  for (const { id, geometry } of meshes.filter(mesh => isNearRay(mesh.geometry.bounds, ray))) {
+    for (const { solid } of geometry.solids) {
+      const distance = intersectSolid(solid, ray);
+      if (distance < nearestDistance) {
+        nearestId = id;
+        nearestDistance = distance;
+      }
+    }
+  }
+  return nearestId;
+}
+
+/** Tells whether the line of `ray` meets the sphere around `bounds`. */
+function isNearRay(bounds: Bounds3, ray: Ray): boolean {
+  const centre = getBoundsCentre(bounds);
+  const radius = subtract3({ x: bounds.maxX, y: bounds.maxY, z: bounds.maxZ }, centre);
+  const offset = subtract3(centre, ray.origin);
+  return dot3(offset, offset) - dot3(offset, ray.direction) ** 2 <= dot3(radius, radius);
+}
+
+/** Returns the distance along `ray`, or Infinity for a miss. */
+function intersectSolid({ faces, vertices }: Solid, ray: Ray): number {
+  return faces.reduce(
+    (distance, face) => Math.min(distance, intersectFace(face, vertices, ray)),
+    Infinity,
+  );
+}
+
+function intersectFace(face: Face, vertices: readonly Point3[], ray: Ray): number {
+  const cosine = dot3(face.normal, ray.direction);
+  if (cosine > -PARALLEL_TOLERANCE) {
+    return Infinity;
+  }
+  const distance = dot3(face.normal, subtract3(vertices[face.loops[0][0]], ray.origin)) / cosine;
+  const point = projectOntoFace(add3(ray.origin, scale3(ray.direction, distance)), face);
+  const region = face.loops.map(loop => loop.map(index => projectOntoFace(vertices[index], face)));
+  return distance >= ray.minimumDistance && isPointInRegion(point, region) ? distance : Infinity;
+}

@@ -1,0 +1,71 @@
+import { getElementGeometry } from '#features/elements/domain';
+import type { Element, Id, ModelChange, ModelReader, View } from '#features/model/domain';
+import { isElementVisible } from '#features/views/domain';
+import { groupBy } from '#shared/domain/collections';
+import { expandBounds3, type Point3 } from '#shared/domain/geometry';
+import { EDGE_TOLERANCE_MM, findEdgeOverlaps } from './findEdgeOverlaps';
+import type { EdgeOverlap, SolidOutline } from './findEdgeOverlaps';
+import { listSharpEdges } from './listSharpEdges';
+import { removeSeams } from './removeSeams';
+
+const PAIR_KEY_SEPARATOR = '\n';
+
+interface Contact {
+  readonly neighbour: Element;
+  readonly overlaps: readonly EdgeOverlap[];
+}
+
+function buildOutlines(model: ModelReader, id: Id): SolidOutline[] {
+  return getElementGeometry(model, id).solids.map(({ solid, materialId }) => ({
+    materialId,
+    bounds: expandBounds3(solid.bounds, EDGE_TOLERANCE_MM),
+    edges: listSharpEdges(solid),
+  }));
+}
+
+/** Cached by pair, so that an edit compares only the pairs that include a changed element. */
+function findPairOverlaps(model: ModelReader, pairKey: string): EdgeOverlap[] {
+  const [id, neighbourId] = pairKey.split(PAIR_KEY_SEPARATOR);
+  return findEdgeOverlaps(
+    model.derive(buildOutlines, id),
+    model.derive(buildOutlines, neighbourId),
+  );
+}
+
+/**
+ * Includes the element itself, whose solids can touch each other. Other categories are left out,
+ * or each wall edit would compare a floor with every wall that stands on it.
+ */
+function findContacts(model: ModelReader, id: Id): Contact[] {
+  const { category } = model.getRecord('elements', id);
+  const bounds = expandBounds3(getElementGeometry(model, id).bounds, EDGE_TOLERANCE_MM);
+  return model.searchElements(bounds, [category]).map(neighbour => ({
+    neighbour,
+    overlaps: model.derive(findPairOverlaps, id + PAIR_KEY_SEPARATOR + neighbour.id),
+  }));
+}
+
+/** Returns the end points, in pairs, of the element's sharp edges without its seams. */
+export function listDrawnEdgePoints(model: ModelReader, view: View, id: Id): Point3[] {
+  const visibleOverlaps = model
+    .derive(findContacts, id)
+    .flatMap(({ neighbour, overlaps }) => (isElementVisible(view, neighbour) ? overlaps : []));
+  const overlapsByEdge = groupBy(visibleOverlaps, ({ edge }) => edge);
+  const points: Point3[] = [];
+  for (const { edges } of model.derive(buildOutlines, id)) {
+    edges.forEach(edge => {
+      const overlaps = overlapsByEdge.get(edge);
+      if (overlaps) {
+        points.push(...removeSeams(edge, overlaps));
+      } else {
+        points.push(edge.start, edge.end);
+      }
+    });
+  }
+  return points;
+}
+
+/** Returns the elements whose seams `change` may have changed, also through a neighbour. */
+export function listChangedSeamIds(change: ModelChange): Id[] {
+  return change.getInvalidatedKeys(findContacts);
+}

@@ -1,0 +1,14 @@
+export { createSkyLight, DAYLIGHT } from './appearance/daylight';
+export * from './appearance/ground';
+export * from './appearance/writePalette';
+export * from './camera/cameraNavigation';
+export { getCameraRay, type Ray } from './camera/cameraProjection';
+export * from './camera/convertToSceneCamera';
+export * from './camera/fitCamera';
+export * from './camera/pickElement';
+export * from './ChunkTable';
+export { listChangedSeamIds } from './edges/elementEdges';
+export * from './glb/writeChunk';
+export * from './mesh/buildElementMesh';
+export { convertToHighlight, type MeshPart } from './mesh/MeshPart';
+export { chooseSceneOrigin } from './sceneCoordinates';

@@ -1,0 +1,67 @@
+import type { SceneVector } from '#shared/application/ports';
+import type { Id } from '#features/model/domain';
+import { calculateBounds3, type Point3, type Vector3 } from '#shared/domain/geometry';
+import { convertToScenePoint, METRES_PER_MM } from '../sceneCoordinates';
+
+/** The palette's nodes other than those of the project's materials. */
+export const NODE_NAMES = {
+  edges: 'edges',
+  ground: 'ground',
+  highlightSurfaces: 'highlightSurfaces',
+  highlightEdges: 'highlightEdges',
+};
+
+/** Vertices in scene coordinates. They have no indices, so parts merge by copying bytes. */
+export interface MeshPart {
+  /** The palette node that has the part's material. */
+  readonly nodeName: string;
+  readonly positions: Float32Array;
+  /** Present for triangles and absent for lines. */
+  readonly normals?: Float32Array;
+  /** Premultiplied RGBA. */
+  readonly colours?: Float32Array;
+  readonly minimum: SceneVector;
+  readonly maximum: SceneVector;
+}
+
+export function getMaterialNodeName(materialId: Id): string {
+  // The GLB writer encodes only ASCII.
+  return `material:${encodeURIComponent(materialId)}`;
+}
+
+export function createMeshPart(
+  nodeName: string,
+  { points, normals }: { points: readonly Point3[]; normals?: readonly Vector3[] },
+  origin: Point3,
+): MeshPart {
+  const { minX, minY, minZ, maxX, maxY, maxZ } = calculateBounds3(points);
+  return {
+    nodeName,
+    positions: packVectors(points, origin, METRES_PER_MM),
+    normals: normals && packVectors(normals, { x: 0, y: 0, z: 0 }, 1),
+    minimum: convertToScenePoint({ x: minX, y: maxY, z: minZ }, origin),
+    maximum: convertToScenePoint({ x: maxX, y: minY, z: maxZ }, origin),
+  };
+}
+
+/** `convertToScenePoint` for many points, without an allocation for each. */
+function packVectors(
+  vectors: readonly Vector3[],
+  { x, y, z }: Point3,
+  scale: number,
+): Float32Array {
+  const count = vectors.length;
+  const values = new Float32Array(3 * count);
+  for (let index = 0; index < count; index++) {
+    const vector = vectors[index];
+    values[3 * index] = (vector.x - x) * scale;
+    values[3 * index + 1] = (vector.z - z) * scale;
+    values[3 * index + 2] = (y - vector.y) * scale;
+  }
+  return values;
+}
+
+export function convertToHighlight(part: MeshPart): MeshPart {
+  const nodeName = part.normals ? NODE_NAMES.highlightSurfaces : NODE_NAMES.highlightEdges;
+  return { ...part, nodeName };
+}

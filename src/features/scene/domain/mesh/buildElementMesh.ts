@@ -1,0 +1,73 @@
+import isEqual from 'fast-deep-equal';
+import { getElementGeometry, type ElementGeometry } from '#features/elements/domain';
+import type { Id, ModelReader, View } from '#features/model/domain';
+import { isElementVisible } from '#features/views/domain';
+import { groupBy } from '#shared/domain/collections';
+import type { Point3 } from '#shared/domain/geometry';
+import { listDrawnEdgePoints } from '../edges/elementEdges';
+import { getBoundsCentre } from '../sceneCoordinates';
+import { createMeshPart, getMaterialNodeName, NODE_NAMES, type MeshPart } from './MeshPart';
+import { triangulateSolids } from './triangulateSolids';
+
+const CELL_SIZE_MM = 10_000;
+
+export interface ElementMesh {
+  readonly id: Id;
+  /** Identifies the element's level and its square of the plan. */
+  readonly cellKey: string;
+  readonly geometry: ElementGeometry;
+  readonly edgePoints: readonly Point3[];
+  readonly surfaces: readonly MeshPart[];
+  readonly edges: MeshPart;
+}
+
+export interface MeshContext {
+  readonly model: ModelReader;
+  readonly view: View;
+  readonly origin: Point3;
+}
+
+/**
+ * Returns undefined if the element is deleted, hidden or without solids, and `previousMesh` itself
+ * if nothing has changed. `previousMesh` must have the same origin.
+ */
+export function buildElementMesh(
+  { model, view, origin }: MeshContext,
+  id: Id,
+  previousMesh?: ElementMesh,
+): ElementMesh | undefined {
+  const element = model.findRecord('elements', id);
+  if (!element || !isElementVisible(view, element)) {
+    return undefined;
+  }
+  const geometry = getElementGeometry(model, id);
+  if (geometry.solids.length === 0) {
+    return undefined;
+  }
+  const edgePoints = listDrawnEdgePoints(model, view, id);
+  const hasSameGeometry = previousMesh?.geometry === geometry;
+  if (hasSameGeometry && isEqual(previousMesh.edgePoints, edgePoints)) {
+    return previousMesh;
+  }
+  const { x, y } = getBoundsCentre(geometry.bounds);
+  return {
+    id,
+    cellKey: `${element.levelId}/${Math.floor(x / CELL_SIZE_MM)}/${Math.floor(y / CELL_SIZE_MM)}`,
+    geometry,
+    edgePoints,
+    surfaces: hasSameGeometry ? previousMesh.surfaces : buildSurfaces(geometry, origin),
+    edges: createMeshPart(NODE_NAMES.edges, { points: edgePoints }, origin),
+  };
+}
+
+export function listMeshParts(meshes: readonly ElementMesh[]): MeshPart[] {
+  return meshes.flatMap(mesh => mesh.surfaces.concat(mesh.edges));
+}
+
+function buildSurfaces({ solids }: ElementGeometry, origin: Point3): MeshPart[] {
+  const groups = groupBy(solids, ({ materialId }) => materialId);
+  return Array.from(groups, ([materialId, group]) => {
+    const triangles = triangulateSolids(group.map(({ solid }) => solid));
+    return createMeshPart(getMaterialNodeName(materialId), triangles, origin);
+  });
+}

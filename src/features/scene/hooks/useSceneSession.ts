@@ -1,0 +1,69 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useStableCallback } from '#features/canvas';
+import type { Size } from '#features/canvas/domain';
+import type { Editor } from '#features/editor/application';
+import type { Id } from '#features/model/domain';
+import type { SceneSurface } from '#shared/application/ports';
+import type { SceneViewportProps } from '#shared/services';
+import { useThemeColours } from '#shared/ui';
+import { SceneSession } from '../application';
+import { createSkyLight } from '../domain';
+
+const SKY_LIGHT = createSkyLight();
+
+interface SceneSessionInput {
+  readonly editor: Editor;
+  readonly viewId: Id;
+  readonly size: Size;
+  readonly isHidden: boolean;
+}
+
+interface SceneSessionState {
+  /** Absent until the renderer is ready, and after a failure. */
+  readonly session: SceneSession | undefined;
+  /** Absent until the first update is shown. */
+  readonly elementCount: number | undefined;
+  readonly hasFailed: boolean;
+  readonly clearFailure: () => void;
+  readonly viewportProps: SceneViewportProps;
+}
+
+export function useSceneSession({
+  editor,
+  viewId,
+  size,
+  isHidden,
+}: SceneSessionInput): SceneSessionState {
+  const { primary, skyBottom } = useThemeColours();
+  const [session, setSession] = useState<SceneSession>();
+  const [elementCount, setElementCount] = useState<number>();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const onError = useCallback((error: unknown) => {
+    console.error(error);
+    setSession(undefined);
+    setHasFailed(true);
+  }, []);
+  const onReady = useStableCallback((surface: SceneSurface) => {
+    setSession(
+      new SceneSession({ editor, viewId, surface, onElementCountChange: setElementCount, onError }),
+    );
+  });
+
+  useEffect(() => () => session?.dispose(), [session]);
+  useEffect(() => session?.builder.setView(viewId), [session, viewId]);
+  useEffect(() => session?.camera.setSize(size), [session, size]);
+  useEffect(() => session?.setPaused(isHidden), [session, isHidden]);
+  useEffect(
+    () => session?.builder.setColours({ highlight: primary, ground: skyBottom }),
+    [session, primary, skyBottom],
+  );
+
+  return {
+    session,
+    elementCount,
+    hasFailed,
+    clearFailure: () => setHasFailed(false),
+    viewportProps: { skyLight: SKY_LIGHT, onReady, onError },
+  };
+}
