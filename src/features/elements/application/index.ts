@@ -1,1 +1,2 @@
 export * from './wall/createWall';
+export * from './hosted/insertHostedElement';

@@ -4,3 +4,8 @@ export * from './elementDefinitions';
 export * from './elementGeometry';
 export * from './parameters';
 export * from './wall';
+export * from './filling/drawFillingElevation';
+export * from './filling/fillingFamilies';
+export * from './hosted/createHostedDraft';
+export * from './numbering/getNextNumber';
+export * from './applyElementType';

@@ -1,1 +1,2 @@
 export * from './commonParameters';
+export * from './fieldParameters';

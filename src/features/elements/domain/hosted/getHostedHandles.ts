@@ -1,0 +1,57 @@
+import type { Handle, HostedElement, ModelReader } from '#features/model/domain';
+import {
+  getCurveMidpoint,
+  getCurveTangent,
+  PARALLEL_TOLERANCE,
+  projectOntoCurve,
+  WORLD_FRAME,
+  type Frame3,
+} from '#shared/domain/geometry';
+import { getOpeningPlacement } from './getOpeningPlacement';
+
+export function isPlanFrame(viewFrame: Frame3): boolean {
+  return Math.abs(viewFrame.zAxis.z) > 1 - PARALLEL_TOLERANCE;
+}
+
+/** The sill handle moves the element vertically; the head handle changes its height. */
+export function getHostedHandles<Target extends HostedElement>(
+  element: Target,
+  model: ModelReader,
+  viewFrame: Frame3,
+): Handle<Target>[] {
+  const { host, centreLine, sillElevation, headElevation } = getOpeningPlacement(element, model);
+  const centre = getCurveMidpoint(centreLine);
+  const positionHandle: Handle<Target> = {
+    key: 'position',
+    kind: 'point',
+    position: { ...centre, z: (sillElevation + headElevation) / 2 },
+    direction: centreLine.bulge ? undefined : { ...getCurveTangent(host.curve, 0), z: 0 },
+    moveTo: (draft, position) => {
+      draft.offsetAlong = projectOntoCurve(host.curve, position).distanceAlong;
+    },
+  };
+  if (isPlanFrame(viewFrame)) {
+    return [positionHandle];
+  }
+  return [
+    positionHandle,
+    {
+      key: 'sill',
+      kind: 'edge',
+      position: { ...centre, z: sillElevation },
+      direction: WORLD_FRAME.zAxis,
+      moveTo: (draft, position) => {
+        draft.sillHeight = element.sillHeight + position.z - sillElevation;
+      },
+    },
+    {
+      key: 'head',
+      kind: 'edge',
+      position: { ...centre, z: headElevation },
+      direction: WORLD_FRAME.zAxis,
+      moveTo: (draft, position) => {
+        draft.height = position.z - sillElevation;
+      },
+    },
+  ];
+}

@@ -1,0 +1,76 @@
+import { getLevelElevation } from '#features/model/domain';
+import type { HostedElement, Id, ModelReader } from '#features/model/domain';
+import { findArc, FULL_TURN, POINT_TOLERANCE_MM } from '#shared/domain/geometry';
+import { createElementError } from '../elementErrors';
+import { getHostLayout } from './getOpeningPlacement';
+
+const MINIMUM_OPENING_SIZE_MM = 10;
+const MINIMUM_FILLING_SIZE_MM = 200;
+
+/** A flat door or window cannot fill a larger part of an arc wall. */
+const MAXIMUM_FILLING_SWEEP_ANGLE = FULL_TURN / 4;
+
+export function validateHostedElement(element: HostedElement, model: ModelReader): void {
+  validateSize(element);
+  validateFit(element, model);
+  const overlappingIds = model.derive(findOverlappingIds, element.hostWallId);
+  if (overlappingIds?.includes(element.id)) {
+    throw createElementError('openingsOverlap', `openings ${overlappingIds.join(' and ')} overlap`);
+  }
+}
+
+function validateSize({ category, width, height }: HostedElement): void {
+  const minimum = category === 'opening' ? MINIMUM_OPENING_SIZE_MM : MINIMUM_FILLING_SIZE_MM;
+  if (Math.min(width, height) < minimum) {
+    throw createElementError(
+      'openingTooSmall',
+      `width and height must be at least ${minimum}, received ${width} and ${height}`,
+      { minimum: { lengthMm: minimum } },
+    );
+  }
+}
+
+function validateFit(element: HostedElement, model: ModelReader): void {
+  const { offsetAlong, width, height, sillHeight } = element;
+  const host = getHostLayout(element, model);
+  const sillElevation = getLevelElevation(model, element.levelId) + sillHeight;
+  const arc = element.category === 'opening' ? undefined : findArc(host.curve);
+  const clearance = Math.min(
+    offsetAlong - width / 2,
+    host.length - offsetAlong - width / 2,
+    sillElevation - host.baseElevation,
+    host.topElevation - sillElevation - height,
+    arc ? arc.radius * MAXIMUM_FILLING_SWEEP_ANGLE - width : Infinity,
+  );
+  if (clearance < -POINT_TOLERANCE_MM) {
+    throw createElementError(
+      'openingDoesNotFit',
+      `opening of ${width} x ${height} at offsetAlong ${offsetAlong} and sillHeight ${sillHeight} ` +
+        `exceeds wall "${element.hostWallId}" by ${-clearance}`,
+    );
+  }
+}
+
+/** Returns the first two openings of the wall that overlap. Openings may touch. */
+function findOverlappingIds(model: ModelReader, wallId: Id): Id[] | undefined {
+  const openings = model
+    .listDependents(wallId)
+    .flatMap(({ record }) => ('hostWallId' in record ? [record] : []));
+  for (const opening of openings) {
+    const other = openings.find(
+      candidate => candidate !== opening && hasOverlap(candidate, opening),
+    );
+    if (other) {
+      return [opening.id, other.id];
+    }
+  }
+  return undefined;
+}
+
+function hasOverlap(a: HostedElement, b: HostedElement): boolean {
+  return (
+    Math.abs(a.offsetAlong - b.offsetAlong) < (a.width + b.width) / 2 - POINT_TOLERANCE_MM &&
+    a.sillHeight < b.sillHeight + b.height - POINT_TOLERANCE_MM &&
+    b.sillHeight < a.sillHeight + a.height - POINT_TOLERANCE_MM
+  );
+}

@@ -1,0 +1,33 @@
+import { listLevels, MAXIMUM_LENGTH_MM, type ModelReader } from '#features/model/domain';
+import { extrudeBounds } from '#shared/domain/geometry';
+
+type NumberedCategory = 'door' | 'window' | 'room';
+
+const LIMIT_MM = 4 * MAXIMUM_LENGTH_MM;
+const PLAN_LIMITS = { minX: -LIMIT_MM, minY: -LIMIT_MM, maxX: LIMIT_MM, maxY: LIMIT_MM };
+
+/** Longer numbers are not exact as float64. */
+const NUMBER_PATTERN = /^\d{1,15}$/;
+
+/**
+ * Returns the mark or room number after the highest one of `category`. The highest number is cached
+ * for each storey, so an insertion reads only the storeys that have changed.
+ */
+export function getNextNumber(model: ModelReader, category: NumberedCategory): string {
+  const elevations = [-LIMIT_MM, ...listLevels(model).map(level => level.elevation), LIMIT_MM];
+  const highestNumbers = elevations
+    .slice(1)
+    .map((maxZ, index) =>
+      model.derive(findHighestNumber, JSON.stringify([category, elevations[index], maxZ])),
+    );
+  return String(Math.max(...highestNumbers) + 1);
+}
+
+function findHighestNumber(model: ModelReader, key: string): number {
+  const [category, minZ, maxZ]: [NumberedCategory, number, number] = JSON.parse(key);
+  return model
+    .searchElements(extrudeBounds(PLAN_LIMITS, minZ, maxZ), [category])
+    .map(element => (element.category === 'room' ? element.number : element.mark))
+    .filter(text => NUMBER_PATTERN.test(text))
+    .reduce((highestNumber, text) => Math.max(highestNumber, Number(text)), 0);
+}
