@@ -31,6 +31,7 @@ export function createTemplateDocument(fields: ProjectFields, context: TemplateC
     id: createId(),
     name: translate(`templates:levels.${nameKey}`, { number: order + 1 }),
     elevation: convertTemplateLength(template, elevation),
+    pinned: false,
     order,
   }));
   const storeys = levels.filter((_, index) => template.levels[index].isStorey);

@@ -1,5 +1,10 @@
 import type { Camera, Id, Level, PlanView, View } from '#features/model/domain';
-import { createCameraView, createPlanView, createSectionView } from '#features/views/domain';
+import {
+  createCameraView,
+  createGroundLine,
+  createPlanView,
+  createSectionView,
+} from '#features/views/domain';
 import type { ProjectTemplate } from './ProjectTemplate';
 import type { TemplateContext } from './TemplateContext';
 
@@ -16,7 +21,7 @@ const ELEVATION_NAME_KEYS = ['south', 'east', 'north', 'west'];
 const OVERHEAD_CUT_HEIGHT_MM = 300_000;
 const OVERHEAD_BOTTOM_ELEVATION_MM = -3000;
 
-const SOUTH_EAST_CAMERA: Camera = {
+export const SOUTH_EAST_CAMERA: Camera = {
   eye: { x: 22000, y: -19000, z: 17500 },
   target: { x: 6000, y: 5000, z: 1500 },
   fov: 35,
@@ -60,16 +65,16 @@ export function createTemplateViews(
     scale: template.sitePlanScale,
     detailLevel: 'coarse',
   });
-  const elevations = ELEVATION_NAME_KEYS.map((nameKey, index) =>
-    createSectionView({
+  const elevations = ELEVATION_NAME_KEYS.map((nameKey, index) => {
+    const start = ELEVATION_CORNERS[index];
+    const end = ELEVATION_CORNERS[(index + 1) % ELEVATION_CORNERS.length];
+    return createSectionView({
       ...createCommonFields(translate(`templates:views.${nameKey}`)),
       kind: 'elevation',
-      sectionLine: [
-        ELEVATION_CORNERS[index],
-        ELEVATION_CORNERS[(index + 1) % ELEVATION_CORNERS.length],
-      ],
-    }),
-  );
+      sectionLine: [start, end],
+      groundLine: createGroundLine([start, end]),
+    });
+  });
   const threeDView = createCameraView({
     ...createCommonFields(translate('templates:views.threeD')),
     kind: 'threeD',
