@@ -1,10 +1,12 @@
 import { gridDefinition, levelDefinition, referencePlaneDefinition } from '#features/datums/domain';
 import { ELEMENT_DEFINITIONS } from '#features/elements/domain';
+import { elementTypeDefinition } from '#features/families/domain';
 import type { DefinitionTable } from '#features/model/domain';
 import { viewDefinition } from '#features/views/domain';
 
 export const RECORD_DEFINITIONS: DefinitionTable = {
   elements: ELEMENT_DEFINITIONS,
+  elementTypes: elementTypeDefinition,
   grids: gridDefinition,
   levels: levelDefinition,
   referencePlanes: referencePlaneDefinition,

@@ -2,9 +2,11 @@ import canvas from './canvas.json';
 import common from './common.json';
 import datums from './datums.json';
 import elements from './elements.json';
-import export from './export.json';
+import families from './families.json';
+import fileExport from './fileExport.json';
 import files from './files.json';
 import model from './model.json';
+import modify from './modify.json';
 import projects from './projects.json';
 import scene from './scene.json';
 import settings from './settings.json';
@@ -17,9 +19,11 @@ export const nl = {
   common,
   datums,
   elements,
-  export,
+  families,
+  fileExport,
   files,
   model,
+  modify,
   projects,
   scene,
   settings,

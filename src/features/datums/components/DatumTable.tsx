@@ -1,0 +1,103 @@
+import { Pin } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RowMenu } from '#features/views';
+import { formatLengthWithSymbol } from '#shared/domain/units';
+import {
+  AppText,
+  BufferedTextField,
+  Icon,
+  LengthField,
+  MAXIMUM_NAME_LENGTH,
+  SectionLabel,
+  useIsPhoneWidth,
+  useUnitFormat,
+} from '#shared/ui';
+import type { DatumRowModel } from '../hooks/useDatumRowFactory';
+
+interface DatumTableProps {
+  rows: readonly DatumRowModel[];
+  nameLabel: string;
+  coordinateLabel: string;
+  spacingLabel: string;
+}
+
+export function DatumTable({
+  rows,
+  nameLabel,
+  coordinateLabel,
+  spacingLabel,
+}: DatumTableProps): React.JSX.Element {
+  const hasSpacingColumn = !useIsPhoneWidth();
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-end gap-2 pr-[52px]">
+        <View className="flex-1">
+          <SectionLabel>{nameLabel}</SectionLabel>
+        </View>
+        <View className="w-32">
+          <SectionLabel>{coordinateLabel}</SectionLabel>
+        </View>
+        {hasSpacingColumn && (
+          <View className="w-36 items-end">
+            <SectionLabel>{spacingLabel}</SectionLabel>
+          </View>
+        )}
+      </View>
+      {rows.map(row => (
+        <DatumRow
+          key={row.id}
+          row={row}
+          coordinateLabel={coordinateLabel}
+          hasSpacingColumn={hasSpacingColumn}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface DatumRowProps {
+  row: DatumRowModel;
+  coordinateLabel: string;
+  hasSpacingColumn: boolean;
+}
+
+function DatumRow({ row, coordinateLabel, hasSpacingColumn }: DatumRowProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const format = useUnitFormat();
+  return (
+    <View className="flex-row items-start gap-2">
+      <View className="flex-1">
+        <BufferedTextField
+          label={`${row.name}: ${t('name')}`}
+          maxLength={MAXIMUM_NAME_LENGTH}
+          value={row.name}
+          onCommit={row.commitName}
+        />
+      </View>
+      {row.isPinned && (
+        <View
+          accessible
+          role="img"
+          aria-label={t('elements:parameters.pinned')}
+          className="h-11 justify-center"
+        >
+          <Icon icon={Pin} tone="mutedForeground" size={16} />
+        </View>
+      )}
+      <View className="w-32">
+        <LengthField
+          label={`${row.name}: ${coordinateLabel}`}
+          value={row.coordinate}
+          onCommit={row.commitCoordinate}
+        />
+      </View>
+      {hasSpacingColumn && (
+        <AppText tone="mutedForeground" className="w-36 py-[13px] text-right">
+          {row.spacing === undefined ? '–' : formatLengthWithSymbol(row.spacing, format)}
+        </AppText>
+      )}
+      <RowMenu rowName={row.name} items={row.actions} />
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import { ArrowDown, ArrowUp, Copy, CopyPlus } from 'lucide-react-native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { deleteRecords, type Editor } from '#features/editor/application';
+import { findLevelAbove, type Level } from '#features/model/domain';
+import { useCommandRunner } from '#features/views';
+import { showToast, type MenuItem } from '#shared/ui';
+import { copyLevel, createLevel } from '../application';
+import { listLevelsByOrder, reorderLevel } from '../domain';
+import { useDatumRowFactory, type DatumRowModel } from './useDatumRowFactory';
+
+interface LevelEditorModel {
+  /** From the top of the building to its bottom, unless the user has reordered them. */
+  readonly rows: readonly DatumRowModel[];
+  /** The level whose deletion awaits confirmation. */
+  readonly levelToDelete: Level | undefined;
+  addLevel(): void;
+  deleteLevel(level: Level): void;
+  closeConfirmation(): void;
+}
+
+export function useLevelEditor(editor: Editor): LevelEditorModel {
+  const { t } = useTranslation('datums');
+  const { findRefusal, runCommand } = useCommandRunner(editor);
+  const createRow = useDatumRowFactory(editor, 'elevation');
+  const [levelToDelete, setLevelToDelete] = useState<Level>();
+  useStore(editor.store, state => state.document.levels);
+  const levels = listLevelsByOrder(editor.model);
+
+  function requestDeletion(level: Level): void {
+    const refusal = findRefusal(deleteRecords([level.id]));
+    if (refusal === undefined) {
+      setLevelToDelete(level);
+    } else {
+      showToast(refusal, 'error');
+    }
+  }
+
+  function listActions({ id: levelId }: Level, index: number): MenuItem[] {
+    const copyActions = [
+      { label: t('editor.copy'), icon: Copy, shouldCopyElements: false },
+      { label: t('editor.copyWithElements'), icon: CopyPlus, shouldCopyElements: true },
+    ].map(({ shouldCopyElements, ...item }) => ({
+      ...item,
+      onPress: () => runCommand(copyLevel({ levelId, shouldCopyElements, translate: t })),
+    }));
+    const reorderActions = [
+      { label: t('editor.moveUp'), icon: ArrowUp, targetIndex: index + 1 },
+      { label: t('editor.moveDown'), icon: ArrowDown, targetIndex: index - 1 },
+    ]
+      .filter(({ targetIndex }) => targetIndex >= 0 && targetIndex < levels.length)
+      .map(({ targetIndex, ...item }) => ({
+        ...item,
+        onPress: () => runCommand(reorderLevel({ levelId, index: targetIndex })),
+      }));
+    return [...copyActions, ...reorderActions];
+  }
+
+  const rows = levels.map((level, index) => {
+    const levelAbove = findLevelAbove(editor.model, level.id);
+    return createRow({
+      datum: level,
+      coordinate: level.elevation,
+      spacing: levelAbove && levelAbove.elevation - level.elevation,
+      actions: listActions(level, index),
+      onDelete: () => requestDeletion(level),
+    });
+  });
+
+  return {
+    rows: rows.reverse(),
+    levelToDelete,
+    addLevel: () => runCommand(createLevel({ translate: t })),
+    deleteLevel: level => runCommand(deleteRecords([level.id])),
+    closeConfirmation: () => setLevelToDelete(undefined),
+  };
+}

@@ -1,0 +1,3 @@
+export * from './familyTypeCommands';
+export * from './layerCommands';
+export { deleteType, duplicateType } from './typeCommands';

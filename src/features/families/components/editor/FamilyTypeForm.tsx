@@ -1,0 +1,81 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Editor } from '#features/editor/application';
+import type { FamilyType } from '#features/model/domain';
+import { useCommandRunner } from '#features/views';
+import { AppText, LengthField, SectionLabel, Select, useIsPhoneWidth } from '#shared/ui';
+import { setTypeMaterial, setTypeParameter } from '../../application';
+import { SurfaceSwatch } from '../pictures/materialSwatches';
+import { TypePicture } from '../pictures/TypePicture';
+import { listMaterialChoices } from './listMaterialChoices';
+
+function FormRow({ label, children }: PropsWithChildren<{ label: string }>): React.JSX.Element {
+  return (
+    <View className="flex-row items-start gap-3">
+      <AppText tone="mutedForeground" className="flex-[2] py-[13px]">
+        {label}
+      </AppText>
+      <View className="flex-[3]">{children}</View>
+    </View>
+  );
+}
+
+/** Edits the sizes and materials of a door or window type. */
+export function FamilyTypeForm({
+  editor,
+  type,
+}: {
+  editor: Editor;
+  type: FamilyType;
+}): React.JSX.Element {
+  const { t } = useTranslation('elements');
+  const isStacked = useIsPhoneWidth();
+  const { commitField, runCommand } = useCommandRunner(editor);
+  const family = editor.model.getRecord('families', type.familyId);
+  const materialChoices = listMaterialChoices(editor.model, SurfaceSwatch);
+  return (
+    <View className={`gap-5 ${isStacked ? '' : 'flex-row'}`}>
+      <View
+        className={`justify-center gap-1 rounded-card border border-border bg-background p-3 ${isStacked ? '' : 'flex-[2]'}`}
+      >
+        <TypePicture
+          editor={editor}
+          type={type}
+          variant="editor"
+          className={isStacked ? 'h-36' : 'h-72'}
+        />
+        <AppText variant="caption" tone="mutedForeground" className="text-center">
+          {family.name}
+        </AppText>
+      </View>
+      <View className={`gap-2 ${isStacked ? '' : 'flex-[3]'}`}>
+        <SectionLabel>{t('model:parameterGroups.dimensions')}</SectionLabel>
+        {family.parameters.map(({ name, default: defaultValue }) => (
+          <FormRow key={name} label={t(`parameters.${name}`)}>
+            <LengthField
+              label={t(`parameters.${name}`)}
+              value={Number(type.params[name] ?? defaultValue)}
+              onCommit={value => commitField(setTypeParameter({ typeId: type.id, name, value }))}
+            />
+          </FormRow>
+        ))}
+        <View className="pt-3">
+          <SectionLabel>{t('families:editor.materials')}</SectionLabel>
+        </View>
+        {type.materials.map(({ slot, materialId }) => (
+          <FormRow key={slot} label={t(`materialSlots.${slot}`)}>
+            <Select
+              label={t(`materialSlots.${slot}`)}
+              choices={materialChoices}
+              value={materialId}
+              onChange={id =>
+                runCommand(setTypeMaterial({ typeId: type.id, slot, materialId: id }))
+              }
+            />
+          </FormRow>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { DisplayListPicture, useLayoutSize } from '#features/canvas';
+import type { Editor } from '#features/editor/application';
+import { drawFillingElevation } from '#features/elements/domain';
+import { EMPTY_DOCUMENT, RecordReader, type ElementType } from '#features/model/domain';
+import {
+  createDisplayGroup,
+  createDisplayList,
+  PAINT_ORDER,
+  type DisplayList,
+} from '#shared/domain/display-list';
+import { drawLayerSection, type LayerSectionOptions } from '../../domain';
+
+const FILLING_SCALE = 100;
+
+/** The editor's padding leaves space for the number of a thin outer layer. */
+const VARIANTS = {
+  thumbnail: { padding: 1 },
+  card: { padding: 1, isStretched: true },
+  editor: { padding: 10, hasLayerNumbers: true },
+};
+
+interface TypePictureProps {
+  editor: Editor;
+  type: ElementType;
+  variant: keyof typeof VARIANTS;
+  /** Sets the size. */
+  className: string;
+}
+
+function drawType(
+  type: ElementType,
+  records: RecordReader,
+  options: LayerSectionOptions,
+): DisplayList {
+  if (type.kind === 'layered') {
+    return drawLayerSection(type, records, options);
+  }
+  const group = createDisplayGroup(
+    PAINT_ORDER.symbol,
+    drawFillingElevation(type, records),
+    FILLING_SCALE,
+  );
+  return createDisplayList([group], FILLING_SCALE);
+}
+
+/** The section of a layered type, or the elevation of a door or window type. */
+export function TypePicture({
+  editor,
+  type,
+  variant,
+  className,
+}: TypePictureProps): React.JSX.Element {
+  const [size, handleLayout] = useLayoutSize();
+  const materials = useStore(editor.store, state => state.document.materials);
+  const families = useStore(editor.store, state => state.document.families);
+  const options = VARIANTS[variant];
+  const displayList = useMemo(() => {
+    const records = new RecordReader({ ...EMPTY_DOCUMENT, materials, families });
+    const width = size.width - 2 * options.padding;
+    const height = size.height - 2 * options.padding;
+    return Math.min(width, height) > 0
+      ? drawType(type, records, { ...options, width, height })
+      : undefined;
+  }, [type, materials, families, options, size]);
+  return (
+    <View className={className} onLayout={handleLayout}>
+      {displayList && (
+        <DisplayListPicture displayList={displayList} padding={options.padding} {...size} />
+      )}
+    </View>
+  );
+}

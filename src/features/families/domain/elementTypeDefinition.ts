@@ -1,0 +1,75 @@
+import { getTotalThickness } from '#features/model/domain';
+import type {
+  ElementType,
+  FamilyType,
+  LayeredType,
+  RecordDefinition,
+} from '#features/model/domain';
+import { NAME_PARAMETER, validateUniqueName } from '#features/views/domain';
+import { createFamilyError } from './familyErrors';
+
+/** Catches a value in millimetres that was typed into a project in metres. */
+const MAXIMUM_THICKNESS_MM = 5000;
+
+/** The ranges of the door and window parameters, in mm. */
+const LENGTH_RANGES = {
+  width: { minimum: 100, maximum: 20_000 },
+  height: { minimum: 100, maximum: 20_000 },
+  sillHeight: { minimum: 0, maximum: 20_000 },
+  frameWidth: { minimum: 10, maximum: 300 },
+  frameDepth: { minimum: 10, maximum: 1000 },
+};
+
+export const elementTypeDefinition: RecordDefinition<ElementType> = {
+  labelKey: 'families:type',
+  parameters: [NAME_PARAMETER],
+  validate: (type, model) => {
+    validateUniqueName(
+      type,
+      model.listRecords('elementTypes').filter(({ category }) => category === type.category),
+    );
+    if (type.kind === 'layered') {
+      validateLayers(type);
+    } else {
+      validateLengths(type);
+    }
+  },
+};
+
+function validateLayers({ id, layers }: LayeredType): void {
+  if (layers.length === 0) {
+    throw createFamilyError('typeWithoutLayers', `layers of type "${id}" must not be empty`);
+  }
+  for (const { thickness } of layers) {
+    if (thickness <= 0) {
+      throw createFamilyError(
+        'layerWithoutThickness',
+        `layer thickness must be greater than 0, received ${thickness}`,
+      );
+    }
+  }
+  const totalThickness = getTotalThickness({ layers });
+  if (totalThickness > MAXIMUM_THICKNESS_MM) {
+    throw createFamilyError(
+      'typeTooThick',
+      `totalThickness must be at most ${MAXIMUM_THICKNESS_MM}, received ${totalThickness}`,
+      { maximum: { lengthMm: MAXIMUM_THICKNESS_MM } },
+    );
+  }
+}
+
+function validateLengths({ params }: FamilyType): void {
+  for (const [name, { minimum, maximum }] of Object.entries(LENGTH_RANGES)) {
+    const value = params[name];
+    if (typeof value === 'number' && (value < minimum || value > maximum)) {
+      throw createFamilyError(
+        'lengthOutOfRange',
+        `${name} must be from ${minimum} to ${maximum}, received ${value}`,
+        {
+          minimum: { lengthMm: minimum },
+          maximum: { lengthMm: maximum },
+        },
+      );
+    }
+  }
+}

@@ -1,0 +1,3 @@
+export * from './drawLayerSection';
+export * from './elementTypeDefinition';
+export * from './familyErrors';

@@ -1,0 +1,52 @@
+import { setParameter, type Editor } from '#features/editor/application';
+import { listElementTypes, type ElementType, type Id } from '#features/model/domain';
+import { useCommandRunner } from '#features/views';
+import { showToast } from '#shared/ui';
+import { deleteType, duplicateType } from '../application';
+
+export interface TypeEditorOptions {
+  editor: Editor;
+  type: ElementType;
+  /** Called with a new duplicate, and with the replacement of a type before it is deleted. */
+  onSelectType: (typeId: Id) => void;
+  onClose: () => void;
+}
+
+interface TypeEditorModel {
+  readonly elementCount: number;
+  commitName(name: string): string | undefined;
+  duplicateEditedType(): void;
+  deleteEditedType(): void;
+}
+
+export function useTypeEditor({
+  editor,
+  type,
+  onSelectType,
+  onClose,
+}: TypeEditorOptions): TypeEditorModel {
+  const { commitField, findRefusal, runCommand } = useCommandRunner(editor);
+  return {
+    elementCount: editor.model.listDependents(type.id).length,
+    commitName: name => commitField(setParameter([type.id], 'name', name)),
+    duplicateEditedType: () => {
+      const result = runCommand(duplicateType(type.id));
+      if (result.isSuccess) {
+        onSelectType(result.value);
+      }
+    },
+    deleteEditedType: () => {
+      const refusal = findRefusal(deleteType(type.id));
+      if (refusal !== undefined) {
+        showToast(refusal, 'error');
+        return;
+      }
+      const [replacement] = listElementTypes(editor.model, type.category).filter(
+        ({ id }) => id !== type.id,
+      );
+      onSelectType(replacement.id);
+      onClose();
+      runCommand(deleteType(type.id));
+    },
+  };
+}

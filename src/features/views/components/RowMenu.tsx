@@ -1,0 +1,32 @@
+import { Ellipsis } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { IconButton, Menu, type MenuItem } from '#shared/ui';
+
+interface RowMenuProps {
+  rowName: string;
+  items: readonly MenuItem[];
+}
+
+/** The actions of a table row. Opening it commits the focused field before an action moves rows. */
+export function RowMenu({ rowName, items }: RowMenuProps): React.JSX.Element {
+  const { t } = useTranslation();
+  return (
+    <View className="w-11">
+      <Menu
+        items={items}
+        renderTrigger={openMenu => (
+          <IconButton
+            label={`${rowName}: ${t('actions.more')}`}
+            icon={Ellipsis}
+            tone="mutedForeground"
+            onPress={() => {
+              Keyboard.dismiss();
+              openMenu();
+            }}
+          />
+        )}
+      />
+    </View>
+  );
+}

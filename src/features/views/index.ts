@@ -1,0 +1,2 @@
+export * from './components/RowMenu';
+export * from './hooks/useCommandRunner';
