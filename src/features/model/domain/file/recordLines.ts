@@ -3,6 +3,7 @@ import { TABLE_NAMES, TABLE_SCHEMAS } from '../schema';
 import type { ModelRecord, RecordEntry, TableName } from '../schema';
 import { createProjectFileError } from './fileErrors';
 import { parseJsonLine } from './jsonLines';
+import { selectElementSchema } from './selectElementSchema';
 
 /** The project record is part of the header. */
 export const LINE_TABLE_NAMES = TABLE_NAMES.filter(table => table !== 'project');
@@ -26,7 +27,8 @@ export function serializeRecordLine(table: TableName, record: ModelRecord): stri
 
 export function parseRecordLine(line: string): RecordEntry {
   const { table, record: fields } = parseFields(lineSchema, parseJsonLine(line), line);
-  const record = parseFields<ModelRecord>(TABLE_SCHEMAS[table], fields, line);
+  const schema = table === 'elements' ? selectElementSchema(fields) : TABLE_SCHEMAS[table];
+  const record = parseFields<ModelRecord>(schema, fields, line);
   linesByRecord.set(record, line);
   return { table, record } as RecordEntry;
 }
