@@ -1,2 +1,5 @@
 export * from './wall/createWall';
 export * from './hosted/insertHostedElement';
+export * from './line/createLineElement';
+export * from './room/createRoom';
+export * from './slab/createSlab';

@@ -1,7 +1,12 @@
 import type { Category, Element, ElementOf } from '#features/model/domain';
+import { ceilingDefinition } from './ceiling/ceilingDefinition';
 import { doorDefinition } from './door/doorDefinition';
 import type { ElementDefinition } from './ElementDefinition';
+import { floorDefinition } from './floor/floorDefinition';
 import { openingDefinition } from './opening/openingDefinition';
+import { propertyLineDefinition } from './propertyLine/propertyLineDefinition';
+import { roomDefinition } from './room/roomDefinition';
+import { roomSeparatorDefinition } from './roomSeparator/roomSeparatorDefinition';
 import { wallDefinition } from './wall/wallDefinition';
 import { windowDefinition } from './window/windowDefinition';
 
@@ -11,6 +16,11 @@ export const ELEMENT_DEFINITIONS: { readonly [C in Category]?: ElementDefinition
   door: doorDefinition,
   window: windowDefinition,
   opening: openingDefinition,
+  floor: floorDefinition,
+  ceiling: ceilingDefinition,
+  room: roomDefinition,
+  roomSeparator: roomSeparatorDefinition,
+  propertyLine: propertyLineDefinition,
 };
 
 export function getElementDefinition(category: Category): ElementDefinition<Element> {

@@ -1,6 +1,6 @@
 import type { Handle, ModelReader, RecordReader } from '#features/model/domain';
-import type { Frame3, Point3 } from '#shared/domain/geometry';
-import { getHostedHandles, isPlanFrame } from '../hosted/getHostedHandles';
+import { isPlanFrame, type Frame3, type Point3 } from '#shared/domain/geometry';
+import { getHostedHandles } from '../hosted/getHostedHandles';
 import { convertToPlanPoint, getFillingLayout, type Filling } from './getFillingLayout';
 
 /** From the wall's faces. It separates the handles for a finger at the zoom of a whole house. */

@@ -2,16 +2,12 @@ import type { Handle, HostedElement, ModelReader } from '#features/model/domain'
 import {
   getCurveMidpoint,
   getCurveTangent,
-  PARALLEL_TOLERANCE,
+  isPlanFrame,
   projectOntoCurve,
   WORLD_FRAME,
   type Frame3,
 } from '#shared/domain/geometry';
 import { getOpeningPlacement } from './getOpeningPlacement';
-
-export function isPlanFrame(viewFrame: Frame3): boolean {
-  return Math.abs(viewFrame.zAxis.z) > 1 - PARALLEL_TOLERANCE;
-}
 
 /** The sill handle moves the element vertically; the head handle changes its height. */
 export function getHostedHandles<Target extends HostedElement>(

@@ -1,0 +1,3 @@
+export * from './baseLineCurve';
+export * from './baseLineParameters';
+export * from './getBaseLineHandles';

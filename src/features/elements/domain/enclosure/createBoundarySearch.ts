@@ -1,0 +1,124 @@
+import { getElement, getLevelElevation } from '#features/model/domain';
+import type { Id, ModelReader, Wall } from '#features/model/domain';
+import {
+  calculateBounds2,
+  expandBounds2,
+  extrudeBounds,
+  findArc,
+  getDirection2,
+  getDistance2,
+  hasBoundsOverlap2,
+  JOIN_TOLERANCE_MM,
+  offsetCurve,
+  tessellateCurve,
+} from '#shared/domain/geometry';
+import type { Bounds2, Circle, Point2, Region, Vector2 } from '#shared/domain/geometry';
+import { getBaseLineCurve } from '../baseLine';
+import { getWallFootprint, getWallLayout } from '../wall';
+
+/** A wall bounds the spaces of a level if any part of it is this close above the level. */
+const BOUNDING_HEIGHT_MM = 1200;
+
+/** Farther than this from its ends, the visible faces of a wall do not depend on its joins. */
+const JOIN_REACH_MM = 2500;
+
+/** A straight piece of a boundary. The free space is on its left. */
+export interface BoundaryEdge {
+  readonly boundary: Boundary;
+  readonly start: Point2;
+  readonly end: Point2;
+  readonly direction: Vector2;
+  readonly length: number;
+}
+
+/** The outline of a wall, or both sides of a room separator. */
+export interface Boundary {
+  readonly id: Id;
+  readonly bounds: Bounds2;
+  readonly edges: readonly BoundaryEdge[];
+  /** The area that a wall occupies. */
+  readonly regions: readonly Region[];
+  /** The circles that curved edges are chords of. */
+  readonly circles: readonly Circle[];
+}
+
+export type BoundarySearch = (bounds: Bounds2) => Boundary[];
+
+/** The outlines that the search returns are exact within its `bounds`. */
+export function createBoundarySearch(model: ModelReader, levelId: Id): BoundarySearch {
+  const elevation = getLevelElevation(model, levelId);
+  return bounds =>
+    model
+      .searchElements(
+        extrudeBounds(bounds, elevation + JOIN_TOLERANCE_MM, elevation + BOUNDING_HEIGHT_MM),
+        ['wall', 'roomSeparator'],
+      )
+      .filter(element =>
+        element.category === 'wall' ? element.isRoomBounding : element.levelId === levelId,
+      )
+      .map(element => {
+        if (element.category === 'roomSeparator') {
+          return model.derive(buildSeparatorBoundary, element.id);
+        }
+        const isJoined = isJoinRelevant(element, bounds);
+        return model.derive(isJoined ? buildJoinedBoundary : buildUnjoinedBoundary, element.id);
+      });
+}
+
+/**
+ * The joined outline of a wall depends on every wall that meets it. Without this test, moving one
+ * partition would invalidate every room along a corridor.
+ */
+function isJoinRelevant(wall: Wall, bounds: Bounds2): boolean {
+  const reach = expandBounds2(bounds, JOIN_REACH_MM);
+  return (
+    Boolean(wall.bulge) ||
+    wall.baseLine.some(end => hasBoundsOverlap2(reach, calculateBounds2([end])))
+  );
+}
+
+function buildJoinedBoundary(model: ModelReader, id: Id): Boundary {
+  const { curve, leftOffset, rightOffset } = getWallLayout(getElement(model, 'wall', id), model);
+  const circles = [leftOffset, rightOffset].flatMap(
+    offset => findArc(offsetCurve(curve, offset)) ?? [],
+  );
+  return createWallBoundary(id, getWallFootprint(model, id), circles);
+}
+
+function buildUnjoinedBoundary(model: ModelReader, id: Id): Boundary {
+  const { curve, leftOffset, rightOffset } = getWallLayout(getElement(model, 'wall', id), model);
+  const left = offsetCurve(curve, leftOffset);
+  const right = offsetCurve(curve, rightOffset);
+  return createWallBoundary(id, [[[right.start, right.end, left.end, left.start]]], []);
+}
+
+function createWallBoundary(id: Id, regions: readonly Region[], circles: Circle[]): Boundary {
+  const polylines = regions.flat().map(ring => ring.concat(ring[0]).reverse());
+  return createBoundary({ id, regions, circles }, polylines);
+}
+
+function buildSeparatorBoundary(model: ModelReader, id: Id): Boundary {
+  const curve = getBaseLineCurve(getElement(model, 'roomSeparator', id));
+  const arc = findArc(curve);
+  const points = tessellateCurve(curve);
+  return createBoundary({ id, regions: [], circles: arc ? [arc] : [] }, [
+    points,
+    points.slice().reverse(),
+  ]);
+}
+
+function createBoundary(
+  { id, regions, circles }: Pick<Boundary, 'id' | 'regions' | 'circles'>,
+  polylines: readonly Point2[][],
+): Boundary {
+  const edges: BoundaryEdge[] = [];
+  const boundary = { id, regions, circles, edges, bounds: calculateBounds2(polylines.flat()) };
+  for (const points of polylines) {
+    points.slice(1).forEach((end, index) => {
+      const start = points[index];
+      const direction = getDirection2(start, end);
+      edges.push({ boundary, start, end, direction, length: getDistance2(start, end) });
+    });
+  }
+  return boundary;
+}

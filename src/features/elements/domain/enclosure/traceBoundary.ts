@@ -1,0 +1,169 @@
+import { MAXIMUM_LENGTH_MM } from '#features/model/domain';
+import {
+  addScaled2,
+  calculateBounds2,
+  cross2,
+  dot2,
+  expandBounds2,
+  hasBoundsOverlap2,
+  isSamePoint2,
+  JOIN_TOLERANCE_MM,
+  subtract2,
+} from '#shared/domain/geometry';
+import type { Point2, Vector2 } from '#shared/domain/geometry';
+import type { Boundary, BoundaryEdge, BoundarySearch } from './createBoundarySearch';
+
+/** Limits each search, so that a trace along a long wall reads only the walls that it passes. */
+const MAXIMUM_STEP_MM = 3000;
+
+/** A joined wall end can exceed the bounds by which the wall is indexed. */
+const SEARCH_MARGIN_MM = 400;
+
+const RAY_GROWTH_FACTOR = 3;
+
+/** A larger turn is a reversal, which is taken only at the free end of a separator. */
+const MAXIMUM_TURN_ANGLE = Math.PI - 1e-3;
+
+/** The trace follows `edge` from `point` to the point of the next step. */
+export interface TraceStep {
+  readonly point: Point2;
+  readonly edge: BoundaryEdge;
+}
+
+interface Ray {
+  readonly point: Point2;
+  readonly direction: Vector2;
+}
+
+/** Returns the first point at which `ray` meets a boundary. */
+export function castRay(searchBoundaries: BoundarySearch, ray: Ray): Point2 | undefined {
+  const { point, direction } = ray;
+  for (let length = MAXIMUM_STEP_MM; length < MAXIMUM_LENGTH_MM; length *= RAY_GROWTH_FACTOR) {
+    const bounds = calculateBounds2([point, addScaled2(point, direction, length)]);
+    const boundaries = searchBoundaries(expandBounds2(bounds, SEARCH_MARGIN_MM));
+    const distance = findJunctionDistance(boundaries, ray, 0);
+    if (distance <= length) {
+      return addScaled2(point, direction, distance);
+    }
+  }
+  return undefined;
+}
+
+/**
+ * Follows the boundaries from `arrival.point` with the free space on the left, until the path
+ * closes: counterclockwise around a space, clockwise around an island. Empty at a dead end.
+ */
+export function traceBoundary(searchBoundaries: BoundarySearch, arrival: Ray): TraceStep[] {
+  const steps: TraceStep[] = [];
+  let point = arrival.point;
+  let boundaries = searchBoundaries(expandBounds2(calculateBounds2([point]), SEARCH_MARGIN_MM));
+  let edge = findLeftmostEdge(boundaries, arrival);
+  while (edge) {
+    const firstIndex = findRepeatedStepIndex(steps, { point, edge });
+    if (firstIndex >= 0) {
+      return steps.slice(firstIndex);
+    }
+    steps.push({ point, edge });
+
+    const { start, direction } = edge;
+    const distanceAlong = dot2(direction, subtract2(point, start));
+    const origin = addScaled2(start, direction, distanceAlong);
+    const length = Math.min(MAXIMUM_STEP_MM, edge.length - distanceAlong);
+    const segment = [origin, addScaled2(origin, direction, length)];
+    boundaries = listNearbyBoundaries(searchBoundaries, segment, boundaries);
+    const distance = findJunctionDistance(
+      boundaries,
+      { point: origin, direction },
+      JOIN_TOLERANCE_MM,
+    );
+    point = addScaled2(origin, direction, Math.min(length, distance));
+    edge = findLeftmostEdge(boundaries, { point, direction });
+  }
+  return [];
+}
+
+function findRepeatedStepIndex(steps: readonly TraceStep[], { point, edge }: TraceStep): number {
+  return steps.findIndex(
+    step =>
+      step.edge.boundary.id === edge.boundary.id &&
+      isSamePoint2(step.point, point) &&
+      dot2(step.edge.direction, edge.direction) > 0,
+  );
+}
+
+/** Keeps `previousBoundaries` that reach `segment`, because a search misses the tip of a long mitre. */
+function listNearbyBoundaries(
+  searchBoundaries: BoundarySearch,
+  segment: readonly Point2[],
+  previousBoundaries: readonly Boundary[],
+): Boundary[] {
+  const bounds = expandBounds2(calculateBounds2(segment), SEARCH_MARGIN_MM);
+  const boundaries = searchBoundaries(bounds);
+  return boundaries.concat(
+    previousBoundaries.filter(
+      previous =>
+        hasBoundsOverlap2(previous.bounds, bounds) &&
+        boundaries.every(({ id }) => id !== previous.id),
+    ),
+  );
+}
+
+/** Returns the distance to the first edge that starts on `ray` or crosses it to its left. */
+function findJunctionDistance(
+  boundaries: readonly Boundary[],
+  { point, direction }: Ray,
+  minimumDistance: number,
+): number {
+  let junctionDistance = Infinity;
+  for (const { edges } of boundaries) {
+    for (const edge of edges) {
+      const startVector = subtract2(edge.start, point);
+      const startOffset = cross2(direction, startVector);
+      const sine = cross2(direction, edge.direction);
+      const isCrossing = startOffset < -JOIN_TOLERANCE_MM && startOffset + sine * edge.length > 0;
+      if (isCrossing || Math.abs(startOffset) <= JOIN_TOLERANCE_MM) {
+        const lengthToRay = isCrossing ? -startOffset / sine : 0;
+        const distance = dot2(direction, addScaled2(startVector, edge.direction, lengthToRay));
+        if (distance > minimumDistance && distance < junctionDistance) {
+          junctionDistance = distance;
+        }
+      }
+    }
+  }
+  return junctionDistance;
+}
+
+/** Of the edges that leave `point`, returns the one that turns farthest to the left. */
+function findLeftmostEdge(
+  boundaries: readonly Boundary[],
+  { point, direction }: Ray,
+): BoundaryEdge | undefined {
+  let leftmostEdge: BoundaryEdge | undefined;
+  let largestAngle = -Infinity;
+  for (const { edges } of boundaries) {
+    for (const edge of edges) {
+      if (isLeavingPoint(edge, point)) {
+        const angle = Math.atan2(
+          cross2(direction, edge.direction),
+          dot2(direction, edge.direction),
+        );
+        const turnAngle = angle > MAXIMUM_TURN_ANGLE ? -Math.PI : angle;
+        if (turnAngle > largestAngle) {
+          leftmostEdge = edge;
+          largestAngle = turnAngle;
+        }
+      }
+    }
+  }
+  return leftmostEdge;
+}
+
+function isLeavingPoint({ start, direction, length }: BoundaryEdge, point: Point2): boolean {
+  const vector = subtract2(point, start);
+  const distanceAlong = dot2(direction, vector);
+  return (
+    Math.abs(cross2(direction, vector)) <= JOIN_TOLERANCE_MM &&
+    distanceAlong >= -JOIN_TOLERANCE_MM &&
+    distanceAlong < length - JOIN_TOLERANCE_MM
+  );
+}

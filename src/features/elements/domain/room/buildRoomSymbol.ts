@@ -1,0 +1,34 @@
+import type { Room } from '#features/model/domain';
+import { TEXT_SIZES, type Primitive } from '#shared/domain/display-list';
+import { layOutText, type TextLayout } from '#shared/domain/text';
+import type { PlanSymbolContext } from '../ElementDefinition';
+import { findDuplicateRoom, findRoomEnclosure } from './roomEnclosure';
+
+/** In paper mm. */
+const LINE_PITCH = 3.6;
+
+export function buildRoomSymbol(room: Room, { model, view, text }: PlanSymbolContext): Primitive[] {
+  if (view.levelId !== room.levelId) {
+    return [];
+  }
+  const enclosure = findRoomEnclosure(model, room.id);
+  const lines: Pick<TextLayout, 'text' | 'weight' | 'colour'>[] = [
+    { text: room.name, weight: 'semiBold' },
+    enclosure
+      ? { text: text.formatArea(enclosure.area), colour: 'muted' }
+      : { text: text.translate('elements:rooms.notEnclosed'), colour: 'error' },
+  ];
+  if (findDuplicateRoom(model, room)) {
+    lines.push({ text: text.translate('elements:rooms.duplicate'), colour: 'error' });
+  }
+  return lines.flatMap((line, index) =>
+    layOutText({
+      ...line,
+      position: { x: room.point.x, y: room.point.y + (0.5 - index) * LINE_PITCH * view.scale },
+      size: TEXT_SIZES.normal,
+      scale: view.scale,
+      alignment: 'centre',
+      verticalAlignment: 'middle',
+    }),
+  );
+}

@@ -1,0 +1,72 @@
+import type { Draft } from 'immer';
+import type { Floor, Handle } from '#features/model/domain';
+import {
+  calculateBulge,
+  findArc,
+  getCurveMidpoint,
+  getDirection2,
+  getLeftNormal,
+  getLoopCurves,
+  interpolate2,
+  intersectExtendedCurves,
+  offsetCurve,
+  projectOntoCurve,
+} from '#shared/domain/geometry';
+import type { Curve, Point2 } from '#shared/domain/geometry';
+
+type SketchRecord = Pick<Floor, 'boundary'>;
+
+/** The middle of a straight edge has the handle that moves it, so the one that bends it is here. */
+const BULGE_HANDLE_RATIO = 0.25;
+
+/** Returns handles that move each vertex and each straight edge, and that bend each edge. */
+export function getSketchHandles<Target extends SketchRecord>(
+  record: Target,
+  z: number,
+): Handle<Target>[] {
+  return record.boundary.flatMap((loop, loopIndex) => {
+    const curves = getLoopCurves(loop);
+    const moveVertex = (draft: Draft<Target>, index: number, { x, y }: Point2): void => {
+      Object.assign(draft.boundary[loopIndex][index % loop.length], { x, y });
+    };
+
+    return curves.flatMap((curve, index): Handle<Target>[] => {
+      const { start, end } = curve;
+      const isArc = findArc(curve) !== undefined;
+      const midpoint = getCurveMidpoint(curve);
+      const vertexHandle: Handle<Target> = {
+        key: `vertex:${loopIndex}:${index}`,
+        kind: 'point',
+        position: { ...start, z },
+        moveTo: (draft, position) => moveVertex(draft, index, position),
+      };
+      const bulgeHandle: Handle<Target> = {
+        key: `bulge:${loopIndex}:${index}`,
+        kind: 'bulge',
+        position: { ...(isArc ? midpoint : interpolate2(start, end, BULGE_HANDLE_RATIO)), z },
+        moveTo: (draft, position) => {
+          draft.boundary[loopIndex][index].bulge = calculateBulge(start, position, end);
+        },
+      };
+      const edgeHandle: Handle<Target> = {
+        key: `edge:${loopIndex}:${index}`,
+        kind: 'edge',
+        position: { ...midpoint, z },
+        direction: { ...getLeftNormal(getDirection2(start, end)), z: 0 },
+        moveTo: (draft, position) => {
+          const edge = offsetCurve(curve, projectOntoCurve(curve, position).leftOffset);
+          const previous = curves[(index + loop.length - 1) % loop.length];
+          const next = curves[(index + 1) % loop.length];
+          moveVertex(draft, index, findCorner(edge, previous) ?? edge.start);
+          moveVertex(draft, index + 1, findCorner(edge, next) ?? edge.end);
+        },
+      };
+      return isArc ? [vertexHandle, bulgeHandle] : [vertexHandle, edgeHandle, bulgeHandle];
+    });
+  });
+}
+
+/** A straight neighbour of a moved edge keeps its direction. */
+function findCorner(edge: Curve, neighbour: Curve): Point2 | undefined {
+  return findArc(neighbour) ? undefined : intersectExtendedCurves(edge, neighbour)[0];
+}

@@ -1,0 +1,113 @@
+import type {
+  Handle,
+  ModelReader,
+  NumberParameter,
+  ParameterDescriptor,
+  Reference,
+} from '#features/model/domain';
+import {
+  calculateBounds2,
+  extrudeBounds,
+  getCurveMidpoint,
+  getLoopCurves,
+  getTotalLoopLength,
+  isPlanFrame,
+  tessellateLoop,
+  WORLD_FRAME,
+} from '#shared/domain/geometry';
+import type { ElementDefinition } from '../ElementDefinition';
+import {
+  COMMENTS_PARAMETER,
+  createLengthFieldParameter,
+  LEVEL_PARAMETER,
+  PINNED_PARAMETER,
+} from '../parameters';
+import { getSketchHandles } from '../sketch/getSketchHandles';
+import { getSketchArea, getSketchRegions, transformSketch } from '../sketch/sketchGeometry';
+import { validateSketch } from '../sketch/validateSketch';
+import {
+  buildSlabSolids,
+  getSlabElevation,
+  getSlabExtent,
+  getSlabThickness,
+  type Slab,
+} from './slabGeometry';
+
+function createQuantityParameter(
+  key: string,
+  kind: NumberParameter<Slab>['kind'],
+  getValue: (slab: Slab, model: ModelReader) => number,
+): NumberParameter<Slab> {
+  return { key, labelKey: `elements:parameters.${key}`, group: 'dimensions', kind, getValue };
+}
+
+const SLAB_PARAMETERS: readonly ParameterDescriptor<Slab>[] = [
+  LEVEL_PARAMETER,
+  createLengthFieldParameter('heightOffset', 'constraints'),
+  PINNED_PARAMETER,
+  createQuantityParameter('thickness', 'length', getSlabThickness),
+  createQuantityParameter('area', 'area', slab => getSketchArea(slab.boundary)),
+  createQuantityParameter('perimeter', 'length', slab => getTotalLoopLength(slab.boundary)),
+  createQuantityParameter(
+    'volume',
+    'volume',
+    (slab, model) => getSketchArea(slab.boundary) * getSlabThickness(slab, model),
+  ),
+  COMMENTS_PARAMETER,
+];
+
+function getHeightHandle<Target extends Slab>(slab: Target, elevation: number): Handle<Target> {
+  const { minX, minY, maxX, maxY } = calculateBounds2(slab.boundary.flat());
+  return {
+    key: 'height',
+    kind: 'edge',
+    position: { x: (minX + maxX) / 2, y: (minY + maxY) / 2, z: elevation },
+    direction: WORLD_FRAME.zAxis,
+    moveTo: (draft, position) => {
+      draft.heightOffset = slab.heightOffset + position.z - elevation;
+    },
+  };
+}
+
+function getEdgeReferences(slab: Slab): Reference[] {
+  return slab.boundary.flatMap((loop, loopIndex) =>
+    getLoopCurves(loop).map((curve, index): Reference => ({
+      feature: `edge:${loopIndex}:${index}`,
+      kind: 'edge',
+      curve,
+    })),
+  );
+}
+
+export function createSlabDefinition<Target extends Slab>(
+  labelKey: string,
+): ElementDefinition<Target> {
+  return {
+    labelKey,
+    parameters: SLAB_PARAMETERS,
+    validate: slab => validateSketch(slab.boundary),
+    buildSolids: (slab, { model }) => buildSlabSolids(slab, model),
+    getPlanRegions: slab => getSketchRegions(slab.boundary),
+    getReferences: getEdgeReferences,
+    getBounds: (slab, records) => {
+      const { minZ, maxZ } = getSlabExtent(slab, records);
+      return extrudeBounds(calculateBounds2(slab.boundary.flatMap(tessellateLoop)), minZ, maxZ);
+    },
+    getPinnedPoints: (slab, records) => {
+      const z = getSlabElevation(slab, records);
+      return slab.boundary
+        .flatMap(getLoopCurves)
+        .flatMap(curve => [{ ...curve.start, z }, getCurveMidpoint(curve)]);
+    },
+    getHandles: (slab, model, viewFrame) => {
+      const elevation = getSlabElevation(slab, model);
+      return isPlanFrame(viewFrame)
+        ? getSketchHandles(slab, elevation)
+        : [getHeightHandle(slab, elevation)];
+    },
+    transform: (draft, { plan, offsetZ }) => {
+      draft.boundary = transformSketch(plan, draft.boundary);
+      draft.heightOffset += offsetZ;
+    },
+  };
+}
