@@ -1,0 +1,104 @@
+import type { Derivation, Id, ModelChange, ObservableModel } from '#features/model/domain';
+import { isPlanView } from '#features/views/domain';
+import type { DisplayGroup } from '#shared/domain/display-list';
+import type { Bounds2 } from '#shared/domain/geometry';
+import { runInBatches, type Job } from '#shared/domain/job';
+import { listCandidateIds } from '../domain/elements/listCandidateIds';
+import {
+  buildViewElement,
+  ELEMENTS_PER_STEP,
+  type ViewElement,
+} from '../domain/elements/ViewElement';
+import type { ElementSource } from '../domain/picking/ElementSource';
+import { listEdgeEntries } from '../domain/snapping/listEdgeEntries';
+import { ReferenceGrid } from '../domain/snapping/ReferenceGrid';
+import type { SnapEntry } from '../domain/snapping/SnapEntry';
+import type { DrawingStage } from '../domain/tiles/drawTile';
+import { TiledDrawing } from '../domain/tiles/TiledDrawing';
+import type { TileOptions } from '../domain/tiles/TileTree';
+import type { ViewSetup } from '../domain/ViewSetup';
+import type { VisibleFace } from '../domain/visibility/VisibleFace';
+
+const PLAN_TILE_OPTIONS: TileOptions = { capacity: 12, minimumSize: 4096 };
+
+/** Most elements of a section or elevation are hidden, and cost little. */
+const DEEP_TILE_OPTIONS: TileOptions = { capacity: 60, minimumSize: 8192 };
+
+/** Keeps the elements of one view setup, and their drawing, in step with the model. */
+export class LiveElements implements ElementSource {
+  private readonly drawing: TiledDrawing;
+  private readonly referenceGrid = new ReferenceGrid(this);
+  /** The elements that have changed since `drawing` received them. */
+  private readonly staleIds = new Set<Id>();
+  private readonly unsubscribe: () => void;
+  private hasListedElements = false;
+
+  constructor(
+    readonly model: ObservableModel,
+    readonly setup: ViewSetup,
+  ) {
+    this.drawing = new TiledDrawing(
+      setup,
+      isPlanView(setup.view) ? PLAN_TILE_OPTIONS : DEEP_TILE_OPTIONS,
+    );
+    this.unsubscribe = model.subscribe(change => this.markStaleElements(change));
+  }
+
+  getViewElement(id: Id): ViewElement {
+    return this.model.derive(this.deriveElement, id);
+  }
+
+  findDrawnFaces(bounds: Bounds2): (readonly VisibleFace[])[] | undefined {
+    const isCurrent = this.hasListedElements && this.staleIds.size === 0;
+    return isCurrent ? this.drawing.findDrawnFaces(bounds) : undefined;
+  }
+
+  listSnapEntries(bounds: Bounds2): SnapEntry[][] {
+    return isPlanView(this.setup.view)
+      ? this.referenceGrid.listEntries(bounds)
+      : listEdgeEntries(this, bounds);
+  }
+
+  *drawGroups(stage: DrawingStage): Job<DisplayGroup[]> {
+    if (!this.hasListedElements) {
+      const ids = yield* listCandidateIds(this.model, this.setup);
+      ids.forEach(id => this.staleIds.add(id));
+      this.hasListedElements = true;
+    }
+    while (this.staleIds.size > 0) {
+      yield* runInBatches(
+        Array.from(this.staleIds),
+        id => this.refreshElement(id),
+        ELEMENTS_PER_STEP,
+      );
+    }
+    return yield* this.drawing.drawGroups(stage);
+  }
+
+  dispose(): void {
+    this.unsubscribe();
+    this.referenceGrid.evictFrom(this.model);
+    this.model.evict(this.deriveElement);
+  }
+
+  private readonly deriveElement: Derivation<ViewElement> = (model, id) =>
+    buildViewElement(model, this.setup, id);
+
+  private markStaleElements(change: ModelChange): void {
+    change.getInvalidatedKeys(this.deriveElement).forEach(id => this.staleIds.add(id));
+    // Elements that were outside the view have no cached value whose loss would report them.
+    for (const { table, id } of change.recordChanges) {
+      if (table === 'elements') {
+        this.staleIds.add(id);
+        this.model.listDependents(id).forEach(({ record }) => this.staleIds.add(record.id));
+      } else if (table === 'levels' || table === 'elementTypes' || table === 'families') {
+        this.hasListedElements = false;
+      }
+    }
+  }
+
+  private refreshElement(id: Id): void {
+    this.drawing.setElement(id, this.getViewElement(id));
+    this.staleIds.delete(id);
+  }
+}

@@ -1,0 +1,94 @@
+import isEqual from 'fast-deep-equal';
+import { buildDatumGraphics } from '#features/datums/domain';
+import type { Derivation, Id, ObservableModel, View } from '#features/model/domain';
+import { isPlanView, type ViewGraphic } from '#features/views/domain';
+import { createDisplayList } from '#shared/domain/display-list';
+import type { DisplayGroup, DisplayList, TextContext } from '#shared/domain/display-list';
+import { EMPTY_BOUNDS, type Bounds2 } from '#shared/domain/geometry';
+import type { Job } from '#shared/domain/job';
+import { createDatumGroups } from '../domain/createDatumGroups';
+import { createSnapEntry, type SnapEntry } from '../domain/snapping/SnapEntry';
+import type { DrawingStage } from '../domain/tiles/drawTile';
+import { listViewSetups, type ViewSetup } from '../domain/ViewSetup';
+import { LiveElements } from './LiveElements';
+
+interface Datums {
+  readonly graphics: readonly ViewGraphic[];
+  readonly groups: readonly DisplayGroup[];
+  readonly snapEntries: SnapEntry[];
+}
+
+/** The cached state of one open view. Each getter returns what is true of the model now. */
+export class LiveView {
+  private view: View;
+  private setups: readonly ViewSetup[] = [];
+  private layers: readonly LiveElements[] = [];
+  /** The bounds of the elements as they were last drawn, which level lines extend across. */
+  private contentBounds: Bounds2 = EMPTY_BOUNDS;
+
+  constructor(
+    private readonly model: ObservableModel,
+    viewId: Id,
+    private readonly text: TextContext,
+  ) {
+    this.view = model.getRecord('views', viewId);
+  }
+
+  /** A deleted view keeps its last settings until its owner disposes of it. */
+  getView(): View {
+    this.view = this.model.findRecord('views', this.view.id) ?? this.view;
+    return this.view;
+  }
+
+  /** Returns the view's own elements, followed by those of its underlay if it has one. */
+  getLayers(): readonly LiveElements[] {
+    const setups = this.model.derive(this.deriveSetups, '');
+    if (setups !== this.setups) {
+      this.layers.forEach(layer => layer.dispose());
+      this.layers = setups.map(setup => new LiveElements(this.model, setup));
+      this.setups = setups;
+    }
+    return this.layers;
+  }
+
+  getDatums(): Datums {
+    return this.model.derive(this.deriveDatums, '');
+  }
+
+  *drawStage(stage: DrawingStage): Job<DisplayList> {
+    const view = this.getView();
+    const groups: DisplayGroup[] = [];
+    for (const layer of this.getLayers()) {
+      groups.push(...(yield* layer.drawGroups(stage)));
+    }
+    const { bounds } = createDisplayList(groups, view.scale);
+    if (!isPlanView(view) && !isEqual(bounds, this.contentBounds)) {
+      this.contentBounds = bounds;
+      this.model.evict(this.deriveDatums);
+    }
+    yield;
+    return createDisplayList([...groups, ...this.getDatums().groups], view.scale);
+  }
+
+  /** Frees all caches and subscriptions. Any later call creates them again. */
+  dispose(): void {
+    this.layers.forEach(layer => layer.dispose());
+    this.layers = [];
+    this.model.evict(this.deriveSetups);
+    this.model.evict(this.deriveDatums);
+  }
+
+  private readonly deriveSetups: Derivation<ViewSetup[]> = model =>
+    listViewSetups(model, this.getView(), this.text);
+
+  private readonly deriveDatums: Derivation<Datums> = model => {
+    const view = this.getView();
+    const { text, contentBounds } = this;
+    const graphics = buildDatumGraphics({ model, view, text, contentBounds });
+    return {
+      graphics,
+      groups: createDatumGroups(graphics, view.scale),
+      snapEntries: graphics.flatMap(graphic => graphic.snapCandidates.map(createSnapEntry)),
+    };
+  };
+}

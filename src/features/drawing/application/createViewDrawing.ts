@@ -1,0 +1,42 @@
+import type { Id, ObservableModel } from '#features/model/domain';
+import type { ViewContext } from '#features/views/domain';
+import { PAINT_ORDER, type DisplayList, type TextContext } from '#shared/domain/display-list';
+import type { Job } from '#shared/domain/job';
+import { createViewContext } from './createViewContext';
+import { LiveView } from './LiveView';
+
+export interface ViewDrawingOptions {
+  readonly model: ObservableModel;
+  readonly viewId: Id;
+  readonly text: TextContext;
+}
+
+/** An open view. It does no work and holds no subscription until it is first used. */
+export interface ViewDrawing {
+  /** Always reflects the latest commit, whether or not `update` has run since. */
+  readonly context: ViewContext;
+  /**
+   * Redraws what has changed. Unchanged groups keep their identity. If `onCutDrawn` is given, it
+   * first receives the cut alone, if there is one. The job may be abandoned at any step, and must be before the next
+   * one starts.
+   */
+  update(onCutDrawn?: (displayList: DisplayList) => void): Job<DisplayList>;
+  dispose(): void;
+}
+
+export function createViewDrawing({ model, viewId, text }: ViewDrawingOptions): ViewDrawing {
+  const liveView = new LiveView(model, viewId, text);
+  return {
+    context: createViewContext(liveView),
+    *update(onCutDrawn) {
+      if (onCutDrawn) {
+        const cutDrawing = yield* liveView.drawStage('cut');
+        if (cutDrawing.groups.some(group => group.paintOrder === PAINT_ORDER.cutFill)) {
+          onCutDrawn(cutDrawing);
+        }
+      }
+      return yield* liveView.drawStage('complete');
+    },
+    dispose: () => liveView.dispose(),
+  };
+}

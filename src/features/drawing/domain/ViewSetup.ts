@@ -1,0 +1,34 @@
+import type { Id, Material, PlanView, RecordReader, View } from '#features/model/domain';
+import { isPlanView } from '#features/views/domain';
+import type { TextContext } from '#shared/domain/display-list';
+import { createProjection, type Projection } from './projection/Projection';
+
+/** Everything, apart from the elements, that their drawing depends on. */
+export interface ViewSetup {
+  readonly view: View;
+  readonly projection: Projection;
+  readonly materials: ReadonlyMap<Id, Material>;
+  readonly text: TextContext;
+  /** True for the plan of another level that is drawn in grey under a plan. */
+  readonly isUnderlay: boolean;
+}
+
+export function createViewSetup(records: RecordReader, view: View, text: TextContext): ViewSetup {
+  return {
+    view,
+    projection: createProjection(view, records),
+    materials: new Map(records.listRecords('materials').map(material => [material.id, material])),
+    text,
+    isUnderlay: false,
+  };
+}
+
+/** Returns the setup of `view`, followed by that of its underlay if it has one. */
+export function listViewSetups(records: RecordReader, view: View, text: TextContext): ViewSetup[] {
+  const setup = createViewSetup(records, view, text);
+  if (!isPlanView(view) || view.underlayLevelId === null) {
+    return [setup];
+  }
+  const underlayView: PlanView = { ...view, levelId: view.underlayLevelId, detailLevel: 'coarse' };
+  return [setup, { ...createViewSetup(records, underlayView, text), isUnderlay: true }];
+}

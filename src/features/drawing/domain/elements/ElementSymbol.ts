@@ -1,0 +1,76 @@
+import type { ElementGeometry } from '#features/elements/domain';
+import type { Id } from '#features/model/domain';
+import {
+  createDisplayGroup,
+  createPolygon,
+  DASH_PATTERNS,
+  PAINT_ORDER,
+} from '#shared/domain/display-list';
+import type { Primitive } from '#shared/domain/display-list';
+import {
+  calculateBounds2,
+  getBoundsCorners,
+  mergeBounds2,
+  type Bounds2,
+  type Bounds3,
+  type Region,
+} from '#shared/domain/geometry';
+import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
+import { cropPrimitives } from '../graphics/cropPrimitives';
+import { createInkStroke } from '../graphics/drawLines';
+import { projectElement } from '../projection/projectElement';
+import { projectBounds } from '../projection/viewBounds';
+import type { ViewSetup } from '../ViewSetup';
+import { traceSilhouette } from '../visibility/traceSilhouette';
+
+/** The graphics of an element that neither hide anything nor are hidden. */
+export interface ElementSymbol {
+  readonly id: Id;
+  readonly bounds: Bounds2;
+  readonly primitives: readonly Primitive[];
+  /** The areas that pick and highlight the element. */
+  readonly regions: readonly Region[];
+}
+
+/** Returns undefined if nothing of `uncroppedPrimitives` is within the view's crop. */
+export function createSymbol(
+  id: Id,
+  uncroppedPrimitives: readonly Primitive[],
+  regions: readonly Region[],
+  { view, projection }: ViewSetup,
+): ElementSymbol | undefined {
+  const primitives = cropPrimitives(uncroppedPrimitives, projection.cropBounds);
+  if (primitives.length === 0) {
+    return undefined;
+  }
+  const group = createDisplayGroup(PAINT_ORDER.symbol, primitives, view.scale);
+  const bounds = regions
+    .map(region => calculateBounds2(region[0]))
+    .reduce(mergeBounds2, group.bounds);
+  return { id, bounds, primitives, regions };
+}
+
+/** Returns the dashed outline of geometry that starts between a plan's cut and its top. */
+export function drawOverheadOutline(
+  id: Id,
+  geometry: ElementGeometry,
+  { view, projection }: ViewSetup,
+): Primitive[] {
+  const clearance = geometry.bounds.minZ - projection.frame.origin.z + DRAWING_TOLERANCE_MM;
+  const isOverhead =
+    view.kind === 'plan' && clearance >= 0 && clearance < view.viewRange.top - view.viewRange.cut;
+  const body =
+    isOverhead && projectElement({ ...projection, nearDistance: -Infinity }, id, geometry);
+  if (!body) {
+    return [];
+  }
+  const stroke = { ...createInkStroke('fine', view.scale), dashes: DASH_PATTERNS.dashed };
+  return [createPolygon(traceSilhouette(body).flat(), { stroke })];
+}
+
+export function drawFailureMarker(bounds: Bounds3, { view, projection }: ViewSetup): Primitive[] {
+  const viewBounds = projectBounds(projection, bounds);
+  const { width } = createInkStroke('visible', view.scale);
+  const stroke = { colour: 'error', width, dashes: DASH_PATTERNS.dashed } as const;
+  return viewBounds ? [createPolygon([getBoundsCorners(viewBounds)], { stroke })] : [];
+}

@@ -1,0 +1,66 @@
+import { getElementDefinition, getElementGeometry } from '#features/elements/domain';
+import type { ElementGeometry } from '#features/elements/domain';
+import type { Element, Id, ModelReader, PlanView } from '#features/model/domain';
+import { isElementVisible, isPlanView } from '#features/views/domain';
+import { hasBoundsOverlap3 } from '#shared/domain/geometry';
+import { projectElement, type ProjectedElement } from '../projection/projectElement';
+import type { ViewSetup } from '../ViewSetup';
+import { createSymbol, drawFailureMarker, drawOverheadOutline } from './ElementSymbol';
+import type { ElementSymbol } from './ElementSymbol';
+import { getSearchBounds } from './getSearchBounds';
+
+/** Small, because building an element can include building its geometry. */
+export const ELEMENTS_PER_STEP = 4;
+
+/** What one element contributes to a view. It has neither part if it is hidden or out of range. */
+export interface ViewElement {
+  readonly body?: ProjectedElement;
+  readonly symbol?: ElementSymbol;
+}
+
+/** An element whose geometry or symbol throws is shown as a marker, which can still be selected. */
+export function buildViewElement(model: ModelReader, setup: ViewSetup, id: Id): ViewElement {
+  const { view, projection } = setup;
+  const element = model.findRecord('elements', id);
+  if (!element || !isElementVisible(view, element)) {
+    return {};
+  }
+  try {
+    return isPlanView(view)
+      ? buildPlanElement(model, setup, view, element)
+      : { body: projectElement(projection, id, getElementGeometry(model, id)) };
+  } catch {
+    const bounds = getElementDefinition(element.category).getBounds(element, model);
+    return { symbol: createSymbol(id, drawFailureMarker(bounds, setup), [], setup) };
+  }
+}
+
+function buildPlanElement(
+  model: ModelReader,
+  setup: ViewSetup,
+  view: PlanView,
+  element: Element,
+): ViewElement {
+  const { projection, text } = setup;
+  const definition = getElementDefinition(element.category);
+  const searchBounds = getSearchBounds(setup, projection.cropBounds);
+  if (!hasBoundsOverlap3(definition.getBounds(element, model), searchBounds)) {
+    return {};
+  }
+  const geometry = getPlanGeometry(model, element.id);
+  const cutElevation = projection.frame.origin.z;
+  const primitives =
+    definition.buildPlanSymbol?.(element, { model, view, cutElevation, text }) ??
+    drawOverheadOutline(element.id, geometry, setup);
+  const regions = primitives.length > 0 ? definition.getPlanRegions?.(element, model) : undefined;
+  return {
+    body: geometry.solids.length > 0 ? projectElement(projection, element.id, geometry) : undefined,
+    symbol: createSymbol(element.id, primitives, regions ?? [], setup),
+  };
+}
+
+function getPlanGeometry(model: ModelReader, id: Id): ElementGeometry {
+  const geometry = getElementGeometry(model, id);
+  const solids = geometry.solids.filter(part => !part.isReplacedByPlanSymbol);
+  return solids.length === geometry.solids.length ? geometry : { solids, bounds: geometry.bounds };
+}

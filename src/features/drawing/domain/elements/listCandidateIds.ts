@@ -1,0 +1,25 @@
+import { listLevels, type Id, type ModelReader } from '#features/model/domain';
+import { extrudeBounds } from '#shared/domain/geometry';
+import type { Job } from '#shared/domain/job';
+import type { ViewSetup } from '../ViewSetup';
+import { getSearchBounds } from './getSearchBounds';
+
+const LEVELS_PER_STEP = 2;
+
+/** Returns the elements that can appear in a view. No step searches the whole of a tall building. */
+export function* listCandidateIds(model: ModelReader, setup: ViewSetup): Job<Id[]> {
+  const bounds = getSearchBounds(setup, setup.projection.cropBounds);
+  const stepElevations = listLevels(model)
+    .map(level => level.elevation)
+    .filter(elevation => bounds.minZ < elevation && elevation < bounds.maxZ)
+    .filter((_elevation, index) => index % LEVELS_PER_STEP === LEVELS_PER_STEP - 1);
+
+  const ids = new Set<Id>();
+  let { minZ } = bounds;
+  for (const maxZ of [...stepElevations, bounds.maxZ]) {
+    model.searchElements(extrudeBounds(bounds, minZ, maxZ)).forEach(({ id }) => ids.add(id));
+    minZ = maxZ;
+    yield;
+  }
+  return Array.from(ids);
+}

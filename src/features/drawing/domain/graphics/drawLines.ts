@@ -1,0 +1,57 @@
+import { createPolygon, createPolylines, getLineWidth } from '#shared/domain/display-list';
+import type { LineWeight, PathPrimitive, Stroke } from '#shared/domain/display-list';
+import { runInBatches, type Job } from '#shared/domain/job';
+import { chainSegments, type Segment } from '../chainSegments';
+import type { ProjectedElement } from '../projection/projectElement';
+import { getCutDepth } from '../projection/viewCoordinates';
+import type { ViewSetup } from '../ViewSetup';
+import type { VisibleFace } from '../visibility/VisibleFace';
+import { createLineContext, selectLineWeight } from './selectLineWeight';
+
+const ASCENDING_WEIGHTS = ['fine', 'visible', 'cut'] as const;
+
+/** Draws cut outlines, layer lines, edges, silhouettes and penetration lines, each exactly once. */
+export function* drawLines(
+  visibleFaces: readonly VisibleFace[],
+  { view }: ViewSetup,
+): Job<PathPrimitive[]> {
+  const context = createLineContext(visibleFaces, view);
+  const segments: Record<LineWeight, Segment[]> = { fine: [], visible: [], cut: [] };
+  yield* runInBatches(visibleFaces, visibleFace =>
+    visibleFace.borders.forEach(border => {
+      const weight = selectLineWeight(visibleFace, border, context);
+      if (weight) {
+        segments[weight].push(border);
+      }
+    }),
+  );
+
+  const paths: PathPrimitive[] = [];
+  for (const weight of ASCENDING_WEIGHTS) {
+    const { rings, polylines } = chainSegments(segments[weight]);
+    const stroke = createInkStroke(weight, view.scale);
+    paths.push(createPolygon(rings, { stroke }), createPolylines(polylines, stroke));
+    yield;
+  }
+  return paths;
+}
+
+/** Draws the cuts through open meshes, which are lines without an area. */
+export function drawOpenCuts(
+  elements: readonly ProjectedElement[],
+  { view, projection }: ViewSetup,
+): PathPrimitive {
+  const cutDepth = getCutDepth(projection);
+  const polylines = elements
+    .filter(
+      ({ bounds, geometry }) =>
+        bounds.nearestDepth <= cutDepth && geometry.solids.some(part => part.isOpen),
+    )
+    .flatMap(element => element.getSolids())
+    .flatMap(solid => solid.getProjection().cutPolylines);
+  return createPolylines(polylines, createInkStroke('visible', view.scale));
+}
+
+export function createInkStroke(weight: LineWeight, scale: number): Stroke {
+  return { colour: 'ink', width: getLineWidth(weight, scale) };
+}

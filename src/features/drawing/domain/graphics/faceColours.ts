@@ -1,0 +1,32 @@
+import { formatHexColour, parseHexColour, type Colour } from '#shared/domain/display-list';
+import { convertToWorldVector, dot3, normalize3 } from '#shared/domain/geometry';
+import type { ViewFace } from '../projection/ViewFace';
+import type { ViewSetup } from '../ViewSetup';
+import { getCutWeight } from './getCutWeight';
+
+/** Towards the light, in the view's frame: over the viewer's left shoulder, by convention. */
+const LIGHT_DIRECTION = normalize3({ x: -0.45, y: 0.5, z: 0.74 });
+const AMBIENT_BRIGHTNESS = 0.68;
+
+export function getCutColour(face: ViewFace, { view, materials }: ViewSetup): Colour {
+  if (view.detailLevel === 'coarse') {
+    return getCutWeight(face, view.scale) === 'cut' ? 'ink' : 'paper';
+  }
+  const material = materials.get(face.owner.part.materialId);
+  return material?.cutPattern === 'solid' ? 'ink' : (material?.cutColour ?? 'paper');
+}
+
+/** A surface that faces the viewer has exactly its material's colour. */
+export function getShadedColour({ owner, source }: ViewFace, setup: ViewSetup): Colour {
+  const material = setup.materials.get(owner.part.materialId);
+  if (!material || !source) {
+    return 'paper';
+  }
+  const cosine = dot3(source.normal, convertToWorldVector(setup.projection.frame, LIGHT_DIRECTION));
+  const illumination =
+    (owner.part.isOpen ? Math.abs(cosine) : Math.max(0, cosine)) / LIGHT_DIRECTION.z;
+  const brightness = AMBIENT_BRIGHTNESS + (1 - AMBIENT_BRIGHTNESS) * illumination;
+  return formatHexColour(
+    parseHexColour(material.colour).map(channel => Math.min(255, channel * brightness)),
+  );
+}

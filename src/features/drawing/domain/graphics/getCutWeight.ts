@@ -1,0 +1,19 @@
+import { getLineWidth, type LineWeight } from '#shared/domain/display-list';
+import { getRegionArea, getRingPerimeter } from '#shared/domain/geometry';
+import type { ViewFace } from '../projection/ViewFace';
+
+/** Thinner parts, such as frames and door leaves, are joinery and not construction. */
+const MINIMUM_HEAVY_THICKNESS_MM = 60;
+
+/** Returns the weight of the outline of a cut face. `scale` is view mm per paper mm. */
+export function getCutWeight({ owner, rings }: ViewFace, scale: number): LineWeight {
+  if (owner.part.layer) {
+    return 'cut';
+  }
+  const perimeter = rings.reduce((length, ring) => length + getRingPerimeter(ring), 0);
+  const thickness = (2 * getRegionArea(rings)) / perimeter;
+  if (thickness >= MINIMUM_HEAVY_THICKNESS_MM) {
+    return 'cut';
+  }
+  return thickness > getLineWidth('visible', scale) * scale ? 'visible' : 'fine';
+}

@@ -1,0 +1,111 @@
+import type { View } from '#features/model/domain';
+import type { LineWeight } from '#shared/domain/display-list';
+import { dot3, interpolate2, isSmoothEdge, type Face, type Point2 } from '#shared/domain/geometry';
+import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
+import { getPlaneDepth } from '../projection/viewCoordinates';
+import { isCutFace, isLayerEdge, type ViewFace } from '../projection/ViewFace';
+import type { Border, VisibleFace } from '../visibility/VisibleFace';
+import { getCutWeight } from './getCutWeight';
+
+/** The cosine of 0.25°. */
+const COPLANAR_MINIMUM_COSINE = 0.99999;
+/** The cosine of 8°. The last facet of an arc differs from its tangent by at most 7.5°. */
+const TANGENT_MINIMUM_COSINE = 0.99;
+
+const WEIGHT_RANKS: Record<LineWeight, number> = { fine: 1, visible: 2, cut: 3 };
+
+interface LineContext {
+  readonly view: View;
+  /** By index of the visible face; undefined for a face that is not a cut. */
+  readonly cutWeights: readonly (LineWeight | undefined)[];
+}
+
+export function createLineContext(visibleFaces: readonly VisibleFace[], view: View): LineContext {
+  const cutWeights = visibleFaces.map(({ face }) =>
+    isCutFace(face) ? getCutWeight(face, view.scale) : undefined,
+  );
+  return { view, cutWeights };
+}
+
+/**
+ * Returns the weight of the line that `visibleFace` draws along `border`, if any. Of the two faces
+ * at a border only one draws it: the heavier cut, or else the nearer surface.
+ */
+export function selectLineWeight(
+  visibleFace: VisibleFace,
+  border: Border,
+  { view, cutWeights }: LineContext,
+): LineWeight | undefined {
+  const { neighbour } = border;
+  const cutWeight = cutWeights[visibleFace.index];
+  if (!neighbour) {
+    return border.isOnPerimeter ? undefined : (cutWeight ?? 'visible');
+  }
+  const neighbourWeight = cutWeights[neighbour.index];
+  if (cutWeight !== neighbourWeight) {
+    return getWeightRank(cutWeight) > getWeightRank(neighbourWeight) ? cutWeight : undefined;
+  }
+  if (!cutWeight) {
+    return selectSurfaceLineWeight(visibleFace, neighbour, border);
+  }
+  const isFilledSolid = cutWeight === 'cut' && view.detailLevel === 'coarse';
+  const isLayerLine = !isFilledSolid && !hasSameMaterial(visibleFace.face, neighbour.face);
+  return isLayerLine && isFirstOfPair(visibleFace, neighbour) ? 'fine' : undefined;
+}
+
+function getWeightRank(weight: LineWeight | undefined): number {
+  return weight ? WEIGHT_RANKS[weight] : 0;
+}
+
+function selectSurfaceLineWeight(
+  visibleFace: VisibleFace,
+  neighbour: VisibleFace,
+  { start, end }: Border,
+): LineWeight | undefined {
+  const { face } = visibleFace;
+  const otherFace = neighbour.face;
+  const isInternalDetail =
+    face.owner.elementId === otherFace.owner.elementId &&
+    !face.owner.part.layer &&
+    face.owner !== otherFace.owner;
+  const edgeWeight = isInternalDetail ? 'fine' : 'visible';
+
+  if (!isTouchingAt(face, otherFace, start) || !isTouchingAt(face, otherFace, end)) {
+    const midpoint = interpolate2(start, end, 0.5);
+    return getPlaneDepth(face, midpoint) < getPlaneDepth(otherFace, midpoint)
+      ? edgeWeight
+      : undefined;
+  }
+  if (!isFirstOfPair(visibleFace, neighbour)) {
+    return undefined;
+  }
+  if (!face.source || !otherFace.source || !isContinuousSurface(face.source, otherFace.source)) {
+    return edgeWeight;
+  }
+  // Layers are shown only where they are cut, so a sill or the top of a wall is one surface.
+  const isSeam = hasSameMaterial(face, otherFace) || (isLayerEdge(face) && isLayerEdge(otherFace));
+  return isSeam ? undefined : 'fine';
+}
+
+function hasSameMaterial(a: ViewFace, b: ViewFace): boolean {
+  return a.owner.part.materialId === b.owner.part.materialId;
+}
+
+/** Ordering by material gives the pieces of one line the same direction, so that they are linked. */
+function isFirstOfPair(a: VisibleFace, b: VisibleFace): boolean {
+  return hasSameMaterial(a.face, b.face)
+    ? a.index < b.index
+    : a.face.owner.part.materialId < b.face.owner.part.materialId;
+}
+
+/** `point` can be off by the tolerance, which changes the depth of a steep face by much more. */
+function isTouchingAt(a: ViewFace, b: ViewFace, point: Point2): boolean {
+  const slope = Math.abs(a.slopeX) + Math.abs(a.slopeY) + Math.abs(b.slopeX) + Math.abs(b.slopeY);
+  const gap = Math.abs(getPlaneDepth(a, point) - getPlaneDepth(b, point));
+  return gap <= DRAWING_TOLERANCE_MM * (1 + slope);
+}
+
+function isContinuousSurface(a: Face, b: Face): boolean {
+  const minimumCosine = a.isCurved || b.isCurved ? TANGENT_MINIMUM_COSINE : COPLANAR_MINIMUM_COSINE;
+  return Math.abs(dot3(a.normal, b.normal)) > minimumCosine || isSmoothEdge(a, b);
+}

@@ -1,0 +1,2 @@
+export { drawView } from './drawView';
+export { getRecordOutline } from './picking/getRecordOutline';

@@ -1,0 +1,51 @@
+import type { ElementGeometry } from '#features/elements/domain';
+import type { Id } from '#features/model/domain';
+import { hasBoundsOverlap2 } from '#shared/domain/geometry';
+import type { Projection } from './Projection';
+import { projectSolid, type SolidProjection } from './projectSolid';
+import { projectBounds, type ViewBounds } from './viewBounds';
+import type { FaceOwner } from './ViewFace';
+
+export interface ProjectedSolid {
+  readonly bounds: ViewBounds;
+  getProjection(): SolidProjection;
+}
+
+/** An element's solids in a view. They are projected on first use, since most stay hidden. */
+export interface ProjectedElement {
+  readonly id: Id;
+  readonly geometry: ElementGeometry;
+  readonly bounds: ViewBounds;
+  getSolids(): readonly ProjectedSolid[];
+}
+
+/** Returns undefined if `geometry` is outside the view. */
+export function projectElement(
+  projection: Projection,
+  id: Id,
+  geometry: ElementGeometry,
+): ProjectedElement | undefined {
+  const bounds = projectBounds(projection, geometry.bounds);
+  if (!bounds || !hasBoundsOverlap2(bounds, projection.cropBounds)) {
+    return undefined;
+  }
+  let solids: ProjectedSolid[] | undefined;
+  return {
+    id,
+    geometry,
+    bounds,
+    getSolids: () =>
+      (solids ??= geometry.solids
+        .map(part => createProjectedSolid(projection, { elementId: id, geometry, part }))
+        .filter(solid => solid !== undefined)),
+  };
+}
+
+function createProjectedSolid(
+  projection: Projection,
+  owner: FaceOwner,
+): ProjectedSolid | undefined {
+  const bounds = projectBounds(projection, owner.part.solid.bounds);
+  let result: SolidProjection | undefined;
+  return bounds && { bounds, getProjection: () => (result ??= projectSolid(projection, owner)) };
+}

@@ -1,0 +1,74 @@
+import type { Id } from '#features/model/domain';
+import { createDisplayGroup, PAINT_ORDER, type DisplayGroup } from '#shared/domain/display-list';
+import { hasBoundsOverlap2, isPointInBounds2, type Bounds2 } from '#shared/domain/geometry';
+import type { Job } from '#shared/domain/job';
+import type { ElementSymbol } from '../elements/ElementSymbol';
+import type { ViewElement } from '../elements/ViewElement';
+import { createUnderlayGroup } from '../graphics/createUnderlayGroup';
+import type { ProjectedElement } from '../projection/projectElement';
+import type { ViewSetup } from '../ViewSetup';
+import type { VisibleFace } from '../visibility/VisibleFace';
+import { drawTile, type DrawingStage, type TileDrawing } from './drawTile';
+import { listTileItems, TileTree, type Tile, type TileOptions } from './TileTree';
+
+/** Symbols are cheap to regroup, so their tiles are large and few. */
+const SYMBOL_TILE_OPTIONS: TileOptions = { capacity: 64, minimumSize: 4096 };
+
+/** The drawing of a set of elements, which redraws only the tiles whose elements have changed. */
+export class TiledDrawing {
+  private readonly elements = new Map<Id, ViewElement>();
+  private readonly bodyTiles: TileTree<ProjectedElement, TileDrawing>;
+  private readonly symbolTiles = new TileTree<ElementSymbol, DisplayGroup>(SYMBOL_TILE_OPTIONS);
+
+  constructor(
+    private readonly setup: ViewSetup,
+    tileOptions: TileOptions,
+  ) {
+    this.bodyTiles = new TileTree(tileOptions);
+  }
+
+  setElement(id: Id, element: ViewElement): void {
+    const previousElement = this.elements.get(id);
+    this.bodyTiles.replaceItem(previousElement?.body, element.body);
+    this.symbolTiles.replaceItem(previousElement?.symbol, element.symbol);
+    this.elements.set(id, element);
+  }
+
+  /** Do not call `setElement` while this job is running. It can be abandoned at any step. */
+  *drawGroups(stage: DrawingStage): Job<DisplayGroup[]> {
+    const tiles = this.bodyTiles.listTiles();
+    const drawings: TileDrawing[] = [];
+    for (const tile of tiles) {
+      const drawing = tile.drawing ?? (yield* drawTile(tile, this.setup, stage));
+      drawings.push(drawing);
+      if (stage === 'complete' && !tile.drawing) {
+        tile.drawing = drawing;
+        yield drawings.length / tiles.length;
+      }
+    }
+    const symbolGroups = this.symbolTiles
+      .listTiles()
+      .map(tile => (tile.drawing ??= this.drawSymbols(tile)));
+    return drawings.flatMap(drawing => drawing.groups).concat(symbolGroups);
+  }
+
+  /** Returns the faces of each tile that overlaps `bounds`, or undefined if one is not drawn. */
+  findDrawnFaces(bounds: Bounds2): (readonly VisibleFace[])[] | undefined {
+    const faceLists = this.bodyTiles
+      .listTiles()
+      .filter(tile => hasBoundsOverlap2(tile.bounds, bounds))
+      .map(tile => tile.drawing?.visibleFaces);
+    return faceLists.every(faces => faces !== undefined) ? faceLists : undefined;
+  }
+
+  /** A symbol is not clipped to tiles. It belongs to the one that contains its minimum corner. */
+  private drawSymbols(tile: Tile<ElementSymbol>): DisplayGroup {
+    const { view, isUnderlay } = this.setup;
+    const primitives = listTileItems(tile)
+      .filter(({ bounds }) => isPointInBounds2({ x: bounds.minX, y: bounds.minY }, tile.bounds))
+      .flatMap(symbol => symbol.primitives);
+    return isUnderlay
+      ? createUnderlayGroup(primitives, view.scale)
+      : createDisplayGroup(PAINT_ORDER.symbol, primitives, view.scale);
+  }
+}

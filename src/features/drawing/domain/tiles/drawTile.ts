@@ -1,0 +1,90 @@
+import { createDisplayGroup, PAINT_ORDER } from '#shared/domain/display-list';
+import type { DisplayGroup } from '#shared/domain/display-list';
+import {
+  EMPTY_BOUNDS,
+  expandBounds2,
+  intersectBounds2,
+  mergeBounds2,
+} from '#shared/domain/geometry';
+import type { Bounds2 } from '#shared/domain/geometry';
+import type { Job } from '#shared/domain/job';
+import { createUnderlayGroup } from '../graphics/createUnderlayGroup';
+import { cropPrimitives } from '../graphics/cropPrimitives';
+import { drawFills } from '../graphics/drawFills';
+import { drawLines, drawOpenCuts } from '../graphics/drawLines';
+import { drawPatternGroup } from '../graphics/drawPatternGroup';
+import { getCutColour, getShadedColour } from '../graphics/faceColours';
+import type { ProjectedElement } from '../projection/projectElement';
+import { getCutDepth } from '../projection/viewCoordinates';
+import { isCutFace } from '../projection/ViewFace';
+import type { ViewSetup } from '../ViewSetup';
+import { findVisibleFaces } from '../visibility/findVisibleFaces';
+import type { VisibleFace } from '../visibility/VisibleFace';
+import { listTileItems, type Tile } from './TileTree';
+
+/** Keeps the outermost edges off the perimeter of the examined area, where no line is drawn. */
+const CONTENT_MARGIN_MM = 10;
+
+/** `cut` is a quick first picture, without patterns or anything beyond the cut. */
+export type DrawingStage = 'cut' | 'complete';
+
+export interface TileDrawing {
+  readonly visibleFaces: readonly VisibleFace[];
+  readonly groups: readonly DisplayGroup[];
+}
+
+export function* drawTile(
+  tile: Tile<ProjectedElement>,
+  setup: ViewSetup,
+  stage: DrawingStage,
+): Job<TileDrawing> {
+  const elements = listTileItems(tile);
+  const area = findExaminedArea(elements, tile.outerBounds, setup);
+  const maximumDepth = stage === 'cut' ? getCutDepth(setup.projection) : Infinity;
+  const visibleFaces = area ? yield* findVisibleFaces(elements, area, maximumDepth) : [];
+  const uncroppedLines = yield* drawLines(visibleFaces, setup);
+  const lines = cropPrimitives([...uncroppedLines, drawOpenCuts(elements, setup)], tile.bounds);
+  if (setup.isUnderlay) {
+    return { visibleFaces, groups: [createUnderlayGroup(lines, setup.view.scale)] };
+  }
+  const lineGroup = createDisplayGroup(PAINT_ORDER.cutLine, lines, setup.view.scale);
+  const areaGroups = yield* drawAreas(visibleFaces, tile.bounds, setup, stage);
+  return { visibleFaces, groups: [...areaGroups, lineGroup] };
+}
+
+function* drawAreas(
+  visibleFaces: readonly VisibleFace[],
+  tileBounds: Bounds2,
+  setup: ViewSetup,
+  stage: DrawingStage,
+): Job<DisplayGroup[]> {
+  const { scale, style, detailLevel } = setup.view;
+  const cuts = visibleFaces.filter(({ face }) => isCutFace(face));
+  const surfaces = visibleFaces.filter(({ face }) => !isCutFace(face));
+  const cutFills = yield* drawFills(cuts, face => getCutColour(face, setup));
+  const groups = [createDisplayGroup(PAINT_ORDER.cutFill, cutFills, scale)];
+  if (stage === 'cut') {
+    return groups;
+  }
+  if (style !== 'hidden') {
+    const surfaceFills = yield* drawFills(surfaces, face => getShadedColour(face, setup));
+    groups.push(createDisplayGroup(PAINT_ORDER.surfaceFill, surfaceFills, scale));
+  }
+  if (detailLevel === 'fine') {
+    groups.push(yield* drawPatternGroup('cutPattern', cuts, tileBounds, setup));
+  }
+  groups.push(yield* drawPatternGroup('surfacePattern', surfaces, tileBounds, setup));
+  return groups;
+}
+
+function findExaminedArea(
+  elements: readonly ProjectedElement[],
+  tileBounds: Bounds2,
+  { projection }: ViewSetup,
+): Bounds2 | undefined {
+  const contentBounds = elements
+    .map((element): Bounds2 => element.bounds)
+    .reduce(mergeBounds2, EMPTY_BOUNDS);
+  const area = intersectBounds2(tileBounds, expandBounds2(contentBounds, CONTENT_MARGIN_MM));
+  return area && intersectBounds2(area, projection.cropBounds);
+}

@@ -1,0 +1,47 @@
+import type { ElementSolid } from '#features/elements/domain';
+import { layerFunctionSchema } from '#features/model/domain';
+import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
+import { isCutFace, isSlabLayer, isWallLayer } from '../projection/ViewFace';
+import type { FaceOwner, ViewFace } from '../projection/ViewFace';
+
+/**
+ * Tells whether `face` is shown where it overlaps the coplanar `otherFace`: a cut before a surface,
+ * then by layer priority, then slabs before other solids before walls.
+ */
+export function hasPrecedence(face: ViewFace, otherFace: ViewFace): boolean {
+  if (isCutFace(face) !== isCutFace(otherFace)) {
+    return isCutFace(face);
+  }
+  const { owner } = face;
+  const otherOwner = otherFace.owner;
+  const rankDifference =
+    getOverlapRank(owner, otherOwner) - getOverlapRank(otherOwner, owner) ||
+    getKindRank(owner.part) - getKindRank(otherOwner.part);
+  return rankDifference === 0 ? owner.elementId < otherOwner.elementId : rankDifference < 0;
+}
+
+/** A wall that ends within a slab stops at its structure and does not reappear in its finishes. */
+function getOverlapRank({ part, geometry }: FaceOwner, other: FaceOwner): number {
+  const isOtherEndingInSlab =
+    isSlabLayer(part) &&
+    !isSlabLayer(other.part) &&
+    other.geometry.bounds.maxZ <= geometry.bounds.maxZ + DRAWING_TOLERANCE_MM;
+  if (!isOtherEndingInSlab) {
+    return getLayerRank(part);
+  }
+  const { minZ } = part.solid.bounds;
+  return Math.min(
+    ...geometry.solids.filter(({ solid }) => solid.bounds.minZ <= minZ).map(getLayerRank),
+  );
+}
+
+function getLayerRank({ layer }: ElementSolid): number {
+  return layerFunctionSchema.options.indexOf(layer?.function ?? 'structure');
+}
+
+function getKindRank(part: ElementSolid): number {
+  if (isSlabLayer(part)) {
+    return 0;
+  }
+  return isWallLayer(part) ? 2 : 1;
+}

@@ -1,0 +1,14 @@
+import { expandBounds2, type Region } from '#shared/domain/geometry';
+import { completeJob } from '#shared/domain/job';
+import { chainSegments } from '../chainSegments';
+import { groupRings } from '../groupRings';
+import type { ProjectedElement } from '../projection/projectElement';
+import { findVisibleFaces } from './findVisibleFaces';
+
+/** Returns the area that `element` would cover if it were alone in the view. */
+export function traceSilhouette(element: ProjectedElement): Region[] {
+  const borders = completeJob(findVisibleFaces([element], expandBounds2(element.bounds, 1)))
+    .flatMap(visibleFace => visibleFace.borders)
+    .filter(border => !border.neighbour);
+  return groupRings(chainSegments(borders).rings);
+}
