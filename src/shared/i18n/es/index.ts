@@ -13,6 +13,7 @@ import settings from './settings.json';
 import templates from './templates.json';
 import tools from './tools.json';
 import views from './views.json';
+import workspace from './workspace.json';
 
 export const es = {
   canvas,
@@ -30,4 +31,5 @@ export const es = {
   templates,
   tools,
   views,
+  workspace,
 };

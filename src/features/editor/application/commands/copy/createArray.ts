@@ -1,0 +1,72 @@
+import { validateElementCount } from '#features/model/domain';
+import type { Command, Id, ModelTransform } from '#features/model/domain';
+import {
+  convertToRadians,
+  createRotation,
+  createTranslation,
+  scale2,
+} from '#shared/domain/geometry';
+import type { Point2, Vector3 } from '#shared/domain/geometry';
+import { createModifyError } from '../modifyErrors';
+import { insertTransformedCopies } from './copyRecords';
+import { copyToClipboard } from './copyToClipboard';
+
+export const MINIMUM_ARRAY_COUNT = 2;
+export const MAXIMUM_ARRAY_COUNT = 500;
+
+interface ArrayInput {
+  readonly ids: readonly Id[];
+  /** Includes the original. */
+  readonly count: number;
+}
+
+export interface LinearArrayInput extends ArrayInput {
+  readonly step: Vector3;
+}
+
+export interface RadialArrayInput extends ArrayInput {
+  readonly centre: Point2;
+  /** Degrees, counterclockwise. */
+  readonly stepAngle: number;
+}
+
+/** Returns the ids of the copies. */
+export function createLinearArray(input: LinearArrayInput): Command<Id[]> {
+  return createArray(input, index => ({
+    plan: createTranslation(scale2(input.step, index)),
+    offsetZ: input.step.z * index,
+  }));
+}
+
+/** Returns the ids of the copies. */
+export function createRadialArray(input: RadialArrayInput): Command<Id[]> {
+  return createArray(input, index => ({
+    plan: createRotation(input.centre, convertToRadians(input.stepAngle * index)),
+    offsetZ: 0,
+  }));
+}
+
+function createArray(
+  { ids, count }: ArrayInput,
+  getTransform: (index: number) => ModelTransform,
+): Command<Id[]> {
+  return transaction => {
+    validateCount(count);
+    const { entries } = copyToClipboard(transaction, ids);
+    // The transaction checks this limit too, but only after every copy is written.
+    validateElementCount(entries.length * count);
+    return Array.from({ length: count - 1 }, (_value, index) => getTransform(index + 1)).flatMap(
+      transform => insertTransformedCopies(transaction, entries, () => transform),
+    );
+  };
+}
+
+function validateCount(count: number): void {
+  if (!Number.isInteger(count) || count < MINIMUM_ARRAY_COUNT || count > MAXIMUM_ARRAY_COUNT) {
+    throw createModifyError(
+      'arrayCountOutOfRange',
+      `count must be an integer from ${MINIMUM_ARRAY_COUNT} to ${MAXIMUM_ARRAY_COUNT}, received ${count}`,
+      { minimum: MINIMUM_ARRAY_COUNT, maximum: MAXIMUM_ARRAY_COUNT },
+    );
+  }
+}

@@ -1,0 +1,43 @@
+import { getLevelElevation, listLevels } from '#features/model/domain';
+import type { Element, RecordReader } from '#features/model/domain';
+import { createModifyError } from '../modifyErrors';
+import { replaceReferencedIds } from './replaceReferencedIds';
+
+/**
+ * Returns a function that moves every level reference of an element up by `levelCount` levels.
+ * A top constraint that would pass the highest level becomes an unconnected height.
+ */
+export function createLevelShift(
+  records: RecordReader,
+  levelCount: number,
+): (element: Element) => Element {
+  const levels = listLevels(records);
+  const newIds = new Map(
+    levels.flatMap((level, index) => {
+      const target = levels[index + levelCount];
+      return target ? [[level.id, target.id] as const] : [];
+    }),
+  );
+  return element => {
+    if (!newIds.has(element.levelId)) {
+      throw createModifyError(
+        'levelMissing',
+        `there is no level ${levelCount} above "${element.levelId}"`,
+      );
+    }
+    if (
+      'topConstraint' in element &&
+      element.topConstraint.kind === 'level' &&
+      !newIds.has(element.topConstraint.levelId)
+    ) {
+      const top =
+        getLevelElevation(records, element.topConstraint.levelId) + element.topConstraint.offset;
+      const base = getLevelElevation(records, element.levelId) + element.baseOffset;
+      return replaceReferencedIds<Element>(
+        { ...element, height: top - base, topConstraint: { kind: 'height' } },
+        newIds,
+      );
+    }
+    return replaceReferencedIds(element, newIds);
+  };
+}

@@ -1,0 +1,17 @@
+import { produce } from 'immer';
+import { findDefinition } from '#features/model/domain';
+import type { Id, ModelRecord, RecordEntry, Transaction } from '#features/model/domain';
+
+/** Writes the record of `entry` as a new, unpinned record with its own mark or name. */
+export function insertCopy(transaction: Transaction, entry: RecordEntry, id: Id): ModelRecord {
+  const definition = findDefinition(transaction.definitions, entry);
+  const copy = produce<ModelRecord>(entry.record, draft => {
+    draft.id = id;
+    if ('pinned' in draft) {
+      draft.pinned = false;
+    }
+    definition?.initializeCopy?.(draft, transaction.model);
+  });
+  transaction.putRecord(entry.table, copy);
+  return copy;
+}
