@@ -13,6 +13,7 @@ import settings from './settings.json';
 import templates from './templates.json';
 import tools from './tools.json';
 import views from './views.json';
+import walls from './walls.json';
 import workspace from './workspace.json';
 
 export const cs = {
@@ -31,5 +32,6 @@ export const cs = {
   templates,
   tools,
   views,
+  walls,
   workspace,
 };

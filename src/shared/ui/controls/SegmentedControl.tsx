@@ -8,6 +8,8 @@ interface SegmentedControlProps<Value> {
   choices: readonly Choice<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Arranges the choices in two columns. */
+  isGrid?: boolean;
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -15,9 +17,14 @@ export function SegmentedControl<Value extends string | number>({
   choices,
   value,
   onChange,
+  isGrid = false,
 }: SegmentedControlProps<Value>): React.JSX.Element {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-control bg-muted">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row rounded-control bg-muted ${isGrid ? 'flex-wrap' : ''}`}
+    >
       {choices.map(choice => {
         const isSelected = choice.value === value;
         const tone = isSelected ? 'foreground' : 'mutedForeground';
@@ -28,10 +35,10 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={choice.label}
             aria-checked={isSelected}
             onPress={() => onChange(choice.value)}
-            className="min-h-11 min-w-11 shrink grow p-[3px] active:opacity-60"
+            className={`min-h-11 min-w-11 p-[3px] active:opacity-60 ${isGrid ? 'w-1/2' : 'shrink grow'}`}
           >
             <View
-              className={`grow items-center justify-center rounded-inner px-[9px] ${isSelected ? 'bg-card' : ''}`}
+              className={`grow items-center justify-center rounded-inner ${isGrid ? '' : 'px-[9px]'} ${isSelected ? 'bg-card' : ''}`}
             >
               {choice.icon ? (
                 <Icon icon={choice.icon} tone={tone} />

@@ -4,3 +4,4 @@ export * from './ErrorBoundary';
 export * from './FloatingCard';
 export * from './Screen';
 export * from './useSafeAreaPadding';
+export * from './useKeyboardHeight';

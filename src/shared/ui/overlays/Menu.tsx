@@ -1,7 +1,9 @@
 import { Check, type LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import type { Point2 } from '#shared/domain/geometry';
 import { AppText, Icon } from '../content';
+import { AnchoredCard } from './AnchoredCard';
 import { runAfterOverlayCloses } from './Overlay';
 import { Popover } from './Popover';
 
@@ -23,14 +25,26 @@ interface MenuProps {
 }
 
 export function Menu({ items, ...popoverProps }: MenuProps): React.JSX.Element {
+  return <Popover {...popoverProps} renderContent={closeMenu => renderRows(items, closeMenu)} />;
+}
+
+interface ContextMenuProps {
+  items: readonly MenuItem[];
+  /** In window coordinates. */
+  position: Point2;
+  onClose: () => void;
+}
+
+export function ContextMenu({ items, position, onClose }: ContextMenuProps): React.JSX.Element {
   return (
-    <Popover
-      {...popoverProps}
-      renderContent={closeMenu =>
-        items.map((item, index) => <MenuRow key={index} item={item} onClose={closeMenu} />)
-      }
-    />
+    <AnchoredCard anchor={{ ...position, width: 0, height: 0 }} onClose={onClose}>
+      {renderRows(items, onClose)}
+    </AnchoredCard>
   );
+}
+
+function renderRows(items: readonly MenuItem[], onClose: () => void): ReactNode {
+  return items.map((item, index) => <MenuRow key={index} item={item} onClose={onClose} />);
 }
 
 function MenuRow({ item, onClose }: { item: MenuItem; onClose: () => void }): React.JSX.Element {

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider, useThemeName } from '../theme';
@@ -10,6 +10,12 @@ const ORIENTATIONS: ModalProps['supportedOrientations'] = [
   'landscape',
 ];
 
+let openOverlayCount = 0;
+
+export function hasOpenOverlay(): boolean {
+  return openOverlayCount > 0;
+}
+
 interface OverlayProps extends PropsWithChildren {
   onClose: () => void;
   isDimmed?: boolean;
@@ -18,6 +24,14 @@ interface OverlayProps extends PropsWithChildren {
 /** A native modal, shown while mounted, with its own theme scope, gesture root and toast host. */
 export function Overlay({ onClose, isDimmed = false, children }: OverlayProps): React.JSX.Element {
   const themeName = useThemeName();
+
+  useEffect(() => {
+    openOverlayCount++;
+    return () => {
+      openOverlayCount--;
+    };
+  }, []);
+
   return (
     <Modal
       transparent

@@ -13,3 +13,8 @@ export function useIsCompactLayout(): boolean {
 export function useIsPhoneWidth(): boolean {
   return useWindowDimensions().width < TABLET_MINIMUM_WIDTH;
 }
+
+/** True on phones in landscape. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < WIDE_LAYOUT_MINIMUM_HEIGHT;
+}

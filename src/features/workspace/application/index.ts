@@ -1,0 +1,2 @@
+export * from './workspaceStore';
+export * from './listHelpSections';

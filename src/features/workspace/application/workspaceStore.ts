@@ -1,0 +1,75 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Id, RecordReader } from '#features/model/domain';
+import type { ToolGroup } from '#features/tools/domain';
+import { isDrawingView } from '#features/views/domain';
+import type { Point2 } from '#shared/domain/geometry';
+import { listSortedViews } from '../domain';
+
+export const LAYOUT_MODES = ['drawing', 'split', 'scene'] as const;
+export type LayoutMode = (typeof LAYOUT_MODES)[number];
+
+export type WorkspaceDialog =
+  | { readonly type: 'datums' | 'export' | 'properties' | 'shortcuts' }
+  | { readonly type: 'confirmDelete'; readonly ids: readonly Id[]; readonly hostedCount: number }
+  | { readonly type: 'renameView'; readonly viewId: Id }
+  | { readonly type: 'selectionMenu'; readonly position: Point2 };
+
+export interface WorkspaceState {
+  readonly drawingViewId: Id;
+  /** Undefined if the project has no 3D view. */
+  readonly sceneViewId: Id | undefined;
+  readonly layoutMode: LayoutMode;
+  readonly toolGroup: ToolGroup;
+  readonly isInsetVisible: boolean;
+  readonly isBrowserOpen: boolean;
+  /** In the wide layout. The compact layout shows the properties in a dialog. */
+  readonly isPropertiesPanelOpen: boolean;
+  readonly dialog: WorkspaceDialog | undefined;
+}
+
+export type WorkspaceStore = StoreApi<WorkspaceState>;
+
+export function createWorkspaceStore(records: RecordReader): WorkspaceStore {
+  return createStore<WorkspaceState>(() => ({
+    ...selectDefaultViews(records),
+    layoutMode: 'drawing',
+    toolGroup: 'model',
+    isInsetVisible: true,
+    isBrowserOpen: false,
+    isPropertiesPanelOpen: true,
+    dialog: undefined,
+  }));
+}
+
+export function getActiveViewId({ layoutMode, sceneViewId, drawingViewId }: WorkspaceState): Id {
+  return layoutMode === 'scene' && sceneViewId ? sceneViewId : drawingViewId;
+}
+
+export function openView(store: WorkspaceStore, records: RecordReader, viewId: Id): void {
+  const isSplit = store.getState().layoutMode === 'split';
+  store.setState(
+    isDrawingView(records.getRecord('views', viewId))
+      ? { drawingViewId: viewId, layoutMode: isSplit ? 'split' : 'drawing', isBrowserOpen: false }
+      : { sceneViewId: viewId, layoutMode: isSplit ? 'split' : 'scene', isBrowserOpen: false },
+  );
+}
+
+/** Replaces open views that a deletion or an undo has removed. */
+export function replaceMissingViews(store: WorkspaceStore, records: RecordReader): void {
+  const state = store.getState();
+  if (!records.findRecord('views', state.drawingViewId)) {
+    store.setState({ drawingViewId: selectDefaultViews(records).drawingViewId });
+  }
+  if (!state.sceneViewId || !records.findRecord('views', state.sceneViewId)) {
+    const { sceneViewId } = selectDefaultViews(records);
+    store.setState({ sceneViewId, layoutMode: sceneViewId ? state.layoutMode : 'drawing' });
+  }
+}
+
+/** Every project has at least one plan, which sorts first. */
+function selectDefaultViews(
+  records: RecordReader,
+): Pick<WorkspaceState, 'drawingViewId' | 'sceneViewId'> {
+  const views = listSortedViews(records);
+  return { drawingViewId: views[0].id, sceneViewId: views.find(view => !isDrawingView(view))?.id };
+}

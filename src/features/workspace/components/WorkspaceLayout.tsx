@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+import { useIsCompactLayout, useSafeAreaPadding } from '#shared/ui';
+import { useKeyboardShortcuts } from '../hooks/useKeyboardShortcuts';
+import { useWorkspaceState } from '../hooks/WorkspaceContext';
+import { BrowserPanel } from './browser/BrowserPanel';
+import { WorkspaceDialogs } from './dialogs/WorkspaceDialogs';
+import { SidePalette } from './palette/SidePalette';
+import { PropertiesPanel } from './properties/PropertiesPanel';
+import { BottomDock } from './tool-bar/BottomDock';
+import { CompactToolOverlay } from './tool-bar/CompactToolOverlay';
+import { FloatingToolBar } from './tool-bar/FloatingToolBar';
+import { TopBar } from './top-bar/TopBar';
+import { Keypad } from './values/Keypad';
+import { ViewBar } from './viewports/ViewBar';
+import { Viewports } from './viewports/Viewports';
+
+/** `Viewports` has the same parents in both layouts, so rotating the device does not remount it. */
+export function WorkspaceLayout(): React.JSX.Element {
+  const isCompact = useIsCompactLayout();
+  const isBrowserOpen = useWorkspaceState(state => state.isBrowserOpen);
+  useKeyboardShortcuts();
+
+  return (
+    <View className="flex-1 bg-card" style={useSafeAreaPadding()}>
+      <TopBar />
+      <View className="flex-1">
+        <View className="flex-1 flex-row">
+          {!isCompact && <SidePalette />}
+          <View className="flex-1">
+            <Viewports />
+            {isCompact ? (
+              <CompactToolOverlay />
+            ) : (
+              <>
+                <ViewBar />
+                <FloatingToolBar />
+                <Keypad />
+              </>
+            )}
+          </View>
+          {!isCompact && <PropertiesPanel />}
+        </View>
+        {isCompact && <BottomDock />}
+        {isCompact && <Keypad />}
+        {isBrowserOpen && <BrowserPanel />}
+      </View>
+      <WorkspaceDialogs />
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import { Ellipsis, Trash2, type LucideIcon } from 'lucide-react-native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { AppText, Icon, IconButton, Menu, type MenuItem } from '#shared/ui';
+
+interface BrowserRowProps {
+  name: string;
+  detail: string;
+  icon: LucideIcon;
+  isActive?: boolean;
+  menuItems: readonly MenuItem[];
+  onOpen: () => void;
+  /** Called by a swipe to the left and by the menu. */
+  onDelete: () => void;
+}
+
+export function BrowserRow({
+  name,
+  detail,
+  icon,
+  isActive = false,
+  menuItems,
+  onOpen,
+  onDelete,
+}: BrowserRowProps): React.JSX.Element {
+  const { t } = useTranslation('workspace');
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const tone = isActive ? 'accentForeground' : 'foreground';
+  const detailTone = isActive ? 'accentForeground' : 'mutedForeground';
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={renderDeleteAction}
+      onSwipeableOpen={() => {
+        swipeableRef.current?.close();
+        onDelete();
+      }}
+    >
+      <View className={`flex-row rounded-control ${isActive ? 'bg-accent' : 'bg-card'}`}>
+        <Pressable
+          role="button"
+          aria-label={name}
+          aria-selected={isActive}
+          onPress={onOpen}
+          className="min-h-11 flex-1 flex-row items-center gap-3 pl-3 active:opacity-60"
+        >
+          <Icon icon={icon} tone={detailTone} size={18} />
+          <AppText variant="label" tone={tone} numberOfLines={1} className="flex-1">
+            {name}
+          </AppText>
+          <AppText variant="caption" tone={detailTone}>
+            {detail}
+          </AppText>
+        </Pressable>
+        <Menu
+          items={[
+            ...menuItems,
+            {
+              label: t('common:actions.delete'),
+              icon: Trash2,
+              isDestructive: true,
+              onPress: onDelete,
+            },
+          ]}
+          renderTrigger={openMenu => (
+            <IconButton
+              label={t('browser.actionsFor', { name })}
+              icon={Ellipsis}
+              tone={detailTone}
+              onPress={openMenu}
+            />
+          )}
+        />
+      </View>
+    </Swipeable>
+  );
+}
+
+function renderDeleteAction(): React.JSX.Element {
+  return (
+    <View className="w-20 items-center justify-center rounded-control bg-destructive">
+      <Icon icon={Trash2} tone="destructiveForeground" />
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { Copy, Pencil } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import type { View } from '#features/model/domain';
+import { duplicateView } from '#features/views/application';
+import { formatScale, isDrawingView } from '#features/views/domain';
+import { useUnitFormat } from '#shared/ui';
+import { getActiveViewId, openView } from '../../application';
+import { useCommandRunner } from '../../hooks/useCommandRunner';
+import { useDeletionRequest } from '../../hooks/useDeletionRequest';
+import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
+import { VIEW_ICONS } from '../icons/viewIcons';
+import { BrowserRow } from './BrowserRow';
+
+export function ViewRow({ view }: { view: View }): React.JSX.Element {
+  const { t } = useTranslation();
+  const { editor, store } = useWorkspace();
+  const { units } = useUnitFormat();
+  const runCommand = useCommandRunner();
+  const requestDeletion = useDeletionRequest();
+  const viewId = view.id;
+  return (
+    <BrowserRow
+      name={view.name}
+      detail={isDrawingView(view) ? formatScale(view.scale, units) : ''}
+      icon={VIEW_ICONS[view.kind]}
+      isActive={useWorkspaceState(getActiveViewId) === viewId}
+      menuItems={[
+        {
+          label: t('actions.rename'),
+          icon: Pencil,
+          onPress: () => store.setState({ dialog: { type: 'renameView', viewId } }),
+        },
+        {
+          label: t('actions.duplicate'),
+          icon: Copy,
+          onPress: () => runCommand(duplicateView({ viewId })),
+        },
+      ]}
+      onOpen={() => openView(store, editor.model, viewId)}
+      onDelete={() => requestDeletion(viewId)}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { deleteRecords } from '#features/editor/application';
+import type { Id } from '#features/model/domain';
+import { ConfirmDialog } from '#shared/ui';
+import { useCommandRunner } from '../../hooks/useCommandRunner';
+import { useWorkspace } from '../../hooks/WorkspaceContext';
+
+interface DeleteDialogProps {
+  ids: readonly Id[];
+  hostedCount: number;
+  onClose: () => void;
+}
+
+export function DeleteDialog({ ids, hostedCount, onClose }: DeleteDialogProps): React.JSX.Element {
+  const { t } = useTranslation('workspace');
+  const { editor } = useWorkspace();
+  const runCommand = useCommandRunner();
+  const entry = ids.length === 1 ? editor.model.locateRecord(ids[0]) : undefined;
+  const messageKey = entry?.table === 'levels' ? 'deletion.level' : 'deletion.view';
+  return (
+    <ConfirmDialog
+      title={
+        entry && 'name' in entry.record
+          ? t('deletion.namedTitle', { name: entry.record.name })
+          : t('deletion.title')
+      }
+      message={hostedCount > 0 ? t('deletion.hosted', { count: hostedCount }) : t(messageKey)}
+      confirmLabel={t('common:actions.delete')}
+      onConfirm={() => runCommand(deleteRecords(ids))}
+      onClose={onClose}
+    />
+  );
+}

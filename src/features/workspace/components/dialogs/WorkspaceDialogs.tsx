@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { DatumEditorDialog } from '#features/datums';
+import { ExportDialog } from '#features/export';
+import { renameView } from '#features/views/application';
+import { NameDialog } from '#shared/ui';
+import { getActiveViewId } from '../../application';
+import { useCommandRunner } from '../../hooks/useCommandRunner';
+import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
+import { PropertiesDialog } from '../properties/PropertiesDialog';
+import { DeleteDialog } from './DeleteDialog';
+import { HelpDialog } from './HelpDialog';
+import { SelectionMenu } from './SelectionMenu';
+
+export function WorkspaceDialogs(): React.JSX.Element | null {
+  const { t } = useTranslation();
+  const { editor, store } = useWorkspace();
+  const runCommand = useCommandRunner();
+  const dialog = useWorkspaceState(state => state.dialog);
+  const viewId = useWorkspaceState(getActiveViewId);
+  const closeDialog = (): void => store.setState({ dialog: undefined });
+
+  switch (dialog?.type) {
+    case undefined:
+      return null;
+    case 'confirmDelete':
+      return (
+        <DeleteDialog ids={dialog.ids} hostedCount={dialog.hostedCount} onClose={closeDialog} />
+      );
+    case 'datums':
+      return <DatumEditorDialog editor={editor} onClose={closeDialog} />;
+    case 'export':
+      return <ExportDialog editor={editor} viewId={viewId} onClose={closeDialog} />;
+    case 'properties':
+      return <PropertiesDialog onClose={closeDialog} />;
+    case 'selectionMenu':
+      return <SelectionMenu position={dialog.position} onClose={closeDialog} />;
+    case 'shortcuts':
+      return <HelpDialog onClose={closeDialog} />;
+    case 'renameView':
+      return (
+        <NameDialog
+          title={t('actions.rename')}
+          initialName={editor.model.getRecord('views', dialog.viewId).name}
+          onSubmit={name => runCommand(renameView({ viewId: dialog.viewId, name }))}
+          onClose={closeDialog}
+        />
+      );
+  }
+}

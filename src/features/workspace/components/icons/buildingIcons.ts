@@ -1,0 +1,42 @@
+import { createLucideIcon, type LucideIcon } from 'lucide-react-native';
+
+/** `pathData` is on lucide's 24 px grid. */
+function createPathIcon(name: string, pathData: string): LucideIcon {
+  return createLucideIcon(name, [['path', { d: pathData, key: name }]]);
+}
+
+export const WallIcon = createPathIcon('wall', 'M4 4h16v5H9v11H4z');
+export const DoorIcon = createPathIcon('door', 'M2 19h4V6a13 13 0 0 1 13 13h3');
+export const WindowIcon = createPathIcon('window', 'M6 3h12v14H6zM12 3v14M6 10h12M4 21h16');
+export const OpeningIcon = createPathIcon('opening', 'M3 20V4h18v16h-5V9H8v11z');
+export const RoomIcon = createPathIcon('room', 'M4 4h16v16H4zM9 10h6M10 14h4');
+export const RoomSeparatorIcon = createPathIcon(
+  'room-separator',
+  'M3 4h18M3 20h18M12 4v2.5M12 10.5v3M12 17.5V20',
+);
+export const FloorIcon = createPathIcon('floor', 'M3 11l9-5 9 5-9 5zM3 11v3l9 5 9-5v-3');
+export const CeilingIcon = createPathIcon('ceiling', 'M3 6h18M7 6v7M17 6v7M3 13h18v4H3zM12 13v4');
+export const LevelIcon = createPathIcon('level', 'M3 17h6M12 17h9M12.5 9h8l-4 8z');
+export const GridIcon = createPathIcon(
+  'grid',
+  'M7 2a3 3 0 1 0 0 6 3 3 0 0 0 0-6M17 2a3 3 0 1 0 0 6 3 3 0 0 0 0-6M7 8v14M17 8v14M2 16h20',
+);
+export const ReferencePlaneIcon = createPathIcon(
+  'reference-plane',
+  'M6 7l12-4v14L6 21zM2 12h1M9 12h2M14 12h1M21 12h1',
+);
+export const PropertyLineIcon = createPathIcon(
+  'property-line',
+  'M4 10V6l5-1M15 4l4-1 .8 6M20.4 15l.6 5h-5M9 20H4v-5M12 4.5h.01M20.1 12h.01M12.5 20h.01',
+);
+export const SectionIcon = createPathIcon(
+  'section',
+  'M7 10a4 4 0 1 0 0 8 4 4 0 0 0 0-8M4 7l3-3 3 3M11 14h3M17 14h5v-4',
+);
+export const ElevationIcon = createPathIcon(
+  'elevation',
+  'M2 20h20M5 20V10l7-6 7 6v10M10 11h4v4h-4z',
+);
+export const LineIcon = createPathIcon('line', 'M5 19L19 5');
+export const ArcIcon = createPathIcon('arc', 'M5 19A14 14 0 0 1 19 5');
+export const FreehandIcon = createPathIcon('freehand', 'M3 16c2-9 6-11 8-4s7 5 10-5');

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import {
+  formatAngle,
+  formatArea,
+  formatLengthWithSymbol,
+  formatVolume,
+  type UnitFormat,
+} from '#shared/domain/units';
+import { AppText, useUnitFormat } from '#shared/ui';
+import type { ParameterRow } from '../../domain';
+
+const FORMATTERS: Partial<
+  Record<ParameterRow['parameter']['kind'], (value: number, format: UnitFormat) => string>
+> = {
+  length: formatLengthWithSymbol,
+  area: formatArea,
+  volume: formatVolume,
+  angle: formatAngle,
+};
+
+export function ComputedValue({
+  row: { parameter, value, isMixed },
+  label,
+}: {
+  row: ParameterRow;
+  label: string;
+}): React.JSX.Element {
+  const { t } = useTranslation('workspace');
+  const format = useUnitFormat();
+  const emptyLabelKey = isMixed ? 'properties.mixed' : (parameter.emptyLabelKey ?? 'common:none');
+  const text =
+    value === null
+      ? t(emptyLabelKey)
+      : (FORMATTERS[parameter.kind]?.(Number(value), format) ?? String(value));
+  return (
+    <AppText aria-label={`${label} ${text}`} className="py-2 text-right">
+      {text}
+    </AppText>
+  );
+}

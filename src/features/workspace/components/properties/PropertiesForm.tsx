@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { TypePicker } from '#features/families';
+import { PARAMETER_GROUPS } from '#features/model/domain';
+import { groupBy } from '#shared/domain/collections';
+import { SectionLabel } from '#shared/ui';
+import type { PropertiesViewModel } from '../../hooks/useProperties';
+import { useWorkspace } from '../../hooks/WorkspaceContext';
+import { ParameterField } from './ParameterField';
+
+export function PropertiesForm({
+  properties,
+}: {
+  properties: PropertiesViewModel;
+}): React.JSX.Element {
+  const { t } = useTranslation('model');
+  const { editor } = useWorkspace();
+  const rowsByGroup = groupBy(properties.listRows(), row => row.parameter.group);
+  return (
+    <View key={properties.subjectKey} className="gap-5">
+      {properties.type && (
+        <TypePicker editor={editor} {...properties.type} onChange={properties.setType} />
+      )}
+      {PARAMETER_GROUPS.filter(group => rowsByGroup.has(group)).map(group => (
+        <View key={group} className="gap-1">
+          <View className="pb-1">
+            <SectionLabel>{t(`parameterGroups.${group}`)}</SectionLabel>
+          </View>
+          {rowsByGroup.get(group)?.map(row => (
+            <ParameterField
+              key={row.parameter.key}
+              row={row}
+              onCommit={value => properties.setValue(row.parameter.key, value)}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}

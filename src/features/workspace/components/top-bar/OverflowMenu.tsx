@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  CircleHelp,
+  Ellipsis,
+  PenLine,
+  PictureInPicture2,
+  Save,
+  Settings,
+  Share,
+} from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { useProjectSession } from '#features/projects';
+import { useSettings, useUpdateSettings } from '#features/settings';
+import { IconButton, Menu, type MenuItem } from '#shared/ui';
+import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
+import { LevelIcon } from '../icons/buildingIcons';
+
+export function OverflowMenu(): React.JSX.Element {
+  const { t } = useTranslation('workspace');
+  const navigation = useNavigation();
+  const session = useProjectSession();
+  const { store } = useWorkspace();
+  const { stylusOnly } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const isInsetVisible = useWorkspaceState(state => state.isInsetVisible);
+
+  const items: MenuItem[] = [
+    { label: t('common:actions.save'), icon: Save, onPress: () => session.save() },
+    {
+      label: t('export'),
+      icon: Share,
+      onPress: () => store.setState({ dialog: { type: 'export' } }),
+    },
+    {
+      label: t('levelsAndGrids'),
+      icon: LevelIcon,
+      onPress: () => store.setState({ dialog: { type: 'datums' } }),
+    },
+    {
+      label: t('inset.show'),
+      icon: PictureInPicture2,
+      isChecked: isInsetVisible,
+      onPress: () => store.setState({ isInsetVisible: !isInsetVisible }),
+    },
+    {
+      label: t('settings:stylusOnly'),
+      icon: PenLine,
+      isChecked: stylusOnly,
+      onPress: () => updateSettings({ stylusOnly: !stylusOnly }),
+    },
+    { label: t('settings:title'), icon: Settings, onPress: () => navigation.navigate('Settings') },
+    {
+      label: t('help.title'),
+      icon: CircleHelp,
+      onPress: () => store.setState({ dialog: { type: 'shortcuts' } }),
+    },
+  ];
+
+  return (
+    <Menu
+      items={items}
+      width={296}
+      renderTrigger={openMenu => (
+        <IconButton label={t('common:actions.more')} icon={Ellipsis} onPress={openMenu} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { CanvasAnchor } from '#features/canvas';
+import { formatValue, type ValueLabel } from '#features/tools/domain';
+import { AppText, useUnitFormat } from '#shared/ui';
+import { useToolState, useWorkspace } from '../../hooks/WorkspaceContext';
+
+/** The values that sit on the drawing. A child of `DrawingCanvas`. */
+export function CanvasValues(): React.ReactNode {
+  return useToolState(state => state.values).map(
+    label =>
+      label.position && (
+        <CanvasAnchor key={label.key} point={label.position}>
+          <ValueButton label={label} />
+        </CanvasAnchor>
+      ),
+  );
+}
+
+/** The values that have no position, such as an array's count. */
+export function BarValues(): React.JSX.Element {
+  const labels = useToolState(useShallow(state => state.values.filter(label => !label.position)));
+  return (
+    <View pointerEvents="box-none" className="flex-row flex-wrap gap-x-2">
+      {labels.map(label => (
+        <ValueButton key={label.key} label={label} />
+      ))}
+    </View>
+  );
+}
+
+function ValueButton({ label }: { label: ValueLabel }): React.JSX.Element {
+  const { t } = useTranslation();
+  const { tools } = useWorkspace();
+  const valueText = formatValue(label.kind, label.value, useUnitFormat());
+  const fullText = `${t(label.labelKey)} ${valueText}`;
+  const isPrimary = label.kind !== 'angle';
+  return (
+    <Pressable
+      role="button"
+      aria-label={fullText}
+      onPress={() => tools.openEntry(label.key)}
+      className="min-h-11 min-w-11 items-center justify-center active:opacity-60"
+    >
+      <View className={`rounded-inner px-2 py-1 ${isPrimary ? 'bg-primary' : 'bg-accent'}`}>
+        <AppText
+          variant="label"
+          tone={isPrimary ? 'primaryForeground' : 'accentForeground'}
+          numberOfLines={1}
+        >
+          {label.position ? valueText : fullText}
+        </AppText>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,73 @@
+import { useEffect, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
+import { DrawingCanvas, useTextContext } from '#features/canvas';
+import type { PointerInput } from '#features/canvas/domain';
+import { useViewDrawing } from '#features/drawing';
+import { useSettings } from '#features/settings';
+import type { Point2 } from '#shared/domain/geometry';
+import { useIsCompactLayout } from '#shared/ui';
+import { useStylusDetection } from '../../hooks/useStylusDetection';
+import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
+import { CanvasValues } from '../values/ValueButtons';
+
+/** The space that the floating bars take. */
+const WIDE_INSETS = { top: 76, bottom: 68 };
+const COMPACT_INSETS = { top: 44, bottom: 56 };
+
+export function DrawingViewport(): React.JSX.Element {
+  const { editor, tools, store, canvasRef } = useWorkspace();
+  const viewId = useWorkspaceState(state => state.drawingViewId);
+  const { context, displayList } = useViewDrawing({
+    model: editor.model,
+    viewId,
+    text: useTextContext(),
+  });
+  const { stylusOnly } = useSettings();
+  const isCompact = useIsCompactLayout();
+  const handleStylusContact = useStylusDetection();
+
+  useLayoutEffect(() => tools.setView(context), [tools, context]);
+  useEffect(() => tools.refreshOverlay(), [tools, displayList]);
+
+  function handlePointerInput(input: PointerInput): void {
+    if (input.phase === 'down') {
+      // The blur commits a field's pending text before the tool reads it.
+      Keyboard.dismiss();
+    }
+    tools.handlePointer(input);
+  }
+
+  function openSelectionMenu({
+    point,
+    windowPosition,
+  }: {
+    point: Point2;
+    windowPosition: Point2;
+  }): void {
+    tools.activateTool('select');
+    const [pickedId] = context.pickRecords(point, 0);
+    if (pickedId && !editor.store.getState().selectedIds.includes(pickedId)) {
+      editor.setSelection([pickedId]);
+    }
+    store.setState({ dialog: { type: 'selectionMenu', position: windowPosition } });
+  }
+
+  return (
+    <DrawingCanvas
+      ref={canvasRef}
+      viewKey={viewId}
+      displayList={displayList}
+      overlayStore={tools.store}
+      isStylusOnly={stylusOnly}
+      insets={isCompact ? COMPACT_INSETS : WIDE_INSETS}
+      onPointerInput={handlePointerInput}
+      onZoomChange={mmPerPoint => tools.setEnvironment({ mmPerPoint })}
+      onUndo={tools.undo}
+      onRedo={tools.redo}
+      onStylusContact={handleStylusContact}
+      onSecondaryClick={openSelectionMenu}
+    >
+      <CanvasValues />
+    </DrawingCanvas>
+  );
+}

@@ -1,0 +1,74 @@
+import { Maximize2, X } from 'lucide-react-native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Id } from '#features/model/domain';
+import { SceneView } from '#features/scene';
+import { IconButton, useIsCompactLayout, useIsPhoneWidth, useIsShortWindow } from '#shared/ui';
+import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
+
+/** Stays mounted in every layout and changes only its style, because remounting Filament leaks. */
+export function SceneViewport({ viewId }: { viewId: Id }): React.JSX.Element {
+  const { t } = useTranslation('workspace');
+  const { editor, tools, store, sceneRef } = useWorkspace();
+  const layoutMode = useWorkspaceState(state => state.layoutMode);
+  const isInset = layoutMode === 'drawing';
+  const isHidden = useWorkspaceState(state => isInset && !state.isInsetVisible);
+  const layoutClasses = {
+    drawing: `absolute rounded-card border ${useInsetPositionClass()}`,
+    split: 'flex-1 border-l border-t',
+    scene: 'absolute inset-0',
+  };
+
+  useEffect(
+    () =>
+      tools.store.subscribe((state, previous) => {
+        if (state.previewCommand !== previous.previewCommand) {
+          sceneRef.current?.setPreviewCommand(state.previewCommand);
+        }
+      }),
+    [tools, sceneRef],
+  );
+
+  return (
+    <View
+      aria-hidden={isHidden}
+      collapsable={false}
+      pointerEvents={isHidden ? 'none' : 'auto'}
+      className={`overflow-hidden border-border bg-card ${layoutClasses[layoutMode]} ${isHidden ? 'opacity-0' : ''}`}
+    >
+      <SceneView ref={sceneRef} editor={editor} viewId={viewId} isHidden={isHidden} />
+      {isInset && !isHidden && (
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-x-0 top-0 flex-row justify-between"
+        >
+          <IconButton
+            label={t('inset.hide')}
+            icon={X}
+            tone="mutedForeground"
+            onPress={() => store.setState({ isInsetVisible: false })}
+          />
+          <IconButton
+            label={t('inset.enlarge')}
+            icon={Maximize2}
+            tone="mutedForeground"
+            onPress={() => store.setState({ layoutMode: 'scene' })}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function useInsetPositionClass(): string {
+  const isCompact = useIsCompactLayout();
+  const isNarrow = useIsPhoneWidth();
+  const isShort = useIsShortWindow();
+  if (!isCompact) {
+    return 'bottom-3 right-3 h-[208px] w-[300px] max-w-[38%]';
+  }
+  return isNarrow || isShort
+    ? 'right-2 top-2 h-[104px] w-[136px]'
+    : 'right-2 top-2 h-[180px] w-[260px]';
+}

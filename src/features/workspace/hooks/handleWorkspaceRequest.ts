@@ -1,0 +1,48 @@
+import { setParameter } from '#features/editor/application';
+import type { ProjectSession } from '#features/projects/application';
+import type { WorkspaceRequest } from '#features/tools/application';
+import { openView } from '../application';
+import type { Workspace } from './WorkspaceContext';
+
+interface RequestContext extends Workspace {
+  readonly session: ProjectSession;
+  readonly isCompactLayout: boolean;
+}
+
+export function handleWorkspaceRequest(request: WorkspaceRequest, context: RequestContext): void {
+  const { editor, tools, store } = context;
+  const { drawingViewId, sceneViewId } = store.getState();
+  switch (request.type) {
+    case 'openView':
+      openView(store, editor.model, request.viewId);
+      break;
+    case 'openThreeDView':
+      openView(store, editor.model, sceneViewId ?? drawingViewId);
+      break;
+    case 'setViewStyle':
+      editor.runTransaction(setParameter([drawingViewId], 'style', request.style));
+      break;
+    case 'zoomToFit':
+      context.canvasRef.current?.zoomToFit();
+      context.sceneRef.current?.zoomToFit();
+      break;
+    case 'save':
+      void context.session.save();
+      break;
+    case 'confirmDelete':
+      store.setState({ dialog: request });
+      break;
+    case 'showShortcuts':
+      store.setState({ dialog: { type: 'shortcuts' } });
+      break;
+    case 'showViewSettings':
+      tools.activateTool('select');
+      editor.setSelection([]);
+      store.setState(
+        context.isCompactLayout
+          ? { dialog: { type: 'properties' } }
+          : { isPropertiesPanelOpen: true },
+      );
+      break;
+  }
+}

@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+import { setElementType, setParameter } from '#features/editor/application';
+import { findDefinition } from '#features/model/domain';
+import type { Category, Id, ParameterValue, RecordEntry } from '#features/model/domain';
+import { useErrorTranslator } from '#shared/ui';
+import { getActiveViewId } from '../application';
+import { listParameterRows, type ParameterRow } from '../domain';
+import { useCommandRunner } from './useCommandRunner';
+import {
+  useLiveModel,
+  useSelectedIds,
+  useToolState,
+  useWorkspace,
+  useWorkspaceState,
+} from './WorkspaceContext';
+
+interface TypeSelection {
+  readonly category: Category;
+  /** Null if the elements have different types. */
+  readonly typeId: Id | null;
+}
+
+export interface PropertiesViewModel {
+  /** Changes with the edited records, so that text typed for one is never applied to another. */
+  readonly subjectKey: string;
+  readonly title: string;
+  readonly type: TypeSelection | undefined;
+  listRows(): ParameterRow[];
+  setType(typeId: Id): void;
+  /** Returns the user's message if the value is refused. */
+  setValue(key: string, value: ParameterValue): string | undefined;
+}
+
+/** The properties of the tool's next element, otherwise of the selection, otherwise of the view. */
+export function useProperties(): PropertiesViewModel {
+  const recordProperties = useRecordProperties();
+  return useDraftProperties() ?? recordProperties;
+}
+
+function useDraftProperties(): PropertiesViewModel | undefined {
+  const { t } = useTranslation('workspace');
+  const { editor, tools } = useWorkspace();
+  const draft = useToolState(state => state.draft);
+  if (!draft) {
+    return undefined;
+  }
+  const entries: RecordEntry[] = [{ table: 'elements', record: draft }];
+  return {
+    subjectKey: draft.category,
+    title: t(`newElement.${draft.category}`),
+    type: findTypeSelection(entries),
+    listRows: () =>
+      listParameterRows(
+        editor.model,
+        editor.definitions,
+        entries,
+        parameter => parameter.isToolOption === true,
+      ),
+    setType: tools.setDraftType,
+    setValue: (key, value) => {
+      // A field commits when it is removed, which can be after another tool has started.
+      if (tools.store.getState().draft?.category === draft.category) {
+        tools.setDraftParameter(key, value);
+      }
+      return undefined;
+    },
+  };
+}
+
+function useRecordProperties(): PropertiesViewModel {
+  const { t } = useTranslation('workspace');
+  const { editor } = useWorkspace();
+  const model = useLiveModel();
+  const runCommand = useCommandRunner();
+  const getErrorMessage = useErrorTranslator();
+  const selectedIds = useSelectedIds();
+  const viewId = useWorkspaceState(getActiveViewId);
+
+  const ids = selectedIds.length > 0 ? selectedIds : [viewId];
+  const entries = ids.flatMap(id => model.locateRecord(id) ?? []);
+  const labelKeys = entries.map(entry => findDefinition(editor.definitions, entry)?.labelKey);
+  const name = t(findCommonValue(labelKeys) ?? 'selection', { count: entries.length });
+  return {
+    subjectKey: ids.join(),
+    title: entries.length > 1 ? `${name} (${entries.length})` : name,
+    type: findTypeSelection(entries),
+    listRows: () => listParameterRows(model, editor.definitions, entries),
+    setType: typeId => runCommand(setElementType(ids, typeId)),
+    setValue: (key, value) => {
+      const result = editor.runTransaction(setParameter(ids, key, value));
+      return result.isSuccess ? undefined : getErrorMessage(result.error);
+    },
+  };
+}
+
+function findTypeSelection(entries: readonly RecordEntry[]): TypeSelection | undefined {
+  const elements = entries.map(entry =>
+    entry.table === 'elements' && entry.record.typeId ? entry.record : undefined,
+  );
+  const category = findCommonValue(elements.map(element => element?.category));
+  return (
+    category && {
+      category,
+      typeId: findCommonValue(elements.map(element => element?.typeId)) ?? null,
+    }
+  );
+}
+
+function findCommonValue<Value>(values: readonly Value[]): Value | undefined {
+  return values.every(value => value === values[0]) ? values[0] : undefined;
+}

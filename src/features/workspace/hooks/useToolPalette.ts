@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { listToolEntries, type ToolTableEntry } from '#features/tools/application';
+import { TOOL_GROUPS, type ToolGroup } from '#features/tools/domain';
+import type { Choice } from '#shared/ui';
+import { useSelectedIds, useToolState, useWorkspace, useWorkspaceState } from './WorkspaceContext';
+
+export interface PaletteItem {
+  readonly id: ToolTableEntry['id'];
+  readonly group: ToolGroup;
+  readonly label: string;
+  readonly isActive: boolean;
+  readonly isDisabled: boolean;
+  activate(): void;
+}
+
+interface ToolPaletteViewModel {
+  readonly selectItem: PaletteItem;
+  /** The other tools and actions that work in the open drawing. */
+  readonly items: readonly PaletteItem[];
+  readonly groups: readonly Choice<ToolGroup>[];
+  readonly activeGroup: ToolGroup;
+  setActiveGroup(group: ToolGroup): void;
+}
+
+export function useToolPalette(): ToolPaletteViewModel {
+  const { t } = useTranslation('tools');
+  const { editor, tools, store } = useWorkspace();
+  const view = editor.model.getRecord(
+    'views',
+    useWorkspaceState(state => state.drawingViewId),
+  );
+  const activeGroup = useWorkspaceState(state => state.toolGroup);
+  const activeToolId = useToolState(state => state.toolId);
+  const hasSelection = useSelectedIds().length > 0;
+
+  function activateEntry(entry: ToolTableEntry): void {
+    const needsDrawing = 'tool' in entry && entry.id !== 'select';
+    if (needsDrawing && store.getState().layoutMode === 'scene') {
+      store.setState({ layoutMode: 'split' });
+    }
+    tools.activateTool(entry.id);
+  }
+
+  const [selectItem, ...items] = listToolEntries(view.kind).map(entry => ({
+    id: entry.id,
+    group: entry.group,
+    label: t(entry.labelKey),
+    isActive: entry.id === activeToolId,
+    isDisabled: 'run' in entry && entry.isSelectionRequired === true && !hasSelection,
+    activate: () => activateEntry(entry),
+  }));
+
+  return {
+    selectItem,
+    items,
+    groups: TOOL_GROUPS.map(value => ({ value, label: t(`groups.${value}`) })),
+    activeGroup,
+    setActiveGroup: toolGroup => store.setState({ toolGroup }),
+  };
+}

@@ -1,0 +1,49 @@
+import { createRef, useEffect, useState } from 'react';
+import { useStableCallback, useTextContext } from '#features/canvas';
+import { useProjectSession } from '#features/projects';
+import { useSettings } from '#features/settings';
+import { createToolSession, type WorkspaceRequest } from '#features/tools/application';
+import { useErrorToast, useIsCompactLayout, useUnitFormat } from '#shared/ui';
+import { createWorkspaceStore, replaceMissingViews } from '../application';
+import { handleWorkspaceRequest } from './handleWorkspaceRequest';
+import type { Workspace } from './WorkspaceContext';
+
+/** Creates the workspace of the open project, and keeps its tools in step with the settings. */
+export function useWorkspaceInstance(): Workspace {
+  const session = useProjectSession();
+  const settings = useSettings();
+  const format = useUnitFormat();
+  const text = useTextContext();
+  const isCompactLayout = useIsCompactLayout();
+  const onRefusal = useStableCallback(useErrorToast());
+  const onRequest = useStableCallback((request: WorkspaceRequest): void =>
+    handleWorkspaceRequest(request, { ...workspace, session, isCompactLayout }),
+  );
+
+  const [workspace] = useState<Workspace>(() => ({
+    editor: session.editor,
+    store: createWorkspaceStore(session.editor.model),
+    // The canvas reports its real zoom when it mounts.
+    tools: createToolSession({
+      editor: session.editor,
+      environment: { mmPerPoint: 1, settings, format, text },
+      onRefusal,
+      onRequest,
+    }),
+    canvasRef: createRef(),
+    sceneRef: createRef(),
+  }));
+  const { editor, tools, store } = workspace;
+
+  useEffect(
+    () => tools.setEnvironment({ settings, format, text }),
+    [tools, settings, format, text],
+  );
+  useEffect(
+    () => editor.model.subscribe(() => replaceMissingViews(store, editor.model)),
+    [editor, store],
+  );
+  useEffect(() => () => tools.dispose(), [tools]);
+
+  return workspace;
+}
