@@ -1,3 +1,5 @@
+export * from './driver/driverSteps';
+export * from './driver/EditorDriver';
 export * from './session/createToolSession';
 export { KEY_BINDINGS, type KeyBinding } from './session/keyBindings';
 export * from './session/ToolSession';

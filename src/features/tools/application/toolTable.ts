@@ -1,8 +1,28 @@
 import type { View } from '#features/model/domain';
 import type { ToolEntry, ToolTableEntry } from './Tool';
 import { deleteSelection } from './tools/deleteSelection';
+import { ELEVATION_TOOL } from './tools/elevationTool';
+import { createSlabTool, ROOM_TOOL } from './tools/enclosureTools';
+import { createHostedTool } from './tools/hosted/createHostedTool';
+import { LEVEL_TOOL } from './tools/levelTool';
+import {
+  GRID_TOOL,
+  PROPERTY_LINE_TOOL,
+  REFERENCE_PLANE_TOOL,
+  ROOM_SEPARATOR_TOOL,
+  SECTION_TOOL,
+} from './tools/lineTools';
+import { MEASURE_TOOL } from './tools/measureTool';
 import { SELECT_TOOL } from './tools/selectTool';
-import { ALL_VIEWS, defineGroup, defineRequest } from './toolTableRows';
+import { WALL_TOOL } from './tools/wallTool';
+import {
+  ALL_VIEWS,
+  defineGroup,
+  defineRequest,
+  DRAWING_VIEWS,
+  PLAN_VIEWS,
+  VERTICAL_VIEWS,
+} from './toolTableRows';
 
 export const SELECT_ENTRY: ToolEntry = {
   id: 'select',
@@ -16,6 +36,21 @@ export const SELECT_ENTRY: ToolEntry = {
 /** Drives the palette, the dispatch of shortcuts and their list under Help. */
 export const TOOL_TABLE: readonly ToolTableEntry[] = [
   SELECT_ENTRY,
+  ...defineGroup('model', [
+    { id: 'wall', shortcut: 'WA', viewKinds: PLAN_VIEWS, tool: WALL_TOOL },
+    { id: 'door', shortcut: 'DR', viewKinds: DRAWING_VIEWS, tool: createHostedTool('door') },
+    { id: 'window', shortcut: 'WN', viewKinds: DRAWING_VIEWS, tool: createHostedTool('window') },
+    { id: 'opening', shortcut: 'WO', viewKinds: DRAWING_VIEWS, tool: createHostedTool('opening') },
+    { id: 'room', shortcut: 'RM', viewKinds: ['plan'], tool: ROOM_TOOL },
+    { id: 'roomSeparator', shortcut: 'RS', viewKinds: ['plan'], tool: ROOM_SEPARATOR_TOOL },
+    { id: 'floor', shortcut: 'SB', viewKinds: ['plan'], tool: createSlabTool('floor') },
+    { id: 'ceiling', shortcut: 'CE', viewKinds: PLAN_VIEWS, tool: createSlabTool('ceiling') },
+    { id: 'level', shortcut: 'LL', viewKinds: VERTICAL_VIEWS, tool: LEVEL_TOOL },
+    { id: 'grid', shortcut: 'GR', viewKinds: PLAN_VIEWS, tool: GRID_TOOL },
+    { id: 'referencePlane', shortcut: 'RP', viewKinds: PLAN_VIEWS, tool: REFERENCE_PLANE_TOOL },
+    { id: 'propertyLine', viewKinds: ['plan'], tool: PROPERTY_LINE_TOOL },
+  ]),
+  ...defineGroup('annotate', [{ id: 'measure', viewKinds: DRAWING_VIEWS, tool: MEASURE_TOOL }]),
   ...defineGroup('modify', [
     {
       id: 'delete',
@@ -26,6 +61,8 @@ export const TOOL_TABLE: readonly ToolTableEntry[] = [
     },
   ]),
   ...defineGroup('view', [
+    { id: 'section', shortcut: 'VS', viewKinds: PLAN_VIEWS, tool: SECTION_TOOL },
+    { id: 'elevation', shortcut: 'VE', viewKinds: PLAN_VIEWS, tool: ELEVATION_TOOL },
     defineRequest('threeDView', '3D', { type: 'openThreeDView' }),
     defineRequest('zoomToFit', 'ZF', { type: 'zoomToFit' }),
     defineRequest('viewSettings', 'VG', { type: 'showViewSettings' }),

@@ -18,3 +18,45 @@ export function getToleranceMm(
 ): number {
   return SCREEN_TOLERANCES[name][kind] * mmPerPoint;
 }
+
+/** A length step is at least this many screen points long. */
+export const MINIMUM_LENGTH_STEP = 4;
+
+/** How far from the pointer a snap looks. The limit in mm bounds its work in a zoomed-out view. */
+const SEARCH_RADII = {
+  alignment: { points: 700, limitMm: 15_000 },
+  extension: { points: 200, limitMm: 4000 },
+};
+
+export const MAXIMUM_SNAP_TOLERANCE_MM = 1000;
+
+export function getSearchRadiusMm(name: keyof typeof SEARCH_RADII, mmPerPoint: number): number {
+  const { points, limitMm } = SEARCH_RADII[name];
+  return Math.min(points * mmPerPoint, limitMm);
+}
+
+/** A line that enters a wall by at most this many screen points is trimmed to the wall's face. */
+export const MAXIMUM_FACE_OVERSHOOT = 24;
+
+/** Each is the larger of a length in screen points and a fraction of the stroke's length. */
+const STROKE_TOLERANCES = {
+  /** Ends closer than this close the stroke. */
+  closingGap: { points: 24, fraction: 0.05 },
+  /** A line must explain this much deviation of the whole stroke to be added. */
+  deviation: { points: 1, fraction: 0.002 },
+  /** Anything shorter is a hook or a rounded corner. */
+  lineLength: { points: 14, fraction: 0.025 },
+  arcLength: { points: 45, fraction: 0.08 },
+};
+
+export function getStrokeToleranceMm(
+  name: keyof typeof STROKE_TOLERANCES,
+  strokeLength: number,
+  mmPerPoint: number,
+): number {
+  const { points, fraction } = STROKE_TOLERANCES[name];
+  return Math.max(points * mmPerPoint, fraction * strokeLength);
+}
+
+/** Stroke points closer than this many screen points are noise of the digitiser. */
+export const MINIMUM_STROKE_SPACING = 3;

@@ -1,10 +1,12 @@
-import type { RuleError } from '#shared/domain/errors';
+import { createRuleErrorFactory, type RuleError } from '#shared/domain/errors';
 import { formatLength } from '#shared/domain/units';
 import { translateError } from '#shared/i18n';
 import { parseValue, type ValueEntry } from '../../domain';
 import type { ToolRunner } from './ToolRunner';
 
 const EXAMPLE_LENGTH_MM = 2500;
+
+const createSyntaxError = createRuleErrorFactory<'invalidLength' | 'invalidNumber'>('common');
 
 /** Holds the keypad's entry and sends its value to the tool. */
 export class EntryController {
@@ -24,8 +26,13 @@ export class EntryController {
 
   setText(text: string): void {
     if (this.entry) {
-      const value = parseValue(this.entry.label.kind, text, this.runner.environment.format);
-      this.entry = { ...this.entry, text, value, error: null };
+      const { label } = this.entry;
+      this.entry = {
+        label,
+        text,
+        value: parseValue(label.kind, text, this.runner.environment.format),
+        error: null,
+      };
     }
   }
 
@@ -35,18 +42,27 @@ export class EntryController {
     }
   }
 
+  /** Applies the typed text, if there is any, and opens `valueKey`. */
+  switchEntry(valueKey: string | undefined): void {
+    if (!this.entry?.text || this.sendValue(false)) {
+      this.openEntry(valueKey);
+    }
+  }
+
   /** Opens the first value if no entry is open. */
   advanceEntry(): void {
-    const currentKey = this.entry?.label.key;
-    if (!this.entry?.text || this.sendValue(false)) {
-      const keys = (this.runner.getPresentation().values ?? []).map(value => value.key);
-      this.openEntry(keys[(keys.findIndex(key => key === currentKey) + 1) % keys.length]);
-    }
+    const values = this.runner.getPresentation().values ?? [];
+    const index = values.findIndex(value => value.key === this.entry?.label.key);
+    this.switchEntry((values[index + 1] ?? values[0])?.key);
   }
 
   showRefusal(refusal: RuleError): void {
     const { text, format } = this.runner.environment;
-    this.showError(translateError(refusal, text.translate, format));
+    this.entry = this.entry && {
+      ...this.entry,
+      refusal,
+      error: translateError(refusal, text.translate, format),
+    };
   }
 
   /** Returns false if the entry is invalid or the tool refused it. */
@@ -56,23 +72,16 @@ export class EntryController {
     }
     const { label, text } = this.entry;
     const value = text === '' ? label.value : this.entry.value;
-    this.showError(value === undefined ? this.getSyntaxMessage(label.kind === 'length') : null);
-    if (value !== undefined) {
+    this.setText(text);
+    if (value === undefined) {
+      const code = label.kind === 'length' ? 'invalidLength' : 'invalidNumber';
+      const example = formatLength(EXAMPLE_LENGTH_MM, this.runner.environment.format);
+      this.showRefusal(
+        createSyntaxError(code, `text "${text}" is not a valid ${label.kind}`, { example }),
+      );
+    } else {
       this.runner.sendEvent({ type: 'value', key: label.key, value, isFinal });
     }
-    return !this.entry?.error;
-  }
-
-  private getSyntaxMessage(isLength: boolean): string {
-    const { text, format } = this.runner.environment;
-    return isLength
-      ? text.translate('common:errors.invalidLength', {
-          example: formatLength(EXAMPLE_LENGTH_MM, format),
-        })
-      : text.translate('common:errors.invalidNumber');
-  }
-
-  private showError(error: string | null): void {
-    this.entry = this.entry && { ...this.entry, error };
+    return !this.entry?.refusal;
   }
 }

@@ -1,10 +1,9 @@
 import { produce } from 'immer';
 import { applyElementType, getElementDefinition } from '#features/elements/domain';
 import { applyParameterValue } from '#features/model/domain';
-import type { Element, Id, ModelReader, ParameterValue } from '#features/model/domain';
-import type { ToolId } from '../../domain';
+import type { Category, Element, Id, ModelReader, ParameterValue } from '#features/model/domain';
 
-export type DraftEdit =
+type DraftEdit =
   | { readonly kind: 'type'; readonly typeId: Id }
   | { readonly kind: 'parameter'; readonly key: string; readonly value: ParameterValue };
 
@@ -13,37 +12,37 @@ export type DraftEdit =
  * another level and survive the deletion of a type or level that they name.
  */
 export class ToolDrafts {
-  private readonly editsByTool = new Map<ToolId, readonly DraftEdit[]>();
+  private readonly editsByCategory = new Map<Category, readonly DraftEdit[]>();
 
   constructor(private readonly model: ModelReader) {}
 
-  addEdit(toolId: ToolId, edit: DraftEdit): void {
-    this.editsByTool.set(toolId, [...(this.editsByTool.get(toolId) ?? []), edit]);
+  addEdit(category: Category, edit: DraftEdit): void {
+    this.editsByCategory.set(category, [...(this.editsByCategory.get(category) ?? []), edit]);
   }
 
-  copyOptions(toolId: ToolId, template: Element): void {
+  copyOptions(template: Element): void {
     const { typeId, category } = template;
-    this.editsByTool.set(toolId, typeId ? [{ kind: 'type', typeId }] : []);
+    this.editsByCategory.set(category, typeId ? [{ kind: 'type', typeId }] : []);
     for (const parameter of getElementDefinition(category).parameters) {
       const value = parameter.isToolOption ? parameter.getValue(template, this.model) : null;
       if (value !== null && (parameter.isAvailable?.(template, this.model) ?? true)) {
-        this.addEdit(toolId, { kind: 'parameter', key: parameter.key, value });
+        this.addEdit(category, { kind: 'parameter', key: parameter.key, value });
       }
     }
   }
 
   /** A base or top level that was chosen in the plan of one level is wrong in another. */
   removeLevelEdits(): void {
-    this.editsByTool.forEach((edits, toolId) => {
+    this.editsByCategory.forEach((edits, category) => {
       const otherEdits = edits.filter(
         edit => edit.kind === 'type' || !this.model.findRecord('levels', String(edit.value)),
       );
-      this.editsByTool.set(toolId, otherEdits);
+      this.editsByCategory.set(category, otherEdits);
     });
   }
 
-  applyEdits(toolId: ToolId, defaultDraft: Element): Element {
-    const edits = this.editsByTool.get(toolId) ?? [];
+  applyEdits(defaultDraft: Element): Element {
+    const edits = this.editsByCategory.get(defaultDraft.category) ?? [];
     return edits.reduce((element, edit) => this.applyEdit(element, edit), defaultDraft);
   }
 

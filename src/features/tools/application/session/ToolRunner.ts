@@ -1,5 +1,12 @@
 import type { PointerInput } from '#features/canvas/domain';
-import type { Category, Command, Element, ElementOf, Id } from '#features/model/domain';
+import type {
+  Category,
+  Command,
+  Element,
+  ElementOf,
+  Id,
+  ParameterValue,
+} from '#features/model/domain';
 import type { ViewContext } from '#features/views/domain';
 import { RuleError } from '#shared/domain/errors';
 import type { ActionId, ToolId, ToolModeId } from '../../domain';
@@ -9,7 +16,7 @@ import type { Commit, ToolEnvironment, ToolHost } from '../ToolHost';
 import { listToolEntries, SELECT_ENTRY } from '../toolTable';
 import { runCommit } from './commits';
 import { ContactTracker } from './ContactTracker';
-import { ToolDrafts, type DraftEdit } from './ToolDrafts';
+import { ToolDrafts } from './ToolDrafts';
 import type { ToolSessionOptions } from './ToolSession';
 
 /** Starts the active tool in the current view and mode, and is its `ToolHost`. */
@@ -73,7 +80,7 @@ export class ToolRunner {
       return;
     }
     if (templateId) {
-      this.drafts.copyOptions(entry.id, editor.model.getRecord('elements', templateId));
+      this.drafts.copyOptions(editor.model.getRecord('elements', templateId));
     }
     if (!entry.tool.shouldKeepSelection) {
       editor.setSelection([]);
@@ -92,9 +99,17 @@ export class ToolRunner {
     }
   }
 
-  editDraft(edit: DraftEdit): void {
-    this.drafts.addEdit(this.activeEntry.id, edit);
+  setDraftType(typeId: Id): void {
+    const { category } = this.options.editor.model.getRecord('elementTypes', typeId);
+    this.drafts.addEdit(category, { kind: 'type', typeId });
     this.updateDraft();
+  }
+
+  setDraftParameter(key: string, value: ParameterValue): void {
+    if (this.draft) {
+      this.drafts.addEdit(this.draft.category, { kind: 'parameter', key, value });
+      this.updateDraft();
+    }
   }
 
   sendEvent(event: ToolEvent): void {
@@ -131,12 +146,12 @@ export class ToolRunner {
 
   private updateDraft(): void {
     const { model } = this.options.editor;
-    const { id, tool } = this.activeEntry;
+    const { tool } = this.activeEntry;
     try {
       const levelId = this.view && getWorkLevelId(this.view.getView(), model);
       const defaultDraft =
         levelId && tool.createDraft?.(model, levelId, this.environment.text.translate);
-      this.draft = defaultDraft ? this.drafts.applyEdits(id, defaultDraft) : null;
+      this.draft = defaultDraft ? this.drafts.applyEdits(defaultDraft) : null;
     } catch (error) {
       // A draft is refused when the project has no type of its category.
       if (!(error instanceof RuleError)) {

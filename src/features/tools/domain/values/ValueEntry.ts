@@ -1,3 +1,4 @@
+import type { RuleError } from '#shared/domain/errors';
 import {
   formatAngle,
   formatLength,
@@ -18,7 +19,9 @@ export interface ValueEntry {
   readonly text: string;
   /** What `text` means; undefined while it is empty or invalid. */
   readonly value: number | undefined;
-  /** The user's message, after a confirmation that failed. */
+  /** Present after a confirmation that failed. */
+  readonly refusal?: RuleError;
+  /** The user's message for `refusal`. */
   readonly error: string | null;
 }
 

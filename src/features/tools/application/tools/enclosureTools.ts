@@ -1,0 +1,59 @@
+import { createRoom, createSlab, createSlabInEnclosure } from '#features/elements/application';
+import { createRoomDraft, createSlabDraft, findEnclosure } from '#features/elements/domain';
+import type { Command } from '#features/model/domain';
+import type { Point2 } from '#shared/domain/geometry';
+import { drawPoint, drawRegions } from '../../domain';
+import { SHAPE_MODES } from '../machines/figure/shapeModes';
+import { startPlacementTool } from '../machines/placement/startPlacementTool';
+import { startSketchTool } from '../machines/sketch/startSketchTool';
+import type { RunningTool, ToolBehaviour } from '../Tool';
+import type { ToolHost } from '../ToolHost';
+
+type SlabCategory = 'floor' | 'ceiling';
+
+export const ROOM_TOOL: ToolBehaviour = {
+  createDraft: (model, levelId, translate) =>
+    createRoomDraft(model, levelId, translate('elements:categories.room', { count: 1 })),
+  start: host =>
+    startEnclosureTool(host, 'room', point => createRoom({ ...host.getDraft('room'), point })),
+};
+
+export function createSlabTool(category: SlabCategory): ToolBehaviour {
+  const startInEnclosure = (host: ToolHost): RunningTool =>
+    startEnclosureTool(host, category, point =>
+      createSlabInEnclosure({ ...host.getDraft(category), point }),
+    );
+  return {
+    createDraft: (model, levelId) => createSlabDraft(model, category, levelId),
+    modes: [{ id: 'enclosure', start: startInEnclosure }, ...SHAPE_MODES],
+    start: host =>
+      startSketchTool(host, {
+        createCommand: boundary => createSlab({ ...host.getDraft(category), boundary }),
+      }),
+  };
+}
+
+function startEnclosureTool(
+  host: ToolHost,
+  category: SlabCategory | 'room',
+  createCommand: (point: Point2) => Command<unknown>,
+): RunningTool {
+  return startPlacementTool(host, {
+    promptKey: 'tools:prompts.enclosure',
+    hasSolids: category !== 'room',
+    findPlacement: ({ point }) => {
+      const region = findEnclosure(
+        host.editor.model,
+        host.getDraft(category).levelId,
+        point,
+      )?.region;
+      return {
+        command: createCommand(point),
+        drawPreview: () => [
+          ...drawRegions(region ? [region] : []),
+          drawPoint(point, host.getEnvironment().mmPerPoint),
+        ],
+      };
+    },
+  });
+}

@@ -1,0 +1,22 @@
+import { createHostedDraft } from '#features/elements/domain';
+import type { HostedElement } from '#features/model/domain';
+import { startPlacementTool } from '../../machines/placement/startPlacementTool';
+import type { ToolBehaviour } from '../../Tool';
+import { createOpeningPlacement } from './createOpeningPlacement';
+import { locateOpening } from './locateOpening';
+
+export function createHostedTool(category: HostedElement['category']): ToolBehaviour {
+  return {
+    createDraft: (model, levelId) => createHostedDraft(model, category, levelId),
+    start: host =>
+      startPlacementTool(host, {
+        promptKey: category === 'door' ? 'tools:prompts.door' : 'tools:prompts.hostWall',
+        hasSolids: true,
+        findPlacement: pointer => {
+          const draft = host.getDraft(category);
+          const location = locateOpening(host, draft, pointer);
+          return location && createOpeningPlacement(host, draft, location);
+        },
+      }),
+  };
+}

@@ -1,0 +1,70 @@
+import {
+  add2,
+  convertToRadians,
+  createUnitVector,
+  getCurveTangent,
+  getDistance2,
+  getVectorAngle,
+  JOIN_TOLERANCE_MM,
+  projectOntoCurve,
+  subtract2,
+  type Point2,
+} from '#shared/domain/geometry';
+import { roundToStep } from './lengthSteps';
+import { listClosestLines } from './nearbyLines';
+import type { SnapGuide, SnapName, SnapQuery } from './Snap';
+
+interface AngleStep {
+  readonly name: SnapName;
+  readonly step: number;
+  /** Limits the attraction on a short line, where the snap tolerance spans a wide angle. */
+  readonly maximumDeviation: number;
+}
+
+const RIGHT_ANGLE_STEP: AngleStep = {
+  name: 'rightAngle',
+  step: convertToRadians(90),
+  maximumDeviation: convertToRadians(12),
+};
+const OBLIQUE_STEP: AngleStep = {
+  name: 'angleStep',
+  step: convertToRadians(15),
+  maximumDeviation: convertToRadians(2.5),
+};
+
+/**
+ * Returns the ray from the anchor at the angle step that is closest to the pointer. Right angles
+ * count from the view's axes and from the lines through the anchor, for rotated buildings.
+ */
+export function findAngleGuide(query: SnapQuery): SnapGuide | undefined {
+  const { anchor, point } = query;
+  if (!anchor || query.isOppositeCorner || !query.enabledKinds.includes('angleStep')) {
+    return undefined;
+  }
+  const angle = getVectorAngle(subtract2(point, anchor));
+  const toleranceAngle = query.toleranceMm / getDistance2(anchor, point);
+
+  const findGuide = (
+    { name, step, maximumDeviation }: AngleStep,
+    baseAngles: number[],
+  ): SnapGuide | undefined => {
+    const [deviation] = baseAngles
+      .map(baseAngle => baseAngle + roundToStep(angle - baseAngle, step) - angle)
+      .sort((a, b) => Math.abs(a) - Math.abs(b));
+    return Math.abs(deviation) <= Math.min(maximumDeviation, toleranceAngle)
+      ? { name, curve: { start: anchor, end: add2(anchor, createUnitVector(angle + deviation)) } }
+      : undefined;
+  };
+  return (
+    findGuide(RIGHT_ANGLE_STEP, [0, ...listLineAngles(query, anchor)]) ??
+    findGuide(OBLIQUE_STEP, [0])
+  );
+}
+
+function listLineAngles(query: SnapQuery, anchor: Point2): number[] {
+  return listClosestLines(query, anchor, JOIN_TOLERANCE_MM)
+    .filter(line => line.kind !== 'end')
+    .map(({ curve }) =>
+      getVectorAngle(getCurveTangent(curve, projectOntoCurve(curve, anchor).distanceAlong)),
+    );
+}

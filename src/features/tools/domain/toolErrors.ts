@@ -1,0 +1,5 @@
+import { createRuleErrorFactory } from '#shared/domain/errors';
+
+export const createToolError = createRuleErrorFactory<
+  'lengthIsZero' | 'nameNotFound' | 'radiusTooSmall' | 'sketchNotClosed'
+>('tools');
