@@ -1,5 +1,5 @@
 import { createRuleErrorFactory } from '#shared/domain/errors';
 
-export const createExportError = createRuleErrorFactory<
-  'emptyDrawing' | 'imageTooLarge' | 'outOfMemory'
->('export');
+export const createExportError = createRuleErrorFactory<'emptyDrawing' | 'imageTooLarge'>(
+  'fileExport',
+);

@@ -1,3 +1,4 @@
-export * from './exportErrors';
+export * from './ExportSettings';
 export * from './Page';
+export * from './writePng';
 export * from './writeSvg';

@@ -24,7 +24,11 @@ const FONT_ATTRIBUTES: Record<FontName, Attributes> = {
 };
 
 /** Returns an SVG document whose user unit is 1 paper mm, so that it prints to scale. */
-export function* writeSvg(displayList: DisplayList, title: string): Job<string> {
+export function* writeSvg(
+  displayList: DisplayList,
+  title: string,
+  { isTransparent = false } = {},
+): Job<string> {
   const { width, height, bounds } = createPage(displayList);
   const projectPoint: Projection = ({ x, y }) => ({
     x: (x - bounds.minX) / displayList.scale,
@@ -44,8 +48,10 @@ export function* writeSvg(displayList: DisplayList, title: string): Job<string> 
     '<?xml version="1.0" encoding="UTF-8"?>',
     `<svg ${rootAttributes}>`,
     `<title>${escapeXml(title)}</title>`,
-    `<rect ${formatAttributes({ width, height, fill: resolvePrintColour('paper') })}/>`,
   ];
+  if (!isTransparent) {
+    lines.push(`<rect ${formatAttributes({ width, height, fill: resolvePrintColour('paper') })}/>`);
+  }
   yield* runInBatches(
     displayList.groups.flatMap(group => group.primitives),
     primitive =>

@@ -1,0 +1,63 @@
+import { Download, Share } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Editor } from '#features/editor/application';
+import type { Id } from '#features/model/domain';
+import { Button, Dialog, ProgressBar } from '#shared/ui';
+import { useExportDialog, type ExportDialogModel } from '../hooks/useExportDialog';
+import { ExportPreview } from './ExportPreview';
+import { ExportSettingsFields } from './ExportSettingsFields';
+
+function ExportActions({ model }: { model: ExportDialogModel }): React.JSX.Element {
+  const { t } = useTranslation('fileExport');
+  if (model.exportProgress !== undefined) {
+    return (
+      <>
+        <View className="flex-1 justify-center pr-2">
+          <ProgressBar label={t('writing')} progress={model.exportProgress} />
+        </View>
+        <Button label={t('common:actions.cancel')} onPress={model.cancelExport} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Button
+        icon={Download}
+        label={t('common:actions.save')}
+        isDisabled={!model.canExport}
+        onPress={() => model.exportFile('saveFile')}
+      />
+      <Button
+        variant="primary"
+        icon={Share}
+        label={t('share')}
+        isDisabled={!model.canExport}
+        onPress={() => model.exportFile('shareFile')}
+      />
+    </>
+  );
+}
+
+interface ExportDialogProps {
+  editor: Editor;
+  viewId: Id;
+  onClose: () => void;
+}
+
+export function ExportDialog({ editor, viewId, onClose }: ExportDialogProps): React.JSX.Element {
+  const { t } = useTranslation('fileExport');
+  const model = useExportDialog(editor, viewId, onClose);
+  const actions =
+    model.drawingState.status === 'drawing' ? (
+      <Button label={t('common:actions.cancel')} onPress={onClose} />
+    ) : (
+      <ExportActions model={model} />
+    );
+  return (
+    <Dialog title={t('title')} actions={actions} onClose={onClose}>
+      <ExportPreview state={model.drawingState} />
+      <ExportSettingsFields model={model} />
+    </Dialog>
+  );
+}

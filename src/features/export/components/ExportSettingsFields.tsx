@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, SectionLabel, SegmentedControl } from '#shared/ui';
+import { EXPORT_FORMATS, PNG_RESOLUTIONS } from '../domain';
+import type { ExportDialogModel } from '../hooks/useExportDialog';
+
+const FORMAT_CHOICES = EXPORT_FORMATS.map(value => ({ value, label: value.toUpperCase() }));
+
+export function ExportSettingsFields({ model }: { model: ExportDialogModel }): React.JSX.Element {
+  const { t } = useTranslation('fileExport');
+  const { settings, pixelSize, sizeErrorMessage, updateSettings } = model;
+  return (
+    <>
+      <View className="gap-2">
+        <SectionLabel>{t('format')}</SectionLabel>
+        <SegmentedControl
+          label={t('format')}
+          choices={FORMAT_CHOICES}
+          value={settings.format}
+          onChange={format => updateSettings({ format })}
+        />
+        <AppText variant="caption" tone="mutedForeground">
+          {t(`formatDescriptions.${settings.format}`)}
+        </AppText>
+      </View>
+      {settings.format === 'png' && (
+        <View className="gap-2">
+          <SectionLabel>{t('resolution')}</SectionLabel>
+          <SegmentedControl
+            label={t('resolution')}
+            choices={PNG_RESOLUTIONS.map(value => ({ value, label: t('dotsPerInch', { value }) }))}
+            value={settings.dotsPerInch}
+            onChange={dotsPerInch => updateSettings({ dotsPerInch })}
+          />
+          {pixelSize && (
+            <AppText variant="caption" tone="mutedForeground">
+              {t('pixelSize', { ...pixelSize })}
+            </AppText>
+          )}
+          {sizeErrorMessage !== undefined && (
+            <AppText role="alert" variant="captionStrong" tone="error">
+              {sizeErrorMessage}
+            </AppText>
+          )}
+        </View>
+      )}
+    </>
+  );
+}
