@@ -21,7 +21,6 @@ function Shape({ shape, resolveColour }: ShapeProps): React.JSX.Element {
         transform={`translate(${x} ${y}) rotate(${-convertToDegrees(shape.rotation)})`}
         fontFamily={shape.font}
         fontSize={shape.size}
-        fontVariantLigatures="none"
         fill={resolveColour(shape.colour, 'line')}
       >
         {shape.text}

@@ -4,16 +4,22 @@ import {
   type ColourResolver,
   type ColourRole,
 } from '#shared/domain/display-list';
+import { clamp } from '#shared/domain/geometry';
 
-const DARK_FILL_PAPER_RATIO = 0.62;
-const DARK_LINE_INK_RATIO = 0.45;
+const DARK_FILL_BRIGHTNESS_RATIO = 0.33;
+const DARK_LINE_BRIGHTNESS_RATIO = 0.5;
+const DARK_CHROMA_RATIO = 0.75;
 
-function mixColours(start: string, end: string, ratio: number): string {
-  const endChannels = parseHexColour(end);
-  const channels = parseHexColour(start).map((channel, index) =>
-    Math.round(channel + (endChannels[index] - channel) * ratio),
-  );
-  return `#${channels.map(channel => channel.toString(16).padStart(2, '0')).join('')}`;
+/** Keeps `brightnessRatio` of the difference in brightness between `colour` and `baseColour`. */
+function shiftBrightness(colour: string, baseColour: string, brightnessRatio: number): string {
+  const channels = parseHexColour(colour);
+  const brightness = (channels[0] + channels[1] + channels[2]) / 3;
+  const digits = parseHexColour(baseColour).map((base, index) => {
+    const chroma = (channels[index] - brightness) * DARK_CHROMA_RATIO;
+    const channel = Math.round(base + (brightness - base) * brightnessRatio + chroma);
+    return clamp(channel, 0, 255).toString(16).padStart(2, '0');
+  });
+  return `#${digits.join('')}`;
 }
 
 /**
@@ -32,7 +38,7 @@ export function createScreenColourResolver(
       return colour;
     }
     return usage === 'fill'
-      ? mixColours(colour, roleColours.paper, DARK_FILL_PAPER_RATIO)
-      : mixColours(colour, roleColours.ink, DARK_LINE_INK_RATIO);
+      ? shiftBrightness(colour, roleColours.paper, DARK_FILL_BRIGHTNESS_RATIO)
+      : shiftBrightness(colour, roleColours.ink, DARK_LINE_BRIGHTNESS_RATIO);
   };
 }

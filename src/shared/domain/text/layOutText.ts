@@ -45,7 +45,8 @@ export function layOutText({
 }: TextLayout): TextPrimitive[] {
   const emSize = size * scale;
   const direction = createUnitVector(rotation);
-  const lines = text.split(/\r?\n/);
+  // No output shapes text, so accents must be precomposed.
+  const lines = text.normalize().split(/\r?\n/);
   const height = FONT_METRICS.capHeight + (lines.length - 1) * LINE_HEIGHT;
   const firstBaseline = height * VERTICAL_RATIOS[verticalAlignment] - FONT_METRICS.capHeight;
 
