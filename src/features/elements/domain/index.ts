@@ -18,3 +18,4 @@ export * from './slab/createSlabDraft';
 export * from './slab/getEnclosedSlabBoundary';
 export type { Slab } from './slab/slabGeometry';
 export { resolveFillingType } from './filling/readFillingType';
+export * from './baseLine';

@@ -1,4 +1,4 @@
-import { getWallCurve } from '#features/elements/domain';
+import { getBaseLineCurve } from '#features/elements/domain';
 import { getLevelElevation, type Id, type ModelReader, type Wall } from '#features/model/domain';
 import {
   calculateBounds2,
@@ -54,7 +54,7 @@ export function findFacedWall(
 }
 
 function measureWall(wall: Wall, point: Point2): FacedWall {
-  const curve = getWallCurve(wall);
+  const curve = getBaseLineCurve(wall);
   const { distanceAlong, leftOffset } = projectOntoCurve(curve, point);
   const tangent = getCurveTangent(curve, clamp(distanceAlong, 0, getCurveLength(curve)));
   return {

@@ -20,3 +20,4 @@ export * from './fitLoopToRing';
 export * from './loopMeasures';
 export * from './isPlanFrame';
 export * from './sliceCurve';
+export * from './findNearestIntersection';

@@ -1,3 +1,4 @@
+import { applyElementType } from '#features/elements/domain';
 import type { Command, Id } from '#features/model/domain';
 import { editRecords } from './editRecords';
 
@@ -5,10 +6,9 @@ import { editRecords } from './editRecords';
 export function setElementType(ids: readonly Id[], typeId: Id): Command {
   return transaction => {
     const { category } = transaction.model.getRecord('elementTypes', typeId);
-    editRecords(ids, (draft, _record, definition) => {
+    editRecords(ids, draft => {
       if ('typeId' in draft && draft.category === category) {
-        draft.typeId = typeId;
-        definition?.applyType?.(draft, transaction.model);
+        applyElementType(draft, typeId, transaction.model);
       }
     })(transaction);
   };

@@ -1,6 +1,7 @@
-import { findLevelAbove, getLevelElevation, listElementTypes } from '#features/model/domain';
+import { findLevelAbove, getLevelElevation } from '#features/model/domain';
 import type { Id, RecordReader, Wall } from '#features/model/domain';
 import { createElementBase } from '../createElementBase';
+import { getDefaultTypeId } from '../getDefaultTypeId';
 
 const DEFAULT_HEIGHT_MM = 3000;
 
@@ -10,7 +11,7 @@ export function createWallDraft(records: RecordReader, levelId: Id): Wall {
   return {
     ...createElementBase(records, 'draft', levelId),
     category: 'wall',
-    typeId: listElementTypes(records, 'wall')[0].id,
+    typeId: getDefaultTypeId(records, 'wall'),
     baseLine: [
       { x: 0, y: 0 },
       { x: 0, y: 0 },

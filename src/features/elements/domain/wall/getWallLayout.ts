@@ -1,6 +1,7 @@
 import { getLayeredType, getLevelElevation, getTotalThickness } from '#features/model/domain';
 import type { Layer, RecordReader, Wall } from '#features/model/domain';
-import { getCurveLength, type Curve } from '#shared/domain/geometry';
+import { getCurveLength, roundLength, type Curve } from '#shared/domain/geometry';
+import { getBaseLineCurve } from '../baseLine';
 
 /** Offsets are measured to the left of the base line, so `rightOffset < leftOffset`. */
 export interface WallLayerLayout extends Layer {
@@ -27,17 +28,13 @@ export interface WallLayout {
 /** The fraction of the thickness that lies on the exterior side of the base line. */
 const EXTERIOR_FRACTIONS = { finishExt: 0, center: 0.5, finishInt: 1 };
 
-export function getWallCurve({ baseLine, bulge }: Pick<Wall, 'baseLine' | 'bulge'>): Curve {
-  return { start: baseLine[0], end: baseLine[1], bulge };
-}
-
 export function getWallLayout(wall: Wall, records: RecordReader): WallLayout {
   const type = getLayeredType(records, wall.typeId);
   const thickness = getTotalThickness(type);
   const exteriorThickness = thickness * EXTERIOR_FRACTIONS[wall.locationLine];
   const leftOffset = wall.flip ? thickness - exteriorThickness : exteriorThickness;
-  const curve = getWallCurve(wall);
-  const baseElevation = getLevelElevation(records, wall.levelId) + wall.baseOffset;
+  const curve = getBaseLineCurve(wall);
+  const baseElevation = roundLength(getLevelElevation(records, wall.levelId) + wall.baseOffset);
   const { topConstraint } = wall;
   return {
     curve,
@@ -48,10 +45,11 @@ export function getWallLayout(wall: Wall, records: RecordReader): WallLayout {
     centreOffset: leftOffset - thickness / 2,
     layers: layOutLayers(type.layers, exteriorThickness, wall.flip),
     baseElevation,
-    topElevation:
+    topElevation: roundLength(
       topConstraint.kind === 'level'
         ? getLevelElevation(records, topConstraint.levelId) + topConstraint.offset
         : baseElevation + wall.height,
+    ),
   };
 }
 

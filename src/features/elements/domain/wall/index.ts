@@ -1,3 +1,4 @@
 export * from './createWallDraft';
-export { getWallFootprint } from './getWallFootprint';
+export * from './geometry/getWallFootprint';
 export * from './getWallLayout';
+export { MINIMUM_WALL_SIZE_MM } from './validateWall';

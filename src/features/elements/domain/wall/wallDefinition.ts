@@ -1,31 +1,36 @@
 import type { Wall } from '#features/model/domain';
-import {
-  calculateBounds2,
-  extrudeBounds,
-  extrudeRegion,
-  offsetCurve,
-} from '#shared/domain/geometry';
+import { getCurveMidpoint } from '#shared/domain/geometry';
+import { getBaseLineCurve, setBaseLineCurve } from '../baseLine';
 import type { ElementDefinition } from '../ElementDefinition';
-import { createStrip } from './getWallFootprint';
+import { getWallHandles } from './editing/getWallHandles';
+import { transformWall } from './editing/transformWall';
+import { updateWallNeighbours } from './editing/updateWallNeighbours';
+import { completeWallSplit } from './editing/wallOpenings';
+import { WALL_PARAMETERS } from './editing/wallParameters';
+import { getWallSolids } from './geometry/getWallSolids';
 import { getWallLayout } from './getWallLayout';
+import { getWallReferences } from './getWallReferences';
+import { calculateWallBounds } from './joins';
+import { validateWall } from './validateWall';
 
 export const wallDefinition: ElementDefinition<Wall> = {
-  labelKey: 'walls:wall',
-  parameters: [],
-  getBounds: (wall, records) => {
-    const layout = getWallLayout(wall, records);
-    const [ring] = createStrip(layout.curve, layout.rightOffset, layout.leftOffset);
-    return extrudeBounds(calculateBounds2(ring), layout.baseElevation, layout.topElevation);
-  },
-  buildSolids: (wall, { model }) => {
-    const { curve, layers, baseElevation, topElevation } = getWallLayout(wall, model);
-    return layers.map(({ materialId, thickness, leftOffset, rightOffset }) => ({
-      materialId,
-      solid: extrudeRegion(createStrip(curve, rightOffset, leftOffset), {
-        minZ: baseElevation,
-        maxZ: topElevation,
-      }),
-      layer: { thickness, centreLine: offsetCurve(curve, (leftOffset + rightOffset) / 2) },
+  labelKey: 'elements:categories.wall',
+  parameters: WALL_PARAMETERS,
+  validate: validateWall,
+  getBounds: (wall, records) => calculateWallBounds(getWallLayout(wall, records)),
+  buildSolids: (wall, { model }) => getWallSolids(model, wall.id),
+  getHandles: getWallHandles,
+  getReferences: getWallReferences,
+  getCurve: getBaseLineCurve,
+  setCurve: setBaseLineCurve,
+  transform: transformWall,
+  updateNeighbours: updateWallNeighbours,
+  completeSplit: completeWallSplit,
+  getPinnedPoints: (wall, records) => {
+    const { curve, baseElevation } = getWallLayout(wall, records);
+    return [curve.start, getCurveMidpoint(curve), curve.end].map(point => ({
+      ...point,
+      z: baseElevation,
     }));
   },
 };

@@ -1,9 +1,8 @@
 import type { Command } from '#features/model/domain';
 import {
+  findNearestIntersection,
   getCurveLength,
-  getDistance2,
   interpolate2,
-  intersectExtendedCurves,
   POINT_TOLERANCE_MM,
   projectOntoCurve,
   sliceCurve,
@@ -33,11 +32,11 @@ export function trimToBoundary({ id, point }: CurvePick, boundary: Curve): Comma
 }
 
 function getNearestIntersection(a: Curve, b: Curve, point: Point2): Point2 {
-  const intersections = intersectExtendedCurves(a, b);
-  if (intersections.length === 0) {
+  const intersection = findNearestIntersection(a, b, point);
+  if (!intersection) {
     throw createModifyError('curvesDoNotMeet', 'the extended curves have no intersection');
   }
-  return intersections.sort((p, q) => getDistance2(p, point) - getDistance2(q, point))[0];
+  return intersection;
 }
 
 function trimCurve(curve: Curve, newEnd: Point2, keptPoint: Point2): Curve {

@@ -1,0 +1,5 @@
+export * from './buildCellSolids';
+export * from './cell';
+export * from './halfPlane';
+export * from './span';
+export * from './uniteCells';

@@ -1,0 +1,88 @@
+import type { Handle, RecordReader, Wall } from '#features/model/domain';
+import {
+  cross2,
+  getCurveMidpoint,
+  getCurvePoint,
+  getCurveTangent,
+  getLeftNormal,
+  isPlanFrame,
+  projectOntoCurve,
+  WORLD_FRAME,
+  type Frame3,
+} from '#shared/domain/geometry';
+import { getBaseLineHandles } from '../../baseLine';
+import { getWallLayout, type WallLayout } from '../getWallLayout';
+import { raiseWallBase, raiseWallTop } from './verticalExtent';
+
+/** From the exterior face. It separates the flip handle from the bulge handle for a finger. */
+const FLIP_HANDLE_DISTANCE_MM = 750;
+
+/** The sine of 30°. The ends of a wall that is seen more nearly end-on cannot be dragged exactly. */
+const MINIMUM_VIEW_SINE = 0.5;
+
+export function getWallHandles(
+  wall: Wall,
+  records: RecordReader,
+  viewFrame: Frame3,
+): Handle<Wall>[] {
+  const layout = getWallLayout(wall, records);
+  return isPlanFrame(viewFrame)
+    ? [...getBaseLineHandles(wall, layout.baseElevation), getFlipHandle(wall, layout)]
+    : [...getHeightHandles(layout), ...getLengthHandles(layout, viewFrame)];
+}
+
+function getFlipHandle(wall: Wall, layout: WallLayout): Handle<Wall> {
+  const { curve, length, thickness, centreOffset, baseElevation } = layout;
+  const offset = centreOffset + (wall.flip ? -1 : 1) * (thickness / 2 + FLIP_HANDLE_DISTANCE_MM);
+  return {
+    key: 'flip',
+    kind: 'flip',
+    position: { ...getCurvePoint(curve, length / 2, offset), z: baseElevation },
+    direction: { ...getLeftNormal(getCurveTangent(curve, length / 2)), z: 0 },
+    moveTo: draft => {
+      draft.flip = !wall.flip;
+    },
+  };
+}
+
+function getHeightHandles({ curve, baseElevation, topElevation }: WallLayout): Handle<Wall>[] {
+  const midpoint = getCurveMidpoint(curve);
+  return [
+    {
+      key: 'top',
+      kind: 'edge',
+      position: { ...midpoint, z: topElevation },
+      direction: WORLD_FRAME.zAxis,
+      moveTo: (draft, position) => raiseWallTop(draft, position.z - topElevation),
+    },
+    {
+      key: 'base',
+      kind: 'edge',
+      position: { ...midpoint, z: baseElevation },
+      direction: WORLD_FRAME.zAxis,
+      moveTo: (draft, position) => raiseWallBase(draft, position.z - baseElevation),
+    },
+  ];
+}
+
+function getLengthHandles(
+  { curve, baseElevation, topElevation }: WallLayout,
+  viewFrame: Frame3,
+): Handle<Wall>[] {
+  const direction = getCurveTangent(curve, 0);
+  if (curve.bulge || Math.abs(cross2(direction, viewFrame.zAxis)) < MINIMUM_VIEW_SINE) {
+    return [];
+  }
+  return (['start', 'end'] as const).map((key, endIndex) => ({
+    key,
+    kind: 'edge',
+    position: { ...curve[key], z: (baseElevation + topElevation) / 2 },
+    direction: { ...direction, z: 0 },
+    moveTo: (draft, position) => {
+      draft.baseLine[endIndex] = getCurvePoint(
+        curve,
+        projectOntoCurve(curve, position).distanceAlong,
+      );
+    },
+  }));
+}

@@ -1,0 +1,107 @@
+import { getElement } from '#features/model/domain';
+import {
+  dot2,
+  findNearestIntersection,
+  getDistance2,
+  isSamePoint2,
+  JOIN_TOLERANCE_MM,
+  offsetCurve,
+  POINT_TOLERANCE_MM,
+  type Point2,
+} from '#shared/domain/geometry';
+import {
+  createEndArm,
+  createNearestEndArm,
+  getDepth,
+  getEndIndex,
+  isInsideWall,
+  isJoinable,
+  isNearlyParallel,
+  type Arm,
+} from '../joins';
+import { stretchWallEnd } from './stretchWallEnd';
+import type { WallEdit } from './WallEdit';
+import { keepOpeningsInPlace } from './wallOpenings';
+
+/** To keep a join, a wall may change its length by this many times its sideways move. */
+const MAXIMUM_STRETCH_RATIO = 5;
+
+/** Restores the corner or T at the start (`endIndex` 0) or the end (1) of an edited wall. */
+export function rejoinEnd(edit: WallEdit, endIndex: number): void {
+  const previousPoint = edit.before.wall.baseLine[endIndex];
+  const end = createEndArm(edit.after, endIndex);
+  if (!isJoinable(end) || isSamePoint2(end.point, previousPoint)) {
+    return;
+  }
+  const partners = edit.neighbours
+    .map(shape => createNearestEndArm(shape, previousPoint))
+    .filter(
+      other => isJoinable(other) && isSamePoint2(other.point, previousPoint, JOIN_TOLERANCE_MM),
+    );
+  const previousEnd = createEndArm(edit.before, endIndex);
+  if (partners.length === 1 && isNearlyParallel(partners[0], previousEnd)) {
+    dragTangentArc(edit, partners[0], end.point);
+  } else if (!partners.some(partner => moveCorner(edit, end, partner, partners))) {
+    slideAlongHost(edit, end, previousPoint);
+  }
+}
+
+/** An arc cannot meet a moved tangent by stretching, so its end follows instead. */
+function dragTangentArc({ transaction }: WallEdit, arcEnd: Arm, point: Point2): void {
+  if (arcEnd.shape.path.isArc) {
+    const wall = getElement(transaction.model, 'wall', arcEnd.shape.wall.id);
+    transaction.updateRecord('elements', wall, draft => {
+      draft.baseLine[getEndIndex(arcEnd)] = point;
+    });
+    keepOpeningsInPlace(transaction, wall);
+  }
+}
+
+/** Stretches both walls to their new intersection. Returns false if the corner cannot follow. */
+function moveCorner(edit: WallEdit, end: Arm, partner: Arm, partners: readonly Arm[]): boolean {
+  const corner = findNearestIntersection(
+    partner.shape.layout.curve,
+    edit.after.layout.curve,
+    end.point,
+  );
+  if (!corner || !(canStretchTo(edit, end, corner) || isInsideWall(edit.after, corner))) {
+    return false;
+  }
+  // The partner must neither leave a third wall at the junction nor grow into one.
+  const isShortened = getDepth(partner, corner) > 0;
+  const isHeld = partners.some(
+    other =>
+      other !== partner &&
+      (isShortened ||
+        (isNearlyParallel(other, partner) && dot2(other.direction, partner.direction) < 0)),
+  );
+  if (isHeld || !stretchWallEnd(edit.transaction, partner, corner)) {
+    return false;
+  }
+  if (canStretchTo(edit, end, corner)) {
+    stretchWallEnd(edit.transaction, end, corner);
+  }
+  return true;
+}
+
+function slideAlongHost(edit: WallEdit, end: Arm, previousPoint: Point2): void {
+  for (const host of edit.neighbours.filter(shape => isInsideWall(shape, previousPoint))) {
+    const guide = offsetCurve(host.layout.curve, host.path.projectPoint(previousPoint).leftOffset);
+    const point = findNearestIntersection(guide, edit.after.layout.curve, end.point);
+    if (point && isInsideWall(host, point) && canStretchTo(edit, end, point)) {
+      stretchWallEnd(edit.transaction, end, point);
+      return;
+    }
+  }
+}
+
+/** Only a wall that has moved sideways is stretched. Any other edit has placed its ends on purpose. */
+function canStretchTo({ before, after }: WallEdit, end: Arm, point: Point2): boolean {
+  const [startShift, endShift] = after.wall.baseLine.map(
+    endPoint => before.path.projectPoint(endPoint).leftOffset,
+  );
+  return (
+    Math.abs(startShift - endShift) <= POINT_TOLERANCE_MM &&
+    getDistance2(end.point, point) <= MAXIMUM_STRETCH_RATIO * Math.abs(startShift)
+  );
+}

@@ -1,0 +1,13 @@
+import type { Draft } from 'immer';
+import type { ModelTransform, Wall } from '#features/model/domain';
+import { isReflection, transformCurve } from '#shared/domain/geometry';
+import { getBaseLineCurve, setBaseLineCurve } from '../../baseLine';
+import { raiseWallBase, raiseWallTop } from './verticalExtent';
+
+/** A reflection exchanges left and right, so the flip keeps the exterior on the outside. */
+export function transformWall(draft: Draft<Wall>, { plan, offsetZ }: ModelTransform): void {
+  setBaseLineCurve(draft, transformCurve(plan, getBaseLineCurve(draft)));
+  draft.flip = draft.flip !== isReflection(plan);
+  raiseWallBase(draft, offsetZ);
+  raiseWallTop(draft, offsetZ);
+}

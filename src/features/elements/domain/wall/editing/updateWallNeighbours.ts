@@ -1,0 +1,78 @@
+import isEqual from 'fast-deep-equal';
+import { getElement, type Id, type Transaction, type Wall } from '#features/model/domain';
+import {
+  clamp,
+  expandBounds2,
+  extrudeBounds,
+  findNearestIntersection,
+  isSamePoint2,
+  JOIN_TOLERANCE_MM,
+  offsetCurve,
+} from '#shared/domain/geometry';
+import { hasSpanOverlap } from '../cells';
+import {
+  createEndArm,
+  createWallShape,
+  isInsideWall,
+  isJoinable,
+  listJoinableWalls,
+  type Arm,
+} from '../joins';
+import { validateWall } from '../validateWall';
+import { rejoinEnd } from './rejoinEnd';
+import { stretchWallEnd } from './stretchWallEnd';
+import type { WallEdit } from './WallEdit';
+import { keepOpeningsInPlace } from './wallOpenings';
+
+/** Keeps the joins of an edited wall, by stretching walls along their own direction. */
+export function updateWallNeighbours(
+  previousWall: Wall,
+  transaction: Transaction,
+  editedIds: ReadonlySet<Id>,
+): void {
+  const { model } = transaction;
+  const wall = getElement(model, 'wall', previousWall.id);
+  // The geometry below is undefined for a wall that the transaction is going to refuse.
+  validateWall(wall, model);
+  const before = createWallShape(previousWall, model);
+  const after = createWallShape(wall, model);
+  if (isEqual(before.layout, after.layout)) {
+    return;
+  }
+  keepOpeningsInPlace(transaction, previousWall, editedIds);
+
+  const { minZ, maxZ } = before.bounds;
+  const searchBounds = extrudeBounds(expandBounds2(before.bounds, JOIN_TOLERANCE_MM), minZ, maxZ);
+  const neighbours = listJoinableWalls(model, wall, searchBounds).filter(
+    shape => !editedIds.has(shape.wall.id) && hasSpanOverlap(shape.bounds, after.bounds),
+  );
+  const edit = { transaction, before, after, neighbours };
+  neighbours
+    .flatMap(shape => [createEndArm(shape, 0), createEndArm(shape, 1)])
+    .filter(end => isBranchOf(edit, end))
+    .forEach(end => stretchBranch(edit, end));
+  rejoinEnd(edit, 0);
+  rejoinEnd(edit, 1);
+}
+
+function isBranchOf({ before }: WallEdit, end: Arm): boolean {
+  return (
+    isJoinable(end) &&
+    isInsideWall(before, end.point) &&
+    !before.wall.baseLine.some(point => isSamePoint2(point, end.point, JOIN_TOLERANCE_MM))
+  );
+}
+
+/** A branch keeps its offset from the base line, as far as that is still inside the wall. */
+function stretchBranch({ transaction, before, after }: WallEdit, end: Arm): void {
+  const { curve, leftOffset, rightOffset } = after.layout;
+  const offset = clamp(before.path.projectPoint(end.point).leftOffset, rightOffset, leftOffset);
+  const point = findNearestIntersection(
+    end.shape.layout.curve,
+    offsetCurve(curve, offset),
+    end.point,
+  );
+  if (point && isInsideWall(after, point) && !isSamePoint2(point, end.point, JOIN_TOLERANCE_MM)) {
+    stretchWallEnd(transaction, end, point);
+  }
+}

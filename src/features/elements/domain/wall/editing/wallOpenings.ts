@@ -1,0 +1,71 @@
+import { getElement } from '#features/model/domain';
+import type { HostedElement, Id, ModelReader, Transaction, Wall } from '#features/model/domain';
+import {
+  getCurveLength,
+  getCurvePoint,
+  isSamePoint2,
+  POINT_TOLERANCE_MM,
+  projectOntoCurve,
+  type Curve,
+} from '#shared/domain/geometry';
+import { getBaseLineCurve } from '../../baseLine';
+import { createWallError } from '../wallErrors';
+
+export function listWallOpenings(model: ModelReader, wallId: Id): HostedElement[] {
+  return model
+    .listDependents(wallId)
+    .flatMap(({ record }) => ('hostWallId' in record ? record : []));
+}
+
+/** Keeps the openings of a wall where they were before its base line changed. */
+export function keepOpeningsInPlace(
+  transaction: Transaction,
+  before: Wall,
+  skippedIds?: ReadonlySet<Id>,
+): void {
+  const previousCurve = getBaseLineCurve(before);
+  const curve = getBaseLineCurve(getElement(transaction.model, 'wall', before.id));
+  listWallOpenings(transaction.model, before.id)
+    .filter(opening => !skippedIds?.has(opening.id))
+    .forEach(opening =>
+      transaction.updateRecord('elements', opening, draft => {
+        draft.offsetAlong = convertDistanceAlong(opening.offsetAlong, previousCurve, curve);
+      }),
+    );
+}
+
+/** If only one end has moved, a position keeps its distance from the other end. */
+function convertDistanceAlong(distanceAlong: number, previousCurve: Curve, curve: Curve): number {
+  const isStartFixed = isSamePoint2(previousCurve.start, curve.start);
+  if (isStartFixed === isSamePoint2(previousCurve.end, curve.end)) {
+    return projectOntoCurve(curve, getCurvePoint(previousCurve, distanceAlong)).distanceAlong;
+  }
+  return isStartFixed
+    ? distanceAlong
+    : distanceAlong + getCurveLength(curve) - getCurveLength(previousCurve);
+}
+
+/** Moves the openings beyond the split to the second part, and joins the two parts. */
+export function completeWallSplit(first: Wall, second: Wall, transaction: Transaction): void {
+  const splitDistance = getCurveLength(getBaseLineCurve(first));
+  for (const opening of listWallOpenings(transaction.model, first.id)) {
+    if (Math.abs(opening.offsetAlong - splitDistance) < opening.width / 2 - POINT_TOLERANCE_MM) {
+      throw createWallError(
+        'splitAtOpening',
+        `split at ${splitDistance} crosses opening "${opening.id}"`,
+      );
+    }
+    if (opening.offsetAlong > splitDistance) {
+      transaction.updateRecord('elements', opening, draft => {
+        draft.hostWallId = second.id;
+        draft.offsetAlong -= splitDistance;
+      });
+    }
+  }
+  transaction.updateRecord('elements', first, draft => {
+    draft.joinTypes[1] = 'automatic';
+  });
+  transaction.updateRecord('elements', second, draft => {
+    draft.joinTypes[0] = 'automatic';
+  });
+}

@@ -1,0 +1,30 @@
+import { getLevelElevation, type HostedElement, type ModelReader } from '#features/model/domain';
+import { roundLength, type Bounds3 } from '#shared/domain/geometry';
+import { createCell, orientHalfPlane, splitRing, type Cell } from '../cells';
+import { canWallsJoin, getWallShape, type WallShape } from '../joins';
+
+/** Returns the voids of the openings within `bounds`, in this wall and in walls that it joins. */
+export function listOpeningCells(model: ModelReader, shape: WallShape, bounds: Bounds3): Cell[] {
+  return model.searchElements(bounds, ['door', 'window', 'opening']).flatMap(opening => {
+    const host = getWallShape(model, opening.hostWallId);
+    return canWallsJoin(shape.wall, host.wall) ? buildVoid(model, opening, host) : [];
+  });
+}
+
+/** The jambs of an opening in an arc wall are radial. */
+function buildVoid(model: ModelReader, opening: HostedElement, host: WallShape): Cell[] {
+  const sillElevation = getLevelElevation(model, host.wall.levelId) + opening.sillHeight;
+  const spans = [
+    { minZ: roundLength(sillElevation), maxZ: roundLength(sillElevation + opening.height) },
+  ];
+  const { path, layout } = host;
+  const startDistance = opening.offsetAlong - opening.width / 2;
+  const endDistance = opening.offsetAlong + opening.width / 2;
+  const afterStart = path.getCrossLine(startDistance);
+  const beforeEnd = orientHalfPlane(path.getCrossLine(endDistance), -1);
+  return path.listFacets(layout, path.listStations(startDistance, endDistance)).flatMap(facet => {
+    const clippedFacet = splitRing(facet, afterStart).inside;
+    const ring = clippedFacet && splitRing(clippedFacet, beforeEnd).inside;
+    return ring ? createCell(ring, spans) : [];
+  });
+}

@@ -1,0 +1,100 @@
+import type { ModelReader } from '#features/model/domain';
+import {
+  calculateBounds2,
+  expandBounds2,
+  extrudeBounds,
+  isSamePoint2,
+  JOIN_TOLERANCE_MM,
+} from '#shared/domain/geometry';
+import {
+  createArm,
+  createNearestEndArm,
+  getDepth,
+  isBetweenFaces,
+  isInsideWall,
+  isJoinable,
+  isNearlyParallel,
+  type Arm,
+} from './arm';
+import { compareWallPositions, compareWalls } from './compareWalls';
+import { listJoinableWalls } from './wallShape';
+
+/** The walls that one wall end meets. */
+export interface Junction {
+  /** The other wall ends that are joined to it. */
+  readonly ends: readonly Arm[];
+  /** The arms of the walls that it ends on or inside. */
+  readonly hostArms: readonly Arm[];
+}
+
+export function findJunction(model: ModelReader, end: Arm): Junction {
+  const nearEnds = listNearEnds(model, end);
+  const ends = nearEnds.filter(
+    other => isSamePoint2(other.point, end.point, JOIN_TOLERANCE_MM) && isJoinable(other),
+  );
+  const partner = ends.length === 0 ? findCornerPartner(end, nearEnds) : undefined;
+  if (partner && isSameEnd(end, findCornerPartner(partner, listNearEnds(model, partner)))) {
+    return { ends: [partner], hostArms: [] };
+  }
+  const hostArms = nearEnds
+    .filter(other => !ends.includes(other) && isHost(other, end))
+    .flatMap(({ shape }) => {
+      const { distanceAlong } = shape.path.projectPoint(end.point);
+      return [createArm(shape, distanceAlong, 1), createArm(shape, distanceAlong, -1)];
+    })
+    .filter(arm => arm.length > arm.shape.layout.thickness + JOIN_TOLERANCE_MM);
+  return { ends, hostArms };
+}
+
+function isSameEnd(end: Arm, other: Arm | undefined): boolean {
+  return end.shape === other?.shape && end.sign === other.sign;
+}
+
+/** Returns the nearer end of each wall that comes within one thickness of `end`. */
+function listNearEnds(model: ModelReader, end: Arm): Arm[] {
+  if (!isJoinable(end)) {
+    return [];
+  }
+  const { wall, layout } = end.shape;
+  const area = expandBounds2(calculateBounds2([end.point]), layout.thickness + JOIN_TOLERANCE_MM);
+  const bounds = extrudeBounds(area, layout.baseElevation, layout.topElevation);
+  return listJoinableWalls(model, wall, bounds).map(shape => createNearestEndArm(shape, end.point));
+}
+
+/**
+ * Two ends that do not coincide still form a corner if both lie where the walls cross and neither
+ * touches a third wall, as when one was drawn to the face of the other.
+ */
+function findCornerPartner(end: Arm, nearEnds: readonly Arm[]): Arm | undefined {
+  const candidates = nearEnds.filter(
+    other => isInsideWall(other.shape, end.point) || isOverlappingCorner(end, other),
+  );
+  return candidates.length === 1 && isOverlappingCorner(end, candidates[0])
+    ? candidates[0]
+    : undefined;
+}
+
+function isOverlappingCorner(a: Arm, b: Arm): boolean {
+  return (
+    !isNearlyParallel(a, b) &&
+    isWithinReach(a, b) &&
+    isWithinReach(b, a) &&
+    (isInsideWall(a.shape, b.point) || isInsideWall(b.shape, a.point))
+  );
+}
+
+function isWithinReach(end: Arm, other: Arm): boolean {
+  return (
+    isBetweenFaces(other.shape, end.point) &&
+    -getDepth(other, end.point) <= end.shape.layout.thickness + JOIN_TOLERANCE_MM
+  );
+}
+
+/** Of two walls that end inside each other only one may yield, or the junction would be empty. */
+function isHost({ shape, point }: Arm, end: Arm): boolean {
+  return (
+    isInsideWall(shape, end.point) &&
+    (!isInsideWall(end.shape, point) ||
+      (compareWalls(shape, end.shape) || compareWallPositions(shape, end.shape)) < 0)
+  );
+}
