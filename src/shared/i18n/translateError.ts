@@ -1,5 +1,5 @@
 import type { Translate } from '#shared/domain/display-list';
-import { RuleError } from '#shared/domain/errors';
+import { RuleError, type RuleErrorParameter } from '#shared/domain/errors';
 import { formatLengthWithSymbol, type UnitFormat } from '#shared/domain/units';
 
 /** Returns the user's message for `error`. */
@@ -9,7 +9,22 @@ export function translateError(error: unknown, translate: Translate, format: Uni
   }
   const parameters = Object.entries(error.parameters).map(([name, value]) => [
     name,
-    typeof value === 'object' ? formatLengthWithSymbol(value.lengthMm, format) : value,
+    formatParameter(value, translate, format),
   ]);
   return translate(`${error.namespace}:errors.${error.code}`, Object.fromEntries(parameters));
+}
+
+function formatParameter(
+  value: RuleErrorParameter,
+  translate: Translate,
+  format: UnitFormat,
+): string | number {
+  if (typeof value !== 'object') {
+    return value;
+  }
+  return 'lengthMm' in value
+    ? formatLengthWithSymbol(value.lengthMm, format)
+    : value.counts
+        .map(({ labelKey, count }) => `${translate(labelKey, { count })} (${count})`)
+        .join(', ');
 }

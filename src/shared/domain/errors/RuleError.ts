@@ -3,7 +3,14 @@ export interface LengthParameter {
   readonly lengthMm: number;
 }
 
-export type RuleErrorParameters = Readonly<Record<string, string | number | LengthParameter>>;
+/** Kinds of record and their counts, which the UI lists as "Walls (4), Door (1)". */
+interface CountsParameter {
+  readonly counts: readonly { readonly labelKey: string; readonly count: number }[];
+}
+
+export type RuleErrorParameter = string | number | LengthParameter | CountsParameter;
+
+export type RuleErrorParameters = Readonly<Record<string, RuleErrorParameter>>;
 
 export interface RuleErrorOptions {
   /** The translation namespace that has the user's message at `errors.<code>`. */

@@ -4,7 +4,9 @@ import {
   listReferencedIds,
   validateElementCount,
 } from '#features/model/domain';
-import type { Model, RecordChange, Transaction } from '#features/model/domain';
+import type { Id, Model, RecordChange, Transaction } from '#features/model/domain';
+import { groupBy } from '#shared/domain/collections';
+import type { RuleError } from '#shared/domain/errors';
 import { validatePinning } from './validatePinning';
 
 /** Throws a `RuleError` if the pending edit breaks a rule of a changed or dependent record. */
@@ -12,6 +14,7 @@ export function validateTransaction(model: Model, transaction: Transaction): voi
   const { recordChanges } = model.getPendingChange();
   validateElementCount(model.getDocument().elements.size);
   recordChanges.forEach(change => validateReferences(model, change));
+  recordChanges.forEach(change => validateDeletion(transaction, change));
 
   const affectedIds = model.indexes.references.collectAffectedIds(
     recordChanges.map(change => change.id),
@@ -25,18 +28,39 @@ export function validateTransaction(model: Model, transaction: Transaction): voi
   });
 }
 
+function validateDeletion(
+  { model, previous, definitions }: Transaction,
+  { id, after }: RecordChange,
+): void {
+  const entry = after ? undefined : previous.locateRecord(id);
+  if (entry) {
+    findDefinition(definitions, entry)?.validateDeletion?.(entry.record, model);
+  }
+}
+
 function validateReferences(model: Model, { table, id, after }: RecordChange): void {
-  if (!after) {
-    const count = model.indexes.references.listDependentIds(id).length;
-    if (count > 0) {
-      throw createModelError('recordInUse', `record "${id}" has ${count} dependents`, { count });
-    }
+  if (!after && model.indexes.references.listDependentIds(id).length > 0) {
+    throw createRecordInUseError(model, id);
   }
   for (const referencedId of listReferencedIds(table, after)) {
     if (!model.locateRecord(referencedId)) {
-      throw createModelError('recordInUse', `record "${id}" refers to missing "${referencedId}"`, {
-        count: 1,
-      });
+      throw createRecordInUseError(model, referencedId);
     }
   }
+}
+
+function createRecordInUseError(model: Model, id: Id): RuleError {
+  const dependents = model.listDependents(id);
+  const groups = groupBy(dependents, entry => findDefinition(model.definitions, entry)?.labelKey);
+  const counts = Array.from(groups)
+    .flatMap(([labelKey, entries]) => (labelKey ? { labelKey, count: entries.length } : []))
+    .sort((a, b) => b.count - a.count);
+  return createModelError(
+    'recordInUse',
+    `missing record "${id}" has ${dependents.length} dependents`,
+    {
+      count: dependents.length,
+      dependents: { counts },
+    },
+  );
 }

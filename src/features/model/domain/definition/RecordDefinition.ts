@@ -52,6 +52,8 @@ export interface RecordDefinition<Target> {
   readonly parameters: readonly ParameterDescriptor<Target>[];
   /** Throws a `RuleError`. Runs when the record, or one that it depends on, has changed. */
   validate?(record: Target, model: ModelReader): void;
+  /** Throws a `RuleError` if `record` must stay. `model` no longer has it. */
+  validateDeletion?(record: Target, model: ModelReader): void;
   /**
    * Updates or deletes `record` after a record that it refers to was changed or deleted.
    * A reference that still names a deleted record afterwards refuses the transaction.
