@@ -1,4 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../overlays/toasts';
 import { TextField, type TextFieldProps } from './TextField';
 
 export interface BufferedTextFieldProps extends Omit<TextFieldProps, 'onChangeText'> {
@@ -13,17 +15,26 @@ export function BufferedTextField({
   onCommit,
   ...fieldProps
 }: BufferedTextFieldProps): React.JSX.Element {
+  const { t } = useTranslation();
   const [edit, setEdit] = useState<{ text: string; baseValue: string; errorMessage?: string }>();
   const activeEdit = edit?.baseValue === value ? edit : undefined;
 
-  function commitEdit(): void {
-    if (activeEdit && activeEdit.errorMessage === undefined) {
-      const errorMessage = activeEdit.text === value ? undefined : onCommit(activeEdit.text);
-      setEdit(errorMessage === undefined ? undefined : { ...activeEdit, errorMessage });
+  /** Returns the error message of a refused edit. */
+  function commitEdit(): string | undefined {
+    if (!activeEdit || activeEdit.errorMessage !== undefined) {
+      return activeEdit?.errorMessage;
     }
+    const errorMessage = activeEdit.text === value ? undefined : onCommit(activeEdit.text);
+    setEdit(errorMessage === undefined ? undefined : { ...activeEdit, errorMessage });
+    return errorMessage;
   }
 
-  const commitOnUnmount = useEffectEvent(commitEdit);
+  const commitOnUnmount = useEffectEvent(() => {
+    const errorMessage = commitEdit();
+    if (errorMessage !== undefined) {
+      showToast(t('errors.notApplied', { label: fieldProps.label, errorMessage }), 'error');
+    }
+  });
   useEffect(() => () => commitOnUnmount(), []);
 
   return (

@@ -2,7 +2,7 @@ import { CircleAlert, Info } from 'lucide-react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { AppText, Icon } from '../content';
-import { FloatingCard } from '../layout';
+import { FloatingCard } from '../layout/FloatingCard';
 
 /** Clears the top bar and the tool bar of the workspace. */
 const TOP_OFFSET = 132;
