@@ -1,7 +1,6 @@
 import { Pin } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RowMenu } from '#features/views';
 import { formatLengthWithSymbol } from '#shared/domain/units';
 import {
   AppText,
@@ -9,6 +8,7 @@ import {
   Icon,
   LengthField,
   MAXIMUM_NAME_LENGTH,
+  RowMenu,
   SectionLabel,
   useIsPhoneWidth,
   useUnitFormat,

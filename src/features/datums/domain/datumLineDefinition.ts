@@ -6,9 +6,8 @@ import type {
   RecordDefinition,
   ReferencePlane,
 } from '#features/model/domain';
-import { isPlanFrame } from '#features/views/domain';
 import { createRuleErrorFactory } from '#shared/domain/errors';
-import { getDirection2, getDistance2, transformCurve } from '#shared/domain/geometry';
+import { getDirection2, getDistance2, isPlanFrame, transformCurve } from '#shared/domain/geometry';
 import type { Curve, Frame3 } from '#shared/domain/geometry';
 
 /** A vertical plane, which a plan shows as a line. */

@@ -10,6 +10,7 @@ import {
 } from '#features/views/domain';
 import { convertToWorldPoint, type Frame3 } from '#shared/domain/geometry';
 import { createSequentialName } from '#shared/domain/naming';
+import { completeNewLevel } from './completeNewLevel';
 
 export const levelDefinition: RecordDefinition<Level> = {
   labelKey: 'datums:level',
@@ -36,6 +37,7 @@ export const levelDefinition: RecordDefinition<Level> = {
   initializeCopy: (draft, model) => {
     draft.name = createSequentialName(draft.name, model.listRecords('levels'));
   },
+  completeCopy: completeNewLevel,
 };
 
 /** A level has one handle, in the middle of its line in a section or elevation. */

@@ -1,8 +1,8 @@
 import { Pin, PinOff, Trash2 } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
+import { useCommandRunner } from '#features/editor';
 import { setParameter, setPinned, type Editor } from '#features/editor/application';
 import type { Grid, Id, Level } from '#features/model/domain';
-import { useCommandRunner } from '#features/views';
 import type { MenuItem } from '#shared/ui';
 
 /** A level or grid. The `commit…` functions return the message of a refusal. */

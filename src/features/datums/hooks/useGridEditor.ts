@@ -1,8 +1,8 @@
 import { Copy } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useCommandRunner } from '#features/editor';
 import { deleteRecords, type Editor } from '#features/editor/application';
-import { useCommandRunner } from '#features/views';
 import { appendGrid, copyGrid } from '../application';
 import { getGridPosition, isVerticalLine, listGrids } from '../domain';
 import { useDatumRowFactory, type DatumRowModel } from './useDatumRowFactory';

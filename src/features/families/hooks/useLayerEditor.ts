@@ -1,9 +1,9 @@
 import { ArrowDown, ArrowUp, Trash2 } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
+import { useCommandRunner } from '#features/editor';
 import type { Editor } from '#features/editor/application';
 import { layerFunctionSchema } from '#features/model/domain';
 import type { Layer, LayeredType, LayerFunction } from '#features/model/domain';
-import { useCommandRunner } from '#features/views';
 import type { Choice, MenuItem } from '#shared/ui';
 import { moveLayer, removeLayer, updateLayer } from '../application';
 

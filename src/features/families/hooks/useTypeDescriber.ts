@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { resolveFillingType } from '#features/elements/domain';
 import { getTotalThickness, type ElementType, type RecordReader } from '#features/model/domain';
-import { formatLength, formatLengthWithSymbol } from '#shared/domain/units';
+import { formatLength, formatLengthWithSymbol, getLengthSymbol } from '#shared/domain/units';
 import { useUnitFormat } from '#shared/ui';
 
-/** The returned function summarises a type as "360 mm · 3 layers" or "900 × 2100 mm". */
+/**
+ * The returned function summarises a type as "360 mm · 3 layers" or "900 × 2100 mm", or by its
+ * material if its name already has the size.
+ */
 export function useTypeDescriber(records: RecordReader): (type: ElementType) => string {
   const { t } = useTranslation('families');
   const format = useUnitFormat();
@@ -14,6 +17,10 @@ export function useTypeDescriber(records: RecordReader): (type: ElementType) => 
       return `${thickness} · ${t('layers.count', { count: type.layers.length })}`;
     }
     const { width, height } = resolveFillingType(type, records);
-    return `${formatLength(width, format)} × ${formatLengthWithSymbol(height, format)}`;
+    const size = `${formatLength(width, format)} × ${formatLength(height, format)}`;
+    const [frameMaterial] = type.materials;
+    return type.name.includes(size) && frameMaterial
+      ? records.getRecord('materials', frameMaterial.materialId).name
+      : `${size} ${getLengthSymbol(format)}`.trim();
   };
 }

@@ -1,6 +1,6 @@
+import { useCommandRunner } from '#features/editor';
 import { setParameter, type Editor } from '#features/editor/application';
 import { listElementTypes, type ElementType, type Id } from '#features/model/domain';
-import { useCommandRunner } from '#features/views';
 import { showToast } from '#shared/ui';
 import { deleteType, duplicateType } from '../application';
 

@@ -2,7 +2,7 @@ import type { Command, Id } from '#features/model/domain';
 import type { Translate } from '#shared/domain/display-list';
 import type { Point2 } from '#shared/domain/geometry';
 import { createSequentialName } from '#shared/domain/naming';
-import { createSectionView, createViewBase, layOutElevation, listViewsOfKind } from '../domain';
+import { createSectionView, createViewBase, layOutElevation } from '../domain';
 
 export interface ElevationInput {
   readonly levelId: Id;
@@ -19,7 +19,7 @@ export function createElevation({ levelId, point, translate }: ElevationInput): 
       kind: 'elevation',
       name: createSequentialName(
         `${translate('views:kinds.elevation')} 1`,
-        listViewsOfKind(model, 'elevation'),
+        model.listRecords('views'),
       ),
     });
     putRecord('views', view);

@@ -2,7 +2,7 @@ import type { Command, Id, SectionView } from '#features/model/domain';
 import type { Translate } from '#shared/domain/display-list';
 import type { Point2 } from '#shared/domain/geometry';
 import { createSequentialName } from '#shared/domain/naming';
-import { createGroundLine, createSectionView, createViewBase, listViewsOfKind } from '../domain';
+import { createGroundLine, createSectionView, createViewBase } from '../domain';
 
 export interface SectionInput {
   readonly start: Point2;
@@ -19,7 +19,7 @@ export function createSection({ start, end, translate }: SectionInput): Command<
       kind: 'section',
       name: createSequentialName(
         `${translate('views:kinds.section')} A`,
-        listViewsOfKind(model, 'section'),
+        model.listRecords('views'),
       ),
       sectionLine,
       groundLine: createGroundLine(sectionLine),

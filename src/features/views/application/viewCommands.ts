@@ -1,7 +1,7 @@
-import { setParameter } from '#features/editor/application';
+import { deleteRecords, setParameter } from '#features/editor/application';
 import type { Command, Id } from '#features/model/domain';
 import { createUniqueName } from '#shared/domain/naming';
-import { createViewError, listViewsOfKind, NAME_PARAMETER } from '../domain';
+import { NAME_PARAMETER } from '../domain';
 
 export function duplicateView({ viewId }: { viewId: Id }): Command<Id> {
   return ({ model, createId, putRecord }) => {
@@ -10,7 +10,7 @@ export function duplicateView({ viewId }: { viewId: Id }): Command<Id> {
     putRecord('views', {
       ...view,
       id,
-      name: createUniqueName(view.name, listViewsOfKind(model, view.kind)),
+      name: createUniqueName(view.name, model.listRecords('views')),
     });
     return id;
   };
@@ -21,10 +21,5 @@ export function renameView({ viewId, name }: { viewId: Id; name: string }): Comm
 }
 
 export function deleteView(viewId: Id): Command {
-  return ({ model, deleteRecord }) => {
-    deleteRecord(viewId);
-    if (listViewsOfKind(model, 'plan').length === 0) {
-      throw createViewError('lastPlanView', `view "${viewId}" is the last plan view`);
-    }
-  };
+  return deleteRecords([viewId]);
 }

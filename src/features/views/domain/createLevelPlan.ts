@@ -1,19 +1,32 @@
-import type { Command, Id, PlanView } from '#features/model/domain';
+import type { Command, Id, PlanView, RecordReader } from '#features/model/domain';
 import { createUniqueName } from '#shared/domain/naming';
 import { createViewBase } from './createViewBase';
 import { createPlanView } from './viewFactories';
-import { listViewsOfKind } from './viewQueries';
+import { findPlanNameSuffix, isPlanView } from './viewQueries';
 
-/** Creates a plan or ceiling plan that has the name of its level. */
+/** Creates a plan or ceiling plan that is named after its level. */
 export function createLevelPlan({
   levelId,
   kind,
 }: Pick<PlanView, 'levelId' | 'kind'>): Command<Id> {
   return ({ model, createId, putRecord }) => {
     const level = model.getRecord('levels', levelId);
-    const name = createUniqueName(level.name, listViewsOfKind(model, kind));
+    const suffix = kind === 'ceilingPlan' ? getCeilingPlanSuffix(model) : '';
+    const name = createUniqueName(level.name + suffix, model.listRecords('views'));
     const view = createPlanView({ ...createViewBase(model, createId()), kind, name, levelId });
     putRecord('views', view);
     return view.id;
   };
+}
+
+/** Returns the " ceiling" of "Level 1 ceiling", so that a new name is in the project's language. */
+function getCeilingPlanSuffix(records: RecordReader): string {
+  const suffixes = records
+    .listRecords('views')
+    .filter(isPlanView)
+    .filter(view => view.kind === 'ceilingPlan')
+    .flatMap(
+      view => findPlanNameSuffix(view, records.getRecord('levels', view.levelId).name) ?? [],
+    );
+  return suffixes.sort((a, b) => a.length - b.length)[0] ?? '';
 }

@@ -12,7 +12,7 @@ export * from './layOutElevation';
 export * from './recordNames';
 export * from './sectionLine';
 export * from './ViewContext';
-export * from './viewErrors';
 export * from './viewFactories';
 export * from './viewQueries';
 export * from './viewScales';
+export { isPlanFrame } from '#shared/domain/geometry';

@@ -11,19 +11,20 @@ export function isSectionView(view: View): view is SectionView {
   return view.kind === 'section' || view.kind === 'elevation';
 }
 
-/** Returns the views of one kind, in unspecified order. Their names are unique. */
-export function listViewsOfKind(records: RecordReader, kind: View['kind']): View[] {
-  return records.listRecords('views').filter(view => view.kind === kind);
-}
-
-export function isPlanFrame(frame: Frame3): boolean {
-  return Math.abs(frame.zAxis.z) === 1;
-}
-
 export function isFrameOfView(frame: Frame3, view: View, records: RecordReader): boolean {
   return isEqual(frame, getViewFrame(view, records));
 }
 
 export function isDrawingView(view: View): view is PlanView | SectionView {
   return isPlanView(view) || isSectionView(view);
+}
+
+/** Returns what follows the whole of `levelName` in the name of a plan that is named after it. */
+export function findPlanNameSuffix({ name }: PlanView, levelName: string): string | undefined {
+  return `${name} `.startsWith(`${levelName} `) ? name.slice(levelName.length) : undefined;
+}
+
+/** Returns the views in unspecified order. */
+export function listViewsOfKind(records: RecordReader, kind: View['kind']): View[] {
+  return records.listRecords('views').filter(view => view.kind === kind);
 }

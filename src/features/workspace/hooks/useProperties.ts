@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { useCommandRunner } from '#features/editor';
 import { setElementType, setParameter } from '#features/editor/application';
 import { findDefinition } from '#features/model/domain';
 import type { Category, Id, ParameterValue, RecordEntry } from '#features/model/domain';
-import { useErrorTranslator } from '#shared/ui';
 import { getActiveViewId } from '../application';
 import { listParameterRows, type ParameterRow } from '../domain';
-import { useCommandRunner } from './useCommandRunner';
 import {
   useLiveModel,
   useSelectedIds,
@@ -71,8 +70,7 @@ function useRecordProperties(): PropertiesViewModel {
   const { t } = useTranslation('workspace');
   const { editor } = useWorkspace();
   const model = useLiveModel();
-  const runCommand = useCommandRunner();
-  const getErrorMessage = useErrorTranslator();
+  const { commitField, runCommand } = useCommandRunner(editor);
   const selectedIds = useSelectedIds();
   const viewId = useWorkspaceState(getActiveViewId);
 
@@ -86,10 +84,7 @@ function useRecordProperties(): PropertiesViewModel {
     type: findTypeSelection(entries),
     listRows: () => listParameterRows(model, editor.definitions, entries),
     setType: typeId => runCommand(setElementType(ids, typeId)),
-    setValue: (key, value) => {
-      const result = editor.runTransaction(setParameter(ids, key, value));
-      return result.isSuccess ? undefined : getErrorMessage(result.error);
-    },
+    setValue: (key, value) => commitField(setParameter(ids, key, value)),
   };
 }
 

@@ -6,41 +6,52 @@ import { MAXIMUM_SEGMENT_COUNT } from './LineFamily';
 
 /** One period of a wave, in layer thicknesses: x runs along the centre line and y to its left. */
 interface Wave {
+  /** In paper mm. In a thinner layer the lines of this wave would merge. */
+  readonly minimumThickness: number;
   readonly period: number;
   readonly points: readonly Point2[];
 }
 
-/** In paper mm. A thinner layer is covered by its own outline. */
-const MINIMUM_ZIGZAG_THICKNESS = 0.45;
-/** In paper mm. The loops of a thinner layer merge into a solid fill. */
-const MINIMUM_LOOP_THICKNESS = 1.8;
-
 /** Less than half, so that the wave does not touch the faces of the layer. */
 const AMPLITUDE = 0.47;
+const LOOP_PERIOD = 0.56;
 const LOOP_RADIUS = 0.24;
-const LOOP_ANGLES = [-2, -1.33, -0.67, 0, 0.67, 1.33, 2];
+/** In radians. More than a half turn, so that each loop narrows towards its base. */
+const LOOP_SWEEP_ANGLE = 4;
 
-const ZIGZAG: Wave = {
-  period: 1.1,
-  points: [
-    { x: 0, y: AMPLITUDE },
-    { x: 0.55, y: -AMPLITUDE },
-  ],
-};
+/** In descending order of detail. */
+const WAVES: readonly Wave[] = [
+  { minimumThickness: 4, period: LOOP_PERIOD, points: createLoopPair(16) },
+  { minimumThickness: 1.8, period: LOOP_PERIOD, points: createLoopPair(6) },
+  {
+    minimumThickness: 0.45,
+    period: 1.1,
+    points: [
+      { x: 0, y: AMPLITUDE },
+      { x: 0.55, y: -AMPLITUDE },
+    ],
+  },
+];
 
-const LOOPS: Wave = { period: 0.56, points: [...createLoop(0, 1), ...createLoop(0.28, -1)] };
-
-function createLoop(centreX: number, side: 1 | -1): Point2[] {
-  return LOOP_ANGLES.map(angle => ({
-    x: centreX + LOOP_RADIUS * Math.sin(angle),
-    y: side * (AMPLITUDE - LOOP_RADIUS * (1 - Math.cos(angle))),
+function createLoopPair(chordCount: number): Point2[] {
+  const angles = Array.from(
+    { length: chordCount + 1 },
+    (_, index) => LOOP_SWEEP_ANGLE * (index / chordCount - 0.5),
+  );
+  const leftLoop = angles.map(angle => ({
+    x: LOOP_RADIUS * Math.sin(angle),
+    y: AMPLITUDE - LOOP_RADIUS * (1 - Math.cos(angle)),
   }));
+  return [...leftLoop, ...leftLoop.map(({ x, y }) => ({ x: x + LOOP_PERIOD / 2, y: -y }))];
 }
 
 /** Returns the batt insulation symbol along `band`, clipped to `region`. */
 export function createInsulationLines(region: Region, band: LayerBand, scale: number): Point2[][] {
   const { thickness } = band;
-  const wave = thickness / scale < MINIMUM_LOOP_THICKNESS ? ZIGZAG : LOOPS;
+  const wave = WAVES.find(({ minimumThickness }) => thickness / scale >= minimumThickness);
+  if (!wave) {
+    return [];
+  }
   const period = wave.period * thickness;
   const centreLine = orientCurve(band.centreLine);
   const phase = projectOntoCurve(centreLine, { x: 0, y: 0 }).distanceAlong;
@@ -48,7 +59,7 @@ export function createInsulationLines(region: Region, band: LayerBand, scale: nu
   const firstIndex = Math.floor((Math.min(...distances) - phase) / period) - 1;
   const lastIndex = Math.ceil((Math.max(...distances) - phase) / period);
   const segmentCount = (lastIndex - firstIndex) * wave.points.length;
-  if (thickness / scale < MINIMUM_ZIGZAG_THICKNESS || segmentCount > MAXIMUM_SEGMENT_COUNT) {
+  if (segmentCount > MAXIMUM_SEGMENT_COUNT) {
     return [];
   }
 

@@ -5,5 +5,6 @@ export * from './Menu';
 export * from './NameDialog';
 export * from './Overlay';
 export * from './Popover';
+export * from './RowMenu';
 export * from './Select';
 export * from './toasts';

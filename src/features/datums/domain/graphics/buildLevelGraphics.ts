@@ -24,23 +24,24 @@ interface LevelHead {
   readonly bounds: Bounds2;
 }
 
-/** Returns the level lines across `extent`. A head moves right where it would cover a lower one. */
+/** Returns the level lines across `extent`. A head moves right where it would cover a higher one. */
 export function buildLevelGraphics(
   { model, view: { scale }, text }: ViewGraphicContext,
   extent: Bounds2,
 ): ViewGraphic[] {
   const overhang = DATUM_OVERHANG * scale;
-  const lowerHeads: Bounds2[] = [];
+  const higherHeads: Bounds2[] = [];
   return listLevels(model)
+    .reverse()
     .filter(({ elevation }) => extent.minY <= elevation && elevation <= extent.maxY)
     .map(level => {
       const y = level.elevation;
-      const occupiedXs = lowerHeads
-        .filter(({ maxY }) => maxY > y)
+      const occupiedXs = higherHeads
+        .filter(({ minY }) => minY < y + HEAD_HEIGHT * scale)
         .map(({ maxX }) => maxX + TEXT_GAP * scale);
       const end = { x: Math.max(extent.maxX + overhang, ...occupiedXs), y };
       const head = createLevelHead(level, end, scale, text);
-      lowerHeads.push(head.bounds);
+      higherHeads.push(head.bounds);
       return createLineGraphic({
         recordId: level.id,
         line: { start: { x: extent.minX - overhang, y }, end },

@@ -29,7 +29,8 @@ export function createLineGraphic({
   const points = [line.start, line.end];
   return {
     recordId,
-    paintOrder: PAINT_ORDER.datum,
+    // Datums often coincide with edges, which their grey dashes would break up.
+    paintOrder: PAINT_ORDER.visibleLine - 1,
     primitives: [createPolyline(points, stroke), ...headPrimitives],
     outline: { regions: headRegions, polylines: [points] },
     snapCandidates: [{ recordId, feature: 'line', kind: 'datum', curve: line }],

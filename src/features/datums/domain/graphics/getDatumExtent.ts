@@ -18,7 +18,8 @@ export function getDatumExtent({
   const elevations = model.listRecords('levels').map(level => level.elevation);
   return {
     minX,
-    maxX,
+    // Level heads start beyond `maxX`, where the ground line must not cross them.
+    maxX: Math.max(maxX, ...view.groundLine.map(({ x }) => x)),
     minY: Math.min(contentBounds.minY, ...elevations),
     maxY: Math.max(contentBounds.maxY, ...elevations),
   };

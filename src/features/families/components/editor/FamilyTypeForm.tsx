@@ -1,12 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useCommandRunner } from '#features/editor';
 import type { Editor } from '#features/editor/application';
 import type { FamilyType } from '#features/model/domain';
-import { useCommandRunner } from '#features/views';
 import { AppText, LengthField, SectionLabel, Select, useIsPhoneWidth } from '#shared/ui';
 import { setTypeMaterial, setTypeParameter } from '../../application';
-import { SurfaceSwatch } from '../pictures/materialSwatches';
 import { TypePicture } from '../pictures/TypePicture';
 import { listMaterialChoices } from './listMaterialChoices';
 
@@ -33,7 +32,7 @@ export function FamilyTypeForm({
   const isStacked = useIsPhoneWidth();
   const { commitField, runCommand } = useCommandRunner(editor);
   const family = editor.model.getRecord('families', type.familyId);
-  const materialChoices = listMaterialChoices(editor.model, SurfaceSwatch);
+  const materialChoices = listMaterialChoices(editor.model);
   return (
     <View className={`gap-5 ${isStacked ? '' : 'flex-row'}`}>
       <View

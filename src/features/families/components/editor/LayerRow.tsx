@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Editor } from '#features/editor/application';
 import type { LayeredType } from '#features/model/domain';
-import { RowMenu } from '#features/views';
-import { AppText, LengthField, SectionLabel, Select, useIsPhoneWidth } from '#shared/ui';
+import { AppText, LengthField, RowMenu, SectionLabel, Select, useIsPhoneWidth } from '#shared/ui';
 import { useLayerEditor } from '../../hooks/useLayerEditor';
 import type { MaterialChoice } from './listMaterialChoices';
 

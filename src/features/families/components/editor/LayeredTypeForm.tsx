@@ -1,13 +1,12 @@
 import { Plus } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useCommandRunner } from '#features/editor';
 import type { Editor } from '#features/editor/application';
 import type { LayeredType } from '#features/model/domain';
-import { useCommandRunner } from '#features/views';
 import { AppText, Button, Menu } from '#shared/ui';
 import { addLayer } from '../../application';
 import { useTypeDescriber } from '../../hooks/useTypeDescriber';
-import { CutSwatch } from '../pictures/materialSwatches';
 import { TypePicture } from '../pictures/TypePicture';
 import { LayerHeader, LayerRow } from './LayerRow';
 import { listMaterialChoices } from './listMaterialChoices';
@@ -20,7 +19,7 @@ interface LayeredTypeFormProps {
 export function LayeredTypeForm({ editor, type }: LayeredTypeFormProps): React.JSX.Element {
   const { t } = useTranslation('families');
   const { runCommand } = useCommandRunner(editor);
-  const materialChoices = listMaterialChoices(editor.model, CutSwatch);
+  const materialChoices = listMaterialChoices(editor.model);
   return (
     <>
       <SectionPreview editor={editor} type={type} />

@@ -1,14 +1,11 @@
-import type { ComponentType } from 'react';
-import type { Id, Material, RecordReader } from '#features/model/domain';
+import type { Id, RecordReader } from '#features/model/domain';
 import type { Choice, MenuItem } from '#shared/ui';
+import { MaterialSwatch } from '../pictures/MaterialSwatch';
 
 export type MaterialChoice = Choice<Id> & Pick<MenuItem, 'description' | 'preview'>;
 
 /** Sorted by class, then by name. */
-export function listMaterialChoices(
-  records: RecordReader,
-  Swatch: ComponentType<{ material: Material }>,
-): MaterialChoice[] {
+export function listMaterialChoices(records: RecordReader): MaterialChoice[] {
   return records
     .listRecords('materials')
     .sort((a, b) => a.class.localeCompare(b.class) || a.name.localeCompare(b.name))
@@ -16,6 +13,6 @@ export function listMaterialChoices(
       value: material.id,
       label: material.name,
       description: material.class || undefined,
-      preview: <Swatch material={material} />,
+      preview: <MaterialSwatch material={material} />,
     }));
 }

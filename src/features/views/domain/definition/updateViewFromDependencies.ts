@@ -1,6 +1,6 @@
 import type { PlanView, Transaction, View } from '#features/model/domain';
 import { createUniqueName } from '#shared/domain/naming';
-import { isPlanView, listViewsOfKind } from '../viewQueries';
+import { findPlanNameSuffix, isPlanView } from '../viewQueries';
 
 export function updateViewFromDependencies(view: View, transaction: Transaction): void {
   const { model } = transaction;
@@ -22,18 +22,14 @@ export function updateViewFromDependencies(view: View, transaction: Transaction)
   }
 }
 
-/** A plan follows the renaming of its level if its name starts with the level's whole name. */
 function getUpdatedPlanName(view: PlanView, { model, previous }: Transaction): string {
   const levelName = model.getRecord('levels', view.levelId).name;
   const previousLevelName = previous.findRecord('levels', view.levelId)?.name ?? levelName;
-  const isRenamed = previous.findRecord('views', view.id)?.name !== view.name;
-  if (
-    levelName === previousLevelName ||
-    isRenamed ||
-    !`${view.name} `.startsWith(`${previousLevelName} `)
-  ) {
+  const suffix = findPlanNameSuffix(view, previousLevelName);
+  const isAlreadyRenamed = previous.findRecord('views', view.id)?.name !== view.name;
+  if (levelName === previousLevelName || suffix === undefined || isAlreadyRenamed) {
     return view.name;
   }
-  const otherViews = listViewsOfKind(model, view.kind).filter(({ id }) => id !== view.id);
-  return createUniqueName(levelName + view.name.slice(previousLevelName.length), otherViews);
+  const otherViews = model.listRecords('views').filter(({ id }) => id !== view.id);
+  return createUniqueName(levelName + suffix, otherViews);
 }

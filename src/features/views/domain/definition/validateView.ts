@@ -10,7 +10,7 @@ export const MINIMUM_VIEW_SIZE_MM = 100;
 const SIZE_PARAMETERS = { minimum: { lengthMm: MINIMUM_VIEW_SIZE_MM } };
 
 export function validateView(view: View, records: RecordReader): void {
-  validateUniqueName(view, listViewsOfKind(records, view.kind));
+  validateUniqueName(view, records.listRecords('views'));
   if (view.cropBox) {
     validateCropBox(view.cropBox);
   }
@@ -19,6 +19,13 @@ export function validateView(view: View, records: RecordReader): void {
   }
   if (isSectionView(view)) {
     validateSection(view);
+  }
+}
+
+/** A plan is deleted with its level, so this also keeps the last level. */
+export function validateViewDeletion(view: View, records: RecordReader): void {
+  if (view.kind === 'plan' && listViewsOfKind(records, 'plan').length === 0) {
+    throw createViewError('lastPlanView', `view "${view.id}" is the last plan view`);
   }
 }
 

@@ -8,6 +8,7 @@ import type {
 import {
   calculateBounds2,
   getBoundsCorners,
+  isPlanFrame,
   transformPoint,
   type Frame3,
 } from '#shared/domain/geometry';
@@ -15,14 +16,14 @@ import { createSequentialName, createUniqueName } from '#shared/domain/naming';
 import { getSectionFrame } from '../getViewFrame';
 import { NAME_PARAMETER } from '../recordNames';
 import { transformSection } from '../sectionLine';
-import { isFrameOfView, isPlanFrame, isSectionView, listViewsOfKind } from '../viewQueries';
+import { isFrameOfView, isSectionView } from '../viewQueries';
 import { CROP_PARAMETER, getCropHandles } from './cropBox';
 import { getGroundLineHandles } from './getGroundLineHandles';
 import { getMarkerHandles } from './getMarkerHandles';
 import { GRAPHICS_PARAMETERS } from './graphicsParameters';
 import { SECTION_PARAMETERS } from './sectionParameters';
 import { updateViewFromDependencies } from './updateViewFromDependencies';
-import { validateView } from './validateView';
+import { validateView, validateViewDeletion } from './validateView';
 import { VIEW_RANGE_PARAMETERS } from './viewRangeParameters';
 
 export const viewDefinition: RecordDefinition<View> = {
@@ -35,6 +36,7 @@ export const viewDefinition: RecordDefinition<View> = {
     CROP_PARAMETER,
   ],
   validate: validateView,
+  validateDeletion: validateViewDeletion,
   updateFromDependencies: updateViewFromDependencies,
   getHandles: getViewHandles,
   getReferences: view => {
@@ -55,7 +57,7 @@ export const viewDefinition: RecordDefinition<View> = {
   },
   initializeCopy: (draft, model) => {
     const createName = isSectionView(draft) ? createSequentialName : createUniqueName;
-    draft.name = createName(draft.name, listViewsOfKind(model, draft.kind));
+    draft.name = createName(draft.name, model.listRecords('views'));
   },
 };
 

@@ -1,10 +1,10 @@
 import { Pencil } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
+import { useCommandRunner } from '#features/editor';
 import type { Level } from '#features/model/domain';
 import { createLevelPlan } from '#features/views/application';
 import { formatLengthWithSymbol } from '#shared/domain/units';
 import { useUnitFormat } from '#shared/ui';
-import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useDeletionRequest } from '../../hooks/useDeletionRequest';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
 import { LevelIcon } from '../icons/buildingIcons';
@@ -16,7 +16,7 @@ const PLAN_KINDS = ['plan', 'ceilingPlan'] as const;
 export function LevelRow({ level }: { level: Level }): React.JSX.Element {
   const { t } = useTranslation('workspace');
   const { store } = useWorkspace();
-  const runCommand = useCommandRunner();
+  const { runCommand } = useCommandRunner(useWorkspace().editor);
   const requestDeletion = useDeletionRequest();
   const openLevelEditor = (): void => store.setState({ dialog: { type: 'datums' } });
   return (

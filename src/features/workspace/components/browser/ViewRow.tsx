@@ -1,11 +1,11 @@
 import { Copy, Pencil } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
+import { useCommandRunner } from '#features/editor';
 import type { View } from '#features/model/domain';
 import { duplicateView } from '#features/views/application';
 import { formatScale, isDrawingView } from '#features/views/domain';
 import { useUnitFormat } from '#shared/ui';
 import { getActiveViewId, openView } from '../../application';
-import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useDeletionRequest } from '../../hooks/useDeletionRequest';
 import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
 import { VIEW_ICONS } from '../icons/viewIcons';
@@ -15,7 +15,7 @@ export function ViewRow({ view }: { view: View }): React.JSX.Element {
   const { t } = useTranslation();
   const { editor, store } = useWorkspace();
   const { units } = useUnitFormat();
-  const runCommand = useCommandRunner();
+  const { runCommand } = useCommandRunner(editor);
   const requestDeletion = useDeletionRequest();
   const viewId = view.id;
   return (

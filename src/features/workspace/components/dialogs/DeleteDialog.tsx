@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { useCommandRunner } from '#features/editor';
 import { deleteRecords } from '#features/editor/application';
 import type { Id } from '#features/model/domain';
 import { ConfirmDialog } from '#shared/ui';
-import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
 
 interface DeleteDialogProps {
@@ -14,7 +14,7 @@ interface DeleteDialogProps {
 export function DeleteDialog({ ids, hostedCount, onClose }: DeleteDialogProps): React.JSX.Element {
   const { t } = useTranslation('workspace');
   const { editor } = useWorkspace();
-  const runCommand = useCommandRunner();
+  const { runCommand } = useCommandRunner(editor);
   const entry = ids.length === 1 ? editor.model.locateRecord(ids[0]) : undefined;
   const messageKey = entry?.table === 'levels' ? 'deletion.level' : 'deletion.view';
   return (

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { useCommandRunner } from '#features/editor';
 import { DatumEditorDialog } from '#features/datums';
 import { ExportDialog } from '#features/export';
 import { renameView } from '#features/views/application';
 import { NameDialog } from '#shared/ui';
 import { getActiveViewId } from '../../application';
-import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
 import { PropertiesDialog } from '../properties/PropertiesDialog';
 import { DeleteDialog } from './DeleteDialog';
@@ -14,7 +14,7 @@ import { SelectionMenu } from './SelectionMenu';
 export function WorkspaceDialogs(): React.JSX.Element | null {
   const { t } = useTranslation();
   const { editor, store } = useWorkspace();
-  const runCommand = useCommandRunner();
+  const { runCommand } = useCommandRunner(editor);
   const dialog = useWorkspaceState(state => state.dialog);
   const viewId = useWorkspaceState(getActiveViewId);
   const closeDialog = (): void => store.setState({ dialog: undefined });

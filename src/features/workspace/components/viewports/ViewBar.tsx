@@ -1,13 +1,13 @@
 import { ChevronDown, Magnet, Scan, SlidersHorizontal } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useCommandRunner } from '#features/editor';
 import { setParameter } from '#features/editor/application';
 import type { Id } from '#features/model/domain';
 import { useSettings, useUpdateSettings } from '#features/settings';
 import { AppText, FloatingCard, Icon, IconButton, Menu } from '#shared/ui';
 import { getActiveViewId } from '../../application';
 import { listParameterRows, translateChoices, type ParameterRow } from '../../domain';
-import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useLiveModel, useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
 
 const PARAMETER_KEYS = ['scale', 'detailLevel', 'style', 'projection'];
@@ -69,7 +69,7 @@ export function ViewButtons(): React.JSX.Element {
 
 function ParameterMenu({ row, viewId }: { row: ParameterRow; viewId: Id }): React.JSX.Element {
   const { t } = useTranslation();
-  const runCommand = useCommandRunner();
+  const { runCommand } = useCommandRunner(useWorkspace().editor);
   const items = translateChoices(row.choices, t).map(({ value, label }) => ({
     label,
     isChecked: value === row.value,

@@ -1,7 +1,8 @@
 import { Ellipsis } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { IconButton, Menu, type MenuItem } from '#shared/ui';
+import { IconButton } from '../controls';
+import { Menu, type MenuItem } from './Menu';
 
 interface RowMenuProps {
   rowName: string;

@@ -1,2 +1,1 @@
-export * from './components/RowMenu';
 export * from './hooks/useCommandRunner';
