@@ -1,6 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ProjectBrowserScreen, TemplatePickerScreen } from '#features/projects';
 import { SettingsScreen } from '#features/settings';
+import { WorkspaceScreen } from '#features/workspace';
 import type { RootStackParamList } from '#shared/services';
 import { useThemeColours } from '#shared/ui';
 
@@ -13,6 +15,14 @@ export function RootNavigator(): React.JSX.Element {
       <Stack.Navigator
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}
       >
+        <Stack.Screen name="ProjectBrowser" component={ProjectBrowserScreen} />
+        <Stack.Screen name="TemplatePicker" component={TemplatePickerScreen} />
+        {/* A swipe from the edge must draw or pan, not leave the project. */}
+        <Stack.Screen
+          name="Workspace"
+          component={WorkspaceScreen}
+          options={{ gestureEnabled: false }}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

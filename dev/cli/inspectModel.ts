@@ -1,0 +1,57 @@
+import { findEnclosure, getElementGeometry } from '#features/elements/domain';
+import { listLevels, type Element, type ModelReader } from '#features/model/domain';
+import { listSortedViews } from '#features/workspace/domain';
+import { groupBy } from '#shared/domain/collections';
+import {
+  EMPTY_BOUNDS,
+  getSolidVolume,
+  isEmptyBounds,
+  mergeBounds3,
+  roundLength,
+} from '#shared/domain/geometry';
+import { MM_PER_METRE } from '#shared/domain/units';
+
+/** Returns the summary that `cli inspect` prints. */
+export function inspectModel(model: ModelReader): object {
+  const elements = model.listRecords('elements');
+  const elementsByCategory = groupBy(elements, element => element.category);
+  return {
+    levels: listLevels(model).map(({ name, elevation }) => ({ name, elevationMm: elevation })),
+    elementCounts: Object.fromEntries(
+      Array.from(elementsByCategory, ([category, group]) => [category, group.length]),
+    ),
+    boundsMm: calculateBounds(model, elements),
+    wallVolumeM3: calculateVolumeM3(model, elementsByCategory.get('wall') ?? []),
+    rooms: elements
+      .filter(element => element.category === 'room')
+      .sort((a, b) => a.number.localeCompare(b.number, 'en', { numeric: true }))
+      .map(({ name, levelId, point }) => {
+        const enclosure = findEnclosure(model, levelId, point);
+        return { name, areaM2: enclosure ? enclosure.area / MM_PER_METRE ** 2 : null };
+      }),
+    views: listSortedViews(model).map(({ name, kind }) => ({ name, kind })),
+    // Only imports produce these three, and a project file cannot contain an import.
+    meshElementCounts: {},
+    underlays: [],
+    importReport: [],
+  };
+}
+
+function calculateBounds(model: ModelReader, elements: readonly Element[]): object | null {
+  const bounds = elements
+    .map(({ id }) => getElementGeometry(model, id).bounds)
+    .reduce(mergeBounds3, EMPTY_BOUNDS);
+  return isEmptyBounds(bounds)
+    ? null
+    : {
+        min: [bounds.minX, bounds.minY, bounds.minZ].map(roundLength),
+        max: [bounds.maxX, bounds.maxY, bounds.maxZ].map(roundLength),
+      };
+}
+
+function calculateVolumeM3(model: ModelReader, elements: readonly Element[]): number {
+  const solids = elements.flatMap(({ id }) => getElementGeometry(model, id).solids);
+  return (
+    solids.reduce((volume, { solid }) => volume + getSolidVolume(solid), 0) / MM_PER_METRE ** 3
+  );
+}

@@ -1,0 +1,5 @@
+import { runCoreScenario } from './coreScenario';
+
+declare function print(text: string): void;
+
+print(JSON.stringify(runCoreScenario()));

@@ -1,0 +1,27 @@
+import { nanoid } from 'nanoid';
+import { v4 as createUuid } from 'uuid';
+import { createEditor, type Editor } from '#features/editor/application';
+import { loadModel } from '#features/model/domain';
+import { createTemplateDocument, RECORD_DEFINITIONS } from '#features/projects/domain';
+import { completeJob } from '#shared/domain/job';
+import { createI18n } from '#shared/i18n';
+
+const ID_LENGTH = 12;
+
+export const translate = createI18n('en').t;
+
+/** Returns the editor of a new English project from the metric template. */
+export function createMetricEditor(name: string): Editor {
+  const createId = (): string => nanoid(ID_LENGTH);
+  const document = createTemplateDocument(
+    {
+      templateId: 'metric',
+      id: createUuid(),
+      name,
+      units: 'mm',
+      createdAt: new Date().toISOString(),
+    },
+    { createId, translate },
+  );
+  return createEditor(completeJob(loadModel(document, RECORD_DEFINITIONS)), createId);
+}
