@@ -5,18 +5,22 @@ import type { FillingPart, FillingShape } from '../filling/FillingPart';
 const LEAF_THICKNESS_MM = 44;
 const STILE_WIDTH_MM = 110;
 
+// Drawings have no line between flush faces of one material, so these two keep the leaves distinct.
+const LEAF_GAP_MM = 2;
+const FRAME_PROJECTION_MM = 10;
+
 /** In mm. `backset` is the distance from the leaf's edge to the spindle. */
 const HANDLE = { height: 1050, backset: 55 };
 const PLATE = { width: 40, height: 170, thickness: 10 };
 const LEVER = { length: 130, height: 20, projection: 50 };
 
-/** The frame and the leaves are flush with the face of the wall that the door opens to. */
+/** The leaves are flush with the face of the wall that the door opens to. */
 export function buildDoorParts(shape: FillingShape): FillingPart[] {
   const { style, width, height, frameWidth, frameDepth } = shape;
   const maxZ = shape.wallThickness / 2;
   const outline = { minX: -width / 2, minY: 0, maxX: width / 2, maxY: height };
   const clearOpening = { ...expandBounds2(outline, -frameWidth), minY: 0 };
-  const leaves = divideIntoColumns(clearOpening, style.leafCount, 0).map(
+  const leaves = divideIntoColumns(clearOpening, style.leafCount, LEAF_GAP_MM).map(
     (leafOutline): FillingPart => ({
       role: 'leaf',
       slot: 'leaf',
@@ -26,7 +30,14 @@ export function buildDoorParts(shape: FillingShape): FillingPart[] {
     }),
   );
   return [
-    { role: 'frame', slot: 'frame', outline, holes: [clearOpening], minZ: maxZ - frameDepth, maxZ },
+    {
+      role: 'frame',
+      slot: 'frame',
+      outline,
+      holes: [clearOpening],
+      minZ: maxZ - frameDepth,
+      maxZ: maxZ + FRAME_PROJECTION_MM,
+    },
     ...(style.slots.includes('glass') ? leaves.flatMap(glazeLeaf) : leaves),
     ...buildHandleParts(leaves[0]),
   ];

@@ -24,7 +24,8 @@ export function buildFillingSolids(
       .map(part => ({
         solid: extrudePart(layout, part),
         materialId,
-        isReplacedByPlanSymbol: true,
+        // The sill lies below the cut, where it hides the edges of the wall.
+        isReplacedByPlanSymbol: part.role !== 'sill',
       })),
   );
 }

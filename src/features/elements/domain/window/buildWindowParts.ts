@@ -2,8 +2,7 @@ import { expandBounds2 } from '#shared/domain/geometry';
 import { createGlassParts, divideIntoColumns } from '../filling/FillingPart';
 import type { FillingPart, FillingShape } from '../filling/FillingPart';
 
-export const SILL_PROJECTION_MM = 30;
-
+const SILL_PROJECTION_MM = 30;
 const SILL_THICKNESS_MM = 25;
 const SASH_DEPTH_RATIO = 2 / 3;
 const HANDLE_LENGTH_MM = 120;
