@@ -5,7 +5,7 @@ import { createSection } from '#features/views/application';
 import { createMetricEditor, translate } from './createMetricEditor';
 import { StoreyBuilder, type Coordinates } from './StoreyBuilder';
 
-const STOREY_COUNT = 24;
+const STOREY_COUNT = 26;
 const FLATS_PER_SIDE = 6;
 const FLAT_WIDTH = 8000;
 const FLAT_DEPTH = 8000;
