@@ -92,9 +92,9 @@ export class CameraController {
     if (!this.summary?.ground) {
       return;
     }
-    const { bounds, ground, origin } = this.summary;
+    const { boxes, ground, origin } = this.summary;
     if (this.isFramingAutomatic) {
-      this.camera = fitCamera(this.camera, this.size, bounds);
+      this.camera = fitCamera(this.camera, this.size, boxes);
     }
     this.onChange(convertToSceneCamera(this.camera, { size: this.size, ground, origin }));
   }

@@ -87,7 +87,10 @@ export class ElementChunks {
       return false;
     }
     const meshes = this.table.listChunkMeshes(key).filter(({ id }) => this.selectedIds.has(id));
-    this.update.setChunk(`${key}/selection`, listMeshParts(meshes).map(convertToHighlight));
+    this.update.setChunk(
+      `${key}/selection`,
+      convertToHighlight(listMeshParts(meshes), 'selection'),
+    );
     return true;
   }
 }

@@ -3,7 +3,7 @@ import type { Editor } from '#features/editor/application';
 import { listChangedElementIds } from '#features/elements/domain';
 import type { CameraView, Command, Id, ModelChange } from '#features/model/domain';
 import type { SceneUpdate } from '#shared/application/ports';
-import { EMPTY_BOUNDS, isEmptyBounds, mergeBounds3, WORLD_FRAME } from '#shared/domain/geometry';
+import { isEmptyBounds, mergeBounds3, WORLD_FRAME } from '#shared/domain/geometry';
 import type { Bounds3, Point3 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import {
@@ -26,8 +26,8 @@ const NEUTRAL_COLOURS: SceneColours = { highlight: '#808080', ground: '#FFFFFF' 
 /** What the last update shows. */
 export interface SceneSummary {
   readonly elementCount: number;
-  /** Of the elements and the preview. */
-  readonly bounds: Bounds3;
+  /** Together they contain the elements and the preview. */
+  readonly boxes: readonly Bounds3[];
   /** The model point at the origin of scene coordinates. */
   readonly origin: Point3;
   /** Absent in an empty scene. */
@@ -46,7 +46,7 @@ export class SceneBuilder {
   private unvisitedIds: Iterator<Id>;
   private previewCommand?: Command<unknown>;
   view: CameraView;
-  summary: SceneSummary = { elementCount: 0, bounds: EMPTY_BOUNDS, origin: this.origin };
+  summary: SceneSummary = { elementCount: 0, boxes: [], origin: this.origin };
 
   /** Calls `onChange` whenever `buildUpdate` may have new work. */
   constructor(
@@ -100,10 +100,11 @@ export class SceneBuilder {
       while (this.rebuildNextItem()) {
         yield;
       }
-      const bounds = mergeBounds3(this.elements.table.getBounds(), this.rebuildPreview());
+      const previewBoxes = this.rebuildPreview();
+      const bounds = previewBoxes.reduce(mergeBounds3, this.elements.table.getBounds());
       const origin = isEmptyBounds(bounds) ? this.origin : chooseSceneOrigin(bounds, this.origin);
       if (origin === this.origin) {
-        return this.finishUpdate(bounds);
+        return this.finishUpdate(bounds, previewBoxes);
       }
       this.origin = origin;
       this.elements.discardMeshes();
@@ -167,22 +168,24 @@ export class SceneBuilder {
     return true;
   }
 
-  /** Returns the bounds of the preview. */
-  private rebuildPreview(): Bounds3 {
+  /** Returns the bounds of each previewed element. */
+  private rebuildPreview(): Bounds3[] {
     const meshes = this.previewCommand
       ? buildPreviewMeshes(this.editor, this.previewCommand, this.getMeshContext())
       : [];
-    this.update.setChunk('preview', listMeshParts(meshes).map(convertToHighlight));
-    return meshes.map(mesh => mesh.geometry.bounds).reduce(mergeBounds3, EMPTY_BOUNDS);
+    this.update.setChunk('preview', convertToHighlight(listMeshParts(meshes), 'preview'));
+    return meshes.map(mesh => mesh.geometry.bounds);
   }
 
-  private finishUpdate(bounds: Bounds3): SceneUpdate {
+  private finishUpdate(bounds: Bounds3, previewBoxes: readonly Bounds3[]): SceneUpdate {
     const { origin } = this;
     const ground = isEmptyBounds(bounds) ? undefined : calculateGround(bounds);
     if (origin !== this.summary.origin || !isEqual(ground, this.summary.ground)) {
       this.update.setChunk('ground', ground ? [buildGroundMesh(ground, origin)] : []);
     }
-    this.summary = { elementCount: this.elements.table.meshCount, bounds, origin, ground };
+    const { table } = this.elements;
+    const boxes = table.listCoveringBoxes().concat(previewBoxes);
+    this.summary = { elementCount: table.meshCount, boxes, origin, ground };
     return this.update.takeUpdate();
   }
 }

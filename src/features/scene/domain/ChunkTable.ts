@@ -5,6 +5,7 @@ import type { ElementMesh } from './mesh/buildElementMesh';
 
 const RECENT_CHUNK_KEY = 'recent';
 const MAXIMUM_RECENT_COUNT = 48;
+const MAXIMUM_BOX_COUNT = 300;
 
 /**
  * Assigns element meshes to chunks. A changed mesh goes to one small chunk, so that further edits
@@ -45,6 +46,13 @@ export class ChunkTable {
       totalBounds = mergeBounds3(totalBounds, bounds ?? this.measureChunk(chunkKey));
     });
     return totalBounds;
+  }
+
+  /** Returns a limited number of boxes that together contain every mesh. */
+  listCoveringBoxes(): Bounds3[] {
+    return this.meshCount > MAXIMUM_BOX_COUNT
+      ? [this.getBounds()]
+      : this.listMeshes().map(mesh => mesh.geometry.bounds);
   }
 
   /** Removes the element if `mesh` is undefined. */

@@ -34,7 +34,7 @@ export function useSceneSession({
   size,
   isHidden,
 }: SceneSessionInput): SceneSessionState {
-  const { primary, skyBottom } = useThemeColours();
+  const { primary, muted } = useThemeColours();
   const [session, setSession] = useState<SceneSession>();
   const [elementCount, setElementCount] = useState<number>();
   const [hasFailed, setHasFailed] = useState(false);
@@ -55,8 +55,8 @@ export function useSceneSession({
   useEffect(() => session?.camera.setSize(size), [session, size]);
   useEffect(() => session?.setPaused(isHidden), [session, isHidden]);
   useEffect(
-    () => session?.builder.setColours({ highlight: primary, ground: skyBottom }),
-    [session, primary, skyBottom],
+    () => session?.builder.setColours({ highlight: primary, ground: muted }),
+    [session, primary, muted],
   );
 
   return {

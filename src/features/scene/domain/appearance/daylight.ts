@@ -6,25 +6,25 @@ import { convertToSceneDirection } from '../sceneCoordinates';
 /** From the south-west, so that a view from the south-east sees light, shade and the shadow. */
 export const DAYLIGHT: SceneEnvironment = {
   sunDirection: convertToSceneDirection(normalize3({ x: 0.5, y: 0.5, z: -0.75 })),
-  sunIlluminanceLux: 100_000,
-  sunColour: [1, 0.97, 0.92],
+  sunIlluminanceLux: 115_000,
+  sunColour: [1, 1, 1],
   hasShadows: true,
 };
 
 /** The radiance of a white, sunlit wall under these lights, at Filament's default exposure. */
-export const WHITE_RADIANCE = 1.2;
+export const WHITE_RADIANCE = 1.4;
 
-const SKY_ILLUMINANCE_LUX = 30_000;
+const SKY_ILLUMINANCE_LUX = 34_000;
 
 /**
  * The sky's irradiance as RGB spherical harmonics of the scene normal. Each wall direction gets a
  * different tone, so that form stays legible in the shade.
  */
 const SKY_HARMONICS = [
-  [0.93, 0.95, 1], // constant
-  [0.1, 0.11, 0.13], // y
-  [0.12, 0.12, 0.12], // z
-  [0.05, 0.05, 0.05], // x
+  [0.93, 0.96, 1.02], // constant
+  [-0.08, -0.08, -0.08], // y
+  [0.06, 0.06, 0.06], // z
+  [0.08, 0.08, 0.08], // x
   [0, 0, 0], // xy
   [0, 0, 0], // yz
   [0.08, 0.08, 0.08], // 3z² - 1

@@ -11,12 +11,15 @@ export interface SceneColours {
   readonly ground: string;
 }
 
-/** Edges lie on the model's own colours, so they do not follow the theme. */
-const EDGE_COLOUR = '#20262F';
-const HIGHLIGHT_OPACITY = 0.55;
+// These lie on the model's own colours, so they do not follow the theme.
+const EDGE_COLOUR = '#40454E';
+const HIGHLIGHT_SURFACE_COLOUR = '#5AA7F8';
+
+const SELECTION_OPACITY = 0.9;
+const PREVIEW_OPACITY = 0.45;
 /** Below 1, so that highlighted edges are drawn after the plain edges that they cover. */
 const HIGHLIGHT_EDGE_OPACITY = 0.99;
-const GROUND_OPACITY = 0.9;
+const GROUND_OPACITY = 0.85;
 
 /** Filament creates a material only for a node that has geometry. */
 const { origin, xAxis, yAxis, zAxis } = WORLD_FRAME;
@@ -26,7 +29,8 @@ export function writePalette(materials: readonly Material[], colours: SceneColou
   const gltfMaterials = {
     [NODE_NAMES.edges]: createUnlitMaterial(EDGE_COLOUR, 1),
     [NODE_NAMES.highlightEdges]: createUnlitMaterial(colours.highlight, HIGHLIGHT_EDGE_OPACITY),
-    [NODE_NAMES.highlightSurfaces]: createMaterial(colours.highlight, HIGHLIGHT_OPACITY),
+    [NODE_NAMES.selection]: createMaterial(HIGHLIGHT_SURFACE_COLOUR, SELECTION_OPACITY),
+    [NODE_NAMES.preview]: createMaterial(HIGHLIGHT_SURFACE_COLOUR, PREVIEW_OPACITY),
     [NODE_NAMES.ground]: createMaterial(colours.ground, GROUND_OPACITY),
   };
   for (const { id, colour, opacity } of materials) {
@@ -41,7 +45,12 @@ export function writePalette(materials: readonly Material[], colours: SceneColou
   return {
     glb: writeGlb(nodes),
     shadowCasterNames: opaqueMaterials.map(({ id }) => getMaterialNodeName(id)),
-    overlayNames: [NODE_NAMES.edges, NODE_NAMES.highlightEdges, NODE_NAMES.highlightSurfaces],
+    overlayNames: [
+      NODE_NAMES.edges,
+      NODE_NAMES.highlightEdges,
+      NODE_NAMES.selection,
+      NODE_NAMES.preview,
+    ],
   };
 }
 

@@ -7,7 +7,8 @@ import { convertToScenePoint, METRES_PER_MM } from '../sceneCoordinates';
 export const NODE_NAMES = {
   edges: 'edges',
   ground: 'ground',
-  highlightSurfaces: 'highlightSurfaces',
+  selection: 'selection',
+  preview: 'preview',
   highlightEdges: 'highlightEdges',
 };
 
@@ -61,7 +62,12 @@ function packVectors(
   return values;
 }
 
-export function convertToHighlight(part: MeshPart): MeshPart {
-  const nodeName = part.normals ? NODE_NAMES.highlightSurfaces : NODE_NAMES.highlightEdges;
-  return { ...part, nodeName };
+export function convertToHighlight(
+  parts: readonly MeshPart[],
+  kind: 'selection' | 'preview',
+): MeshPart[] {
+  return parts.map(part => ({
+    ...part,
+    nodeName: part.normals ? NODE_NAMES[kind] : NODE_NAMES.highlightEdges,
+  }));
 }

@@ -45,7 +45,7 @@ export function buildElementMesh(
     return undefined;
   }
   const edgePoints = listDrawnEdgePoints(model, view, id);
-  const hasSameGeometry = previousMesh?.geometry === geometry;
+  const hasSameGeometry = previousMesh !== undefined && isEqual(previousMesh.geometry, geometry);
   if (hasSameGeometry && isEqual(previousMesh.edgePoints, edgePoints)) {
     return previousMesh;
   }
