@@ -52,7 +52,7 @@ export function createSymbol(
 
 /** Returns the dashed outline of geometry that starts between a plan's cut and its top. */
 export function drawOverheadOutline(
-  id: Id,
+  elementId: Id,
   geometry: ElementGeometry,
   { view, projection }: ViewSetup,
 ): Primitive[] {
@@ -60,7 +60,8 @@ export function drawOverheadOutline(
   const isOverhead =
     view.kind === 'plan' && clearance >= 0 && clearance < view.viewRange.top - view.viewRange.cut;
   const body =
-    isOverhead && projectElement({ ...projection, nearDistance: -Infinity }, id, geometry);
+    isOverhead &&
+    projectElement({ ...projection, nearDistance: -Infinity }, { elementId, geometry });
   if (!body) {
     return [];
   }

@@ -1,13 +1,14 @@
 import { getElementDefinition, getElementGeometry } from '#features/elements/domain';
 import type { ElementGeometry } from '#features/elements/domain';
 import type { Element, Id, ModelReader, PlanView } from '#features/model/domain';
-import { isElementVisible, isPlanView } from '#features/views/domain';
+import { isElementVisible, isPlanView, isSectionView } from '#features/views/domain';
 import { hasBoundsOverlap3 } from '#shared/domain/geometry';
 import { projectElement, type ProjectedElement } from '../projection/projectElement';
 import type { ViewSetup } from '../ViewSetup';
 import { createSymbol, drawFailureMarker, drawOverheadOutline } from './ElementSymbol';
 import type { ElementSymbol } from './ElementSymbol';
 import { getSearchBounds } from './getSearchBounds';
+import { isContinuedAbove } from './isContinuedAbove';
 
 /** Small, because building an element can include building its geometry. */
 export const ELEMENTS_PER_STEP = 4;
@@ -20,7 +21,7 @@ export interface ViewElement {
 
 /** An element whose geometry or symbol throws is shown as a marker, which can still be selected. */
 export function buildViewElement(model: ModelReader, setup: ViewSetup, id: Id): ViewElement {
-  const { view, projection } = setup;
+  const { view } = setup;
   const element = model.findRecord('elements', id);
   if (!element || !isElementVisible(view, element)) {
     return {};
@@ -28,11 +29,25 @@ export function buildViewElement(model: ModelReader, setup: ViewSetup, id: Id): 
   try {
     return isPlanView(view)
       ? buildPlanElement(model, setup, view, element)
-      : { body: projectElement(projection, id, getElementGeometry(model, id)) };
+      : { body: buildBody(model, setup, element) };
   } catch {
     const bounds = getElementDefinition(element.category).getBounds(element, model);
     return { symbol: createSymbol(id, drawFailureMarker(bounds, setup), [], setup) };
   }
+}
+
+function buildBody(
+  model: ModelReader,
+  { view, projection }: ViewSetup,
+  element: Element,
+): ProjectedElement | undefined {
+  const elementId = element.id;
+  const geometry = getElementGeometry(model, elementId);
+  const body = projectElement(projection, { elementId, geometry });
+  const isAtCut = body?.bounds.nearestDepth === 0;
+  return isAtCut && isSectionView(view) && isContinuedAbove(model, element, view)
+    ? projectElement(projection, { elementId, geometry, isContinuedAbove: true })
+    : body;
 }
 
 function buildPlanElement(
@@ -54,7 +69,10 @@ function buildPlanElement(
     drawOverheadOutline(element.id, geometry, setup);
   const regions = primitives.length > 0 ? definition.getPlanRegions?.(element, model) : undefined;
   return {
-    body: geometry.solids.length > 0 ? projectElement(projection, element.id, geometry) : undefined,
+    body:
+      geometry.solids.length > 0
+        ? projectElement(projection, { elementId: element.id, geometry })
+        : undefined,
     symbol: createSymbol(element.id, primitives, regions ?? [], setup),
   };
 }

@@ -3,10 +3,26 @@ import { runInBatches, type Job } from '#shared/domain/job';
 import { groupBy } from '#shared/domain/collections';
 import { chainSegments } from '../chainSegments';
 import type { ViewFace } from '../projection/ViewFace';
+import type { ViewSetup } from '../ViewSetup';
 import type { VisibleFace } from '../visibility/VisibleFace';
+import { getCutColour, getFacetBaseColour, getShadedColour } from './faceColours';
 
-/** Fills `visibleFaces`. Adjacent faces of one colour become one polygon. */
-export function* drawFills(
+export function drawCutFills(cuts: readonly VisibleFace[], setup: ViewSetup): Job<PathPrimitive[]> {
+  return drawFills(cuts, face => getCutColour(face, setup));
+}
+
+export function* drawShadedFills(
+  surfaces: readonly VisibleFace[],
+  setup: ViewSetup,
+): Job<PathPrimitive[]> {
+  // Without a fill beneath them, the paper would show between the antialiased facets of a curve.
+  const facets = surfaces.filter(({ face }) => face.source?.isCurved);
+  const baseFills = yield* drawFills(facets, face => getFacetBaseColour(face, setup));
+  return baseFills.concat(yield* drawFills(surfaces, face => getShadedColour(face, setup)));
+}
+
+/** Adjacent faces of one colour become one polygon. */
+function* drawFills(
   visibleFaces: readonly VisibleFace[],
   getColour: (face: ViewFace) => Colour,
 ): Job<PathPrimitive[]> {

@@ -17,16 +17,29 @@ export function getCutColour(face: ViewFace, { view, materials }: ViewSetup): Co
 }
 
 /** A surface that faces the viewer has exactly its material's colour. */
-export function getShadedColour({ owner, source }: ViewFace, setup: ViewSetup): Colour {
-  const material = setup.materials.get(owner.part.materialId);
-  if (!material || !source) {
-    return 'paper';
-  }
-  const cosine = dot3(source.normal, convertToWorldVector(setup.projection.frame, LIGHT_DIRECTION));
-  const illumination =
-    (owner.part.isOpen ? Math.abs(cosine) : Math.max(0, cosine)) / LIGHT_DIRECTION.z;
-  const brightness = AMBIENT_BRIGHTNESS + (1 - AMBIENT_BRIGHTNESS) * illumination;
-  return formatHexColour(
-    parseHexColour(material.colour).map(channel => Math.min(255, channel * brightness)),
+export function getShadedColour(face: ViewFace, setup: ViewSetup): Colour {
+  const { frame } = setup.projection;
+  const cosine = dot3(
+    face.source?.normal ?? frame.zAxis,
+    convertToWorldVector(frame, LIGHT_DIRECTION),
   );
+  const illumination = face.owner.part.isOpen ? Math.abs(cosine) : Math.max(0, cosine);
+  return illuminateFace(face, illumination / LIGHT_DIRECTION.z, setup);
+}
+
+/** Returns a colour in the middle of those that the facets of a curved surface have. */
+export function getFacetBaseColour(face: ViewFace, setup: ViewSetup): Colour {
+  return illuminateFace(face, 0.5, setup);
+}
+
+function illuminateFace(
+  { owner }: ViewFace,
+  illumination: number,
+  { materials }: ViewSetup,
+): Colour {
+  const colour = materials.get(owner.part.materialId)?.colour;
+  const brightness = AMBIENT_BRIGHTNESS + (1 - AMBIENT_BRIGHTNESS) * illumination;
+  return colour
+    ? formatHexColour(parseHexColour(colour).map(channel => Math.min(255, channel * brightness)))
+    : 'paper';
 }

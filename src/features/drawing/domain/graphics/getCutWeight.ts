@@ -15,5 +15,6 @@ export function getCutWeight({ owner, rings }: ViewFace, scale: number): LineWei
   if (thickness >= MINIMUM_HEAVY_THICKNESS_MM) {
     return 'cut';
   }
-  return thickness > getLineWidth('visible', scale) * scale ? 'visible' : 'fine';
+  // The lines on opposite sides must leave a gap of at least their own width.
+  return thickness > 2 * getLineWidth('visible', scale) * scale ? 'visible' : 'fine';
 }

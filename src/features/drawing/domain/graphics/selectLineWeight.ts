@@ -82,9 +82,14 @@ function selectSurfaceLineWeight(
   if (!face.source || !otherFace.source || !isContinuousSurface(face.source, otherFace.source)) {
     return edgeWeight;
   }
-  // Layers are shown only where they are cut, so a sill or the top of a wall is one surface.
-  const isSeam = hasSameMaterial(face, otherFace) || (isLayerEdge(face) && isLayerEdge(otherFace));
-  return isSeam ? undefined : 'fine';
+  return hasSameMaterial(face, otherFace) || isLayerJoint(face, otherFace) ? undefined : 'fine';
+}
+
+/** Layers are outlined only where they are cut, so a jamb or the top of a wall is one surface. */
+function isLayerJoint(a: ViewFace, b: ViewFace): boolean {
+  return a.owner.elementId === b.owner.elementId
+    ? a.owner.part.layer !== undefined
+    : isLayerEdge(a) && isLayerEdge(b);
 }
 
 function hasSameMaterial(a: ViewFace, b: ViewFace): boolean {

@@ -3,10 +3,15 @@ import type { Id } from '#features/model/domain';
 import { PARALLEL_TOLERANCE, type Bounds2, type Face, type Ring } from '#shared/domain/geometry';
 import type { DepthPlane } from './viewCoordinates';
 
-/** The solid that a face belongs to. */
-export interface FaceOwner {
+export interface ElementBody {
   readonly elementId: Id;
   readonly geometry: ElementGeometry;
+  /** True for a wall on which another wall stands at the cut. */
+  readonly isContinuedAbove?: boolean;
+}
+
+/** The solid that a face belongs to. */
+export interface FaceOwner extends ElementBody {
   readonly part: ElementSolid;
 }
 

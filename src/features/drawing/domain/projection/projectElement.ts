@@ -4,7 +4,7 @@ import { hasBoundsOverlap2 } from '#shared/domain/geometry';
 import type { Projection } from './Projection';
 import { projectSolid, type SolidProjection } from './projectSolid';
 import { projectBounds, type ViewBounds } from './viewBounds';
-import type { FaceOwner } from './ViewFace';
+import type { ElementBody, FaceOwner } from './ViewFace';
 
 export interface ProjectedSolid {
   readonly bounds: ViewBounds;
@@ -22,8 +22,7 @@ export interface ProjectedElement {
 /** Returns undefined if `geometry` is outside the view. */
 export function projectElement(
   projection: Projection,
-  id: Id,
-  geometry: ElementGeometry,
+  { elementId, geometry, isContinuedAbove }: ElementBody,
 ): ProjectedElement | undefined {
   const bounds = projectBounds(projection, geometry.bounds);
   if (!bounds || !hasBoundsOverlap2(bounds, projection.cropBounds)) {
@@ -31,12 +30,14 @@ export function projectElement(
   }
   let solids: ProjectedSolid[] | undefined;
   return {
-    id,
+    id: elementId,
     geometry,
     bounds,
     getSolids: () =>
       (solids ??= geometry.solids
-        .map(part => createProjectedSolid(projection, { elementId: id, geometry, part }))
+        .map(part =>
+          createProjectedSolid(projection, { elementId, geometry, isContinuedAbove, part }),
+        )
         .filter(solid => solid !== undefined)),
   };
 }

@@ -10,10 +10,9 @@ import type { Bounds2 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import { createUnderlayGroup } from '../graphics/createUnderlayGroup';
 import { cropPrimitives } from '../graphics/cropPrimitives';
-import { drawFills } from '../graphics/drawFills';
+import { drawCutFills, drawShadedFills } from '../graphics/drawFills';
 import { drawLines, drawOpenCuts } from '../graphics/drawLines';
 import { drawPatternGroup } from '../graphics/drawPatternGroup';
-import { getCutColour, getShadedColour } from '../graphics/faceColours';
 import type { ProjectedElement } from '../projection/projectElement';
 import { getCutDepth } from '../projection/viewCoordinates';
 import { isCutFace } from '../projection/ViewFace';
@@ -61,13 +60,13 @@ function* drawAreas(
   const { scale, style, detailLevel } = setup.view;
   const cuts = visibleFaces.filter(({ face }) => isCutFace(face));
   const surfaces = visibleFaces.filter(({ face }) => !isCutFace(face));
-  const cutFills = yield* drawFills(cuts, face => getCutColour(face, setup));
+  const cutFills = yield* drawCutFills(cuts, setup);
   const groups = [createDisplayGroup(PAINT_ORDER.cutFill, cutFills, scale)];
   if (stage === 'cut') {
     return groups;
   }
   if (style !== 'hidden') {
-    const surfaceFills = yield* drawFills(surfaces, face => getShadedColour(face, setup));
+    const surfaceFills = yield* drawShadedFills(surfaces, setup);
     groups.push(createDisplayGroup(PAINT_ORDER.surfaceFill, surfaceFills, scale));
   }
   if (detailLevel === 'fine') {

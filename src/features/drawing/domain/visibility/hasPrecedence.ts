@@ -25,6 +25,7 @@ function getOverlapRank({ part, geometry }: FaceOwner, other: FaceOwner): number
   const isOtherEndingInSlab =
     isSlabLayer(part) &&
     !isSlabLayer(other.part) &&
+    !other.isContinuedAbove &&
     other.geometry.bounds.maxZ <= geometry.bounds.maxZ + DRAWING_TOLERANCE_MM;
   if (!isOtherEndingInSlab) {
     return getLayerRank(part);

@@ -1,0 +1,136 @@
+import fc from 'fast-check';
+import isEqual from 'fast-deep-equal';
+import { deleteRecords, setParameter, transformRecords } from '#features/editor/application';
+import { createWall } from '#features/elements/application';
+import { createTranslation } from '#shared/domain/geometry';
+import { completeJob } from '#shared/domain/job';
+import { createTestDocument } from '#test/builders/createTestDocument';
+import { commitCommand, createColdModel, createTestEditor } from '#test/builders/createTestEditor';
+import { addWall, addWallRectangle } from '#test/builders/walls';
+import { createTwoStoreyHouse } from './createTwoStoreyHouse';
+import { createFrontView, drawModel, openView } from './drawTestScene';
+import { getLineLength, listPaths } from './measureDrawing';
+
+const HOUSE = createTwoStoreyHouse();
+
+function copyHouse() {
+  return createTestEditor(HOUSE.editor.store.getState().document);
+}
+
+function moveRecord(id, offset) {
+  return transformRecords([id], { plan: createTranslation(offset), offsetZ: 0 });
+}
+
+function createLengthArbitrary(minimum, maximum) {
+  return fc.integer({ min: minimum / 250, max: maximum / 250 }).map(count => count * 250);
+}
+
+function createPointArbitrary(minimum, maximum) {
+  return fc.record(
+    { x: createLengthArbitrary(minimum, maximum), y: createLengthArbitrary(minimum, maximum) },
+    { noNullPrototype: true },
+  );
+}
+
+const wallIdArbitrary = fc.constantFrom(...HOUSE.wallIds);
+
+const commandArbitrary = fc.oneof(
+  fc
+    .tuple(wallIdArbitrary, createPointArbitrary(-1000, 1000))
+    .map(([id, offset]) => moveRecord(id, offset)),
+  wallIdArbitrary.map(id => deleteRecords([id])),
+  fc
+    .tuple(createPointArbitrary(-3000, 14_000), createPointArbitrary(-3000, 14_000))
+    .map(baseLine => createWall({ levelId: 'level-1', typeId: 'wall-200', baseLine })),
+  createLengthArbitrary(500, 4000).map(elevation =>
+    setParameter(['level-2'], 'elevation', elevation),
+  ),
+);
+
+const editArbitrary = fc.record({
+  command: commandArbitrary,
+  isUndone: fc.boolean(),
+  /** The update is abandoned after this many steps, as when the next edit arrives. */
+  stepCount: fc.constantFrom(0, 3, 40, 100_000),
+});
+
+function runSteps(job, stepCount) {
+  for (let index = 0; index < stepCount && !job.next().done; index++) {}
+}
+
+describe('an updated drawing', () => {
+  it.each(['plan-1', 'section'])('of %s equals a cold one after random edits', viewId => {
+    fc.assert(
+      fc.property(fc.array(editArbitrary, { minLength: 1, maxLength: 4 }), edits => {
+        const editor = copyHouse();
+        const drawing = openView(editor.model, viewId);
+        completeJob(drawing.update());
+
+        for (const { command, isUndone, stepCount } of edits) {
+          editor.runTransaction(command);
+          runSteps(drawing.update(), stepCount);
+          if (isUndone) {
+            editor.undo();
+          }
+        }
+
+        const coldDrawing = openView(createColdModel(editor), viewId);
+        expect(isEqual(completeJob(drawing.update()), completeJob(coldDrawing.update()))).toBe(
+          true,
+        );
+      }),
+      { numRuns: 10 },
+    );
+  });
+
+  it('shows an element that a level change moves into the view', () => {
+    const cropBox = { minX: -1000, minY: 0, maxX: 9000, maxY: 2000 };
+    const editor = createTestEditor(
+      createTestDocument({ views: [createFrontView(-1000, { cropBox })] }),
+    );
+    addWall(editor, [0, 0], [5000, 0], { levelId: 'level-2' });
+    const drawing = openView(editor.model, 'view');
+    completeJob(drawing.update());
+
+    commitCommand(editor, setParameter(['level-2'], 'elevation', 1500));
+
+    expect(getLineLength(completeJob(drawing.update()))).toBeCloseTo(5000 + 2 * 500);
+  });
+
+  it('keeps the groups that are far from an edit', () => {
+    const editor = copyHouse();
+    const [shedWallId] = addWallRectangle(editor, [50_000, 0], [54_000, 3000]);
+    const drawing = openView(editor.model);
+    const houseGroups = completeJob(drawing.update()).groups.filter(
+      group => group.bounds.maxX < 15_000,
+    );
+
+    commitCommand(editor, moveRecord(shedWallId, { x: 0, y: -500 }));
+
+    const { groups } = completeJob(drawing.update());
+    expect(houseGroups).not.toEqual([]);
+    expect(houseGroups.every(group => groups.includes(group))).toBe(true);
+  });
+});
+
+describe('a live drawing', () => {
+  it('has the same lines in many tiles as an export has in one', () => {
+    const { model } = HOUSE.editor;
+    const exportedDrawing = drawModel({ model }, model.getRecord('views', 'plan-2'));
+
+    const drawing = completeJob(openView(model, 'plan-2').update());
+
+    expect(drawing.groups.length).toBeGreaterThan(exportedDrawing.groups.length);
+    expect(getLineLength(drawing)).toBeCloseTo(getLineLength(exportedDrawing), -2);
+  });
+
+  it('reports the whole cut before it draws patterns', () => {
+    const onCutDrawn = jest.fn();
+
+    const drawing = completeJob(openView(HOUSE.editor.model, 'section').update(onCutDrawn));
+
+    const [[cutDrawing]] = onCutDrawn.mock.calls;
+    expect(getLineLength(cutDrawing, 'cut')).toBeCloseTo(getLineLength(drawing, 'cut'), 0);
+    expect(listPaths(cutDrawing, 'cutPattern')).toEqual([]);
+  });
+});

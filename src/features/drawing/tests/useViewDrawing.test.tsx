@@ -1,0 +1,49 @@
+import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { addWall, createEditorWithWall } from '#test/builders/walls';
+import { useViewDrawing } from '../hooks/useViewDrawing';
+import { TEXT } from './drawTestScene';
+import { listContours } from './measureDrawing';
+
+async function renderPlan() {
+  const { editor } = createEditorWithWall();
+  const hook = renderHook(
+    ({ viewId }) => useViewDrawing({ model: editor.model, viewId, text: TEXT }),
+    {
+      initialProps: { viewId: 'plan-1' },
+    },
+  );
+  await waitFor(() => expect(hook.result.current.isDrawing).toBe(false));
+  return { editor, ...hook };
+}
+
+describe('useViewDrawing', () => {
+  it('keeps the old drawing until the new one is ready', async () => {
+    const { editor, result } = await renderPlan();
+
+    act(() => void addWall(editor, [0, 2000], [5000, 2000]));
+
+    expect(listContours(result.current.displayList, 'cutFill')).toHaveLength(1);
+    await waitFor(() =>
+      expect(listContours(result.current.displayList, 'cutFill')).toHaveLength(2),
+    );
+  });
+
+  it('does not show the drawing of the previous view', async () => {
+    const { result, rerender } = await renderPlan();
+
+    rerender({ viewId: 'plan-2' });
+
+    expect(result.current).toMatchObject({ displayList: undefined, isDrawing: true });
+  });
+
+  it('does no work after it is unmounted', async () => {
+    const { editor, unmount } = await renderPlan();
+    unmount();
+
+    addWall(editor, [0, 2000], [5000, 2000]);
+    const derive = jest.spyOn(editor.model, 'derive');
+    await new Promise(resolve => setTimeout(resolve, 20));
+
+    expect(derive).not.toHaveBeenCalled();
+  });
+});
