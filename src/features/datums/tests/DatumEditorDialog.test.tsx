@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { DatumEditorDialog } from '#features/datums';
 import { createEditorWithWall } from '#test/builders/walls';
 import { renderWithProviders } from '#test/ui/renderWithProviders';
@@ -48,7 +48,7 @@ describe('DatumEditorDialog', () => {
     pressRowAction('Level 3', 'Delete');
     fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
 
-    await waitFor(() => expect(screen.queryByLabelText('Level 3: Name')).toBeNull());
+    await waitForElementToBeRemoved(() => screen.queryByLabelText('Level 3: Name'));
   });
 
   it('adds a grid', async () => {

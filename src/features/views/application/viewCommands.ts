@@ -1,4 +1,4 @@
-import { deleteRecords, setParameter } from '#features/editor/application';
+import { setParameter } from '#features/editor/application';
 import type { Command, Id } from '#features/model/domain';
 import { createUniqueName } from '#shared/domain/naming';
 import { NAME_PARAMETER } from '../domain';
@@ -18,8 +18,4 @@ export function duplicateView({ viewId }: { viewId: Id }): Command<Id> {
 
 export function renameView({ viewId, name }: { viewId: Id; name: string }): Command {
   return setParameter([viewId], NAME_PARAMETER.key, name);
-}
-
-export function deleteView(viewId: Id): Command {
-  return deleteRecords([viewId]);
 }

@@ -15,4 +15,3 @@ export * from './ViewContext';
 export * from './viewFactories';
 export * from './viewQueries';
 export * from './viewScales';
-export { isPlanFrame } from '#shared/domain/geometry';

@@ -3,15 +3,12 @@ const SEQUENCE_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
 
 type NamedItems = readonly { readonly name: string }[];
 
-export function isNameUsed(name: string, items: NamedItems): boolean {
-  return items.some(item => item.name === name);
-}
-
 /** Returns `name` if it is free, and otherwise the first free one of `name (2)`, `name (3)`, …. */
 export function createUniqueName(name: string, items: NamedItems): string {
   const baseName = name.replace(/ \(\d+\)$/, '');
+  const usedNames = new Set(items.map(item => item.name));
   let candidate = name;
-  for (let copyNumber = 2; isNameUsed(candidate, items); copyNumber++) {
+  for (let copyNumber = 2; usedNames.has(candidate); copyNumber++) {
     candidate = `${baseName} (${copyNumber})`;
   }
   return candidate;
@@ -19,8 +16,9 @@ export function createUniqueName(name: string, items: NamedItems): string {
 
 /** Returns the first free name of the sequence that starts with `name`: 1, 2, 3 or A, B, C. */
 export function createSequentialName(name: string, items: NamedItems): string {
+  const usedNames = new Set(items.map(item => item.name));
   let candidate = name;
-  while (isNameUsed(candidate, items)) {
+  while (usedNames.has(candidate)) {
     candidate = incrementName(candidate);
   }
   return candidate;
