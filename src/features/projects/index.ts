@@ -2,3 +2,5 @@ export * from './components/ProjectSessionGuard';
 export * from './components/ProjectsProvider';
 export * from './components/SaveStatus';
 export { useProjectSession } from './hooks/ProjectsContext';
+export * from './screens/ProjectBrowserScreen';
+export * from './screens/TemplatePickerScreen';

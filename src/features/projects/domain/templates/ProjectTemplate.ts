@@ -32,6 +32,7 @@ export interface ProjectTemplate {
   readonly lengthUnit: { readonly sizeMm: number; readonly nameSuffix: string };
   readonly location: Project['location'];
   readonly riserRange: Project['riserRange'];
+  readonly sillHeight: number;
   readonly drawingScale: number;
   readonly sitePlanScale: number;
   /** From the lowest to the highest. */

@@ -6,6 +6,7 @@ export const IMPERIAL_TEMPLATE: ProjectTemplate = {
   lengthUnit: { sizeMm: MM_PER_INCH, nameSuffix: '"' },
   location: { lat: 41.88, lon: -87.63 },
   riserRange: { minimum: 4, maximum: 7 },
+  sillHeight: 36,
   drawingScale: 96,
   sitePlanScale: 240,
   levels: [

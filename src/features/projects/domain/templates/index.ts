@@ -1,2 +1,3 @@
 export * from './createTemplateDocument';
+export { SOUTH_EAST_CAMERA } from './createTemplateViews';
 export { selectTemplateUnits, TEMPLATE_IDS, type TemplateId } from './projectTemplates';

@@ -5,6 +5,7 @@ export const METRIC_TEMPLATE: ProjectTemplate = {
   lengthUnit: { sizeMm: 1, nameSuffix: '' },
   location: { lat: 50.11, lon: 8.68 },
   riserRange: { minimum: 150, maximum: 190 },
+  sillHeight: 900,
   drawingScale: 100,
   sitePlanScale: 200,
   levels: [

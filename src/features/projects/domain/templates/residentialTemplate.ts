@@ -5,6 +5,7 @@ export const RESIDENTIAL_TEMPLATE: ProjectTemplate = {
   lengthUnit: { sizeMm: 1, nameSuffix: '' },
   location: { lat: 51.51, lon: -0.13 },
   riserRange: { minimum: 150, maximum: 190 },
+  sillHeight: 900,
   drawingScale: 50,
   sitePlanScale: 200,
   levels: [

@@ -1,0 +1,54 @@
+import { Circle, CircleCheck } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { AppText, Icon } from '#shared/ui';
+import type { TemplateId } from '../domain';
+import { useTemplatePreview } from '../hooks/useTemplatePreview';
+import { BuildingPicture } from './BuildingPicture';
+
+interface TemplateCardProps {
+  templateId: TemplateId;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function TemplateCard({
+  templateId,
+  isSelected,
+  onPress,
+}: TemplateCardProps): React.JSX.Element {
+  const { t } = useTranslation('projects', { keyPrefix: `templates.${templateId}` });
+  const preview = useTemplatePreview(templateId);
+  return (
+    <Pressable
+      role="radio"
+      aria-label={t('name')}
+      aria-checked={isSelected}
+      accessibilityHint={t('description')}
+      onPress={onPress}
+      className="flex-row overflow-hidden rounded-card bg-card active:opacity-60 sm:flex-1 sm:flex-col"
+    >
+      <View className="w-32 sm:aspect-[3/2] sm:w-full">
+        <BuildingPicture svg={preview} />
+      </View>
+      <View className="shrink grow gap-1 p-3 sm:p-4">
+        <View className="flex-row items-center gap-2">
+          <AppText variant="strong" className="flex-1">
+            {t('name')}
+          </AppText>
+          <Icon
+            icon={isSelected ? CircleCheck : Circle}
+            tone={isSelected ? 'link' : 'mutedForeground'}
+          />
+        </View>
+        <AppText variant="caption" tone="mutedForeground">
+          {t('description')}
+        </AppText>
+      </View>
+      <View
+        pointerEvents="none"
+        className={`absolute inset-0 rounded-card ${isSelected ? 'border-2 border-primary' : 'border border-border'}`}
+      />
+    </Pressable>
+  );
+}
