@@ -7,6 +7,7 @@ import {
   findSnap,
   getLengthStep,
   getToleranceMm,
+  listVisibleLines,
   MAXIMUM_SNAP_TOLERANCE_MM,
 } from '../domain';
 import type { Snap, SnapOptions } from '../domain';
@@ -44,6 +45,7 @@ export function snapPointer(
     lengthStep: getEnabledLengthStep(host),
     enabledKinds: listEnabledSnapKinds(host),
     origin: 'levelId' in host.view.getView() ? { x: 0, y: 0 } : undefined,
+    listVisibleLines: line => listVisibleLines(host.editor.model, line),
     listLines: bounds => {
       const candidates = host.view.getSnapCandidates(bounds);
       return ignoredIds

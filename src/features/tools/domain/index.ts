@@ -23,3 +23,4 @@ export * from './walls/listCornerValues';
 export * from './walls/wallCorners';
 export * from './walls/wallPositions';
 export { findClosestPoint } from './snapping/nearbyLines';
+export * from './walls/listVisibleLines';

@@ -8,6 +8,8 @@ const SCREEN_TOLERANCES = {
   snap: { stylus: 11, mouse: 9, finger: 18 },
   /** A contact that moves farther than this is a drag, not a tap. */
   drag: { stylus: 8, mouse: 5, finger: 14 },
+  /** In a tapped chain, a longer drag draws a figure of its own instead of the next point. */
+  pointAdjustment: { stylus: 80, mouse: 80, finger: 80 },
   /** The end of a freehand stroke within this distance of a wall joins that wall. */
   freehandJoin: { stylus: 20, mouse: 20, finger: 26 },
 } satisfies Record<string, Record<PointerKind, number>>;
@@ -42,8 +44,8 @@ export const MAXIMUM_FACE_OVERSHOOT = 24;
 const STROKE_TOLERANCES = {
   /** Ends closer than this close the stroke. */
   closingGap: { points: 24, fraction: 0.05 },
-  /** A line must explain this much deviation of the whole stroke to be added. */
-  deviation: { points: 1, fraction: 0.002 },
+  /** A corner turns within this distance on either side. */
+  cornerRadius: { points: 12, fraction: 0.011 },
   /** Anything shorter is a hook or a rounded corner. */
   lineLength: { points: 14, fraction: 0.025 },
   arcLength: { points: 45, fraction: 0.08 },
@@ -57,6 +59,9 @@ export function getStrokeToleranceMm(
   const { points, fraction } = STROKE_TOLERANCES[name];
   return Math.max(points * mmPerPoint, fraction * strokeLength);
 }
+
+/** How far a hand strays from the line that it means, in screen points. */
+export const HAND_DEVIATION = 3.2;
 
 /** Stroke points closer than this many screen points are noise of the digitiser. */
 export const MINIMUM_STROKE_SPACING = 3;

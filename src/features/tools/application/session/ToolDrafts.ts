@@ -59,7 +59,8 @@ export class ToolDrafts {
     const isMissingChoice =
       parameter?.kind === 'choice' &&
       !parameter.listChoices(element, model).some(choice => choice.value === edit.value);
-    return parameter && !isMissingChoice
+    // Setting a value can change others, as a height disconnects a wall's top from its level.
+    return parameter && !isMissingChoice && parameter.getValue(element, model) !== edit.value
       ? produce(element, draft => applyParameterValue(parameter, draft, edit.value, model))
       : element;
   }

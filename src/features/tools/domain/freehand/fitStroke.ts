@@ -14,8 +14,9 @@ import {
 import type { Curve, Point2 } from '#shared/domain/geometry';
 import { roundToStep } from '../snapping/lengthSteps';
 import { findClosestPoint } from '../snapping/nearbyLines';
+import { fitCircle } from './fitCircle';
 import { getPolylineLength, sampleStroke } from './sampleStroke';
-import { segmentStroke, type StrokeSegment } from './segmentStroke';
+import { segmentStroke } from './segmentStroke';
 import { straightenSegments } from './straightenSegments';
 import type { StraightenedSegment, StrokeContext } from './straightenSegments';
 
@@ -28,8 +29,12 @@ export function fitStroke(points: readonly Point2[], context: StrokeContext): Cu
   const segments = straightenSegments(segmentStroke(stroke, context.mmPerPoint), context);
   const first = segments[0];
   const last = segments[segments.length - 1];
-  if (segments.length < (stroke.isClosed ? 2 : 1)) {
-    return first?.isArc ? fitCircle(first, context.lengthStep) : [];
+  const circle =
+    stroke.isClosed && segments.some(segment => segment.isArc)
+      ? fitCircle(stroke.samples, context.lengthStep)
+      : undefined;
+  if (circle || segments.length < (stroke.isClosed ? 2 : 1)) {
+    return circle ?? [];
   }
   const closingCorner = stroke.isClosed ? findCorner(last, first) : undefined;
   const vertices = [
@@ -40,20 +45,6 @@ export function fitStroke(points: readonly Point2[], context: StrokeContext): Cu
   return segments
     .flatMap((segment, index) => createCurves(segment, vertices[index], vertices[index + 1]))
     .filter(({ start, end }) => getDistance2(start, end) > JOIN_TOLERANCE_MM);
-}
-
-function fitCircle({ samples, centroid }: StrokeSegment, lengthStep: number): Curve[] {
-  const meanRadius =
-    samples.reduce((sum, sample) => sum + getDistance2(sample, centroid), 0) / samples.length;
-  const [x, y, radius] = [centroid.x, centroid.y, meanRadius].map(value =>
-    roundToStep(value, lengthStep),
-  );
-  const left = { x: x - radius, y };
-  const right = { x: x + radius, y };
-  return [
-    { start: left, end: right, bulge: -1 },
-    { start: right, end: left, bulge: -1 },
-  ];
 }
 
 function findCorner(before: StraightenedSegment, after: StraightenedSegment): Point2 {

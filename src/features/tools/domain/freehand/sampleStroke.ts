@@ -9,10 +9,10 @@ import {
 import { getStrokeToleranceMm } from '../screenTolerances';
 
 /** Segmentation takes time in proportion to its square. */
-const SAMPLE_COUNT = 120;
+const SAMPLE_COUNT = 180;
 /** The ends of a closed stroke can overlap by this many samples. */
-const OVERLAP_SAMPLE_COUNT = 15;
-const CORNER_SAMPLE_COUNT = 4;
+const OVERLAP_SAMPLE_COUNT = 22;
+const CORNER_SAMPLE_COUNT = 5;
 
 export interface SampledStroke {
   /** Evenly spaced. A closed stroke runs clockwise from its sharpest corner. */
@@ -64,13 +64,11 @@ function findClosestEnds(samples: readonly Point2[]): {
   return samples
     .slice(0, OVERLAP_SAMPLE_COUNT)
     .flatMap((start, startIndex) =>
-      samples
-        .slice(firstEndIndex)
-        .map((end, index) => ({
-          startIndex,
-          endIndex: firstEndIndex + index,
-          gap: getDistance2(start, end),
-        })),
+      samples.slice(firstEndIndex).map((end, index) => ({
+        startIndex,
+        endIndex: firstEndIndex + index,
+        gap: getDistance2(start, end),
+      })),
     )
     .reduce((closest, pair) => (pair.gap < closest.gap ? pair : closest));
 }

@@ -6,9 +6,13 @@ import {
   scale2,
 } from '#shared/domain/geometry';
 import type { Point2, Vector2 } from '#shared/domain/geometry';
-import { getStrokeToleranceMm } from '../screenTolerances';
+import { getStrokeToleranceMm, HAND_DEVIATION } from '../screenTolerances';
 import { PointMoments } from './PointMoments';
 import { getPolylineLength, type SampledStroke } from './sampleStroke';
+import { splitAtCorners } from './splitAtCorners';
+
+/** A short stroke strays less. */
+const MAXIMUM_DEVIATION_FRACTION = 0.011;
 
 /** An arc costs almost two lines, so it replaces a corner only if it fits about as well. */
 const ARC_COST_FACTOR = 1.8;
@@ -38,11 +42,18 @@ export function segmentStroke(
   { samples, length }: SampledStroke,
   mmPerPoint: number,
 ): StrokeSegment[] {
-  const lineCost = samples.length * getStrokeToleranceMm('deviation', length, mmPerPoint) ** 2;
+  const deviation = Math.min(HAND_DEVIATION * mmPerPoint, MAXIMUM_DEVIATION_FRACTION * length);
+  const lineCost = samples.length * deviation ** 2;
+  const cornerSampleCount = Math.round(
+    (samples.length * getStrokeToleranceMm('cornerRadius', length, mmPerPoint)) / length,
+  );
   const isLongEnough = (segment: StrokeSegment): boolean =>
     getPolylineLength(segment.samples) >=
     getStrokeToleranceMm(segment.isArc ? 'arcLength' : 'lineLength', length, mmPerPoint);
-  return mergeCollinearLines(partitionSamples(samples, lineCost).filter(isLongEnough));
+  const segments = splitAtCorners(samples, cornerSampleCount).flatMap(part =>
+    partitionSamples(part, lineCost),
+  );
+  return mergeCollinearLines(segments.filter(isLongEnough));
 }
 
 /** Minimises the squared error plus a cost per segment, by dynamic programming. */

@@ -1,5 +1,5 @@
-import type { Reference } from '#features/model/domain';
 import type { SnapKind } from '#features/settings/domain';
+import type { SnapCandidate } from '#features/views/domain';
 import type { Bounds2, Curve, Point2 } from '#shared/domain/geometry';
 
 /** The label of each is `tools:snaps.<name>`. */
@@ -23,7 +23,7 @@ export interface SnapGuide extends SnapCause {
   readonly curve: Curve;
 }
 
-export type SnapLine = Pick<Reference, 'kind' | 'curve'>;
+export type SnapLine = Pick<SnapCandidate, 'kind' | 'curve'> & Partial<SnapCandidate>;
 
 /** What a tool knows about the point that it asks for. */
 export interface SnapOptions {
@@ -47,4 +47,6 @@ export interface SnapQuery extends SnapOptions {
   /** The project's origin, in views that show it. */
   readonly origin?: Point2;
   listLines(bounds: Bounds2): readonly SnapLine[];
+  /** Returns the parts of `line` that the view shows. It costs too much for a wide search. */
+  listVisibleLines(line: SnapLine): readonly SnapLine[];
 }

@@ -19,17 +19,21 @@ interface AngleStep {
   readonly step: number;
   /** Limits the attraction on a short line, where the snap tolerance spans a wide angle. */
   readonly maximumDeviation: number;
+  /** A long line that is almost square is meant to be square, whatever the error at both ends. */
+  readonly toleranceFactor: number;
 }
 
 const RIGHT_ANGLE_STEP: AngleStep = {
   name: 'rightAngle',
   step: convertToRadians(90),
-  maximumDeviation: convertToRadians(12),
+  maximumDeviation: convertToRadians(8),
+  toleranceFactor: 2,
 };
 const OBLIQUE_STEP: AngleStep = {
   name: 'angleStep',
   step: convertToRadians(15),
   maximumDeviation: convertToRadians(2.5),
+  toleranceFactor: 1,
 };
 
 /**
@@ -45,13 +49,13 @@ export function findAngleGuide(query: SnapQuery): SnapGuide | undefined {
   const toleranceAngle = query.toleranceMm / getDistance2(anchor, point);
 
   const findGuide = (
-    { name, step, maximumDeviation }: AngleStep,
+    { name, step, maximumDeviation, toleranceFactor }: AngleStep,
     baseAngles: number[],
   ): SnapGuide | undefined => {
     const [deviation] = baseAngles
       .map(baseAngle => baseAngle + roundToStep(angle - baseAngle, step) - angle)
       .sort((a, b) => Math.abs(a) - Math.abs(b));
-    return Math.abs(deviation) <= Math.min(maximumDeviation, toleranceAngle)
+    return Math.abs(deviation) <= Math.min(maximumDeviation, toleranceFactor * toleranceAngle)
       ? { name, curve: { start: anchor, end: add2(anchor, createUnitVector(angle + deviation)) } }
       : undefined;
   };

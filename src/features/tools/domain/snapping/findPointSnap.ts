@@ -8,7 +8,7 @@ import {
   projectOntoCurve,
   type Point2,
 } from '#shared/domain/geometry';
-import { findClosestPoint, listLinesAround } from './nearbyLines';
+import { findClosestPoint, isBaseLine, listEndpoints, listLinesAround } from './nearbyLines';
 import type { Snap, SnapLine, SnapQuery } from './Snap';
 
 /** Intersections are found among this many of the closest lines. */
@@ -61,14 +61,6 @@ function findBaseLineEnd(query: SnapQuery, corner: Point2): Snap | undefined {
   const baseLines = listLinesAround(query, corner, query.toleranceMm).filter(isBaseLine);
   const point = findClosestPoint(listEndpoints(baseLines), corner, query.toleranceMm);
   return point && { point, causes: [{ name: 'endpoint' }] };
-}
-
-function isBaseLine(line: SnapLine): boolean {
-  return line.kind === 'baseLine';
-}
-
-function listEndpoints(lines: readonly SnapLine[]): Point2[] {
-  return lines.flatMap(({ curve }) => [curve.start, curve.end]);
 }
 
 function listPerpendicularFeet(

@@ -8,10 +8,17 @@ import {
   getLeftNormal,
   isSamePoint2,
   PARALLEL_TOLERANCE,
+  roundLength,
 } from '#shared/domain/geometry';
 import type { Point2, Vector2 } from '#shared/domain/geometry';
 import { getSearchRadiusMm } from '../screenTolerances';
-import { findClosestPoint, listLinesAround, listLinesInBounds } from './nearbyLines';
+import {
+  findClosestPoint,
+  isBaseLine,
+  listEndpoints,
+  listLinesAround,
+  listLinesInBounds,
+} from './nearbyLines';
 import type { SnapGuide, SnapLine, SnapQuery } from './Snap';
 
 const VIEW_AXES: readonly Vector2[] = [
@@ -44,29 +51,31 @@ function findAlignedPoint(query: SnapQuery, direction: Vector2): Point2 | undefi
     addScaled2(point, direction, -radius),
     addScaled2(point, direction, radius),
   ]);
-  const preferredPoints: Point2[] = [];
-  const otherPoints: Point2[] = [];
-
-  const collectPoint = (end: Point2, line: SnapLine): void => {
-    const offset = direction.x * (end.y - point.y) - direction.y * (end.x - point.x);
-    if (
-      offset <= toleranceMm &&
-      offset >= -toleranceMm &&
-      !(anchor && isSamePoint2(end, anchor, toleranceMm))
-    ) {
-      (query.isBaseLinePreferred && line.kind === 'baseLine' ? preferredPoints : otherPoints).push(
-        end,
-      );
-    }
-  };
-  listLinesInBounds(query, expandBounds2(strip, toleranceMm)).forEach(line => {
-    // The ends of a datum are arbitrary.
-    if (line.kind !== 'datum') {
-      collectPoint(line.curve.start, line);
-      collectPoint(line.curve.end, line);
-    }
-  });
-  return findClosestPoint(preferredPoints, point) ?? findClosestPoint(otherPoints, point);
+  const getOffset = (end: Point2): number =>
+    Math.abs(direction.x * (end.y - point.y) - direction.y * (end.x - point.x));
+  const isAligned = (end: Point2): boolean =>
+    getOffset(end) <= toleranceMm && !(anchor && isSamePoint2(end, anchor, toleranceMm));
+  // The ends of a datum are arbitrary.
+  const lines = listLinesInBounds(query, expandBounds2(strip, toleranceMm)).filter(
+    ({ kind, curve }) => kind !== 'datum' && (isAligned(curve.start) || isAligned(curve.end)),
+  );
+  const baseLines = query.isBaseLinePreferred ? lines.filter(isBaseLine) : [];
+  const closestEnd = findClosestPoint(
+    listEndpoints(baseLines.length > 0 ? baseLines : lines).filter(isAligned),
+    point,
+  );
+  if (!closestEnd || baseLines.length > 0) {
+    return closestEnd;
+  }
+  const visibleLines = listLinesAround(query, closestEnd, toleranceMm).flatMap(line =>
+    query.listVisibleLines(line),
+  );
+  return listEndpoints(visibleLines)
+    .filter(isAligned)
+    .sort(
+      (a, b) =>
+        roundLength(getOffset(a) - getOffset(b)) || getDistance2(a, point) - getDistance2(b, point),
+    )[0];
 }
 
 /** Returns the continuation of the straight line whose end is closest to the pointer. */

@@ -8,6 +8,8 @@ import type { Bounds2, Curve, Point2 } from '#shared/domain/geometry';
 import type { SnapLine, SnapQuery } from './Snap';
 
 const MAXIMUM_LINE_COUNT = 16;
+/** An outer corner can lie this far beyond the lines that the view has indexed. */
+const CORNER_MARGIN_MM = 500;
 
 export function listLinesInBounds(query: SnapQuery, bounds: Bounds2): readonly SnapLine[] {
   const lines = query.listLines(bounds).concat(query.extraLines ?? []);
@@ -24,13 +26,22 @@ export function listLinesAround(
 
 /** Returns the lines that pass within `radius` of `point`, the closest first. */
 export function listClosestLines(query: SnapQuery, point: Point2, radius: number): SnapLine[] {
-  return listLinesAround(query, point, radius)
+  return listLinesAround(query, point, Math.max(radius, CORNER_MARGIN_MM))
+    .flatMap(line => query.listVisibleLines(line))
     .filter(({ curve }) => curve.bulge || isNearSegmentBounds(curve, point, radius))
     .map(line => ({ line, distance: getDistance2(getClosestCurvePoint(line.curve, point), point) }))
     .filter(({ distance }) => distance <= radius)
     .sort((a, b) => a.distance - b.distance)
     .slice(0, MAXIMUM_LINE_COUNT)
     .map(({ line }) => line);
+}
+
+export function isBaseLine(line: SnapLine): boolean {
+  return line.kind === 'baseLine';
+}
+
+export function listEndpoints(lines: readonly SnapLine[]): Point2[] {
+  return lines.flatMap(({ curve }) => [curve.start, curve.end]);
 }
 
 export function findClosestPoint(

@@ -46,11 +46,12 @@ export function createWallLineShape(model: ModelReader, view: View): Shape {
   }
 
   function trimToFace(end: Point2, otherEnd: Point2, maximumDistance: number): Point2 {
+    const host = findHost(end);
     // Where several walls meet, the end joins them and stays.
-    const layout = listWalls(end).length === 1 && findHost(end)?.layout;
-    if (!layout) {
+    if (!host || listWalls(end).length > 1 || findHost(otherEnd)?.wall === host.wall) {
       return end;
     }
+    const { layout } = host;
     const face = offsetCurve(layout.curve, getFaceOffset(layout, getWallSide(layout, otherEnd)));
     return (
       findClosestPoint(

@@ -14,13 +14,14 @@ import { getFaceOffset, type WallPosition, type WallSide } from './wallPositions
 
 const SIDES: readonly WallSide[] = [1, -1];
 
-/** Where a face of a neighbour meets a face of the wall. */
-interface FaceCrossing {
+/** The interval of a face of the wall that lies between the two faces of a neighbour. */
+interface FaceContact {
   readonly neighbourId: Id;
   readonly side: WallSide;
-  readonly distanceAlong: number;
+  readonly start: number;
+  readonly end: number;
   /** True if the neighbour stands out from this face, so that they form an inner corner. */
-  readonly isInnerCorner: boolean;
+  readonly isStandingOut: boolean;
 }
 
 /** Distances along the base line. */
@@ -29,32 +30,41 @@ export interface CornerPair {
   readonly after: number;
 }
 
-/** Returns the corners of the face on both sides of `position`, as a tape measure would find them. */
-export function findAdjacentCorners(
+/** Returns the ends of each part of a face between the walls that stand on it, in order. */
+export function listCornerPairs(
   model: ModelReader,
-  { wall, layout, side, distanceAlong }: WallPosition,
+  { wall, layout, side }: Omit<WallPosition, 'distanceAlong'>,
   ignoredWallIds: readonly Id[] = [],
-): CornerPair {
-  const crossings = model
-    .derive(listFaceCrossings, wall.id)
-    .filter(crossing => crossing.side === side && !ignoredWallIds.includes(crossing.neighbourId));
-  const distances = crossings.map(crossing => crossing.distanceAlong);
-  const innerCorners = crossings
-    .filter(crossing => crossing.isInnerCorner)
-    .map(crossing => crossing.distanceAlong);
-  return {
-    before: Math.max(
-      Math.min(0, ...distances),
-      ...innerCorners.filter(corner => corner <= distanceAlong),
-    ),
-    after: Math.min(
-      Math.max(layout.length, ...distances),
-      ...innerCorners.filter(corner => corner > distanceAlong),
-    ),
-  };
+): CornerPair[] {
+  const contacts = model
+    .derive(listFaceContacts, wall.id)
+    .filter(contact => contact.side === side && !ignoredWallIds.includes(contact.neighbourId));
+  const pairs: CornerPair[] = [];
+  let before = Math.min(0, ...contacts.map(contact => contact.start));
+  for (const { start, end } of contacts.filter(contact => contact.isStandingOut)) {
+    pairs.push({ before, after: start });
+    before = Math.max(before, end);
+  }
+  pairs.push({ before, after: Math.max(layout.length, ...contacts.map(contact => contact.end)) });
+  return pairs.filter(pair => pair.after - pair.before > JOIN_TOLERANCE_MM);
 }
 
-function listFaceCrossings(model: ModelReader, wallId: Id): FaceCrossing[] {
+/** Returns the corners on both sides of `position`, as a tape measure would find them. */
+export function findAdjacentCorners(
+  model: ModelReader,
+  position: WallPosition,
+  ignoredWallIds?: readonly Id[],
+): CornerPair {
+  const { distanceAlong, layout } = position;
+  const getGap = ({ before, after }: CornerPair): number =>
+    Math.max(before - distanceAlong, distanceAlong - after);
+  const [closestPair] = listCornerPairs(model, position, ignoredWallIds).sort(
+    (a, b) => getGap(a) - getGap(b),
+  );
+  return closestPair ?? { before: 0, after: layout.length };
+}
+
+function listFaceContacts(model: ModelReader, wallId: Id): FaceContact[] {
   const wall = getElement(model, 'wall', wallId);
   const layout = getWallLayout(wall, model);
   const area = expandBounds2(
@@ -67,32 +77,34 @@ function listFaceCrossings(model: ModelReader, wallId: Id): FaceCrossing[] {
       'wall',
     ])
     .filter(neighbour => neighbour !== wall)
-    .flatMap(neighbour => intersectFaces(layout, getWallLayout(neighbour, model), neighbour.id));
+    .flatMap(neighbour => intersectFaces(layout, getWallLayout(neighbour, model), neighbour.id))
+    .sort((a, b) => a.start - b.start);
 }
 
-function intersectFaces(
-  layout: WallLayout,
-  neighbour: WallLayout,
-  neighbourId: Id,
-): FaceCrossing[] {
+function intersectFaces(layout: WallLayout, neighbour: WallLayout, neighbourId: Id): FaceContact[] {
   // The faces of joined walls meet beyond the ends of their base lines.
   const margin = layout.thickness + neighbour.thickness;
   const neighbourFaces = SIDES.map(side =>
     offsetCurve(neighbour.curve, getFaceOffset(neighbour, side)),
   );
-  return SIDES.flatMap(side =>
-    neighbourFaces
-      .flatMap(face =>
-        intersectExtendedCurves(offsetCurve(layout.curve, getFaceOffset(layout, side)), face),
-      )
+  return SIDES.flatMap(side => {
+    const face = offsetCurve(layout.curve, getFaceOffset(layout, side));
+    const distances = neighbourFaces
+      .flatMap(neighbourFace => intersectExtendedCurves(face, neighbourFace))
       .filter(point => isAlongside(layout, point, margin) && isAlongside(neighbour, point, margin))
-      .map(point => ({
+      .map(point => projectOntoCurve(layout.curve, point).distanceAlong)
+      .sort((a, b) => a - b);
+    // An arc can meet the face twice, with two crossings each time.
+    return [distances.slice(0, 2), distances.slice(2)]
+      .filter(pair => pair.length > 0)
+      .map(([start, end = start]) => ({
         neighbourId,
         side,
-        distanceAlong: projectOntoCurve(layout.curve, point).distanceAlong,
-        isInnerCorner: isStandingOut(neighbour, layout, side),
-      })),
-  );
+        start,
+        end,
+        isStandingOut: isStandingOut(neighbour, layout, side),
+      }));
+  });
 }
 
 function isAlongside({ curve, length }: WallLayout, point: Point2, margin: number): boolean {

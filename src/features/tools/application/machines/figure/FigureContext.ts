@@ -41,7 +41,7 @@ export interface FigureProgress {
   /** The figures of the current chain. The last one can be corrected. */
   readonly figures: readonly PlacedFigure[];
   readonly undoneFigures: readonly PlacedFigure[];
-  /** After a drag, the next drag draws a new figure. After a tap, it positions the next point. */
+  /** True once a figure of the chain was dragged. Until then a short drag positions a point. */
   readonly isDrawingByDrag: boolean;
 }
 

@@ -35,8 +35,14 @@ export function trackPointer(
 }
 
 function findDragStart(context: FigureContext, pointer: ToolPointer): Point2 | undefined {
-  const { points, isDrawingByDrag } = context;
-  if (!pointer.isDrag || points.length > (isDrawingByDrag ? 1 : 0)) {
+  const { points, figures, isDrawingByDrag } = context;
+  const isLongDrag = !isSamePoint2(
+    pointer.downPoint,
+    pointer.point,
+    getToleranceMm('pointAdjustment', pointer),
+  );
+  const canLeaveChain = isDrawingByDrag || (isLongDrag && figures.length > 0);
+  if (!pointer.isDrag || points.length > (canLeaveChain ? 1 : 0)) {
     return undefined;
   }
   const chainEnd = points.find(point =>

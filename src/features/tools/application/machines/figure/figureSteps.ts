@@ -35,7 +35,7 @@ export function pickPoint(context: FigureContext): Partial<FigureProgress> {
   const dragStart = context.cursor?.dragStart;
   const isSameChain = context.points.length > 0 && (!dragStart || dragStart === context.points[0]);
   const figures = isSameChain ? context.figures : [];
-  const isDrawingByDrag = dragStart !== undefined;
+  const isDrawingByDrag = dragStart !== undefined || (isSameChain && context.isDrawingByDrag);
   if (points.length < shape.promptKeys.length) {
     return {
       points,

@@ -1,11 +1,11 @@
 import type { HostedElement } from '#features/model/domain';
-import { isPlanFrame } from '#features/views/domain';
 import type { Primitive } from '#shared/domain/display-list';
 import {
   calculateBounds2,
   convertToLocalPoint,
   getBoundsCorners,
   getCurvePoint,
+  isPlanFrame,
 } from '#shared/domain/geometry';
 import type { Frame3, Point2 } from '#shared/domain/geometry';
 import { drawCurves, drawRegions, getFaceOffset } from '../../../domain';

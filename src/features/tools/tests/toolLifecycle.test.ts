@@ -1,0 +1,122 @@
+import { TOOL_TABLE } from '#features/tools/application';
+import { createTestDriver, openSouthElevation } from '#test/builders/createTestDriver';
+import { addWallRectangle } from '#test/builders/walls';
+
+const LINE = [
+  [
+    [1000, 1000],
+    [3000, 2500],
+  ],
+];
+const ARC = [...LINE, [[1500, 2500]]];
+const ON_WALL = [
+  [
+    [1900, -100],
+    [2000, -100],
+  ],
+];
+const IN_ROOM = [[[2000, 2000]]];
+const ON_FACADE = [[[2000, 1500]]];
+
+/** `contacts` lists the points of each contact that the tool needs. `table` gets the new record. */
+const CASES = [
+  { toolId: 'wall', modeId: 'line', contacts: LINE },
+  { toolId: 'wall', modeId: 'rectangle', contacts: LINE, recordCount: 4 },
+  { toolId: 'wall', modeId: 'arc', contacts: ARC },
+  { toolId: 'wall', modeId: 'freehand', contacts: LINE },
+  ...['door', 'window', 'opening'].flatMap(toolId => [
+    { toolId, contacts: ON_WALL },
+    { toolId, contacts: ON_FACADE, isInElevation: true },
+  ]),
+  { toolId: 'room', contacts: IN_ROOM },
+  ...['floor', 'ceiling'].flatMap(toolId => [
+    { toolId, modeId: 'enclosure', contacts: IN_ROOM },
+    { toolId, modeId: 'rectangle', contacts: LINE },
+  ]),
+  { toolId: 'roomSeparator', contacts: LINE },
+  { toolId: 'propertyLine', contacts: LINE },
+  { toolId: 'grid', contacts: LINE, table: 'grids' },
+  { toolId: 'referencePlane', contacts: LINE, table: 'referencePlanes' },
+  { toolId: 'level', contacts: [[[2000, 6000]]], table: 'levels', isInElevation: true },
+  { toolId: 'section', contacts: LINE, table: 'views' },
+  { toolId: 'elevation', contacts: IN_ROOM, table: 'views' },
+  { toolId: 'measure', contacts: LINE, recordCount: 0 },
+].map(fields => ({
+  modeId: 'default',
+  table: 'elements',
+  recordCount: 1,
+  isInElevation: false,
+  ...fields,
+}));
+
+describe.each(CASES)(
+  'the $toolId tool (mode: $modeId, in an elevation: $isInElevation)',
+  testCase => {
+    const { toolId, modeId, contacts, table, recordCount, isInElevation } = testCase;
+    const lastContact = contacts[contacts.length - 1];
+    const lastPoint = lastContact[lastContact.length - 1];
+    let driver;
+    let initialDocument;
+
+    const getDocument = () => driver.editor.store.getState().document;
+
+    beforeEach(() => {
+      driver = createTestDriver({ mmPerPoint: 10 });
+      addWallRectangle(driver.editor, [0, 0], [6000, 4000]);
+      if (isInElevation) {
+        openSouthElevation(driver);
+      }
+      initialDocument = getDocument();
+      driver.session.activateTool(toolId);
+      driver.session.setMode(modeId);
+      contacts.slice(0, -1).forEach(points => driver.dragThrough(points));
+      lastContact.forEach((point, index) =>
+        driver.sendPointer(index === 0 ? 'down' : 'move', point),
+      );
+    });
+
+    it('commits after the contact lifts', () => {
+      driver.sendPointer('up', lastPoint);
+      driver.pressKey('Enter');
+
+      expect(getDocument()[table].size - initialDocument[table].size).toBe(recordCount);
+    });
+
+    it('leaves no mark when it is cancelled', () => {
+      driver.pressKey('Escape');
+      driver.sendPointer('up', lastPoint);
+
+      expect(getDocument()).toBe(initialDocument);
+      expect(driver.getState()).toMatchObject({
+        toolId,
+        overlay: [],
+        values: [],
+        previewCommand: undefined,
+      });
+    });
+
+    it('changes nothing when a pinch interrupts the contact', () => {
+      driver.sendPointer('interrupt', lastPoint);
+      driver.pressKey('Enter');
+
+      expect(getDocument()).toBe(initialDocument);
+    });
+
+    it('takes the same contact again after a pinch', () => {
+      driver.sendPointer('interrupt', lastPoint);
+
+      driver.dragThrough(lastContact);
+      driver.pressKey('Enter');
+
+      expect(getDocument()[table].size - initialDocument[table].size).toBe(recordCount);
+    });
+  },
+);
+
+it('has a case for every tool that draws', () => {
+  const toolIds = TOOL_TABLE.filter(entry => 'tool' in entry && entry.group !== 'modify').map(
+    entry => entry.id,
+  );
+
+  expect(new Set(CASES.map(({ toolId }) => toolId))).toEqual(new Set(toolIds));
+});
