@@ -1,4 +1,5 @@
 import {
+  formatHexColour,
   isHexColour,
   parseHexColour,
   type ColourResolver,
@@ -14,12 +15,11 @@ const DARK_CHROMA_RATIO = 0.75;
 function shiftBrightness(colour: string, baseColour: string, brightnessRatio: number): string {
   const channels = parseHexColour(colour);
   const brightness = (channels[0] + channels[1] + channels[2]) / 3;
-  const digits = parseHexColour(baseColour).map((base, index) => {
+  const shiftedChannels = parseHexColour(baseColour).map((base, index) => {
     const chroma = (channels[index] - brightness) * DARK_CHROMA_RATIO;
-    const channel = Math.round(base + (brightness - base) * brightnessRatio + chroma);
-    return clamp(channel, 0, 255).toString(16).padStart(2, '0');
+    return clamp(base + (brightness - base) * brightnessRatio + chroma, 0, 255);
   });
-  return `#${digits.join('')}`;
+  return formatHexColour(shiftedChannels);
 }
 
 /**

@@ -1,18 +1,15 @@
 import type { SkPath, SkPicture } from '@shopify/react-native-skia';
 import type { DisplayGroup, DisplayList, PathPrimitive } from '#shared/domain/display-list';
-import { runInBatches, type Job } from '#shared/domain/job';
+import type { Job } from '#shared/domain/job';
 import { getLineScale } from '../domain';
+import { createSkiaPath } from './createSkiaPath';
 import { PrimitivePainter, type PaintResources } from './PrimitivePainter';
 import { recordPicture } from './recordPicture';
 
-const GROUP_BATCH_SIZE = 4;
-
 interface CacheEntry {
-  readonly picture: SkPicture;
-  readonly scale: number;
-  readonly lineScale: number;
   /** A change of `lineScale` records the picture again from these paths. */
-  readonly pathCache: Map<PathPrimitive, SkPath>;
+  readonly paths: Map<PathPrimitive, SkPath>;
+  recording?: { readonly picture: SkPicture; readonly scale: number; readonly lineScale: number };
 }
 
 /** Keeps one picture for each group of the latest display list. */
@@ -30,11 +27,14 @@ export class GroupPictureCache {
    */
   *recordDisplayList({ groups, scale }: DisplayList, mmPerPoint: number): Job<SkPicture> {
     const pictures: SkPicture[] = [];
-    yield* runInBatches(
-      groups,
-      group => pictures.push(this.getGroupPicture(group, scale, mmPerPoint)),
-      GROUP_BATCH_SIZE,
-    );
+    for (const group of groups) {
+      const lineScale = getLineScale(group.paintOrder, scale, mmPerPoint);
+      const recording = this.entries.get(group)?.recording;
+      const isCurrent = recording?.scale === scale && recording.lineScale === lineScale;
+      pictures.push(
+        isCurrent ? recording.picture : yield* this.recordGroup(group, scale, lineScale),
+      );
+    }
     this.releaseEntriesExcept(new Set(groups));
     return recordPicture(this.resources.skia, canvas =>
       pictures.forEach(picture => canvas.drawPicture(picture)),
@@ -46,26 +46,30 @@ export class GroupPictureCache {
     this.painter.dispose();
   }
 
-  private getGroupPicture(group: DisplayGroup, scale: number, mmPerPoint: number): SkPicture {
-    const lineScale = getLineScale(group.paintOrder, scale, mmPerPoint);
-    const entry = this.entries.get(group);
-    if (entry?.scale === scale && entry.lineScale === lineScale) {
-      return entry.picture;
+  private *recordGroup(group: DisplayGroup, scale: number, lineScale: number): Job<SkPicture> {
+    const { skia } = this.resources;
+    const entry: CacheEntry = this.entries.get(group) ?? { paths: new Map() };
+    this.entries.set(group, entry);
+    const { paths } = entry;
+    for (const primitive of group.primitives) {
+      if (primitive.kind === 'path' && !paths.has(primitive)) {
+        paths.set(primitive, yield* createSkiaPath(skia, primitive));
+      }
     }
-    const options = { scale, lineScale, pathCache: entry?.pathCache ?? new Map() };
-    const picture = recordPicture(this.resources.skia, canvas =>
-      this.painter.paintPrimitives(canvas, group.primitives, options),
+    const picture = recordPicture(skia, canvas =>
+      this.painter.paintPrimitives(canvas, group.primitives, { scale, lineScale, paths }),
     );
-    entry?.picture.dispose();
-    this.entries.set(group, { picture, ...options });
+    entry.recording?.picture.dispose();
+    entry.recording = { picture, scale, lineScale };
+    yield;
     return picture;
   }
 
   private releaseEntriesExcept(retainedGroups: ReadonlySet<DisplayGroup>): void {
-    this.entries.forEach(({ picture, pathCache }, group) => {
+    this.entries.forEach(({ recording, paths }, group) => {
       if (!retainedGroups.has(group)) {
-        picture.dispose();
-        pathCache.forEach(path => path.dispose());
+        recording?.picture.dispose();
+        paths.forEach(path => path.dispose());
         this.entries.delete(group);
       }
     });

@@ -15,6 +15,7 @@ import type {
   TextPrimitive,
 } from '#shared/domain/display-list';
 import { convertToDegrees } from '#shared/domain/geometry';
+import { completeJob } from '#shared/domain/job';
 import { createSkiaPath } from './createSkiaPath';
 import { FONT_SIZE } from './loadFont';
 import type { SkiaApi } from './SkiaApi';
@@ -40,8 +41,8 @@ interface PaintOptions {
   readonly lineScale: number;
   /** Outlines text in the paper colour, so that it is legible above lines. */
   readonly hasTextHalo?: boolean;
-  /** Keeps the paths for a later call. Its owner disposes of them. */
-  readonly pathCache?: Map<PathPrimitive, SkPath>;
+  /** Paths that are already built. Their owner disposes of them. */
+  readonly paths?: ReadonlyMap<PathPrimitive, SkPath>;
 }
 
 /** Replays primitives on a Skia canvas whose coordinates are view coordinates, y up. */
@@ -74,9 +75,10 @@ export class PrimitivePainter {
 
   private paintPath(canvas: SkCanvas, primitive: PathPrimitive, options: PaintOptions): void {
     const { skia, resolveColour } = this.resources;
-    const { scale, lineScale, pathCache } = options;
+    const { scale, lineScale, paths } = options;
     const { fill, stroke } = primitive;
-    const path = pathCache?.get(primitive) ?? createSkiaPath(skia, primitive);
+    const cachedPath = paths?.get(primitive);
+    const path = cachedPath ?? completeJob(createSkiaPath(skia, primitive));
     if (fill) {
       this.setColour(this.fillPaint, resolveColour(fill.colour, 'fill'), fill.opacity);
       canvas.drawPath(path, this.fillPaint);
@@ -91,9 +93,7 @@ export class PrimitivePainter {
       canvas.drawPath(path, this.strokePaint);
       dashEffect?.dispose();
     }
-    if (pathCache) {
-      pathCache.set(primitive, path);
-    } else {
+    if (!cachedPath) {
       path.dispose();
     }
   }

@@ -1,10 +1,12 @@
-import type { SkFont } from '@shopify/react-native-skia';
+import type { FontHinting, SkFont } from '@shopify/react-native-skia';
 import type { AssetStore } from '#shared/application/ports';
 import type { FontName } from '#shared/domain/display-list';
 import type { SkiaApi } from './SkiaApi';
 
 /** Every font has this size. Text is scaled by the canvas transform. */
 export const FONT_SIZE = 64;
+
+const NO_HINTING: FontHinting.None = 0;
 
 const fontsByAssetStore = new WeakMap<AssetStore, Map<FontName, Promise<SkFont>>>();
 
@@ -29,5 +31,6 @@ async function readFont(skia: SkiaApi, assetStore: AssetStore, name: FontName): 
   // Unrounded advances are the ones that `measureText` reports.
   font.setLinearMetrics(true);
   font.setSubpixel(true);
+  font.setHinting(NO_HINTING);
   return font;
 }
