@@ -16,8 +16,8 @@ import type { Boundary, BoundaryEdge, BoundarySearch } from './createBoundarySea
 /** Limits each search, so that a trace along a long wall reads only the walls that it passes. */
 const MAXIMUM_STEP_MM = 3000;
 
-/** A joined wall end can exceed the bounds by which the wall is indexed. */
-const SEARCH_MARGIN_MM = 400;
+/** At an acute join, a wall exceeds its indexed bounds by several times its thickness. */
+const SEARCH_MARGIN_MM = 1500;
 
 const RAY_GROWTH_FACTOR = 3;
 
@@ -97,15 +97,12 @@ function listNearbyBoundaries(
   segment: readonly Point2[],
   previousBoundaries: readonly Boundary[],
 ): Boundary[] {
-  const bounds = expandBounds2(calculateBounds2(segment), SEARCH_MARGIN_MM);
-  const boundaries = searchBoundaries(bounds);
-  return boundaries.concat(
-    previousBoundaries.filter(
-      previous =>
-        hasBoundsOverlap2(previous.bounds, bounds) &&
-        boundaries.every(({ id }) => id !== previous.id),
-    ),
-  );
+  const bounds = expandBounds2(calculateBounds2(segment), 2 * JOIN_TOLERANCE_MM);
+  const boundaries = searchBoundaries(expandBounds2(bounds, SEARCH_MARGIN_MM));
+  return previousBoundaries
+    .filter(previous => boundaries.every(({ id }) => id !== previous.id))
+    .concat(boundaries)
+    .filter(boundary => hasBoundsOverlap2(boundary.bounds, bounds));
 }
 
 /** Returns the distance to the first edge that starts on `ray` or crosses it to its left. */

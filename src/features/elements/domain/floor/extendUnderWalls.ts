@@ -1,44 +1,39 @@
 import type { Id, ModelReader, RoomSeparator, Wall } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
 import {
-  createRegion,
   findArc,
   fitLoopToRing,
-  getCurvePoint,
   getDistance2,
-  intersectExtendedCurves,
+  getRegionArea,
   offsetCurve,
   projectOntoCurve,
+  uniteRegions,
   weldRegions,
 } from '#shared/domain/geometry';
-import type { Curve, PathVertex, Point2, Region } from '#shared/domain/geometry';
+import type { Curve, PathVertex } from '#shared/domain/geometry';
 import { getBaseLineCurve } from '../baseLine';
 import type { Enclosure } from '../enclosure/findEnclosure';
 import { isSliver } from '../enclosure/isSliver';
 import type { TraceStep } from '../enclosure/traceBoundary';
 import { getWallLayout } from '../wall';
+import { createStrip, listStripRegions } from './floorStrips';
 import { getFloorEdgeOffset } from './getFloorEdgeOffset';
-
-/** A corner longer than this multiple of the floor's depth under its walls is bevelled. */
-const MITRE_LIMIT = 10;
 
 /** An edge that crosses its wall more steeply than this sine belongs to the wall's end. */
 const MAXIMUM_FACE_SINE = 0.2;
 
+/** Closes the slivers that `listStripRegions` omits. */
+const WELD_OFFSET_MM = 1.5;
+
+/** A narrower hole is a gap between strips under a junction, not the space of another room. */
+const MINIMUM_HOLE_WIDTH_MM = 200;
+
 /** A straight part of an enclosure's outline along a wall's face or a separator. */
-interface Face extends Curve {
+interface EnclosureFace extends Curve {
   readonly element: Wall | RoomSeparator;
 }
 
-/** The area between a face and the curve at which the floor ends. */
-interface Strip {
-  readonly face: Face;
-  readonly limit: Curve;
-  readonly outerStart: Point2;
-  readonly outerEnd: Point2;
-}
-
-/** Returns the boundary of a floor that fills `enclosure`. See `getFloorEdgeOffset` for its edges. */
+/** Returns the boundary of a floor that fills an enclosure. See `getFloorEdgeOffset` for its edges. */
 export function extendUnderWalls(
   model: ModelReader,
   levelId: Id,
@@ -48,29 +43,30 @@ export function extendUnderWalls(
   const offsets = new Map<Id, number>();
   groupBy(faceLoops.flat(), face => face.element).forEach((faces, element) => {
     if (element.category === 'wall') {
-      offsets.set(
-        element.id,
-        getFloorEdgeOffset(model, levelId, getWallLayout(element, model), faces),
-      );
+      const layout = getWallLayout(element, model);
+      offsets.set(element.id, getFloorEdgeOffset(model, levelId, layout, faces));
     }
   });
-  const stripLoops = faceLoops.map(faces =>
-    faces.map(face => createStrip(face, offsets.get(face.element.id) ?? 0)),
-  );
+  const getLimit = ({ element }: EnclosureFace): Curve =>
+    offsetCurve(getBaseLineCurve(element), offsets.get(element.id) ?? 0);
+  const stripLoops = faceLoops.map(faces => faces.map(face => createStrip(face, getLimit(face))));
   const circles = stripLoops.flat().flatMap(strip => findArc(strip.limit) ?? []);
   const space = traces.map(trace => trace.map(step => step.point));
-  return weldRegions([space, ...stripLoops.flatMap(listStripRegions)])
-    .flat()
-    .filter(ring => !isSliver(ring))
-    .map(ring => fitLoopToRing(ring, circles));
+  const regions = uniteRegions([space, ...stripLoops.flatMap(listStripRegions)]);
+  // Any smaller region is the tip of a corner that its neighbours cut off.
+  const [outline, ...holes] = weldRegions(regions, WELD_OFFSET_MM).sort(
+    (a, b) => getRegionArea(b) - getRegionArea(a),
+  )[0];
+  const openings = holes.filter(hole => !isSliver(hole, MINIMUM_HOLE_WIDTH_MM));
+  return [outline, ...openings].map(ring => fitLoopToRing(ring, circles));
 }
 
-function listFaces(model: ModelReader, trace: readonly TraceStep[]): Face[] {
+function listFaces(model: ModelReader, trace: readonly TraceStep[]): EnclosureFace[] {
   return trace
     .map(({ point, edge }, index) => ({
       start: point,
       end: trace[(index + 1) % trace.length].point,
-      element: model.getRecord('elements', edge.boundary.id) as Face['element'],
+      element: model.getRecord('elements', edge.boundary.id) as EnclosureFace['element'],
     }))
     .filter(({ start, end, element }) => {
       const curve = getBaseLineCurve(element);
@@ -78,43 +74,4 @@ function listFaces(model: ModelReader, trace: readonly TraceStep[]): Face[] {
         projectOntoCurve(curve, end).leftOffset - projectOntoCurve(curve, start).leftOffset;
       return Math.abs(offsetChange) < MAXIMUM_FACE_SINE * getDistance2(start, end);
     });
-}
-
-function createStrip(face: Face, offset: number): Strip {
-  const limit = offsetCurve(getBaseLineCurve(face.element), offset);
-  const [outerStart, outerEnd] = [face.start, face.end].map(point =>
-    getCurvePoint(limit, projectOntoCurve(limit, point).distanceAlong),
-  );
-  return { face, limit, outerStart, outerEnd };
-}
-
-/** Returns each strip, and the corner between it and the next. */
-function listStripRegions(strips: readonly Strip[]): Region[] {
-  return strips.flatMap((strip, index) => {
-    const { face, outerStart, outerEnd } = strip;
-    const next = strips[(index + 1) % strips.length];
-    const corner = [
-      face.end,
-      outerEnd,
-      ...listMitrePoints(strip, next),
-      next.outerStart,
-      next.face.start,
-    ];
-    return [[face.start, outerStart, outerEnd, face.end], corner]
-      .filter(ring => !isSliver(ring))
-      .map(ring => createRegion(ring));
-  });
-}
-
-/** Returns the point where the limits of two strips meet, or none for a bevel. */
-function listMitrePoints(strip: Strip, next: Strip): Point2[] {
-  const corner = strip.face.end;
-  const depth = Math.max(
-    getDistance2(corner, strip.outerEnd),
-    getDistance2(next.face.start, next.outerStart),
-  );
-  return intersectExtendedCurves(strip.limit, next.limit)
-    .filter(point => getDistance2(corner, point) <= MITRE_LIMIT * depth)
-    .sort((a, b) => getDistance2(corner, a) - getDistance2(corner, b))
-    .slice(0, 1);
 }

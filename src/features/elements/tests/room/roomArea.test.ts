@@ -122,6 +122,15 @@ describe('findEnclosure', () => {
     expect(getAreaM2(editor, [500, 4000])).toBeCloseTo(20 - 2.2 * 2.2, 6);
   });
 
+  it('finds the same space next to the tip of a wall that joins at a glancing angle', () => {
+    const editor = createTestEditor();
+    addWallRectangle(editor, [0, 0], [12000, 6000]);
+
+    addWall(editor, [4000, 100], [12000, 1500], { typeId: 'wall-300' });
+
+    expect(getAreaM2(editor, [1000, 110])).toBeCloseTo(getAreaM2(editor, [6000, 4000]), 6);
+  });
+
   it('follows the mitre of an acute corner', () => {
     const { editor } = createEnclosedEditor();
 

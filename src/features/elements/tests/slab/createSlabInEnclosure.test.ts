@@ -61,6 +61,18 @@ describe('createSlabInEnclosure', () => {
     expect(areas.reduce((sum, area) => sum + area)).toBeCloseTo(12 * 10, 4);
   });
 
+  it('gives a floor one vertex at each oblique corner between walls of unequal thickness', () => {
+    const editor = createTestEditor();
+    addWall(editor, [0, 0], [8000, 0], { typeId: 'wall-300' });
+    addWall(editor, [8000, 0], [5000, 3000], { typeId: 'wall-100' });
+    addWall(editor, [5000, 3000], [2000, 3000], { typeId: 'wall-300' });
+    addWall(editor, [2000, 3000], [0, 0]);
+
+    const id = addSlabInEnclosure(editor, [4000, 1000]);
+
+    expect(editor.model.getRecord('elements', id).boundary.map(loop => loop.length)).toEqual([4]);
+  });
+
   it('continues a floor under a free-standing wall', () => {
     const editor = createEnclosedEditor();
     addWall(editor, [3000, 1000], [3500, 3000]);
