@@ -3,7 +3,6 @@ import { getElement, type Id, type Transaction, type Wall } from '#features/mode
 import {
   clamp,
   expandBounds2,
-  extrudeBounds,
   findNearestIntersection,
   isSamePoint2,
   JOIN_TOLERANCE_MM,
@@ -41,9 +40,8 @@ export function updateWallNeighbours(
   }
   keepOpeningsInPlace(transaction, previousWall, editedIds);
 
-  const { minZ, maxZ } = before.bounds;
-  const searchBounds = extrudeBounds(expandBounds2(before.bounds, JOIN_TOLERANCE_MM), minZ, maxZ);
-  const neighbours = listJoinableWalls(model, wall, searchBounds).filter(
+  const area = expandBounds2(before.bounds, JOIN_TOLERANCE_MM);
+  const neighbours = listJoinableWalls(model, before, area).filter(
     shape => !editedIds.has(shape.wall.id) && hasSpanOverlap(shape.bounds, after.bounds),
   );
   const edit = { transaction, before, after, neighbours };

@@ -1,5 +1,5 @@
 import type { Id, ModelReader } from '#features/model/domain';
-import { extrudeBounds, mergeBounds2, type Bounds2 } from '#shared/domain/geometry';
+import { mergeBounds2, type Bounds2 } from '#shared/domain/geometry';
 import type { ElementSolid } from '../../ElementDefinition';
 import { buildCellSolids, subtractCell } from '../cells';
 import { getWallShape } from '../joins';
@@ -14,10 +14,9 @@ function buildWallSolids(model: ModelReader, wallId: Id): ElementSolid[] {
   const area = joinedLayers
     .flat()
     .reduce<Bounds2>((bounds, cell) => mergeBounds2(bounds, cell.bounds), shape.bounds);
-  const bounds = extrudeBounds(area, layout.baseElevation, layout.topElevation);
-  const openingCells = listOpeningCells(model, shape, bounds);
+  const openingCells = listOpeningCells(model, shape, area);
 
-  return removeOverlaps(model, shape, joinedLayers, bounds).flatMap((cells, layerIndex) => {
+  return removeOverlaps(model, shape, joinedLayers, area).flatMap((cells, layerIndex) => {
     const {
       materialId,
       thickness,

@@ -1,14 +1,16 @@
 import { getLevelElevation, type HostedElement, type ModelReader } from '#features/model/domain';
-import { roundLength, type Bounds3 } from '#shared/domain/geometry';
+import { roundLength, type Bounds2 } from '#shared/domain/geometry';
 import { createCell, orientHalfPlane, splitRing, type Cell } from '../cells';
-import { canWallsJoin, getWallShape, type WallShape } from '../joins';
+import { canWallsJoin, getSearchBounds, getWallShape, type WallShape } from '../joins';
 
-/** Returns the voids of the openings within `bounds`, in this wall and in walls that it joins. */
-export function listOpeningCells(model: ModelReader, shape: WallShape, bounds: Bounds3): Cell[] {
-  return model.searchElements(bounds, ['door', 'window', 'opening']).flatMap(opening => {
-    const host = getWallShape(model, opening.hostWallId);
-    return canWallsJoin(shape.wall, host.wall) ? buildVoid(model, opening, host) : [];
-  });
+/** Returns the voids of the openings within `area`, in this wall and in walls that it joins. */
+export function listOpeningCells(model: ModelReader, shape: WallShape, area: Bounds2): Cell[] {
+  return model
+    .searchElements(getSearchBounds(shape, area), ['door', 'window', 'opening'])
+    .flatMap(opening => {
+      const host = getWallShape(model, opening.hostWallId);
+      return canWallsJoin(shape.wall, host.wall) ? buildVoid(model, opening, host) : [];
+    });
 }
 
 /** The jambs of an opening in an arc wall are radial. */

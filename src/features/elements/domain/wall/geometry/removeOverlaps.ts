@@ -1,15 +1,17 @@
 import type { ModelReader } from '#features/model/domain';
-import {
-  calculateBounds2,
-  expandBounds2,
-  extrudeBounds,
-  hasBoundsOverlap2,
-} from '#shared/domain/geometry';
-import type { Bounds3, Point2 } from '#shared/domain/geometry';
+import { calculateBounds2, expandBounds2, hasBoundsOverlap2 } from '#shared/domain/geometry';
+import type { Bounds2, Point2 } from '#shared/domain/geometry';
 import { subtractCell } from '../cells';
-import { buildJoinedLayers, getEndJoin, isInsideWall, listJoinableWalls } from '../joins';
-import type { LayerCells, WallShape } from '../joins';
+import { buildJoinedLayer, getEndJoin, isInsideWall, listJoinableWalls } from '../joins';
+import type { EndJoins, LayerCells, WallShape } from '../joins';
 import { hasPrecedence } from './hasPrecedence';
+
+interface OverlappingWall {
+  readonly shape: WallShape;
+  readonly joins: EndJoins;
+  /** True if it wins where layers of equal priority overlap. */
+  readonly isPreferred: boolean;
+}
 
 /** How far a join is expected to extend a wall: the longest mitre of a wall 300 mm thick. */
 const JOIN_REACH_MM = 1500;
@@ -23,37 +25,48 @@ export function removeOverlaps(
   model: ModelReader,
   shape: WallShape,
   joinedLayers: LayerCells,
-  bounds: Bounds3,
+  area: Bounds2,
 ): LayerCells {
-  const reach = extrudeBounds(expandBounds2(bounds, JOIN_REACH_MM), bounds.minZ, bounds.maxZ);
-  const neighbours = listJoinableWalls(model, shape.wall, reach);
+  const reach = expandBounds2(area, JOIN_REACH_MM);
+  const neighbours = listJoinableWalls(model, shape, reach);
   // The join of a distant end is not read, so that editing it does not rebuild this wall.
   const isRelevantEnd = (neighbour: WallShape, point: Point2): boolean =>
     hasBoundsOverlap2(reach, calculateBounds2([point])) ||
-    neighbours.concat(shape).some(other => other !== neighbour && isInsideWall(other, point));
+    neighbours.some(other => other !== neighbour && isInsideWall(other, point));
+  const ownJoins = [getEndJoin(model, shape.wall.id, 0), getEndJoin(model, shape.wall.id, 1)];
 
-  const priorities = getShieldedPriorities(shape);
-  return neighbours.reduce((layers, neighbour) => {
-    const joins = neighbour.wall.baseLine.map((point, endIndex) =>
-      isRelevantEnd(neighbour, point) ? getEndJoin(model, neighbour.wall.id, endIndex) : [],
-    );
-    const neighbourLayers = buildJoinedLayers(neighbour, joins);
-    const neighbourPriorities = getShieldedPriorities(neighbour);
-    const isTieLost = hasPrecedence(neighbour, shape, neighbours);
-    return layers.map((cells, layerIndex) =>
-      neighbourLayers.reduce((remainingCells, neighbourCells, neighbourIndex) => {
-        const difference = neighbourPriorities[neighbourIndex] - priorities[layerIndex];
-        return difference > 0 || (difference === 0 && isTieLost)
-          ? neighbourCells.reduce(subtractCell, remainingCells)
-          : remainingCells;
-      }, cells),
-    );
-  }, joinedLayers);
+  return neighbours
+    .filter(neighbour => !isDividedByCorner(shape, ownJoins, neighbour))
+    .reduce((layers, neighbour) => {
+      const joins = neighbour.wall.baseLine.map((point, endIndex) =>
+        isRelevantEnd(neighbour, point) ? getEndJoin(model, neighbour.wall.id, endIndex) : [],
+      );
+      const isPreferred = hasPrecedence(neighbour, shape, neighbours);
+      return subtractWall(shape, layers, { shape: neighbour, joins, isPreferred });
+    }, joinedLayers);
 }
 
-/** A layer between two higher ones, such as a cavity, yields only to what passes one of them. */
-function getShieldedPriorities({ priorities }: WallShape): number[] {
-  return priorities.map((_priority, index) =>
-    Math.min(Math.max(...priorities.slice(0, index + 1)), Math.max(...priorities.slice(index))),
+/** Two straight walls that form a corner over their whole height cannot overlap anywhere. */
+function isDividedByCorner(shape: WallShape, joins: EndJoins, neighbour: WallShape): boolean {
+  return (
+    !shape.path.isArc &&
+    !neighbour.path.isArc &&
+    joins.some(bands => bands.every(band => band.cornerPartner === neighbour))
   );
+}
+
+function subtractWall(shape: WallShape, layers: LayerCells, other: OverlappingWall): LayerCells {
+  return other.shape.shieldedPriorities.reduce((remainingLayers, otherPriority, otherIndex) => {
+    const isYielding = (priority: number): boolean =>
+      priority < otherPriority || (priority === otherPriority && other.isPreferred);
+    if (!shape.shieldedPriorities.some(isYielding)) {
+      return remainingLayers;
+    }
+    const otherCells = buildJoinedLayer(other.shape, other.joins, otherIndex);
+    return remainingLayers.map((cells, layerIndex) =>
+      isYielding(shape.shieldedPriorities[layerIndex])
+        ? otherCells.reduce(subtractCell, cells)
+        : cells,
+    );
+  }, layers);
 }

@@ -1,6 +1,7 @@
 import type { Wall } from '#features/model/domain';
 import { cross2, JOIN_TOLERANCE_MM, scale2 } from '#shared/domain/geometry';
 import type { Point2, Vector2 } from '#shared/domain/geometry';
+import { compareLengths } from './compareWalls';
 import type { WallShape } from './wallShape';
 
 /** The part of a wall that leaves a junction in one direction. A wall that passes by has two. */
@@ -15,6 +16,9 @@ export interface Arm {
   /** From the junction to the end of the wall. */
   readonly length: number;
 }
+
+/** The two ends of a corner. The first takes precedence. */
+export type EndPair = readonly [Arm, Arm];
 
 /** At a smaller angle, a cut along the other wall would be longer than 10 half-thicknesses. */
 const MINIMUM_CROSSING_SINE = 0.2;
@@ -37,7 +41,7 @@ export function createEndArm(shape: WallShape, endIndex: number): Arm {
 
 export function createNearestEndArm(shape: WallShape, point: Point2): Arm {
   const { distanceAlong } = shape.path.projectPoint(point);
-  return createEndArm(shape, distanceAlong < shape.layout.length / 2 ? 0 : 1);
+  return createEndArm(shape, compareLengths(distanceAlong, shape.layout.length / 2) <= 0 ? 0 : 1);
 }
 
 export function getEndIndex(endArm: Arm): 0 | 1 {
@@ -72,12 +76,12 @@ export function isBetweenFaces({ path, layout }: WallShape, point: Point2): bool
   return centreDistance <= layout.thickness / 2 + JOIN_TOLERANCE_MM;
 }
 
+export function isBetweenEnds({ path, layout }: WallShape, point: Point2): boolean {
+  const { distanceAlong } = path.projectPoint(point);
+  return distanceAlong >= -JOIN_TOLERANCE_MM && distanceAlong <= layout.length + JOIN_TOLERANCE_MM;
+}
+
 /** Tells whether `point` is on or inside the unjoined wall in plan. */
 export function isInsideWall(shape: WallShape, point: Point2): boolean {
-  const { distanceAlong } = shape.path.projectPoint(point);
-  return (
-    distanceAlong >= -JOIN_TOLERANCE_MM &&
-    distanceAlong <= shape.layout.length + JOIN_TOLERANCE_MM &&
-    isBetweenFaces(shape, point)
-  );
+  return isBetweenFaces(shape, point) && isBetweenEnds(shape, point);
 }

@@ -6,20 +6,38 @@ import {
   JOIN_TOLERANCE_MM,
 } from '#shared/domain/geometry';
 import { orientHalfPlane, type HalfPlane } from '../cells';
-import { getDepth, getFacingSide, getJoinType, isNearlyParallel, type Arm } from './arm';
+import {
+  getDepth,
+  getFacingSide,
+  getJoinType,
+  isBetweenEnds,
+  isNearlyParallel,
+  type Arm,
+} from './arm';
 import { compareWallPositions, compareWalls } from './compareWalls';
 import { intersectOffsets } from './intersectOffsets';
 import { createSquareCut, createStopCuts, type LayerCut, type Stop } from './layerCut';
 import { getLayerProfile } from './layerProfile';
 import { compareCosines } from './rankEnds';
 
-/** Returns the cuts of an end that runs into `hostArms`, as the stem of a T does. */
-export function cutBranch(end: Arm, hostArms: readonly Arm[]): LayerCut[] {
+/**
+ * Returns the cuts of an end that runs into `hostArms`, as the stem of a T does. `cornerArms` are
+ * those that a corner extends. An end that would stop against nothing stays square.
+ */
+export function cutBranch(
+  end: Arm,
+  hostArms: readonly Arm[],
+  cornerArms: readonly Arm[],
+): LayerCut[] {
   const adjacentArms = findAdjacentArms(end, hostArms);
+  const isEnclosed = adjacentArms.length === 2 || cornerArms.includes(adjacentArms[0]);
+  const isSupported = (stop: Stop | undefined): stop is Stop =>
+    stop !== undefined &&
+    (isEnclosed || stop.corners.every(corner => isBetweenEnds(stop.arm.shape, corner)));
   const cuts: LayerCut[] = [];
   for (let layerIndex = 0; layerIndex < end.shape.layout.layers.length; layerIndex++) {
     const stops = adjacentArms.map(arm => findStop(end, layerIndex, arm));
-    if (stops.length === 0 || !stops.every(stop => stop !== undefined)) {
+    if (stops.length === 0 || !stops.every(isSupported)) {
       return [createSquareCut(end)];
     }
     const isOneWall = stops[0].arm.shape === stops[stops.length - 1].arm.shape;

@@ -1,53 +1,31 @@
-import type { ModelReader } from '#features/model/domain';
 import {
   add2,
   addScaled2,
-  dot2,
   getDirection2,
   getDistance2,
   interpolate2,
-  JOIN_TOLERANCE_MM,
 } from '#shared/domain/geometry';
 import { createHalfPlane, orientHalfPlane } from '../cells';
-import { createEndArm, getDepth, getFacingSide, isNearlyParallel, type Arm } from './arm';
-import { findJunction } from './findJunction';
+import { getDepth, getFacingSide, type Arm, type EndPair } from './arm';
+import { isAcuteCorner, type Corner } from './findCorner';
 import { createCut, createSquareCut, createStopCuts, type LayerCut } from './layerCut';
-import { traceSeam, type EndPair, type Seam } from './traceSeam';
+import type { Seam } from './traceSeam';
 
 const MITRE_LIMIT_IN_HALF_THICKNESSES = 10;
 
-/** The cosine of about 78°. It leaves right angles clear of the threshold. */
-const ACUTE_CORNER_MINIMUM_COSINE = 0.2;
-
-/** Returns the cuts of `end`, which is one of `pair`. Both ends get the same dividing line. */
-export function cutCorner(model: ModelReader, end: Arm, pair: EndPair): LayerCut[] {
+/** Returns the cuts of one end of a corner. Both ends get the same dividing line. */
+export function cutCorner(end: Arm, { pair, seam }: Corner): LayerCut[] {
   const other = pair[0] === end ? pair[1] : pair[0];
-  const cosine = dot2(end.direction, other.direction);
-  const seam = cosine < 0 && isNearlyParallel(end, other) ? undefined : traceSeam(pair);
   if (!seam) {
-    return [cosine < 0 ? cutAtBisector(end, other) : createSquareCut(end)];
-  }
-  // A seam that is longer than one wall would take from the other an area that nothing fills,
-  // unless the short wall continues in a third one, as in a small step of a facade.
-  const isAcute = cosine > ACUTE_CORNER_MINIMUM_COSINE;
-  if (pair.some(arm => isShorterThanSeam(arm, seam) && (isAcute || !isContinued(model, arm)))) {
-    return [createSquareCut(end)];
+    return [cutAtBisector(end, other)];
   }
   const cuts = cutAlongSeam(pair, pair.indexOf(end), seam);
-  return isAcute ? cuts.concat(limitMitre(end, other, seam)) : cuts;
+  return isAcuteCorner(pair) ? cuts.concat(limitMitre(end, other, seam)) : cuts;
 }
 
 function cutAtBisector(end: Arm, other: Arm): LayerCut {
   const origin = interpolate2(end.point, other.point, 0.5);
   return createSquareCut(end, origin, getDirection2(other.direction, end.direction));
-}
-
-function isShorterThanSeam(arm: Arm, seam: Seam): boolean {
-  return seam.points.some(point => getDepth(arm, point) > arm.length + JOIN_TOLERANCE_MM);
-}
-
-function isContinued(model: ModelReader, arm: Arm): boolean {
-  return findJunction(model, createEndArm(arm.shape, arm.sign > 0 ? 1 : 0)).ends.length > 0;
 }
 
 function cutAlongSeam(pair: EndPair, ownIndex: number, seam: Seam): LayerCut[] {

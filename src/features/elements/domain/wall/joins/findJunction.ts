@@ -2,7 +2,6 @@ import type { ModelReader } from '#features/model/domain';
 import {
   calculateBounds2,
   expandBounds2,
-  extrudeBounds,
   isSamePoint2,
   JOIN_TOLERANCE_MM,
 } from '#shared/domain/geometry';
@@ -16,7 +15,6 @@ import {
   isNearlyParallel,
   type Arm,
 } from './arm';
-import { compareWallPositions, compareWalls } from './compareWalls';
 import { listJoinableWalls } from './wallShape';
 
 /** The walls that one wall end meets. */
@@ -55,10 +53,11 @@ function listNearEnds(model: ModelReader, end: Arm): Arm[] {
   if (!isJoinable(end)) {
     return [];
   }
-  const { wall, layout } = end.shape;
-  const area = expandBounds2(calculateBounds2([end.point]), layout.thickness + JOIN_TOLERANCE_MM);
-  const bounds = extrudeBounds(area, layout.baseElevation, layout.topElevation);
-  return listJoinableWalls(model, wall, bounds).map(shape => createNearestEndArm(shape, end.point));
+  const reach = end.shape.layout.thickness + JOIN_TOLERANCE_MM;
+  const area = expandBounds2(calculateBounds2([end.point]), reach);
+  return listJoinableWalls(model, end.shape, area).map(shape =>
+    createNearestEndArm(shape, end.point),
+  );
 }
 
 /**
@@ -77,6 +76,7 @@ function findCornerPartner(end: Arm, nearEnds: readonly Arm[]): Arm | undefined 
 function isOverlappingCorner(a: Arm, b: Arm): boolean {
   return (
     !isNearlyParallel(a, b) &&
+    isSamePoint2(a.point, b.point, a.shape.layout.thickness + b.shape.layout.thickness) &&
     isWithinReach(a, b) &&
     isWithinReach(b, a) &&
     (isInsideWall(a.shape, b.point) || isInsideWall(b.shape, a.point))
@@ -90,11 +90,7 @@ function isWithinReach(end: Arm, other: Arm): boolean {
   );
 }
 
-/** Of two walls that end inside each other only one may yield, or the junction would be empty. */
+/** If two walls that end inside each other both stopped at a face, the junction would be empty. */
 function isHost({ shape, point }: Arm, end: Arm): boolean {
-  return (
-    isInsideWall(shape, end.point) &&
-    (!isInsideWall(end.shape, point) ||
-      (compareWalls(shape, end.shape) || compareWallPositions(shape, end.shape)) < 0)
-  );
+  return isInsideWall(shape, end.point) && !isInsideWall(end.shape, point);
 }

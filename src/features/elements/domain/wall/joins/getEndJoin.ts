@@ -4,15 +4,18 @@ import { createEndArm, type Arm } from './arm';
 import { compareLengths } from './compareWalls';
 import { cutBranch } from './cutBranch';
 import { cutCorner } from './cutCorner';
+import { findCorner } from './findCorner';
 import { findJunction, type Junction } from './findJunction';
 import type { LayerCut } from './layerCut';
-import { findMainPair, rankEnds } from './rankEnds';
-import { getWallShape } from './wallShape';
+import { rankEnds } from './rankEnds';
+import { getWallShape, type WallShape } from './wallShape';
 
 /** A range of heights over which a wall end meets the same walls. */
 export interface JoinBand {
   readonly span: Span;
   readonly cuts: readonly LayerCut[];
+  /** The other wall, if the end is one of a corner. */
+  readonly cornerPartner?: WallShape;
 }
 
 function buildEndJoin(model: ModelReader, end: Arm): JoinBand[] {
@@ -25,7 +28,7 @@ function buildEndJoin(model: ModelReader, end: Arm): JoinBand[] {
     const span = { minZ: elevations[index], maxZ: top };
     const isPresent = (arm: Arm): boolean => hasSpanOverlap(arm.shape.bounds, span);
     const junction = { ends: ends.filter(isPresent), hostArms: hostArms.filter(isPresent) };
-    return { span, cuts: cutEnd(model, end, junction) };
+    return joinBand(model, end, junction, span);
   });
 }
 
@@ -33,17 +36,26 @@ function buildEndJoin(model: ModelReader, end: Arm): JoinBand[] {
  * Two ends of a junction form a corner, unless a wall at least as thick passes through it. Every
  * other end is a branch, which runs into the walls that precede it.
  */
-function cutEnd(model: ModelReader, end: Arm, { ends, hostArms }: Junction): LayerCut[] {
+function joinBand(
+  model: ModelReader,
+  end: Arm,
+  { ends, hostArms }: Junction,
+  span: Span,
+): JoinBand {
   const rankedEnds = rankEnds(ends.concat(end));
-  const pair = hasPassingWall(hostArms, rankedEnds[0].shape.layout.thickness)
+  const corner = hasPassingWall(hostArms, rankedEnds[0].shape.layout.thickness)
     ? undefined
-    : findMainPair(rankedEnds);
-  if (pair?.includes(end)) {
-    return cutCorner(model, end, pair);
+    : findCorner(model, rankedEnds);
+  if (corner?.pair.includes(end)) {
+    const cornerPartner = corner.pair.find(arm => arm !== end)?.shape;
+    return { span, cuts: cutCorner(end, corner), cornerPartner };
   }
+  const cornerArms: readonly Arm[] = corner?.pair ?? [];
   const rank = rankedEnds.indexOf(end);
-  const precedingEnds = rankedEnds.filter((other, index) => index < rank || pair?.includes(other));
-  return cutBranch(end, hostArms.concat(precedingEnds));
+  const precedingEnds = rankedEnds.filter(
+    (other, index) => index < rank || cornerArms.includes(other),
+  );
+  return { span, cuts: cutBranch(end, hostArms.concat(precedingEnds), cornerArms) };
 }
 
 function hasPassingWall(hostArms: readonly Arm[], minimumThickness: number): boolean {

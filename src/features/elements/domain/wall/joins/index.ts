@@ -1,5 +1,5 @@
 export * from './arm';
-export * from './buildJoinedLayers';
+export * from './buildJoinedLayer';
 export * from './compareWalls';
 export * from './getEndJoin';
 export * from './wallShape';

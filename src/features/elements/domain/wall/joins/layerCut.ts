@@ -20,20 +20,15 @@ export interface Stop {
   readonly corners: readonly [Point2, Point2];
 }
 
+/** `points` are the vertices of the line along which the layer is cut. */
 export function createCut(
   end: Arm,
   layerIndex: number | undefined,
-  corners: readonly [Point2, Point2],
+  points: readonly Point2[],
   halfPlanes: readonly HalfPlane[],
 ): LayerCut {
-  const firstDepth = getDepth(end, corners[0]);
-  const secondDepth = getDepth(end, corners[1]);
-  return {
-    layerIndex,
-    halfPlanes,
-    minDepth: Math.min(firstDepth, secondDepth),
-    maxDepth: Math.max(firstDepth, secondDepth),
-  };
+  const depths = points.map(point => getDepth(end, point));
+  return { layerIndex, halfPlanes, minDepth: Math.min(...depths), maxDepth: Math.max(...depths) };
 }
 
 /**
@@ -59,6 +54,10 @@ export function createStopCuts(end: Arm, layerIndex: number | undefined, stop: S
   const { path } = stop.arm.shape;
   const [first, second] = stop.corners.map(corner => path.projectPoint(corner).distanceAlong);
   const stations = path.listStations(Math.min(first, second), Math.max(first, second));
+  const points = stations
+    .slice(1, -1)
+    .map(station => path.getPoint(station, stop.offset))
+    .concat(stop.corners);
   const farSide = -getFacingSide(stop.arm, end);
   return stations.slice(1).map((endStation, index) => {
     const facetLine = path.getFacetLine((stations[index] + endStation) / 2, stop.offset);
@@ -69,6 +68,6 @@ export function createStopCuts(end: Arm, layerIndex: number | undefined, stop: S
     if (index < stations.length - 2) {
       halfPlanes.push(orientHalfPlane(path.getCrossLine(endStation), -1));
     }
-    return createCut(end, layerIndex, stop.corners, halfPlanes);
+    return createCut(end, layerIndex, points, halfPlanes);
   });
 }

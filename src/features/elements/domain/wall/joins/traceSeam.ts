@@ -1,13 +1,9 @@
 import type { Point2 } from '#shared/domain/geometry';
-import { getFacingSide, getJoinType, type Arm } from './arm';
+import { getSignedDistance } from '../cells';
+import { getFacingSide, type Arm, type EndPair } from './arm';
 import { intersectOffsets } from './intersectOffsets';
 import { getLayerProfile, type LayerProfile } from './layerProfile';
-
-/** The two ends of a corner. The first takes precedence. */
-export type EndPair = readonly [Arm, Arm];
-
-/** For each wall of the pair, the number of its layers that the seam has crossed. */
-type CrossedCounts = readonly [number, number];
+import { listCrossedCounts, type CrossedCounts } from './listCrossedCounts';
 
 /** The polyline that divides a corner between its walls, from the inner faces to the outer faces. */
 export interface Seam {
@@ -26,52 +22,67 @@ export function traceSeam(pair: EndPair): Seam | undefined {
     getLayerProfile(second.shape, getFacingSide(second, first)),
   ];
   const crossedCounts = listCrossedCounts(pair, profiles);
+  const seam = locateSeam(pair, profiles, crossedCounts);
+  return seam && pair.some((arm, pairIndex) => hasMitreOutsideArc(arm, pairIndex, seam))
+    ? locateSeam(pair, profiles, replaceMitres(crossedCounts))
+    : seam;
+}
+
+function locateSeam(
+  pair: EndPair,
+  profiles: readonly LayerProfile[],
+  crossedCounts: readonly CrossedCounts[],
+): Seam | undefined {
   const points = crossedCounts.map(counts =>
-    intersectOffsets(first, profiles[0].offsets[counts[0]], second, profiles[1].offsets[counts[1]]),
+    intersectOffsets(
+      pair[0],
+      profiles[0].offsets[counts[0]],
+      pair[1],
+      profiles[1].offsets[counts[1]],
+    ),
   );
   return points.every(point => point !== undefined)
     ? { profiles, points, crossedCounts }
     : undefined;
 }
 
-function listCrossedCounts(pair: EndPair, profiles: readonly LayerProfile[]): CrossedCounts[] {
-  const innerCorner = [0, 0] as const;
-  const outerCorner = [profiles[0].layerIndices.length, profiles[1].layerIndices.length] as const;
-  const joinTypes = pair.map(getJoinType);
-  if (joinTypes.includes('butt')) {
-    const isSecondStopped = joinTypes[1] === 'butt';
-    return [innerCorner, isSecondStopped ? [0, outerCorner[1]] : [outerCorner[0], 0], outerCorner];
-  }
-  return joinTypes.includes('mitre') ? [innerCorner, outerCorner] : matchLayers(pair, profiles);
+/** A long mitre can leave a curved layer on its concave side, which would open a gap. */
+function hasMitreOutsideArc(
+  { shape: { path } }: Arm,
+  pairIndex: number,
+  { points, profiles, crossedCounts }: Seam,
+): boolean {
+  const getOffset = (index: number): number =>
+    profiles[pairIndex].offsets[crossedCounts[index][pairIndex]];
+  const isLeavingLayer = (startIndex: number, endIndex: number): boolean => {
+    const { distanceAlong } = path.projectPoint(points[startIndex]);
+    const side = path.getFacetLine(distanceAlong, getOffset(startIndex));
+    return (
+      getSignedDistance(side, points[endIndex]) * (getOffset(endIndex) - getOffset(startIndex)) < 0
+    );
+  };
+  return (
+    path.isArc &&
+    points.some(
+      (_point, index) =>
+        isMitreEnd(crossedCounts, index) &&
+        (isLeavingLayer(index - 1, index) || isLeavingLayer(index, index - 1)),
+    )
+  );
 }
 
-/**
- * Walks outward through both walls. The seam crosses, and so ends, the layer of lower priority.
- * Equal layers of one material are mitred; otherwise the layer of the first wall passes.
- */
-function matchLayers(pair: EndPair, profiles: readonly LayerProfile[]): CrossedCounts[] {
-  const first = pair[0].shape;
-  const second = pair[1].shape;
-  const firstIndices = profiles[0].layerIndices;
-  const secondIndices = profiles[1].layerIndices;
-  const crossedCounts: CrossedCounts[] = [[0, 0]];
-  let firstCount = 0;
-  let secondCount = 0;
-  while (firstCount < firstIndices.length || secondCount < secondIndices.length) {
-    const firstIndex = firstIndices[firstCount];
-    const secondIndex = secondIndices[secondCount];
-    // A wall without further layers stops all that remain of the other at its outer face.
-    const firstPriority = first.priorities[firstIndex] ?? Infinity;
-    const secondPriority = second.priorities[secondIndex] ?? Infinity;
-    if (
-      firstPriority === secondPriority &&
-      first.layout.layers[firstIndex].materialId !== second.layout.layers[secondIndex].materialId
-    ) {
-      crossedCounts.push([firstCount, secondCount + 1]);
-    }
-    firstCount += firstPriority <= secondPriority ? 1 : 0;
-    secondCount += secondPriority <= firstPriority ? 1 : 0;
-    crossedCounts.push([firstCount, secondCount]);
-  }
-  return crossedCounts;
+function isMitreEnd(crossedCounts: readonly CrossedCounts[], index: number): boolean {
+  return (
+    index > 0 &&
+    crossedCounts[index].every((count, pairIndex) => count > crossedCounts[index - 1][pairIndex])
+  );
+}
+
+/** Turns each mitre into a butt joint in which the first wall passes. */
+function replaceMitres(crossedCounts: readonly CrossedCounts[]): CrossedCounts[] {
+  return crossedCounts.flatMap((counts, index): CrossedCounts[] =>
+    isMitreEnd(crossedCounts, index)
+      ? [[crossedCounts[index - 1][0], counts[1]], counts]
+      : [counts],
+  );
 }

@@ -1,7 +1,12 @@
 import { getElement, layerFunctionSchema } from '#features/model/domain';
 import type { Id, ModelReader, RecordReader, Wall } from '#features/model/domain';
-import { calculateBounds2, extrudeBounds, type Bounds3 } from '#shared/domain/geometry';
-import { hasSpanOverlap } from '../cells';
+import {
+  calculateBounds2,
+  extrudeBounds,
+  POINT_TOLERANCE_MM,
+  type Bounds2,
+  type Bounds3,
+} from '#shared/domain/geometry';
 import { getWallLayout, type WallLayout } from '../getWallLayout';
 import { FacetedCurve } from './FacetedCurve';
 
@@ -14,6 +19,8 @@ export interface WallShape {
   readonly bounds: Bounds3;
   /** The join priority of each layer; structure has the highest. */
   readonly priorities: readonly number[];
+  /** A layer between two higher ones, such as a cavity, yields only to what passes one of them. */
+  readonly shieldedPriorities: readonly number[];
 }
 
 const LAYER_FUNCTIONS = layerFunctionSchema.options;
@@ -29,13 +36,17 @@ export function calculateWallBounds(
 export function createWallShape(wall: Wall, records: RecordReader): WallShape {
   const layout = getWallLayout(wall, records);
   const path = new FacetedCurve(layout.curve, layout);
+  const priorities = layout.layers.map(layer => -LAYER_FUNCTIONS.indexOf(layer.function));
   return {
     wall,
     typeName: records.getRecord('elementTypes', wall.typeId).name,
     layout,
     path,
     bounds: calculateWallBounds(layout, path),
-    priorities: layout.layers.map(layer => -LAYER_FUNCTIONS.indexOf(layer.function)),
+    priorities,
+    shieldedPriorities: priorities.map((_priority, index) =>
+      Math.min(Math.max(...priorities.slice(0, index + 1)), Math.max(...priorities.slice(index))),
+    ),
   };
 }
 
@@ -53,15 +64,19 @@ export function canWallsJoin(a: Wall, b: Wall): boolean {
   return a.designOptionId === b.designOptionId && a.phaseDemolishedId === b.phaseDemolishedId;
 }
 
-/** Returns the other walls in `searchBounds`, except those that only touch its top or bottom. */
+/** Excludes what only touches the top or base, so that an edit does not rebuild other storeys. */
+export function getSearchBounds({ bounds }: WallShape, area: Bounds2): Bounds3 {
+  return extrudeBounds(area, bounds.minZ + POINT_TOLERANCE_MM, bounds.maxZ - POINT_TOLERANCE_MM);
+}
+
+/** Returns the other walls in `area` that share some height with `shape`. */
 export function listJoinableWalls(
   model: ModelReader,
-  wall: Wall,
-  searchBounds: Bounds3,
+  shape: WallShape,
+  area: Bounds2,
 ): WallShape[] {
   return model
-    .searchElements(searchBounds, ['wall'])
-    .filter(other => other.id !== wall.id && canWallsJoin(wall, other))
-    .map(other => getWallShape(model, other.id))
-    .filter(other => hasSpanOverlap(other.bounds, searchBounds));
+    .searchElements(getSearchBounds(shape, area), ['wall'])
+    .filter(other => other.id !== shape.wall.id && canWallsJoin(shape.wall, other))
+    .map(other => getWallShape(model, other.id));
 }

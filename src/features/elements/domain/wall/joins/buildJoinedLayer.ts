@@ -9,23 +9,20 @@ export type LayerCells = readonly (readonly Cell[])[];
 /** The joins of the start and the end. An end without bands is left square. */
 export type EndJoins = readonly (readonly JoinBand[])[];
 
-/** Extends each layer as far as its joins reach, and then applies their cuts. */
-export function buildJoinedLayers({ layout, path }: WallShape, joins: EndJoins): LayerCells {
+/** Extends a layer as far as its joins reach, and then applies their cuts. */
+export function buildJoinedLayer(
+  { layout, path }: WallShape,
+  joins: EndJoins,
+  layerIndex: number,
+): Cell[] {
   const spans = [{ minZ: layout.baseElevation, maxZ: layout.topElevation }];
-  return layout.layers.map((layer, layerIndex) => {
-    const stations = path.listStations(
-      -getExtension(joins[0], layerIndex),
-      layout.length + getExtension(joins[1], layerIndex),
-    );
-    return path.listFacets(layer, stations).flatMap((facet, facetIndex) => {
-      const cells = cutFacet(
-        [createCell(facet, spans)],
-        joins[0],
-        layerIndex,
-        stations[facetIndex],
-      );
-      return cutFacet(cells, joins[1], layerIndex, layout.length - stations[facetIndex + 1]);
-    });
+  const stations = path.listStations(
+    -getExtension(joins[0], layerIndex),
+    layout.length + getExtension(joins[1], layerIndex),
+  );
+  return path.listFacets(layout.layers[layerIndex], stations).flatMap((facet, facetIndex) => {
+    const cells = cutFacet([createCell(facet, spans)], joins[0], layerIndex, stations[facetIndex]);
+    return cutFacet(cells, joins[1], layerIndex, layout.length - stations[facetIndex + 1]);
   });
 }
 
