@@ -1,5 +1,5 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 export async function pressByRole(role, name) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
+  fireEvent.press(await screen.findByRole(role, { name }));
 }

@@ -1,8 +1,20 @@
-import { createDocument, parseProjectFile } from '#features/model/domain';
+import fc from 'fast-check';
+import {
+  createDocument,
+  loadProjectFile,
+  parseProjectFile,
+  TABLE_NAMES,
+} from '#features/model/domain';
+import { RECORD_DEFINITIONS } from '#features/projects/domain';
 import { completeJob } from '#shared/domain/job';
 import { createMaterial, createTestDocument } from '#test/builders/createTestDocument';
 import { createTestEditor } from '#test/builders/createTestEditor';
 import { serializeDocument } from '#test/builders/projects';
+import {
+  createWallNetwork,
+  rigidTransformArbitrary,
+  wallNetworkArbitrary,
+} from '#test/builders/wallNetworks';
 import { addWall, createEditorWithWall } from '#test/builders/walls';
 
 function parseDocument(text) {
@@ -17,7 +29,25 @@ function listLineIds(text, table) {
   return entries.filter(entry => entry.table === table).map(entry => entry.record.id);
 }
 
+function listTableObjects(document) {
+  return TABLE_NAMES.map(table => document[table].toObject());
+}
+
 describe('the project file', () => {
+  it('opens as the document that was saved, for any wall network', () => {
+    fc.assert(
+      fc.property(wallNetworkArbitrary, rigidTransformArbitrary, (network, transform) => {
+        const { document } = createWallNetwork(network, transform).editor.store.getState();
+
+        const { model } = completeJob(
+          loadProjectFile(serializeDocument(document), RECORD_DEFINITIONS),
+        );
+
+        expect(listTableObjects(model.getDocument())).toEqual(listTableObjects(document));
+      }),
+    );
+  });
+
   it('stores lengths as decimal strings', () => {
     const { editor } = createEditorWithWall({ length: 1234.567 });
 

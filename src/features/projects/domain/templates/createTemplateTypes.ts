@@ -61,6 +61,7 @@ function createLayeredTypes(template: ProjectTemplate, context: TypeContext): La
 function createFillingTypes(template: ProjectTemplate, context: TypeContext): FamilyType[] {
   const { families, materials } = context;
   const { nameSuffix } = template.lengthUnit;
+  const sillHeight = convertTemplateLength(template, template.sillHeight);
   return template.fillings.map(([builderName, width, height, materialKey]) =>
     createFillingType({
       id: context.createId(),
@@ -69,6 +70,7 @@ function createFillingTypes(template: ProjectTemplate, context: TypeContext): Fa
       params: {
         width: convertTemplateLength(template, width),
         height: convertTemplateLength(template, height),
+        ...(families[builderName].category === 'window' && { sillHeight }),
       },
       materialIds: {
         frame: materials[materialKey].id,
