@@ -1,0 +1,17 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { deviceAssetStore, deviceHardwareInput, deviceInfo } from '#shared/infrastructure/device';
+import { filamentSceneRenderer } from '#shared/infrastructure/filament';
+import { createFileServices } from '#shared/infrastructure/files';
+import type { AppServices } from '#shared/services';
+
+export function createDeviceServices(): AppServices {
+  const keyValueStore = createAsyncStorage('lintel');
+  return {
+    ...createFileServices(keyValueStore),
+    assetStore: deviceAssetStore,
+    deviceInfo,
+    hardwareInput: deviceHardwareInput,
+    keyValueStore,
+    sceneRenderer: filamentSceneRenderer,
+  };
+}

@@ -1,0 +1,3 @@
+export * from './deviceAssetStore';
+export * from './deviceHardwareInput';
+export * from './deviceInfo';
