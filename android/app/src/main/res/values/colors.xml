@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#FAFBFC</color>
+    <color name="primary">#2563EB</color>
+</resources>
