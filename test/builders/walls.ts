@@ -43,3 +43,10 @@ export function getVolumeM3(model, elementIds) {
     .flatMap(id => getElementGeometry(model, id).solids)
     .reduce((volume, { solid }) => volume + getSolidVolume(solid) / 1e9, 0);
 }
+
+/** Returns the ends of an element's base line as `[x, y]`, rounded to 0.01 mm. */
+export function getBaseLineEnds(editor, elementId) {
+  return editor.model
+    .getRecord('elements', elementId)
+    .baseLine.map(({ x, y }) => [x, y].map(value => Math.round(value * 100) / 100 + 0));
+}

@@ -1,14 +1,12 @@
-import {
-  createModelError,
-  MAXIMUM_LENGTH_MM,
-  type RecordReader,
-  type Wall,
-} from '#features/model/domain';
+import { createModelError, type RecordReader, type Wall } from '#features/model/domain';
 import { findArc, getDistance2, POINT_TOLERANCE_MM } from '#shared/domain/geometry';
 import { getWallLayout, type WallLayout } from './getWallLayout';
 import { createWallError } from './wallErrors';
 
 export const MINIMUM_WALL_SIZE_MM = 10;
+
+/** An arc through three nearly collinear points can be a circle of many kilometres. */
+const MAXIMUM_ARC_LENGTH_MM = 1e6;
 
 export function validateWall(wall: Wall, records: RecordReader): void {
   const layout = getWallLayout(wall, records);
@@ -37,10 +35,10 @@ function validateArc({ curve, length, leftOffset, rightOffset }: WallLayout): vo
   if (!arc) {
     return;
   }
-  if (length > MAXIMUM_LENGTH_MM) {
+  if (length > MAXIMUM_ARC_LENGTH_MM) {
     throw createModelError(
       'valueOutOfRange',
-      `length must be at most ${MAXIMUM_LENGTH_MM}, received ${length}`,
+      `length must be at most ${MAXIMUM_ARC_LENGTH_MM}, received ${length}`,
     );
   }
   const minimumRadius = MINIMUM_WALL_SIZE_MM + (arc.sweepAngle > 0 ? leftOffset : -rightOffset);

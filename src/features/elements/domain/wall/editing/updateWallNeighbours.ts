@@ -16,6 +16,7 @@ import {
   isJoinable,
   listJoinableWalls,
   type Arm,
+  type WallShape,
 } from '../joins';
 import { validateWall } from '../validateWall';
 import { rejoinEnd } from './rejoinEnd';
@@ -41,7 +42,8 @@ export function updateWallNeighbours(
   keepOpeningsInPlace(transaction, previousWall, editedIds);
 
   const area = expandBounds2(before.bounds, JOIN_TOLERANCE_MM);
-  const neighbours = listJoinableWalls(model, before, area).filter(
+  const nearWalls = listJoinableWalls(model, before, area);
+  const neighbours = nearWalls.filter(
     shape => !editedIds.has(shape.wall.id) && hasSpanOverlap(shape.bounds, after.bounds),
   );
   const edit = { transaction, before, after, neighbours };
@@ -51,6 +53,25 @@ export function updateWallNeighbours(
     .forEach(end => stretchBranch(edit, end));
   rejoinEnd(edit, 0);
   rejoinEnd(edit, 1);
+  if (wall.locationLine !== previousWall.locationLine) {
+    nearWalls
+      .filter(shape => editedIds.has(shape.wall.id))
+      .forEach(shape => closeCorners(edit, shape));
+  }
+}
+
+/** Two base lines part at their corner when both walls get another location line. */
+function closeCorners({ transaction, before, after }: WallEdit, other: WallShape): void {
+  const previousPoints = getElement(transaction.previous, 'wall', other.wall.id).baseLine;
+  before.wall.baseLine.forEach((point, endIndex) => {
+    const corner = findNearestIntersection(after.layout.curve, other.layout.curve, point);
+    if (
+      corner &&
+      previousPoints.some(otherPoint => isSamePoint2(point, otherPoint, JOIN_TOLERANCE_MM))
+    ) {
+      stretchWallEnd(transaction, createEndArm(after, endIndex), corner);
+    }
+  });
 }
 
 function isBranchOf({ before }: WallEdit, end: Arm): boolean {

@@ -15,6 +15,9 @@ import {
 import type { Curve, CurveCoordinates, Point2, Ring, Vector2 } from '#shared/domain/geometry';
 import { createHalfPlane, type HalfPlane } from '../cells';
 
+/** Meshing time is quadratic in it. A semicircle reaches it at a radius of 60 m. */
+const MAXIMUM_FACET_COUNT = 192;
+
 /** The band between two offsets from a curve. */
 export interface Strip {
   readonly leftOffset: number;
@@ -40,7 +43,8 @@ export class FacetedCurve {
     this.facetLength = Infinity;
     if (arc) {
       const outerFace = offsetCurve(curve, arc.sweepAngle > 0 ? body.rightOffset : body.leftOffset);
-      this.facetLength = getCurveLength(curve) / (tessellateCurve(outerFace).length - 1);
+      const facetCount = Math.min(MAXIMUM_FACET_COUNT, tessellateCurve(outerFace).length - 1);
+      this.facetLength = getCurveLength(curve) / facetCount;
     }
   }
 
