@@ -16,12 +16,16 @@ import {
   pickElement,
   writePalette,
 } from '../domain';
-import type { Ground, MeshContext, Ray, SceneColours } from '../domain';
+import type { Ground, MeshContext, Ray, SceneAppearance } from '../domain';
 import { buildPreviewMeshes } from './buildPreviewMeshes';
 import { ElementChunks } from './ElementChunks';
 import { PendingUpdate } from './PendingUpdate';
 
-const NEUTRAL_COLOURS: SceneColours = { highlight: '#808080', ground: '#FFFFFF' };
+const NEUTRAL_APPEARANCE: SceneAppearance = {
+  highlightColour: '#808080',
+  groundColour: '#FFFFFF',
+  edgeOpacity: 1,
+};
 
 /** What the last update shows. */
 export interface SceneSummary {
@@ -39,7 +43,7 @@ export class SceneBuilder {
   private readonly update = new PendingUpdate();
   private readonly elements = new ElementChunks(this.update);
   private readonly unsubscribeCallbacks: (() => void)[];
-  private colours = NEUTRAL_COLOURS;
+  private appearance = NEUTRAL_APPEARANCE;
   private origin = WORLD_FRAME.origin;
   private isPaletteStale = true;
   /** The remainder of a pass over all elements. */
@@ -77,8 +81,8 @@ export class SceneBuilder {
     this.onChange?.();
   }
 
-  setColours(colours: SceneColours): void {
-    this.colours = colours;
+  setAppearance(appearance: SceneAppearance): void {
+    this.appearance = appearance;
     this.isPaletteStale = true;
     this.onChange?.();
   }
@@ -164,7 +168,9 @@ export class SceneBuilder {
       return false;
     }
     this.isPaletteStale = false;
-    this.update.setPalette(writePalette(this.editor.model.listRecords('materials'), this.colours));
+    this.update.setPalette(
+      writePalette(this.editor.model.listRecords('materials'), this.appearance),
+    );
     return true;
   }
 

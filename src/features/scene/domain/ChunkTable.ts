@@ -4,7 +4,7 @@ import { EMPTY_BOUNDS, mergeBounds3, type Bounds3 } from '#shared/domain/geometr
 import type { ElementMesh } from './mesh/buildElementMesh';
 
 const RECENT_CHUNK_KEY = 'recent';
-const MAXIMUM_RECENT_COUNT = 48;
+const MAXIMUM_RECENT_COUNT = 32;
 const MAXIMUM_BOX_COUNT = 300;
 
 /**

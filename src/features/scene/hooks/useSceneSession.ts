@@ -11,6 +11,10 @@ import { createSkyLight } from '../domain';
 
 const SKY_LIGHT = createSkyLight();
 
+// In a small view, opaque edges of frames and layers merge into dark bands.
+const SMALL_VIEW_SIZE_POINTS = 420;
+const SMALL_VIEW_EDGE_OPACITY = 0.45;
+
 interface SceneSessionInput {
   readonly editor: Editor;
   readonly viewId: Id;
@@ -35,6 +39,8 @@ export function useSceneSession({
   isHidden,
 }: SceneSessionInput): SceneSessionState {
   const { primary, muted } = useThemeColours();
+  const isSmall = Math.min(size.width, size.height) < SMALL_VIEW_SIZE_POINTS;
+  const edgeOpacity = isSmall ? SMALL_VIEW_EDGE_OPACITY : 1;
   const [session, setSession] = useState<SceneSession>();
   const [elementCount, setElementCount] = useState<number>();
   const [hasFailed, setHasFailed] = useState(false);
@@ -55,8 +61,13 @@ export function useSceneSession({
   useEffect(() => session?.camera.setSize(size), [session, size]);
   useEffect(() => session?.setPaused(isHidden), [session, isHidden]);
   useEffect(
-    () => session?.builder.setColours({ highlight: primary, ground: muted }),
-    [session, primary, muted],
+    () =>
+      session?.builder.setAppearance({
+        highlightColour: primary,
+        groundColour: muted,
+        edgeOpacity,
+      }),
+    [session, primary, muted, edgeOpacity],
   );
 
   return {

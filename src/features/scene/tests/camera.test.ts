@@ -60,12 +60,11 @@ describe.each(['perspective', 'axonometric'])('a camera in %s projection', proje
     expect(getLength3(subtract3(eye, target))).toBeGreaterThan(100);
   });
 
-  it('fits the nearest face of the bounds with a small margin', () => {
+  it('fits the nearest face of the bounds with a margin of a quarter', () => {
     const bounds = { minX: 0, maxX: 40000, minY: 0, maxY: 8000, minZ: 0, maxZ: 3000 };
 
     const rightEdge = castRay(fitCamera(camera, SIZE, [bounds]), { x: SIZE.width, y: 500 });
 
-    expect(rightEdge.x).toBeGreaterThan(40000);
-    expect(rightEdge.x).toBeLessThan(45000);
+    expect(rightEdge.x).toBeCloseTo(20000 + 1.25 * 20000);
   });
 });

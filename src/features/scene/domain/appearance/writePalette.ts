@@ -6,9 +6,10 @@ import { createMeshPart, getMaterialNodeName, NODE_NAMES } from '../mesh/MeshPar
 import { WHITE_RADIANCE } from './daylight';
 import { invertToneMapping } from './invertToneMapping';
 
-export interface SceneColours {
-  readonly highlight: string;
-  readonly ground: string;
+export interface SceneAppearance {
+  readonly highlightColour: string;
+  readonly groundColour: string;
+  readonly edgeOpacity: number;
 }
 
 // These lie on the model's own colours, so they do not follow the theme.
@@ -25,13 +26,19 @@ const GROUND_OPACITY = 0.85;
 const { origin, xAxis, yAxis, zAxis } = WORLD_FRAME;
 const TRIANGLE = { points: [origin, xAxis, yAxis], normals: [zAxis, zAxis, zAxis] };
 
-export function writePalette(materials: readonly Material[], colours: SceneColours): ScenePalette {
+export function writePalette(
+  materials: readonly Material[],
+  appearance: SceneAppearance,
+): ScenePalette {
   const gltfMaterials = {
-    [NODE_NAMES.edges]: createUnlitMaterial(EDGE_COLOUR, 1),
-    [NODE_NAMES.highlightEdges]: createUnlitMaterial(colours.highlight, HIGHLIGHT_EDGE_OPACITY),
+    [NODE_NAMES.edges]: createUnlitMaterial(EDGE_COLOUR, appearance.edgeOpacity),
+    [NODE_NAMES.highlightEdges]: createUnlitMaterial(
+      appearance.highlightColour,
+      HIGHLIGHT_EDGE_OPACITY,
+    ),
     [NODE_NAMES.selection]: createMaterial(HIGHLIGHT_SURFACE_COLOUR, SELECTION_OPACITY),
     [NODE_NAMES.preview]: createMaterial(HIGHLIGHT_SURFACE_COLOUR, PREVIEW_OPACITY),
-    [NODE_NAMES.ground]: createMaterial(colours.ground, GROUND_OPACITY),
+    [NODE_NAMES.ground]: createMaterial(appearance.groundColour, GROUND_OPACITY),
   };
   for (const { id, colour, opacity } of materials) {
     gltfMaterials[getMaterialNodeName(id)] = createMaterial(colour, opacity);

@@ -45,11 +45,19 @@ function findContacts(model: ModelReader, id: Id): Contact[] {
   }));
 }
 
-/** Returns the end points, in pairs, of the element's sharp edges without its seams. */
-export function listDrawnEdgePoints(model: ModelReader, view: View, id: Id): Point3[] {
-  const visibleOverlaps = model
+/** Returns where the element's edges coincide with those of solids that `view` shows. */
+export function listVisibleOverlaps(model: ModelReader, view: View, id: Id): EdgeOverlap[] {
+  return model
     .derive(findContacts, id)
     .flatMap(({ neighbour, overlaps }) => (isElementVisible(view, neighbour) ? overlaps : []));
+}
+
+/** Returns the end points, in pairs, of the element's sharp edges without its seams. */
+export function listDrawnEdgePoints(
+  model: ModelReader,
+  id: Id,
+  visibleOverlaps: readonly EdgeOverlap[],
+): Point3[] {
   const overlapsByEdge = groupBy(visibleOverlaps, ({ edge }) => edge);
   const points: Point3[] = [];
   for (const { edges } of model.derive(buildOutlines, id)) {

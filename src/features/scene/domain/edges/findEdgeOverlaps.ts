@@ -1,6 +1,6 @@
 import type { Id } from '#features/model/domain';
-import { hasBoundsOverlap3, type Bounds3, type Point3 } from '#shared/domain/geometry';
-import type { SolidEdge } from './listSharpEdges';
+import { dot3, hasBoundsOverlap3, type Bounds3 } from '#shared/domain/geometry';
+import { isContinuousSurface, type SolidEdge } from './listSharpEdges';
 
 /** Edges closer than this coincide. */
 export const EDGE_TOLERANCE_MM = 0.1;
@@ -12,13 +12,28 @@ export interface SolidOutline {
   readonly edges: readonly SolidEdge[];
 }
 
-/** The interval of `edge`, as fractions of its length, along which `otherEdge` runs too. */
+/** The interval of `edge`, as fractions of its length, along which another solid's edge runs. */
 export interface EdgeOverlap {
   readonly edge: SolidEdge;
-  readonly otherEdge: SolidEdge;
   readonly from: number;
   readonly to: number;
-  readonly isSameDirection: boolean;
+  readonly otherInteriorAngle: number;
+  /** True if a face of `edge` continues into the other solid. */
+  readonly hasContinuousFace: boolean;
+}
+
+export function hasSameOverlaps(a: readonly EdgeOverlap[], b: readonly EdgeOverlap[]): boolean {
+  return a.length === b.length && a.every((overlap, index) => isSameOverlap(overlap, b[index]));
+}
+
+function isSameOverlap(a: EdgeOverlap, b: EdgeOverlap): boolean {
+  return (
+    a.edge === b.edge &&
+    a.from === b.from &&
+    a.to === b.to &&
+    a.otherInteriorAngle === b.otherInteriorAngle &&
+    a.hasContinuousFace === b.hasContinuousFace
+  );
 }
 
 /** Finds where edges of `outlines` coincide with edges of other solids of the same material. */
@@ -26,65 +41,85 @@ export function findEdgeOverlaps(
   outlines: readonly SolidOutline[],
   otherOutlines: readonly SolidOutline[],
 ): EdgeOverlap[] {
-  return outlines.flatMap(outline =>
-    otherOutlines
-      .filter(
-        other =>
-          other !== outline &&
-          other.materialId === outline.materialId &&
-          hasBoundsOverlap3(outline.bounds, other.bounds),
-      )
-      .flatMap(other => findSolidOverlaps(outline, other)),
+  const overlaps: EdgeOverlap[] = [];
+  outlines.forEach(outline =>
+    otherOutlines.forEach(other => {
+      if (
+        other.materialId === outline.materialId &&
+        other !== outline &&
+        hasBoundsOverlap3(outline.bounds, other.bounds)
+      ) {
+        appendSolidOverlaps(overlaps, outline, other);
+      }
+    }),
   );
+  return overlaps;
 }
 
-function findSolidOverlaps(outline: SolidOutline, other: SolidOutline): EdgeOverlap[] {
-  const overlaps: EdgeOverlap[] = [];
+/** The hottest loop of an edit. It rejects most pairs of edges without a function call. */
+function appendSolidOverlaps(
+  overlaps: EdgeOverlap[],
+  outline: SolidOutline,
+  other: SolidOutline,
+): void {
   const otherEdges = selectEdgesInBounds(other.edges, outline.bounds);
-  for (const edge of selectEdgesInBounds(outline.edges, other.bounds)) {
-    const locatePoint = createPointLocator(edge);
-    for (let index = 0; index < otherEdges.length; index++) {
-      const otherEdge = otherEdges[index];
-      const start = locatePoint(otherEdge.start);
-      const end = start === undefined ? undefined : locatePoint(otherEdge.end);
-      if (start === undefined || end === undefined) {
-        continue;
-      }
-      const from = Math.max(0, Math.min(start, end));
-      const to = Math.min(1, Math.max(start, end));
-      if (from < to) {
-        overlaps.push({ edge, otherEdge, from, to, isSameDirection: start < end });
+  const otherCount = otherEdges.length;
+  const maximumSquaredDistance = EDGE_TOLERANCE_MM * EDGE_TOLERANCE_MM;
+  selectEdgesInBounds(outline.edges, other.bounds).forEach(edge => {
+    const { x: startX, y: startY, z: startZ } = edge.start;
+    const { x: axisX, y: axisY, z: axisZ } = edge.direction;
+    for (let index = 0; index < otherCount; index++) {
+      const point = otherEdges[index].start;
+      const x = point.x - startX;
+      const y = point.y - startY;
+      const z = point.z - startZ;
+      const along = x * axisX + y * axisY + z * axisZ;
+      const isOnLine = x * x + y * y + z * z - along * along < maximumSquaredDistance;
+      const overlap = isOnLine && findOverlap(edge, otherEdges[index], along);
+      if (overlap) {
+        overlaps.push(overlap);
       }
     }
-  }
-  return overlaps;
+  });
 }
 
 function selectEdgesInBounds(edges: readonly SolidEdge[], bounds: Bounds3): SolidEdge[] {
   const { minX, minY, minZ, maxX, maxY, maxZ } = bounds;
-  return edges.filter(
-    ({ start, end }) =>
+  const selectedEdges: SolidEdge[] = [];
+  const edgeCount = edges.length;
+  for (let index = 0; index < edgeCount; index++) {
+    const { start, end } = edges[index];
+    if (
       (start.x >= minX || end.x >= minX) &&
       (start.x <= maxX || end.x <= maxX) &&
       (start.y >= minY || end.y >= minY) &&
       (start.y <= maxY || end.y <= maxY) &&
       (start.z >= minZ || end.z >= minZ) &&
-      (start.z <= maxZ || end.z <= maxZ),
-  );
+      (start.z <= maxZ || end.z <= maxZ)
+    ) {
+      selectedEdges.push(edges[index]);
+    }
+  }
+  return selectedEdges;
 }
 
-/** The result gives a point's fraction along the edge's line, or undefined if it is off the line. */
-function createPointLocator({ start, end }: SolidEdge): (point: Point3) => number | undefined {
-  const edgeX = end.x - start.x;
-  const edgeY = end.y - start.y;
-  const edgeZ = end.z - start.z;
-  const squaredLength = edgeX * edgeX + edgeY * edgeY + edgeZ * edgeZ;
-  return point => {
-    const x = point.x - start.x;
-    const y = point.y - start.y;
-    const z = point.z - start.z;
-    const fraction = (x * edgeX + y * edgeY + z * edgeZ) / squaredLength;
-    const squaredDistance = x * x + y * y + z * z - fraction * fraction * squaredLength;
-    return squaredDistance < EDGE_TOLERANCE_MM * EDGE_TOLERANCE_MM ? fraction : undefined;
-  };
+/** `other` starts on the line of `edge`, `startOffset` mm from the start of `edge`. */
+function findOverlap(
+  edge: SolidEdge,
+  other: SolidEdge,
+  startOffset: number,
+): EdgeOverlap | undefined {
+  const along = dot3(edge.direction, other.direction) * other.length;
+  if (other.length * other.length - along * along > EDGE_TOLERANCE_MM * EDGE_TOLERANCE_MM) {
+    return undefined;
+  }
+  const from = Math.max(0, Math.min(startOffset, startOffset + along) / edge.length);
+  const to = Math.min(1, Math.max(startOffset, startOffset + along) / edge.length);
+  if (from >= to) {
+    return undefined;
+  }
+  const hasContinuousFace =
+    isContinuousSurface(edge.leftFace, along > 0 ? other.rightFace : other.leftFace) ||
+    isContinuousSurface(edge.rightFace, along > 0 ? other.leftFace : other.rightFace);
+  return { edge, from, to, otherInteriorAngle: other.interiorAngle, hasContinuousFace };
 }

@@ -4,7 +4,8 @@ import type { Id, ModelReader, View } from '#features/model/domain';
 import { isElementVisible } from '#features/views/domain';
 import { groupBy } from '#shared/domain/collections';
 import type { Point3 } from '#shared/domain/geometry';
-import { listDrawnEdgePoints } from '../edges/elementEdges';
+import { listDrawnEdgePoints, listVisibleOverlaps } from '../edges/elementEdges';
+import { hasSameOverlaps, type EdgeOverlap } from '../edges/findEdgeOverlaps';
 import { getBoundsCentre } from '../sceneCoordinates';
 import { createMeshPart, getMaterialNodeName, NODE_NAMES, type MeshPart } from './MeshPart';
 import { triangulateSolids } from './triangulateSolids';
@@ -16,7 +17,7 @@ export interface ElementMesh {
   /** Identifies the element's level and its square of the plan. */
   readonly cellKey: string;
   readonly geometry: ElementGeometry;
-  readonly edgePoints: readonly Point3[];
+  readonly overlaps: readonly EdgeOverlap[];
   readonly surfaces: readonly MeshPart[];
   readonly edges: MeshPart;
 }
@@ -44,9 +45,9 @@ export function buildElementMesh(
   if (geometry.solids.length === 0) {
     return undefined;
   }
-  const edgePoints = listDrawnEdgePoints(model, view, id);
+  const overlaps = listVisibleOverlaps(model, view, id);
   const hasSameGeometry = previousMesh !== undefined && isEqual(previousMesh.geometry, geometry);
-  if (hasSameGeometry && isEqual(previousMesh.edgePoints, edgePoints)) {
+  if (hasSameGeometry && hasSameOverlaps(previousMesh.overlaps, overlaps)) {
     return previousMesh;
   }
   const { x, y } = getBoundsCentre(geometry.bounds);
@@ -54,9 +55,13 @@ export function buildElementMesh(
     id,
     cellKey: `${element.levelId}/${Math.floor(x / CELL_SIZE_MM)}/${Math.floor(y / CELL_SIZE_MM)}`,
     geometry,
-    edgePoints,
+    overlaps,
     surfaces: hasSameGeometry ? previousMesh.surfaces : buildSurfaces(geometry, origin),
-    edges: createMeshPart(NODE_NAMES.edges, { points: edgePoints }, origin),
+    edges: createMeshPart(
+      NODE_NAMES.edges,
+      { points: listDrawnEdgePoints(model, id, overlaps) },
+      origin,
+    ),
   };
 }
 
