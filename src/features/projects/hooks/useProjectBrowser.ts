@@ -65,11 +65,11 @@ export function useProjectBrowser(): ProjectBrowser {
   }
 
   async function saveWithName(
-    useCase: typeof renameProject,
+    writeProject: typeof renameProject,
     project: RecentProject,
     name: string,
   ): Promise<void> {
-    await runTask(t('tasks.saving', { name }), context => useCase(project, name, context));
+    await runTask(t('tasks.saving', { name }), context => writeProject(project, name, context));
     await refreshProjects();
   }
 

@@ -44,8 +44,11 @@ function collectContours(
   { primitives, paintOrder }: DisplayGroup,
   contours: WeightedContour[],
 ): void {
+  const groupKey = contours.length;
   for (const path of primitives.filter(primitive => primitive.kind === 'path')) {
-    const paintKey = JSON.stringify([paintOrder, path.isClosed, path.fill, path.stroke]);
+    // Fills of different groups can overlap, and the even-odd rule would leave that area empty.
+    const fillKey = path.fill && [path.fill, groupKey];
+    const paintKey = JSON.stringify([paintOrder, path.isClosed, fillKey, path.stroke]);
     for (const points of path.contours) {
       const { minX, minY, maxX, maxY } = calculateBounds2(points);
       const weight = Math.hypot(maxX - minX, maxY - minY) * (path.fill ? 1 : LINE_WEIGHT);
