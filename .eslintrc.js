@@ -62,6 +62,12 @@ const PROPERTIES_MISSING_ON_HERMES = [
   })),
 ];
 
+const LUCIDE_INDEX = {
+  name: 'lucide-react-native',
+  allowTypeImports: true,
+  message: 'The index loads every icon. Import each from lucide-react-native/icons/<name>.',
+};
+
 const TEST_FILES = ['test/**', '**/tests/**'];
 
 module.exports = {
@@ -100,6 +106,7 @@ module.exports = {
       rules: {
         'import/no-cycle': ['error', { ignoreExternal: true }],
         'import/no-restricted-paths': ['error', { zones: [...featureZones, ...layerZones] }],
+        '@typescript-eslint/no-restricted-imports': ['error', { paths: [LUCIDE_INDEX] }],
         'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_HERMES],
         'no-restricted-properties': ['error', ...PROPERTIES_MISSING_ON_HERMES],
       },

@@ -1,4 +1,6 @@
-import { Pin, PinOff, Trash2 } from 'lucide-react-native';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import Trash2 from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useCommandRunner } from '#features/editor';
 import { setParameter, setPinned, type Editor } from '#features/editor/application';

@@ -1,4 +1,4 @@
-import { Copy } from 'lucide-react-native';
+import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useCommandRunner } from '#features/editor';

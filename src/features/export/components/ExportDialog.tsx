@@ -1,4 +1,5 @@
-import { Download, Share } from 'lucide-react-native';
+import Download from 'lucide-react-native/icons/download';
+import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Editor } from '#features/editor/application';

@@ -1,4 +1,4 @@
-import { ImageOff } from 'lucide-react-native';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DisplayListPicture } from '#features/canvas';

@@ -1,4 +1,4 @@
-import { DraftingCompass } from 'lucide-react-native';
+import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
 import { memo, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop, SvgXml } from 'react-native-svg';

@@ -1,4 +1,5 @@
-import { Ellipsis, FileX } from 'lucide-react-native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileX from 'lucide-react-native/icons/file-x';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { AppText, Badge, Card, Icon, IconButton } from '#shared/ui';

@@ -1,4 +1,6 @@
-import { Copy, ListX, Pencil } from 'lucide-react-native';
+import Copy from 'lucide-react-native/icons/copy';
+import ListX from 'lucide-react-native/icons/list-x';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { Menu, type MenuItem } from '#shared/ui';
 import type { RecentProject } from '../domain';

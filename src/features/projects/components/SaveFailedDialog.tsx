@@ -1,4 +1,4 @@
-import { FolderOpen } from 'lucide-react-native';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Dialog } from '#shared/ui';

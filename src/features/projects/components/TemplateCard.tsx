@@ -1,4 +1,5 @@
-import { Circle, CircleCheck } from 'lucide-react-native';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { AppText, Icon } from '#shared/ui';

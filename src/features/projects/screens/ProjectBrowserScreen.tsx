@@ -1,4 +1,8 @@
-import { DraftingCompass, FolderOpen, Plus, Settings, TriangleAlert } from 'lucide-react-native';
+import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import TriangleAlert from 'lucide-react-native/icons/triangle-exclamation-point';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, EmptyState, IconButton, Screen, useIsPhoneWidth } from '#shared/ui';

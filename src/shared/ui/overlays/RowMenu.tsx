@@ -1,4 +1,4 @@
-import { Ellipsis } from 'lucide-react-native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { IconButton } from '../controls';

@@ -1,4 +1,5 @@
-import { CircleAlert, Info } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-exclamation-point';
+import Info from 'lucide-react-native/icons/info';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { AppText, Icon } from '../content';

@@ -1,4 +1,5 @@
-import { Copy, Trash2 } from 'lucide-react-native';
+import Copy from 'lucide-react-native/icons/copy';
+import Trash2 from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {

@@ -1,4 +1,4 @@
-import { ChevronDown } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { View } from 'react-native';
 import type { Editor } from '#features/editor/application';
 import type { ElementType, LayeredType } from '#features/model/domain';

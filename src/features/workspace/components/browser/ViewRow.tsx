@@ -1,4 +1,5 @@
-import { Copy, Pencil } from 'lucide-react-native';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { useCommandRunner } from '#features/editor';
 import type { View } from '#features/model/domain';

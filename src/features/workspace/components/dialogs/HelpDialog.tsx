@@ -1,4 +1,4 @@
-import { SearchX } from 'lucide-react-native';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,9 +1,4 @@
-import { createLucideIcon, type LucideIcon } from 'lucide-react-native';
-
-/** `pathData` is on lucide's 24 px grid. */
-function createPathIcon(name: string, pathData: string): LucideIcon {
-  return createLucideIcon(name, [['path', { d: pathData, key: name }]]);
-}
+import { createPathIcon } from './createPathIcon';
 
 export const WallIcon = createPathIcon('wall', 'M4 4h16v5H9v11H4z');
 export const DoorIcon = createPathIcon('door', 'M2 19h4V6a13 13 0 0 1 13 13h3');
@@ -40,3 +35,14 @@ export const ElevationIcon = createPathIcon(
 export const LineIcon = createPathIcon('line', 'M5 19L19 5');
 export const ArcIcon = createPathIcon('arc', 'M5 19A14 14 0 0 1 19 5');
 export const FreehandIcon = createPathIcon('freehand', 'M3 16c2-9 6-11 8-4s7 5 10-5');
+export const MirrorIcon = createPathIcon('mirror', 'M12 3v18M8 7v10H2zM16 7v10h6z');
+export const DrawnMirrorIcon = createPathIcon(
+  'drawn-mirror',
+  'M10.5 2h3v3h-3zM10.5 19h3v3h-3zM12 9v1M12 14v1M8 8v8H2zM16 8v8h6z',
+);
+export const TrimIcon = createPathIcon('trim', 'M3 10h11v11M14 6V5M14 2h.01M18 10h1M22 10h.01');
+export const SplitIcon = createPathIcon('split', 'M2 9h6v6H2M22 9h-6v6h6M12 4v16');
+export const OffsetIcon = createPathIcon(
+  'offset',
+  'M4 20v-6A10 10 0 0 1 14 4h6M11 20v-6a3 3 0 0 1 3-3h6',
+);

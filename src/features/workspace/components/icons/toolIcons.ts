@@ -1,17 +1,31 @@
-import {
-  Box,
-  Contrast,
-  Keyboard,
-  MousePointer2,
-  PaintBucket,
-  RectangleHorizontal,
-  Ruler,
-  Scan,
-  SlidersHorizontal,
-  SquareStack,
-  Trash2,
-  type LucideIcon,
-} from 'lucide-react-native';
+import type { LucideIcon } from 'lucide-react-native';
+import AlignStartVertical from 'lucide-react-native/icons/align-start-vertical';
+import Box from 'lucide-react-native/icons/box';
+import ClipboardCopy from 'lucide-react-native/icons/clipboard-copy';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Contrast from 'lucide-react-native/icons/contrast';
+import Copy from 'lucide-react-native/icons/copy';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeClosed from 'lucide-react-native/icons/eye-closed';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import Layers from 'lucide-react-native/icons/layers';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MousePointer2 from 'lucide-react-native/icons/mouse-pointer-2';
+import Move from 'lucide-react-native/icons/move';
+import PaintBucket from 'lucide-react-native/icons/paint-bucket';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import Pipette from 'lucide-react-native/icons/pipette';
+import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Scaling from 'lucide-react-native/icons/scaling';
+import Scan from 'lucide-react-native/icons/scan';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import SquareDashedMousePointer from 'lucide-react-native/icons/square-dashed-mouse-pointer';
+import SquareStack from 'lucide-react-native/icons/square-stack';
+import Trash2 from 'lucide-react-native/icons/trash';
 import type { ActionId, ToolId, ToolModeId } from '#features/tools/domain';
 import * as icons from './buildingIcons';
 
@@ -32,16 +46,38 @@ export const TOOL_ICONS: Record<ToolId | ActionId, LucideIcon> = {
   measure: Ruler,
   section: icons.SectionIcon,
   elevation: icons.ElevationIcon,
+  move: Move,
+  copy: Copy,
+  rotate: RotateCcw,
+  mirror: icons.MirrorIcon,
+  mirrorDrawn: icons.DrawnMirrorIcon,
+  array: LayoutGrid,
+  scale: Scaling,
+  align: AlignStartVertical,
+  trim: icons.TrimIcon,
+  split: icons.SplitIcon,
+  offset: icons.OffsetIcon,
+  paste: ClipboardPaste,
+  pin: Pin,
+  unpin: PinOff,
+  createSimilar: Pipette,
+  copyToClipboard: ClipboardCopy,
+  copyToLevels: Layers,
+  selectAll: SquareDashedMousePointer,
   delete: Trash2,
   threeDView: Box,
   zoomToFit: Scan,
   viewSettings: SlidersHorizontal,
+  hideElements: EyeOff,
+  hideCategories: EyeClosed,
+  showHidden: Eye,
   hiddenLineStyle: SquareStack,
   shadedStyle: Contrast,
   shortcuts: Keyboard,
 };
 
-export const MODE_ICONS: Record<ToolModeId, LucideIcon> = {
+/** A mode without an icon shows its name. */
+export const MODE_ICONS: Partial<Record<ToolModeId, LucideIcon>> = {
   line: icons.LineIcon,
   rectangle: RectangleHorizontal,
   arc: icons.ArcIcon,

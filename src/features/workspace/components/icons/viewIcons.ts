@@ -1,4 +1,7 @@
-import { Box, Layers, Video, type LucideIcon } from 'lucide-react-native';
+import type { LucideIcon } from 'lucide-react-native';
+import Box from 'lucide-react-native/icons/box';
+import Layers from 'lucide-react-native/icons/layers';
+import Video from 'lucide-react-native/icons/video';
 import type { View } from '#features/model/domain';
 import { CeilingIcon, ElevationIcon, SectionIcon } from './buildingIcons';
 

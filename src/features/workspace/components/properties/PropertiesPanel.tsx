@@ -1,4 +1,5 @@
-import { PanelRightClose, PanelRightOpen } from 'lucide-react-native';
+import PanelRightClose from 'lucide-react-native/icons/panel-right-close';
+import PanelRightOpen from 'lucide-react-native/icons/panel-right-open';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AppText, IconButton, useKeyboardHeight } from '#shared/ui';

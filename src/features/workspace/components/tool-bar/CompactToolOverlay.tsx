@@ -1,4 +1,4 @@
-import { SlidersHorizontal } from 'lucide-react-native';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TypePicker } from '#features/families';

@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  CircleHelp,
-  Ellipsis,
-  PenLine,
-  PictureInPicture2,
-  Save,
-  Settings,
-  Share,
-} from 'lucide-react-native';
+import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import PictureInPicture2 from 'lucide-react-native/icons/picture-in-picture-2';
+import Save from 'lucide-react-native/icons/save';
+import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { useProjectSession } from '#features/projects';
 import { useSettings, useUpdateSettings } from '#features/settings';

@@ -1,5 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { ChevronLeft, ListTree, Redo2, Share, Undo2 } from 'lucide-react-native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ListTree from 'lucide-react-native/icons/list-tree';
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Share from 'lucide-react-native/icons/share';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SaveStatus } from '#features/projects';

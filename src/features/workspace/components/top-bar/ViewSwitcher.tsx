@@ -1,4 +1,4 @@
-import { ChevronDown } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { AppText, Icon, Menu, useIsCompactLayout } from '#shared/ui';

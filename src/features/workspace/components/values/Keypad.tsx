@@ -1,4 +1,5 @@
-import { ArrowRightToLine, Delete } from 'lucide-react-native';
+import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
+import Delete from 'lucide-react-native/icons/delete';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FloatingCard, useIsPhoneWidth, useUnitFormat } from '#shared/ui';

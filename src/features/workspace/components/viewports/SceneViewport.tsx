@@ -1,4 +1,5 @@
-import { Maximize2, X } from 'lucide-react-native';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
