@@ -38,7 +38,7 @@ interface DrawingCanvasProps extends PropsWithChildren {
   onUndo?: () => void;
   onRedo?: () => void;
   onStylusContact?: () => void;
-  onSecondaryClick?: (click: { point: Point2; windowPosition: Point2 }) => void;
+  onSecondaryClick?: (click: { point: Point2; mmPerPoint: number; windowPosition: Point2 }) => void;
 }
 
 /** Fills its parent. `children` are `CanvasAnchor` elements. */
@@ -84,7 +84,7 @@ export function DrawingCanvas(props: DrawingCanvasProps): React.JSX.Element {
     onStylusContact: props.onStylusContact,
     onSecondaryClick: ({ position, windowPosition }) => {
       const point = convertToViewPoint(position, viewport.get(), size);
-      props.onSecondaryClick?.({ point, windowPosition });
+      props.onSecondaryClick?.({ point, mmPerPoint: viewport.get().mmPerPoint, windowPosition });
     },
   });
 

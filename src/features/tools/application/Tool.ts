@@ -81,6 +81,8 @@ export interface ToolBehaviour {
   readonly start: ToolStarter;
   /** The first is the default. */
   readonly modes?: readonly ToolMode[];
+  /** False while `modes` do not apply to the view or the selection. */
+  hasModes?(host: ToolHost): boolean;
   /** True if the selection survives the activation of the tool. */
   readonly shouldKeepSelection?: boolean;
   createDraft?(model: ModelReader, levelId: Id, translate: Translate): Element;

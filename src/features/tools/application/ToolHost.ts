@@ -1,9 +1,10 @@
-import type { Editor } from '#features/editor/application';
+import type { Clipboard, Editor } from '#features/editor/application';
 import type { Category, Command, ElementOf, Id, RecordChange, View } from '#features/model/domain';
 import type { AppSettings } from '#features/settings/domain';
-import type { ViewContext } from '#features/views/domain';
+import type { RecordOutline, ViewContext } from '#features/views/domain';
 import type { TextContext } from '#shared/domain/display-list';
 import type { RuleError } from '#shared/domain/errors';
+import type { Point2 } from '#shared/domain/geometry';
 import type { UnitFormat } from '#shared/domain/units';
 import type { ToolId, ToolModeId } from '../domain';
 
@@ -13,6 +14,8 @@ export type WorkspaceRequest =
   | { readonly type: 'setViewStyle'; readonly style: View['style'] }
   /** The workspace asks, then runs `deleteRecords(ids)`. `hostedCount` is 0 for a view's marker. */
   | { readonly type: 'confirmDelete'; readonly ids: readonly Id[]; readonly hostedCount: number }
+  /** The workspace asks for the levels, then runs `copyToLevels`. */
+  | { readonly type: 'copyToLevels'; readonly ids: readonly Id[] }
   | { readonly type: 'openThreeDView' }
   | { readonly type: 'zoomToFit' }
   | { readonly type: 'save' }
@@ -33,6 +36,14 @@ export interface Commit<Value = unknown> {
   readonly recordChanges: readonly RecordChange[];
 }
 
+export interface ClipboardContent {
+  readonly clipboard: Clipboard;
+  /** The point in plan that the pointer positions. */
+  readonly basePoint: Point2;
+  /** Present if the records were copied in a plan. */
+  readonly outlines?: readonly RecordOutline[];
+}
+
 /** What the session offers to a tool or an action. A tool restarts when the view changes. */
 export interface ToolHost {
   readonly editor: Editor;
@@ -42,6 +53,8 @@ export interface ToolHost {
   getDraft<C extends Category>(category: C): ElementOf<C>;
   /** Returns undefined after reporting a refusal. `replacedCommit` is reverted first. */
   commitCommand<Value>(command: Command<Value>, replacedCommit?: Commit): Commit<Value> | undefined;
+  getClipboard(): ClipboardContent | undefined;
+  setClipboard(content: ClipboardContent): void;
   reportRefusal(error: RuleError): void;
   sendRequest(request: WorkspaceRequest): void;
   /** With `templateId`, the tool's draft takes the type and options of that element. */

@@ -1,6 +1,7 @@
 import type { View } from '#features/model/domain';
+import { MODIFY_ENTRIES } from './modify/modifyEntries';
+import { SELECT_TOOL } from './select/selectTool';
 import type { ToolEntry, ToolTableEntry } from './Tool';
-import { deleteSelection } from './tools/deleteSelection';
 import { ELEVATION_TOOL } from './tools/elevationTool';
 import { createSlabTool, ROOM_TOOL } from './tools/enclosureTools';
 import { createHostedTool } from './tools/hosted/createHostedTool';
@@ -13,7 +14,11 @@ import {
   SECTION_TOOL,
 } from './tools/lineTools';
 import { MEASURE_TOOL } from './tools/measureTool';
-import { SELECT_TOOL } from './tools/selectTool';
+import {
+  hideSelectedCategories,
+  hideSelection,
+  showHiddenElements,
+} from './tools/visibilityActions';
 import { WALL_TOOL } from './tools/wallTool';
 import {
   ALL_VIEWS,
@@ -51,21 +56,28 @@ export const TOOL_TABLE: readonly ToolTableEntry[] = [
     { id: 'propertyLine', viewKinds: ['plan'], tool: PROPERTY_LINE_TOOL },
   ]),
   ...defineGroup('annotate', [{ id: 'measure', viewKinds: DRAWING_VIEWS, tool: MEASURE_TOOL }]),
-  ...defineGroup('modify', [
-    {
-      id: 'delete',
-      shortcut: 'DE',
-      viewKinds: ALL_VIEWS,
-      isSelectionRequired: true,
-      run: deleteSelection,
-    },
-  ]),
+  ...MODIFY_ENTRIES,
   ...defineGroup('view', [
     { id: 'section', shortcut: 'VS', viewKinds: PLAN_VIEWS, tool: SECTION_TOOL },
     { id: 'elevation', shortcut: 'VE', viewKinds: PLAN_VIEWS, tool: ELEVATION_TOOL },
     defineRequest('threeDView', '3D', { type: 'openThreeDView' }),
     defineRequest('zoomToFit', 'ZF', { type: 'zoomToFit' }),
     defineRequest('viewSettings', 'VG', { type: 'showViewSettings' }),
+    {
+      id: 'hideElements',
+      shortcut: 'EH',
+      viewKinds: ALL_VIEWS,
+      isSelectionRequired: true,
+      run: hideSelection,
+    },
+    {
+      id: 'hideCategories',
+      shortcut: 'VH',
+      viewKinds: ALL_VIEWS,
+      isSelectionRequired: true,
+      run: hideSelectedCategories,
+    },
+    { id: 'showHidden', shortcut: 'EU', viewKinds: ALL_VIEWS, run: showHiddenElements },
     defineRequest('hiddenLineStyle', 'HL', { type: 'setViewStyle', style: 'hidden' }),
     defineRequest('shadedStyle', 'SD', { type: 'setViewStyle', style: 'shaded' }),
     defineRequest('shortcuts', 'KS', { type: 'showShortcuts' }),

@@ -4,6 +4,8 @@ import type { PointerInput, PointerKind } from '#features/canvas/domain';
 const SCREEN_TOLERANCES = {
   /** A record within this distance is picked. */
   pick: { stylus: 8, mouse: 5, finger: 16 },
+  /** A handle, or a line that a modify tool asks for, within this distance is taken. */
+  handle: { stylus: 14, mouse: 11, finger: 22 },
   /** A point or line within this distance attracts the pointer. */
   snap: { stylus: 11, mouse: 9, finger: 18 },
   /** A contact that moves farther than this is a drag, not a tap. */
@@ -22,7 +24,7 @@ export function getToleranceMm(
 }
 
 /** A length step is at least this many screen points long. */
-export const MINIMUM_LENGTH_STEP = 4;
+export const MINIMUM_LENGTH_STEP = 3;
 
 /** How far from the pointer a snap looks. The limit in mm bounds its work in a zoomed-out view. */
 const SEARCH_RADII = {

@@ -1,5 +1,5 @@
 import { createRuleErrorFactory } from '#shared/domain/errors';
 
 export const createToolError = createRuleErrorFactory<
-  'lengthIsZero' | 'nameNotFound' | 'radiusTooSmall' | 'sketchNotClosed'
+  'factorNotPositive' | 'lengthIsZero' | 'nameNotFound' | 'radiusTooSmall' | 'sketchNotClosed'
 >('tools');

@@ -18,18 +18,54 @@ export type ToolId =
   | 'referencePlane'
   | 'propertyLine'
   | 'measure'
+  | 'move'
+  | 'copy'
+  | 'rotate'
+  | 'mirror'
+  | 'mirrorDrawn'
+  | 'array'
+  | 'scale'
+  | 'align'
+  | 'trim'
+  | 'split'
+  | 'offset'
+  | 'paste'
   | 'section'
   | 'elevation';
 
 /** An action runs at once. */
 export type ActionId =
   | 'delete'
+  | 'pin'
+  | 'unpin'
+  | 'createSimilar'
+  | 'copyToClipboard'
+  | 'copyToLevels'
+  | 'selectAll'
   | 'threeDView'
   | 'zoomToFit'
   | 'viewSettings'
+  | 'hideElements'
+  | 'hideCategories'
+  | 'showHidden'
   | 'hiddenLineStyle'
   | 'shadedStyle'
   | 'shortcuts';
 
 /** The label of each is `tools:modes.<id>`. */
-export type ToolModeId = 'line' | 'rectangle' | 'arc' | 'freehand' | 'enclosure';
+export type ToolModeId =
+  | 'line'
+  | 'rectangle'
+  | 'arc'
+  | 'freehand'
+  | 'enclosure'
+  | 'replaceSelection'
+  | 'toggleSelection'
+  | 'withCopy'
+  | 'withoutCopy'
+  | 'linear'
+  | 'radial'
+  | 'corner'
+  | 'boundary'
+  | 'levelOnly'
+  | 'levelWithElements';

@@ -2,7 +2,19 @@ import { KEY_BINDINGS, TOOL_TABLE, type KeyBinding } from '#features/tools/appli
 import { TOOL_GROUPS } from '#features/tools/domain';
 import type { Translate } from '#shared/domain/display-list';
 
-const GESTURES = ['navigate', 'undo', 'redo', 'wheel', 'mousePan', 'menu'];
+const GESTURES = [
+  'navigate',
+  'undo',
+  'redo',
+  'cycle',
+  'window',
+  'crossing',
+  'marker',
+  'lengthEnd',
+  'wheel',
+  'mousePan',
+  'menu',
+];
 
 interface HelpRow {
   readonly label: string;

@@ -9,8 +9,9 @@ export const LAYOUT_MODES = ['drawing', 'split', 'scene'] as const;
 export type LayoutMode = (typeof LAYOUT_MODES)[number];
 
 export type WorkspaceDialog =
-  | { readonly type: 'datums' | 'export' | 'properties' | 'shortcuts' }
+  | { readonly type: 'datums' | 'export' | 'properties' | 'selectionFilter' | 'shortcuts' }
   | { readonly type: 'confirmDelete'; readonly ids: readonly Id[]; readonly hostedCount: number }
+  | { readonly type: 'copyToLevels'; readonly ids: readonly Id[] }
   | { readonly type: 'renameView'; readonly viewId: Id }
   | { readonly type: 'selectionMenu'; readonly position: Point2 };
 

@@ -30,6 +30,7 @@ export function handleWorkspaceRequest(request: WorkspaceRequest, context: Reque
       void context.session.save();
       break;
     case 'confirmDelete':
+    case 'copyToLevels':
       store.setState({ dialog: request });
       break;
     case 'showShortcuts':

@@ -1,11 +1,18 @@
-import type { PaletteItem } from './useToolPalette';
-import { useToolPalette } from './useToolPalette';
+import { useApplicableActionIds } from './useApplicableActionIds';
+import { useToolPalette, type PaletteItem } from './useToolPalette';
 
-/** In descending order of use. */
-const SELECTION_ACTION_IDS: readonly PaletteItem['id'][] = ['delete'];
+const VIEW_ACTION_IDS: readonly PaletteItem['id'][] = [
+  'paste',
+  'selectAll',
+  'showHidden',
+  'zoomToFit',
+];
 
-/** Returns the tools and actions that apply to the selection in the open drawing. */
+/** Returns what applies to the selection in the open drawing, or else to the drawing itself. */
 export function useSelectionActions(): PaletteItem[] {
   const { items } = useToolPalette();
-  return SELECTION_ACTION_IDS.flatMap(id => items.filter(item => item.id === id));
+  const applicableIds = useApplicableActionIds();
+  return (applicableIds.length > 0 ? applicableIds : VIEW_ACTION_IDS).flatMap(id =>
+    items.filter(item => item.id === id && !item.isDisabled),
+  );
 }

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { listToolEntries, type ToolTableEntry } from '#features/tools/application';
 import { TOOL_GROUPS, type ToolGroup } from '#features/tools/domain';
 import type { Choice } from '#shared/ui';
-import { useSelectedIds, useToolState, useWorkspace, useWorkspaceState } from './WorkspaceContext';
+import { useApplicableActionIds } from './useApplicableActionIds';
+import { useHiddenCount } from './useHiddenCount';
+import { useToolState, useWorkspace, useWorkspaceState } from './WorkspaceContext';
 
 export interface PaletteItem {
   readonly id: ToolTableEntry['id'];
@@ -31,7 +33,17 @@ export function useToolPalette(): ToolPaletteViewModel {
   );
   const activeGroup = useWorkspaceState(state => state.toolGroup);
   const activeToolId = useToolState(state => state.toolId);
-  const hasSelection = useSelectedIds().length > 0;
+  const canPaste = useToolState(state => state.canPaste);
+  const applicableIds = useApplicableActionIds();
+  const hiddenCount = useHiddenCount();
+
+  function isEntryDisabled(entry: ToolTableEntry): boolean {
+    return (
+      (entry.id === 'paste' && !canPaste) ||
+      (entry.id === 'showHidden' && hiddenCount === 0) ||
+      ('run' in entry && entry.isSelectionRequired === true && !applicableIds.includes(entry.id))
+    );
+  }
 
   function activateEntry(entry: ToolTableEntry): void {
     const needsDrawing = 'tool' in entry && entry.id !== 'select';
@@ -46,7 +58,7 @@ export function useToolPalette(): ToolPaletteViewModel {
     group: entry.group,
     label: t(entry.labelKey),
     isActive: entry.id === activeToolId,
-    isDisabled: 'run' in entry && entry.isSelectionRequired === true && !hasSelection,
+    isDisabled: isEntryDisabled(entry),
     activate: () => activateEntry(entry),
   }));
 

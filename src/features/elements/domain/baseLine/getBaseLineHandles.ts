@@ -1,6 +1,22 @@
 import type { Handle } from '#features/model/domain';
-import { calculateBulge, getCurveMidpoint } from '#shared/domain/geometry';
+import {
+  calculateBulge,
+  findArc,
+  getCurveMidpoint,
+  interpolate2,
+  type Curve,
+  type Point2,
+} from '#shared/domain/geometry';
 import { getBaseLineCurve, setBaseLineCurve, type BaseLineRecord } from './baseLineCurve';
+
+/** The middle of a straight line is where it is dragged sideways, so the handle that bends it is here. */
+const BULGE_HANDLE_RATIO = 0.25;
+
+export function getBulgeHandlePoint(curve: Curve): Point2 {
+  return findArc(curve)
+    ? getCurveMidpoint(curve)
+    : interpolate2(curve.start, curve.end, BULGE_HANDLE_RATIO);
+}
 
 /** Returns the handles `start`, `end` and `bulge`, at elevation `z`. */
 export function getBaseLineHandles<Target extends BaseLineRecord>(
@@ -24,7 +40,7 @@ export function getBaseLineHandles<Target extends BaseLineRecord>(
     {
       key: 'bulge',
       kind: 'bulge',
-      position: { ...getCurveMidpoint(curve), z },
+      position: { ...getBulgeHandlePoint(curve), z },
       moveTo: (draft, position) =>
         setBaseLineCurve(draft, {
           ...curve,

@@ -7,17 +7,14 @@ import {
   getDirection2,
   getLeftNormal,
   getLoopCurves,
-  interpolate2,
   intersectExtendedCurves,
   offsetCurve,
   projectOntoCurve,
 } from '#shared/domain/geometry';
 import type { Curve, Point2 } from '#shared/domain/geometry';
+import { getBulgeHandlePoint } from '../baseLine';
 
 type SketchRecord = Pick<Floor, 'boundary'>;
-
-/** The middle of a straight edge has the handle that moves it, so the one that bends it is here. */
-const BULGE_HANDLE_RATIO = 0.25;
 
 /** Returns handles that move each vertex and each straight edge, and that bend each edge. */
 export function getSketchHandles<Target extends SketchRecord>(
@@ -43,7 +40,7 @@ export function getSketchHandles<Target extends SketchRecord>(
       const bulgeHandle: Handle<Target> = {
         key: `bulge:${loopIndex}:${index}`,
         kind: 'bulge',
-        position: { ...(isArc ? midpoint : interpolate2(start, end, BULGE_HANDLE_RATIO)), z },
+        position: { ...getBulgeHandlePoint(curve), z },
         moveTo: (draft, position) => {
           draft.boundary[loopIndex][index].bulge = calculateBulge(start, position, end);
         },

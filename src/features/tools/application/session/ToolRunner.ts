@@ -12,7 +12,7 @@ import { RuleError } from '#shared/domain/errors';
 import type { ActionId, ToolId, ToolModeId } from '../../domain';
 import { getWorkLevelId } from '../getWorkLevelId';
 import type { RunningTool, ToolEntry, ToolEvent, ToolMode, ToolPresentation } from '../Tool';
-import type { Commit, ToolEnvironment, ToolHost } from '../ToolHost';
+import type { ClipboardContent, Commit, ToolEnvironment, ToolHost } from '../ToolHost';
 import { listToolEntries, SELECT_ENTRY } from '../toolTable';
 import { runCommit } from './commits';
 import { ContactTracker } from './ContactTracker';
@@ -25,6 +25,7 @@ export class ToolRunner {
   view?: ViewContext;
   activeEntry: ToolEntry = SELECT_ENTRY;
   draft: Element | null = null;
+  clipboard?: ClipboardContent;
   private viewId?: Id;
   private modeId?: ToolModeId;
   private runningTool?: RunningTool;
@@ -37,8 +38,13 @@ export class ToolRunner {
     this.drafts = new ToolDrafts(options.editor.model);
   }
 
+  listModes(): readonly ToolMode[] {
+    const { modes = [], hasModes } = this.activeEntry.tool;
+    return this.view && hasModes?.(this.createHost(this.view)) === false ? [] : modes;
+  }
+
   getMode(): ToolMode | undefined {
-    const { modes = [] } = this.activeEntry.tool;
+    const modes = this.listModes();
     return modes.find(mode => mode.id === this.modeId) ?? modes[0];
   }
 
@@ -194,6 +200,10 @@ export class ToolRunner {
       getModeId: () => this.getMode()?.id ?? null,
       getDraft: category => this.getDraft(category),
       commitCommand: (command, replacedCommit) => this.commitCommand(command, replacedCommit),
+      getClipboard: () => this.clipboard,
+      setClipboard: content => {
+        this.clipboard = content;
+      },
       reportRefusal: this.options.onRefusal,
       sendRequest: this.options.onRequest,
       activateTool: (toolId, templateId) => this.activateTool(toolId, templateId),

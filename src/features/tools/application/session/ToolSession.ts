@@ -19,6 +19,7 @@ export interface ToolState {
   /** These cover both the tool's uncommitted input and the document's history. */
   readonly canUndo: boolean;
   readonly canRedo: boolean;
+  readonly canPaste: boolean;
   /** The element that the tool will create. It is not in the model. */
   readonly draft: Element | null;
   /** In view coordinates, with stroke widths, dashes and text sizes in screen points. */

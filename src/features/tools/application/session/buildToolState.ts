@@ -20,18 +20,22 @@ export function buildToolState(
   const presentation = runner.getPresentation();
   const { overlay = [], values = [] } = presentation;
   const { mmPerPoint } = runner.environment;
-  const { id, tool } = runner.activeEntry;
+  const { id } = runner.activeEntry;
   const dimensionLines = values.flatMap(({ dimension }) =>
     dimension ? drawDimension(dimension, mmPerPoint) : [],
   );
   return {
     toolId: id,
-    modeIds: reuseIfEqual(tool.modes?.map(mode => mode.id) ?? [], previous?.modeIds),
+    modeIds: reuseIfEqual(
+      runner.listModes().map(mode => mode.id),
+      previous?.modeIds,
+    ),
     modeId: runner.getMode()?.id ?? null,
     promptKey: presentation.promptKey,
     canFinish: presentation.canFinish ?? false,
     canUndo: presentation.canUndo || editorState.canUndo,
     canRedo: presentation.canRedo || editorState.canRedo,
+    canPaste: runner.clipboard !== undefined,
     draft: runner.draft,
     overlay: selectionHighlight.concat(dimensionLines, overlay),
     values: reuseIfEqual(separateLabels(values, mmPerPoint), previous?.values),

@@ -38,6 +38,24 @@ export const KEY_BINDINGS: readonly KeyBinding[] = [
     run: session => session.redo(),
   },
   {
+    labelKey: 'tools:names.copyToClipboard',
+    key: 'C',
+    hasCommandModifier: true,
+    run: session => session.activateTool('copyToClipboard'),
+  },
+  {
+    labelKey: 'tools:names.paste',
+    key: 'V',
+    hasCommandModifier: true,
+    run: session => session.activateTool('paste'),
+  },
+  {
+    labelKey: 'tools:names.selectAll',
+    key: 'A',
+    hasCommandModifier: true,
+    run: session => session.activateTool('selectAll'),
+  },
+  {
     labelKey: 'common:actions.save',
     key: 'S',
     hasCommandModifier: true,

@@ -1,6 +1,6 @@
 import type { SnapKind } from '#features/settings/domain';
 import type { SnapCandidate } from '#features/views/domain';
-import type { Bounds2, Curve, Point2 } from '#shared/domain/geometry';
+import type { Bounds2, Curve, Point2, Vector2 } from '#shared/domain/geometry';
 
 /** The label of each is `tools:snaps.<name>`. */
 export type SnapName = SnapKind | 'rightAngle' | 'origin';
@@ -29,6 +29,8 @@ export type SnapLine = Pick<SnapCandidate, 'kind' | 'curve'> & Partial<SnapCandi
 export interface SnapOptions {
   /** The previous point, from which lengths and angles are measured. */
   readonly anchor?: Point2;
+  /** The unit direction of the line through `anchor` that the point is restricted to. */
+  readonly axis?: Vector2;
   /** True if the point is the corner of a rectangle opposite `anchor`. */
   readonly isOppositeCorner?: boolean;
   /** True for walls, which join at the ends of base lines rather than at the corners of faces. */

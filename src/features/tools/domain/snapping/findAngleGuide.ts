@@ -41,7 +41,10 @@ const OBLIQUE_STEP: AngleStep = {
  * count from the view's axes and from the lines through the anchor, for rotated buildings.
  */
 export function findAngleGuide(query: SnapQuery): SnapGuide | undefined {
-  const { anchor, point } = query;
+  const { anchor, axis, point } = query;
+  if (anchor && axis) {
+    return { name: 'rightAngle', curve: { start: anchor, end: add2(anchor, axis) } };
+  }
   if (!anchor || query.isOppositeCorner || !query.enabledKinds.includes('angleStep')) {
     return undefined;
   }

@@ -7,8 +7,10 @@ import { NameDialog } from '#shared/ui';
 import { getActiveViewId } from '../../application';
 import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
 import { PropertiesDialog } from '../properties/PropertiesDialog';
+import { CopyToLevelsDialog } from './CopyToLevelsDialog';
 import { DeleteDialog } from './DeleteDialog';
 import { HelpDialog } from './HelpDialog';
+import { SelectionFilterDialog } from './SelectionFilterDialog';
 import { SelectionMenu } from './SelectionMenu';
 
 export function WorkspaceDialogs(): React.JSX.Element | null {
@@ -26,12 +28,16 @@ export function WorkspaceDialogs(): React.JSX.Element | null {
       return (
         <DeleteDialog ids={dialog.ids} hostedCount={dialog.hostedCount} onClose={closeDialog} />
       );
+    case 'copyToLevels':
+      return <CopyToLevelsDialog ids={dialog.ids} onClose={closeDialog} />;
     case 'datums':
       return <DatumEditorDialog editor={editor} onClose={closeDialog} />;
     case 'export':
       return <ExportDialog editor={editor} viewId={viewId} onClose={closeDialog} />;
     case 'properties':
       return <PropertiesDialog onClose={closeDialog} />;
+    case 'selectionFilter':
+      return <SelectionFilterDialog onClose={closeDialog} />;
     case 'selectionMenu':
       return <SelectionMenu position={dialog.position} onClose={closeDialog} />;
     case 'shortcuts':

@@ -1,11 +1,11 @@
-import { Check } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button, SegmentedControl, useIsPhoneWidth } from '#shared/ui';
 import { useToolState, useWorkspace } from '../../hooks/WorkspaceContext';
 import { MODE_ICONS } from '../icons/toolIcons';
 
-export function ToolModeControl(): React.JSX.Element | null {
+function ToolModeControl(): React.JSX.Element | null {
   const { t } = useTranslation('workspace');
   const { tools } = useWorkspace();
   const modeIds = useToolState(state => state.modeIds);

@@ -4,6 +4,7 @@ import { DrawingCanvas, useTextContext } from '#features/canvas';
 import type { PointerInput } from '#features/canvas/domain';
 import { useViewDrawing } from '#features/drawing';
 import { useSettings } from '#features/settings';
+import { getToleranceMm } from '#features/tools/domain';
 import type { Point2 } from '#shared/domain/geometry';
 import { useIsCompactLayout } from '#shared/ui';
 import { useStylusDetection } from '../../hooks/useStylusDetection';
@@ -39,15 +40,21 @@ export function DrawingViewport(): React.JSX.Element {
 
   function openSelectionMenu({
     point,
+    mmPerPoint,
     windowPosition,
   }: {
     point: Point2;
+    mmPerPoint: number;
     windowPosition: Point2;
   }): void {
     tools.activateTool('select');
-    const [pickedId] = context.pickRecords(point, 0);
-    if (pickedId && !editor.store.getState().selectedIds.includes(pickedId)) {
-      editor.setSelection([pickedId]);
+    const pickedIds = context.pickRecords(
+      point,
+      getToleranceMm('pick', { kind: 'mouse', mmPerPoint }),
+    );
+    const { selectedIds } = editor.store.getState();
+    if (pickedIds.length > 0 && !selectedIds.includes(pickedIds[0])) {
+      editor.setSelection(pickedIds.slice(0, 1));
     }
     store.setState({ dialog: { type: 'selectionMenu', position: windowPosition } });
   }

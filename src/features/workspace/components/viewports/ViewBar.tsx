@@ -1,4 +1,7 @@
-import { ChevronDown, Magnet, Scan, SlidersHorizontal } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Magnet from 'lucide-react-native/icons/magnet';
+import Scan from 'lucide-react-native/icons/scan';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useCommandRunner } from '#features/editor';
@@ -9,6 +12,7 @@ import { AppText, FloatingCard, Icon, IconButton, Menu } from '#shared/ui';
 import { getActiveViewId } from '../../application';
 import { listParameterRows, translateChoices, type ParameterRow } from '../../domain';
 import { useLiveModel, useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
+import { HiddenElementsButton } from './HiddenElementsButton';
 
 const PARAMETER_KEYS = ['scale', 'detailLevel', 'style', 'projection'];
 
@@ -52,6 +56,7 @@ export function ViewButtons(): React.JSX.Element {
   const updateSettings = useUpdateSettings();
   return (
     <>
+      <HiddenElementsButton />
       <IconButton
         label={t('settings:snapping')}
         icon={Magnet}

@@ -51,7 +51,7 @@ function createArray(
   getTransform: (index: number) => ModelTransform,
 ): Command<Id[]> {
   return transaction => {
-    validateCount(count);
+    validateArrayCount(count);
     const { entries } = copyToClipboard(transaction, ids);
     // The transaction checks this limit too, but only after every copy is written.
     validateElementCount(entries.length * count);
@@ -61,7 +61,7 @@ function createArray(
   };
 }
 
-function validateCount(count: number): void {
+export function validateArrayCount(count: number): void {
   if (!Number.isInteger(count) || count < MINIMUM_ARRAY_COUNT || count > MAXIMUM_ARRAY_COUNT) {
     throw createModifyError(
       'arrayCountOutOfRange',

@@ -19,7 +19,7 @@ export interface FigureTool {
   placeFigure(figure: Figure): PlacedFigure | undefined;
   /** The default draws the curves. */
   drawPreview?(curves: readonly Curve[]): Primitive[];
-  createPreviewCommand?(curves: readonly Curve[]): Command<unknown>;
+  createPreviewCommand?(curves: readonly Curve[]): Command<unknown> | undefined;
 }
 
 export interface FigureCursor {

@@ -1,0 +1,94 @@
+import { transformRecords } from '#features/editor/application';
+import { getWallLayout } from '#features/elements/domain';
+import type { Grid, Id, ReferencePlane, Wall } from '#features/model/domain';
+import {
+  createTranslation,
+  getCurvePoint,
+  getCurveTangent,
+  getLeftNormal,
+  projectOntoCurve,
+  clamp,
+  scale2,
+} from '#shared/domain/geometry';
+import {
+  createLineBand,
+  findParallelNeighbour,
+  listDatumBands,
+  listWallBands,
+  measureDimension,
+} from '../../../domain';
+import type {
+  Band,
+  DimensionContext,
+  ParallelNeighbour,
+  TemporaryDimension,
+  WallSide,
+} from '../../../domain';
+
+const SIDES: readonly WallSide[] = [1, -1];
+
+/** The first half of a wall has its bulge handle, and its middle has its length. */
+const WALL_DIMENSION_RATIO = 0.8;
+
+/** Returns the clear distance to the next parallel wall on each side, or else to the next datum. */
+export function listWallNeighbourDimensions(
+  { model }: DimensionContext,
+  wall: Wall,
+): TemporaryDimension[] {
+  if (wall.bulge) {
+    return [];
+  }
+  const layout = getWallLayout(wall, model);
+  const middleElevation = (layout.baseElevation + layout.topElevation) / 2;
+  const walls = listWallBands(model, layout.curve, layout.baseElevation + 1, middleElevation);
+  return SIDES.flatMap(
+    side =>
+      findParallelNeighbour(layout, walls, side) ??
+      findParallelNeighbour(layout, listDatumBands(model), side) ??
+      [],
+  ).map(neighbour => {
+    const distanceAlong =
+      neighbour.start + WALL_DIMENSION_RATIO * (neighbour.end - neighbour.start);
+    return createNeighbourDimension(wall.id, layout, neighbour, distanceAlong);
+  });
+}
+
+/** A datum is often longer than the screen, so its dimensions are at the focus point. */
+export function listDatumNeighbourDimensions(
+  { model, focusPoint }: DimensionContext,
+  datum: Grid | ReferencePlane,
+): TemporaryDimension[] {
+  const band = createLineBand(datum);
+  const { distanceAlong } = projectOntoCurve(band.curve, focusPoint);
+  return SIDES.flatMap(side => findParallelNeighbour(band, listDatumBands(model), side) ?? []).map(
+    neighbour =>
+      createNeighbourDimension(
+        datum.id,
+        band,
+        neighbour,
+        clamp(distanceAlong, neighbour.start, neighbour.end),
+      ),
+  );
+}
+
+function createNeighbourDimension(
+  id: Id,
+  { curve, leftOffset, rightOffset }: Band,
+  { side, clearDistance }: ParallelNeighbour,
+  distanceAlong: number,
+): TemporaryDimension {
+  const faceOffset = side === 1 ? leftOffset : rightOffset;
+  const start = getCurvePoint(curve, distanceAlong, faceOffset);
+  const end = getCurvePoint(curve, distanceAlong, faceOffset + side * clearDistance);
+  const normal = getLeftNormal(getCurveTangent(curve, 0));
+  return {
+    ...measureDimension({ start, end }, 0),
+    key: side === 1 ? 'leftDistance' : 'rightDistance',
+    labelKey: 'tools:values.clearDistance',
+    applyValue: distance =>
+      transformRecords([id], {
+        plan: createTranslation(scale2(normal, side * (clearDistance - distance))),
+        offsetZ: 0,
+      }),
+  };
+}

@@ -1,0 +1,73 @@
+import { moveHandle } from '#features/editor/application';
+import type { Id } from '#features/model/domain';
+import { isSamePoint2, type Point2 } from '#shared/domain/geometry';
+import {
+  cycleIds,
+  findClosestHandle,
+  getToleranceMm,
+  toggleIds,
+  type ViewHandle,
+} from '../../domain';
+import type { ToolPointer } from '../Tool';
+import type { ToolHost } from '../ToolHost';
+import { findMarkerHeadId, pickAtContact } from './picking';
+import { presentSelection } from './presentSelection';
+import { findSubjectId, getSelectedIds, listViewHandles } from './selectionQueries';
+
+/** `previousPoint` is where the contact before this one was. */
+export function handleSelectionTap(
+  host: ToolHost,
+  pointer: ToolPointer,
+  previousPoint: Point2 | undefined,
+): void {
+  const { editor } = host;
+  const selectedIds = getSelectedIds(host);
+  const candidateIds = pickAtContact(host, pointer);
+  if (host.getModeId() === 'toggleSelection') {
+    editor.setSelection(toggleIds(selectedIds, candidateIds.slice(0, 1)));
+    return;
+  }
+  if (pressControl(host, pointer)) {
+    return;
+  }
+  const viewId = findMarkerHeadId(host, pointer.downPoint);
+  if (viewId) {
+    editor.setSelection([]);
+    host.sendRequest({ type: 'openView', viewId });
+    return;
+  }
+  const isRepeated =
+    previousPoint &&
+    isSamePoint2(previousPoint, pointer.downPoint, getToleranceMm('drag', pointer));
+  editor.setSelection(
+    isRepeated ? cycleIds(selectedIds, candidateIds) : pickFirst(host, pointer, candidateIds),
+  );
+}
+
+/** A handle often lies on a neighbour, as at the corner of two walls. It keeps its record selected. */
+function pickFirst(
+  host: ToolHost,
+  pointer: ToolPointer,
+  candidateIds: readonly Id[],
+): readonly Id[] {
+  return findTappedHandle(host, pointer) ? getSelectedIds(host) : candidateIds.slice(0, 1);
+}
+
+/** Returns true if the tap is on a flip handle, which it flips, or on an end arrow. */
+function pressControl(host: ToolHost, pointer: ToolPointer): boolean {
+  const handle = findTappedHandle(host, pointer);
+  if (handle?.kind === 'flip') {
+    const [id] = getSelectedIds(host);
+    const { key: handleKey, position } = handle;
+    host.commitCommand(moveHandle({ id, handleKey, position, viewFrame: host.view.getFrame() }));
+    return true;
+  }
+  return presentSelection(host, pointer.downPoint)
+    .dimensions.flatMap(dimension => dimension.endArrows ?? [])
+    .some(({ point }) => isSamePoint2(point, pointer.downPoint, getToleranceMm('handle', pointer)));
+}
+
+function findTappedHandle(host: ToolHost, pointer: ToolPointer): ViewHandle | undefined {
+  const handles = listViewHandles(host, findSubjectId(host));
+  return findClosestHandle(handles, pointer.downPoint, getToleranceMm('handle', pointer));
+}

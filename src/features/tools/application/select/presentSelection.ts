@@ -1,0 +1,60 @@
+import type { Primitive } from '#shared/domain/display-list';
+import { getCurveMidpoint, isPlanFrame, type Point2 } from '#shared/domain/geometry';
+import {
+  drawArrowhead,
+  drawBadge,
+  drawHandle,
+  findOutlineCentre,
+  isEntryPinned,
+  moveLabelOffHandles,
+} from '../../domain';
+import type { DimensionContext, TemporaryDimension } from '../../domain';
+import type { ToolHost } from '../ToolHost';
+import { listTemporaryDimensions } from './dimensions/listTemporaryDimensions';
+import {
+  findRecordCurve,
+  findSubjectId,
+  listSelectedEntries,
+  listViewHandles,
+} from './selectionQueries';
+
+export function createDimensionContext(host: ToolHost, focusPoint: Point2): DimensionContext {
+  const { mmPerPoint } = host.getEnvironment();
+  return { model: host.editor.model, frame: host.view.getFrame(), mmPerPoint, focusPoint };
+}
+
+/** Returns the handles, pins and temporary dimensions of the selection. */
+export function presentSelection(
+  host: ToolHost,
+  focusPoint: Point2 | undefined,
+): { overlay: Primitive[]; dimensions: TemporaryDimension[] } {
+  const { mmPerPoint } = host.getEnvironment();
+  const subjectId = findSubjectId(host);
+  const handles = listViewHandles(host, subjectId);
+  const handlePoints = handles.map(handle => handle.point);
+  const context = createDimensionContext(host, focusPoint ?? handlePoints[0] ?? { x: 0, y: 0 });
+  const dimensions = subjectId ? listTemporaryDimensions(context, subjectId) : [];
+  const arrows = dimensions.flatMap(dimension => dimension.endArrows ?? []);
+  return {
+    overlay: [
+      ...arrows.map(({ point, axis, isMoving }) =>
+        drawArrowhead(point, axis, isMoving, mmPerPoint),
+      ),
+      ...handles.flatMap(handle => drawHandle(handle, mmPerPoint)),
+      ...listPinPoints(host).flatMap(point => drawBadge('pin', point, mmPerPoint)),
+    ],
+    dimensions: dimensions.map(dimension =>
+      moveLabelOffHandles(dimension, handlePoints, mmPerPoint),
+    ),
+  };
+}
+
+function listPinPoints(host: ToolHost): Point2[] {
+  return listSelectedEntries(host)
+    .filter(isEntryPinned)
+    .flatMap(({ record: { id } }) => {
+      const centre = findOutlineCentre([host.view.getRecordOutline(id)]);
+      const curve = isPlanFrame(host.view.getFrame()) ? findRecordCurve(host, id) : undefined;
+      return centre && curve ? getCurveMidpoint(curve) : (centre ?? []);
+    });
+}

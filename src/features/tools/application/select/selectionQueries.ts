@@ -1,0 +1,45 @@
+import { findDefinition, type Id, type RecordEntry } from '#features/model/domain';
+import type { Curve } from '#shared/domain/geometry';
+import { isEntryPinned, listEditableEntries, projectHandles, type ViewHandle } from '../../domain';
+import type { ToolHost } from '../ToolHost';
+
+export function getSelectedIds({ editor }: ToolHost): readonly Id[] {
+  return editor.store.getState().selectedIds;
+}
+
+/** Returns the selected records that the modify commands apply to. */
+export function listSelectedEntries(host: ToolHost): RecordEntry[] {
+  return listEditableEntries(host.editor.model, getSelectedIds(host), host.view.getView().id);
+}
+
+export function listEditableIds(host: ToolHost): Id[] {
+  return listSelectedEntries(host).map(entry => entry.record.id);
+}
+
+/** Returns the record that has handles and dimensions: the only selected one, if the view shows it. */
+export function findSubjectId(host: ToolHost): Id | undefined {
+  const ids = getSelectedIds(host);
+  if (ids.length !== 1) {
+    return undefined;
+  }
+  const { regions, polylines } = host.view.getRecordOutline(ids[0]);
+  return regions.length + polylines.length > 0 ? ids[0] : undefined;
+}
+
+/** A pinned record has none. */
+export function listViewHandles(host: ToolHost, id: Id | undefined): ViewHandle[] {
+  const { model, definitions } = host.editor;
+  const entry = id && model.locateRecord(id);
+  if (!entry || isEntryPinned(entry)) {
+    return [];
+  }
+  const frame = host.view.getFrame();
+  const handles = findDefinition(definitions, entry)?.getHandles?.(entry.record, model, frame);
+  return projectHandles(handles ?? [], frame, host.getEnvironment().mmPerPoint);
+}
+
+/** Returns the line or arc in plan of a record that has one. */
+export function findRecordCurve({ editor }: ToolHost, id: Id): Curve | undefined {
+  const entry = editor.model.locateRecord(id);
+  return entry && findDefinition(editor.definitions, entry)?.getCurve?.(entry.record);
+}

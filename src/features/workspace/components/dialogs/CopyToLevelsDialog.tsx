@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCommandRunner } from '#features/editor';
+import { copyToLevels } from '#features/editor/application';
+import { listLevels, type Id } from '#features/model/domain';
+import { toggleIds } from '#features/tools/domain';
+import { formatLength } from '#shared/domain/units';
+import { AppText, Button, Dialog, SwitchRow, useUnitFormat } from '#shared/ui';
+import { useWorkspace } from '../../hooks/WorkspaceContext';
+
+interface CopyToLevelsDialogProps {
+  ids: readonly Id[];
+  onClose: () => void;
+}
+
+export function CopyToLevelsDialog({ ids, onClose }: CopyToLevelsDialogProps): React.JSX.Element {
+  const { t } = useTranslation('workspace');
+  const { editor } = useWorkspace();
+  const { commitField } = useCommandRunner(editor);
+  const format = useUnitFormat();
+  const [levelIds, setLevelIds] = useState<readonly Id[]>([]);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  const levels = listLevels(editor.model);
+  const elementLevelIds = new Set(ids.map(id => editor.model.findRecord('elements', id)?.levelId));
+  const sourceLevel = levels.find(level => elementLevelIds.has(level.id));
+  const targetLevels = levels.filter(level => level !== sourceLevel).reverse();
+
+  function copyElements(): void {
+    const message = commitField(copyToLevels(ids, levelIds));
+    setErrorMessage(message);
+    if (message === undefined) {
+      onClose();
+    }
+  }
+
+  return (
+    <Dialog
+      title={t('tools:names.copyToLevels')}
+      onClose={onClose}
+      actions={
+        <>
+          {errorMessage !== undefined && (
+            <AppText role="alert" tone="error" className="w-full">
+              {errorMessage}
+            </AppText>
+          )}
+          <Button
+            label={t('tools:names.selectAll')}
+            onPress={() => setLevelIds(targetLevels.map(level => level.id))}
+          />
+          <Button
+            variant="primary"
+            label={t('tools:names.copy')}
+            isDisabled={levelIds.length === 0}
+            onPress={copyElements}
+          />
+        </>
+      }
+    >
+      <View>
+        {targetLevels.length === 0 && (
+          <AppText tone="mutedForeground">{t('selectionBar.noOtherLevels')}</AppText>
+        )}
+        {targetLevels.map(({ id, name, elevation }) => (
+          <SwitchRow
+            key={id}
+            label={name}
+            description={formatLength(elevation, format)}
+            isOn={levelIds.includes(id)}
+            onChange={() => setLevelIds(toggleIds(levelIds, [id]))}
+          />
+        ))}
+      </View>
+    </Dialog>
+  );
+}
