@@ -6,21 +6,25 @@ import { createLayeredType, createTestDocument } from '#test/builders/createTest
 import { createTestEditor } from '#test/builders/createTestEditor';
 import { getVolumeM3 } from '#test/builders/walls';
 
-const MM_PER_POINT = 20;
-const MAXIMUM_ERROR_MM = 5 * MM_PER_POINT;
+/** `maximumError` is in screen points, along each axis. */
+const DEVICES = [
+  { pointerKind: 'stylus', mmPerPoint: 20, maximumError: 5 },
+  { pointerKind: 'finger', mmPerPoint: 40, maximumError: 7 },
+];
 
-/** Draws the ground floor with a stylus that neither hovers nor hits a point exactly. */
-function drawFzkHaus(seed) {
+/** Draws the ground floor with a pointer that neither hovers nor hits a point exactly. */
+function drawFzkHaus({ seed, pointerKind, mmPerPoint, maximumError }) {
   const elementTypes = [createLayeredType('wall-240', 'wall', [['concrete', 240]])];
   const driver = createTestDriver({
     editor: createTestEditor(createTestDocument({ elementTypes })),
-    mmPerPoint: MM_PER_POINT,
+    mmPerPoint,
+    pointerKind,
   });
   const errors = fc.sample(
-    fc.noBias(fc.integer({ min: -MAXIMUM_ERROR_MM, max: MAXIMUM_ERROR_MM })),
+    fc.noBias(fc.integer({ min: -maximumError * mmPerPoint, max: maximumError * mmPerPoint })),
     { seed, numRuns: 100 },
   );
-  const stylus = {
+  const user = {
     session: driver.session,
     touchPoints: (...points) =>
       driver.dragThrough(points.map(point => point.map(value => value + errors.pop()))),
@@ -35,14 +39,14 @@ function drawFzkHaus(seed) {
         driver.session.setDraftParameter(key, value),
       ),
   };
-  drawWalls(stylus);
-  drawOpenings(stylus);
+  drawWalls(user);
+  drawOpenings(user, (maximumError - 2) * mmPerPoint);
   driver.session.activateTool('room');
   [
     [9500, 7000],
     [5700, 8000],
     [2000, 8000],
-  ].forEach(point => stylus.touchPoints(point));
+  ].forEach(point => user.touchPoints(point));
   return driver;
 }
 
@@ -73,33 +77,34 @@ function drawWalls({ session, touchPoints, enterValue, enterNearerCorner, setOpt
 }
 
 /** Exterior openings are touched from outside, so they are measured from the outer corners. */
-function drawOpenings({ session, touchPoints, enterNearerCorner, setOptions }) {
+function drawOpenings({ session, touchPoints, enterNearerCorner, setOptions }, margin) {
+  const [south, west, north, east] = [-margin, -margin, 10_000 + margin, 12_000 + margin];
   const placeOpening = (point, distance) => {
     touchPoints(point);
     enterNearerCorner(distance);
   };
   session.activateTool('window');
   setOptions({ width: 2000, sillHeight: 950 });
-  placeOpening([2790, 0], 2790);
-  placeOpening([0, 2205], 2205);
+  placeOpening([2790, south], 2790);
+  placeOpening([west, 2205], 2205);
   setOptions({ sillHeight: 800 });
-  placeOpening([9210, 0], 12_000 - 9210);
-  placeOpening([2050, 10_000], 2050);
-  placeOpening([5660, 10_000], 5660);
-  placeOpening([9795, 10_000], 12_000 - 9795);
-  placeOpening([0, 7495], 10_000 - 7495);
-  placeOpening([12_000, 2205], 2205);
-  placeOpening([12_000, 7502], 10_000 - 7502);
+  placeOpening([9210, south], 12_000 - 9210);
+  placeOpening([2050, north], 2050);
+  placeOpening([5660, north], 5660);
+  placeOpening([9795, north], 12_000 - 9795);
+  placeOpening([west, 7495], 10_000 - 7495);
+  placeOpening([east, 2205], 2205);
+  placeOpening([east, 7502], 10_000 - 7502);
 
   session.activateTool('door');
   setOptions({ width: 2010, height: 2375 });
-  touchPoints([6000, 0]);
+  touchPoints([6000, south]);
   setOptions({ width: 1010, height: 2010 });
-  touchPoints([0, 5000]);
+  touchPoints([west, 5000]);
   setOptions({ width: 885 });
-  placeOpening([7650, 5000], 5000 - 4250);
-  placeOpening([2050, 5990], 2050 - 300);
-  placeOpening([5660, 5750], 7410 - 5660);
+  placeOpening([7650 + margin, 5000], 5000 - 4250);
+  placeOpening([2050, 5990 + margin], 2050 - 300);
+  placeOpening([5660, 5750 - margin], 7410 - 5660);
 }
 
 function listCentres(driver, category) {
@@ -112,13 +117,13 @@ function listCentres(driver, category) {
   });
 }
 
-describe.each([1, 2, 3])(
-  'the FZK-Haus ground floor drawn with pointing errors of seed %d',
-  seed => {
+describe.each(DEVICES.flatMap(device => [1, 2, 3].map(seed => ({ ...device, seed }))))(
+  'the FZK-Haus drawn with a $pointerKind (seed $seed)',
+  input => {
     let driver;
 
     beforeAll(() => {
-      driver = drawFzkHaus(seed);
+      driver = drawFzkHaus(input);
     });
 
     it('has the room areas of the Archicad model', () => {

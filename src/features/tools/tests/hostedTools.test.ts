@@ -49,6 +49,15 @@ describe('a door in plan', () => {
     expect(driver.listElements('door')).toMatchObject([{ offsetAlong }]);
   });
 
+  it('has its hinge towards the farther corner with the flip option', () => {
+    const driver = createHouseDriver('DR');
+    driver.session.setDraftParameter('isHandFlipped', true);
+
+    driver.tapPoints([1000, 100]);
+
+    expect(driver.listElements('door')).toMatchObject([{ isHandFlipped: true }]);
+  });
+
   it('takes a distance from the nearer corner while it hovers', () => {
     const driver = createHouseDriver('DR');
     driver.sendPointer('hover', [7000, 100]);

@@ -3,7 +3,7 @@ import { createGrid } from '#features/datums/application';
 import { getLengthStep } from '#features/tools/domain';
 import { createTestDriver } from '#test/builders/createTestDriver';
 import { commitCommand } from '#test/builders/createTestEditor';
-import { addWall, addWallChain } from '#test/builders/walls';
+import { addWallChain } from '#test/builders/walls';
 
 /** An L of walls from (1010, 1010) over (7010, 1010) to (7010, 5010), and two grids that cross. */
 function createScene(options = {}) {

@@ -126,6 +126,18 @@ describe('the session', () => {
     expect(driver.requests).toEqual([{ type: 'confirmDelete', ids: [wallId], hostedCount: 1 }]);
   });
 
+  it.each([
+    ['EH', { hiddenElementIds: [expect.any(String)] }],
+    ['VH', { hiddenCategories: ['wall'] }],
+    ['EHEU', { hiddenElementIds: [] }],
+  ])('changes what the view hides on %s', (shortcuts, expectedFields) => {
+    const { driver } = selectWall();
+
+    driver.typeKeys(shortcuts);
+
+    expect(driver.editor.model.getRecord('views', 'plan-1')).toMatchObject(expectedFields);
+  });
+
   it('leaves a tool that does not work in the new view', () => {
     const driver = createTestDriver({ shortcut: 'WA' });
 

@@ -50,6 +50,18 @@ describe('a chain of walls', () => {
     expect(driver.listBaseLines()).toEqual([[0, 0, 4000, 0]]);
   });
 
+  it('gives way to a long drag elsewhere', () => {
+    const driver = createWallDriver();
+    driver.tapPoints([0, 0], [4000, 0]);
+
+    driver.dragThrough([
+      [0, 2000],
+      [3000, 2000],
+    ]);
+
+    expect(driver.listBaseLines()[1]).toEqual([0, 2000, 3000, 2000]);
+  });
+
   it('ends when it closes', () => {
     const driver = createWallDriver();
 

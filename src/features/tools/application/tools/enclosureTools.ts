@@ -1,7 +1,8 @@
+import type { Editor } from '#features/editor/application';
 import { createRoom, createSlab, createSlabInEnclosure } from '#features/elements/application';
 import { createRoomDraft, createSlabDraft, findEnclosure } from '#features/elements/domain';
-import type { Command } from '#features/model/domain';
-import type { Point2 } from '#shared/domain/geometry';
+import type { Command, Document, Id } from '#features/model/domain';
+import { isPointInRegion, type Point2, type Region } from '#shared/domain/geometry';
 import { drawPoint, drawRegions } from '../../domain';
 import { SHAPE_MODES } from '../machines/figure/shapeModes';
 import { startPlacementTool } from '../machines/placement/startPlacementTool';
@@ -38,15 +39,12 @@ function startEnclosureTool(
   category: SlabCategory | 'room',
   createCommand: (point: Point2) => Command<unknown>,
 ): RunningTool {
+  const findRegion = createRegionFinder(host.editor);
   return startPlacementTool(host, {
     promptKey: 'tools:prompts.enclosure',
     hasSolids: category !== 'room',
     findPlacement: ({ point }) => {
-      const region = findEnclosure(
-        host.editor.model,
-        host.getDraft(category).levelId,
-        point,
-      )?.region;
+      const region = findRegion(host.getDraft(category).levelId, point);
       return {
         command: createCommand(point),
         drawPreview: () => [
@@ -56,4 +54,17 @@ function startEnclosureTool(
       };
     },
   });
+}
+
+/** Returns a function that traces an enclosure again only after the pointer has left it. */
+function createRegionFinder(editor: Editor): (levelId: Id, point: Point2) => Region | undefined {
+  let last: { document: Document; levelId: Id; region: Region | undefined } | undefined;
+  return (levelId, point) => {
+    const { document } = editor.store.getState();
+    const isSameLevel = last?.document === document && last.levelId === levelId;
+    if (!isSameLevel || !last?.region || !isPointInRegion(point, last.region)) {
+      last = { document, levelId, region: findEnclosure(editor.model, levelId, point)?.region };
+    }
+    return last.region;
+  };
 }

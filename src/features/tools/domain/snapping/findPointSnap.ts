@@ -16,6 +16,8 @@ const INTERSECTED_LINE_COUNT = 6;
 
 interface PointSource {
   readonly kind: SnapKind;
+  /** Below 1 for a point that is not drawn, which a user reaches by accident more often. */
+  readonly toleranceFactor?: number;
   listPoints(lines: readonly SnapLine[], query: SnapQuery): Point2[];
 }
 
@@ -29,16 +31,20 @@ const POINT_SOURCES: readonly PointSource[] = [
   { kind: 'perpendicular', listPoints: listPerpendicularFeet },
   { kind: 'endpoint', listPoints: listEndpoints },
   { kind: 'intersection', listPoints: listIntersections },
-  { kind: 'midpoint', listPoints: lines => lines.map(({ curve }) => getCurveMidpoint(curve)) },
+  {
+    kind: 'midpoint',
+    toleranceFactor: 0.6,
+    listPoints: lines => lines.map(({ curve }) => getCurveMidpoint(curve)),
+  },
 ];
 
 /** Returns the most significant point of `lines` within the tolerance. */
 export function findPointSnap(query: SnapQuery, lines: readonly SnapLine[]): Snap | undefined {
   const { enabledKinds, origin, toleranceMm } = query;
-  for (const { kind, listPoints } of POINT_SOURCES) {
+  for (const { kind, toleranceFactor = 1, listPoints } of POINT_SOURCES) {
     const point =
       enabledKinds.includes(kind) &&
-      findClosestPoint(listPoints(lines, query), query.point, toleranceMm);
+      findClosestPoint(listPoints(lines, query), query.point, toleranceFactor * toleranceMm);
     if (point) {
       return (
         (kind !== 'perpendicular' && findBaseLineEnd(query, point)) || {

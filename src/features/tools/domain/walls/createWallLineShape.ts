@@ -21,7 +21,13 @@ import type { Shape, ShapeValue } from '../shapes/Shape';
 import { findClosestPoint } from '../snapping/nearbyLines';
 import { listCornerValues } from './listCornerValues';
 import { findAdjacentCorners } from './wallCorners';
-import { getFaceOffset, getWallSide, listWallsAt, type WallPosition } from './wallPositions';
+import {
+  getFaceOffset,
+  getWallDistance,
+  getWallSide,
+  listWallsAt,
+  type WallPosition,
+} from './wallPositions';
 
 /**
  * Returns the line shape for drawing against walls: a line stops at the near face of the wall that
@@ -32,9 +38,7 @@ export function createWallLineShape(model: ModelReader, view: View): Shape {
     listWallsAt(model, view, point, JOIN_TOLERANCE_MM);
 
   function findHost(point: Point2): WallPosition | undefined {
-    return listWalls(point).find(
-      position => !hasEndAt(position, 0, point) && !hasEndAt(position, 1, point),
-    );
+    return listWalls(point).find(position => !isAtEnd(position, point));
   }
 
   function getOutwardDirection(point: Point2): Vector2 | undefined {
@@ -46,9 +50,14 @@ export function createWallLineShape(model: ModelReader, view: View): Shape {
   }
 
   function trimToFace(end: Point2, otherEnd: Point2, maximumDistance: number): Point2 {
-    const host = findHost(end);
-    // Where several walls meet, the end joins them and stays.
-    if (!host || listWalls(end).length > 1 || findHost(otherEnd)?.wall === host.wall) {
+    const [host, ...otherWalls] = listWalls(end);
+    // An end that joins the end of a wall, or several walls, stays where it is.
+    if (
+      !host ||
+      otherWalls.length > 0 ||
+      isAtEnd(host, end) ||
+      getWallDistance(host.layout, otherEnd) <= JOIN_TOLERANCE_MM
+    ) {
       return end;
     }
     const { layout } = host;
@@ -92,7 +101,8 @@ export function createWallLineShape(model: ModelReader, view: View): Shape {
         position,
         walls.map(({ wall }) => wall.id),
       ),
-      leftOffset: position.side * DIMENSION_OFFSET * mmPerPoint,
+      // Behind the host, where they do not cross the line's own dimension.
+      leftOffset: -position.side * (host.layout.thickness + DIMENSION_OFFSET * mmPerPoint),
       moveTo: distanceAlong =>
         moveLine(
           points,
@@ -114,6 +124,10 @@ export function createWallLineShape(model: ModelReader, view: View): Shape {
       ...listStartValues(points, mmPerPoint),
     ],
   };
+}
+
+function isAtEnd(position: WallPosition, point: Point2): boolean {
+  return hasEndAt(position, 0, point) || hasEndAt(position, 1, point);
 }
 
 function hasEndAt({ wall }: WallPosition, endIndex: 0 | 1, point: Point2): boolean {

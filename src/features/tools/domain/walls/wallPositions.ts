@@ -52,14 +52,14 @@ export function listWallsAt(
     .searchElements(extrudeBounds(area, elevation + 1, elevation + view.viewRange.cut), ['wall'])
     .filter(wall => isElementVisible(view, wall))
     .map(wall => getWallPosition(model, wall, point))
-    .map(position => ({ position, distance: getSignedDistance(position.layout, point) }))
+    .map(position => ({ position, distance: getWallDistance(position.layout, point) }))
     .filter(({ distance }) => distance <= toleranceMm)
     .sort((a, b) => a.distance - b.distance)
     .map(({ position }) => position);
 }
 
 /** Negative inside the wall. */
-function getSignedDistance(layout: WallLayout, point: Point2): number {
+export function getWallDistance(layout: WallLayout, point: Point2): number {
   const { distanceAlong, leftOffset } = projectOntoCurve(layout.curve, point);
   return Math.max(
     Math.abs(leftOffset - layout.centreOffset) - layout.thickness / 2,

@@ -23,7 +23,8 @@ export function createOpeningPlacement(
   const { wall, distanceAlong, side, floorElevation, sillHeight } = location;
   const { before, after } = findAdjacentCorners(model, location);
   // The hinge is at the nearer corner, so that the leaf opens against the adjacent wall.
-  const isHandFlipped = distanceAlong > (before + after) / 2;
+  const isNearerEnd = distanceAlong > (before + after) / 2;
+  const isHandFlipped = draft.category !== 'opening' && draft.isHandFlipped !== isNearerEnd;
   return {
     command: insertHostedElement({
       ...draft,
