@@ -10,6 +10,9 @@ const BINARY_DIRECTORY = join(
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
 );
 
+/** React Native defines `console`, and XState reads it when it loads. The bare VM has only `print`. */
+const CONSOLE_SOURCE = 'var console = { log: print, warn: print, error: print };';
+
 function bundleScript(entryPath: string): string {
   const { outputFiles } = buildSync({
     entryPoints: [entryPath],
@@ -42,7 +45,7 @@ export function runOnHermes(entryPath: string, scriptInput: unknown = null): str
   try {
     writeFileSync(
       sourcePath,
-      `var scriptInput = ${JSON.stringify(scriptInput)};\n${bundleScript(entryPath)}`,
+      `${CONSOLE_SOURCE}\nvar scriptInput = ${JSON.stringify(scriptInput)};\n${bundleScript(entryPath)}`,
     );
     execFileSync(join(BINARY_DIRECTORY, 'hermesc'), [
       '-O',
