@@ -14,15 +14,10 @@ import { listEdgeEntries } from '../domain/snapping/listEdgeEntries';
 import { ReferenceGrid } from '../domain/snapping/ReferenceGrid';
 import type { SnapEntry } from '../domain/snapping/SnapEntry';
 import type { DrawingStage } from '../domain/tiles/drawTile';
+import { getTileOptions } from '../domain/tiles/getTileOptions';
 import { TiledDrawing } from '../domain/tiles/TiledDrawing';
-import type { TileOptions } from '../domain/tiles/TileTree';
 import type { ViewSetup } from '../domain/ViewSetup';
 import type { VisibleFace } from '../domain/visibility/VisibleFace';
-
-const PLAN_TILE_OPTIONS: TileOptions = { capacity: 12, minimumSize: 4096 };
-
-/** Most elements of a section or elevation are hidden, and cost little. */
-const DEEP_TILE_OPTIONS: TileOptions = { capacity: 60, minimumSize: 8192 };
 
 /** Keeps the elements of one view setup, and their drawing, in step with the model. */
 export class LiveElements implements ElementSource {
@@ -37,10 +32,7 @@ export class LiveElements implements ElementSource {
     readonly model: ObservableModel,
     readonly setup: ViewSetup,
   ) {
-    this.drawing = new TiledDrawing(
-      setup,
-      isPlanView(setup.view) ? PLAN_TILE_OPTIONS : DEEP_TILE_OPTIONS,
-    );
+    this.drawing = new TiledDrawing(setup, getTileOptions(setup.view, 'live'));
     this.unsubscribe = model.subscribe(change => this.markStaleElements(change));
   }
 

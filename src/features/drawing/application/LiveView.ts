@@ -9,7 +9,7 @@ import type { Job } from '#shared/domain/job';
 import { createDatumGroups } from '../domain/createDatumGroups';
 import { createSnapEntry, type SnapEntry } from '../domain/snapping/SnapEntry';
 import type { DrawingStage } from '../domain/tiles/drawTile';
-import { listViewSetups, type ViewSetup } from '../domain/ViewSetup';
+import { isSameSetup, listViewSetups, type ViewSetup } from '../domain/ViewSetup';
 import { LiveElements } from './LiveElements';
 
 interface Datums {
@@ -44,8 +44,15 @@ export class LiveView {
   getLayers(): readonly LiveElements[] {
     const setups = this.model.derive(this.deriveSetups, '');
     if (setups !== this.setups) {
-      this.layers.forEach(layer => layer.dispose());
-      this.layers = setups.map(setup => new LiveElements(this.model, setup));
+      const previousLayers = this.layers;
+      this.layers = setups.map(
+        setup =>
+          previousLayers.find(layer => isSameSetup(layer.setup, setup)) ??
+          new LiveElements(this.model, setup),
+      );
+      previousLayers
+        .filter(layer => !this.layers.includes(layer))
+        .forEach(layer => layer.dispose());
       this.setups = setups;
     }
     return this.layers;

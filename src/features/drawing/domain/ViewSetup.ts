@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type { Id, Material, PlanView, RecordReader, View } from '#features/model/domain';
 import { isPlanView } from '#features/views/domain';
 import type { TextContext } from '#shared/domain/display-list';
@@ -31,4 +32,14 @@ export function listViewSetups(records: RecordReader, view: View, text: TextCont
   }
   const underlayView: PlanView = { ...view, levelId: view.underlayLevelId, detailLevel: 'coarse' };
   return [setup, { ...createViewSetup(records, underlayView, text), isUnderlay: true }];
+}
+
+/** Tells whether elements look the same with both setups. */
+export function isSameSetup(a: ViewSetup, b: ViewSetup): boolean {
+  return isEqual(listDecisiveValues(a), listDecisiveValues(b));
+}
+
+function listDecisiveValues({ view, projection, materials, isUnderlay }: ViewSetup): unknown[] {
+  const settings = { ...view, name: '', groundLine: [], underlayLevelId: null };
+  return [settings, projection, Array.from(materials.values()), isUnderlay];
 }

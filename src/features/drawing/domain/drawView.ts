@@ -6,12 +6,9 @@ import { runInBatches, scaleProgress, type Job } from '#shared/domain/job';
 import { createDatumGroups } from './createDatumGroups';
 import { listCandidateIds } from './elements/listCandidateIds';
 import { buildViewElement, ELEMENTS_PER_STEP } from './elements/ViewElement';
+import { getTileOptions } from './tiles/getTileOptions';
 import { TiledDrawing } from './tiles/TiledDrawing';
-import type { TileOptions } from './tiles/TileTree';
 import { listViewSetups, type ViewSetup } from './ViewSetup';
-
-/** Nothing is redrawn, so tiles only limit the duration of a step. A house is a single tile. */
-const TILE_OPTIONS: TileOptions = { capacity: 150, minimumSize: 16_384 };
 
 const INDEXING_PROGRESS = 0.3;
 
@@ -29,7 +26,7 @@ export function* drawView(model: ModelReader, view: View, text: TextContext): Jo
 }
 
 function* drawElements(model: ModelReader, setup: ViewSetup): Job<DisplayGroup[]> {
-  const drawing = new TiledDrawing(setup, TILE_OPTIONS);
+  const drawing = new TiledDrawing(setup, getTileOptions(setup.view, 'export'));
   const indexingJob = runInBatches(
     yield* listCandidateIds(model, setup),
     id => drawing.setElement(id, buildViewElement(model, setup, id)),

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import isEqual from 'fast-deep-equal';
 import { deleteRecords, setParameter, transformRecords } from '#features/editor/application';
 import { createWall } from '#features/elements/application';
+import { renameView } from '#features/views/application';
 import { createTranslation } from '#shared/domain/geometry';
 import { completeJob } from '#shared/domain/job';
 import { createTestDocument } from '#test/builders/createTestDocument';
@@ -9,7 +9,8 @@ import { commitCommand, createColdModel, createTestEditor } from '#test/builders
 import { addWall, addWallRectangle } from '#test/builders/walls';
 import { createTwoStoreyHouse } from './createTwoStoreyHouse';
 import { createFrontView, drawModel, openView } from './drawTestScene';
-import { getLineLength, listPaths } from './measureDrawing';
+import { expectSamePicture } from './expectSamePicture';
+import { getLineLength, listGroups, listPaths } from './measureDrawing';
 
 const HOUSE = createTwoStoreyHouse();
 
@@ -75,9 +76,7 @@ describe('an updated drawing', () => {
         }
 
         const coldDrawing = openView(createColdModel(editor), viewId);
-        expect(isEqual(completeJob(drawing.update()), completeJob(coldDrawing.update()))).toBe(
-          true,
-        );
+        expectSamePicture(completeJob(drawing.update()), completeJob(coldDrawing.update()));
       }),
       { numRuns: 10 },
     );
@@ -95,6 +94,16 @@ describe('an updated drawing', () => {
     commitCommand(editor, setParameter(['level-2'], 'elevation', 1500));
 
     expect(getLineLength(completeJob(drawing.update()))).toBeCloseTo(5000 + 2 * 500);
+  });
+
+  it('keeps its groups when the view is renamed', () => {
+    const editor = copyHouse();
+    const drawing = openView(editor.model);
+    const [group] = listGroups(completeJob(drawing.update()), 'cutFill');
+
+    commitCommand(editor, renameView({ viewId: 'plan-1', name: 'Ground floor' }));
+
+    expect(completeJob(drawing.update()).groups).toContain(group);
   });
 
   it('keeps the groups that are far from an edit', () => {

@@ -2,9 +2,12 @@ import { getLineWidth, PAINT_ORDER } from '#shared/domain/display-list';
 import { getDistance2, getSegmentDistance } from '#shared/domain/geometry';
 
 /** `layerName` is a key of `PAINT_ORDER`. */
+export function listGroups(displayList, layerName) {
+  return displayList.groups.filter(group => group.paintOrder === PAINT_ORDER[layerName]);
+}
+
 export function listPaths(displayList, layerName) {
-  return displayList.groups
-    .filter(group => group.paintOrder === PAINT_ORDER[layerName])
+  return listGroups(displayList, layerName)
     .flatMap(group => group.primitives)
     .filter(primitive => primitive.kind === 'path');
 }

@@ -1,6 +1,5 @@
 import {
   addScaled2,
-  calculateBounds2,
   createUnitVector,
   EMPTY_BOUNDS,
   getLeftNormal,
@@ -9,7 +8,13 @@ import {
   type Point2,
 } from '../geometry';
 import { FONT_METRICS, measureText } from '../text';
-import type { DisplayGroup, DisplayList, Primitive, TextPrimitive } from './displayList';
+import type {
+  DisplayGroup,
+  DisplayList,
+  PathPrimitive,
+  Primitive,
+  TextPrimitive,
+} from './displayList';
 
 /** `scale` is view mm per paper mm. It gives text its extent in the group's bounds. */
 export function createDisplayGroup(
@@ -17,15 +22,30 @@ export function createDisplayGroup(
   primitives: readonly Primitive[],
   scale: number,
 ): DisplayGroup {
-  let bounds: Bounds2 = EMPTY_BOUNDS;
-  for (const primitive of primitives) {
-    const contours =
-      primitive.kind === 'path' ? primitive.contours : [getTextCorners(primitive, scale)];
-    for (let index = 0; index < contours.length; index++) {
-      bounds = mergeBounds2(bounds, calculateBounds2(contours[index]));
+  const bounds = primitives
+    .map(primitive =>
+      calculateContourBounds(
+        primitive.kind === 'path' ? primitive.contours : [getTextCorners(primitive, scale)],
+      ),
+    )
+    .reduce(mergeBounds2, EMPTY_BOUNDS);
+  return { paintOrder, bounds, primitives };
+}
+
+/** A pattern has thousands of two-point contours, so nothing is allocated for each. */
+function calculateContourBounds(contours: PathPrimitive['contours']): Bounds2 {
+  let { minX, minY, maxX, maxY } = EMPTY_BOUNDS;
+  for (let contourIndex = 0; contourIndex < contours.length; contourIndex++) {
+    const points = contours[contourIndex];
+    for (let index = 0; index < points.length; index++) {
+      const { x, y } = points[index];
+      minX = x < minX ? x : minX;
+      minY = y < minY ? y : minY;
+      maxX = x > maxX ? x : maxX;
+      maxY = y > maxY ? y : maxY;
     }
   }
-  return { paintOrder, bounds, primitives };
+  return { minX, minY, maxX, maxY };
 }
 
 /** Drops empty groups. Groups with equal `paintOrder` keep their order. */

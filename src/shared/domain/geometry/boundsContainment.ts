@@ -6,6 +6,15 @@ export function isPointInBounds2({ x, y }: Point2, bounds: Bounds2): boolean {
   return x >= bounds.minX && x <= bounds.maxX && y >= bounds.minY && y <= bounds.maxY;
 }
 
+export function isBoundsInside2(inner: Bounds2, outer: Bounds2): boolean {
+  return (
+    inner.minX >= outer.minX &&
+    inner.maxX <= outer.maxX &&
+    inner.minY >= outer.minY &&
+    inner.maxY <= outer.maxY
+  );
+}
+
 /** Returns undefined if `a` and `b` have no area in common. */
 export function intersectBounds2(a: Bounds2, b: Bounds2): Bounds2 | undefined {
   const minX = Math.max(a.minX, b.minX);

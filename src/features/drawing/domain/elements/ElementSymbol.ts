@@ -21,7 +21,7 @@ import { createInkStroke } from '../graphics/drawLines';
 import { projectElement } from '../projection/projectElement';
 import { projectBounds } from '../projection/viewBounds';
 import type { ViewSetup } from '../ViewSetup';
-import { traceSilhouette } from '../visibility/traceSilhouette';
+import { getSilhouette } from '../visibility/getSilhouette';
 
 /** The graphics of an element that neither hide anything nor are hidden. */
 export interface ElementSymbol {
@@ -66,7 +66,7 @@ export function drawOverheadOutline(
     return [];
   }
   const stroke = { ...createInkStroke('fine', view.scale), dashes: DASH_PATTERNS.dashed };
-  return [createPolygon(traceSilhouette(body).flat(), { stroke })];
+  return [createPolygon(getSilhouette(body).flat(), { stroke })];
 }
 
 export function drawFailureMarker(bounds: Bounds3, { view, projection }: ViewSetup): Primitive[] {

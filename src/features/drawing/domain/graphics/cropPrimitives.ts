@@ -4,14 +4,12 @@ import {
   calculateBounds2,
   createRegion,
   getBoundsCorners,
-  hasBoundsOverlap2,
   intersectRegions,
+  isBoundsInside2,
   isPointInBounds2,
+  type Bounds2,
 } from '#shared/domain/geometry';
-import type { Bounds2, Point2 } from '#shared/domain/geometry';
-import { clipPolyline } from '#shared/domain/patterns';
-
-type Contour = readonly Point2[];
+import { cropPolylines } from './cropPolylines';
 
 /** Clips paths to `bounds`, and drops empty paths and text that starts outside. */
 export function cropPrimitives(primitives: readonly Primitive[], bounds: Bounds2): Primitive[] {
@@ -23,26 +21,12 @@ export function cropPrimitives(primitives: readonly Primitive[], bounds: Bounds2
   });
 }
 
-export function cropPolylines(polylines: readonly Contour[], bounds: Bounds2): Contour[] {
-  const region = [getBoundsCorners(bounds)];
-  const parts: Contour[] = [];
-  for (let index = 0; index < polylines.length; index++) {
-    const polyline = polylines[index];
-    if (isContourInBounds(polyline, bounds)) {
-      parts.push(polyline);
-    } else if (hasBoundsOverlap2(calculateBounds2(polyline), bounds)) {
-      parts.push(...clipPolyline(polyline, region));
-    }
-  }
-  return parts;
-}
-
 function cropPath(path: PathPrimitive, bounds: Bounds2): PathPrimitive[] {
   const { contours, stroke, fill } = path;
   if (!path.isClosed) {
     return [{ ...path, contours: cropPolylines(contours, bounds) }];
   }
-  if (contours.every(ring => isContourInBounds(ring, bounds))) {
+  if (contours.every(ring => isBoundsInside2(calculateBounds2(ring), bounds))) {
     return [path];
   }
   const paths: PathPrimitive[] = [];
@@ -56,13 +40,4 @@ function cropPath(path: PathPrimitive, bounds: Bounds2): PathPrimitive[] {
     paths.push(createPolylines(cropPolylines(polylines, bounds), stroke));
   }
   return paths;
-}
-
-function isContourInBounds(contour: Contour, bounds: Bounds2): boolean {
-  for (let index = 0; index < contour.length; index++) {
-    if (!isPointInBounds2(contour[index], bounds)) {
-      return false;
-    }
-  }
-  return true;
 }

@@ -1,10 +1,10 @@
 import { createDisplayGroup, createPolylines, PAINT_ORDER } from '#shared/domain/display-list';
 import type { DisplayGroup } from '#shared/domain/display-list';
-import { expandBounds2, type Bounds2, type Point2 } from '#shared/domain/geometry';
+import { expandBounds2, isBoundsInside2, type Bounds2, type Point2 } from '#shared/domain/geometry';
 import { runInBatches, type Job } from '#shared/domain/job';
 import type { ViewSetup } from '../ViewSetup';
 import type { VisibleFace } from '../visibility/VisibleFace';
-import { cropPolylines } from './cropPrimitives';
+import { cropPolylines } from './cropPolylines';
 import { drawCutPattern } from './drawCutPattern';
 import { createInkStroke } from './drawLines';
 import { drawSurfacePattern } from './drawSurfacePattern';
@@ -30,13 +30,19 @@ export function* drawPatternGroup(
   const stroke = { ...createInkStroke('fine', scale), opacity };
   // Translucent caps that overlapped those of the next tile would mark the border between them.
   const cropBounds = expandBounds2(tileBounds, -CAP_LENGTH * stroke.width * scale);
-  const lines: (readonly Point2[])[] = [];
-  yield* runInBatches(
-    visibleFaces,
-    visibleFace =>
-      cropPolylines(drawPattern(visibleFace, setup), cropBounds).forEach(line => lines.push(line)),
-    FACES_PER_STEP,
+  const patternedFaces = visibleFaces.filter(
+    ({ face }) => setup.materials.get(face.owner.part.materialId)?.[kind] !== 'none',
   );
+  const lines: (readonly Point2[])[] = [];
+  const addLines = (visibleFace: VisibleFace): void => {
+    const faceLines = drawPattern(visibleFace, setup);
+    const isInTile = isBoundsInside2(visibleFace.face.bounds, cropBounds);
+    const croppedLines = isInTile ? faceLines : cropPolylines(faceLines, cropBounds);
+    for (let index = 0; index < croppedLines.length; index++) {
+      lines[lines.length] = croppedLines[index];
+    }
+  };
+  yield* runInBatches(patternedFaces, addLines, FACES_PER_STEP);
   return createDisplayGroup(
     PAINT_ORDER[kind],
     lines.length > 0 ? [createPolylines(lines, stroke)] : [],

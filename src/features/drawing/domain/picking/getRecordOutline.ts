@@ -6,7 +6,7 @@ import { EMPTY_BOUNDS } from '#shared/domain/geometry';
 import type { ElementSymbol } from '../elements/ElementSymbol';
 import { buildViewElement, type ViewElement } from '../elements/ViewElement';
 import { createViewSetup } from '../ViewSetup';
-import { traceSilhouette } from '../visibility/traceSilhouette';
+import { getSilhouette } from '../visibility/getSilhouette';
 
 const EMPTY_OUTLINE: RecordOutline = { regions: [], polylines: [] };
 
@@ -34,7 +34,7 @@ export function getRecordOutline(
 /** Includes the parts that other elements hide. */
 export function getElementOutline({ body, symbol }: ViewElement): RecordOutline {
   const { regions, polylines } = symbol ? getSymbolOutline(symbol) : EMPTY_OUTLINE;
-  return { regions: regions.length === 0 && body ? traceSilhouette(body) : regions, polylines };
+  return { regions: regions.length === 0 && body ? getSilhouette(body) : regions, polylines };
 }
 
 export function getSymbolOutline({ regions, primitives }: ElementSymbol): RecordOutline {

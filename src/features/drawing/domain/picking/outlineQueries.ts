@@ -1,7 +1,7 @@
 import type { RecordOutline } from '#features/views/domain';
 import { getSegmentDistance, isPointInBounds2, isPointInRegion } from '#shared/domain/geometry';
 import type { Bounds2, Point2 } from '#shared/domain/geometry';
-import { cropPolylines } from '../graphics/cropPrimitives';
+import { cropPolylines } from '../graphics/cropPolylines';
 
 export type SelectionMode = 'window' | 'crossing';
 

@@ -1,8 +1,8 @@
 import type { Id } from '#features/model/domain';
 import type { ViewGraphic } from '#features/views/domain';
 import {
-  getBoundsCorners,
   hasBoundsOverlap2,
+  isBoundsInside2,
   isPointInBounds2,
   type Bounds2,
 } from '#shared/domain/geometry';
@@ -62,7 +62,7 @@ function isFaceCrossed(visibleFace: VisibleFace, bounds: Bounds2): boolean {
 
 function isElementInBounds({ body, symbol }: ViewElement, bounds: Bounds2): boolean {
   const isInside = (part: { readonly bounds: Bounds2 }): boolean =>
-    getBoundsCorners(part.bounds).every(corner => isPointInBounds2(corner, bounds));
+    isBoundsInside2(part.bounds, bounds);
   // The bounds of a body are conservative, while those of its faces are exact.
   const isBodyInside =
     !body ||

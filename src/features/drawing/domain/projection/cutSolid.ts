@@ -1,18 +1,18 @@
-import { calculateBounds2, interpolate2 } from '#shared/domain/geometry';
-import type { Face, Point2, Point3 } from '#shared/domain/geometry';
+import { calculateBounds2, convertToLocalPoint, dot3 } from '#shared/domain/geometry';
+import type { Point2, Point3, Solid } from '#shared/domain/geometry';
 import { chainSegments, type Chains, type Segment } from '../chainSegments';
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
+import type { Projection } from './Projection';
+import { projectPoint } from './viewCoordinates';
 
 /**
- * Intersects a solid with the plane at `cutZ`. `vertices` are in the view's frame. Vertices on the
- * plane count as beyond it. A closed solid gives only rings; an open mesh can give polylines.
+ * Intersects a solid with the near plane, in view coordinates. Vertices on the plane count as
+ * beyond it. A closed solid gives only rings; an open mesh can give polylines.
  */
-export function cutSolid(
-  vertices: readonly Point3[],
-  faces: readonly Face[],
-  cutZ: number,
-): Chains {
-  const isInFront = vertices.map(vertex => vertex.z > cutZ + DRAWING_TOLERANCE_MM);
+export function cutSolid({ vertices, faces }: Solid, projection: Projection): Chains {
+  const { origin, zAxis } = projection.frame;
+  const planeDistance = dot3(zAxis, origin) - projection.nearDistance + DRAWING_TOLERANCE_MM;
+  const isInFront = vertices.map(vertex => dot3(zAxis, vertex) > planeDistance);
   const crossingsByEdge = new Map<number, Point2>();
 
   // The two faces of an edge get the same object, by which `chainSegments` links them.
@@ -20,7 +20,7 @@ export function cutSolid(
     const edgeKey = frontIndex * vertices.length + backIndex;
     let crossing = crossingsByEdge.get(edgeKey);
     if (!crossing) {
-      crossing = intersectEdge(vertices[frontIndex], vertices[backIndex], cutZ);
+      crossing = intersectEdge(vertices[frontIndex], vertices[backIndex], projection);
       crossingsByEdge.set(edgeKey, crossing);
     }
     return crossing;
@@ -48,8 +48,16 @@ export function cutSolid(
   return chainSegments(segments);
 }
 
-function intersectEdge(front: Point3, back: Point3, cutZ: number): Point2 {
-  return interpolate2(front, back, back.z > cutZ ? 1 : (front.z - cutZ) / (front.z - back.z));
+function intersectEdge(frontVertex: Point3, backVertex: Point3, projection: Projection): Point2 {
+  const front = convertToLocalPoint(projection.frame, frontVertex);
+  const back = convertToLocalPoint(projection.frame, backVertex);
+  const z = -projection.nearDistance;
+  const ratio = back.z > z ? 1 : (front.z - z) / (front.z - back.z);
+  return projectPoint(projection, {
+    x: front.x + (back.x - front.x) * ratio,
+    y: front.y + (back.y - front.y) * ratio,
+    z,
+  });
 }
 
 /** The crossings of one face are collinear, and starts alternate with ends along their line. */

@@ -48,5 +48,7 @@ function createProjectedSolid(
 ): ProjectedSolid | undefined {
   const bounds = projectBounds(projection, owner.part.solid.bounds);
   let result: SolidProjection | undefined;
-  return bounds && { bounds, getProjection: () => (result ??= projectSolid(projection, owner)) };
+  return (
+    bounds && { bounds, getProjection: () => (result ??= projectSolid(projection, owner, bounds)) }
+  );
 }

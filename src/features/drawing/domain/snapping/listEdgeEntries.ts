@@ -68,7 +68,7 @@ function buildEntries(visibleFaces: readonly VisibleFace[], view: View): SnapEnt
           recordId: face.owner.elementId,
           feature: 'visibleEdge',
           kind: 'edge',
-          curve: { start, end },
+          curve: { start: { x: start.x, y: start.y }, end: { x: end.x, y: end.y } },
         }),
       );
   });

@@ -27,7 +27,7 @@ export interface Tile<Item, Drawing = unknown> {
   readonly outerBounds: Bounds2;
   /** The items that overlap `outerBounds`. */
   readonly items: Set<Item>;
-  /** Cached by the tree's owner, and discarded when the items change. */
+  /** Cached here by the tree's owner. */
   drawing?: Drawing;
 }
 
@@ -53,16 +53,18 @@ export class TileTree<Item extends TileItem, Drawing> {
 
   constructor(private readonly options: TileOptions) {}
 
+  /** It keeps the drawings of the tiles. See `discardDrawings`. */
   replaceItem(previousItem: Item | undefined, item: Item | undefined): void {
-    if (item === previousItem) {
-      return;
-    }
     if (item) {
       this.updateNode(this.root, item, 1);
     }
     if (previousItem) {
       this.updateNode(this.root, previousItem, -1);
     }
+  }
+
+  discardDrawings(bounds: Bounds2): void {
+    discardDrawings(this.root, bounds);
   }
 
   /** Returns the tiles that have items. */
@@ -89,7 +91,6 @@ export class TileTree<Item extends TileItem, Drawing> {
     } else {
       node.items.delete(item);
     }
-    node.drawing = undefined;
 
     const isCrowded = node.smallItemCount > this.options.capacity;
     if (!isCrowded && node.halves) {
@@ -102,6 +103,7 @@ export class TileTree<Item extends TileItem, Drawing> {
   private divideNode(node: TileNode<Item, Drawing>): void {
     const items = Array.from(node.items);
     node.items.clear();
+    node.drawing = undefined;
     node.halves = createHalves(node);
     for (const half of node.halves) {
       items
@@ -144,6 +146,16 @@ function createHalves<Item, Drawing>({
   return Math.round(bounds.maxX - minX) === size
     ? [createNode(minX, minY, half, size), createNode(minX + half, minY, half, size)]
     : [createNode(minX, minY, half, half), createNode(minX, minY + half, half, half)];
+}
+
+function discardDrawings<Item, Drawing>(node: TileNode<Item, Drawing>, bounds: Bounds2): void {
+  if (hasBoundsOverlap2(node.outerBounds, bounds)) {
+    node.drawing = undefined;
+    if (node.halves) {
+      discardDrawings(node.halves[0], bounds);
+      discardDrawings(node.halves[1], bounds);
+    }
+  }
 }
 
 function joinHalves<Item, Drawing>(node: TileNode<Item, Drawing>): void {

@@ -9,6 +9,7 @@ import type { ProjectedElement } from '../projection/projectElement';
 import type { ViewSetup } from '../ViewSetup';
 import type { VisibleFace } from '../visibility/VisibleFace';
 import { drawTile, type DrawingStage, type TileDrawing } from './drawTile';
+import { listChangedBounds } from './listChangedBounds';
 import { listTileItems, TileTree, type Tile, type TileOptions } from './TileTree';
 
 /** Symbols are cheap to regroup, so their tiles are large and few. */
@@ -19,6 +20,7 @@ export class TiledDrawing {
   private readonly elements = new Map<Id, ViewElement>();
   private readonly bodyTiles: TileTree<ProjectedElement, TileDrawing>;
   private readonly symbolTiles = new TileTree<ElementSymbol, DisplayGroup>(SYMBOL_TILE_OPTIONS);
+  private hasDrawings = false;
 
   constructor(
     private readonly setup: ViewSetup,
@@ -28,14 +30,21 @@ export class TiledDrawing {
   }
 
   setElement(id: Id, element: ViewElement): void {
-    const previousElement = this.elements.get(id);
-    this.bodyTiles.replaceItem(previousElement?.body, element.body);
-    this.symbolTiles.replaceItem(previousElement?.symbol, element.symbol);
+    const previousElement = this.elements.get(id) ?? {};
+    if (element === previousElement) {
+      return;
+    }
+    this.bodyTiles.replaceItem(previousElement.body, element.body);
+    this.symbolTiles.replaceItem(previousElement.symbol, element.symbol);
     this.elements.set(id, element);
+    if (this.hasDrawings) {
+      this.discardDrawings(previousElement, element);
+    }
   }
 
   /** Do not call `setElement` while this job is running. It can be abandoned at any step. */
   *drawGroups(stage: DrawingStage): Job<DisplayGroup[]> {
+    this.hasDrawings = true;
     const tiles = this.bodyTiles.listTiles();
     const drawings: TileDrawing[] = [];
     for (const tile of tiles) {
@@ -59,6 +68,17 @@ export class TiledDrawing {
       .filter(tile => hasBoundsOverlap2(tile.bounds, bounds))
       .map(tile => tile.drawing?.visibleFaces);
     return faceLists.every(faces => faces !== undefined) ? faceLists : undefined;
+  }
+
+  private discardDrawings(before: ViewElement, after: ViewElement): void {
+    const changedBounds =
+      before.body && after.body
+        ? listChangedBounds(before.body, after.body)
+        : [before.body?.bounds, after.body?.bounds];
+    changedBounds.forEach(bounds => bounds && this.bodyTiles.discardDrawings(bounds));
+    [before.symbol, after.symbol].forEach(
+      symbol => symbol && this.symbolTiles.discardDrawings(symbol.bounds),
+    );
   }
 
   /** A symbol is not clipped to tiles. It belongs to the one that contains its minimum corner. */

@@ -1,9 +1,10 @@
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
 import { getPlaneDepth } from '../projection/viewCoordinates';
 import type { ViewFace } from '../projection/ViewFace';
-import { getCellCentre, setCellFace, splitCell, type Cell, type Split } from './Cell';
+import { getCellCentre, setCellFace, type Cell } from './Cell';
 import { hasPrecedence } from './hasPrecedence';
 import { createLine } from './Line';
+import { splitCell } from './splitCell';
 
 /** Compares the plane of `face` with the visible face of the leaf `cell`. */
 export function compareWithCell(cell: Cell, face: ViewFace): 'visible' | 'hidden' | 'crossing' {
@@ -35,7 +36,6 @@ export function coverCell(cell: Cell, face: ViewFace): void {
   if (cell.split) {
     coverCell(cell.split.left, face);
     coverCell(cell.split.right, face);
-    updateFarthestDepth(cell, cell.split);
     return;
   }
   const comparison = compareWithCell(cell, face);
@@ -55,16 +55,10 @@ function splitAtPenetration(cell: Cell, cellFace: ViewFace, face: ViewFace): voi
   cell.split = splitCell(cell, line);
   if (cell.split) {
     setCellFace(cell.split.left, face);
-    updateFarthestDepth(cell, cell.split);
     return;
   }
   const centre = getCellCentre(cell);
   if (getPlaneDepth(face, centre) < getPlaneDepth(cellFace, centre)) {
     setCellFace(cell, face);
   }
-}
-
-export function updateFarthestDepth(cell: Cell, { left, right }: Split): void {
-  cell.farthestDepth =
-    left.farthestDepth > right.farthestDepth ? left.farthestDepth : right.farthestDepth;
 }

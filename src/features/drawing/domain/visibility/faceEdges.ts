@@ -2,12 +2,13 @@ import { getDistance2, interpolate2, type Bounds2 } from '#shared/domain/geometr
 import type { Segment } from '../chainSegments';
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
 import type { ViewFace } from '../projection/ViewFace';
-import type { Line } from './Line';
+import { createLineThrough, type Line } from './Line';
 
 /** An edge of a face, or a piece of one. */
 export interface FaceEdge extends Segment {
   /** The length before the edge was divided. */
   readonly fullLength: number;
+  readonly line: Line;
 }
 
 /** Returns the edges of `face` whose own bounds overlap `bounds`. */
@@ -27,7 +28,12 @@ export function listFaceEdges(
         (start.y < minY && end.y < minY) ||
         (start.y > maxY && end.y > maxY);
       if (!isOutside && (start.x !== end.x || start.y !== end.y)) {
-        edges.push({ start, end, fullLength: getDistance2(start, end) });
+        edges.push({
+          start,
+          end,
+          fullLength: getDistance2(start, end),
+          line: createLineThrough(start, end),
+        });
       }
       start = end;
     }
@@ -50,14 +56,14 @@ export function partitionEdges(
     const isOnLeft = startDistance > DRAWING_TOLERANCE_MM || endDistance > DRAWING_TOLERANCE_MM;
     const isOnRight = startDistance < -DRAWING_TOLERANCE_MM || endDistance < -DRAWING_TOLERANCE_MM;
     if (isOnLeft && isOnRight) {
-      const { fullLength } = edge;
+      const { fullLength, line } = edge;
       const crossing = interpolate2(start, end, startDistance / (startDistance - endDistance));
-      (startDistance > 0 ? left : right).push({ start, end: crossing, fullLength });
-      (startDistance > 0 ? right : left).push({ start: crossing, end, fullLength });
+      (startDistance > 0 ? left : right).push({ start, end: crossing, fullLength, line });
+      (startDistance > 0 ? right : left).push({ start: crossing, end, fullLength, line });
     } else if (isOnLeft) {
-      left.push(edge);
+      left[left.length] = edge;
     } else if (isOnRight) {
-      right.push(edge);
+      right[right.length] = edge;
     }
   }
   return { left, right };

@@ -4,21 +4,27 @@ import type { Job } from '#shared/domain/job';
 import type { ProjectedElement, ProjectedSolid } from '../projection/projectElement';
 import { isCutFace, type ViewFace } from '../projection/ViewFace';
 import { createRootCell, type Cell } from './Cell';
+import { findEnclosingCell, isOccluded } from './cellQueries';
 import { listFaceEdges } from './faceEdges';
 import { insertFace } from './insertFace';
-import { isOccluded } from './isOccluded';
 import { traceBorders } from './traceBorders';
 import type { VisibleFace } from './VisibleFace';
 
-const ITEMS_PER_STEP = 10;
+const ENTRIES_PER_STEP = 12;
 
-type QueueItem = ProjectedElement | ProjectedSolid | ViewFace;
+/** At equal depths larger items come first, so that the lines of smaller ones divide few cells. */
+const SIZE_WEIGHT = 1e-5;
+
+interface QueueEntry {
+  readonly item: ProjectedElement | ProjectedSolid | ViewFace;
+  /** A cell that encloses the item, so that its search need not start at the root. */
+  readonly cell: Cell;
+}
 
 interface Search {
-  readonly root: Cell;
   readonly bounds: Bounds2;
   readonly maximumDepth: number;
-  readonly queue: FlatQueue<QueueItem>;
+  readonly queue: FlatQueue<QueueEntry>;
 }
 
 /**
@@ -30,47 +36,57 @@ export function* findVisibleFaces(
   bounds: Bounds2,
   maximumDepth = Infinity,
 ): Job<VisibleFace[]> {
-  const search: Search = {
-    root: createRootCell(bounds),
-    bounds,
-    maximumDepth,
-    queue: new FlatQueue(),
-  };
-  elements.forEach(element => enqueueItem(search, element, element.bounds.nearestDepth));
+  const root = createRootCell(bounds);
+  const search: Search = { bounds, maximumDepth, queue: new FlatQueue() };
+  elements.forEach(item => enqueueEntry(search, { item, cell: root }, item.bounds.nearestDepth));
   while (search.queue.length > 0) {
-    processItems(search);
+    processEntries(search);
     yield;
   }
-  return yield* traceBorders(search.root);
+  return yield* traceBorders(root);
 }
 
-function enqueueItem(search: Search, item: QueueItem, depth: number): void {
-  if (depth <= search.maximumDepth && hasBoundsOverlap2(item.bounds, search.bounds)) {
-    search.queue.push(item, depth);
+function enqueueEntry(search: Search, entry: QueueEntry, depth: number): void {
+  const { bounds } = entry.item;
+  if (depth <= search.maximumDepth && hasBoundsOverlap2(bounds, search.bounds)) {
+    const size = bounds.maxX - bounds.minX + (bounds.maxY - bounds.minY);
+    search.queue.push(entry, depth - size * SIZE_WEIGHT);
   }
 }
 
-function processItems(search: Search): void {
-  for (let count = 0; count < ITEMS_PER_STEP; count++) {
-    const item = search.queue.pop();
-    if (!item) {
+function processEntries(search: Search): void {
+  for (let count = 0; count < ENTRIES_PER_STEP; count++) {
+    const entry = search.queue.pop();
+    if (!entry) {
       return;
     }
+    const { item } = entry;
+    const cell = findEnclosingCell(entry.cell, item.bounds);
     if ('rings' in item) {
-      insertFace(search.root, item, listFaceEdges(item, search.bounds));
-    } else if (!isOccluded(search.root, item.bounds)) {
-      enqueueChildren(search, item);
+      insertFace(cell, item, listFaceEdges(item, search.bounds));
+    } else if (!isOccluded(cell, item.bounds)) {
+      enqueueChildren(search, item, cell);
     }
   }
 }
 
-function enqueueChildren(search: Search, item: ProjectedElement | ProjectedSolid): void {
-  if ('getSolids' in item) {
-    item.getSolids().forEach(solid => enqueueItem(search, solid, solid.bounds.nearestDepth));
+function enqueueChildren(
+  search: Search,
+  parent: ProjectedElement | ProjectedSolid,
+  cell: Cell,
+): void {
+  if ('getSolids' in parent) {
+    parent
+      .getSolids()
+      .forEach(item => enqueueEntry(search, { item, cell }, item.bounds.nearestDepth));
   } else {
-    const { faces } = item.getProjection();
-    faces.forEach(face =>
-      enqueueItem(search, face, isCutFace(face) ? -Infinity : face.nearestDepth),
-    );
+    parent
+      .getProjection()
+      .faces.forEach(item => enqueueEntry(search, { item, cell }, getQueueDepth(item)));
   }
+}
+
+/** A cut is inserted at once, since nothing can be in front of it. */
+function getQueueDepth(face: ViewFace): number {
+  return isCutFace(face) ? -Infinity : face.nearestDepth;
 }

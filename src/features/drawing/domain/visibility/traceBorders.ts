@@ -1,6 +1,5 @@
 import type { Point2 } from '#shared/domain/geometry';
 import { runInBatches, type Job } from '#shared/domain/job';
-import type { Segment } from '../chainSegments';
 import type { ViewFace } from '../projection/ViewFace';
 import type { Cell, Split } from './Cell';
 import type { Line } from './Line';
@@ -8,8 +7,10 @@ import type { VisibleFace } from './VisibleFace';
 
 const SPLITS_PER_STEP = 150;
 
-/** An edge of a leaf, with the leaf's face on its left. */
-interface LeafEdge extends Segment {
+/** Consecutive edges of leaves that have the same face on their left. */
+interface EdgeRun {
+  readonly start: Point2;
+  end: Point2;
   readonly face: ViewFace | undefined;
 }
 
@@ -43,8 +44,8 @@ function getVisibleFace(visibleFaces: VisibleFaces, face: ViewFace): VisibleFace
 }
 
 function addPerimeterBorders(root: Cell, visibleFaces: VisibleFaces): void {
-  const edges = root.edgeLines.flatMap(line => collectLeafEdges(root, line, []));
-  edges.forEach(({ start, end, face }) => {
+  const runs = root.edgeLines.flatMap((_line, index) => collectRuns(root, index, []));
+  runs.forEach(({ start, end, face }) => {
     if (face) {
       const border = { start, end, neighbour: undefined, isOnPerimeter: true };
       getVisibleFace(visibleFaces, face).borders.push(border);
@@ -54,18 +55,18 @@ function addPerimeterBorders(root: Cell, visibleFaces: VisibleFaces): void {
 
 /** Overlays the leaves on the two sides of a split. The edges on its right run backwards. */
 function addSplitBorders({ line, left, right }: Split, visibleFaces: VisibleFaces): void {
-  const leftEdges = collectLeafEdges(left, line, []);
-  const rightEdges = collectLeafEdges(right, line, []);
+  const leftRuns = collectRuns(left, left.points.length - 1, []);
+  const rightRuns = collectRuns(right, right.points.length - 1, []);
   let leftIndex = 0;
-  let rightIndex = rightEdges.length - 1;
-  let { start } = leftEdges[0];
-  while (leftIndex < leftEdges.length) {
-    const { end: leftEnd, face: leftFace } = leftEdges[leftIndex];
-    const { start: rightEnd, face: rightFace } = rightEdges[rightIndex];
+  let rightIndex = rightRuns.length - 1;
+  let { start } = leftRuns[0];
+  while (leftIndex < leftRuns.length) {
+    const { end: leftEnd, face: leftFace } = leftRuns[leftIndex];
+    const { start: rightEnd, face: rightFace } = rightRuns[rightIndex];
     const rightExcess =
       line.normalY * (rightEnd.x - leftEnd.x) - line.normalX * (rightEnd.y - leftEnd.y);
     const isLeftEndingFirst =
-      rightIndex === 0 || (leftIndex < leftEdges.length - 1 && rightExcess > 0);
+      rightIndex === 0 || (leftIndex < leftRuns.length - 1 && rightExcess > 0);
     const end = isLeftEndingFirst ? leftEnd : rightEnd;
     if (leftFace !== rightFace) {
       addBorderPair(
@@ -89,20 +90,29 @@ function addBorderPair(start: Point2, end: Point2, left?: VisibleFace, right?: V
   right?.borders.push({ start: end, end: start, neighbour: left, isOnPerimeter: false });
 }
 
-/** Collects, in counterclockwise order, the edges that the leaves of `cell` have on `line`. */
-function collectLeafEdges(cell: Cell, line: Line, edges: LeafEdge[]): LeafEdge[] {
-  const { points, split } = cell;
-  const index = cell.edgeLines.indexOf(line);
-  if (index < 0) {
-    return edges;
-  }
+/** Collects, in counterclockwise order, what the leaves of `cell` show along one of its edges. */
+function collectRuns(cell: Cell, edgeIndex: number, runs: EdgeRun[]): EdgeRun[] {
+  const { points, split, face } = cell;
   if (!split) {
-    edges.push({ start: points[index], end: points[(index + 1) % points.length], face: cell.face });
-    return edges;
+    const end = points[(edgeIndex + 1) % points.length];
+    const count = runs.length;
+    if (count > 0 && runs[count - 1].face === face) {
+      runs[count - 1].end = end;
+    } else {
+      runs[count] = { start: points[edgeIndex], end, face };
+    }
+    return runs;
   }
   const { left, right } = split;
+  const line = cell.edgeLines[edgeIndex];
   const leftIndex = left.edgeLines.indexOf(line);
-  const isLeftFirst = leftIndex >= 0 && left.points[leftIndex] === points[index];
-  collectLeafEdges(isLeftFirst ? left : right, line, edges);
-  return collectLeafEdges(isLeftFirst ? right : left, line, edges);
+  const rightIndex = right.edgeLines.indexOf(line);
+  if (leftIndex < 0 || rightIndex < 0) {
+    return leftIndex < 0
+      ? collectRuns(right, rightIndex, runs)
+      : collectRuns(left, leftIndex, runs);
+  }
+  return left.points[leftIndex] === points[edgeIndex]
+    ? collectRuns(right, rightIndex, collectRuns(left, leftIndex, runs))
+    : collectRuns(left, leftIndex, collectRuns(right, rightIndex, runs));
 }

@@ -1,0 +1,88 @@
+import {
+  calculateBounds2,
+  convertToLocalPoint,
+  dot3,
+  getLength3,
+  subtract3,
+} from '#shared/domain/geometry';
+import type { Face, Point3 } from '#shared/domain/geometry';
+import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
+import { clipLoop } from './clipLoop';
+import type { Projection } from './Projection';
+import { convertToDepth, projectPlane, projectPoint } from './viewCoordinates';
+import type { FaceOwner, ViewFace } from './ViewFace';
+
+/** A face at a smaller angle to the line of sight, in radians, has no area in the picture. */
+const EDGE_ON_ANGLE = 1e-4;
+
+/** Returns the faces that are turned to the viewer, and for an open mesh also those turned away. */
+export function listFrontFaces({ frame, focalLength }: Projection, { part }: FaceOwner): Face[] {
+  const { faces, vertices } = part.solid;
+  const { x, y, z } = frame.zAxis;
+  const frontFaces: Face[] = [];
+  for (let index = 0; index < faces.length; index++) {
+    const face = faces[index];
+    const { normal } = face;
+    const sine = focalLength
+      ? getSineToEye(face, vertices, frame.origin)
+      : normal.x * x + normal.y * y + normal.z * z;
+    if (sine > EDGE_ON_ANGLE || (sine < -EDGE_ON_ANGLE && part.isOpen)) {
+      frontFaces.push(face);
+    }
+  }
+  return frontFaces;
+}
+
+function getSineToEye({ normal, loops }: Face, vertices: readonly Point3[], eye: Point3): number {
+  const lineOfSight = subtract3(eye, vertices[loops[0][0]]);
+  return dot3(normal, lineOfSight) / getLength3(lineOfSight);
+}
+
+/** Returns undefined if no part of `source` is within the depth range. */
+export function projectFace(
+  projection: Projection,
+  owner: FaceOwner,
+  source: Face,
+): ViewFace | undefined {
+  const { frame, nearDistance, farDistance, focalLength } = projection;
+  const { vertices } = owner.part.solid;
+  let loops = source.loops.map(loop =>
+    loop.map(index => convertToLocalPoint(frame, vertices[index])),
+  );
+  const { minimum, maximum } = getDistanceRange(loops[0]);
+  if (
+    maximum < nearDistance - DRAWING_TOLERANCE_MM ||
+    minimum > farDistance + DRAWING_TOLERANCE_MM
+  ) {
+    return undefined;
+  }
+  const normal = {
+    x: dot3(source.normal, frame.xAxis),
+    y: dot3(source.normal, frame.yAxis),
+    z: dot3(source.normal, frame.zAxis),
+  };
+  const { slopeX, slopeY, offset } = projectPlane(projection, {
+    normal,
+    distance: dot3(normal, loops[0][0]),
+  });
+  if (minimum < nearDistance || maximum > farDistance) {
+    loops = loops.map(loop => clipLoop(clipLoop(loop, -nearDistance, 1), -farDistance, -1));
+  }
+  const rings = focalLength
+    ? loops.map(loop => loop.map(point => projectPoint(projection, point)))
+    : loops;
+  const bounds = calculateBounds2(rings[0]);
+  const nearestDepth = convertToDepth(projection, Math.max(minimum, nearDistance));
+  return { owner, source, rings, bounds, slopeX, slopeY, offset, nearestDepth };
+}
+
+function getDistanceRange(loop: readonly Point3[]): { minimum: number; maximum: number } {
+  let minimum = Infinity;
+  let maximum = -Infinity;
+  for (let index = 0; index < loop.length; index++) {
+    const distance = -loop[index].z;
+    minimum = distance < minimum ? distance : minimum;
+    maximum = distance > maximum ? distance : maximum;
+  }
+  return { minimum, maximum };
+}
