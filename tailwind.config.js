@@ -15,14 +15,15 @@ module.exports = {
   theme: {
     // Android ignores `fontWeight` for asset fonts, so `font-bold` selects a font file instead.
     fontWeight: {},
-    fontFamily: {
-      sans: 'Inter-Regular',
-      medium: 'Inter-Medium',
-      semibold: 'Inter-SemiBold',
-      bold: 'Inter-Bold',
-    },
     extend: {
       colors,
+      // Outside `extend`, NativeWind's preset would replace `sans` on devices.
+      fontFamily: {
+        sans: 'Inter-Regular',
+        medium: 'Inter-Medium',
+        semibold: 'Inter-SemiBold',
+        bold: 'Inter-Bold',
+      },
       borderRadius: { inner: '9px', control: '12px', card: '16px' },
     },
   },

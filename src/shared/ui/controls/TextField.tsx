@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { AppText, MAXIMUM_FONT_SCALE } from '../content';
-import { useThemeColours } from '../theme';
+import { useThemeColours, useThemeName } from '../theme';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   /** The accessibility label. The caller shows it beside or above the field. */
@@ -19,6 +19,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): React.JSX.Element {
   const colours = useThemeColours();
+  const themeName = useThemeName();
   const [isFocused, setIsFocused] = useState(false);
   const focusClass = isFocused ? 'border-primary' : 'border-border';
   return (
@@ -30,6 +31,7 @@ export function TextField({
           aria-label={label}
           autoCorrect={false}
           disableFullscreenUI
+          keyboardAppearance={themeName}
           maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
           placeholderTextColor={colours.mutedForeground}
           returnKeyType="done"

@@ -1,9 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../content';
 import { IconButton } from '../controls';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { useSafeAreaPadding } from './useSafeAreaPadding';
 
 interface ScreenProps extends PropsWithChildren {
@@ -32,9 +33,9 @@ export function Screen({
         </AppText>
         {actions}
       </View>
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <View className="flex-1" style={{ paddingBottom: useKeyboardHeight() }}>
         {children}
-      </KeyboardAvoidingView>
+      </View>
     </View>
   );
 }

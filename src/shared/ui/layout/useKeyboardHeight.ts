@@ -1,15 +1,36 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions, type KeyboardMetrics } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** For a panel that must avoid the on-screen keyboard while the rest of its screen stays still. */
+/**
+ * Returns the height that the on-screen keyboard covers above the bottom safe area inset.
+ * `KeyboardAvoidingView` is unsuitable: the floating keyboard of iPadOS can collapse its content.
+ */
 export function useKeyboardHeight(): number {
-  const [height, setHeight] = useState(0);
+  const [frame, setFrame] = useState<KeyboardMetrics>();
+  const windowWidth = useWindowDimensions().width;
+  const bottomInset = useSafeAreaInsets().bottom;
+  const isIos = Platform.OS === 'ios';
+
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', event => setHeight(event.endCoordinates.height)),
-      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+      Keyboard.addListener(isIos ? 'keyboardWillShow' : 'keyboardDidShow', event =>
+        setFrame(event.endCoordinates),
+      ),
+      Keyboard.addListener(isIos ? 'keyboardWillHide' : 'keyboardDidHide', () =>
+        setFrame(undefined),
+      ),
     ];
     return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-  return height;
+  }, [isIos]);
+
+  if (!frame) {
+    return 0;
+  }
+  if (!isIos) {
+    // Android's height already excludes the navigation bar.
+    return Math.max(0, frame.height);
+  }
+  const isFloating = frame.width < windowWidth;
+  return isFloating ? 0 : Math.max(0, frame.height - bottomInset);
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../content';
 import { Button } from '../controls';
 import { Dialog } from './Dialog';
-import { runAfterOverlayCloses } from './Overlay';
+import { runAfterOverlayCloses } from './overlayQueue';
 
 interface ConfirmDialogProps {
   title: string;

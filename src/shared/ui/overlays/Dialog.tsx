@@ -2,14 +2,11 @@ import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../content';
 import { IconButton } from '../controls';
-import { FloatingCard } from '../layout';
+import { FloatingCard, useSafeAreaPadding } from '../layout';
 import { useIsPhoneWidth } from '../theme';
 import { Overlay } from './Overlay';
-
-const SCREEN_MARGIN = 16;
 
 interface DialogProps extends PropsWithChildren {
   title: string;
@@ -27,19 +24,19 @@ export function Dialog({
   children,
 }: DialogProps): React.JSX.Element {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const { paddingBottom, ...topAndSidePadding } = useSafeAreaPadding();
   const isSheet = useIsPhoneWidth();
   const widthClass = isWide ? 'max-w-3xl' : 'max-w-md';
   return (
     <Overlay isDimmed onClose={onClose}>
       <View
         pointerEvents="box-none"
-        className={`flex-1 items-center ${isSheet ? 'justify-end' : 'justify-center px-6 pb-6'}`}
-        style={{ paddingTop: insets.top + SCREEN_MARGIN }}
+        className={`flex-1 items-center ${isSheet ? 'mt-4 justify-end' : 'mx-6 mb-6 mt-4 justify-center'}`}
+        style={[topAndSidePadding, !isSheet && { paddingBottom }]}
       >
         <FloatingCard
           className={`w-full shrink ${isSheet ? 'rounded-b-none' : widthClass}`}
-          style={isSheet && { paddingBottom: insets.bottom }}
+          style={isSheet && { paddingBottom }}
         >
           <View className="flex-row items-center py-2 pl-5 pr-2">
             <AppText role="heading" variant="heading" className="flex-1">

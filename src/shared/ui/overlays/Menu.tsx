@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import type { Point2 } from '#shared/domain/geometry';
 import { AppText, Icon } from '../content';
 import { AnchoredCard } from './AnchoredCard';
-import { runAfterOverlayCloses } from './Overlay';
+import { runAfterOverlayCloses } from './overlayQueue';
 import { Popover } from './Popover';
 
 export interface MenuItem {

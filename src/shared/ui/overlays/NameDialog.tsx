@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, TextField } from '../controls';
 import { Dialog } from './Dialog';
-import { runAfterOverlayCloses } from './Overlay';
+import { runAfterOverlayCloses } from './overlayQueue';
 
 export const MAXIMUM_NAME_LENGTH = 120;
 

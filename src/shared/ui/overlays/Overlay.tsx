@@ -1,7 +1,9 @@
-import { useEffect, type PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, type ModalProps } from 'react-native';
+import { useState, type PropsWithChildren } from 'react';
+import { Modal, Pressable, View, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useKeyboardHeight } from '../layout';
 import { ThemeProvider, useThemeName } from '../theme';
+import { createOverlayQueue, OverlayQueueContext, useCanPresentOverlay } from './overlayQueue';
 import { ToastHost } from './toasts';
 
 const ORIENTATIONS: ModalProps['supportedOrientations'] = [
@@ -10,27 +12,24 @@ const ORIENTATIONS: ModalProps['supportedOrientations'] = [
   'landscape',
 ];
 
-let openOverlayCount = 0;
-
-export function hasOpenOverlay(): boolean {
-  return openOverlayCount > 0;
-}
-
 interface OverlayProps extends PropsWithChildren {
   onClose: () => void;
   isDimmed?: boolean;
 }
 
 /** A native modal, shown while mounted, with its own theme scope, gesture root and toast host. */
-export function Overlay({ onClose, isDimmed = false, children }: OverlayProps): React.JSX.Element {
+export function Overlay({
+  onClose,
+  isDimmed = false,
+  children,
+}: OverlayProps): React.JSX.Element | null {
   const themeName = useThemeName();
-
-  useEffect(() => {
-    openOverlayCount++;
-    return () => {
-      openOverlayCount--;
-    };
-  }, []);
+  const keyboardHeight = useKeyboardHeight();
+  const [childQueue] = useState(createOverlayQueue);
+  const canPresent = useCanPresentOverlay();
+  if (!canPresent) {
+    return null;
+  }
 
   return (
     <Modal
@@ -48,17 +47,16 @@ export function Overlay({ onClose, isDimmed = false, children }: OverlayProps): 
             onPress={onClose}
             className={`absolute inset-0 ${isDimmed ? 'bg-scrim/40' : ''}`}
           />
-          <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
-            {children}
-          </KeyboardAvoidingView>
+          <View
+            pointerEvents="box-none"
+            className="flex-1"
+            style={{ paddingBottom: keyboardHeight }}
+          >
+            <OverlayQueueContext value={childQueue}>{children}</OverlayQueueContext>
+          </View>
           {isDimmed && <ToastHost />}
         </ThemeProvider>
       </GestureHandlerRootView>
     </Modal>
   );
-}
-
-/** iOS cannot present a modal, picker or share sheet in the frame that dismisses another. */
-export function runAfterOverlayCloses(action: () => void): void {
-  requestAnimationFrame(() => requestAnimationFrame(() => action()));
 }

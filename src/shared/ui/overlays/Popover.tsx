@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { View, type LayoutRectangle } from 'react-native';
+import { Keyboard, View, type LayoutRectangle } from 'react-native';
 import { AnchoredCard } from './AnchoredCard';
 
 interface PopoverProps {
@@ -15,6 +15,8 @@ export function Popover({ renderTrigger, renderContent, width }: PopoverProps): 
   const closePopover = (): void => setIsOpen(false);
 
   function openPopover(): void {
+    // This uncovers the card, and commits the focused field before an action runs.
+    Keyboard.dismiss();
     setAnchor(undefined);
     setIsOpen(true);
     triggerRef.current?.measureInWindow((x, y, triggerWidth, height) =>

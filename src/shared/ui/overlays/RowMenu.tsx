@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '../controls';
 import { Menu, type MenuItem } from './Menu';
 
@@ -9,7 +9,7 @@ interface RowMenuProps {
   items: readonly MenuItem[];
 }
 
-/** The actions of a table row. Opening it commits the focused field before an action moves rows. */
+/** The actions of a table row. */
 export function RowMenu({ rowName, items }: RowMenuProps): React.JSX.Element {
   const { t } = useTranslation();
   return (
@@ -21,10 +21,7 @@ export function RowMenu({ rowName, items }: RowMenuProps): React.JSX.Element {
             label={`${rowName}: ${t('actions.more')}`}
             icon={Ellipsis}
             tone="mutedForeground"
-            onPress={() => {
-              Keyboard.dismiss();
-              openMenu();
-            }}
+            onPress={openMenu}
           />
         )}
       />

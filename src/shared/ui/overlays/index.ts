@@ -4,6 +4,7 @@ export * from './errorMessages';
 export * from './Menu';
 export * from './NameDialog';
 export * from './Overlay';
+export { hasOpenOverlay, runAfterOverlayCloses } from './overlayQueue';
 export * from './Popover';
 export * from './RowMenu';
 export * from './Select';

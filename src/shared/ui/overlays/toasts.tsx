@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-exclamation-point';
 import Info from 'lucide-react-native/icons/info';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { AppText, Icon } from '../content';
@@ -43,4 +44,6 @@ export function ToastHost(): React.JSX.Element {
 
 export function showToast(message: string, type: ToastType = 'info'): void {
   Toast.show({ type, text1: message });
+  // VoiceOver and TalkBack do not announce a view because of its alert role.
+  AccessibilityInfo.announceForAccessibility(message);
 }
