@@ -1,0 +1,27 @@
+import { FakeNativeFiles } from '#test/fakes/FakeNativeFiles';
+import { DeviceFileStore } from '../../infrastructure/files/DeviceFileStore';
+import { FileLocator } from '../../infrastructure/files/FileLocator';
+import { GrantStore } from '../../infrastructure/files/GrantStore';
+
+/** Files and stored values persist between calls of `launchApp`. */
+export function createTestDevice() {
+  const nativeFiles = new FakeNativeFiles();
+  const storedValues = new Map<string, string>();
+
+  function launchApp(containerUri = 'file:///var/app') {
+    const grantStore = new GrantStore({
+      getItem: async key => storedValues.get(key) ?? null,
+      setItem: async (key, value) => {
+        storedValues.set(key, value);
+      },
+    });
+    const locator = new FileLocator(
+      nativeFiles,
+      grantStore,
+      async name => `${containerUri}/${name}`,
+    );
+    return { locator, fileStore: new DeviceFileStore(nativeFiles, locator) };
+  }
+
+  return { nativeFiles, launchApp, ...launchApp() };
+}
