@@ -1,5 +1,11 @@
 import type { Id } from '#features/model/domain';
-import { buildElementMesh, ChunkTable, convertToHighlight, listMeshParts } from '../domain';
+import {
+  buildElementMesh,
+  ChunkTable,
+  convertToHighlight,
+  listMeshParts,
+  prepareOutlines,
+} from '../domain';
 import type { MeshContext } from '../domain';
 import type { PendingUpdate } from './PendingUpdate';
 
@@ -30,6 +36,7 @@ class KeyStack {
  */
 export class ElementChunks {
   private readonly staleElementIds = new KeyStack();
+  private readonly staleMeshIds = new KeyStack();
   private readonly staleChunkKeys = new KeyStack();
   private readonly staleHighlightKeys = new KeyStack();
   private selectedIds = new Set<Id>();
@@ -63,8 +70,19 @@ export class ElementChunks {
     this.selectedIds = new Set(ids);
   }
 
-  rebuildNextMesh(context: MeshContext): boolean {
+  /** Runs before any mesh, or one mesh would build the solids of all its neighbours in one step. */
+  rebuildNextOutline({ model }: MeshContext): boolean {
     const id = this.staleElementIds.pop();
+    if (id === undefined) {
+      return false;
+    }
+    prepareOutlines(model, id);
+    this.staleMeshIds.push(id);
+    return true;
+  }
+
+  rebuildNextMesh(context: MeshContext): boolean {
+    const id = this.staleMeshIds.pop();
     if (id === undefined) {
       return false;
     }

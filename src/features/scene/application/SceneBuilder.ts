@@ -155,8 +155,10 @@ export class SceneBuilder {
     if (!unvisited.done) {
       this.elements.invalidateElement(unvisited.value);
     }
+    const context = this.getMeshContext();
     return (
-      this.elements.rebuildNextMesh(this.getMeshContext()) ||
+      this.elements.rebuildNextOutline(context) ||
+      this.elements.rebuildNextMesh(context) ||
       this.elements.rebuildNextChunk() ||
       this.elements.rebuildNextHighlight() ||
       this.rebuildStalePalette()

@@ -7,7 +7,7 @@ export * from './camera/convertToSceneCamera';
 export * from './camera/fitCamera';
 export * from './camera/pickElement';
 export * from './ChunkTable';
-export { listChangedSeamIds } from './edges/elementEdges';
+export { listChangedSeamIds, prepareOutlines } from './edges/elementEdges';
 export * from './glb/writeChunk';
 export * from './mesh/buildElementMesh';
 export { convertToHighlight, type MeshPart } from './mesh/MeshPart';

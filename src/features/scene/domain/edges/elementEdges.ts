@@ -45,6 +45,13 @@ function findContacts(model: ModelReader, id: Id): Contact[] {
   }));
 }
 
+/** Caches the element's solids and outlines, if it exists. */
+export function prepareOutlines(model: ModelReader, id: Id): void {
+  if (model.findRecord('elements', id)) {
+    model.derive(buildOutlines, id);
+  }
+}
+
 /** Returns where the element's edges coincide with those of solids that `view` shows. */
 export function listVisibleOverlaps(model: ModelReader, view: View, id: Id): EdgeOverlap[] {
   return model
