@@ -1,4 +1,4 @@
-import { isPointInRegion } from '#shared/domain/geometry';
+import { calculateBounds2, hasBoundsOverlap2, isPointInRegion } from '#shared/domain/geometry';
 import { getElementGeometry } from '../../domain';
 
 export function listSolids(model, wallIds, materialId?) {
@@ -33,7 +33,9 @@ function listHorizontalFaces({ vertices, faces }) {
 
 /** Counts the faces that a ray from `point` crosses on its way up. */
 export function countSolidsAt(solids, point) {
+  const pointBounds = calculateBounds2([point]);
   return solids
+    .filter(solid => hasBoundsOverlap2(solid.bounds, pointBounds))
     .flatMap(listHorizontalFaces)
     .filter(({ region, elevation }) => elevation > point.z && isPointInRegion(point, region))
     .reduce((count, face) => count + face.normalZ, 0);

@@ -11,8 +11,8 @@ import {
   getCurvePoint,
   getSolidVolume,
   getTotalArea,
+  isPointInRegion,
   subtract3,
-  subtractRegions,
   uniteRegions,
 } from '#shared/domain/geometry';
 import { createColdModel } from '#test/builders/createTestEditor';
@@ -113,17 +113,11 @@ describe('a random wall network', () => {
 
   it('has no two solids that overlap beside a vertex, at any height', () => {
     fc.assert(
-      fc.property(wallNetworkArbitrary, fc.nat(), (network, wallIndex) => {
+      fc.property(wallNetworkArbitrary, network => {
         const { editor, wallIds } = createWallNetwork(network);
         const solids = listSolids(editor.model, wallIds);
 
-        const points = listSolids(editor.model, [wallIds[wallIndex % wallIds.length]])
-          .flatMap(solid => solid.vertices)
-          .map(({ x, y, z }, index) => ({
-            x: x + Math.cos(index + 1),
-            y: y + Math.sin(index + 1),
-            z: z + 1,
-          }));
+        const points = listPointsBesideVertices(solids);
 
         expect(points.filter(point => countSolidsAt(solids, point) > 1)).toEqual([]);
       }),
@@ -134,11 +128,15 @@ describe('a random wall network', () => {
     fc.assert(
       fc.property(wallNetworkArbitrary, network => {
         const { editor, wallIds } = createPrismaticNetwork(network);
-
+        const solids = listSolids(editor.model, wallIds);
         const footprints = wallIds.flatMap(id => getWallFootprint(editor.model, id));
-        const gaps = subtractRegions(footprints, listTopRegions(listSolids(editor.model, wallIds)));
 
-        expect(getTotalArea(gaps) / getTotalArea(footprints)).toBeCloseTo(0, 4);
+        const points = listPointsBesideVertices(solids).filter(
+          point =>
+            point.z < 3000 && footprints.some(footprint => isPointInRegion(point, footprint)),
+        );
+
+        expect(points.filter(point => countSolidsAt(solids, point) === 0)).toEqual([]);
       }),
     );
   });

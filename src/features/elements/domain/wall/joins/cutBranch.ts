@@ -18,7 +18,7 @@ import { compareWallPositions, compareWalls } from './compareWalls';
 import { intersectOffsets } from './intersectOffsets';
 import { createSquareCut, createStopCuts, type LayerCut, type Stop } from './layerCut';
 import { getLayerProfile } from './layerProfile';
-import { compareCosines } from './rankEnds';
+import { compareDirectionProducts } from './rankEnds';
 
 /**
  * Returns the cuts of an end that runs into `hostArms`, as the stem of a T does. `cornerArms` are
@@ -56,7 +56,10 @@ function findAdjacentArms(end: Arm, hostArms: readonly Arm[]): Arm[] {
     .filter(arm => !isNearlyParallel(end, arm))
     .sort(
       (a, b) =>
-        compareCosines(dot2(end.direction, b.direction), dot2(end.direction, a.direction)) ||
+        compareDirectionProducts(
+          dot2(end.direction, b.direction),
+          dot2(end.direction, a.direction),
+        ) ||
         compareWalls(a.shape, b.shape) ||
         compareWallPositions(a.shape, b.shape),
     );

@@ -1,5 +1,5 @@
 import type { ModelReader } from '#features/model/domain';
-import { dot2, JOIN_TOLERANCE_MM } from '#shared/domain/geometry';
+import { cross2, dot2, JOIN_TOLERANCE_MM } from '#shared/domain/geometry';
 import {
   createEndArm,
   getDepth,
@@ -10,7 +10,7 @@ import {
 } from './arm';
 import { compareLengths } from './compareWalls';
 import { findJunction } from './findJunction';
-import { compareCosines } from './rankEnds';
+import { compareDirectionProducts } from './rankEnds';
 import { traceSeam, type Seam } from './traceSeam';
 
 /** Two wall ends that continue each other. */
@@ -33,7 +33,7 @@ export function findCorner(model: ModelReader, rankedEnds: readonly Arm[]): Corn
       (a, b) =>
         compareLengths(b[1].shape.layout.thickness, a[1].shape.layout.thickness) ||
         Number(hasOneType(b)) - Number(hasOneType(a)) ||
-        compareCosines(getCosine(a), getCosine(b)) ||
+        compareDirectionProducts(getCosine(a), getCosine(b)) ||
         rankedEnds.indexOf(a[0]) - rankedEnds.indexOf(b[0]) ||
         rankedEnds.indexOf(a[1]) - rankedEnds.indexOf(b[1]),
     );
@@ -56,8 +56,11 @@ function hasOneType(pair: EndPair): boolean {
 }
 
 function joinPair(model: ModelReader, pair: EndPair): Corner | undefined {
-  const isObtuse = compareCosines(getCosine(pair), 0) < 0;
-  const seam = isObtuse && isNearlyParallel(pair[0], pair[1]) ? undefined : traceSeam(pair);
+  const isObtuse = compareDirectionProducts(getCosine(pair), 0) < 0;
+  const isInLine = isObtuse
+    ? isNearlyParallel(pair[0], pair[1])
+    : compareDirectionProducts(cross2(pair[0].direction, pair[1].direction), 0) === 0;
+  const seam = isInLine ? undefined : traceSeam(pair);
   if (!seam) {
     return isObtuse ? { pair } : undefined;
   }

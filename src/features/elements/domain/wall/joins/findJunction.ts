@@ -15,7 +15,7 @@ import {
   isNearlyParallel,
   type Arm,
 } from './arm';
-import { listJoinableWalls } from './wallShape';
+import { listJoinableWalls, type WallShape } from './wallShape';
 
 /** The walls that one wall end meets. */
 export interface Junction {
@@ -23,6 +23,8 @@ export interface Junction {
   readonly ends: readonly Arm[];
   /** The arms of the walls that it ends on or inside. */
   readonly hostArms: readonly Arm[];
+  /** The walls that continue on both sides of the junction. They are the same for all its ends. */
+  readonly passingWalls: readonly WallShape[];
 }
 
 export function findJunction(model: ModelReader, end: Arm): Junction {
@@ -32,16 +34,29 @@ export function findJunction(model: ModelReader, end: Arm): Junction {
   );
   const partner = ends.length === 0 ? findCornerPartner(end, nearEnds) : undefined;
   if (partner && isSameEnd(end, findCornerPartner(partner, listNearEnds(model, partner)))) {
-    return { ends: [partner], hostArms: [] };
+    return { ends: [partner], hostArms: [], passingWalls: [] };
   }
-  const hostArms = nearEnds
-    .filter(other => !ends.includes(other) && isHost(other, end))
-    .flatMap(({ shape }) => {
-      const { distanceAlong } = shape.path.projectPoint(end.point);
-      return [createArm(shape, distanceAlong, 1), createArm(shape, distanceAlong, -1)];
-    })
-    .filter(arm => arm.length > arm.shape.layout.thickness + JOIN_TOLERANCE_MM);
-  return { ends, hostArms };
+  const touchedEnds = nearEnds.filter(
+    other => !ends.includes(other) && isInsideWall(other.shape, end.point),
+  );
+  return {
+    ends,
+    // If two walls that end inside each other both stopped at a face, the junction would be empty.
+    hostArms: touchedEnds
+      .filter(other => !isInsideWall(end.shape, other.point))
+      .flatMap(other => listArms(other.shape, end)),
+    passingWalls: touchedEnds
+      .map(other => other.shape)
+      .filter(shape => listArms(shape, end).length === 2),
+  };
+}
+
+/** Returns the parts of a wall on both sides of `end` that are longer than the wall is thick. */
+function listArms(shape: WallShape, end: Arm): Arm[] {
+  const { distanceAlong } = shape.path.projectPoint(end.point);
+  return [createArm(shape, distanceAlong, 1), createArm(shape, distanceAlong, -1)].filter(
+    arm => arm.length > shape.layout.thickness + JOIN_TOLERANCE_MM,
+  );
 }
 
 function isSameEnd(end: Arm, other: Arm | undefined): boolean {
@@ -88,9 +103,4 @@ function isWithinReach(end: Arm, other: Arm): boolean {
     isBetweenFaces(other.shape, end.point) &&
     -getDepth(other, end.point) <= end.shape.layout.thickness + JOIN_TOLERANCE_MM
   );
-}
-
-/** If two walls that end inside each other both stopped at a face, the junction would be empty. */
-function isHost({ shape, point }: Arm, end: Arm): boolean {
-  return isInsideWall(shape, end.point) && !isInsideWall(end.shape, point);
 }

@@ -19,15 +19,20 @@ export interface JoinBand {
 }
 
 function buildEndJoin(model: ModelReader, end: Arm): JoinBand[] {
-  const { ends, hostArms } = findJunction(model, end);
+  const { ends, hostArms, passingWalls } = findJunction(model, end);
   const { minZ, maxZ } = end.shape.bounds;
-  const elevations = listElevations(ends.concat(hostArms, end).map(arm => arm.shape.bounds)).filter(
+  const shapes = ends.concat(hostArms, end).map(arm => arm.shape);
+  const elevations = listElevations(shapes.concat(passingWalls).map(shape => shape.bounds)).filter(
     elevation => elevation >= minZ && elevation <= maxZ,
   );
   return elevations.slice(1).map((top, index) => {
     const span = { minZ: elevations[index], maxZ: top };
-    const isPresent = (arm: Arm): boolean => hasSpanOverlap(arm.shape.bounds, span);
-    const junction = { ends: ends.filter(isPresent), hostArms: hostArms.filter(isPresent) };
+    const isPresent = (shape: WallShape): boolean => hasSpanOverlap(shape.bounds, span);
+    const junction = {
+      ends: ends.filter(arm => isPresent(arm.shape)),
+      hostArms: hostArms.filter(arm => isPresent(arm.shape)),
+      passingWalls: passingWalls.filter(isPresent),
+    };
     return joinBand(model, end, junction, span);
   });
 }
@@ -36,14 +41,12 @@ function buildEndJoin(model: ModelReader, end: Arm): JoinBand[] {
  * Two ends of a junction form a corner, unless a wall at least as thick passes through it. Every
  * other end is a branch, which runs into the walls that precede it.
  */
-function joinBand(
-  model: ModelReader,
-  end: Arm,
-  { ends, hostArms }: Junction,
-  span: Span,
-): JoinBand {
-  const rankedEnds = rankEnds(ends.concat(end));
-  const corner = hasPassingWall(hostArms, rankedEnds[0].shape.layout.thickness)
+function joinBand(model: ModelReader, end: Arm, junction: Junction, span: Span): JoinBand {
+  const rankedEnds = rankEnds(junction.ends.concat(end));
+  const { thickness } = rankedEnds[0].shape.layout;
+  const corner = junction.passingWalls.some(
+    ({ layout }) => compareLengths(layout.thickness, thickness) >= 0,
+  )
     ? undefined
     : findCorner(model, rankedEnds);
   if (corner?.pair.includes(end)) {
@@ -55,15 +58,7 @@ function joinBand(
   const precedingEnds = rankedEnds.filter(
     (other, index) => index < rank || cornerArms.includes(other),
   );
-  return { span, cuts: cutBranch(end, hostArms.concat(precedingEnds), cornerArms) };
-}
-
-function hasPassingWall(hostArms: readonly Arm[], minimumThickness: number): boolean {
-  return hostArms.some(
-    ({ shape, sign }) =>
-      compareLengths(shape.layout.thickness, minimumThickness) >= 0 &&
-      hostArms.some(other => other.shape === shape && other.sign !== sign),
-  );
+  return { span, cuts: cutBranch(end, junction.hostArms.concat(precedingEnds), cornerArms) };
 }
 
 // Each end is cached by itself, so that an edit at one end does not spread through the other.

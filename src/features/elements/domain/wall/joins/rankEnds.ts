@@ -5,7 +5,8 @@ import { compareWallPositions, compareWalls } from './compareWalls';
 /** Rounding the ends of the shortest wall changes its direction by less than this. */
 const DIRECTION_TOLERANCE = 3e-4;
 
-export function compareCosines(a: number, b: number): number {
+/** Compares dot or cross products of unit vectors. Returns 0 if they differ only by rounding. */
+export function compareDirectionProducts(a: number, b: number): number {
   return Math.abs(a - b) > DIRECTION_TOLERANCE ? a - b : 0;
 }
 
