@@ -98,6 +98,7 @@ const RECORDS = {
       ['concrete', 150],
     ]),
     createLayeredType('floor-200', 'floor', [['concrete', 200]]),
+    createLayeredType('roof-200', 'roof', [['concrete', 200]]),
     createLayeredType('ceiling-20', 'ceiling', [['plaster', 20, 'finish']]),
     createTestFillingType('door-900', 'singleDoor'),
     createTestFillingType('door-double', 'doubleDoor', { width: 1600 }),

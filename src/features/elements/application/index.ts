@@ -3,3 +3,5 @@ export * from './hosted/insertHostedElement';
 export * from './line/createLineElement';
 export * from './room/createRoom';
 export * from './slab/createSlab';
+export * from './roof/createRoof';
+export * from './roof/insertRoofElement';

@@ -1,10 +1,13 @@
 import type { Category, Element, ElementOf } from '#features/model/domain';
 import { ceilingDefinition } from './ceiling/ceilingDefinition';
 import { doorDefinition } from './door/doorDefinition';
+import { dormerDefinition } from './dormer/dormerDefinition';
 import type { ElementDefinition } from './ElementDefinition';
 import { floorDefinition } from './floor/floorDefinition';
 import { openingDefinition } from './opening/openingDefinition';
 import { propertyLineDefinition } from './propertyLine/propertyLineDefinition';
+import { roofDefinition } from './roof/roofDefinition';
+import { roofWindowDefinition } from './roofWindow/roofWindowDefinition';
 import { roomDefinition } from './room/roomDefinition';
 import { roomSeparatorDefinition } from './roomSeparator/roomSeparatorDefinition';
 import { wallDefinition } from './wall/wallDefinition';
@@ -18,6 +21,9 @@ export const ELEMENT_DEFINITIONS: { readonly [C in Category]?: ElementDefinition
   opening: openingDefinition,
   floor: floorDefinition,
   ceiling: ceilingDefinition,
+  roof: roofDefinition,
+  dormer: dormerDefinition,
+  roofWindow: roofWindowDefinition,
   room: roomDefinition,
   roomSeparator: roomSeparatorDefinition,
   propertyLine: propertyLineDefinition,

@@ -19,3 +19,6 @@ export * from './slab/getEnclosedSlabBoundary';
 export type { Slab } from './slab/slabGeometry';
 export { resolveFillingType } from './filling/readFillingType';
 export * from './baseLine';
+export { createDormerDraft } from './dormer/createDormerDraft';
+export * from './roof';
+export * from './roofWindow/createRoofWindowDraft';

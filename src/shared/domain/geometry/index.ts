@@ -21,3 +21,8 @@ export * from './loopMeasures';
 export * from './isPlanFrame';
 export * from './sliceCurve';
 export * from './findNearestIntersection';
+export * from './groupRings';
+export * from './clipSolid';
+export * from './directedEdges';
+export * from './slopedPlane';
+export * from './createBandRegion';

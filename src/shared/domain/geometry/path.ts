@@ -17,3 +17,8 @@ export function getLoopCurves(vertices: readonly PathVertex[]): Curve[] {
 export function tessellateLoop(vertices: readonly PathVertex[]): Point2[] {
   return getLoopCurves(vertices).flatMap(curve => tessellateCurve(curve).slice(0, -1));
 }
+
+/** Returns the edges of the open path through `vertices`. */
+export function getPathCurves(vertices: readonly PathVertex[]): Curve[] {
+  return getLoopCurves(vertices).slice(0, -1);
+}

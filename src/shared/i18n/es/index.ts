@@ -8,6 +8,7 @@ import files from './files.json';
 import model from './model.json';
 import modify from './modify.json';
 import projects from './projects.json';
+import roofs from './roofs.json';
 import scene from './scene.json';
 import settings from './settings.json';
 import templates from './templates.json';
@@ -27,6 +28,7 @@ export const es = {
   model,
   modify,
   projects,
+  roofs,
   scene,
   settings,
   templates,

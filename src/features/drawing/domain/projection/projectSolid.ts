@@ -1,5 +1,4 @@
-import { calculateBounds2, type Point2 } from '#shared/domain/geometry';
-import { groupRings } from '../groupRings';
+import { groupRings, calculateBounds2, type Point2 } from '#shared/domain/geometry';
 import { cutSolid } from './cutSolid';
 import { listFrontFaces, projectFace } from './projectFace';
 import type { Projection } from './Projection';

@@ -1,6 +1,5 @@
-import type { Region } from '#shared/domain/geometry';
+import { groupRings, type Region } from '#shared/domain/geometry';
 import { chainSegments, type Segment } from '../chainSegments';
-import { groupRings } from '../groupRings';
 import type { ViewFace } from '../projection/ViewFace';
 
 /** The visible part of a face. */

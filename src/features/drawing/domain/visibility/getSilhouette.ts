@@ -1,7 +1,6 @@
-import { expandBounds2, type Region } from '#shared/domain/geometry';
+import { groupRings, expandBounds2, type Region } from '#shared/domain/geometry';
 import { completeJob } from '#shared/domain/job';
 import { chainSegments } from '../chainSegments';
-import { groupRings } from '../groupRings';
 import type { ProjectedElement } from '../projection/projectElement';
 import { findVisibleFaces } from './findVisibleFaces';
 

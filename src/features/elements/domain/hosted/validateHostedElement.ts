@@ -1,7 +1,11 @@
-import { getLevelElevation } from '#features/model/domain';
+import { getElement, getLevelElevation } from '#features/model/domain';
 import type { HostedElement, Id, ModelReader } from '#features/model/domain';
 import { findArc, FULL_TURN, POINT_TOLERANCE_MM } from '#shared/domain/geometry';
 import { createElementError } from '../elementErrors';
+import { getWallBand } from '../wall/attachment/getWallBand';
+import { getWallTop } from '../wall/attachment/getWallTop';
+import { getFaceBounds } from '../wall/attachment/topFaces';
+import { isTopAttached, type WallLayout } from '../wall/getWallLayout';
 import { getHostLayout } from './getOpeningPlacement';
 
 const MINIMUM_OPENING_SIZE_MM = 10;
@@ -39,7 +43,7 @@ function validateFit(element: HostedElement, model: ModelReader): void {
     offsetAlong - width / 2,
     host.length - offsetAlong - width / 2,
     sillElevation - host.baseElevation,
-    host.topElevation - sillElevation - height,
+    getLowestTop(element, host, model) - sillElevation - height,
     arc ? arc.radius * MAXIMUM_FILLING_SWEEP_ANGLE - width : Infinity,
   );
   if (clearance < -POINT_TOLERANCE_MM) {
@@ -49,6 +53,17 @@ function validateFit(element: HostedElement, model: ModelReader): void {
         `exceeds wall "${element.hostWallId}" by ${-clearance}`,
     );
   }
+}
+
+/** Returns the lowest elevation of the wall's top over the opening. */
+function getLowestTop(element: HostedElement, host: WallLayout, model: ModelReader): number {
+  const { hostWallId, offsetAlong, width } = element;
+  const wall = getElement(model, 'wall', hostWallId);
+  if (!isTopAttached(wall)) {
+    return host.topElevation;
+  }
+  const band = getWallBand(host, offsetAlong - width / 2, offsetAlong + width / 2);
+  return getFaceBounds(getWallTop(wall, host, model, band)).minZ;
 }
 
 /** Returns the first two openings of the wall that overlap. Openings may touch. */

@@ -1,5 +1,6 @@
 import type {
   BooleanParameter,
+  ModelReader,
   NumberParameter,
   ParameterGroup,
   TextParameter,
@@ -23,6 +24,15 @@ export function createBooleanFieldParameter<Field extends string>(
   field: Field,
 ): BooleanParameter<Record<Field, boolean>> {
   return { ...describeField<Field, boolean>(field), kind: 'boolean', group: 'constraints' };
+}
+
+/** Describes a computed size. */
+export function createQuantityParameter<Target>(
+  key: string,
+  kind: NumberParameter<Target>['kind'],
+  getValue: (record: Target, model: ModelReader) => number,
+): NumberParameter<Target> {
+  return { key, labelKey: `elements:parameters.${key}`, group: 'dimensions', kind, getValue };
 }
 
 interface FieldDescription<Field extends string, Value> {

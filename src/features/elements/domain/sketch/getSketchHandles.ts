@@ -1,6 +1,7 @@
 import type { Draft } from 'immer';
 import type { Floor, Handle } from '#features/model/domain';
 import {
+  calculateBounds2,
   calculateBulge,
   findArc,
   getCurveMidpoint,
@@ -10,6 +11,7 @@ import {
   intersectExtendedCurves,
   offsetCurve,
   projectOntoCurve,
+  WORLD_FRAME,
 } from '#shared/domain/geometry';
 import type { Curve, Point2 } from '#shared/domain/geometry';
 import { getBulgeHandlePoint } from '../baseLine';
@@ -61,6 +63,22 @@ export function getSketchHandles<Target extends SketchRecord>(
       return isArc ? [vertexHandle, bulgeHandle] : [vertexHandle, edgeHandle, bulgeHandle];
     });
   });
+}
+
+export function getSketchHeightHandle<Target extends SketchRecord & Pick<Floor, 'heightOffset'>>(
+  record: Target,
+  elevation: number,
+): Handle<Target> {
+  const { minX, minY, maxX, maxY } = calculateBounds2(record.boundary.flat());
+  return {
+    key: 'height',
+    kind: 'edge',
+    position: { x: (minX + maxX) / 2, y: (minY + maxY) / 2, z: elevation },
+    direction: WORLD_FRAME.zAxis,
+    moveTo: (draft, position) => {
+      draft.heightOffset = record.heightOffset + position.z - elevation;
+    },
+  };
 }
 
 /** A straight neighbour of a moved edge keeps its direction. */

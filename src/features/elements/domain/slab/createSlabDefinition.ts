@@ -1,10 +1,4 @@
-import type {
-  Handle,
-  ModelReader,
-  NumberParameter,
-  ParameterDescriptor,
-  Reference,
-} from '#features/model/domain';
+import type { ParameterDescriptor, Reference } from '#features/model/domain';
 import {
   calculateBounds2,
   extrudeBounds,
@@ -13,16 +7,16 @@ import {
   getTotalLoopLength,
   isPlanFrame,
   tessellateLoop,
-  WORLD_FRAME,
 } from '#shared/domain/geometry';
 import type { ElementDefinition } from '../ElementDefinition';
 import {
   COMMENTS_PARAMETER,
   createLengthFieldParameter,
+  createQuantityParameter,
   LEVEL_PARAMETER,
   PINNED_PARAMETER,
 } from '../parameters';
-import { getSketchHandles } from '../sketch/getSketchHandles';
+import { getSketchHandles, getSketchHeightHandle } from '../sketch/getSketchHandles';
 import { getSketchArea, getSketchRegions, transformSketch } from '../sketch/sketchGeometry';
 import { validateSketch } from '../sketch/validateSketch';
 import {
@@ -32,14 +26,6 @@ import {
   getSlabThickness,
   type Slab,
 } from './slabGeometry';
-
-function createQuantityParameter(
-  key: string,
-  kind: NumberParameter<Slab>['kind'],
-  getValue: (slab: Slab, model: ModelReader) => number,
-): NumberParameter<Slab> {
-  return { key, labelKey: `elements:parameters.${key}`, group: 'dimensions', kind, getValue };
-}
 
 const SLAB_PARAMETERS: readonly ParameterDescriptor<Slab>[] = [
   LEVEL_PARAMETER,
@@ -55,19 +41,6 @@ const SLAB_PARAMETERS: readonly ParameterDescriptor<Slab>[] = [
   ),
   COMMENTS_PARAMETER,
 ];
-
-function getHeightHandle<Target extends Slab>(slab: Target, elevation: number): Handle<Target> {
-  const { minX, minY, maxX, maxY } = calculateBounds2(slab.boundary.flat());
-  return {
-    key: 'height',
-    kind: 'edge',
-    position: { x: (minX + maxX) / 2, y: (minY + maxY) / 2, z: elevation },
-    direction: WORLD_FRAME.zAxis,
-    moveTo: (draft, position) => {
-      draft.heightOffset = slab.heightOffset + position.z - elevation;
-    },
-  };
-}
 
 function getEdgeReferences(slab: Slab): Reference[] {
   return slab.boundary.flatMap((loop, loopIndex) =>
@@ -103,7 +76,7 @@ export function createSlabDefinition<Target extends Slab>(
       const elevation = getSlabElevation(slab, model);
       return isPlanFrame(viewFrame)
         ? getSketchHandles(slab, elevation)
-        : [getHeightHandle(slab, elevation)];
+        : [getSketchHeightHandle(slab, elevation)];
     },
     transform: (draft, { plan, offsetZ }) => {
       draft.boundary = transformSketch(plan, draft.boundary);

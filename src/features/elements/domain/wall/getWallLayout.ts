@@ -2,6 +2,8 @@ import { getLayeredType, getLevelElevation, getTotalThickness } from '#features/
 import type { Layer, RecordReader, Wall } from '#features/model/domain';
 import { getCurveLength, roundLength, type Curve } from '#shared/domain/geometry';
 import { getBaseLineCurve } from '../baseLine';
+import { getWallBand } from './attachment/getWallBand';
+import { getFaceBounds, listAttachedFaces } from './attachment/topFaces';
 
 /** Offsets are measured to the left of the base line, so `rightOffset < leftOffset`. */
 export interface WallLayerLayout extends Layer {
@@ -22,13 +24,31 @@ export interface WallLayout {
   /** In the order of the type, from exterior to interior. */
   readonly layers: readonly WallLayerLayout[];
   readonly baseElevation: number;
+  /** No part of the wall is higher. */
   readonly topElevation: number;
+  /** The top where no attached roof or floor is above the wall. */
+  readonly unattachedTopElevation: number;
 }
 
 /** The fraction of the thickness that lies on the exterior side of the base line. */
 const EXTERIOR_FRACTIONS = { finishExt: 0, center: 0.5, finishInt: 1 };
 
+export function isTopAttached({ attachedTopIds = [] }: Wall): boolean {
+  return attachedTopIds.length > 0;
+}
+
 export function getWallLayout(wall: Wall, records: RecordReader): WallLayout {
+  const layout = getUnattachedLayout(wall, records);
+  if (!isTopAttached(wall)) {
+    return layout;
+  }
+  // A join extends the wall by about its thickness.
+  const band = getWallBand(layout, -layout.thickness, layout.length + layout.thickness);
+  const { maxZ } = getFaceBounds(listAttachedFaces(wall, records, band, layout.baseElevation));
+  return { ...layout, topElevation: Math.max(layout.topElevation, Math.ceil(maxZ)) };
+}
+
+function getUnattachedLayout(wall: Wall, records: RecordReader): WallLayout {
   const type = getLayeredType(records, wall.typeId);
   const thickness = getTotalThickness(type);
   const exteriorThickness = thickness * EXTERIOR_FRACTIONS[wall.locationLine];
@@ -36,6 +56,11 @@ export function getWallLayout(wall: Wall, records: RecordReader): WallLayout {
   const curve = getBaseLineCurve(wall);
   const baseElevation = roundLength(getLevelElevation(records, wall.levelId) + wall.baseOffset);
   const { topConstraint } = wall;
+  const topElevation = roundLength(
+    topConstraint.kind === 'level'
+      ? getLevelElevation(records, topConstraint.levelId) + topConstraint.offset
+      : baseElevation + wall.height,
+  );
   return {
     curve,
     length: getCurveLength(curve),
@@ -45,11 +70,8 @@ export function getWallLayout(wall: Wall, records: RecordReader): WallLayout {
     centreOffset: leftOffset - thickness / 2,
     layers: layOutLayers(type.layers, exteriorThickness, wall.flip),
     baseElevation,
-    topElevation: roundLength(
-      topConstraint.kind === 'level'
-        ? getLevelElevation(records, topConstraint.levelId) + topConstraint.offset
-        : baseElevation + wall.height,
-    ),
+    topElevation,
+    unattachedTopElevation: topElevation,
   };
 }
 

@@ -2,3 +2,4 @@ export * from './createWallDraft';
 export * from './geometry/getWallFootprint';
 export * from './getWallLayout';
 export { MINIMUM_WALL_SIZE_MM } from './validateWall';
+export { getIdsAboveWall } from './attachment/wallAttachment';

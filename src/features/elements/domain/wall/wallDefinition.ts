@@ -2,6 +2,7 @@ import type { Wall } from '#features/model/domain';
 import { getCurveMidpoint } from '#shared/domain/geometry';
 import { getBaseLineCurve, setBaseLineCurve } from '../baseLine';
 import type { ElementDefinition } from '../ElementDefinition';
+import { detachFromDeletedTops } from './attachment/wallAttachment';
 import { getWallHandles } from './editing/getWallHandles';
 import { transformWall } from './editing/transformWall';
 import { updateWallNeighbours } from './editing/updateWallNeighbours';
@@ -24,6 +25,7 @@ export const wallDefinition: ElementDefinition<Wall> = {
   getCurve: getBaseLineCurve,
   setCurve: setBaseLineCurve,
   transform: transformWall,
+  updateFromDependencies: detachFromDeletedTops,
   updateNeighbours: updateWallNeighbours,
   completeSplit: completeWallSplit,
   getPinnedPoints: (wall, records) => {

@@ -4,6 +4,7 @@ import type { Id, TableName } from '../schema';
 
 /** A field that is not listed can refer to any table. */
 const TABLES_BY_FIELD_NAME: Partial<Record<string, TableName>> = {
+  attachedTopIds: 'elements',
   baseLevelId: 'levels',
   chunkIds: 'chunks',
   designOptionId: 'designOptions',
@@ -26,6 +27,9 @@ const TABLES_BY_FIELD_NAME: Partial<Record<string, TableName>> = {
   topLevelId: 'levels',
   typeId: 'elementTypes',
   underlayLevelId: 'levels',
+  wallTypeId: 'elementTypes',
+  windowTypeId: 'elementTypes',
+  workPlaneId: 'referencePlanes',
 };
 
 export function validateReference(records: RecordReader, fieldName: string, id: Id): void {

@@ -10,6 +10,7 @@ export const categorySchema = z.enum([
   'ceiling',
   'roof',
   'dormer',
+  'roofWindow',
   'stair',
   'ramp',
   'railing',

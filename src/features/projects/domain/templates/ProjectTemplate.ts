@@ -37,6 +37,9 @@ export interface ProjectTemplate {
   readonly sitePlanScale: number;
   /** From the lowest to the highest. */
   readonly levels: readonly TemplateLevel[];
-  readonly constructions: Record<'wall' | 'floor' | 'ceiling', readonly TemplateConstruction[]>;
+  readonly constructions: Record<
+    'wall' | 'floor' | 'ceiling' | 'roof',
+    readonly TemplateConstruction[]
+  >;
   readonly fillings: readonly TemplateFilling[];
 }

@@ -38,6 +38,7 @@ const TEMPLATE_MATERIALS = {
   paintedTimber: ['timber', '#F4F2EC', '#FAF8F3', 'timber'],
   steel: ['metal', '#A5ADB5', '#CBD2DA', 'steel'],
   aluminium: ['metal', '#444B53', '#AEB6BF', 'steel'],
+  zinc: ['metal', '#8A949E', '#AEB6BF', 'solid'],
   metalStud: ['metal', '#B9C0C7', '#EEF1F4', 'none'],
   mineralWool: ['insulation', '#E5D18C', '#FEF3C7', 'insulation'],
   rigidInsulation: ['insulation', '#B7D3DC', '#DFF0F4', 'insulation'],

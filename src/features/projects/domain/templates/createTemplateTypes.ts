@@ -9,7 +9,7 @@ import { convertTemplateLength } from './convertTemplateLength';
 import type { ProjectTemplate, TemplateFilling } from './ProjectTemplate';
 import type { TemplateContext } from './TemplateContext';
 
-const LAYERED_CATEGORIES = ['wall', 'floor', 'ceiling'] as const;
+const LAYERED_CATEGORIES = ['wall', 'floor', 'ceiling', 'roof'] as const;
 
 type FamiliesByBuilderName = Record<TemplateFilling[0], ComponentFamily>;
 

@@ -1,5 +1,6 @@
 import { MM_PER_INCH } from '#shared/domain/units';
 import type { ProjectTemplate } from './ProjectTemplate';
+import { IMPERIAL_DORMER_WALL, IMPERIAL_ROOFS } from './roofConstructions';
 
 /** North American stud framing and masonry, drawn at 1/8" and 1/20" to the foot. */
 export const IMPERIAL_TEMPLATE: ProjectTemplate = {
@@ -62,7 +63,9 @@ export const IMPERIAL_TEMPLATE: ProjectTemplate = {
       { nameKey: 'generic', layers: [['concrete', 4, 'structure']] },
       { nameKey: 'generic', layers: [['concrete', 8, 'structure']] },
       { nameKey: 'generic', layers: [['concrete', 12, 'structure']] },
+      IMPERIAL_DORMER_WALL,
     ],
+    roof: IMPERIAL_ROOFS,
     floor: [
       {
         nameKey: 'joistFloor',

@@ -1,4 +1,5 @@
 import type { ProjectTemplate } from './ProjectTemplate';
+import { METRIC_DORMER_WALL, METRIC_ROOFS } from './roofConstructions';
 
 /** Masonry and concrete construction for general buildings. */
 export const METRIC_TEMPLATE: ProjectTemplate = {
@@ -58,7 +59,9 @@ export const METRIC_TEMPLATE: ProjectTemplate = {
       { nameKey: 'generic', layers: [['concrete', 100, 'structure']] },
       { nameKey: 'generic', layers: [['concrete', 200, 'structure']] },
       { nameKey: 'generic', layers: [['concrete', 300, 'structure']] },
+      METRIC_DORMER_WALL,
     ],
+    roof: METRIC_ROOFS,
     floor: [
       { nameKey: 'concreteSlab', layers: [['concrete', 200, 'structure']] },
       {

@@ -1,4 +1,5 @@
 import type { ProjectTemplate } from './ProjectTemplate';
+import { METRIC_DORMER_WALL, METRIC_ROOFS } from './roofConstructions';
 
 /** A two-storey house with finished walls and floors. */
 export const RESIDENTIAL_TEMPLATE: ProjectTemplate = {
@@ -77,7 +78,9 @@ export const RESIDENTIAL_TEMPLATE: ProjectTemplate = {
           ['plasterboard', 12.5, 'finish'],
         ],
       },
+      METRIC_DORMER_WALL,
     ],
+    roof: METRIC_ROOFS,
     floor: [
       {
         nameKey: 'joistFloor',

@@ -1,8 +1,7 @@
 import { createWall } from '#features/elements/application';
 import { createWallDraft, getWallLayout } from '#features/elements/domain';
-import type { Point2 } from '#shared/domain/geometry';
+import { createBandRegion, type Point2 } from '#shared/domain/geometry';
 import {
-  createBandRegion,
   createWallLineShape,
   drawRegions,
   findClosestPoint,

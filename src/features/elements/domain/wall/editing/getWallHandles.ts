@@ -11,7 +11,7 @@ import {
   type Frame3,
 } from '#shared/domain/geometry';
 import { getBaseLineHandles } from '../../baseLine';
-import { getWallLayout, type WallLayout } from '../getWallLayout';
+import { getWallLayout, isTopAttached, type WallLayout } from '../getWallLayout';
 import { raiseWallBase, raiseWallTop } from './verticalExtent';
 
 /** From the exterior face. It separates the flip handle from the bulge handle for a finger. */
@@ -26,9 +26,12 @@ export function getWallHandles(
   viewFrame: Frame3,
 ): Handle<Wall>[] {
   const layout = getWallLayout(wall, records);
+  const heightHandles = getHeightHandles(layout).filter(
+    handle => handle.key !== 'top' || !isTopAttached(wall),
+  );
   return isPlanFrame(viewFrame)
     ? [...getBaseLineHandles(wall, layout.baseElevation), getFlipHandle(wall, layout)]
-    : [...getHeightHandles(layout), ...getLengthHandles(layout, viewFrame)];
+    : [...heightHandles, ...getLengthHandles(layout, viewFrame)];
 }
 
 function getFlipHandle(wall: Wall, layout: WallLayout): Handle<Wall> {

@@ -1,10 +1,12 @@
 import { findLevelAbove } from '#features/model/domain';
 import type { ParameterDescriptor, RecordReader, Wall } from '#features/model/domain';
 import { LEVEL_PARAMETER, listLevelChoices } from '../../parameters';
-import { getWallLayout } from '../getWallLayout';
+import { getIdsAboveWall } from '../attachment/wallAttachment';
+import { getWallLayout, isTopAttached } from '../getWallLayout';
 import { setUnconnectedHeight } from './verticalExtent';
 
 const UNCONNECTED = 'unconnected';
+const ATTACHED_CHOICE = { value: 'attached', labelKey: 'roofs:attached' };
 
 function getHeight(wall: Wall, records: RecordReader): number {
   const { baseElevation, topElevation } = getWallLayout(wall, records);
@@ -48,13 +50,23 @@ export const VERTICAL_PARAMETERS: readonly ParameterDescriptor<Wall>[] = [
     group: 'constraints',
     kind: 'choice',
     isToolOption: true,
-    listChoices: (_wall, model) => [
+    listChoices: (wall, model) => [
       { value: UNCONNECTED, labelKey: 'walls:unconnected' },
       ...listLevelChoices(model),
+      ...(model.findRecord('elements', wall.id) ? [ATTACHED_CHOICE] : []),
     ],
-    getValue: ({ topConstraint }) =>
-      topConstraint.kind === 'level' ? topConstraint.levelId : UNCONNECTED,
+    getValue: wall => {
+      if (isTopAttached(wall)) {
+        return ATTACHED_CHOICE.value;
+      }
+      return wall.topConstraint.kind === 'level' ? wall.topConstraint.levelId : UNCONNECTED;
+    },
     setValue: (draft, value, model) => {
+      delete draft.attachedTopIds;
+      if (value === ATTACHED_CHOICE.value) {
+        draft.attachedTopIds = getIdsAboveWall(model, draft);
+        return;
+      }
       const height = getHeight(draft, model);
       if (value === UNCONNECTED) {
         setUnconnectedHeight(draft, height);
@@ -76,7 +88,7 @@ export const VERTICAL_PARAMETERS: readonly ParameterDescriptor<Wall>[] = [
     group: 'constraints',
     kind: 'length',
     isToolOption: true,
-    isAvailable: wall => wall.topConstraint.kind === 'level',
+    isAvailable: wall => wall.topConstraint.kind === 'level' && !isTopAttached(wall),
     getValue: ({ topConstraint }) => (topConstraint.kind === 'level' ? topConstraint.offset : null),
     setValue: (draft, offset) => {
       if (draft.topConstraint.kind === 'level') {
@@ -90,6 +102,7 @@ export const VERTICAL_PARAMETERS: readonly ParameterDescriptor<Wall>[] = [
     group: 'dimensions',
     kind: 'length',
     isToolOption: true,
+    isAvailable: wall => !isTopAttached(wall),
     getValue: getHeight,
     setValue: setUnconnectedHeight,
   },

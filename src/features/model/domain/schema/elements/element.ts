@@ -8,7 +8,13 @@ import {
   roomSchema,
   roomSeparatorSchema,
 } from './planElements';
-import { ceilingSchema, dormerSchema, floorSchema, roofSchema } from './sketchElements';
+import {
+  ceilingSchema,
+  dormerSchema,
+  floorSchema,
+  roofSchema,
+  roofWindowSchema,
+} from './sketchElements';
 import { beamSchema, columnSchema, footingSchema, rebarSchema } from './structuralElements';
 import { curtainWallSchema, wallSchema } from './walls';
 
@@ -22,6 +28,7 @@ export const elementSchema = z.discriminatedUnion('category', [
   ceilingSchema,
   roofSchema,
   dormerSchema,
+  roofWindowSchema,
   stairSchema,
   rampSchema,
   railingSchema,

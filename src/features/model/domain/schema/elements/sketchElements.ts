@@ -16,30 +16,60 @@ export type Floor = z.infer<typeof floorSchema>;
 export const ceilingSchema = sketchElementSchema.extend({ category: z.literal('ceiling') });
 export type Ceiling = z.infer<typeof ceilingSchema>;
 
-export const roofSchema = z.discriminatedUnion('shape', [
-  sketchElementSchema.extend({
-    category: z.literal('roof'),
-    shape: z.literal('footprint'),
-    /** One slope for each edge of `boundary`; null for a gable. */
-    slopes: z.array(z.array(angleSchema.nullable())),
-    overhang: lengthSchema,
-  }),
-  typedElementSchema.extend({
-    category: z.literal('roof'),
-    shape: z.literal('extrusion'),
-    profile: pathSchema,
-    workPlaneId: idSchema,
-    start: lengthSchema,
-    end: lengthSchema,
-  }),
-]);
+export const roofFormSchema = z.enum(['hip', 'gable', 'shed', 'flat']);
 
-export const dormerSchema = elementBaseSchema.extend({
-  category: z.literal('dormer'),
+const footprintRoofSchema = sketchElementSchema.extend({
+  category: z.literal('roof'),
+  shape: z.literal('footprint'),
+  /** One slope for each edge of `boundary`; null for a gable. */
+  slopes: z.array(z.array(angleSchema.nullable())),
+  /** One distance in plan for each edge of `boundary`. */
+  overhangs: z.array(z.array(lengthSchema)),
+  /** `form`, `slope` and `overhang` give the values of a new edge. */
+  form: roofFormSchema,
+  slope: angleSchema,
+  overhang: lengthSchema,
+});
+export type FootprintRoof = z.infer<typeof footprintRoofSchema>;
+
+const extrusionRoofSchema = typedElementSchema.extend({
+  category: z.literal('roof'),
+  shape: z.literal('extrusion'),
+  /** The underside. Its x runs from `origin` in the direction `rotation`, and its y up from the level. */
+  profile: pathSchema,
+  origin: point2Schema,
+  rotation: angleSchema,
+  /** The reference plane that `origin` and `rotation` follow. */
+  workPlaneId: idSchema.nullable(),
+  /** `start` and `end` are distances to the left of the profile's x axis. */
+  start: lengthSchema,
+  end: lengthSchema,
+});
+export type ExtrusionRoof = z.infer<typeof extrusionRoofSchema>;
+
+export const roofSchema = z.discriminatedUnion('shape', [footprintRoofSchema, extrusionRoofSchema]);
+export type Roof = z.infer<typeof roofSchema>;
+
+const roofHostedSchema = elementBaseSchema.extend({
   hostId: idSchema,
-  shape: z.enum(['gable', 'shed', 'hip']),
   point: point2Schema,
   width: lengthSchema,
   height: lengthSchema,
-  slope: angleSchema,
+  windowTypeId: idSchema,
 });
+
+/** `point` is the middle of the front wall's outer face. `height` is from the host's top there to the eaves. */
+export const dormerSchema = roofHostedSchema.extend({
+  category: z.literal('dormer'),
+  shape: z.enum(['gable', 'shed', 'hip']),
+  slope: angleSchema,
+  overhang: lengthSchema,
+  wallTypeId: idSchema,
+});
+export type Dormer = z.infer<typeof dormerSchema>;
+
+/** `point` is its centre on the host's top. `height` is measured along the slope. */
+export const roofWindowSchema = roofHostedSchema.extend({ category: z.literal('roofWindow') });
+export type RoofWindow = z.infer<typeof roofWindowSchema>;
+
+export type RoofHostedElement = Dormer | RoofWindow;

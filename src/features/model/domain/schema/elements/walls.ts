@@ -14,6 +14,8 @@ export const wallSchema = typedElementSchema.extend({
   category: z.literal('wall'),
   ...baseLineFields,
   ...verticalExtentFields,
+  /** Roofs and floors. Where one is above the wall, its underside replaces `topConstraint`. */
+  attachedTopIds: z.array(idSchema).optional(),
   /** The exterior, which has the type's first layer, is left of the base line unless flipped. */
   flip: z.boolean(),
   locationLine: locationLineSchema,

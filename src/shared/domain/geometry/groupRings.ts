@@ -1,5 +1,5 @@
-import { createRegion, getSignedArea, interpolate2, isPointInRing } from '#shared/domain/geometry';
-import type { Region, Ring } from '#shared/domain/geometry';
+import { interpolate2 } from './point2';
+import { createRegion, getSignedArea, isPointInRing, type Region, type Ring } from './region';
 
 /** Sorts rings into regions. Holes run opposite to outer rings, and the largest ring is outer. */
 export function groupRings(rings: readonly Ring[]): Region[] {

@@ -1,5 +1,5 @@
-import { createRegion, offsetCurve, tessellateCurve } from '#shared/domain/geometry';
-import type { Curve, Region } from '#shared/domain/geometry';
+import { offsetCurve, tessellateCurve, type Curve } from './curve';
+import { createRegion, type Region } from './region';
 
 /** Returns the area between two offsets to the left of `curve`. */
 export function createBandRegion(curve: Curve, leftOffset: number, rightOffset: number): Region {

@@ -1,0 +1,49 @@
+import { getElement } from '#features/model/domain';
+import type { Command, ExtrusionRoof, FootprintRoof, Id, Roof } from '#features/model/domain';
+import {
+  createExtrusionRoofDraft,
+  createFootprintRoofDraft,
+  getFormSlopes,
+  listWallsUnderRoof,
+  validateSketch,
+} from '../../domain';
+
+/** Without `slopes` and `overhangs`, the edges get those of `form`, `slope` and `overhang`. */
+export function createFootprintRoof(
+  input: Pick<FootprintRoof, 'levelId' | 'boundary'> & Partial<FootprintRoof>,
+): Command<Id> {
+  return transaction => {
+    validateSketch(input.boundary);
+    const roof = { ...createFootprintRoofDraft(transaction.model, input.levelId), ...input };
+    return insertRoof({
+      ...roof,
+      slopes: input.slopes ?? getFormSlopes(roof),
+      overhangs: input.overhangs ?? roof.boundary.map(loop => loop.map(() => roof.overhang)),
+    })(transaction);
+  };
+}
+
+export function createExtrusionRoof(
+  input: Pick<ExtrusionRoof, 'levelId' | 'profile'> & Partial<ExtrusionRoof>,
+): Command<Id> {
+  return transaction =>
+    insertRoof({ ...createExtrusionRoofDraft(transaction.model, input.levelId), ...input })(
+      transaction,
+    );
+}
+
+/** The walls under a new roof attach their tops to it. */
+function insertRoof(draft: Roof): Command<Id> {
+  return transaction => {
+    const { model } = transaction;
+    const id = transaction.createId();
+    transaction.putRecord('elements', { ...draft, id });
+    for (const wall of listWallsUnderRoof(model, getElement(model, 'roof', id))) {
+      transaction.putRecord('elements', {
+        ...wall,
+        attachedTopIds: [...(wall.attachedTopIds ?? []), id],
+      });
+    }
+    return id;
+  };
+}

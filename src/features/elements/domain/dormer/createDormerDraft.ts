@@ -1,0 +1,35 @@
+import { getTotalThickness, listElementTypes } from '#features/model/domain';
+import type { Dormer, Id, RecordReader } from '#features/model/domain';
+import { createElementBase } from '../createElementBase';
+import { getDefaultTypeId } from '../getDefaultTypeId';
+
+/** In degrees. */
+export const DEFAULT_DORMER_SLOPES: Record<Dormer['shape'], number> = {
+  gable: 35,
+  hip: 35,
+  shed: 10,
+};
+
+/** Returns a dormer with default values, which has no final id, host or position yet. */
+export function createDormerDraft(records: RecordReader, levelId: Id): Dormer {
+  return {
+    ...createElementBase(records, 'draft', levelId),
+    category: 'dormer',
+    hostId: 'draft',
+    shape: 'gable',
+    point: { x: 0, y: 0 },
+    width: 1600,
+    height: 1200,
+    slope: DEFAULT_DORMER_SLOPES.gable,
+    overhang: 150,
+    wallTypeId: findThinnestInsulatedWallTypeId(records) ?? getDefaultTypeId(records, 'wall'),
+    windowTypeId: getDefaultTypeId(records, 'window'),
+  };
+}
+
+function findThinnestInsulatedWallTypeId(records: RecordReader): Id | undefined {
+  return listElementTypes(records, 'wall')
+    .filter(type => type.kind === 'layered')
+    .filter(type => type.layers.some(layer => layer.function === 'insulation'))
+    .sort((a, b) => getTotalThickness(a) - getTotalThickness(b))[0]?.id;
+}

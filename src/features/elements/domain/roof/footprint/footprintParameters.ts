@@ -1,0 +1,57 @@
+import isEqual from 'fast-deep-equal';
+import { roofFormSchema } from '#features/model/domain';
+import type { FootprintRoof, ParameterDescriptor } from '#features/model/domain';
+import { createLengthFieldParameter } from '../../parameters';
+import { getFormSlopes } from './getFormSlopes';
+
+/** Returns the standard form that has the roof's gables, or null if there is none. */
+function findForm(roof: FootprintRoof): FootprintRoof['form'] | null {
+  const slopes = roof.slopes.map(loop => loop.map(slope => slope && roof.slope));
+  const forms = [roof.form, ...roofFormSchema.options];
+  return forms.find(form => isEqual(slopes, getFormSlopes({ ...roof, form }))) ?? null;
+}
+
+export const FOOTPRINT_PARAMETERS: readonly ParameterDescriptor<FootprintRoof>[] = [
+  {
+    key: 'roofForm',
+    labelKey: 'roofs:parameters.form',
+    emptyLabelKey: 'roofs:mixed',
+    group: 'constraints',
+    kind: 'choice',
+    isToolOption: true,
+    listChoices: () =>
+      roofFormSchema.options.map(value => ({ value, labelKey: `roofs:forms.${value}` })),
+    getValue: findForm,
+    setValue: (draft, form) => {
+      draft.form = form as FootprintRoof['form'];
+      draft.slopes = getFormSlopes(draft);
+    },
+  },
+  createLengthFieldParameter('heightOffset', 'constraints'),
+  {
+    key: 'roofSlope',
+    labelKey: 'roofs:parameters.slope',
+    emptyLabelKey: 'roofs:mixed',
+    group: 'dimensions',
+    kind: 'angle',
+    isToolOption: true,
+    isAvailable: roof => findForm(roof) !== 'flat',
+    getValue: roof => {
+      const [first = roof.slope, ...others] = roof.slopes.flat().filter(slope => slope !== null);
+      return others.every(slope => slope === first) ? first : null;
+    },
+    setValue: (draft, newSlope) => {
+      draft.slope = newSlope;
+      draft.slopes = draft.slopes.map(slopes => slopes.map(slope => slope && newSlope));
+    },
+  },
+  {
+    ...createLengthFieldParameter('overhang', 'dimensions'),
+    setValue: (draft: FootprintRoof, newOverhang: number) => {
+      draft.overhangs = draft.overhangs.map(overhangs =>
+        overhangs.map(overhang => (overhang === draft.overhang ? newOverhang : overhang)),
+      );
+      draft.overhang = newOverhang;
+    },
+  },
+];

@@ -1,0 +1,17 @@
+import { RuleError } from '#shared/domain/errors';
+import { calculateBounds3, WORLD_FRAME, type Bounds3 } from '#shared/domain/geometry';
+
+/**
+ * An element is indexed before it is validated, and a dormer is off its roof between the edits that
+ * move both. Such an element has no extent until it becomes valid or the transaction is refused.
+ */
+export function getBoundsIfValid(getBounds: () => Bounds3): Bounds3 {
+  try {
+    return getBounds();
+  } catch (error) {
+    if (error instanceof RuleError) {
+      return calculateBounds3([WORLD_FRAME.origin]);
+    }
+    throw error;
+  }
+}

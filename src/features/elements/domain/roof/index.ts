@@ -1,0 +1,12 @@
+export { findProfileFault, getProfileAxis } from './extrusion/extrusionGeometry';
+export { getWorkPlaneFields, listWorkPlanes } from './extrusion/workPlane';
+export { getFootprintEdges, getOrientedEdges } from './footprint/footprintEdges';
+export * from './footprint/getFormSlopes';
+export { validateOverhang, validateRoofSlope } from './footprint/validateFootprintRoof';
+export { getRoofFaces } from './getRoofFaces';
+export * from './hosting/findRoofAt';
+export { getRoofOpening } from './hosting/roofOpenings';
+export { validateRoofOpening } from './hosting/roofHostedBehaviour';
+export * from './roofDrafts';
+export * from './walls/buildingOutlines';
+export * from './walls/listWallsUnderRoof';

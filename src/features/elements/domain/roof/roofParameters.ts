@@ -1,0 +1,51 @@
+import { getLayeredType, getTotalThickness } from '#features/model/domain';
+import type { ModelReader, ParameterDescriptor, Roof } from '#features/model/domain';
+import { getRegionArea, getSlopeFactor } from '#shared/domain/geometry';
+import {
+  COMMENTS_PARAMETER,
+  createQuantityParameter,
+  LEVEL_PARAMETER,
+  PINNED_PARAMETER,
+} from '../parameters';
+import { EXTRUSION_PARAMETERS } from './extrusion/extrusionParameters';
+import { FOOTPRINT_PARAMETERS } from './footprint/footprintParameters';
+import { getRoofFaces } from './getRoofFaces';
+import { cutRoofFaces, listRoofOpenings } from './hosting/roofOpenings';
+
+function restrictToShape(
+  shape: Roof['shape'],
+  parameters: readonly ParameterDescriptor<Roof>[],
+): ParameterDescriptor<Roof>[] {
+  return parameters.map(parameter => ({
+    ...parameter,
+    isAvailable: (roof: Roof, model: ModelReader) =>
+      roof.shape === shape && (parameter.isAvailable?.(roof, model) ?? true),
+  }));
+}
+
+function getThickness(roof: Roof, model: ModelReader): number {
+  return getTotalThickness(getLayeredType(model, roof.typeId));
+}
+
+/** Measured on the slope, without the openings. */
+function getArea(roof: Roof, model: ModelReader): number {
+  return cutRoofFaces(getRoofFaces(roof, model), listRoofOpenings(model, roof.id)).reduce(
+    (area, { region, plane }) => area + getRegionArea(region) * getSlopeFactor(plane),
+    0,
+  );
+}
+
+export const ROOF_PARAMETERS: readonly ParameterDescriptor<Roof>[] = [
+  LEVEL_PARAMETER,
+  ...restrictToShape('footprint', FOOTPRINT_PARAMETERS),
+  ...restrictToShape('extrusion', EXTRUSION_PARAMETERS),
+  PINNED_PARAMETER,
+  createQuantityParameter('thickness', 'length', getThickness),
+  createQuantityParameter('area', 'area', getArea),
+  createQuantityParameter<Roof>(
+    'volume',
+    'volume',
+    (roof, model) => getArea(roof, model) * getThickness(roof, model),
+  ),
+  COMMENTS_PARAMETER,
+];

@@ -1,0 +1,90 @@
+import { getTotalThickness, type LayeredType } from '#features/model/domain';
+import {
+  addScaled2,
+  createSolid,
+  cross3,
+  dot2,
+  getPlaneZ,
+  getSlopeFactor,
+  isSamePoint2,
+  LENGTH_PRECISION_MM,
+  normalize3,
+  offsetPlane,
+  orientPlane,
+} from '#shared/domain/geometry';
+import type { Face, Point3, Solid, Vector3 } from '#shared/domain/geometry';
+import type { ElementSolid } from '../../ElementDefinition';
+import type { MitredCorner, MitredFace } from './mitreFaces';
+
+/** Calls `buildSolids` for each layer, with its offsets from the far side of the last layer. */
+export function buildLayers(
+  type: LayeredType,
+  buildSolids: (minOffset: number, maxOffset: number) => Solid[],
+): ElementSolid[] {
+  return type.layers.flatMap(({ materialId, thickness, function: layerFunction }, index) => {
+    const minOffset = getTotalThickness({ layers: type.layers.slice(index + 1) });
+    const layer = { thickness, function: layerFunction };
+    return buildSolids(minOffset, minOffset + thickness).map(solid => ({
+      solid,
+      materialId,
+      layer,
+    }));
+  });
+}
+
+export function buildFaceLayers(faces: readonly MitredFace[], type: LayeredType): ElementSolid[] {
+  return buildLayers(type, (minOffset, maxOffset) =>
+    faces.map(face => buildLayerSolid(face, minOffset, maxOffset)),
+  );
+}
+
+function buildLayerSolid(face: MitredFace, minOffset: number, maxOffset: number): Solid {
+  const { plane, loops, isCurved = false } = face;
+  const vertices: Point3[] = [];
+
+  /** Returns a vertex index for each corner. The ends of an edge without length share one. */
+  function addLoop(loop: readonly MitredCorner[], offset: number): number[] {
+    const layerPlane = offsetPlane(plane, offset);
+    const points = loop.map(({ point, drift }) => addScaled2(point, drift, offset));
+    const firstIndex = vertices.length;
+    const indices = points.map((point, index) => {
+      const vertexIndex = vertices.length;
+      if (!isSamePoint2(point, points[(index + 1) % points.length], LENGTH_PRECISION_MM / 2)) {
+        vertices.push({ x: point.x, y: point.y, z: getPlaneZ(layerPlane, point) });
+      }
+      return vertexIndex;
+    });
+    return indices.map(index => (index < vertices.length ? index : firstIndex));
+  }
+
+  const createFace = (indexLoops: number[][], normal: Vector3): Face => ({
+    loops: indexLoops.map(indices => Array.from(new Set(indices))),
+    normal,
+    isCurved,
+  });
+  const bottomLoops = loops.map(loop => addLoop(loop, minOffset));
+  const topLoops = loops.map(loop => addLoop(loop, maxOffset));
+  const sides = loops.flatMap((loop, loopIndex) =>
+    loop.map((corner, index) => {
+      const nextIndex = (index + 1) % loop.length;
+      const bottom = bottomLoops[loopIndex];
+      const top = topLoops[loopIndex];
+      const indices = [bottom[index], bottom[nextIndex], top[nextIndex], top[index]];
+      return createFace([indices], getSideNormal(face, corner));
+    }),
+  );
+  return createSolid(vertices, [
+    ...sides.filter(side => side.loops[0].length > 2),
+    createFace(topLoops, orientPlane(plane, 1).normal),
+    createFace(
+      bottomLoops.map(loop => loop.slice().reverse()),
+      orientPlane(plane, -1).normal,
+    ),
+  ]);
+}
+
+function getSideNormal({ plane }: MitredFace, { direction, drift }: MitredCorner): Vector3 {
+  const alongEdge = { x: direction.x, y: direction.y, z: dot2(plane.gradient, direction) };
+  const upward = { x: drift.x, y: drift.y, z: dot2(plane.gradient, drift) + getSlopeFactor(plane) };
+  return normalize3(cross3(alongEdge, upward));
+}

@@ -1,0 +1,82 @@
+import { getLevelElevation, listLevels } from '#features/model/domain';
+import type { Id, ModelReader, Wall } from '#features/model/domain';
+import {
+  extrudeBounds,
+  findArc,
+  fitLoopToRing,
+  getCurveMidpoint,
+  getRegionArea,
+  INFINITE_BOUNDS,
+  isPointInRing,
+  offsetCurve,
+  offsetRegions,
+  uniteRegions,
+  weldRegions,
+} from '#shared/domain/geometry';
+import type { PathVertex, Ring } from '#shared/domain/geometry';
+import { getWallFootprint, getWallLayout, type WallLayout } from '../../wall';
+
+export interface BuildingOutline {
+  /** The outer faces of the walls. */
+  readonly loop: readonly PathVertex[];
+  readonly ring: Ring;
+  /** The top of its longest wall. */
+  readonly topElevation: number;
+}
+
+/** Walls that project from the building, and are thinner than twice this, are not part of it. */
+const PROJECTION_HALF_WIDTH_MM = 350;
+
+/** The walls of a level start no higher above it than this. */
+const BASE_SEARCH_HEIGHT_MM = 1500;
+
+function listLevelWalls(model: ModelReader, levelId: Id): Wall[] {
+  const elevation = getLevelElevation(model, levelId);
+  return model
+    .searchElements(extrudeBounds(INFINITE_BOUNDS, elevation, elevation + BASE_SEARCH_HEIGHT_MM), [
+      'wall',
+    ])
+    .filter(wall => wall.levelId === levelId && !wall.phaseDemolishedId);
+}
+
+function buildLevelOutlines(model: ModelReader, levelId: Id): BuildingOutline[] {
+  const walls = listLevelWalls(model, levelId);
+  const layouts = walls.map(wall => getWallLayout(wall, model)).sort((a, b) => b.length - a.length);
+  const circles = layouts.flatMap(({ curve, leftOffset, rightOffset }) =>
+    [leftOffset, rightOffset].flatMap(offset => findArc(offsetCurve(curve, offset)) ?? []),
+  );
+  const footprints = weldRegions(walls.flatMap(wall => getWallFootprint(model, wall.id)));
+  const buildings = uniteRegions(footprints.map(([outerRing]) => [outerRing]));
+  return offsetRegions(
+    offsetRegions(buildings, -PROJECTION_HALF_WIDTH_MM),
+    PROJECTION_HALF_WIDTH_MM,
+  )
+    .sort((a, b) => getRegionArea(b) - getRegionArea(a))
+    .map(([ring]) => ({
+      loop: fitLoopToRing(ring, circles),
+      ring,
+      topElevation: (layouts.find(layout => isWithin(layout, ring)) ?? layouts[0])
+        .unattachedTopElevation,
+    }));
+}
+
+function isWithin({ curve, centreOffset }: WallLayout, ring: Ring): boolean {
+  return isPointInRing(getCurveMidpoint(offsetCurve(curve, centreOffset)), ring);
+}
+
+/** Returns the largest accepted outline of the level, or else of the nearest level below with one. */
+export function findBuildingOutline(
+  model: ModelReader,
+  levelId: Id,
+  isAccepted: (outline: BuildingOutline) => boolean = () => true,
+): BuildingOutline | undefined {
+  const elevation = getLevelElevation(model, levelId);
+  const levels = listLevels(model).filter(level => level.elevation <= elevation);
+  for (const level of levels.reverse()) {
+    const outline = model.derive(buildLevelOutlines, level.id).find(isAccepted);
+    if (outline) {
+      return outline;
+    }
+  }
+  return undefined;
+}

@@ -1,0 +1,60 @@
+import type { Element, RecordReader, Wall } from '#features/model/domain';
+import {
+  calculateBounds2,
+  calculateBounds3,
+  createHorizontalPlane,
+  hasBoundsOverlap2,
+  intersectRegions,
+  JOIN_TOLERANCE_MM,
+} from '#shared/domain/geometry';
+import type { Bounds3, Region } from '#shared/domain/geometry';
+import { getRoofFaces } from '../../roof/getRoofFaces';
+import { listFaceVertices, type RoofFace } from '../../roof/RoofFace';
+import { getSketchRegions } from '../../sketch/sketchGeometry';
+import { getSlabExtent } from '../../slab/slabGeometry';
+
+/** A planar part of the top of a wall. */
+export interface TopFace extends RoofFace {
+  readonly isRoof: boolean;
+}
+
+export function getFaceBounds(faces: readonly RoofFace[]): Bounds3 {
+  return calculateBounds3(faces.flatMap(listFaceVertices));
+}
+
+/** Returns the parts of the underside of a roof or floor that are over `area` and above `minZ`. */
+export function listFacesAbove(
+  element: Element,
+  records: RecordReader,
+  area: Region,
+  minZ: number,
+): TopFace[] {
+  const bounds = calculateBounds2(area[0]);
+  const isRoof = element.category === 'roof';
+  return getUnderside(element, records)
+    .filter(face => hasBoundsOverlap2(bounds, calculateBounds2(face.region[0])))
+    .flatMap(face =>
+      intersectRegions([face.region], [area]).map(region => ({ ...face, region, isRoof })),
+    )
+    .filter(face => getFaceBounds([face]).maxZ > minZ + JOIN_TOLERANCE_MM);
+}
+
+/** An element that the pending transaction has deleted contributes nothing. */
+export function listAttachedFaces(
+  { attachedTopIds = [] }: Wall,
+  records: RecordReader,
+  area: Region,
+  baseElevation: number,
+): TopFace[] {
+  return attachedTopIds
+    .flatMap(id => records.findRecord('elements', id) ?? [])
+    .flatMap(element => listFacesAbove(element, records, area, baseElevation));
+}
+
+function getUnderside(element: Element, records: RecordReader): RoofFace[] {
+  if (element.category === 'floor') {
+    const plane = createHorizontalPlane(getSlabExtent(element, records).minZ);
+    return getSketchRegions(element.boundary).map(region => ({ region, plane }));
+  }
+  return element.category === 'roof' ? getRoofFaces(element, records) : [];
+}

@@ -1,0 +1,91 @@
+import fc from 'fast-check';
+import { findSketchFault, getElementGeometry } from '#features/elements/domain';
+import {
+  createRotation,
+  getSolidVolume,
+  getTotalArea,
+  transformPoint,
+  uniteRegions,
+} from '#shared/domain/geometry';
+import { createTestEditor } from '#test/builders/createTestEditor';
+import { createRectangleLoop } from '#test/builders/elements';
+import { addRoof, listRoofFaces } from '#test/builders/roofs';
+import { isClosedSolid } from '#test/builders/isClosedSolid';
+
+const RUN_COUNT = Number(process.env.FOOTPRINT_COUNT ?? 120);
+const GRID_STEP_MM = 1500;
+const MAXIMUM_VERTEX_COUNT = 48;
+
+const gridIndex = fc.integer({ min: 0, max: 7 });
+const gridSize = fc.integer({ min: 1, max: 6 });
+const perVertex = arbitrary =>
+  fc.array(arbitrary, { minLength: MAXIMUM_VERTEX_COUNT, maxLength: MAXIMUM_VERTEX_COUNT });
+const errorRatio = fc.integer({ min: -1000, max: 1000 }).map(value => value / 1000);
+
+/** Rectangles on a grid give many simultaneous events, and survey errors make them nearly so. */
+const footprints = fc
+  .record({
+    rectangles: fc.array(fc.tuple(gridIndex, gridIndex, gridSize, gridSize), {
+      minLength: 1,
+      maxLength: 7,
+    }),
+    rotation: fc.oneof(fc.constant(0), fc.integer({ min: 1, max: 628 })),
+    surveyError: fc.constantFrom(0, 0, 0.02, 1, 40),
+    errorRatios: perVertex(fc.tuple(errorRatio, errorRatio)),
+    slopes: fc.oneof(
+      ...[[30], [40, 40, null], [15, 30, 45, 60], [20, 35, 50, null]].map(values =>
+        perVertex(fc.constantFrom(...values)),
+      ),
+    ),
+  })
+  .map(({ rectangles, rotation, surveyError, errorRatios, slopes }) => {
+    const transform = createRotation({ x: 0, y: 0 }, rotation / 100);
+    const rings = uniteRegions(
+      rectangles.map(([x, y, width, depth]) => [
+        createRectangleLoop([x, y], [x + width, y + depth]),
+      ]),
+    ).flat();
+    const boundary = rings.map(ring =>
+      ring.map(({ x, y }, index) =>
+        transformPoint(transform, {
+          x: x * GRID_STEP_MM + surveyError * errorRatios[index][0],
+          y: y * GRID_STEP_MM + surveyError * errorRatios[index][1],
+        }),
+      ),
+    );
+    const isValid = !findSketchFault(
+      rings.map(ring => ring.map(({ x, y }) => ({ x: x * GRID_STEP_MM, y: y * GRID_STEP_MM }))),
+    );
+    return isValid && { boundary, slopes: boundary.map(loop => slopes.slice(0, loop.length)) };
+  })
+  .filter(Boolean);
+
+function checkRoofs(overhang, check) {
+  fc.assert(
+    fc.property(footprints, ({ boundary, slopes }) => {
+      const editor = createTestEditor();
+      check(editor.model, addRoof(editor, boundary, { slopes, overhang }));
+    }),
+    { numRuns: RUN_COUNT, endOnFailure: true },
+  );
+}
+
+describe('a roof on a random footprint', () => {
+  it('covers the footprint exactly once', () => {
+    checkRoofs(0, (model, roofId) => {
+      const area = getTotalArea([model.getRecord('elements', roofId).boundary]);
+      const regions = listRoofFaces(model, roofId).map(face => face.region);
+
+      expect(getTotalArea(regions) / area).toBeCloseTo(1, 5);
+      expect(getTotalArea(uniteRegions(regions)) / area).toBeCloseTo(1, 5);
+    });
+  });
+
+  it.each([0, 400])('consists of closed solids with an overhang of %d', overhang => {
+    checkRoofs(overhang, (model, roofId) => {
+      const solids = getElementGeometry(model, roofId).solids.map(({ solid }) => solid);
+
+      expect(solids.every(solid => isClosedSolid(solid) && getSolidVolume(solid) > 0)).toBe(true);
+    });
+  });
+});
