@@ -79,6 +79,15 @@ describe('a typed length', () => {
     expect(driver.listBaseLines()).toEqual([[0, 0, 5000, 0]]);
   });
 
+  it('is applied before Done ends the chain', () => {
+    const driver = startWall();
+    driver.typeKeys('5000');
+
+    driver.session.finish();
+
+    expect(driver.listBaseLines()).toEqual([[0, 0, 5000, 0]]);
+  });
+
   it('draws the next segment from the bar without a pointer', () => {
     const driver = startWall();
     driver.tapPoints([4000, 0]);

@@ -62,6 +62,14 @@ describe('a floor sketch', () => {
     expect(finishAndGetAreaM2(driver)).toBeCloseTo(6);
   });
 
+  it('refuses a typed length beyond the size of any model', () => {
+    const driver = createSketchDriver([0, 0]);
+
+    expect(() => driver.typeValues(99_999_999_999)).toThrow(
+      expect.objectContaining({ code: 'valueOutOfRange' }),
+    );
+  });
+
   it('marks both ends of an open outline', () => {
     const driver = createSketchDriver([0, 0], [4000, 0], [4000, 3000]);
 

@@ -1,3 +1,4 @@
+import { createModelError, MAXIMUM_LENGTH_MM } from '#features/model/domain';
 import { createRuleErrorFactory, type RuleError } from '#shared/domain/errors';
 import { formatLength } from '#shared/domain/units';
 import { translateError } from '#shared/i18n';
@@ -42,6 +43,15 @@ export class EntryController {
     }
   }
 
+  /** Ends the entry without losing typed text. It stays open if the text is refused. */
+  dismissEntry(): void {
+    if (this.entry?.text) {
+      this.confirmEntry();
+    } else {
+      this.closeEntry();
+    }
+  }
+
   /** Applies the typed text, if there is any, and opens `valueKey`. */
   switchEntry(valueKey: string | undefined): void {
     if (!this.entry?.text || this.sendValue(false)) {
@@ -78,6 +88,10 @@ export class EntryController {
       const example = formatLength(EXAMPLE_LENGTH_MM, this.runner.environment.format);
       this.showRefusal(
         createSyntaxError(code, `text "${text}" is not a valid ${label.kind}`, { example }),
+      );
+    } else if (Math.abs(value) > MAXIMUM_LENGTH_MM) {
+      this.showRefusal(
+        createModelError('valueOutOfRange', `value ${value} exceeds ${MAXIMUM_LENGTH_MM}`),
       );
     } else {
       this.runner.sendEvent({ type: 'value', key: label.key, value, isFinal });

@@ -17,6 +17,7 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
   const keypad = new EntryController(runner);
   let selectionHighlight: readonly Primitive[] | undefined;
   let updateDepth = 0;
+  let isFrameRequested = false;
   const store = createStore<ToolState>(() => buildState());
 
   function buildState(previous?: ToolState): ToolState {
@@ -63,12 +64,28 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
     runner.environment = { ...runner.environment, mmPerPoint: input.mmPerPoint };
     if (!keypad.entry) {
       runner.handlePointer(input);
-    } else if (input.phase === 'down' && keypad.entry.text === '') {
-      keypad.closeEntry();
     } else if (input.phase === 'down') {
-      keypad.confirmEntry();
+      keypad.dismissEntry();
     } else if (input.phase === 'up' || input.phase === 'interrupt') {
       runner.dropContact();
+    }
+  }
+
+  /** The preview of a modify tool runs its command, so it is built once a frame, for the latest position. */
+  function handlePointerPerFrame(input: PointerInput): void {
+    const isMovement = input.phase === 'move' || input.phase === 'hover';
+    if (!options.requestFrame || !isMovement || runner.activeEntry.group !== 'modify') {
+      publishAfter(handlePointer)(input);
+      return;
+    }
+    handlePointer(input);
+    if (!isFrameRequested) {
+      isFrameRequested = true;
+      options.requestFrame(
+        publishAfter(() => {
+          isFrameRequested = false;
+        }),
+      );
     }
   }
 
@@ -105,14 +122,15 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
     setMode: closeEntryBefore(modeId => runner.setMode(modeId)),
     setDraftType: publishAfter(typeId => runner.setDraftType(typeId)),
     setDraftParameter: publishAfter((key, value) => runner.setDraftParameter(key, value)),
-    handlePointer: publishAfter(handlePointer),
+    handlePointer: handlePointerPerFrame,
     openEntry: publishAfter(valueKey => keypad.switchEntry(valueKey)),
     setEntryText: publishAfter(text => keypad.setText(text)),
     confirmEntry: publishAfter(() => keypad.confirmEntry()),
     advanceEntry: publishAfter(() => keypad.advanceEntry()),
     cancel: publishAfter(cancel),
-    finish: closeEntryBefore(() => {
-      if (runner.getPresentation().canFinish) {
+    finish: publishAfter(() => {
+      keypad.dismissEntry();
+      if (!keypad.entry && runner.getPresentation().canFinish) {
         runner.sendEvent({ type: 'complete' });
       }
     }),

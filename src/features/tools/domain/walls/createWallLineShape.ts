@@ -1,11 +1,11 @@
 import type { ModelReader, View } from '#features/model/domain';
 import {
   add2,
+  findNearestIntersection,
   getCurvePoint,
   getCurveTangent,
   getLeftNormal,
   intersectCurves,
-  intersectExtendedCurves,
   isSamePoint2,
   JOIN_TOLERANCE_MM,
   offsetCurve,
@@ -78,8 +78,9 @@ export function createWallLineShape(model: ModelReader, view: View): Shape {
       ? undefined
       : findHost(end)?.layout.curve;
     const track = curve && offsetCurve(curve, projectOntoCurve(curve, end).leftOffset);
-    const crossings = track ? intersectExtendedCurves({ start: newStart, end: newEnd }, track) : [];
-    return [newStart, findClosestPoint(crossings, newEnd) ?? newEnd];
+    const crossing =
+      track && findNearestIntersection({ start: newStart, end: newEnd }, track, newEnd);
+    return [newStart, crossing ?? newEnd];
   }
 
   function listStartValues(points: readonly Point2[], mmPerPoint: number): ShapeValue[] {
