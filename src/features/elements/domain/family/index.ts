@@ -1,0 +1,4 @@
+export * from './drawTypeRegion';
+export * from './FamilyBehaviour';
+export * from './familyRecords';
+export * from './typeValues';

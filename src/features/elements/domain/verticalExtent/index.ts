@@ -1,0 +1,2 @@
+export * from './extentParameters';
+export * from './verticalExtent';
