@@ -21,7 +21,7 @@ interface Datums {
 /** The cached state of one open view. Each getter returns what is true of the model now. */
 export class LiveView {
   private view: View;
-  private setups: readonly ViewSetup[] = [];
+  private setups: readonly ViewSetup[];
   private layers: readonly LiveElements[] = [];
   /** The bounds of the elements as they were last drawn, which level lines extend across. */
   private contentBounds: Bounds2 = EMPTY_BOUNDS;
@@ -32,6 +32,7 @@ export class LiveView {
     private readonly text: TextContext,
   ) {
     this.view = model.getRecord('views', viewId);
+    this.setups = listViewSetups(model, this.view, text);
   }
 
   /** A deleted view keeps its last settings until its owner disposes of it. */
@@ -43,7 +44,7 @@ export class LiveView {
   /** Returns the view's own elements, followed by those of its underlay if it has one. */
   getLayers(): readonly LiveElements[] {
     const setups = this.model.derive(this.deriveSetups, '');
-    if (setups !== this.setups) {
+    if (setups !== this.setups || this.layers.length === 0) {
       const previousLayers = this.layers;
       this.layers = setups.map(
         setup =>
@@ -85,13 +86,19 @@ export class LiveView {
     this.model.evict(this.deriveDatums);
   }
 
-  private readonly deriveSetups: Derivation<ViewSetup[]> = model =>
-    listViewSetups(model, this.getView(), this.text);
+  private isDeleted(): boolean {
+    return !this.model.findRecord('views', this.view.id);
+  }
+
+  private readonly deriveSetups: Derivation<readonly ViewSetup[]> = model =>
+    this.isDeleted() ? this.setups : listViewSetups(model, this.getView(), this.text);
 
   private readonly deriveDatums: Derivation<Datums> = model => {
     const view = this.getView();
     const { text, contentBounds } = this;
-    const graphics = buildDatumGraphics({ model, view, text, contentBounds });
+    const graphics = this.isDeleted()
+      ? []
+      : buildDatumGraphics({ model, view, text, contentBounds });
     return {
       graphics,
       groups: createDatumGroups(graphics, view.scale),

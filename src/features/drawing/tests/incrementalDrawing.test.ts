@@ -133,6 +133,15 @@ describe('a live drawing', () => {
     expect(getLineLength(drawing)).toBeCloseTo(getLineLength(exportedDrawing), -2);
   });
 
+  it('is empty, and does not throw, after its level and view are deleted', () => {
+    const editor = createTestEditor();
+    const drawing = openView(editor.model, 'plan-2');
+
+    commitCommand(editor, deleteRecords(['level-2', 'plan-2']));
+
+    expect(completeJob(drawing.update()).groups).toEqual([]);
+  });
+
   it('reports the whole cut before it draws patterns', () => {
     const onCutDrawn = jest.fn();
 

@@ -1,8 +1,15 @@
-import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { act, renderHook } from '@testing-library/react-native';
 import { addWall, createEditorWithWall } from '#test/builders/walls';
 import { useViewDrawing } from '../hooks/useViewDrawing';
 import { TEXT } from './drawTestScene';
 import { listContours } from './measureDrawing';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function finishJobs() {
+  return act(() => jest.advanceTimersByTimeAsync(1000));
+}
 
 async function renderPlan() {
   const { editor } = createEditorWithWall();
@@ -12,7 +19,7 @@ async function renderPlan() {
       initialProps: { viewId: 'plan-1' },
     },
   );
-  await waitFor(() => expect(hook.result.current.isDrawing).toBe(false));
+  await finishJobs();
   return { editor, ...hook };
 }
 
@@ -20,12 +27,11 @@ describe('useViewDrawing', () => {
   it('keeps the old drawing until the new one is ready', async () => {
     const { editor, result } = await renderPlan();
 
-    act(() => void addWall(editor, [0, 2000], [5000, 2000]));
+    addWall(editor, [0, 2000], [5000, 2000]);
 
     expect(listContours(result.current.displayList, 'cutFill')).toHaveLength(1);
-    await waitFor(() =>
-      expect(listContours(result.current.displayList, 'cutFill')).toHaveLength(2),
-    );
+    await finishJobs();
+    expect(listContours(result.current.displayList, 'cutFill')).toHaveLength(2);
   });
 
   it('does not show the drawing of the previous view', async () => {
@@ -42,7 +48,7 @@ describe('useViewDrawing', () => {
 
     addWall(editor, [0, 2000], [5000, 2000]);
     const derive = jest.spyOn(editor.model, 'derive');
-    await new Promise(resolve => setTimeout(resolve, 20));
+    await finishJobs();
 
     expect(derive).not.toHaveBeenCalled();
   });

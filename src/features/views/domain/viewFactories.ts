@@ -19,7 +19,8 @@ const DEFAULT_GRAPHICS = {
 
 const DEFAULT_VIEW_RANGES: Record<PlanView['kind'], PlanView['viewRange']> = {
   plan: { top: 2300, cut: 1200, bottom: -300 },
-  ceilingPlan: { top: 4000, cut: 2300, bottom: 0 },
+  // Any higher, and the window sills of the next storey would show beside the walls.
+  ceilingPlan: { top: 3600, cut: 2300, bottom: 0 },
 };
 
 export function createPlanView(fields: ViewFields<PlanView, 'kind' | 'levelId'>): PlanView {

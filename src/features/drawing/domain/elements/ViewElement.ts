@@ -11,7 +11,7 @@ import { getSearchBounds } from './getSearchBounds';
 import { isContinuedAbove } from './isContinuedAbove';
 
 /** Small, because building an element can include building its geometry. */
-export const ELEMENTS_PER_STEP = 4;
+export const ELEMENTS_PER_STEP = 2;
 
 /** What one element contributes to a view. It has neither part if it is hidden or out of range. */
 export interface ViewElement {

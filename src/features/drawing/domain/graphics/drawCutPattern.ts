@@ -9,9 +9,13 @@ import { getCutWeight } from './getCutWeight';
 /** In paper mm. The outline of a thinner layer covers its pattern. */
 const MINIMUM_PATTERN_THICKNESS = 0.4;
 
+/** In paper mm: the long side of A0. */
+const LARGEST_SHEET_SIZE = 1189;
+const FINEST_UNCROPPED_SCALE = 20;
+
 export function drawCutPattern(visibleFace: VisibleFace, setup: ViewSetup): Point2[][] {
   const { face } = visibleFace;
-  const { scale } = setup.view;
+  const scale = getPatternScale(setup);
   const { materialId, layer } = face.owner.part;
   const pattern = setup.materials.get(materialId)?.cutPattern ?? 'none';
   const isTooThin = layer
@@ -26,6 +30,13 @@ export function drawCutPattern(visibleFace: VisibleFace, setup: ViewSetup): Poin
     scale,
     layer: pattern === 'insulation' ? findPatternLayer(face, setup) : undefined,
   });
+}
+
+/** Without a limit, a whole building at 1:1 would have millions of hatch lines. */
+function getPatternScale({ view, projection }: ViewSetup): number {
+  const { minX, minY, maxX, maxY } = projection.cropBounds;
+  const fittingScale = Math.max(maxX - minX, maxY - minY) / LARGEST_SHEET_SIZE;
+  return Math.max(view.scale, Math.min(fittingScale, FINEST_UNCROPPED_SCALE));
 }
 
 /** The band comes from the whole cut, so that it does not depend on which part is visible. */

@@ -1,3 +1,4 @@
+import { isPlanView } from '#features/views/domain';
 import { formatHexColour, parseHexColour, type Colour } from '#shared/domain/display-list';
 import { convertToWorldVector, dot3, normalize3 } from '#shared/domain/geometry';
 import type { ViewFace } from '../projection/ViewFace';
@@ -8,6 +9,9 @@ import { getCutWeight } from './getCutWeight';
 const LIGHT_DIRECTION = normalize3({ x: -0.45, y: 0.5, z: 0.74 });
 const AMBIENT_BRIGHTNESS = 0.68;
 
+/** Floors are mixed with white, so that labels and symbols stay legible on them. */
+const PLAN_COLOUR_STRENGTH = 0.4;
+
 export function getCutColour(face: ViewFace, { view, materials }: ViewSetup): Colour {
   if (view.detailLevel === 'coarse') {
     return getCutWeight(face, view.scale) === 'cut' ? 'ink' : 'paper';
@@ -16,7 +20,7 @@ export function getCutColour(face: ViewFace, { view, materials }: ViewSetup): Co
   return material?.cutPattern === 'solid' ? 'ink' : (material?.cutColour ?? 'paper');
 }
 
-/** A surface that faces the viewer has exactly its material's colour. */
+/** A surface that faces the viewer is neither darkened nor brightened by the light. */
 export function getShadedColour(face: ViewFace, setup: ViewSetup): Colour {
   const { frame } = setup.projection;
   const cosine = dot3(
@@ -35,11 +39,15 @@ export function getFacetBaseColour(face: ViewFace, setup: ViewSetup): Colour {
 function illuminateFace(
   { owner }: ViewFace,
   illumination: number,
-  { materials }: ViewSetup,
+  { view, materials }: ViewSetup,
 ): Colour {
   const colour = materials.get(owner.part.materialId)?.colour;
+  if (!colour) {
+    return 'paper';
+  }
   const brightness = AMBIENT_BRIGHTNESS + (1 - AMBIENT_BRIGHTNESS) * illumination;
-  return colour
-    ? formatHexColour(parseHexColour(colour).map(channel => Math.min(255, channel * brightness)))
-    : 'paper';
+  const strength = isPlanView(view) ? PLAN_COLOUR_STRENGTH : 1;
+  return formatHexColour(
+    parseHexColour(colour).map(channel => 255 - strength * Math.max(0, 255 - channel * brightness)),
+  );
 }

@@ -1,6 +1,6 @@
 import { buildDatumGraphics } from '#features/datums/domain';
 import type { Id, ModelReader, View } from '#features/model/domain';
-import { isPlanView, type RecordOutline, type ViewGraphic } from '#features/views/domain';
+import type { RecordOutline, ViewGraphic } from '#features/views/domain';
 import type { Primitive, TextContext } from '#shared/domain/display-list';
 import { EMPTY_BOUNDS } from '#shared/domain/geometry';
 import type { ElementSymbol } from '../elements/ElementSymbol';

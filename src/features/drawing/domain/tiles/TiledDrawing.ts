@@ -10,7 +10,8 @@ import type { ViewSetup } from '../ViewSetup';
 import type { VisibleFace } from '../visibility/VisibleFace';
 import { drawTile, type DrawingStage, type TileDrawing } from './drawTile';
 import { listChangedBounds } from './listChangedBounds';
-import { listTileItems, TileTree, type Tile, type TileOptions } from './TileTree';
+import { listTileItems, type Tile } from './Tile';
+import { TileTree, type TileOptions } from './TileTree';
 
 /** Symbols are cheap to regroup, so their tiles are large and few. */
 const SYMBOL_TILE_OPTIONS: TileOptions = { capacity: 64, minimumSize: 4096 };

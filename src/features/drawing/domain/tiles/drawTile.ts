@@ -19,7 +19,7 @@ import { isCutFace } from '../projection/ViewFace';
 import type { ViewSetup } from '../ViewSetup';
 import { findVisibleFaces } from '../visibility/findVisibleFaces';
 import type { VisibleFace } from '../visibility/VisibleFace';
-import { listTileItems, type Tile } from './TileTree';
+import { listTileItems, type Tile } from './Tile';
 
 /** Keeps the outermost edges off the perimeter of the examined area, where no line is drawn. */
 const CONTENT_MARGIN_MM = 10;

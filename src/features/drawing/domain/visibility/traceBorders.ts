@@ -2,7 +2,6 @@ import type { Point2 } from '#shared/domain/geometry';
 import { runInBatches, type Job } from '#shared/domain/job';
 import type { ViewFace } from '../projection/ViewFace';
 import type { Cell, Split } from './Cell';
-import type { Line } from './Line';
 import type { VisibleFace } from './VisibleFace';
 
 const SPLITS_PER_STEP = 150;
