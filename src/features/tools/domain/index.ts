@@ -32,3 +32,4 @@ export * from './selection/selectionChanges';
 export * from './selection/selectionGraphics';
 export * from './selection/ViewHandle';
 export * from './shapes/validateTypedLength';
+export * from './sketch';

@@ -27,6 +27,7 @@ export function useWorkspaceInstance(): Workspace {
     tools: createToolSession({
       editor: session.editor,
       environment: { mmPerPoint: 1, settings, format, text },
+      requestFrame: callback => requestAnimationFrame(callback),
       onRefusal,
       onRequest,
     }),

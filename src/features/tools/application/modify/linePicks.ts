@@ -1,4 +1,4 @@
-import { findDefinition, type Id } from '#features/model/domain';
+import type { Id } from '#features/model/domain';
 import { createPolyline, type Primitive } from '#shared/domain/display-list';
 import {
   calculateBounds2,
@@ -9,7 +9,7 @@ import {
 } from '#shared/domain/geometry';
 import type { Curve, Point2 } from '#shared/domain/geometry';
 import { getToleranceMm } from '../../domain';
-import { findRecordCurve, getSelectedIds } from '../select/selectionQueries';
+import { findHostId, findRecordCurve, getSelectedIds } from '../select/selectionQueries';
 import type { ToolPointer } from '../Tool';
 import type { ToolHost } from '../ToolHost';
 
@@ -54,9 +54,4 @@ export function choosePick(host: ToolHost, picks: readonly LinePick[]): LinePick
 
 export function drawPickedLine({ curve }: LinePick): Primitive {
   return createPolyline(tessellateCurve(curve), { colour: 'snap', width: PICKED_LINE_WIDTH });
-}
-
-function findHostId({ editor }: ToolHost, id: Id): Id | null | undefined {
-  const entry = editor.model.locateRecord(id);
-  return entry && findDefinition(editor.definitions, entry)?.getHostId?.(entry.record);
 }

@@ -3,7 +3,8 @@ import type { Command, Id, ModelReader } from '#features/model/domain';
 import type { RecordOutline } from '#features/views/domain';
 import type { ColourRole, Primitive } from '#shared/domain/display-list';
 import { createTranslation, type Transform2 } from '#shared/domain/geometry';
-import { drawOutline, transformOutline, type ToolValue } from '../../domain';
+import { drawOutline, transformOutline, type TemporaryDimension } from '../../domain';
+import { findHostId } from '../select/selectionQueries';
 import type { ToolHost } from '../ToolHost';
 
 /** These limits bound the work of one pointer event, whatever the size of the selection. */
@@ -22,7 +23,7 @@ export interface PendingEdit {
 
 interface EditPreview {
   readonly overlay: Primitive[];
-  readonly values: ToolValue[];
+  readonly values: TemporaryDimension[];
 }
 
 /**
@@ -32,19 +33,24 @@ interface EditPreview {
 export function previewEdit(
   host: ToolHost,
   edit: PendingEdit,
-  listValues?: (model: ModelReader) => ToolValue[],
+  listValues?: (model: ModelReader) => TemporaryDimension[],
 ): EditPreview {
   if (countEditedRecords(host, edit) > MAXIMUM_EXACT_RECORD_COUNT) {
     return { overlay: drawApproximation(host, edit, 'accent'), values: [] };
   }
   const view = host.view.getView();
   const { text } = host.getEnvironment();
-  const result = host.editor.previewTransaction(edit.command, ({ model, change }) => ({
-    overlay: change.recordChanges.flatMap(({ id }) =>
-      drawOutline(getRecordOutline(model, view, id, text)),
-    ),
-    values: listValues?.(model) ?? [],
-  }));
+  const result = host.editor.previewTransaction(edit.command, ({ model, change }) => {
+    const changedIds = change.recordChanges.map(({ id }) => id);
+    // The openings of a stretched wall change their offsets only to stay where they are.
+    const drawnIds = changedIds.filter(
+      id => !changedIds.some(other => other === findHostId(host, id)),
+    );
+    return {
+      overlay: drawnIds.flatMap(id => drawOutline(getRecordOutline(model, view, id, text))),
+      values: listValues?.(model) ?? [],
+    };
+  });
   return result.isSuccess
     ? result.value
     : { overlay: drawApproximation(host, edit, 'error'), values: [] };

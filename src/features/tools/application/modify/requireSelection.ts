@@ -3,7 +3,7 @@ import { toggleIds } from '../../domain';
 import type { Stage } from '../machines/stage/Stage';
 import { startStageTool } from '../machines/stage/startStageTool';
 import { createBoxTransition, pickAtContact } from '../select/picking';
-import { listEditableIds } from '../select/selectionQueries';
+import { listEditableIds, listMovableIds } from '../select/selectionQueries';
 import type { RunningTool, ToolStarter } from '../Tool';
 import type { ToolHost } from '../ToolHost';
 
@@ -13,7 +13,7 @@ export function requireSelection(
 ): ToolStarter {
   return host => {
     function startOnSelection(): RunningTool | undefined {
-      const ids = listEditableIds(host);
+      const ids = listMovableIds(host);
       return ids.length > 0 ? startTool(host, ids) : undefined;
     }
 

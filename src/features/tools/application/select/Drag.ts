@@ -19,7 +19,9 @@ export function snapDrag(host: ToolHost, drag: Drag, pointer: ToolPointer): Snap
   const point = add2(drag.origin, subtract2(pointer.point, pointer.downPoint));
   const options = drag.getSnapOptions(point, pointer);
   const snap = snapPointer(host, { ...pointer, point: projectOntoAxis(point, options) }, options);
-  return { ...snap, point: projectOntoAxis(snap.point, options) };
+  // The guide along a fixed axis always applies, so naming it would tell the user nothing.
+  const causes = snap.causes.filter(({ name }) => !options.axis || name !== 'rightAngle');
+  return { point: projectOntoAxis(snap.point, options), causes };
 }
 
 function projectOntoAxis(point: Point2, { anchor, axis }: PointerSnapOptions): Point2 {

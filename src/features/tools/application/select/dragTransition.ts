@@ -5,7 +5,12 @@ import {
   isSamePoint2,
   type Point2,
 } from '#shared/domain/geometry';
-import { findClosestHandle, getToleranceMm, type EditableValue } from '../../domain';
+import {
+  arrangeDimensions,
+  findClosestHandle,
+  getToleranceMm,
+  type EditableValue,
+} from '../../domain';
 import { LastEdit } from '../machines/stage/LastEdit';
 import type { Stage, Transition } from '../machines/stage/Stage';
 import { findSceneCommand, previewEdit } from '../modify/previewEdit';
@@ -18,7 +23,7 @@ import { listTemporaryDimensions } from './dimensions/listTemporaryDimensions';
 import { snapDrag, type Drag } from './Drag';
 import { pickAtContact } from './picking';
 import { createDimensionContext } from './presentSelection';
-import { findSubjectId, listEditableIds, listViewHandles } from './selectionQueries';
+import { findSubjectId, listMovableIds, listViewHandles } from './selectionQueries';
 
 /** Returns undefined unless the contact began on a handle or on the selection. */
 export function findDrag(host: ToolHost, pointer: ToolPointer): Drag | undefined {
@@ -28,7 +33,7 @@ export function findDrag(host: ToolHost, pointer: ToolPointer): Drag | undefined
   if (subjectId && handle) {
     return createHandleDrag(host, subjectId, handle);
   }
-  const ids = listEditableIds(host);
+  const ids = listMovableIds(host);
   const isOnSelection = ids.length > 0 && pickAtContact(host, pointer).some(id => ids.includes(id));
   return isOnSelection ? createSelectionDrag(host, ids, pointer) : undefined;
 }
@@ -52,7 +57,10 @@ export function createDragTransition(
       );
       return {
         overlay: [...overlay, ...drawPointerSnap(host, snap)],
-        values: [createDistanceValue(drag, target), ...values],
+        values: [
+          createDistanceValue(drag, target),
+          ...arrangeDimensions(values, [], context.mmPerPoint),
+        ],
         previewCommand: findSceneCommand(host, edit),
       };
     },

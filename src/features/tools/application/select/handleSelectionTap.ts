@@ -1,6 +1,11 @@
 import { moveHandle } from '#features/editor/application';
 import type { Id } from '#features/model/domain';
-import { isSamePoint2, type Point2 } from '#shared/domain/geometry';
+import {
+  getClosestCurvePoint,
+  getDistance2,
+  isSamePoint2,
+  type Point2,
+} from '#shared/domain/geometry';
 import {
   cycleIds,
   findClosestHandle,
@@ -12,7 +17,12 @@ import type { ToolPointer } from '../Tool';
 import type { ToolHost } from '../ToolHost';
 import { findMarkerHeadId, pickAtContact } from './picking';
 import { presentSelection } from './presentSelection';
-import { findSubjectId, getSelectedIds, listViewHandles } from './selectionQueries';
+import {
+  findRecordCurve,
+  findSubjectId,
+  getSelectedIds,
+  listViewHandles,
+} from './selectionQueries';
 
 /** `previousPoint` is where the contact before this one was. */
 export function handleSelectionTap(
@@ -68,6 +78,18 @@ function pressControl(host: ToolHost, pointer: ToolPointer): boolean {
 }
 
 function findTappedHandle(host: ToolHost, pointer: ToolPointer): ViewHandle | undefined {
-  const handles = listViewHandles(host, findSubjectId(host));
-  return findClosestHandle(handles, pointer.downPoint, getToleranceMm('handle', pointer));
+  const { downPoint } = pointer;
+  const id = findSubjectId(host);
+  const handle = findClosestHandle(
+    listViewHandles(host, id),
+    downPoint,
+    getToleranceMm('handle', pointer),
+  );
+  const curve = id && findRecordCurve(host, id);
+  if (handle?.kind !== 'flip' || !curve) {
+    return handle;
+  }
+  // Zoomed out, a finger's tolerance around a flip handle reaches the wall itself.
+  const curveDistance = getDistance2(getClosestCurvePoint(curve, downPoint), downPoint);
+  return getDistance2(handle.point, downPoint) < curveDistance ? handle : undefined;
 }

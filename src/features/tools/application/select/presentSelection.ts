@@ -1,12 +1,12 @@
 import type { Primitive } from '#shared/domain/display-list';
 import { getCurveMidpoint, isPlanFrame, type Point2 } from '#shared/domain/geometry';
 import {
+  arrangeDimensions,
   drawArrowhead,
   drawBadge,
   drawHandle,
   findOutlineCentre,
   isEntryPinned,
-  moveLabelOffHandles,
 } from '../../domain';
 import type { DimensionContext, TemporaryDimension } from '../../domain';
 import type { ToolHost } from '../ToolHost';
@@ -31,10 +31,10 @@ export function presentSelection(
   const { mmPerPoint } = host.getEnvironment();
   const subjectId = findSubjectId(host);
   const handles = listViewHandles(host, subjectId);
-  const handlePoints = handles.map(handle => handle.point);
-  const context = createDimensionContext(host, focusPoint ?? handlePoints[0] ?? { x: 0, y: 0 });
+  const context = createDimensionContext(host, focusPoint ?? handles[0]?.point ?? { x: 0, y: 0 });
   const dimensions = subjectId ? listTemporaryDimensions(context, subjectId) : [];
   const arrows = dimensions.flatMap(dimension => dimension.endArrows ?? []);
+  const controlPoints = [...handles, ...arrows].map(control => control.point);
   return {
     overlay: [
       ...arrows.map(({ point, axis, isMoving }) =>
@@ -43,9 +43,7 @@ export function presentSelection(
       ...handles.flatMap(handle => drawHandle(handle, mmPerPoint)),
       ...listPinPoints(host).flatMap(point => drawBadge('pin', point, mmPerPoint)),
     ],
-    dimensions: dimensions.map(dimension =>
-      moveLabelOffHandles(dimension, handlePoints, mmPerPoint),
-    ),
+    dimensions: arrangeDimensions(dimensions, controlPoints, mmPerPoint),
   };
 }
 

@@ -16,6 +16,15 @@ export function listEditableIds(host: ToolHost): Id[] {
   return listSelectedEntries(host).map(entry => entry.record.id);
 }
 
+/** Levels move only on their own, because elements that moved with them would move twice. */
+export function listMovableIds(host: ToolHost): Id[] {
+  const entries = listSelectedEntries(host);
+  const hasElements = entries.some(({ table }) => table === 'elements');
+  return entries
+    .filter(({ table }) => table !== 'levels' || !hasElements)
+    .map(({ record }) => record.id);
+}
+
 /** Returns the record that has handles and dimensions: the only selected one, if the view shows it. */
 export function findSubjectId(host: ToolHost): Id | undefined {
   const ids = getSelectedIds(host);
@@ -42,4 +51,9 @@ export function listViewHandles(host: ToolHost, id: Id | undefined): ViewHandle[
 export function findRecordCurve({ editor }: ToolHost, id: Id): Curve | undefined {
   const entry = editor.model.locateRecord(id);
   return entry && findDefinition(editor.definitions, entry)?.getCurve?.(entry.record);
+}
+
+export function findHostId({ editor }: ToolHost, id: Id): Id | null | undefined {
+  const entry = editor.model.locateRecord(id);
+  return entry && findDefinition(editor.definitions, entry)?.getHostId?.(entry.record);
 }

@@ -65,6 +65,7 @@ export class ToolRunner {
     const { id, kind } = view.getView();
     if (id !== this.viewId) {
       this.drafts.removeLevelEdits();
+      this.deselectOpenView();
     }
     this.view = view;
     this.viewId = id;
@@ -139,6 +140,14 @@ export class ToolRunner {
     if (!this.isCommitting && this.hasView()) {
       this.updateDraft();
       this.sendEvent({ type: 'modelChanged' });
+    }
+  }
+
+  /** Selected by its crop box, the view would become a target of Delete in the next one. */
+  private deselectOpenView(): void {
+    const { editor } = this.options;
+    if (editor.store.getState().selectedIds.some(id => id === this.viewId)) {
+      editor.setSelection([]);
     }
   }
 

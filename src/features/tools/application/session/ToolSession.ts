@@ -36,6 +36,8 @@ export interface ToolSessionOptions {
   /** A refusal of a typed value goes to `entry.error` instead. */
   onRefusal(error: RuleError): void;
   onRequest(request: WorkspaceRequest): void;
+  /** Without it, every pointer event updates the store at once. */
+  requestFrame?(callback: () => void): void;
 }
 
 /** Turns pointer, key and keypad input into commands, for one open project. */

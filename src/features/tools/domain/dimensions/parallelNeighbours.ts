@@ -52,7 +52,7 @@ export function listWallBands(
     .flatMap(({ start, end }) => [start, end]);
   return model
     .searchElements(extrudeBounds(calculateBounds2(corners), minZ, maxZ), ['wall'])
-    .filter(({ bulge, baseLine: [start, end] }) => !bulge && isParallel(curve, { start, end }))
+    .filter(({ bulge, baseLine: [start, end] }) => !bulge && isParallelLine(curve, { start, end }))
     .map(wall => getWallLayout(wall, model));
 }
 
@@ -66,7 +66,7 @@ export function createLineBand({ start, end }: Curve): Band {
   return { curve: { start, end }, leftOffset: 0, rightOffset: 0 };
 }
 
-function isParallel(line: Curve, { start, end }: Curve): boolean {
+export function isParallelLine(line: Curve, { start, end }: Curve): boolean {
   const offsetDifference =
     projectOntoCurve(line, start).leftOffset - projectOntoCurve(line, end).leftOffset;
   return Math.abs(offsetDifference) < JOIN_TOLERANCE_MM;
@@ -87,7 +87,7 @@ function measureNeighbour(
   const start = Math.max(0, Math.min(...distances));
   const end = Math.min(getCurveLength(curve), Math.max(...distances));
   const isFacing = clearDistance > JOIN_TOLERANCE_MM && end - start > JOIN_TOLERANCE_MM;
-  return isFacing && isParallel(curve, candidate.curve)
+  return isFacing && isParallelLine(curve, candidate.curve)
     ? { side, clearDistance, start, end }
     : undefined;
 }

@@ -1,4 +1,5 @@
 import type { Category, Id, RecordEntry, RecordReader } from '#features/model/domain';
+import { findSketchedElement } from '../sketch';
 import type { ActionId, ToolId } from '../toolIds';
 
 const CATEGORY_TOOL_IDS: readonly (Category & ToolId)[] = [
@@ -10,6 +11,9 @@ const CATEGORY_TOOL_IDS: readonly (Category & ToolId)[] = [
   'roomSeparator',
   'floor',
   'ceiling',
+  'roof',
+  'dormer',
+  'roofWindow',
   'propertyLine',
 ];
 
@@ -20,6 +24,8 @@ interface SelectionAction {
 
 /** The tools and actions that work on the selection, in the order of its menu. */
 const SELECTION_ACTIONS: readonly SelectionAction[] = [
+  { id: 'roofEdges', isApplicable: entries => findSketchedElement(entries)?.category === 'roof' },
+  { id: 'editSketch', isApplicable: entries => findSketchedElement(entries) !== undefined },
   { id: 'move', isApplicable: hasRecords },
   { id: 'copy', isApplicable: hasRecords },
   { id: 'rotate', isApplicable: hasRecords },
@@ -63,9 +69,13 @@ export function isEntryPinned({ record }: RecordEntry): boolean {
 /** Returns the tool that creates elements like the only one in `entries`. */
 export function findCreationToolId(entries: readonly RecordEntry[]): ToolId | undefined {
   const [entry] = entries;
-  return entries.length === 1 && entry.table === 'elements'
-    ? CATEGORY_TOOL_IDS.find(id => id === entry.record.category)
-    : undefined;
+  if (entries.length !== 1 || entry.table !== 'elements') {
+    return undefined;
+  }
+  const { record } = entry;
+  return record.category === 'roof' && record.shape === 'extrusion'
+    ? 'extrusionRoof'
+    : CATEGORY_TOOL_IDS.find(id => id === record.category);
 }
 
 function hasRecords(entries: readonly RecordEntry[]): boolean {

@@ -2,8 +2,8 @@ import type { Point2 } from '#shared/domain/geometry';
 import type { ValueLabel } from './ValueLabel';
 
 /** The touch target of a label, in screen points. */
-const LABEL_WIDTH = 68;
-const LABEL_HEIGHT = 44;
+export const LABEL_WIDTH = 68;
+export const LABEL_HEIGHT = 44;
 
 /** Moves each label down until it covers none of the labels before it. */
 export function separateLabels(labels: readonly ValueLabel[], mmPerPoint: number): ValueLabel[] {

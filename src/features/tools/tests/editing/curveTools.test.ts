@@ -28,6 +28,15 @@ describe('align', () => {
   });
 });
 
+it('aligns a parallel face rather than the end beside it', () => {
+  addWall(editor, [9000, 700], [12_000, 700]);
+  driver.typeKeys('AL');
+
+  driver.tapPoints([2000, 110], [9000, 630]);
+
+  expect(driver.listBaseLines()[1]).toEqual([9000, 200, 12_000, 200]);
+});
+
 describe('trim', () => {
   it('trims one wall and extends the other to their corner', () => {
     addWall(editor, [6000, 1000], [6000, 4000]);

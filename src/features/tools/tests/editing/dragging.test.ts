@@ -204,6 +204,17 @@ describe('in an elevation', () => {
     expect(getWallLayout(driver.listElements('wall')[0], editor.model).topElevation).toBe(3800);
   });
 
+  it('raises a wall once when its level is selected with it', () => {
+    editor.setSelection([wallId, 'level-1']);
+
+    driver.dragThrough([
+      [1000, 2000],
+      [1000, 2400],
+    ]);
+
+    expect(getWallLayout(driver.listElements('wall')[0], editor.model).baseElevation).toBe(400);
+  });
+
   it('drags a level by its line', () => {
     editor.setSelection(['level-2']);
 
@@ -214,4 +225,13 @@ describe('in an elevation', () => {
 
     expect(editor.model.getRecord('levels', 'level-2').elevation).toBe(3400);
   });
+});
+
+it('does not flip a wall that a finger taps beside its flip handle', () => {
+  const fingerDriver = createTestDriver({ mmPerPoint: 50, pointerKind: 'finger' });
+  fingerDriver.editor.setSelection([addWall(fingerDriver.editor, [0, 0], [8000, 0])]);
+
+  fingerDriver.tapPoints([4000, 0]);
+
+  expect(fingerDriver.listElements('wall')[0].flip).toBe(false);
 });

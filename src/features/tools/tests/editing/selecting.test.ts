@@ -171,6 +171,12 @@ describe('the crop box of the open view', () => {
     expect(getCropBox().maxX).toBe(maxX + 1000);
   });
 
+  it('is deselected when another view opens', () => {
+    driver.openView('plan-2');
+
+    expect(getSelection()).toEqual([]);
+  });
+
   it('is not deleted', () => {
     driver.pressKey('Delete');
 

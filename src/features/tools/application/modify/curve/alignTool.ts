@@ -1,5 +1,5 @@
 import { alignRecord } from '#features/editor/application';
-import { getToleranceMm } from '../../../domain';
+import { getToleranceMm, isParallelLine } from '../../../domain';
 import type { ToolBehaviour, ToolPointer } from '../../Tool';
 import type { ToolHost } from '../../ToolHost';
 import { listLinePicks, type LinePick } from '../linePicks';
@@ -22,9 +22,13 @@ export const ALIGN_TOOL: ToolBehaviour = {
     }),
 };
 
-/** In the order of picking, so a wall precedes the floor edge below it, and an underlay is left out. */
-function listMovableLines(host: ToolHost, pointer: ToolPointer): LinePick[] {
+/**
+ * Records are in the order of picking, so a wall precedes the floor edge below it. The lines of each
+ * that are parallel to `target` come first, so a tap near the end of a wall does not rotate it.
+ */
+function listMovableLines(host: ToolHost, pointer: ToolPointer, target: LinePick): LinePick[] {
   const ids = host.view.pickRecords(pointer.point, getToleranceMm('handle', pointer));
   const lines = listLinePicks(host, pointer);
-  return ids.flatMap(id => lines.filter(line => line.id === id));
+  const parallelLines = lines.filter(line => isParallelLine(target.curve, line.curve));
+  return ids.flatMap(id => [...parallelLines, ...lines].filter(line => line.id === id));
 }

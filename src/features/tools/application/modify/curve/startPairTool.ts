@@ -19,7 +19,7 @@ export interface PairTool {
   /** True if one first pick serves any number of second picks. */
   readonly isFirstPickKept: boolean;
   listFirstPicks(host: ToolHost, pointer: ToolPointer): LinePick[];
-  listSecondPicks(host: ToolHost, pointer: ToolPointer): LinePick[];
+  listSecondPicks(host: ToolHost, pointer: ToolPointer, first: LinePick): LinePick[];
   createEdit(first: LinePick, second: LinePick): PairEdit;
 }
 
@@ -59,7 +59,7 @@ export function startPairTool(host: ToolHost, tool: PairTool): RunningTool {
   function findSecondPick(first: LinePick, pointer: ToolPointer): Transition | undefined {
     const second = choosePick(
       host,
-      tool.listSecondPicks(host, pointer).filter(({ id }) => id !== first.id),
+      tool.listSecondPicks(host, pointer, first).filter(({ id }) => id !== first.id),
     );
     if (!second) {
       return undefined;
