@@ -6,7 +6,7 @@ export type WallInput = Pick<Wall, 'levelId' | 'baseLine'> & Partial<Wall>;
 /** A `height` without a `topConstraint` gives a wall whose top is unconnected. */
 export function createWall(input: WallInput): Command<Id> {
   return transaction => {
-    const draft = createWallDraft(transaction.model, input.levelId);
+    const draft = transaction.model.derive(createWallDraft, input.levelId);
     const id = transaction.createId();
     transaction.putRecord('elements', {
       ...draft,

@@ -6,6 +6,7 @@ import {
   transformRecords,
 } from '#features/editor/application';
 import {
+  add3,
   createTranslation,
   dot3,
   getCurvePoint,
@@ -61,6 +62,18 @@ function applyEdits({ editor, wallIds }, edits) {
     listAllGeometry(editor.model);
     editor.runTransaction(createCommand(wallIds[wallIndex % wallIds.length]));
   }
+}
+
+const SAMPLE_OFFSETS = [
+  { x: 2.9, y: 0.7, z: 1 },
+  { x: -1.9, y: 2.3, z: 1 },
+  { x: -0.8, y: -2.9, z: 1 },
+];
+
+function listPointsBesideVertices(solids) {
+  return solids
+    .flatMap(solid => solid.vertices)
+    .map((vertex, index) => add3(vertex, SAMPLE_OFFSETS[index % SAMPLE_OFFSETS.length]));
 }
 
 function listWallVolumes({ editor, wallIds }) {

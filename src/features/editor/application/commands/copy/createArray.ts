@@ -11,8 +11,8 @@ import { createModifyError } from '../modifyErrors';
 import { insertTransformedCopies } from './copyRecords';
 import { copyToClipboard } from './copyToClipboard';
 
-export const MINIMUM_ARRAY_COUNT = 2;
-export const MAXIMUM_ARRAY_COUNT = 500;
+const MINIMUM_ARRAY_COUNT = 2;
+const MAXIMUM_ARRAY_COUNT = 500;
 
 interface ArrayInput {
   readonly ids: readonly Id[];

@@ -61,7 +61,7 @@ export function subtractCell(
 }
 
 /** Bounds that only touch do not overlap. */
-export function hasInteriorOverlap(a: Bounds2, b: Bounds2): boolean {
+function hasInteriorOverlap(a: Bounds2, b: Bounds2): boolean {
   const tolerance = POINT_TOLERANCE_MM;
   return (
     a.minX + tolerance < b.maxX &&

@@ -11,7 +11,7 @@ import {
 import { getBaseLineCurve } from '../../baseLine';
 import { createWallError } from '../wallErrors';
 
-export function listWallOpenings(model: ModelReader, wallId: Id): HostedElement[] {
+function listWallOpenings(model: ModelReader, wallId: Id): HostedElement[] {
   return model
     .listDependents(wallId)
     .flatMap(({ record }) => ('hostWallId' in record ? record : []));

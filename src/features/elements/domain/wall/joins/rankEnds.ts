@@ -1,4 +1,4 @@
-import { cross2, dot2 } from '#shared/domain/geometry';
+import { cross2 } from '#shared/domain/geometry';
 import type { Arm } from './arm';
 import { compareWallPositions, compareWalls } from './compareWalls';
 
