@@ -1,5 +1,5 @@
-import { getLevelElevation, listLevels } from '#features/model/domain';
-import type { Element, RecordReader } from '#features/model/domain';
+import { getExtentHeight } from '#features/elements/domain';
+import { listLevels, type Element, type RecordReader } from '#features/model/domain';
 import { createModifyError } from '../modifyErrors';
 import { replaceReferencedIds } from './replaceReferencedIds';
 
@@ -30,11 +30,12 @@ export function createLevelShift(
       element.topConstraint.kind === 'level' &&
       !newIds.has(element.topConstraint.levelId)
     ) {
-      const top =
-        getLevelElevation(records, element.topConstraint.levelId) + element.topConstraint.offset;
-      const base = getLevelElevation(records, element.levelId) + element.baseOffset;
       return replaceReferencedIds<Element>(
-        { ...element, height: top - base, topConstraint: { kind: 'height' } },
+        {
+          ...element,
+          height: getExtentHeight(element, records),
+          topConstraint: { kind: 'height' },
+        },
         newIds,
       );
     }

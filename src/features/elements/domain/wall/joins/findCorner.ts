@@ -25,21 +25,22 @@ const ACUTE_CORNER_MINIMUM_COSINE = 0.2;
 
 /** Of the pairs that can be joined, prefers the thickest, then one type, then the straightest. */
 export function findCorner(model: ModelReader, rankedEnds: readonly Arm[]): Corner | undefined {
-  const pairs = rankedEnds
-    .flatMap((first, index) =>
-      rankedEnds.slice(index + 1).map((second): EndPair => [first, second]),
-    )
-    .sort(
-      (a, b) =>
-        compareLengths(b[1].shape.layout.thickness, a[1].shape.layout.thickness) ||
-        Number(hasOneType(b)) - Number(hasOneType(a)) ||
-        compareDirectionProducts(getCosine(a), getCosine(b)) ||
-        rankedEnds.indexOf(a[0]) - rankedEnds.indexOf(b[0]) ||
-        rankedEnds.indexOf(a[1]) - rankedEnds.indexOf(b[1]),
-    );
-  return pairs.reduce<Corner | undefined>(
-    (corner, pair) => corner ?? joinPair(model, pair),
-    undefined,
+  let corner: Corner | undefined;
+  rankedEnds.forEach((first, index) =>
+    rankedEnds.slice(index + 1).forEach(second => {
+      if (!corner || comparePairs([first, second], corner.pair) < 0) {
+        corner = joinPair(model, [first, second]) ?? corner;
+      }
+    }),
+  );
+  return corner;
+}
+
+function comparePairs(a: EndPair, b: EndPair): number {
+  return (
+    compareLengths(b[1].shape.layout.thickness, a[1].shape.layout.thickness) ||
+    Number(hasOneType(b)) - Number(hasOneType(a)) ||
+    compareDirectionProducts(getCosine(a), getCosine(b))
   );
 }
 

@@ -12,15 +12,18 @@ export function compareDirectionProducts(a: number, b: number): number {
 
 /** Sorts the ends of one junction by precedence. Each of the ends obtains the same order. */
 export function rankEnds(ends: readonly Arm[]): Arm[] {
-  const countEndsOnLeft = (end: Arm): number =>
-    ends.filter(other => cross2(end.direction, other.direction) > DIRECTION_TOLERANCE).length;
   return ends
-    .slice()
+    .map(end => ({
+      end,
+      leftCount: ends.filter(other => cross2(end.direction, other.direction) > DIRECTION_TOLERANCE)
+        .length,
+    }))
     .sort(
       (a, b) =>
-        compareWalls(a.shape, b.shape) ||
-        a.sign - b.sign ||
-        countEndsOnLeft(b) - countEndsOnLeft(a) ||
-        compareWallPositions(a.shape, b.shape),
-    );
+        compareWalls(a.end.shape, b.end.shape) ||
+        a.end.sign - b.end.sign ||
+        b.leftCount - a.leftCount ||
+        compareWallPositions(a.end.shape, b.end.shape),
+    )
+    .map(({ end }) => end);
 }
