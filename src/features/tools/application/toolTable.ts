@@ -2,6 +2,8 @@ import type { View } from '#features/model/domain';
 import { MODIFY_ENTRIES } from './modify/modifyEntries';
 import { SELECT_TOOL } from './select/selectTool';
 import type { ToolEntry, ToolTableEntry } from './Tool';
+import { RAILING_TOOL } from './tools/circulation/railingTool';
+import { RAMP_TOOL, STAIR_TOOL } from './tools/circulation/walkwayTools';
 import { ELEVATION_TOOL } from './tools/elevationTool';
 import { createSlabTool, ROOM_TOOL } from './tools/enclosureTools';
 import { createHostedTool } from './tools/hosted/createHostedTool';
@@ -14,6 +16,9 @@ import {
   SECTION_TOOL,
 } from './tools/lineTools';
 import { MEASURE_TOOL } from './tools/measureTool';
+import { createRoofElementTool } from './tools/roofElementTool';
+import { EXTRUSION_ROOF_TOOL } from './tools/sketched/extrusionRoofTool';
+import { ROOF_TOOL } from './tools/sketched/roofTool';
 import {
   hideSelectedCategories,
   hideSelection,
@@ -50,6 +55,18 @@ export const TOOL_TABLE: readonly ToolTableEntry[] = [
     { id: 'roomSeparator', shortcut: 'RS', viewKinds: ['plan'], tool: ROOM_SEPARATOR_TOOL },
     { id: 'floor', shortcut: 'SB', viewKinds: ['plan'], tool: createSlabTool('floor') },
     { id: 'ceiling', shortcut: 'CE', viewKinds: PLAN_VIEWS, tool: createSlabTool('ceiling') },
+    { id: 'roof', shortcut: 'RF', viewKinds: PLAN_VIEWS, tool: ROOF_TOOL },
+    { id: 'extrusionRoof', shortcut: 'RX', viewKinds: VERTICAL_VIEWS, tool: EXTRUSION_ROOF_TOOL },
+    {
+      id: 'dormer',
+      shortcut: 'DO',
+      viewKinds: DRAWING_VIEWS,
+      tool: createRoofElementTool('dormer'),
+    },
+    { id: 'roofWindow', viewKinds: DRAWING_VIEWS, tool: createRoofElementTool('roofWindow') },
+    { id: 'stair', shortcut: 'TS', viewKinds: ['plan'], tool: STAIR_TOOL },
+    { id: 'ramp', shortcut: 'AM', viewKinds: ['plan'], tool: RAMP_TOOL },
+    { id: 'railing', shortcut: 'RI', viewKinds: ['plan'], tool: RAILING_TOOL },
     { id: 'level', shortcut: 'LL', viewKinds: VERTICAL_VIEWS, tool: LEVEL_TOOL },
     { id: 'grid', shortcut: 'GR', viewKinds: PLAN_VIEWS, tool: GRID_TOOL },
     { id: 'referencePlane', shortcut: 'RP', viewKinds: PLAN_VIEWS, tool: REFERENCE_PLANE_TOOL },

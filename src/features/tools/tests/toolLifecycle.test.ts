@@ -1,5 +1,7 @@
 import { TOOL_TABLE } from '#features/tools/application';
 import { createTestDriver, openSouthElevation } from '#test/builders/createTestDriver';
+import { createRectangleLoop } from '#test/builders/elements';
+import { addRoof } from '#test/builders/roofs';
 import { addWallRectangle } from '#test/builders/walls';
 
 const LINE = [
@@ -33,6 +35,9 @@ const CASES = [
     { toolId, modeId: 'enclosure', contacts: IN_ROOM },
     { toolId, modeId: 'rectangle', contacts: LINE },
   ]),
+  { toolId: 'roof', contacts: IN_ROOM },
+  { toolId: 'extrusionRoof', contacts: LINE, isInElevation: true },
+  ...['dormer', 'roofWindow'].map(toolId => ({ toolId, contacts: IN_ROOM, hasRoof: true })),
   { toolId: 'roomSeparator', contacts: LINE },
   { toolId: 'propertyLine', contacts: LINE },
   { toolId: 'grid', contacts: LINE, table: 'grids' },
@@ -63,6 +68,12 @@ describe.each(CASES)(
     beforeEach(() => {
       driver = createTestDriver({ mmPerPoint: 10 });
       addWallRectangle(driver.editor, [0, 0], [6000, 4000]);
+      if (testCase.hasRoof) {
+        addRoof(driver.editor, [createRectangleLoop([0, 0], [6000, 4000])], {
+          form: 'shed',
+          slope: 45,
+        });
+      }
       if (isInElevation) {
         openSouthElevation(driver);
       }

@@ -1,1 +1,2 @@
 export * from './RuleError';
+export * from './ignoreRuleError';

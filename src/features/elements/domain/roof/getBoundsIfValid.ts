@@ -1,4 +1,4 @@
-import { RuleError } from '#shared/domain/errors';
+import { ignoreRuleError } from '#shared/domain/errors';
 import { calculateBounds3, WORLD_FRAME, type Bounds3 } from '#shared/domain/geometry';
 
 /**
@@ -6,12 +6,5 @@ import { calculateBounds3, WORLD_FRAME, type Bounds3 } from '#shared/domain/geom
  * move both. Such an element has no extent until it becomes valid or the transaction is refused.
  */
 export function getBoundsIfValid(getBounds: () => Bounds3): Bounds3 {
-  try {
-    return getBounds();
-  } catch (error) {
-    if (error instanceof RuleError) {
-      return calculateBounds3([WORLD_FRAME.origin]);
-    }
-    throw error;
-  }
+  return ignoreRuleError(getBounds) ?? calculateBounds3([WORLD_FRAME.origin]);
 }

@@ -4,11 +4,12 @@ import { createRoomDraft, createSlabDraft, findEnclosure } from '#features/eleme
 import type { Command, Document, Id } from '#features/model/domain';
 import { isPointInRegion, type Point2, type Region } from '#shared/domain/geometry';
 import { drawPoint, drawRegions } from '../../domain';
-import { SHAPE_MODES } from '../machines/figure/shapeModes';
 import { startPlacementTool } from '../machines/placement/startPlacementTool';
+import { SKETCH_MODES } from '../machines/sketch/edgeEditors';
 import { startSketchTool } from '../machines/sketch/startSketchTool';
 import type { RunningTool, ToolBehaviour } from '../Tool';
 import type { ToolHost } from '../ToolHost';
+import { createSlabSketch } from './sketched/slabSketch';
 
 type SlabCategory = 'floor' | 'ceiling';
 
@@ -26,11 +27,12 @@ export function createSlabTool(category: SlabCategory): ToolBehaviour {
     );
   return {
     createDraft: (model, levelId) => createSlabDraft(model, category, levelId),
-    modes: [{ id: 'enclosure', start: startInEnclosure }, ...SHAPE_MODES],
+    modes: [{ id: 'enclosure', start: startInEnclosure }, ...SKETCH_MODES],
     start: host =>
-      startSketchTool(host, {
-        createCommand: boundary => createSlab({ ...host.getDraft(category), boundary }),
-      }),
+      startSketchTool(
+        host,
+        createSlabSketch(host, () => host.getDraft(category), createSlab),
+      ),
   };
 }
 

@@ -28,6 +28,7 @@ import SquareStack from 'lucide-react-native/icons/square-stack';
 import Trash2 from 'lucide-react-native/icons/trash';
 import type { ActionId, ToolId, ToolModeId } from '#features/tools/domain';
 import * as icons from './buildingIcons';
+import { ROOF_TOOL_ICONS, SKETCH_MODE_ICONS } from './roofIcons';
 
 export const TOOL_ICONS: Record<ToolId | ActionId, LucideIcon> = {
   select: MousePointer2,
@@ -39,6 +40,10 @@ export const TOOL_ICONS: Record<ToolId | ActionId, LucideIcon> = {
   roomSeparator: icons.RoomSeparatorIcon,
   floor: icons.FloorIcon,
   ceiling: icons.CeilingIcon,
+  ...ROOF_TOOL_ICONS,
+  stair: icons.StairIcon,
+  ramp: icons.RampIcon,
+  railing: icons.RailingIcon,
   level: icons.LevelIcon,
   grid: icons.GridIcon,
   referencePlane: icons.ReferencePlaneIcon,
@@ -82,5 +87,7 @@ export const MODE_ICONS: Partial<Record<ToolModeId, LucideIcon>> = {
   rectangle: RectangleHorizontal,
   arc: icons.ArcIcon,
   freehand: icons.FreehandIcon,
+  onWalkway: icons.StairIcon,
   enclosure: PaintBucket,
+  ...SKETCH_MODE_ICONS,
 };

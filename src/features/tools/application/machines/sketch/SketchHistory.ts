@@ -1,14 +1,21 @@
-import type { Curve } from '#shared/domain/geometry';
-import type { Figure } from '../../../domain';
+import type { Figure, SketchEdges } from '../../../domain';
 import type { PlacedFigure } from '../figure/FigureContext';
 
-/** The figures of a sketch that is not in the model yet, with their own undo history. */
+/** The edges of a sketch that is not in the model yet, with their own undo history. */
 export class SketchHistory {
-  private versions: (readonly Figure[])[] = [[]];
+  private versions: SketchEdges[];
   private versionIndex = 0;
 
-  get figures(): readonly Figure[] {
+  constructor(private readonly initialEdges: SketchEdges = []) {
+    this.versions = [initialEdges];
+  }
+
+  get edges(): SketchEdges {
     return this.versions[this.versionIndex];
+  }
+
+  get isEdited(): boolean {
+    return this.edges !== this.initialEdges;
   }
 
   get canUndo(): boolean {
@@ -19,15 +26,12 @@ export class SketchHistory {
     return this.versionIndex < this.versions.length - 1;
   }
 
-  listCurves(): Curve[] {
-    return this.figures.flatMap(({ shape, points }) => shape.createCurves(points));
-  }
-
   addFigure(figure: Figure): PlacedFigure {
-    this.addVersion([...this.figures, figure]);
+    const curves = figure.shape.createCurves(figure.points);
+    this.addVersion([...this.edges, ...curves]);
     return {
       ...figure,
-      isCurrent: () => this.figures.includes(figure),
+      isCurrent: () => this.edges.includes(curves[0]),
       replaceWith: newFigure => {
         this.undo();
         return this.addFigure(newFigure);
@@ -35,13 +39,18 @@ export class SketchHistory {
     };
   }
 
-  /** Undo restores the figures. */
-  discardFigures(): void {
-    this.addVersion([]);
+  addVersion(edges: SketchEdges): void {
+    this.versionIndex++;
+    this.versions = [...this.versions.slice(0, this.versionIndex), edges];
+  }
+
+  /** Undo restores the edits. */
+  discardEdits(): void {
+    this.addVersion(this.initialEdges);
   }
 
   clearHistory(): void {
-    this.versions = [[]];
+    this.versions = [this.initialEdges];
     this.versionIndex = 0;
   }
 
@@ -51,10 +60,5 @@ export class SketchHistory {
 
   redo(): void {
     this.versionIndex++;
-  }
-
-  private addVersion(figures: readonly Figure[]): void {
-    this.versionIndex++;
-    this.versions = [...this.versions.slice(0, this.versionIndex), figures];
   }
 }

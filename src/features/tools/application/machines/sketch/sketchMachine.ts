@@ -1,45 +1,41 @@
 import { assign, setup } from 'xstate';
-import { findSketchFault } from '#features/elements/domain';
-import type { Command } from '#features/model/domain';
-import type { PathVertex, Point2 } from '#shared/domain/geometry';
-import { connectCurves, createToolError } from '../../../domain';
+import type { Point2 } from '#shared/domain/geometry';
 import type { RunningTool, ToolEvent } from '../../Tool';
 import type { ToolHost } from '../../ToolHost';
+import { applyTypedValue, type ValueEvent } from '../applyTypedValue';
 import type { SketchHistory } from './SketchHistory';
-
-/** The configuration of a tool that creates something from closed loops. */
-export interface SketchTool {
-  createCommand(loops: PathVertex[][]): Command<unknown>;
-}
+import type { SketchTool } from './SketchTool';
 
 export interface SketchContext {
   readonly host: ToolHost;
   readonly tool: SketchTool;
   readonly sketch: SketchHistory;
-  /** Draws the figures into `sketch`. */
-  readonly figureTool: RunningTool;
+  /** Changes `sketch`. */
+  readonly inputTool: RunningTool;
   /** The points that made the last attempt to complete the sketch fail. */
   readonly faultPoints: readonly Point2[];
 }
 
 /** Returns the points to mark. The sketch is kept unless it is committed. */
-function commitSketch({ host, tool, sketch }: SketchContext): Point2[] {
-  const { loops, looseEnds } = connectCurves(sketch.listCurves());
-  if (looseEnds.length > 0) {
-    host.reportRefusal(
-      createToolError('sketchNotClosed', `sketch has ${looseEnds.length} unconnected ends`),
-    );
-    return looseEnds;
-  }
-  if (host.commitCommand(tool.createCommand(loops))) {
+function commitSketch({ host, tool, sketch }: SketchContext): readonly Point2[] {
+  const { command, faultPoints } = tool.getResult(sketch.edges);
+  if (host.commitCommand(command)) {
     sketch.clearHistory();
-    return [];
+    tool.onCommit?.();
   }
-  const faultPoint = findSketchFault(loops)?.point;
-  return faultPoint ? [faultPoint] : [];
+  return faultPoints;
 }
 
-/** Collects figures until `complete`. The figure in progress gets cancel and undo first. */
+/** A value of an edge ends the last figure, whose size can then no longer be corrected. */
+function typeValue({ host, tool, sketch, inputTool }: SketchContext, event: ValueEvent): void {
+  const edges = applyTypedValue(host, tool.listValues?.(sketch.edges) ?? [], event);
+  if (edges) {
+    sketch.addVersion(edges);
+  }
+  inputTool.sendEvent(edges ? { type: 'complete' } : event);
+}
+
+/** Collects edges until `complete`. The figure in progress gets cancel and undo first. */
 export const sketchMachine = setup({
   types: {
     context: {} as SketchContext,
@@ -47,8 +43,8 @@ export const sketchMachine = setup({
     input: {} as Omit<SketchContext, 'faultPoints'>,
   },
   actions: {
-    forwardEvent: ({ context, event }) => context.figureTool.sendEvent(event),
-    notifyFigureTool: ({ context }) => context.figureTool.sendEvent({ type: 'modelChanged' }),
+    forwardEvent: ({ context, event }) => context.inputTool.sendEvent(event),
+    notifyInputTool: ({ context }) => context.inputTool.sendEvent({ type: 'modelChanged' }),
     clearFaults: assign({ faultPoints: [] }),
   },
 }).createMachine({
@@ -60,21 +56,20 @@ export const sketchMachine = setup({
     },
     cancel: [
       {
-        guard: ({ context }) => context.figureTool.getPresentation().canCancel === true,
+        guard: ({ context }) => context.inputTool.getPresentation().canCancel === true,
         actions: 'forwardEvent',
       },
-      {
-        actions: [({ context }) => context.sketch.discardFigures(), 'forwardEvent', 'clearFaults'],
-      },
+      { actions: [({ context }) => context.sketch.discardEdits(), 'forwardEvent', 'clearFaults'] },
     ],
     undo: [
       {
-        guard: ({ context }) => context.figureTool.getPresentation().canUndo === true,
+        guard: ({ context }) => context.inputTool.getPresentation().canUndo === true,
         actions: 'forwardEvent',
       },
-      { actions: [({ context }) => context.sketch.undo(), 'notifyFigureTool', 'clearFaults'] },
+      { actions: [({ context }) => context.sketch.undo(), 'notifyInputTool', 'clearFaults'] },
     ],
-    redo: { actions: [({ context }) => context.sketch.redo(), 'notifyFigureTool'] },
+    redo: { actions: [({ context }) => context.sketch.redo(), 'notifyInputTool'] },
+    value: { actions: ({ context, event }) => typeValue(context, event) },
     '*': { actions: 'forwardEvent' },
   },
 });

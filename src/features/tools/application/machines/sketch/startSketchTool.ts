@@ -1,40 +1,43 @@
 import { drawCurves, drawPoint } from '../../../domain';
 import type { RunningTool, ToolPresentation } from '../../Tool';
 import type { ToolHost } from '../../ToolHost';
-import { getModeShape } from '../figure/shapeModes';
-import { startFigureTool } from '../figure/startFigureTool';
 import { runMachine } from '../runMachine';
 import { SketchHistory } from './SketchHistory';
-import { sketchMachine, type SketchContext, type SketchTool } from './sketchMachine';
+import { sketchMachine, type SketchContext } from './sketchMachine';
+import type { SketchTool } from './SketchTool';
+import { startSketchInput } from './startSketchInput';
 
 export function startSketchTool(host: ToolHost, tool: SketchTool): RunningTool {
-  const sketch = new SketchHistory();
-  const figureTool = startFigureTool(host, {
-    getShape: () => getModeShape(host),
-    getSnapOptions: () => ({
-      extraLines: sketch.listCurves().map(curve => ({ kind: 'edge', curve })),
-    }),
-    placeFigure: figure => sketch.addFigure(figure),
-  });
-  return runMachine(sketchMachine, { host, tool, sketch, figureTool }, ({ context }) =>
+  const sketch = new SketchHistory(tool.initialEdges);
+  const inputTool = startSketchInput(host, tool, sketch);
+  return runMachine(sketchMachine, { host, tool, sketch, inputTool }, ({ context }) =>
     presentSketch(context),
   );
 }
 
-function presentSketch({ host, sketch, figureTool, faultPoints }: SketchContext): ToolPresentation {
-  const figure = figureTool.getPresentation();
-  const hasFigures = sketch.figures.length > 0;
+function presentSketch(context: SketchContext): ToolPresentation {
+  const { host, tool, sketch, inputTool, faultPoints } = context;
+  const input = inputTool.getPresentation();
+  const modeId = host.getModeId();
+  const hasEdges = sketch.edges.length > 0;
+  const isIdle = hasEdges && !input.canCancel;
+  const isDrawing = !modeId || !tool.editors[modeId];
+  const result = hasEdges ? tool.getResult(sketch.edges) : undefined;
+  const { finishPromptKey = 'tools:prompts.finishSketch' } = tool;
   return {
-    ...figure,
-    promptKey: hasFigures && !figure.canCancel ? 'tools:prompts.finishSketch' : figure.promptKey,
+    ...input,
+    promptKey: isIdle && isDrawing ? finishPromptKey : input.promptKey,
     overlay: [
-      ...drawCurves(sketch.listCurves()),
+      ...(result?.overlay ?? []),
+      ...drawCurves(sketch.edges),
       ...faultPoints.map(point => drawPoint(point, host.getEnvironment().mmPerPoint, 'error')),
-      ...(figure.overlay ?? []),
+      ...(input.overlay ?? []),
     ],
-    canCancel: figure.canCancel || hasFigures,
-    canFinish: hasFigures,
-    canUndo: figure.canUndo || sketch.canUndo,
+    values: [...(input.values ?? []), ...((isIdle && tool.listValues?.(sketch.edges)) || [])],
+    previewCommand: result?.faultPoints.length === 0 ? result.command : undefined,
+    canCancel: input.canCancel || sketch.isEdited,
+    canFinish: hasEdges,
+    canUndo: input.canUndo || sketch.canUndo,
     canRedo: sketch.canRedo,
   };
 }

@@ -1,0 +1,53 @@
+import {
+  getClosestCurvePoint,
+  getCurveLength,
+  getDistance2,
+  intersectExtendedCurves,
+  projectOntoCurve,
+  sliceCurve,
+} from '#shared/domain/geometry';
+import type { Point2 } from '#shared/domain/geometry';
+import { findEndAt } from './moveSketchEdges';
+import type { SketchEdge, SketchEdges } from './SketchEdge';
+
+/** Adds `newEdge`, and trims or extends loose ends by up to `reach` to form corners with it. */
+export function addTrimmedEdge(
+  edges: SketchEdges,
+  newEdge: SketchEdge,
+  reach: number,
+): SketchEdges {
+  const result = [...edges, newEdge];
+  const newIndex = edges.length;
+  edges.forEach((edge, index) => {
+    const pair = [edge, result[newIndex]];
+    const corner = intersectExtendedCurves(edge, result[newIndex]).find(point =>
+      pair.every(curve => getDistance2(point, getClosestCurvePoint(curve, point)) <= reach),
+    );
+    const [first, second] = pair.map(curve => corner && moveLooseEnd(result, curve, corner));
+    if (first && second) {
+      result[index] = first;
+      result[newIndex] = second;
+    }
+  });
+  return result;
+}
+
+/** Moves the nearer loose end along the edge. Returns undefined if both ends are joined. */
+function moveLooseEnd(
+  edges: SketchEdges,
+  edge: SketchEdge,
+  corner: Point2,
+): SketchEdge | undefined {
+  const [endName] = (['start', 'end'] as const)
+    .filter(name => !edges.some(other => other !== edge && findEndAt(other, edge[name])))
+    .sort((a, b) => getDistance2(corner, edge[a]) - getDistance2(corner, edge[b]));
+  if (!endName) {
+    return undefined;
+  }
+  const { start, end } = {
+    start: 0,
+    end: getCurveLength(edge),
+    [endName]: projectOntoCurve(edge, corner).distanceAlong,
+  };
+  return { ...edge, ...sliceCurve(edge, start, end) };
+}
