@@ -4,7 +4,7 @@ import { startJob, type RunningJob } from '#shared/application/jobs';
 import type { DisplayList } from '#shared/domain/display-list';
 import { createViewDrawing, type ViewDrawingOptions } from '../application';
 
-export interface ViewDrawingState {
+interface ViewDrawingState {
   readonly context: ViewContext;
   /** The latest drawing of this view. It stays while the next one is generated. */
   readonly displayList: DisplayList | undefined;
