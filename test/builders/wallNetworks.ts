@@ -63,7 +63,7 @@ const wallArbitrary = fc
 export const wallNetworkArbitrary = fc.uniqueArray(wallArbitrary, {
   minLength: 2,
   maxLength: 8,
-  selector: ({ start, end }) => [start, end].join(),
+  selector: ({ start, end }) => [start, end].map(String).sort().join(),
 });
 
 /** A rotation together with a translation of up to 1 km. */

@@ -2,6 +2,7 @@ import { createRuleErrorFactory } from '#shared/domain/errors';
 
 export const createModifyError = createRuleErrorFactory<
   | 'arrayCountOutOfRange'
+  | 'arrayWithoutStep'
   | 'clipboardOutdated'
   | 'curveRequired'
   | 'curvesDoNotMeet'

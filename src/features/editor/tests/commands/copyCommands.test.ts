@@ -104,6 +104,16 @@ describe('an array', () => {
     expect(editor.model.listRecords('elements')).toHaveLength(2);
   });
 
+  it.each([0, 360])('with a step of %d° is refused', stepAngle => {
+    const { editor, wallId } = createWallWithDoor();
+
+    const result = editor.runTransaction(
+      createRadialArray({ ids: [wallId], count: 3, centre: OFFSET, stepAngle }),
+    );
+
+    expect(result).toMatchObject({ error: { code: 'arrayWithoutStep' } });
+  });
+
   it.each([1, 2.5, 501])('of %d is refused', count => {
     const { editor, wallId } = createWallWithDoor();
 

@@ -91,6 +91,16 @@ describe('a corner', () => {
     expect(getOutlines(model, wallIds, 'concrete')).toHaveLength(1);
   });
 
+  it.each([1, 0])('closes a semicircle at both ends with a wall of bulge %d', bulge => {
+    const editor = createWallEditor();
+    const wallIds = [
+      addWall(editor, [0, 0], [4000, 0], { typeId: 'wall-cavity', bulge: 1 }),
+      addWall(editor, [4000, 0], [0, 0], { typeId: 'wall-cavity', bulge }),
+    ];
+
+    expect(getOutlines(editor.model, wallIds, 'wool').map(region => region.length)).toEqual([2]);
+  });
+
   it('joins ends that are less than 1 mm apart', () => {
     const editor = createWallEditor();
     const wallIds = [addWall(editor, [0, 0], [4000, 0]), addWall(editor, [4000.9, 0], [6000, 0])];

@@ -4,6 +4,8 @@ import {
   convertToRadians,
   createRotation,
   createTranslation,
+  PARALLEL_TOLERANCE,
+  POINT_TOLERANCE_MM,
   scale2,
 } from '#shared/domain/geometry';
 import type { Point2, Vector3 } from '#shared/domain/geometry';
@@ -52,6 +54,7 @@ function createArray(
 ): Command<Id[]> {
   return transaction => {
     validateArrayCount(count);
+    validateStep(getTransform(1));
     const { entries } = copyToClipboard(transaction, ids);
     // The transaction checks this limit too, but only after every copy is written.
     validateElementCount(entries.length * count);
@@ -59,6 +62,13 @@ function createArray(
       transform => insertTransformedCopies(transaction, entries, () => transform),
     );
   };
+}
+
+function validateStep({ plan, offsetZ }: ModelTransform): void {
+  const isRotation = Math.hypot(plan.a - 1, plan.b) > PARALLEL_TOLERANCE;
+  if (!isRotation && Math.hypot(plan.e, plan.f, offsetZ) < POINT_TOLERANCE_MM) {
+    throw createModifyError('arrayWithoutStep', 'the step of an array must not be the identity');
+  }
 }
 
 export function validateArrayCount(count: number): void {
