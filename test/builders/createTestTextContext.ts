@@ -1,4 +1,4 @@
-import { formatAngle, formatArea, formatLength } from '#shared/domain/units';
+import { formatAngle, formatArea, formatLength, formatPercentage } from '#shared/domain/units';
 import { createI18n, NUMBER_SEPARATORS } from '#shared/i18n';
 
 /** English and millimetres. Every character is half as wide as the font size. */
@@ -7,6 +7,7 @@ export function createTestTextContext() {
   return {
     translate: createI18n('en').t,
     formatLength: length => formatLength(length, format),
+    formatPercentage: percent => formatPercentage(percent, format),
     formatAngle: degrees => formatAngle(degrees, format),
     formatArea: area => formatArea(area, format),
     measureText: text => text.length / 2,

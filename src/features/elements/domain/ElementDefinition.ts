@@ -6,7 +6,7 @@ import type {
   SpatialDefinition,
 } from '#features/model/domain';
 import type { Primitive, TextContext } from '#shared/domain/display-list';
-import type { Bounds3, Curve, Region, Solid } from '#shared/domain/geometry';
+import type { Bounds3, Curve, Frame3, Region, Solid } from '#shared/domain/geometry';
 
 export interface ElementSolid {
   readonly solid: Solid;
@@ -44,12 +44,25 @@ export interface PlanSymbolContext {
   readonly text: TextContext;
 }
 
+export interface CutSymbolContext {
+  readonly model: ModelReader;
+  readonly view: Pick<PlanView, 'scale'>;
+  /** The coordinate system of the view, whose plane z = 0 is the cut. */
+  readonly frame: Frame3;
+}
+
 /** The behaviour of one element category. */
 export interface ElementDefinition<Target> extends SpatialDefinition<Target> {
   /** Closed solids in model coordinates, which 3D, every drawing and quantities share. */
   buildSolids?(element: Target, context: GeometryContext): ElementSolid[];
   /** Conventional graphics in plans and ceiling plans, in model coordinates. */
   buildPlanSymbol?(element: Target, context: PlanSymbolContext): Primitive[];
+  /** Conventional graphics where a section cuts the element, in view coordinates. */
+  buildCutSymbol?(element: Target, context: CutSymbolContext): Primitive[];
+  /** True if the solids lie inside those of the host, which the 3D view then makes translucent. */
+  readonly isEmbeddedInHost?: boolean;
+  /** The solids that a plan shows with the symbol. Undefined stands for the element's own. */
+  buildPlanSolids?(element: Target, context: PlanSymbolContext): ElementSolid[] | undefined;
   /** The area that picks and highlights the element in plan, where its solids do not give one. */
   getPlanRegions?(element: Target, model: ModelReader): readonly Region[];
 }

@@ -6,7 +6,12 @@ import { getElementDefinition } from './elementDefinitions';
 function buildElementGeometry(model: ModelReader, elementId: Id): ElementGeometry {
   const element = model.getRecord('elements', elementId);
   const context = { model, getGeometry: (id: Id) => getElementGeometry(model, id) };
-  const solids = getElementDefinition(element.category).buildSolids?.(element, context) ?? [];
+  return createElementGeometry(
+    getElementDefinition(element.category).buildSolids?.(element, context) ?? [],
+  );
+}
+
+export function createElementGeometry(solids: ElementGeometry['solids']): ElementGeometry {
   return {
     solids,
     bounds: solids.map(({ solid }) => solid.bounds).reduce(mergeBounds3, EMPTY_BOUNDS),

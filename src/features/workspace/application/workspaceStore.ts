@@ -12,6 +12,7 @@ export type WorkspaceDialog =
   | { readonly type: 'datums' | 'export' | 'properties' | 'selectionFilter' | 'shortcuts' }
   | { readonly type: 'confirmDelete'; readonly ids: readonly Id[]; readonly hostedCount: number }
   | { readonly type: 'copyToLevels'; readonly ids: readonly Id[] }
+  | { readonly type: 'projectSettings' }
   | { readonly type: 'renameView'; readonly viewId: Id }
   | { readonly type: 'selectionMenu'; readonly position: Point2 };
 

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useCommandRunner } from '#features/editor';
-import { setElementType, setParameter } from '#features/editor/application';
+import { setElementType, setParameter, type Editor } from '#features/editor/application';
 import { findDefinition } from '#features/model/domain';
 import type { Category, Id, ParameterValue, RecordEntry } from '#features/model/domain';
+import type { RuleError } from '#shared/domain/errors';
 import { getActiveViewId } from '../application';
 import { listParameterRows, type ParameterRow } from '../domain';
 import {
@@ -24,6 +25,7 @@ export interface PropertiesViewModel {
   readonly subjectKey: string;
   readonly title: string;
   readonly type: TypeSelection | undefined;
+  readonly warnings: readonly RuleError[];
   listRows(): ParameterRow[];
   setType(typeId: Id): void;
   /** Returns the user's message if the value is refused. */
@@ -32,7 +34,9 @@ export interface PropertiesViewModel {
 
 /** The properties of the tool's next element, otherwise of the selection, otherwise of the view. */
 export function useProperties(): PropertiesViewModel {
-  const recordProperties = useRecordProperties();
+  const selectedIds = useSelectedIds();
+  const viewId = useWorkspaceState(getActiveViewId);
+  const recordProperties = useRecordProperties(selectedIds.length > 0 ? selectedIds : [viewId]);
   return useDraftProperties() ?? recordProperties;
 }
 
@@ -48,6 +52,7 @@ function useDraftProperties(): PropertiesViewModel | undefined {
     subjectKey: draft.category,
     title: t(`newElement.${draft.category}`),
     type: findTypeSelection(entries),
+    warnings: listWarnings(editor, entries),
     listRows: () =>
       listParameterRows(
         editor.model,
@@ -66,15 +71,12 @@ function useDraftProperties(): PropertiesViewModel | undefined {
   };
 }
 
-function useRecordProperties(): PropertiesViewModel {
+export function useRecordProperties(ids: readonly Id[]): PropertiesViewModel {
   const { t } = useTranslation('workspace');
   const { editor } = useWorkspace();
   const model = useLiveModel();
   const { commitField, runCommand } = useCommandRunner(editor);
-  const selectedIds = useSelectedIds();
-  const viewId = useWorkspaceState(getActiveViewId);
 
-  const ids = selectedIds.length > 0 ? selectedIds : [viewId];
   const entries = ids.flatMap(id => model.locateRecord(id) ?? []);
   const labelKeys = entries.map(entry => findDefinition(editor.definitions, entry)?.labelKey);
   const name = t(findCommonValue(labelKeys) ?? 'selection', { count: entries.length });
@@ -82,10 +84,20 @@ function useRecordProperties(): PropertiesViewModel {
     subjectKey: ids.join(),
     title: entries.length > 1 ? `${name} (${entries.length})` : name,
     type: findTypeSelection(entries),
+    warnings: listWarnings(editor, entries),
     listRows: () => listParameterRows(model, editor.definitions, entries),
     setType: typeId => runCommand(setElementType(ids, typeId)),
     setValue: (key, value) => commitField(setParameter(ids, key, value)),
   };
+}
+
+function listWarnings(
+  { model, definitions }: Editor,
+  entries: readonly RecordEntry[],
+): RuleError[] {
+  return entries.flatMap(
+    entry => findDefinition(definitions, entry)?.listWarnings?.(entry.record, model) ?? [],
+  );
 }
 
 function findTypeSelection(entries: readonly RecordEntry[]): TypeSelection | undefined {

@@ -10,6 +10,7 @@ export interface TextContext {
   formatLength(lengthMm: number): string;
   /** Formats mm² with its unit symbol. */
   formatArea(areaMm2: number): string;
+  formatPercentage(percent: number): string;
   formatAngle(degrees: number): string;
   /** Returns the advance width of `text` at a font size of 1. */
   measureText(text: string, font: FontName): number;

@@ -26,3 +26,6 @@ export * from './clipSolid';
 export * from './directedEdges';
 export * from './slopedPlane';
 export * from './createBandRegion';
+export * from './loftSections';
+export * from './offsetPath';
+export * from './openPath';

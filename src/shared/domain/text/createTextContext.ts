@@ -1,5 +1,5 @@
 import type { TextContext, Translate } from '../display-list/TextContext';
-import { formatAngle, formatArea, formatLength, type UnitFormat } from '../units';
+import { formatAngle, formatArea, formatLength, formatPercentage, type UnitFormat } from '../units';
 import { measureText } from './fontMetrics';
 
 interface TextContextOptions {
@@ -12,6 +12,7 @@ export function createTextContext({ translate, format }: TextContextOptions): Te
     translate,
     formatLength: lengthMm => formatLength(lengthMm, format),
     formatArea: areaMm2 => formatArea(areaMm2, format),
+    formatPercentage: percent => formatPercentage(percent, format),
     formatAngle: degrees => formatAngle(degrees, format),
     measureText,
   };

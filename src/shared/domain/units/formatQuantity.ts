@@ -67,3 +67,7 @@ export function formatVolume(volumeMm3: number, format: UnitFormat): string {
 export function formatAngle(degrees: number, format: NumberSeparators): string {
   return `${formatNumber(degrees, 2, format)}°`;
 }
+
+export function formatPercentage(percent: number, format: NumberSeparators): string {
+  return `${formatNumber(percent, 1, format)}%`;
+}

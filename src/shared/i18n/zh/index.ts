@@ -1,5 +1,6 @@
 import canvas from './canvas.json';
 import common from './common.json';
+import curtainWalls from './curtainWalls.json';
 import datums from './datums.json';
 import elements from './elements.json';
 import families from './families.json';
@@ -7,10 +8,14 @@ import fileExport from './fileExport.json';
 import files from './files.json';
 import model from './model.json';
 import modify from './modify.json';
+import projectSettings from './projectSettings.json';
 import projects from './projects.json';
 import roofs from './roofs.json';
+import sample from './sample.json';
 import scene from './scene.json';
 import settings from './settings.json';
+import stairs from './stairs.json';
+import structure from './structure.json';
 import templates from './templates.json';
 import tools from './tools.json';
 import views from './views.json';
@@ -20,6 +25,7 @@ import workspace from './workspace.json';
 export const zh = {
   canvas,
   common,
+  curtainWalls,
   datums,
   elements,
   families,
@@ -27,10 +33,14 @@ export const zh = {
   files,
   model,
   modify,
+  projectSettings,
   projects,
   roofs,
+  sample,
   scene,
   settings,
+  stairs,
+  structure,
   templates,
   tools,
   views,

@@ -1,4 +1,8 @@
-import { getElementDefinition, getElementGeometry } from '#features/elements/domain';
+import {
+  createElementGeometry,
+  getElementDefinition,
+  getElementGeometry,
+} from '#features/elements/domain';
 import type { ElementGeometry } from '#features/elements/domain';
 import type { Element, Id, ModelReader, PlanView } from '#features/model/domain';
 import { isElementVisible, isPlanView, isSectionView } from '#features/views/domain';
@@ -29,11 +33,25 @@ export function buildViewElement(model: ModelReader, setup: ViewSetup, id: Id): 
   try {
     return isPlanView(view)
       ? buildPlanElement(model, setup, view, element)
-      : { body: buildBody(model, setup, element) };
+      : buildSpatialElement(model, setup, element);
   } catch {
     const bounds = getElementDefinition(element.category).getBounds(element, model);
     return { symbol: createSymbol(id, drawFailureMarker(bounds, setup), [], setup) };
   }
+}
+
+/** An element inside a visible host has no visible surface, so only its cut symbol is drawn. */
+function buildSpatialElement(model: ModelReader, setup: ViewSetup, element: Element): ViewElement {
+  const { view, projection } = setup;
+  const definition = getElementDefinition(element.category);
+  const hostId = definition.isEmbeddedInHost && definition.getHostId?.(element);
+  if (!hostId || !isElementVisible(view, model.getRecord('elements', hostId))) {
+    return { body: buildBody(model, setup, element) };
+  }
+  const primitives = isSectionView(view)
+    ? definition.buildCutSymbol?.(element, { model, view, frame: projection.frame })
+    : undefined;
+  return { symbol: createSymbol(element.id, primitives ?? [], [], setup) };
 }
 
 function buildBody(
@@ -62,10 +80,13 @@ function buildPlanElement(
   if (!hasBoundsOverlap3(definition.getBounds(element, model), searchBounds)) {
     return {};
   }
-  const geometry = getPlanGeometry(model, element.id);
-  const cutElevation = projection.frame.origin.z;
+  const context = { model, view, cutElevation: projection.frame.origin.z, text };
+  const planSolids = definition.buildPlanSolids?.(element, context);
+  const geometry = planSolids
+    ? createElementGeometry(planSolids)
+    : getPlanGeometry(model, element.id);
   const primitives =
-    definition.buildPlanSymbol?.(element, { model, view, cutElevation, text }) ??
+    definition.buildPlanSymbol?.(element, context) ??
     drawOverheadOutline(element.id, geometry, setup);
   const regions = primitives.length > 0 ? definition.getPlanRegions?.(element, model) : undefined;
   return {

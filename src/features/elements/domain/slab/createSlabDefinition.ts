@@ -1,12 +1,9 @@
 import type { ParameterDescriptor, Reference } from '#features/model/domain';
 import {
-  calculateBounds2,
-  extrudeBounds,
   getCurveMidpoint,
   getLoopCurves,
   getTotalLoopLength,
   isPlanFrame,
-  tessellateLoop,
 } from '#shared/domain/geometry';
 import type { ElementDefinition } from '../ElementDefinition';
 import {
@@ -17,12 +14,14 @@ import {
   PINNED_PARAMETER,
 } from '../parameters';
 import { getSketchHandles, getSketchHeightHandle } from '../sketch/getSketchHandles';
-import { getSketchArea, getSketchRegions, transformSketch } from '../sketch/sketchGeometry';
+import { transformSketch } from '../sketch/sketchGeometry';
 import { validateSketch } from '../sketch/validateSketch';
 import {
   buildSlabSolids,
+  getSlabArea,
+  getSlabBounds,
   getSlabElevation,
-  getSlabExtent,
+  getSlabRegions,
   getSlabThickness,
   type Slab,
 } from './slabGeometry';
@@ -32,12 +31,12 @@ const SLAB_PARAMETERS: readonly ParameterDescriptor<Slab>[] = [
   createLengthFieldParameter('heightOffset', 'constraints'),
   PINNED_PARAMETER,
   createQuantityParameter('thickness', 'length', getSlabThickness),
-  createQuantityParameter('area', 'area', slab => getSketchArea(slab.boundary)),
+  createQuantityParameter('area', 'area', getSlabArea),
   createQuantityParameter('perimeter', 'length', slab => getTotalLoopLength(slab.boundary)),
   createQuantityParameter(
     'volume',
     'volume',
-    (slab, model) => getSketchArea(slab.boundary) * getSlabThickness(slab, model),
+    (slab, model) => getSlabArea(slab, model) * getSlabThickness(slab, model),
   ),
   COMMENTS_PARAMETER,
 ];
@@ -60,12 +59,9 @@ export function createSlabDefinition<Target extends Slab>(
     parameters: SLAB_PARAMETERS,
     validate: slab => validateSketch(slab.boundary),
     buildSolids: (slab, { model }) => buildSlabSolids(slab, model),
-    getPlanRegions: slab => getSketchRegions(slab.boundary),
+    getPlanRegions: getSlabRegions,
     getReferences: getEdgeReferences,
-    getBounds: (slab, records) => {
-      const { minZ, maxZ } = getSlabExtent(slab, records);
-      return extrudeBounds(calculateBounds2(slab.boundary.flatMap(tessellateLoop)), minZ, maxZ);
-    },
+    getBounds: getSlabBounds,
     getPinnedPoints: (slab, records) => {
       const z = getSlabElevation(slab, records);
       return slab.boundary

@@ -1,8 +1,20 @@
 import { getLayeredType, getLevelElevation, getTotalThickness } from '#features/model/domain';
-import type { Ceiling, Floor, RecordReader } from '#features/model/domain';
-import { extrudeRegion, type Point2 } from '#shared/domain/geometry';
+import type { Ceiling, Floor, ModelReader, RecordReader } from '#features/model/domain';
+import {
+  calculateBounds2,
+  extrudeBounds,
+  extrudeRegion,
+  getTotalArea,
+  intersectRegions,
+  subtractRegions,
+  tessellateLoop,
+  type Bounds3,
+  type Point2,
+  type Region,
+} from '#shared/domain/geometry';
 import type { ElementSolid } from '../ElementDefinition';
-import { getSketchRegions } from '../sketch/sketchGeometry';
+import { getSketchArea, getSketchRegions } from '../sketch/sketchGeometry';
+import { listWalkwayOpenings } from '../walkway/walkwayOpenings';
 
 export type Slab = Floor | Ceiling;
 
@@ -21,15 +33,35 @@ export function getSlabExtent(slab: Slab, records: RecordReader): { minZ: number
   return { minZ, maxZ: minZ + thickness };
 }
 
-export function buildSlabSolids(slab: Slab, records: RecordReader): ElementSolid[] {
+export function getSlabBounds(slab: Slab, records: RecordReader): Bounds3 {
+  const { minZ, maxZ } = getSlabExtent(slab, records);
+  return extrudeBounds(calculateBounds2(slab.boundary.flatMap(tessellateLoop)), minZ, maxZ);
+}
+
+/** Returns the sketch without the openings of stairs and ramps. */
+export function getSlabRegions(slab: Slab, model: ModelReader): Region[] {
   const regions = getSketchRegions(slab.boundary);
+  const openings = listWalkwayOpenings(model, getSlabBounds(slab, model));
+  return openings.length > 0 ? subtractRegions(regions, openings) : regions;
+}
+
+export function getSlabArea(slab: Slab, model: ModelReader): number {
+  const openings = listWalkwayOpenings(model, getSlabBounds(slab, model));
+  return (
+    getSketchArea(slab.boundary) -
+    getTotalArea(intersectRegions(getSketchRegions(slab.boundary), openings))
+  );
+}
+
+export function buildSlabSolids(slab: Slab, model: ModelReader): ElementSolid[] {
+  const regions = getSlabRegions(slab, model);
   // A chord of an arc has an end that the tessellation added.
   const vertexKeys = new Set(slab.boundary.flat().map(getPointKey));
   const isCurvedEdge = (start: Point2, end: Point2): boolean =>
     !vertexKeys.has(getPointKey(start)) || !vertexKeys.has(getPointKey(end));
 
-  let topElevation = getSlabExtent(slab, records).maxZ;
-  return getLayeredType(records, slab.typeId).layers.flatMap(layer => {
+  let topElevation = getSlabExtent(slab, model).maxZ;
+  return getLayeredType(model, slab.typeId).layers.flatMap(layer => {
     const { materialId, thickness } = layer;
     const extrusion = { minZ: topElevation - thickness, maxZ: topElevation, isCurvedEdge };
     topElevation -= thickness;

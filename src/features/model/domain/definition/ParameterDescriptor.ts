@@ -1,8 +1,13 @@
 import type { Draft } from 'immer';
 import type { ModelReader } from '../derivation';
+import type { Category } from '../schema';
 
 /** In the order of the properties panel. The label of each is `model:parameterGroups.<name>`. */
 export const PARAMETER_GROUPS = [
+  'construction',
+  'general',
+  'location',
+  'stairs',
   'constraints',
   'dimensions',
   'graphics',
@@ -36,7 +41,7 @@ interface ParameterBase<Target, Value> {
 
 /** Values are in mm, mm², mm³ and degrees. */
 export interface NumberParameter<Target> extends ParameterBase<Target, number> {
-  readonly kind: 'length' | 'area' | 'volume' | 'angle' | 'integer';
+  readonly kind: 'length' | 'area' | 'volume' | 'angle' | 'percentage' | 'integer';
 }
 
 export interface TextParameter<Target> extends ParameterBase<Target, string> {
@@ -49,6 +54,8 @@ export interface BooleanParameter<Target> extends ParameterBase<Target, boolean>
 
 export interface ChoiceParameter<Target> extends ParameterBase<Target, string> {
   readonly kind: 'choice';
+  /** Present if the choices are the types of this category, which are chosen from pictures. */
+  readonly typeCategory?: Category;
   listChoices(record: Target, model: ModelReader): ParameterChoice[];
 }
 

@@ -1,4 +1,5 @@
 import type { Draft } from 'immer';
+import type { RuleError } from '#shared/domain/errors';
 import type {
   Bounds3,
   Curve,
@@ -52,6 +53,8 @@ export interface RecordDefinition<Target> {
   readonly parameters: readonly ParameterDescriptor<Target>[];
   /** Throws a `RuleError`. Runs when the record, or one that it depends on, has changed. */
   validate?(record: Target, model: ModelReader): void;
+  /** The advisory rules that `record` breaks. They are shown, and refuse nothing. */
+  listWarnings?(record: Target, model: ModelReader): RuleError[];
   /** Throws a `RuleError` if `record` must stay. `model` no longer has it. */
   validateDeletion?(record: Target, model: ModelReader): void;
   /**
@@ -69,9 +72,13 @@ export interface RecordDefinition<Target> {
   /** `viewFrame` is the coordinate system of the view; its z axis points at the viewer. */
   getHandles?(record: Target, model: ModelReader, viewFrame: Frame3): Handle<Target>[];
   getReferences?(record: Target, model: ModelReader): Reference[];
-  /** The line or arc in plan of a record that can be trimmed, extended, split and offset. */
-  getCurve?(record: Target): Curve;
-  setCurve?(draft: Draft<Target>, curve: Curve): void;
+  /**
+   * The line or arc in plan of a record that can be trimmed, extended, split and offset.
+   * A record with several returns the one nearest to `point`.
+   */
+  getCurve?(record: Target, point?: Point2): Curve | undefined;
+  /** `previous` is the result of `getCurve` that `curve` replaces. */
+  setCurve?(draft: Draft<Target>, curve: Curve, previous: Curve): void;
   /**
    * Runs after a split has written both parts. `first` keeps the id and the start of the original,
    * and everything that the original hosted.

@@ -42,7 +42,7 @@ export function listCurvePicks(host: ToolHost, pointer: ToolPointer): LinePick[]
   const { point } = pointer;
   return host.view.pickRecords(point, getToleranceMm('handle', pointer)).flatMap(pickedId => {
     const id = findHostId(host, pickedId) ?? pickedId;
-    const curve = findRecordCurve(host, id);
+    const curve = findRecordCurve(host, id, point);
     return curve ? { id, curve, point } : [];
   });
 }

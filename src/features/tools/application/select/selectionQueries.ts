@@ -1,5 +1,5 @@
 import { findDefinition, type Id, type RecordEntry } from '#features/model/domain';
-import type { Curve } from '#shared/domain/geometry';
+import type { Curve, Point2 } from '#shared/domain/geometry';
 import { isEntryPinned, listEditableEntries, projectHandles, type ViewHandle } from '../../domain';
 import type { ToolHost } from '../ToolHost';
 
@@ -48,9 +48,9 @@ export function listViewHandles(host: ToolHost, id: Id | undefined): ViewHandle[
 }
 
 /** Returns the line or arc in plan of a record that has one. */
-export function findRecordCurve({ editor }: ToolHost, id: Id): Curve | undefined {
+export function findRecordCurve({ editor }: ToolHost, id: Id, point?: Point2): Curve | undefined {
   const entry = editor.model.locateRecord(id);
-  return entry && findDefinition(editor.definitions, entry)?.getCurve?.(entry.record);
+  return entry && findDefinition(editor.definitions, entry)?.getCurve?.(entry.record, point);
 }
 
 export function findHostId({ editor }: ToolHost, id: Id): Id | null | undefined {

@@ -10,6 +10,7 @@ import { PropertiesDialog } from '../properties/PropertiesDialog';
 import { CopyToLevelsDialog } from './CopyToLevelsDialog';
 import { DeleteDialog } from './DeleteDialog';
 import { HelpDialog } from './HelpDialog';
+import { ProjectSettingsDialog } from './ProjectSettingsDialog';
 import { SelectionFilterDialog } from './SelectionFilterDialog';
 import { SelectionMenu } from './SelectionMenu';
 
@@ -34,6 +35,8 @@ export function WorkspaceDialogs(): React.JSX.Element | null {
       return <DatumEditorDialog editor={editor} onClose={closeDialog} />;
     case 'export':
       return <ExportDialog editor={editor} viewId={viewId} onClose={closeDialog} />;
+    case 'projectSettings':
+      return <ProjectSettingsDialog onClose={closeDialog} />;
     case 'properties':
       return <PropertiesDialog onClose={closeDialog} />;
     case 'selectionFilter':

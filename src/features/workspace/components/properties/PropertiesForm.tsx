@@ -7,6 +7,7 @@ import { SectionLabel } from '#shared/ui';
 import type { PropertiesViewModel } from '../../hooks/useProperties';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
 import { ParameterField } from './ParameterField';
+import { WarningList } from './WarningList';
 
 export function PropertiesForm({
   properties,
@@ -21,6 +22,7 @@ export function PropertiesForm({
       {properties.type && (
         <TypePicker editor={editor} {...properties.type} onChange={properties.setType} />
       )}
+      <WarningList warnings={properties.warnings} />
       {PARAMETER_GROUPS.filter(group => rowsByGroup.has(group)).map(group => (
         <View key={group} className="gap-1">
           <View className="pb-1">

@@ -6,6 +6,7 @@ import { AppText, FloatingCard, IconButton } from '#shared/ui';
 import { useProperties } from '../../hooks/useProperties';
 import { useToolState, useWorkspace } from '../../hooks/WorkspaceContext';
 import { BarValues } from '../values/ValueButtons';
+import { CanvasWarnings } from './CanvasWarnings';
 
 /** What floats over the canvas in the compact layout: the prompt, the type and the properties. */
 export function CompactToolOverlay(): React.JSX.Element {
@@ -29,6 +30,7 @@ export function CompactToolOverlay(): React.JSX.Element {
         className="absolute inset-x-2 bottom-2 flex-row items-end gap-2"
       >
         <View pointerEvents="box-none" className="flex-1 items-start gap-1">
+          <CanvasWarnings />
           <BarValues />
           {type && <TypePicker isCompact editor={editor} {...type} onChange={setType} />}
         </View>

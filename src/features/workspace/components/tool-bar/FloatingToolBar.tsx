@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText, FloatingCard } from '#shared/ui';
 import { useSelectedIds, useToolState } from '../../hooks/WorkspaceContext';
 import { BarValues } from '../values/ValueButtons';
+import { CanvasWarnings } from './CanvasWarnings';
 import { SelectionControls } from './SelectionControls';
 import { ToolControls } from './ToolControls';
 
@@ -44,6 +45,7 @@ export function FloatingToolBar(): React.JSX.Element | null {
         </FloatingCard>
       )}
       <BarValues />
+      <CanvasWarnings />
     </View>
   );
 }

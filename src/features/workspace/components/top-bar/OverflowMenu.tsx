@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileCog from 'lucide-react-native/icons/file-cog';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import PictureInPicture2 from 'lucide-react-native/icons/picture-in-picture-2';
 import Save from 'lucide-react-native/icons/save';
@@ -33,6 +34,11 @@ export function OverflowMenu(): React.JSX.Element {
       label: t('levelsAndGrids'),
       icon: LevelIcon,
       onPress: () => store.setState({ dialog: { type: 'datums' } }),
+    },
+    {
+      label: t('projectSettings:title'),
+      icon: FileCog,
+      onPress: () => store.setState({ dialog: { type: 'projectSettings' } }),
     },
     {
       label: t('inset.show'),

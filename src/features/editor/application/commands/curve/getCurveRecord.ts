@@ -27,20 +27,21 @@ interface CurveRecord {
 }
 
 /** Throws a `RuleError` unless the record lies along a line or an arc. */
-export function getCurveRecord(transaction: Transaction, id: Id): CurveRecord {
+export function getCurveRecord(transaction: Transaction, { id, point }: CurvePick): CurveRecord {
   const entry = transaction.model.locateRecord(id);
   const definition = entry && findDefinition(transaction.definitions, entry);
-  if (!entry || !definition?.getCurve) {
+  const previous = entry && definition?.getCurve?.(entry.record, point);
+  if (!definition || !previous) {
     throw createModifyError('curveRequired', `record "${id}" has no curve`);
   }
   return {
     definition,
-    curve: definition.getCurve(entry.record),
+    curve: previous,
     replaceCurve: curve =>
       produce(entry, draft => {
-        definition.setCurve?.(draft.record, curve);
+        definition.setCurve?.(draft.record, curve, previous);
       }),
     updateCurve: curve =>
-      editRecords([id], draft => definition.setCurve?.(draft, curve))(transaction),
+      editRecords([id], draft => definition.setCurve?.(draft, curve, previous))(transaction),
   };
 }

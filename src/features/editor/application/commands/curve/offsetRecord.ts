@@ -14,7 +14,7 @@ export interface OffsetInput extends CurvePick {
 /** Moves or copies a record parallel to itself, and returns the id of the result. */
 export function offsetRecord({ id, point, distance, isCopy }: OffsetInput): Command<Id> {
   return transaction => {
-    const { curve, replaceCurve, updateCurve } = getCurveRecord(transaction, id);
+    const { curve, replaceCurve, updateCurve } = getCurveRecord(transaction, { id, point });
     const leftOffset = projectOntoCurve(curve, point).leftOffset < 0 ? -distance : distance;
     const arc = findArc(curve);
     if (arc && Math.sign(arc.sweepAngle) * leftOffset >= arc.radius) {

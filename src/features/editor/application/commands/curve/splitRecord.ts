@@ -12,7 +12,7 @@ import { getCurveRecord, type CurvePick } from './getCurveRecord';
 /** Divides a record at `point`. The first part keeps the id; returns the id of the second. */
 export function splitRecord({ id, point }: CurvePick): Command<Id> {
   return transaction => {
-    const { definition, curve, replaceCurve } = getCurveRecord(transaction, id);
+    const { definition, curve, replaceCurve } = getCurveRecord(transaction, { id, point });
     const length = getCurveLength(curve);
     const { distanceAlong } = projectOntoCurve(curve, point);
     if (distanceAlong < JOIN_TOLERANCE_MM || distanceAlong > length - JOIN_TOLERANCE_MM) {

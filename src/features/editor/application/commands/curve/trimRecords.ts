@@ -14,8 +14,8 @@ import { getCurveRecord, type CurvePick } from './getCurveRecord';
 /** Trims or extends two records until they end in one point. Each keeps its picked part. */
 export function trimToCorner(first: CurvePick, second: CurvePick): Command {
   return transaction => {
-    const firstRecord = getCurveRecord(transaction, first.id);
-    const secondRecord = getCurveRecord(transaction, second.id);
+    const firstRecord = getCurveRecord(transaction, first);
+    const secondRecord = getCurveRecord(transaction, second);
     const pickCentre = interpolate2(first.point, second.point, 0.5);
     const corner = getNearestIntersection(firstRecord.curve, secondRecord.curve, pickCentre);
     firstRecord.updateCurve(trimCurve(firstRecord.curve, corner, first.point));
@@ -26,7 +26,7 @@ export function trimToCorner(first: CurvePick, second: CurvePick): Command {
 /** Trims or extends a record to the line or circle of `boundary`. It keeps its picked part. */
 export function trimToBoundary({ id, point }: CurvePick, boundary: Curve): Command {
   return transaction => {
-    const { curve, updateCurve } = getCurveRecord(transaction, id);
+    const { curve, updateCurve } = getCurveRecord(transaction, { id, point });
     updateCurve(trimCurve(curve, getNearestIntersection(curve, boundary, point), point));
   };
 }

@@ -57,7 +57,7 @@ function startOffsetTool(host: ToolHost): RunningTool {
 function findOffsetPick(host: ToolHost, pointer: ToolPointer): LinePick | undefined {
   const point = pointer.downPoint;
   const id = findSubjectId(host);
-  const curve = id && findRecordCurve(host, id);
+  const curve = id && findRecordCurve(host, id, point);
   return (
     choosePick(host, listCurvePicks(host, { ...pointer, point })) ??
     (curve ? { id, curve, point } : undefined)

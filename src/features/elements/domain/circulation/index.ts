@@ -1,0 +1,11 @@
+export * from '../railing/createRailingDraft';
+export { getRailingRegions } from '../railing/buildRailingSymbol';
+export { countRemainingRisers } from '../stair/riserCounts';
+export * from '../walkway/editing/getBuiltCurves';
+export { listDraftRailingSides } from '../walkway/editing/railingsOption';
+export { getWalkwayLayout } from '../walkway/getWalkwayLayout';
+export { listWalkwayLines } from '../walkway/symbol/buildWalkwaySymbol';
+export * from '../walkway/walkwayDrafts';
+export type { WalkwayLayout } from '../walkway/WalkwayLayout';
+export { findNearestSide, listPartRegions } from '../walkway/walkwayOutline';
+export * from './circulationFamilies';

@@ -1,0 +1,7 @@
+import { useProperties } from '../../hooks/useProperties';
+import { WarningList } from '../properties/WarningList';
+
+/** The warnings of the selection, or of the element that the tool is about to create. */
+export function CanvasWarnings(): React.JSX.Element {
+  return <WarningList warnings={useProperties().warnings} />;
+}

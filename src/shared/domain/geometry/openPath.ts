@@ -1,0 +1,36 @@
+import { getClosestCurvePoint, tessellateCurve, type Curve } from './curve';
+import { getPathCurves, type PathVertex } from './path';
+import { getDistance2, isSamePoint2, type Point2 } from './point2';
+import { JOIN_TOLERANCE_MM } from './tolerances';
+import { transformCurve, type Transform2 } from './transform2';
+
+/** The inverse of `getPathCurves`. */
+export function convertCurvesToPath(curves: readonly Curve[]): PathVertex[] {
+  return [
+    ...curves.map(({ start: { x, y }, bulge }) => (bulge ? { x, y, bulge } : { x, y })),
+    ...curves.slice(-1).map(({ end: { x, y } }) => ({ x, y })),
+  ];
+}
+
+export function transformPath(transform: Transform2, path: readonly PathVertex[]): PathVertex[] {
+  return convertCurvesToPath(getPathCurves(path).map(curve => transformCurve(transform, curve)));
+}
+
+/** Returns one polyline for consecutive `curves`, without repeated points. */
+export function tessellatePath(curves: readonly Curve[]): Point2[] {
+  return curves
+    .flatMap(curve => tessellateCurve(curve))
+    .filter(
+      (point, index, points) =>
+        index === 0 || !isSamePoint2(point, points[index - 1], JOIN_TOLERANCE_MM),
+    );
+}
+
+export function isClosedPath(path: readonly PathVertex[]): boolean {
+  return path.length > 2 && isSamePoint2(path[0], path[path.length - 1]);
+}
+
+export function findNearestCurve(curves: readonly Curve[], point: Point2): Curve | undefined {
+  const distances = curves.map(curve => getDistance2(getClosestCurvePoint(curve, point), point));
+  return curves[distances.indexOf(Math.min(...distances))];
+}

@@ -1,0 +1,105 @@
+import {
+  createHostedRailing,
+  createRailing,
+  createRamp,
+  createStair,
+} from '#features/elements/application';
+import {
+  CIRCULATION_BUILDER_NAMES,
+  createCirculationType,
+  getElementGeometry,
+  getWalkwayLayout,
+} from '#features/elements/domain';
+import { getSolidVolume } from '#shared/domain/geometry';
+import { createTestDocument } from './createTestDocument';
+import { commitCommand, createTestEditor } from './createTestEditor';
+
+const MATERIAL_IDS = {
+  structure: 'concrete',
+  treads: 'timber',
+  stringers: 'steel',
+  handrail: 'timber',
+  posts: 'steel',
+  glass: 'glass',
+};
+
+/** With the default sizes, each has 17 risers. The two with a landing have flights of 9 and 8. */
+export const STRAIGHT_PATH = [
+  [0, 0],
+  [4160, 0],
+];
+export const L_PATH = [
+  [0, 0],
+  [2580, 0],
+  [2580, 2320],
+];
+export const U_PATH = [
+  [0, 0],
+  [2580, 0],
+  [2580, 1200],
+  [260, 1200],
+];
+
+/** The id of each type is its `builderName`. */
+export function createCirculationEditor() {
+  const pairs = CIRCULATION_BUILDER_NAMES.map(builderName =>
+    createCirculationType({
+      id: builderName,
+      familyId: `family-${builderName}`,
+      name: builderName,
+      builderName,
+      lengthStep: 1,
+      materialIds: MATERIAL_IDS,
+    }),
+  );
+  return createTestEditor(
+    createTestDocument({
+      families: pairs.map(pair => pair.family),
+      elementTypes: pairs.map(pair => pair.type),
+    }),
+  );
+}
+
+/** Each point is `[x, y]` or `[x, y, bulge]`. */
+function createPathFields(points) {
+  return {
+    levelId: 'level-1',
+    path: points.map(([x, y, bulge]) => (bulge ? { x, y, bulge } : { x, y })),
+  };
+}
+
+export function addStair(editor, points, fields = {}) {
+  return commitCommand(editor, createStair({ ...createPathFields(points), ...fields }));
+}
+
+export function addRamp(editor, points, fields = {}) {
+  return commitCommand(
+    editor,
+    createRamp({ ...createPathFields(points), typeId: 'solidRamp', ...fields }),
+  );
+}
+
+export function addRailing(editor, points, fields = {}) {
+  return commitCommand(editor, createRailing({ ...createPathFields(points), ...fields }));
+}
+
+export function addHostedRailing(editor, hostId, side, fields = {}) {
+  return commitCommand(editor, createHostedRailing({ hostId, side, ...fields }));
+}
+
+export function getLayout({ model }, id) {
+  return getWalkwayLayout(model.getRecord('elements', id), model);
+}
+
+export function listMaterialSolids({ model }, id, materialId) {
+  return getElementGeometry(model, id)
+    .solids.filter(part => part.materialId === materialId)
+    .map(part => part.solid);
+}
+
+export function getMaterialVolume(editor, id, materialId) {
+  return listMaterialSolids(editor, id, materialId).reduce(
+    (sum, solid) => sum + getSolidVolume(solid),
+    0,
+  );
+}
