@@ -1,9 +1,9 @@
 import { createLevel } from '#features/datums/application';
 import { unwrapResult, type Editor } from '#features/editor/application';
 import { listLevels } from '#features/model/domain';
+import { StoreyBuilder, type Coordinates } from '#features/projects/application';
 import { createSection } from '#features/views/application';
 import { createMetricEditor, translate } from './createMetricEditor';
-import { StoreyBuilder, type Coordinates } from './StoreyBuilder';
 
 const STOREY_COUNT = 26;
 const FLATS_PER_SIDE = 6;

@@ -1,31 +1,23 @@
 import { loadModel } from '#features/model/domain';
 import type { FilePath } from '#shared/application/ports';
-import type { Translate } from '#shared/domain/display-list';
-import type { LengthUnit } from '#shared/domain/units';
-import { createTemplateDocument, RECORD_DEFINITIONS, type TemplateId } from '../domain';
+import { RECORD_DEFINITIONS } from '../domain';
 import { createProjectSession } from './createProjectSession';
+import { createStartingDocument, type StartingPoint } from './createStartingDocument';
 import { createProjectFile } from './projectFiles';
 import type { ProjectTaskContext } from './ProjectServices';
 import type { ProjectSession } from './ProjectSession';
 
-interface NewProject {
-  readonly templateId: TemplateId;
-  readonly name: string;
-  readonly units: LengthUnit;
+interface NewProject extends StartingPoint {
   readonly directory: FilePath;
-  readonly translate: Translate;
 }
 
 export async function createProject(
-  { directory, translate, ...fields }: NewProject,
+  project: NewProject,
   context: ProjectTaskContext,
 ): Promise<ProjectSession> {
   const { jobRunner, ...services } = context;
-  const document = createTemplateDocument(
-    { ...fields, id: services.createProjectId(), createdAt: services.getCurrentTime() },
-    { createId: services.createId, translate },
-  );
+  const document = await jobRunner.run(createStartingDocument(project, services));
   const model = await jobRunner.run(loadModel(document, RECORD_DEFINITIONS));
-  const revision = await createProjectFile(document, directory, context);
+  const revision = await createProjectFile(document, project.directory, context);
   return createProjectSession(model, revision, services);
 }

@@ -7,3 +7,5 @@ export * from './ProjectServices';
 export * from './ProjectSession';
 export * from './recentProjectActions';
 export * from './RecentProjectStore';
+export * from './sample/buildSampleHouse';
+export * from './sample/StoreyBuilder';

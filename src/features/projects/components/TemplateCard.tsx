@@ -3,12 +3,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { AppText, Icon } from '#shared/ui';
-import type { TemplateId } from '../domain';
+import type { TemplateChoice } from '../domain';
 import { useTemplatePreview } from '../hooks/useTemplatePreview';
 import { BuildingPicture } from './BuildingPicture';
 
 interface TemplateCardProps {
-  templateId: TemplateId;
+  templateId: TemplateChoice;
   isSelected: boolean;
   onPress: () => void;
 }

@@ -7,18 +7,18 @@ import type { LengthUnit } from '#shared/domain/units';
 import { useServices } from '#shared/services';
 import { useErrorToast } from '#shared/ui';
 import { createProject } from '../application';
-import { selectTemplateUnits, type TemplateId } from '../domain';
+import { selectTemplateUnits, type TemplateChoice } from '../domain';
 import { useProjectsContext } from './ProjectsContext';
 import { useProjectTask } from './useProjectTask';
 
 export interface TemplatePicker {
-  readonly templateId: TemplateId;
+  readonly templateId: TemplateChoice;
   readonly name: string;
   readonly units: LengthUnit;
   /** Undefined for the app's documents directory. */
   readonly directory: FileEntry | undefined;
   readonly isCreating: boolean;
-  selectTemplate(templateId: TemplateId): void;
+  selectTemplate(templateId: TemplateChoice): void;
   setName(name: string): void;
   setUnits(units: LengthUnit): void;
   pickDirectory(): void;
@@ -34,7 +34,7 @@ export function useTemplatePicker(): TemplatePicker {
   const { taskProgress, runTask } = useProjectTask();
   const showError = useErrorToast();
   const preferredUnits = useSettings().units;
-  const [templateId, selectTemplate] = useState<TemplateId>(
+  const [templateId, selectTemplate] = useState<TemplateChoice>(
     preferredUnits === 'ft-in' ? 'imperial' : 'metric',
   );
   const [name, setName] = useState('');
@@ -46,7 +46,9 @@ export function useTemplatePicker(): TemplatePicker {
     const project = {
       templateId,
       units,
-      name: name.trim() || t('picker.defaultName'),
+      name:
+        name.trim() ||
+        t(templateId === 'sampleHouse' ? 'templates.sampleHouse.name' : 'picker.defaultName'),
       directory: directory?.path ?? fileStore.documentsDirectory,
       translate: t,
     };

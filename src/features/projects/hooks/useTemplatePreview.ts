@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTextContext } from '#features/canvas';
 import { drawTemplatePreview, JobRunner } from '../application';
-import type { TemplateId } from '../domain';
+import type { TemplateChoice } from '../domain';
 import { useProjectsContext } from './ProjectsContext';
 
 /** Returns the SVG, or undefined while it is being drawn. It is drawn once per launch. */
-export function useTemplatePreview(templateId: TemplateId): string | undefined {
+export function useTemplatePreview(templateId: TemplateChoice): string | undefined {
   const { services } = useProjectsContext();
   const text = useTextContext();
   return useQuery({

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Button, Screen, SectionLabel } from '#shared/ui';
 import { NewProjectForm } from '../components/NewProjectForm';
 import { TemplateCard } from '../components/TemplateCard';
-import { TEMPLATE_IDS } from '../domain';
+import { TEMPLATE_CHOICES } from '../domain';
 import { useTemplatePicker } from '../hooks/useTemplatePicker';
 
 const CONTENT_CLASSES = 'w-full max-w-6xl self-center px-4 sm:px-10';
@@ -29,7 +29,7 @@ export function TemplatePickerScreen(): React.JSX.Element {
             aria-label={t('picker.template')}
             className="gap-3 sm:flex-row sm:gap-5"
           >
-            {TEMPLATE_IDS.map(templateId => (
+            {TEMPLATE_CHOICES.map(templateId => (
               <TemplateCard
                 key={templateId}
                 templateId={templateId}

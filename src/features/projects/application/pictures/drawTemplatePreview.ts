@@ -9,7 +9,8 @@ import type { TextContext } from '#shared/domain/display-list';
 import { getDistance2, scale2 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import { MM_PER_METRE } from '#shared/domain/units';
-import { createTemplateDocument, RECORD_DEFINITIONS, type TemplateId } from '../../domain';
+import { RECORD_DEFINITIONS, type TemplateChoice, type TemplateId } from '../../domain';
+import { createStartingDocument } from '../createStartingDocument';
 import type { ProjectServices } from '../ProjectServices';
 import { drawThumbnail } from './drawThumbnail';
 
@@ -48,24 +49,21 @@ const SAMPLE_WALLS: Record<TemplateId, readonly SampleWall[]> = {
 
 const INTERIOR_POINT = { x: 2000, y: 4000 };
 
-/** Returns the SVG of a small building that is made of the template's default types. */
+/** Returns the SVG of the sample house, or of a small building of an empty template's default types. */
 export function* drawTemplatePreview(
-  templateId: TemplateId,
+  templateId: TemplateChoice,
   text: TextContext,
   services: ProjectServices,
 ): Job<string> {
   const { createId } = services;
-  const document = createTemplateDocument(
-    {
-      templateId,
-      id: services.createProjectId(),
-      name: '',
-      units: 'mm',
-      createdAt: services.getCurrentTime(),
-    },
-    { createId, translate: text.translate },
+  const document = yield* createStartingDocument(
+    { templateId, name: '', units: 'mm', translate: text.translate },
+    services,
   );
   const editor = createEditor(yield* loadModel(document, RECORD_DEFINITIONS), createId);
+  if (templateId === 'sampleHouse') {
+    return yield* drawThumbnail(editor.model, text);
+  }
   const [{ id: levelId }] = listLevels(editor.model).filter(level => level.elevation === 0);
   const commands = [
     ...SAMPLE_WALLS[templateId].map(wall => createSampleWall(wall, levelId)),

@@ -1,5 +1,6 @@
 import type { ProjectTemplate } from './ProjectTemplate';
 import { METRIC_DORMER_WALL, METRIC_ROOFS } from './roofConstructions';
+import { METRIC_STRUCTURE_TYPES } from './structure/structureTypes';
 
 /** Masonry and concrete construction for general buildings. */
 export const METRIC_TEMPLATE: ProjectTemplate = {
@@ -74,6 +75,15 @@ export const METRIC_TEMPLATE: ProjectTemplate = {
         ],
       },
       {
+        nameKey: 'oakFloor',
+        layers: [
+          ['oakFlooring', 20, 'finish'],
+          ['screed', 50, 'finish'],
+          ['mineralWool', 30, 'insulation'],
+          ['concrete', 200, 'structure'],
+        ],
+      },
+      {
         nameKey: 'groundSlab',
         layers: [
           ['screed', 65, 'finish'],
@@ -94,6 +104,7 @@ export const METRIC_TEMPLATE: ProjectTemplate = {
       },
     ],
   },
+  structureTypes: METRIC_STRUCTURE_TYPES,
   fillings: [
     ['singleDoor', 900, 2100, 'oak'],
     ['singleDoor', 800, 2100, 'oak'],

@@ -44,10 +44,7 @@ function moveLooseEnd(
   if (!endName) {
     return undefined;
   }
-  const { start, end } = {
-    start: 0,
-    end: getCurveLength(edge),
-    [endName]: projectOntoCurve(edge, corner).distanceAlong,
-  };
-  return { ...edge, ...sliceCurve(edge, start, end) };
+  const distances = { start: 0, end: getCurveLength(edge) };
+  distances[endName] = projectOntoCurve(edge, corner).distanceAlong;
+  return { ...edge, ...sliceCurve(edge, distances.start, distances.end) };
 }

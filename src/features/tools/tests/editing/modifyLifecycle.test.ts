@@ -1,5 +1,6 @@
 import { TOOL_TABLE } from '#features/tools/application';
 import { createTestDriver } from '#test/builders/createTestDriver';
+import { addSlab, createRectangleLoop } from '#test/builders/elements';
 import { addWall } from '#test/builders/walls';
 
 const DRAG = [
@@ -30,6 +31,7 @@ const CASES = [
   { toolId: 'array', modeId: 'radial', contacts: DRAG },
   { toolId: 'mirror', contacts: [ON_OTHER_WALL] },
   { toolId: 'split', contacts: [ON_SELECTED_WALL] },
+  { toolId: 'attachWalls', contacts: [ON_OTHER_WALL] },
   { toolId: 'align', contacts: [ON_OTHER_WALL, ON_SELECTED_WALL] },
   { toolId: 'trim', contacts: [ON_OTHER_WALL, ON_SELECTED_WALL] },
   { toolId: 'trim', modeId: 'boundary', contacts: [ON_OTHER_WALL, ON_SELECTED_WALL] },
@@ -46,6 +48,9 @@ describe.each(CASES)(
       driver = createTestDriver({ mmPerPoint: 10 });
       driver.editor.setSelection([addWall(driver.editor, [0, 0], [5000, 0])]);
       addWall(driver.editor, [7000, 1000], [7000, 5000]);
+      addSlab(driver.editor, [createRectangleLoop([6000, 0], [8000, 6000])], {
+        levelId: 'level-2',
+      });
       initialWalls = driver.listElements('wall');
       driver.session.activateTool('copyToClipboard');
       driver.session.activateTool(toolId);
@@ -104,8 +109,11 @@ describe.each(CASES)(
   },
 );
 
-it('has a case for every modify tool', () => {
-  const entries = TOOL_TABLE.filter(entry => 'tool' in entry && entry.group === 'modify');
+it('has a case for every modify tool that is not a sketch', () => {
+  const sketchToolIds = ['editSketch', 'roofEdges'];
+  const entries = TOOL_TABLE.filter(
+    entry => 'tool' in entry && entry.group === 'modify' && !sketchToolIds.includes(entry.id),
+  );
 
   expect(new Set(CASES.map(({ toolId }) => toolId))).toEqual(new Set(entries.map(({ id }) => id)));
 });

@@ -15,6 +15,8 @@ import { CountButton } from './CountButton';
 const PHONE_BUTTON_IDS: readonly PaletteItem['id'][] = ['move', 'copy', 'delete'];
 const BUTTON_IDS: readonly PaletteItem['id'][] = [
   ...PHONE_BUTTON_IDS,
+  'roofEdges',
+  'editSketch',
   'rotate',
   'mirror',
   'pin',

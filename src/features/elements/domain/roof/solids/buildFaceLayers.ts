@@ -38,7 +38,7 @@ export function buildFaceLayers(faces: readonly MitredFace[], type: LayeredType)
   );
 }
 
-function buildLayerSolid(face: MitredFace, minOffset: number, maxOffset: number): Solid {
+export function buildLayerSolid(face: MitredFace, minOffset: number, maxOffset: number): Solid {
   const { plane, loops, isCurved = false } = face;
   const vertices: Point3[] = [];
 
@@ -73,14 +73,18 @@ function buildLayerSolid(face: MitredFace, minOffset: number, maxOffset: number)
       return createFace([indices], getSideNormal(face, corner));
     }),
   );
-  return createSolid(vertices, [
-    ...sides.filter(side => side.loops[0].length > 2),
+  const faces = [
+    ...sides,
     createFace(topLoops, orientPlane(plane, 1).normal),
     createFace(
       bottomLoops.map(loop => loop.slice().reverse()),
       orientPlane(plane, -1).normal,
     ),
-  ]);
+  ];
+  return createSolid(
+    vertices,
+    faces.filter(solidFace => solidFace.loops[0].length > 2),
+  );
 }
 
 function getSideNormal({ plane }: MitredFace, { direction, drift }: MitredCorner): Vector3 {

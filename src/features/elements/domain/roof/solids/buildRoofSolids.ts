@@ -3,6 +3,7 @@ import type { ModelReader, Roof } from '#features/model/domain';
 import type { ElementSolid } from '../../ElementDefinition';
 import { getRoofFaces } from '../getRoofFaces';
 import { cutRoofFaces, listRoofOpenings } from '../hosting/roofOpenings';
+import { buildEdgeTrim } from './buildEdgeTrim';
 import { buildFaceLayers } from './buildFaceLayers';
 import { buildStepSolids } from './buildStepSolids';
 import { mitreFaces } from './mitreFaces';
@@ -18,5 +19,13 @@ export function buildRoofSolids(roof: Roof, model: ModelReader): ElementSolid[] 
     isSquareCut: ring =>
       openings.find(opening => opening.ring === ring)?.isSquareCut ?? roof.shape === 'extrusion',
   });
-  return [...buildFaceLayers(mitredFaces, type), ...buildStepSolids(faces, type)];
+  return [
+    ...buildFaceLayers(mitredFaces, type),
+    ...buildEdgeTrim(
+      mitredFaces,
+      type,
+      openings.map(opening => opening.ring),
+    ),
+    ...buildStepSolids(faces, type),
+  ];
 }

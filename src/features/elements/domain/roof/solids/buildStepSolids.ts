@@ -15,18 +15,16 @@ import { createSharedEdgeFinder, listFaceVertices } from '../RoofFace';
 import type { RoofFace, SharedEdge } from '../RoofFace';
 import { buildLayers } from './buildFaceLayers';
 
-/** Returns the volume over `region` that is above every `bottoms` plane and below `top`. */
-export function extrudeBetweenPlanes(
-  region: Region,
-  bottoms: readonly SlopedPlane[],
-  top: SlopedPlane,
-): Solid[] {
+/** Returns the volume over `region` that is above `bottom` and below `top`. */
+function extrudeBetweenPlanes(region: Region, bottom: SlopedPlane, top: SlopedPlane): Solid[] {
   const { minZ, maxZ } = calculateBounds3(
-    [...bottoms, top].flatMap(plane => listFaceVertices({ region, plane })),
+    [bottom, top].flatMap(plane => listFaceVertices({ region, plane })),
   );
-  return clipSolidsBetween([extrudeRegion(region, { minZ: minZ - 1, maxZ: maxZ + 1 })], bottoms, [
-    top,
-  ]);
+  return clipSolidsBetween(
+    [extrudeRegion(region, { minZ: minZ - 1, maxZ: maxZ + 1 })],
+    [bottom],
+    [top],
+  );
 }
 
 /** Closes the vertical gaps that remain where a gable continues into the roof. */
@@ -52,7 +50,7 @@ function buildStep(face: RoofFace, edge: SharedEdge, type: LayeredType): Element
     const inner = offsetCurve(edge, thickness - minOffset);
     const strip = [[outer.start, outer.end, inner.end, inner.start]];
     return intersectRegions([strip], [face.region]).flatMap(region =>
-      extrudeBetweenPlanes(region, [edge.neighbour.plane], face.plane),
+      extrudeBetweenPlanes(region, edge.neighbour.plane, face.plane),
     );
   });
 }

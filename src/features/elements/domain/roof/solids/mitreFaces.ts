@@ -24,6 +24,8 @@ export interface MitredCorner {
   readonly direction: Vector2;
   /** The movement of the vertex in plan per mm of the roof's thickness. */
   readonly drift: Vector2;
+  /** True if no other face continues the roof beyond the edge. */
+  readonly isFreeEdge?: boolean;
 }
 
 export interface MitredFace extends RoofFace {
@@ -122,7 +124,7 @@ function insertReturns(edges: readonly SideEdge[]): SideEdge[] {
 }
 
 function createCorners(edges: readonly SideEdge[]): MitredCorner[] {
-  return edges.map(({ start: point, direction, insetRatio }, index) => {
+  return edges.map(({ start: point, direction, insetRatio, neighbour }, index) => {
     const previous = edges[(index + edges.length - 1) % edges.length];
     const sine = cross2(previous.direction, direction);
     const drift =
@@ -132,7 +134,7 @@ function createCorners(edges: readonly SideEdge[]): MitredCorner[] {
             scale2(direction, previous.insetRatio / sine),
             scale2(previous.direction, -insetRatio / sine),
           );
-    return { point, direction, drift };
+    return { point, direction, drift, isFreeEdge: !neighbour };
   });
 }
 

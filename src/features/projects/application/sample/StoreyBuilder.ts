@@ -21,7 +21,7 @@ export function createPoint([x, y]: Coordinates): Point2 {
 export class StoreyBuilder {
   constructor(
     private readonly editor: Editor,
-    private readonly levelId: Id,
+    readonly levelId: Id,
   ) {}
 
   addWall(typeName: string, start: Coordinates, end: Coordinates, fields: Partial<Wall> = {}): Id {
@@ -82,11 +82,11 @@ export class StoreyBuilder {
     return this.runCommand(createRoom({ name, ...fields }));
   }
 
-  private runCommand(command: Command<Id>): Id {
+  runCommand<Result>(command: Command<Result>): Result {
     return unwrapResult(this.editor.runTransaction(command));
   }
 
-  private getTypeId(typeName: string): Id {
+  getTypeId(typeName: string): Id {
     const type = this.editor.model
       .listRecords('elementTypes')
       .find(({ name }) => name === typeName);

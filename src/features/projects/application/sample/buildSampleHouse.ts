@@ -1,0 +1,27 @@
+import type { Editor } from '#features/editor/application';
+import type { Translate } from '#shared/domain/display-list';
+import type { Job } from '#shared/domain/job';
+import { buildGroundFloor } from './buildGroundFloor';
+import { buildRoof } from './buildRoof';
+import { buildCanopy, buildTerrace } from './buildTerrace';
+import { buildUpperFloor } from './buildUpperFloor';
+import { buildViews } from './buildViews';
+import { createSampleHouse } from './SampleHouse';
+
+const BUILD_STEPS = [
+  buildGroundFloor,
+  buildUpperFloor,
+  buildRoof,
+  buildTerrace,
+  buildCanopy,
+  buildViews,
+];
+
+/** Builds a two-storey brick house in `editor`, which holds a new project from the metric template. */
+export function* buildSampleHouse(editor: Editor, translate: Translate): Job<void> {
+  const house = createSampleHouse(editor, translate);
+  for (const buildPart of BUILD_STEPS) {
+    yield* buildPart(house);
+    yield;
+  }
+}

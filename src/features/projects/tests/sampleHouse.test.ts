@@ -1,0 +1,49 @@
+import { findRoomEnclosure, getElementGeometry, isTopAttached } from '#features/elements/domain';
+import { completeJob } from '#shared/domain/job';
+import { createI18n, LANGUAGES } from '#shared/i18n';
+import { createSequentialId, createTestEditor } from '#test/builders/createTestEditor';
+import { isClosedSolid } from '#test/builders/isClosedSolid';
+import { createStartingDocument } from '../application/createStartingDocument';
+
+function createSampleModel(language) {
+  const services = {
+    createId: createSequentialId,
+    createProjectId: () => '00000000-0000-4000-8000-000000000001',
+    getCurrentTime: () => '2027-01-01T00:00:00.000Z',
+  };
+  const fields = {
+    templateId: 'sampleHouse',
+    name: 'House',
+    units: 'mm',
+    translate: createI18n(language).t,
+  };
+  return createTestEditor(completeJob(createStartingDocument(fields, services))).model;
+}
+
+describe('the sample house', () => {
+  const model = createSampleModel('en');
+  const listElements = (...categories) =>
+    model.listRecords('elements').filter(element => categories.includes(element.category));
+
+  it('encloses every room', () => {
+    expect(listElements('room').filter(room => !findRoomEnclosure(model, room.id))).toEqual([]);
+  });
+
+  it('attaches every wall to the floor or roof above it', () => {
+    expect(listElements('wall').every(isTopAttached)).toBe(true);
+  });
+
+  it('has walls, roofs and dormers of closed solids', () => {
+    const parts = listElements('wall', 'roof', 'dormer').flatMap(
+      ({ id }) => getElementGeometry(model, id).solids,
+    );
+
+    expect(parts.every(({ solid }) => isClosedSolid(solid))).toBe(true);
+  });
+
+  it.each(LANGUAGES)('has the same elements in language %s', language => {
+    expect(createSampleModel(language).listRecords('elements')).toHaveLength(
+      model.listRecords('elements').length,
+    );
+  });
+});
