@@ -41,6 +41,7 @@ function buildBundle(platform: string): void {
     'entry-file': 'index.js',
     'bundle-output': bundlePath,
     'sourcemap-output': sourceMapPath,
+    'assets-dest': join(OUTPUT_DIRECTORY, `${platform}-assets`),
   });
   checkSources(sourceMapPath);
   execFileSync(HERMESC_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
