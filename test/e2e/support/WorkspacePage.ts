@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { dragWithFingers, dragWithPen, tapWithFingers, tapWithPen } from './pointerInput';
+import { dragWithFingers, dragWithPen, hoverPen, tapWithFingers, tapWithPen } from './pointerInput';
 import { setCanvasZoom } from './setCanvasZoom';
 
 /** Operates the app with one kind of pointer, `pen` or `finger`, and counts the user's actions. */
@@ -100,7 +100,7 @@ export class WorkspacePage {
     await (this.pointerKind === 'pen'
       ? dragWithPen(this.cdp, [start, middle, end])
       : dragWithFingers(this.cdp, [start], [end]));
-    await this.waitForFrames(2);
+    await this.endContact();
   }
 
   async tapPosition(position) {
@@ -108,6 +108,12 @@ export class WorkspacePage {
     await (this.pointerKind === 'pen'
       ? tapWithPen(this.cdp, position)
       : tapWithFingers(this.cdp, [position]));
+    await this.endContact();
+  }
+
+  /** Chromium treats a lifted pen as hovering where it was, so it is moved off the canvas. */
+  async endContact() {
+    await hoverPen(this.cdp, { x: 0, y: 0 });
     await this.waitForFrames(2);
   }
 

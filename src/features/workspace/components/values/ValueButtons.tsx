@@ -35,6 +35,8 @@ function ValueButton({ label }: { label: ValueLabel }): React.JSX.Element {
   const { tools } = useWorkspace();
   const valueText = formatValue(label.kind, label.value, useUnitFormat());
   const fullText = `${t(label.labelKey)} ${valueText}`;
+  // Before the second point there is no length to show, so the button says what it is for.
+  const shortText = label.kind === 'length' && label.value === 0 ? t(label.labelKey) : valueText;
   const isPrimary = label.kind !== 'angle';
   return (
     <Pressable
@@ -49,7 +51,7 @@ function ValueButton({ label }: { label: ValueLabel }): React.JSX.Element {
           tone={isPrimary ? 'primaryForeground' : 'accentForeground'}
           numberOfLines={1}
         >
-          {label.position ? valueText : fullText}
+          {label.position ? shortText : fullText}
         </AppText>
       </View>
     </Pressable>
