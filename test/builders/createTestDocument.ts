@@ -5,6 +5,8 @@ import {
 } from '#features/elements/domain';
 import { createDocument } from '#features/model/domain';
 import { createPlanView } from '#features/views/domain';
+import { CIRCULATION_TEST_FAMILIES, CIRCULATION_TEST_TYPES } from './circulationRecords';
+import { STRUCTURE_TEST_FAMILIES, STRUCTURE_TEST_TYPES } from './structureRecords';
 
 export function createMaterial(id, fields = {}) {
   return {
@@ -87,8 +89,10 @@ const RECORDS = {
     createMaterial('paint', { colour: '#F4F4F2' }),
     createMaterial('steel', { cutPattern: 'steel', colour: '#9CA3AF' }),
   ],
-  families: FAMILIES,
+  families: [...FAMILIES, ...CIRCULATION_TEST_FAMILIES, ...STRUCTURE_TEST_FAMILIES],
   elementTypes: [
+    ...CIRCULATION_TEST_TYPES,
+    ...STRUCTURE_TEST_TYPES,
     createLayeredType('wall-100', 'wall', [['concrete', 100]]),
     createLayeredType('wall-200', 'wall', [['concrete', 200]]),
     createLayeredType('wall-300', 'wall', [['concrete', 300]]),

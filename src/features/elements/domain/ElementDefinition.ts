@@ -15,6 +15,8 @@ export interface ElementSolid {
   readonly isOpen?: boolean;
   /** True if plans draw the element's symbol instead of this solid, as for a door leaf. */
   readonly isReplacedByPlanSymbol?: boolean;
+  /** True for a part as narrow as a baluster, whose outline would fill it unless it is fine. */
+  readonly isSlender?: boolean;
   /** Present for a layer of a wall or slab, so that its cut pattern can follow the layer. */
   readonly layer?: {
     readonly thickness: number;

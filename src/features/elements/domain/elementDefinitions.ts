@@ -1,15 +1,23 @@
 import type { Category, Element, ElementOf } from '#features/model/domain';
 import { ceilingDefinition } from './ceiling/ceilingDefinition';
+import { curtainWallDefinition } from './curtainWall/curtainWallDefinition';
 import { doorDefinition } from './door/doorDefinition';
 import { dormerDefinition } from './dormer/dormerDefinition';
 import type { ElementDefinition } from './ElementDefinition';
 import { floorDefinition } from './floor/floorDefinition';
 import { openingDefinition } from './opening/openingDefinition';
 import { propertyLineDefinition } from './propertyLine/propertyLineDefinition';
+import { railingDefinition } from './railing/railingDefinition';
+import { rampDefinition } from './ramp/rampDefinition';
 import { roofDefinition } from './roof/roofDefinition';
 import { roofWindowDefinition } from './roofWindow/roofWindowDefinition';
 import { roomDefinition } from './room/roomDefinition';
 import { roomSeparatorDefinition } from './roomSeparator/roomSeparatorDefinition';
+import { beamDefinition } from './structure/beam/beamDefinition';
+import { columnDefinition } from './structure/column/columnDefinition';
+import { footingDefinition } from './structure/footing/footingDefinition';
+import { rebarDefinition } from './structure/rebar/rebarDefinition';
+import { stairDefinition } from './stair/stairDefinition';
 import { wallDefinition } from './wall/wallDefinition';
 import { windowDefinition } from './window/windowDefinition';
 
@@ -24,6 +32,14 @@ export const ELEMENT_DEFINITIONS: { readonly [C in Category]?: ElementDefinition
   roof: roofDefinition,
   dormer: dormerDefinition,
   roofWindow: roofWindowDefinition,
+  curtainWall: curtainWallDefinition,
+  column: columnDefinition,
+  beam: beamDefinition,
+  footing: footingDefinition,
+  rebar: rebarDefinition,
+  stair: stairDefinition,
+  ramp: rampDefinition,
+  railing: railingDefinition,
   room: roomDefinition,
   roomSeparator: roomSeparatorDefinition,
   propertyLine: propertyLineDefinition,

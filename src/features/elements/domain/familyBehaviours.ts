@@ -1,6 +1,11 @@
 import type { Category } from '#features/model/domain';
+import { CIRCULATION_FAMILY_BEHAVIOUR } from './circulation/circulationFamilyBehaviour';
+import { PANEL_FAMILY_BEHAVIOUR } from './curtainWall/panels/panelFamilyBehaviour';
 import { getTypeNumber, type FamilyBehaviour } from './family';
 import { drawFillingElevation } from './filling/drawFillingElevation';
+import { FOOTING_FAMILY_BEHAVIOUR } from './structure/footing/footingFamilies';
+import { PROFILE_FAMILY_BEHAVIOUR } from './structure/profile/profileFamilyBehaviour';
+import { REBAR_FAMILY_BEHAVIOUR } from './structure/rebar/rebarFamilyBehaviour';
 
 const FILLING_FAMILY_BEHAVIOUR: FamilyBehaviour = {
   drawType: drawFillingElevation,
@@ -11,4 +16,13 @@ const FILLING_FAMILY_BEHAVIOUR: FamilyBehaviour = {
 export const FAMILY_BEHAVIOURS: Partial<Record<Category, FamilyBehaviour>> = {
   door: FILLING_FAMILY_BEHAVIOUR,
   window: FILLING_FAMILY_BEHAVIOUR,
+  stair: CIRCULATION_FAMILY_BEHAVIOUR,
+  ramp: CIRCULATION_FAMILY_BEHAVIOUR,
+  railing: CIRCULATION_FAMILY_BEHAVIOUR,
+  curtainPanel: PANEL_FAMILY_BEHAVIOUR,
+  mullion: PROFILE_FAMILY_BEHAVIOUR,
+  column: PROFILE_FAMILY_BEHAVIOUR,
+  beam: PROFILE_FAMILY_BEHAVIOUR,
+  footing: FOOTING_FAMILY_BEHAVIOUR,
+  rebar: REBAR_FAMILY_BEHAVIOUR,
 };

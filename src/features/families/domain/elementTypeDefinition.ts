@@ -1,3 +1,4 @@
+import { FAMILY_BEHAVIOURS } from '#features/elements/domain';
 import { getTotalThickness } from '#features/model/domain';
 import type {
   ElementType,
@@ -31,7 +32,7 @@ export const elementTypeDefinition: RecordDefinition<ElementType> = {
     if (type.kind === 'layered') {
       validateLayers(type);
     } else {
-      validateLengths(type);
+      (FAMILY_BEHAVIOURS[type.category]?.validateType ?? validateLengths)(type, model);
     }
   },
 };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { resolveFillingType } from '#features/elements/domain';
+import { FAMILY_BEHAVIOURS } from '#features/elements/domain';
 import { getTotalThickness, type ElementType, type RecordReader } from '#features/model/domain';
 import { formatLength, formatLengthWithSymbol, getLengthSymbol } from '#shared/domain/units';
 import { useUnitFormat } from '#shared/ui';
@@ -16,11 +16,12 @@ export function useTypeDescriber(records: RecordReader): (type: ElementType) => 
       const thickness = formatLengthWithSymbol(getTotalThickness(type), format);
       return `${thickness} · ${t('layers.count', { count: type.layers.length })}`;
     }
-    const { width, height } = resolveFillingType(type, records);
-    const size = `${formatLength(width, format)} × ${formatLength(height, format)}`;
-    const [frameMaterial] = type.materials;
-    return type.name.includes(size) && frameMaterial
-      ? records.getRecord('materials', frameMaterial.materialId).name
-      : `${size} ${getLengthSymbol(format)}`.trim();
+    const sizes = FAMILY_BEHAVIOURS[type.category]?.listTypeSizes(type, records) ?? [];
+    const size = sizes.map(length => formatLength(length, format)).join(' × ');
+    const [firstMaterial] = type.materials;
+    if (type.name.includes(size)) {
+      return firstMaterial ? records.getRecord('materials', firstMaterial.materialId).name : '';
+    }
+    return `${size} ${getLengthSymbol(format)}`.trim();
   };
 }

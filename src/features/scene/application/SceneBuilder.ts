@@ -11,6 +11,7 @@ import {
   calculateGround,
   chooseSceneOrigin,
   convertToHighlight,
+  listChangedHostIds,
   listChangedSeamIds,
   listMeshParts,
   pickElement,
@@ -136,7 +137,11 @@ export class SceneBuilder {
   }
 
   private handleModelChange(change: ModelChange): void {
-    for (const id of [...listChangedElementIds(change), ...listChangedSeamIds(change)]) {
+    for (const id of [
+      ...listChangedElementIds(change),
+      ...listChangedSeamIds(change),
+      ...listChangedHostIds(change),
+    ]) {
       this.elements.invalidateElement(id);
     }
     for (const { table, id, after } of change.recordChanges) {

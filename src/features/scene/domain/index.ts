@@ -12,3 +12,4 @@ export * from './glb/writeChunk';
 export * from './mesh/buildElementMesh';
 export { convertToHighlight, type MeshPart } from './mesh/MeshPart';
 export { chooseSceneOrigin } from './sceneCoordinates';
+export { listChangedHostIds } from './mesh/embeddedElements';

@@ -4,6 +4,9 @@ import { SELECT_TOOL } from './select/selectTool';
 import type { ToolEntry, ToolTableEntry } from './Tool';
 import { RAILING_TOOL } from './tools/circulation/railingTool';
 import { RAMP_TOOL, STAIR_TOOL } from './tools/circulation/walkwayTools';
+import { CURTAIN_GRID_TOOL } from './tools/curtainWall/curtainGridTool';
+import { CURTAIN_PANEL_TOOL } from './tools/curtainWall/curtainPanelTool';
+import { CURTAIN_WALL_TOOL } from './tools/curtainWall/curtainWallTool';
 import { ELEVATION_TOOL } from './tools/elevationTool';
 import { createSlabTool, ROOM_TOOL } from './tools/enclosureTools';
 import { createHostedTool } from './tools/hosted/createHostedTool';
@@ -19,6 +22,10 @@ import { MEASURE_TOOL } from './tools/measureTool';
 import { createRoofElementTool } from './tools/roofElementTool';
 import { EXTRUSION_ROOF_TOOL } from './tools/sketched/extrusionRoofTool';
 import { ROOF_TOOL } from './tools/sketched/roofTool';
+import { BEAM_TOOL } from './tools/structure/beamTool';
+import { COLUMN_TOOL } from './tools/structure/columnTool';
+import { FOOTING_TOOL } from './tools/structure/footingTool';
+import { REBAR_TOOL } from './tools/structure/rebarTool';
 import {
   hideSelectedCategories,
   hideSelection,
@@ -67,6 +74,13 @@ export const TOOL_TABLE: readonly ToolTableEntry[] = [
     { id: 'stair', shortcut: 'TS', viewKinds: ['plan'], tool: STAIR_TOOL },
     { id: 'ramp', shortcut: 'AM', viewKinds: ['plan'], tool: RAMP_TOOL },
     { id: 'railing', shortcut: 'RI', viewKinds: ['plan'], tool: RAILING_TOOL },
+    { id: 'curtainWall', shortcut: 'CW', viewKinds: PLAN_VIEWS, tool: CURTAIN_WALL_TOOL },
+    { id: 'curtainGrid', viewKinds: DRAWING_VIEWS, tool: CURTAIN_GRID_TOOL },
+    { id: 'curtainPanel', viewKinds: DRAWING_VIEWS, tool: CURTAIN_PANEL_TOOL },
+    { id: 'column', shortcut: 'CL', viewKinds: PLAN_VIEWS, tool: COLUMN_TOOL },
+    { id: 'beam', shortcut: 'BM', viewKinds: PLAN_VIEWS, tool: BEAM_TOOL },
+    { id: 'footing', shortcut: 'FT', viewKinds: DRAWING_VIEWS, tool: FOOTING_TOOL },
+    { id: 'rebar', shortcut: 'BA', viewKinds: DRAWING_VIEWS, tool: REBAR_TOOL },
     { id: 'level', shortcut: 'LL', viewKinds: VERTICAL_VIEWS, tool: LEVEL_TOOL },
     { id: 'grid', shortcut: 'GR', viewKinds: PLAN_VIEWS, tool: GRID_TOOL },
     { id: 'referencePlane', shortcut: 'RP', viewKinds: PLAN_VIEWS, tool: REFERENCE_PLANE_TOOL },

@@ -36,8 +36,10 @@ export function pickRecords(
   const bounds = getBoundsAround(point, Math.max(toleranceMm, MINIMUM_PROBE_RADIUS_MM));
   const hits = [
     ...probeVisibleFaces(source, bounds).map(face => getFaceHit(source, face, point)),
-    ...findNearbyElements(source, bounds).flatMap(
-      element => findSymbolHit(source, element, point) ?? [],
+    ...findNearbyElements(source, bounds).flatMap(element =>
+      [findSymbolHit(source, element, point), findRegionHit(element, point)].filter(
+        hit => hit !== undefined,
+      ),
     ),
     ...listRoomHits(source, point),
     ...graphics.map(graphic => getGraphicHit(graphic, point)),
@@ -89,6 +91,13 @@ function findSymbolHit(
     distance: isInside ? 0 : getPolylineDistance(point, outline.polylines),
     size: getBoundsSize(symbol.bounds),
   };
+}
+
+/** The area within an outline, such as that of an overhead beam, ranks as a surface. */
+function findRegionHit({ element, symbol }: NearbyElement, point: Point2): Hit | undefined {
+  return symbol?.regions.some(region => isPointInRegion(point, region))
+    ? { recordId: element.id, target: 'surface', distance: 0, size: getBoundsSize(symbol.bounds) }
+    : undefined;
 }
 
 /** A room is indexed by its label and not by its area, so all the rooms of the level are tested. */

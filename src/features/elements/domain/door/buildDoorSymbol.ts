@@ -9,7 +9,7 @@ import type { FillingLayout } from '../filling/getFillingLayout';
 import { buildUncutSymbol, isOpeningCut } from '../hosted/buildUncutSymbol';
 import { buildDoorParts } from './buildDoorParts';
 
-const QUARTER_TURN_BULGE = Math.tan(Math.PI / 8);
+export const QUARTER_TURN_BULGE = Math.tan(Math.PI / 8);
 const SWING_TOLERANCE_MM = 1;
 
 /** A leaf that is open by 90°, in model coordinates. */

@@ -14,6 +14,8 @@ import {
 } from '#shared/domain/geometry';
 import type { Bounds2, Circle, Point2, Region, Vector2 } from '#shared/domain/geometry';
 import { getBaseLineCurve } from '../baseLine';
+import { listGridPoints } from '../curtainWall/getCurtainGrid';
+import { getColumnLayout } from '../structure/column/getColumnLayout';
 import { getWallFootprint, getWallLayout } from '../wall';
 
 /** A wall bounds the spaces of a level if any part of it is this close above the level. */
@@ -21,6 +23,8 @@ const BOUNDING_HEIGHT_MM = 1200;
 
 /** Farther than this from its ends, the visible faces of a wall do not depend on its joins. */
 const JOIN_REACH_MM = 2500;
+
+const BOUNDING_CATEGORIES = ['wall', 'curtainWall', 'roomSeparator'] as const;
 
 /** A straight piece of a boundary. The free space is on its left. */
 export interface BoundaryEdge {
@@ -31,7 +35,7 @@ export interface BoundaryEdge {
   readonly length: number;
 }
 
-/** The outline of a wall, or both sides of a room separator. */
+/** The outline of a wall or column, or both sides of a room separator or curtain wall. */
 export interface Boundary {
   readonly id: Id;
   readonly bounds: Bounds2;
@@ -45,18 +49,28 @@ export interface Boundary {
 export type BoundarySearch = (bounds: Bounds2) => Boundary[];
 
 /** The outlines that the search returns are exact within its `bounds`. */
-export function createBoundarySearch(model: ModelReader, levelId: Id): BoundarySearch {
+export function createBoundarySearch(
+  model: ModelReader,
+  levelId: Id,
+  hasColumns: boolean,
+): BoundarySearch {
   const elevation = getLevelElevation(model, levelId);
   return bounds =>
     model
       .searchElements(
         extrudeBounds(bounds, elevation + JOIN_TOLERANCE_MM, elevation + BOUNDING_HEIGHT_MM),
-        ['wall', 'roomSeparator'],
+        hasColumns ? [...BOUNDING_CATEGORIES, 'column'] : BOUNDING_CATEGORIES,
       )
       .filter(element =>
-        element.category === 'wall' ? element.isRoomBounding : element.levelId === levelId,
+        element.category === 'roomSeparator' ? element.levelId === levelId : element.isRoomBounding,
       )
       .map(element => {
+        if (element.category === 'column') {
+          return model.derive(buildColumnBoundary, element.id);
+        }
+        if (element.category === 'curtainWall') {
+          return model.derive(buildCurtainBoundary, element.id);
+        }
         if (element.category === 'roomSeparator') {
           return model.derive(buildSeparatorBoundary, element.id);
         }
@@ -95,6 +109,22 @@ function buildUnjoinedBoundary(model: ModelReader, id: Id): Boundary {
 function createWallBoundary(id: Id, regions: readonly Region[], circles: Circle[]): Boundary {
   const polylines = regions.flat().map(ring => ring.concat(ring[0]).reverse());
   return createBoundary({ id, regions, circles }, polylines);
+}
+
+function buildColumnBoundary(model: ModelReader, id: Id): Boundary {
+  const column = getElement(model, 'column', id);
+  const { profile, outline } = getColumnLayout(column, model);
+  return createWallBoundary(
+    id,
+    [[outline]],
+    profile.isRound ? [{ centre: column.point, radius: profile.width / 2 }] : [],
+  );
+}
+
+/** A room reaches between the mullions to the plane of the panels. */
+function buildCurtainBoundary(model: ModelReader, id: Id): Boundary {
+  const points = listGridPoints(getElement(model, 'curtainWall', id), model);
+  return createBoundary({ id, regions: [], circles: [] }, [points, points.slice().reverse()]);
 }
 
 function buildSeparatorBoundary(model: ModelReader, id: Id): Boundary {

@@ -35,15 +35,17 @@ export interface Enclosure {
 }
 
 /**
- * Returns the space around `point`, or undefined if it is open or `point` is inside a wall.
+ * Returns the space around `startPoint`, or undefined if it is open or the point is inside a wall.
  * It follows the boundary from wall to wall, so it reads nothing of the rest of the level.
  */
 export function findEnclosure(
   model: ModelReader,
   levelId: Id,
-  point: Point2,
+  startPoint: Point2,
+  { hasColumns = true } = {},
 ): Enclosure | undefined {
-  const searchBoundaries = createBoundarySearch(model, levelId);
+  const searchBoundaries = createBoundarySearch(model, levelId, hasColumns);
+  const point = leaveColumn(model, searchBoundaries, startPoint);
   const isInsideWall = searchBoundaries(calculateBounds2([point])).some(({ regions }) =>
     regions.some(region => isPointInRegion(point, region)),
   );
@@ -53,6 +55,14 @@ export function findEnclosure(
   }
   const outline = traceOutline(searchBoundaries, point);
   return outline && createEnclosure([outline, ...traceIslands(searchBoundaries, outline)]);
+}
+
+/** A room keeps its space when a column is placed on its point. */
+function leaveColumn(model: ModelReader, searchBoundaries: BoundarySearch, point: Point2): Point2 {
+  const column = searchBoundaries(calculateBounds2([point])).find(
+    ({ id }) => model.getRecord('elements', id).category === 'column',
+  );
+  return column ? { x: column.bounds.maxX + 2 * JOIN_TOLERANCE_MM, y: point.y } : point;
 }
 
 /** Passes the islands to the east of `point` until it meets the boundary that surrounds them. */

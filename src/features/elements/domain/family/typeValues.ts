@@ -55,3 +55,13 @@ export function validateTypeLength(
     );
   }
 }
+
+/** Applies `validateTypeLength` to every parameter of the type's family. */
+export function validateTypeLengths(
+  type: FamilyType,
+  records: RecordReader,
+  range: { minimum: number; maximum: number },
+): void {
+  const { parameters } = records.getRecord('families', type.familyId);
+  parameters.forEach(({ name }) => validateTypeLength(type, records, name, range));
+}

@@ -1,4 +1,11 @@
-import type { Id, ModelReader, RoomSeparator, Wall } from '#features/model/domain';
+import type {
+  Column,
+  CurtainWall,
+  Id,
+  ModelReader,
+  RoomSeparator,
+  Wall,
+} from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
 import {
   findArc,
@@ -30,7 +37,7 @@ const MINIMUM_HOLE_WIDTH_MM = 200;
 
 /** A straight part of an enclosure's outline along a wall's face or a separator. */
 interface EnclosureFace extends Curve {
-  readonly element: Wall | RoomSeparator;
+  readonly element: Wall | RoomSeparator | CurtainWall | Column;
 }
 
 /** Returns the boundary of a floor that fills an enclosure. See `getFloorEdgeOffset` for its edges. */
@@ -47,8 +54,8 @@ export function extendUnderWalls(
       offsets.set(element.id, getFloorEdgeOffset(model, levelId, layout, faces));
     }
   });
-  const getLimit = ({ element }: EnclosureFace): Curve =>
-    offsetCurve(getBaseLineCurve(element), offsets.get(element.id) ?? 0);
+  const getLimit = (face: EnclosureFace): Curve =>
+    offsetCurve(getGuideCurve(face), offsets.get(face.element.id) ?? 0);
   const stripLoops = faceLoops.map(faces => faces.map(face => createStrip(face, getLimit(face))));
   const circles = stripLoops.flat().flatMap(strip => findArc(strip.limit) ?? []);
   const space = traces.map(trace => trace.map(step => step.point));
@@ -61,6 +68,13 @@ export function extendUnderWalls(
   return [outline, ...openings].map(ring => fitLoopToRing(ring, circles));
 }
 
+/** A floor ends at the very face of a column, and at each straight bay of a curtain wall. */
+function getGuideCurve({ start, end, element }: EnclosureFace): Curve {
+  return element.category === 'column' || element.category === 'curtainWall'
+    ? { start, end }
+    : getBaseLineCurve(element);
+}
+
 function listFaces(model: ModelReader, trace: readonly TraceStep[]): EnclosureFace[] {
   return trace
     .map(({ point, edge }, index) => ({
@@ -69,7 +83,7 @@ function listFaces(model: ModelReader, trace: readonly TraceStep[]): EnclosureFa
       element: model.getRecord('elements', edge.boundary.id) as EnclosureFace['element'],
     }))
     .filter(({ start, end, element }) => {
-      const curve = getBaseLineCurve(element);
+      const curve = getGuideCurve({ start, end, element });
       const offsetChange =
         projectOntoCurve(curve, end).leftOffset - projectOntoCurve(curve, start).leftOffset;
       return Math.abs(offsetChange) < MAXIMUM_FACE_SINE * getDistance2(start, end);

@@ -1,13 +1,15 @@
-import type { ModelReader } from '#features/model/domain';
+import type { Id, ModelReader } from '#features/model/domain';
 import {
   calculateBounds2,
   extrudeBounds,
+  getBoundsCorners,
+  getTotalArea,
   isPointInRegion,
   POINT_TOLERANCE_MM,
 } from '#shared/domain/geometry';
 import type { PathVertex, Point2 } from '#shared/domain/geometry';
 import { createElementError } from '../elementErrors';
-import { findEnclosure } from '../enclosure/findEnclosure';
+import { findEnclosure, type Enclosure } from '../enclosure/findEnclosure';
 import { extendUnderWalls } from '../floor/extendUnderWalls';
 import { getSketchRegions } from '../sketch/sketchGeometry';
 import { getSlabExtent, type Slab } from './slabGeometry';
@@ -21,7 +23,7 @@ export function getEnclosedSlabBoundary(
   slab: Slab,
   point: Point2,
 ): PathVertex[][] {
-  const enclosure = findEnclosure(model, slab.levelId, point);
+  const enclosure = findSlabEnclosure(model, slab.levelId, point);
   const location = `(${point.x}, ${point.y}) on level "${slab.levelId}"`;
   if (!enclosure) {
     throw createElementError('notEnclosed', `no boundary encloses ${location}`);
@@ -32,6 +34,21 @@ export function getEnclosedSlabBoundary(
   return slab.category === 'floor'
     ? extendUnderWalls(model, slab.levelId, enclosure)
     : enclosure.loops;
+}
+
+/** A slab continues through columns, unless they close a gap between the walls of its space. */
+function findSlabEnclosure(model: ModelReader, levelId: Id, point: Point2): Enclosure | undefined {
+  const enclosure = findEnclosure(model, levelId, point);
+  const columnRegions = Array.from(
+    new Set(enclosure?.traces.flat().map(step => step.edge.boundary)),
+  )
+    .filter(({ id }) => model.getRecord('elements', id).category === 'column')
+    .map(({ bounds }) => [getBoundsCorners(bounds)]);
+  if (!enclosure || columnRegions.length === 0) {
+    return enclosure;
+  }
+  const gross = findEnclosure(model, levelId, point, { hasColumns: false });
+  return gross && gross.area - enclosure.area < 2 * getTotalArea(columnRegions) ? gross : enclosure;
 }
 
 function isCovered(model: ModelReader, slab: Slab, point: Point2): boolean {

@@ -70,10 +70,10 @@ export function setUnconnectedHeight(draft: TopRecord, height: number): void {
 }
 
 /** Returns the handles `top` and `base` on the vertical line through `point`. */
-export function getExtentHandles(
+export function getExtentHandles<Target extends VerticalRecord>(
   point: Point2,
   { baseElevation, topElevation }: VerticalExtent,
-): Handle<VerticalRecord>[] {
+): Handle<Target>[] {
   return [
     {
       key: 'top',

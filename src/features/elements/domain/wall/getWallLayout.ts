@@ -1,7 +1,8 @@
-import { getLayeredType, getLevelElevation, getTotalThickness } from '#features/model/domain';
+import { getLayeredType, getTotalThickness } from '#features/model/domain';
 import type { Layer, RecordReader, Wall } from '#features/model/domain';
-import { getCurveLength, roundLength, type Curve } from '#shared/domain/geometry';
+import { getCurveLength, type Curve } from '#shared/domain/geometry';
 import { getBaseLineCurve } from '../baseLine';
+import { getVerticalExtent } from '../verticalExtent';
 import { getWallBand } from './attachment/getWallBand';
 import { getFaceBounds, listAttachedFaces } from './attachment/topFaces';
 
@@ -54,13 +55,7 @@ function getUnattachedLayout(wall: Wall, records: RecordReader): WallLayout {
   const exteriorThickness = thickness * EXTERIOR_FRACTIONS[wall.locationLine];
   const leftOffset = wall.flip ? thickness - exteriorThickness : exteriorThickness;
   const curve = getBaseLineCurve(wall);
-  const baseElevation = roundLength(getLevelElevation(records, wall.levelId) + wall.baseOffset);
-  const { topConstraint } = wall;
-  const topElevation = roundLength(
-    topConstraint.kind === 'level'
-      ? getLevelElevation(records, topConstraint.levelId) + topConstraint.offset
-      : baseElevation + wall.height,
-  );
+  const { baseElevation, topElevation } = getVerticalExtent(wall, records);
   return {
     curve,
     length: getCurveLength(curve),

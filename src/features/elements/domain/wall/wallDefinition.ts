@@ -2,6 +2,7 @@ import type { Wall } from '#features/model/domain';
 import { getCurveMidpoint } from '#shared/domain/geometry';
 import { getBaseLineCurve, setBaseLineCurve } from '../baseLine';
 import type { ElementDefinition } from '../ElementDefinition';
+import { copyFollowers } from '../structure/hostFollowers';
 import { detachFromDeletedTops } from './attachment/wallAttachment';
 import { getWallHandles } from './editing/getWallHandles';
 import { transformWall } from './editing/transformWall';
@@ -27,7 +28,10 @@ export const wallDefinition: ElementDefinition<Wall> = {
   transform: transformWall,
   updateFromDependencies: detachFromDeletedTops,
   updateNeighbours: updateWallNeighbours,
-  completeSplit: completeWallSplit,
+  completeSplit: (first, second, transaction) => {
+    completeWallSplit(first, second, transaction);
+    copyFollowers(transaction, first.id, second.id);
+  },
   getPinnedPoints: (wall, records) => {
     const { curve, baseElevation } = getWallLayout(wall, records);
     return [curve.start, getCurveMidpoint(curve), curve.end].map(point => ({

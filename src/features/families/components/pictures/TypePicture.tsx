@@ -3,14 +3,10 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { DisplayListPicture, useLayoutSize } from '#features/canvas';
 import type { Editor } from '#features/editor/application';
-import { drawFillingElevation } from '#features/elements/domain';
+import { FAMILY_BEHAVIOURS } from '#features/elements/domain';
 import { EMPTY_DOCUMENT, RecordReader, type ElementType } from '#features/model/domain';
-import {
-  createDisplayGroup,
-  createDisplayList,
-  PAINT_ORDER,
-  type DisplayList,
-} from '#shared/domain/display-list';
+import { createDisplayGroup, createDisplayList, PAINT_ORDER } from '#shared/domain/display-list';
+import type { DisplayList } from '#shared/domain/display-list';
 import { drawLayerSection, type LayerSectionOptions } from '../../domain';
 
 const FILLING_SCALE = 100;
@@ -40,13 +36,13 @@ function drawType(
   }
   const group = createDisplayGroup(
     PAINT_ORDER.symbol,
-    drawFillingElevation(type, records),
+    FAMILY_BEHAVIOURS[type.category]?.drawType(type, records) ?? [],
     FILLING_SCALE,
   );
   return createDisplayList([group], FILLING_SCALE);
 }
 
-/** The section of a layered type, or the elevation of a door or window type. */
+/** The section of a layered type, or the picture that a family type gives of itself. */
 export function TypePicture({
   editor,
   type,

@@ -42,7 +42,8 @@ export interface Handle<Target> {
 export interface Reference {
   /** Identifies the line within its record, also after edits. */
   readonly feature: string;
-  readonly kind: 'face' | 'centreLine' | 'baseLine' | 'end' | 'jamb' | 'edge' | 'datum';
+  /** The middle of an `axis` locates its record, as the ends of a `baseLine` do. */
+  readonly kind: 'face' | 'centreLine' | 'axis' | 'baseLine' | 'end' | 'jamb' | 'edge' | 'datum';
   readonly curve: Curve;
 }
 

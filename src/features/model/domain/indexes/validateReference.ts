@@ -6,6 +6,7 @@ import type { Id, TableName } from '../schema';
 const TABLES_BY_FIELD_NAME: Partial<Record<string, TableName>> = {
   attachedTopIds: 'elements',
   baseLevelId: 'levels',
+  borderMullionTypeId: 'elementTypes',
   chunkIds: 'chunks',
   designOptionId: 'designOptions',
   designOptionIds: 'designOptions',

@@ -22,5 +22,8 @@ export const categorySchema = z.enum([
   'room',
   'roomSeparator',
   'propertyLine',
+  // The parts of a curtain wall have types, but are not elements.
+  'curtainPanel',
+  'mullion',
 ]);
 export type Category = z.infer<typeof categorySchema>;

@@ -1,6 +1,7 @@
 import type { FILLING_BUILDER_NAMES } from '#features/elements/domain';
 import type { LayerFunction, Project } from '#features/model/domain';
 import type { MaterialKey } from './createTemplateMaterials';
+import type { TemplateStructureType } from './structure/structureFamilies';
 
 export interface TemplateLevel {
   /** Below `templates:levels`. The text can use the level's ordinal `number`. */
@@ -41,5 +42,6 @@ export interface ProjectTemplate {
     'wall' | 'floor' | 'ceiling' | 'roof',
     readonly TemplateConstruction[]
   >;
+  readonly structureTypes: readonly TemplateStructureType[];
   readonly fillings: readonly TemplateFilling[];
 }

@@ -9,10 +9,12 @@ import type {
   TableName,
 } from '#features/model/domain';
 import { convertTemplateLength } from './convertTemplateLength';
+import { createCirculationTypes } from './createCirculationTypes';
 import { createTemplateMaterials } from './createTemplateMaterials';
 import { createTemplateFamilies, createTemplateTypes } from './createTemplateTypes';
 import { createTemplateViews } from './createTemplateViews';
 import { PROJECT_TEMPLATES, type TemplateId } from './projectTemplates';
+import { createStructureRecords } from './structure/createStructureRecords';
 import type { TemplateContext } from './TemplateContext';
 
 interface ProjectFields extends Pick<Project, 'id' | 'name' | 'units' | 'createdAt'> {
@@ -44,6 +46,9 @@ export function createTemplateDocument(fields: ProjectFields, context: TemplateC
   const materials = createTemplateMaterials(context);
   const families = createTemplateFamilies(context);
   const types = createTemplateTypes(template, { ...context, materials, families });
+  const circulation = createCirculationTypes(template, context, materials);
+  const structure = createStructureRecords(template, { ...context, materials });
+  types.push(...circulation.types, ...structure.types);
 
   return createDocument([
     ...createEntries('project', [createProjectRecord(fields, types)]),
@@ -51,6 +56,8 @@ export function createTemplateDocument(fields: ProjectFields, context: TemplateC
     ...createEntries('levels', levels),
     ...createEntries('materials', Object.values(materials)),
     ...createEntries('families', Object.values(families)),
+    ...createEntries('families', circulation.families),
+    ...createEntries('families', structure.families),
     ...createEntries('elementTypes', types),
     ...createEntries('views', views),
   ]);

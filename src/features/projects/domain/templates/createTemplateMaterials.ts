@@ -37,6 +37,7 @@ const TEMPLATE_MATERIALS = {
   siding: ['timber', '#93A9B8', '#DCE6EC', 'none', 'horizontalBoards'],
   paintedTimber: ['timber', '#F4F2EC', '#FAF8F3', 'timber'],
   steel: ['metal', '#A5ADB5', '#CBD2DA', 'steel'],
+  reinforcingSteel: ['metal', '#9A4A2B', '#6B7280', 'solid'],
   aluminium: ['metal', '#444B53', '#AEB6BF', 'steel'],
   zinc: ['metal', '#8A949E', '#AEB6BF', 'solid'],
   metalStud: ['metal', '#B9C0C7', '#EEF1F4', 'none'],

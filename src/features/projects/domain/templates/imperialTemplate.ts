@@ -1,6 +1,7 @@
 import { MM_PER_INCH } from '#shared/domain/units';
 import type { ProjectTemplate } from './ProjectTemplate';
 import { IMPERIAL_DORMER_WALL, IMPERIAL_ROOFS } from './roofConstructions';
+import { IMPERIAL_STRUCTURE_TYPES } from './structure/structureTypes';
 
 /** North American stud framing and masonry, drawn at 1/8" and 1/20" to the foot. */
 export const IMPERIAL_TEMPLATE: ProjectTemplate = {
@@ -96,6 +97,7 @@ export const IMPERIAL_TEMPLATE: ProjectTemplate = {
       },
     ],
   },
+  structureTypes: IMPERIAL_STRUCTURE_TYPES,
   fillings: [
     ['singleDoor', 36, 84, 'paintedTimber'],
     ['singleDoor', 32, 80, 'paintedTimber'],

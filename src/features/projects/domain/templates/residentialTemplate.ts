@@ -1,5 +1,6 @@
 import type { ProjectTemplate } from './ProjectTemplate';
 import { METRIC_DORMER_WALL, METRIC_ROOFS } from './roofConstructions';
+import { METRIC_STRUCTURE_TYPES } from './structure/structureTypes';
 
 /** A two-storey house with finished walls and floors. */
 export const RESIDENTIAL_TEMPLATE: ProjectTemplate = {
@@ -127,6 +128,7 @@ export const RESIDENTIAL_TEMPLATE: ProjectTemplate = {
       },
     ],
   },
+  structureTypes: METRIC_STRUCTURE_TYPES,
   fillings: [
     ['singleDoor', 850, 2050, 'paintedTimber'],
     ['singleDoor', 750, 2050, 'paintedTimber'],

@@ -20,6 +20,9 @@ const SELECTION_OPACITY = 0.9;
 const PREVIEW_OPACITY = 0.45;
 /** Below 1, so that highlighted edges are drawn after the plain edges that they cover. */
 const HIGHLIGHT_EDGE_OPACITY = 0.99;
+const TRANSLUCENT_HOST_COLOUR = '#B8BCC0';
+const TRANSLUCENT_HOST_OPACITY = 0.35;
+
 const GROUND_OPACITY = 0.85;
 
 /** Filament creates a material only for a node that has geometry. */
@@ -38,6 +41,7 @@ export function writePalette(
     ),
     [NODE_NAMES.selection]: createMaterial(HIGHLIGHT_SURFACE_COLOUR, SELECTION_OPACITY),
     [NODE_NAMES.preview]: createMaterial(HIGHLIGHT_SURFACE_COLOUR, PREVIEW_OPACITY),
+    [NODE_NAMES.translucent]: createMaterial(TRANSLUCENT_HOST_COLOUR, TRANSLUCENT_HOST_OPACITY),
     [NODE_NAMES.ground]: createMaterial(appearance.groundColour, GROUND_OPACITY),
   };
   for (const { id, colour, opacity } of materials) {

@@ -3,6 +3,7 @@ import type { Element, Id, ModelChange, ModelReader, View } from '#features/mode
 import { isElementVisible } from '#features/views/domain';
 import { groupBy } from '#shared/domain/collections';
 import { expandBounds3, type Point3 } from '#shared/domain/geometry';
+import { isEmbeddedInHost } from '../mesh/embeddedElements';
 import { EDGE_TOLERANCE_MM, findEdgeOverlaps } from './findEdgeOverlaps';
 import type { EdgeOverlap, SolidOutline } from './findEdgeOverlaps';
 import { listSharpEdges } from './listSharpEdges';
@@ -16,6 +17,10 @@ interface Contact {
 }
 
 function buildOutlines(model: ModelReader, id: Id): SolidOutline[] {
+  // Edges would cover a thin bar entirely, and comparing hundreds of bars in pairs is slow.
+  if (isEmbeddedInHost(model.getRecord('elements', id))) {
+    return [];
+  }
   return getElementGeometry(model, id).solids.map(({ solid, materialId }) => ({
     materialId,
     bounds: expandBounds3(solid.bounds, EDGE_TOLERANCE_MM),

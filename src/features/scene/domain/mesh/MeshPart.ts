@@ -7,6 +7,7 @@ import { convertToScenePoint, METRES_PER_MM } from '../sceneCoordinates';
 export const NODE_NAMES = {
   edges: 'edges',
   ground: 'ground',
+  translucent: 'translucent',
   selection: 'selection',
   preview: 'preview',
   highlightEdges: 'highlightEdges',

@@ -7,6 +7,7 @@ import type { Point3 } from '#shared/domain/geometry';
 import { listDrawnEdgePoints, listVisibleOverlaps } from '../edges/elementEdges';
 import { hasSameOverlaps, type EdgeOverlap } from '../edges/findEdgeOverlaps';
 import { getBoundsCentre } from '../sceneCoordinates';
+import { isHostTranslucent } from './embeddedElements';
 import { createMeshPart, getMaterialNodeName, NODE_NAMES, type MeshPart } from './MeshPart';
 import { triangulateSolids } from './triangulateSolids';
 
@@ -17,6 +18,7 @@ export interface ElementMesh {
   /** Identifies the element's level and its square of the plan. */
   readonly cellKey: string;
   readonly geometry: ElementGeometry;
+  readonly isTranslucent: boolean;
   readonly overlaps: readonly EdgeOverlap[];
   readonly surfaces: readonly MeshPart[];
   readonly edges: MeshPart;
@@ -46,7 +48,9 @@ export function buildElementMesh(
     return undefined;
   }
   const overlaps = listVisibleOverlaps(model, view, id);
-  const hasSameGeometry = previousMesh !== undefined && isEqual(previousMesh.geometry, geometry);
+  const isTranslucent = isHostTranslucent(model, view, id);
+  const hasSameGeometry =
+    previousMesh?.isTranslucent === isTranslucent && isEqual(previousMesh.geometry, geometry);
   if (hasSameGeometry && hasSameOverlaps(previousMesh.overlaps, overlaps)) {
     return previousMesh;
   }
@@ -55,8 +59,11 @@ export function buildElementMesh(
     id,
     cellKey: `${element.levelId}/${Math.floor(x / CELL_SIZE_MM)}/${Math.floor(y / CELL_SIZE_MM)}`,
     geometry,
+    isTranslucent,
     overlaps,
-    surfaces: hasSameGeometry ? previousMesh.surfaces : buildSurfaces(geometry, origin),
+    surfaces: hasSameGeometry
+      ? previousMesh.surfaces
+      : buildSurfaces(geometry, origin, isTranslucent),
     edges: createMeshPart(
       NODE_NAMES.edges,
       { points: listDrawnEdgePoints(model, id, overlaps) },
@@ -69,10 +76,15 @@ export function listMeshParts(meshes: readonly ElementMesh[]): MeshPart[] {
   return meshes.flatMap(mesh => mesh.surfaces.concat(mesh.edges));
 }
 
-function buildSurfaces({ solids }: ElementGeometry, origin: Point3): MeshPart[] {
+function buildSurfaces(
+  { solids }: ElementGeometry,
+  origin: Point3,
+  isTranslucent: boolean,
+): MeshPart[] {
   const groups = groupBy(solids, ({ materialId }) => materialId);
   return Array.from(groups, ([materialId, group]) => {
     const triangles = triangulateSolids(group.map(({ solid }) => solid));
-    return createMeshPart(getMaterialNodeName(materialId), triangles, origin);
+    const nodeName = isTranslucent ? NODE_NAMES.translucent : getMaterialNodeName(materialId);
+    return createMeshPart(nodeName, triangles, origin);
   });
 }

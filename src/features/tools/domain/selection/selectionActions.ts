@@ -14,6 +14,14 @@ const CATEGORY_TOOL_IDS: readonly (Category & ToolId)[] = [
   'roof',
   'dormer',
   'roofWindow',
+  'curtainWall',
+  'column',
+  'beam',
+  'footing',
+  'rebar',
+  'stair',
+  'ramp',
+  'railing',
   'propertyLine',
 ];
 

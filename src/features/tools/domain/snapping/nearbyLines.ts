@@ -2,6 +2,7 @@ import {
   calculateBounds2,
   expandBounds2,
   getClosestCurvePoint,
+  getCurveMidpoint,
   getDistance2,
 } from '#shared/domain/geometry';
 import type { Bounds2, Curve, Point2 } from '#shared/domain/geometry';
@@ -37,11 +38,13 @@ export function listClosestLines(query: SnapQuery, point: Point2, radius: number
 }
 
 export function isBaseLine(line: SnapLine): boolean {
-  return line.kind === 'baseLine';
+  return line.kind === 'baseLine' || line.kind === 'axis';
 }
 
 export function listEndpoints(lines: readonly SnapLine[]): Point2[] {
-  return lines.flatMap(({ curve }) => [curve.start, curve.end]);
+  return lines.flatMap(({ kind, curve }) =>
+    kind === 'axis' ? getCurveMidpoint(curve) : [curve.start, curve.end],
+  );
 }
 
 export function findClosestPoint(

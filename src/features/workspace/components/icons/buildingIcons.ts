@@ -11,6 +11,12 @@ export const RoomSeparatorIcon = createPathIcon(
 );
 export const FloorIcon = createPathIcon('floor', 'M3 11l9-5 9 5-9 5zM3 11v3l9 5 9-5v-3');
 export const CeilingIcon = createPathIcon('ceiling', 'M3 6h18M7 6v7M17 6v7M3 13h18v4H3zM12 13v4');
+export const StairIcon = createPathIcon('stair', 'M3 20v-5h6v-5h6V5h6v15z');
+export const RampIcon = createPathIcon('ramp', 'M2 19l15-8h5v8zM5 11l7-4M8.5 6l3.5 1-1 3.5');
+export const RailingIcon = createPathIcon(
+  'railing',
+  'M2 6h20M4 6v14M20 6v14M4 16h16M9.3 6v10M14.7 6v10',
+);
 export const LevelIcon = createPathIcon('level', 'M3 17h6M12 17h9M12.5 9h8l-4 8z');
 export const GridIcon = createPathIcon(
   'grid',
@@ -46,3 +52,20 @@ export const OffsetIcon = createPathIcon(
   'offset',
   'M4 20v-6A10 10 0 0 1 14 4h6M11 20v-6a3 3 0 0 1 3-3h6',
 );
+
+export const CurtainWallIcon = createPathIcon(
+  'curtain-wall',
+  'M3 4h18v16H3zM9 4v16M15 4v16M3 9h18',
+);
+export const CurtainGridIcon = createPathIcon(
+  'curtain-grid',
+  'M8 5H4v14h4M16 5h4v14h-4M12 2v4M12 10v4M12 18v4',
+);
+export const CurtainPanelIcon = createPathIcon(
+  'curtain-panel',
+  'M6 2v20M18 2v20M2 5h20M2 19h20M9.5 12l3-3M11.5 15l3-3',
+);
+export const ColumnIcon = createPathIcon('column', 'M5 3h14M5 21h14M9 3v18M15 3v18');
+export const BeamIcon = createPathIcon('beam', 'M2 6h20v5H2zM5 11v8M19 11v8');
+export const FootingIcon = createPathIcon('footing', 'M9 3v11H3v6h18v-6h-6V3');
+export const RebarIcon = createPathIcon('rebar', 'M8 2v20M16 2v20M5 7l14-2M5 13l14-2M5 19l14-2');

@@ -12,6 +12,7 @@ import {
 } from '#shared/ui';
 import { translateChoices, type ParameterRow } from '../../domain';
 import { ComputedValue } from './ComputedValue';
+import { TypeField } from './TypeField';
 
 interface ParameterFieldProps {
   row: ParameterRow;
@@ -44,6 +45,8 @@ export function ParameterField({ row, onCommit }: ParameterFieldProps): React.JS
         return <LengthField {...numberProps} />;
       case 'angle':
         return <NumberField {...numberProps} suffix="°" />;
+      case 'percentage':
+        return <NumberField {...numberProps} suffix="%" />;
       case 'integer':
         return <NumberField {...numberProps} />;
       case 'text':
@@ -70,6 +73,16 @@ export function ParameterField({ row, onCommit }: ParameterFieldProps): React.JS
     }
   }
 
+  if (parameter.kind === 'choice' && parameter.typeCategory) {
+    return (
+      <TypeField
+        label={label}
+        category={parameter.typeCategory}
+        typeId={value === null ? null : String(value)}
+        onChange={commitChoice}
+      />
+    );
+  }
   if (parameter.kind === 'boolean') {
     return (
       <SwitchRow

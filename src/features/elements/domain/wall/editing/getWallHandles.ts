@@ -7,12 +7,11 @@ import {
   getLeftNormal,
   isPlanFrame,
   projectOntoCurve,
-  WORLD_FRAME,
-  type Frame3,
 } from '#shared/domain/geometry';
+import type { Frame3 } from '#shared/domain/geometry';
 import { getBaseLineHandles } from '../../baseLine';
+import { getExtentHandles } from '../../verticalExtent';
 import { getWallLayout, isTopAttached, type WallLayout } from '../getWallLayout';
-import { raiseWallBase, raiseWallTop } from './verticalExtent';
 
 /** From the exterior face. It separates the flip handle from the bulge handle for a finger. */
 const FLIP_HANDLE_DISTANCE_MM = 750;
@@ -26,7 +25,7 @@ export function getWallHandles(
   viewFrame: Frame3,
 ): Handle<Wall>[] {
   const layout = getWallLayout(wall, records);
-  const heightHandles = getHeightHandles(layout).filter(
+  const heightHandles = getExtentHandles(getCurveMidpoint(layout.curve), layout).filter(
     handle => handle.key !== 'top' || !isTopAttached(wall),
   );
   return isPlanFrame(viewFrame)
@@ -46,26 +45,6 @@ function getFlipHandle(wall: Wall, layout: WallLayout): Handle<Wall> {
       draft.flip = !wall.flip;
     },
   };
-}
-
-function getHeightHandles({ curve, baseElevation, topElevation }: WallLayout): Handle<Wall>[] {
-  const midpoint = getCurveMidpoint(curve);
-  return [
-    {
-      key: 'top',
-      kind: 'edge',
-      position: { ...midpoint, z: topElevation },
-      direction: WORLD_FRAME.zAxis,
-      moveTo: (draft, position) => raiseWallTop(draft, position.z - topElevation),
-    },
-    {
-      key: 'base',
-      kind: 'edge',
-      position: { ...midpoint, z: baseElevation },
-      direction: WORLD_FRAME.zAxis,
-      moveTo: (draft, position) => raiseWallBase(draft, position.z - baseElevation),
-    },
-  ];
 }
 
 function getLengthHandles(

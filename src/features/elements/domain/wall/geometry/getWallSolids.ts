@@ -8,6 +8,7 @@ import { buildCellSolids, subtractCell } from '../cells';
 import { isTopAttached } from '../getWallLayout';
 import { getWallShape, type WallShape } from '../joins';
 import { getJoinedLayers } from './getJoinedLayers';
+import { listEmbeddedCells } from './listEmbeddedCells';
 import { listOpeningCells } from './listOpeningCells';
 import { removeOverlaps } from './removeOverlaps';
 
@@ -18,7 +19,10 @@ function buildWallSolids(model: ModelReader, wallId: Id): ElementSolid[] {
   const area = joinedLayers
     .flat()
     .reduce<Bounds2>((bounds, cell) => mergeBounds2(bounds, cell.bounds), shape.bounds);
-  const openingCells = listOpeningCells(model, shape, area);
+  const openingCells = [
+    ...listOpeningCells(model, shape, area),
+    ...listEmbeddedCells(model, shape, area),
+  ];
   const cutTops = isTopAttached(shape.wall) ? createWallCutter(model, shape) : undefined;
 
   return removeOverlaps(model, shape, joinedLayers, area).flatMap((cells, layerIndex) => {

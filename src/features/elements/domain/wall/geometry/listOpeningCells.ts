@@ -1,7 +1,8 @@
 import { getLevelElevation, type HostedElement, type ModelReader } from '#features/model/domain';
 import { roundLength, type Bounds2 } from '#shared/domain/geometry';
-import { createCell, orientHalfPlane, splitRing, type Cell } from '../cells';
-import { canWallsJoin, getSearchBounds, getWallShape, type WallShape } from '../joins';
+import { canElementsJoin } from '../../canElementsJoin';
+import { createCell, orientHalfPlane, splitRing, type Cell, type Span } from '../cells';
+import { getSearchBounds, getWallShape, type WallShape } from '../joins';
 
 /** Returns the voids of the openings within `area`, in this wall and in walls that it joins. */
 export function listOpeningCells(model: ModelReader, shape: WallShape, area: Bounds2): Cell[] {
@@ -9,7 +10,7 @@ export function listOpeningCells(model: ModelReader, shape: WallShape, area: Bou
     .searchElements(getSearchBounds(shape, area), ['door', 'window', 'opening'])
     .flatMap(opening => {
       const host = getWallShape(model, opening.hostWallId);
-      return canWallsJoin(shape.wall, host.wall) ? buildVoid(model, opening, host) : [];
+      return canElementsJoin(shape.wall, host.wall) ? buildVoid(model, opening, host) : [];
     });
 }
 
@@ -19,9 +20,19 @@ function buildVoid(model: ModelReader, opening: HostedElement, host: WallShape):
   const spans = [
     { minZ: roundLength(sillElevation), maxZ: roundLength(sillElevation + opening.height) },
   ];
-  const { path, layout } = host;
-  const startDistance = opening.offsetAlong - opening.width / 2;
-  const endDistance = opening.offsetAlong + opening.width / 2;
+  return buildWallVoid(
+    host,
+    [opening.offsetAlong - opening.width / 2, opening.offsetAlong + opening.width / 2],
+    spans,
+  );
+}
+
+/** Returns the whole thickness of a wall between two distances along it. */
+export function buildWallVoid(
+  { path, layout }: WallShape,
+  [startDistance, endDistance]: readonly [number, number],
+  spans: readonly Span[],
+): Cell[] {
   const afterStart = path.getCrossLine(startDistance);
   const beforeEnd = orientHalfPlane(path.getCrossLine(endDistance), -1);
   return path.listFacets(layout, path.listStations(startDistance, endDistance)).flatMap(facet => {

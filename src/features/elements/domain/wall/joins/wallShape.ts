@@ -1,12 +1,8 @@
 import { getElement, layerFunctionSchema } from '#features/model/domain';
 import type { Id, ModelReader, RecordReader, Wall } from '#features/model/domain';
-import {
-  calculateBounds2,
-  extrudeBounds,
-  POINT_TOLERANCE_MM,
-  type Bounds2,
-  type Bounds3,
-} from '#shared/domain/geometry';
+import { calculateBounds2, extrudeBounds, POINT_TOLERANCE_MM } from '#shared/domain/geometry';
+import type { Bounds2, Bounds3 } from '#shared/domain/geometry';
+import { canElementsJoin } from '../../canElementsJoin';
 import { getWallLayout, type WallLayout } from '../getWallLayout';
 import { FacetedCurve } from './FacetedCurve';
 
@@ -59,11 +55,6 @@ export function getWallShape(model: ModelReader, wallId: Id): WallShape {
   return model.derive(buildWallShape, wallId);
 }
 
-/** Walls do not cut each other if a design option or a demolition removes only one of them. */
-export function canWallsJoin(a: Wall, b: Wall): boolean {
-  return a.designOptionId === b.designOptionId && a.phaseDemolishedId === b.phaseDemolishedId;
-}
-
 /** Excludes what only touches the top or base, so that an edit does not rebuild other storeys. */
 export function getSearchBounds({ bounds }: WallShape, area: Bounds2): Bounds3 {
   return extrudeBounds(area, bounds.minZ + POINT_TOLERANCE_MM, bounds.maxZ - POINT_TOLERANCE_MM);
@@ -77,6 +68,6 @@ export function listJoinableWalls(
 ): WallShape[] {
   return model
     .searchElements(getSearchBounds(shape, area), ['wall'])
-    .filter(other => other.id !== shape.wall.id && canWallsJoin(shape.wall, other))
+    .filter(other => other.id !== shape.wall.id && canElementsJoin(shape.wall, other))
     .map(other => getWallShape(model, other.id));
 }

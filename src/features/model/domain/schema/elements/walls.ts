@@ -25,26 +25,28 @@ export const wallSchema = typedElementSchema.extend({
 });
 export type Wall = z.infer<typeof wallSchema>;
 
+/** Offsets are measured from the start of the base line, or up from the base. */
 const gridEditsSchema = z.object({
   addedOffsets: z.array(lengthSchema),
-  removedIndices: z.array(z.int()),
+  /** Each removes the regular line that is closest to it. */
+  removedOffsets: z.array(lengthSchema),
 });
 
 export const curtainWallSchema = elementBaseSchema.extend({
   category: z.literal('curtainWall'),
   ...baseLineFields,
   ...verticalExtentFields,
+  /** Doors open to the left of the base line unless flipped. */
+  flip: z.boolean(),
+  isRoomBounding: z.boolean(),
+  /** The maximum width and height of a cell of the regular grid. */
   gridU: lengthSchema,
   gridV: lengthSchema,
-  gridEditsU: gridEditsSchema,
-  gridEditsV: gridEditsSchema,
+  gridEdits: z.object({ u: gridEditsSchema, v: gridEditsSchema }),
   panelTypeId: idSchema,
   mullionTypeId: idSchema,
-  panelOverrides: z.array(
-    z.object({
-      columnIndex: z.int(),
-      rowIndex: z.int(),
-      kind: z.enum(['glass', 'solid', 'door', 'empty']),
-    }),
-  ),
+  borderMullionTypeId: idSchema,
+  /** Each applies to the cell that contains its offsets, so it survives edits of the grid. */
+  panelOverrides: z.array(z.object({ u: lengthSchema, v: lengthSchema, panelTypeId: idSchema })),
 });
+export type CurtainWall = z.infer<typeof curtainWallSchema>;

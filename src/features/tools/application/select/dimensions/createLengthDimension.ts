@@ -1,6 +1,6 @@
 import { editRecords } from '#features/editor/application';
 import { getBaseLineCurve, getWallLayout, type LineElement } from '#features/elements/domain';
-import type { Wall } from '#features/model/domain';
+import type { Beam, CurtainWall, Wall } from '#features/model/domain';
 import {
   addScaled2,
   getCurveLength,
@@ -19,7 +19,7 @@ const ARROW_DISTANCE = 10;
 /** A typed length moves the end that is closer to the focus point. */
 export function createLengthDimension(
   { model, mmPerPoint, focusPoint }: DimensionContext,
-  element: Wall | LineElement,
+  element: Wall | CurtainWall | Beam | LineElement,
 ): TemporaryDimension {
   const curve = getBaseLineCurve(element);
   const length = getCurveLength(curve);
@@ -54,7 +54,7 @@ export function createLengthDimension(
       const start = isStartMoving ? length - newLength : 0;
       const newCurve = sliceCurve(curve, start, start + newLength);
       return editRecords([element.id], (draft, _record, definition) =>
-        definition?.setCurve?.(draft, newCurve),
+        definition?.setCurve?.(draft, newCurve, curve),
       );
     },
   };

@@ -3,9 +3,14 @@ import { isPlanFrame } from '#shared/domain/geometry';
 import type { DimensionContext, TemporaryDimension } from '../../../domain';
 import { createHeightDimension } from './createHeightDimension';
 import { createLengthDimension } from './createLengthDimension';
+import { listLegDimensions } from './listLegDimensions';
 import { listLevelDimensions } from './listLevelDimensions';
 import { listOpeningDimensions } from './listOpeningDimensions';
-import { listDatumNeighbourDimensions, listWallNeighbourDimensions } from './neighbourDimensions';
+import {
+  listColumnDimensions,
+  listDatumNeighbourDimensions,
+  listWallNeighbourDimensions,
+} from './neighbourDimensions';
 
 /** Reads only `context`, so it also works on the model of a transaction preview. */
 export function listTemporaryDimensions(context: DimensionContext, id: Id): TemporaryDimension[] {
@@ -33,10 +38,18 @@ function listElementDimensions(context: DimensionContext, element: Element): Tem
             ...listWallNeighbourDimensions(context, element),
           ]
         : [createHeightDimension(context, element)];
+    case 'stair':
+    case 'ramp':
+    case 'railing':
+      return isPlan ? listLegDimensions(context, element) : [];
     case 'door':
     case 'window':
     case 'opening':
       return listOpeningDimensions(context, element);
+    case 'column':
+      return isPlan ? listColumnDimensions(context, element) : [];
+    case 'curtainWall':
+    case 'beam':
     case 'roomSeparator':
     case 'propertyLine':
       return isPlan ? [createLengthDimension(context, element)] : [];

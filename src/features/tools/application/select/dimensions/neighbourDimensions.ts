@@ -1,13 +1,13 @@
 import { transformRecords } from '#features/editor/application';
-import { getWallLayout } from '#features/elements/domain';
-import type { Grid, Id, ReferencePlane, Wall } from '#features/model/domain';
+import { getElementDefinition, getWallLayout } from '#features/elements/domain';
+import type { Column, Grid, Id, ReferencePlane, Wall } from '#features/model/domain';
 import {
+  clamp,
   createTranslation,
   getCurvePoint,
   getCurveTangent,
   getLeftNormal,
   projectOntoCurve,
-  clamp,
   scale2,
 } from '#shared/domain/geometry';
 import {
@@ -69,6 +69,31 @@ export function listDatumNeighbourDimensions(
         clamp(distanceAlong, neighbour.start, neighbour.end),
       ),
   );
+}
+
+/** Returns the distance from each centre line of a column to the nearest parallel datum. */
+export function listColumnDimensions(
+  { model }: DimensionContext,
+  column: Column,
+): TemporaryDimension[] {
+  const references = getElementDefinition('column').getReferences?.(column, model) ?? [];
+  return references
+    .filter(({ kind }) => kind === 'axis')
+    .flatMap(({ curve, feature }) => {
+      const band = createLineBand(curve);
+      return SIDES.flatMap(side => findParallelNeighbour(band, listDatumBands(model), side) ?? [])
+        .sort((a, b) => a.clearDistance - b.clearDistance)
+        .slice(0, 1)
+        .map(neighbour => ({
+          ...createNeighbourDimension(
+            column.id,
+            band,
+            neighbour,
+            (neighbour.start + neighbour.end) / 2,
+          ),
+          key: feature,
+        }));
+    });
 }
 
 function createNeighbourDimension(

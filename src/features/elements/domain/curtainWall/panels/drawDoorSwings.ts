@@ -1,0 +1,42 @@
+import type { CurtainWall } from '#features/model/domain';
+import { createPolyline, type Primitive } from '#shared/domain/display-list';
+import { getCurvePoint, tessellateCurve } from '#shared/domain/geometry';
+import { createSymbolStroke } from '../../createSymbolStroke';
+import { QUARTER_TURN_BULGE } from '../../door/buildDoorSymbol';
+import type { PlanSymbolContext } from '../../ElementDefinition';
+import { getCurtainLayout } from '../getCurtainLayout';
+import { listDoorLeaves } from './panelParts';
+
+/** Draws the open leaves of the door panels that the plan cuts. */
+export function drawDoorSwings(
+  wall: CurtainWall,
+  { model, view, cutElevation }: PlanSymbolContext,
+): Primitive[] {
+  if (view.kind !== 'plan') {
+    return [];
+  }
+  const sideSign = wall.flip ? -1 : 1;
+  const stroke = createSymbolStroke(view, 'fine');
+  return getCurtainLayout(model, wall.id)
+    .cells.filter(
+      ({ kind, opening }) =>
+        kind === 'doorPanel' && opening.minY < cutElevation && cutElevation < opening.maxY,
+    )
+    .flatMap(({ chord, opening }) =>
+      listDoorLeaves(opening).flatMap(({ minX, maxX }, leafIndex) => {
+        const [hingeX, latchX] = leafIndex === 0 ? [minX, maxX] : [maxX, minX];
+        const openLatch = getCurvePoint(chord, hingeX, sideSign * (maxX - minX));
+        const bulge = sideSign * Math.sign(latchX - hingeX) * QUARTER_TURN_BULGE;
+        return [
+          createPolyline(
+            tessellateCurve({ start: getCurvePoint(chord, latchX), end: openLatch, bulge }),
+            stroke,
+          ),
+          createPolyline(
+            [getCurvePoint(chord, hingeX), openLatch],
+            createSymbolStroke(view, 'visible'),
+          ),
+        ];
+      }),
+    );
+}

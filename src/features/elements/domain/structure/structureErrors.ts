@@ -1,0 +1,20 @@
+import { createRuleErrorFactory } from '#shared/domain/errors';
+
+export const createStructureError = createRuleErrorFactory<
+  | 'barsTooClose'
+  | 'columnAlreadyPlaced'
+  | 'coverTooLarge'
+  | 'followsHost'
+  | 'footingAlreadyPlaced'
+  | 'footingMissesHost'
+  | 'footingTypeMismatch'
+  | 'heightTooSmall'
+  | 'hostNotConcrete'
+  | 'matNeedsPlate'
+  | 'noGridIntersections'
+  | 'perimeterCountInvalid'
+  | 'profileTooThick'
+  | 'rebarAlreadyPlaced'
+  | 'stirrupsNeedMember'
+  | 'tooManyBars'
+>('structure');

@@ -1,0 +1,41 @@
+import { createModelError, RecordReader } from '#features/model/domain';
+import { getDistance2 } from '#shared/domain/geometry';
+import type { BaseLineRecord } from '../baseLine';
+import { createElementError } from '../elementErrors';
+import { getExtentHeight, type TopRecord } from '../verticalExtent';
+import { createStructureError } from './structureErrors';
+
+export function validateChordLength(
+  { baseLine: [start, end] }: BaseLineRecord,
+  minimum: number,
+): void {
+  const length = getDistance2(start, end);
+  if (length < minimum) {
+    throw createElementError(
+      'lineTooShort',
+      `length must be at least ${minimum}, received ${length}`,
+      { minimum: { lengthMm: minimum } },
+    );
+  }
+}
+
+export function validateExtentHeight(
+  element: TopRecord,
+  records: RecordReader,
+  minimum: number,
+): void {
+  const height = getExtentHeight(element, records);
+  if (height < minimum) {
+    throw createStructureError(
+      'heightTooSmall',
+      `height must be at least ${minimum}, received ${height}`,
+      { minimum: { lengthMm: minimum } },
+    );
+  }
+}
+
+export function validateNotNegative(name: string, value: number): void {
+  if (value < 0) {
+    throw createModelError('valueOutOfRange', `${name} must not be negative, received ${value}`);
+  }
+}

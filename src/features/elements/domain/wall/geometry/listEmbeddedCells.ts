@@ -1,0 +1,26 @@
+import type { ModelReader } from '#features/model/domain';
+import type { Bounds2 } from '#shared/domain/geometry';
+import { canElementsJoin } from '../../canElementsJoin';
+import { findEmbeddedInterval } from '../../curtainWall/findEmbeddedInterval';
+import { getColumnLayout } from '../../structure/column/getColumnLayout';
+import { getVerticalExtent } from '../../verticalExtent';
+import { createCell, type Cell } from '../cells';
+import { getSearchBounds, type WallShape } from '../joins';
+import { buildWallVoid } from './listOpeningCells';
+
+/** Returns the voids of the curtain walls and the solid columns that stand in the wall. */
+export function listEmbeddedCells(model: ModelReader, shape: WallShape, area: Bounds2): Cell[] {
+  return model
+    .searchElements(getSearchBounds(shape, area), ['curtainWall', 'column'])
+    .filter(element => canElementsJoin(shape.wall, element))
+    .flatMap(element => {
+      const { baseElevation, topElevation } = getVerticalExtent(element, model);
+      const spans = [{ minZ: baseElevation, maxZ: topElevation }];
+      if (element.category === 'column') {
+        const { profile, outline } = getColumnLayout(element, model);
+        return profile.isSolid ? createCell(outline, spans) : [];
+      }
+      const interval = findEmbeddedInterval(element, shape.layout);
+      return interval ? buildWallVoid(shape, interval, spans) : [];
+    });
+}

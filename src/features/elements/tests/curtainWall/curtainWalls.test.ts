@@ -1,0 +1,218 @@
+import { moveHandle, setParameter, splitRecord } from '#features/editor/application';
+import { getSolidVolume, WORLD_FRAME } from '#shared/domain/geometry';
+import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
+import { addRoom } from '#test/builders/elements';
+import {
+  addCurtainWall,
+  findRefusalCode,
+  getSolidBounds,
+  moveElements,
+} from '#test/builders/structure';
+import { addWall, addWallChain, getBaseLineEnds, getVolumeM3 } from '#test/builders/walls';
+import { addCurtainGridLine, removeCurtainGridLine, setCurtainPanel } from '../../application';
+import { findRoomEnclosure, getCurtainGrid, getElementGeometry } from '../../domain';
+
+let editor;
+
+beforeEach(() => {
+  editor = createTestEditor();
+});
+
+function getGrid(id) {
+  const { u, v } = getCurtainGrid(editor.model.getRecord('elements', id), editor.model);
+  return { u: u.map(Math.round), v: v.map(Math.round) };
+}
+
+function listSolids(id, materialId) {
+  return getElementGeometry(editor.model, id)
+    .solids.filter(part => part.materialId === materialId)
+    .map(part => part.solid);
+}
+
+function getMaterialVolume(id, materialId) {
+  return listSolids(id, materialId).reduce((volume, solid) => volume + getSolidVolume(solid), 0);
+}
+
+function setPanel(wallId, u, kind) {
+  commitCommand(editor, setCurtainPanel({ wallId, position: { u, v: 1000 }, kind }));
+}
+
+function dragGridLine(id, handleKey, x) {
+  commitCommand(
+    editor,
+    moveHandle({ id, handleKey, position: { x, y: 0, z: 0 }, viewFrame: WORLD_FRAME }),
+  );
+}
+
+describe('curtain wall grid', () => {
+  it('divides 9100 at a maximum spacing of 1500 into 7 bays of 1300', () => {
+    const id = addCurtainWall(editor, [0, 0], [9100, 0], { gridU: 1500 });
+
+    expect(getGrid(id).u).toEqual([0, 1300, 2600, 3900, 5200, 6500, 7800, 9100]);
+  });
+
+  it('takes an added line', () => {
+    const wallId = addCurtainWall(editor, [0, 0], [3000, 0], { gridV: 2000 });
+
+    commitCommand(editor, addCurtainGridLine({ wallId, axis: 'v', offset: 2200 }));
+
+    expect(getGrid(wallId).v).toEqual([0, 1500, 2200, 3000]);
+  });
+
+  it('refuses a line that leaves no room for a panel', () => {
+    const wallId = addCurtainWall(editor, [0, 0], [3000, 0]);
+
+    expect(findRefusalCode(editor, addCurtainGridLine({ wallId, axis: 'u', offset: 1550 }))).toBe(
+      'gridLineTooClose',
+    );
+  });
+
+  it('loses a removed line', () => {
+    const wallId = addCurtainWall(editor, [0, 0], [4500, 0]);
+
+    commitCommand(editor, removeCurtainGridLine({ wallId, axis: 'u', offset: 1500 }));
+
+    expect(getGrid(wallId).u).toEqual([0, 3000, 4500]);
+  });
+
+  it('moves a single line', () => {
+    const id = addCurtainWall(editor, [0, 0], [4500, 0]);
+
+    dragGridLine(id, 'u:1', 1000);
+
+    expect(getGrid(id).u).toEqual([0, 1000, 3000, 4500]);
+  });
+
+  it('keeps an overridden panel in its cell when a line passes its centre', () => {
+    const id = addCurtainWall(editor, [0, 0], [4500, 0]);
+    setPanel(id, 700, 'solidPanel');
+
+    dragGridLine(id, 'u:1', 500);
+
+    expect(listSolids(id, 'timber')[0].bounds).toMatchObject({ minX: 50, maxX: 475 });
+  });
+
+  it('keeps an overridden panel in place when the wall is split', () => {
+    const id = addCurtainWall(editor, [0, 0], [6000, 0]);
+    setPanel(id, 4000, 'solidPanel');
+
+    const secondId = commitCommand(editor, splitRecord({ id, point: { x: 1500, y: 0 } }));
+
+    const panels = [id, secondId].flatMap(wallId => listSolids(wallId, 'timber'));
+    expect(panels.map(({ bounds }) => bounds.minX)).toEqual([3025]);
+  });
+
+  it.each([
+    [0, 'spacingTooSmall'],
+    [250, 'tooManyCells'],
+  ])('refuses a spacing of %d with %s', (spacing, code) => {
+    const id = addCurtainWall(editor, [0, 0], [300_000, 0]);
+
+    expect(findRefusalCode(editor, setParameter([id], 'gridU', spacing))).toBe(code);
+  });
+});
+
+describe('curtain wall solids', () => {
+  it('has the volume of its interior and border mullions', () => {
+    const id = addCurtainWall(editor, [0, 0], [3000, 0], { borderMullionTypeId: 'mullion-80' });
+
+    const borderLength = 2 * 3000 + 2 * (3000 - 2 * 80 - 50);
+    expect(getMaterialVolume(id, 'steel')).toBeCloseTo(
+      borderLength * 80 * 200 + 3000 * 50 * 150,
+      0,
+    );
+  });
+
+  it('has the volume of glass between the mullions', () => {
+    const id = addCurtainWall(editor, [0, 0], [3000, 0], { gridV: 1500 });
+
+    expect(getMaterialVolume(id, 'glass')).toBeCloseTo(2850 * 2850 * 20, 0);
+  });
+
+  it('leaves an empty cell open', () => {
+    const id = addCurtainWall(editor, [0, 0], [3000, 0]);
+
+    setPanel(id, 700, 'emptyPanel');
+
+    expect(getMaterialVolume(id, 'glass')).toBeCloseTo(1425 * 2900 * 20, 0);
+  });
+
+  it('has no sill under a door', () => {
+    const id = addCurtainWall(editor, [0, 0], [3000, 0]);
+    const volume = getMaterialVolume(id, 'steel');
+
+    setPanel(id, 700, 'doorPanel');
+
+    expect(volume - getMaterialVolume(id, 'steel')).toBeCloseTo(1425 * 50 * 150, 0);
+  });
+
+  it('has one flat pane for each chord of an arc', () => {
+    const id = addCurtainWall(editor, [0, 0], [8000, 0], { bulge: 1 });
+
+    const chordLength = 2 * 4000 * Math.sin(Math.PI / 18);
+    expect(getMaterialVolume(id, 'glass')).toBeCloseTo((9 * chordLength - 10 * 50) * 2900 * 20, -1);
+  });
+
+  it('shares a square post at a corner', () => {
+    const ids = [
+      addCurtainWall(editor, [0, 0], [3000, 0]),
+      addCurtainWall(editor, [0, 0], [0, 3000]),
+    ];
+
+    const halves = ids.map(id => listSolids(id, 'steel')[0]);
+
+    expect(getSolidVolume(halves[0]) + getSolidVolume(halves[1])).toBeCloseTo(150 * 150 * 3000, 0);
+    expect(halves[0].bounds).toMatchObject({ minX: -75, minY: -75, maxX: 75, maxY: 75 });
+  });
+
+  it('stops at the face of a wall that it ends in', () => {
+    addWall(editor, [0, -2000], [0, 2000]);
+
+    expect(getSolidBounds(editor, addCurtainWall(editor, [0, 0], [3000, 0])).minX).toBe(100);
+  });
+});
+
+describe('curtain wall and its neighbours', () => {
+  it('cuts a wall that it is drawn inside', () => {
+    const wallId = addWall(editor, [0, 0], [8000, 0]);
+
+    addCurtainWall(editor, [5000, 0], [2000, 0], {
+      height: 2400,
+      topConstraint: { kind: 'height' },
+    });
+
+    expect(getVolumeM3(editor.model, [wallId])).toBeCloseTo((8 * 3 - 3 * 2.4) * 0.2, 6);
+  });
+
+  it('does not cut a wall that it crosses', () => {
+    const wallId = addWall(editor, [0, 0], [8000, 0]);
+
+    addCurtainWall(editor, [3000, -2000], [4000, 2000]);
+
+    expect(getVolumeM3(editor.model, [wallId])).toBeCloseTo(8 * 3 * 0.2, 6);
+  });
+
+  it('bounds a room at the plane of its panels', () => {
+    addWallChain(editor, [
+      [-100, 0],
+      [-100, 5100],
+      [4100, 5100],
+      [4100, 0],
+    ]);
+    addCurtainWall(editor, [-100, 0], [4100, 0]);
+
+    expect(findRoomEnclosure(editor.model, addRoom(editor, [2000, 2000])).area).toBeCloseTo(
+      20e6,
+      0,
+    );
+  });
+
+  it('keeps its corner when it is moved', () => {
+    const id = addCurtainWall(editor, [0, 0], [3000, 0]);
+    const otherId = addCurtainWall(editor, [3000, 0], [3000, 3000]);
+
+    commitCommand(editor, moveElements([id], [0, -500]));
+
+    expect(getBaseLineEnds(editor, otherId)[0]).toEqual([3000, -500]);
+  });
+});

@@ -1,0 +1,26 @@
+import { getElementDefinition } from '#features/elements/domain';
+import type { Element, Id, ModelChange, ModelReader, View } from '#features/model/domain';
+import { isElementVisible } from '#features/views/domain';
+
+function listEmbeddedElements(model: ModelReader, hostId: Id): Element[] {
+  return model
+    .listDependents(hostId)
+    .flatMap(entry => (entry.table === 'elements' ? entry.record : []))
+    .filter(isEmbeddedInHost);
+}
+
+export function isEmbeddedInHost({ category }: Element): boolean {
+  return getElementDefinition(category).isEmbeddedInHost === true;
+}
+
+/** A host is translucent while the view shows something inside it, such as reinforcement. */
+export function isHostTranslucent(model: ModelReader, view: View, hostId: Id): boolean {
+  return (
+    view.style !== 'realistic' &&
+    model.derive(listEmbeddedElements, hostId).some(element => isElementVisible(view, element))
+  );
+}
+
+export function listChangedHostIds(change: ModelChange): Id[] {
+  return change.getInvalidatedKeys(listEmbeddedElements);
+}

@@ -1,0 +1,26 @@
+import type { Command, Id } from '#features/model/domain';
+import { createBandRegion, type Curve } from '#shared/domain/geometry';
+import { drawRegions } from '../../../domain';
+import { commitFigure, repeatForCurves } from '../../machines/figure/commitFigure';
+import { getModeShape } from '../../machines/figure/shapeModes';
+import { startFigureTool } from '../../machines/figure/startFigureTool';
+import type { RunningTool } from '../../Tool';
+import type { ToolHost } from '../../ToolHost';
+
+interface BandTool {
+  createCommand(curve: Curve): Command<Id>;
+  getWidth(): number;
+}
+
+/** Draws chained elements that are centred on their base lines. */
+export function startBandTool(host: ToolHost, { createCommand, getWidth }: BandTool): RunningTool {
+  const createFigureCommand = repeatForCurves(createCommand);
+  return startFigureTool(host, {
+    getShape: () => getModeShape(host),
+    getSnapOptions: () => ({ isBaseLinePreferred: true }),
+    placeFigure: figure => commitFigure(host, figure, createFigureCommand),
+    createPreviewCommand: createFigureCommand,
+    drawPreview: curves =>
+      drawRegions(curves.map(curve => createBandRegion(curve, getWidth() / 2, -getWidth() / 2))),
+  });
+}
