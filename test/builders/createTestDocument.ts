@@ -21,6 +21,9 @@ export function createMaterial(id, fields = {}) {
     opacity: 1,
     textureId: null,
     textureScale: 1,
+    textureRotation: 0,
+    tint: '#FFFFFF',
+    roughness: 1,
     ...fields,
   };
 }

@@ -14,3 +14,4 @@ export * from './structure/createFooting';
 export * from './structure/createRebar';
 export * from './circulation/createRailing';
 export * from './circulation/createWalkway';
+export * from './loadTextureBytes';

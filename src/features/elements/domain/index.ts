@@ -44,3 +44,4 @@ export * from './structure/rebar/findConcreteBody';
 export * from './structure/structureErrors';
 export * from './circulation';
 export * from './elementErrors';
+export * from './texture';

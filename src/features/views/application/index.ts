@@ -3,3 +3,4 @@ export * from './createElevation';
 export * from './createSection';
 export * from './viewCommands';
 export * from './visibilityCommands';
+export * from './setSun';

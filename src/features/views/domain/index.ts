@@ -15,3 +15,6 @@ export * from './ViewContext';
 export * from './viewFactories';
 export * from './viewQueries';
 export * from './viewScales';
+export * from './sectionBox/boxSides';
+export * from './sectionBox/clipToSectionBox';
+export * from './sun/sunPosition';

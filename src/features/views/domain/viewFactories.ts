@@ -14,7 +14,7 @@ const DEFAULT_GRAPHICS = {
   designOptionIds: [],
   hiddenElementIds: [],
   cropBox: null,
-  sun: null,
+  sun: { date: '2026-06-21', minuteOfDay: 14 * 60 + 30, utcOffsetMinutes: null, hasShadows: true },
 } satisfies Partial<View>;
 
 const DEFAULT_VIEW_RANGES: Record<PlanView['kind'], PlanView['viewRange']> = {
@@ -39,5 +39,13 @@ export function createSectionView(
 }
 
 export function createCameraView(fields: ViewFields<CameraView, 'kind' | 'camera'>): CameraView {
-  return { ...DEFAULT_GRAPHICS, style: 'shaded', sectionBox: null, ...fields };
+  return {
+    ...DEFAULT_GRAPHICS,
+    style: 'shaded',
+    aspectRatio: 3 / 2,
+    isFramingAutomatic: fields.kind === 'threeD',
+    sectionBox: null,
+    shouldShowLevels: false,
+    ...fields,
+  };
 }

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import type { PlanView, RecordReader, SectionView, View } from '#features/model/domain';
+import type { CameraView, PlanView, RecordReader, SectionView, View } from '#features/model/domain';
 import type { Frame3 } from '#shared/domain/geometry';
 import { getViewFrame } from './getViewFrame';
 
@@ -9,6 +9,10 @@ export function isPlanView(view: View): view is PlanView {
 
 export function isSectionView(view: View): view is SectionView {
   return view.kind === 'section' || view.kind === 'elevation';
+}
+
+export function isCameraView(view: View): view is CameraView {
+  return view.kind === 'threeD' || view.kind === 'camera';
 }
 
 export function isFrameOfView(frame: Frame3, view: View, records: RecordReader): boolean {

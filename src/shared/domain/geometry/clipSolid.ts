@@ -15,9 +15,14 @@ interface ProjectedVertex extends Point2 {
 
 /**
  * Removes the part of a closed solid that `plane.normal` points into, and caps the cut. The solid
- * may be concave and have holes. Returns undefined if nothing remains.
+ * may be concave and have holes. Returns undefined if nothing remains. The normal of a cap is the
+ * object `plane.normal` itself.
  */
-export function clipSolid(solid: Solid, plane: Plane): Solid | undefined {
+export function clipSolid(
+  solid: Solid,
+  plane: Plane,
+  { shouldCap = true } = {},
+): Solid | undefined {
   const distances = solid.vertices.map(vertex => dot3(plane.normal, vertex) - plane.distance);
   if (distances.every(distance => distance <= POINT_TOLERANCE_MM)) {
     return solid;
@@ -63,7 +68,9 @@ export function clipSolid(solid: Solid, plane: Plane): Solid | undefined {
     });
     return createFaces(vertices, edges, face.normal, face.isCurved);
   });
-  faces.push(...createFaces(vertices, capEdges, plane.normal, false));
+  if (shouldCap) {
+    faces.push(...createFaces(vertices, capEdges, plane.normal, false));
+  }
   return faces.length > 0 ? removeUnusedVertices(vertices, faces) : undefined;
 }
 

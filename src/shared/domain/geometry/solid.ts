@@ -8,6 +8,8 @@ export interface Face {
   readonly normal: Vector3;
   /** True for a facet of a curved surface. See `isSmoothEdge`. */
   readonly isCurved: boolean;
+  /** True where a section box has cut the solid open. */
+  readonly isCut?: boolean;
 }
 
 /** A polyhedron with planar faces. It is closed if each directed edge has an opposite edge. */

@@ -1,3 +1,4 @@
+import { getPatternFrame } from '#features/elements/domain';
 import {
   convertToLocalPoint,
   convertToWorldPoint,
@@ -11,7 +12,6 @@ import { getPlaneDepth, projectPoint, unprojectPoint } from '../projection/viewC
 import { isLayerEdge, type ViewFace } from '../projection/ViewFace';
 import type { ViewSetup } from '../ViewSetup';
 import { getVisibleRegions, type VisibleFace } from '../visibility/VisibleFace';
-import { getPatternFrame } from './getPatternFrame';
 
 export function drawSurfacePattern(visibleFace: VisibleFace, setup: ViewSetup): Point2[][] {
   const { face } = visibleFace;

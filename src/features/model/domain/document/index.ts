@@ -3,3 +3,4 @@ export * from './listReferencedIds';
 export * from './normalizeRecord';
 export * from './recordQueries';
 export * from './RecordReader';
+export * from './readBlob';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CUT_PATTERNS, SURFACE_PATTERNS } from '#shared/domain/patterns';
-import { blobSchema, colourSchema, idSchema, lengthSchema } from './values';
+import { angleSchema, blobSchema, colourSchema, idSchema, lengthSchema } from './values';
 
 export const materialSchema = z.object({
   id: idSchema,
@@ -15,13 +15,31 @@ export const materialSchema = z.object({
   cutColour: colourSchema,
   opacity: z.number().min(0).max(1),
   textureId: idSchema.nullable(),
+  /** Multiplies the size of the texture. */
   textureScale: z.number().positive(),
+  textureRotation: angleSchema,
+  /** Multiplies the texture, or `colour` without one, in the realistic style. */
+  tint: colourSchema,
+  /** From 0 for a polished surface to 1 for a matt one. */
+  roughness: z.number().min(0).max(1),
 });
 export type Material = z.infer<typeof materialSchema>;
 
-const textureBaseSchema = z.object({ id: idSchema, widthMm: lengthSchema });
+const textureSizeSchema = lengthSchema.refine(size => size > 0);
+
+const textureBaseSchema = z.object({
+  id: idSchema,
+  /** The true size of one repeat of the image. */
+  widthMm: textureSizeSchema,
+  heightMm: textureSizeSchema,
+  averageColour: colourSchema,
+});
+
+/** Relative to `assets/`. The pattern keeps a project file from naming any other file. */
+const bundledPathSchema = z.string().regex(/^textures\/[\w-]+\.jpg$/);
 
 export const textureSchema = z.discriminatedUnion('source', [
-  textureBaseSchema.extend({ source: z.literal('bundled'), filePath: z.string() }),
+  textureBaseSchema.extend({ source: z.literal('bundled'), filePath: bundledPathSchema }),
   textureBaseSchema.extend({ source: z.literal('user'), image: blobSchema }),
 ]);
+export type Texture = z.infer<typeof textureSchema>;

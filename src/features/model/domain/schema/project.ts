@@ -8,6 +8,7 @@ export const projectSchema = z.object({
   units: z.enum(LENGTH_UNITS),
   /** The name of a bundled template, not a record id. */
   templateId: z.string(),
+  /** From the model's y axis to true north. */
   northAngle: angleSchema,
   location: z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) }),
   /** A stair whose riser height is outside this range gets a warning. */

@@ -32,6 +32,16 @@ const viewGraphicsSchema = z.object({
 
 export const viewTemplateSchema = viewGraphicsSchema;
 
+const sunSchema = z.object({
+  date: z.iso.date(),
+  /** Local clock time, in minutes after midnight. */
+  minuteOfDay: z.int().min(0).max(1439),
+  /** Null follows the project's longitude. */
+  utcOffsetMinutes: z.int().min(-720).max(840).nullable(),
+  hasShadows: z.boolean(),
+});
+export type SunSettings = z.infer<typeof sunSchema>;
+
 const modelViewSchema = viewGraphicsSchema.extend({
   templateId: idSchema.nullable(),
   phaseId: idSchema,
@@ -40,7 +50,7 @@ const modelViewSchema = viewGraphicsSchema.extend({
   hiddenElementIds: z.array(idSchema),
   /** In view coordinates. */
   cropBox: bounds2Schema.nullable(),
-  sun: z.object({ dateTime: z.iso.datetime({ offset: true }), hasShadows: z.boolean() }).nullable(),
+  sun: sunSchema,
 });
 
 const planViewSchema = modelViewSchema.extend({
@@ -75,7 +85,12 @@ export type Camera = z.infer<typeof cameraSchema>;
 const cameraViewSchema = modelViewSchema.extend({
   kind: z.enum(['threeD', 'camera']),
   camera: cameraSchema,
+  /** The picture's width over its height. */
+  aspectRatio: z.number().positive(),
+  /** True while the camera follows the model, so that all of it stays in the picture. */
+  isFramingAutomatic: z.boolean(),
   sectionBox: bounds3Schema.nullable(),
+  shouldShowLevels: z.boolean(),
 });
 export type CameraView = z.infer<typeof cameraViewSchema>;
 

@@ -15,6 +15,7 @@ import { createTemplateFamilies, createTemplateTypes } from './createTemplateTyp
 import { createTemplateViews } from './createTemplateViews';
 import { PROJECT_TEMPLATES, type TemplateId } from './projectTemplates';
 import { createStructureRecords } from './structure/createStructureRecords';
+import { createTemplateTextures } from './templateAppearances';
 import type { TemplateContext } from './TemplateContext';
 
 interface ProjectFields extends Pick<Project, 'id' | 'name' | 'units' | 'createdAt'> {
@@ -54,6 +55,7 @@ export function createTemplateDocument(fields: ProjectFields, context: TemplateC
     ...createEntries('project', [createProjectRecord(fields, types)]),
     ...createEntries('phases', [existingPhase, newPhase]),
     ...createEntries('levels', levels),
+    ...createEntries('textures', createTemplateTextures()),
     ...createEntries('materials', Object.values(materials)),
     ...createEntries('families', Object.values(families)),
     ...createEntries('families', circulation.families),

@@ -1,4 +1,5 @@
 import type { Material } from '#features/model/domain';
+import { getTemplateAppearance } from './templateAppearances';
 import type { TemplateContext } from './TemplateContext';
 
 type MaterialClass =
@@ -77,8 +78,7 @@ export function createTemplateMaterials({
         colour,
         cutColour,
         opacity: materialClass === 'glass' ? GLASS_OPACITY : 1,
-        textureId: null,
-        textureScale: 1,
+        ...getTemplateAppearance(key),
       };
       return [key, material];
     },

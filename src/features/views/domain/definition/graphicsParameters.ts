@@ -61,9 +61,8 @@ export const GRAPHICS_PARAMETERS: readonly ParameterDescriptor<View>[] = [
     labelKey: 'views:parameters.style',
     group: 'graphics',
     kind: 'choice',
-    isAvailable: isDrawingView,
     listChoices: () =>
-      ['hidden', 'shaded'].map(value => ({ value, labelKey: `views:styles.${value}` })),
+      viewStyleSchema.options.map(value => ({ value, labelKey: `views:styles.${value}` })),
     getValue: view => view.style,
     setValue: (draft, value) => {
       draft.style = viewStyleSchema.parse(value);

@@ -21,7 +21,7 @@ import {
   WORLD_FRAME,
 } from '#shared/domain/geometry';
 import type { Curve, Face, Frame3, Point3, Vector3 } from '#shared/domain/geometry';
-import type { ElementSolid } from '#features/elements/domain';
+import type { ElementSolid } from '../ElementDefinition';
 
 const QUARTER_TURN = Math.PI / 2;
 

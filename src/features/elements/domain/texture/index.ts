@@ -1,0 +1,4 @@
+export * from './bundledTextures';
+export * from './getPatternFrame';
+export * from './getRealisticColour';
+export * from './textureMapping';
