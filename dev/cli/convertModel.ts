@@ -4,7 +4,7 @@ import type { Skia } from '@shopify/react-native-skia';
 import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import initializeCanvasKit from 'canvaskit-wasm/full';
 import { InvalidArgumentError } from 'commander';
-import { createRasterizer } from '#features/canvas/infrastructure';
+import { createRasterizer, createTextureEmbeddingJob } from '#features/canvas/infrastructure';
 import { drawView } from '#features/drawing/domain';
 import { DEFAULT_EXPORT_SETTINGS, writePng, writeSvg } from '#features/export/domain';
 import type { Model } from '#features/model/domain';
@@ -30,9 +30,7 @@ export async function convertModel(
     case '.lintel':
       return serializeDocument(model.getDocument());
     case '.svg':
-      return completeJob(
-        writeSvg(drawNamedView(model, viewName), viewName ?? model.getProject().name),
-      );
+      return convertToSvg(drawNamedView(model, viewName), viewName ?? model.getProject().name);
     case '.png':
       return rasterizeDrawing(drawNamedView(model, viewName));
     default:
@@ -53,9 +51,17 @@ function drawNamedView(model: Model, viewName: string | undefined): DisplayList 
   return completeJob(drawView(model, view, createEnglishText(model.getProject().units).text));
 }
 
-async function rasterizeDrawing(displayList: DisplayList): Promise<Uint8Array> {
+async function loadSkia(): Promise<typeof Skia> {
   // The CommonJS build has its own copy of Skia's types, whose enums are nominally distinct.
-  const skia = JsiSkApi(await initializeCanvasKit()) as unknown as typeof Skia;
-  const rasterizer = await createRasterizer(skia, assetStore, displayList);
+  return JsiSkApi(await initializeCanvasKit()) as unknown as typeof Skia;
+}
+
+async function convertToSvg(displayList: DisplayList, title: string): Promise<string> {
+  const embeddingJob = await createTextureEmbeddingJob(await loadSkia(), assetStore, displayList);
+  return completeJob(writeSvg(completeJob(embeddingJob), title));
+}
+
+async function rasterizeDrawing(displayList: DisplayList): Promise<Uint8Array> {
+  const rasterizer = await createRasterizer(await loadSkia(), assetStore, displayList);
   return completeJob(writePng(displayList, DEFAULT_EXPORT_SETTINGS.dotsPerInch, rasterizer));
 }

@@ -5,4 +5,10 @@ export * from './hooks/useLayoutSize';
 export * from './hooks/usePointerGestures';
 export * from './hooks/useStableCallback';
 export * from './hooks/useTextContext';
-export { createRasterizer } from './infrastructure';
+export {
+  convertImageToFile,
+  createRasterizer,
+  createTextureEmbeddingJob,
+  decodeImage,
+  resizeImage,
+} from './infrastructure';

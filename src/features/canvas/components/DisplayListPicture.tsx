@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 import { resolvePrintColour } from '#shared/domain/display-list';
 import type { ColourResolver, DisplayList } from '#shared/domain/display-list';
@@ -7,6 +7,7 @@ import { convertToDegrees } from '#shared/domain/geometry';
 import { createFittedShapes, type FittedShape } from '../domain';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useScreenColourResolver } from '../hooks/useScreenColourResolver';
+import { useTexturedPictureUri } from '../hooks/useTexturedPictureUri';
 
 interface ShapeProps {
   shape: FittedShape;
@@ -63,6 +64,7 @@ export const DisplayListPicture = memo(
     const resolveColour = isPrint ? resolvePrintColour : resolveScreenColour;
     const [layoutSize, handleLayout] = useLayoutSize();
     const size = { width: width ?? layoutSize.width, height: height ?? layoutSize.height };
+    const uri = useTexturedPictureUri(displayList, size, padding);
     const hasFixedSize = width !== undefined && height !== undefined;
     const style = {
       width: width ?? '100%',
@@ -79,11 +81,15 @@ export const DisplayListPicture = memo(
         style={style}
         onLayout={hasFixedSize ? undefined : handleLayout}
       >
-        <Svg {...size} style={StyleSheet.absoluteFill}>
-          {createFittedShapes(displayList, size, padding).map((shape, index) => (
-            <Shape key={index} shape={shape} resolveColour={resolveColour} />
-          ))}
-        </Svg>
+        {uri ? (
+          <Image source={{ uri }} fadeDuration={0} style={[StyleSheet.absoluteFill, size]} />
+        ) : (
+          <Svg {...size} style={StyleSheet.absoluteFill}>
+            {createFittedShapes(displayList, size, padding).map((shape, index) => (
+              <Shape key={index} shape={shape} resolveColour={resolveColour} />
+            ))}
+          </Svg>
+        )}
       </View>
     );
   },

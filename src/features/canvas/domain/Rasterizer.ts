@@ -2,5 +2,5 @@ import type { Bounds2 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import type { Size } from './Viewport';
 
-/** Returns the PNG file of the part of a drawing inside `bounds`, dark on white. */
+/** Returns the image file of the part of a drawing inside `bounds`, dark on white. */
 export type Rasterizer = (bounds: Bounds2, pixelSize: Size) => Job<Uint8Array>;

@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import { formatSvgPathData } from '#shared/domain/display-list';
 import type { DisplayList, PathPaint, Stroke, TextPrimitive } from '#shared/domain/display-list';
-import type { Point2 } from '#shared/domain/geometry';
+import type { Bounds2, Point2 } from '#shared/domain/geometry';
 import { getLineScale } from './getLineScale';
-import { convertToPosition, type Size } from './Viewport';
+import { convertToPosition, type Size, type Viewport } from './Viewport';
 
 interface PathShape extends PathPaint {
   readonly kind: 'path';
@@ -13,22 +13,31 @@ interface PathShape extends PathPaint {
 /** A primitive whose coordinates, widths and sizes are all in screen points, y down. */
 export type FittedShape = PathShape | TextPrimitive;
 
+/** Returns undefined if `bounds` is empty or `size` leaves no room for it. */
+export function fitPicture(bounds: Bounds2, size: Size, padding: number): Viewport | undefined {
+  const mmPerPoint = Math.max(
+    (bounds.maxX - bounds.minX) / (size.width - 2 * padding),
+    (bounds.maxY - bounds.minY) / (size.height - 2 * padding),
+  );
+  if (Math.min(size.width, size.height) <= 2 * padding || mmPerPoint <= 0) {
+    return undefined;
+  }
+  const centreX = (bounds.minX + bounds.maxX) / 2;
+  const centreY = (bounds.minY + bounds.maxY) / 2;
+  return { centreX, centreY, mmPerPoint };
+}
+
 /** Centres `displayList` in `size`. Consecutive paths with only an equal stroke become one shape. */
 export function createFittedShapes(
   { bounds, groups, scale }: DisplayList,
   size: Size,
   padding: number,
 ): FittedShape[] {
-  const mmPerPoint = Math.max(
-    (bounds.maxX - bounds.minX) / (size.width - 2 * padding),
-    (bounds.maxY - bounds.minY) / (size.height - 2 * padding),
-  );
-  if (Math.min(size.width, size.height) <= 2 * padding || mmPerPoint <= 0) {
+  const viewport = fitPicture(bounds, size, padding);
+  if (!viewport) {
     return [];
   }
-  const centreX = (bounds.minX + bounds.maxX) / 2;
-  const centreY = (bounds.minY + bounds.maxY) / 2;
-  const viewport = { centreX, centreY, mmPerPoint };
+  const { mmPerPoint } = viewport;
   const projectPoint = (point: Point2): Point2 => convertToPosition(point, viewport, size);
   const pointsPerPaperMm = scale / mmPerPoint;
 

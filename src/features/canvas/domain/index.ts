@@ -1,5 +1,6 @@
 export * from './createFittedShapes';
 export * from './createScreenColourResolver';
+export * from './encodeBase64Chunks';
 export * from './floatingPlacement';
 export * from './gestures/GestureEffect';
 export * from './gestures/GestureState';

@@ -1,27 +1,40 @@
-import { Skia, type SkFont } from '@shopify/react-native-skia';
+import { Skia, type SkFont, type SkImage } from '@shopify/react-native-skia';
 import { useMemo, useState } from 'react';
-import type { FontName } from '#shared/domain/display-list';
+import type { FontName, TexturePaint } from '#shared/domain/display-list';
 import { useServices } from '#shared/services';
-import { loadFont, type PaintResources } from '../infrastructure';
+import { decodeImage, loadFont, readImageFile, type PaintResources } from '../infrastructure';
 import { useScreenColourResolver } from './useScreenColourResolver';
 
-/** Loads a font when text first needs it. The result changes with the theme and after each load. */
+/** Loads a font or image on first use. The result changes with the theme and after each load. */
 export function usePaintResources(onError: (error: unknown) => void): PaintResources {
   const { assetStore } = useServices();
   const resolveColour = useScreenColourResolver();
   const [fonts, setFonts] = useState<Partial<Record<FontName, SkFont>>>({});
-  const [requestedNames] = useState(() => new Set<FontName>());
+  const [images, setImages] = useState<Partial<Record<string, SkImage>>>({});
+  const [requestedKeys] = useState(() => new Set<string>());
 
   return useMemo(() => {
     function getFont(name: FontName): SkFont | undefined {
-      if (!requestedNames.has(name)) {
-        requestedNames.add(name);
+      if (!requestedKeys.has(name)) {
+        requestedKeys.add(name);
         loadFont(Skia, assetStore, name)
           .then(font => setFonts(current => ({ ...current, [name]: font })))
           .catch(onError);
       }
       return fonts[name];
     }
-    return { skia: Skia, resolveColour, getFont };
-  }, [assetStore, fonts, onError, requestedNames, resolveColour]);
+
+    function getImage({ image: source }: TexturePaint): SkImage | undefined {
+      if (!requestedKeys.has(source.key)) {
+        requestedKeys.add(source.key);
+        readImageFile(assetStore, source)
+          .then(bytes => decodeImage(Skia, bytes))
+          .then(image => setImages(current => ({ ...current, [source.key]: image })))
+          .catch(onError);
+      }
+      return images[source.key];
+    }
+
+    return { skia: Skia, resolveColour, getFont, getImage };
+  }, [assetStore, fonts, images, onError, requestedKeys, resolveColour]);
 }

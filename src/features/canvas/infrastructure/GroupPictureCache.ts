@@ -1,52 +1,82 @@
-import type { SkPath, SkPicture } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPath, SkPicture } from '@shopify/react-native-skia';
+import { createPolygon, resolvePrintColour } from '#shared/domain/display-list';
 import type { DisplayGroup, DisplayList, PathPrimitive } from '#shared/domain/display-list';
+import { expandBounds2, getBoundsCorners, isEmptyBounds } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import { getLineScale } from '../domain';
 import { createSkiaPath } from './createSkiaPath';
 import { PrimitivePainter, type PaintResources } from './PrimitivePainter';
 import { recordPicture } from './recordPicture';
 
+const PAGE_MARGIN_MM = 10;
+
+interface RecordingOptions {
+  readonly painter: PrimitivePainter;
+  readonly scale: number;
+  readonly lineScale: number;
+}
+
 interface CacheEntry {
   /** A change of `lineScale` records the picture again from these paths. */
   readonly paths: Map<PathPrimitive, SkPath>;
-  recording?: { readonly picture: SkPicture; readonly scale: number; readonly lineScale: number };
+  recording?: RecordingOptions & { readonly picture: SkPicture };
 }
 
 /** Keeps one picture for each group of the latest display list. */
 export class GroupPictureCache {
   private readonly entries = new Map<DisplayGroup, CacheEntry>();
-  private readonly painter: PrimitivePainter;
+  private readonly screenPainter: PrimitivePainter;
+  private readonly printPainter: PrimitivePainter;
 
   constructor(private readonly resources: PaintResources) {
-    this.painter = new PrimitivePainter(resources);
+    this.screenPainter = new PrimitivePainter(resources);
+    this.printPainter = new PrimitivePainter({ ...resources, resolveColour: resolvePrintColour });
   }
 
   /**
    * The caller disposes of the result. It holds its own native references to the group pictures,
    * so it stays valid after the cache has released them.
    */
-  *recordDisplayList({ groups, scale }: DisplayList, mmPerPoint: number): Job<SkPicture> {
+  *recordDisplayList(displayList: DisplayList, mmPerPoint: number): Job<SkPicture> {
+    const { groups, scale, isOnPaper } = displayList;
+    const painter = isOnPaper ? this.printPainter : this.screenPainter;
     const pictures: SkPicture[] = [];
     for (const group of groups) {
       const lineScale = getLineScale(group.paintOrder, scale, mmPerPoint);
       const recording = this.entries.get(group)?.recording;
-      const isCurrent = recording?.scale === scale && recording.lineScale === lineScale;
+      const isCurrent =
+        recording?.painter === painter &&
+        recording.scale === scale &&
+        recording.lineScale === lineScale;
       pictures.push(
-        isCurrent ? recording.picture : yield* this.recordGroup(group, scale, lineScale),
+        isCurrent
+          ? recording.picture
+          : yield* this.recordGroup(group, { painter, scale, lineScale }),
       );
     }
     this.releaseEntriesExcept(new Set(groups));
-    return recordPicture(this.resources.skia, canvas =>
-      pictures.forEach(picture => canvas.drawPicture(picture)),
-    );
+    return recordPicture(this.resources.skia, canvas => {
+      this.paintPage(canvas, displayList);
+      pictures.forEach(picture => canvas.drawPicture(picture));
+    });
   }
 
   dispose(): void {
     this.releaseEntriesExcept(new Set());
-    this.painter.dispose();
+    this.screenPainter.dispose();
+    this.printPainter.dispose();
   }
 
-  private *recordGroup(group: DisplayGroup, scale: number, lineScale: number): Job<SkPicture> {
+  private paintPage(canvas: SkCanvas, { bounds, scale, isOnPaper }: DisplayList): void {
+    if (isOnPaper && !isEmptyBounds(bounds)) {
+      const corners = getBoundsCorners(expandBounds2(bounds, PAGE_MARGIN_MM * scale));
+      const page = createPolygon([corners], { fill: { colour: 'paper' } });
+      this.printPainter.paintPrimitives(canvas, [page], { scale, lineScale: scale });
+    }
+  }
+
+  private *recordGroup(group: DisplayGroup, options: RecordingOptions): Job<SkPicture> {
+    const { painter, scale, lineScale } = options;
     const { skia } = this.resources;
     const entry: CacheEntry = this.entries.get(group) ?? { paths: new Map() };
     this.entries.set(group, entry);
@@ -57,10 +87,10 @@ export class GroupPictureCache {
       }
     }
     const picture = recordPicture(skia, canvas =>
-      this.painter.paintPrimitives(canvas, group.primitives, { scale, lineScale, paths }),
+      painter.paintPrimitives(canvas, group.primitives, { scale, lineScale, paths }),
     );
     entry.recording?.picture.dispose();
-    entry.recording = { picture, scale, lineScale };
+    entry.recording = { ...options, picture };
     yield;
     return picture;
   }

@@ -2,6 +2,7 @@ import type {
   PaintStyle,
   SkCanvas,
   SkFont,
+  SkImage,
   SkPaint,
   SkPath,
   StrokeCap,
@@ -13,11 +14,13 @@ import type {
   PathPrimitive,
   Primitive,
   TextPrimitive,
+  TexturePaint,
 } from '#shared/domain/display-list';
 import { convertToDegrees } from '#shared/domain/geometry';
 import { completeJob } from '#shared/domain/job';
 import { createSkiaPath } from './createSkiaPath';
 import { FONT_SIZE } from './loadFont';
+import { paintTexture } from './paintTexture';
 import type { SkiaApi } from './SkiaApi';
 
 const STROKE_STYLE: PaintStyle.Stroke = 1;
@@ -32,6 +35,8 @@ export interface PaintResources {
   readonly resolveColour: ColourResolver;
   /** Text is omitted while its font is undefined. */
   readonly getFont: (name: FontName) => SkFont | undefined;
+  /** A fill has its plain colour while its image is undefined. */
+  readonly getImage: (texture: TexturePaint) => SkImage | undefined;
 }
 
 interface PaintOptions {
@@ -74,12 +79,16 @@ export class PrimitivePainter {
   }
 
   private paintPath(canvas: SkCanvas, primitive: PathPrimitive, options: PaintOptions): void {
-    const { skia, resolveColour } = this.resources;
+    const { skia, resolveColour, getImage } = this.resources;
     const { scale, lineScale, paths } = options;
     const { fill, stroke } = primitive;
     const cachedPath = paths?.get(primitive);
     const path = cachedPath ?? completeJob(createSkiaPath(skia, primitive));
-    if (fill) {
+    const texture = fill?.texture;
+    const image = texture && getImage(texture);
+    if (image) {
+      paintTexture(skia, canvas, { path, texture, image, opacity: fill.opacity });
+    } else if (fill) {
       this.setColour(this.fillPaint, resolveColour(fill.colour, 'fill'), fill.opacity);
       canvas.drawPath(path, this.fillPaint);
     }

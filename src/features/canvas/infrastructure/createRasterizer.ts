@@ -1,21 +1,22 @@
 import type { AssetStore } from '#shared/application/ports';
-import { resolvePrintColour, type DisplayList } from '#shared/domain/display-list';
-import { createRuleErrorFactory } from '#shared/domain/errors';
+import { listTextures, resolvePrintColour, type DisplayList } from '#shared/domain/display-list';
 import { runInBatches } from '#shared/domain/job';
 import type { Rasterizer } from '../domain';
 import { loadFont } from './loadFont';
 import { PrimitivePainter } from './PrimitivePainter';
+import { RasterImageCache } from './RasterImageCache';
+import { readImageFiles } from './readImageFile';
 import type { SkiaApi } from './SkiaApi';
+import { convertImageToFile, createSurface, type ImageEncoding } from './skiaImages';
 
 const PRIMITIVE_BATCH_SIZE = 5;
 
-const createCanvasError = createRuleErrorFactory<'outOfMemory'>('canvas');
-
-/** Loads the fonts that `displayList` uses, and returns its rasterizer. */
+/** Loads the fonts and images that `displayList` uses, and returns its rasterizer. */
 export async function createRasterizer(
   skia: SkiaApi,
   assetStore: AssetStore,
   { groups, scale }: DisplayList,
+  encoding: ImageEncoding = 'png',
 ): Promise<Rasterizer> {
   const primitives = groups.flatMap(group => group.primitives);
   const fontNames = new Set(primitives.flatMap(item => (item.kind === 'text' ? item.font : [])));
@@ -24,21 +25,20 @@ export async function createRasterizer(
       [...fontNames].map(async name => [name, await loadFont(skia, assetStore, name)] as const),
     ),
   );
+  const imageSources = listTextures(groups).map(texture => texture.image);
+  const imageFiles = await readImageFiles(assetStore, imageSources);
 
   return function* rasterizeBounds(bounds, { width, height }) {
-    // A CPU surface is not limited by the GPU's maximum texture size.
-    const surface = skia.Surface.Make(width, height);
-    if (!surface) {
-      throw createCanvasError('outOfMemory', `Cannot allocate a ${width} × ${height} surface`);
-    }
+    const surface = createSurface(skia, { width, height });
+    const images = new RasterImageCache(skia, imageFiles, (bounds.maxX - bounds.minX) / width);
     const painter = new PrimitivePainter({
       skia,
       resolveColour: resolvePrintColour,
       getFont: name => fonts.get(name),
+      getImage: texture => images.getImage(texture),
     });
     try {
       const canvas = surface.getCanvas();
-      canvas.clear(skia.Color(resolvePrintColour('paper')));
       canvas.scale(width / (bounds.maxX - bounds.minX), -height / (bounds.maxY - bounds.minY));
       canvas.translate(-bounds.minX, -bounds.maxY);
       yield* runInBatches(
@@ -46,12 +46,10 @@ export async function createRasterizer(
         primitive => painter.paintPrimitives(canvas, [primitive], { scale, lineScale: scale }),
         PRIMITIVE_BATCH_SIZE,
       );
-      const image = surface.makeImageSnapshot();
-      const bytes = image.encodeToBytes();
-      image.dispose();
-      return bytes;
+      return convertImageToFile(surface.makeImageSnapshot(), encoding);
     } finally {
       painter.dispose();
+      images.dispose();
       surface.dispose();
     }
   };

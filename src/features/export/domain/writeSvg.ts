@@ -11,6 +11,7 @@ import { convertToDegrees, type Point2 } from '#shared/domain/geometry';
 import { runInBatches, type Job } from '#shared/domain/job';
 import { measureText, replaceUnprintableCharacters } from '#shared/domain/text';
 import { createPage } from './Page';
+import { SvgTextures } from './SvgTextures';
 
 type Attributes = Record<string, string | number | undefined>;
 type Projection = (point: Point2) => Point2;
@@ -23,7 +24,10 @@ const FONT_ATTRIBUTES: Record<FontName, Attributes> = {
   'NotoSansSC-Regular': { 'font-family': "'Noto Sans SC', 'PingFang SC', sans-serif" },
 };
 
-/** Returns an SVG document whose user unit is 1 paper mm, so that it prints to scale. */
+/**
+ * Returns an SVG document whose user unit is 1 paper mm, so that it prints to scale. Textures need
+ * `createTextureEmbeddingJob` first, and are otherwise written as their plain colours.
+ */
 export function* writeSvg(
   displayList: DisplayList,
   title: string,
@@ -36,6 +40,7 @@ export function* writeSvg(
   });
   const rootAttributes = formatAttributes({
     xmlns: 'http://www.w3.org/2000/svg',
+    'xmlns:xlink': 'http://www.w3.org/1999/xlink',
     width: `${roundSvgNumber(width)}mm`,
     height: `${roundSvgNumber(height)}mm`,
     viewBox: `0 0 ${roundSvgNumber(width)} ${roundSvgNumber(height)}`,
@@ -44,11 +49,13 @@ export function* writeSvg(
     'stroke-linejoin': 'round',
     style: 'font-kerning:none;font-variant-ligatures:none',
   });
-  const lines = [
+  const header = [
     '<?xml version="1.0" encoding="UTF-8"?>',
     `<svg ${rootAttributes}>`,
     `<title>${escapeXml(title)}</title>`,
   ];
+  const textures = new SvgTextures(projectPoint);
+  const lines: string[] = [];
   if (!isTransparent) {
     lines.push(`<rect ${formatAttributes({ width, height, fill: resolvePrintColour('paper') })}/>`);
   }
@@ -57,17 +64,18 @@ export function* writeSvg(
     primitive =>
       lines.push(
         primitive.kind === 'path'
-          ? formatPath(primitive, projectPoint)
+          ? formatPath(primitive, projectPoint, textures)
           : formatText(primitive, projectPoint),
       ),
   );
-  return `${lines.join('\n')}\n</svg>\n`;
+  return header.concat('<defs>', textures.definitions, '</defs>', lines, '</svg>\n').join('\n');
 }
 
-function formatPath(path: PathPrimitive, projectPoint: Projection): string {
+function formatPath(path: PathPrimitive, projectPoint: Projection, textures: SvgTextures): string {
   const { fill, stroke } = path;
+  const textureFill = fill?.texture && textures.getFill(fill.texture);
   const attributes = formatAttributes({
-    fill: fill ? resolvePrintColour(fill.colour) : 'none',
+    fill: textureFill ?? (fill ? resolvePrintColour(fill.colour) : 'none'),
     'fill-opacity': fill?.opacity,
     stroke: stroke && resolvePrintColour(stroke.colour),
     'stroke-width': stroke?.width,

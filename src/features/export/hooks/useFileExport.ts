@@ -1,8 +1,9 @@
 import { Skia } from '@shopify/react-native-skia';
 import { useEffect, useRef, useState } from 'react';
-import { createRasterizer } from '#features/canvas';
+import { createRasterizer, createTextureEmbeddingJob } from '#features/canvas';
 import { startJob } from '#shared/application/jobs';
 import type { AssetStore, ShareSheet } from '#shared/application/ports';
+import type { DisplayList } from '#shared/domain/display-list';
 import { createFileBaseName } from '#shared/domain/files';
 import type { Job } from '#shared/domain/job';
 import { useServices } from '#shared/services';
@@ -23,12 +24,16 @@ interface FileExport {
   readonly cancelExport: () => void;
 }
 
+function* writeTexturedSvg(embeddingJob: Job<DisplayList>, title: string): Job<string> {
+  return yield* writeSvg(yield* embeddingJob, title);
+}
+
 async function createWriteJob(
   { drawing: { displayList, title }, settings }: ExportRequest,
   assetStore: AssetStore,
 ): Promise<Job<string | Uint8Array>> {
   if (settings.format === 'svg') {
-    return writeSvg(displayList, title);
+    return writeTexturedSvg(await createTextureEmbeddingJob(Skia, assetStore, displayList), title);
   }
   const rasterizer = await createRasterizer(Skia, assetStore, displayList);
   return writePng(displayList, settings.dotsPerInch, rasterizer);

@@ -31,9 +31,13 @@ export type Primitive = PathPrimitive | TextPrimitive;
 
 /** Groups are painted in ascending order of these values. */
 export const PAINT_ORDER = {
+  background: -10,
   underlay: 0,
+  groundShadow: 5,
   surfaceFill: 10,
   surfacePattern: 20,
+  shadow: 22,
+  glass: 24,
   visibleLine: 30,
   cutFill: 40,
   cutPattern: 50,
@@ -58,4 +62,6 @@ export interface DisplayList {
   readonly bounds: Bounds2;
   /** Sorted by `paintOrder`. */
   readonly groups: readonly DisplayGroup[];
+  /** True if the canvas shows it in print colours on a white page, whatever the theme. */
+  readonly isOnPaper?: boolean;
 }

@@ -1,3 +1,5 @@
+import type { TexturePaint } from './texturePaint';
+
 /**
  * A colour that the output resolves: the canvas from its theme, exports as dark on white.
  * `accent` marks selections and previews; `snap` marks snap indicators.
@@ -20,6 +22,8 @@ export interface Stroke {
 
 export interface Fill {
   readonly colour: Colour;
+  /** Replaces `colour`, which shows only while the image is unavailable. */
+  readonly texture?: TexturePaint;
   readonly opacity?: number;
 }
 

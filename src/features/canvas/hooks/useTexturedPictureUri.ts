@@ -1,0 +1,70 @@
+import { Skia } from '@shopify/react-native-skia';
+import { useEffect, useState } from 'react';
+import { PixelRatio } from 'react-native';
+import { startJob } from '#shared/application/jobs';
+import { formatImageUri, listTextures, type DisplayList } from '#shared/domain/display-list';
+import type { Job } from '#shared/domain/job';
+import { useServices } from '#shared/services';
+import { useErrorToast } from '#shared/ui';
+import {
+  encodeBase64Chunks,
+  fitPicture,
+  type Rasterizer,
+  type Size,
+  type Viewport,
+} from '../domain';
+import { createRasterizer } from '../infrastructure';
+import { useStableCallback } from './useStableCallback';
+
+function* rasterizePicture(
+  rasterizeBounds: Rasterizer,
+  { centreX, centreY, mmPerPoint }: Viewport,
+  { width, height }: Size,
+): Job<string> {
+  const bounds = {
+    minX: centreX - (width * mmPerPoint) / 2,
+    minY: centreY - (height * mmPerPoint) / 2,
+    maxX: centreX + (width * mmPerPoint) / 2,
+    maxY: centreY + (height * mmPerPoint) / 2,
+  };
+  const bytes = yield* rasterizeBounds(bounds, {
+    width: PixelRatio.getPixelSizeForLayoutSize(width),
+    height: PixelRatio.getPixelSizeForLayoutSize(height),
+  });
+  return formatImageUri((yield* encodeBase64Chunks(bytes)).join(''));
+}
+
+/**
+ * Returns the fitted picture as Skia draws it, because react-native-svg has no perspective
+ * patterns. It is undefined without textures, and stays as it was while the next one is drawn.
+ */
+export function useTexturedPictureUri(
+  displayList: DisplayList,
+  { width, height }: Size,
+  padding: number,
+): string | undefined {
+  const { assetStore } = useServices();
+  const showError = useStableCallback(useErrorToast());
+  const [uri, setUri] = useState<string>();
+
+  useEffect(() => {
+    const size = { width, height };
+    const viewport = fitPicture(displayList.bounds, size, padding);
+    if (!viewport || listTextures(displayList.groups).length === 0) {
+      setUri(undefined);
+      return undefined;
+    }
+    let isCurrent = true;
+    createRasterizer(Skia, assetStore, displayList, 'jpeg')
+      .then(rasterizer =>
+        isCurrent ? startJob(rasterizePicture(rasterizer, viewport, size)).outcome : undefined,
+      )
+      .then(outcome => isCurrent && outcome?.isCancelled === false && setUri(outcome.value))
+      .catch(showError);
+    return () => {
+      isCurrent = false;
+    };
+  }, [assetStore, displayList, width, height, padding, showError]);
+
+  return uri;
+}
