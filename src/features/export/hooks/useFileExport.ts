@@ -57,8 +57,6 @@ export function useFileExport(onExported: (fileName: string) => void): FileExpor
     signal.addEventListener('abort', runningJob.cancel);
     const outcome = await runningJob.outcome;
     if (outcome.isCancelled) {
-      // Runs the job's `finally` blocks, which release the pixel buffer.
-      writeJob.return('');
       return;
     }
     const { format } = request.settings;

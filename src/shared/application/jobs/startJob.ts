@@ -27,6 +27,8 @@ export function startJob<Result>(
     for (;;) {
       await new Promise<void>(resolve => setTimeout(resolve, 0));
       if (isCancelled) {
+        // Runs the job's `finally` blocks, which release what it holds.
+        job.return(undefined as Result);
         return { isCancelled: true };
       }
       const step = runSlice(job, onProgress);
