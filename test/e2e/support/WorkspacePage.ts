@@ -2,6 +2,22 @@ import { expect } from '@playwright/test';
 import { dragWithFingers, dragWithPen, hoverPen, tapWithFingers, tapWithPen } from './pointerInput';
 import { setCanvasZoom } from './setCanvasZoom';
 
+const CONTROL_TIMEOUT_MS = 45_000;
+
+/** Runs in the page. Throws while `element` is moving or covered. */
+async function findUncoveredCentre(element) {
+  element.scrollIntoViewIfNeeded();
+  const initialBox = element.getBoundingClientRect();
+  await new Promise(requestAnimationFrame);
+  const { x, y, width, height } = element.getBoundingClientRect();
+  const centre = { x: x + width / 2, y: y + height / 2 };
+  const isStill = x === initialBox.x && y === initialBox.y;
+  if (!isStill || !element.contains(document.elementFromPoint(centre.x, centre.y))) {
+    throw new Error(`control "${element.ariaLabel}" is moving or covered`);
+  }
+  return centre;
+}
+
 /** Operates the app with one kind of pointer, `pen` or `finger`, and counts the user's actions. */
 export class WorkspacePage {
   actionCount = 0;
@@ -39,10 +55,11 @@ export class WorkspacePage {
   }
 
   async pressControl(locator) {
-    await locator.scrollIntoViewIfNeeded();
-    await expect(locator).toBeInViewport();
-    const { x, y, width, height } = await locator.boundingBox();
-    await this.tapPosition({ x: x + width / 2, y: y + height / 2 });
+    let position;
+    await expect(async () => {
+      position = await locator.evaluate(findUncoveredCentre);
+    }).toPass({ timeout: CONTROL_TIMEOUT_MS, intervals: [50] });
+    await this.tapPosition(position);
   }
 
   pressButton(name, scope) {

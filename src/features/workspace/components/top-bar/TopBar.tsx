@@ -27,7 +27,7 @@ export function TopBar(): React.JSX.Element {
       className={`flex-row items-center border-b border-border bg-card py-1.5 ${isPhone ? 'px-1' : 'gap-2 px-3'}`}
     >
       <IconButton label={t('common:actions.back')} icon={ChevronLeft} onPress={navigation.goBack} />
-      {!isPhone && <ProjectTitle />}
+      {isPhone ? <SaveStatus isFailureOnly /> : <ProjectTitle />}
       <IconButton
         label={t('browser.title')}
         icon={ListTree}
