@@ -20,6 +20,8 @@ export interface EditorState {
 export interface TransactionOptions {
   /** Adds the edit to the last undo step, as when a typed length corrects the last wall. */
   readonly shouldExtendLastStep?: boolean;
+  /** False for an edit of fields that undo and redo must leave alone, such as a 3D view's camera. */
+  readonly isUndoable?: boolean;
 }
 
 /** The outcome of a command that will be rolled back. `model` is valid only during the callback. */

@@ -1,4 +1,5 @@
 import { invertRecordChanges, type RecordChange } from '#features/model/domain';
+import { rebaseChange } from './rebaseChange';
 
 export const MAXIMUM_UNDO_STEP_COUNT = 200;
 
@@ -24,6 +25,13 @@ export class History {
 
   extendLastStep(changes: Step): void {
     this.addStep((this.undoSteps.pop() ?? []).concat(changes));
+  }
+
+  /** Makes every step keep the values of `edit`, which is not a step itself. */
+  rebaseSteps(edit: RecordChange): void {
+    const rebaseStep = (step: Step): Step => step.map(change => rebaseChange(change, edit));
+    this.undoSteps = this.undoSteps.map(rebaseStep);
+    this.redoSteps = this.redoSteps.map(rebaseStep);
   }
 
   undo(): Step {

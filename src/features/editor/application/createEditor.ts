@@ -59,7 +59,7 @@ export function createEditor(model: Model, createId: () => Id): Editor {
     model,
     definitions: model.definitions,
     store,
-    runTransaction: (command, { shouldExtendLastStep = false } = {}) => {
+    runTransaction: (command, { shouldExtendLastStep = false, isUndoable = true } = {}) => {
       const result = applyCommand(command);
       if (!result.isSuccess) {
         return result;
@@ -69,7 +69,9 @@ export function createEditor(model: Model, createId: () => Id): Editor {
         model.rollBackEdit();
         return result;
       }
-      if (shouldExtendLastStep) {
+      if (!isUndoable) {
+        recordChanges.forEach(change => history.rebaseSteps(change));
+      } else if (shouldExtendLastStep) {
         history.extendLastStep(recordChanges);
       } else {
         history.addStep(recordChanges);

@@ -4,3 +4,4 @@ export * from './Editor';
 export { MAXIMUM_UNDO_STEP_COUNT } from './History';
 export * from './transaction/TransactionResult';
 export { isPinned } from './transaction/validatePinning';
+export * from './createContinuousEdit';

@@ -4,3 +4,5 @@ export * from './createSection';
 export * from './viewCommands';
 export * from './visibilityCommands';
 export * from './setSun';
+export * from './cameraCommands';
+export * from './fitSectionBox';

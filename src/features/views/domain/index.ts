@@ -18,3 +18,5 @@ export * from './viewScales';
 export * from './sectionBox/boxSides';
 export * from './sectionBox/clipToSectionBox';
 export * from './sun/sunPosition';
+export * from './getGroundElevation';
+export * from './sectionBox/moveBoxSide';

@@ -1,5 +1,12 @@
 import isEqual from 'fast-deep-equal';
-import type { CameraView, PlanView, RecordReader, SectionView, View } from '#features/model/domain';
+import type {
+  CameraView,
+  Id,
+  PlanView,
+  RecordReader,
+  SectionView,
+  View,
+} from '#features/model/domain';
 import type { Frame3 } from '#shared/domain/geometry';
 import { getViewFrame } from './getViewFrame';
 
@@ -13,6 +20,14 @@ export function isSectionView(view: View): view is SectionView {
 
 export function isCameraView(view: View): view is CameraView {
   return view.kind === 'threeD' || view.kind === 'camera';
+}
+
+export function getCameraView(records: RecordReader, viewId: Id): CameraView {
+  const view = records.getRecord('views', viewId);
+  if (!isCameraView(view)) {
+    throw new Error(`view "${viewId}" must have a camera, but its kind is "${view.kind}"`);
+  }
+  return view;
 }
 
 export function isFrameOfView(frame: Frame3, view: View, records: RecordReader): boolean {

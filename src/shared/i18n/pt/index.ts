@@ -1,5 +1,6 @@
 import canvas from './canvas.json';
 import common from './common.json';
+import components from './components.json';
 import curtainWalls from './curtainWalls.json';
 import datums from './datums.json';
 import elements from './elements.json';
@@ -8,6 +9,7 @@ import fileExport from './fileExport.json';
 import files from './files.json';
 import model from './model.json';
 import modify from './modify.json';
+import presentation from './presentation.json';
 import projectSettings from './projectSettings.json';
 import projects from './projects.json';
 import roofs from './roofs.json';
@@ -25,6 +27,7 @@ import workspace from './workspace.json';
 export const pt = {
   canvas,
   common,
+  components,
   curtainWalls,
   datums,
   elements,
@@ -33,6 +36,7 @@ export const pt = {
   files,
   model,
   modify,
+  presentation,
   projectSettings,
   projects,
   roofs,

@@ -5,3 +5,4 @@ export * from './IconButton';
 export * from './SegmentedControl';
 export * from './SwitchRow';
 export * from './TextField';
+export * from './Slider';

@@ -1,10 +1,9 @@
-import type { Camera, RecordReader, View } from '#features/model/domain';
+import type { CameraView, RecordReader, View } from '#features/model/domain';
 import { getSectionRange, getViewFrame } from '#features/views/domain';
 import { convertToRadians, getLength3, INFINITE_BOUNDS, subtract3 } from '#shared/domain/geometry';
 import type { Bounds2, Frame3 } from '#shared/domain/geometry';
 
 const PERSPECTIVE_NEAR_DISTANCE_MM = 100;
-const PERSPECTIVE_ASPECT_RATIO = 3 / 2;
 
 /** The volume that a view shows, and how it maps to the picture. */
 export interface Projection {
@@ -35,9 +34,7 @@ export function createProjection(view: View, records: RecordReader): Projection 
       return { ...projection, farDistance: view.farClip ?? Infinity };
     case 'threeD':
     case 'camera':
-      return view.camera.projection === 'perspective'
-        ? createPerspective(projection.frame, view.camera, view.cropBox)
-        : { ...projection, nearDistance: -Infinity };
+      return createCameraProjection(projection.frame, view);
   }
 }
 
@@ -47,15 +44,22 @@ function getDefaultCropBounds(view: View): Bounds2 {
     : INFINITE_BOUNDS;
 }
 
-function createPerspective(frame: Frame3, camera: Camera, cropBox: Bounds2 | null): Projection {
-  const focalLength = getLength3(subtract3(camera.target, camera.eye));
-  const maxY = focalLength * Math.tan(convertToRadians(camera.fov) / 2);
-  const maxX = maxY * PERSPECTIVE_ASPECT_RATIO;
+/** The picture is the one on screen. An axonometric that frames the model has no limits. */
+function createCameraProjection(frame: Frame3, view: CameraView): Projection {
+  const { camera, cropBox } = view;
+  const targetDistance = getLength3(subtract3(camera.target, camera.eye));
+  const maxY = targetDistance * Math.tan(convertToRadians(camera.fov) / 2);
+  const maxX = maxY * view.aspectRatio;
+  const screenBounds = { minX: -maxX, minY: -maxY, maxX, maxY };
+  if (camera.projection === 'axonometric') {
+    const cropBounds = cropBox ?? (view.isFramingAutomatic ? INFINITE_BOUNDS : screenBounds);
+    return { frame, nearDistance: -Infinity, farDistance: Infinity, cropBounds };
+  }
   return {
     frame,
     nearDistance: PERSPECTIVE_NEAR_DISTANCE_MM,
     farDistance: Infinity,
-    cropBounds: cropBox ?? { minX: -maxX, minY: -maxY, maxX, maxY },
-    focalLength,
+    cropBounds: cropBox ?? screenBounds,
+    focalLength: targetDistance,
   };
 }

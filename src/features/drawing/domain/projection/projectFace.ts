@@ -73,7 +73,16 @@ export function projectFace(
     : loops;
   const bounds = calculateBounds2(rings[0]);
   const nearestDepth = convertToDepth(projection, Math.max(minimum, nearDistance));
-  return { owner, source, rings, bounds, slopeX, slopeY, offset, nearestDepth };
+  return {
+    owner,
+    source: source.isCut ? undefined : source,
+    rings,
+    bounds,
+    slopeX,
+    slopeY,
+    offset,
+    nearestDepth,
+  };
 }
 
 function getDistanceRange(loop: readonly Point3[]): { minimum: number; maximum: number } {

@@ -1,11 +1,19 @@
-import type { PlanView, RecordReader, SectionView, View } from '#features/model/domain';
-import { getDistance2, POINT_TOLERANCE_MM, type Bounds2 } from '#shared/domain/geometry';
+import type { Camera, PlanView, RecordReader, SectionView, View } from '#features/model/domain';
+import {
+  getDistance2,
+  getLength3,
+  POINT_TOLERANCE_MM,
+  subtract3,
+  type Bounds2,
+} from '#shared/domain/geometry';
 import { validateUniqueName } from '../recordNames';
 import { createViewError } from '../viewErrors';
-import { isPlanView, isSectionView, listViewsOfKind } from '../viewQueries';
+import { isCameraView, isPlanView, isSectionView, listViewsOfKind } from '../viewQueries';
 
 /** The least width, height and depth of a view. */
 export const MINIMUM_VIEW_SIZE_MM = 100;
+
+const FOV_RANGE = { minimum: 5, maximum: 120 };
 
 const SIZE_PARAMETERS = { minimum: { lengthMm: MINIMUM_VIEW_SIZE_MM } };
 
@@ -19,6 +27,9 @@ export function validateView(view: View, records: RecordReader): void {
   }
   if (isSectionView(view)) {
     validateSection(view);
+  }
+  if (isCameraView(view)) {
+    validateCamera(view.camera);
   }
 }
 
@@ -57,5 +68,17 @@ function validateSection({ sectionLine, farClip }: SectionView): void {
   if (farClip !== null && isTooSmall(farClip)) {
     const message = `farClip must be at least ${MINIMUM_VIEW_SIZE_MM}, received ${farClip}`;
     throw createViewError('farClipTooSmall', message, SIZE_PARAMETERS);
+  }
+}
+
+function validateCamera({ eye, target, fov }: Camera): void {
+  const distance = getLength3(subtract3(target, eye));
+  if (isTooSmall(distance)) {
+    const message = `target must be at least ${MINIMUM_VIEW_SIZE_MM} from eye, received ${distance}`;
+    throw createViewError('cameraTooShort', message, SIZE_PARAMETERS);
+  }
+  if (fov < FOV_RANGE.minimum || fov > FOV_RANGE.maximum) {
+    const message = `fov must be from ${FOV_RANGE.minimum} to ${FOV_RANGE.maximum}, received ${fov}`;
+    throw createViewError('invalidFov', message, FOV_RANGE);
   }
 }

@@ -13,10 +13,12 @@ import {
   type Frame3,
 } from '#shared/domain/geometry';
 import { createSequentialName, createUniqueName } from '#shared/domain/naming';
+import { getCameraHandles, transformCamera } from '../camera/cameraEditing';
+import { CAMERA_PARAMETERS } from '../camera/cameraParameters';
 import { getSectionFrame } from '../getViewFrame';
 import { NAME_PARAMETER } from '../recordNames';
 import { transformSection } from '../sectionLine';
-import { isFrameOfView, isSectionView } from '../viewQueries';
+import { isCameraView, isFrameOfView, isSectionView } from '../viewQueries';
 import { CROP_PARAMETER, getCropHandles } from './cropBox';
 import { getGroundLineHandles } from './getGroundLineHandles';
 import { getMarkerHandles } from './getMarkerHandles';
@@ -33,6 +35,7 @@ export const viewDefinition: RecordDefinition<View> = {
     ...GRAPHICS_PARAMETERS,
     ...VIEW_RANGE_PARAMETERS,
     ...SECTION_PARAMETERS,
+    ...CAMERA_PARAMETERS,
     CROP_PARAMETER,
   ],
   validate: validateView,
@@ -49,6 +52,8 @@ export const viewDefinition: RecordDefinition<View> = {
   transform: (draft, { plan, offsetZ }) => {
     if (isSectionView(draft)) {
       transformSection(draft, plan, offsetZ);
+    } else if (isCameraView(draft)) {
+      transformCamera(draft.camera, { plan, offsetZ });
     } else if (draft.cropBox) {
       draft.cropBox = calculateBounds2(
         getBoundsCorners(draft.cropBox).map(corner => transformPoint(plan, corner)),
@@ -66,6 +71,9 @@ function getViewHandles(view: View, model: ModelReader, frame: Frame3): Handle<V
   if (isFrameOfView(frame, view, model)) {
     const groundLineHandles = isSectionView(view) ? getGroundLineHandles(view, frame) : [];
     return [...getCropHandles(view, frame), ...groundLineHandles.map(convertToViewHandle)];
+  }
+  if (isCameraView(view) && isPlanFrame(frame)) {
+    return getCameraHandles(view, frame.origin.z);
   }
   if (!isSectionView(view) || !isPlanFrame(frame)) {
     return [];

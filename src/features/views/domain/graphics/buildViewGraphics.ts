@@ -7,6 +7,7 @@ import {
 } from '#shared/domain/display-list';
 import { getBoundsCorners, type Point2 } from '#shared/domain/geometry';
 import { clipPolyline } from '#shared/domain/patterns';
+import { buildCameraMarkers } from '../camera/buildCameraMarkers';
 import { isPlanView, isSectionView } from '../viewQueries';
 import { buildMarkerGraphics } from './buildMarkerGraphics';
 import type { ViewGraphic, ViewGraphicContext } from './ViewGraphic';
@@ -16,7 +17,10 @@ const GROUND_LINE_WIDTH_FACTOR = 1.4;
 
 /** Returns the view's own crop box and ground line, and in a plan the markers of other views. */
 export function buildViewGraphics({ model, view }: ViewGraphicContext): ViewGraphic[] {
-  const markers = isPlanView(view) ? buildMarkerGraphics(view, model) : [];
+  const markers = [
+    ...(isPlanView(view) ? buildMarkerGraphics(view, model) : []),
+    ...(view.kind === 'plan' ? buildCameraMarkers(view, model) : []),
+  ];
   const ownGraphic = buildOwnGraphic(view);
   return ownGraphic.primitives.length > 0 ? [...markers, ownGraphic] : markers;
 }
