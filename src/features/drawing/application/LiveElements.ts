@@ -1,4 +1,10 @@
-import type { Derivation, Id, ModelChange, ObservableModel } from '#features/model/domain';
+import type {
+  Derivation,
+  Id,
+  ModelChange,
+  ObservableModel,
+  SunSettings,
+} from '#features/model/domain';
 import { isPlanView } from '#features/views/domain';
 import type { DisplayGroup } from '#shared/domain/display-list';
 import type { Bounds2 } from '#shared/domain/geometry';
@@ -65,6 +71,10 @@ export class LiveElements implements ElementSource {
       );
     }
     return yield* this.drawing.drawGroups(stage);
+  }
+
+  drawSunlight(contentBounds: Bounds2, sun: SunSettings): Job<DisplayGroup[]> {
+    return this.drawing.drawSunlight(contentBounds, sun, this.model.getProject());
   }
 
   dispose(): void {

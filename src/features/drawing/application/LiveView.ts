@@ -7,6 +7,7 @@ import type { DisplayGroup, DisplayList, TextContext } from '#shared/domain/disp
 import { EMPTY_BOUNDS, type Bounds2 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import { createDatumGroups } from '../domain/createDatumGroups';
+import { createViewDisplayList } from '../domain/createViewDisplayList';
 import { createSnapEntry, type SnapEntry } from '../domain/snapping/SnapEntry';
 import type { DrawingStage } from '../domain/tiles/drawTile';
 import { isSameSetup, listViewSetups, type ViewSetup } from '../domain/ViewSetup';
@@ -66,7 +67,8 @@ export class LiveView {
   *drawStage(stage: DrawingStage): Job<DisplayList> {
     const view = this.getView();
     const groups: DisplayGroup[] = [];
-    for (const layer of this.getLayers()) {
+    const layers = this.getLayers();
+    for (const layer of layers) {
       groups.push(...(yield* layer.drawGroups(stage)));
     }
     const { bounds } = createDisplayList(groups, view.scale);
@@ -74,8 +76,11 @@ export class LiveView {
       this.contentBounds = bounds;
       this.model.evict(this.deriveDatums);
     }
+    if (stage === 'complete') {
+      groups.push(...(yield* layers[0].drawSunlight(bounds, view.sun)));
+    }
     yield;
-    return createDisplayList([...groups, ...this.getDatums().groups], view.scale);
+    return createViewDisplayList([...groups, ...this.getDatums().groups], view);
   }
 
   /** Frees all caches and subscriptions. Any later call creates them again. */

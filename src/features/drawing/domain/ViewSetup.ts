@@ -3,12 +3,18 @@ import type { Id, Material, PlanView, RecordReader, View } from '#features/model
 import { isPlanView } from '#features/views/domain';
 import type { TextContext } from '#shared/domain/display-list';
 import { createProjection, type Projection } from './projection/Projection';
+import { findOpaqueGroundElevation } from './realistic/findOpaqueGroundElevation';
+import { listViewTextures, type ViewTexture } from './realistic/surfaces/viewTextures';
 
 /** Everything, apart from the elements, that their drawing depends on. */
 export interface ViewSetup {
   readonly view: View;
   readonly projection: Projection;
   readonly materials: ReadonlyMap<Id, Material>;
+  /** By material id. Empty unless the style is realistic. */
+  readonly textures: ReadonlyMap<Id, ViewTexture>;
+  /** Defined if the ground hides what lies below it. */
+  readonly groundElevation: number | undefined;
   readonly text: TextContext;
   /** True for the plan of another level that is drawn in grey under a plan. */
   readonly isUnderlay: boolean;
@@ -19,6 +25,8 @@ export function createViewSetup(records: RecordReader, view: View, text: TextCon
     view,
     projection: createProjection(view, records),
     materials: new Map(records.listRecords('materials').map(material => [material.id, material])),
+    textures: listViewTextures(records, view),
+    groundElevation: findOpaqueGroundElevation(records, view),
     text,
     isUnderlay: false,
   };
@@ -34,12 +42,30 @@ export function listViewSetups(records: RecordReader, view: View, text: TextCont
   return [setup, { ...createViewSetup(records, underlayView, text), isUnderlay: true }];
 }
 
-/** Tells whether elements look the same with both setups. */
+export function isSunlit({ view, isUnderlay }: ViewSetup): boolean {
+  return view.style === 'realistic' && !isUnderlay;
+}
+
+/** Tells whether elements look the same with both setups, before sunlight is added. */
 export function isSameSetup(a: ViewSetup, b: ViewSetup): boolean {
   return isEqual(listDecisiveValues(a), listDecisiveValues(b));
 }
 
-function listDecisiveValues({ view, projection, materials, isUnderlay }: ViewSetup): unknown[] {
-  const settings = { ...view, name: '', groundLine: [], underlayLevelId: null };
-  return [settings, projection, Array.from(materials.values()), isUnderlay];
+function listDecisiveValues({
+  view,
+  projection,
+  materials,
+  textures,
+  groundElevation,
+  isUnderlay,
+}: ViewSetup): unknown[] {
+  const settings = { ...view, name: '', groundLine: [], underlayLevelId: null, sun: null };
+  return [
+    settings,
+    projection,
+    Array.from(materials.values()),
+    Array.from(textures.values()),
+    groundElevation,
+    isUnderlay,
+  ];
 }

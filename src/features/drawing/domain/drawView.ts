@@ -4,6 +4,7 @@ import { createDisplayList } from '#shared/domain/display-list';
 import type { DisplayGroup, DisplayList, TextContext } from '#shared/domain/display-list';
 import { runInBatches, scaleProgress, type Job } from '#shared/domain/job';
 import { createDatumGroups } from './createDatumGroups';
+import { createViewDisplayList } from './createViewDisplayList';
 import { listCandidateIds } from './elements/listCandidateIds';
 import { buildViewElement, ELEMENTS_PER_STEP } from './elements/ViewElement';
 import { getTileOptions } from './tiles/getTileOptions';
@@ -11,22 +12,33 @@ import { TiledDrawing } from './tiles/TiledDrawing';
 import { listViewSetups, type ViewSetup } from './ViewSetup';
 
 const INDEXING_PROGRESS = 0.3;
+const SUNLIGHT_START_PROGRESS = 0.5;
 
 /** Draws `view` from scratch. It does not have to be a record of the document. */
 export function* drawView(model: ModelReader, view: View, text: TextContext): Job<DisplayList> {
   const setups = listViewSetups(model, view, text);
+  const drawings = setups.map(setup => new TiledDrawing(setup, getTileOptions(view, 'export')));
+  const progress = view.style === 'realistic' ? SUNLIGHT_START_PROGRESS : 1;
+  const progressPerSetup = progress / setups.length;
   const groups: DisplayGroup[] = [];
   for (const [index, setup] of setups.entries()) {
-    const job = drawElements(model, setup);
-    groups.push(...(yield* scaleProgress(job, index / setups.length, (index + 1) / setups.length)));
+    const job = drawElements(model, setup, drawings[index]);
+    groups.push(
+      ...(yield* scaleProgress(job, index * progressPerSetup, (index + 1) * progressPerSetup)),
+    );
   }
   const contentBounds = createDisplayList(groups, view.scale).bounds;
+  const sunlightJob = drawings[0].drawSunlight(contentBounds, view.sun, model.getProject());
+  groups.push(...(yield* scaleProgress(sunlightJob, progress, 1)));
   const graphics = buildDatumGraphics({ model, view, text, contentBounds });
-  return createDisplayList([...groups, ...createDatumGroups(graphics, view.scale)], view.scale);
+  return createViewDisplayList([...groups, ...createDatumGroups(graphics, view.scale)], view);
 }
 
-function* drawElements(model: ModelReader, setup: ViewSetup): Job<DisplayGroup[]> {
-  const drawing = new TiledDrawing(setup, getTileOptions(setup.view, 'export'));
+function* drawElements(
+  model: ModelReader,
+  setup: ViewSetup,
+  drawing: TiledDrawing,
+): Job<DisplayGroup[]> {
   const indexingJob = runInBatches(
     yield* listCandidateIds(model, setup),
     id => drawing.setElement(id, buildViewElement(model, setup, id)),

@@ -39,6 +39,7 @@ export const PAINT_ORDER = {
   shadow: 22,
   glass: 24,
   visibleLine: 30,
+  symbolBelowCut: 35,
   cutFill: 40,
   cutPattern: 50,
   cutLine: 60,

@@ -17,6 +17,15 @@ export interface TexturePaint {
   readonly tint?: string;
 }
 
+/** Omits a white tint, which changes nothing and would cost outputs a filter. */
+export function createTexturePaint(
+  image: ImageSource,
+  matrix: Matrix3,
+  tint: string,
+): TexturePaint {
+  return tint.toUpperCase() === '#FFFFFF' ? { image, matrix } : { image, matrix, tint };
+}
+
 export function hasPerspective(matrix: Matrix3): boolean {
   return matrix[6] !== 0 || matrix[7] !== 0 || matrix[8] !== 1;
 }

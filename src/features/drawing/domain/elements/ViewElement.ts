@@ -2,13 +2,16 @@ import {
   createElementGeometry,
   getElementDefinition,
   getElementGeometry,
+  getEmbeddingHostId,
 } from '#features/elements/domain';
 import type { ElementGeometry } from '#features/elements/domain';
 import type { Element, Id, ModelReader, PlanView } from '#features/model/domain';
 import { isElementVisible, isPlanView, isSectionView } from '#features/views/domain';
 import { hasBoundsOverlap3 } from '#shared/domain/geometry';
 import { projectElement, type ProjectedElement } from '../projection/projectElement';
-import type { ViewSetup } from '../ViewSetup';
+import { getShownGeometry } from '../realistic/getShownGeometry';
+import { getShadowCaster } from '../realistic/sunlight/getShadowCaster';
+import { isSunlit, type ViewSetup } from '../ViewSetup';
 import { createSymbol, drawFailureMarker, drawOverheadOutline } from './ElementSymbol';
 import type { ElementSymbol } from './ElementSymbol';
 import { getSearchBounds } from './getSearchBounds';
@@ -21,6 +24,8 @@ export const ELEMENTS_PER_STEP = 2;
 export interface ViewElement {
   readonly body?: ProjectedElement;
   readonly symbol?: ElementSymbol;
+  /** The solids that block the sun in a realistic view. */
+  readonly shadowCaster?: ElementGeometry;
 }
 
 /** An element whose geometry or symbol throws is shown as a marker, which can still be selected. */
@@ -31,9 +36,14 @@ export function buildViewElement(model: ModelReader, setup: ViewSetup, id: Id): 
     return {};
   }
   try {
-    return isPlanView(view)
+    const viewElement = isPlanView(view)
       ? buildPlanElement(model, setup, view, element)
       : buildSpatialElement(model, setup, element);
+    if (!isSunlit(setup)) {
+      return viewElement;
+    }
+    const shadowCaster = getShadowCaster(model, setup, element, viewElement.body?.geometry);
+    return { ...viewElement, shadowCaster };
   } catch {
     const bounds = getElementDefinition(element.category).getBounds(element, model);
     return { symbol: createSymbol(id, drawFailureMarker(bounds, setup), [], setup) };
@@ -44,7 +54,7 @@ export function buildViewElement(model: ModelReader, setup: ViewSetup, id: Id): 
 function buildSpatialElement(model: ModelReader, setup: ViewSetup, element: Element): ViewElement {
   const { view, projection } = setup;
   const definition = getElementDefinition(element.category);
-  const hostId = definition.isEmbeddedInHost && definition.getHostId?.(element);
+  const hostId = getEmbeddingHostId(element);
   if (!hostId || !isElementVisible(view, model.getRecord('elements', hostId))) {
     return { body: buildBody(model, setup, element) };
   }
@@ -56,11 +66,12 @@ function buildSpatialElement(model: ModelReader, setup: ViewSetup, element: Elem
 
 function buildBody(
   model: ModelReader,
-  { view, projection }: ViewSetup,
+  setup: ViewSetup,
   element: Element,
 ): ProjectedElement | undefined {
+  const { view, projection } = setup;
   const elementId = element.id;
-  const geometry = getElementGeometry(model, elementId);
+  const geometry = getShownGeometry(model, setup, elementId);
   const body = projectElement(projection, { elementId, geometry });
   const isAtCut = body?.bounds.nearestDepth === 0;
   return isAtCut && isSectionView(view) && isContinuedAbove(model, element, view)
@@ -89,12 +100,13 @@ function buildPlanElement(
     definition.buildPlanSymbol?.(element, context) ??
     drawOverheadOutline(element.id, geometry, setup);
   const regions = primitives.length > 0 ? definition.getPlanRegions?.(element, model) : undefined;
+  const symbol = createSymbol(element.id, primitives, regions ?? [], setup);
   return {
     body:
       geometry.solids.length > 0
         ? projectElement(projection, { elementId: element.id, geometry })
         : undefined,
-    symbol: createSymbol(element.id, primitives, regions ?? [], setup),
+    symbol: symbol && definition.isSymbolBelowCut ? { ...symbol, isBelowCut: true } : symbol,
   };
 }
 

@@ -1,9 +1,9 @@
 import { createPolygon, type Colour, type PathPrimitive } from '#shared/domain/display-list';
 import { runInBatches, type Job } from '#shared/domain/job';
 import { groupBy } from '#shared/domain/collections';
-import { chainSegments } from '../chainSegments';
 import type { ViewFace } from '../projection/ViewFace';
 import type { ViewSetup } from '../ViewSetup';
+import { traceOutline } from '../visibility/traceOutline';
 import type { VisibleFace } from '../visibility/VisibleFace';
 import { getCutColour, getFacetBaseColour, getShadedColour } from './faceColours';
 
@@ -33,10 +33,7 @@ function* drawFills(
 
   const paths: PathPrimitive[] = [];
   for (const [colour = 'paper', members] of groupBy(visibleFaces, member => colours.get(member))) {
-    const outline = members.flatMap(({ borders }) =>
-      borders.filter(({ neighbour }) => colours.get(neighbour) !== colour),
-    );
-    paths.push(createPolygon(chainSegments(outline).rings, { fill: { colour } }));
+    paths.push(createPolygon(traceOutline(members), { fill: { colour } }));
     yield;
   }
   return paths;

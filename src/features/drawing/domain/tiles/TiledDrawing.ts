@@ -1,4 +1,5 @@
-import type { Id } from '#features/model/domain';
+import type { Id, Project, SunSettings } from '#features/model/domain';
+import { groupBy } from '#shared/domain/collections';
 import { createDisplayGroup, PAINT_ORDER, type DisplayGroup } from '#shared/domain/display-list';
 import { hasBoundsOverlap2, isPointInBounds2, type Bounds2 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
@@ -6,7 +7,8 @@ import type { ElementSymbol } from '../elements/ElementSymbol';
 import type { ViewElement } from '../elements/ViewElement';
 import { createUnderlayGroup } from '../graphics/createUnderlayGroup';
 import type { ProjectedElement } from '../projection/projectElement';
-import type { ViewSetup } from '../ViewSetup';
+import { SunlightLayer } from '../realistic/SunlightLayer';
+import { isSunlit, type ViewSetup } from '../ViewSetup';
 import type { VisibleFace } from '../visibility/VisibleFace';
 import { drawTile, type DrawingStage, type TileDrawing } from './drawTile';
 import { listChangedBounds } from './listChangedBounds';
@@ -20,7 +22,8 @@ const SYMBOL_TILE_OPTIONS: TileOptions = { capacity: 64, minimumSize: 4096 };
 export class TiledDrawing {
   private readonly elements = new Map<Id, ViewElement>();
   private readonly bodyTiles: TileTree<ProjectedElement, TileDrawing>;
-  private readonly symbolTiles = new TileTree<ElementSymbol, DisplayGroup>(SYMBOL_TILE_OPTIONS);
+  private readonly symbolTiles = new TileTree<ElementSymbol, DisplayGroup[]>(SYMBOL_TILE_OPTIONS);
+  private readonly sunlight: SunlightLayer;
   private hasDrawings = false;
 
   constructor(
@@ -28,6 +31,7 @@ export class TiledDrawing {
     tileOptions: TileOptions,
   ) {
     this.bodyTiles = new TileTree(tileOptions);
+    this.sunlight = new SunlightLayer(setup);
   }
 
   setElement(id: Id, element: ViewElement): void {
@@ -58,8 +62,21 @@ export class TiledDrawing {
     }
     const symbolGroups = this.symbolTiles
       .listTiles()
-      .map(tile => (tile.drawing ??= this.drawSymbols(tile)));
+      .flatMap(tile => (tile.drawing ??= this.drawSymbols(tile)));
     return drawings.flatMap(drawing => drawing.groups).concat(symbolGroups);
+  }
+
+  /** Follows a complete `drawGroups`, whose result has `bounds`. Only realistic views have any. */
+  *drawSunlight(bounds: Bounds2, sun: SunSettings, project: Project): Job<DisplayGroup[]> {
+    if (!isSunlit(this.setup)) {
+      return [];
+    }
+    const tiles = this.bodyTiles.listTiles().flatMap(tile => tile.drawing?.surfaces ?? []);
+    return yield* this.sunlight.drawGroups(
+      { elements: this.elements, tiles, bounds },
+      sun,
+      project,
+    );
   }
 
   /** Returns the faces of each tile that overlaps `bounds`, or undefined if one is not drawn. */
@@ -83,13 +100,20 @@ export class TiledDrawing {
   }
 
   /** A symbol is not clipped to tiles. It belongs to the one that contains its minimum corner. */
-  private drawSymbols(tile: Tile<ElementSymbol>): DisplayGroup {
+  private drawSymbols(tile: Tile<ElementSymbol>): DisplayGroup[] {
     const { view, isUnderlay } = this.setup;
-    const primitives = listTileItems(tile)
-      .filter(({ bounds }) => isPointInBounds2({ x: bounds.minX, y: bounds.minY }, tile.bounds))
-      .flatMap(symbol => symbol.primitives);
-    return isUnderlay
-      ? createUnderlayGroup(primitives, view.scale)
-      : createDisplayGroup(PAINT_ORDER.symbol, primitives, view.scale);
+    const symbols = listTileItems(tile).filter(({ bounds }) =>
+      isPointInBounds2({ x: bounds.minX, y: bounds.minY }, tile.bounds),
+    );
+    return Array.from(
+      groupBy(symbols, symbol => symbol.isBelowCut),
+      ([isBelowCut, members]) => {
+        const primitives = members.flatMap(symbol => symbol.primitives);
+        const paintOrder = isBelowCut ? PAINT_ORDER.symbolBelowCut : PAINT_ORDER.symbol;
+        return isUnderlay
+          ? createUnderlayGroup(primitives, view.scale)
+          : createDisplayGroup(paintOrder, primitives, view.scale);
+      },
+    );
   }
 }

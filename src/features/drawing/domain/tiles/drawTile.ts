@@ -1,11 +1,5 @@
 import { createDisplayGroup, PAINT_ORDER } from '#shared/domain/display-list';
 import type { DisplayGroup } from '#shared/domain/display-list';
-import {
-  EMPTY_BOUNDS,
-  expandBounds2,
-  intersectBounds2,
-  mergeBounds2,
-} from '#shared/domain/geometry';
 import type { Bounds2 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import { createUnderlayGroup } from '../graphics/createUnderlayGroup';
@@ -16,13 +10,13 @@ import { drawPatternGroup } from '../graphics/drawPatternGroup';
 import type { ProjectedElement } from '../projection/projectElement';
 import { getCutDepth } from '../projection/viewCoordinates';
 import { isCutFace } from '../projection/ViewFace';
+import type { TileSurfaces } from '../realistic/sunlight/drawTileShade';
+import { drawRealisticSurfaces } from '../realistic/surfaces/drawRealisticSurfaces';
 import type { ViewSetup } from '../ViewSetup';
 import { findVisibleFaces } from '../visibility/findVisibleFaces';
 import type { VisibleFace } from '../visibility/VisibleFace';
+import { findExaminedArea } from './findExaminedArea';
 import { listTileItems, type Tile } from './Tile';
-
-/** Keeps the outermost edges off the perimeter of the examined area, where no line is drawn. */
-const CONTENT_MARGIN_MM = 10;
 
 /** `cut` is a quick first picture, without patterns or anything beyond the cut. */
 export type DrawingStage = 'cut' | 'complete';
@@ -30,6 +24,8 @@ export type DrawingStage = 'cut' | 'complete';
 export interface TileDrawing {
   readonly visibleFaces: readonly VisibleFace[];
   readonly groups: readonly DisplayGroup[];
+  /** Present in a complete realistic drawing. */
+  readonly surfaces?: TileSurfaces;
 }
 
 export function* drawTile(
@@ -38,7 +34,7 @@ export function* drawTile(
   stage: DrawingStage,
 ): Job<TileDrawing> {
   const elements = listTileItems(tile);
-  const area = findExaminedArea(elements, tile.outerBounds, setup);
+  const area = findExaminedArea(elements, tile.outerBounds, setup.projection);
   const maximumDepth = stage === 'cut' ? getCutDepth(setup.projection) : Infinity;
   const visibleFaces = area ? yield* findVisibleFaces(elements, area, maximumDepth) : [];
   const uncroppedLines = yield* drawLines(visibleFaces, setup);
@@ -48,7 +44,13 @@ export function* drawTile(
   }
   const lineGroup = createDisplayGroup(PAINT_ORDER.cutLine, lines, setup.view.scale);
   const areaGroups = yield* drawAreas(visibleFaces, tile.bounds, setup, stage);
-  return { visibleFaces, groups: [...areaGroups, lineGroup] };
+  const groups = [...areaGroups, lineGroup];
+  if (setup.view.style !== 'realistic' || stage === 'cut' || !area) {
+    return { visibleFaces, groups };
+  }
+  const content = { elements, visibleFaces, area, tileBounds: tile.bounds };
+  const realistic = yield* drawRealisticSurfaces(content, setup);
+  return { visibleFaces, groups: groups.concat(realistic.groups), surfaces: realistic.surfaces };
 }
 
 function* drawAreas(
@@ -65,25 +67,16 @@ function* drawAreas(
   if (stage === 'cut') {
     return groups;
   }
-  if (style !== 'hidden') {
+  if (style === 'shaded') {
     const surfaceFills = yield* drawShadedFills(surfaces, setup);
     groups.push(createDisplayGroup(PAINT_ORDER.surfaceFill, surfaceFills, scale));
   }
   if (detailLevel === 'fine') {
     groups.push(yield* drawPatternGroup('cutPattern', cuts, tileBounds, setup));
   }
-  groups.push(yield* drawPatternGroup('surfacePattern', surfaces, tileBounds, setup));
+  const plainSurfaces = surfaces.filter(
+    ({ face }) => !setup.textures.has(face.owner.part.materialId),
+  );
+  groups.push(yield* drawPatternGroup('surfacePattern', plainSurfaces, tileBounds, setup));
   return groups;
-}
-
-function findExaminedArea(
-  elements: readonly ProjectedElement[],
-  tileBounds: Bounds2,
-  { projection }: ViewSetup,
-): Bounds2 | undefined {
-  const contentBounds = elements
-    .map((element): Bounds2 => element.bounds)
-    .reduce(mergeBounds2, EMPTY_BOUNDS);
-  const area = intersectBounds2(tileBounds, expandBounds2(contentBounds, CONTENT_MARGIN_MM));
-  return area && intersectBounds2(area, projection.cropBounds);
 }

@@ -1,4 +1,5 @@
 export * from './bundledTextures';
 export * from './getPatternFrame';
 export * from './getRealisticColour';
+export * from './getTextureImage';
 export * from './textureMapping';

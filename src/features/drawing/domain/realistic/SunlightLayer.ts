@@ -1,0 +1,98 @@
+import isEqual from 'fast-deep-equal';
+import type { Id, Project, SunSettings } from '#features/model/domain';
+import { createDisplayGroup, PAINT_ORDER, type DisplayGroup } from '#shared/domain/display-list';
+import { EMPTY_BOUNDS, mergeBounds3, WORLD_FRAME, type Bounds2 } from '#shared/domain/geometry';
+import { runInBatches, scaleProgress, type Job } from '#shared/domain/job';
+import type { ViewElement } from '../elements/ViewElement';
+import type { ViewSetup } from '../ViewSetup';
+import { drawBackground } from './drawBackground';
+import { findGround } from './findGround';
+import { createLighting } from './sunlight/createLighting';
+import { drawGroundShadow, type Ground } from './sunlight/drawGroundShadow';
+import { drawTileShade, type TileShade, type TileSurfaces } from './sunlight/drawTileShade';
+import { isFacingSun, type Lighting } from './sunlight/illumination';
+import { ShadowMap, type SunlitTile } from './sunlight/ShadowMap';
+
+const INDEXING_PROGRESS = 0.1;
+
+/** A complete drawing without sunlight. */
+export interface UnlitDrawing {
+  readonly elements: ReadonlyMap<Id, ViewElement>;
+  readonly tiles: readonly TileSurfaces[];
+  readonly bounds: Bounds2;
+}
+
+interface CachedShade extends TileShade {
+  readonly lighting: Lighting;
+  readonly sunlitTiles: readonly SunlitTile[];
+}
+
+/**
+ * The last step of a realistic view, and the only one that depends on the sun. It keeps its shadow
+ * map until the sun moves, and the shade of a tile until that tile or its part of the map changes.
+ */
+export class SunlightLayer {
+  private shadowMap = new ShadowMap(WORLD_FRAME.zAxis);
+  private readonly shades = new WeakMap<TileSurfaces, CachedShade>();
+
+  constructor(private readonly setup: ViewSetup) {}
+
+  /** `sun` replaces that of the setup's view. The job can be abandoned at any step. */
+  *drawGroups(drawing: UnlitDrawing, sun: SunSettings, project: Project): Job<DisplayGroup[]> {
+    const elements = Array.from(drawing.elements);
+    let modelBounds = EMPTY_BOUNDS;
+    const measuringJob = runInBatches(elements, ([, { shadowCaster }]) => {
+      modelBounds = shadowCaster ? mergeBounds3(modelBounds, shadowCaster.bounds) : modelBounds;
+    });
+    yield* scaleProgress(measuringJob, 0, 0);
+
+    const lighting = createLighting({ ...this.setup.view, sun }, project, modelBounds);
+    if (!isEqual(lighting.sunDirection, this.shadowMap.sunDirection)) {
+      this.shadowMap = new ShadowMap(lighting.sunDirection);
+    }
+    const indexingJob = runInBatches(lighting.hasShadows ? elements : [], ([id, element]) =>
+      this.shadowMap.setCaster(id, element.shadowCaster),
+    );
+    yield* scaleProgress(indexingJob, 0, INDEXING_PROGRESS);
+
+    const groups: DisplayGroup[] = [];
+    for (const tile of drawing.tiles) {
+      groups.push(yield* this.drawShade(tile, lighting));
+      yield INDEXING_PROGRESS + ((1 - INDEXING_PROGRESS) * groups.length) / drawing.tiles.length;
+    }
+    const ground = findGround(this.setup, modelBounds, drawing.bounds);
+    return ground ? groups.concat(yield* this.drawSurroundings(ground, lighting)) : groups;
+  }
+
+  private *drawShade(tile: TileSurfaces, lighting: Lighting): Job<DisplayGroup> {
+    const cachedShade = this.shades.get(tile);
+    if (cachedShade && isEqual(cachedShade.lighting, lighting)) {
+      const sunlitTiles = yield* this.shadowMap.listSunlitTiles(cachedShade.mapBounds);
+      if (hasSameItems(sunlitTiles, cachedShade.sunlitTiles)) {
+        return cachedShade.group;
+      }
+    }
+    const shade = yield* drawTileShade(tile, this.setup, lighting, this.shadowMap);
+    const sunlitTiles = yield* this.shadowMap.listSunlitTiles(shade.mapBounds);
+    this.shades.set(tile, { ...shade, lighting, sunlitTiles });
+    return shade.group;
+  }
+
+  private *drawSurroundings(ground: Ground, lighting: Lighting): Job<DisplayGroup[]> {
+    const { view, projection, groundElevation } = this.setup;
+    const background =
+      groundElevation === undefined ? [] : drawBackground(ground.bounds, projection);
+    const shadows =
+      lighting.hasShadows && isFacingSun(WORLD_FRAME.zAxis, lighting)
+        ? [yield* drawGroundShadow(ground, projection, lighting, this.shadowMap)]
+        : [];
+    return [
+      createDisplayGroup(PAINT_ORDER.background, background, view.scale),
+      createDisplayGroup(PAINT_ORDER.groundShadow, shadows, view.scale),
+    ];
+  }
+}
+
+function hasSameItems<Item>(a: readonly Item[], b: readonly Item[]): boolean {
+  return a.length === b.length && a.every((item, index) => item === b[index]);
+}
