@@ -1,8 +1,21 @@
 import { createLevel } from '#features/datums/application';
 import { unwrapResult, type Editor } from '#features/editor/application';
-import { listLevels } from '#features/model/domain';
-import { StoreyBuilder, type Coordinates } from '#features/projects/application';
+import {
+  createCurtainWall,
+  createLineElement,
+  insertHostedElement,
+} from '#features/elements/application';
+import { listLevels, type Id, type Wall } from '#features/model/domain';
+import {
+  furnishStorey,
+  importComponentFamilies,
+  StoreyBuilder,
+  type Coordinates,
+  type FurnitureItem,
+} from '#features/projects/application';
+import { completeJob } from '#shared/domain/job';
 import { createSection } from '#features/views/application';
+import { buildLoungeStructure, buildTowerBase, buildTowerRoof } from './buildTowerExtras';
 import { createMetricEditor, translate } from './createMetricEditor';
 
 const STOREY_COUNT = 26;
@@ -12,6 +25,7 @@ const FLAT_DEPTH = 8000;
 const CORRIDOR_WIDTH = 2000;
 const LENGTH = FLATS_PER_SIDE * FLAT_WIDTH;
 const DEPTH = 2 * FLAT_DEPTH + CORRIDOR_WIDTH;
+const SIZE = { length: LENGTH, depth: DEPTH };
 const BOW_BULGE = 0.4;
 const PARTITION = 'Metal stud partition';
 const DOOR = 'Single door 800 × 2100';
@@ -22,9 +36,19 @@ const WINDOW_TYPES = [
   'Double casement 1200 × 1200',
 ];
 
-/** A block of flats with more than 5,000 elements, whose layouts differ from flat to flat. */
+const CORNER_FLAT_ITEMS: readonly FurnitureItem[] = [
+  ['doubleBed', 250, 3300],
+  ['bath', 1000, 7900],
+  ['toilet', 250, 5800],
+  ['sofa', 7850, 1800],
+  ['diningSet', 6000, 3800],
+  ['sink', 7300, 5900],
+];
+
+/** A block of flats with varied layouts, and more than 5,000 elements of every category. */
 export function createTower(): Editor {
   const editor = createMetricEditor('Sample tower');
+  importComponentFamilies(editor, translate);
   while (listLevels(editor.model).length < STOREY_COUNT) {
     unwrapResult(editor.runTransaction(createLevel({ translate })));
   }
@@ -57,19 +81,64 @@ function buildStorey(storey: StoreyBuilder, storeyIndex: number): void {
       { x: 0, y: DEPTH },
     ],
   ]);
-  storey.addWindows(WINDOW_TYPES[2], storey.addWall(facadeType, [0, 0], [0, DEPTH]), [DEPTH / 2]);
+  const westWall = storey.addWall(facadeType, [0, 0], [0, DEPTH]);
   storey.addDoor(
     'Glazed door 1000 × 2100',
     storey.addWall('Generic 200', [LENGTH, 0], [LENGTH, DEPTH]),
     DEPTH / 2,
   );
-  const bowWall = storey.addWall(facadeType, [LENGTH, DEPTH], [LENGTH, 0], { bulge: -BOW_BULGE });
-  storey.addWindows(WINDOW_TYPES[2], bowWall, [4000, 8000, 12_000, 16_000]);
+  buildBow(storey, storeyIndex);
 
   buildFlats(storey, storeyIndex, (x, y) => [x, y]);
   buildFlats(storey, storeyIndex, (x, y) => [LENGTH - x, DEPTH - y]);
   storey.addRoom('Corridor', [LENGTH / 2, DEPTH / 2], 'Acoustic grid ceiling');
   storey.addRoom('Lounge', [LENGTH + 1800, DEPTH / 2]);
+
+  completeJob(furnishStorey(storey, CORNER_FLAT_ITEMS, translate));
+  const isTopStorey = storeyIndex === STOREY_COUNT - 1;
+  const columnIds = buildLoungeStructure(storey, SIZE, !isTopStorey);
+  if (storeyIndex === 0) {
+    buildEntrance(storey, westWall);
+    buildTowerBase(storey, SIZE, [westWall, ...columnIds]);
+  } else {
+    storey.addWindows(WINDOW_TYPES[2], westWall, [DEPTH / 2]);
+  }
+  if (isTopStorey) {
+    buildTowerRoof(storey, SIZE, BOW_BULGE);
+  }
+}
+
+/** The bow is a curtain wall in every second storey. */
+function buildBow(storey: StoreyBuilder, storeyIndex: number): void {
+  if (storeyIndex % 2 === 0) {
+    const baseLine: Wall['baseLine'] = [
+      { x: LENGTH, y: DEPTH },
+      { x: LENGTH, y: 0 },
+    ];
+    storey.runCommand(createCurtainWall({ levelId: storey.levelId, baseLine, bulge: -BOW_BULGE }));
+  } else {
+    const wallId = storey.addWall(getFacadeType(storeyIndex), [LENGTH, DEPTH], [LENGTH, 0], {
+      bulge: -BOW_BULGE,
+    });
+    storey.addWindows(WINDOW_TYPES[2], wallId, [4000, 8000, 12_000, 16_000]);
+  }
+}
+
+function buildEntrance(storey: StoreyBuilder, hostWallId: Id): void {
+  storey.runCommand(
+    insertHostedElement({ category: 'opening', hostWallId, offsetAlong: DEPTH / 2 }),
+  );
+  storey.runCommand(
+    createLineElement({
+      category: 'roomSeparator',
+      levelId: storey.levelId,
+      baseLine: [
+        { x: 3000, y: FLAT_DEPTH },
+        { x: 3000, y: DEPTH - FLAT_DEPTH },
+      ],
+    }),
+  );
+  storey.addRoom('Entrance', [1500, DEPTH / 2]);
 }
 
 /** `getPosition` takes the distance along the facade and the distance from it. */

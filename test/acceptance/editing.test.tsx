@@ -18,6 +18,13 @@ function defineSteps({ given, when, then }) {
     await selectAt([3500, 0]);
   });
 
+  given('a new project with a selected column at the origin', async () => {
+    services = await openNewProject();
+    await chooseTool('Model', 'Column');
+    await tapCanvas([0, 0]);
+    await selectAt([0, 0]);
+  });
+
   when('I pin it', () => chooseTool('Modify', 'Pin'));
 
   when('I unpin it', () => chooseTool('Modify', 'Unpin'));
@@ -72,4 +79,10 @@ function defineSteps({ given, when, then }) {
   });
 }
 
-autoBindSteps([loadFeature('test/acceptance/editing.feature')], [defineSteps]);
+autoBindSteps(
+  [
+    loadFeature('test/acceptance/editing.feature'),
+    loadFeature('test/acceptance/structure.feature'),
+  ],
+  [defineSteps],
+);

@@ -38,7 +38,7 @@ export function buildSolidFacades(storey: StoreyBuilder, storeyIndex: number): I
   const north = storey.addWall(WALL_TYPE, [minX, maxY], [maxX + 450, maxY], fields);
   storey.addWindows(WINDOW_TYPE, west, [3000, 6300]);
   storey.addWindows(WINDOW_TYPE, north, [14_250, 17_250, 20_250, 23_250]);
-  storey.addWindows('Casement 900 × 1500', north, [2250, 5250, 8250, 11_250]);
+  storey.addWindows('Casement 900 × 1500', north, [5250, 8250, 11_250]);
   return [west, north];
 }
 

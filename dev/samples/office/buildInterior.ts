@@ -1,6 +1,7 @@
 import {
   addCurtainGridLine,
   createCurtainWall,
+  createRailing,
   createStair,
   setCurtainPanel,
 } from '#features/elements/application';
@@ -23,7 +24,14 @@ const STAIR_PATH: readonly Coordinates[] = [
   [1050, 9400],
 ];
 
-/** Walls and glazed partitions on a grid end under its beams. */
+/** Closes the stairwell on the top floor, beside the last flight. */
+const TOP_GUARD_PATH: readonly Coordinates[] = [
+  [1650, 9650],
+  [1650, 9350],
+  [STAIR_WALL_X - 100, 9350],
+];
+
+/** Glazed partitions on a grid end under its beams. */
 const UNDER_BEAMS = { topConstraint: { kind: 'height' }, height: 2800 } as const;
 
 export function buildInterior(storey: StoreyBuilder, storeyIndex: number): void {
@@ -60,8 +68,10 @@ export function buildInterior(storey: StoreyBuilder, storeyIndex: number): void 
         railingSides: ['left', 'right'],
       }),
     );
+  } else {
+    storey.runCommand(createRailing({ levelId, path: TOP_GUARD_PATH.map(createPoint) }));
   }
-  storey.addRoom('Stair', [700, 8500]);
+  storey.addRoom('Stair', [1000, 8600]);
   storey.addRoom('Store', [4650, 11_000], CEILING);
   storey.addRoom('Toilets', [7500, 11_000], CEILING);
   storey.addRoom('Kitchen', [10_500, 11_000], CEILING);

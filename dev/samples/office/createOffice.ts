@@ -3,20 +3,24 @@ import { setParameter, type Editor } from '#features/editor/application';
 import { createFootprintRoof } from '#features/elements/application';
 import { getElementGeometry } from '#features/elements/domain';
 import { listLevels, type Id } from '#features/model/domain';
-import { createPoint, StoreyBuilder, type Coordinates } from '#features/projects/application';
-import { createSection } from '#features/views/application';
+import { importComponentFamilies, StoreyBuilder } from '#features/projects/application';
 import { expandBounds2 } from '#shared/domain/geometry';
 import { createMetricEditor, translate } from '../createMetricEditor';
+import { arrangeViews } from './arrangeViews';
 import { buildCanopy } from './buildCanopy';
 import { buildCurtainWalls, buildSolidFacades } from './buildFacades';
 import { buildFootings, buildFrame, reinforceFrame } from './buildFrame';
+import { buildFurniture } from './buildFurniture';
 import { buildInterior } from './buildInterior';
-import { FACADE, getSlabOutline, GRID_XS, GRID_YS, STOREY_HEIGHT } from './officeLayout';
-
-const GRID_EXTENSION = 4500;
-
-/** The grid whose frame is reinforced. */
-const REINFORCED_X = GRID_XS[3];
+import {
+  FACADE,
+  getSlabOutline,
+  GRID_EXTENSION,
+  GRID_XS,
+  GRID_YS,
+  REINFORCED_X,
+  STOREY_HEIGHT,
+} from './officeLayout';
 
 /** A three-storey concrete frame on pad footings, glazed to the south and east. */
 export function createOffice(): Editor {
@@ -48,7 +52,9 @@ export function createOffice(): Editor {
   buildCurtainWalls(groundFloor);
   buildCanopy(groundFloor);
   storeys.forEach(buildInterior);
-  addSections(groundFloor);
+  importComponentFamilies(editor, translate);
+  storeys.forEach(buildFurniture);
+  arrangeViews(editor, groundFloor);
   return editor;
 }
 
@@ -80,24 +86,4 @@ function addGrids(storey: StoreyBuilder): Id[] {
     ...GRID_XS.map(x => ({ start: { x, y: minY }, end: { x, y: maxY } })),
     ...GRID_YS.map(y => ({ start: { x: minX, y }, end: { x: maxX, y } })),
   ].map(line => storey.runCommand(createGrid(line)));
-}
-
-/** One runs along the reinforced frame, and the other through the stair. */
-function addSections(storey: StoreyBuilder): void {
-  const { minX, minY, maxX, maxY } = expandBounds2(FACADE, GRID_EXTENSION - 1200);
-  const lines: Coordinates[][] = [
-    [
-      [REINFORCED_X + 100, minY],
-      [REINFORCED_X + 100, maxY],
-    ],
-    [
-      [minX, 10_300],
-      [maxX, 10_300],
-    ],
-  ];
-  lines.forEach(([start, end]) =>
-    storey.runCommand(
-      createSection({ start: createPoint(start), end: createPoint(end), translate }),
-    ),
-  );
 }

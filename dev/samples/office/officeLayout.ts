@@ -27,3 +27,9 @@ export function getSlabOutline(): PathVertex[] {
     { x: minX + 10, y: maxY - 10 },
   ];
 }
+
+/** From the facades to the ends of the grids. */
+export const GRID_EXTENSION = 4500;
+
+/** The grid whose frame is reinforced. */
+export const REINFORCED_X = GRID_XS[3];

@@ -15,3 +15,4 @@ export * from './structure/createRebar';
 export * from './circulation/createRailing';
 export * from './circulation/createWalkway';
 export * from './loadTextureBytes';
+export * from './component/createComponent';

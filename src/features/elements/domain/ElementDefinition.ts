@@ -41,7 +41,7 @@ export interface GeometryContext {
 
 export interface PlanSymbolContext {
   readonly model: ModelReader;
-  readonly view: Pick<PlanView, 'kind' | 'levelId' | 'scale' | 'detailLevel'>;
+  readonly view: Pick<PlanView, 'kind' | 'levelId' | 'scale' | 'detailLevel' | 'hiddenElementIds'>;
   readonly cutElevation: number;
   readonly text: TextContext;
 }
@@ -59,6 +59,8 @@ export interface ElementDefinition<Target> extends SpatialDefinition<Target> {
   buildSolids?(element: Target, context: GeometryContext): ElementSolid[];
   /** Conventional graphics in plans and ceiling plans, in model coordinates. */
   buildPlanSymbol?(element: Target, context: PlanSymbolContext): Primitive[];
+  /** True if cuts and other symbols are painted over the plan symbol, as over furniture. */
+  readonly isSymbolBelowCut?: boolean;
   /** Conventional graphics where a section cuts the element, in view coordinates. */
   buildCutSymbol?(element: Target, context: CutSymbolContext): Primitive[];
   /** True if the solids lie inside those of the host, which the 3D view then makes translucent. */

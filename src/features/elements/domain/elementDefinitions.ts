@@ -1,5 +1,6 @@
 import type { Category, Element, ElementOf } from '#features/model/domain';
 import { ceilingDefinition } from './ceiling/ceilingDefinition';
+import { componentDefinition } from './component/componentDefinition';
 import { curtainWallDefinition } from './curtainWall/curtainWallDefinition';
 import { doorDefinition } from './door/doorDefinition';
 import { dormerDefinition } from './dormer/dormerDefinition';
@@ -40,6 +41,7 @@ export const ELEMENT_DEFINITIONS: { readonly [C in Category]?: ElementDefinition
   stair: stairDefinition,
   ramp: rampDefinition,
   railing: railingDefinition,
+  component: componentDefinition,
   room: roomDefinition,
   roomSeparator: roomSeparatorDefinition,
   propertyLine: propertyLineDefinition,

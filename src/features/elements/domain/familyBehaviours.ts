@@ -1,5 +1,6 @@
 import type { Category } from '#features/model/domain';
 import { CIRCULATION_FAMILY_BEHAVIOUR } from './circulation/circulationFamilyBehaviour';
+import { COMPONENT_FAMILY_BEHAVIOUR } from './component/componentFamilyBehaviour';
 import { PANEL_FAMILY_BEHAVIOUR } from './curtainWall/panels/panelFamilyBehaviour';
 import { getTypeNumber, type FamilyBehaviour } from './family';
 import { drawFillingElevation } from './filling/drawFillingElevation';
@@ -25,4 +26,5 @@ export const FAMILY_BEHAVIOURS: Partial<Record<Category, FamilyBehaviour>> = {
   beam: PROFILE_FAMILY_BEHAVIOUR,
   footing: FOOTING_FAMILY_BEHAVIOUR,
   rebar: REBAR_FAMILY_BEHAVIOUR,
+  component: COMPONENT_FAMILY_BEHAVIOUR,
 };

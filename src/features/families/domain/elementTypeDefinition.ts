@@ -1,4 +1,4 @@
-import { FAMILY_BEHAVIOURS } from '#features/elements/domain';
+import { FAMILY_BEHAVIOURS, validateLengthRange } from '#features/elements/domain';
 import { getTotalThickness } from '#features/model/domain';
 import type {
   ElementType,
@@ -21,6 +21,8 @@ const LENGTH_RANGES = {
   frameDepth: { minimum: 10, maximum: 1000 },
 };
 
+const MAXIMUM_BAR_COUNT = 8;
+
 export const elementTypeDefinition: RecordDefinition<ElementType> = {
   labelKey: 'families:type',
   parameters: [NAME_PARAMETER],
@@ -32,7 +34,7 @@ export const elementTypeDefinition: RecordDefinition<ElementType> = {
     if (type.kind === 'layered') {
       validateLayers(type);
     } else {
-      (FAMILY_BEHAVIOURS[type.category]?.validateType ?? validateLengths)(type, model);
+      (FAMILY_BEHAVIOURS[type.category]?.validateType ?? validateFillingType)(type, model);
     }
   },
 };
@@ -59,17 +61,20 @@ function validateLayers({ id, layers }: LayeredType): void {
   }
 }
 
-function validateLengths({ params }: FamilyType): void {
-  for (const [name, { minimum, maximum }] of Object.entries(LENGTH_RANGES)) {
+function validateFillingType({ params }: FamilyType): void {
+  for (const [name, range] of Object.entries(LENGTH_RANGES)) {
     const value = params[name];
-    if (typeof value === 'number' && (value < minimum || value > maximum)) {
+    if (typeof value === 'number') {
+      validateLengthRange(name, value, range);
+    }
+  }
+  for (const name of ['verticalBarCount', 'horizontalBarCount']) {
+    const count = Number(params[name] ?? 0);
+    if (!Number.isInteger(count) || count < 0 || count > MAXIMUM_BAR_COUNT) {
       throw createFamilyError(
-        'lengthOutOfRange',
-        `${name} must be from ${minimum} to ${maximum}, received ${value}`,
-        {
-          minimum: { lengthMm: minimum },
-          maximum: { lengthMm: maximum },
-        },
+        'countOutOfRange',
+        `${name} must be an integer from 0 to ${MAXIMUM_BAR_COUNT}, received ${count}`,
+        { maximum: MAXIMUM_BAR_COUNT },
       );
     }
   }

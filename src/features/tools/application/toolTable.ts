@@ -4,6 +4,7 @@ import { SELECT_TOOL } from './select/selectTool';
 import type { ToolEntry, ToolTableEntry } from './Tool';
 import { RAILING_TOOL } from './tools/circulation/railingTool';
 import { RAMP_TOOL, STAIR_TOOL } from './tools/circulation/walkwayTools';
+import { COMPONENT_TOOL } from './tools/component/componentTool';
 import { CURTAIN_GRID_TOOL } from './tools/curtainWall/curtainGridTool';
 import { CURTAIN_PANEL_TOOL } from './tools/curtainWall/curtainPanelTool';
 import { CURTAIN_WALL_TOOL } from './tools/curtainWall/curtainWallTool';
@@ -74,6 +75,7 @@ export const TOOL_TABLE: readonly ToolTableEntry[] = [
     { id: 'stair', shortcut: 'TS', viewKinds: ['plan'], tool: STAIR_TOOL },
     { id: 'ramp', shortcut: 'AM', viewKinds: ['plan'], tool: RAMP_TOOL },
     { id: 'railing', shortcut: 'RI', viewKinds: ['plan'], tool: RAILING_TOOL },
+    { id: 'component', shortcut: 'CM', viewKinds: PLAN_VIEWS, tool: COMPONENT_TOOL },
     { id: 'curtainWall', shortcut: 'CW', viewKinds: PLAN_VIEWS, tool: CURTAIN_WALL_TOOL },
     { id: 'curtainGrid', viewKinds: DRAWING_VIEWS, tool: CURTAIN_GRID_TOOL },
     { id: 'curtainPanel', viewKinds: DRAWING_VIEWS, tool: CURTAIN_PANEL_TOOL },

@@ -2,16 +2,23 @@ import { getElementGeometry } from '#features/elements/domain';
 import type { Element, ModelReader, SectionView } from '#features/model/domain';
 import {
   calculateBounds3,
+  extrudeBounds,
   getClosestCurvePoint,
   intersectCurves,
   isSamePoint2,
   JOIN_TOLERANCE_MM,
 } from '#shared/domain/geometry';
 
-/** Tells whether another wall stands on the structure of a wall where a section cuts it. */
+/** Tells whether another wall or column stands on the structure of one where a section cuts it. */
 export function isContinuedAbove(model: ModelReader, element: Element, view: SectionView): boolean {
   const { solids, bounds } = getElementGeometry(model, element.id);
   const centreLine = solids.find(({ layer }) => layer?.function === 'structure')?.layer?.centreLine;
+  if (solids.length === 1 && !solids[0].layer) {
+    const z = bounds.maxZ + JOIN_TOLERANCE_MM;
+    return model
+      .searchElements(extrudeBounds(bounds, z, z), [element.category])
+      .some(({ id }) => getElementGeometry(model, id).bounds.minZ <= z);
+  }
   const sectionCurve = { start: view.sectionLine[0], end: view.sectionLine[1] };
   const point = centreLine && intersectCurves(centreLine, sectionCurve)[0];
   if (!point) {

@@ -1,4 +1,3 @@
-import { getElementDefinition } from '#features/elements/domain';
 import type { Id } from '#features/model/domain';
 import { isPlanView, type ViewGraphic } from '#features/views/domain';
 import { getTextCorners } from '#shared/domain/display-list';
@@ -78,13 +77,13 @@ function findSymbolHit(
     return undefined;
   }
   const outline = getSymbolOutline(symbol);
-  const isHosted = getElementDefinition(element.category).getHostId !== undefined;
+  const isInWall = 'hostWallId' in element;
   const isOnLabel = symbol.primitives.some(
     primitive =>
       primitive.kind === 'text' &&
       isPointInRing(point, getTextCorners(primitive, source.setup.view.scale)),
   );
-  const isInside = isOnLabel || (isHosted && isPointInOutline(point, outline));
+  const isInside = isOnLabel || (isInWall && isPointInOutline(point, outline));
   return {
     recordId: element.id,
     target: 'narrow',

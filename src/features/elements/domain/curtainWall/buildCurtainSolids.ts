@@ -24,10 +24,11 @@ export function buildCurtainSolids(wall: CurtainWall, model: ModelReader): Eleme
       }),
       materialId,
     })),
-    ...cells.flatMap(({ chord, opening, type }) =>
+    ...cells.flatMap(({ chord, opening, type, kind }) =>
       buildPanelParts(type, model, opening).map(({ slot, region, minZ, maxZ }) => ({
         solid: extrudeRegion(region, { frame: getBayFrame(chord), minZ, maxZ }),
         materialId: getSlotMaterialId(type, slot),
+        isReplacedByPlanSymbol: kind === 'doorPanel',
       })),
     ),
   ];

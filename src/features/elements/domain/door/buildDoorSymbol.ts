@@ -1,13 +1,20 @@
 import type { Door } from '#features/model/domain';
-import { createPolygon, createPolylines, type Primitive } from '#shared/domain/display-list';
+import {
+  createPolygon,
+  createPolylines,
+  DASH_PATTERNS,
+  type Primitive,
+} from '#shared/domain/display-list';
 import { tessellateCurve, type Point2, type Ring } from '#shared/domain/geometry';
 import { createSymbolStroke } from '../createSymbolStroke';
 import type { PlanSymbolContext } from '../ElementDefinition';
 import type { FillingPart } from '../filling/FillingPart';
 import { convertToPlanPoint, getFillingLayout, getSectionRings } from '../filling/getFillingLayout';
 import type { FillingLayout } from '../filling/getFillingLayout';
+import { getPlanSlideArrow } from '../filling/slidingSashes';
 import { buildUncutSymbol, isOpeningCut } from '../hosted/buildUncutSymbol';
 import { buildDoorParts } from './buildDoorParts';
+import { getRaisedDoorRing } from './getRaisedDoorRing';
 
 export const QUARTER_TURN_BULGE = Math.tan(Math.PI / 8);
 const SWING_TOLERANCE_MM = 1;
@@ -25,6 +32,9 @@ export function buildDoorSymbol(door: Door, context: PlanSymbolContext): Primiti
   const layout = getFillingLayout(door, model);
   if (!isOpeningCut(layout.placement, cutElevation)) {
     return buildUncutSymbol(layout.placement, context);
+  }
+  if (layout.shape.style.operation) {
+    return buildUnhingedSymbol(layout, context);
   }
   // Without the frame, the leaves span the rough opening.
   const hasFrame = view.detailLevel === 'fine';
@@ -49,9 +59,25 @@ export function buildDoorSymbol(door: Door, context: PlanSymbolContext): Primiti
   return [arcs, createPolygon(rings, { stroke, fill: { colour: 'paper' } })];
 }
 
+/** Draws the closed door, and in a floor plan also where it moves to. */
+function buildUnhingedSymbol(layout: FillingLayout, { view }: PlanSymbolContext): Primitive[] {
+  const stroke = createSymbolStroke(view, 'fine');
+  const isOverhead = layout.shape.style.operation === 'overhead';
+  const parts = buildDoorParts(layout.shape).filter(part => !isOverhead || part.outline.minY === 0);
+  const section = createPolygon(getSectionRings(layout, parts, ['frame', 'leaf', 'glass']), {
+    stroke,
+  });
+  const movement = isOverhead
+    ? createPolygon([getRaisedDoorRing(layout)], {
+        stroke: { ...stroke, dashes: DASH_PATTERNS.dashed },
+      })
+    : createPolylines(getPlanSlideArrow(layout), stroke);
+  return view.kind === 'plan' ? [section, movement] : [section];
+}
+
 export function getDoorSwings(layout: FillingLayout, parts: readonly FillingPart[]): DoorSwing[] {
   return parts
-    .filter(part => part.role === 'leaf')
+    .filter(part => part.role === 'leaf' && !layout.shape.style.operation)
     .map((leaf, leafIndex) => getLeafSwing(layout, leaf, leafIndex === 0 ? 1 : -1));
 }
 

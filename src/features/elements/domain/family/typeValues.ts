@@ -44,9 +44,16 @@ export function validateTypeLength(
   type: FamilyType,
   records: RecordReader,
   name: string,
+  range: { minimum: number; maximum: number },
+): void {
+  validateLengthRange(name, getTypeNumber(type, records, name), range);
+}
+
+export function validateLengthRange(
+  name: string,
+  value: number,
   { minimum, maximum }: { minimum: number; maximum: number },
 ): void {
-  const value = getTypeNumber(type, records, name);
   if (value < minimum || value > maximum) {
     throw createRuleErrorFactory('families')(
       'lengthOutOfRange',

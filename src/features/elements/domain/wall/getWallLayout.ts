@@ -2,9 +2,10 @@ import { getLayeredType, getTotalThickness } from '#features/model/domain';
 import type { Layer, RecordReader, Wall } from '#features/model/domain';
 import { getCurveLength, type Curve } from '#shared/domain/geometry';
 import { getBaseLineCurve } from '../baseLine';
+import { getFaceBounds } from '../roof/RoofFace';
 import { getVerticalExtent } from '../verticalExtent';
 import { getWallBand } from './attachment/getWallBand';
-import { getFaceBounds, listAttachedFaces } from './attachment/topFaces';
+import { listAttachedFaces } from './attachment/topFaces';
 
 /** Offsets are measured to the left of the base line, so `rightOffset < leftOffset`. */
 export interface WallLayerLayout extends Layer {
@@ -45,7 +46,7 @@ export function getWallLayout(wall: Wall, records: RecordReader): WallLayout {
   }
   // A join extends the wall by about its thickness.
   const band = getWallBand(layout, -layout.thickness, layout.length + layout.thickness);
-  const { maxZ } = getFaceBounds(listAttachedFaces(wall, records, band, layout.baseElevation));
+  const { maxZ } = getFaceBounds(listAttachedFaces(wall, records, band, layout.topElevation));
   return { ...layout, topElevation: Math.max(layout.topElevation, Math.ceil(maxZ)) };
 }
 

@@ -1,4 +1,4 @@
-import { splitRecord } from '#features/editor/application';
+import { copyToLevels, splitRecord } from '#features/editor/application';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { getParameterValue } from '#test/builders/elements';
 import { isClosedSolid } from '#test/builders/isClosedSolid';
@@ -48,6 +48,19 @@ describe('beam', () => {
       expect(getVolumeM3(editor.model, [id])).toBeCloseTo(areaM2 * 4, 6);
     });
 
+    it('fills a crossing of four beams exactly once', () => {
+      const ends = [
+        [3000, 0],
+        [0, 3000],
+        [-3000, 0],
+        [0, -3000],
+      ];
+
+      const ids = ends.map(end => addBeam(editor, [0, 0], end, { typeId }));
+
+      expect(getVolumeM3(editor.model, ids)).toBeCloseTo(areaM2 * (12 - widthM), 6);
+    });
+
     it('stops at the side of a beam that it ends in', () => {
       addBeam(editor, [0, 0], [6000, 0], { typeId });
 
@@ -86,6 +99,14 @@ describe('beam', () => {
     commitCommand(editor, moveElements([columnId], [1000, 500]));
 
     expect(getBaseLineEnds(editor, id)[1]).toEqual([7000, 500]);
+  });
+
+  it('keeps its height above the level when it is copied to the top level', () => {
+    const id = addBeam(editor, [0, 0], [6000, 0]);
+
+    const [copyId] = commitCommand(editor, copyToLevels([id], ['level-2']));
+
+    expect(getSolidBounds(editor, copyId).maxZ).toBe(5800);
   });
 
   it('keeps its slope when it is split', () => {

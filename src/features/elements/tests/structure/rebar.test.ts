@@ -1,5 +1,5 @@
-import { setElementType, setParameter } from '#features/editor/application';
-import { getBoundsCorners, getSolidVolume } from '#shared/domain/geometry';
+import { copyRecords, setElementType, setParameter } from '#features/editor/application';
+import { createTranslation, getBoundsCorners, getSolidVolume } from '#shared/domain/geometry';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addSlab, addWindow, getParameterValue } from '#test/builders/elements';
 import { isClosedSolid } from '#test/builders/isClosedSolid';
@@ -13,7 +13,7 @@ import {
 } from '#test/builders/structure';
 import { addWall } from '#test/builders/walls';
 import { createRebar } from '../../application';
-import { getElementGeometry } from '../../domain';
+import { getElementGeometry, listFollowers } from '../../domain';
 
 const SQUARE = getBoundsCorners({ minX: 0, minY: 0, maxX: 4000, maxY: 4000 });
 
@@ -85,6 +85,28 @@ describe('reinforcement', () => {
 
     const { minZ, maxZ } = getSolidBounds(editor, id);
     expect((minZ + maxZ) / 2).toBeCloseTo(2300 + 30 + 10 + 5);
+  });
+
+  it('is copied with a footing and its column, in whatever order they are selected', () => {
+    const columnId = HOSTS.column();
+    const footingId = addFooting(editor, columnId);
+    const ids = [addRebar(editor, footingId), footingId, columnId];
+
+    const command = copyRecords(ids, { plan: createTranslation({ x: 5000, y: 0 }), offsetZ: 0 });
+
+    expect(commitCommand(editor, command)).toHaveLength(3);
+  });
+
+  it('is copied onto another host', () => {
+    const id = addRebar(editor, HOSTS.beam());
+    const hostId = addBeam(editor, [0, 4000], [7000, 4000]);
+
+    commitCommand(
+      editor,
+      copyRecords([id], { plan: createTranslation({ x: 0, y: 4000 }), offsetZ: 0 }),
+    );
+
+    expect(listFollowers(editor.model, hostId, 'rebar')).toHaveLength(1);
   });
 
   it('keeps its cover around a window', () => {

@@ -31,10 +31,12 @@ export interface TransformContext {
 /** A control on a selected record. A `flip` handle is tapped; the other kinds are dragged. */
 export interface Handle<Target> {
   readonly key: string;
-  readonly kind: 'point' | 'edge' | 'bulge' | 'flip';
+  readonly kind: 'point' | 'edge' | 'bulge' | 'rotation' | 'flip';
   readonly position: Point3;
   /** The axis that a drag is restricted to, or that a flip reverses. */
   readonly direction?: Vector3;
+  /** True if the handle is omitted while it is close to a `point` handle on screen. */
+  readonly isSecondary?: boolean;
   moveTo(draft: Draft<Target>, position: Point3, model: ModelReader): void;
 }
 

@@ -10,6 +10,7 @@ import type {
 } from '#features/model/domain';
 import { convertTemplateLength } from './convertTemplateLength';
 import { createCirculationTypes } from './createCirculationTypes';
+import { createComponentRecords, STARTING_COMPONENT_NAMES } from './createComponentRecords';
 import { createTemplateMaterials } from './createTemplateMaterials';
 import { createTemplateFamilies, createTemplateTypes } from './createTemplateTypes';
 import { createTemplateViews } from './createTemplateViews';
@@ -22,7 +23,11 @@ interface ProjectFields extends Pick<Project, 'id' | 'name' | 'units' | 'created
   readonly templateId: TemplateId;
 }
 
-export function createTemplateDocument(fields: ProjectFields, context: TemplateContext): Document {
+export function createTemplateDocument(
+  fields: ProjectFields,
+  context: TemplateContext,
+  componentNames = STARTING_COMPONENT_NAMES,
+): Document {
   const { createId, translate } = context;
   const template = PROJECT_TEMPLATES[fields.templateId];
   const [existingPhase, newPhase] = ['existing', 'new'].map((nameKey, order) => ({
@@ -49,7 +54,14 @@ export function createTemplateDocument(fields: ProjectFields, context: TemplateC
   const types = createTemplateTypes(template, { ...context, materials, families });
   const circulation = createCirculationTypes(template, context, materials);
   const structure = createStructureRecords(template, { ...context, materials });
-  types.push(...circulation.types, ...structure.types);
+  const components = componentNames.map(name =>
+    createComponentRecords(name, template, { ...context, materials }),
+  );
+  types.push(
+    ...circulation.types,
+    ...structure.types,
+    ...components.flatMap(records => records.types),
+  );
 
   return createDocument([
     ...createEntries('project', [createProjectRecord(fields, types)]),
@@ -60,6 +72,10 @@ export function createTemplateDocument(fields: ProjectFields, context: TemplateC
     ...createEntries('families', Object.values(families)),
     ...createEntries('families', circulation.families),
     ...createEntries('families', structure.families),
+    ...createEntries(
+      'families',
+      components.map(({ family }) => family),
+    ),
     ...createEntries('elementTypes', types),
     ...createEntries('views', views),
   ]);

@@ -54,6 +54,12 @@ const TEMPLATE_MATERIALS = {
   acousticPanel: ['finish', '#F0F0EC', '#F6F6F4', 'none', 'tiles600x1200'],
   roofTile: ['finish', '#596374', '#C9CED6', 'none', 'roofTiles'],
   glass: ['glass', '#B4D4E8', '#E0F0FA', 'none'],
+  blackGlass: ['finish', '#23272E', '#9AA3AE', 'none'],
+  enamel: ['finish', '#FAFAF8', '#F4F6F7', 'none'],
+  fabric: ['finish', '#8799A8', '#DCE3E9', 'none'],
+  linen: ['finish', '#F3EFE6', '#FAF7F0', 'none'],
+  foliage: ['ground', '#8FB078', '#DCE9D2', 'none'],
+  bark: ['ground', '#7A624B', '#E0D3C1', 'timber'],
   gravel: ['ground', '#ABA69C', '#E3E0D9', 'sand'],
   earth: ['ground', '#8B7358', '#E0D3C1', 'earth'],
 } satisfies Record<string, TemplateMaterial>;

@@ -108,5 +108,9 @@ export const IMPERIAL_TEMPLATE: ProjectTemplate = {
     ['casementWindow', 24, 36, 'paintedTimber'],
     ['doubleCasementWindow', 60, 48, 'paintedTimber'],
     ['fixedWindow', 72, 60, 'paintedTimber'],
+    ['slidingDoor', 72, 80, 'aluminium'],
+    ['garageDoor', 108, 84, 'paintedTimber'],
+    ['slidingWindow', 60, 48, 'paintedTimber'],
+    ['barredWindow', 48, 54, 'paintedTimber'],
   ],
 };

@@ -117,5 +117,9 @@ export const METRIC_TEMPLATE: ProjectTemplate = {
     ['casementWindow', 600, 1200, 'aluminium'],
     ['casementWindow', 900, 1500, 'aluminium'],
     ['fixedWindow', 2400, 1500, 'aluminium'],
+    ['slidingDoor', 2400, 2100, 'aluminium'],
+    ['garageDoor', 2500, 2125, 'steel'],
+    ['slidingWindow', 1500, 1200, 'aluminium'],
+    ['barredWindow', 1200, 1400, 'paintedTimber'],
   ],
 };

@@ -140,5 +140,9 @@ export const RESIDENTIAL_TEMPLATE: ProjectTemplate = {
     ['doubleCasementWindow', 1800, 1200, 'paintedTimber'],
     ['casementWindow', 600, 900, 'paintedTimber'],
     ['fixedWindow', 2400, 1200, 'paintedTimber'],
+    ['slidingDoor', 2400, 2100, 'paintedTimber'],
+    ['garageDoor', 2500, 2125, 'paintedTimber'],
+    ['slidingWindow', 1500, 1200, 'paintedTimber'],
+    ['barredWindow', 1200, 1200, 'paintedTimber'],
   ],
 };

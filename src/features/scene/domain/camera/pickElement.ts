@@ -13,8 +13,14 @@ import { projectOntoFace } from '../mesh/projectOntoFace';
 import { getBoundsCentre } from '../sceneCoordinates';
 import type { Ray } from './cameraProjection';
 
-/** Returns the element that `ray` enters first. */
+/** Returns the element that `ray` enters first, or what it meets inside a translucent one. */
 export function pickElement(meshes: readonly ElementMesh[], ray: Ray): Id | undefined {
+  const id = findNearestId(meshes, ray);
+  const embeddedMeshes = meshes.filter(mesh => mesh.embeddingHostId === id);
+  return id && (findNearestId(embeddedMeshes, ray) ?? id);
+}
+
+function findNearestId(meshes: readonly ElementMesh[], ray: Ray): Id | undefined {
   let nearestId: Id | undefined;
   let nearestDistance = Infinity;
   for (const { id, geometry } of meshes.filter(mesh => isNearRay(mesh.geometry.bounds, ray))) {

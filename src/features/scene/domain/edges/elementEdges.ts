@@ -1,9 +1,8 @@
-import { getElementGeometry } from '#features/elements/domain';
+import { getElementGeometry, getEmbeddingHostId } from '#features/elements/domain';
 import type { Element, Id, ModelChange, ModelReader, View } from '#features/model/domain';
 import { isElementVisible } from '#features/views/domain';
 import { groupBy } from '#shared/domain/collections';
 import { expandBounds3, type Point3 } from '#shared/domain/geometry';
-import { isEmbeddedInHost } from '../mesh/embeddedElements';
 import { EDGE_TOLERANCE_MM, findEdgeOverlaps } from './findEdgeOverlaps';
 import type { EdgeOverlap, SolidOutline } from './findEdgeOverlaps';
 import { listSharpEdges } from './listSharpEdges';
@@ -18,7 +17,7 @@ interface Contact {
 
 function buildOutlines(model: ModelReader, id: Id): SolidOutline[] {
   // Edges would cover a thin bar entirely, and comparing hundreds of bars in pairs is slow.
-  if (isEmbeddedInHost(model.getRecord('elements', id))) {
+  if (getEmbeddingHostId(model.getRecord('elements', id))) {
     return [];
   }
   return getElementGeometry(model, id).solids.map(({ solid, materialId }) => ({

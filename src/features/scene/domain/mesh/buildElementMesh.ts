@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
-import { getElementGeometry, type ElementGeometry } from '#features/elements/domain';
+import { getElementGeometry, getEmbeddingHostId } from '#features/elements/domain';
+import type { ElementGeometry } from '#features/elements/domain';
 import type { Id, ModelReader, View } from '#features/model/domain';
 import { isElementVisible } from '#features/views/domain';
 import { groupBy } from '#shared/domain/collections';
@@ -19,6 +20,7 @@ export interface ElementMesh {
   readonly cellKey: string;
   readonly geometry: ElementGeometry;
   readonly isTranslucent: boolean;
+  readonly embeddingHostId: Id | null;
   readonly overlaps: readonly EdgeOverlap[];
   readonly surfaces: readonly MeshPart[];
   readonly edges: MeshPart;
@@ -59,6 +61,7 @@ export function buildElementMesh(
     id,
     cellKey: `${element.levelId}/${Math.floor(x / CELL_SIZE_MM)}/${Math.floor(y / CELL_SIZE_MM)}`,
     geometry,
+    embeddingHostId: getEmbeddingHostId(element),
     isTranslucent,
     overlaps,
     surfaces: hasSameGeometry

@@ -1,4 +1,4 @@
-import { getElementDefinition } from '#features/elements/domain';
+import { getEmbeddingHostId } from '#features/elements/domain';
 import type { Element, Id, ModelChange, ModelReader, View } from '#features/model/domain';
 import { isElementVisible } from '#features/views/domain';
 
@@ -6,11 +6,7 @@ function listEmbeddedElements(model: ModelReader, hostId: Id): Element[] {
   return model
     .listDependents(hostId)
     .flatMap(entry => (entry.table === 'elements' ? entry.record : []))
-    .filter(isEmbeddedInHost);
-}
-
-export function isEmbeddedInHost({ category }: Element): boolean {
-  return getElementDefinition(category).isEmbeddedInHost === true;
+    .filter(element => getEmbeddingHostId(element) === hostId);
 }
 
 /** A host is translucent while the view shows something inside it, such as reinforcement. */

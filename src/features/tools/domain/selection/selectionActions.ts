@@ -19,6 +19,7 @@ const CATEGORY_TOOL_IDS: readonly (Category & ToolId)[] = [
   'beam',
   'footing',
   'rebar',
+  'component',
   'stair',
   'ramp',
   'railing',

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import AlignStartVertical from 'lucide-react-native/icons/align-start-vertical';
+import Armchair from 'lucide-react-native/icons/armchair';
 import Box from 'lucide-react-native/icons/box';
 import ClipboardCopy from 'lucide-react-native/icons/clipboard-copy';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
@@ -51,6 +52,7 @@ export const TOOL_ICONS: Record<ToolId | ActionId, LucideIcon> = {
   beam: icons.BeamIcon,
   footing: icons.FootingIcon,
   rebar: icons.RebarIcon,
+  component: Armchair,
   level: icons.LevelIcon,
   grid: icons.GridIcon,
   referencePlane: icons.ReferencePlaneIcon,

@@ -7,14 +7,11 @@ import type { PlanSymbolContext } from '../../ElementDefinition';
 import { getCurtainLayout } from '../getCurtainLayout';
 import { listDoorLeaves } from './panelParts';
 
-/** Draws the open leaves of the door panels that the plan cuts. */
+/** Draws the door panels that the view cuts: open in a plan, and closed in a ceiling plan. */
 export function drawDoorSwings(
   wall: CurtainWall,
   { model, view, cutElevation }: PlanSymbolContext,
 ): Primitive[] {
-  if (view.kind !== 'plan') {
-    return [];
-  }
   const sideSign = wall.flip ? -1 : 1;
   const stroke = createSymbolStroke(view, 'fine');
   return getCurtainLayout(model, wall.id)
@@ -25,6 +22,12 @@ export function drawDoorSwings(
     .flatMap(({ chord, opening }) =>
       listDoorLeaves(opening).flatMap(({ minX, maxX }, leafIndex) => {
         const [hingeX, latchX] = leafIndex === 0 ? [minX, maxX] : [maxX, minX];
+        if (view.kind === 'ceilingPlan') {
+          return createPolyline(
+            [minX, maxX].map(x => getCurvePoint(chord, x)),
+            stroke,
+          );
+        }
         const openLatch = getCurvePoint(chord, hingeX, sideSign * (maxX - minX));
         const bulge = sideSign * Math.sign(latchX - hingeX) * QUARTER_TURN_BULGE;
         return [

@@ -4,9 +4,12 @@ import {
   dot2,
   extrudeBounds,
   getDirection2,
+  getVectorAngle,
   isPointInRegion,
   isSamePoint2,
   JOIN_TOLERANCE_MM,
+  normalizeAngle,
+  PARALLEL_TOLERANCE,
   scale2,
 } from '#shared/domain/geometry';
 import type { Region, Vector2 } from '#shared/domain/geometry';
@@ -80,21 +83,28 @@ function joinEnd(
       isPointInRegion(point, getBeamBand(other)) &&
       !isEndingIn(other, layout),
   );
+  if (passingBeam) {
+    return { support: getBeamBand(passingBeam) };
+  }
+  const hasArm = (direction: Vector2): boolean =>
+    arms.some(arm => isSamePoint2(arm.direction, direction));
+  // Of two pairs of beams that cross, the one at the smaller angle continues.
   const continuedArm = arms.find(
     ({ direction }) =>
-      !isSamePoint2(direction, outward) &&
-      arms.some(arm => isSamePoint2(arm.direction, scale2(direction, -1))),
+      hasArm(scale2(direction, -1)) &&
+      (!hasArm(outward) || getLineAngle(direction) < getLineAngle(outward)),
   );
-  if (passingBeam || continuedArm) {
-    return {
-      support: passingBeam
-        ? getBeamBand(passingBeam)
-        : continuedArm && getBeamBand(continuedArm.other, layout.profile.width),
-    };
+  if (continuedArm) {
+    return { support: getBeamBand(continuedArm.other, layout.profile.width) };
   }
   return arms.length === 1 && dot2(outward, arms[0].direction) > MINIMUM_MITRE_COSINE
     ? { mitreNormal: getDirection2(scale2(outward, -1), arms[0].direction) }
     : {};
+}
+
+/** Opposite directions have the same angle, in [0, π). */
+function getLineAngle(direction: Vector2): number {
+  return normalizeAngle(2 * getVectorAngle(direction) + PARALLEL_TOLERANCE) / 2;
 }
 
 /** Two beams that end in each other would both be cut back, which leaves a gap. */

@@ -1,29 +1,25 @@
 import { RecordReader, type Column, type Handle, type Reference } from '#features/model/domain';
 import {
-  add2,
   addScaled2,
   calculateBounds2,
-  convertToDegrees,
-  convertToRadians,
-  createUnitVector,
   extrudeBounds,
   getCurveMidpoint,
   getLoopCurves,
-  getVectorAngle,
   isPlanFrame,
-  normalizeAngle,
-  subtract2,
-  transformPoint,
 } from '#shared/domain/geometry';
-import type { Point2 } from '#shared/domain/geometry';
 import type { ElementDefinition } from '../../ElementDefinition';
 import {
   COMMENTS_PARAMETER,
   createBooleanFieldParameter,
-  createLengthFieldParameter,
   createQuantityParameter,
   PINNED_PARAMETER,
 } from '../../parameters';
+import {
+  createRotationHandle,
+  ROTATION_HANDLE_DISTANCE_MM,
+  ROTATION_PARAMETER,
+  transformPlacement,
+} from '../../placement/pointPlacement';
 import { EXTENT_PARAMETERS, getExtentHandles, raiseBase, raiseTop } from '../../verticalExtent';
 import { convertToPlanRing } from '../planFrame';
 import { createRectangularShape } from '../profile/profileShapes';
@@ -34,43 +30,20 @@ import { moveSupportedBeams } from './moveSupportedBeams';
 
 const MINIMUM_HEIGHT_MM = 10;
 
-/** From the face, so that a finger can take the handle without taking the column. */
-const ROTATION_HANDLE_DISTANCE_MM = 750;
-
-/** A dragged rotation is rounded to this step. The properties take any angle. */
-const ROTATION_STEP_DEGREES = 5;
-
-/** Removes the rounding error of a transform from the angle that the user sees. */
-const ANGLE_STEPS_PER_DEGREE = 1e6;
-
-function getDirectionAngle(start: Point2, end: Point2): number {
-  const degrees = convertToDegrees(normalizeAngle(getVectorAngle(subtract2(end, start))));
-  return (Math.round(degrees * ANGLE_STEPS_PER_DEGREE) / ANGLE_STEPS_PER_DEGREE) % 360;
-}
-
 function getPlanHandles(
-  { point }: Column,
-  { frame, profile, baseElevation: z }: ColumnLayout,
+  column: Column,
+  { profile, baseElevation: z }: ColumnLayout,
 ): Handle<Column>[] {
-  const distance = profile.width / 2 + ROTATION_HANDLE_DISTANCE_MM;
   return [
     {
       key: 'centre',
       kind: 'point',
-      position: { ...point, z },
+      position: { ...column.point, z },
       moveTo: (draft, { x, y }) => {
         draft.point = { x, y };
       },
     },
-    {
-      key: 'rotation',
-      kind: 'point',
-      position: { ...addScaled2(point, frame.xAxis, distance), z },
-      moveTo: (draft, position) => {
-        const stepCount = Math.round(getDirectionAngle(point, position) / ROTATION_STEP_DEGREES);
-        draft.rotation = (stepCount * ROTATION_STEP_DEGREES) % 360;
-      },
-    },
+    createRotationHandle(column, { faceDistance: profile.width / 2, localAngle: 0, z }),
   ];
 }
 
@@ -95,7 +68,7 @@ export const columnDefinition: ElementDefinition<Column> = {
   labelKey: 'elements:categories.column',
   parameters: [
     ...EXTENT_PARAMETERS,
-    { ...createLengthFieldParameter('rotation', 'constraints'), kind: 'angle' },
+    ROTATION_PARAMETER,
     {
       ...createBooleanFieldParameter('isRoomBounding'),
       labelKey: 'walls:parameters.isRoomBounding',
@@ -129,9 +102,7 @@ export const columnDefinition: ElementDefinition<Column> = {
   },
   // Every profile is symmetric, so a reflection needs only the new direction.
   transform: (draft, { plan, offsetZ }) => {
-    const axisEnd = add2(draft.point, createUnitVector(convertToRadians(draft.rotation)));
-    draft.point = transformPoint(plan, draft.point);
-    draft.rotation = getDirectionAngle(draft.point, transformPoint(plan, axisEnd));
+    transformPlacement(draft, plan);
     raiseBase(draft, offsetZ);
     raiseTop(draft, offsetZ);
   },

@@ -8,6 +8,7 @@ import {
   getCurveMidpoint,
   isPlanFrame,
   isPointInRegion,
+  isReflection,
   JOIN_TOLERANCE_MM,
   offsetCurve,
   subtract2,
@@ -104,11 +105,13 @@ function getFootingHandles(
   ];
 }
 
+const FOLLOWER_BEHAVIOUR = createFollowerBehaviour((footing: Footing, records) => {
+  const { hostFrame, stem } = getFootingLayout(footing, records);
+  return calculateBounds3([{ ...hostFrame.origin, z: stem.maxZ + JOIN_TOLERANCE_MM }]);
+});
+
 export const footingDefinition: ElementDefinition<Footing> = {
-  ...createFollowerBehaviour((footing: Footing, records) => {
-    const { hostFrame, stem } = getFootingLayout(footing, records);
-    return calculateBounds3([{ ...hostFrame.origin, z: stem.maxZ + JOIN_TOLERANCE_MM }]);
-  }),
+  ...FOLLOWER_BEHAVIOUR,
   labelKey: 'elements:categories.footing',
   parameters: [
     createLengthFieldParameter('stemHeight', 'constraints'),
@@ -126,6 +129,10 @@ export const footingDefinition: ElementDefinition<Footing> = {
     COMMENTS_PARAMETER,
   ],
   validate: validateFooting,
+  transform: (draft, transform, context) => {
+    FOLLOWER_BEHAVIOUR.transform?.(draft, transform, context);
+    draft.eccentricity.y *= isReflection(transform.plan) ? -1 : 1;
+  },
   getBounds: getFootingBounds,
   getHandles: getFootingHandles,
   buildSolids: (footing, { model }) => getFootingShape(model, footing.id).solids,

@@ -49,10 +49,16 @@ function buildFootingShape(model: ModelReader, footingId: Id): FootingShape {
   });
 
   const planRegions = getRegions(layout, 'base');
-  const adjacentRegions = neighbours
-    .filter(other => hasSpanOverlap(other.base, layout.base))
+  const adjacentFootings = neighbours.filter(other => hasSpanOverlap(other.base, layout.base));
+  const adjacentRegions = adjacentFootings.flatMap(other => getRegions(other, 'base'));
+  // Only one footing draws a shared corner, since two dashed lines would look solid.
+  const cededRegions = adjacentFootings
+    .filter(other => hasFootingPrecedence(other, layout))
     .flatMap(other => getRegions(other, 'base'));
-  const ownAreas = offsetRegions(planRegions, JOIN_TOLERANCE_MM);
+  const ownAreas = offsetRegions(
+    subtractRegions(planRegions, cededRegions).filter(([ring]) => !isSliver(ring)),
+    JOIN_TOLERANCE_MM,
+  );
   const outline = weldRegions([...planRegions, ...adjacentRegions])
     .flat()
     .flatMap(ring => ownAreas.flatMap(area => clipPolyline([...ring, ring[0]], area)));

@@ -29,8 +29,7 @@ import {
 } from '#shared/domain/geometry';
 import type { Curve, Frame3, Region } from '#shared/domain/geometry';
 import { isSliver } from '../../enclosure/isSliver';
-import { getSketchRegions } from '../../sketch/sketchGeometry';
-import { getSlabExtent } from '../../slab/slabGeometry';
+import { getSlabExtent, getSlabRegions } from '../../slab/slabGeometry';
 import { getWallSolids } from '../../wall/geometry/getWallSolids';
 import { getWallLayout } from '../../wall/getWallLayout';
 import { getBeamShape, type BeamSpan } from '../beam/getBeamShape';
@@ -140,9 +139,9 @@ function getFootingBody(records: RecordReader, footing: Footing): ConcreteBody {
 }
 
 /** The main axis is that of the longest edge, so the bars turn with the floor. */
-function findFloorBody(records: RecordReader, floor: Floor): ConcreteBody | undefined {
-  const { layers } = getLayeredType(records, floor.typeId);
-  const layerIndex = layers.findIndex(layer => isConcrete(records, layer));
+function findFloorBody(model: ModelReader, floor: Floor): ConcreteBody | undefined {
+  const { layers } = getLayeredType(model, floor.typeId);
+  const layerIndex = layers.findIndex(layer => isConcrete(model, layer));
   if (layerIndex < 0) {
     return undefined;
   }
@@ -152,11 +151,10 @@ function findFloorBody(records: RecordReader, floor: Floor): ConcreteBody | unde
       getCurveLength(edge) > getCurveLength(longest) + JOIN_TOLERANCE_MM ? edge : longest,
     );
   const minZ =
-    getSlabExtent(floor, records).minZ +
-    getTotalThickness({ layers: layers.slice(layerIndex + 1) });
+    getSlabExtent(floor, model).minZ + getTotalThickness({ layers: layers.slice(layerIndex + 1) });
   const frame = createPlanFrame(start, getDirection2(start, end));
   return {
-    regions: getSketchRegions(floor.boundary).map(region =>
+    regions: getSlabRegions(floor, model).map(region =>
       region.map(ring => ring.map(point => convertToLocalPoint(frame, { ...point, z: 0 }))),
     ),
     thickness: layers[layerIndex].thickness,

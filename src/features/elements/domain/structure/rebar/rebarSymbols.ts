@@ -33,7 +33,7 @@ const MAXIMUM_PARALLEL_SINE = 0.26;
 /** A centre line in view coordinates, where the cut is at z = 0. */
 type ViewBar = readonly Point3[];
 
-/** Draws the bars that cross the cut as dots, and the nearest bars that run along it as lines. */
+/** Draws straight bars that cross the cut as dots, and stirrups and the nearest other bars as lines. */
 export function buildRebarCutSymbol(
   rebar: Rebar,
   { model, view, frame }: CutSymbolContext,
@@ -42,16 +42,17 @@ export function buildRebarCutSymbol(
   if (!body || !isBodyCut(body, frame)) {
     return [];
   }
+  const isLine = (bar: ViewBar): boolean => rebar.shape === 'stirrup' || isParallelToCut(bar);
   const bars = rows
     .flat()
     .map(bar => getBarPolyline(bar).map(point => convertToLocalPoint(frame, point)));
-  const parallelBars = bars.filter(isParallelToCut);
+  const parallelBars = bars.filter(isLine);
   const nearestDistance = Math.min(...parallelBars.map(getCutDistance));
   const lines = parallelBars.filter(
-    bar => getCutDistance(bar) <= nearestDistance + diameter + JOIN_TOLERANCE_MM,
+    bar => getCutDistance(bar) <= nearestDistance + JOIN_TOLERANCE_MM,
   );
   const radius = Math.max(diameter, MINIMUM_DOT_DIAMETER * view.scale) / 2;
-  const dots = bars.filter(bar => !isParallelToCut(bar)).flatMap(listCrossings);
+  const dots = bars.filter(bar => !isLine(bar)).flatMap(listCrossings);
   const stroke = {
     colour: 'ink',
     width: Math.max(diameter / view.scale, getLineWidth('fine', view.scale)),

@@ -8,6 +8,7 @@ import { listLevelDimensions } from './listLevelDimensions';
 import { listOpeningDimensions } from './listOpeningDimensions';
 import {
   listColumnDimensions,
+  listComponentDimensions,
   listDatumNeighbourDimensions,
   listWallNeighbourDimensions,
 } from './neighbourDimensions';
@@ -48,6 +49,8 @@ function listElementDimensions(context: DimensionContext, element: Element): Tem
       return listOpeningDimensions(context, element);
     case 'column':
       return isPlan ? listColumnDimensions(context, element) : [];
+    case 'component':
+      return isPlan ? listComponentDimensions(context, element) : [];
     case 'curtainWall':
     case 'beam':
     case 'roomSeparator':

@@ -1,12 +1,18 @@
 import { transformRecords } from '#features/editor/application';
-import { getElementDefinition, getWallLayout } from '#features/elements/domain';
-import type { Column, Grid, Id, ReferencePlane, Wall } from '#features/model/domain';
+import {
+  getComponentFootprint,
+  getElementDefinition,
+  getWallLayout,
+} from '#features/elements/domain';
+import type { Column, Component, Grid, Id, ReferencePlane, Wall } from '#features/model/domain';
 import {
   clamp,
   createTranslation,
   getCurvePoint,
   getCurveTangent,
   getLeftNormal,
+  getLoopCurves,
+  JOIN_TOLERANCE_MM,
   projectOntoCurve,
   scale2,
 } from '#shared/domain/geometry';
@@ -94,6 +100,41 @@ export function listColumnDimensions(
           key: feature,
         }));
     });
+}
+
+/** Returns the clear distance to the nearest parallel wall along each axis of a component. */
+export function listComponentDimensions(
+  { model }: DimensionContext,
+  component: Component,
+): TemporaryDimension[] {
+  const { minZ, maxZ } = getElementDefinition('component').getBounds(component, model);
+  const [front, right] = getLoopCurves(getComponentFootprint(component));
+  const bands = [
+    { curve: right, leftOffset: component.width, rightOffset: 0, key: 'sideDistance' },
+    { curve: front, leftOffset: component.depth, rightOffset: 0, key: 'frontDistance' },
+  ];
+  return bands.flatMap(({ key, ...band }) => {
+    const walls = listWallBands(model, band.curve, minZ + 1, maxZ - 1);
+    return SIDES.flatMap(side => findParallelNeighbour(band, walls, side) ?? [])
+      .sort((a, b) => a.clearDistance - b.clearDistance)
+      .filter(({ side }) => !isTouchingWall(band, walls, side))
+      .slice(0, 1)
+      .map(neighbour => ({
+        // At one end, clear of the handles in the middle of each side.
+        ...createNeighbourDimension(component.id, band, neighbour, neighbour.start),
+        key,
+      }));
+  });
+}
+
+function isTouchingWall(band: Band, walls: readonly Band[], side: WallSide): boolean {
+  const halfWidth = band.leftOffset / 2;
+  const nearest = findParallelNeighbour(
+    { ...band, leftOffset: halfWidth, rightOffset: halfWidth },
+    walls,
+    side,
+  );
+  return nearest !== undefined && nearest.clearDistance <= halfWidth + JOIN_TOLERANCE_MM;
 }
 
 function createNeighbourDimension(
