@@ -4,24 +4,9 @@ import {
   createRamp,
   createStair,
 } from '#features/elements/application';
-import {
-  CIRCULATION_BUILDER_NAMES,
-  createCirculationType,
-  getElementGeometry,
-  getWalkwayLayout,
-} from '#features/elements/domain';
+import { getElementGeometry, getWalkwayLayout } from '#features/elements/domain';
 import { getSolidVolume } from '#shared/domain/geometry';
-import { createTestDocument } from './createTestDocument';
-import { commitCommand, createTestEditor } from './createTestEditor';
-
-const MATERIAL_IDS = {
-  structure: 'concrete',
-  treads: 'timber',
-  stringers: 'steel',
-  handrail: 'timber',
-  posts: 'steel',
-  glass: 'glass',
-};
+import { commitCommand } from './createTestEditor';
 
 /** With the default sizes, each has 17 risers. The two with a landing have flights of 9 and 8. */
 export const STRAIGHT_PATH = [
@@ -39,26 +24,6 @@ export const U_PATH = [
   [2580, 1200],
   [260, 1200],
 ];
-
-/** The id of each type is its `builderName`. */
-export function createCirculationEditor() {
-  const pairs = CIRCULATION_BUILDER_NAMES.map(builderName =>
-    createCirculationType({
-      id: builderName,
-      familyId: `family-${builderName}`,
-      name: builderName,
-      builderName,
-      lengthStep: 1,
-      materialIds: MATERIAL_IDS,
-    }),
-  );
-  return createTestEditor(
-    createTestDocument({
-      families: pairs.map(pair => pair.family),
-      elementTypes: pairs.map(pair => pair.type),
-    }),
-  );
-}
 
 /** Each point is `[x, y]` or `[x, y, bulge]`. */
 function createPathFields(points) {

@@ -1,15 +1,5 @@
-import {
-  addStair,
-  createCirculationEditor,
-  getLayout,
-  L_PATH,
-  STRAIGHT_PATH,
-} from '#test/builders/circulation';
+import { addStair, getLayout, L_PATH, STRAIGHT_PATH } from '#test/builders/circulation';
 import { createTestDriver } from '#test/builders/createTestDriver';
-
-function createDriver(shortcut) {
-  return createTestDriver({ editor: createCirculationEditor(), shortcut });
-}
 
 function listPaths(driver, category) {
   return driver.listElements(category).map(({ path }) => path.map(({ x, y }) => [x, y]));
@@ -21,7 +11,7 @@ function getCaption(driver) {
 
 describe('stair tool', () => {
   it('states how many risers remain', () => {
-    const driver = createDriver('TS');
+    const driver = createTestDriver({ shortcut: 'TS' });
 
     driver.tapPoints([0, 0], [2100, 0]);
 
@@ -29,7 +19,7 @@ describe('stair tool', () => {
   });
 
   it('commits once the path holds every riser', () => {
-    const driver = createDriver('TS');
+    const driver = createTestDriver({ shortcut: 'TS' });
     const path = [
       [0, 0],
       [2600, 0],
@@ -42,8 +32,33 @@ describe('stair tool', () => {
     expect(listPaths(driver, 'stair')).toEqual([path]);
   });
 
+  it('joins two parallel strokes into a U', () => {
+    const driver = createTestDriver({ shortcut: 'TS' });
+    const path = [
+      [0, 0],
+      [2600, 0],
+      [2600, 1200],
+      [0, 1200],
+    ];
+
+    driver.dragThrough(path.slice(0, 2));
+    driver.dragThrough(path.slice(2));
+
+    expect(listPaths(driver, 'stair')).toEqual([path]);
+  });
+
+  it('continues an arc into a spiral on Done', () => {
+    const driver = createTestDriver({ shortcut: 'TS' });
+    driver.session.setMode('arc');
+    driver.tapPoints([0, 0], [1400, 0], [700, -700]);
+
+    driver.session.finish();
+
+    expect(driver.listElements('stair')[0].path[0].bulge).toBeCloseTo(1, 6);
+  });
+
   it('completes a short path on Done', () => {
-    const driver = createDriver('TS');
+    const driver = createTestDriver({ shortcut: 'TS' });
     driver.tapPoints([0, 0], [1000, 0]);
 
     driver.session.finish();
@@ -54,7 +69,7 @@ describe('stair tool', () => {
   });
 
   it('continues from a leg whose length was typed', () => {
-    const driver = createDriver('TS');
+    const driver = createTestDriver({ shortcut: 'TS' });
     driver.tapPoints([0, 0], [2000, 0]);
 
     driver.enterValue('last.length', '2580');
@@ -70,7 +85,7 @@ describe('stair tool', () => {
   });
 
   it('takes back the last leg on undo', () => {
-    const driver = createDriver('TS');
+    const driver = createTestDriver({ shortcut: 'TS' });
     driver.tapPoints([0, 0], [2600, 0], [2600, 1000]);
 
     driver.session.undo();
@@ -90,7 +105,7 @@ describe('stair tool', () => {
     ['right', ['right']],
     ['none', []],
   ])('creates the railings of the option %s', (choice, expectedSides) => {
-    const driver = createDriver('TS');
+    const driver = createTestDriver({ shortcut: 'TS' });
     driver.session.setDraftParameter('railings', choice);
 
     driver.tapPoints([0, 0], [5000, 0]);
@@ -99,7 +114,7 @@ describe('stair tool', () => {
   });
 
   it('says by how much a U is too narrow', () => {
-    const driver = createDriver('TS');
+    const driver = createTestDriver({ shortcut: 'TS' });
 
     driver.tapPoints([0, 0], [2600, 0], [2600, 800], [0, 800]);
 
@@ -109,7 +124,7 @@ describe('stair tool', () => {
 
 describe('ramp tool', () => {
   it('commits on a tap at the end of the path', () => {
-    const driver = createDriver('AM');
+    const driver = createTestDriver({ shortcut: 'AM' });
 
     driver.tapPoints([0, 0], [6000, 0], [6000, 0]);
 
@@ -124,7 +139,7 @@ describe('ramp tool', () => {
 
 describe('railing tool', () => {
   it('makes one railing of a chain', () => {
-    const driver = createDriver('RI');
+    const driver = createTestDriver({ shortcut: 'RI' });
     const path = [
       [0, 0],
       [3000, 0],
@@ -137,7 +152,7 @@ describe('railing tool', () => {
   });
 
   it('hosts a railing on the tapped side of a stair', () => {
-    const driver = createDriver('RI');
+    const driver = createTestDriver({ shortcut: 'RI' });
     const hostId = addStair(driver.editor, STRAIGHT_PATH);
     driver.session.setMode('onWalkway');
 
@@ -149,7 +164,7 @@ describe('railing tool', () => {
 
 describe('selected stair', () => {
   it('moves the later legs when the length of a leg is typed', () => {
-    const driver = createDriver('');
+    const driver = createTestDriver();
     driver.editor.setSelection([addStair(driver.editor, L_PATH)]);
 
     driver.enterValue('leg:0', '2840');

@@ -2,6 +2,7 @@ import { TOOL_TABLE } from '#features/tools/application';
 import { createTestDriver, openSouthElevation } from '#test/builders/createTestDriver';
 import { createRectangleLoop } from '#test/builders/elements';
 import { addRoof } from '#test/builders/roofs';
+import { addCurtainWall } from '#test/builders/structure';
 import { addWallRectangle } from '#test/builders/walls';
 
 const LINE = [
@@ -38,6 +39,18 @@ const CASES = [
   { toolId: 'roof', contacts: IN_ROOM },
   { toolId: 'extrusionRoof', contacts: LINE, isInElevation: true },
   ...['dormer', 'roofWindow'].map(toolId => ({ toolId, contacts: IN_ROOM, hasRoof: true })),
+  ...['stair', 'ramp'].map(toolId => ({ toolId, contacts: LINE, recordCount: 3 })),
+  { toolId: 'railing', contacts: LINE },
+  ...['curtainWall', 'beam'].map(toolId => ({ toolId, contacts: LINE })),
+  ...['curtainGrid', 'curtainPanel'].map(toolId => ({
+    toolId,
+    contacts: IN_ROOM,
+    hasCurtainWall: true,
+    recordCount: 0,
+  })),
+  { toolId: 'column', contacts: IN_ROOM },
+  ...['footing', 'rebar'].map(toolId => ({ toolId, contacts: ON_WALL })),
+  { toolId: 'footing', modeId: 'severalHosts', contacts: ON_WALL },
   { toolId: 'roomSeparator', contacts: LINE },
   { toolId: 'propertyLine', contacts: LINE },
   { toolId: 'grid', contacts: LINE, table: 'grids' },
@@ -73,6 +86,9 @@ describe.each(CASES)(
           form: 'shed',
           slope: 45,
         });
+      }
+      if (testCase.hasCurtainWall) {
+        addCurtainWall(driver.editor, [0, 2000], [6000, 2000]);
       }
       if (isInElevation) {
         openSouthElevation(driver);

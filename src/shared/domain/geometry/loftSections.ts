@@ -1,5 +1,6 @@
+import { getPolygonNormal } from './getPolygonNormal';
 import { cross2, getDirection2, interpolate2, isSamePoint2, type Point2 } from './point2';
-import { add3, cross3, normalize3, subtract3, type Point3, type Vector3 } from './point3';
+import type { Point3 } from './point3';
 import { createSolid, type Face, type Solid } from './solid';
 import { PARALLEL_TOLERANCE, roundLength } from './tolerances';
 
@@ -109,14 +110,4 @@ function weldPolygons(polygons: readonly Polygon[]): Solid {
     return { loops: [loop], normal: getPolygonNormal(points), isCurved };
   });
   return createSolid(vertices, faces);
-}
-
-function getPolygonNormal(points: readonly Point3[]): Vector3 {
-  const vectors = points.map(point => subtract3(point, points[0]));
-  return normalize3(
-    vectors
-      .slice(1)
-      .map((vector, index) => cross3(vectors[index], vector))
-      .reduce(add3),
-  );
 }

@@ -39,7 +39,7 @@ export function selectLineWeight(
   const { neighbour } = border;
   const cutWeight = cutWeights[visibleFace.index];
   if (!neighbour) {
-    return border.isOnPerimeter ? undefined : (cutWeight ?? 'visible');
+    return border.isOnPerimeter ? undefined : (cutWeight ?? getOutlineWeight(visibleFace.face));
   }
   const neighbourWeight = cutWeights[neighbour.index];
   if (cutWeight !== neighbourWeight) {
@@ -51,6 +51,10 @@ export function selectLineWeight(
   const isFilledSolid = cutWeight === 'cut' && view.detailLevel === 'coarse';
   const isLayerLine = !isFilledSolid && !hasSameMaterial(visibleFace.face, neighbour.face);
   return isLayerLine && isFirstOfPair(visibleFace, neighbour) ? 'fine' : undefined;
+}
+
+function getOutlineWeight(face: ViewFace): LineWeight {
+  return face.owner.part.isSlender ? 'fine' : 'visible';
 }
 
 function getWeightRank(weight: LineWeight | undefined): number {
@@ -68,7 +72,7 @@ function selectSurfaceLineWeight(
     face.owner.elementId === otherFace.owner.elementId &&
     !face.owner.part.layer &&
     face.owner !== otherFace.owner;
-  const edgeWeight = isInternalDetail ? 'fine' : 'visible';
+  const edgeWeight = isInternalDetail ? 'fine' : getOutlineWeight(face);
 
   if (!isTouchingAt(face, otherFace, start) || !isTouchingAt(face, otherFace, end)) {
     const midpoint = interpolate2(start, end, 0.5);

@@ -1,5 +1,5 @@
 import type { ModelReader, Railing } from '#features/model/domain';
-import { createPolylines, DASH_PATTERNS, type Primitive } from '#shared/domain/display-list';
+import { createPolylines, type Primitive } from '#shared/domain/display-list';
 import {
   createBandRegion,
   getCurveLength,
@@ -25,32 +25,24 @@ export function isRailingNearCut(
   return listRailingSpans(railing, model).some(span => isNearCut(span.endElevation, cutElevation));
 }
 
-/** Draws both edges of the handrail, and one dashed line where the railing stands above the cut. */
+/** Outlines the handrail as far as the railing stands below the cut of a floor plan. */
 export function buildRailingSymbol(railing: Railing, context: PlanSymbolContext): Primitive[] {
   const { model, view, cutElevation } = context;
-  if (view.kind !== 'plan' || !isRailingNearCut(railing, context)) {
+  const curves = listCurvesBelow(listRailingSpans(railing, model), cutElevation);
+  if (view.kind !== 'plan' || curves.length === 0 || !isRailingNearCut(railing, context)) {
     return [];
   }
-  const { lower, upper } = splitSpans(listRailingSpans(railing, model), cutElevation);
   const halfWidth = getHalfWidth(railing, model);
-  const edges = (lower.length > 0 ? [halfWidth, -halfWidth] : []).map(offset =>
-    tessellatePath(offsetPath(lower, offset, isClosedPath(railing.path))),
+  const isClosed = isClosedPath(railing.path);
+  const [left, right] = [halfWidth, -halfWidth].map(offset =>
+    tessellatePath(offsetPath(curves, offset, isClosed)),
   );
-  const outline =
-    edges.length === 0 || isClosedPath(railing.path)
-      ? edges
-      : [[...edges[0], ...edges[1].reverse(), edges[0][0]]];
-  const visibleLines =
+  const outline = isClosed ? [left, right] : [[...left, ...right.reverse(), left[0]]];
+  const lines =
     railing.hostId === null
       ? outline
       : removeCoveredLines(outline, getWalkway(model, railing.hostId), context);
-  return [
-    createPolylines(visibleLines, createSymbolStroke(view, 'fine')),
-    createPolylines(
-      upper.length > 0 ? [tessellatePath(upper)] : [],
-      createSymbolStroke(view, 'fine', DASH_PATTERNS.dashed),
-    ),
-  ].filter(({ contours }) => contours.length > 0);
+  return lines.length > 0 ? [createPolylines(lines, createSymbolStroke(view, 'fine'))] : [];
 }
 
 export function getRailingRegions(railing: Railing, model: ModelReader): Region[] {
@@ -64,24 +56,11 @@ function getHalfWidth(railing: Railing, model: ModelReader): number {
   return readCirculationType(model, railing.typeId).lengths.handrailSize / 2;
 }
 
-function splitSpans(
-  spans: readonly RailingSpan[],
-  cutElevation: number,
-): { lower: Curve[]; upper: Curve[] } {
-  const lower: Curve[] = [];
-  const upper: Curve[] = [];
-  for (const { curve, startElevation, endElevation } of spans) {
-    if (endElevation <= cutElevation + JOIN_TOLERANCE_MM) {
-      lower.push(curve);
-    } else if (startElevation >= cutElevation - JOIN_TOLERANCE_MM) {
-      upper.push(curve);
-    } else {
-      const length = getCurveLength(curve);
-      const cutDistance =
-        (length * (cutElevation - startElevation)) / (endElevation - startElevation);
-      lower.push(sliceCurve(curve, 0, cutDistance));
-      upper.push(sliceCurve(curve, cutDistance, length));
-    }
-  }
-  return { lower, upper };
+function listCurvesBelow(spans: readonly RailingSpan[], elevation: number): Curve[] {
+  return spans
+    .filter(span => span.startElevation < elevation - JOIN_TOLERANCE_MM)
+    .map(({ curve, startElevation, endElevation }) => {
+      const ratio = (elevation - startElevation) / (endElevation - startElevation);
+      return ratio < 1 ? sliceCurve(curve, 0, ratio * getCurveLength(curve)) : curve;
+    });
 }

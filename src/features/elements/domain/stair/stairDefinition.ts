@@ -34,8 +34,10 @@ export const stairDefinition: ElementDefinition<Stair> = {
   },
 };
 
+/** A tool's draft is not validated, so its rise or its target riser can be 0. */
 function getRiserCount(stair: Stair, records: RecordReader): number {
-  return calculateRiserCount(getExtentHeight(stair, records), stair.riser);
+  const count = calculateRiserCount(getExtentHeight(stair, records), stair.riser);
+  return Number.isFinite(count) && count > 0 ? count : 1;
 }
 
 function getRiserHeight(stair: Stair, records: RecordReader): number {

@@ -10,14 +10,13 @@ import {
   addHostedRailing,
   addRailing,
   addStair,
-  createCirculationEditor,
   getMaterialVolume,
   L_PATH,
   listMaterialSolids,
   STRAIGHT_PATH,
   U_PATH,
 } from '#test/builders/circulation';
-import { commitCommand } from '#test/builders/createTestEditor';
+import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { getElementGeometry } from '../../domain';
 
 const CORNER_PATH = [
@@ -29,7 +28,7 @@ const TRANSLATION = { plan: createTranslation({ x: 0, y: 5000 }), offsetZ: 0 };
 
 let editor;
 beforeEach(() => {
-  editor = createCirculationEditor();
+  editor = createTestEditor();
 });
 
 function getPath(id) {

@@ -1,6 +1,6 @@
 import { setParameter } from '#features/editor/application';
-import { addRamp, createCirculationEditor, getMaterialVolume } from '#test/builders/circulation';
-import { commitCommand } from '#test/builders/createTestEditor';
+import { addRamp, getMaterialVolume } from '#test/builders/circulation';
+import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { getParameterValue } from '#test/builders/elements';
 import { getElementGeometry } from '../../domain';
 import { buildPlanSymbol } from '../buildPlanSymbol';
@@ -14,7 +14,7 @@ const L_PATH = [
 
 let editor;
 beforeEach(() => {
-  editor = createCirculationEditor();
+  editor = createTestEditor();
 });
 
 describe('ramp', () => {

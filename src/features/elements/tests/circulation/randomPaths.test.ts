@@ -5,11 +5,11 @@ import {
   addHostedRailing,
   addRamp,
   addStair,
-  createCirculationEditor,
   getLayout,
   getMaterialVolume,
   listMaterialSolids,
 } from '#test/builders/circulation';
+import { createTestEditor } from '#test/builders/createTestEditor';
 import { isClosedSolid } from '#test/builders/isClosedSolid';
 import { getElementGeometry } from '../../domain';
 
@@ -54,7 +54,7 @@ function addWalkway(editor, { shape: { legs, width }, ...fields }) {
 
 function checkWalkways(checkWalkway) {
   const property = fc.property(walkwayArbitrary, walkway => {
-    const editor = createCirculationEditor();
+    const editor = createTestEditor();
     checkWalkway(editor, addWalkway(editor, walkway));
   });
   fc.assert(property, { numRuns: RUN_COUNT });
@@ -100,7 +100,7 @@ describe('stairs and ramps on random paths', () => {
 
   it('have the volume of their section times their width, for a solid ramp with one landing', () => {
     const property = fc.property(createShapeArbitrary(fc.constant(0)), ({ legs: [leg], width }) => {
-      const editor = createCirculationEditor();
+      const editor = createTestEditor();
 
       const id = addWalkway(editor, { shape: { legs: [leg, leg], width }, typeId: 'solidRamp' });
 

@@ -2,13 +2,12 @@ import { deleteRecords, setParameter } from '#features/editor/application';
 import { getBoundsCorners } from '#shared/domain/geometry';
 import {
   addStair,
-  createCirculationEditor,
   getMaterialVolume,
   L_PATH,
   STRAIGHT_PATH,
   U_PATH,
 } from '#test/builders/circulation';
-import { commitCommand } from '#test/builders/createTestEditor';
+import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addSlab, getParameterValue } from '#test/builders/elements';
 import { getElementGeometry } from '../../domain';
 
@@ -18,7 +17,7 @@ const SLAB_AREA = 10_000 ** 2;
 let editor;
 let floorId;
 beforeEach(() => {
-  editor = createCirculationEditor();
+  editor = createTestEditor();
   floorId = addSlab(editor, SLAB_LOOPS, { levelId: 'level-2' });
 });
 

@@ -2,21 +2,20 @@ import { moveHandle, setParameter, transformRecords } from '#features/editor/app
 import { createReflection, WORLD_FRAME } from '#shared/domain/geometry';
 import {
   addStair,
-  createCirculationEditor,
   getLayout,
   getMaterialVolume,
   L_PATH,
   STRAIGHT_PATH,
   U_PATH,
 } from '#test/builders/circulation';
-import { commitCommand } from '#test/builders/createTestEditor';
+import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { getElementDefinition, getElementGeometry } from '../../domain';
 
 const RISER = 3000 / 17;
 
 let editor;
 beforeEach(() => {
-  editor = createCirculationEditor();
+  editor = createTestEditor();
 });
 
 function listRiserCounts(id) {

@@ -24,15 +24,10 @@ export interface PathTool {
 export function startPathTool(host: ToolHost, tool: PathTool): RunningTool {
   let figures: readonly Figure[] = [];
 
-  const listCurves = (): Curve[] =>
-    figures.flatMap(({ shape, points }) => shape.createCurves(points));
-  const getPath = (): PathVertex[] => convertCurvesToPath(listCurves());
-  const isContinuation = ([{ start }]: readonly Curve[]): boolean =>
-    getPath()
-      .slice(-1)
-      .some(end => isSamePoint2(end, start, JOIN_TOLERANCE_MM));
-  const extendPath = (curves: readonly Curve[]): PathVertex[] =>
-    convertCurvesToPath(isContinuation(curves) ? listCurves().concat(curves) : curves);
+  const getPath = (nextCurves: readonly Curve[] = []): PathVertex[] =>
+    joinCurves(
+      figures.flatMap(({ shape, points }) => shape.createCurves(points)).concat(nextCurves),
+    );
 
   const figureTool = startFigureTool(host, {
     getShape: () => {
@@ -47,10 +42,9 @@ export function startPathTool(host: ToolHost, tool: PathTool): RunningTool {
         ],
       };
     },
-    placeFigure: figure =>
-      placeFigure(figure, isContinuation(figure.shape.createCurves(figure.points)) ? figures : []),
-    drawPreview: curves => tool.drawPath(extendPath(curves)),
-    createPreviewCommand: curves => tool.createCommand(extendPath(curves)),
+    placeFigure: figure => placeFigure(figure, figures),
+    drawPreview: curves => tool.drawPath(getPath(curves)),
+    createPreviewCommand: curves => tool.createCommand(getPath(curves)),
   });
 
   function placeFigure(figure: Figure, previousFigures: readonly Figure[]): PlacedFigure {
@@ -106,4 +100,14 @@ export function startPathTool(host: ToolHost, tool: PathTool): RunningTool {
   }
 
   return { sendEvent, getPresentation };
+}
+
+/** A straight leg closes each gap, so that two parallel strokes make a U. */
+function joinCurves(curves: readonly Curve[]): PathVertex[] {
+  return convertCurvesToPath(
+    curves.flatMap((curve, index) => {
+      const gap = { start: curve.end, end: curves[index + 1]?.start ?? curve.end };
+      return isSamePoint2(gap.start, gap.end, JOIN_TOLERANCE_MM) ? [curve] : [curve, gap];
+    }),
+  );
 }

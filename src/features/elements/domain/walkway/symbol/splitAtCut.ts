@@ -1,6 +1,8 @@
 import {
   clamp,
   createRegion,
+  findArc,
+  FULL_TURN,
   getCurvePoint,
   offsetCurve,
   tessellatePath,
@@ -95,7 +97,10 @@ function createFlightPart(
     );
 
   const [rightEdge, leftEdge] = [traceEdge('right', -width / 2), traceEdge('left', width / 2)];
-  const risers = listRiserDistances(flight).flatMap(distance => {
+  // The last turn of a spiral covers the risers below it.
+  const coveredDistance = end.right - FULL_TURN * (findArc(curve)?.radius ?? Infinity);
+  const riserDistances = listRiserDistances(flight).filter(distance => distance > coveredDistance);
+  const risers = riserDistances.flatMap(distance => {
     const fromRatio = findCrossingRatio(end, distance) ?? 0;
     const toRatio = findCrossingRatio(start, distance) ?? 1;
     return fromRatio < toRatio

@@ -14,7 +14,9 @@ import type { PlanSymbolContext } from '../../ElementDefinition';
 import { getSketchRegions } from '../../sketch/sketchGeometry';
 import { getSlabExtent } from '../../slab/slabGeometry';
 import { getVerticalExtent } from '../../verticalExtent';
+import { getWalkwayLayout } from '../getWalkwayLayout';
 import { isPassingThrough } from '../walkwayOpenings';
+import { splitAtCut } from './splitAtCut';
 
 type Polyline = readonly Point2[];
 
@@ -25,24 +27,28 @@ export function isNearCut(topElevation: number, cutElevation: number): boolean {
   return topElevation > cutElevation - MAXIMUM_SYMBOL_DEPTH_MM;
 }
 
-/** Removes the parts of `lines` that lie under a floor which `walkway` does not cut. */
+/** Removes the parts of `lines` that lie under a floor which `walkway` does not cut, or under the next stair. */
 export function removeCoveredLines(
   lines: readonly Polyline[],
   walkway: Walkway,
   { model, cutElevation }: PlanSymbolContext,
 ): readonly Polyline[] {
-  if (walkway.hasOpening || lines.length === 0) {
-    return lines;
-  }
+  const { baseElevation, topElevation } = getVerticalExtent(walkway, model);
   const bounds = expandBounds2(calculateBounds2(lines.flat()), JOIN_TOLERANCE_MM);
-  const floorRegions = model
-    .searchElements(
-      extrudeBounds(bounds, getVerticalExtent(walkway, model).baseElevation, cutElevation),
-      ['floor'],
-    )
+  const searchBounds = extrudeBounds(bounds, baseElevation, cutElevation);
+  const floorRegions = (walkway.hasOpening ? [] : model.searchElements(searchBounds, ['floor']))
     .filter(floor => isPassingThrough(walkway, getSlabExtent(floor, model), model))
     .flatMap(floor => getSketchRegions(floor.boundary));
-  return subtractRegions([createRegion(getBoundsCorners(bounds))], floorRegions).flatMap(region =>
+  const walkwayRegions = model
+    .searchElements(searchBounds, ['stair', 'ramp'])
+    .filter(other => getVerticalExtent(other, model).baseElevation >= topElevation)
+    .flatMap(other => splitAtCut(getWalkwayLayout(other, model), cutElevation).lower)
+    .map(part => part.region);
+  const covers = [...floorRegions, ...walkwayRegions];
+  if (covers.length === 0) {
+    return lines;
+  }
+  return subtractRegions([createRegion(getBoundsCorners(bounds))], covers).flatMap(region =>
     lines.flatMap(line => clipPolyline(line, region)),
   );
 }
