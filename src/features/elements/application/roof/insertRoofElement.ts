@@ -9,7 +9,7 @@ export function insertRoofElement(
     const { levelId } = model.getRecord('elements', input.hostId);
     const element =
       input.category === 'dormer'
-        ? { ...createDormerDraft(model, levelId), ...input }
+        ? { ...createDormerDraft(model, levelId, input.shape), ...input }
         : { ...createRoofWindowDraft(model, levelId), ...input };
     const id = createId();
     putRecord('elements', { ...element, id, levelId });

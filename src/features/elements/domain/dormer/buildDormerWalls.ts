@@ -1,7 +1,6 @@
 import { getFamilyType, getLayeredType, getTotalThickness } from '#features/model/domain';
 import type { Dormer, RecordReader } from '#features/model/domain';
 import {
-  calculateBounds3,
   clipSolidsBetween,
   createRegion,
   extrudeRegion,
@@ -17,7 +16,7 @@ import { extrudeFillingParts } from '../filling/extrudeFillingParts';
 import { createFillingShape, type FillingShape } from '../filling/FillingPart';
 import { readFillingType } from '../filling/readFillingType';
 import { createSiteRegion } from '../roof/hosting/getRoofSite';
-import { listFaceVertices } from '../roof/RoofFace';
+import { getFaceBounds } from '../roof/RoofFace';
 import { buildLayers } from '../roof/solids/buildFaceLayers';
 import { buildWindowParts } from '../window/buildWindowParts';
 import type { DormerLayout } from './getDormerLayout';
@@ -37,7 +36,7 @@ export function buildDormerWalls(
   const window = fitWindow(dormer, thickness, records);
   const frame = getWindowFrame(layout, window);
   const minZ = getPlaneZ(site.face.plane, dormer.point);
-  const { maxZ } = calculateBounds3(faces.flatMap(listFaceVertices));
+  const { maxZ } = getFaceBounds(faces);
   const opening = { minX: -window.width / 2, minY: 0, maxX: window.width / 2, maxY: window.height };
 
   const walls = buildLayers(wallType, (minOffset, maxOffset) => {

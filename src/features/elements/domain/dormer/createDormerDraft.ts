@@ -11,16 +11,20 @@ export const DEFAULT_DORMER_SLOPES: Record<Dormer['shape'], number> = {
 };
 
 /** Returns a dormer with default values, which has no final id, host or position yet. */
-export function createDormerDraft(records: RecordReader, levelId: Id): Dormer {
+export function createDormerDraft(
+  records: RecordReader,
+  levelId: Id,
+  shape: Dormer['shape'] = 'gable',
+): Dormer {
   return {
     ...createElementBase(records, 'draft', levelId),
     category: 'dormer',
     hostId: 'draft',
-    shape: 'gable',
+    shape,
     point: { x: 0, y: 0 },
     width: 1600,
     height: 1200,
-    slope: DEFAULT_DORMER_SLOPES.gable,
+    slope: DEFAULT_DORMER_SLOPES[shape],
     overhang: 150,
     wallTypeId: findThinnestInsulatedWallTypeId(records) ?? getDefaultTypeId(records, 'wall'),
     windowTypeId: getDefaultTypeId(records, 'window'),

@@ -1,12 +1,6 @@
 import { dormerSchema, getTotalThickness } from '#features/model/domain';
 import type { Dormer, Handle, ParameterDescriptor } from '#features/model/domain';
-import {
-  calculateBounds3,
-  expandBounds3,
-  isPlanFrame,
-  offsetPlane,
-  WORLD_FRAME,
-} from '#shared/domain/geometry';
+import { expandBounds3, isPlanFrame, offsetPlane, WORLD_FRAME } from '#shared/domain/geometry';
 import type { ElementDefinition } from '../ElementDefinition';
 import { COMMENTS_PARAMETER, createLengthFieldParameter, PINNED_PARAMETER } from '../parameters';
 import { getSiteHandles } from '../roof/hosting/getSiteHandles';
@@ -15,7 +9,7 @@ import {
   ROOF_HOSTED_BEHAVIOUR,
 } from '../roof/hosting/roofHostedBehaviour';
 import { getBoundsIfValid } from '../roof/getBoundsIfValid';
-import { listFaceVertices } from '../roof/RoofFace';
+import { getFaceBounds } from '../roof/RoofFace';
 import { buildDormerRoof } from './buildDormerRoof';
 import { buildDormerWalls } from './buildDormerWalls';
 import { DEFAULT_DORMER_SLOPES } from './createDormerDraft';
@@ -76,7 +70,7 @@ export const dormerDefinition: ElementDefinition<Dormer> = {
       const thickness = getTotalThickness(site.type);
       const topFaces = faces.map(face => ({ ...face, plane: offsetPlane(face.plane, thickness) }));
       const opening = { region: [ring], plane: site.face.plane };
-      const bounds = calculateBounds3([opening, ...topFaces].flatMap(listFaceVertices));
+      const bounds = getFaceBounds([opening, ...topFaces]);
       return expandBounds3(bounds, dormer.overhang);
     }),
   buildSolids: (dormer, { model }) => {

@@ -2,9 +2,9 @@ import { getElement, getLevelElevation } from '#features/model/domain';
 import type { HostedElement, Id, ModelReader } from '#features/model/domain';
 import { findArc, FULL_TURN, POINT_TOLERANCE_MM } from '#shared/domain/geometry';
 import { createElementError } from '../elementErrors';
+import { getFaceBounds } from '../roof/RoofFace';
 import { getWallBand } from '../wall/attachment/getWallBand';
 import { getWallTop } from '../wall/attachment/getWallTop';
-import { getFaceBounds } from '../wall/attachment/topFaces';
 import { isTopAttached, type WallLayout } from '../wall/getWallLayout';
 import { getHostLayout } from './getOpeningPlacement';
 

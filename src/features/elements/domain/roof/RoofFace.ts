@@ -1,6 +1,7 @@
 import {
   addScaled2,
   calculateBounds2,
+  calculateBounds3,
   convertToDegrees,
   cross2,
   dot2,
@@ -16,7 +17,7 @@ import {
   subtract2,
   weldRegions,
 } from '#shared/domain/geometry';
-import type { Curve, Point3, Region, SlopedPlane } from '#shared/domain/geometry';
+import type { Bounds3, Curve, Point3, Region, SlopedPlane } from '#shared/domain/geometry';
 import { removeCollinearPoints } from './skeleton/sweepWavefront';
 
 /** A planar part of the underside of a roof. */
@@ -41,6 +42,10 @@ const SHARED_EDGE_MAXIMUM_SINE = 0.01;
 
 export function listFaceVertices({ region, plane }: RoofFace): Point3[] {
   return region[0].map(point => ({ x: point.x, y: point.y, z: getPlaneZ(plane, point) }));
+}
+
+export function getFaceBounds(faces: readonly RoofFace[]): Bounds3 {
+  return calculateBounds3(faces.flatMap(listFaceVertices));
 }
 
 /** In degrees. */

@@ -1,7 +1,6 @@
 import { getLayeredType, getLevelElevation, getTotalThickness } from '#features/model/domain';
-import type { RecordReader, Reference, Roof } from '#features/model/domain';
+import type { Handle, RecordReader, Reference, Roof } from '#features/model/domain';
 import {
-  calculateBounds3,
   expandBounds2,
   extrudeBounds,
   getLoopCurves,
@@ -16,7 +15,7 @@ import { getExtrusionHandles } from './extrusion/getExtrusionHandles';
 import { followWorkPlane, transformExtrusionRoof } from './extrusion/workPlane';
 import { getFootprintHandles } from './footprint/getFootprintHandles';
 import { getRoofFaces } from './getRoofFaces';
-import { listFaceVertices } from './RoofFace';
+import { getFaceBounds, listFaceVertices } from './RoofFace';
 import { ROOF_PARAMETERS } from './roofParameters';
 import { buildRoofSolids } from './solids/buildRoofSolids';
 
@@ -26,7 +25,7 @@ const OVERHEAD_REACH_MM = 1500;
 function getRoofBounds(roof: Roof, records: RecordReader): Bounds3 {
   const faces = getRoofFaces(roof, records);
   const thickness = getTotalThickness(getLayeredType(records, roof.typeId));
-  const underside = calculateBounds3(faces.flatMap(listFaceVertices));
+  const underside = getFaceBounds(faces);
   // The facets of a vault are nearly vertical only where it is low.
   const slopeFactors = faces
     .filter(face => roof.shape === 'footprint' || !face.isCurved)
@@ -66,9 +65,9 @@ export const roofDefinition: ElementDefinition<Roof> = {
   getReferences: getRoofReferences,
   getPinnedPoints,
   getHandles: (roof, model, viewFrame) =>
-    roof.shape === 'footprint'
+    (roof.shape === 'footprint'
       ? getFootprintHandles(roof, model, viewFrame)
-      : getExtrusionHandles(roof, model, viewFrame),
+      : getExtrusionHandles(roof, model, viewFrame)) as Handle<Roof>[],
   updateFromDependencies: (roof, transaction) => {
     if (roof.shape === 'extrusion') {
       followWorkPlane(roof, transaction);

@@ -7,6 +7,7 @@ import {
   transformPoint,
   uniteRegions,
 } from '#shared/domain/geometry';
+import { createLayeredType, createTestDocument } from '#test/builders/createTestDocument';
 import { createTestEditor } from '#test/builders/createTestEditor';
 import { createRectangleLoop } from '#test/builders/elements';
 import { addRoof, listRoofFaces } from '#test/builders/roofs';
@@ -18,6 +19,11 @@ const MAXIMUM_VERTEX_COUNT = 48;
 
 /** Relative. Vertices within 0.01 mm of each other are merged. */
 const MAXIMUM_AREA_ERROR = 1e-5;
+
+const LAYERED_TYPE = createLayeredType('roof-layered', 'roof', [
+  ['brick', 50],
+  ['timber', 150],
+]);
 
 const gridIndex = fc.integer({ min: 0, max: 7 });
 const gridSize = fc.integer({ min: 1, max: 6 });
@@ -66,8 +72,8 @@ const footprints = fc
 function checkRoofs(overhang, check) {
   fc.assert(
     fc.property(footprints, ({ boundary, slopes }) => {
-      const editor = createTestEditor();
-      check(editor.model, addRoof(editor, boundary, { slopes, overhang }));
+      const editor = createTestEditor(createTestDocument({ elementTypes: [LAYERED_TYPE] }));
+      check(editor.model, addRoof(editor, boundary, { slopes, overhang, typeId: LAYERED_TYPE.id }));
     }),
     { numRuns: RUN_COUNT, endOnFailure: true },
   );

@@ -17,7 +17,7 @@ const ATTIC_HEIGHT = 5500;
 const SOUTH_END_Y = -3400;
 
 /** Through the entrance, the middle dormer, the first flight of the stair and a roof window. */
-const SECTION_X = 6400;
+const SECTION_X = 6330;
 
 export function* buildViews({
   editor,

@@ -20,7 +20,10 @@ type RoofCategory = RoofHostedElement['category'];
 
 export function createRoofElementTool(category: RoofCategory): ToolBehaviour {
   return {
-    createDraft: category === 'dormer' ? createDormerDraft : createRoofWindowDraft,
+    createDraft: (model, levelId) =>
+      category === 'dormer'
+        ? createDormerDraft(model, levelId)
+        : createRoofWindowDraft(model, levelId),
     start: host =>
       startPlacementTool(host, {
         promptKey: 'tools:prompts.roofFace',

@@ -31,15 +31,15 @@ export function FloatingToolBar(): React.JSX.Element | null {
         <FloatingCard
           role="toolbar"
           aria-label={t('activeTool')}
-          className="w-full max-w-[720px] flex-row items-center gap-2 p-1.5 pl-4"
+          className="w-full max-w-[720px] flex-row flex-wrap items-center justify-end gap-2 p-1.5 pl-4"
         >
-          <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+          <View className="grow basis-32 flex-row flex-wrap items-center gap-x-3">
             <AppText variant="strong">{t(`tools:names.${toolId}`)}</AppText>
             <AppText aria-live="polite" tone="mutedForeground" className="shrink">
               {t(promptKey)}
             </AppText>
           </View>
-          <View className="flex-row gap-2">
+          <View className="max-w-full flex-row gap-2">
             <ToolControls />
           </View>
         </FloatingCard>

@@ -34,11 +34,7 @@ export function ToolControls(): React.JSX.Element {
   const isPhone = useIsPhoneWidth();
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        className={isPhone ? '' : 'shrink-0'}
-      >
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <ToolModeControl />
       </ScrollView>
       <Button variant="ghost" label={t('actions.cancel')} onPress={tools.cancel} />

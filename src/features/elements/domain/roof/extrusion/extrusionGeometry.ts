@@ -10,9 +10,9 @@ import {
   scale2,
   subtract2,
   tessellateCurve,
+  getPathCurves,
 } from '#shared/domain/geometry';
 import type { Curve, PathVertex, Point2 } from '#shared/domain/geometry';
-import { getPathCurves } from '#shared/domain/geometry';
 import { createRoofError } from '../roofErrors';
 import type { RoofFace } from '../RoofFace';
 

@@ -4,27 +4,32 @@ import type { FootprintRoof, ParameterDescriptor } from '#features/model/domain'
 import { createLengthFieldParameter } from '../../parameters';
 import { getFormSlopes } from './getFormSlopes';
 
-/** Returns the standard form that has the roof's gables, or null if there is none. */
-function findForm(roof: FootprintRoof): FootprintRoof['form'] | null {
+const MIXED_CHOICE = { value: 'mixed', labelKey: 'roofs:mixed' };
+
+/** Returns the standard form that has the roof's gables. */
+function findForm(roof: FootprintRoof): FootprintRoof['form'] | undefined {
   const slopes = roof.slopes.map(loop => loop.map(slope => slope && roof.slope));
   const forms = [roof.form, ...roofFormSchema.options];
-  return forms.find(form => isEqual(slopes, getFormSlopes({ ...roof, form }))) ?? null;
+  return forms.find(form => isEqual(slopes, getFormSlopes({ ...roof, form })));
 }
 
 export const FOOTPRINT_PARAMETERS: readonly ParameterDescriptor<FootprintRoof>[] = [
   {
     key: 'roofForm',
     labelKey: 'roofs:parameters.form',
-    emptyLabelKey: 'roofs:mixed',
     group: 'constraints',
     kind: 'choice',
     isToolOption: true,
-    listChoices: () =>
-      roofFormSchema.options.map(value => ({ value, labelKey: `roofs:forms.${value}` })),
-    getValue: findForm,
+    listChoices: roof => [
+      ...roofFormSchema.options.map(value => ({ value, labelKey: `roofs:forms.${value}` })),
+      ...(findForm(roof) ? [] : [MIXED_CHOICE]),
+    ],
+    getValue: roof => findForm(roof) ?? MIXED_CHOICE.value,
     setValue: (draft, form) => {
-      draft.form = form as FootprintRoof['form'];
-      draft.slopes = getFormSlopes(draft);
+      if (form !== MIXED_CHOICE.value) {
+        draft.form = form as FootprintRoof['form'];
+        draft.slopes = getFormSlopes(draft);
+      }
     },
   },
   createLengthFieldParameter('heightOffset', 'constraints'),

@@ -1,8 +1,10 @@
+import { getElement } from '#features/model/domain';
 import type { Id, ModelReader, RecordReader, RoofHostedElement } from '#features/model/domain';
 import { isPointInRegion, type Ring } from '#shared/domain/geometry';
 import { getDormerLayout } from '../../dormer/getDormerLayout';
 import { getRoofWindowLayout } from '../../roofWindow/getRoofWindowLayout';
-import type { RoofFace } from '../RoofFace';
+import { getRoofFaces } from '../getRoofFaces';
+import { getFaceBounds, type RoofFace } from '../RoofFace';
 
 /** The hole that a dormer or a roof window cuts in the underside of one roof face. */
 export interface RoofOpening {
@@ -24,11 +26,12 @@ export function getRoofOpening(element: RoofHostedElement, records: RecordReader
   return { elementId, ring: ring.slice().reverse(), isSquareCut: false, joinedFaces: faces };
 }
 
+/** The roof's dependents include its walls, whose edits must not rebuild it. */
 function buildRoofOpenings(model: ModelReader, roofId: Id): RoofOpening[] {
+  const bounds = getFaceBounds(getRoofFaces(getElement(model, 'roof', roofId), model));
   return model
-    .listDependents(roofId)
-    .flatMap(({ table, record }) => (table === 'elements' ? [record] : []))
-    .filter(element => element.category === 'dormer' || element.category === 'roofWindow')
+    .searchElements(bounds, ['dormer', 'roofWindow'])
+    .filter(element => element.hostId === roofId)
     .map(element => getRoofOpening(element, model));
 }
 

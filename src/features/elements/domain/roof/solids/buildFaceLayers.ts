@@ -16,6 +16,9 @@ import type { Face, Point3, Solid, Vector3 } from '#shared/domain/geometry';
 import type { ElementSolid } from '../../ElementDefinition';
 import type { MitredCorner, MitredFace } from './mitreFaces';
 
+/** The cosine of 16°. Arcs are tessellated in steps of at most 15°. */
+const CHORD_MINIMUM_COSINE = 0.96;
+
 /** Calls `buildSolids` for each layer, with its offsets from the far side of the last layer. */
 export function buildLayers(
   type: LayeredType,
@@ -70,7 +73,13 @@ export function buildLayerSolid(face: MitredFace, minOffset: number, maxOffset: 
       const bottom = bottomLoops[loopIndex];
       const top = topLoops[loopIndex];
       const indices = [bottom[index], bottom[nextIndex], top[nextIndex], top[index]];
-      return createFace([indices], getSideNormal(face, corner));
+      const isChord = [loop[(index + loop.length - 1) % loop.length], loop[nextIndex]].some(
+        adjacent => dot2(adjacent.direction, corner.direction) > CHORD_MINIMUM_COSINE,
+      );
+      return {
+        ...createFace([indices], getSideNormal(face, corner)),
+        isCurved: isCurved || isChord,
+      };
     }),
   );
   const faces = [

@@ -147,7 +147,15 @@ function hasReversedEdge(loop: readonly MitredCorner[], thickness: number): bool
   );
 }
 
+/** Also removes the returns, which then never have a length. */
 function makeSidesPlumb(face: MitredFace): MitredFace {
   const drift = { x: 0, y: 0 };
-  return { ...face, loops: face.loops.map(loop => loop.map(corner => ({ ...corner, drift }))) };
+  const loops = face.loops.map(loop =>
+    loop
+      .filter(
+        (corner, index) => !isSamePoint2(corner.point, loop[(index + 1) % loop.length].point, 0),
+      )
+      .map(corner => ({ ...corner, drift })),
+  );
+  return { ...face, loops };
 }

@@ -13,8 +13,9 @@ import { getSketchRegions } from '../../sketch/sketchGeometry';
 import { getSlabExtent } from '../../slab/slabGeometry';
 import { getWallLayout } from '../../wall';
 import { getWallBand } from '../../wall/attachment/getWallBand';
-import { getFaceBounds, listFacesAbove } from '../../wall/attachment/topFaces';
+import { listFacesAbove } from '../../wall/attachment/topFaces';
 import { getRoofFaces } from '../getRoofFaces';
+import { getFaceBounds } from '../RoofFace';
 
 /** A wall that ends farther below the eaves does not carry the roof. */
 const MAXIMUM_GAP_MM = 1500;

@@ -1,25 +1,21 @@
 import type { Element, RecordReader, Wall } from '#features/model/domain';
 import {
   calculateBounds2,
-  calculateBounds3,
   createHorizontalPlane,
-  hasBoundsOverlap2,
+  extrudeBounds,
+  hasBoundsOverlap3,
   intersectRegions,
   JOIN_TOLERANCE_MM,
 } from '#shared/domain/geometry';
-import type { Bounds3, Region } from '#shared/domain/geometry';
+import type { Region } from '#shared/domain/geometry';
 import { getRoofFaces } from '../../roof/getRoofFaces';
-import { listFaceVertices, type RoofFace } from '../../roof/RoofFace';
+import { getFaceBounds, type RoofFace } from '../../roof/RoofFace';
 import { getSketchRegions } from '../../sketch/sketchGeometry';
 import { getSlabExtent } from '../../slab/slabGeometry';
 
 /** A planar part of the top of a wall. */
 export interface TopFace extends RoofFace {
   readonly isRoof: boolean;
-}
-
-export function getFaceBounds(faces: readonly RoofFace[]): Bounds3 {
-  return calculateBounds3(faces.flatMap(listFaceVertices));
 }
 
 /** Returns the parts of the underside of a roof or floor that are over `area` and above `minZ`. */
@@ -29,10 +25,10 @@ export function listFacesAbove(
   area: Region,
   minZ: number,
 ): TopFace[] {
-  const bounds = calculateBounds2(area[0]);
+  const bounds = extrudeBounds(calculateBounds2(area[0]), minZ, Infinity);
   const isRoof = element.category === 'roof';
   return getUnderside(element, records)
-    .filter(face => hasBoundsOverlap2(bounds, calculateBounds2(face.region[0])))
+    .filter(face => hasBoundsOverlap3(bounds, getFaceBounds([face])))
     .flatMap(face =>
       intersectRegions([face.region], [area]).map(region => ({ ...face, region, isRoof })),
     )

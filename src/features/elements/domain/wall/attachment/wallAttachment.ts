@@ -2,9 +2,10 @@ import { getLevelElevation } from '#features/model/domain';
 import type { Id, ModelReader, Transaction, Wall } from '#features/model/domain';
 import { calculateBounds2, extrudeBounds, JOIN_TOLERANCE_MM } from '#shared/domain/geometry';
 import { createRoofError } from '../../roof/roofErrors';
+import { getFaceBounds } from '../../roof/RoofFace';
 import { getWallLayout } from '../getWallLayout';
 import { getWallBand } from './getWallBand';
-import { getFaceBounds, listFacesAbove } from './topFaces';
+import { listFacesAbove } from './topFaces';
 
 /**
  * Returns the lowest roof or floor over the wall, with the others of its category and level.
