@@ -131,7 +131,8 @@ export class WorkspacePage {
   /** Chromium treats a lifted pen as hovering where it was, so it is moved off the canvas. */
   async endContact() {
     await hoverPen(this.cdp, { x: 0, y: 0 });
-    await this.waitForFrames(2);
+    // Value labels take a few frames to leave their previous positions.
+    await this.waitForFrames(4);
   }
 
   waitForFrames(frameCount) {

@@ -9,7 +9,7 @@ export function BottomPalette(): React.JSX.Element {
   const { t } = useTranslation('workspace');
   const { selectItem, items, groups, activeGroup, setActiveGroup } = useToolPalette();
   const isShort = useIsShortWindow();
-  const sizeClass = isShort ? 'h-11 flex-row px-3' : 'h-[60px] min-w-16 px-2';
+  const sizeClass = isShort ? 'h-11 flex-row px-3' : 'h-[60px] min-w-16 justify-center px-2';
   return (
     <View role="toolbar" aria-label={t('tools')} className="gap-1.5">
       <View className="flex-row gap-1">

@@ -20,7 +20,7 @@ export function SidePalette(): React.JSX.Element {
         value={activeGroup}
         onChange={setActiveGroup}
       />
-      <ToolButton item={selectItem} className="min-h-11 flex-row" />
+      <ToolButton item={selectItem} className="min-h-11 flex-row justify-center" />
       <ScrollView
         className="border-t border-border"
         contentContainerClassName="flex-row flex-wrap py-2"
@@ -28,7 +28,7 @@ export function SidePalette(): React.JSX.Element {
         {items
           .filter(item => item.group === activeGroup)
           .map(item => (
-            <ToolButton key={item.id} item={item} className="min-h-[68px] w-1/2 px-0.5 py-1.5" />
+            <ToolButton key={item.id} item={item} className="w-1/2 px-0.5 py-2" />
           ))}
       </ScrollView>
     </View>

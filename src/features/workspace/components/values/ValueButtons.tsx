@@ -36,7 +36,8 @@ function ValueButton({ label }: { label: ValueLabel }): React.JSX.Element {
   const valueText = formatValue(label.kind, label.value, useUnitFormat());
   const fullText = `${t(label.labelKey)} ${valueText}`;
   // Before the second point there is no length to show, so the button says what it is for.
-  const shortText = label.kind === 'length' && label.value === 0 ? t(label.labelKey) : valueText;
+  const isUnset = label.kind === 'length' && label.value === 0;
+  const shownText = label.position ? valueText : fullText;
   const isPrimary = label.kind !== 'angle';
   return (
     <Pressable
@@ -51,7 +52,7 @@ function ValueButton({ label }: { label: ValueLabel }): React.JSX.Element {
           tone={isPrimary ? 'primaryForeground' : 'accentForeground'}
           numberOfLines={1}
         >
-          {label.position ? shortText : fullText}
+          {isUnset ? t(label.labelKey) : shownText}
         </AppText>
       </View>
     </Pressable>

@@ -10,6 +10,7 @@ import { useIsCompactLayout } from '#shared/ui';
 import { useStylusDetection } from '../../hooks/useStylusDetection';
 import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
 import { CanvasValues } from '../values/ValueButtons';
+import { DrawingIndicator } from './DrawingIndicator';
 
 /** The space that the floating bars take. */
 const WIDE_INSETS = { top: 76, bottom: 68 };
@@ -18,7 +19,7 @@ const COMPACT_INSETS = { top: 44, bottom: 56 };
 export function DrawingViewport(): React.JSX.Element {
   const { editor, tools, store, canvasRef } = useWorkspace();
   const viewId = useWorkspaceState(state => state.drawingViewId);
-  const { context, displayList } = useViewDrawing({
+  const { context, displayList, isDrawing } = useViewDrawing({
     model: editor.model,
     viewId,
     text: useTextContext(),
@@ -75,6 +76,7 @@ export function DrawingViewport(): React.JSX.Element {
       onSecondaryClick={openSelectionMenu}
     >
       <CanvasValues />
+      {isDrawing && <DrawingIndicator />}
     </DrawingCanvas>
   );
 }
