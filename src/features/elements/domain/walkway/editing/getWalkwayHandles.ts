@@ -71,7 +71,7 @@ function createWidthHandle<Target extends Walkway>(
 
 function listElevationHandles<Target extends Walkway>(layout: WalkwayLayout): Handle<Target>[] {
   const { curve, endDistance } = layout.flights[layout.flights.length - 1];
-  const [topHandle] = getExtentHandles(getCurvePoint(curve, endDistance), layout);
-  const [, baseHandle] = getExtentHandles(layout.flights[0].curve.start, layout);
+  const [topHandle] = getExtentHandles<Target>(getCurvePoint(curve, endDistance), layout);
+  const [, baseHandle] = getExtentHandles<Target>(layout.flights[0].curve.start, layout);
   return [topHandle, baseHandle];
 }
