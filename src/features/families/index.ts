@@ -1,1 +1,2 @@
 export * from './components/picker/TypePicker';
+export * from './components/library/ComponentLibrary';

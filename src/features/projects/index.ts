@@ -4,3 +4,4 @@ export * from './components/SaveStatus';
 export { useProjectSession } from './hooks/ProjectsContext';
 export * from './screens/ProjectBrowserScreen';
 export * from './screens/TemplatePickerScreen';
+export * from './hooks/useLibraryEditor';

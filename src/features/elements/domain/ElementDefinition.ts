@@ -41,7 +41,10 @@ export interface GeometryContext {
 
 export interface PlanSymbolContext {
   readonly model: ModelReader;
-  readonly view: Pick<PlanView, 'kind' | 'levelId' | 'scale' | 'detailLevel' | 'hiddenElementIds'>;
+  readonly view: Pick<
+    PlanView,
+    'kind' | 'levelId' | 'scale' | 'detailLevel' | 'hiddenCategories' | 'hiddenElementIds'
+  >;
   readonly cutElevation: number;
   readonly text: TextContext;
 }
@@ -60,7 +63,7 @@ export interface ElementDefinition<Target> extends SpatialDefinition<Target> {
   /** Conventional graphics in plans and ceiling plans, in model coordinates. */
   buildPlanSymbol?(element: Target, context: PlanSymbolContext): Primitive[];
   /** True if cuts and other symbols are painted over the plan symbol, as over furniture. */
-  readonly isSymbolBelowCut?: boolean;
+  isSymbolBelowCut?(element: Target, context: PlanSymbolContext): boolean;
   /** Conventional graphics where a section cuts the element, in view coordinates. */
   buildCutSymbol?(element: Target, context: CutSymbolContext): Primitive[];
   /** True if the solids lie inside those of the host, which the 3D view then makes translucent. */

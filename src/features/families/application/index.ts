@@ -1,3 +1,5 @@
 export * from './familyTypeCommands';
 export * from './layerCommands';
 export { deleteType, duplicateType } from './typeCommands';
+export * from './drawTypeAxonometric';
+export * from './importFamily';

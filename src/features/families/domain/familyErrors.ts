@@ -1,5 +1,10 @@
 import { createRuleErrorFactory } from '#shared/domain/errors';
 
 export const createFamilyError = createRuleErrorFactory<
-  'lastType' | 'layerWithoutThickness' | 'lengthOutOfRange' | 'typeTooThick' | 'typeWithoutLayers'
+  | 'countOutOfRange'
+  | 'lastType'
+  | 'layerWithoutThickness'
+  | 'lengthOutOfRange'
+  | 'typeTooThick'
+  | 'typeWithoutLayers'
 >('families');

@@ -1,3 +1,4 @@
 export * from './drawLayerSection';
 export * from './elementTypeDefinition';
 export * from './familyErrors';
+export * from './library/libraryEntries';

@@ -1,5 +1,5 @@
 import { useCommandRunner } from '#features/editor';
-import { setParameter, type Editor } from '#features/editor/application';
+import type { Editor } from '#features/editor/application';
 import { listElementTypes, type ElementType, type Id } from '#features/model/domain';
 import { showToast } from '#shared/ui';
 import { deleteType, duplicateType } from '../application';
@@ -13,8 +13,6 @@ export interface TypeEditorOptions {
 }
 
 interface TypeEditorModel {
-  readonly elementCount: number;
-  commitName(name: string): string | undefined;
   duplicateEditedType(): void;
   deleteEditedType(): void;
 }
@@ -25,10 +23,8 @@ export function useTypeEditor({
   onSelectType,
   onClose,
 }: TypeEditorOptions): TypeEditorModel {
-  const { commitField, findRefusal, runCommand } = useCommandRunner(editor);
+  const { findRefusal, runCommand } = useCommandRunner(editor);
   return {
-    elementCount: editor.model.listDependents(type.id).length,
-    commitName: name => commitField(setParameter([type.id], 'name', name)),
     duplicateEditedType: () => {
       const result = runCommand(duplicateType(type.id));
       if (result.isSuccess) {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { Project } from '#features/model/domain';
+import { createTaskQueue } from '#shared/application/jobs';
 import type { FileEntry, FilePath, KeyValueStore } from '#shared/application/ports';
 import { recentProjectSchema, type RecentProject } from '../domain';
-import { createTaskQueue } from './createTaskQueue';
 
 const STORAGE_KEY = 'recentProjects';
 

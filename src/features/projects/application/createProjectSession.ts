@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { createEditor } from '#features/editor/application';
 import type { Model } from '#features/model/domain';
+import { createTaskQueue } from '#shared/application/jobs';
 import type { FilePath } from '#shared/application/ports';
-import { createTaskQueue } from './createTaskQueue';
 import { JobRunner } from './JobRunner';
 import { createProjectFile, replaceProjectFile, type FileRevision } from './projectFiles';
 import type { ProjectServices } from './ProjectServices';

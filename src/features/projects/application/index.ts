@@ -9,3 +9,4 @@ export * from './recentProjectActions';
 export * from './RecentProjectStore';
 export * from './sample/buildSampleHouse';
 export * from './sample/StoreyBuilder';
+export * from './sample/furnishStorey';

@@ -2,6 +2,7 @@ import type { View } from '#features/model/domain';
 import { MODIFY_ENTRIES } from './modify/modifyEntries';
 import { SELECT_TOOL } from './select/selectTool';
 import type { ToolEntry, ToolTableEntry } from './Tool';
+import { CAMERA_TOOL } from './tools/cameraTool';
 import { RAILING_TOOL } from './tools/circulation/railingTool';
 import { RAMP_TOOL, STAIR_TOOL } from './tools/circulation/walkwayTools';
 import { COMPONENT_TOOL } from './tools/component/componentTool';
@@ -93,7 +94,9 @@ export const TOOL_TABLE: readonly ToolTableEntry[] = [
   ...defineGroup('view', [
     { id: 'section', shortcut: 'VS', viewKinds: PLAN_VIEWS, tool: SECTION_TOOL },
     { id: 'elevation', shortcut: 'VE', viewKinds: PLAN_VIEWS, tool: ELEVATION_TOOL },
+    { id: 'camera', shortcut: 'VC', viewKinds: ['plan'], tool: CAMERA_TOOL },
     defineRequest('threeDView', '3D', { type: 'openThreeDView' }),
+    defineRequest('sectionBox', 'BX', { type: 'editSectionBox' }),
     defineRequest('zoomToFit', 'ZF', { type: 'zoomToFit' }),
     defineRequest('viewSettings', 'VG', { type: 'showViewSettings' }),
     {
@@ -113,6 +116,8 @@ export const TOOL_TABLE: readonly ToolTableEntry[] = [
     { id: 'showHidden', shortcut: 'EU', viewKinds: ALL_VIEWS, run: showHiddenElements },
     defineRequest('hiddenLineStyle', 'HL', { type: 'setViewStyle', style: 'hidden' }),
     defineRequest('shadedStyle', 'SD', { type: 'setViewStyle', style: 'shaded' }),
+    defineRequest('realisticStyle', 'RV', { type: 'setViewStyle', style: 'realistic' }),
+    defineRequest('sun', 'SU', { type: 'showSun' }),
     defineRequest('shortcuts', 'KS', { type: 'showShortcuts' }),
   ]),
 ];

@@ -48,6 +48,7 @@ export type ToolId =
   | 'editSketch'
   | 'roofEdges'
   | 'attachWalls'
+  | 'camera'
   | 'section'
   | 'elevation';
 
@@ -68,6 +69,9 @@ export type ActionId =
   | 'showHidden'
   | 'hiddenLineStyle'
   | 'shadedStyle'
+  | 'realisticStyle'
+  | 'sectionBox'
+  | 'sun'
   | 'shortcuts';
 
 /** The label of each is `tools:modes.<id>`. */

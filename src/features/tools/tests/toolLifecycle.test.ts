@@ -1,4 +1,5 @@
 import { TOOL_TABLE } from '#features/tools/application';
+import { addLibraryFamily } from '#test/builders/components';
 import { createTestDriver, openSouthElevation } from '#test/builders/createTestDriver';
 import { createRectangleLoop } from '#test/builders/elements';
 import { addRoof } from '#test/builders/roofs';
@@ -31,6 +32,11 @@ const CASES = [
     { toolId, contacts: ON_WALL },
     { toolId, contacts: ON_FACADE, isInElevation: true },
   ]),
+  ...['againstWalls', 'dragToRotate'].map(modeId => ({
+    toolId: 'component',
+    modeId,
+    contacts: ON_WALL,
+  })),
   { toolId: 'room', contacts: IN_ROOM },
   ...['floor', 'ceiling'].flatMap(toolId => [
     { toolId, modeId: 'enclosure', contacts: IN_ROOM },
@@ -56,6 +62,7 @@ const CASES = [
   { toolId: 'grid', contacts: LINE, table: 'grids' },
   { toolId: 'referencePlane', contacts: LINE, table: 'referencePlanes' },
   { toolId: 'level', contacts: [[[2000, 6000]]], table: 'levels', isInElevation: true },
+  { toolId: 'camera', contacts: LINE, table: 'views' },
   { toolId: 'section', contacts: LINE, table: 'views' },
   { toolId: 'elevation', contacts: IN_ROOM, table: 'views' },
   { toolId: 'measure', contacts: LINE, recordCount: 0 },
@@ -81,6 +88,7 @@ describe.each(CASES)(
     beforeEach(() => {
       driver = createTestDriver({ mmPerPoint: 10 });
       addWallRectangle(driver.editor, [0, 0], [6000, 4000]);
+      addLibraryFamily(driver.editor, 'sofa');
       if (testCase.hasRoof) {
         addRoof(driver.editor, [createRectangleLoop([0, 0], [6000, 4000])], {
           form: 'shed',

@@ -1,6 +1,7 @@
 import { KEY_BINDINGS, TOOL_TABLE, type KeyBinding } from '#features/tools/application';
 import { TOOL_GROUPS } from '#features/tools/domain';
 import type { Translate } from '#shared/domain/display-list';
+import { normalizeSearchText } from '#shared/domain/naming';
 
 const GESTURES = [
   'navigate',
@@ -52,23 +53,17 @@ export function listHelpSections(query: string, translate: Translate): HelpSecti
       ),
     })),
   ];
-  const searchText = foldText(query.trim());
+  const searchText = normalizeSearchText(query.trim());
   return sections
     .map(({ title, rows }) => ({
       title,
-      rows: rows.filter(row => foldText(`${row.label} ${row.input}`).includes(searchText)),
+      rows: rows.filter(row =>
+        normalizeSearchText(`${row.label} ${row.input}`).includes(searchText),
+      ),
     }))
     .filter(section => section.rows.length > 0);
 }
 
 function formatKeys({ key, hasCommandModifier, hasShiftModifier }: KeyBinding): string {
   return [hasCommandModifier && 'Ctrl/⌘', hasShiftModifier && '⇧', key].filter(Boolean).join(' ');
-}
-
-/** Removes case and accents. */
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 }

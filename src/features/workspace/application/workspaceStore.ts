@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Id, RecordReader } from '#features/model/domain';
+import type { NavigationMode } from '#features/scene/application';
 import type { ToolGroup } from '#features/tools/domain';
 import { isDrawingView } from '#features/views/domain';
 import type { Point2 } from '#shared/domain/geometry';
@@ -12,7 +13,8 @@ export type WorkspaceDialog =
   | { readonly type: 'datums' | 'export' | 'properties' | 'selectionFilter' | 'shortcuts' }
   | { readonly type: 'confirmDelete'; readonly ids: readonly Id[]; readonly hostedCount: number }
   | { readonly type: 'copyToLevels'; readonly ids: readonly Id[] }
-  | { readonly type: 'projectSettings' }
+  | { readonly type: 'materials' | 'projectSettings' }
+  | { readonly type: 'library'; readonly typeId: Id | null }
   | { readonly type: 'renameView'; readonly viewId: Id }
   | { readonly type: 'selectionMenu'; readonly position: Point2 };
 
@@ -22,6 +24,9 @@ export interface WorkspaceState {
   readonly sceneViewId: Id | undefined;
   readonly layoutMode: LayoutMode;
   readonly toolGroup: ToolGroup;
+  readonly navigationMode: NavigationMode;
+  /** The panel that floats over the viewports. */
+  readonly viewPanel: 'drawingSun' | 'sceneSun' | 'sectionBox' | undefined;
   readonly isInsetVisible: boolean;
   readonly isBrowserOpen: boolean;
   /** In the wide layout. The compact layout shows the properties in a dialog. */
@@ -36,6 +41,8 @@ export function createWorkspaceStore(records: RecordReader): WorkspaceStore {
     ...selectDefaultViews(records),
     layoutMode: 'drawing',
     toolGroup: 'model',
+    navigationMode: 'orbit',
+    viewPanel: undefined,
     isInsetVisible: true,
     isBrowserOpen: false,
     isPropertiesPanelOpen: true,
@@ -47,6 +54,15 @@ export function getActiveViewId({ layoutMode, sceneViewId, drawingViewId }: Work
   return layoutMode === 'scene' && sceneViewId ? sceneViewId : drawingViewId;
 }
 
+/** Returns the view that the floating panel edits; undefined if either of them is not shown. */
+export function getPanelViewId(state: WorkspaceState): Id | undefined {
+  const { viewPanel, layoutMode } = state;
+  if (viewPanel === 'drawingSun') {
+    return layoutMode === 'scene' ? undefined : state.drawingViewId;
+  }
+  return viewPanel && layoutMode !== 'drawing' ? state.sceneViewId : undefined;
+}
+
 export function openView(store: WorkspaceStore, records: RecordReader, viewId: Id): void {
   const isSplit = store.getState().layoutMode === 'split';
   store.setState(
@@ -54,6 +70,11 @@ export function openView(store: WorkspaceStore, records: RecordReader, viewId: I
       ? { drawingViewId: viewId, layoutMode: isSplit ? 'split' : 'drawing', isBrowserOpen: false }
       : { sceneViewId: viewId, layoutMode: isSplit ? 'split' : 'scene', isBrowserOpen: false },
   );
+}
+
+/** The library starts at `typeId`. */
+export function openLibrary(store: WorkspaceStore, typeId: Id | null = null): void {
+  store.setState({ dialog: { type: 'library', typeId } });
 }
 
 /** Replaces open views that a deletion or an undo has removed. */

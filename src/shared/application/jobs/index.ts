@@ -1,1 +1,2 @@
 export * from './startJob';
+export * from './createTaskQueue';

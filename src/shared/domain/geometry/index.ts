@@ -29,3 +29,5 @@ export * from './createBandRegion';
 export * from './loftSections';
 export * from './offsetPath';
 export * from './openPath';
+export * from './loftRings';
+export * from './transformSolid';

@@ -1,1 +1,2 @@
 export * from './uniqueNames';
+export * from './normalizeSearchText';

@@ -1,3 +1,4 @@
+import about from './about.json';
 import canvas from './canvas.json';
 import common from './common.json';
 import components from './components.json';
@@ -7,6 +8,7 @@ import elements from './elements.json';
 import families from './families.json';
 import fileExport from './fileExport.json';
 import files from './files.json';
+import materials from './materials.json';
 import model from './model.json';
 import modify from './modify.json';
 import presentation from './presentation.json';
@@ -19,12 +21,14 @@ import settings from './settings.json';
 import stairs from './stairs.json';
 import structure from './structure.json';
 import templates from './templates.json';
+import textures from './textures.json';
 import tools from './tools.json';
 import views from './views.json';
 import walls from './walls.json';
 import workspace from './workspace.json';
 
 export const fr = {
+  about,
   canvas,
   common,
   components,
@@ -34,6 +38,7 @@ export const fr = {
   families,
   fileExport,
   files,
+  materials,
   model,
   modify,
   presentation,
@@ -46,6 +51,7 @@ export const fr = {
   stairs,
   structure,
   templates,
+  textures,
   tools,
   views,
   walls,

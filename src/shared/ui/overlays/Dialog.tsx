@@ -1,3 +1,4 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,9 @@ interface DialogProps extends PropsWithChildren {
   onClose: () => void;
   actions?: ReactNode;
   isWide?: boolean;
+  /** Gives the dialog a large size that its content fills, pads and scrolls by itself. */
+  isFullSize?: boolean;
+  onBack?: () => void;
 }
 
 /** Shown while mounted: a centred card, or a bottom sheet on a phone. Its content scrolls. */
@@ -21,12 +25,18 @@ export function Dialog({
   onClose,
   actions,
   isWide = false,
+  isFullSize = false,
+  onBack,
   children,
 }: DialogProps): React.JSX.Element {
   const { t } = useTranslation();
   const { paddingBottom, ...topAndSidePadding } = useSafeAreaPadding();
   const isSheet = useIsPhoneWidth();
-  const widthClass = isWide ? 'max-w-3xl' : 'max-w-md';
+  const [normalWidthClass, wideClass] = isFullSize
+    ? ['max-w-3xl', 'max-w-6xl']
+    : ['max-w-md', 'max-w-3xl'];
+  const widthClass = isWide ? wideClass : normalWidthClass;
+  const heightClass = isFullSize ? 'max-h-[820px] flex-1' : 'shrink';
   return (
     <Overlay isDimmed onClose={onClose}>
       <View
@@ -35,10 +45,11 @@ export function Dialog({
         style={[topAndSidePadding, !isSheet && { paddingBottom }]}
       >
         <FloatingCard
-          className={`w-full shrink ${isSheet ? 'rounded-b-none' : widthClass}`}
+          className={`w-full ${heightClass} ${isSheet ? 'rounded-b-none' : widthClass}`}
           style={isSheet && { paddingBottom }}
         >
-          <View className="flex-row items-center py-2 pl-5 pr-2">
+          <View className={`flex-row items-center py-2 pr-2 ${onBack ? 'pl-2' : 'pl-5'}`}>
+            {onBack && <IconButton label={t('actions.back')} icon={ChevronLeft} onPress={onBack} />}
             <AppText role="heading" variant="heading" className="flex-1">
               {title}
             </AppText>
@@ -49,12 +60,16 @@ export function Dialog({
               onPress={onClose}
             />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-4 px-5 pb-5"
-          >
-            {children}
-          </ScrollView>
+          {isFullSize ? (
+            children
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-4 px-5 pb-5"
+            >
+              {children}
+            </ScrollView>
+          )}
           {actions !== undefined && (
             <View className="flex-row flex-wrap justify-end gap-2 px-5 pb-5 pt-1">{actions}</View>
           )}

@@ -30,6 +30,7 @@ export interface ElementSymbol {
   readonly primitives: readonly Primitive[];
   /** The areas that pick and highlight the element. */
   readonly regions: readonly Region[];
+  readonly isBelowCut?: boolean;
 }
 
 /** Returns undefined if nothing of `uncroppedPrimitives` is within the view's crop. */

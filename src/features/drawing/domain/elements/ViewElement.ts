@@ -106,7 +106,7 @@ function buildPlanElement(
       geometry.solids.length > 0
         ? projectElement(projection, { elementId: element.id, geometry })
         : undefined,
-    symbol: symbol && definition.isSymbolBelowCut ? { ...symbol, isBelowCut: true } : symbol,
+    symbol: symbol && { ...symbol, isBelowCut: definition.isSymbolBelowCut?.(element, context) },
   };
 }
 

@@ -14,6 +14,7 @@ import {
 } from '#shared/domain/geometry';
 import { completeJob } from '#shared/domain/job';
 import { addHostedRailing, addRamp, addStair, L_PATH } from '#test/builders/circulation';
+import { addComponent } from '#test/builders/components';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import {
   addDoor,
@@ -53,7 +54,11 @@ const ELEMENT_FACTORIES = {
   floor: editor => addSlab(editor, [OUTLINE]),
   ceiling: editor => addSlab(editor, [OUTLINE], { category: 'ceiling' }),
   roof: addHostRoof,
-  dormer: editor => addRoofElement(editor, 'dormer', addHostRoof(editor), [3000, 600]),
+  // The window of a dormer has no hand, so only a fixed one has an exact mirror image.
+  dormer: editor =>
+    addRoofElement(editor, 'dormer', addHostRoof(editor), [3000, 600], {
+      windowTypeId: 'window-fixed',
+    }),
   roofWindow: editor => addRoofElement(editor, 'roofWindow', addHostRoof(editor), [3000, 1500]),
   stair: editor => addStair(editor, L_PATH),
   ramp: editor =>
@@ -72,6 +77,7 @@ const ELEMENT_FACTORIES = {
   footing: editor =>
     addFooting(editor, addColumn(editor, [500, 700]), { eccentricity: { x: 100, y: 200 } }),
   rebar: editor => addRebar(editor, addHostWall(editor), { faces: 'top', count: 3 }),
+  component: editor => addComponent(editor, 'desk', [500, 700], { rotation: 20 }),
   room: editor => addRoom(editor, [500, 700]),
   roomSeparator: editor => addRoomSeparator(editor, [0, 0], [5000, 1000]),
   propertyLine: editor => addPropertyLine(editor, [0, 0], [5000, 1000]),

@@ -1,6 +1,8 @@
 import { expandBounds2 } from '#shared/domain/geometry';
 import { createGlassParts, divideIntoColumns } from '../filling/FillingPart';
 import type { FillingPart, FillingShape } from '../filling/FillingPart';
+import { buildGarageDoorParts } from './buildGarageDoorParts';
+import { buildSlidingDoorParts } from './buildSlidingDoorParts';
 
 const LEAF_THICKNESS_MM = 44;
 const STILE_WIDTH_MM = 110;
@@ -14,8 +16,19 @@ const HANDLE = { height: 1050, backset: 55 };
 const PLATE = { width: 40, height: 170, thickness: 10 };
 const LEVER = { length: 130, height: 20, projection: 50 };
 
-/** The leaves are flush with the face of the wall that the door opens to. */
 export function buildDoorParts(shape: FillingShape): FillingPart[] {
+  switch (shape.style.operation) {
+    case 'sliding':
+      return buildSlidingDoorParts(shape);
+    case 'overhead':
+      return buildGarageDoorParts(shape);
+    default:
+      return buildHingedDoorParts(shape);
+  }
+}
+
+/** The leaves are flush with the face of the wall that the door opens to. */
+function buildHingedDoorParts(shape: FillingShape): FillingPart[] {
   const { style, width, height, frameWidth, frameDepth } = shape;
   const maxZ = shape.wallThickness / 2;
   const outline = { minX: -width / 2, minY: 0, maxX: width / 2, maxY: height };

@@ -12,7 +12,7 @@ const GLASS_THICKNESS_MM = 24;
  * hinge, y up from the sill, and z from the wall's centre line to the side that the leaf opens to.
  */
 export interface FillingPart {
-  readonly role: 'frame' | 'leaf' | 'glass' | 'handle' | 'sill';
+  readonly role: 'frame' | 'leaf' | 'glass' | 'bar' | 'handle' | 'sill';
   readonly slot: MaterialSlot;
   readonly outline: Bounds2;
   /** Sorted by x. A single hole may reach the bottom of `outline`. */
@@ -31,11 +31,13 @@ export interface FillingShape extends OpeningSize {
   readonly style: FillingStyle;
   readonly frameWidth: number;
   readonly frameDepth: number;
+  readonly verticalBarCount: number;
+  readonly horizontalBarCount: number;
 }
 
 /** Limits the type's frame to the opening, so that no value produces an inverted part. */
 export function createFillingShape(
-  { style, frameWidth, frameDepth }: FillingTypeValues,
+  { style, frameWidth, frameDepth, verticalBarCount, horizontalBarCount }: FillingTypeValues,
   { width, height, wallThickness }: OpeningSize,
 ): FillingShape {
   const maximumFrameWidth = Math.min(width, height) * MAXIMUM_FRAME_WIDTH_RATIO;
@@ -44,6 +46,8 @@ export function createFillingShape(
     width,
     height,
     wallThickness,
+    verticalBarCount,
+    horizontalBarCount,
     frameWidth: clamp(frameWidth, MINIMUM_FRAME_SIZE_MM, maximumFrameWidth),
     frameDepth: clamp(frameDepth, MINIMUM_FRAME_SIZE_MM, wallThickness),
   };

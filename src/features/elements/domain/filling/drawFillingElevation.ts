@@ -5,8 +5,14 @@ import type { Point2 } from '#shared/domain/geometry';
 import { createSymbolStroke } from '../createSymbolStroke';
 import { buildDoorParts } from '../door/buildDoorParts';
 import { buildWindowParts } from '../window/buildWindowParts';
-import { createFillingShape, getPartRegion, type FillingPart } from './FillingPart';
+import {
+  createFillingShape,
+  getPartRegion,
+  type FillingPart,
+  type FillingShape,
+} from './FillingPart';
 import { resolveFillingType } from './readFillingType';
+import { createSlideArrow } from './slidingSashes';
 
 const NOMINAL_WALL_THICKNESS_MM = 200;
 const STROKE = createSymbolStroke({ scale: 100 }, 'fine');
@@ -16,7 +22,7 @@ export function drawFillingElevation(type: FamilyType, records: RecordReader): P
   const values = resolveFillingType(type, records);
   const shape = createFillingShape(values, { ...values, wallThickness: NOMINAL_WALL_THICKNESS_MM });
   const parts = values.style.category === 'door' ? buildDoorParts(shape) : buildWindowParts(shape);
-  const openingMarks = parts.filter(part => part.role === 'leaf').map(getOpeningMark);
+  const openingMarks = listOpeningMarks(shape, parts);
   const faces = parts
     .sort((a, b) => a.maxZ - b.maxZ)
     .map(part => {
@@ -27,6 +33,20 @@ export function drawFillingElevation(type: FamilyType, records: RecordReader): P
       return createPolygon(getPartRegion(part), { stroke: STROKE, fill: { colour } });
     });
   return [...faces, createPolylines(openingMarks, { ...STROKE, opacity: 0.45 })];
+}
+
+function listOpeningMarks(
+  { style, width, height }: FillingShape,
+  parts: readonly FillingPart[],
+): Point2[][] {
+  switch (style.operation) {
+    case 'sliding':
+      return createSlideArrow(width, height / 2);
+    case 'overhead':
+      return [];
+    default:
+      return parts.filter(part => part.role === 'leaf').map(getOpeningMark);
+  }
 }
 
 /** Returns the triangle whose apex is at the hinge. A second leaf is hinged at the other jamb. */

@@ -8,6 +8,8 @@ export interface FillingStyle {
   readonly category: 'door' | 'window';
   /** The number of door leaves or opening sashes. */
   readonly leafCount: number;
+  /** Absent for hinged leaves. */
+  readonly operation?: 'sliding' | 'overhead';
   readonly slots: readonly MaterialSlot[];
 }
 
@@ -20,9 +22,23 @@ export const FILLING_STYLES = {
     leafCount: 2,
     slots: ['frame', 'leaf', 'glass', 'hardware'],
   },
+  slidingDoor: {
+    category: 'door',
+    leafCount: 2,
+    operation: 'sliding',
+    slots: ['frame', 'leaf', 'glass', 'hardware'],
+  },
+  garageDoor: { category: 'door', leafCount: 1, operation: 'overhead', slots: ['frame', 'leaf'] },
   fixedWindow: { category: 'window', leafCount: 0, slots: ['frame', 'glass'] },
   casementWindow: { category: 'window', leafCount: 1, slots: ['frame', 'glass', 'hardware'] },
   doubleCasementWindow: { category: 'window', leafCount: 2, slots: ['frame', 'glass', 'hardware'] },
+  slidingWindow: {
+    category: 'window',
+    leafCount: 2,
+    operation: 'sliding',
+    slots: ['frame', 'glass', 'hardware'],
+  },
+  barredWindow: { category: 'window', leafCount: 2, slots: ['frame', 'glass', 'hardware'] },
 } satisfies Record<string, FillingStyle>;
 
 export type FillingBuilderName = keyof typeof FILLING_STYLES;
@@ -34,20 +50,31 @@ const DEFAULT_LENGTHS = {
   window: { width: 1200, height: 1200, sillHeight: 900, frameWidth: 50, frameDepth: 90 },
 };
 
+/** In each pane. Every window has these parameters. */
+const NO_BARS = { verticalBarCount: 0, horizontalBarCount: 0 };
+const BARRED_WINDOW_BARS = { verticalBarCount: 1, horizontalBarCount: 2 };
+
+function createParameters(
+  kind: 'length' | 'integer',
+  defaults: Record<string, number>,
+): ComponentFamily['parameters'] {
+  return Object.entries(defaults).map(([name, value]) => ({ name, kind, default: value }));
+}
+
 export function createFillingFamily(fields: {
   readonly id: Id;
   readonly name: string;
   readonly builderName: FillingBuilderName;
 }): ComponentFamily {
   const { category } = FILLING_STYLES[fields.builderName];
+  const barCounts = fields.builderName === 'barredWindow' ? BARRED_WINDOW_BARS : NO_BARS;
   return {
     ...fields,
     category,
-    parameters: Object.entries(DEFAULT_LENGTHS[category]).map(([name, length]) => ({
-      name,
-      kind: 'length',
-      default: length,
-    })),
+    parameters: [
+      ...createParameters('length', DEFAULT_LENGTHS[category]),
+      ...createParameters('integer', category === 'window' ? barCounts : {}),
+    ],
     geometrySource: 'parametric',
     ifcBlob: null,
   };

@@ -28,7 +28,7 @@ function getFlipHandles<Target extends Filling>(
   if (shape.style.leafCount === 0) {
     return [];
   }
-  return [
+  const handles: Handle<Target>[] = [
     {
       key: 'flipHand',
       kind: 'flip',
@@ -48,4 +48,7 @@ function getFlipHandles<Target extends Filling>(
       },
     },
   ];
+  return shape.style.operation === 'overhead'
+    ? handles.filter(({ key }) => key !== 'flipHand')
+    : handles;
 }

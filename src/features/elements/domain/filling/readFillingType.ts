@@ -1,4 +1,5 @@
 import { getFamilyType, type FamilyType, type Id, type RecordReader } from '#features/model/domain';
+import { getTypeNumber } from '../family';
 import { getFillingStyle, type FillingStyle } from './fillingFamilies';
 
 /** The values of a door or window type, completed with the defaults of its family. */
@@ -9,6 +10,8 @@ export interface FillingTypeValues {
   readonly sillHeight: number;
   readonly frameWidth: number;
   readonly frameDepth: number;
+  readonly verticalBarCount: number;
+  readonly horizontalBarCount: number;
 }
 
 export function readFillingType(records: RecordReader, typeId: Id): FillingTypeValues {
@@ -18,17 +21,15 @@ export function readFillingType(records: RecordReader, typeId: Id): FillingTypeV
 /** `type` need not be in `records`, but its family must be. */
 export function resolveFillingType(type: FamilyType, records: RecordReader): FillingTypeValues {
   const family = records.getRecord('families', type.familyId);
-  const getLength = (name: string): number => {
-    const value =
-      type.params[name] ?? family.parameters.find(parameter => parameter.name === name)?.default;
-    return typeof value === 'number' ? value : 0;
-  };
+  const getValue = (name: string): number => getTypeNumber(type, records, name);
   return {
     style: getFillingStyle(family),
-    width: getLength('width'),
-    height: getLength('height'),
-    sillHeight: getLength('sillHeight'),
-    frameWidth: getLength('frameWidth'),
-    frameDepth: getLength('frameDepth'),
+    width: getValue('width'),
+    height: getValue('height'),
+    sillHeight: getValue('sillHeight'),
+    frameWidth: getValue('frameWidth'),
+    frameDepth: getValue('frameDepth'),
+    verticalBarCount: getValue('verticalBarCount'),
+    horizontalBarCount: getValue('horizontalBarCount'),
   };
 }

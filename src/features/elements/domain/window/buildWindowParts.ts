@@ -1,6 +1,8 @@
-import { expandBounds2 } from '#shared/domain/geometry';
+import { expandBounds2, type Bounds2 } from '#shared/domain/geometry';
 import { createGlassParts, divideIntoColumns } from '../filling/FillingPart';
 import type { FillingPart, FillingShape } from '../filling/FillingPart';
+import { buildSlidingSashes } from '../filling/slidingSashes';
+import { buildGlazingBars } from './buildGlazingBars';
 
 const SILL_PROJECTION_MM = 30;
 const SILL_THICKNESS_MM = 25;
@@ -12,7 +14,7 @@ const HANDLE_PROJECTION_MM = 35;
 export function buildWindowParts(shape: FillingShape): FillingPart[] {
   const { style, width, height, frameWidth, frameDepth } = shape;
   const outline = { minX: -width / 2, minY: SILL_THICKNESS_MM, maxX: width / 2, maxY: height };
-  const lightCount = Math.max(1, style.leafCount);
+  const lightCount = style.operation === 'sliding' ? 1 : Math.max(1, style.leafCount);
   const lights = divideIntoColumns(expandBounds2(outline, -frameWidth), lightCount, frameWidth);
   const frame: FillingPart = {
     role: 'frame',
@@ -22,10 +24,27 @@ export function buildWindowParts(shape: FillingShape): FillingPart[] {
     minZ: -frameDepth / 2,
     maxZ: frameDepth / 2,
   };
-  if (style.leafCount === 0) {
-    return [buildSillPart(shape), frame, ...createGlassParts(frame)];
+  const sashes = style.leafCount > 0 ? buildSashes(shape, frame, lights) : [];
+  const panes = (sashes.length > 0 ? sashes : [frame]).flatMap(createGlassParts);
+  return [
+    buildSillPart(shape),
+    frame,
+    ...sashes,
+    ...panes,
+    ...panes.flatMap(pane => buildGlazingBars(pane, shape)),
+    ...sashes.slice(0, 1).map(sash => buildHandlePart(sash, frameWidth)),
+  ];
+}
+
+function buildSashes(
+  { style, frameWidth }: FillingShape,
+  frame: FillingPart,
+  lights: readonly Bounds2[],
+): FillingPart[] {
+  if (style.operation === 'sliding') {
+    return buildSlidingSashes(frame, lights[0], { slot: 'frame', stileWidth: frameWidth });
   }
-  const sashes = lights.map((light): FillingPart => ({
+  return lights.map((light): FillingPart => ({
     role: 'leaf',
     slot: 'frame',
     outline: light,
@@ -33,13 +52,6 @@ export function buildWindowParts(shape: FillingShape): FillingPart[] {
     minZ: frame.minZ * SASH_DEPTH_RATIO,
     maxZ: frame.maxZ * SASH_DEPTH_RATIO,
   }));
-  return [
-    buildSillPart(shape),
-    frame,
-    ...sashes,
-    ...sashes.flatMap(createGlassParts),
-    buildHandlePart(sashes[0], frameWidth),
-  ];
 }
 
 function buildSillPart({ width, wallThickness }: FillingShape): FillingPart {

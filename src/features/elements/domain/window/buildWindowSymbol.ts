@@ -20,7 +20,8 @@ export function buildWindowSymbol(window: Window, context: PlanSymbolContext): P
     return [createPolyline([start, end], stroke)];
   }
   const parts = buildWindowParts(layout.shape);
-  const visibleParts = view.detailLevel === 'fine' ? parts : removeSashes(parts);
+  const hasSashes = view.detailLevel === 'fine' || layout.shape.style.operation === 'sliding';
+  const visibleParts = hasSashes ? parts : removeSashes(parts);
   const rings = getSectionRings(layout, visibleParts, ['frame', 'leaf', 'glass']);
   return [createPolygon(rings, { stroke })];
 }

@@ -1,26 +1,10 @@
-import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCommandRunner } from '#features/editor';
 import type { Editor } from '#features/editor/application';
 import type { FamilyType } from '#features/model/domain';
-import { AppText, LengthField, SectionLabel, Select, useIsPhoneWidth } from '#shared/ui';
-import { setTypeMaterial, setTypeParameter } from '../../application';
+import { AppText, useIsPhoneWidth } from '#shared/ui';
 import { TypePicture } from '../pictures/TypePicture';
-import { listMaterialChoices } from './listMaterialChoices';
+import { FamilyTypeFields } from './FamilyTypeFields';
 
-function FormRow({ label, children }: PropsWithChildren<{ label: string }>): React.JSX.Element {
-  return (
-    <View className="flex-row items-start gap-3">
-      <AppText tone="mutedForeground" className="flex-[2] py-[13px]">
-        {label}
-      </AppText>
-      <View className="flex-[3]">{children}</View>
-    </View>
-  );
-}
-
-/** Edits the sizes and materials of a door or window type. */
 export function FamilyTypeForm({
   editor,
   type,
@@ -28,11 +12,8 @@ export function FamilyTypeForm({
   editor: Editor;
   type: FamilyType;
 }): React.JSX.Element {
-  const { t } = useTranslation('elements');
   const isStacked = useIsPhoneWidth();
-  const { commitField, runCommand } = useCommandRunner(editor);
   const family = editor.model.getRecord('families', type.familyId);
-  const materialChoices = listMaterialChoices(editor.model);
   return (
     <View className={`gap-5 ${isStacked ? '' : 'flex-row'}`}>
       <View
@@ -48,32 +29,8 @@ export function FamilyTypeForm({
           {family.name}
         </AppText>
       </View>
-      <View className={`gap-2 ${isStacked ? '' : 'flex-[3]'}`}>
-        <SectionLabel>{t('model:parameterGroups.dimensions')}</SectionLabel>
-        {family.parameters.map(({ name, default: defaultValue }) => (
-          <FormRow key={name} label={t(`parameters.${name}`)}>
-            <LengthField
-              label={t(`parameters.${name}`)}
-              value={Number(type.params[name] ?? defaultValue)}
-              onCommit={value => commitField(setTypeParameter({ typeId: type.id, name, value }))}
-            />
-          </FormRow>
-        ))}
-        <View className="pt-3">
-          <SectionLabel>{t('families:editor.materials')}</SectionLabel>
-        </View>
-        {type.materials.map(({ slot, materialId }) => (
-          <FormRow key={slot} label={t(`materialSlots.${slot}`)}>
-            <Select
-              label={t(`materialSlots.${slot}`)}
-              choices={materialChoices}
-              value={materialId}
-              onChange={id =>
-                runCommand(setTypeMaterial({ typeId: type.id, slot, materialId: id }))
-              }
-            />
-          </FormRow>
-        ))}
+      <View className={isStacked ? '' : 'flex-[3]'}>
+        <FamilyTypeFields editor={editor} type={type} />
       </View>
     </View>
   );

@@ -1,3 +1,4 @@
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { useStore } from 'zustand';
 import type { Editor } from '#features/editor/application';
 import { listElementTypes, type Category, type Id } from '#features/model/domain';
 import { Button, Menu } from '#shared/ui';
+import { LIBRARY_CATEGORIES } from '../../domain';
 import { useTypeDescriber } from '../../hooks/useTypeDescriber';
 import { TypeEditorDialog } from '../editor/TypeEditorDialog';
 import { TypePicture } from '../pictures/TypePicture';
@@ -19,6 +21,8 @@ interface TypePickerProps {
   /** Null for a selection of several types. */
   typeId: Id | null;
   onChange: (typeId: Id) => void;
+  /** Offered for the categories that the component library has. */
+  onOpenLibrary?: (typeId: Id | null) => void;
   /** One line for a tool bar. "Edit type" is then the first item of the list. */
   isCompact?: boolean;
 }
@@ -29,6 +33,7 @@ export function TypePicker({
   category,
   typeId,
   onChange,
+  onOpenLibrary,
   isCompact = false,
 }: TypePickerProps): React.JSX.Element {
   const { t } = useTranslation('families');
@@ -40,6 +45,12 @@ export function TypePicker({
   const editedType = types.find(({ id }) => id === editedTypeId);
   const title = currentType?.name ?? t('mixedTypes');
   const editAction = { label: t('editor.title'), onPress: () => setEditedTypeId(typeId) };
+  const libraryAction = {
+    label: t('components:library.open'),
+    onPress: () => onOpenLibrary?.(typeId),
+  };
+  const hasLibrary =
+    onOpenLibrary !== undefined && LIBRARY_CATEGORIES.some(name => name === category);
   const typeItems = types.map(type => ({
     label: type.name,
     description: describeType(type),
@@ -58,9 +69,11 @@ export function TypePicker({
     <View className={isCompact ? 'shrink' : 'rounded-card border border-border bg-background'}>
       <Menu
         width={MENU_WIDTH}
-        items={
-          isCompact && currentType ? [{ ...editAction, icon: Pencil }, ...typeItems] : typeItems
-        }
+        items={[
+          ...(isCompact && currentType ? [{ ...editAction, icon: Pencil }] : []),
+          ...(hasLibrary ? [{ ...libraryAction, icon: LibraryBig }] : []),
+          ...typeItems,
+        ]}
         renderTrigger={openMenu => (
           <Pressable
             role="combobox"
@@ -74,8 +87,9 @@ export function TypePicker({
         )}
       />
       {!isCompact && (
-        <View className="-ml-1 items-start">
+        <View className="-mx-1 flex-row flex-wrap justify-between">
           <Button variant="link" isDisabled={!currentType} {...editAction} />
+          {hasLibrary && <Button variant="link" {...libraryAction} />}
         </View>
       )}
       {editedType && (

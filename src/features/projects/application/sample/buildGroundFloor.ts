@@ -19,8 +19,8 @@ import { createPoint } from './StoreyBuilder';
 const GROUND_SLAB_THICKNESS = 390;
 
 const ROOMS = [
-  { nameKey: 'livingRoom', point: [2000, 2900], ceiling: 'ceiling' },
-  { nameKey: 'kitchen', point: [2400, 6400], ceiling: 'ceiling' },
+  { nameKey: 'livingRoom', point: [2400, 2900], ceiling: 'ceiling' },
+  { nameKey: 'kitchen', point: [2400, 6950], ceiling: 'ceiling' },
   { nameKey: 'hall', point: [5650, 3000], ceiling: null },
   { nameKey: 'study', point: [9800, 1600], ceiling: 'ceiling' },
   { nameKey: 'cloakroom', point: [8400, 4200], ceiling: 'ceiling' },

@@ -1,6 +1,8 @@
 import type { Editor } from '#features/editor/application';
 import type { Translate } from '#shared/domain/display-list';
 import type { Job } from '#shared/domain/job';
+import { buildFurniture } from './buildFurniture';
+import { buildCameras } from './buildCameras';
 import { buildGroundFloor } from './buildGroundFloor';
 import { buildRoof } from './buildRoof';
 import { buildCanopy, buildTerrace } from './buildTerrace';
@@ -14,7 +16,9 @@ const BUILD_STEPS = [
   buildRoof,
   buildTerrace,
   buildCanopy,
+  buildFurniture,
   buildViews,
+  buildCameras,
 ];
 
 /** Builds a two-storey brick house in `editor`, which holds a new project from the metric template. */

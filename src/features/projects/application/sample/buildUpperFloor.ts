@@ -27,13 +27,13 @@ const STAIR_PATH: readonly Coordinates[] = [
 ];
 
 const ROOMS = [
-  { nameKey: 'mainBedroom', point: [2400, 2800] },
-  { nameKey: 'showerRoom', point: [1280, 6300] },
-  { nameKey: 'dressingRoom', point: [3600, 6300] },
+  { nameKey: 'mainBedroom', point: [2200, 3500] },
+  { nameKey: 'showerRoom', point: [1280, 7220] },
+  { nameKey: 'dressingRoom', point: [3600, 7220] },
   { nameKey: 'bathroom', point: [5650, 1300] },
   { nameKey: 'landing', point: [5650, 3900] },
   { nameKey: 'bedroom', point: [9800, 2600] },
-  { nameKey: 'guestRoom', point: [9800, 5800] },
+  { nameKey: 'guestRoom', point: [10_400, 5500] },
 ] as const;
 
 /** The bedrooms are under the roof, around the landing. */

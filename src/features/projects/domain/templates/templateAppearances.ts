@@ -37,6 +37,8 @@ const TEMPLATE_APPEARANCES: Record<string, TemplateAppearance> = {
   carpet: { textureName: 'carpet-grey-twist', roughness: 1 },
   roofTile: { textureName: 'roof-tile-slate-grey', roughness: 0.75 },
   glass: { roughness: 0.05 },
+  blackGlass: { roughness: 0.1 },
+  enamel: { roughness: 0.2 },
   gravel: { textureName: 'gravel-grey', roughness: 1 },
   earth: { textureName: 'soil-dark', roughness: 1 },
 };

@@ -29,7 +29,9 @@ export function projectHandles(
         other.kind === 'point' &&
         isSamePoint2(other.point, point, BULGE_HANDLE_CLEARANCE * mmPerPoint),
     );
-  return viewHandles.filter(handle => handle.kind !== 'bulge' || !isCrowded(handle));
+  return viewHandles.filter(
+    handle => !(handle.kind === 'bulge' || handle.isSecondary) || !isCrowded(handle),
+  );
 }
 
 export function findClosestHandle(

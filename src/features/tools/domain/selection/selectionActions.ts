@@ -53,6 +53,11 @@ const SELECTION_ACTIONS: readonly SelectionAction[] = [
     isApplicable: entries => entries.some(({ record }) => 'pinned' in record && !record.pinned),
   },
   { id: 'unpin', isApplicable: entries => entries.some(isEntryPinned) },
+  {
+    id: 'sectionBox',
+    isApplicable: entries =>
+      entries.some(({ table }) => table === 'elements' || table === 'levels'),
+  },
   { id: 'hideElements', isApplicable: hasElements },
   { id: 'hideCategories', isApplicable: hasElements },
   { id: 'delete', isApplicable: hasRecords },

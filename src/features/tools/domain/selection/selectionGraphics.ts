@@ -14,6 +14,7 @@ const GLYPHS = {
   diamond: [[[-6, 0], [0, -6], [6, 0], [0, 6]]],
   arrowhead: [[[-6, -7], [7, 0], [-6, 7]]],
   doubleArrow: [[[-6, 0], [6, 0]], [[-3, 3], [-6, 0], [-3, -3]], [[3, 3], [6, 0], [3, -3]]],
+  rotation: [[[4.8, -2.8], [2.8, -4.8], [0, -5.5], [-2.8, -4.8], [-4.8, -2.8], [-5.5, 0], [-4.8, 2.8], [-2.8, 4.8], [0, 5.5], [2.8, 4.8], [5.5, 2]], [[5.5, 5.5], [5.5, 2], [2, 2]]],
   crosshair: [[[-6, 0], [6, 0]], [[0, -6], [0, 6]]],
   pin: [[[-3.5, 6], [3.5, 6]], [[-2, 6], [-2, 2], [-4.5, -2], [4.5, -2], [2, 2], [2, 6]], [[0, -2], [0, -7]]],
 } satisfies Record<string, Glyph>;
@@ -29,6 +30,9 @@ const SOLID_PAINT: PathPaint = { ...HOLLOW_PAINT, fill: { colour: 'accent' } };
 export function drawHandle({ kind, point, axis }: ViewHandle, mmPerPoint: number): Primitive[] {
   if (kind === 'flip') {
     return drawBadge('doubleArrow', point, mmPerPoint, axis);
+  }
+  if (kind === 'rotation') {
+    return drawBadge('rotation', point, mmPerPoint);
   }
   if (kind === 'point') {
     return [drawPoint(point, mmPerPoint)];

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useCommandRunner } from '#features/editor';
 import { DatumEditorDialog } from '#features/datums';
 import { ExportDialog } from '#features/export';
+import { MaterialBrowserDialog } from '#features/materials';
 import { renameView } from '#features/views/application';
 import { NameDialog } from '#shared/ui';
 import { getActiveViewId } from '../../application';
@@ -10,6 +11,7 @@ import { PropertiesDialog } from '../properties/PropertiesDialog';
 import { CopyToLevelsDialog } from './CopyToLevelsDialog';
 import { DeleteDialog } from './DeleteDialog';
 import { HelpDialog } from './HelpDialog';
+import { LibraryDialog } from './LibraryDialog';
 import { ProjectSettingsDialog } from './ProjectSettingsDialog';
 import { SelectionFilterDialog } from './SelectionFilterDialog';
 import { SelectionMenu } from './SelectionMenu';
@@ -35,6 +37,10 @@ export function WorkspaceDialogs(): React.JSX.Element | null {
       return <DatumEditorDialog editor={editor} onClose={closeDialog} />;
     case 'export':
       return <ExportDialog editor={editor} viewId={viewId} onClose={closeDialog} />;
+    case 'library':
+      return <LibraryDialog typeId={dialog.typeId} onClose={closeDialog} />;
+    case 'materials':
+      return <MaterialBrowserDialog editor={editor} onClose={closeDialog} />;
     case 'projectSettings':
       return <ProjectSettingsDialog onClose={closeDialog} />;
     case 'properties':

@@ -27,6 +27,10 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import SquareDashedMousePointer from 'lucide-react-native/icons/square-dashed-mouse-pointer';
 import SquareStack from 'lucide-react-native/icons/square-stack';
 import Trash2 from 'lucide-react-native/icons/trash';
+import MountainSnow from 'lucide-react-native/icons/mountain-snow';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import Sun from 'lucide-react-native/icons/sun';
+import Video from 'lucide-react-native/icons/video';
 import type { ActionId, ToolId, ToolModeId } from '#features/tools/domain';
 import * as icons from './buildingIcons';
 import { ROOF_TOOL_ICONS, SKETCH_MODE_ICONS } from './roofIcons';
@@ -87,6 +91,10 @@ export const TOOL_ICONS: Record<ToolId | ActionId, LucideIcon> = {
   showHidden: Eye,
   hiddenLineStyle: SquareStack,
   shadedStyle: Contrast,
+  realisticStyle: MountainSnow,
+  camera: Video,
+  sectionBox: PackageOpen,
+  sun: Sun,
   shortcuts: Keyboard,
 };
 

@@ -4,6 +4,7 @@ import { TypePicker } from '#features/families';
 import { PARAMETER_GROUPS } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
 import { SectionLabel } from '#shared/ui';
+import { openLibrary } from '../../application';
 import type { PropertiesViewModel } from '../../hooks/useProperties';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
 import { ParameterField } from './ParameterField';
@@ -15,12 +16,17 @@ export function PropertiesForm({
   properties: PropertiesViewModel;
 }): React.JSX.Element {
   const { t } = useTranslation('model');
-  const { editor } = useWorkspace();
+  const { editor, store } = useWorkspace();
   const rowsByGroup = groupBy(properties.listRows(), row => row.parameter.group);
   return (
     <View key={properties.subjectKey} className="gap-5">
       {properties.type && (
-        <TypePicker editor={editor} {...properties.type} onChange={properties.setType} />
+        <TypePicker
+          editor={editor}
+          {...properties.type}
+          onChange={properties.setType}
+          onOpenLibrary={typeId => openLibrary(store, typeId)}
+        />
       )}
       <WarningList warnings={properties.warnings} />
       {PARAMETER_GROUPS.filter(group => rowsByGroup.has(group)).map(group => (

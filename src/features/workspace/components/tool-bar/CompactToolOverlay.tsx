@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TypePicker } from '#features/families';
 import { AppText, FloatingCard, IconButton } from '#shared/ui';
+import { openLibrary } from '../../application';
 import { useProperties } from '../../hooks/useProperties';
 import { useToolState, useWorkspace } from '../../hooks/WorkspaceContext';
 import { BarValues } from '../values/ValueButtons';
@@ -32,7 +33,15 @@ export function CompactToolOverlay(): React.JSX.Element {
         <View pointerEvents="box-none" className="flex-1 items-start gap-1">
           <CanvasWarnings />
           <BarValues />
-          {type && <TypePicker isCompact editor={editor} {...type} onChange={setType} />}
+          {type && (
+            <TypePicker
+              isCompact
+              editor={editor}
+              {...type}
+              onChange={setType}
+              onOpenLibrary={typeId => openLibrary(store, typeId)}
+            />
+          )}
         </View>
         <FloatingCard>
           <IconButton

@@ -2,15 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileCog from 'lucide-react-native/icons/file-cog';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import PictureInPicture2 from 'lucide-react-native/icons/picture-in-picture-2';
 import Save from 'lucide-react-native/icons/save';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
+import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { useTranslation } from 'react-i18next';
 import { useProjectSession } from '#features/projects';
 import { useSettings, useUpdateSettings } from '#features/settings';
 import { IconButton, Menu, type MenuItem } from '#shared/ui';
+import { openLibrary } from '../../application';
+import { useExportRequest } from '../../hooks/useExportRequest';
 import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
 import { LevelIcon } from '../icons/buildingIcons';
 
@@ -19,6 +23,7 @@ export function OverflowMenu(): React.JSX.Element {
   const navigation = useNavigation();
   const session = useProjectSession();
   const { store } = useWorkspace();
+  const requestExport = useExportRequest();
   const { stylusOnly } = useSettings();
   const updateSettings = useUpdateSettings();
   const isInsetVisible = useWorkspaceState(state => state.isInsetVisible);
@@ -28,12 +33,18 @@ export function OverflowMenu(): React.JSX.Element {
     {
       label: t('export'),
       icon: Share,
-      onPress: () => store.setState({ dialog: { type: 'export' } }),
+      onPress: requestExport,
     },
+    { label: t('components:library.title'), icon: LibraryBig, onPress: () => openLibrary(store) },
     {
       label: t('levelsAndGrids'),
       icon: LevelIcon,
       onPress: () => store.setState({ dialog: { type: 'datums' } }),
+    },
+    {
+      label: t('materials:title'),
+      icon: SwatchBook,
+      onPress: () => store.setState({ dialog: { type: 'materials' } }),
     },
     {
       label: t('projectSettings:title'),

@@ -8,7 +8,7 @@ import {
   projectOntoCurve,
   WORLD_FRAME,
 } from '#shared/domain/geometry';
-import type { Frame3 } from '#shared/domain/geometry';
+import type { Frame3, Vector3 } from '#shared/domain/geometry';
 import { getBaseLineCurve, getBaseLineHandles } from '../../baseLine';
 import { getExtentHandles, getVerticalExtent } from '../../verticalExtent';
 import { getCurtainGrid } from '../getCurtainGrid';
@@ -33,7 +33,7 @@ export function getCurtainHandles(
 
   const verticalLineHandles = grid.u
     .slice(1, -1)
-    .map((offset, index): Required<Handle<CurtainWall>> => ({
+    .map((offset, index): Handle<CurtainWall> & { direction: Vector3 } => ({
       key: `u:${index + 1}`,
       kind: 'edge',
       position: {

@@ -25,7 +25,7 @@ export function getWallHandles(
   viewFrame: Frame3,
 ): Handle<Wall>[] {
   const layout = getWallLayout(wall, records);
-  const heightHandles = getExtentHandles(getCurveMidpoint(layout.curve), layout).filter(
+  const heightHandles = getExtentHandles<Wall>(getCurveMidpoint(layout.curve), layout).filter(
     handle => handle.key !== 'top' || !isTopAttached(wall),
   );
   return isPlanFrame(viewFrame)

@@ -24,8 +24,14 @@ export type PropertyLine = z.infer<typeof propertyLineSchema>;
 
 export const componentSchema = typedElementSchema.extend({
   category: z.literal('component'),
+  /** The centre of the footprint. */
   point: point2Schema,
+  /** At 0, the back faces the positive y axis. */
   rotation: angleSchema,
-  baseOffset: lengthSchema,
+  heightOffset: lengthSchema,
   isMirrored: z.boolean(),
+  width: lengthSchema,
+  depth: lengthSchema,
+  height: lengthSchema,
 });
+export type Component = z.infer<typeof componentSchema>;

@@ -1,3 +1,4 @@
+import { readFillingType } from '#features/elements/domain';
 import type { HostedElement } from '#features/model/domain';
 import type { Primitive } from '#shared/domain/display-list';
 import {
@@ -29,10 +30,11 @@ export function getFacePoint(
 
 export function drawOpening(
   host: ToolHost,
-  { category, width, height }: HostedElement,
+  draft: HostedElement,
   location: OpeningLocation,
   isHandFlipped: boolean,
 ): Primitive[] {
+  const { width, height } = draft;
   const { distanceAlong, sillHeight, snapName } = location;
   const frame = host.view.getFrame();
   const snapGraphics = drawPointerSnap(host, {
@@ -40,7 +42,10 @@ export function drawOpening(
     causes: snapName ? [{ name: snapName }] : [],
   });
   if (isPlanFrame(frame)) {
-    const swing = category === 'door' ? drawSwing(location, width, isHandFlipped) : [];
+    const isHinged =
+      draft.category === 'door' &&
+      !readFillingType(host.editor.model, draft.typeId).style.operation;
+    const swing = isHinged ? drawSwing(location, width, isHandFlipped) : [];
     return [...drawGap(location, width), ...swing, ...snapGraphics];
   }
   const bounds = calculateBounds2([

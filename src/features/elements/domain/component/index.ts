@@ -1,0 +1,10 @@
+export type { ComponentBuilder } from './ComponentBuilder';
+export * from './componentBuilders';
+export { buildComponentRings, getComponentFootprint, getComponentPoint } from './componentGeometry';
+export { isCeilingMounted } from './componentSizes';
+export * from './createComponentDraft';
+export { FRONT_ANGLE_DEGREES } from './getComponentHandles';
+export * from './placement/findWallPlacement';
+export * from './placement/mountOnCeiling';
+export { listSideGaps, setSideGap, type SideGap } from './placement/sideGaps';
+export { COMPONENT_SIZE_RANGE_MM, getComponentBuilder } from './readComponentType';

@@ -1,0 +1,3 @@
+export * from './assemblies';
+export * from './parts';
+export * from './rings';

@@ -1,0 +1,74 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useLayoutSize } from '#features/canvas';
+import { createTaskQueue } from '#shared/application/jobs';
+import { groupBy } from '#shared/domain/collections';
+import { Button, EmptyState, SectionLabel } from '#shared/ui';
+import type { ComponentLibraryModel } from '../../hooks/useComponentLibrary';
+import { LibraryCard } from './LibraryCard';
+
+const MINIMUM_CARD_WIDTH = 140;
+const MINIMUM_COLUMN_COUNT = 2;
+
+interface LibraryGridProps {
+  library: ComponentLibraryModel;
+  selectedKey: string | undefined;
+  onSelect: (key: string) => void;
+}
+
+export function LibraryGrid({
+  library,
+  selectedKey,
+  onSelect,
+}: LibraryGridProps): React.JSX.Element {
+  const { t } = useTranslation('components');
+  const [{ width }, handleLayout] = useLayoutSize();
+  const [taskQueue] = useState(createTaskQueue);
+  const columnCount = Math.max(MINIMUM_COLUMN_COUNT, Math.floor(width / MINIMUM_CARD_WIDTH));
+  // Rounded down, so that a rounding error in the layout cannot wrap the last card of a row.
+  const cardWidth = `${Math.floor(1000 / columnCount) / 10}%` as const;
+  return (
+    <View className="flex-1" onLayout={handleLayout}>
+      <ScrollView
+        key={library.group}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerClassName="grow gap-4 px-5 pb-5"
+      >
+        {library.entries.length === 0 && (
+          <EmptyState
+            icon={SearchX}
+            title={t('library.emptyTitle')}
+            description={t('library.emptyDescription')}
+            actions={
+              <Button label={t('library.showAll')} onPress={() => library.setGroup('all')} />
+            }
+          />
+        )}
+        {Array.from(
+          groupBy(library.entries, entry => entry.group),
+          ([group, entries]) => (
+            <View key={group} className="gap-1">
+              <SectionLabel>{t(`groups.${group}`)}</SectionLabel>
+              <View className="-mx-1 flex-row flex-wrap">
+                {entries.map(entry => (
+                  <View key={entry.key} className="p-1" style={{ width: cardWidth }}>
+                    <LibraryCard
+                      editor={library.getEditor(entry)}
+                      entry={entry}
+                      taskQueue={taskQueue}
+                      isSelected={entry.key === selectedKey}
+                      onPress={() => onSelect(entry.key)}
+                    />
+                  </View>
+                ))}
+              </View>
+            </View>
+          ),
+        )}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useTextContext } from '#features/canvas';
+import type { Editor } from '#features/editor/application';
+import type { FamilyType } from '#features/model/domain';
+import { startJob, type TaskQueue } from '#shared/application/jobs';
+import type { DisplayList } from '#shared/domain/display-list';
+import { drawTypeAxonometric } from '../application';
+import { getFamilyKey } from '../domain';
+
+const CACHE_DURATION_MS = 30 * 60_000;
+
+/** Returns the last picture, or nothing, while a job draws the next. Jobs of one queue take turns. */
+export function useTypeAxonometric(
+  editor: Editor,
+  type: FamilyType,
+  enqueueTask: TaskQueue,
+): DisplayList | undefined {
+  const { model, definitions } = editor;
+  const { document } = editor.store.getState();
+  const text = useTextContext();
+  const familyKey = getFamilyKey(model.getRecord('families', type.familyId));
+  const colours = type.materials.map(
+    ({ materialId }) => model.getRecord('materials', materialId).colour,
+  );
+
+  async function drawPicture(signal: AbortSignal): Promise<DisplayList | undefined> {
+    const job = startJob(drawTypeAxonometric(type, { document, definitions }, text));
+    signal.addEventListener('abort', job.cancel);
+    const outcome = await job.outcome;
+    return outcome.isCancelled ? undefined : outcome.value;
+  }
+
+  return useQuery({
+    queryKey: ['typeAxonometric', familyKey, type.params, colours],
+    queryFn: ({ signal }) =>
+      enqueueTask(async () => (signal.aborted ? undefined : drawPicture(signal))),
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+    gcTime: CACHE_DURATION_MS,
+  }).data;
+}
