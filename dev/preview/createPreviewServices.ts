@@ -1,7 +1,9 @@
 import type { AppServices } from '#shared/services';
+import { version } from '../../package.json';
 import { browserDocumentPicker } from './adapters/browserDocumentPicker';
 import { browserFileStore } from './adapters/browserFileStore';
 import { browserHardwareInput } from './adapters/browserHardwareInput';
+import { browserImagePicker } from './adapters/browserImagePicker';
 import { browserShareSheet } from './adapters/browserShareSheet';
 import { browserSceneRenderer } from './adapters/filament/browserSceneRenderer';
 
@@ -14,13 +16,18 @@ export function createPreviewServices(): AppServices {
       },
     },
     deviceInfo: {
+      getAppVersion: () => version,
       getLanguageTags: () => navigator.languages,
       // Browsers do not tell the measurement system.
       isMetricRegion: () => true,
+      // Browsers tell neither the size of the memory nor when it is low.
+      getTotalMemoryBytes: () => Infinity,
+      subscribeToMemoryWarning: () => () => undefined,
     },
     documentPicker: browserDocumentPicker,
     fileStore: browserFileStore,
     hardwareInput: browserHardwareInput,
+    imagePicker: browserImagePicker,
     keyValueStore: {
       getItem: async key => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { FakeDeviceInfo } from './FakeDeviceInfo';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeHardwareInput } from './FakeHardwareInput';
 import { FakeSceneRenderer } from './FakeSceneRenderer';
@@ -11,13 +12,14 @@ export function createFakeServices(overrides = {}) {
       readBytes: async assetPath =>
         new Uint8Array(readFileSync(join(__dirname, '../../assets', assetPath))),
     },
-    deviceInfo: { getLanguageTags: () => ['en-GB'], isMetricRegion: () => true },
+    deviceInfo: new FakeDeviceInfo(),
     documentPicker: {
       pickFile: jest.fn(async () => undefined),
       pickDirectory: jest.fn(async () => undefined),
     },
     fileStore: new FakeFileStore(),
     hardwareInput: new FakeHardwareInput(),
+    imagePicker: { pickImage: jest.fn(async () => undefined) },
     keyValueStore: {
       getItem: async key => storedValues.get(key) ?? null,
       setItem: async (key, value) => {

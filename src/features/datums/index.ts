@@ -1,1 +1,2 @@
 export * from './components/DatumEditorDialog';
+export * from './hooks/useLevelCopyActions';

@@ -1,7 +1,5 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Copy from 'lucide-react-native/icons/copy';
-import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -9,9 +7,10 @@ import { useCommandRunner } from '#features/editor';
 import { deleteRecords, type Editor } from '#features/editor/application';
 import { findLevelAbove, type Level } from '#features/model/domain';
 import { showToast, type MenuItem } from '#shared/ui';
-import { copyLevel, createLevel } from '../application';
+import { createLevel } from '../application';
 import { listLevelsByOrder, reorderLevel } from '../domain';
 import { useDatumRowFactory, type DatumRowModel } from './useDatumRowFactory';
+import { useLevelCopyActions } from './useLevelCopyActions';
 
 interface LevelEditorModel {
   /** From the top of the building to its bottom, unless the user has reordered them. */
@@ -25,6 +24,7 @@ interface LevelEditorModel {
 
 export function useLevelEditor(editor: Editor): LevelEditorModel {
   const { t } = useTranslation('datums');
+  const listCopyActions = useLevelCopyActions(editor);
   const { findRefusal, runCommand } = useCommandRunner(editor);
   const createRow = useDatumRowFactory(editor, 'elevation');
   const [levelToDelete, setLevelToDelete] = useState<Level>();
@@ -41,13 +41,6 @@ export function useLevelEditor(editor: Editor): LevelEditorModel {
   }
 
   function listActions({ id: levelId }: Level, index: number): MenuItem[] {
-    const copyActions = [
-      { label: t('editor.copy'), icon: Copy, shouldCopyElements: false },
-      { label: t('editor.copyWithElements'), icon: CopyPlus, shouldCopyElements: true },
-    ].map(({ shouldCopyElements, ...item }) => ({
-      ...item,
-      onPress: () => runCommand(copyLevel({ levelId, shouldCopyElements, translate: t })),
-    }));
     const reorderActions = [
       { label: t('editor.moveUp'), icon: ArrowUp, targetIndex: index + 1 },
       { label: t('editor.moveDown'), icon: ArrowDown, targetIndex: index - 1 },
@@ -57,7 +50,7 @@ export function useLevelEditor(editor: Editor): LevelEditorModel {
         ...item,
         onPress: () => runCommand(reorderLevel({ levelId, index: targetIndex })),
       }));
-    return [...copyActions, ...reorderActions];
+    return [...listCopyActions(levelId), ...reorderActions];
   }
 
   const rows = levels.map((level, index) => {

@@ -2,16 +2,19 @@ import isEqual from 'fast-deep-equal';
 import type { Size } from '#features/canvas/domain';
 import type { Camera, CameraView } from '#features/model/domain';
 import type { SceneCamera } from '#shared/application/ports';
-import type { Point2, Vector2 } from '#shared/domain/geometry';
+import type { Point2, Point3, Vector2 } from '#shared/domain/geometry';
 import {
   convertToSceneCamera,
   fitCamera,
+  focusCamera,
   getCameraRay,
   orbitCamera,
   panCamera,
+  swivelCamera,
+  turnCamera,
   zoomCamera,
 } from '../domain';
-import type { Ray } from '../domain';
+import type { Ray, StandardDirection } from '../domain';
 import type { SceneSummary } from './SceneBuilder';
 
 /** Applies until the first layout. */
@@ -29,11 +32,21 @@ export class CameraController {
     private readonly onChange: (camera: SceneCamera) => void,
   ) {
     this.camera = view.camera;
-    this.isFramingAutomatic = view.kind === 'threeD';
+    this.isFramingAutomatic = view.isFramingAutomatic;
   }
 
   getCamera(): Camera {
     return this.camera;
+  }
+
+  getSize(): Size {
+    return this.size;
+  }
+
+  /** Returns the fields with which the view's record describes the picture on screen. */
+  getViewFields(): Pick<CameraView, 'camera' | 'aspectRatio' | 'isFramingAutomatic'> {
+    const { camera, size, isFramingAutomatic } = this;
+    return { camera, aspectRatio: size.width / size.height, isFramingAutomatic };
   }
 
   getRay(position: Point2): Ray {
@@ -42,15 +55,17 @@ export class CameraController {
 
   /** Takes the camera of another view, or the stored camera of this view if that has changed. */
   setView(view: CameraView): void {
-    const isOtherView = view.id !== this.view.id;
-    if (isOtherView) {
-      this.isFramingAutomatic = view.kind === 'threeD';
-    }
-    if (isOtherView || !isEqual(view.camera, this.view.camera)) {
+    const { id, camera, isFramingAutomatic } = this.view;
+    this.view = view;
+    if (
+      view.id !== id ||
+      view.isFramingAutomatic !== isFramingAutomatic ||
+      !isEqual(view.camera, camera)
+    ) {
       this.camera = view.camera;
+      this.isFramingAutomatic = view.isFramingAutomatic;
       this.publishCamera();
     }
-    this.view = view;
   }
 
   setSize(size: Size): void {
@@ -61,22 +76,38 @@ export class CameraController {
   }
 
   setSummary(summary: SceneSummary): void {
-    this.summary = summary;
-    this.publishCamera();
+    if (!isEqual(summary, this.summary)) {
+      this.summary = summary;
+      this.publishCamera();
+    }
   }
 
-  orbit(translation: Vector2): void {
-    this.navigateTo(orbitCamera(this.camera, translation));
+  /** The default `pivot` is the camera's target. */
+  orbit(translation: Vector2, pivot?: Point3): void {
+    this.navigateTo(orbitCamera(this.camera, translation, pivot));
   }
 
-  panAndZoom(step: { translation: Vector2; focus: Point2; scale: number }): void {
-    const pannedCamera = panCamera(this.camera, this.size, step.translation);
+  swivel(translation: Vector2): void {
+    this.navigateTo(swivelCamera(this.camera, this.size, translation));
+  }
+
+  /** `anchor` is the touched point of the model, which then stays under the pointers. */
+  panAndZoom(step: { translation: Vector2; focus: Point2; scale: number }, anchor?: Point3): void {
+    const focusedCamera = anchor ? focusCamera(this.camera, anchor) : this.camera;
+    const pannedCamera = panCamera(focusedCamera, this.size, step.translation);
     this.navigateTo(zoomCamera(pannedCamera, this.size, step));
   }
 
-  zoomToFit(): void {
+  stopAutomaticFraming(): void {
+    this.isFramingAutomatic = false;
+  }
+
+  /** A 3D view then keeps the model in frame. A saved camera stays where this leaves it. */
+  zoomToFit(direction?: StandardDirection): void {
+    this.camera = direction ? turnCamera(this.camera, direction) : this.camera;
     this.isFramingAutomatic = true;
     this.publishCamera();
+    this.isFramingAutomatic = this.view.kind === 'threeD';
   }
 
   private navigateTo(camera: Camera): void {

@@ -7,6 +7,8 @@ export class PendingUpdate {
   private readonly chunks = new Map<string, SceneChunk>();
   private readonly removedKeys = new Set<string>();
   private palette?: ScenePalette;
+  /** The nodes of every chunk so far. */
+  readonly usedNodeNames = new Set<string>();
 
   setPalette(palette: ScenePalette): void {
     this.palette = palette;
@@ -19,6 +21,7 @@ export class PendingUpdate {
     this.removedKeys.delete(key);
     if (chunk) {
       this.chunks.set(key, chunk);
+      chunk.nodeNames.forEach(name => this.usedNodeNames.add(name));
     } else if (this.loadedKeys.has(key)) {
       this.removedKeys.add(key);
     }

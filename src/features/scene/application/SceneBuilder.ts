@@ -2,22 +2,42 @@ import isEqual from 'fast-deep-equal';
 import type { Editor } from '#features/editor/application';
 import { listChangedElementIds } from '#features/elements/domain';
 import type { CameraView, Command, Id, ModelChange } from '#features/model/domain';
+import { getCameraView } from '#features/views/domain';
 import type { SceneUpdate } from '#shared/application/ports';
-import { isEmptyBounds, mergeBounds3, WORLD_FRAME } from '#shared/domain/geometry';
+import {
+  calculateBounds3,
+  isEmptyBounds,
+  mergeBounds3,
+  WORLD_FRAME,
+} from '#shared/domain/geometry';
 import type { Bounds3, Point3 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import {
-  buildGroundMesh,
+  buildGroundParts,
+  buildLevelPart,
   calculateGround,
   chooseSceneOrigin,
   convertToHighlight,
+  hasSameMeshSettings,
+  isTextureMappingChanged,
   listChangedHostIds,
   listChangedSeamIds,
+  listLevelOutlines,
   listMeshParts,
   pickElement,
+  pickPoint,
+  readPaletteSource,
   writePalette,
 } from '../domain';
-import type { Ground, MeshContext, Ray, SceneAppearance } from '../domain';
+import type {
+  Ground,
+  LevelOutline,
+  MeshContext,
+  MeshPart,
+  PaletteSource,
+  Ray,
+  SceneAppearance,
+} from '../domain';
 import { buildPreviewMeshes } from './buildPreviewMeshes';
 import { ElementChunks } from './ElementChunks';
 import { PendingUpdate } from './PendingUpdate';
@@ -31,12 +51,13 @@ const NEUTRAL_APPEARANCE: SceneAppearance = {
 /** What the last update shows. */
 export interface SceneSummary {
   readonly elementCount: number;
-  /** Together they contain the elements and the preview. */
+  /** Together they contain everything that a fitted camera must show. */
   readonly boxes: readonly Bounds3[];
   /** The model point at the origin of scene coordinates. */
   readonly origin: Point3;
   /** Absent in an empty scene. */
   readonly ground?: Ground;
+  readonly levelOutlines: readonly LevelOutline[];
 }
 
 /** Follows the editor, and turns what has changed into updates for a `SceneSurface`. */
@@ -46,12 +67,15 @@ export class SceneBuilder {
   private readonly unsubscribeCallbacks: (() => void)[];
   private appearance = NEUTRAL_APPEARANCE;
   private origin = WORLD_FRAME.origin;
-  private isPaletteStale = true;
+  private isMemoryLow = false;
+  private levelParts: readonly MeshPart[] = [];
   /** The remainder of a pass over all elements. */
   private unvisitedIds: Iterator<Id>;
   private previewCommand?: Command<unknown>;
   view: CameraView;
-  summary: SceneSummary = { elementCount: 0, boxes: [], origin: this.origin };
+  /** The source of the last palette, which `buildUpdate` writes without its images. */
+  paletteSource?: PaletteSource;
+  summary: SceneSummary = { elementCount: 0, boxes: [], origin: this.origin, levelOutlines: [] };
 
   /** Calls `onChange` whenever `buildUpdate` may have new work. */
   constructor(
@@ -59,7 +83,7 @@ export class SceneBuilder {
     viewId: Id,
     private readonly onChange?: () => void,
   ) {
-    this.view = this.getCameraView(viewId);
+    this.view = getCameraView(editor.model, viewId);
     this.unvisitedIds = this.iterateElementIds();
     this.elements.setSelection(editor.store.getState().selectedIds);
     this.unsubscribeCallbacks = [
@@ -74,17 +98,27 @@ export class SceneBuilder {
   }
 
   setView(viewId: Id): void {
-    const view = this.getCameraView(viewId);
-    if (!isEqual({ ...view, camera: this.view.camera }, this.view)) {
+    const record = getCameraView(this.editor.model, viewId);
+    const isDowngraded = this.isMemoryLow && record.style === 'realistic';
+    const view: CameraView = isDowngraded ? { ...record, style: 'shaded' } : record;
+    if ((view.style === 'realistic') !== (this.view.style === 'realistic')) {
+      this.elements.discardMeshes();
+    }
+    if (!hasSameMeshSettings(view, this.view)) {
       this.unvisitedIds = this.iterateElementIds();
     }
     this.view = view;
     this.onChange?.();
   }
 
+  /** While memory is low, a realistic view is shown shaded. Its record keeps its style. */
+  setMemoryLow(isMemoryLow: boolean): void {
+    this.isMemoryLow = isMemoryLow;
+    this.setView(this.view.id);
+  }
+
   setAppearance(appearance: SceneAppearance): void {
     this.appearance = appearance;
-    this.isPaletteStale = true;
     this.onChange?.();
   }
 
@@ -97,6 +131,10 @@ export class SceneBuilder {
 
   pickElement(ray: Ray): Id | undefined {
     return pickElement(this.elements.table.listMeshes(), ray);
+  }
+
+  pickPoint(ray: Ray): Point3 | undefined {
+    return pickPoint(this.elements.table.listMeshes(), ray);
   }
 
   /** Returns the changes since the last result. It includes edits made between its steps. */
@@ -120,14 +158,6 @@ export class SceneBuilder {
     this.unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
   }
 
-  private getCameraView(viewId: Id): CameraView {
-    const view = this.editor.model.getRecord('views', viewId);
-    if (!('camera' in view)) {
-      throw new Error(`view "${viewId}" must have a camera, but its kind is "${view.kind}"`);
-    }
-    return view;
-  }
-
   private iterateElementIds(): Iterator<Id> {
     return this.editor.store.getState().document.elements.keys();
   }
@@ -144,8 +174,10 @@ export class SceneBuilder {
     ]) {
       this.elements.invalidateElement(id);
     }
-    for (const { table, id, after } of change.recordChanges) {
-      this.isPaletteStale ||= table === 'materials';
+    if (this.view.style === 'realistic' && change.recordChanges.some(isTextureMappingChanged)) {
+      this.elements.discardMeshes();
+    }
+    for (const { id, after } of change.recordChanges) {
       if (id === this.view.id && after) {
         this.setView(id);
       }
@@ -165,20 +197,29 @@ export class SceneBuilder {
       this.elements.rebuildNextOutline(context) ||
       this.elements.rebuildNextMesh(context) ||
       this.elements.rebuildNextChunk() ||
-      this.elements.rebuildNextHighlight() ||
-      this.rebuildStalePalette()
+      this.elements.rebuildNextHighlight()
     );
   }
 
-  private rebuildStalePalette(): boolean {
-    if (!this.isPaletteStale) {
-      return false;
+  private updatePalette(): void {
+    const { editor, view, appearance, update } = this;
+    const source = readPaletteSource(editor.model, view, appearance, update.usedNodeNames);
+    if (!isEqual(source, this.paletteSource)) {
+      this.paletteSource = source;
+      update.setPalette(writePalette(source));
     }
-    this.isPaletteStale = false;
-    this.update.setPalette(
-      writePalette(this.editor.model.listRecords('materials'), this.appearance),
-    );
-    return true;
+  }
+
+  private updateLevels(bounds: Bounds3): LevelOutline[] {
+    const { model, store } = this.editor;
+    const outlines = isEmptyBounds(bounds) ? [] : listLevelOutlines(model, this.view, bounds);
+    const { selectedIds } = store.getState();
+    const parts = outlines.map(outline => buildLevelPart(outline, selectedIds, this.origin));
+    if (!isEqual(parts, this.levelParts)) {
+      this.levelParts = parts;
+      this.update.setChunk('levels', parts);
+    }
+    return outlines;
   }
 
   /** Returns the bounds of each previewed element. */
@@ -190,15 +231,23 @@ export class SceneBuilder {
     return meshes.map(mesh => mesh.geometry.bounds);
   }
 
-  private finishUpdate(bounds: Bounds3, previewBoxes: readonly Bounds3[]): SceneUpdate {
-    const { origin } = this;
-    const ground = isEmptyBounds(bounds) ? undefined : calculateGround(bounds);
-    if (origin !== this.summary.origin || !isEqual(ground, this.summary.ground)) {
-      this.update.setChunk('ground', ground ? [buildGroundMesh(ground, origin)] : []);
-    }
+  private finishUpdate(modelBounds: Bounds3, previewBoxes: readonly Bounds3[]): SceneUpdate {
+    const { origin, view } = this;
     const { table } = this.elements;
-    const boxes = table.listCoveringBoxes().concat(previewBoxes);
-    this.summary = { elementCount: table.meshCount, boxes, origin, ground };
+    const bounds = isEmptyBounds(modelBounds) ? (view.sectionBox ?? modelBounds) : modelBounds;
+    const ground = isEmptyBounds(bounds)
+      ? undefined
+      : calculateGround(bounds, view, this.editor.model);
+    if (origin !== this.summary.origin || !isEqual(ground, this.summary.ground)) {
+      this.update.setChunk('ground', ground ? buildGroundParts(ground, origin) : []);
+    }
+    const levelOutlines = this.updateLevels(bounds);
+    const boxes = [
+      ...(view.sectionBox ? [view.sectionBox] : table.listCoveringBoxes().concat(previewBoxes)),
+      ...levelOutlines.map(({ corners }) => calculateBounds3(corners)),
+    ];
+    this.updatePalette();
+    this.summary = { elementCount: table.meshCount, boxes, origin, ground, levelOutlines };
     return this.update.takeUpdate();
   }
 }

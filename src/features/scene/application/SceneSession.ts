@@ -1,11 +1,22 @@
+import isEqual from 'fast-deep-equal';
 import type { Editor } from '#features/editor/application';
 import type { Id } from '#features/model/domain';
+import { calculateSunDirection } from '#features/views/domain';
 import { startJob, type RunningJob } from '#shared/application/jobs';
-import type { SceneSurface, SceneUpdate } from '#shared/application/ports';
-import type { Point2 } from '#shared/domain/geometry';
-import { DAYLIGHT } from '../domain';
+import type {
+  AssetStore,
+  SceneEnvironment,
+  SceneSurface,
+  SceneUpdate,
+} from '#shared/application/ports';
+import type { Point2, Vector3 } from '#shared/domain/geometry';
+import { createSunlight, writePalette } from '../domain';
 import { CameraController } from './CameraController';
+import { CameraRecorder } from './CameraRecorder';
 import { SceneBuilder } from './SceneBuilder';
+import { SceneNavigator } from './SceneNavigator';
+import type { SceneStore } from './sceneStore';
+import { TextureLoader } from './TextureLoader';
 
 /** Leaves the JavaScript thread to pointer events between the previews of a drag. */
 const UPDATE_INTERVAL_MS = 40;
@@ -14,6 +25,8 @@ export interface SceneSessionOptions {
   readonly editor: Editor;
   readonly viewId: Id;
   readonly surface: SceneSurface;
+  readonly assetStore: AssetStore;
+  readonly store: SceneStore;
   readonly onElementCountChange: (elementCount: number) => void;
   readonly onError: (error: unknown) => void;
 }
@@ -22,20 +35,38 @@ export interface SceneSessionOptions {
 export class SceneSession {
   readonly builder: SceneBuilder;
   readonly camera: CameraController;
+  readonly navigator: SceneNavigator;
+  readonly recorder: CameraRecorder;
+  private readonly textureLoader: TextureLoader;
+  private environment?: SceneEnvironment;
   private job?: RunningJob<SceneUpdate>;
   private isStale = true;
   private isUpdating = false;
   private isPaused = true;
+  private isDisposed = false;
 
   /** The session starts paused. */
   constructor(private readonly options: SceneSessionOptions) {
     const { editor, viewId, surface } = options;
     this.builder = new SceneBuilder(editor, viewId, () => {
       this.camera.setView(this.builder.view);
+      this.updateSun();
+      this.publishPicture();
       this.requestUpdate();
     });
-    this.camera = new CameraController(this.builder.view, camera => surface.setCamera(camera));
-    surface.setEnvironment(DAYLIGHT);
+    this.camera = new CameraController(this.builder.view, camera => {
+      surface.setCamera(camera);
+      this.publishPicture();
+    });
+    this.navigator = new SceneNavigator(editor, this.builder, this.camera);
+    this.recorder = new CameraRecorder(editor, this.camera, () => this.builder.view.id);
+    this.textureLoader = new TextureLoader(editor.model, options.assetStore);
+    this.updateSun();
+  }
+
+  openView(viewId: Id): void {
+    this.recorder.completeScheduledStore();
+    this.builder.setView(viewId);
   }
 
   /** A paused session only notes what has changed. */
@@ -57,8 +88,34 @@ export class SceneSession {
   }
 
   dispose(): void {
+    this.isDisposed = true;
     this.setPaused(true);
+    this.recorder.cancelStore();
     this.builder.dispose();
+  }
+
+  private getSunDirection(): Vector3 {
+    return calculateSunDirection(this.builder.view.sun, this.options.editor.model.getProject());
+  }
+
+  private updateSun(): void {
+    const environment = createSunlight(this.getSunDirection(), this.builder.view.sun.hasShadows);
+    if (!isEqual(environment, this.environment)) {
+      this.environment = environment;
+      this.options.surface.setEnvironment(environment);
+    }
+  }
+
+  private publishPicture(): void {
+    const { view, summary } = this.builder;
+    const picture = summary.ground && {
+      view,
+      camera: this.camera.getCamera(),
+      size: this.camera.getSize(),
+      sunDirection: this.getSunDirection(),
+      levelOutlines: summary.levelOutlines,
+    };
+    this.options.store.setState({ picture });
   }
 
   private requestUpdate(): void {
@@ -81,13 +138,29 @@ export class SceneSession {
   private async runUpdate(): Promise<void> {
     this.job = startJob(this.builder.buildUpdate());
     const outcome = await this.job.outcome;
-    if (outcome.isCancelled || isEmptyUpdate(outcome.value)) {
+    if (outcome.isCancelled) {
       return;
     }
     const { summary } = this.builder;
-    await this.options.surface.applyUpdate(outcome.value);
+    if (!isEmptyUpdate(outcome.value)) {
+      const update = await this.addImages(outcome.value);
+      if (this.isDisposed) {
+        return;
+      }
+      await this.options.surface.applyUpdate(update);
+    }
     this.camera.setSummary(summary);
+    this.publishPicture();
     this.options.onElementCountChange(summary.elementCount);
+  }
+
+  private async addImages(update: SceneUpdate): Promise<SceneUpdate> {
+    const source = this.builder.paletteSource;
+    if (!update.palette || !source) {
+      return update;
+    }
+    const files = await this.textureLoader.loadFiles(source.textures);
+    return files.size > 0 ? { ...update, palette: writePalette(source, files) } : update;
   }
 }
 

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useStore } from 'zustand';
 import { AppText, Button, useThemeColours } from '#shared/ui';
+import type { SceneStore } from '../application';
 
 interface SceneStatusProps {
+  readonly store: SceneStore;
   readonly elementCount: number | undefined;
   readonly hasFailed: boolean;
   readonly onRetry: () => void;
@@ -10,23 +13,30 @@ interface SceneStatusProps {
 
 /** Covers the 3D view while it is loading, empty or has failed. */
 export function SceneStatus({
+  store,
   elementCount,
   hasFailed,
   onRetry,
 }: SceneStatusProps): React.JSX.Element | null {
   const { t } = useTranslation('scene');
   const { mutedForeground } = useThemeColours();
+  const emptyKey = useStore(store, ({ picture }) =>
+    picture?.view.sectionBox ? 'emptyBox' : 'empty',
+  );
   if (elementCount && !hasFailed) {
     return null;
   }
   const isLoading = elementCount === undefined && !hasFailed;
   return (
-    <View className="absolute inset-0 items-center justify-center gap-2 p-3">
+    <View
+      pointerEvents={hasFailed ? 'auto' : 'none'}
+      className="absolute inset-0 items-center justify-center gap-2 p-3"
+    >
       {isLoading ? (
         <ActivityIndicator color={mutedForeground} aria-label={t('loading')} />
       ) : (
         <AppText variant="caption" tone="mutedForeground" className="text-center">
-          {hasFailed ? t('failure') : t('empty')}
+          {hasFailed ? t('failure') : t(emptyKey)}
         </AppText>
       )}
       {hasFailed && <Button label={t('retry')} onPress={onRetry} />}

@@ -1,24 +1,30 @@
-import { useImperativeHandle, type Ref } from 'react';
+import { useEffect, useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 import { useLayoutSize } from '#features/canvas';
 import type { Editor } from '#features/editor/application';
-import type { Camera, Command, Id } from '#features/model/domain';
+import type { Command, Id, Level } from '#features/model/domain';
 import { useServices } from '#shared/services';
-import { useCameraReport } from '../hooks/useCameraReport';
+import type { NavigationMode } from '../application';
+import type { StandardDirection } from '../domain';
+import { useMemoryLimit } from '../hooks/useMemoryLimit';
 import { useSceneGestures } from '../hooks/useSceneGestures';
 import { useSceneSession } from '../hooks/useSceneSession';
+import { LevelLabels } from './LevelLabels';
+import { MemoryNotice } from './MemoryNotice';
 import { SceneStatus } from './SceneStatus';
+import { SectionBoxOverlay } from './SectionBoxOverlay';
 import { SkyBackground } from './SkyBackground';
 
 export interface SceneViewHandle {
-  /** Frames the model, and keeps it in frame until the user navigates. */
-  zoomToFit(): void;
+  /** Frames the model. A 3D view then keeps it in frame until the user navigates. */
+  zoomToFit(direction?: StandardDirection): void;
   /** Shows what `command` would build, until the next call or edit. It only queues the work. */
   setPreviewCommand(command: Command<unknown> | undefined): void;
-  /** Returns the camera on screen, or undefined before the renderer is ready. */
-  getCamera(): Camera | undefined;
+  /** Writes the camera on screen to the view's record. Call it before copying or exporting that. */
+  storeCamera(): void;
 }
 
 interface SceneViewProps {
@@ -28,8 +34,11 @@ interface SceneViewProps {
   readonly viewId: Id;
   /** A hidden view does no work, and catches up when it is shown. */
   readonly isHidden?: boolean;
-  /** Called when a navigation gesture ends, and after `zoomToFit`. */
-  readonly onCameraChange?: (camera: Camera) => void;
+  /** An inset is too small for labels and notices. */
+  readonly isInset?: boolean;
+  readonly navigationMode?: NavigationMode;
+  readonly hasBoxHandles?: boolean;
+  readonly renderLevelLabel?: (level: Level) => ReactNode;
   readonly ref?: Ref<SceneViewHandle>;
 }
 
@@ -38,33 +47,46 @@ export function SceneView({
   editor,
   viewId,
   isHidden = false,
-  onCameraChange,
+  isInset = false,
+  navigationMode = 'orbit',
+  hasBoxHandles = false,
+  renderLevelLabel,
   ref,
 }: SceneViewProps): React.JSX.Element {
   const { t } = useTranslation('scene');
   const { Viewport } = useServices().sceneRenderer;
   const [size, onLayout] = useLayoutSize();
-  const { session, elementCount, hasFailed, clearFailure, viewportProps } = useSceneSession({
+  const memoryLimit = useMemoryLimit(editor);
+  const isMemoryLow = memoryLimit.cause !== undefined;
+  const isRealistic = useStore(
+    editor.store,
+    ({ document }) => document.views.get(viewId)?.style === 'realistic',
+  );
+  const { session, store, elementCount, hasFailed, clearFailure, viewportProps } = useSceneSession({
     editor,
     viewId,
     size,
     isHidden,
+    isMemoryLow,
   });
-  const reportCamera = useCameraReport(session, onCameraChange);
-  const gesture = useSceneGestures(editor, session, reportCamera);
+  const gesture = useSceneGestures(editor, session);
 
+  useEffect(
+    () => session?.navigator.setOptions({ mode: navigationMode, hasBoxHandles }),
+    [session, navigationMode, hasBoxHandles],
+  );
   useImperativeHandle(ref, () => ({
-    zoomToFit: () => {
-      session?.camera.zoomToFit();
-      reportCamera();
+    zoomToFit: direction => {
+      session?.camera.zoomToFit(direction);
+      session?.recorder.storeCamera();
     },
     setPreviewCommand: command => session?.builder.setPreviewCommand(command),
-    getCamera: () => session?.camera.getCamera(),
+    storeCamera: () => session?.recorder.storeCamera(),
   }));
 
   return (
     <View className="flex-1 overflow-hidden" aria-hidden={isHidden}>
-      <SkyBackground />
+      <SkyBackground store={store} />
       {!hasFailed && <Viewport {...viewportProps} />}
       <GestureDetector gesture={gesture}>
         <View
@@ -76,7 +98,15 @@ export function SceneView({
           onLayout={onLayout}
         />
       </GestureDetector>
-      <SceneStatus elementCount={elementCount} hasFailed={hasFailed} onRetry={clearFailure} />
+      {hasBoxHandles && <SectionBoxOverlay store={store} />}
+      {!isInset && renderLevelLabel && <LevelLabels store={store} renderLabel={renderLevelLabel} />}
+      {!isInset && isMemoryLow && isRealistic && <MemoryNotice {...memoryLimit} />}
+      <SceneStatus
+        store={store}
+        elementCount={elementCount}
+        hasFailed={hasFailed}
+        onRetry={clearFailure}
+      />
     </View>
   );
 }

@@ -7,29 +7,35 @@ import type { SceneSession } from '../application';
 
 const NAVIGATING_KINDS: PointerKind[] = ['stylus', 'finger', 'mouse'];
 
-/** One pointer orbits or taps to select; two fingers, the wheel and the middle button pan and zoom. */
+/** One pointer drags, or taps to select; two fingers, the wheel and the middle button pan and zoom. */
 export function useSceneGestures(
   editor: Editor,
   session: SceneSession | undefined,
-  onNavigationEnd: () => void,
 ): ComposedGesture {
-  const applyStep = useStableCallback((step: NavigationStep) => {
-    if (step.source === 'drag') {
-      session?.camera.orbit(step.translation);
-    } else {
-      session?.camera.panAndZoom(step);
-    }
+  const applyStep = useStableCallback((step: NavigationStep) => session?.navigator.applyStep(step));
+  // A cancelled gesture has no end, so the next one must not continue it.
+  const startGesture = useStableCallback(() => {
+    session?.navigator.endGesture();
+    session?.recorder.completeScheduledStore();
+  });
+  const endGesture = useStableCallback(() => {
+    session?.navigator.endGesture();
+    session?.recorder.scheduleStore();
   });
 
   return usePointerGestures({
     navigatingKinds: NAVIGATING_KINDS,
+    onGestureStart: () => {
+      'worklet';
+      scheduleOnRN(startGesture);
+    },
     onNavigate: step => {
       'worklet';
       scheduleOnRN(applyStep, step);
     },
     onNavigationEnd: () => {
       'worklet';
-      scheduleOnRN(onNavigationEnd);
+      scheduleOnRN(endGesture);
     },
     onTap: ({ position }) => session?.selectElementAt(position),
     onUndo: editor.undo,

@@ -4,9 +4,9 @@ import type { Size } from '#features/canvas/domain';
 import type { Editor } from '#features/editor/application';
 import type { Id } from '#features/model/domain';
 import type { SceneSurface } from '#shared/application/ports';
-import type { SceneViewportProps } from '#shared/services';
+import { useServices, type SceneViewportProps } from '#shared/services';
 import { useThemeColours } from '#shared/ui';
-import { SceneSession } from '../application';
+import { createSceneStore, SceneSession, type SceneStore } from '../application';
 import { createSkyLight } from '../domain';
 
 const SKY_LIGHT = createSkyLight();
@@ -20,11 +20,13 @@ interface SceneSessionInput {
   readonly viewId: Id;
   readonly size: Size;
   readonly isHidden: boolean;
+  readonly isMemoryLow: boolean;
 }
 
 interface SceneSessionState {
   /** Absent until the renderer is ready, and after a failure. */
   readonly session: SceneSession | undefined;
+  readonly store: SceneStore;
   /** Absent until the first update is shown. */
   readonly elementCount: number | undefined;
   readonly hasFailed: boolean;
@@ -37,10 +39,13 @@ export function useSceneSession({
   viewId,
   size,
   isHidden,
+  isMemoryLow,
 }: SceneSessionInput): SceneSessionState {
   const { primary, muted } = useThemeColours();
   const isSmall = Math.min(size.width, size.height) < SMALL_VIEW_SIZE_POINTS;
   const edgeOpacity = isSmall ? SMALL_VIEW_EDGE_OPACITY : 1;
+  const { assetStore } = useServices();
+  const [store] = useState(createSceneStore);
   const [session, setSession] = useState<SceneSession>();
   const [elementCount, setElementCount] = useState<number>();
   const [hasFailed, setHasFailed] = useState(false);
@@ -52,12 +57,21 @@ export function useSceneSession({
   }, []);
   const onReady = useStableCallback((surface: SceneSurface) => {
     setSession(
-      new SceneSession({ editor, viewId, surface, onElementCountChange: setElementCount, onError }),
+      new SceneSession({
+        editor,
+        viewId,
+        surface,
+        assetStore,
+        store,
+        onElementCountChange: setElementCount,
+        onError,
+      }),
     );
   });
 
   useEffect(() => () => session?.dispose(), [session]);
-  useEffect(() => session?.builder.setView(viewId), [session, viewId]);
+  useEffect(() => session?.openView(viewId), [session, viewId]);
+  useEffect(() => session?.builder.setMemoryLow(isMemoryLow), [session, isMemoryLow]);
   useEffect(() => session?.camera.setSize(size), [session, size]);
   useEffect(() => session?.setPaused(isHidden), [session, isHidden]);
   useEffect(
@@ -72,6 +86,7 @@ export function useSceneSession({
 
   return {
     session,
+    store,
     elementCount,
     hasFailed,
     clearFailure: () => setHasFailed(false),

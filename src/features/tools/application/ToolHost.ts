@@ -17,6 +17,10 @@ export type WorkspaceRequest =
   /** The workspace asks for the levels, then runs `copyToLevels`. */
   | { readonly type: 'copyToLevels'; readonly ids: readonly Id[] }
   | { readonly type: 'openThreeDView' }
+  /** Shows a camera beside the drawing, which stays open. */
+  | { readonly type: 'showCamera'; readonly viewId: Id }
+  | { readonly type: 'editSectionBox' }
+  | { readonly type: 'showSun' }
   | { readonly type: 'zoomToFit' }
   | { readonly type: 'save' }
   | { readonly type: 'showShortcuts' }
@@ -28,6 +32,8 @@ export interface ToolEnvironment {
   readonly settings: Pick<AppSettings, 'snapping' | 'disabledSnapKinds'>;
   readonly format: UnitFormat;
   readonly text: TextContext;
+  /** The view that hiding applies to, if not the tools' own: a 3D view that covers the drawing. */
+  readonly activeViewId?: Id;
 }
 
 /** A committed command, which a later command can replace within the same undo step. */

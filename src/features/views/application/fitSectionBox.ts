@@ -32,7 +32,10 @@ export function fitSectionBox(viewId: Id, ids: readonly Id[]): Command {
     const bounds = isEmptyBounds(selectedBounds)
       ? calculateModelBounds(model, WORLD_FRAME)
       : selectedBounds;
-    updateCameraView(viewId, { sectionBox: expandBounds3(bounds, MARGIN_MM) })(transaction);
+    updateCameraView(viewId, {
+      sectionBox: expandBounds3(bounds, MARGIN_MM),
+      isFramingAutomatic: model.getRecord('views', viewId).kind === 'threeD',
+    })(transaction);
   };
 }
 

@@ -20,3 +20,5 @@ export * from './sectionBox/clipToSectionBox';
 export * from './sun/sunPosition';
 export * from './getGroundElevation';
 export * from './sectionBox/moveBoxSide';
+export * from './sun/sunDates';
+export * from './sun/utcOffsets';

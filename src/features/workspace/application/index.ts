@@ -1,2 +1,3 @@
 export * from './workspaceStore';
 export * from './listHelpSections';
+export * from './editSectionBox';

@@ -6,6 +6,7 @@ import { BrowserPanel } from './browser/BrowserPanel';
 import { WorkspaceDialogs } from './dialogs/WorkspaceDialogs';
 import { SidePalette } from './palette/SidePalette';
 import { PropertiesPanel } from './properties/PropertiesPanel';
+import { ViewPanels } from './scene/ViewPanels';
 import { BottomDock } from './tool-bar/BottomDock';
 import { CompactToolOverlay } from './tool-bar/CompactToolOverlay';
 import { FloatingToolBar } from './tool-bar/FloatingToolBar';
@@ -37,6 +38,7 @@ export function WorkspaceLayout(): React.JSX.Element {
                 <Keypad />
               </>
             )}
+            <ViewPanels />
           </View>
           {!isCompact && <PropertiesPanel />}
         </View>

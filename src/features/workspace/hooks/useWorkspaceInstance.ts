@@ -1,10 +1,11 @@
 import { createRef, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import { useStableCallback, useTextContext } from '#features/canvas';
 import { useProjectSession } from '#features/projects';
 import { useSettings } from '#features/settings';
 import { createToolSession, type WorkspaceRequest } from '#features/tools/application';
 import { useErrorToast, useIsCompactLayout, useUnitFormat } from '#shared/ui';
-import { createWorkspaceStore, replaceMissingViews } from '../application';
+import { createWorkspaceStore, getActiveViewId, replaceMissingViews } from '../application';
 import { handleWorkspaceRequest } from './handleWorkspaceRequest';
 import type { Workspace } from './WorkspaceContext';
 
@@ -35,10 +36,11 @@ export function useWorkspaceInstance(): Workspace {
     sceneRef: createRef(),
   }));
   const { editor, tools, store } = workspace;
+  const activeViewId = useStore(store, getActiveViewId);
 
   useEffect(
-    () => tools.setEnvironment({ settings, format, text }),
-    [tools, settings, format, text],
+    () => tools.setEnvironment({ settings, format, text, activeViewId }),
+    [tools, settings, format, text, activeViewId],
   );
   useEffect(
     () => editor.model.subscribe(() => replaceMissingViews(store, editor.model)),

@@ -1,4 +1,4 @@
-import type { Entity, FilamentAsset } from 'react-native-filament';
+import type { FilamentAsset } from 'react-native-filament';
 import type { IWorkletContext } from 'react-native-worklets-core';
 import type {
   SceneCamera,
@@ -9,8 +9,8 @@ import type {
   SkyLight,
 } from '#shared/application/ports';
 import { loadFilamentBuffer } from './loadFilamentBuffer';
-import { applyCamera, bindMaterials, replaceSun, transformOverlays } from './sceneWorklets';
-import type { FilamentObjects, LoadedChunk, LoadedPalette } from './sceneWorklets';
+import { applyCamera, bindMaterials, transformOverlays, updateSun } from './sceneWorklets';
+import type { FilamentObjects, LoadedChunk, LoadedPalette, Sun } from './sceneWorklets';
 
 const IRRADIANCE_BAND_COUNT = 3;
 
@@ -28,7 +28,7 @@ export class FilamentSceneSurface implements SceneSurface {
   private assets: FilamentAsset[] = [];
   private palette?: LoadedPalette;
   private camera?: SceneCamera;
-  private sun: Promise<Entity | undefined> = Promise.resolve(undefined);
+  private sun: Promise<Sun | undefined> = Promise.resolve(undefined);
   private isDisposed = false;
 
   constructor(private readonly options: SurfaceOptions) {}
@@ -72,12 +72,13 @@ export class FilamentSceneSurface implements SceneSurface {
 
   setEnvironment(environment: SceneEnvironment): void {
     const { filament, onError } = this.options;
-    this.sun = this.sun.then(previousSun =>
-      this.changeScene(() => {
+    this.sun = this.sun.then(async previousSun => {
+      const entity = await this.changeScene(() => {
         'worklet';
-        return replaceSun(filament, environment, previousSun);
-      }),
-    );
+        return updateSun(filament, environment, previousSun);
+      });
+      return entity && { entity, hasShadows: environment.hasShadows };
+    });
     this.sun.catch(onError);
   }
 

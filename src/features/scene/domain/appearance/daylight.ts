@@ -1,15 +1,27 @@
 import type { SceneEnvironment, SkyLight } from '#shared/application/ports';
-import { normalize3 } from '#shared/domain/geometry';
+import { clamp, scale3, type Vector3 } from '#shared/domain/geometry';
 import { encodePaddedAscii } from '../glb/encodeGlb';
 import { convertToSceneDirection } from '../sceneCoordinates';
 
-/** From the south-west, so that a view from the south-east sees light, shade and the shadow. */
-export const DAYLIGHT: SceneEnvironment = {
-  sunDirection: convertToSceneDirection(normalize3({ x: 0.5, y: 0.5, z: -0.75 })),
-  sunIlluminanceLux: 115_000,
-  sunColour: [1, 1, 1],
-  hasShadows: true,
-};
+const SUN_ILLUMINANCE_LUX = 115_000;
+
+/** The sine of 15°. A lower sun is weaker and redder, and as far below the horizon it is night. */
+const FULL_DAYLIGHT_SINE = 0.26;
+
+/** Returns 1 in full daylight, 0 at sunset and -1 at night. `sunDirection` points at the sun. */
+export function getDaylightFraction(sunDirection: Vector3): number {
+  return clamp(sunDirection.z / FULL_DAYLIGHT_SINE, -1, 1);
+}
+
+export function createSunlight(sunDirection: Vector3, hasShadows: boolean): SceneEnvironment {
+  const daylight = Math.max(0, getDaylightFraction(sunDirection));
+  return {
+    sunDirection: convertToSceneDirection(scale3(sunDirection, -1)),
+    sunIlluminanceLux: SUN_ILLUMINANCE_LUX * Math.sqrt(daylight),
+    sunColour: [1, 0.65 + 0.35 * daylight, 0.35 + 0.65 * daylight],
+    hasShadows: hasShadows && daylight > 0,
+  };
+}
 
 /** The radiance of a white, sunlit wall under these lights, at Filament's default exposure. */
 export const WHITE_RADIANCE = 1.4;

@@ -32,11 +32,16 @@ const MAXIMUM_DISPLAY_VALUE = 0.8;
  * cannot turn off ACES tone mapping, which would otherwise shift every material's colour.
  */
 export function invertToneMapping(colour: string): number[] {
-  const channels = parseHexColour(colour).map(decodeSrgb);
+  const channels = decodeColour(colour);
   const excess = Math.max(1, Math.max(...channels) / MAXIMUM_DISPLAY_VALUE);
   const displayColour = channels.map(channel => channel / excess);
   const acesColour = transformColour(DISPLAY_TO_ACES, displayColour).map(invertToneCurve);
   return transformColour(ACES_TO_RADIANCE, acesColour).map(channel => Math.max(0, channel));
+}
+
+/** Returns the linear RGB values of `#RRGGBB`. */
+export function decodeColour(colour: string): number[] {
+  return parseHexColour(colour).map(decodeSrgb);
 }
 
 function decodeSrgb(byte: number): number {

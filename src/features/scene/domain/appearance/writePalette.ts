@@ -1,83 +1,122 @@
-import type { Material } from '#features/model/domain';
+import { getRealisticColour } from '#features/elements/domain';
+import type { Material, Texture } from '#features/model/domain';
 import type { ScenePalette } from '#shared/application/ports';
 import { WORLD_FRAME } from '#shared/domain/geometry';
-import { UNLIT_MATERIAL, writeGlb } from '../glb/writeGlb';
-import { createMeshPart, getMaterialNodeName, NODE_NAMES } from '../mesh/MeshPart';
-import { WHITE_RADIANCE } from './daylight';
-import { invertToneMapping } from './invertToneMapping';
+import { writeGlb, type GlbMaterial, type GlbNode } from '../glb/writeGlb';
+import { createMeshPart, getCapNodeName, getMaterialNodeName, NODE_NAMES } from '../mesh/MeshPart';
+import { createLitMaterial, createUnlitMaterial, type TextureImage } from './gltfMaterials';
+import { LAWN_TEXTURE, type PaletteSource } from './PaletteSource';
 
-export interface SceneAppearance {
-  readonly highlightColour: string;
-  readonly groundColour: string;
-  readonly edgeOpacity: number;
-}
+/** The file of each texture. A texture without one is shown in its mean colour. */
+export type TextureFiles = ReadonlyMap<Texture, Uint8Array | undefined>;
 
 // These lie on the model's own colours, so they do not follow the theme.
 const EDGE_COLOUR = '#40454E';
 const HIGHLIGHT_SURFACE_COLOUR = '#5AA7F8';
+const TRANSLUCENT_HOST = { colour: '#B8BCC0', opacity: 0.35 };
+const HIDDEN_LINE_SURFACE = { colour: '#FFFFFF' };
+const LEVEL_LINE = { colour: '#7C8AA0' };
+const LAWN_COLOUR = '#8A9E68';
 
 const SELECTION_OPACITY = 0.9;
 const PREVIEW_OPACITY = 0.45;
-/** Below 1, so that highlighted edges are drawn after the plain edges that they cover. */
-const HIGHLIGHT_EDGE_OPACITY = 0.99;
-const TRANSLUCENT_HOST_COLOUR = '#B8BCC0';
-const TRANSLUCENT_HOST_OPACITY = 0.35;
-
 const GROUND_OPACITY = 0.85;
+/** Filament blends a material, and draws it after the opaque ones, only below an opacity of 1. */
+const BLENDED_OPACITY = 0.99;
+/** Faint edges stand in for the shading of corners, which the sky light does not give. */
+const REALISTIC_EDGE_OPACITY = 0.22;
+
+const OVERLAY_NAMES = [
+  NODE_NAMES.edges,
+  NODE_NAMES.capEdges,
+  NODE_NAMES.highlightEdges,
+  NODE_NAMES.selection,
+  NODE_NAMES.preview,
+];
 
 /** Filament creates a material only for a node that has geometry. */
 const { origin, xAxis, yAxis, zAxis } = WORLD_FRAME;
 const TRIANGLE = { points: [origin, xAxis, yAxis], normals: [zAxis, zAxis, zAxis] };
+const TRIANGLE_TEXTURE_COORDINATES = Float32Array.of(0, 0, 1, 0, 0, 1);
 
-export function writePalette(
-  materials: readonly Material[],
-  appearance: SceneAppearance,
-): ScenePalette {
-  const gltfMaterials = {
-    [NODE_NAMES.edges]: createUnlitMaterial(EDGE_COLOUR, appearance.edgeOpacity),
-    [NODE_NAMES.highlightEdges]: createUnlitMaterial(
-      appearance.highlightColour,
-      HIGHLIGHT_EDGE_OPACITY,
-    ),
-    [NODE_NAMES.selection]: createMaterial(HIGHLIGHT_SURFACE_COLOUR, SELECTION_OPACITY),
-    [NODE_NAMES.preview]: createMaterial(HIGHLIGHT_SURFACE_COLOUR, PREVIEW_OPACITY),
-    [NODE_NAMES.translucent]: createMaterial(TRANSLUCENT_HOST_COLOUR, TRANSLUCENT_HOST_OPACITY),
-    [NODE_NAMES.ground]: createMaterial(appearance.groundColour, GROUND_OPACITY),
-  };
-  for (const { id, colour, opacity } of materials) {
-    gltfMaterials[getMaterialNodeName(id)] = createMaterial(colour, opacity);
+export function writePalette(source: PaletteSource, files: TextureFiles = new Map()): ScenePalette {
+  const gltfMaterials = createFixedMaterials(source, files);
+  const shadowCasterNames: string[] = [];
+  for (const material of source.materials) {
+    const { id, colour, opacity } = material;
+    gltfMaterials[getMaterialNodeName(id)] = createSurfaceMaterial(material, source, files);
+    if (source.hasCaps) {
+      gltfMaterials[getCapNodeName(id)] = createLitMaterial({ colour });
+    }
+    if (opacity === 1) {
+      shadowCasterNames.push(getMaterialNodeName(id), getCapNodeName(id));
+    }
   }
-  const nodes = Object.entries(gltfMaterials).map(([name, material]) => ({
+  const nodes = Object.entries(gltfMaterials).map(([name, material]) => createNode(name, material));
+  return { glb: writeGlb(nodes), shadowCasterNames, overlayNames: OVERLAY_NAMES };
+}
+
+function createFixedMaterials(
+  { appearance, style }: PaletteSource,
+  files: TextureFiles,
+): Record<string, GlbMaterial> {
+  const { highlightColour, groundColour, edgeOpacity } = appearance;
+  const lawnImage = findImage(LAWN_TEXTURE, files);
+  return {
+    [NODE_NAMES.edges]: createUnlitMaterial({
+      colour: EDGE_COLOUR,
+      opacity: style === 'realistic' ? REALISTIC_EDGE_OPACITY : edgeOpacity,
+    }),
+    [NODE_NAMES.capEdges]: createUnlitMaterial({ colour: EDGE_COLOUR, opacity: edgeOpacity }),
+    [NODE_NAMES.levels]: createUnlitMaterial(LEVEL_LINE),
+    [NODE_NAMES.highlightEdges]: createUnlitMaterial({
+      colour: highlightColour,
+      opacity: BLENDED_OPACITY,
+    }),
+    [NODE_NAMES.selection]: createLitMaterial({
+      colour: HIGHLIGHT_SURFACE_COLOUR,
+      opacity: SELECTION_OPACITY,
+    }),
+    [NODE_NAMES.preview]: createLitMaterial({
+      colour: HIGHLIGHT_SURFACE_COLOUR,
+      opacity: PREVIEW_OPACITY,
+    }),
+    [NODE_NAMES.translucent]: createLitMaterial(TRANSLUCENT_HOST),
+    [NODE_NAMES.ground]: createLitMaterial({ colour: groundColour, opacity: GROUND_OPACITY }),
+    [NODE_NAMES.lawn]: createLitMaterial({ colour: LAWN_COLOUR }, lawnImage),
+    [NODE_NAMES.lawnRim]: createLitMaterial(
+      { colour: LAWN_COLOUR, opacity: BLENDED_OPACITY },
+      lawnImage,
+    ),
+  };
+}
+
+function createSurfaceMaterial(
+  material: Material,
+  { style, textures }: PaletteSource,
+  files: TextureFiles,
+): GlbMaterial {
+  const { colour, opacity, roughness } = material;
+  if (style !== 'realistic') {
+    return createLitMaterial(style === 'hidden' ? HIDDEN_LINE_SURFACE : { colour, opacity });
+  }
+  const texture = textures.find(({ id }) => id === material.textureId);
+  return createLitMaterial(
+    { colour: getRealisticColour(material, texture), opacity, roughness },
+    texture && findImage(texture, files),
+  );
+}
+
+function findImage(texture: Texture, files: TextureFiles): TextureImage | undefined {
+  const bytes = files.get(texture);
+  return bytes && { bytes, averageColour: texture.averageColour };
+}
+
+function createNode(name: string, material: GlbMaterial): GlbNode {
+  const textureCoordinates = material.image && TRIANGLE_TEXTURE_COORDINATES;
+  return {
     name,
     material,
-    parts: [createMeshPart(name, TRIANGLE, origin)],
-  }));
-  const opaqueMaterials = materials.filter(({ opacity }) => opacity === 1);
-  return {
-    glb: writeGlb(nodes),
-    shadowCasterNames: opaqueMaterials.map(({ id }) => getMaterialNodeName(id)),
-    overlayNames: [
-      NODE_NAMES.edges,
-      NODE_NAMES.highlightEdges,
-      NODE_NAMES.selection,
-      NODE_NAMES.preview,
-    ],
+    parts: [{ ...createMeshPart(name, TRIANGLE, origin), textureCoordinates }],
   };
-}
-
-function createMaterial(colour: string, opacity: number, whiteRadiance = WHITE_RADIANCE): object {
-  const radiance = invertToneMapping(colour);
-  const divisor = Math.max(whiteRadiance, ...radiance);
-  return {
-    alphaMode: opacity < 1 ? 'BLEND' : 'OPAQUE',
-    pbrMetallicRoughness: {
-      baseColorFactor: [...radiance.map(channel => channel / divisor), opacity],
-      metallicFactor: 0,
-      roughnessFactor: 1,
-    },
-  };
-}
-
-function createUnlitMaterial(colour: string, opacity: number): object {
-  return { ...createMaterial(colour, opacity, 1), ...UNLIT_MATERIAL };
 }

@@ -4,8 +4,14 @@ import { getCameraFrame } from '#features/views/domain';
 import {
   add3,
   clamp,
+  convertToLocalPoint,
   convertToRadians,
+  convertToWorldPoint,
   convertToWorldVector,
+  createUnitVector,
+  dot3,
+  getVectorAngle,
+  scale2,
   scale3,
   subtract3,
 } from '#shared/domain/geometry';
@@ -17,21 +23,44 @@ const MAXIMUM_ALTITUDE = convertToRadians(89);
 const MINIMUM_DISTANCE_MM = 300;
 const MAXIMUM_DISTANCE_MM = 5_000_000;
 
-/** Turns the eye about the target, so that the model follows a drag of `translation` points. */
-export function orbitCamera(camera: Camera, translation: Vector2): Camera {
-  const { x, y, z } = subtract3(camera.eye, camera.target);
-  const azimuth = Math.atan2(y, x) - translation.x * ORBIT_RADIANS_PER_POINT;
+/** Turns the camera about `pivot`, which stays where it is on screen, for a drag of `translation`. */
+export function orbitCamera(camera: Camera, translation: Vector2, pivot = camera.target): Camera {
+  return rotateCamera(camera, scale2(translation, ORBIT_RADIANS_PER_POINT), pivot);
+}
+
+/** Turns the camera about its eye, so that the picture follows a drag of `translation` points. */
+export function swivelCamera(camera: Camera, size: Size, translation: Vector2): Camera {
+  const radiansPerPoint = getMmPerPoint(camera, size) / getTargetDistance(camera);
+  return rotateCamera(camera, scale2(translation, -radiansPerPoint), camera.eye);
+}
+
+/** `angles.x` turns the camera clockwise in plan, and `angles.y` tilts it downwards. */
+function rotateCamera(camera: Camera, angles: Vector2, pivot: Point3): Camera {
+  const frame = { ...getCameraFrame(camera), origin: pivot };
+  const azimuth = getVectorAngle(frame.xAxis) - Math.PI / 2 - angles.x;
   const altitude = clamp(
-    Math.atan2(z, Math.hypot(x, y)) + translation.y * ORBIT_RADIANS_PER_POINT,
+    Math.atan2(frame.zAxis.z, frame.yAxis.z) + angles.y,
     -MAXIMUM_ALTITUDE,
     MAXIMUM_ALTITUDE,
   );
   const direction = {
-    x: Math.cos(altitude) * Math.cos(azimuth),
-    y: Math.cos(altitude) * Math.sin(azimuth),
+    ...scale2(createUnitVector(azimuth), Math.cos(altitude)),
     z: Math.sin(altitude),
   };
-  return { ...camera, eye: add3(camera.target, scale3(direction, getTargetDistance(camera))) };
+  const turnedFrame = getCameraFrame({ eye: pivot, target: subtract3(pivot, direction) });
+  const turnPoint = (point: Point3): Point3 =>
+    convertToWorldPoint(turnedFrame, convertToLocalPoint(frame, point));
+  return { ...camera, eye: turnPoint(camera.eye), target: turnPoint(camera.target) };
+}
+
+/** Moves the target along the line of sight to the depth of `point`. The picture stays the same. */
+export function focusCamera(camera: Camera, point: Point3): Camera {
+  if (camera.projection !== 'perspective') {
+    return camera;
+  }
+  const { zAxis } = getCameraFrame(camera);
+  const depth = Math.max(MINIMUM_DISTANCE_MM, dot3(subtract3(camera.eye, point), zAxis));
+  return { ...camera, target: subtract3(camera.eye, scale3(zAxis, depth)) };
 }
 
 export function panCamera(camera: Camera, size: Size, translation: Vector2): Camera {

@@ -3,6 +3,7 @@ import type { Camera } from '#features/model/domain';
 import { getCameraFrame } from '#features/views/domain';
 import {
   add3,
+  convertToLocalPoint,
   convertToRadians,
   convertToWorldVector,
   getLength3,
@@ -37,6 +38,16 @@ export function unprojectPosition(camera: Camera, size: Size, position: Point2):
   const x = (position.x - size.width / 2) * mmPerPoint;
   const y = (size.height / 2 - position.y) * mmPerPoint;
   return add3(camera.target, convertToWorldVector(getCameraFrame(camera), { x, y, z: 0 }));
+}
+
+/** Returns where `point` appears, in screen points, or undefined if it is behind the eye. */
+export function projectPoint(camera: Camera, size: Size, point: Point3): Point2 | undefined {
+  const { x, y, z } = convertToLocalPoint(getCameraFrame(camera), point);
+  const depthRatio = camera.projection === 'perspective' ? -z / getTargetDistance(camera) : 1;
+  const mmPerPoint = getMmPerPoint(camera, size) * depthRatio;
+  return depthRatio > 0
+    ? { x: size.width / 2 + x / mmPerPoint, y: size.height / 2 - y / mmPerPoint }
+    : undefined;
 }
 
 export function getCameraRay(camera: Camera, size: Size, position: Point2): Ray {

@@ -13,26 +13,35 @@ import { projectOntoFace } from '../mesh/projectOntoFace';
 import { getBoundsCentre } from '../sceneCoordinates';
 import type { Ray } from './cameraProjection';
 
-/** Returns the element that `ray` enters first, or what it meets inside a translucent one. */
-export function pickElement(meshes: readonly ElementMesh[], ray: Ray): Id | undefined {
-  const id = findNearestId(meshes, ray);
-  const embeddedMeshes = meshes.filter(mesh => mesh.embeddingHostId === id);
-  return id && (findNearestId(embeddedMeshes, ray) ?? id);
+interface Hit {
+  readonly id: Id;
+  readonly distance: number;
 }
 
-function findNearestId(meshes: readonly ElementMesh[], ray: Ray): Id | undefined {
-  let nearestId: Id | undefined;
-  let nearestDistance = Infinity;
+/** Returns the element that `ray` enters first, or what it meets inside a translucent one. */
+export function pickElement(meshes: readonly ElementMesh[], ray: Ray): Id | undefined {
+  const id = findNearestHit(meshes, ray)?.id;
+  const embeddedMeshes = meshes.filter(mesh => mesh.embeddingHostId === id);
+  return id && (findNearestHit(embeddedMeshes, ray)?.id ?? id);
+}
+
+/** Returns the point at which `ray` first meets the model. */
+export function pickPoint(meshes: readonly ElementMesh[], ray: Ray): Point3 | undefined {
+  const hit = findNearestHit(meshes, ray);
+  return hit && add3(ray.origin, scale3(ray.direction, hit.distance));
+}
+
+function findNearestHit(meshes: readonly ElementMesh[], ray: Ray): Hit | undefined {
+  let nearestHit: Hit | undefined;
   for (const { id, geometry } of meshes.filter(mesh => isNearRay(mesh.geometry.bounds, ray))) {
     for (const { solid } of geometry.solids) {
       const distance = intersectSolid(solid, ray);
-      if (distance < nearestDistance) {
-        nearestId = id;
-        nearestDistance = distance;
+      if (distance < (nearestHit?.distance ?? Infinity)) {
+        nearestHit = { id, distance };
       }
     }
   }
-  return nearestId;
+  return nearestHit;
 }
 
 /** Tells whether the line of `ray` meets the sphere around `bounds`. */

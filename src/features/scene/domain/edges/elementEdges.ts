@@ -3,8 +3,9 @@ import type { Element, Id, ModelChange, ModelReader, View } from '#features/mode
 import { isElementVisible } from '#features/views/domain';
 import { groupBy } from '#shared/domain/collections';
 import { expandBounds3, type Point3 } from '#shared/domain/geometry';
-import { EDGE_TOLERANCE_MM, findEdgeOverlaps } from './findEdgeOverlaps';
+import { EDGE_TOLERANCE_MM } from './findEdgeOverlaps';
 import type { EdgeOverlap, SolidOutline } from './findEdgeOverlaps';
+import { findSolidContacts, type SolidContact } from './findSolidContacts';
 import { listSharpEdges } from './listSharpEdges';
 import { removeSeams } from './removeSeams';
 
@@ -12,27 +13,40 @@ const PAIR_KEY_SEPARATOR = '\n';
 
 interface Contact {
   readonly neighbour: Element;
-  readonly overlaps: readonly EdgeOverlap[];
+  readonly solidContacts: readonly SolidContact[];
 }
 
-function buildOutlines(model: ModelReader, id: Id): SolidOutline[] {
+function buildOutlines(
+  model: ModelReader,
+  id: Id,
+  previousOutlines: SolidOutline[] = [],
+): SolidOutline[] {
   // Edges would cover a thin bar entirely, and comparing hundreds of bars in pairs is slow.
   if (getEmbeddingHostId(model.getRecord('elements', id))) {
     return [];
   }
-  return getElementGeometry(model, id).solids.map(({ solid, materialId }) => ({
-    materialId,
-    bounds: expandBounds3(solid.bounds, EDGE_TOLERANCE_MM),
-    edges: listSharpEdges(solid),
-  }));
+  const outlinesByPart = new Map(previousOutlines.map(outline => [outline.part, outline]));
+  return getElementGeometry(model, id).solids.map(
+    part =>
+      outlinesByPart.get(part) ?? {
+        part,
+        bounds: expandBounds3(part.solid.bounds, EDGE_TOLERANCE_MM),
+        edges: listSharpEdges(part.solid),
+      },
+  );
 }
 
 /** Cached by pair, so that an edit compares only the pairs that include a changed element. */
-function findPairOverlaps(model: ModelReader, pairKey: string): EdgeOverlap[] {
+function findPairContacts(
+  model: ModelReader,
+  pairKey: string,
+  previousContacts: SolidContact[] = [],
+): SolidContact[] {
   const [id, neighbourId] = pairKey.split(PAIR_KEY_SEPARATOR);
-  return findEdgeOverlaps(
+  return findSolidContacts(
     model.derive(buildOutlines, id),
     model.derive(buildOutlines, neighbourId),
+    previousContacts,
   );
 }
 
@@ -45,7 +59,7 @@ function findContacts(model: ModelReader, id: Id): Contact[] {
   const bounds = expandBounds3(getElementGeometry(model, id).bounds, EDGE_TOLERANCE_MM);
   return model.searchElements(bounds, [category]).map(neighbour => ({
     neighbour,
-    overlaps: model.derive(findPairOverlaps, id + PAIR_KEY_SEPARATOR + neighbour.id),
+    solidContacts: model.derive(findPairContacts, id + PAIR_KEY_SEPARATOR + neighbour.id),
   }));
 }
 
@@ -60,7 +74,10 @@ export function prepareOutlines(model: ModelReader, id: Id): void {
 export function listVisibleOverlaps(model: ModelReader, view: View, id: Id): EdgeOverlap[] {
   return model
     .derive(findContacts, id)
-    .flatMap(({ neighbour, overlaps }) => (isElementVisible(view, neighbour) ? overlaps : []));
+    .flatMap(({ neighbour, solidContacts }) =>
+      isElementVisible(view, neighbour) ? solidContacts : [],
+    )
+    .flatMap(contact => contact.overlaps);
 }
 
 /** Returns the end points, in pairs, of the element's sharp edges without its seams. */

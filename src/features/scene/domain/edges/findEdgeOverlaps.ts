@@ -1,4 +1,4 @@
-import type { Id } from '#features/model/domain';
+import type { ElementSolid } from '#features/elements/domain';
 import { dot3, hasBoundsOverlap3, type Bounds3 } from '#shared/domain/geometry';
 import { isContinuousSurface, type SolidEdge } from './listSharpEdges';
 
@@ -6,7 +6,7 @@ import { isContinuousSurface, type SolidEdge } from './listSharpEdges';
 export const EDGE_TOLERANCE_MM = 0.1;
 
 export interface SolidOutline {
-  readonly materialId: Id;
+  readonly part: ElementSolid;
   /** Expanded by `EDGE_TOLERANCE_MM`. */
   readonly bounds: Bounds3;
   readonly edges: readonly SolidEdge[];
@@ -36,32 +36,9 @@ function isSameOverlap(a: EdgeOverlap, b: EdgeOverlap): boolean {
   );
 }
 
-/** Finds where edges of `outlines` coincide with edges of other solids of the same material. */
-export function findEdgeOverlaps(
-  outlines: readonly SolidOutline[],
-  otherOutlines: readonly SolidOutline[],
-): EdgeOverlap[] {
+/** Finds where edges of two solids coincide. It rejects most pairs without a function call. */
+export function findEdgeOverlaps(outline: SolidOutline, other: SolidOutline): EdgeOverlap[] {
   const overlaps: EdgeOverlap[] = [];
-  outlines.forEach(outline =>
-    otherOutlines.forEach(other => {
-      if (
-        other.materialId === outline.materialId &&
-        other !== outline &&
-        hasBoundsOverlap3(outline.bounds, other.bounds)
-      ) {
-        appendSolidOverlaps(overlaps, outline, other);
-      }
-    }),
-  );
-  return overlaps;
-}
-
-/** The hottest loop of an edit. It rejects most pairs of edges without a function call. */
-function appendSolidOverlaps(
-  overlaps: EdgeOverlap[],
-  outline: SolidOutline,
-  other: SolidOutline,
-): void {
   const otherEdges = selectEdgesInBounds(other.edges, outline.bounds);
   const otherCount = otherEdges.length;
   const maximumSquaredDistance = EDGE_TOLERANCE_MM * EDGE_TOLERANCE_MM;
@@ -81,6 +58,7 @@ function appendSolidOverlaps(
       }
     }
   });
+  return overlaps;
 }
 
 function selectEdgesInBounds(edges: readonly SolidEdge[], bounds: Bounds3): SolidEdge[] {

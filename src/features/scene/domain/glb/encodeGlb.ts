@@ -15,8 +15,11 @@ export function encodePaddedAscii(text: string): Uint8Array {
   return bytes;
 }
 
-/** Writes the GLB container. `gltf` gets one buffer, which is `arrays` end to end. */
-export function encodeGlb(gltf: object, arrays: readonly Float32Array[]): Uint8Array {
+/**
+ * Writes the GLB container. `gltf` gets one buffer, which is `arrays` end to end.
+ * The length of each must be a multiple of 4 bytes.
+ */
+export function encodeGlb(gltf: object, arrays: readonly ArrayBufferView[]): Uint8Array {
   const binarySize = arrays.reduce((sum, array) => sum + array.byteLength, 0);
   const json = encodePaddedAscii(
     JSON.stringify({ ...gltf, buffers: [{ byteLength: binarySize }] }),
@@ -30,11 +33,10 @@ export function encodeGlb(gltf: object, arrays: readonly Float32Array[]): Uint8A
   new Uint32Array(glb.buffer).set(header);
   glb.set(json, jsonOffset);
   new Uint32Array(glb.buffer, jsonEnd).set([binarySize, BINARY_CHUNK_TYPE]);
-  const values = new Float32Array(glb.buffer, jsonEnd + CHUNK_HEADER_SIZE);
-  let valueIndex = 0;
-  for (const array of arrays) {
-    values.set(array, valueIndex);
-    valueIndex += array.length;
+  let offset = jsonEnd + CHUNK_HEADER_SIZE;
+  for (const { buffer, byteOffset, byteLength } of arrays) {
+    glb.set(new Uint8Array(buffer, byteOffset, byteLength), offset);
+    offset += byteLength;
   }
   return glb;
 }

@@ -6,7 +6,11 @@ import { convertToScenePoint, METRES_PER_MM } from '../sceneCoordinates';
 /** The palette's nodes other than those of the project's materials. */
 export const NODE_NAMES = {
   edges: 'edges',
+  capEdges: 'capEdges',
+  levels: 'levels',
   ground: 'ground',
+  lawn: 'lawn',
+  lawnRim: 'lawnRim',
   translucent: 'translucent',
   selection: 'selection',
   preview: 'preview',
@@ -22,6 +26,8 @@ export interface MeshPart {
   readonly normals?: Float32Array;
   /** Premultiplied RGBA. */
   readonly colours?: Float32Array;
+  /** Present if the part's material has a texture. */
+  readonly textureCoordinates?: Float32Array;
   readonly minimum: SceneVector;
   readonly maximum: SceneVector;
 }
@@ -29,6 +35,11 @@ export interface MeshPart {
 export function getMaterialNodeName(materialId: Id): string {
   // The GLB writer encodes only ASCII.
   return `material:${encodeURIComponent(materialId)}`;
+}
+
+/** The node of the faces where a section box cuts the material. */
+export function getCapNodeName(materialId: Id): string {
+  return `${getMaterialNodeName(materialId)}/cap`;
 }
 
 export function createMeshPart(
@@ -69,6 +80,7 @@ export function convertToHighlight(
 ): MeshPart[] {
   return parts.map(part => ({
     ...part,
+    textureCoordinates: undefined,
     nodeName: part.normals ? NODE_NAMES[kind] : NODE_NAMES.highlightEdges,
   }));
 }

@@ -43,7 +43,7 @@ function calculateSmoothNormal(face: Face, facesAtVertex: readonly Face[]): Vect
 }
 
 /** Returns vertex indices. Most faces are convex quadrilaterals, which do not need earcut. */
-function triangulateFace(face: Face, vertices: readonly Point3[]): number[] {
+export function triangulateFace(face: Face, vertices: readonly Point3[]): number[] {
   const { loops, normal } = face;
   const outerLoop = loops[0];
   if (loops.length === 1 && outerLoop.length === 4) {

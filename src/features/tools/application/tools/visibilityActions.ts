@@ -1,22 +1,32 @@
+import type { Id } from '#features/model/domain';
 import { hideCategories, hideElements, unhideAll } from '#features/views/application';
 import type { ToolHost } from '../ToolHost';
 
-export function hideSelection({ editor, view, commitCommand }: ToolHost): void {
+export function hideSelection(host: ToolHost): void {
+  const { editor, commitCommand } = host;
   commitCommand(
-    hideElements({ viewId: view.getView().id, elementIds: editor.store.getState().selectedIds }),
+    hideElements({
+      viewId: getActiveViewId(host),
+      elementIds: editor.store.getState().selectedIds,
+    }),
   );
   editor.setSelection([]);
 }
 
-export function hideSelectedCategories({ editor, view, commitCommand }: ToolHost): void {
+export function hideSelectedCategories(host: ToolHost): void {
+  const { editor, commitCommand } = host;
   const { selectedIds } = editor.store.getState();
   const categories = selectedIds.flatMap(
     id => editor.model.findRecord('elements', id)?.category ?? [],
   );
-  commitCommand(hideCategories({ viewId: view.getView().id, categories }));
+  commitCommand(hideCategories({ viewId: getActiveViewId(host), categories }));
   editor.setSelection([]);
 }
 
-export function showHiddenElements({ view, commitCommand }: ToolHost): void {
-  commitCommand(unhideAll(view.getView().id));
+export function showHiddenElements(host: ToolHost): void {
+  host.commitCommand(unhideAll(getActiveViewId(host)));
+}
+
+function getActiveViewId(host: ToolHost): Id {
+  return host.getEnvironment().activeViewId ?? host.view.getView().id;
 }

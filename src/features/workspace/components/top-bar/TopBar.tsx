@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SaveStatus } from '#features/projects';
 import { AppText, Button, IconButton, useIsCompactLayout, useIsPhoneWidth } from '#shared/ui';
+import { useExportRequest } from '../../hooks/useExportRequest';
 import { useLiveModel, useToolState, useWorkspace } from '../../hooks/WorkspaceContext';
 import { LayoutModeControl } from './LayoutModeControl';
 import { OverflowMenu } from './OverflowMenu';
@@ -17,6 +18,7 @@ export function TopBar(): React.JSX.Element {
   const { t } = useTranslation('workspace');
   const navigation = useNavigation();
   const { tools, store } = useWorkspace();
+  const requestExport = useExportRequest();
   const canUndo = useToolState(state => state.canUndo);
   const canRedo = useToolState(state => state.canRedo);
   const isCompact = useIsCompactLayout();
@@ -49,12 +51,7 @@ export function TopBar(): React.JSX.Element {
         onPress={tools.redo}
       />
       {!isPhone && (
-        <Button
-          variant="primary"
-          label={t('export')}
-          icon={Share}
-          onPress={() => store.setState({ dialog: { type: 'export' } })}
-        />
+        <Button variant="primary" label={t('export')} icon={Share} onPress={requestExport} />
       )}
       <OverflowMenu />
     </View>

@@ -7,6 +7,8 @@ import type { Id } from '#features/model/domain';
 import { SceneView } from '#features/scene';
 import { IconButton, useIsCompactLayout, useIsPhoneWidth, useIsShortWindow } from '#shared/ui';
 import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
+import { SceneControls } from '../scene/SceneControls';
+import { SceneLevelLabel } from '../scene/SceneLevelLabel';
 
 /** Stays mounted in every layout and changes only its style, because remounting Filament leaks. */
 export function SceneViewport({ viewId }: { viewId: Id }): React.JSX.Element {
@@ -15,6 +17,8 @@ export function SceneViewport({ viewId }: { viewId: Id }): React.JSX.Element {
   const layoutMode = useWorkspaceState(state => state.layoutMode);
   const isInset = layoutMode === 'drawing';
   const isHidden = useWorkspaceState(state => isInset && !state.isInsetVisible);
+  const navigationMode = useWorkspaceState(state => state.navigationMode);
+  const hasBoxHandles = useWorkspaceState(state => !isInset && state.viewPanel === 'sectionBox');
   const layoutClasses = {
     drawing: `absolute rounded-card border ${useInsetPositionClass()}`,
     split: 'flex-1 border-l border-t',
@@ -38,7 +42,17 @@ export function SceneViewport({ viewId }: { viewId: Id }): React.JSX.Element {
       pointerEvents={isHidden ? 'none' : 'auto'}
       className={`overflow-hidden border-border bg-card ${layoutClasses[layoutMode]} ${isHidden ? 'opacity-0' : ''}`}
     >
-      <SceneView ref={sceneRef} editor={editor} viewId={viewId} isHidden={isHidden} />
+      <SceneView
+        ref={sceneRef}
+        editor={editor}
+        viewId={viewId}
+        isHidden={isHidden}
+        isInset={isInset}
+        navigationMode={isInset ? 'orbit' : navigationMode}
+        hasBoxHandles={hasBoxHandles}
+        renderLevelLabel={level => <SceneLevelLabel level={level} />}
+      />
+      {!isInset && <SceneControls viewId={viewId} />}
       {isInset && !isHidden && (
         <View
           pointerEvents="box-none"

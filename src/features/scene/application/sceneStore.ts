@@ -1,0 +1,21 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Size } from '#features/canvas/domain';
+import type { Camera, CameraView } from '#features/model/domain';
+import type { Vector3 } from '#shared/domain/geometry';
+import type { LevelOutline } from '../domain';
+
+/** What the sky behind the surface and the controls above it must agree with. */
+interface ScenePicture {
+  readonly view: CameraView;
+  readonly camera: Camera;
+  readonly size: Size;
+  readonly sunDirection: Vector3;
+  readonly levelOutlines: readonly LevelOutline[];
+}
+
+/** `picture` is absent while the scene is empty. It changes on every step of a gesture. */
+export type SceneStore = StoreApi<{ readonly picture?: ScenePicture }>;
+
+export function createSceneStore(): SceneStore {
+  return createStore(() => ({}));
+}

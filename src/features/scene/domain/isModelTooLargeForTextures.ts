@@ -1,0 +1,12 @@
+/** An estimate for an element's solids, edges and textured mesh, in JavaScript and on the GPU. */
+const BYTES_PER_ELEMENT = 100_000;
+
+/** The system ends an app well before it has used all of the device's memory. */
+const USABLE_MEMORY_FRACTION = 0.25;
+
+export function isModelTooLargeForTextures(
+  elementCount: number,
+  totalMemoryBytes: number,
+): boolean {
+  return elementCount * BYTES_PER_ELEMENT > totalMemoryBytes * USABLE_MEMORY_FRACTION;
+}

@@ -1,0 +1,84 @@
+import { getTextureCoordinates, getTextureMapping } from '#features/elements/domain';
+import type { ElementSolid } from '#features/elements/domain';
+import type { Id, Material, Texture } from '#features/model/domain';
+import { groupBy } from '#shared/domain/collections';
+import type { Point2, Point3 } from '#shared/domain/geometry';
+import type { MeshContext } from './MeshContext';
+import { createMeshPart, getCapNodeName, getMaterialNodeName, NODE_NAMES } from './MeshPart';
+import type { MeshPart } from './MeshPart';
+import { triangulateFace, triangulateSolids } from './triangulateSolids';
+
+/** Returns one part for each material, and for a cut element another for its caps. */
+export function buildSurfaces(
+  solids: readonly ElementSolid[],
+  context: MeshContext,
+  { isTranslucent, isCut }: { isTranslucent: boolean; isCut: boolean },
+): MeshPart[] {
+  const { origin } = context;
+  if (isTranslucent) {
+    return [buildPlainPart(NODE_NAMES.translucent, solids, origin)];
+  }
+  return Array.from(groupBy(solids, part => part.materialId)).flatMap(([materialId, group]) =>
+    isCut
+      ? [
+          buildMaterialPart(materialId, selectFaces(group, { isCut: false }), context),
+          buildPlainPart(getCapNodeName(materialId), selectFaces(group, { isCut: true }), origin),
+        ]
+      : buildMaterialPart(materialId, group, context),
+  );
+}
+
+function selectFaces(
+  parts: readonly ElementSolid[],
+  { isCut }: { isCut: boolean },
+): ElementSolid[] {
+  return parts.map(part => {
+    const faces = part.solid.faces.filter(face => Boolean(face.isCut) === isCut);
+    return { ...part, solid: { ...part.solid, faces } };
+  });
+}
+
+function buildPlainPart(
+  nodeName: string,
+  parts: readonly ElementSolid[],
+  origin: Point3,
+): MeshPart {
+  return createMeshPart(nodeName, triangulateSolids(parts.map(part => part.solid)), origin);
+}
+
+function buildMaterialPart(
+  materialId: Id,
+  parts: readonly ElementSolid[],
+  { model, view, origin }: MeshContext,
+): MeshPart {
+  const meshPart = buildPlainPart(getMaterialNodeName(materialId), parts, origin);
+  const material = model.getRecord('materials', materialId);
+  if (view.style !== 'realistic' || !material.textureId) {
+    return meshPart;
+  }
+  const texture = model.getRecord('textures', material.textureId);
+  const coordinates = parts.flatMap(part => listTextureCoordinates(part, material, texture));
+  return {
+    ...meshPart,
+    textureCoordinates: Float32Array.from(coordinates.flatMap(({ x, y }) => [x, y])),
+  };
+}
+
+/** In the vertex order of `triangulateSolids`. Whole repeats are dropped, for float32 precision. */
+function listTextureCoordinates(
+  part: ElementSolid,
+  material: Material,
+  texture: Texture,
+): Point2[] {
+  const { faces, vertices } = part.solid;
+  return faces.flatMap(face => {
+    const mapping = getTextureMapping(part, face, material, texture);
+    const points = triangulateFace(face, vertices).map(index =>
+      getTextureCoordinates(mapping, vertices[index]),
+    );
+    return points.map(({ x, y }) => ({
+      x: x - Math.floor(points[0].x),
+      y: y - Math.floor(points[0].y),
+    }));
+  });
+}

@@ -1,0 +1,54 @@
+import Axis3d from 'lucide-react-native/icons/axis-3d';
+import Camera from 'lucide-react-native/icons/camera';
+import Palette from 'lucide-react-native/icons/palette';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import type { Id } from '#features/model/domain';
+import { FloatingCard, IconButton, Menu, useIsCompactLayout } from '#shared/ui';
+import { useSceneControls } from '../../hooks/useSceneControls';
+import { TOOL_ICONS } from '../icons/toolIcons';
+import { NavigationControls } from './NavigationControls';
+
+/** The column of buttons at the right of the 3D view. It stays clear of the other floating bars. */
+export function SceneControls({ viewId }: { viewId: Id }): React.JSX.Element {
+  const { t } = useTranslation('presentation');
+  const controls = useSceneControls(viewId);
+  const areaClass = useIsCompactLayout()
+    ? 'bottom-[62px] right-2 top-2'
+    : 'bottom-3 right-3 top-[76px]';
+  return (
+    <View pointerEvents="box-none" className={`absolute ${areaClass}`}>
+      <FloatingCard role="toolbar" aria-label={t('controls')} className="max-h-full p-0.5">
+        <ScrollView alwaysBounceVertical={false} showsVerticalScrollIndicator={false}>
+          <NavigationControls />
+          <Menu
+            items={controls.directionItems}
+            renderTrigger={openMenu => (
+              <IconButton label={t('directions.label')} icon={Axis3d} onPress={openMenu} />
+            )}
+          />
+          <View className="mx-2 my-0.5 h-px bg-border" />
+          <Menu
+            items={controls.displayItems}
+            renderTrigger={openMenu => (
+              <IconButton label={t('display')} icon={Palette} onPress={openMenu} />
+            )}
+          />
+          <IconButton
+            label={t('tools:names.sun')}
+            icon={TOOL_ICONS.sun}
+            isSelected={controls.isSunPanelOpen}
+            onPress={controls.toggleSunPanel}
+          />
+          <IconButton
+            label={t('tools:names.sectionBox')}
+            icon={TOOL_ICONS.sectionBox}
+            isSelected={controls.hasSectionBox}
+            onPress={controls.toggleSectionBoxPanel}
+          />
+          <IconButton label={t('saveCamera')} icon={Camera} onPress={controls.saveCamera} />
+        </ScrollView>
+      </FloatingCard>
+    </View>
+  );
+}
