@@ -1,14 +1,20 @@
+import isEqual from 'fast-deep-equal';
 import type { Id, ModelChange, ModelReader } from '#features/model/domain';
 import { EMPTY_BOUNDS, mergeBounds3 } from '#shared/domain/geometry';
 import type { ElementGeometry } from './ElementDefinition';
 import { getElementDefinition } from './elementDefinitions';
 
-function buildElementGeometry(model: ModelReader, elementId: Id): ElementGeometry {
+function buildElementGeometry(
+  model: ModelReader,
+  elementId: Id,
+  previousGeometry?: ElementGeometry,
+): ElementGeometry {
   const element = model.getRecord('elements', elementId);
   const context = { model, getGeometry: (id: Id) => getElementGeometry(model, id) };
-  return createElementGeometry(
-    getElementDefinition(element.category).buildSolids?.(element, context) ?? [],
-  );
+  const solids = getElementDefinition(element.category).buildSolids?.(element, context) ?? [];
+  return previousGeometry && isEqual(previousGeometry.solids, solids)
+    ? previousGeometry
+    : createElementGeometry(solids);
 }
 
 export function createElementGeometry(solids: ElementGeometry['solids']): ElementGeometry {
@@ -18,7 +24,7 @@ export function createElementGeometry(solids: ElementGeometry['solids']): Elemen
   };
 }
 
-/** Cached: the result keeps its identity until something that it was built from changes. */
+/** Cached: the result keeps its identity through an edit that leaves its solids as they were. */
 export function getElementGeometry(model: ModelReader, elementId: Id): ElementGeometry {
   return model.derive(buildElementGeometry, elementId);
 }

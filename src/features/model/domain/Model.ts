@@ -1,7 +1,7 @@
 import type { Bounds3 } from '#shared/domain/geometry';
 import type { DefinitionTable } from './definition';
 import { DerivationCache } from './derivation';
-import type { Derivation, ModelChange, ObservableModel } from './derivation';
+import type { AnyDerivation, Derivation, ModelChange, ObservableModel } from './derivation';
 import {
   applyRecordChange,
   invertRecordChanges,
@@ -64,7 +64,7 @@ export class Model extends RecordReader implements ObservableModel {
   }
 
   searchElements<C extends Category>(bounds: Bounds3, categories?: readonly C[]): ElementOf<C>[] {
-    this.cache.trackSpatialQuery(bounds, categories);
+    this.cache.trackSpatialQuery({ bounds, categories });
     const ids = this.indexes.elements.search(bounds, categories).sort();
     return ids.map(id => this.document.elements.get(id) as ElementOf<C>);
   }
@@ -73,7 +73,7 @@ export class Model extends RecordReader implements ObservableModel {
     return this.cache.getValue(this, derivation, key);
   }
 
-  evict(derivation: Derivation<unknown>): void {
+  evict(derivation: AnyDerivation): void {
     this.cache.evict(derivation);
   }
 

@@ -8,13 +8,15 @@ export class MultiMap<Key, Value> {
     return values ? Array.from(values) : [];
   }
 
-  add(key: Key, value: Value): void {
-    const values = this.sets.get(key);
-    if (values) {
-      values.add(value);
-    } else {
-      this.sets.set(key, new Set<Value>().add(value));
+  /** Returns false if `key` already has `value`. */
+  add(key: Key, value: Value): boolean {
+    let values = this.sets.get(key);
+    if (!values) {
+      values = new Set();
+      this.sets.set(key, values);
     }
+    const previousSize = values.size;
+    return values.add(value).size > previousSize;
   }
 
   delete(key: Key, value: Value): void {

@@ -1,2 +1,3 @@
 export * from './groupBy';
+export * from './hasSameItems';
 export * from './MultiMap';

@@ -9,9 +9,12 @@ const TALL_BAND_INDEX = Infinity;
 
 interface Entry<Item> extends Bounds3 {
   readonly item: Item;
+  /** In ascending order. */
+  readonly bands: readonly Band<Item>[];
 }
 
 interface Band<Item> {
+  readonly index: number;
   readonly tree: RBush<Entry<Item>>;
   /** Entries that the next search of this band bulk-loads into `tree`. */
   readonly pendingEntries: Set<Entry<Item>>;
@@ -31,9 +34,12 @@ export class BoundsIndex<Item> {
 
   set(item: Item, { minX, minY, minZ, maxX, maxY, maxZ }: Bounds3): void {
     this.delete(item);
-    const entry = { minX, minY, minZ, maxX, maxY, maxZ, item };
+    const bands = (listBandIndices(minZ, maxZ) ?? [TALL_BAND_INDEX]).map(index =>
+      this.getBand(index),
+    );
+    const entry = { minX, minY, minZ, maxX, maxY, maxZ, item, bands };
     this.entries.set(item, entry);
-    this.getEntryBands(entry).forEach(band => band.pendingEntries.add(entry));
+    bands.forEach(band => band.pendingEntries.add(entry));
   }
 
   delete(item: Item): void {
@@ -42,7 +48,7 @@ export class BoundsIndex<Item> {
       return;
     }
     this.entries.delete(item);
-    for (const band of this.getEntryBands(entry)) {
+    for (const band of entry.bands) {
       if (!band.pendingEntries.delete(entry)) {
         band.tree.remove(entry);
       }
@@ -51,47 +57,58 @@ export class BoundsIndex<Item> {
 
   /** Returns the items whose bounds overlap or touch `bounds`, in unspecified order. */
   search(bounds: Bounds3): Item[] {
-    const firstIndex = getBandIndex(bounds.minZ);
-    const lastIndex = getBandIndex(bounds.maxZ);
-    const items = new Set<Item>();
-    this.bands.forEach(({ tree, pendingEntries }, bandIndex) => {
-      if (bandIndex !== TALL_BAND_INDEX && (bandIndex < firstIndex || bandIndex > lastIndex)) {
-        return;
+    const { minZ, maxZ } = bounds;
+    const firstIndex = getBandIndex(minZ);
+    const items: Item[] = [];
+    for (const band of this.listSearchedBands(minZ, maxZ)) {
+      if (band.pendingEntries.size > 0) {
+        band.tree.load(Array.from(band.pendingEntries));
+        band.pendingEntries.clear();
       }
-      if (pendingEntries.size > 0) {
-        tree.load(Array.from(pendingEntries));
-        pendingEntries.clear();
-      }
-      for (const entry of tree.search(bounds)) {
-        if (entry.minZ <= bounds.maxZ && bounds.minZ <= entry.maxZ) {
-          items.add(entry.item);
+      for (const entry of band.tree.search(bounds)) {
+        const isLowestCommonBand = band.index === firstIndex || band === entry.bands[0];
+        if (isLowestCommonBand && entry.minZ <= maxZ && minZ <= entry.maxZ) {
+          items.push(entry.item);
         }
       }
-    });
-    return Array.from(items);
+    }
+    return items;
   }
 
-  private getEntryBands(entry: Entry<Item>): Band<Item>[] {
-    const firstIndex = getBandIndex(entry.minZ);
-    const lastIndex = getBandIndex(entry.maxZ);
-    if (lastIndex - firstIndex >= MAXIMUM_BANDS_PER_ENTRY) {
-      return [this.getBand(TALL_BAND_INDEX)];
+  private listSearchedBands(minZ: number, maxZ: number): Band<Item>[] {
+    const indices = listBandIndices(minZ, maxZ);
+    if (!indices) {
+      return Array.from(this.bands.values()).filter(
+        ({ index }) =>
+          index === TALL_BAND_INDEX || (index >= getBandIndex(minZ) && index <= getBandIndex(maxZ)),
+      );
     }
-    const bands = [];
-    for (let bandIndex = firstIndex; bandIndex <= lastIndex; bandIndex++) {
-      bands.push(this.getBand(bandIndex));
-    }
-    return bands;
+    indices.push(TALL_BAND_INDEX);
+    return indices.map(index => this.bands.get(index)).filter(band => band !== undefined);
   }
 
-  private getBand(bandIndex: number): Band<Item> {
-    let band = this.bands.get(bandIndex);
+  private getBand(index: number): Band<Item> {
+    let band = this.bands.get(index);
     if (!band) {
-      band = { tree: new RBush(), pendingEntries: new Set() };
-      this.bands.set(bandIndex, band);
+      band = { index, tree: new RBush(), pendingEntries: new Set() };
+      this.bands.set(index, band);
     }
     return band;
   }
+}
+
+/** Returns undefined if the range spans more than `MAXIMUM_BANDS_PER_ENTRY`. */
+function listBandIndices(minZ: number, maxZ: number): number[] | undefined {
+  const firstIndex = getBandIndex(minZ);
+  const lastIndex = getBandIndex(maxZ);
+  if (lastIndex - firstIndex >= MAXIMUM_BANDS_PER_ENTRY) {
+    return undefined;
+  }
+  const indices = [];
+  for (let offset = 0; offset <= lastIndex - firstIndex; offset++) {
+    indices.push(firstIndex + offset);
+  }
+  return indices;
 }
 
 function getBandIndex(elevation: number): number {

@@ -1,4 +1,4 @@
-import type { ElementGeometry } from '#features/elements/domain';
+import type { ElementGeometry, ElementSolid } from '#features/elements/domain';
 import type { Id } from '#features/model/domain';
 import { hasBoundsOverlap2 } from '#shared/domain/geometry';
 import type { Projection } from './Projection';
@@ -7,6 +7,7 @@ import { projectBounds, type ViewBounds } from './viewBounds';
 import type { ElementBody, FaceOwner } from './ViewFace';
 
 export interface ProjectedSolid {
+  readonly part: ElementSolid;
   readonly bounds: ViewBounds;
   getProjection(): SolidProjection;
 }
@@ -15,6 +16,7 @@ export interface ProjectedSolid {
 export interface ProjectedElement {
   readonly id: Id;
   readonly geometry: ElementGeometry;
+  readonly isContinuedAbove: boolean | undefined;
   readonly bounds: ViewBounds;
   getSolids(): readonly ProjectedSolid[];
 }
@@ -32,6 +34,7 @@ export function projectElement(
   return {
     id: elementId,
     geometry,
+    isContinuedAbove,
     bounds,
     getSolids: () =>
       (solids ??= geometry.solids
@@ -49,6 +52,10 @@ function createProjectedSolid(
   const bounds = projectBounds(projection, owner.part.solid.bounds);
   let result: SolidProjection | undefined;
   return (
-    bounds && { bounds, getProjection: () => (result ??= projectSolid(projection, owner, bounds)) }
+    bounds && {
+      part: owner.part,
+      bounds,
+      getProjection: () => (result ??= projectSolid(projection, owner, bounds)),
+    }
   );
 }

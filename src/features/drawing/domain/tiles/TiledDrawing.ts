@@ -91,7 +91,7 @@ export class TiledDrawing {
   private discardDrawings(before: ViewElement, after: ViewElement): void {
     const changedBounds =
       before.body && after.body
-        ? listChangedBounds(before.body, after.body)
+        ? listChangedBounds(before.body, after.body, this.setup.view)
         : [before.body?.bounds, after.body?.bounds];
     changedBounds.forEach(bounds => bounds && this.bodyTiles.discardDrawings(bounds));
     [before.symbol, after.symbol].forEach(

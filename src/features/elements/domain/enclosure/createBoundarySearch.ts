@@ -1,13 +1,12 @@
+import isEqual from 'fast-deep-equal';
 import { getElement, getLevelElevation } from '#features/model/domain';
-import type { Id, ModelReader, Wall } from '#features/model/domain';
+import type { Id, ModelReader } from '#features/model/domain';
 import {
   calculateBounds2,
-  expandBounds2,
   extrudeBounds,
   findArc,
   getDirection2,
   getDistance2,
-  hasBoundsOverlap2,
   JOIN_TOLERANCE_MM,
   offsetCurve,
   tessellateCurve,
@@ -16,13 +15,11 @@ import type { Bounds2, Circle, Point2, Region, Vector2 } from '#shared/domain/ge
 import { getBaseLineCurve } from '../baseLine';
 import { listGridPoints } from '../curtainWall/getCurtainGrid';
 import { getColumnLayout } from '../structure/column/getColumnLayout';
-import { getWallFootprint, getWallLayout } from '../wall';
+import { getWallFootprint } from '../wall';
+import { getWallShape } from '../wall/joins';
 
 /** A wall bounds the spaces of a level if any part of it is this close above the level. */
 const BOUNDING_HEIGHT_MM = 1200;
-
-/** Farther than this from its ends, the visible faces of a wall do not depend on its joins. */
-const JOIN_REACH_MM = 2500;
 
 const BOUNDING_CATEGORIES = ['wall', 'curtainWall', 'roomSeparator'] as const;
 
@@ -48,7 +45,6 @@ export interface Boundary {
 
 export type BoundarySearch = (bounds: Bounds2) => Boundary[];
 
-/** The outlines that the search returns are exact within its `bounds`. */
 export function createBoundarySearch(
   model: ModelReader,
   levelId: Id,
@@ -74,36 +70,21 @@ export function createBoundarySearch(
         if (element.category === 'roomSeparator') {
           return model.derive(buildSeparatorBoundary, element.id);
         }
-        const isJoined = isJoinRelevant(element, bounds);
-        return model.derive(isJoined ? buildJoinedBoundary : buildUnjoinedBoundary, element.id);
+        return model.derive(buildWallBoundary, element.id);
       });
 }
 
-/**
- * The joined outline of a wall depends on every wall that meets it. Without this test, moving one
- * partition would invalidate every room along a corridor.
- */
-function isJoinRelevant(wall: Wall, bounds: Bounds2): boolean {
-  const reach = expandBounds2(bounds, JOIN_REACH_MM);
-  return (
-    Boolean(wall.bulge) ||
-    wall.baseLine.some(end => hasBoundsOverlap2(reach, calculateBounds2([end])))
-  );
-}
-
-function buildJoinedBoundary(model: ModelReader, id: Id): Boundary {
-  const { curve, leftOffset, rightOffset } = getWallLayout(getElement(model, 'wall', id), model);
+/** An edit near the end of a corridor wall must not look like a change to every room along it. */
+function buildWallBoundary(model: ModelReader, id: Id, previousBoundary?: Boundary): Boundary {
+  const { curve, leftOffset, rightOffset } = getWallShape(model, id).layout;
   const circles = [leftOffset, rightOffset].flatMap(
     offset => findArc(offsetCurve(curve, offset)) ?? [],
   );
-  return createWallBoundary(id, getWallFootprint(model, id), circles);
-}
-
-function buildUnjoinedBoundary(model: ModelReader, id: Id): Boundary {
-  const { curve, leftOffset, rightOffset } = getWallLayout(getElement(model, 'wall', id), model);
-  const left = offsetCurve(curve, leftOffset);
-  const right = offsetCurve(curve, rightOffset);
-  return createWallBoundary(id, [[[right.start, right.end, left.end, left.start]]], []);
+  const regions = getWallFootprint(model, id);
+  return previousBoundary &&
+    isEqual([previousBoundary.regions, previousBoundary.circles], [regions, circles])
+    ? previousBoundary
+    : createWallBoundary(id, regions, circles);
 }
 
 function createWallBoundary(id: Id, regions: readonly Region[], circles: Circle[]): Boundary {

@@ -10,7 +10,7 @@ import {
   JOIN_TOLERANCE_MM,
   subtract2,
 } from '#shared/domain/geometry';
-import type { Point2, Vector2 } from '#shared/domain/geometry';
+import type { Bounds2, Point2, Vector2 } from '#shared/domain/geometry';
 import type { Boundary, BoundaryEdge, BoundarySearch } from './createBoundarySearch';
 
 /** Limits each search, so that a trace along a long wall reads only the walls that it passes. */
@@ -97,12 +97,28 @@ function listNearbyBoundaries(
   segment: readonly Point2[],
   previousBoundaries: readonly Boundary[],
 ): Boundary[] {
-  const bounds = expandBounds2(calculateBounds2(segment), 2 * JOIN_TOLERANCE_MM);
-  const boundaries = searchBoundaries(expandBounds2(bounds, SEARCH_MARGIN_MM));
+  const boundaries = listTouchingBoundaries(searchBoundaries, segment);
+  const bounds = getTouchingBounds(segment);
   return previousBoundaries
-    .filter(previous => boundaries.every(({ id }) => id !== previous.id))
-    .concat(boundaries)
-    .filter(boundary => hasBoundsOverlap2(boundary.bounds, bounds));
+    .filter(
+      previous => hasBoundsOverlap2(previous.bounds, bounds) && !boundaries.includes(previous),
+    )
+    .concat(boundaries);
+}
+
+/** Returns the boundaries that can influence a trace within the bounds of `points`. */
+export function listTouchingBoundaries(
+  searchBoundaries: BoundarySearch,
+  points: readonly Point2[],
+): Boundary[] {
+  const bounds = getTouchingBounds(points);
+  return searchBoundaries(expandBounds2(bounds, SEARCH_MARGIN_MM)).filter(boundary =>
+    hasBoundsOverlap2(boundary.bounds, bounds),
+  );
+}
+
+function getTouchingBounds(points: readonly Point2[]): Bounds2 {
+  return expandBounds2(calculateBounds2(points), 2 * JOIN_TOLERANCE_MM);
 }
 
 /** Returns the distance to the first edge that starts on `ray` or crosses it to its left. */

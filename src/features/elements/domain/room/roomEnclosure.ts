@@ -1,17 +1,44 @@
 import { getElement, getLevelElevation } from '#features/model/domain';
 import type { Id, ModelReader, Room } from '#features/model/domain';
+import { hasSameItems } from '#shared/domain/collections';
 import { calculateBounds2, extrudeBounds, isPointInRegion } from '#shared/domain/geometry';
 import { createElementError } from '../elementErrors';
+import { createBoundarySearch, type Boundary } from '../enclosure/createBoundarySearch';
 import { findEnclosure, type Enclosure } from '../enclosure/findEnclosure';
+import { listTouchingBoundaries } from '../enclosure/traceBoundary';
 
-function traceRoom(model: ModelReader, roomId: Id): Enclosure | undefined {
-  const { levelId, point } = getElement(model, 'room', roomId);
-  return findEnclosure(model, levelId, point);
+interface RoomTrace {
+  readonly room: Room;
+  readonly enclosure: Enclosure;
+  /** Those that reach the bounds of the enclosure. No other boundary can change it. */
+  readonly boundaries: readonly Boundary[];
+}
+
+function traceRoom(
+  model: ModelReader,
+  roomId: Id,
+  previousTrace?: RoomTrace,
+): RoomTrace | undefined {
+  const room = getElement(model, 'room', roomId);
+  const searchBoundaries = createBoundarySearch(model, room.levelId, true);
+  const listBoundaries = ({ traces }: Enclosure): Boundary[] =>
+    listTouchingBoundaries(
+      searchBoundaries,
+      traces[0].map(step => step.point),
+    );
+  if (
+    previousTrace?.room === room &&
+    hasSameItems(previousTrace.boundaries, listBoundaries(previousTrace.enclosure))
+  ) {
+    return previousTrace;
+  }
+  const enclosure = findEnclosure(model, room.levelId, room.point);
+  return enclosure && { room, enclosure, boundaries: listBoundaries(enclosure) };
 }
 
 /** Cached. Undefined for a room that is not enclosed. */
 export function findRoomEnclosure(model: ModelReader, roomId: Id): Enclosure | undefined {
-  return model.derive(traceRoom, roomId);
+  return model.derive(traceRoom, roomId)?.enclosure;
 }
 
 /** Returns another room in the same enclosure. Deleting the wall between two rooms leaves one. */

@@ -1,24 +1,9 @@
 import { MultiMap } from '#shared/domain/collections';
-import { BoundsIndex, type Bounds3 } from '#shared/domain/geometry';
+import { BoundsIndex, hasBoundsOverlap3, mergeBounds3 } from '#shared/domain/geometry';
+import type { Bounds3 } from '#shared/domain/geometry';
 import type { Category } from '../schema';
-import type { Derivation, ModelReader } from './ModelReader';
-
-/** Something that a derivation has read: a record or index by its key, or another cache entry. */
-type Source = string | CacheEntry;
-
-interface SpatialQuery {
-  readonly entry: CacheEntry;
-  readonly categories: readonly Category[] | undefined;
-}
-
-export interface CacheEntry {
-  readonly derivation: Derivation<unknown>;
-  readonly key: string;
-  readonly sources: Set<Source>;
-  readonly spatialQueries: SpatialQuery[];
-  /** Absent while the derivation runs. An error is cached too, together with what caused it. */
-  outcome?: { readonly value: unknown } | { readonly error: unknown };
-}
+import { EntryTable, type CacheEntry, type Source, type SpatialQuery } from './EntryTable';
+import type { AnyDerivation, Derivation, ModelReader } from './ModelReader';
 
 interface Journal {
   readonly createdEntries: Set<CacheEntry>;
@@ -28,14 +13,18 @@ interface Journal {
 
 /** Memoises derivations and tracks what each value was computed from. */
 export class DerivationCache {
-  private readonly entries = new Map<Derivation<unknown>, Map<string, CacheEntry>>();
+  private readonly entries = new EntryTable();
   private readonly readers = new MultiMap<Source, CacheEntry>();
-  private readonly spatialQueries = new BoundsIndex<SpatialQuery>();
+  /** Each entry that has searched, by the bounds of all its queries. */
+  private readonly spatialReaders = new BoundsIndex<CacheEntry>();
+  /** The source of `previousValue`. Each commit replaces it, which frees the deleted elements. */
+  private discardedEntries = new EntryTable();
   private runningEntry?: CacheEntry;
   private journal?: Journal;
 
   getValue<Value>(model: ModelReader, derivation: Derivation<Value>, key: string): Value {
-    const entry = this.getEntries(derivation).get(key) ?? this.computeEntry(model, derivation, key);
+    const entry =
+      this.entries.findEntry(derivation, key) ?? this.computeEntry(model, derivation, key);
     if (!entry.outcome) {
       throw new Error(`derivation "${derivation.name}" depends on itself for key "${key}"`);
     }
@@ -48,19 +37,13 @@ export class DerivationCache {
 
   trackRead(source: Source): void {
     const entry = this.runningEntry;
-    if (entry && !entry.sources.has(source)) {
-      entry.sources.add(source);
-      this.readers.add(source, entry);
+    if (entry && this.readers.add(source, entry)) {
+      entry.sources.push(source);
     }
   }
 
-  trackSpatialQuery(bounds: Bounds3, categories: readonly Category[] | undefined): void {
-    const entry = this.runningEntry;
-    if (entry) {
-      const query = { entry, categories };
-      entry.spatialQueries.push(query);
-      this.spatialQueries.set(query, bounds);
-    }
+  trackSpatialQuery(query: SpatialQuery): void {
+    this.runningEntry?.spatialQueries.push(query);
   }
 
   invalidateReaders(source: Source): void {
@@ -68,16 +51,18 @@ export class DerivationCache {
   }
 
   invalidateSpatialQueries(bounds: Bounds3, category: Category): void {
-    for (const { entry, categories } of this.spatialQueries.search(bounds)) {
-      if (!categories || categories.includes(category)) {
-        this.invalidateEntry(entry);
-      }
-    }
+    const isAffected = (query: SpatialQuery): boolean =>
+      hasBoundsOverlap3(query.bounds, bounds) && (query.categories?.includes(category) ?? true);
+    this.spatialReaders
+      .search(bounds)
+      .filter(entry => entry.spatialQueries.some(isAffected))
+      .forEach(entry => this.invalidateEntry(entry));
   }
 
-  evict(derivation: Derivation<unknown>): void {
-    this.getEntries(derivation).forEach(entry => this.invalidateEntry(entry));
-    this.entries.delete(derivation);
+  evict(derivation: AnyDerivation): void {
+    this.entries.listEntries(derivation).forEach(entry => this.invalidateEntry(entry));
+    this.entries.deleteDerivation(derivation);
+    this.discardedEntries.deleteDerivation(derivation);
   }
 
   /** Starts to record changes to the cache, until `commit` or `rollBack`. */
@@ -90,46 +75,62 @@ export class DerivationCache {
   }
 
   commit(): void {
-    this.listInvalidatedEntries().forEach(entry => this.unlinkEntry(entry));
+    this.discardedEntries = new EntryTable();
+    for (const entry of this.listInvalidatedEntries()) {
+      this.unlinkEntry(entry);
+      this.discardedEntries.addEntry(entry);
+    }
     this.journal = undefined;
   }
 
   /** Restores the cache to its state at `begin`, so a preview or refusal causes no rebuild. */
   rollBack(): void {
     this.journal?.createdEntries.forEach(entry => this.invalidateEntry(entry));
-    for (const entry of this.listInvalidatedEntries()) {
-      this.getEntries(entry.derivation).set(entry.key, entry);
-    }
+    this.listInvalidatedEntries().forEach(entry => this.entries.addEntry(entry));
     this.journal = undefined;
   }
 
-  private computeEntry(
+  private computeEntry<Value>(
     model: ModelReader,
-    derivation: Derivation<unknown>,
+    derivation: Derivation<Value>,
     key: string,
   ): CacheEntry {
-    const entry: CacheEntry = { derivation, key, sources: new Set(), spatialQueries: [] };
-    this.getEntries(derivation).set(key, entry);
+    const entry: CacheEntry = {
+      derivation,
+      key,
+      sources: [],
+      spatialQueries: [],
+      outcome: undefined,
+    };
+    this.entries.addEntry(entry);
     this.journal?.createdEntries.add(entry);
     const callingEntry = this.runningEntry;
     this.runningEntry = entry;
     try {
-      entry.outcome = { value: derivation(model, key) };
+      entry.outcome = { value: derivation(model, key, this.findPreviousValue(derivation, key)) };
     } catch (error) {
       entry.outcome = { error };
     }
     this.runningEntry = callingEntry;
+    if (entry.spatialQueries.length > 0) {
+      const bounds = entry.spatialQueries.map(query => query.bounds).reduce(mergeBounds3);
+      this.spatialReaders.set(entry, bounds);
+    }
     return entry;
   }
 
+  private findPreviousValue<Value>(derivation: Derivation<Value>, key: string): Value | undefined {
+    const outcome = this.discardedEntries.findEntry(derivation, key)?.outcome;
+    return outcome && 'value' in outcome ? (outcome.value as Value) : undefined;
+  }
+
   private invalidateEntry(entry: CacheEntry): void {
-    const entries = this.getEntries(entry.derivation);
-    if (entries.get(entry.key) !== entry) {
+    if (!this.entries.deleteEntry(entry)) {
       return;
     }
-    entries.delete(entry.key);
     if (this.journal && !this.journal.createdEntries.delete(entry)) {
       this.journal.invalidatedEntries.push(entry);
+      this.discardedEntries.addEntry(entry);
     } else {
       this.unlinkEntry(entry);
     }
@@ -138,15 +139,6 @@ export class DerivationCache {
 
   private unlinkEntry(entry: CacheEntry): void {
     entry.sources.forEach(source => this.readers.delete(source, entry));
-    entry.spatialQueries.forEach(query => this.spatialQueries.delete(query));
-  }
-
-  private getEntries(derivation: Derivation<unknown>): Map<string, CacheEntry> {
-    let entries = this.entries.get(derivation);
-    if (!entries) {
-      entries = new Map();
-      this.entries.set(derivation, entries);
-    }
-    return entries;
+    this.spatialReaders.delete(entry);
   }
 }

@@ -15,18 +15,23 @@ export interface ModelReader extends RecordReader {
 /**
  * A pure function of the model. The cache records every read that it makes through `model`, and
  * discards its value when the result of one of those reads may have changed.
+ *
+ * `previousValue` is the value that the latest edit discarded, if any. A derivation may return it,
+ * or parts of it, in place of equal ones, so that its readers can skip them by identity.
  */
-export type Derivation<Value> = (model: ModelReader, key: string) => Value;
+export type Derivation<Value> = (model: ModelReader, key: string, previousValue?: Value) => Value;
+
+export type AnyDerivation = (model: ModelReader, key: string) => unknown;
 
 export interface ModelChange {
   readonly recordChanges: readonly RecordChange[];
   /** Returns the keys whose cached values of `derivation` this change discarded. */
-  getInvalidatedKeys(derivation: Derivation<unknown>): string[];
+  getInvalidatedKeys(derivation: AnyDerivation): string[];
 }
 
 export interface ObservableModel extends ModelReader {
   /** Calls `listener` after each commit, undo and redo. Returns the function that unsubscribes. */
   subscribe(listener: (change: ModelChange) => void): () => void;
   /** Frees the cached values of a derivation that is no longer used. */
-  evict(derivation: Derivation<unknown>): void;
+  evict(derivation: AnyDerivation): void;
 }

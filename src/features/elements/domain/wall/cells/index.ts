@@ -1,5 +1,6 @@
 export * from './buildCellSolids';
 export * from './cell';
+export * from './groupNearCells';
 export * from './halfPlane';
 export * from './span';
 export * from './uniteCells';

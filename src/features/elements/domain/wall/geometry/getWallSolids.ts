@@ -1,10 +1,17 @@
+import isEqual from 'fast-deep-equal';
 import type { Id, ModelReader } from '#features/model/domain';
-import { mergeBounds2, type Bounds2, type Solid } from '#shared/domain/geometry';
+import {
+  hasBoundsOverlap2,
+  isSamePoint2,
+  mergeBounds2,
+  type Bounds2,
+  type Solid,
+} from '#shared/domain/geometry';
 import type { ElementSolid } from '../../ElementDefinition';
 import { createTopCutter } from '../attachment/createTopCutter';
 import { getWallBand } from '../attachment/getWallBand';
 import { getWallTop } from '../attachment/getWallTop';
-import { buildCellSolids, subtractCell } from '../cells';
+import { buildCellSolids, groupNearCells, subtractCell, type Cell } from '../cells';
 import { isTopAttached } from '../getWallLayout';
 import { getWallShape, type WallShape } from '../joins';
 import { getJoinedLayers } from './getJoinedLayers';
@@ -12,52 +19,83 @@ import { listEmbeddedCells } from './listEmbeddedCells';
 import { listOpeningCells } from './listOpeningCells';
 import { removeOverlaps } from './removeOverlaps';
 
-function buildWallSolids(model: ModelReader, wallId: Id): ElementSolid[] {
+type TopCutter = (solids: readonly Solid[]) => Solid[];
+
+/** A stretch of a layer that touches no other, such as the plaster between two branches. */
+interface PartInput {
+  readonly layerIndex: number;
+  readonly cells: readonly Cell[];
+  readonly voids: readonly Cell[];
+}
+
+interface WallBody {
+  readonly shape: WallShape;
+  readonly parts: readonly { readonly input: PartInput; readonly solids: ElementSolid[] }[];
+}
+
+/** Moving a branch changes few parts of a long wall, so the others keep their solids. */
+function buildWallBody(model: ModelReader, wallId: Id, previousBody?: WallBody): WallBody {
   const shape = getWallShape(model, wallId);
-  const { layout, path } = shape;
-  const joinedLayers = getJoinedLayers(model, wallId);
+  const previousParts = previousBody?.shape === shape ? previousBody.parts : [];
+  const cutTops = isTopAttached(shape.wall) ? model.derive(createWallCutter, wallId) : undefined;
+  const parts = listPartInputs(model, shape).map(
+    input =>
+      previousParts.find(part => isSameInput(part.input, input)) ?? {
+        input,
+        solids: buildPartSolids(shape, input, cutTops),
+      },
+  );
+  return { shape, parts };
+}
+
+function listPartInputs(model: ModelReader, shape: WallShape): PartInput[] {
+  const joinedLayers = getJoinedLayers(model, shape.wall.id);
   const area = joinedLayers
     .flat()
     .reduce<Bounds2>((bounds, cell) => mergeBounds2(bounds, cell.bounds), shape.bounds);
-  const openingCells = [
-    ...listOpeningCells(model, shape, area),
-    ...listEmbeddedCells(model, shape, area),
-  ];
-  const cutTops = isTopAttached(shape.wall) ? createWallCutter(model, shape) : undefined;
+  const voids = listOpeningCells(model, shape, area).concat(listEmbeddedCells(model, shape, area));
+  return removeOverlaps(model, shape, joinedLayers, area).flatMap((layerCells, layerIndex) =>
+    groupNearCells(layerCells).map(({ cells, bounds }) => ({
+      layerIndex,
+      cells,
+      voids: voids.filter(cell => hasBoundsOverlap2(cell.bounds, bounds)),
+    })),
+  );
+}
 
-  return removeOverlaps(model, shape, joinedLayers, area).flatMap((cells, layerIndex) => {
-    const {
-      materialId,
-      thickness,
-      leftOffset,
-      function: layerFunction,
-    } = layout.layers[layerIndex];
-    const centreOffset = leftOffset - thickness / 2;
-    const centreLine = {
-      start: path.getPoint(0, centreOffset),
-      end: path.getPoint(layout.length, centreOffset),
-      bulge: layout.curve.bulge,
-    };
-    const solids = buildCellSolids(openingCells.reduce(subtractCell, cells), (start, end) =>
-      path.isCurvedEdge(start, end),
-    );
-    return (cutTops?.(solids) ?? solids).map(solid => ({
-      solid,
-      materialId,
-      layer: { thickness, function: layerFunction, centreLine },
-    }));
-  });
+function isSameInput(a: PartInput, b: PartInput): boolean {
+  return isSamePoint2(a.cells[0].ring[0], b.cells[0].ring[0]) && isEqual(a, b);
+}
+
+function buildPartSolids(
+  { layout, path }: WallShape,
+  { layerIndex, cells, voids }: PartInput,
+  cutTops: TopCutter | undefined,
+): ElementSolid[] {
+  const { materialId, thickness, leftOffset, function: layerFunction } = layout.layers[layerIndex];
+  const centreOffset = leftOffset - thickness / 2;
+  const centreLine = {
+    start: path.getPoint(0, centreOffset),
+    end: path.getPoint(layout.length, centreOffset),
+    bulge: layout.curve.bulge,
+  };
+  const solids = buildCellSolids(voids.reduce(subtractCell, cells), (start, end) =>
+    path.isCurvedEdge(start, end),
+  );
+  return (cutTops?.(solids) ?? solids).map(solid => ({
+    solid,
+    materialId,
+    layer: { thickness, function: layerFunction, centreLine },
+  }));
 }
 
 /** The planes at the ends of the base line continue into the joins. */
-function createWallCutter(
-  model: ModelReader,
-  { wall, layout }: WallShape,
-): (solids: readonly Solid[]) => Solid[] {
+function createWallCutter(model: ModelReader, wallId: Id): TopCutter {
+  const { wall, layout } = getWallShape(model, wallId);
   return createTopCutter(getWallTop(wall, layout, model, getWallBand(layout, 0, layout.length)));
 }
 
 /** Cached. The solids of the wall's layers, joined and with every opening cut. */
 export function getWallSolids(model: ModelReader, wallId: Id): ElementSolid[] {
-  return model.derive(buildWallSolids, wallId);
+  return model.derive(buildWallBody, wallId).parts.flatMap(part => part.solids);
 }

@@ -1,4 +1,9 @@
-import { getLevelElevation, type HostedElement, type ModelReader } from '#features/model/domain';
+import {
+  getLevelElevation,
+  type HostedElement,
+  type Id,
+  type ModelReader,
+} from '#features/model/domain';
 import { roundLength, type Bounds2 } from '#shared/domain/geometry';
 import { canElementsJoin } from '../../canElementsJoin';
 import { createCell, orientHalfPlane, splitRing, type Cell, type Span } from '../cells';
@@ -10,12 +15,14 @@ export function listOpeningCells(model: ModelReader, shape: WallShape, area: Bou
     .searchElements(getSearchBounds(shape, area), ['door', 'window', 'opening'])
     .flatMap(opening => {
       const host = getWallShape(model, opening.hostWallId);
-      return canElementsJoin(shape.wall, host.wall) ? buildVoid(model, opening, host) : [];
+      return canElementsJoin(shape.wall, host.wall) ? model.derive(buildVoid, opening.id) : [];
     });
 }
 
 /** The jambs of an opening in an arc wall are radial. */
-function buildVoid(model: ModelReader, opening: HostedElement, host: WallShape): Cell[] {
+function buildVoid(model: ModelReader, openingId: Id): Cell[] {
+  const opening = model.getRecord('elements', openingId) as HostedElement;
+  const host = getWallShape(model, opening.hostWallId);
   const sillElevation = getLevelElevation(model, host.wall.levelId) + opening.sillHeight;
   const spans = [
     { minZ: roundLength(sillElevation), maxZ: roundLength(sillElevation + opening.height) },
