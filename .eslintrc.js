@@ -6,7 +6,7 @@ const FEATURE_ROWS = [
   ['views'],
   ['annotations', 'schedules', 'datums'],
   ['drawing', 'scene'],
-  ['sheets', 'materials', 'ifc', 'underlays'],
+  ['sheets', 'materials', 'ifc', 'underlays', 'about'],
   ['tools', 'export'],
   ['families', 'room-scan'],
   ['projects'],

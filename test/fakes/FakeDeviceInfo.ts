@@ -4,6 +4,7 @@ export class FakeDeviceInfo implements DeviceInfo {
   private readonly memoryListeners = new Set<() => void>();
   totalMemoryBytes = 8e9;
 
+  getAppVersion = () => '1.2.3';
   getLanguageTags = () => ['en-GB'];
   isMetricRegion = () => true;
   getTotalMemoryBytes = () => this.totalMemoryBytes;

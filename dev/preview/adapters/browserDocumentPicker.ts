@@ -1,15 +1,6 @@
 import type { DocumentPicker } from '#shared/application/ports';
 import { writeFile } from './browserFileStore';
-
-function selectFile(): Promise<File | undefined> {
-  return new Promise(resolve => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.onchange = () => resolve(input.files?.[0]);
-    input.oncancel = () => resolve(undefined);
-    input.click();
-  });
-}
+import { selectFile } from './selectFile';
 
 /** A page cannot write to a picked file, so the preview works on a copy in its own storage. */
 export const browserDocumentPicker: DocumentPicker = {

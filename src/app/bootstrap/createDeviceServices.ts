@@ -1,5 +1,10 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { deviceAssetStore, deviceHardwareInput, deviceInfo } from '#shared/infrastructure/device';
+import {
+  deviceAssetStore,
+  deviceHardwareInput,
+  deviceImagePicker,
+  deviceInfo,
+} from '#shared/infrastructure/device';
 import { filamentSceneRenderer } from '#shared/infrastructure/filament';
 import { createFileServices } from '#shared/infrastructure/files';
 import type { AppServices } from '#shared/services';
@@ -11,6 +16,7 @@ export function createDeviceServices(): AppServices {
     assetStore: deviceAssetStore,
     deviceInfo,
     hardwareInput: deviceHardwareInput,
+    imagePicker: deviceImagePicker,
     keyValueStore,
     sceneRenderer: filamentSceneRenderer,
   };

@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AboutScreen } from '#features/about';
 import { ProjectBrowserScreen, TemplatePickerScreen } from '#features/projects';
 import { SettingsScreen } from '#features/settings';
 import { WorkspaceScreen } from '#features/workspace';
@@ -24,6 +25,7 @@ export function RootNavigator(): React.JSX.Element {
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -4,6 +4,7 @@ import type {
   DocumentPicker,
   FileStore,
   HardwareInput,
+  ImagePicker,
   KeyValueStore,
   ShareSheet,
 } from '#shared/application/ports';
@@ -16,6 +17,7 @@ export interface AppServices {
   readonly documentPicker: DocumentPicker;
   readonly fileStore: FileStore;
   readonly hardwareInput: HardwareInput;
+  readonly imagePicker: ImagePicker;
   readonly keyValueStore: KeyValueStore;
   readonly sceneRenderer: SceneRenderer;
   readonly shareSheet: ShareSheet;

@@ -3,6 +3,7 @@ export type RootStackParamList = {
   TemplatePicker: undefined;
   Workspace: undefined;
   Settings: undefined;
+  About: undefined;
 };
 
 declare global {

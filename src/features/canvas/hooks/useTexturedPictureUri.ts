@@ -16,6 +16,9 @@ import {
 import { createRasterizer } from '../infrastructure';
 import { useStableCallback } from './useStableCallback';
 
+/** Pictures are drawn one after another, so that a grid of swatches does not block input. */
+let lastPicture: Promise<void> = Promise.resolve();
+
 function* rasterizePicture(
   rasterizeBounds: Rasterizer,
   { centreX, centreY, mmPerPoint }: Viewport,
@@ -55,12 +58,14 @@ export function useTexturedPictureUri(
       return undefined;
     }
     let isCurrent = true;
-    createRasterizer(Skia, assetStore, displayList, 'jpeg')
-      .then(rasterizer =>
-        isCurrent ? startJob(rasterizePicture(rasterizer, viewport, size)).outcome : undefined,
-      )
-      .then(outcome => isCurrent && outcome?.isCancelled === false && setUri(outcome.value))
-      .catch(showError);
+    const drawPicture = async (): Promise<void> => {
+      const rasterizer = await createRasterizer(Skia, assetStore, displayList, 'jpeg');
+      const outcome = await startJob(rasterizePicture(rasterizer, viewport, size)).outcome;
+      if (isCurrent && !outcome.isCancelled) {
+        setUri(outcome.value);
+      }
+    };
+    lastPicture = lastPicture.then(() => (isCurrent ? drawPicture() : undefined)).catch(showError);
     return () => {
       isCurrent = false;
     };

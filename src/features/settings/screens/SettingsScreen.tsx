@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { LENGTH_UNITS } from '#shared/domain/units';
 import { LANGUAGE_NAMES, LANGUAGES } from '#shared/i18n';
-import { AppText, Screen, SegmentedControl, Select, SwitchRow } from '#shared/ui';
+import { AppText, Button, Screen, SegmentedControl, Select, SwitchRow } from '#shared/ui';
 import { SettingsRow, SettingsSection } from '../components/SettingsSection';
 import { SnapSettings } from '../components/SnapSettings';
 import { THEME_PREFERENCES } from '../domain';
@@ -53,6 +54,7 @@ export function SettingsScreen(): React.JSX.Element {
           />
         </SettingsSection>
         <SnapSettings />
+        <Button label={t('about:title')} icon={Info} onPress={() => navigation.navigate('About')} />
         <AppText variant="caption" tone="mutedForeground" className="text-center">
           {t('privacy')}
         </AppText>

@@ -3,6 +3,7 @@ export * from './DeviceInfo';
 export * from './DocumentPicker';
 export * from './FileStore';
 export * from './HardwareInput';
+export * from './ImagePicker';
 export * from './KeyValueStore';
 export * from './SceneSurface';
 export * from './ShareSheet';

@@ -1,3 +1,4 @@
 export * from './deviceAssetStore';
 export * from './deviceHardwareInput';
+export * from './deviceImagePicker';
 export * from './deviceInfo';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { DisplayListPicture } from '#features/canvas';
+import { drawCutSwatch } from '#features/materials/domain';
 import type { Material } from '#features/model/domain';
-import { drawCutSwatch } from '../../domain';
 
 const SIZE = 28;
 

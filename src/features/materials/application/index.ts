@@ -1,0 +1,7 @@
+export * from './materialCommands';
+export {
+  setMaterialImage,
+  setMaterialTexture,
+  setTextureWidth,
+  type TextureImage,
+} from './textureCommands';

@@ -1,0 +1,48 @@
+import { Pressable, View } from 'react-native';
+import type { DisplayList } from '#shared/domain/display-list';
+import { AppText } from '#shared/ui';
+import { Swatch } from '../Swatch';
+
+export const GRID_SWATCH_SIZE = 72;
+
+interface SwatchGridProps<Value> {
+  label: string;
+  choices: readonly { value: Value; label: string; displayList: DisplayList }[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+export function SwatchGrid<Value extends string>({
+  label,
+  choices,
+  value,
+  onChange,
+}: SwatchGridProps<Value>): React.JSX.Element {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-y-1">
+      {choices.map(choice => {
+        const isSelected = choice.value === value;
+        return (
+          <Pressable
+            key={choice.value}
+            role="radio"
+            aria-label={choice.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(choice.value)}
+            className={`w-[87px] items-center gap-1 rounded-control border py-[5px] active:opacity-60 ${isSelected ? 'border-primary bg-accent' : 'border-transparent'}`}
+          >
+            <Swatch displayList={choice.displayList} size={GRID_SWATCH_SIZE} />
+            <AppText
+              variant="caption"
+              tone={isSelected ? 'accentForeground' : 'mutedForeground'}
+              numberOfLines={3}
+              className="text-center"
+            >
+              {choice.label}
+            </AppText>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import { createRuleErrorFactory } from '#shared/domain/errors';
+
+export const createMaterialError = createRuleErrorFactory<'notAnImage' | 'textureWidthOutOfRange'>(
+  'materials',
+);
