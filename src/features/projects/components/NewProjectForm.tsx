@@ -19,7 +19,7 @@ export function NewProjectForm({ picker }: { picker: TemplatePicker }): React.JS
       <FormField label={t('common:name')}>
         <TextField
           label={t('common:name')}
-          placeholder={t('picker.defaultName')}
+          placeholder={picker.defaultName}
           maxLength={MAXIMUM_NAME_LENGTH}
           value={picker.name}
           onChangeText={picker.setName}

@@ -14,6 +14,8 @@ import { useProjectTask } from './useProjectTask';
 export interface TemplatePicker {
   readonly templateId: TemplateChoice;
   readonly name: string;
+  /** Applies while `name` is blank. */
+  readonly defaultName: string;
   readonly units: LengthUnit;
   /** Undefined for the app's documents directory. */
   readonly directory: FileEntry | undefined;
@@ -41,14 +43,15 @@ export function useTemplatePicker(): TemplatePicker {
   const [chosenUnits, setUnits] = useState<LengthUnit>();
   const [directory, setDirectory] = useState<FileEntry>();
   const units = chosenUnits ?? selectTemplateUnits(templateId, preferredUnits);
+  const defaultName = t(
+    templateId === 'sampleHouse' ? 'templates.sampleHouse.name' : 'picker.defaultName',
+  );
 
   async function submitProject(): Promise<void> {
     const project = {
       templateId,
       units,
-      name:
-        name.trim() ||
-        t(templateId === 'sampleHouse' ? 'templates.sampleHouse.name' : 'picker.defaultName'),
+      name: name.trim() || defaultName,
       directory: directory?.path ?? fileStore.documentsDirectory,
       translate: t,
     };
@@ -62,6 +65,7 @@ export function useTemplatePicker(): TemplatePicker {
   return {
     templateId,
     name,
+    defaultName,
     units,
     directory,
     isCreating: taskProgress !== undefined,

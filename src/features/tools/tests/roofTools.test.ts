@@ -1,4 +1,9 @@
-import { deleteRecords, moveHandle, transformRecords } from '#features/editor/application';
+import {
+  deleteRecords,
+  moveHandle,
+  setParameter,
+  transformRecords,
+} from '#features/editor/application';
 import { getElementGeometry } from '#features/elements/domain';
 import { createReflection, createTranslation, WORLD_FRAME } from '#shared/domain/geometry';
 import { createTestDriver, openSouthElevation } from '#test/builders/createTestDriver';
@@ -99,6 +104,17 @@ describe('the roof tool', () => {
 });
 
 describe('the roof edges tool', () => {
+  it('keeps a slope that is set in the properties while it is active', () => {
+    const driver = createRoofedDriver();
+    const roofIds = driver.listElements('roof').map(roof => roof.id);
+    driver.editor.setSelection(roofIds);
+    driver.session.activateTool('roofEdges');
+
+    commitCommand(driver.editor, setParameter(roofIds, 'roofSlope', 50));
+
+    expect(finishRoof(driver).slopes[0]).toContain(50);
+  });
+
   it('turns a tapped gable of the selected roof into a slope', () => {
     const driver = createRoofedDriver();
     driver.editor.setSelection([driver.listElements('roof')[0].id]);

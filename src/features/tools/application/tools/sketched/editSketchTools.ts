@@ -50,7 +50,23 @@ function createEditTool(
     modes,
     start: host => {
       const element = findElement(host);
-      return element ? startEditing(host, element) : startPicking(host);
+      return element
+        ? restartOnChange(host, toolId, startEditing(host, element))
+        : startPicking(host);
+    },
+  };
+}
+
+/** A sketch without edits of its own follows an undo or a change of the element's properties. */
+function restartOnChange(host: ToolHost, toolId: ToolId, tool: RunningTool): RunningTool {
+  return {
+    ...tool,
+    sendEvent: event => {
+      if (event.type === 'modelChanged' && !tool.getPresentation().canCancel) {
+        host.activateTool(toolId);
+      } else {
+        tool.sendEvent(event);
+      }
     },
   };
 }
