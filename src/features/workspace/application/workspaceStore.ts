@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Id, RecordReader } from '#features/model/domain';
+import type { AnnotationOf, Id, RecordReader } from '#features/model/domain';
 import type { NavigationMode } from '#features/scene/application';
 import type { ToolGroup } from '#features/tools/domain';
 import { isDrawingView } from '#features/views/domain';
@@ -15,6 +15,8 @@ export type WorkspaceDialog =
   | { readonly type: 'copyToLevels'; readonly ids: readonly Id[] }
   | { readonly type: 'materials' | 'projectSettings' }
   | { readonly type: 'library'; readonly typeId: Id | null }
+  | { readonly type: 'createPage'; readonly table: 'schedules' | 'sheets' }
+  | { readonly type: 'enterText'; readonly draft: AnnotationOf<'text'> }
   | { readonly type: 'renameView'; readonly viewId: Id }
   | { readonly type: 'selectionMenu'; readonly position: Point2 };
 
@@ -22,6 +24,8 @@ export interface WorkspaceState {
   readonly drawingViewId: Id;
   /** Undefined if the project has no 3D view. */
   readonly sceneViewId: Id | undefined;
+  /** The sheet or schedule that covers the views, if any. */
+  readonly pageId: Id | undefined;
   readonly layoutMode: LayoutMode;
   readonly toolGroup: ToolGroup;
   readonly navigationMode: NavigationMode;
@@ -39,6 +43,7 @@ export type WorkspaceStore = StoreApi<WorkspaceState>;
 export function createWorkspaceStore(records: RecordReader): WorkspaceStore {
   return createStore<WorkspaceState>(() => ({
     ...selectDefaultViews(records),
+    pageId: undefined,
     layoutMode: 'drawing',
     toolGroup: 'model',
     navigationMode: 'orbit',
@@ -65,11 +70,14 @@ export function getPanelViewId(state: WorkspaceState): Id | undefined {
 
 export function openView(store: WorkspaceStore, records: RecordReader, viewId: Id): void {
   const isSplit = store.getState().layoutMode === 'split';
-  store.setState(
-    isDrawingView(records.getRecord('views', viewId))
-      ? { drawingViewId: viewId, layoutMode: isSplit ? 'split' : 'drawing', isBrowserOpen: false }
-      : { sceneViewId: viewId, layoutMode: isSplit ? 'split' : 'scene', isBrowserOpen: false },
-  );
+  const viewState: Partial<WorkspaceState> = isDrawingView(records.getRecord('views', viewId))
+    ? { drawingViewId: viewId, layoutMode: isSplit ? 'split' : 'drawing' }
+    : { sceneViewId: viewId, layoutMode: isSplit ? 'split' : 'scene' };
+  store.setState({ ...viewState, pageId: undefined, isBrowserOpen: false });
+}
+
+export function openPage(store: WorkspaceStore, pageId: Id): void {
+  store.setState({ pageId, isBrowserOpen: false });
 }
 
 /** The library starts at `typeId`. */
@@ -80,6 +88,9 @@ export function openLibrary(store: WorkspaceStore, typeId: Id | null = null): vo
 /** Replaces open views that a deletion or an undo has removed. */
 export function replaceMissingViews(store: WorkspaceStore, records: RecordReader): void {
   const state = store.getState();
+  if (state.pageId && !records.locateRecord(state.pageId)) {
+    store.setState({ pageId: undefined });
+  }
   if (!records.findRecord('views', state.drawingViewId)) {
     store.setState({ drawingViewId: selectDefaultViews(records).drawingViewId });
   }

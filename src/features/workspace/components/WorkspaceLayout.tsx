@@ -4,6 +4,7 @@ import { useKeyboardShortcuts } from '../hooks/useKeyboardShortcuts';
 import { useWorkspaceState } from '../hooks/WorkspaceContext';
 import { BrowserPanel } from './browser/BrowserPanel';
 import { WorkspaceDialogs } from './dialogs/WorkspaceDialogs';
+import { OpenPage } from './pages/OpenPage';
 import { SidePalette } from './palette/SidePalette';
 import { PropertiesPanel } from './properties/PropertiesPanel';
 import { ViewPanels } from './scene/ViewPanels';
@@ -19,6 +20,9 @@ import { Viewports } from './viewports/Viewports';
 export function WorkspaceLayout(): React.JSX.Element {
   const isCompact = useIsCompactLayout();
   const isBrowserOpen = useWorkspaceState(state => state.isBrowserOpen);
+  const isPageOpen = useWorkspaceState(state => state.pageId !== undefined);
+  const hasWideControls = !isPageOpen && !isCompact;
+  const hasCompactControls = !isPageOpen && isCompact;
   useKeyboardShortcuts();
 
   return (
@@ -26,24 +30,23 @@ export function WorkspaceLayout(): React.JSX.Element {
       <TopBar />
       <View className="flex-1">
         <View className="flex-1 flex-row">
-          {!isCompact && <SidePalette />}
+          {hasWideControls && <SidePalette />}
           <View className="flex-1">
             <Viewports />
-            {isCompact ? (
-              <CompactToolOverlay />
-            ) : (
+            {hasCompactControls && <CompactToolOverlay />}
+            {hasWideControls && (
               <>
                 <ViewBar />
                 <FloatingToolBar />
                 <Keypad />
               </>
             )}
-            <ViewPanels />
+            {isPageOpen ? <OpenPage /> : <ViewPanels />}
           </View>
-          {!isCompact && <PropertiesPanel />}
+          {hasWideControls && <PropertiesPanel />}
         </View>
-        {isCompact && <BottomDock />}
-        {isCompact && <Keypad />}
+        {hasCompactControls && <BottomDock />}
+        {hasCompactControls && <Keypad />}
         {isBrowserOpen && <BrowserPanel />}
       </View>
       <WorkspaceDialogs />

@@ -4,19 +4,25 @@ import { useServices } from '#shared/services';
 import { hasOpenOverlay } from '#shared/ui';
 import { useWorkspace } from './WorkspaceContext';
 
+/** Undo, redo and save. Other shortcuts would edit the view that a page covers. */
+const PAGE_COMMAND_KEYS = ['Z', 'S'];
+
 /** Sends keys to the tools, unless another screen, a dialog or a menu covers the workspace. */
 export function useKeyboardShortcuts(): void {
   const { hardwareInput } = useServices();
-  const { tools } = useWorkspace();
+  const { tools, store } = useWorkspace();
   const isFocused = useIsFocused();
 
   useEffect(
     () =>
       hardwareInput.subscribeToKeys(input => {
-        if (isFocused && !hasOpenOverlay()) {
+        const isAvailable =
+          store.getState().pageId === undefined ||
+          (input.hasCommandModifier && PAGE_COMMAND_KEYS.includes(input.key.toUpperCase()));
+        if (isAvailable && isFocused && !hasOpenOverlay()) {
           tools.handleKey(input);
         }
       }),
-    [hardwareInput, tools, isFocused],
+    [hardwareInput, tools, store, isFocused],
   );
 }

@@ -1,4 +1,5 @@
 import about from './about.json';
+import annotations from './annotations.json';
 import canvas from './canvas.json';
 import common from './common.json';
 import components from './components.json';
@@ -18,6 +19,7 @@ import roofs from './roofs.json';
 import sample from './sample.json';
 import scene from './scene.json';
 import settings from './settings.json';
+import sheets from './sheets.json';
 import stairs from './stairs.json';
 import structure from './structure.json';
 import templates from './templates.json';
@@ -29,6 +31,7 @@ import workspace from './workspace.json';
 
 export const de = {
   about,
+  annotations,
   canvas,
   common,
   components,
@@ -48,6 +51,7 @@ export const de = {
   sample,
   scene,
   settings,
+  sheets,
   stairs,
   structure,
   templates,

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash2 from 'lucide-react-native/icons/trash';
-import { useRef } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -11,6 +11,7 @@ interface BrowserRowProps {
   name: string;
   detail: string;
   icon: LucideIcon;
+  thumbnail?: ReactNode;
   isActive?: boolean;
   menuItems: readonly MenuItem[];
   onOpen: () => void;
@@ -22,6 +23,7 @@ export function BrowserRow({
   name,
   detail,
   icon,
+  thumbnail,
   isActive = false,
   menuItems,
   onOpen,
@@ -53,6 +55,7 @@ export function BrowserRow({
           <AppText variant="label" tone={tone} numberOfLines={1} className="flex-1">
             {name}
           </AppText>
+          {thumbnail}
           <AppText variant="caption" tone={detailTone}>
             {detail}
           </AppText>

@@ -1,58 +1,83 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, SectionList } from 'react-native';
+import { Pressable, SectionList, View } from 'react-native';
 import { listLevelsByOrder } from '#features/datums/domain';
-import type { Level, View } from '#features/model/domain';
-import { AppText, Icon } from '#shared/ui';
+import type { Level, View as ViewRecord } from '#features/model/domain';
+import { AppText, Icon, IconButton } from '#shared/ui';
+import { usePageGroups, type Page } from '../../hooks/usePageGroups';
 import { useViewGroups } from '../../hooks/useViewGroups';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
+import type { PageKind } from '../pages/PageKind';
 import { LevelRow } from './LevelRow';
+import { PageRow } from './PageRow';
 import { ViewRow } from './ViewRow';
+
+type BrowserItem = ViewRecord | Page | Level;
 
 /** The count that selects the plural form of a heading in each of the app's languages. */
 const PLURAL_COUNT = 2;
 
 export function BrowserTree(): React.JSX.Element {
   const { t } = useTranslation('workspace');
-  const { editor } = useWorkspace();
+  const { editor, store } = useWorkspace();
   const [isCollapsedByKey, setIsCollapsedByKey] = useState<Record<string, boolean>>({});
   const groups = [
-    ...useViewGroups().map(({ kind, views }) => ({ key: `viewKinds.${kind}`, records: views })),
-    { key: 'datums:level', records: listLevelsByOrder(editor.model) },
+    ...useViewGroups().map(({ kind, views }) => ({ key: `viewKinds.${kind}`, data: views })),
+    ...usePageGroups().map(({ pageKind, pages }) => ({
+      key: pageKind.labelKey,
+      data: pages,
+      pageKind,
+    })),
+    { key: 'datums:level', data: listLevelsByOrder(editor.model) },
   ];
 
   return (
-    <SectionList<View | Level, { key: string }>
-      sections={groups.map(({ key, records }) => ({
-        key,
-        data: isCollapsedByKey[key] ? [] : records,
-      }))}
-      initialNumToRender={30}
+    <SectionList<BrowserItem, { key: string; pageKind?: PageKind }>
+      sections={groups.map(group => (isCollapsedByKey[group.key] ? { ...group, data: [] } : group))}
+      initialNumToRender={50}
       stickySectionHeadersEnabled={false}
-      renderItem={({ item }) =>
-        'kind' in item ? <ViewRow view={item} /> : <LevelRow level={item} />
-      }
-      renderSectionHeader={({ section: { key } }) => (
-        <Pressable
-          role="button"
-          aria-expanded={!isCollapsedByKey[key]}
-          onPress={() =>
-            setIsCollapsedByKey({ ...isCollapsedByKey, [key]: !isCollapsedByKey[key] })
-          }
-          className="min-h-11 flex-row items-center justify-between px-3 active:opacity-60"
-        >
-          <AppText variant="overline" tone="mutedForeground">
-            {t(key, { count: PLURAL_COUNT })}
-          </AppText>
-          <Icon
-            icon={isCollapsedByKey[key] ? ChevronRight : ChevronDown}
-            tone="mutedForeground"
-            size={18}
-          />
-        </Pressable>
+      renderItem={renderRow}
+      renderSectionHeader={({ section: { key, pageKind } }) => (
+        <View className="flex-row">
+          <Pressable
+            role="button"
+            aria-expanded={!isCollapsedByKey[key]}
+            onPress={() =>
+              setIsCollapsedByKey({ ...isCollapsedByKey, [key]: !isCollapsedByKey[key] })
+            }
+            className="min-h-11 flex-1 flex-row items-center gap-1.5 px-3 active:opacity-60"
+          >
+            <AppText variant="overline" tone="mutedForeground">
+              {t(key, { count: PLURAL_COUNT })}
+            </AppText>
+            <Icon
+              icon={isCollapsedByKey[key] ? ChevronRight : ChevronDown}
+              tone="mutedForeground"
+              size={16}
+            />
+          </Pressable>
+          {pageKind && (
+            <IconButton
+              label={t(pageKind.addLabelKey)}
+              icon={Plus}
+              tone="link"
+              onPress={() =>
+                store.setState({ dialog: { type: 'createPage', table: pageKind.table } })
+              }
+            />
+          )}
+        </View>
       )}
     />
   );
+}
+
+function renderRow({ item }: { item: BrowserItem }): React.JSX.Element {
+  if ('pageKind' in item) {
+    return <PageRow page={item} />;
+  }
+  return 'kind' in item ? <ViewRow view={item} /> : <LevelRow level={item} />;
 }

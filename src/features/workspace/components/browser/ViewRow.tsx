@@ -24,7 +24,7 @@ export function ViewRow({ view }: { view: View }): React.JSX.Element {
       name={view.name}
       detail={isDrawingView(view) ? formatScale(view.scale, units) : ''}
       icon={VIEW_ICONS[view.kind]}
-      isActive={useWorkspaceState(getActiveViewId) === viewId}
+      isActive={useWorkspaceState(state => state.pageId ?? getActiveViewId(state)) === viewId}
       menuItems={[
         {
           label: t('actions.rename'),

@@ -1,9 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useCommandRunner } from '#features/editor';
 import { deleteRecords } from '#features/editor/application';
-import type { Id } from '#features/model/domain';
+import type { Id, TableName } from '#features/model/domain';
 import { ConfirmDialog } from '#shared/ui';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
+
+const MESSAGE_KEYS: Partial<Record<TableName, string>> = {
+  levels: 'deletion.level',
+  sheets: 'sheets:deletion',
+};
 
 interface DeleteDialogProps {
   ids: readonly Id[];
@@ -16,7 +21,7 @@ export function DeleteDialog({ ids, hostedCount, onClose }: DeleteDialogProps): 
   const { editor } = useWorkspace();
   const { runCommand } = useCommandRunner(editor);
   const entry = ids.length === 1 ? editor.model.locateRecord(ids[0]) : undefined;
-  const messageKey = entry?.table === 'levels' ? 'deletion.level' : 'deletion.view';
+  const messageKey = (entry && MESSAGE_KEYS[entry.table]) ?? 'deletion.view';
   return (
     <ConfirmDialog
       title={

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { TextDialog } from '#features/annotations';
 import { useCommandRunner } from '#features/editor';
 import { DatumEditorDialog } from '#features/datums';
 import { ExportDialog } from '#features/export';
@@ -7,6 +8,7 @@ import { renameView } from '#features/views/application';
 import { NameDialog } from '#shared/ui';
 import { getActiveViewId } from '../../application';
 import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
+import { PageCreationDialog } from '../pages/PageCreationDialog';
 import { PropertiesDialog } from '../properties/PropertiesDialog';
 import { CopyToLevelsDialog } from './CopyToLevelsDialog';
 import { DeleteDialog } from './DeleteDialog';
@@ -33,8 +35,12 @@ export function WorkspaceDialogs(): React.JSX.Element | null {
       );
     case 'copyToLevels':
       return <CopyToLevelsDialog ids={dialog.ids} onClose={closeDialog} />;
+    case 'createPage':
+      return <PageCreationDialog table={dialog.table} onClose={closeDialog} />;
     case 'datums':
       return <DatumEditorDialog editor={editor} onClose={closeDialog} />;
+    case 'enterText':
+      return <TextDialog editor={editor} draft={dialog.draft} onClose={closeDialog} />;
     case 'export':
       return <ExportDialog editor={editor} viewId={viewId} onClose={closeDialog} />;
     case 'library':

@@ -2,7 +2,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { AppText, Icon, Menu, useIsCompactLayout } from '#shared/ui';
-import { getActiveViewId, openView } from '../../application';
+import { getActiveViewId, openPage, openView } from '../../application';
+import { useOpenPage, usePageGroups } from '../../hooks/usePageGroups';
 import { useViewGroups } from '../../hooks/useViewGroups';
 import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
 import { VIEW_ICONS } from '../icons/viewIcons';
@@ -12,31 +13,46 @@ export function ViewSwitcher(): React.JSX.Element {
   const { editor, store } = useWorkspace();
   const views = useViewGroups().flatMap(group => group.views);
   const activeView = editor.model.getRecord('views', useWorkspaceState(getActiveViewId));
+  const pages = usePageGroups().flatMap(group => group.pages);
+  const activePage = useOpenPage();
   const isCompact = useIsCompactLayout();
+  const { id: activeId, name } = activePage ?? activeView;
+  const { icon, labelKey } = activePage?.pageKind ?? {
+    icon: VIEW_ICONS[activeView.kind],
+    labelKey: `viewKinds.${activeView.kind}`,
+  };
 
   return (
     <Menu
-      items={views.map(view => ({
-        label: view.name,
-        icon: VIEW_ICONS[view.kind],
-        isChecked: view.id === activeView.id,
-        onPress: () => openView(store, editor.model, view.id),
-      }))}
+      items={[
+        ...views.map(view => ({
+          label: view.name,
+          icon: VIEW_ICONS[view.kind],
+          isChecked: view.id === activeId,
+          onPress: () => openView(store, editor.model, view.id),
+        })),
+        ...pages.map(page => ({
+          label: page.name,
+          icon: page.pageKind.icon,
+          isChecked: page.id === activeId,
+          onPress: () => openPage(store, page.id),
+        })),
+      ]}
       renderTrigger={openMenu => (
         <Pressable
           role="combobox"
           aria-label={t('openView')}
-          aria-valuetext={activeView.name}
+          aria-valuetext={name}
           onPress={openMenu}
           className="min-h-11 max-w-72 flex-row items-center gap-2 rounded-control border border-border px-3 active:opacity-60"
         >
-          {!isCompact && <Icon icon={VIEW_ICONS[activeView.kind]} size={16} />}
+          {!isCompact && <Icon icon={icon} size={16} />}
           <AppText variant="label" numberOfLines={1} className="shrink">
-            {activeView.name}
+            {name}
           </AppText>
           {!isCompact && (
             <AppText tone="mutedForeground" numberOfLines={1}>
-              {t(`viewKinds.${activeView.kind}`, { count: 1 })}
+              {t(labelKey, { count: 1 })}
             </AppText>
           )}
           <Icon icon={ChevronDown} tone="mutedForeground" size={16} />

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { Id } from '#features/model/domain';
 import { SceneView } from '#features/scene';
 import { IconButton, useIsCompactLayout, useIsPhoneWidth, useIsShortWindow } from '#shared/ui';
-import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
+import { useToolState, useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
 import { SceneControls } from '../scene/SceneControls';
 import { SceneLevelLabel } from '../scene/SceneLevelLabel';
 
@@ -16,9 +16,12 @@ export function SceneViewport({ viewId }: { viewId: Id }): React.JSX.Element {
   const { editor, tools, store, sceneRef } = useWorkspace();
   const layoutMode = useWorkspaceState(state => state.layoutMode);
   const isInset = layoutMode === 'drawing';
-  const isHidden = useWorkspaceState(state => isInset && !state.isInsetVisible);
+  const isHidden = useWorkspaceState(
+    state => state.pageId !== undefined || (isInset && !state.isInsetVisible),
+  );
   const navigationMode = useWorkspaceState(state => state.navigationMode);
   const hasBoxHandles = useWorkspaceState(state => !isInset && state.viewPanel === 'sectionBox');
+  const isTogglingSelection = useToolState(state => state.modeId === 'toggleSelection');
   const layoutClasses = {
     drawing: `absolute rounded-card border ${useInsetPositionClass()}`,
     split: 'flex-1 border-l border-t',
@@ -50,6 +53,7 @@ export function SceneViewport({ viewId }: { viewId: Id }): React.JSX.Element {
         isInset={isInset}
         navigationMode={isInset ? 'orbit' : navigationMode}
         hasBoxHandles={hasBoxHandles}
+        isTogglingSelection={isTogglingSelection}
         renderLevelLabel={level => <SceneLevelLabel level={level} />}
       />
       {!isInset && <SceneControls viewId={viewId} />}
