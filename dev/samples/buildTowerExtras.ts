@@ -10,7 +10,7 @@ import {
   insertRoofElement,
 } from '#features/elements/application';
 import type { Id } from '#features/model/domain';
-import { StoreyBuilder } from '#features/projects/application';
+import type { StoreyBuilder } from '#features/projects/application';
 import { expandBounds2, getBoundsCorners, getLoopCurves } from '#shared/domain/geometry';
 
 interface TowerSize {

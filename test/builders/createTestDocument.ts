@@ -1,3 +1,4 @@
+import { ANNOTATION_DEFINITIONS, DEFAULT_STYLE_GRAPHICS } from '#features/annotations/domain';
 import {
   createFillingFamily,
   createFillingType,
@@ -115,6 +116,13 @@ const RECORDS = {
     createTestFillingType('window-double', 'doubleCasementWindow', { width: 2000 }),
     createTestFillingType('window-fixed', 'fixedWindow'),
   ],
+  annotationStyles: Object.keys(ANNOTATION_DEFINITIONS).map((kind, order) => ({
+    ...DEFAULT_STYLE_GRAPHICS,
+    id: `style-${kind}`,
+    name: kind,
+    kind,
+    order,
+  })),
   views: [1, 2].map(number =>
     createPlanView({
       id: `plan-${number}`,

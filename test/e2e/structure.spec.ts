@@ -26,7 +26,6 @@ test('a reinforced frame on footings is created and edited with a pen', async ({
     await selectAt([6000, 0]);
     await workspace.dragBetween([6900, 0], [6000, 1500]);
     await expect(workspace.getControl('textbox', 'Rotation')).toHaveValue('90');
-    await page.screenshot({ path: '/tmp/structure/e1.png' });
   });
 
   await test.step('span them with a beam, and slope it', async () => {
@@ -42,7 +41,6 @@ test('a reinforced frame on footings is created and edited with a pen', async ({
     await workspace.chooseTool('Footing');
     await workspace.pressRadio('Several');
     await workspace.dragBetween([-1000, 1000], [7000, -1000]);
-    await page.screenshot({ path: '/tmp/structure/e2.png' });
     await workspace.pressButton('Done');
     await selectAt([-450, -450]);
     await workspace.chooseOption('Type', 'Pad footing 1800 × 1800');
@@ -55,7 +53,6 @@ test('a reinforced frame on footings is created and edited with a pen', async ({
     await workspace.tapPoints([3000, 0]);
     await workspace.enterValue('Cover', 140);
     await expect(page.getByText('The concrete is too small').first()).toBeVisible();
-    await page.screenshot({ path: '/tmp/structure/e3.png' });
   });
 
   await test.step('give the footing a mat, and remove its top layer', async () => {
@@ -63,7 +60,6 @@ test('a reinforced frame on footings is created and edited with a pen', async ({
     await workspace.tapPoints([-600, -600]);
     await selectAt([-288, 600]);
     await workspace.chooseOption('Faces', 'Bottom');
-    await page.screenshot({ path: '/tmp/structure/e4.png' });
     await expect(properties).toContainText(`${2 * 10 * 1740}`);
   });
 });
@@ -79,7 +75,6 @@ test('a curtain wall is created and edited with a pen', async ({ page }) => {
     await selectAt([2200, 0]);
     await expect(properties).toContainText('18.00 m²');
     await workspace.dragBetween([4500, 600], [5100, 600]);
-    await page.screenshot({ path: '/tmp/structure/e5.png' });
   });
 
   await test.step('remove the middle line, and add one at a typed distance', async () => {
@@ -90,7 +85,6 @@ test('a curtain wall is created and edited with a pen', async ({ page }) => {
     await workspace.tapPoints([2400, 0]);
     await workspace.enterValue('Distance to grid line', 500);
     await expect(workspace.getControl('button', /^Distance to grid line 3100/)).toBeVisible();
-    await page.screenshot({ path: '/tmp/structure/e6.png' });
   });
 
   await test.step('put a door into a cell that is wide enough', async () => {
@@ -100,6 +94,5 @@ test('a curtain wall is created and edited with a pen', async ({ page }) => {
     // Only the swing of the door is here.
     await selectAt([50, 500]);
     await expect(properties).toContainText('Border mullions');
-    await page.screenshot({ path: '/tmp/structure/e7.png' });
   });
 });

@@ -2,7 +2,7 @@ import type { Editor } from '#features/editor/application';
 import { ELEMENT_DEFINITIONS } from '#features/elements/domain';
 import { categorySchema } from '#features/model/domain';
 import type { Category, Id, SectionView, View } from '#features/model/domain';
-import { createPoint, StoreyBuilder, type Coordinates } from '#features/projects/application';
+import { type StoreyBuilder, createPoint, type Coordinates } from '#features/projects/application';
 import { createSection } from '#features/views/application';
 import { isPlanView } from '#features/views/domain';
 import {

@@ -1,5 +1,5 @@
 import { createBeam, createColumn, createSlab } from '#features/elements/application';
-import { StoreyBuilder } from '#features/projects/application';
+import type { StoreyBuilder } from '#features/projects/application';
 import { expandBounds2, getBoundsCorners, getLoopCurves } from '#shared/domain/geometry';
 import { ENTRANCE_X, FACADE } from './officeLayout';
 

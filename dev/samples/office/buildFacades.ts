@@ -5,7 +5,7 @@ import {
   setCurtainPanel,
 } from '#features/elements/application';
 import type { Id, Wall } from '#features/model/domain';
-import { StoreyBuilder } from '#features/projects/application';
+import type { Coordinates, StoreyBuilder } from '#features/projects/application';
 import { getCurveLength, type Curve } from '#shared/domain/geometry';
 import {
   BOW_BULGE,
@@ -13,6 +13,7 @@ import {
   FACADE,
   GROUND_SLAB_THICKNESS,
   PARAPET_HEIGHT,
+  RETURN_LENGTH,
   STOREY_COUNT,
   STOREY_HEIGHT,
 } from './officeLayout';
@@ -33,29 +34,37 @@ export function buildSolidFacades(storey: StoreyBuilder, storeyIndex: number): I
     storeyIndex === STOREY_COUNT - 1
       ? { height: STOREY_HEIGHT + PARAPET_HEIGHT }
       : { baseOffset: storeyIndex === 0 ? -GROUND_SLAB_THICKNESS : 0 };
-  // The walls pass the curtain walls, which end at their faces.
-  const west = storey.addWall(WALL_TYPE, [minX, minY - 300], [minX, maxY], fields);
-  const north = storey.addWall(WALL_TYPE, [minX, maxY], [maxX + 450, maxY], fields);
-  storey.addWindows(WINDOW_TYPE, west, [3000, 6300]);
+  const corners: Coordinates[] = [
+    [minX + RETURN_LENGTH, minY],
+    [minX, minY],
+    [minX, maxY],
+    [maxX, maxY],
+    [maxX, maxY - RETURN_LENGTH],
+  ];
+  const wallIds = corners
+    .slice(1)
+    .map((end, index) => storey.addWall(WALL_TYPE, corners[index], end, fields));
+  const [, west, north] = wallIds;
+  storey.addWindows(WINDOW_TYPE, west, [3000, 6000]);
   storey.addWindows(WINDOW_TYPE, north, [14_250, 17_250, 20_250, 23_250]);
   storey.addWindows('Casement 900 × 1500', north, [5250, 8250, 11_250]);
-  return [west, north];
+  return wallIds;
 }
 
 /** Adds the south and east facades over the full height, with spandrels and the entrance. */
 export function buildCurtainWalls(groundFloor: StoreyBuilder): void {
   const { minX, minY, maxX, maxY } = FACADE;
   const southId = addCurtainWall(groundFloor, {
-    start: { x: minX, y: minY },
+    start: { x: minX + RETURN_LENGTH, y: minY },
     end: { x: maxX, y: minY },
   });
   addCurtainWall(groundFloor, {
     start: { x: maxX, y: minY },
-    end: { x: maxX, y: maxY },
+    end: { x: maxX, y: maxY - RETURN_LENGTH },
     bulge: BOW_BULGE,
   });
 
-  const u = ENTRANCE_X - minX;
+  const u = ENTRANCE_X - minX - RETURN_LENGTH;
   for (const sign of [-1, 1]) {
     const line = { wallId: southId, axis: 'u' } as const;
     groundFloor.runCommand(removeCurtainGridLine({ ...line, offset: u + (sign * BAY_WIDTH) / 2 }));

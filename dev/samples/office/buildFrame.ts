@@ -5,7 +5,7 @@ import {
   createRebar,
 } from '#features/elements/application';
 import type { Id, Rebar } from '#features/model/domain';
-import { StoreyBuilder } from '#features/projects/application';
+import type { StoreyBuilder } from '#features/projects/application';
 import { GRID_XS, GRID_YS, GROUND_SLAB_THICKNESS } from './officeLayout';
 
 /** From the ground floor to the top of every footing, below the reach of frost. */

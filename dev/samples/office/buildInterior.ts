@@ -5,7 +5,7 @@ import {
   createStair,
   setCurtainPanel,
 } from '#features/elements/application';
-import { createPoint, StoreyBuilder, type Coordinates } from '#features/projects/application';
+import { type StoreyBuilder, createPoint, type Coordinates } from '#features/projects/application';
 import { FACADE, GRID_YS, STOREY_COUNT } from './officeLayout';
 
 const CORE_WALL = 'Generic 200';

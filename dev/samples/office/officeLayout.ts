@@ -11,6 +11,9 @@ export const GROUND_SLAB_THICKNESS = 390;
 /** The base lines of the facades, which stand clear of the columns. */
 export const FACADE = { minX: -750, minY: -750, maxX: 24_750, maxY: 14_250 };
 
+/** The solid walls turn the corners by this much, so that their insulation is not exposed. */
+export const RETURN_LENGTH = 1500;
+
 /** The east facade is a segmented bow. */
 export const BOW_BULGE = 0.25;
 
@@ -23,7 +26,8 @@ export function getSlabOutline(): PathVertex[] {
   return [
     { x: minX + 10, y: minY + 75 },
     { x: maxX - 85, y: minY + 75, bulge: BOW_BULGE },
-    { x: maxX - 125, y: maxY - 10 },
+    { x: maxX - 85, y: maxY - RETURN_LENGTH },
+    { x: maxX - 85, y: maxY - 10 },
     { x: minX + 10, y: maxY - 10 },
   ];
 }

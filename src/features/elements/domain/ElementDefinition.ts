@@ -62,6 +62,8 @@ export interface ElementDefinition<Target> extends SpatialDefinition<Target> {
   buildSolids?(element: Target, context: GeometryContext): ElementSolid[];
   /** Conventional graphics in plans and ceiling plans, in model coordinates. */
   buildPlanSymbol?(element: Target, context: PlanSymbolContext): Primitive[];
+  /** True if the plan symbol is a label, which a view omits where the element has a tag. */
+  readonly isSymbolReplacedByTag?: boolean;
   /** True if cuts and other symbols are painted over the plan symbol, as over furniture. */
   isSymbolBelowCut?(element: Target, context: PlanSymbolContext): boolean;
   /** Conventional graphics where a section cuts the element, in view coordinates. */

@@ -48,3 +48,5 @@ export * from './texture';
 export * from './getEmbeddingHostId';
 export * from './component';
 export { getDraggedRotation } from './placement/pointPlacement';
+export { listRoomLabelLines } from './room/buildRoomSymbol';
+export { getSketchArea, getSketchRegions } from './sketch/sketchGeometry';

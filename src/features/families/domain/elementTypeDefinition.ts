@@ -14,8 +14,8 @@ const MAXIMUM_THICKNESS_MM = 5000;
 
 /** The ranges of the door and window parameters, in mm. */
 const LENGTH_RANGES = {
-  width: { minimum: 100, maximum: 20_000 },
-  height: { minimum: 100, maximum: 20_000 },
+  width: { minimum: 200, maximum: 20_000 },
+  height: { minimum: 200, maximum: 20_000 },
   sillHeight: { minimum: 0, maximum: 20_000 },
   frameWidth: { minimum: 10, maximum: 300 },
   frameDepth: { minimum: 10, maximum: 1000 },

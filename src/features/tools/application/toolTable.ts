@@ -2,6 +2,7 @@ import type { View } from '#features/model/domain';
 import { MODIFY_ENTRIES } from './modify/modifyEntries';
 import { SELECT_TOOL } from './select/selectTool';
 import type { ToolEntry, ToolTableEntry } from './Tool';
+import { ANNOTATE_ENTRIES } from './tools/annotations/annotateEntries';
 import { CAMERA_TOOL } from './tools/cameraTool';
 import { RAILING_TOOL } from './tools/circulation/railingTool';
 import { RAMP_TOOL, STAIR_TOOL } from './tools/circulation/walkwayTools';
@@ -20,7 +21,6 @@ import {
   ROOM_SEPARATOR_TOOL,
   SECTION_TOOL,
 } from './tools/lineTools';
-import { MEASURE_TOOL } from './tools/measureTool';
 import { createRoofElementTool } from './tools/roofElementTool';
 import { EXTRUSION_ROOF_TOOL } from './tools/sketched/extrusionRoofTool';
 import { ROOF_TOOL } from './tools/sketched/roofTool';
@@ -89,7 +89,7 @@ export const TOOL_TABLE: readonly ToolTableEntry[] = [
     { id: 'referencePlane', shortcut: 'RP', viewKinds: PLAN_VIEWS, tool: REFERENCE_PLANE_TOOL },
     { id: 'propertyLine', viewKinds: ['plan'], tool: PROPERTY_LINE_TOOL },
   ]),
-  ...defineGroup('annotate', [{ id: 'measure', viewKinds: DRAWING_VIEWS, tool: MEASURE_TOOL }]),
+  ...ANNOTATE_ENTRIES,
   ...MODIFY_ENTRIES,
   ...defineGroup('view', [
     { id: 'section', shortcut: 'VS', viewKinds: PLAN_VIEWS, tool: SECTION_TOOL },

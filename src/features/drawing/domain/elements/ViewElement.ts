@@ -1,3 +1,4 @@
+import { isTagged } from '#features/annotations/domain';
 import {
   createElementGeometry,
   getElementDefinition,
@@ -101,6 +102,9 @@ function buildPlanElement(
     drawOverheadOutline(element.id, geometry, setup);
   const regions = primitives.length > 0 ? definition.getPlanRegions?.(element, model) : undefined;
   const symbol = createSymbol(element.id, primitives, regions ?? [], setup);
+  if (symbol && definition.isSymbolReplacedByTag && isTagged(model, element.id, view.id)) {
+    return { symbol: { ...symbol, primitives: [] } };
+  }
   return {
     body:
       geometry.solids.length > 0

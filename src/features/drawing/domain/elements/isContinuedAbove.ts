@@ -1,4 +1,4 @@
-import { getElementGeometry } from '#features/elements/domain';
+import { getElementDefinition, getElementGeometry } from '#features/elements/domain';
 import type { Element, ModelReader, SectionView } from '#features/model/domain';
 import {
   calculateBounds3,
@@ -9,15 +9,21 @@ import {
   JOIN_TOLERANCE_MM,
 } from '#shared/domain/geometry';
 
-/** Tells whether another wall or column stands on the structure of one where a section cuts it. */
+/** Tells whether structure stands on a wall, column or footing where a section cuts it. */
 export function isContinuedAbove(model: ModelReader, element: Element, view: SectionView): boolean {
   const { solids, bounds } = getElementGeometry(model, element.id);
   const centreLine = solids.find(({ layer }) => layer?.function === 'structure')?.layer?.centreLine;
-  if (solids.length === 1 && !solids[0].layer) {
+  if (solids.every(({ layer }) => !layer)) {
     const z = bounds.maxZ + JOIN_TOLERANCE_MM;
+    const hostId = getElementDefinition(element.category).getHostId?.(element);
     return model
       .searchElements(extrudeBounds(bounds, z, z), [element.category])
-      .some(({ id }) => getElementGeometry(model, id).bounds.minZ <= z);
+      .map(({ id }) => id)
+      .concat(hostId ?? [])
+      .some(
+        id =>
+          Math.abs(getElementGeometry(model, id).bounds.minZ - bounds.maxZ) <= JOIN_TOLERANCE_MM,
+      );
   }
   const sectionCurve = { start: view.sectionLine[0], end: view.sectionLine[1] };
   const point = centreLine && intersectCurves(centreLine, sectionCurve)[0];

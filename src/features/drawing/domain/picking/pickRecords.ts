@@ -1,6 +1,6 @@
 import type { Id } from '#features/model/domain';
 import { isPlanView, type ViewGraphic } from '#features/views/domain';
-import { getTextCorners } from '#shared/domain/display-list';
+import { getTextCorners, PAINT_ORDER } from '#shared/domain/display-list';
 import { getSegmentDistance, isPointInRegion, isPointInRing } from '#shared/domain/geometry';
 import type { Bounds2, Point2 } from '#shared/domain/geometry';
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
@@ -15,7 +15,7 @@ import { getPolylineDistance, isPointInOutline } from './outlineQueries';
 const MINIMUM_PROBE_RADIUS_MM = 10 * DRAWING_TOLERANCE_MM;
 
 /** Cuts, symbols and datums are narrow targets, so they come before the areas around them. */
-const TARGET_RANKS = { narrow: 0, room: 1, surface: 2 };
+const TARGET_RANKS = { narrow: 0, filledRegion: 1, room: 2, surface: 3 };
 
 interface Hit {
   readonly recordId: Id;
@@ -112,11 +112,13 @@ function listRoomHits(source: ElementSource, point: Point2): Hit[] {
     .map(({ id }) => ({ recordId: id, target: 'room', distance: 0, size: 0 }));
 }
 
-function getGraphicHit({ recordId, outline }: ViewGraphic, point: Point2): Hit {
+function getGraphicHit({ recordId, outline, paintOrder }: ViewGraphic, point: Point2): Hit {
   const distance = isPointInOutline(point, outline)
     ? 0
     : getPolylineDistance(point, outline.polylines);
-  return { recordId, target: 'narrow', distance, size: Number.MAX_VALUE };
+  const target = paintOrder === PAINT_ORDER.filledRegion ? 'filledRegion' : 'narrow';
+  const size = paintOrder === PAINT_ORDER.annotationLabel ? 0 : Number.MAX_VALUE;
+  return { recordId, target, distance, size };
 }
 
 function getBoundsSize({ minX, minY, maxX, maxY }: Bounds2): number {

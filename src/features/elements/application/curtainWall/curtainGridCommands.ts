@@ -1,5 +1,5 @@
-import { getElement, listElementTypes, RecordReader } from '#features/model/domain';
-import type { Command, CurtainWall, Id, ModelReader } from '#features/model/domain';
+import { getElement, listElementTypes } from '#features/model/domain';
+import type { Command, CurtainWall, Id, ModelReader, RecordReader } from '#features/model/domain';
 import type { Bounds2 } from '#shared/domain/geometry';
 import {
   addGridLine,

@@ -1,4 +1,4 @@
-import { RecordReader, type CurtainWall, type Reference } from '#features/model/domain';
+import type { CurtainWall, RecordReader, Reference } from '#features/model/domain';
 import {
   calculateBounds2,
   expandBounds2,

@@ -1,5 +1,4 @@
-import { RecordReader } from '#features/model/domain';
-import type { CurtainWall, ModelReader, Wall } from '#features/model/domain';
+import type { CurtainWall, ModelReader, RecordReader, Wall } from '#features/model/domain';
 import {
   calculateBounds2,
   cross2,
@@ -92,13 +91,20 @@ function getSetback(
       ? getWallLayout(other, records)
       : { centreOffset: 0, thickness: readMullionProfiles(other, records).border.depth };
   const { distanceAlong, leftOffset } = projectOntoCurve(curve, point);
-  const sine = cross2(getCurveTangent(curve, distanceAlong), outward);
+  const tangent = getCurveTangent(curve, distanceAlong);
+  const sine = cross2(tangent, outward);
   const offset = leftOffset - centreOffset;
-  const isInside =
-    Math.abs(offset) <= thickness / 2 + JOIN_TOLERANCE_MM &&
-    distanceAlong >= -JOIN_TOLERANCE_MM &&
-    distanceAlong <= getCurveLength(curve) + JOIN_TOLERANCE_MM;
-  return isInside && Math.abs(sine) > MINIMUM_ABUTMENT_SINE
-    ? thickness / 2 / Math.abs(sine) + offset / sine
-    : 0;
+  if (
+    Math.abs(offset) > thickness / 2 + JOIN_TOLERANCE_MM ||
+    Math.abs(sine) < MINIMUM_ABUTMENT_SINE
+  ) {
+    return 0;
+  }
+  const setback = thickness / 2 / Math.abs(sine) + offset / sine;
+  // A curtain wall that enters through the end of a wall would stop short of it, in the open.
+  const isAlongFace = [distanceAlong, distanceAlong - setback * dot2(tangent, outward)].every(
+    distance =>
+      distance >= -JOIN_TOLERANCE_MM && distance <= getCurveLength(curve) + JOIN_TOLERANCE_MM,
+  );
+  return isAlongFace ? setback : 0;
 }

@@ -1,4 +1,5 @@
-import { getFamilyType, RecordReader, type CurtainWall, type Id } from '#features/model/domain';
+import { getFamilyType } from '#features/model/domain';
+import type { CurtainWall, Id, RecordReader } from '#features/model/domain';
 import { getCurveLength, getCurvePoint, POINT_TOLERANCE_MM } from '#shared/domain/geometry';
 import type { Bounds2, Point2 } from '#shared/domain/geometry';
 import { getBaseLineCurve } from '../baseLine';

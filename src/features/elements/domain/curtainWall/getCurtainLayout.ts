@@ -1,5 +1,11 @@
-import { getElement, getFamilyType, RecordReader } from '#features/model/domain';
-import type { CurtainWall, FamilyType, Id, ModelReader } from '#features/model/domain';
+import { getElement, getFamilyType } from '#features/model/domain';
+import type {
+  CurtainWall,
+  FamilyType,
+  Id,
+  ModelReader,
+  RecordReader,
+} from '#features/model/domain';
 import { getCurveLength, JOIN_TOLERANCE_MM } from '#shared/domain/geometry';
 import type { Bounds2, Curve } from '#shared/domain/geometry';
 import type { Profile } from '../structure/profile/readProfile';

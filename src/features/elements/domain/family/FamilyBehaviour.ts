@@ -1,4 +1,4 @@
-import { RecordReader, type FamilyType } from '#features/model/domain';
+import type { FamilyType, RecordReader } from '#features/model/domain';
 import type { Primitive } from '#shared/domain/display-list';
 
 /** What the type picker and the type editor know of the family types of one category. */

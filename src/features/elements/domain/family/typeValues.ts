@@ -1,4 +1,5 @@
-import { createModelError, RecordReader, type FamilyType, type Id } from '#features/model/domain';
+import { createModelError } from '#features/model/domain';
+import type { FamilyType, Id, RecordReader } from '#features/model/domain';
 import { createRuleErrorFactory } from '#shared/domain/errors';
 
 /** Returns the type's value, or else its family's default, or else 0. */

@@ -1,10 +1,10 @@
-import { RecordReader } from '#features/model/domain';
 import type {
   ElementOf,
   Footing,
   Id,
   ModelReader,
   Rebar,
+  RecordReader,
   Transaction,
 } from '#features/model/domain';
 import { calculateBounds3, transformPoint } from '#shared/domain/geometry';

@@ -1,4 +1,4 @@
-import { createModelError, RecordReader } from '#features/model/domain';
+import { createModelError, type RecordReader } from '#features/model/domain';
 import { getDistance2 } from '#shared/domain/geometry';
 import type { BaseLineRecord } from '../baseLine';
 import { createElementError } from '../elementErrors';

@@ -1,5 +1,5 @@
-import { findLevelAbove, getLevelElevation, RecordReader } from '#features/model/domain';
-import type { Handle, Id, Wall } from '#features/model/domain';
+import { findLevelAbove, getLevelElevation } from '#features/model/domain';
+import type { Handle, Id, RecordReader, Wall } from '#features/model/domain';
 import { roundLength, WORLD_FRAME, type Point2 } from '#shared/domain/geometry';
 
 const DEFAULT_HEIGHT_MM = 3000;

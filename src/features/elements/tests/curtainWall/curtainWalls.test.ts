@@ -165,6 +165,12 @@ describe('curtain wall solids', () => {
     expect(halves[0].bounds).toMatchObject({ minX: -75, minY: -75, maxX: 75, maxY: 75 });
   });
 
+  it('leaves no gap where it turns off the end of a wall', () => {
+    addWall(editor, [-3000, -3000], [0, 0]);
+
+    expect(getSolidBounds(editor, addCurtainWall(editor, [0, 0], [3000, 0])).minX).toBe(0);
+  });
+
   it('stops at the face of a wall that it ends in', () => {
     addWall(editor, [0, -2000], [0, 2000]);
 

@@ -46,6 +46,7 @@ export interface NumberParameter<Target> extends ParameterBase<Target, number> {
 
 export interface TextParameter<Target> extends ParameterBase<Target, string> {
   readonly kind: 'text';
+  readonly isMultiline?: boolean;
 }
 
 export interface BooleanParameter<Target> extends ParameterBase<Target, boolean> {

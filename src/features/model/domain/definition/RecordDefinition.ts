@@ -11,7 +11,7 @@ import type {
 } from '#shared/domain/geometry';
 import type { ModelReader } from '../derivation';
 import type { RecordReader } from '../document';
-import type { Id } from '../schema';
+import type { Id, ModelRecord } from '../schema';
 import type { ParameterDescriptor } from './ParameterDescriptor';
 import type { Transaction } from './Transaction';
 
@@ -19,6 +19,8 @@ import type { Transaction } from './Transaction';
 export interface ModelTransform {
   readonly plan: Transform2;
   readonly offsetZ: number;
+  /** The same move in the coordinates of the open view, for annotations. The default is `plan`. */
+  readonly view?: Transform2;
 }
 
 export interface TransformContext {
@@ -47,6 +49,12 @@ export interface Reference {
   /** The middle of an `axis` locates its record, as the ends of a `baseLine` do. */
   readonly kind: 'face' | 'centreLine' | 'axis' | 'baseLine' | 'end' | 'jamb' | 'edge' | 'datum';
   readonly curve: Curve;
+}
+
+/** The first part of a split keeps the id of `original`. */
+export interface RecordSplit {
+  readonly original: ModelRecord;
+  readonly secondId: Id;
 }
 
 /** The behaviour of one kind of record. Code that edits records never switches on their kind. */
@@ -87,6 +95,8 @@ export interface RecordDefinition<Target> {
    * and everything that the original hosted.
    */
   completeSplit?(first: Target, second: Target, transaction: Transaction): void;
+  /** Runs after a record that `record` refers to was split. */
+  updateAfterSplit?(record: Target, split: RecordSplit, transaction: Transaction): void;
   /** Gives a copy the values that must be unique, such as a mark. It is not in `model` yet. */
   initializeCopy?(draft: Draft<Target>, model: ModelReader): void;
   /** Creates the records that a copy needs, after all copies of a command are written. */

@@ -9,6 +9,7 @@ import type {
   TableName,
 } from '#features/model/domain';
 import { convertTemplateLength } from './convertTemplateLength';
+import { createAnnotationStyles } from './createAnnotationStyles';
 import { createCirculationTypes } from './createCirculationTypes';
 import { createComponentRecords, STARTING_COMPONENT_NAMES } from './createComponentRecords';
 import { createTemplateMaterials } from './createTemplateMaterials';
@@ -78,6 +79,7 @@ export function createTemplateDocument(
     ),
     ...createEntries('elementTypes', types),
     ...createEntries('views', views),
+    ...createEntries('annotationStyles', createAnnotationStyles(context)),
   ]);
 }
 

@@ -86,7 +86,8 @@ export const METRIC_TEMPLATE: ProjectTemplate = {
       {
         nameKey: 'groundSlab',
         layers: [
-          ['screed', 65, 'finish'],
+          ['oakFlooring', 15, 'finish'],
+          ['screed', 50, 'finish'],
           ['rigidInsulation', 120, 'insulation'],
           ['membrane', 5, 'membrane'],
           ['concrete', 200, 'structure'],

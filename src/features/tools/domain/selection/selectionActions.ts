@@ -26,6 +26,20 @@ const CATEGORY_TOOL_IDS: readonly (Category & ToolId)[] = [
   'propertyLine',
 ];
 
+const DIMENSION_TOOL_IDS = {
+  aligned: 'dimension',
+  angle: 'angleDimension',
+  radius: 'radiusDimension',
+} as const;
+
+/** Outside a plan, these work on annotations only. */
+const PLANAR_TOOL_IDS: readonly (ToolId | ActionId)[] = [
+  'rotate',
+  'mirror',
+  'mirrorDrawn',
+  'scale',
+];
+
 interface SelectionAction {
   readonly id: ToolId | ActionId;
   isApplicable(entries: readonly RecordEntry[]): boolean;
@@ -63,26 +77,43 @@ const SELECTION_ACTIONS: readonly SelectionAction[] = [
   { id: 'delete', isApplicable: hasRecords },
 ];
 
-export function listApplicableActionIds(entries: readonly RecordEntry[]): (ToolId | ActionId)[] {
-  return SELECTION_ACTIONS.filter(action => action.isApplicable(entries)).map(action => action.id);
+export function listApplicableActionIds(
+  entries: readonly RecordEntry[],
+  isInPlan = true,
+): (ToolId | ActionId)[] {
+  const isPlanar = isInPlan || entries.some(({ table }) => table === 'annotations');
+  return SELECTION_ACTIONS.filter(action => action.isApplicable(entries))
+    .map(action => action.id)
+    .filter(id => isPlanar || !PLANAR_TOOL_IDS.includes(id));
 }
 
-/** The crop box and the ground line select the open view, which only its handles may edit. */
+/**
+ * Omits the annotations of other views, and the open view itself: the crop box and the ground line
+ * select it, and only its handles may edit it.
+ */
 export function listEditableEntries(
   records: RecordReader,
   selectedIds: readonly Id[],
   openViewId: Id,
 ): RecordEntry[] {
-  return selectedIds.filter(id => id !== openViewId).flatMap(id => records.locateRecord(id) ?? []);
+  return selectedIds
+    .filter(id => id !== openViewId)
+    .flatMap(id => records.locateRecord(id) ?? [])
+    .filter(entry => entry.table !== 'annotations' || entry.record.viewId === openViewId);
 }
 
 export function isEntryPinned({ record }: RecordEntry): boolean {
   return 'pinned' in record && record.pinned;
 }
 
-/** Returns the tool that creates elements like the only one in `entries`. */
+/** Returns the tool that creates records like the only one in `entries`. */
 export function findCreationToolId(entries: readonly RecordEntry[]): ToolId | undefined {
   const [entry] = entries;
+  if (entries.length === 1 && entry.table === 'annotations') {
+    return entry.record.kind === 'dimension'
+      ? DIMENSION_TOOL_IDS[entry.record.measure]
+      : entry.record.kind;
+  }
   if (entries.length !== 1 || entry.table !== 'elements') {
     return undefined;
   }

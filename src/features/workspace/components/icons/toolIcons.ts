@@ -32,6 +32,7 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 import Sun from 'lucide-react-native/icons/sun';
 import Video from 'lucide-react-native/icons/video';
 import type { ActionId, ToolId, ToolModeId } from '#features/tools/domain';
+import { ANNOTATION_ICONS } from './annotationIcons';
 import * as icons from './buildingIcons';
 import { ROOF_TOOL_ICONS, SKETCH_MODE_ICONS } from './roofIcons';
 
@@ -61,6 +62,7 @@ export const TOOL_ICONS: Record<ToolId | ActionId, LucideIcon> = {
   grid: icons.GridIcon,
   referencePlane: icons.ReferencePlaneIcon,
   propertyLine: icons.PropertyLineIcon,
+  ...ANNOTATION_ICONS,
   measure: Ruler,
   section: icons.SectionIcon,
   elevation: icons.ElevationIcon,

@@ -25,6 +25,7 @@ export function ParameterField({ row, onCommit }: ParameterFieldProps): React.JS
   const { parameter, value, isMixed, isTotal } = row;
   const label = t(parameter.labelKey);
   const placeholder = isMixed ? t('properties.mixed') : undefined;
+  const isMultiline = parameter.kind === 'text' && parameter.isMultiline;
   const numberProps = {
     label,
     placeholder,
@@ -52,6 +53,8 @@ export function ParameterField({ row, onCommit }: ParameterFieldProps): React.JS
       case 'text':
         return (
           <BufferedTextField
+            multiline={isMultiline}
+            selectTextOnFocus={!isMultiline}
             label={label}
             placeholder={placeholder}
             value={String(value ?? '')}
@@ -82,6 +85,9 @@ export function ParameterField({ row, onCommit }: ParameterFieldProps): React.JS
         onChange={commitChoice}
       />
     );
+  }
+  if (isMultiline) {
+    return renderControl();
   }
   if (parameter.kind === 'boolean') {
     return (

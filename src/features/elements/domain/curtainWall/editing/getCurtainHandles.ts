@@ -1,4 +1,4 @@
-import { RecordReader, type CurtainWall, type Handle } from '#features/model/domain';
+import type { CurtainWall, Handle, RecordReader } from '#features/model/domain';
 import {
   cross2,
   getCurveMidpoint,

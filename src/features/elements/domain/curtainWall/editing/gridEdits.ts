@@ -1,4 +1,4 @@
-import { RecordReader, type CurtainWall, type ModelTransform } from '#features/model/domain';
+import type { CurtainWall, ModelTransform, RecordReader } from '#features/model/domain';
 import {
   clamp,
   JOIN_TOLERANCE_MM,

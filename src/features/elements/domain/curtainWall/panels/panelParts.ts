@@ -1,4 +1,4 @@
-import { RecordReader, type FamilyType } from '#features/model/domain';
+import type { FamilyType, RecordReader } from '#features/model/domain';
 import { createRegion, expandBounds2, getBoundsCorners } from '#shared/domain/geometry';
 import type { Bounds2, Region } from '#shared/domain/geometry';
 import { getBuilderName, getTypeNumber } from '../../family';

@@ -1,4 +1,5 @@
-import { getLevelElevation, RecordReader, type Beam, type Handle } from '#features/model/domain';
+import { getLevelElevation } from '#features/model/domain';
+import type { Beam, Handle, RecordReader } from '#features/model/domain';
 import { createPolygon, DASH_PATTERNS, type Primitive } from '#shared/domain/display-list';
 import {
   calculateBounds2,

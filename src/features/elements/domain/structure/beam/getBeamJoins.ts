@@ -1,4 +1,4 @@
-import { RecordReader, type Beam, type ModelReader } from '#features/model/domain';
+import type { Beam, ModelReader, RecordReader } from '#features/model/domain';
 import {
   calculateBounds2,
   dot2,

@@ -1,4 +1,4 @@
-import { getFamilyType, RecordReader, type Beam } from '#features/model/domain';
+import { getFamilyType, type Beam, type RecordReader } from '#features/model/domain';
 import {
   createBandRegion,
   createSlopedPlane,

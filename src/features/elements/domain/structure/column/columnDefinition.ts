@@ -1,4 +1,4 @@
-import { RecordReader, type Column, type Handle, type Reference } from '#features/model/domain';
+import type { Column, Handle, RecordReader, Reference } from '#features/model/domain';
 import {
   addScaled2,
   calculateBounds2,

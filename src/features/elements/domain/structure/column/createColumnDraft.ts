@@ -1,4 +1,4 @@
-import { RecordReader, type Column, type Id } from '#features/model/domain';
+import type { Column, Id, RecordReader } from '#features/model/domain';
 import { createElementBase } from '../../createElementBase';
 import { getDefaultTypeId } from '../../getDefaultTypeId';
 import { createStoreyTop } from '../../verticalExtent';

@@ -1,4 +1,4 @@
-import { getFamilyType, RecordReader, type Column } from '#features/model/domain';
+import { getFamilyType, type Column, type RecordReader } from '#features/model/domain';
 import { convertToRadians, createUnitVector } from '#shared/domain/geometry';
 import type { Frame3, Ring } from '#shared/domain/geometry';
 import type { ElementSolid } from '../../ElementDefinition';

@@ -1,5 +1,5 @@
-import { listElementTypes, RecordReader } from '#features/model/domain';
-import type { Footing, Id, ModelReader } from '#features/model/domain';
+import { listElementTypes } from '#features/model/domain';
+import type { Footing, Id, ModelReader, RecordReader } from '#features/model/domain';
 import { calculateBounds2, extrudeBounds } from '#shared/domain/geometry';
 import { createElementBase } from '../../createElementBase';
 import { getDefaultTypeId } from '../../getDefaultTypeId';

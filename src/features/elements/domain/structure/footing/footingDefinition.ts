@@ -1,5 +1,10 @@
-import { RecordReader } from '#features/model/domain';
-import type { Footing, Handle, ModelReader, NumberParameter } from '#features/model/domain';
+import type {
+  Footing,
+  Handle,
+  ModelReader,
+  NumberParameter,
+  RecordReader,
+} from '#features/model/domain';
 import { createPolylines, DASH_PATTERNS } from '#shared/domain/display-list';
 import {
   addScaled2,

@@ -1,4 +1,4 @@
-import { RecordReader, type Category, type FamilyType, type Id } from '#features/model/domain';
+import type { Category, FamilyType, Id, RecordReader } from '#features/model/domain';
 import { getBoundsCorners } from '#shared/domain/geometry';
 import {
   drawTypeRegion,

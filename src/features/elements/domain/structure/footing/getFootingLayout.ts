@@ -1,5 +1,5 @@
-import { getFamilyType, getLevelElevation, RecordReader } from '#features/model/domain';
-import type { Column, Footing, Wall } from '#features/model/domain';
+import { getFamilyType, getLevelElevation } from '#features/model/domain';
+import type { Column, Footing, RecordReader, Wall } from '#features/model/domain';
 import {
   addScaled2,
   calculateBounds2,

@@ -1,4 +1,4 @@
-import { RecordReader, type FamilyType } from '#features/model/domain';
+import type { FamilyType, RecordReader } from '#features/model/domain';
 import { drawTypeRegion, getTypeNumber, validateTypeLength } from '../../family';
 import type { FamilyBehaviour } from '../../family';
 import { createStructureError } from '../structureErrors';

@@ -1,4 +1,4 @@
-import { RecordReader, type FamilyType, type Id } from '#features/model/domain';
+import type { FamilyType, Id, RecordReader } from '#features/model/domain';
 import { extrudeRegion, getSignedArea, type ExtrusionOptions } from '#shared/domain/geometry';
 import type { ElementSolid } from '../../ElementDefinition';
 import { getBuilderName, getSlotMaterialId, getTypeNumber } from '../../family';

@@ -1,4 +1,4 @@
-import { RecordReader, type Id, type Rebar } from '#features/model/domain';
+import type { Id, Rebar, RecordReader } from '#features/model/domain';
 import { createElementBase } from '../../createElementBase';
 import { getDefaultTypeId } from '../../getDefaultTypeId';
 

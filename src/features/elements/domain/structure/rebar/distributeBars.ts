@@ -1,5 +1,5 @@
 import type { Rebar } from '#features/model/domain';
-import { RuleError } from '#shared/domain/errors';
+import type { RuleError } from '#shared/domain/errors';
 import { POINT_TOLERANCE_MM } from '#shared/domain/geometry';
 import { countGaps } from '../countGaps';
 import { createStructureError } from '../structureErrors';

@@ -1,4 +1,4 @@
-import { getLayeredType, getTotalThickness, RecordReader } from '#features/model/domain';
+import { getLayeredType, getTotalThickness } from '#features/model/domain';
 import type {
   Beam,
   Category,
@@ -8,6 +8,7 @@ import type {
   Footing,
   Id,
   ModelReader,
+  RecordReader,
   Wall,
 } from '#features/model/domain';
 import {

@@ -1,5 +1,5 @@
-import { getElement, getFamilyType, RecordReader } from '#features/model/domain';
-import type { Id, ModelReader, Rebar } from '#features/model/domain';
+import { getElement, getFamilyType } from '#features/model/domain';
+import type { Id, ModelReader, Rebar, RecordReader } from '#features/model/domain';
 import { RuleError } from '#shared/domain/errors';
 import { add3, scale3, subtract3, type Point3 } from '#shared/domain/geometry';
 import { getSlotMaterialId, getTypeNumber } from '../../family';

@@ -1,10 +1,10 @@
-import { RecordReader } from '#features/model/domain';
 import type {
   Category,
   Element,
   Handle,
   ModelReader,
   Rebar,
+  RecordReader,
   SpatialDefinition,
 } from '#features/model/domain';
 import {

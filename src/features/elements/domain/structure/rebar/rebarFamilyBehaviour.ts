@@ -1,4 +1,4 @@
-import { RecordReader, type FamilyType } from '#features/model/domain';
+import type { FamilyType, RecordReader } from '#features/model/domain';
 import { createPolylines, type Primitive } from '#shared/domain/display-list';
 import { getBoundsCorners } from '#shared/domain/geometry';
 import { createSymbolStroke } from '../../createSymbolStroke';
