@@ -6,6 +6,7 @@ export function createTestTextContext() {
   const format = { units: 'mm', ...NUMBER_SEPARATORS.en };
   return {
     translate: createI18n('en').t,
+    format,
     formatLength: length => formatLength(length, format),
     formatPercentage: percent => formatPercentage(percent, format),
     formatAngle: degrees => formatAngle(degrees, format),

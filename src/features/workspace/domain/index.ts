@@ -1,5 +1,4 @@
 export * from './keypadKeys';
 export * from './listParameterRows';
 export * from './listViewGroups';
-export * from './translateChoices';
 export * from './groupRecordsByKind';

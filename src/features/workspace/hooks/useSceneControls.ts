@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { useCommandRunner } from '#features/editor';
 import { setParameter } from '#features/editor/application';
 import type { Id } from '#features/model/domain';
+import { translateChoices } from '#features/model/domain';
 import { STANDARD_DIRECTIONS } from '#features/scene/domain';
 import { saveAsCamera, updateCameraView } from '#features/views/application';
 import { getCameraView } from '#features/views/domain';
 import { showToast, type MenuItem } from '#shared/ui';
 import { editSectionBox } from '../application';
-import { listParameterRows, translateChoices } from '../domain';
+import { listParameterRows } from '../domain';
 import { useLiveModel, useWorkspace, useWorkspaceState } from './WorkspaceContext';
 
 const DISPLAY_PARAMETER_KEYS = ['style', 'projection'];

@@ -1,3 +1,4 @@
+import type { UnitFormat } from '../units';
 import type { FontName } from './displayList';
 
 /** `key` includes its namespace, as in `rooms:notEnclosed`. */
@@ -6,6 +7,7 @@ export type Translate = (key: string, parameters?: Record<string, string | numbe
 /** Supplies the language and the project's units to code that produces text. */
 export interface TextContext {
   readonly translate: Translate;
+  readonly format: UnitFormat;
   /** Formats mm in the project's units, without a metric unit symbol. */
   formatLength(lengthMm: number): string;
   /** Formats mm² with its unit symbol. */

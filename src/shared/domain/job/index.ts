@@ -1,3 +1,4 @@
 export * from './Job';
 export * from './runInBatches';
 export * from './scaleProgress';
+export * from './sortInBatches';

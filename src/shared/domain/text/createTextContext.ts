@@ -10,6 +10,7 @@ interface TextContextOptions {
 export function createTextContext({ translate, format }: TextContextOptions): TextContext {
   return {
     translate,
+    format,
     formatLength: lengthMm => formatLength(lengthMm, format),
     formatArea: areaMm2 => formatArea(areaMm2, format),
     formatPercentage: percent => formatPercentage(percent, format),

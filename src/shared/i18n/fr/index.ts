@@ -9,6 +9,7 @@ import elements from './elements.json';
 import families from './families.json';
 import fileExport from './fileExport.json';
 import files from './files.json';
+import filters from './filters.json';
 import materials from './materials.json';
 import model from './model.json';
 import modify from './modify.json';
@@ -18,6 +19,7 @@ import projects from './projects.json';
 import roofs from './roofs.json';
 import sample from './sample.json';
 import scene from './scene.json';
+import schedules from './schedules.json';
 import settings from './settings.json';
 import sheets from './sheets.json';
 import stairs from './stairs.json';
@@ -41,6 +43,7 @@ export const fr = {
   families,
   fileExport,
   files,
+  filters,
   materials,
   model,
   modify,
@@ -50,6 +53,7 @@ export const fr = {
   roofs,
   sample,
   scene,
+  schedules,
   settings,
   sheets,
   stairs,

@@ -1,5 +1,5 @@
 import type { Command, Id, RoofHostedElement } from '#features/model/domain';
-import { createDormerDraft, createRoofWindowDraft } from '../../domain';
+import { createDormerDraft, createRoofWindowDraft, getNextNumber } from '../../domain';
 
 /** Places a dormer or a roof window. It gets the level of its host. */
 export function insertRoofElement(
@@ -12,7 +12,8 @@ export function insertRoofElement(
         ? { ...createDormerDraft(model, levelId, input.shape), ...input }
         : { ...createRoofWindowDraft(model, levelId), ...input };
     const id = createId();
-    putRecord('elements', { ...element, id, levelId });
+    const params = { ...element.params, mark: getNextNumber(model, 'window') };
+    putRecord('elements', { ...element, id, levelId, params });
     return id;
   };
 }

@@ -15,6 +15,7 @@ import {
   getCurtainGrid,
   listGridPoints,
   readMullionProfiles,
+  type GridPosition,
 } from './getCurtainGrid';
 import { layOutPosts, type Post } from './layOutPosts';
 import { getPanelKind, type PanelKind } from './panels/panelParts';
@@ -30,14 +31,16 @@ interface Transom extends BayMember {
   readonly profile: Profile;
 }
 
-interface CurtainCell extends BayMember {
+export interface CurtainCell extends BayMember {
+  /** The centre of the cell. */
+  readonly position: GridPosition;
   /** The clear opening between the mullions. */
   readonly opening: Bounds2;
   readonly type: FamilyType;
   readonly kind: PanelKind;
 }
 
-export interface CurtainLayout {
+interface CurtainLayout {
   readonly posts: readonly Post[];
   readonly transoms: readonly Transom[];
   readonly cells: readonly CurtainCell[];
@@ -59,13 +62,11 @@ function buildCurtainLayout(model: ModelReader, wallId: Id): CurtainLayout {
     }
     const u = (grid.u[bayIndex] + grid.u[bayIndex + 1]) / 2;
     const cells = rails.slice(1).map((railAbove, rowIndex): CurtainCell => {
-      const type = getFamilyType(
-        model,
-        getPanelTypeId({ u, v: (grid.v[rowIndex] + grid.v[rowIndex + 1]) / 2 }),
-      );
+      const position = { u, v: (grid.v[rowIndex] + grid.v[rowIndex + 1]) / 2 };
+      const type = getFamilyType(model, getPanelTypeId(position));
       const kind = getPanelKind(type, model);
       const minY = rowIndex === 0 && isPassage(kind) ? rails[0].minY : rails[rowIndex].maxY;
-      return { chord, type, kind, opening: { minX, minY, maxX, maxY: railAbove.minY } };
+      return { chord, position, type, kind, opening: { minX, minY, maxX, maxY: railAbove.minY } };
     });
     const transoms = rails
       .slice(isPassage(cells[0].kind) ? 1 : 0)

@@ -33,7 +33,7 @@ export function buildDormerWalls(
   const { site, planes, depthLimit, faces } = layout;
   const wallType = getLayeredType(records, dormer.wallTypeId);
   const thickness = getTotalThickness(wallType);
-  const window = fitWindow(dormer, thickness, records);
+  const window = fitDormerWindow(dormer, records);
   const frame = getWindowFrame(layout, window);
   const minZ = getPlaneZ(site.face.plane, dormer.point);
   const { maxZ } = getFaceBounds(faces);
@@ -67,7 +67,8 @@ export function buildDormerWalls(
 }
 
 /** The window has the size of its type, or as much of it as the front wall has room for. */
-function fitWindow(dormer: Dormer, wallThickness: number, records: RecordReader): FillingShape {
+export function fitDormerWindow(dormer: Dormer, records: RecordReader): FillingShape {
+  const wallThickness = getTotalThickness(getLayeredType(records, dormer.wallTypeId));
   const { side, head, upstand } = WINDOW_MARGINS_MM;
   const type = readFillingType(records, dormer.windowTypeId);
   return createFillingShape(type, {

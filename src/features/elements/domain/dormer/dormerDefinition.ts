@@ -2,7 +2,13 @@ import { dormerSchema, getTotalThickness } from '#features/model/domain';
 import type { Dormer, Handle, ParameterDescriptor } from '#features/model/domain';
 import { expandBounds3, isPlanFrame, offsetPlane, WORLD_FRAME } from '#shared/domain/geometry';
 import type { ElementDefinition } from '../ElementDefinition';
-import { COMMENTS_PARAMETER, createLengthFieldParameter, PINNED_PARAMETER } from '../parameters';
+import {
+  COMMENTS_PARAMETER,
+  createLengthFieldParameter,
+  PINNED_PARAMETER,
+  MARK_PARAMETER,
+  FIRE_RATING_PARAMETER,
+} from '../parameters';
 import { getSiteHandles } from '../roof/hosting/getSiteHandles';
 import {
   createPartTypeParameter,
@@ -45,6 +51,8 @@ const DORMER_PARAMETERS: readonly ParameterDescriptor<Dormer>[] = [
     kind: 'angle',
   },
   createLengthFieldParameter('overhang', 'dimensions'),
+  MARK_PARAMETER,
+  FIRE_RATING_PARAMETER,
   COMMENTS_PARAMETER,
 ];
 

@@ -8,6 +8,7 @@ import {
   COMMENTS_PARAMETER,
   createBooleanFieldParameter,
   createTextFieldParameter,
+  FIRE_RATING_PARAMETER,
 } from '../parameters';
 import type { Filling } from './getFillingLayout';
 import { readFillingType } from './readFillingType';
@@ -36,6 +37,7 @@ export const FILLING_BEHAVIOUR: Omit<ElementDefinition<Filling>, 'labelKey' | 'g
     { ...createBooleanFieldParameter('isHandFlipped'), isToolOption: true },
     createBooleanFieldParameter('isFacingFlipped'),
     createTextFieldParameter('mark'),
+    FIRE_RATING_PARAMETER,
     COMMENTS_PARAMETER,
   ],
   validate: (filling, model) => {

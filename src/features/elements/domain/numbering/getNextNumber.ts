@@ -1,7 +1,19 @@
-import { listLevels, MAXIMUM_LENGTH_MM, type ModelReader } from '#features/model/domain';
+import {
+  listLevels,
+  MAXIMUM_LENGTH_MM,
+  type ModelReader,
+  type Element,
+} from '#features/model/domain';
 import { extrudeBounds } from '#shared/domain/geometry';
 
 type NumberedCategory = 'door' | 'window' | 'room';
+
+/** Windows in walls, roofs and dormers share one sequence. */
+const SEQUENCE_CATEGORIES = {
+  door: ['door'],
+  window: ['window', 'roofWindow', 'dormer'],
+  room: ['room'],
+} as const;
 
 const LIMIT_MM = 4 * MAXIMUM_LENGTH_MM;
 const PLAN_LIMITS = { minX: -LIMIT_MM, minY: -LIMIT_MM, maxX: LIMIT_MM, maxY: LIMIT_MM };
@@ -26,8 +38,15 @@ export function getNextNumber(model: ModelReader, category: NumberedCategory): s
 function findHighestNumber(model: ModelReader, key: string): number {
   const [category, minZ, maxZ]: [NumberedCategory, number, number] = JSON.parse(key);
   return model
-    .searchElements(extrudeBounds(PLAN_LIMITS, minZ, maxZ), [category])
-    .map(element => (element.category === 'room' ? element.number : element.mark))
+    .searchElements(extrudeBounds(PLAN_LIMITS, minZ, maxZ), SEQUENCE_CATEGORIES[category])
+    .map(getNumberText)
     .filter(text => NUMBER_PATTERN.test(text))
     .reduce((highestNumber, text) => Math.max(highestNumber, Number(text)), 0);
+}
+
+function getNumberText(element: Element): string {
+  if (element.category === 'room') {
+    return element.number;
+  }
+  return 'mark' in element ? element.mark : String(element.params.mark ?? '');
 }

@@ -35,13 +35,24 @@ export const PINNED_PARAMETER: BooleanParameter<Pick<ElementBase, 'pinned'>> = {
   },
 };
 
-export const COMMENTS_PARAMETER: TextParameter<Pick<ElementBase, 'params'>> = {
-  key: 'comments',
-  labelKey: 'elements:parameters.comments',
-  group: 'identity',
-  kind: 'text',
-  getValue: element => String(element.params.comments ?? ''),
-  setValue: (draft, comments) => {
-    draft.params.comments = comments;
-  },
-};
+/** Describes an optional text, which is stored in the element's `params`. */
+function createOptionalTextParameter(key: string): TextParameter<Pick<ElementBase, 'params'>> {
+  return {
+    key,
+    labelKey: `elements:parameters.${key}`,
+    group: 'identity',
+    kind: 'text',
+    getValue: element => String(element.params[key] ?? ''),
+    setValue: (draft, text) => {
+      draft.params[key] = text;
+    },
+  };
+}
+
+export const COMMENTS_PARAMETER = createOptionalTextParameter('comments');
+export const FIRE_RATING_PARAMETER = createOptionalTextParameter('fireRating');
+/** For the categories that have no `mark` field. */
+export const MARK_PARAMETER = createOptionalTextParameter('mark');
+export const FINISH_PARAMETERS = ['floorFinish', 'wallFinish', 'ceilingFinish'].map(
+  createOptionalTextParameter,
+);

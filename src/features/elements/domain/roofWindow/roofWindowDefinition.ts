@@ -15,7 +15,13 @@ import type { ElementDefinition, ElementSolid } from '../ElementDefinition';
 import { extrudeFillingParts } from '../filling/extrudeFillingParts';
 import { createFillingShape, createGlassParts, type FillingPart } from '../filling/FillingPart';
 import { readFillingType } from '../filling/readFillingType';
-import { COMMENTS_PARAMETER, createLengthFieldParameter, PINNED_PARAMETER } from '../parameters';
+import {
+  COMMENTS_PARAMETER,
+  createLengthFieldParameter,
+  PINNED_PARAMETER,
+  MARK_PARAMETER,
+  FIRE_RATING_PARAMETER,
+} from '../parameters';
 import { getBoundsIfValid } from '../roof/getBoundsIfValid';
 import { getSiteHandles } from '../roof/hosting/getSiteHandles';
 import {
@@ -84,6 +90,8 @@ export const roofWindowDefinition: ElementDefinition<RoofWindow> = {
     PINNED_PARAMETER,
     createLengthFieldParameter('width', 'dimensions'),
     createLengthFieldParameter('height', 'dimensions'),
+    MARK_PARAMETER,
+    FIRE_RATING_PARAMETER,
     COMMENTS_PARAMETER,
   ],
   getBounds: (window, records) =>

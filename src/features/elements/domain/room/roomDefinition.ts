@@ -17,6 +17,7 @@ import {
   createTextFieldParameter,
   LEVEL_PARAMETER,
   PINNED_PARAMETER,
+  FINISH_PARAMETERS,
 } from '../parameters';
 import { buildRoomSymbol } from './buildRoomSymbol';
 import { findRoomEnclosure, validateRoomPlacement } from './roomEnclosure';
@@ -67,9 +68,11 @@ export const roomDefinition: ElementDefinition<Room> = {
     createEnclosureParameter('perimeter', 'length'),
     { ...createTextFieldParameter('name'), isToolOption: true },
     createTextFieldParameter('number'),
+    ...FINISH_PARAMETERS,
     COMMENTS_PARAMETER,
   ],
   buildPlanSymbol: buildRoomSymbol,
+  isSymbolReplacedByTag: true,
   updateNeighbours: validateRoomMove,
   getBounds: (room, records) => {
     const elevation = getLevelElevation(records, room.levelId);

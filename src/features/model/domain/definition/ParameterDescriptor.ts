@@ -67,6 +67,8 @@ export type ParameterDescriptor<Target> =
   | BooleanParameter<Target>
   | ChoiceParameter<Target>;
 
+export type ParameterKind = ParameterDescriptor<unknown>['kind'];
+
 /** Calls `setValue`. The record's schema rejects a `value` of the wrong type when it is written. */
 export function applyParameterValue<Target>(
   parameter: ParameterBase<Target, ParameterValue>,

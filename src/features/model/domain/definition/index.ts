@@ -2,3 +2,4 @@ export * from './DefinitionTable';
 export * from './ParameterDescriptor';
 export * from './RecordDefinition';
 export * from './Transaction';
+export * from './parameterText';

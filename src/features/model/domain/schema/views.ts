@@ -103,9 +103,18 @@ export type View = z.infer<typeof viewSchema>;
 
 export const filterRuleSchema = z.object({
   param: z.string(),
-  op: z.enum(['equals', 'notEquals', 'lessThan', 'greaterThan', 'contains']),
+  op: z.enum([
+    'equals',
+    'notEquals',
+    'lessThan',
+    'greaterThan',
+    'contains',
+    'isEmpty',
+    'isNotEmpty',
+  ]),
   value: parameterValueSchema,
 });
+export type FilterRule = z.infer<typeof filterRuleSchema>;
 
 export const filterSchema = z.object({
   id: idSchema,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ParameterValue } from '#features/model/domain';
+import { translateChoices } from '#features/model/domain';
 import {
   AppText,
   BufferedTextField,
@@ -10,7 +11,7 @@ import {
   showToast,
   SwitchRow,
 } from '#shared/ui';
-import { translateChoices, type ParameterRow } from '../../domain';
+import { type ParameterRow } from '../../domain';
 import { ComputedValue } from './ComputedValue';
 import { TypeField } from './TypeField';
 

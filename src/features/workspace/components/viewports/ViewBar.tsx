@@ -7,10 +7,11 @@ import { Pressable, View } from 'react-native';
 import { useCommandRunner } from '#features/editor';
 import { setParameter } from '#features/editor/application';
 import type { Id } from '#features/model/domain';
+import { translateChoices } from '#features/model/domain';
 import { useSettings, useUpdateSettings } from '#features/settings';
 import { AppText, FloatingCard, Icon, IconButton, Menu } from '#shared/ui';
 import { getActiveViewId } from '../../application';
-import { listParameterRows, translateChoices, type ParameterRow } from '../../domain';
+import { listParameterRows, type ParameterRow } from '../../domain';
 import { useLiveModel, useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
 import { HiddenElementsButton } from './HiddenElementsButton';
 

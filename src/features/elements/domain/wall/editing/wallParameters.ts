@@ -6,6 +6,8 @@ import {
   COMMENTS_PARAMETER,
   createBooleanFieldParameter,
   PINNED_PARAMETER,
+  MARK_PARAMETER,
+  FIRE_RATING_PARAMETER,
 } from '../../parameters';
 import { getWallSolids } from '../geometry/getWallSolids';
 import { getWallLayout } from '../getWallLayout';
@@ -87,5 +89,7 @@ export const WALL_PARAMETERS: readonly ParameterDescriptor<Wall>[] = [
     kind: 'volume',
     getValue: getNetVolume,
   },
+  MARK_PARAMETER,
+  FIRE_RATING_PARAMETER,
   COMMENTS_PARAMETER,
 ];

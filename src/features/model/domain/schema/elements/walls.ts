@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, lengthSchema } from '../values';
+import { idSchema, lengthSchema, parametersSchema } from '../values';
 import {
   baseLineFields,
   elementBaseSchema,
@@ -47,6 +47,13 @@ export const curtainWallSchema = elementBaseSchema.extend({
   mullionTypeId: idSchema,
   borderMullionTypeId: idSchema,
   /** Each applies to the cell that contains its offsets, so it survives edits of the grid. */
-  panelOverrides: z.array(z.object({ u: lengthSchema, v: lengthSchema, panelTypeId: idSchema })),
+  panelOverrides: z.array(
+    z.object({
+      u: lengthSchema,
+      v: lengthSchema,
+      panelTypeId: idSchema,
+      params: parametersSchema.optional(),
+    }),
+  ),
 });
 export type CurtainWall = z.infer<typeof curtainWallSchema>;

@@ -1,0 +1,18 @@
+import { listElementTypes } from '#features/model/domain';
+import type { Category, ChoiceParameter, Element } from '#features/model/domain';
+import { applyElementType } from './applyElementType';
+
+/** Describes an element's type. Definitions omit it, as the properties panel has a type picker. */
+export function createTypeParameter(category: Category): ChoiceParameter<Element> {
+  return {
+    key: 'type',
+    labelKey: 'elements:parameters.type',
+    group: 'identity',
+    kind: 'choice',
+    typeCategory: category,
+    listChoices: (_element, model) =>
+      listElementTypes(model, category).map(type => ({ value: type.id, label: type.name })),
+    getValue: element => element.typeId,
+    setValue: applyElementType,
+  };
+}
