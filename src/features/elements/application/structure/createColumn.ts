@@ -6,7 +6,7 @@ import {
   listGridIntersections,
 } from '../../domain';
 
-export type ColumnInput = Pick<Column, 'levelId' | 'point'> & Partial<Column>;
+type ColumnInput = Pick<Column, 'levelId' | 'point'> & Partial<Column>;
 
 /** Refuses a position that has a column, since the second one would be invisible. */
 export function createColumn(input: ColumnInput): Command<Id> {

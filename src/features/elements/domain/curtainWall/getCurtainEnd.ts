@@ -26,7 +26,7 @@ const MINIMUM_CORNER_COSINE = -0.866;
 /** The sine of 15°. At a flatter angle, a wall runs beside the curtain wall and does not stop it. */
 const MINIMUM_ABUTMENT_SINE = 0.26;
 
-export interface CurtainEnd {
+interface CurtainEnd {
   /** Where another curtain wall continues from this end: its first direction and its depth. */
   readonly corner?: { readonly direction: Vector2; readonly depth: number };
   /** From the end of the base line back to the face of a wall that it ends in. */

@@ -1,6 +1,6 @@
 import type { Category, ComponentFamily, FamilyType, Id } from '#features/model/domain';
 
-export interface ParametricFamilyFields {
+interface ParametricFamilyFields {
   readonly id: Id;
   readonly name: string;
   readonly category: Category;

@@ -8,6 +8,7 @@ import type {
   RecordOf,
   TableName,
 } from '#features/model/domain';
+import { createDefaultSchedule, SCHEDULE_CATEGORIES } from '#features/schedules/domain';
 import { convertTemplateLength } from './convertTemplateLength';
 import { createAnnotationStyles } from './createAnnotationStyles';
 import { createCirculationTypes } from './createCirculationTypes';
@@ -79,6 +80,10 @@ export function createTemplateDocument(
     ),
     ...createEntries('elementTypes', types),
     ...createEntries('views', views),
+    ...createEntries(
+      'schedules',
+      SCHEDULE_CATEGORIES.map(category => createDefaultSchedule(createId(), category, translate)),
+    ),
     ...createEntries('annotationStyles', createAnnotationStyles(context)),
   ]);
 }

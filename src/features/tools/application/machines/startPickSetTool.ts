@@ -1,7 +1,7 @@
 import { assign, setup } from 'xstate';
 import type { Command, Id } from '#features/model/domain';
 import type { Primitive } from '#shared/domain/display-list';
-import { calculateBounds2, type Bounds2 } from '#shared/domain/geometry';
+import { calculateBounds2, expandBounds2, type Bounds2 } from '#shared/domain/geometry';
 import { drawSelectionBox, getToleranceMm, toggleIds } from '../../domain';
 import type { RunningTool, ToolEvent, ToolPointer } from '../Tool';
 import type { ToolHost } from '../ToolHost';
@@ -25,8 +25,14 @@ function listPickedIds({ host, tool }: PickSetContext): Id[] {
   return host.editor.store.getState().selectedIds.filter(tool.isPickable);
 }
 
-function findDraggedBox({ isDrag, downPoint, point }: ToolPointer): Bounds2 | undefined {
-  return isDrag ? calculateBounds2([downPoint, point]) : undefined;
+/** The margin gives an exactly horizontal or vertical drag an area. */
+function findDraggedBox({
+  isDrag,
+  downPoint,
+  point,
+  mmPerPoint,
+}: ToolPointer): Bounds2 | undefined {
+  return isDrag ? expandBounds2(calculateBounds2([downPoint, point]), mmPerPoint) : undefined;
 }
 
 /** A tap toggles one record, and a box every record that it touches. */

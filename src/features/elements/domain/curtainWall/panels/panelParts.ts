@@ -5,7 +5,7 @@ import { getBuilderName, getTypeNumber } from '../../family';
 import type { Span } from '../../wall/cells';
 
 /** A prism of a panel: `region` in the plane of the cell, and z across it from its centre. */
-export interface PanelPart extends Span {
+interface PanelPart extends Span {
   readonly slot: string;
   readonly region: Region;
 }
@@ -19,7 +19,7 @@ const LEAF_GAP_MM = 3;
 const DOOR_GLASS_THICKNESS_MM = 12;
 const PULL_BAR = { width: 30, bottom: 750, top: 1550, projection: 55 };
 
-export const PANEL_BUILDERS = {
+const PANEL_BUILDERS = {
   glassPanel: (cell, getLength) => [
     createPart('glass', [getBoundsCorners(cell)], getLength('thickness')),
   ],

@@ -22,7 +22,7 @@ import type { BeamLayout } from './getBeamLayout';
 /** The cosine of 150°. At a sharper turn, a mitre would be a long spike. */
 const MINIMUM_MITRE_COSINE = -0.866;
 
-export interface BeamJoins {
+interface BeamJoins {
   /** The outlines of the columns and beams at which the beam is cut back. */
   readonly supports: readonly Region[];
   /** For the start and the end: the unit normal, out of the beam, of a mitre with the next beam. */

@@ -31,7 +31,7 @@ export interface BeamSpan {
   readonly end: number;
 }
 
-export interface BeamShape {
+interface BeamShape {
   readonly layout: BeamLayout;
   readonly spans: readonly BeamSpan[];
   readonly planRegions: readonly Region[];

@@ -10,7 +10,7 @@ import {
 import type { FamilyBehaviour } from '../../family';
 
 /** The category of host that each family of footings takes. */
-export const FOOTING_HOST_CATEGORIES = { padFooting: 'column', stripFooting: 'wall' } as const;
+const FOOTING_HOST_CATEGORIES = { padFooting: 'column', stripFooting: 'wall' } as const;
 
 export interface FootingTypeValues {
   readonly hostCategory: Category;

@@ -25,7 +25,7 @@ import { readFootingType, type FootingTypeValues } from './footingFamilies';
 const PEDESTAL_MARGIN_MM = 75;
 
 /** The footing proper or its stem, before it is joined with its neighbours. */
-export interface FootingPart extends Span {
+interface FootingPart extends Span {
   /** `extension` continues a strip beyond both ends of its wall. */
   getRegion(extension?: number): Region;
 }

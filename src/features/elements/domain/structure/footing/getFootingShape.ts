@@ -18,7 +18,7 @@ import { getFootingBounds, getFootingLayout, type FootingLayout } from './getFoo
 
 type PartName = 'base' | 'stem';
 
-export interface FootingShape {
+interface FootingShape {
   readonly solids: ElementSolid[];
   readonly planRegions: readonly Region[];
   /** The outline in plan, without the parts where another footing continues this one. */

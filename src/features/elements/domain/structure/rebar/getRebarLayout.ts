@@ -14,7 +14,7 @@ import { findConcreteBody } from './findConcreteBody';
 import { layOutLayers } from './layOutLayers';
 import { layOutPerimeterBars, layOutStirrups } from './layOutMemberBars';
 
-export interface RebarLayout {
+interface RebarLayout {
   readonly diameter: number;
   readonly materialId: Id;
   /** In model coordinates. Empty if the layout does not fit. */
