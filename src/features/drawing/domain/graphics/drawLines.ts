@@ -2,20 +2,29 @@ import { createPolygon, createPolylines, getLineWidth } from '#shared/domain/dis
 import type { LineWeight, PathPrimitive, Stroke } from '#shared/domain/display-list';
 import { runInBatches, type Job } from '#shared/domain/job';
 import { chainSegments, type Segment } from '../chainSegments';
+import { drawByLayer } from '../layers';
 import type { ProjectedElement } from '../projection/projectElement';
 import { getCutDepth } from '../projection/viewCoordinates';
 import type { ViewSetup } from '../ViewSetup';
 import type { VisibleFace } from '../visibility/VisibleFace';
-import { createLineContext, selectLineWeight } from './selectLineWeight';
+import { createLineContext, selectLineWeight, type LineContext } from './selectLineWeight';
 
 const ASCENDING_WEIGHTS = ['fine', 'visible', 'cut'] as const;
 
 /** Draws cut outlines, layer lines, edges, silhouettes and penetration lines, each exactly once. */
-export function* drawLines(
+export function drawLines(
   visibleFaces: readonly VisibleFace[],
-  { view }: ViewSetup,
+  { view, getLayer }: ViewSetup,
 ): Job<PathPrimitive[]> {
   const context = createLineContext(visibleFaces, view);
+  return drawByLayer(visibleFaces, getLayer, faces => drawFaceLines(faces, context));
+}
+
+function* drawFaceLines(
+  visibleFaces: readonly VisibleFace[],
+  context: LineContext,
+): Job<PathPrimitive[]> {
+  const { view } = context;
   const segments: Record<LineWeight, Segment[]> = { fine: [], visible: [], cut: [] };
   yield* runInBatches(visibleFaces, visibleFace =>
     visibleFace.borders.forEach(border => {
@@ -29,7 +38,9 @@ export function* drawLines(
   const paths: PathPrimitive[] = [];
   for (const weight of ASCENDING_WEIGHTS) {
     const { rings, polylines } = chainSegments(segments[weight]);
-    const stroke = createInkStroke(weight, view.scale);
+    // Shade and texture already show the form, which wide edges would hide in small parts.
+    const isThinned = view.style === 'realistic' && weight === 'visible';
+    const stroke = createInkStroke(isThinned ? 'fine' : weight, view.scale);
     paths.push(createPolygon(rings, { stroke }), createPolylines(polylines, stroke));
     yield;
   }

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import type { Id, Project, SunSettings } from '#features/model/domain';
+import { isCameraView } from '#features/views/domain';
 import { createDisplayGroup, PAINT_ORDER, type DisplayGroup } from '#shared/domain/display-list';
 import { EMPTY_BOUNDS, mergeBounds3, WORLD_FRAME, type Bounds2 } from '#shared/domain/geometry';
 import { runInBatches, scaleProgress, type Job } from '#shared/domain/job';
@@ -11,7 +12,7 @@ import { createLighting } from './sunlight/createLighting';
 import { drawGroundShadow, type Ground } from './sunlight/drawGroundShadow';
 import { drawTileShade, type TileShade, type TileSurfaces } from './sunlight/drawTileShade';
 import { isFacingSun, type Lighting } from './sunlight/illumination';
-import { ShadowMap, type SunlitTile } from './sunlight/ShadowMap';
+import { ShadowMap } from './sunlight/ShadowMap';
 
 const INDEXING_PROGRESS = 0.1;
 
@@ -24,7 +25,6 @@ export interface UnlitDrawing {
 
 interface CachedShade extends TileShade {
   readonly lighting: Lighting;
-  readonly sunlitTiles: readonly SunlitTile[];
 }
 
 /**
@@ -32,7 +32,7 @@ interface CachedShade extends TileShade {
  * map until the sun moves, and the shade of a tile until that tile or its part of the map changes.
  */
 export class SunlightLayer {
-  private shadowMap = new ShadowMap(WORLD_FRAME.zAxis);
+  private shadowMap = new ShadowMap(WORLD_FRAME.zAxis, WORLD_FRAME);
   private readonly shades = new WeakMap<TileSurfaces, CachedShade>();
 
   constructor(private readonly setup: ViewSetup) {}
@@ -46,9 +46,11 @@ export class SunlightLayer {
     });
     yield* scaleProgress(measuringJob, 0, 0);
 
-    const lighting = createLighting({ ...this.setup.view, sun }, project, modelBounds);
+    const { view, projection } = this.setup;
+    const lighting = createLighting({ ...view, sun }, project, modelBounds);
     if (!isEqual(lighting.sunDirection, this.shadowMap.sunDirection)) {
-      this.shadowMap = new ShadowMap(lighting.sunDirection);
+      const pictureFrame = isCameraView(view) ? WORLD_FRAME : projection.frame;
+      this.shadowMap = new ShadowMap(lighting.sunDirection, pictureFrame);
     }
     const indexingJob = runInBatches(lighting.hasShadows ? elements : [], ([id, element]) =>
       this.shadowMap.setCaster(id, element.shadowCaster),
@@ -73,15 +75,13 @@ export class SunlightLayer {
       }
     }
     const shade = yield* drawTileShade(tile, this.setup, lighting, this.shadowMap);
-    const sunlitTiles = yield* this.shadowMap.listSunlitTiles(shade.mapBounds);
-    this.shades.set(tile, { ...shade, lighting, sunlitTiles });
+    this.shades.set(tile, { ...shade, lighting });
     return shade.group;
   }
 
   private *drawSurroundings(ground: Ground, lighting: Lighting): Job<DisplayGroup[]> {
     const { view, projection, groundElevation } = this.setup;
-    const background =
-      groundElevation === undefined ? [] : drawBackground(ground.bounds, projection);
+    const background = groundElevation === undefined ? [] : drawBackground(ground, projection);
     const shadows =
       lighting.hasShadows && isFacingSun(WORLD_FRAME.zAxis, lighting)
         ? [yield* drawGroundShadow(ground, projection, lighting, this.shadowMap)]

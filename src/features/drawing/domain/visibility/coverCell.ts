@@ -3,6 +3,7 @@ import { getPlaneDepth } from '../projection/viewCoordinates';
 import type { ViewFace } from '../projection/ViewFace';
 import { getCellCentre, setCellFace, type Cell } from './Cell';
 import { hasPrecedence } from './hasPrecedence';
+import { isBehindCell } from './isBehindCell';
 import { createLine } from './Line';
 import { splitCell } from './splitCell';
 
@@ -30,7 +31,7 @@ export function compareWithCell(cell: Cell, face: ViewFace): 'visible' | 'hidden
 
 /** Inserts a face whose outline contains the whole of `cell`. */
 export function coverCell(cell: Cell, face: ViewFace): void {
-  if (face.nearestDepth > cell.farthestDepth + DRAWING_TOLERANCE_MM) {
+  if (isBehindCell(face, cell)) {
     return;
   }
   if (cell.split) {

@@ -1,11 +1,11 @@
 import { isPointInRing, type Point2 } from '#shared/domain/geometry';
-import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
 import type { ViewFace } from '../projection/ViewFace';
 import { getCellCentre, type Cell } from './Cell';
 import { findEnclosingCell } from './cellQueries';
 import { compareWithCell, coverCell } from './coverCell';
 import { partitionEdges, type FaceEdge } from './faceEdges';
 import { findEdgeSplit } from './findEdgeSplit';
+import { isBehindCell } from './isBehindCell';
 
 /**
  * Makes `face` the visible face wherever it is the nearest in `cell`. `edges` are the pieces of
@@ -13,7 +13,7 @@ import { findEdgeSplit } from './findEdgeSplit';
  */
 export function insertFace(outerCell: Cell, face: ViewFace, edges: readonly FaceEdge[]): void {
   const cell = edges.length > 0 ? findEnclosingCell(outerCell, face.bounds) : outerCell;
-  if (face.nearestDepth > cell.farthestDepth + DRAWING_TOLERANCE_MM) {
+  if (isBehindCell(face, cell)) {
     return;
   }
   if (!cell.split && edges.length > 0) {

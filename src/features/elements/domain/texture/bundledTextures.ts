@@ -15,7 +15,7 @@ export interface BundledTexture extends Pick<Texture, 'widthMm' | 'heightMm' | '
 export const BUNDLED_TEXTURES = catalogue as readonly BundledTexture[];
 
 /** The id follows from `name`, so a project has at most one record of each bundled texture. */
-export function createBundledTextureRecord(name: string): Texture {
+export function createBundledTextureRecord(name: string): Extract<Texture, { source: 'bundled' }> {
   const entry = BUNDLED_TEXTURES.find(texture => texture.name === name);
   if (!entry) {
     throw new RangeError(`name must be that of a bundled texture, received "${name}"`);

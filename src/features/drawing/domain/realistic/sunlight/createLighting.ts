@@ -4,7 +4,7 @@ import { calculateBounds3, hasBoundsOverlap3, type Bounds3 } from '#shared/domai
 import type { Lighting } from './illumination';
 
 /** Rooms are mostly in shade, so views of them are exposed for it, as a photograph would be. */
-const CONTRASTS = { exterior: 1, plan: 0.8, section: 0.6, interior: 0.5 };
+const CONTRASTS = { exterior: 1, plan: 0.8, section: 0.45, interior: 0.5 };
 
 /** `modelBounds` are those of the solids that cast shadows in `view`. */
 export function createLighting(view: View, project: Project, modelBounds: Bounds3): Lighting {

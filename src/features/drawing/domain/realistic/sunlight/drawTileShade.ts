@@ -1,15 +1,21 @@
 import { groupBy } from '#shared/domain/collections';
 import { createDisplayGroup, createPolygon, PAINT_ORDER } from '#shared/domain/display-list';
 import type { DisplayGroup, Fill, PathPrimitive } from '#shared/domain/display-list';
-import { EMPTY_BOUNDS, mergeBounds2, type Bounds2, type Ring } from '#shared/domain/geometry';
+import {
+  EMPTY_BOUNDS,
+  mergeBounds3,
+  type Bounds2,
+  type Bounds3,
+  type Ring,
+} from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import type { ViewSetup } from '../../ViewSetup';
 import { traceOutline } from '../../visibility/traceOutline';
 import type { VisibleFace } from '../../visibility/VisibleFace';
 import { cropRings } from '../clipRings';
-import { findShadow } from './findShadow';
+import { createShadowReceiver, findShadow, type ShadowReceiver } from './findShadow';
 import { getShadingFill, getShadowFill, isFacingSun, type Lighting } from './illumination';
-import type { ShadowMap } from './ShadowMap';
+import type { ShadowMap, SunlitTile } from './ShadowMap';
 import { getVisibleNormal, groupByPlane } from './surfacePlanes';
 
 /** The opaque surfaces that one tile of a realistic view shows, also those behind glass. */
@@ -21,7 +27,8 @@ export interface TileSurfaces {
 export interface TileShade {
   readonly group: DisplayGroup;
   /** The part of the shadow map that decides `group`. */
-  readonly mapBounds: Bounds2;
+  readonly mapBounds: Bounds3;
+  readonly sunlitTiles: readonly SunlitTile[];
 }
 
 interface ShadeArea {
@@ -36,26 +43,37 @@ export function* drawTileShade(
   lighting: Lighting,
   shadowMap: ShadowMap,
 ): Job<TileShade> {
+  const projections = { view: projection, sun: shadowMap.projection };
   const shadings: ShadeArea[] = [];
-  const shadows: ShadeArea[] = [];
-  let mapBounds: Bounds2 = EMPTY_BOUNDS;
-  for (const [planeKey, members] of groupByPlane(faces, projection)) {
+  const receivers: ShadowReceiver[] = [];
+  for (const [planeKey, members] of yield* groupByPlane(faces, projection)) {
     const plane = members[0].face;
     const normal = getVisibleNormal(plane, projection);
     const rings = traceOutline(members);
     shadings.push({ fill: getShadingFill(normal, lighting), rings: cropRings(rings, tileBounds) });
-    yield;
     if (lighting.hasShadows && isFacingSun(normal, lighting)) {
-      const shadow = yield* findShadow({ planeKey, plane, rings }, projection, shadowMap);
-      shadows.push({
-        fill: getShadowFill(normal, lighting),
-        rings: cropRings(shadow.rings, tileBounds),
-      });
-      mapBounds = mergeBounds2(mapBounds, shadow.mapBounds);
+      receivers.push(createShadowReceiver({ planeKey, plane, rings }, projections));
     }
+    yield;
+  }
+
+  const mapBounds = receivers
+    .map(receiver => receiver.mapBounds)
+    .reduce(mergeBounds3, EMPTY_BOUNDS);
+  const sunlitTiles = yield* shadowMap.listSunlitTiles(mapBounds);
+  const shadows: ShadeArea[] = [];
+  for (const receiver of receivers) {
+    const fill = getShadowFill(getVisibleNormal(receiver.plane, projection), lighting);
+    const rings = yield* findShadow(receiver, sunlitTiles, projections);
+    shadows.push({ fill, rings: cropRings(rings, tileBounds) });
+    yield;
   }
   const paths = [...mergeAreas(shadings), ...mergeAreas(shadows)];
-  return { group: createDisplayGroup(PAINT_ORDER.shadow, paths, view.scale), mapBounds };
+  return {
+    group: createDisplayGroup(PAINT_ORDER.shadow, paths, view.scale),
+    mapBounds,
+    sunlitTiles,
+  };
 }
 
 function mergeAreas(areas: readonly ShadeArea[]): PathPrimitive[] {

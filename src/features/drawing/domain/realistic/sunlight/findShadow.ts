@@ -1,73 +1,80 @@
 import {
-  calculateBounds2,
+  calculateBounds3,
   convertToLocalPoint,
   getRingPerimeter,
   getSignedArea,
   hasBoundsOverlap2,
   subtractRegions,
 } from '#shared/domain/geometry';
-import type { Bounds2, Ring } from '#shared/domain/geometry';
+import type { Bounds3, Point2, Point3, Ring } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import { DRAWING_TOLERANCE_MM } from '../../drawingTolerance';
 import type { Projection } from '../../projection/Projection';
 import { getPlaneDepth, projectPoint, unprojectPoint } from '../../projection/viewCoordinates';
 import type { DepthPlane } from '../../projection/viewCoordinates';
+import type { ViewFace } from '../../projection/ViewFace';
 import { traceOutline } from '../../visibility/traceOutline';
-import type { ShadowMap } from './ShadowMap';
+import type { SunlitTile } from './ShadowMap';
 
-/** The visible part of one plane of the model. */
-interface ShadowReceiver {
+interface Projections {
+  readonly view: Projection;
+  readonly sun: Projection;
+}
+
+/** Visible faces in one plane of the model, in view coordinates. */
+interface PlaneSurface {
   readonly planeKey: string;
-  readonly plane: DepthPlane;
+  /** Any one of the faces. */
+  readonly plane: ViewFace;
   readonly rings: readonly Ring[];
 }
 
-interface Shadow {
-  /** In view coordinates. */
-  readonly rings: readonly Ring[];
-  /** The part of the shadow map that decides `rings`. */
-  readonly mapBounds: Bounds2;
+/** A surface together with its position in the frame of the sun's projection. */
+export interface ShadowReceiver extends PlaneSurface {
+  readonly mapRings: readonly Ring[];
+  readonly mapBounds: Bounds3;
 }
 
-/** Subtracts what the sun sees of a plane from what the view sees of it. */
+export function createShadowReceiver(
+  { planeKey, plane, rings }: PlaneSurface,
+  { view, sun }: Projections,
+): ShadowReceiver {
+  const mapRings = rings.map(ring => ring.map(point => convertPoint(point, plane, view, sun)));
+  return { planeKey, plane, rings, mapRings, mapBounds: calculateBounds3(mapRings.flat()) };
+}
+
+/** Subtracts what the sun sees of a plane from what the view sees, and returns view coordinates. */
 export function* findShadow(
-  { planeKey, plane, rings }: ShadowReceiver,
-  projection: Projection,
-  shadowMap: ShadowMap,
-): Job<Shadow> {
-  const receiverRings = reprojectRings(rings, plane, projection, shadowMap.projection);
-  const mapBounds = calculateBounds2(receiverRings.flat());
-  const litFacesByTile = (yield* shadowMap.listSunlitTiles(mapBounds))
+  { planeKey, rings, mapRings, mapBounds }: ShadowReceiver,
+  sunlitTiles: readonly SunlitTile[],
+  { view, sun }: Projections,
+): Job<readonly Ring[]> {
+  const litFacesByTile = sunlitTiles
     .map(tile => tile.facesByPlane.get(planeKey) ?? [])
     .map(faces => faces.filter(({ face }) => hasBoundsOverlap2(face.bounds, mapBounds)))
     .filter(faces => faces.length > 0);
   if (litFacesByTile.length === 0) {
-    return { rings, mapBounds };
+    return rings;
   }
   const litRegions = litFacesByTile.map(traceOutline);
   yield;
-  const shadowRings = subtractRegions([receiverRings], litRegions)
-    .flat()
-    .filter(ring => !isSliver(ring));
   const litPlane = litFacesByTile[0][0].face;
-  return {
-    rings: reprojectRings(shadowRings, litPlane, shadowMap.projection, projection),
-    mapBounds,
-  };
+  return subtractRegions([mapRings], litRegions)
+    .flat()
+    .filter(ring => !isSliver(ring))
+    .map(ring => ring.map(point => projectPoint(view, convertPoint(point, litPlane, sun, view))));
 }
 
-/** `rings` and `plane` are in the coordinates of `source`. */
-function reprojectRings(
-  rings: readonly Ring[],
+/** Converts a point of `plane`, as `source` shows it, to the frame of `target`. */
+function convertPoint(
+  point: Point2,
   plane: DepthPlane,
   source: Projection,
   target: Projection,
-): Ring[] {
-  return rings.map(ring =>
-    ring.map(point => {
-      const modelPoint = unprojectPoint(source, point, getPlaneDepth(plane, point));
-      return projectPoint(target, convertToLocalPoint(target.frame, modelPoint));
-    }),
+): Point3 {
+  return convertToLocalPoint(
+    target.frame,
+    unprojectPoint(source, point, getPlaneDepth(plane, point)),
   );
 }
 

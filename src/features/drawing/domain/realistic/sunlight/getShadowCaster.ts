@@ -5,7 +5,7 @@ import { dot3, scale3, type Plane } from '#shared/domain/geometry';
 import type { ViewSetup } from '../../ViewSetup';
 import { clipGeometry } from '../clipGeometry';
 import { getShownGeometry } from '../getShownGeometry';
-import { canSeeThroughGlass, isGlass } from '../surfaces/glass';
+import { removeClearGlass } from '../surfaces/glass';
 
 /** Keeps a floor whose top is at the end of the view range. */
 const RANGE_CLEARANCE_MM = 2;
@@ -29,10 +29,7 @@ export function getShadowCaster(
   if (!geometry) {
     return undefined;
   }
-  const solids = canSeeThroughGlass(setup)
-    ? geometry.solids.filter(part => !isGlass(part, setup))
-    : geometry.solids;
-  const caster = listCutPlanes(setup).reduce(clipGeometry, { solids, bounds: geometry.bounds });
+  const caster = listCutPlanes(setup).reduce(clipGeometry, removeClearGlass(geometry, setup));
   return caster.solids.length > 0 ? caster : undefined;
 }
 

@@ -5,7 +5,7 @@ import { clamp, cross2, dot2, dot3, type Vector3 } from '#shared/domain/geometry
 const SHADE_COLOUR = '#0C1424';
 
 /** The brightness of a wall without sunlight, as a fraction of its brightness in full sunlight. */
-const AMBIENT_BRIGHTNESS = 0.63;
+const AMBIENT_BRIGHTNESS = 0.6;
 
 /** Each direction gets another ambient tone, so that form stays legible in the shade. */
 const AMBIENT_VARIATION = { upwards: 0.02, towardsSun: 0.06, acrossSun: 0.05 };

@@ -1,5 +1,5 @@
-import { groupBy } from '#shared/domain/collections';
 import { dot3, scale3, subtract3, type Plane, type Vector3 } from '#shared/domain/geometry';
+import { runInBatches, type Job } from '#shared/domain/job';
 import type { Projection } from '../../projection/Projection';
 import type { ViewFace } from '../../projection/ViewFace';
 import type { VisibleFace } from '../../visibility/VisibleFace';
@@ -15,17 +15,25 @@ export function getVisibleNormal(face: ViewFace, projection: Projection): Vector
 }
 
 /** A plane of the model has the same key in every projection that shows the same side of it. */
-export function groupByPlane(
+export function* groupByPlane(
   surfaces: readonly VisibleFace[],
   projection: Projection,
-): Map<string, VisibleFace[]> {
-  return groupBy(surfaces, ({ face }) => {
-    const { normal, distance } = getVisiblePlane(face, projection);
-    const x = Math.round(normal.x * NORMAL_STEP_COUNT);
-    const y = Math.round(normal.y * NORMAL_STEP_COUNT);
-    const z = Math.round(normal.z * NORMAL_STEP_COUNT);
-    return `${x} ${y} ${z} ${Math.floor(distance + DISTANCE_OFFSET_MM)}`;
+): Job<Map<string, VisibleFace[]>> {
+  const groups = new Map<string, VisibleFace[]>();
+  yield* runInBatches(surfaces, surface => {
+    const key = formatPlaneKey(getVisiblePlane(surface.face, projection));
+    const members = groups.get(key) ?? [];
+    members.push(surface);
+    groups.set(key, members);
   });
+  return groups;
+}
+
+function formatPlaneKey({ normal, distance }: Plane): string {
+  const x = Math.round(normal.x * NORMAL_STEP_COUNT);
+  const y = Math.round(normal.y * NORMAL_STEP_COUNT);
+  const z = Math.round(normal.z * NORMAL_STEP_COUNT);
+  return `${x} ${y} ${z} ${Math.floor(distance + DISTANCE_OFFSET_MM)}`;
 }
 
 function getVisiblePlane({ source, owner }: ViewFace, { frame, focalLength }: Projection): Plane {

@@ -1,11 +1,16 @@
-import { getRealisticColour, getTextureMapping } from '#features/elements/domain';
+import {
+  getRealisticColour,
+  getTextureMapping,
+  type ElementSolid,
+} from '#features/elements/domain';
+import type { Id, Material } from '#features/model/domain';
 import { createPolygon, createTexturePaint } from '#shared/domain/display-list';
 import type { Fill, PathPrimitive } from '#shared/domain/display-list';
 import { groupBy } from '#shared/domain/collections';
 import type { Point3 } from '#shared/domain/geometry';
 import { runInBatches, type Job } from '#shared/domain/job';
-import type { Material } from '#features/model/domain';
 import { getPlaneDepth, unprojectPoint } from '../../projection/viewCoordinates';
+import { isLayerEdge, type ViewFace } from '../../projection/ViewFace';
 import type { ViewSetup } from '../../ViewSetup';
 import { traceOutline } from '../../visibility/traceOutline';
 import type { VisibleFace } from '../../visibility/VisibleFace';
@@ -26,7 +31,7 @@ export function* drawMaterialFills(
   setup: ViewSetup,
 ): Job<PathPrimitive[]> {
   const paths: PathPrimitive[] = [];
-  for (const [materialId, members] of groupBy(surfaces, ({ face }) => face.owner.part.materialId)) {
+  for (const [materialId, members] of groupBy(surfaces, ({ face }) => getSurfaceMaterialId(face))) {
     const material = setup.materials.get(materialId);
     const viewTexture = setup.textures.get(materialId);
     const colour = material ? getRealisticColour(material, viewTexture?.texture) : 'paper';
@@ -44,6 +49,18 @@ export function* drawMaterialFills(
     }
   }
   return paths;
+}
+
+/** Insulation is never left bare at a reveal or a slab edge, so it shows a solid layer's material. */
+function getSurfaceMaterialId(face: ViewFace): Id {
+  const { part, geometry } = face.owner;
+  const isCovered = isConcealedLayer(part) && isLayerEdge(face);
+  const cover = isCovered ? geometry.solids.find(other => !isConcealedLayer(other)) : undefined;
+  return (cover ?? part).materialId;
+}
+
+function isConcealedLayer({ layer }: ElementSolid): boolean {
+  return layer?.function === 'insulation' || layer?.function === 'membrane';
 }
 
 function* listTexturedAreas(

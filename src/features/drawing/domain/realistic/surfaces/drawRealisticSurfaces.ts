@@ -9,7 +9,7 @@ import type { VisibleFace } from '../../visibility/VisibleFace';
 import { cropRings } from '../clipRings';
 import type { TileSurfaces } from '../sunlight/drawTileShade';
 import { drawMaterialFills } from './drawMaterialFills';
-import { canSeeThroughGlass, drawGlass, drawReflection, isGlass } from './glass';
+import { drawGlass, drawReflection, hasClearGlass, isGlass, removeClearGlass } from './glass';
 
 interface TileContent {
   readonly elements: readonly ProjectedElement[];
@@ -31,9 +31,11 @@ export function* drawRealisticSurfaces(
 ): Job<RealisticSurfaces> {
   const { scale } = setup.view;
   const isPane = ({ face }: VisibleFace): boolean => isGlass(face.owner.part, setup);
-  const panes = listSurfaces(visibleFaces).filter(isPane);
+  const clearPanes = listSurfaces(visibleFaces).filter(
+    surface => isPane(surface) && hasClearGlass(surface.face.owner.geometry, setup),
+  );
   const shadowReceivers = listSurfaces(
-    panes.length > 0 && canSeeThroughGlass(setup)
+    clearPanes.length > 0
       ? yield* findVisibleFaces(
           elements.flatMap(element => removeGlass(element, setup) ?? []),
           area,
@@ -44,11 +46,13 @@ export function* drawRealisticSurfaces(
     shadowReceivers.filter(surface => !isPane(surface)),
     setup,
   );
-  if (panes.length > 0 && !canSeeThroughGlass(setup)) {
-    fills.push(drawReflection(panes));
+  const mirroredPanes = shadowReceivers.filter(isPane);
+  if (mirroredPanes.length > 0) {
+    fills.push(drawReflection(mirroredPanes));
   }
   // Translucent fills must not overlap those of the next tile.
-  const glassFills = (yield* drawGlass(panes, setup))
+  const glassFills = (yield* drawGlass(mirroredPanes, setup))
+    .concat(yield* drawGlass(clearPanes, setup))
     .map(path => ({ ...path, contours: cropRings(path.contours, tileBounds) }))
     .filter(path => path.contours.length > 0);
   const groups = [
@@ -63,9 +67,8 @@ function listSurfaces(visibleFaces: readonly VisibleFace[]): VisibleFace[] {
 }
 
 function removeGlass(element: ProjectedElement, setup: ViewSetup): ProjectedElement | undefined {
-  const { id: elementId, geometry } = element;
-  const solids = geometry.solids.filter(part => !isGlass(part, setup));
-  return solids.length === geometry.solids.length
+  const geometry = removeClearGlass(element.geometry, setup);
+  return geometry === element.geometry
     ? element
-    : projectElement(setup.projection, { elementId, geometry: { ...geometry, solids } });
+    : projectElement(setup.projection, { elementId: element.id, geometry });
 }

@@ -1,4 +1,4 @@
-import type { ElementSolid } from '#features/elements/domain';
+import type { ElementGeometry, ElementSolid } from '#features/elements/domain';
 import { groupBy } from '#shared/domain/collections';
 import { createPolygon, type PathPrimitive } from '#shared/domain/display-list';
 import type { Point2, Ring } from '#shared/domain/geometry';
@@ -25,9 +25,20 @@ export function isGlass({ materialId }: ElementSolid, { materials }: ViewSetup):
   return (materials.get(materialId)?.opacity ?? 1) <= MAXIMUM_GLASS_OPACITY;
 }
 
-/** By convention, the glass of an elevation mirrors the sky and hides the rooms. */
-export function canSeeThroughGlass({ view }: ViewSetup): boolean {
-  return view.kind !== 'elevation';
+/**
+ * By convention, the glass of an elevation mirrors the sky and hides the rooms. Glass between
+ * slender posts encloses no room, so it stays clear.
+ */
+export function hasClearGlass({ solids }: ElementGeometry, { view }: ViewSetup): boolean {
+  return view.kind !== 'elevation' || solids.some(part => part.isSlender);
+}
+
+/** Returns `geometry` itself if it has no clear glass. */
+export function removeClearGlass(geometry: ElementGeometry, setup: ViewSetup): ElementGeometry {
+  const solids = hasClearGlass(geometry, setup)
+    ? geometry.solids.filter(part => !isGlass(part, setup))
+    : geometry.solids;
+  return solids.length === geometry.solids.length ? geometry : { solids, bounds: geometry.bounds };
 }
 
 /** Returns the fills that are painted over whatever shows through `panes`. */
