@@ -11,6 +11,7 @@ import { createViewDisplayList } from '../domain/createViewDisplayList';
 import { createSnapEntry, type SnapEntry } from '../domain/snapping/SnapEntry';
 import type { DrawingStage } from '../domain/tiles/drawTile';
 import { isSameSetup, listViewSetups, type ViewSetup } from '../domain/ViewSetup';
+import { LiveAnnotations } from './LiveAnnotations';
 import { LiveElements } from './LiveElements';
 
 interface Datums {
@@ -24,6 +25,7 @@ export class LiveView {
   private view: View;
   private setups: readonly ViewSetup[];
   private layers: readonly LiveElements[] = [];
+  private annotations?: LiveAnnotations;
   /** The bounds of the elements as they were last drawn, which level lines extend across. */
   private contentBounds: Bounds2 = EMPTY_BOUNDS;
 
@@ -64,6 +66,11 @@ export class LiveView {
     return this.model.derive(this.deriveDatums, '');
   }
 
+  getAnnotations(): LiveAnnotations {
+    this.annotations ??= new LiveAnnotations(this.model, this.view.id, this.text);
+    return this.annotations;
+  }
+
   *drawStage(stage: DrawingStage): Job<DisplayList> {
     const view = this.getView();
     const groups: DisplayGroup[] = [];
@@ -78,6 +85,7 @@ export class LiveView {
     }
     if (stage === 'complete') {
       groups.push(...(yield* layers[0].drawSunlight(bounds, view.sun)));
+      groups.push(...(yield* this.getAnnotations().drawGroups(view.scale)));
     }
     yield;
     return createViewDisplayList([...groups, ...this.getDatums().groups], view);
@@ -87,6 +95,8 @@ export class LiveView {
   dispose(): void {
     this.layers.forEach(layer => layer.dispose());
     this.layers = [];
+    this.annotations?.dispose();
+    this.annotations = undefined;
     this.model.evict(this.deriveSetups);
     this.model.evict(this.deriveDatums);
   }

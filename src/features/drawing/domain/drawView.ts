@@ -5,8 +5,10 @@ import type { DisplayGroup, DisplayList, TextContext } from '#shared/domain/disp
 import { runInBatches, scaleProgress, type Job } from '#shared/domain/job';
 import { createDatumGroups } from './createDatumGroups';
 import { createViewDisplayList } from './createViewDisplayList';
+import { drawAnnotations } from './drawAnnotations';
 import { listCandidateIds } from './elements/listCandidateIds';
 import { buildViewElement, ELEMENTS_PER_STEP } from './elements/ViewElement';
+import { setGraphicLayers, type LayerResolver } from './layers';
 import { getTileOptions } from './tiles/getTileOptions';
 import { TiledDrawing } from './tiles/TiledDrawing';
 import { listViewSetups, type ViewSetup } from './ViewSetup';
@@ -14,9 +16,20 @@ import { listViewSetups, type ViewSetup } from './ViewSetup';
 const INDEXING_PROGRESS = 0.3;
 const SUNLIGHT_START_PROGRESS = 0.5;
 
+interface DrawingOptions {
+  /** True omits the working aids, such as the crop box. */
+  readonly isPrinted?: boolean;
+  readonly getLayer?: LayerResolver;
+}
+
 /** Draws `view` from scratch. It does not have to be a record of the document. */
-export function* drawView(model: ModelReader, view: View, text: TextContext): Job<DisplayList> {
-  const setups = listViewSetups(model, view, text);
+export function* drawView(
+  model: ModelReader,
+  view: View,
+  text: TextContext,
+  { isPrinted, getLayer }: DrawingOptions = {},
+): Job<DisplayList> {
+  const setups = listViewSetups(model, view, text).map(setup => ({ ...setup, getLayer }));
   const drawings = setups.map(setup => new TiledDrawing(setup, getTileOptions(view, 'export')));
   const progress = view.style === 'realistic' ? SUNLIGHT_START_PROGRESS : 1;
   const progressPerSetup = progress / setups.length;
@@ -30,7 +43,11 @@ export function* drawView(model: ModelReader, view: View, text: TextContext): Jo
   const contentBounds = createDisplayList(groups, view.scale).bounds;
   const sunlightJob = drawings[0].drawSunlight(contentBounds, view.sun, model.getProject());
   groups.push(...(yield* scaleProgress(sunlightJob, progress, 1)));
-  const graphics = buildDatumGraphics({ model, view, text, contentBounds });
+  groups.push(...(yield* drawAnnotations(model, view, text, getLayer)));
+  const graphics = setGraphicLayers(
+    buildDatumGraphics({ model, view, text, contentBounds, isPrinted }),
+    getLayer,
+  );
   return createViewDisplayList([...groups, ...createDatumGroups(graphics, view.scale)], view);
 }
 

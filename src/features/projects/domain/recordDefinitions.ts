@@ -1,16 +1,23 @@
+import { ANNOTATION_DEFINITIONS, annotationStyleDefinition } from '#features/annotations/domain';
 import { gridDefinition, levelDefinition, referencePlaneDefinition } from '#features/datums/domain';
 import { ELEMENT_DEFINITIONS } from '#features/elements/domain';
 import { elementTypeDefinition } from '#features/families/domain';
 import type { DefinitionTable } from '#features/model/domain';
+import { scheduleDefinition } from '#features/schedules/domain';
 import { viewDefinition } from '#features/views/domain';
+import { sheetDefinition } from '#features/sheets/domain';
 import { projectDefinition } from './projectDefinition';
 
 export const RECORD_DEFINITIONS: DefinitionTable = {
+  annotations: ANNOTATION_DEFINITIONS,
+  annotationStyles: annotationStyleDefinition,
   elements: ELEMENT_DEFINITIONS,
   elementTypes: elementTypeDefinition,
   grids: gridDefinition,
   levels: levelDefinition,
   project: projectDefinition,
   referencePlanes: referencePlaneDefinition,
+  schedules: scheduleDefinition,
+  sheets: sheetDefinition,
   views: viewDefinition,
 };

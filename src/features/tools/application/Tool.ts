@@ -1,5 +1,12 @@
 import type { PointerInput } from '#features/canvas/domain';
-import type { Command, Element, Id, ModelReader, View } from '#features/model/domain';
+import type {
+  AnnotationKind,
+  Command,
+  Element,
+  Id,
+  ModelReader,
+  View,
+} from '#features/model/domain';
 import type { Primitive, Translate } from '#shared/domain/display-list';
 import type { Point2 } from '#shared/domain/geometry';
 import type { ActionId, ToolGroup, ToolId, ToolModeId, ToolValue } from '../domain';
@@ -85,6 +92,8 @@ export interface ToolBehaviour {
   hasModes?(host: ToolHost): boolean;
   /** True if the selection survives the activation of the tool. */
   readonly shouldKeepSelection?: boolean;
+  /** The kind of annotation that the tool creates, whose options it offers. */
+  readonly annotationKind?: AnnotationKind;
   createDraft?(model: ModelReader, levelId: Id, translate: Translate): Element;
 }
 

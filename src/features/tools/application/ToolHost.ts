@@ -1,5 +1,14 @@
 import type { Clipboard, Editor } from '#features/editor/application';
-import type { Category, Command, ElementOf, Id, RecordChange, View } from '#features/model/domain';
+import type {
+  AnnotationKind,
+  AnnotationOf,
+  Category,
+  Command,
+  ElementOf,
+  Id,
+  RecordChange,
+  View,
+} from '#features/model/domain';
 import type { AppSettings } from '#features/settings/domain';
 import type { RecordOutline, ViewContext } from '#features/views/domain';
 import type { TextContext } from '#shared/domain/display-list';
@@ -16,6 +25,8 @@ export type WorkspaceRequest =
   | { readonly type: 'confirmDelete'; readonly ids: readonly Id[]; readonly hostedCount: number }
   /** The workspace asks for the levels, then runs `copyToLevels`. */
   | { readonly type: 'copyToLevels'; readonly ids: readonly Id[] }
+  /** The workspace asks for the words, then creates the text. */
+  | { readonly type: 'enterText'; readonly draft: AnnotationOf<'text'> }
   | { readonly type: 'openThreeDView' }
   /** Shows a camera beside the drawing, which stays open. */
   | { readonly type: 'showCamera'; readonly viewId: Id }
@@ -57,12 +68,13 @@ export interface ToolHost {
   getEnvironment(): ToolEnvironment;
   getModeId(): ToolModeId | null;
   getDraft<C extends Category>(category: C): ElementOf<C>;
+  getAnnotationDraft<Kind extends AnnotationKind>(kind: Kind): AnnotationOf<Kind>;
   /** Returns undefined after reporting a refusal. `replacedCommit` is reverted first. */
   commitCommand<Value>(command: Command<Value>, replacedCommit?: Commit): Commit<Value> | undefined;
   getClipboard(): ClipboardContent | undefined;
   setClipboard(content: ClipboardContent): void;
   reportRefusal(error: RuleError): void;
   sendRequest(request: WorkspaceRequest): void;
-  /** With `templateId`, the tool's draft takes the type and options of that element. */
+  /** With `templateId`, the tool's draft takes the type and options of that record. */
   activateTool(toolId: ToolId, templateId?: Id): void;
 }

@@ -22,3 +22,6 @@ export * from './getGroundElevation';
 export * from './sectionBox/moveBoxSide';
 export * from './sun/sunDates';
 export * from './sun/utcOffsets';
+export * from './formatElevation';
+export * from './filter/filterRules';
+export * from './sheetQueries';

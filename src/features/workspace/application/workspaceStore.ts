@@ -85,6 +85,17 @@ export function openLibrary(store: WorkspaceStore, typeId: Id | null = null): vo
   store.setState({ dialog: { type: 'library', typeId } });
 }
 
+/** Lets the 3D view look through a camera whose marker alone is selected. */
+export function showSelectedCamera(
+  store: WorkspaceStore,
+  records: RecordReader,
+  selectedIds: readonly Id[],
+): void {
+  if (selectedIds.length === 1 && records.findRecord('views', selectedIds[0])?.kind === 'camera') {
+    store.setState({ sceneViewId: selectedIds[0] });
+  }
+}
+
 /** Replaces open views that a deletion or an undo has removed. */
 export function replaceMissingViews(store: WorkspaceStore, records: RecordReader): void {
   const state = store.getState();

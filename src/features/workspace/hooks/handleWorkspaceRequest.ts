@@ -48,6 +48,7 @@ export function handleWorkspaceRequest(request: WorkspaceRequest, context: Reque
       break;
     case 'confirmDelete':
     case 'copyToLevels':
+    case 'enterText':
       store.setState({ dialog: request });
       break;
     case 'showShortcuts':

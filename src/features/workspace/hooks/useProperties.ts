@@ -2,7 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { useCommandRunner } from '#features/editor';
 import { setElementType, setParameter, type Editor } from '#features/editor/application';
 import { findDefinition } from '#features/model/domain';
-import type { Category, Id, ParameterValue, RecordEntry } from '#features/model/domain';
+import type {
+  AnnotationKind,
+  Category,
+  Id,
+  ParameterValue,
+  RecordEntry,
+} from '#features/model/domain';
+import type { ToolState } from '#features/tools/application';
 import type { RuleError } from '#shared/domain/errors';
 import { getActiveViewId } from '../application';
 import { listParameterRows, type ParameterRow } from '../domain';
@@ -20,11 +27,18 @@ interface TypeSelection {
   readonly typeId: Id | null;
 }
 
+interface StyleSelection {
+  readonly kind: AnnotationKind;
+  /** Null if the annotations have different styles. */
+  readonly styleId: Id | null;
+}
+
 export interface PropertiesViewModel {
   /** Changes with the edited records, so that text typed for one is never applied to another. */
   readonly subjectKey: string;
   readonly title: string;
   readonly type: TypeSelection | undefined;
+  readonly annotationStyle: StyleSelection | undefined;
   readonly warnings: readonly RuleError[];
   listRows(): ParameterRow[];
   setType(typeId: Id): void;
@@ -44,14 +58,17 @@ function useDraftProperties(): PropertiesViewModel | undefined {
   const { t } = useTranslation('workspace');
   const { editor, tools } = useWorkspace();
   const draft = useToolState(state => state.draft);
-  if (!draft) {
+  const annotationDraft = useToolState(state => state.annotationDraft);
+  const subject = findDraftSubject({ draft, annotationDraft });
+  if (!subject) {
     return undefined;
   }
-  const entries: RecordEntry[] = [{ table: 'elements', record: draft }];
+  const entries = [subject.entry];
   return {
-    subjectKey: draft.category,
-    title: t(`newElement.${draft.category}`),
+    subjectKey: subject.titleKey,
+    title: t(subject.titleKey),
     type: findTypeSelection(entries),
+    annotationStyle: findStyleSelection(entries),
     warnings: listWarnings(editor, entries),
     listRows: () =>
       listParameterRows(
@@ -63,12 +80,30 @@ function useDraftProperties(): PropertiesViewModel | undefined {
     setType: tools.setDraftType,
     setValue: (key, value) => {
       // A field commits when it is removed, which can be after another tool has started.
-      if (tools.store.getState().draft?.category === draft.category) {
+      if (findDraftSubject(tools.store.getState())?.titleKey === subject.titleKey) {
         tools.setDraftParameter(key, value);
       }
       return undefined;
     },
   };
+}
+
+function findDraftSubject({
+  draft,
+  annotationDraft,
+}: Pick<ToolState, 'draft' | 'annotationDraft'>): { entry: RecordEntry; titleKey: string } | null {
+  if (draft) {
+    return {
+      entry: { table: 'elements', record: draft },
+      titleKey: `newElement.${draft.category}`,
+    };
+  }
+  return (
+    annotationDraft && {
+      entry: { table: 'annotations', record: annotationDraft },
+      titleKey: `annotations:new.${annotationDraft.kind}`,
+    }
+  );
 }
 
 export function useRecordProperties(ids: readonly Id[]): PropertiesViewModel {
@@ -84,6 +119,7 @@ export function useRecordProperties(ids: readonly Id[]): PropertiesViewModel {
     subjectKey: ids.join(),
     title: entries.length > 1 ? `${name} (${entries.length})` : name,
     type: findTypeSelection(entries),
+    annotationStyle: findStyleSelection(entries),
     warnings: listWarnings(editor, entries),
     listRows: () => listParameterRows(model, editor.definitions, entries),
     setType: typeId => runCommand(setElementType(ids, typeId)),
@@ -109,6 +145,19 @@ function findTypeSelection(entries: readonly RecordEntry[]): TypeSelection | und
     category && {
       category,
       typeId: findCommonValue(elements.map(element => element?.typeId)) ?? null,
+    }
+  );
+}
+
+function findStyleSelection(entries: readonly RecordEntry[]): StyleSelection | undefined {
+  const annotations = entries.map(entry =>
+    entry.table === 'annotations' ? entry.record : undefined,
+  );
+  const kind = findCommonValue(annotations.map(annotation => annotation?.kind));
+  return (
+    kind && {
+      kind,
+      styleId: findCommonValue(annotations.map(annotation => annotation?.styleId)) ?? null,
     }
   );
 }

@@ -4,8 +4,13 @@ import type { Colour, Fill, Stroke } from './paint';
 /** The base name of a file in `assets/fonts`. */
 export type FontName = 'Inter-Regular' | 'Inter-SemiBold' | 'NotoSansSC-Regular';
 
+interface LayerMember {
+  /** Present only in a drawing that was made for a CAD format. */
+  readonly layer?: string;
+}
+
 /** Polylines with one paint. Closed contours are filled by the even-odd rule. */
-export interface PathPrimitive {
+export interface PathPrimitive extends LayerMember {
   readonly kind: 'path';
   readonly contours: readonly (readonly Point2[])[];
   readonly isClosed: boolean;
@@ -14,7 +19,7 @@ export interface PathPrimitive {
 }
 
 /** One line of text in one font, so that no output format has to lay text out. */
-export interface TextPrimitive {
+export interface TextPrimitive extends LayerMember {
   readonly kind: 'text';
   readonly text: string;
   readonly font: FontName;
@@ -44,8 +49,11 @@ export const PAINT_ORDER = {
   cutPattern: 50,
   cutLine: 60,
   symbol: 70,
+  filledRegion: 75,
   datum: 80,
   annotation: 90,
+  titleBlock: 100,
+  annotationLabel: 95,
 } as const;
 
 /** The unit of reuse: an unchanged group keeps its identity, so outputs can cache by reference. */
@@ -65,4 +73,6 @@ export interface DisplayList {
   readonly groups: readonly DisplayGroup[];
   /** True if the canvas shows it in print colours on a white page, whatever the theme. */
   readonly isOnPaper?: boolean;
+  /** True if `bounds` are the edges of the paper, so that no output adds a margin. */
+  readonly isWholePage?: boolean;
 }

@@ -34,8 +34,9 @@ export function TextField({
           keyboardAppearance={themeName}
           maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
           placeholderTextColor={colours.mutedForeground}
-          returnKeyType="done"
-          className="min-h-11 min-w-0 flex-1 px-3 py-0 font-medium text-[14px] text-foreground"
+          returnKeyType={inputProps.multiline ? 'default' : 'done'}
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          className={`min-w-0 flex-1 px-3 font-medium text-[14px] text-foreground ${inputProps.multiline ? 'min-h-24 py-2' : 'min-h-11 py-0'}`}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);

@@ -1,5 +1,10 @@
 import { listLevels, type Level } from '#features/model/domain';
-import { DATUM_OVERHANG, type ViewGraphic, type ViewGraphicContext } from '#features/views/domain';
+import {
+  DATUM_OVERHANG,
+  formatElevation,
+  type ViewGraphic,
+  type ViewGraphicContext,
+} from '#features/views/domain';
 import {
   createPolygon,
   createPolyline,
@@ -50,11 +55,6 @@ export function buildLevelGraphics(
         headRegions: [[getBoundsCorners(head.bounds)]],
       });
     });
-}
-
-function formatElevation(elevation: number, text: TextContext): string {
-  const sign = ['−', '±', '+'][Math.sign(elevation) + 1];
-  return sign + text.formatLength(Math.abs(elevation));
 }
 
 /** A half-filled triangle, the elevation and the name, on a line that starts at `origin`. */

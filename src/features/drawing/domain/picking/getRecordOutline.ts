@@ -1,3 +1,4 @@
+import { buildAnnotationGraphics } from '#features/annotations/domain';
 import { buildDatumGraphics } from '#features/datums/domain';
 import type { Id, ModelReader, View } from '#features/model/domain';
 import type { RecordOutline, ViewGraphic } from '#features/views/domain';
@@ -19,6 +20,10 @@ export function getRecordOutline(
 ): RecordOutline {
   if (model.findRecord('elements', recordId)) {
     return getElementOutline(buildViewElement(model, createViewSetup(model, view, text), recordId));
+  }
+  const annotation = model.findRecord('annotations', recordId);
+  if (annotation) {
+    return getGraphicsOutline(buildAnnotationGraphics(annotation, { model, view, text }), recordId);
   }
   // The view's own outline is its crop box and ground line, which the preview may have edited.
   const currentView = model.findRecord('views', view.id) ?? view;

@@ -16,3 +16,4 @@ export * from './moveHandle';
 export * from './setElementType';
 export * from './setPinned';
 export * from './transformRecords';
+export * from './copy/replaceReferencedIds';

@@ -1,5 +1,5 @@
-import type { Room } from '#features/model/domain';
-import { TEXT_SIZES, type Primitive } from '#shared/domain/display-list';
+import type { ModelReader, Room } from '#features/model/domain';
+import { TEXT_SIZES, type Primitive, type TextContext } from '#shared/domain/display-list';
 import { layOutText, type TextLayout } from '#shared/domain/text';
 import type { PlanSymbolContext } from '../ElementDefinition';
 import { findDuplicateRoom, findRoomEnclosure } from './roomEnclosure';
@@ -7,12 +7,11 @@ import { findDuplicateRoom, findRoomEnclosure } from './roomEnclosure';
 /** In paper mm. */
 const LINE_PITCH = 3.6;
 
-export function buildRoomSymbol(room: Room, { model, view, text }: PlanSymbolContext): Primitive[] {
-  if (view.levelId !== room.levelId) {
-    return [];
-  }
+type LabelLine = Pick<TextLayout, 'text' | 'weight' | 'colour'>;
+
+export function listRoomLabelLines(room: Room, model: ModelReader, text: TextContext): LabelLine[] {
   const enclosure = findRoomEnclosure(model, room.id);
-  const lines: Pick<TextLayout, 'text' | 'weight' | 'colour'>[] = [
+  const lines: LabelLine[] = [
     { text: room.name, weight: 'semiBold' },
     enclosure
       ? { text: text.formatArea(enclosure.area), colour: 'muted' }
@@ -21,7 +20,14 @@ export function buildRoomSymbol(room: Room, { model, view, text }: PlanSymbolCon
   if (findDuplicateRoom(model, room)) {
     lines.push({ text: text.translate('elements:rooms.duplicate'), colour: 'error' });
   }
-  return lines.flatMap((line, index) =>
+  return lines;
+}
+
+export function buildRoomSymbol(room: Room, { model, view, text }: PlanSymbolContext): Primitive[] {
+  if (view.levelId !== room.levelId) {
+    return [];
+  }
+  return listRoomLabelLines(room, model, text).flatMap((line, index) =>
     layOutText({
       ...line,
       position: { x: room.point.x, y: room.point.y + (0.5 - index) * LINE_PITCH * view.scale },

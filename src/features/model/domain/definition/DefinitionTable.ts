@@ -1,5 +1,7 @@
 import { createModelError } from '../modelErrors';
 import type {
+  AnnotationKind,
+  AnnotationOf,
   Category,
   Element,
   ElementOf,
@@ -10,11 +12,16 @@ import type {
 } from '../schema';
 import type { RecordDefinition, SpatialDefinition } from './RecordDefinition';
 
-/** The definition of each element category, and of each other table that has behaviour. */
+/** The definition of each element category and annotation kind, and of other tables with behaviour. */
 export type DefinitionTable = {
   readonly elements: { readonly [C in Category]?: SpatialDefinition<ElementOf<C>> };
+  readonly annotations?: {
+    readonly [Kind in AnnotationKind]: RecordDefinition<AnnotationOf<Kind>>;
+  };
 } & {
-  readonly [Table in Exclude<TableName, 'elements'>]?: RecordDefinition<RecordOf<Table>>;
+  readonly [Table in Exclude<TableName, 'elements' | 'annotations'>]?: RecordDefinition<
+    RecordOf<Table>
+  >;
 };
 
 export function getSpatialDefinition(
@@ -32,6 +39,9 @@ export function findDefinition(
   definitions: DefinitionTable,
   entry: RecordEntry,
 ): RecordDefinition<ModelRecord> | undefined {
+  if (entry.table === 'annotations') {
+    return definitions.annotations?.[entry.record.kind];
+  }
   return entry.table === 'elements'
     ? getSpatialDefinition(definitions, entry.record.category)
     : definitions[entry.table];

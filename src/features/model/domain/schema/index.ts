@@ -1,3 +1,4 @@
+export * from './annotations';
 export * from './category';
 export * from './datums';
 export * from './documentation';
@@ -5,6 +6,7 @@ export * from './elementTypes';
 export * from './imports';
 export * from './materials';
 export * from './project';
+export * from './sheets';
 export * from './tables';
 export * from './values';
 export * from './views';

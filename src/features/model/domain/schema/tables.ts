@@ -1,17 +1,13 @@
 import type { z } from 'zod';
+import { annotationSchema, annotationStyleSchema } from './annotations';
 import { gridSchema, levelSchema, referencePlaneSchema } from './datums';
-import {
-  annotationSchema,
-  annotationStyleSchema,
-  scheduleSchema,
-  sheetSchema,
-  titleBlockSchema,
-} from './documentation';
+import { scheduleSchema } from './documentation';
 import { elementSchema } from './elements';
 import { componentFamilySchema, elementTypeSchema } from './elementTypes';
 import { chunkSchema, importSchema, scanResultSchema } from './imports';
 import { materialSchema, textureSchema } from './materials';
 import { designOptionSchema, phaseSchema, projectSchema } from './project';
+import { sheetSchema, titleBlockSchema } from './sheets';
 import { filterSchema, viewSchema, viewTemplateSchema } from './views';
 
 export const TABLE_SCHEMAS = {

@@ -46,7 +46,7 @@ const GROUND_FLOOR_ITEMS: Record<string, readonly FurnitureItem[]> = {
     ['chair', 750, -1500, { rotation: 90 }],
     ['chair', 1850, -1500, { rotation: 270 }],
     ['tree', -3000, 11_000, { heightOffset: GROUND_ELEVATION }],
-    ['smallTree', 14_200, 10_400, { heightOffset: GROUND_ELEVATION }],
+    ['smallTree', 14_200, 11_100, { heightOffset: GROUND_ELEVATION }],
   ],
 };
 

@@ -1,10 +1,13 @@
 import type { Editor } from '#features/editor/application';
 import type { Translate } from '#shared/domain/display-list';
 import type { Job } from '#shared/domain/job';
+import { annotatePlans } from './annotations/annotatePlans';
+import { annotateSections } from './annotations/annotateSections';
 import { buildFurniture } from './buildFurniture';
 import { buildCameras } from './buildCameras';
 import { buildGroundFloor } from './buildGroundFloor';
 import { buildRoof } from './buildRoof';
+import { buildSchedules } from './buildSchedules';
 import { buildCanopy, buildTerrace } from './buildTerrace';
 import { buildUpperFloor } from './buildUpperFloor';
 import { buildViews } from './buildViews';
@@ -18,7 +21,10 @@ const BUILD_STEPS = [
   buildCanopy,
   buildFurniture,
   buildViews,
+  annotatePlans,
+  annotateSections,
   buildCameras,
+  buildSchedules,
 ];
 
 /** Builds a two-storey brick house in `editor`, which holds a new project from the metric template. */

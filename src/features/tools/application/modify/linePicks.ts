@@ -9,7 +9,12 @@ import {
 } from '#shared/domain/geometry';
 import type { Curve, Point2 } from '#shared/domain/geometry';
 import { getToleranceMm } from '../../domain';
-import { findHostId, findRecordCurve, getSelectedIds } from '../select/selectionQueries';
+import {
+  findHostId,
+  findRecordCurve,
+  getSelectedIds,
+  isInViewPlane,
+} from '../select/selectionQueries';
 import type { ToolPointer } from '../Tool';
 import type { ToolHost } from '../ToolHost';
 
@@ -43,7 +48,7 @@ export function listCurvePicks(host: ToolHost, pointer: ToolPointer): LinePick[]
   return host.view.pickRecords(point, getToleranceMm('handle', pointer)).flatMap(pickedId => {
     const id = findHostId(host, pickedId) ?? pickedId;
     const curve = findRecordCurve(host, id, point);
-    return curve ? { id, curve, point } : [];
+    return curve && isInViewPlane(host, id) ? { id, curve, point } : [];
   });
 }
 

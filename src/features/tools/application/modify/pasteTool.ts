@@ -40,7 +40,7 @@ function createPasteEdit(
   const offset = subtract2(target, basePoint);
   const levelId = getWorkLevelId(host.view.getView(), host.editor.model);
   return {
-    command: pasteClipboard({ clipboard, levelId, offset }),
+    command: pasteClipboard({ clipboard, levelId, offset, viewId: host.view.getView().id }),
     ids: clipboard.entries.map(({ record }) => record.id),
     outlines,
     transforms: [createTranslation(offset)],

@@ -11,7 +11,11 @@ export function convertToModelOffset({ view }: ToolHost, { x, y }: Vector2): Vec
 
 export function createModelTranslation(host: ToolHost, viewOffset: Vector2): ModelTransform {
   const offset = convertToModelOffset(host, viewOffset);
-  return { plan: createTranslation(offset), offsetZ: offset.z };
+  return {
+    plan: createTranslation(offset),
+    offsetZ: offset.z,
+    view: createTranslation(viewOffset),
+  };
 }
 
 export function createMoveEdit(

@@ -1,4 +1,5 @@
 import { findDefinition, type Id, type RecordEntry } from '#features/model/domain';
+import { isPlanView } from '#features/views/domain';
 import type { Curve, Point2 } from '#shared/domain/geometry';
 import { isEntryPinned, listEditableEntries, projectHandles, type ViewHandle } from '../../domain';
 import type { ToolHost } from '../ToolHost';
@@ -23,6 +24,15 @@ export function listMovableIds(host: ToolHost): Id[] {
   return entries
     .filter(({ table }) => table !== 'levels' || !hasElements)
     .map(({ record }) => record.id);
+}
+
+/** Elements are turned and reshaped in plan only, and annotations in the plane of any view. */
+export function isInViewPlane({ editor, view }: ToolHost, id: Id): boolean {
+  return isPlanView(view.getView()) || editor.model.findRecord('annotations', id) !== undefined;
+}
+
+export function listPlanarIds(host: ToolHost): Id[] {
+  return listMovableIds(host).filter(id => isInViewPlane(host, id));
 }
 
 /** Returns the record that has handles and dimensions: the only selected one, if the view shows it. */

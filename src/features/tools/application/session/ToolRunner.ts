@@ -1,5 +1,6 @@
 import type { PointerInput } from '#features/canvas/domain';
 import type {
+  Annotation,
   Category,
   Command,
   Element,
@@ -14,6 +15,7 @@ import { getWorkLevelId } from '../getWorkLevelId';
 import type { RunningTool, ToolEntry, ToolEvent, ToolMode, ToolPresentation } from '../Tool';
 import type { ClipboardContent, Commit, ToolEnvironment, ToolHost } from '../ToolHost';
 import { listToolEntries, SELECT_ENTRY } from '../toolTable';
+import { AnnotationDrafts } from './AnnotationDrafts';
 import { runCommit } from './commits';
 import { ContactTracker } from './ContactTracker';
 import { ToolDrafts } from './ToolDrafts';
@@ -25,17 +27,20 @@ export class ToolRunner {
   view?: ViewContext;
   activeEntry: ToolEntry = SELECT_ENTRY;
   draft: Element | null = null;
+  annotationDraft: Annotation | null = null;
   clipboard?: ClipboardContent;
   private viewId?: Id;
   private modeId?: ToolModeId;
   private runningTool?: RunningTool;
   private isCommitting = false;
   private readonly drafts: ToolDrafts;
+  private readonly annotationDrafts: AnnotationDrafts;
   private readonly contacts = new ContactTracker();
 
   constructor(private readonly options: ToolSessionOptions) {
     this.environment = options.environment;
     this.drafts = new ToolDrafts(options.editor.model);
+    this.annotationDrafts = new AnnotationDrafts(options.editor.model);
   }
 
   listModes(): readonly ToolMode[] {
@@ -86,8 +91,11 @@ export class ToolRunner {
       }
       return;
     }
-    if (templateId) {
-      this.drafts.copyOptions(editor.model.getRecord('elements', templateId));
+    const template = templateId ? editor.model.locateRecord(templateId) : undefined;
+    if (template?.table === 'elements') {
+      this.drafts.copyOptions(template.record);
+    } else if (template?.table === 'annotations') {
+      this.annotationDrafts.copyOptions(template.record);
     }
     if (!entry.tool.shouldKeepSelection) {
       editor.setSelection([]);
@@ -115,8 +123,10 @@ export class ToolRunner {
   setDraftParameter(key: string, value: ParameterValue): void {
     if (this.draft) {
       this.drafts.addEdit(this.draft.category, { kind: 'parameter', key, value });
-      this.updateDraft();
+    } else if (this.annotationDraft) {
+      this.annotationDrafts.setValue(this.annotationDraft.kind, key, value);
     }
+    this.updateDraft();
   }
 
   sendEvent(event: ToolEvent): void {
@@ -167,6 +177,10 @@ export class ToolRunner {
       const defaultDraft =
         levelId && tool.createDraft?.(model, levelId, this.environment.text.translate);
       this.draft = defaultDraft ? this.drafts.applyEdits(defaultDraft) : null;
+      this.annotationDraft =
+        this.viewId && tool.annotationKind
+          ? this.annotationDrafts.createDraft(tool.annotationKind, this.viewId)
+          : null;
     } catch (error) {
       // A draft is refused when the project has no type of its category.
       if (!(error instanceof RuleError)) {
@@ -208,6 +222,7 @@ export class ToolRunner {
       getEnvironment: () => this.environment,
       getModeId: () => this.getMode()?.id ?? null,
       getDraft: category => this.getDraft(category),
+      getAnnotationDraft: kind => this.annotationDrafts.createDraft(kind, view.getView().id),
       commitCommand: (command, replacedCommit) => this.commitCommand(command, replacedCommit),
       getClipboard: () => this.clipboard,
       setClipboard: content => {

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { PointerInput } from '#features/canvas/domain';
 import type { Editor } from '#features/editor/application';
-import type { Command, Element, Id, ParameterValue } from '#features/model/domain';
+import type { Annotation, Command, Element, Id, ParameterValue } from '#features/model/domain';
 import type { ViewContext } from '#features/views/domain';
 import type { KeyInput } from '#shared/application/ports';
 import type { Primitive } from '#shared/domain/display-list';
@@ -22,6 +22,8 @@ export interface ToolState {
   readonly canPaste: boolean;
   /** The element that the tool will create. It is not in the model. */
   readonly draft: Element | null;
+  /** The options of the annotation that the tool will create. */
+  readonly annotationDraft: Annotation | null;
   /** In view coordinates, with stroke widths, dashes and text sizes in screen points. */
   readonly overlay: readonly Primitive[];
   readonly values: readonly ValueLabel[];

@@ -37,6 +37,7 @@ export function buildToolState(
     canRedo: presentation.canRedo || editorState.canRedo,
     canPaste: runner.clipboard !== undefined,
     draft: runner.draft,
+    annotationDraft: runner.annotationDraft,
     overlay: selectionHighlight.concat(dimensionLines, overlay),
     values: reuseIfEqual(separateLabels(values, mmPerPoint), previous?.values),
     entry,

@@ -1,17 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ParameterValue } from '#features/model/domain';
-import { translateChoices } from '#features/model/domain';
-import {
-  AppText,
-  BufferedTextField,
-  LengthField,
-  NumberField,
-  Select,
-  showToast,
-  SwitchRow,
-} from '#shared/ui';
-import { type ParameterRow } from '../../domain';
+import { translateChoices, type ParameterValue } from '#features/model/domain';
+import { ParameterInput } from '#features/views';
+import { AppText, BufferedTextField, showToast, SwitchRow } from '#shared/ui';
+import type { ParameterRow } from '../../domain';
 import { ComputedValue } from './ComputedValue';
 import { TypeField } from './TypeField';
 
@@ -26,54 +18,11 @@ export function ParameterField({ row, onCommit }: ParameterFieldProps): React.JS
   const { parameter, value, isMixed, isTotal } = row;
   const label = t(parameter.labelKey);
   const placeholder = isMixed ? t('properties.mixed') : undefined;
-  const isMultiline = parameter.kind === 'text' && parameter.isMultiline;
-  const numberProps = {
-    label,
-    placeholder,
-    onCommit,
-    value: value === null ? null : Number(value),
-  };
 
   function commitChoice(choice: ParameterValue): void {
     const errorMessage = onCommit(choice);
     if (errorMessage !== undefined) {
       showToast(errorMessage, 'error');
-    }
-  }
-
-  function renderControl(): React.JSX.Element {
-    switch (parameter.setValue && parameter.kind) {
-      case 'length':
-        return <LengthField {...numberProps} />;
-      case 'angle':
-        return <NumberField {...numberProps} suffix="°" />;
-      case 'percentage':
-        return <NumberField {...numberProps} suffix="%" />;
-      case 'integer':
-        return <NumberField {...numberProps} />;
-      case 'text':
-        return (
-          <BufferedTextField
-            multiline={isMultiline}
-            selectTextOnFocus={!isMultiline}
-            label={label}
-            placeholder={placeholder}
-            value={String(value ?? '')}
-            onCommit={onCommit}
-          />
-        );
-      case 'choice':
-        return (
-          <Select
-            label={label}
-            placeholder={placeholder}
-            choices={translateChoices(row.choices, t)}
-            value={value}
-            onChange={commitChoice}
-          />
-        );
-      default:
-        return <ComputedValue row={row} label={label} />;
     }
   }
 
@@ -87,8 +36,17 @@ export function ParameterField({ row, onCommit }: ParameterFieldProps): React.JS
       />
     );
   }
-  if (isMultiline) {
-    return renderControl();
+  if (parameter.kind === 'text' && parameter.isMultiline) {
+    return (
+      <BufferedTextField
+        multiline
+        selectTextOnFocus={false}
+        label={label}
+        placeholder={placeholder}
+        value={String(value ?? '')}
+        onCommit={onCommit}
+      />
+    );
   }
   if (parameter.kind === 'boolean') {
     return (
@@ -106,7 +64,20 @@ export function ParameterField({ row, onCommit }: ParameterFieldProps): React.JS
       <AppText tone="mutedForeground" className="flex-1">
         {isTotal ? t('properties.total', { label }) : label}
       </AppText>
-      <View className="w-[54%]">{renderControl()}</View>
+      <View className="w-[54%]">
+        {parameter.setValue ? (
+          <ParameterInput
+            kind={parameter.kind}
+            label={label}
+            placeholder={placeholder}
+            value={value}
+            choices={translateChoices(row.choices, t)}
+            onCommit={onCommit}
+          />
+        ) : (
+          <ComputedValue row={row} label={label} />
+        )}
+      </View>
     </View>
   );
 }

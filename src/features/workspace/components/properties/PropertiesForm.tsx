@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { StylePicker } from '#features/annotations';
+import { ANNOTATION_STYLE_PARAMETER } from '#features/annotations/domain';
 import { TypePicker } from '#features/families';
 import { PARAMETER_GROUPS } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
@@ -17,7 +19,10 @@ export function PropertiesForm({
 }): React.JSX.Element {
   const { t } = useTranslation('model');
   const { editor, store } = useWorkspace();
-  const rowsByGroup = groupBy(properties.listRows(), row => row.parameter.group);
+  const rows = properties
+    .listRows()
+    .filter(row => row.parameter.key !== ANNOTATION_STYLE_PARAMETER.key);
+  const rowsByGroup = groupBy(rows, row => row.parameter.group);
   return (
     <View key={properties.subjectKey} className="gap-5">
       {properties.type && (
@@ -26,6 +31,13 @@ export function PropertiesForm({
           {...properties.type}
           onChange={properties.setType}
           onOpenLibrary={typeId => openLibrary(store, typeId)}
+        />
+      )}
+      {properties.annotationStyle && (
+        <StylePicker
+          editor={editor}
+          {...properties.annotationStyle}
+          onChange={styleId => properties.setValue(ANNOTATION_STYLE_PARAMETER.key, styleId)}
         />
       )}
       <WarningList warnings={properties.warnings} />

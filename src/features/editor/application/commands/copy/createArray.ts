@@ -8,7 +8,7 @@ import {
   POINT_TOLERANCE_MM,
   scale2,
 } from '#shared/domain/geometry';
-import type { Point2, Vector3 } from '#shared/domain/geometry';
+import type { Point2, Vector2, Vector3 } from '#shared/domain/geometry';
 import { createModifyError } from '../modifyErrors';
 import { insertTransformedCopies } from './copyRecords';
 import { copyToClipboard } from './copyToClipboard';
@@ -24,6 +24,8 @@ interface ArrayInput {
 
 export interface LinearArrayInput extends ArrayInput {
   readonly step: Vector3;
+  /** `step` in the coordinates of the open view. */
+  readonly viewStep?: Vector2;
 }
 
 export interface RadialArrayInput extends ArrayInput {
@@ -37,6 +39,7 @@ export function createLinearArray(input: LinearArrayInput): Command<Id[]> {
   return createArray(input, index => ({
     plan: createTranslation(scale2(input.step, index)),
     offsetZ: input.step.z * index,
+    view: input.viewStep && createTranslation(scale2(input.viewStep, index)),
   }));
 }
 

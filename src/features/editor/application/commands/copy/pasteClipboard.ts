@@ -10,6 +10,8 @@ export interface PasteInput {
   readonly clipboard: Clipboard;
   /** Takes the place of the lowest level of the copied elements. */
   readonly levelId: Id;
+  /** The view that receives copied annotations. The default is the one that they came from. */
+  readonly viewId?: Id;
   readonly offset: Vector2;
 }
 
@@ -17,6 +19,7 @@ export interface PasteInput {
 export function pasteClipboard({
   clipboard: { entries },
   levelId,
+  viewId,
   offset,
 }: PasteInput): Command<Id[]> {
   return transaction => {
@@ -37,11 +40,14 @@ export function pasteClipboard({
       const hostId = findDefinition(definitions, entry)?.getHostId?.(entry.record);
       return typeof hostId === 'string' && !copiedIds.has(hostId);
     };
-    const shiftedEntries = entries.map(entry =>
-      entry.table === 'elements' && !isHostMissing(entry)
+    const shiftedEntries = entries.map((entry): RecordEntry => {
+      if (entry.table === 'annotations' && viewId) {
+        return { table: entry.table, record: { ...entry.record, viewId } };
+      }
+      return entry.table === 'elements' && !isHostMissing(entry)
         ? { table: entry.table, record: shiftLevels(entry.record) }
-        : entry,
-    );
+        : entry;
+    });
     return insertTransformedCopies(transaction, shiftedEntries, entry => ({
       plan: createTranslation(offset),
       offsetZ: isHostMissing(entry) ? target.elevation - source.elevation : 0,

@@ -18,6 +18,7 @@ export interface CurvePick {
 }
 
 interface CurveRecord {
+  readonly record: ModelRecord;
   readonly definition: RecordDefinition<ModelRecord>;
   readonly curve: Curve;
   /** Returns the record with another curve, without writing it. */
@@ -35,6 +36,7 @@ export function getCurveRecord(transaction: Transaction, { id, point }: CurvePic
     throw createModifyError('curveRequired', `record "${id}" has no curve`);
   }
   return {
+    record: entry.record,
     definition,
     curve: previous,
     replaceCurve: curve =>

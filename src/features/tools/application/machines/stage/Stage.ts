@@ -10,6 +10,8 @@ export interface Stage {
   applyValue?(event: ValueEvent): Stage | undefined;
   /** Called only while the stage's presentation has `canCancel`. */
   cancel?(): Stage;
+  /** Called only while the stage's presentation has `canFinish`. Returns undefined to stay. */
+  complete?(): Stage | undefined;
 }
 
 /** What lifting the pointer at one position would do. */

@@ -24,6 +24,7 @@ const stageMachine = setup({
       stage: transition?.commit() ?? stage,
     })),
     cancelStage: assign(({ context: { stage } }) => ({ stage: stage.cancel?.() ?? stage })),
+    completeStage: assign(({ context: { stage } }) => ({ stage: stage.complete?.() ?? stage })),
     applyValue: assign(({ context: { stage }, event }) =>
       event.type === 'value' ? { stage: stage.applyValue?.(event) ?? stage } : {},
     ),
@@ -44,6 +45,7 @@ const stageMachine = setup({
         hover: { actions: 'trackPointer' },
         leave: { actions: 'clearTransition' },
         cancel: { actions: ['cancelStage', 'clearTransition'] },
+        complete: { actions: ['completeStage', 'clearTransition'] },
       },
     },
     previewing: {

@@ -1,5 +1,6 @@
 import { alignRecord } from '#features/editor/application';
 import { getToleranceMm, isParallelLine } from '../../../domain';
+import { isInViewPlane } from '../../select/selectionQueries';
 import type { ToolBehaviour, ToolPointer } from '../../Tool';
 import type { ToolHost } from '../../ToolHost';
 import { listLinePicks, type LinePick } from '../linePicks';
@@ -27,7 +28,9 @@ export const ALIGN_TOOL: ToolBehaviour = {
  * that are parallel to `target` come first, so a tap near the end of a wall does not rotate it.
  */
 function listMovableLines(host: ToolHost, pointer: ToolPointer, target: LinePick): LinePick[] {
-  const ids = host.view.pickRecords(pointer.point, getToleranceMm('handle', pointer));
+  const ids = host.view
+    .pickRecords(pointer.point, getToleranceMm('handle', pointer))
+    .filter(id => isInViewPlane(host, id));
   const lines = listLinePicks(host, pointer);
   const parallelLines = lines.filter(line => isParallelLine(target.curve, line.curve));
   return ids.flatMap(id => [...parallelLines, ...lines].filter(line => line.id === id));

@@ -17,11 +17,12 @@ import { SINGLE_LINE_SHAPE, type Figure, type Shape } from '../../../domain';
 import type { PlacedFigure } from '../../machines/figure/FigureContext';
 import { startFigureTool } from '../../machines/figure/startFigureTool';
 import { LastEdit } from '../../machines/stage/LastEdit';
+import { listPlanarIds } from '../../select/selectionQueries';
 import type { RunningTool, ToolBehaviour } from '../../Tool';
 import type { ToolHost } from '../../ToolHost';
 import { addBarValue } from '../addBarValue';
 import type { PendingEdit } from '../previewEdit';
-import { requireSelection } from '../requireSelection';
+import { requirePlanarSelection, requireSelection } from '../requireSelection';
 import { convertToModelOffset } from '../translationEdits';
 import { createLineEditTool } from './createLineEditTool';
 import { ANGLE_PIVOT } from './rotateTool';
@@ -39,8 +40,8 @@ const STEP_SHAPE: Shape = {
 /** The count includes the original. Changing it also corrects the array that was just made. */
 export const ARRAY_TOOL: ToolBehaviour = {
   shouldKeepSelection: true,
-  modes: [{ id: 'linear' }, { id: 'radial', start: requireSelection(startRadialArray) }],
-  hasModes: host => isPlanView(host.view.getView()),
+  modes: [{ id: 'linear' }, { id: 'radial', start: requirePlanarSelection(startRadialArray) }],
+  hasModes: host => isPlanView(host.view.getView()) || listPlanarIds(host).length > 0,
   start: requireSelection(startLinearArray),
 };
 
@@ -50,7 +51,12 @@ function startLinearArray(host: ToolHost, ids: readonly Id[]): RunningTool {
   function createEdit({ start, end }: Curve): PendingEdit {
     const step = subtract2(end, start);
     return {
-      command: createLinearArray({ ids, count, step: convertToModelOffset(host, step) }),
+      command: createLinearArray({
+        ids,
+        count,
+        step: convertToModelOffset(host, step),
+        viewStep: step,
+      }),
       ids,
       transforms: listCopyIndexes(count).map(index => createTranslation(scale2(step, index))),
     };

@@ -8,7 +8,7 @@ import type { ToolBehaviour } from '../../Tool';
 import type { ToolHost } from '../../ToolHost';
 import { drawPickedLine, listLinePicks } from '../linePicks';
 import { findSceneCommand, previewEdit, type PendingEdit } from '../previewEdit';
-import { requireSelection } from '../requireSelection';
+import { requirePlanarSelection } from '../requireSelection';
 import { createLineEditTool } from './createLineEditTool';
 
 const AXIS_SHAPE: Shape = {
@@ -19,7 +19,7 @@ const AXIS_SHAPE: Shape = {
 export const PICKED_MIRROR_TOOL: ToolBehaviour = {
   shouldKeepSelection: true,
   modes: [{ id: 'withCopy' }, { id: 'withoutCopy' }],
-  start: requireSelection((host, ids) =>
+  start: requirePlanarSelection((host, ids) =>
     startStageTool({
       getPresentation: () => ({ promptKey: 'tools:prompts.pickAxis' }),
       findTransition: pointer => {
@@ -45,7 +45,7 @@ export const PICKED_MIRROR_TOOL: ToolBehaviour = {
 
 export const DRAWN_MIRROR_TOOL: ToolBehaviour = {
   ...PICKED_MIRROR_TOOL,
-  start: requireSelection((host, ids) => {
+  start: requirePlanarSelection((host, ids) => {
     const createEdit = (axis: Curve): PendingEdit => createMirrorEdit(host, ids, axis);
     return startFigureTool(host, createLineEditTool(host, AXIS_SHAPE, createEdit));
   }),

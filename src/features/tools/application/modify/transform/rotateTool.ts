@@ -9,7 +9,7 @@ import {
 } from '#shared/domain/geometry';
 import { roundToStep } from '../../../domain';
 import type { ToolBehaviour } from '../../Tool';
-import { requireSelection } from '../requireSelection';
+import { requirePlanarSelection } from '../requireSelection';
 import type { PivotTool } from './PivotTool';
 import { createPivotContext, startPivotTool } from './startPivotTool';
 
@@ -43,7 +43,7 @@ export const ANGLE_PIVOT: Omit<PivotTool, 'createEdit'> = {
 
 export const ROTATE_TOOL: ToolBehaviour = {
   shouldKeepSelection: true,
-  start: requireSelection((host, ids) => {
+  start: requirePlanarSelection((host, ids) => {
     const context = createPivotContext(host, {
       ...ANGLE_PIVOT,
       createEdit: ({ centre, amount }) => {

@@ -2,7 +2,7 @@ import { transformRecords } from '#features/editor/application';
 import { createScaling, getDistance2 } from '#shared/domain/geometry';
 import { createToolError, roundToStep } from '../../../domain';
 import type { ToolBehaviour } from '../../Tool';
-import { requireSelection } from '../requireSelection';
+import { requirePlanarSelection } from '../requireSelection';
 import type { PivotInput, PivotValue } from './PivotTool';
 import { createPivotContext, startPivotTool } from './startPivotTool';
 
@@ -10,7 +10,7 @@ const FACTOR_STEP = 0.05;
 
 export const SCALE_TOOL: ToolBehaviour = {
   shouldKeepSelection: true,
-  start: requireSelection((host, ids) => {
+  start: requirePlanarSelection((host, ids) => {
     const context = createPivotContext(host, {
       startPromptKey: 'tools:prompts.scaleStart',
       endPromptKey: 'tools:prompts.scaleEnd',

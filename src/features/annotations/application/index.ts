@@ -1,0 +1,3 @@
+export * from './createAnnotations';
+export * from './styleCommands';
+export * from './tagElements';

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCommandRunner } from '#features/editor';
+import { deleteRecords, type Editor } from '#features/editor/application';
+import type { AnnotationStyle, Id } from '#features/model/domain';
+import { AppText, BufferedTextField, Button, Dialog, MAXIMUM_NAME_LENGTH } from '#shared/ui';
+import { duplicateStyle, updateStyle } from '../application';
+import { STYLE_FIELDS_BY_KIND } from '../domain';
+import { StyleField } from './StyleField';
+import { StylePicture } from './StylePicture';
+
+interface StyleEditorDialogProps {
+  editor: Editor;
+  annotationStyle: AnnotationStyle;
+  /** Receives the duplicate, which is edited next. */
+  onSelectStyle: (styleId: Id) => void;
+  onClose: () => void;
+}
+
+/** Each edit is applied at once, as one undo step. */
+export function StyleEditorDialog({
+  editor,
+  annotationStyle,
+  onSelectStyle,
+  onClose,
+}: StyleEditorDialogProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { commitField, runCommand } = useCommandRunner(editor);
+  const { id, name, kind } = annotationStyle;
+
+  function createDuplicate(): void {
+    const result = runCommand(duplicateStyle(id));
+    if (result.isSuccess) {
+      onSelectStyle(result.value);
+    }
+  }
+
+  function deleteStyle(): void {
+    if (runCommand(deleteRecords([id])).isSuccess) {
+      onClose();
+    }
+  }
+
+  return (
+    <Dialog
+      title={t('annotations:styleEditor.title')}
+      onClose={onClose}
+      actions={
+        <>
+          <Button label={t('actions.delete')} onPress={deleteStyle} />
+          <Button label={t('actions.duplicate')} onPress={createDuplicate} />
+          <Button variant="primary" label={t('actions.done')} onPress={onClose} />
+        </>
+      }
+    >
+      <View className="items-center rounded-card border border-border bg-background p-3">
+        <StylePicture annotationStyle={annotationStyle} variant="preview" />
+      </View>
+      <BufferedTextField
+        key={id}
+        label={t('name')}
+        maxLength={MAXIMUM_NAME_LENGTH}
+        value={name}
+        onCommit={text => commitField(updateStyle(id, { name: text.trim() }))}
+      />
+      <View className="gap-1">
+        {STYLE_FIELDS_BY_KIND[kind].map(field => (
+          <StyleField
+            key={field}
+            annotationStyle={annotationStyle}
+            field={field}
+            onChange={fields => runCommand(updateStyle(id, fields))}
+          />
+        ))}
+      </View>
+      <AppText variant="caption" tone="mutedForeground">
+        {t('annotations:styleEditor.hint')}
+      </AppText>
+    </Dialog>
+  );
+}

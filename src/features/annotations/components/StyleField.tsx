@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { AnnotationStyle } from '#features/model/domain';
+import { formatNumber } from '#shared/domain/units';
+import { AppText, Select, SwitchRow, useUnitFormat } from '#shared/ui';
+import { STYLE_CHOICES, type StyleGraphics } from '../domain';
+import { StylePicture } from './StylePicture';
+
+interface StyleFieldProps {
+  annotationStyle: AnnotationStyle;
+  field: keyof StyleGraphics;
+  onChange: (fields: Partial<StyleGraphics>) => void;
+}
+
+/** Each choice is shown as the picture of the style that it would give. */
+export function StyleField({
+  annotationStyle,
+  field,
+  onChange,
+}: StyleFieldProps): React.JSX.Element {
+  const { t } = useTranslation('annotations');
+  const format = useUnitFormat();
+  const label = t(`styleEditor.${field}`);
+  const choices = STYLE_CHOICES[field];
+  if (!choices) {
+    return (
+      <SwitchRow
+        label={label}
+        tone="mutedForeground"
+        isOn={annotationStyle[field] === true}
+        onChange={isOn => onChange({ [field]: isOn })}
+      />
+    );
+  }
+  return (
+    <View className="flex-row items-center gap-2">
+      <AppText tone="mutedForeground" className="flex-1">
+        {label}
+      </AppText>
+      <View className="w-[62%]">
+        <Select<unknown>
+          label={label}
+          choices={choices.map(({ value, labelKey }) => ({
+            value,
+            label: labelKey ? t(labelKey) : `${formatNumber(Number(value), 2, format)} mm`,
+            preview: <StylePicture annotationStyle={{ ...annotationStyle, [field]: value }} />,
+          }))}
+          value={annotationStyle[field]}
+          onChange={value => onChange({ [field]: value })}
+        />
+      </View>
+    </View>
+  );
+}

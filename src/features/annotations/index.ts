@@ -1,0 +1,2 @@
+export * from './components/StylePicker';
+export * from './components/TextDialog';
