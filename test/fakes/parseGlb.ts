@@ -2,11 +2,20 @@ const JSON_OFFSET = 20;
 const CHUNK_HEADER_SIZE = 8;
 const LINES_MODE = 1;
 
+function getJsonEnd(bytes: Buffer) {
+  return JSON_OFFSET + bytes.readUInt32LE(12);
+}
+
+export function readGltf(glb: Uint8Array) {
+  const bytes = Buffer.from(glb);
+  return JSON.parse(bytes.toString('utf8', JSON_OFFSET, getJsonEnd(bytes)));
+}
+
 /** Returns the nodes of a scene GLB, with their vertices in mm from the scene's origin, Z up. */
 export function parseGlb(glb: Uint8Array) {
   const bytes = Buffer.from(glb);
-  const jsonEnd = JSON_OFFSET + bytes.readUInt32LE(12);
-  const gltf = JSON.parse(bytes.toString('utf8', JSON_OFFSET, jsonEnd));
+  const jsonEnd = getJsonEnd(bytes);
+  const gltf = readGltf(glb);
   return gltf.nodes.map(({ name, mesh }) => {
     const [{ attributes, mode }] = gltf.meshes[mesh].primitives;
     const { bufferView, count } = gltf.accessors[attributes.POSITION];

@@ -79,12 +79,17 @@ export class SceneSession {
     }
   }
 
-  /** Selects the element at `position` in the viewport, or nothing. */
-  selectElementAt(position: Point2): void {
+  /** Selects only the element at `position` in the viewport, or adds or removes it if toggling. */
+  selectElementAt(position: Point2, { isToggling = false } = {}): void {
     const { editor } = this.options;
     const id = this.builder.pickElement(this.camera.getRay(position));
+    const keptIds = isToggling ? editor.store.getState().selectedIds : [];
     // The meshes can be one update behind the document.
-    editor.setSelection(id && editor.model.findRecord('elements', id) ? [id] : []);
+    if (id && editor.model.findRecord('elements', id) && !keptIds.includes(id)) {
+      editor.setSelection([...keptIds, id]);
+    } else {
+      editor.setSelection(keptIds.filter(keptId => keptId !== id));
+    }
   }
 
   dispose(): void {

@@ -38,6 +38,7 @@ interface SceneViewProps {
   readonly isInset?: boolean;
   readonly navigationMode?: NavigationMode;
   readonly hasBoxHandles?: boolean;
+  readonly isTogglingSelection?: boolean;
   readonly renderLevelLabel?: (level: Level) => ReactNode;
   readonly ref?: Ref<SceneViewHandle>;
 }
@@ -50,6 +51,7 @@ export function SceneView({
   isInset = false,
   navigationMode = 'orbit',
   hasBoxHandles = false,
+  isTogglingSelection = false,
   renderLevelLabel,
   ref,
 }: SceneViewProps): React.JSX.Element {
@@ -69,7 +71,7 @@ export function SceneView({
     isHidden,
     isMemoryLow,
   });
-  const gesture = useSceneGestures(editor, session);
+  const gesture = useSceneGestures(editor, session, isTogglingSelection);
 
   useEffect(
     () => session?.navigator.setOptions({ mode: navigationMode, hasBoxHandles }),

@@ -11,6 +11,7 @@ const NAVIGATING_KINDS: PointerKind[] = ['stylus', 'finger', 'mouse'];
 export function useSceneGestures(
   editor: Editor,
   session: SceneSession | undefined,
+  isTogglingSelection: boolean,
 ): ComposedGesture {
   const applyStep = useStableCallback((step: NavigationStep) => session?.navigator.applyStep(step));
   // A cancelled gesture has no end, so the next one must not continue it.
@@ -37,7 +38,8 @@ export function useSceneGestures(
       'worklet';
       scheduleOnRN(endGesture);
     },
-    onTap: ({ position }) => session?.selectElementAt(position),
+    onTap: ({ position }) =>
+      session?.selectElementAt(position, { isToggling: isTogglingSelection }),
     onUndo: editor.undo,
     onRedo: editor.redo,
   });

@@ -1,28 +1,13 @@
 import { insertHostedElement } from '#features/elements/application';
 import { commitCommand } from '#test/builders/createTestEditor';
 import { addWall } from '#test/builders/walls';
-import { FakeSceneRenderer } from '#test/fakes/FakeSceneRenderer';
-import { SceneSession } from '../application';
-import { CAMERA, createSceneEditor, setRecordFields, VIEW_ID } from './createTestScene';
+import { installFakeTimers } from '#test/fakes/installFakeTimers';
+import { CAMERA, setRecordFields, VIEW_ID } from './createTestScene';
+import { startSession } from './startSession';
 
 const CENTRE = { x: 400, y: 300 };
 
-/** The session looks north at two parallel walls. */
-async function startSession() {
-  const editor = createSceneEditor();
-  const camera = { ...CAMERA, eye: { x: 0, y: -10000, z: 0 } };
-  setRecordFields(editor, 'views', VIEW_ID, { camera });
-  const [frontId, backId] = [0, 3000].map(y => addWall(editor, [0, y], [5000, y]));
-  const surface = new FakeSceneRenderer();
-  const callbacks = { onElementCountChange: jest.fn(), onError: jest.fn() };
-  const session = new SceneSession({ editor, viewId: VIEW_ID, surface, ...callbacks });
-  session.camera.setSize({ width: 800, height: 600 });
-  session.setPaused(false);
-  await jest.runAllTimersAsync();
-  return { editor, surface, session, frontId, backId };
-}
-
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => installFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('SceneSession', () => {
@@ -84,6 +69,15 @@ describe('SceneSession', () => {
     session.selectElementAt(CENTRE);
 
     expect(editor.store.getState().selectedIds).toEqual([backId]);
+  });
+
+  it('adds to the selection while toggling', async () => {
+    const { editor, session, frontId, backId } = await startSession();
+    editor.setSelection([backId]);
+
+    session.selectElementAt(CENTRE, { isToggling: true });
+
+    expect(editor.store.getState().selectedIds).toEqual([backId, frontId]);
   });
 
   it('clears the selection for a tap on the sky', async () => {

@@ -1,4 +1,5 @@
 import { createCameraView } from '#features/views/domain';
+import { cross3, dot3 } from '#shared/domain/geometry';
 import { completeJob } from '#shared/domain/job';
 import { createTestDocument } from '#test/builders/createTestDocument';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
@@ -44,4 +45,13 @@ export function setRecordFields(editor, table, id, fields) {
 export function listShownEdges(renderer) {
   const points = renderer.listShownVertices('edges');
   return points.flatMap((point, index) => (index % 2 === 0 ? [[point, points[index + 1]]] : []));
+}
+
+/** `points` are the corners of outward triangles. */
+export function calculateVolumeM3(points) {
+  let determinantSum = 0;
+  for (let index = 0; index < points.length; index += 3) {
+    determinantSum += dot3(points[index], cross3(points[index + 1], points[index + 2]));
+  }
+  return determinantSum / 6e9;
 }

@@ -1,18 +1,10 @@
 import { validateBytes } from 'gltf-validator';
 import { createWall, insertHostedElement } from '#features/elements/application';
-import { cross3, dot3, extrudeRegion, FULL_TURN } from '#shared/domain/geometry';
+import { dot3, extrudeRegion, FULL_TURN } from '#shared/domain/geometry';
 import { commitCommand } from '#test/builders/createTestEditor';
 import { addWall, addWallRectangle } from '#test/builders/walls';
 import { triangulateSolids } from '../domain/mesh/triangulateSolids';
-import { createTestScene } from './createTestScene';
-
-function calculateVolumeM3(points) {
-  let determinantSum = 0;
-  for (let index = 0; index < points.length; index += 3) {
-    determinantSum += dot3(points[index], cross3(points[index + 1], points[index + 2]));
-  }
-  return determinantSum / 6e9;
-}
+import { calculateVolumeM3, createTestScene } from './createTestScene';
 
 describe('scene geometry', () => {
   it('shows a wall with its length, thickness and height', () => {

@@ -45,21 +45,13 @@ export function useToolPalette(): ToolPaletteViewModel {
     );
   }
 
-  function activateEntry(entry: ToolTableEntry): void {
-    const needsDrawing = 'tool' in entry && entry.id !== 'select';
-    if (needsDrawing && store.getState().layoutMode === 'scene') {
-      store.setState({ layoutMode: 'split' });
-    }
-    tools.activateTool(entry.id);
-  }
-
   const [selectItem, ...items] = listToolEntries(view.kind).map(entry => ({
     id: entry.id,
     group: entry.group,
     label: t(entry.labelKey),
     isActive: entry.id === activeToolId,
     isDisabled: isEntryDisabled(entry),
-    activate: () => activateEntry(entry),
+    activate: () => tools.activateTool(entry.id),
   }));
 
   return {

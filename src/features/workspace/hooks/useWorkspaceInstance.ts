@@ -5,7 +5,13 @@ import { useProjectSession } from '#features/projects';
 import { useSettings } from '#features/settings';
 import { createToolSession, type WorkspaceRequest } from '#features/tools/application';
 import { useErrorToast, useIsCompactLayout, useUnitFormat } from '#shared/ui';
-import { createWorkspaceStore, getActiveViewId, replaceMissingViews } from '../application';
+import {
+  createWorkspaceStore,
+  getActiveViewId,
+  keepToolVisible,
+  replaceMissingViews,
+  showSelectedCamera,
+} from '../application';
 import { handleWorkspaceRequest } from './handleWorkspaceRequest';
 import type { Workspace } from './WorkspaceContext';
 
@@ -46,6 +52,16 @@ export function useWorkspaceInstance(): Workspace {
     () => editor.model.subscribe(() => replaceMissingViews(store, editor.model)),
     [editor, store],
   );
+  useEffect(
+    () =>
+      editor.store.subscribe(({ selectedIds }, previous) => {
+        if (selectedIds !== previous.selectedIds) {
+          showSelectedCamera(store, editor.model, selectedIds);
+        }
+      }),
+    [editor, store],
+  );
+  useEffect(() => keepToolVisible(store, tools), [store, tools]);
   useEffect(() => () => tools.dispose(), [tools]);
 
   return workspace;

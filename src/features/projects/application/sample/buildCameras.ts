@@ -7,18 +7,18 @@ import type { SampleHouse } from './SampleHouse';
 const CAMERAS: Record<string, Pick<CameraView, 'camera'> & Partial<CameraView>> = {
   garden: {
     camera: {
-      eye: { x: 18_500, y: -13_500, z: 1900 },
-      target: { x: 6400, y: 2000, z: 3000 },
-      fov: 45,
+      eye: { x: 19_500, y: -16_000, z: 2000 },
+      target: { x: 7600, y: 2000, z: 2900 },
+      fov: 42,
       projection: 'perspective',
     },
     sun: { date: '2026-08-21', minuteOfDay: 14 * 60, utcOffsetMinutes: null, hasShadows: true },
   },
   interior: {
     camera: {
-      eye: { x: 4100, y: 6000, z: 1400 },
-      target: { x: 1500, y: 1000, z: 1250 },
-      fov: 56,
+      eye: { x: 4300, y: 5000, z: 1350 },
+      target: { x: 1000, y: 1000, z: 1050 },
+      fov: 60,
       projection: 'perspective',
     },
     sun: {
@@ -31,8 +31,8 @@ const CAMERAS: Record<string, Pick<CameraView, 'camera'> & Partial<CameraView>> 
   cutaway: {
     camera: {
       eye: { x: 24_000, y: -16_000, z: 19_000 },
-      target: { x: 4800, y: 3000, z: 1900 },
-      fov: 26,
+      target: { x: 5400, y: 3600, z: 1500 },
+      fov: 29,
       projection: 'axonometric',
     },
     sectionBox: { minX: -800, minY: -3400, minZ: -500, maxX: 10_200, maxY: 9000, maxZ: 4500 },

@@ -14,7 +14,7 @@ interface TemplateAppearance extends Partial<Appearance> {
 const TEMPLATE_APPEARANCES: Record<string, TemplateAppearance> = {
   brick: { textureName: 'brick-red-running-bond', tint: '#EBF0FA' },
   buffBrick: { textureName: 'brick-buff-running-bond', tint: '#E4F8FF' },
-  block: { textureName: 'paving-block-grey', textureScale: 1.5 },
+  block: { textureName: 'brick-painted-white', textureScale: 2, tint: '#FFFEFA' },
   clayBlock: { textureName: 'brick-orange-flemish-bond', textureScale: 2, tint: '#DCF0FF' },
   stone: { textureName: 'stone-sandstone-ashlar', textureScale: 1.4, tint: '#F0F8FF' },
   concrete: { textureName: 'concrete-fair-faced-light', tint: '#F5F3EE' },

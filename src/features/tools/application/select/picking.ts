@@ -1,4 +1,5 @@
 import type { Id } from '#features/model/domain';
+import { isSectionView } from '#features/views/domain';
 import { calculateBounds2, isPointInRegion, type Point2 } from '#shared/domain/geometry';
 import { drawSelectionBox, getToleranceMm } from '../../domain';
 import type { Stage, Transition } from '../machines/stage/Stage';
@@ -14,8 +15,11 @@ export function pickAtContact({ view }: ToolHost, pointer: ToolPointer): Id[] {
 export function findMarkerHeadId({ editor, view }: ToolHost, point: Point2): Id | undefined {
   return view
     .pickRecords(point, 0)
-    .filter(id => id !== view.getView().id && editor.model.findRecord('views', id))
-    .find(id => view.getRecordOutline(id).regions.some(region => isPointInRegion(point, region)));
+    .flatMap(id => editor.model.findRecord('views', id) ?? [])
+    .filter(marked => marked.id !== view.getView().id && isSectionView(marked))
+    .find(({ id }) =>
+      view.getRecordOutline(id).regions.some(region => isPointInRegion(point, region)),
+    )?.id;
 }
 
 /** A box that is drawn to the right takes what it encloses; to the left, also what it crosses. */

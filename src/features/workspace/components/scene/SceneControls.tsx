@@ -1,4 +1,4 @@
-import Axis3d from 'lucide-react-native/icons/axis-3d';
+import Compass from 'lucide-react-native/icons/compass';
 import Camera from 'lucide-react-native/icons/camera';
 import Palette from 'lucide-react-native/icons/palette';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ export function SceneControls({ viewId }: { viewId: Id }): React.JSX.Element {
           <Menu
             items={controls.directionItems}
             renderTrigger={openMenu => (
-              <IconButton label={t('directions.label')} icon={Axis3d} onPress={openMenu} />
+              <IconButton label={t('directions.label')} icon={Compass} onPress={openMenu} />
             )}
           />
           <View className="mx-2 my-0.5 h-px bg-border" />

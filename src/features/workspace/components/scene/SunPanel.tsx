@@ -1,4 +1,4 @@
-import Compass from 'lucide-react-native/icons/compass';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { setParameter } from '#features/editor/application';
@@ -29,7 +29,7 @@ export function SunPanel({ view }: { view: ModelView }): React.JSX.Element {
       action={
         <IconButton
           label={t('sun.site')}
-          icon={Compass}
+          icon={MapPin}
           onPress={() => store.setState({ dialog: { type: 'projectSettings' } })}
         />
       }

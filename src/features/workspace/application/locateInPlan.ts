@@ -1,0 +1,45 @@
+import { getElementDefinition } from '#features/elements/domain';
+import { getLevelElevation, type Id, type ModelReader } from '#features/model/domain';
+import { isElementVisible, isPlanView } from '#features/views/domain';
+import {
+  calculateBounds2,
+  expandBounds2,
+  getBoundsCorners,
+  type Bounds2,
+} from '#shared/domain/geometry';
+import { listSortedViews } from '../domain';
+
+/** The surroundings that are shown on each side of the element. */
+const MINIMUM_MARGIN_MM = 2000;
+const MARGIN_RATIO = 0.25;
+
+/** Returns the plan that shows an element, preferably that of its level, and the area to zoom to. */
+export function locateInPlan(model: ModelReader, elementId: Id): { viewId: Id; bounds: Bounds2 } {
+  const element = model.getRecord('elements', elementId);
+  const definition = getElementDefinition(element.category);
+  const elementBounds = definition.getBounds(element, model);
+  const plans = listSortedViews(model)
+    .filter(isPlanView)
+    .filter(view => view.kind === 'plan');
+  const isOnRoof = element.category === 'roofWindow' || element.category === 'dormer';
+  const lowestCut = isOnRoof ? elementBounds.maxZ : elementBounds.minZ;
+  const candidates = [
+    ...plans.filter(plan => !isOnRoof && plan.levelId === element.levelId),
+    ...plans.filter(
+      plan => getLevelElevation(model, plan.levelId) + plan.viewRange.cut > lowestCut,
+    ),
+  ];
+  const nearestPlan = candidates[0] ?? plans[plans.length - 1];
+  const view =
+    candidates.find(
+      plan => plan.levelId === nearestPlan.levelId && isElementVisible(plan, element),
+    ) ?? nearestPlan;
+
+  const regionPoints = (definition.getPlanRegions?.(element, model) ?? []).flat(2);
+  const bounds = calculateBounds2([...getBoundsCorners(elementBounds), ...regionPoints]);
+  const size = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
+  return {
+    viewId: view.id,
+    bounds: expandBounds2(bounds, Math.max(MINIMUM_MARGIN_MM, size * MARGIN_RATIO)),
+  };
+}
