@@ -1,4 +1,5 @@
 import type { Draft } from 'immer';
+import { transformSketch } from '#features/elements/domain';
 import type {
   Annotation,
   Handle,
@@ -14,7 +15,6 @@ import {
   convertToWorldVector,
   createReflection,
   dot3,
-  transformPath,
 } from '#shared/domain/geometry';
 import type { Frame3, Point2, Transform2, Vector2 } from '#shared/domain/geometry';
 import { getAnnotationContext, type AnnotationContext } from './AnnotationContext';
@@ -92,9 +92,9 @@ function isViewReversed({ viewId }: Annotation, { model, previous }: Transaction
 }
 
 export function transformGeometry(draft: Draft<Annotation>, transform: Transform2): void {
-  draft.geometry = transformPath(transform, draft.geometry);
+  [draft.geometry] = transformSketch(transform, [draft.geometry]);
   if (draft.kind === 'filledRegion') {
-    draft.boundary = draft.boundary.map(loop => transformPath(transform, loop));
+    draft.boundary = transformSketch(transform, draft.boundary);
   }
 }
 

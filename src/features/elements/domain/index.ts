@@ -49,7 +49,7 @@ export * from './getEmbeddingHostId';
 export * from './component';
 export { getDraggedRotation } from './placement/pointPlacement';
 export { listRoomLabelLines } from './room/buildRoomSymbol';
-export { getSketchArea, getSketchRegions } from './sketch/sketchGeometry';
+export { getSketchArea, getSketchRegions, transformSketch } from './sketch/sketchGeometry';
 export { getSketchHandles } from './sketch/getSketchHandles';
 export * from './createTypeParameter';
 export * from './curtainWall/panels/listCurtainDoors';

@@ -4,7 +4,7 @@ import { createTestDriver, openSouthElevation } from '#test/builders/createTestD
 import { createRectangleLoop } from '#test/builders/elements';
 import { addRoof } from '#test/builders/roofs';
 import { addCurtainWall } from '#test/builders/structure';
-import { addWallRectangle } from '#test/builders/walls';
+import { addWall, addWallRectangle } from '#test/builders/walls';
 
 const LINE = [
   [
@@ -65,11 +65,34 @@ const CASES = [
   { toolId: 'camera', contacts: LINE, table: 'views' },
   { toolId: 'section', contacts: LINE, table: 'views' },
   { toolId: 'elevation', contacts: IN_ROOM, table: 'views' },
+  ...[
+    { toolId: 'dimension', contacts: [[[100, 2000]], [[5900, 2000]]], cancelCount: 2 },
+    {
+      toolId: 'strokeDimension',
+      contacts: [
+        [
+          [-500, 2000],
+          [6500, 2000],
+        ],
+      ],
+    },
+    { toolId: 'facadeDimension', contacts: ON_WALL },
+    { toolId: 'angleDimension', contacts: [[[100, 2000]], [[3000, 100]]], cancelCount: 2 },
+    { toolId: 'radiusDimension', contacts: [[[12_000, -2100]]], hasCurvedWall: true },
+    { toolId: 'tag', contacts: ON_WALL },
+    { toolId: 'text', contacts: LINE, recordCount: 0 },
+    { toolId: 'spotElevation', contacts: IN_ROOM },
+    { toolId: 'spotElevation', contacts: ON_FACADE, isInElevation: true },
+    { toolId: 'detailLine', contacts: LINE },
+    { toolId: 'detailLine', modeId: 'arc', contacts: ARC, isInElevation: true },
+    { toolId: 'filledRegion', modeId: 'rectangle', contacts: LINE },
+  ].map(fields => ({ ...fields, table: 'annotations' })),
   { toolId: 'measure', contacts: LINE, recordCount: 0 },
 ].map(fields => ({
   modeId: 'default',
   table: 'elements',
   recordCount: 1,
+  cancelCount: 1,
   isInElevation: false,
   ...fields,
 }));
@@ -98,6 +121,9 @@ describe.each(CASES)(
       if (testCase.hasCurtainWall) {
         addCurtainWall(driver.editor, [0, 2000], [6000, 2000]);
       }
+      if (testCase.hasCurvedWall) {
+        addWall(driver.editor, [10_000, 0], [14_000, 0], { bulge: 1 });
+      }
       if (isInElevation) {
         openSouthElevation(driver);
       }
@@ -118,7 +144,9 @@ describe.each(CASES)(
     });
 
     it('leaves no mark when it is cancelled', () => {
-      driver.pressKey('Escape');
+      for (let count = 0; count < testCase.cancelCount; count++) {
+        driver.pressKey('Escape');
+      }
       driver.sendPointer('up', lastPoint);
 
       expect(getDocument()).toBe(initialDocument);

@@ -1,0 +1,132 @@
+import { drawView } from '#features/drawing/domain';
+import {
+  deleteRecords,
+  setElementType,
+  setParameter,
+  splitRecord,
+  transformRecords,
+} from '#features/editor/application';
+import { createTranslation } from '#shared/domain/geometry';
+import { completeJob } from '#shared/domain/job';
+import {
+  addSection,
+  listAnnotationRecords,
+  listAnnotationRuns,
+  listAnnotationTexts,
+} from '#test/builders/annotations';
+import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
+import { createTestTextContext } from '#test/builders/createTestTextContext';
+import { addDoor, addRoom } from '#test/builders/elements';
+import { addWall, addWallLoop } from '#test/builders/walls';
+import { tagElements } from '../application';
+import { createAnnotationDraft } from '../domain';
+
+let editor;
+let wallIds;
+let roomId;
+let doorId;
+
+beforeEach(() => {
+  editor = createTestEditor();
+  wallIds = addWallLoop(editor, [
+    [0, 0],
+    [4200, 0],
+    [4200, 5200],
+    [0, 5200],
+  ]);
+  roomId = addRoom(editor, [2000, 2000], { name: 'Study' });
+  doorId = addDoor(editor, wallIds[0], 1000);
+});
+
+function addTag(elementId, fields = {}) {
+  const draft = { ...createAnnotationDraft(editor.model, 'tag', 'plan-1'), ...fields };
+  return commitCommand(editor, tagElements(draft, [elementId]))[0];
+}
+
+function moveRecords(ids, x) {
+  commitCommand(
+    editor,
+    transformRecords(ids, { plan: createTranslation({ x, y: 0 }), offsetZ: 0 }),
+  );
+}
+
+function getTextPosition(tagId) {
+  return listAnnotationRuns(editor, tagId)[0].position;
+}
+
+it('shows the current name, area and number of a room', () => {
+  addTag(roomId);
+
+  moveRecords([wallIds[1]], 1000);
+
+  expect(listAnnotationTexts(editor)).toEqual([['Study', '25.00 m²', '1']]);
+});
+
+it("replaces the room's own label", () => {
+  addTag(roomId);
+
+  const { groups } = completeJob(
+    drawView(editor.model, editor.model.getRecord('views', 'plan-1'), createTestTextContext()),
+  );
+
+  expect(
+    groups.flatMap(group => group.primitives).filter(({ text }) => text === 'Study'),
+  ).toHaveLength(1);
+});
+
+it('labels a room that a section cuts', () => {
+  addTag(roomId, { viewId: addSection(editor, 2000) });
+
+  expect(listAnnotationTexts(editor)).toEqual([['Study', '20.00 m²', '1']]);
+});
+
+it('shows the current mark and size of a door', () => {
+  addTag(doorId, { hasSize: true });
+
+  commitCommand(editor, setParameter([doorId], 'mark', 'D7'));
+
+  expect(listAnnotationTexts(editor)).toEqual([['D7', '900 × 2100']]);
+});
+
+it('shows the current type of a wall', () => {
+  addTag(wallIds[1]);
+
+  commitCommand(editor, setElementType([wallIds[1]], 'wall-300'));
+
+  expect(listAnnotationTexts(editor)).toEqual([
+    [editor.model.getRecord('elementTypes', 'wall-300').name],
+  ]);
+});
+
+it.each([false, true])('moves once with its door (selected too: %s)', isSelected => {
+  const tagId = addTag(doorId);
+  const { x } = getTextPosition(tagId);
+
+  moveRecords(isSelected ? [doorId, tagId] : [doorId], 700);
+
+  expect(getTextPosition(tagId).x).toBeCloseTo(x + 700);
+});
+
+it('stays in position when its wall is split', () => {
+  const id = addWall(editor, [0, 9000], [6000, 9000]);
+  const tagId = addTag(id);
+  const { x } = getTextPosition(tagId);
+
+  commitCommand(editor, splitRecord({ id, point: { x: 1000, y: 9000 } }));
+
+  expect(getTextPosition(tagId).x).toBeCloseTo(x);
+});
+
+it('is deleted with the wall that hosts its door', () => {
+  addTag(doorId);
+
+  commitCommand(editor, deleteRecords([wallIds[0]]));
+
+  expect(listAnnotationRecords(editor)).toEqual([]);
+});
+
+it('does not tag an element twice', () => {
+  addTag(doorId);
+
+  expect(() => addTag(doorId)).toThrow(expect.objectContaining({ code: 'nothingToTag' }));
+});
