@@ -4,13 +4,21 @@ import type { Skia } from '@shopify/react-native-skia';
 import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import initializeCanvasKit from 'canvaskit-wasm/full';
 import { InvalidArgumentError } from 'commander';
+import { nanoid } from 'nanoid';
 import { createRasterizer, createTextureEmbeddingJob } from '#features/canvas/infrastructure';
-import { drawView } from '#features/drawing/domain';
-import { DEFAULT_EXPORT_SETTINGS, writePng, writeSvg } from '#features/export/domain';
-import type { Model } from '#features/model/domain';
+import { createEditor } from '#features/editor/application';
+import { createExportFile, type ExportContext } from '#features/export/application';
+import {
+  DEFAULT_EXPORT_SETTINGS,
+  EXPORT_FORMATS,
+  type ExportFormat,
+} from '#features/export/domain';
+import type { Id, Model } from '#features/model/domain';
+import { listSchedules } from '#features/schedules/domain';
+import { SheetDrawer } from '#features/sheets/application';
+import { listSheets } from '#features/views/domain';
 import { listSortedViews } from '#features/workspace/domain';
 import type { AssetStore } from '#shared/application/ports';
-import type { DisplayList } from '#shared/domain/display-list';
 import { completeJob } from '#shared/domain/job';
 import { createEnglishText } from './englishText';
 import { serializeDocument } from './projectFiles';
@@ -26,42 +34,52 @@ export async function convertModel(
   viewName?: string,
 ): Promise<string | Uint8Array> {
   const extension = extname(outputPath).toLowerCase();
-  switch (extension) {
-    case '.lintel':
-      return serializeDocument(model.getDocument());
-    case '.svg':
-      return convertToSvg(drawNamedView(model, viewName), viewName ?? model.getProject().name);
-    case '.png':
-      return rasterizeDrawing(drawNamedView(model, viewName));
-    default:
-      throw new InvalidArgumentError(
-        `OUTPUT must end in .lintel, .svg or .png, received "${extension}"`,
-      );
+  if (extension === '.lintel') {
+    return serializeDocument(model.getDocument());
   }
-}
-
-function drawNamedView(model: Model, viewName: string | undefined): DisplayList {
-  const views = listSortedViews(model);
-  const view = viewName === undefined ? views[0] : views.find(({ name }) => name === viewName);
-  if (!view) {
+  const format = EXPORT_FORMATS.find(name => extension === `.${name}`);
+  if (!format) {
     throw new InvalidArgumentError(
-      `--view must be one of ${views.map(({ name }) => `"${name}"`).join(', ')}, received "${viewName}"`,
+      `OUTPUT must end in one of .lintel, .${EXPORT_FORMATS.join(', .')}, received "${extension}"`,
     );
   }
-  return completeJob(drawView(model, view, createEnglishText(model.getProject().units).text));
+  const { text } = createEnglishText(model.getProject().units);
+  const request = {
+    drawer: new SheetDrawer(createEditor(model, nanoid), text),
+    ids: selectExportedIds(model, format, viewName),
+    settings: { ...DEFAULT_EXPORT_SETTINGS, format },
+  };
+  return (await createExportFile(request, await createExportContext())).content;
 }
 
-async function loadSkia(): Promise<typeof Skia> {
+function selectExportedIds(model: Model, format: ExportFormat, viewName: string | undefined): Id[] {
+  const sheets = listSheets(model);
+  const views = listSortedViews(model);
+  if (viewName === undefined && format !== 'csv') {
+    return format === 'pdf' && sheets.length > 0 ? sheets.map(({ id }) => id) : [views[0].id];
+  }
+  const sheetNumbers = sheets.map(({ id, number }) => ({ id, name: number }));
+  const candidates = [
+    ...(format === 'csv' ? [] : [...views, ...sheetNumbers, ...sheets]),
+    ...listSchedules(model),
+  ];
+  const match = candidates.find(({ name }) => name === viewName);
+  if (!match) {
+    throw new InvalidArgumentError(
+      `--view must be one of ${candidates.map(({ name }) => `"${name}"`).join(', ')}, received "${viewName ?? ''}"`,
+    );
+  }
+  return [match.id];
+}
+
+async function createExportContext(): Promise<ExportContext> {
   // The CommonJS build has its own copy of Skia's types, whose enums are nominally distinct.
-  return JsiSkApi(await initializeCanvasKit()) as unknown as typeof Skia;
-}
-
-async function convertToSvg(displayList: DisplayList, title: string): Promise<string> {
-  const embeddingJob = await createTextureEmbeddingJob(await loadSkia(), assetStore, displayList);
-  return completeJob(writeSvg(completeJob(embeddingJob), title));
-}
-
-async function rasterizeDrawing(displayList: DisplayList): Promise<Uint8Array> {
-  const rasterizer = await createRasterizer(await loadSkia(), assetStore, displayList);
-  return completeJob(writePng(displayList, DEFAULT_EXPORT_SETTINGS.dotsPerInch, rasterizer));
+  const skia = JsiSkApi(await initializeCanvasKit()) as unknown as typeof Skia;
+  return {
+    assetStore,
+    runJob: async job => completeJob(job),
+    createRasterizer: displayList => createRasterizer(skia, assetStore, displayList),
+    createTextureEmbeddingJob: displayList =>
+      createTextureEmbeddingJob(skia, assetStore, displayList),
+  };
 }

@@ -25,8 +25,11 @@ program
 
 program
   .command('convert <FILE> <OUTPUT>')
-  .description('export a project as .lintel, .svg or .png')
-  .option('--view <NAME>', 'the view to draw (default: the lowest plan)')
+  .description('export a project as .lintel, .pdf, .svg, .png, .dxf or .csv')
+  .option(
+    '--view <NAME>',
+    'a view, a schedule, or the number or name of a sheet (default: all sheets for PDF, otherwise the lowest plan)',
+  )
   .action(async (inputPath: string, outputPath: string, options: { view?: string }) => {
     writeFileSync(outputPath, await convertModel(readModel(inputPath), outputPath, options.view));
   });

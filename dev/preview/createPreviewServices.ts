@@ -4,6 +4,7 @@ import { browserDocumentPicker } from './adapters/browserDocumentPicker';
 import { browserFileStore } from './adapters/browserFileStore';
 import { browserHardwareInput } from './adapters/browserHardwareInput';
 import { browserImagePicker } from './adapters/browserImagePicker';
+import { browserPdfThumbnailer } from './adapters/browserPdfThumbnailer';
 import { browserShareSheet } from './adapters/browserShareSheet';
 import { browserSceneRenderer } from './adapters/filament/browserSceneRenderer';
 
@@ -32,6 +33,7 @@ export function createPreviewServices(): AppServices {
       getItem: async key => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),
     },
+    pdfThumbnailer: browserPdfThumbnailer,
     sceneRenderer: browserSceneRenderer,
     shareSheet: browserShareSheet,
   };

@@ -24,6 +24,7 @@ async function startServer() {
     .use('/bundled', serveStatic(resolvePath('assets')))
     .use('/canvaskit', serveStatic(resolvePath('node_modules/canvaskit-wasm/bin/full')))
     .use('/filament', serveStatic(resolvePath('node_modules/filament')))
+    .use('/pdfium', serveStatic(resolvePath('node_modules/@hyzyla/pdfium/dist')))
     .use(serveStatic(resolvePath('dev/preview/public')));
 
   await Metro.runServer(Metro.mergeConfig(metroConfig, { server: { port } }), {

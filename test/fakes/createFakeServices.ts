@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { FakeDeviceInfo } from './FakeDeviceInfo';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeHardwareInput } from './FakeHardwareInput';
+import { fakePdfThumbnailer } from './fakePdfThumbnailer';
 import { FakeSceneRenderer } from './FakeSceneRenderer';
 
 export function createFakeServices(overrides = {}) {
@@ -26,6 +27,7 @@ export function createFakeServices(overrides = {}) {
         storedValues.set(key, value);
       },
     },
+    pdfThumbnailer: fakePdfThumbnailer,
     sceneRenderer: new FakeSceneRenderer(),
     shareSheet: { shareFile: jest.fn(async () => true), saveFile: jest.fn(async () => true) },
     ...overrides,

@@ -6,7 +6,7 @@ import {
   deviceInfo,
 } from '#shared/infrastructure/device';
 import { filamentSceneRenderer } from '#shared/infrastructure/filament';
-import { createFileServices } from '#shared/infrastructure/files';
+import { createFileServices, devicePdfThumbnailer } from '#shared/infrastructure/files';
 import type { AppServices } from '#shared/services';
 
 export function createDeviceServices(): AppServices {
@@ -18,6 +18,7 @@ export function createDeviceServices(): AppServices {
     hardwareInput: deviceHardwareInput,
     imagePicker: deviceImagePicker,
     keyValueStore,
+    pdfThumbnailer: devicePdfThumbnailer,
     sceneRenderer: filamentSceneRenderer,
   };
 }

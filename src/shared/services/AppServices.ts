@@ -6,6 +6,7 @@ import type {
   HardwareInput,
   ImagePicker,
   KeyValueStore,
+  PdfThumbnailer,
   ShareSheet,
 } from '#shared/application/ports';
 import type { SceneRenderer } from './SceneRenderer';
@@ -19,6 +20,7 @@ export interface AppServices {
   readonly hardwareInput: HardwareInput;
   readonly imagePicker: ImagePicker;
   readonly keyValueStore: KeyValueStore;
+  readonly pdfThumbnailer: PdfThumbnailer;
   readonly sceneRenderer: SceneRenderer;
   readonly shareSheet: ShareSheet;
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { DisplayList } from '#shared/domain/display-list';
-import { EMPTY_BOUNDS, type Point2 } from '#shared/domain/geometry';
+import { EMPTY_BOUNDS, type Point2, type Bounds2 } from '#shared/domain/geometry';
 import { convertToViewPoint, NO_INSETS } from '../domain';
 import type { Contact, Insets, PointerInput, Viewport } from '../domain';
 import { CanvasFrameContext } from '../hooks/CanvasFrameContext';
@@ -20,6 +20,10 @@ import { CanvasLayers } from './CanvasLayers';
 
 export interface DrawingCanvasHandle {
   zoomToFit(): void;
+  /** The view need not be the current one: it then opens at `bounds`. */
+  zoomToBounds(viewKey: string, bounds: Bounds2): void;
+  /** `position` is in screen points from the top left corner of the canvas. */
+  getViewPoint(position: Point2): Point2;
 }
 
 interface DrawingCanvasProps extends PropsWithChildren {
@@ -50,14 +54,22 @@ export function DrawingCanvas(props: DrawingCanvasProps): React.JSX.Element {
   const insets = useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
   const bounds = displayList?.bounds ?? EMPTY_BOUNDS;
   const controller = useViewport({ viewKey, savedViewports, bounds, size, insets });
-  const { viewport, zoomStore, zoomToFit } = controller;
+  const { viewport, zoomStore, zoomToFit, zoomToBounds } = controller;
   const frame = useMemo(() => ({ viewport, size, insets }), [viewport, size, insets]);
   const pictures = useCanvasPictures(displayList, props.overlayStore, zoomStore);
   const magnifier = useMagnifier();
   const onPointerInput = useStableCallback(props.onPointerInput);
   const onZoomChange = useStableCallback(props.onZoomChange);
 
-  useImperativeHandle(props.ref, () => ({ zoomToFit }), [zoomToFit]);
+  useImperativeHandle(
+    props.ref,
+    () => ({
+      zoomToFit,
+      zoomToBounds,
+      getViewPoint: position => convertToViewPoint(position, viewport.get(), size),
+    }),
+    [zoomToFit, zoomToBounds, viewport, size],
+  );
 
   useEffect(() => {
     onZoomChange(zoomStore.getState());
@@ -90,7 +102,9 @@ export function DrawingCanvas(props: DrawingCanvasProps): React.JSX.Element {
 
   return (
     <CanvasFrameContext value={frame}>
-      <View className="flex-1 overflow-hidden bg-paper">
+      <View
+        className={`flex-1 overflow-hidden ${displayList?.isWholePage ? 'bg-border' : 'bg-paper'}`}
+      >
         <GestureDetector gesture={gesture}>
           <View
             accessible

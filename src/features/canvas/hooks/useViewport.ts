@@ -23,6 +23,7 @@ export interface ViewportController {
   /** Remembers the viewport for the current view. */
   readonly saveViewport: (viewport: Viewport) => void;
   readonly zoomToFit: () => void;
+  readonly zoomToBounds: (viewKey: string, bounds: Bounds2) => void;
 }
 
 /** A view stays fitted to its drawing until a viewport is saved for it. */
@@ -48,11 +49,14 @@ export function useViewport(options: ViewportOptions): ViewportController {
     setZoom(nextViewport.mmPerPoint);
   });
 
-  const zoomToFit = useStableCallback(() => {
-    const fittedViewport = fitViewport(bounds, size, insets);
-    showViewport(fittedViewport);
-    saveViewport(fittedViewport);
+  const zoomToBounds = useStableCallback((targetViewKey: string, targetBounds: Bounds2) => {
+    const fittedViewport = fitViewport(targetBounds, size, insets);
+    savedViewports.set(targetViewKey, fittedViewport);
+    if (targetViewKey === viewKey) {
+      showViewport(fittedViewport);
+    }
   });
+  const zoomToFit = useStableCallback(() => zoomToBounds(viewKey, bounds));
 
   useEffect(() => {
     const savedViewport = savedViewports.get(viewKey);
@@ -76,5 +80,5 @@ export function useViewport(options: ViewportOptions): ViewportController {
     },
   );
 
-  return { viewport, zoomStore, saveViewport, zoomToFit };
+  return { viewport, zoomStore, saveViewport, zoomToFit, zoomToBounds };
 }

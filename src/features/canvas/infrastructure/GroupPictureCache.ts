@@ -1,14 +1,12 @@
 import type { SkCanvas, SkPath, SkPicture } from '@shopify/react-native-skia';
-import { createPolygon, resolvePrintColour } from '#shared/domain/display-list';
+import { createPolygon, getPageBounds, resolvePrintColour } from '#shared/domain/display-list';
 import type { DisplayGroup, DisplayList, PathPrimitive } from '#shared/domain/display-list';
-import { expandBounds2, getBoundsCorners, isEmptyBounds } from '#shared/domain/geometry';
+import { getBoundsCorners, isEmptyBounds } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import { getLineScale } from '../domain';
 import { createSkiaPath } from './createSkiaPath';
 import { PrimitivePainter, type PaintResources } from './PrimitivePainter';
 import { recordPicture } from './recordPicture';
-
-const PAGE_MARGIN_MM = 10;
 
 interface RecordingOptions {
   readonly painter: PrimitivePainter;
@@ -67,9 +65,10 @@ export class GroupPictureCache {
     this.printPainter.dispose();
   }
 
-  private paintPage(canvas: SkCanvas, { bounds, scale, isOnPaper }: DisplayList): void {
+  private paintPage(canvas: SkCanvas, displayList: DisplayList): void {
+    const { bounds, scale, isOnPaper } = displayList;
     if (isOnPaper && !isEmptyBounds(bounds)) {
-      const corners = getBoundsCorners(expandBounds2(bounds, PAGE_MARGIN_MM * scale));
+      const corners = getBoundsCorners(getPageBounds(displayList));
       const page = createPolygon([corners], { fill: { colour: 'paper' } });
       this.printPainter.paintPrimitives(canvas, [page], { scale, lineScale: scale });
     }

@@ -18,6 +18,8 @@ export interface ViewSetup {
   readonly text: TextContext;
   /** True for the plan of another level that is drawn in grey under a plan. */
   readonly isUnderlay: boolean;
+  /** Present if the drawing is divided into layers. */
+  readonly getLayer?: (elementId: Id) => string;
 }
 
 export function createViewSetup(records: RecordReader, view: View, text: TextContext): ViewSetup {

@@ -7,6 +7,7 @@ import type { Id } from '#features/model/domain';
 import { Button, Dialog, ProgressBar } from '#shared/ui';
 import { useExportDialog, type ExportDialogModel } from '../hooks/useExportDialog';
 import { ExportPreview } from './ExportPreview';
+import { ExportScopeFields } from './ExportScopeFields';
 import { ExportSettingsFields } from './ExportSettingsFields';
 
 function ExportActions({ model }: { model: ExportDialogModel }): React.JSX.Element {
@@ -42,6 +43,7 @@ function ExportActions({ model }: { model: ExportDialogModel }): React.JSX.Eleme
 
 interface ExportDialogProps {
   editor: Editor;
+  /** The open view, schedule or sheet. */
   viewId: Id;
   onClose: () => void;
 }
@@ -50,15 +52,22 @@ export function ExportDialog({ editor, viewId, onClose }: ExportDialogProps): Re
   const { t } = useTranslation('fileExport');
   const model = useExportDialog(editor, viewId, onClose);
   const actions =
-    model.drawingState.status === 'drawing' ? (
+    model.preview.status === 'drawing' && model.exportProgress === undefined ? (
       <Button label={t('common:actions.cancel')} onPress={onClose} />
     ) : (
       <ExportActions model={model} />
     );
   return (
-    <Dialog title={t('title')} actions={actions} onClose={onClose}>
-      <ExportPreview state={model.drawingState} />
-      <ExportSettingsFields model={model} />
+    <Dialog isWide title={t('title')} actions={actions} onClose={onClose}>
+      <View className="gap-5 sm:flex-row">
+        <View className="sm:flex-1">
+          <ExportPreview model={model} />
+        </View>
+        <View className="gap-4 sm:flex-1">
+          <ExportSettingsFields model={model} />
+          <ExportScopeFields scope={model.scope} />
+        </View>
+      </View>
     </Dialog>
   );
 }

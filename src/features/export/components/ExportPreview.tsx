@@ -1,14 +1,53 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DisplayListPicture } from '#features/canvas';
-import { AppText, Icon, ProgressBar, useErrorTranslator } from '#shared/ui';
-import type { ExportDrawing, ExportDrawingState } from '../hooks/useExportDrawing';
+import { AppText, Icon, IconButton, ProgressBar, useErrorTranslator } from '#shared/ui';
+import type { ExportPage } from '../application';
+import type { ExportDialogModel } from '../hooks/useExportDialog';
 
-const PICTURE_PADDING = 12;
+const PICTURE_PADDING = 8;
 
-function DrawingPreview({ view, displayList, page }: ExportDrawing): React.JSX.Element {
+export function ExportPreview({ model }: { model: ExportDialogModel }): React.JSX.Element {
   const { t } = useTranslation('fileExport');
+  const getErrorMessage = useErrorTranslator();
+  const { preview, scope } = model;
+  const emptyMessage = t(scope.sheets.length > 0 ? 'noSheetChosen' : 'noSheets');
+  return (
+    <View className="h-80 overflow-hidden rounded-card border border-border">
+      {preview.status === 'ready' && <PagePreview page={preview.page} model={model} />}
+      {preview.status === 'drawing' && (
+        <View className="flex-1 justify-center gap-3 px-10">
+          <AppText tone="mutedForeground" className="text-center">
+            {t('drawing')}
+          </AppText>
+          <ProgressBar label={t('drawing')} progress={preview.progress} />
+        </View>
+      )}
+      {(preview.status === 'failed' || preview.status === 'empty') && (
+        <View role="alert" className="flex-1 items-center justify-center gap-3 px-8">
+          <Icon icon={ImageOff} tone="mutedForeground" size={28} />
+          <AppText tone="mutedForeground" className="text-center">
+            {preview.status === 'failed' ? getErrorMessage(preview.error) : emptyMessage}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function PagePreview({
+  page,
+  model,
+}: {
+  page: ExportPage;
+  model: ExportDialogModel;
+}): React.JSX.Element {
+  const { t } = useTranslation('fileExport');
+  const { previewIndex, setPreviewIndex } = model;
+  const pageCount = model.scope.ids.length;
   const pageSize = t('pageSize', {
     width: Math.round(page.width),
     height: Math.round(page.height),
@@ -18,45 +57,38 @@ function DrawingPreview({ view, displayList, page }: ExportDrawing): React.JSX.E
       <View className="flex-1">
         <DisplayListPicture
           isPrint
-          label={t('preview', { viewName: view.name })}
-          displayList={displayList}
+          label={t('preview', { viewName: page.name })}
+          displayList={page.displayList}
           padding={PICTURE_PADDING}
         />
       </View>
-      <View className="flex-row items-center gap-3 border-t border-border px-4 py-2.5">
-        <AppText variant="label" numberOfLines={1} className="flex-1">
-          {view.name}
-        </AppText>
-        <AppText variant="caption" tone="mutedForeground">
-          {'camera' in view ? pageSize : `1:${view.scale} · ${pageSize}`}
-        </AppText>
+      <View className="min-h-14 flex-row items-center border-t border-border pl-4 pr-1">
+        <View className="flex-1">
+          <AppText variant="label" numberOfLines={1}>
+            {page.name}
+          </AppText>
+          <AppText variant="caption" tone="mutedForeground">
+            {page.scaleLabel ? `${page.scaleLabel} · ${pageSize}` : pageSize}
+          </AppText>
+        </View>
+        {pageCount > 1 && (
+          <>
+            <IconButton
+              label={t('previousPage')}
+              icon={ChevronLeft}
+              isDisabled={previewIndex === 0}
+              onPress={() => setPreviewIndex(previewIndex - 1)}
+            />
+            <AppText variant="captionStrong">{`${previewIndex + 1} / ${pageCount}`}</AppText>
+            <IconButton
+              label={t('nextPage')}
+              icon={ChevronRight}
+              isDisabled={previewIndex === pageCount - 1}
+              onPress={() => setPreviewIndex(previewIndex + 1)}
+            />
+          </>
+        )}
       </View>
     </>
-  );
-}
-
-export function ExportPreview({ state }: { state: ExportDrawingState }): React.JSX.Element {
-  const { t } = useTranslation('fileExport');
-  const getErrorMessage = useErrorTranslator();
-  return (
-    <View className="h-72 overflow-hidden rounded-card border border-border">
-      {state.status === 'ready' && <DrawingPreview {...state.drawing} />}
-      {state.status === 'drawing' && (
-        <View className="flex-1 justify-center gap-3 px-10">
-          <AppText tone="mutedForeground" className="text-center">
-            {t('drawing')}
-          </AppText>
-          <ProgressBar label={t('drawing')} progress={state.progress} />
-        </View>
-      )}
-      {state.status === 'failed' && (
-        <View role="alert" className="flex-1 items-center justify-center gap-3 px-8">
-          <Icon icon={ImageOff} tone="mutedForeground" size={28} />
-          <AppText tone="mutedForeground" className="text-center">
-            {getErrorMessage(state.error)}
-          </AppText>
-        </View>
-      )}
-    </View>
   );
 }

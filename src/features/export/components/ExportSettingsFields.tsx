@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, SectionLabel, SegmentedControl } from '#shared/ui';
-import { EXPORT_FORMATS, PNG_RESOLUTIONS } from '../domain';
+import { PNG_RESOLUTIONS } from '../domain';
 import type { ExportDialogModel } from '../hooks/useExportDialog';
-
-const FORMAT_CHOICES = EXPORT_FORMATS.map(value => ({ value, label: value.toUpperCase() }));
 
 export function ExportSettingsFields({ model }: { model: ExportDialogModel }): React.JSX.Element {
   const { t } = useTranslation('fileExport');
@@ -15,13 +13,18 @@ export function ExportSettingsFields({ model }: { model: ExportDialogModel }): R
         <SectionLabel>{t('format')}</SectionLabel>
         <SegmentedControl
           label={t('format')}
-          choices={FORMAT_CHOICES}
+          choices={model.formats.map(value => ({ value, label: value.toUpperCase() }))}
           value={settings.format}
           onChange={format => updateSettings({ format })}
         />
         <AppText variant="caption" tone="mutedForeground">
           {t(`formatDescriptions.${settings.format}`)}
         </AppText>
+        {settings.format !== 'pdf' && model.scope.ids.length > 1 && (
+          <AppText variant="caption" tone="mutedForeground">
+            {t('archiveNote')}
+          </AppText>
+        )}
       </View>
       {settings.format === 'png' && (
         <View className="gap-2">

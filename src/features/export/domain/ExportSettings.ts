@@ -1,7 +1,14 @@
-export const EXPORT_FORMATS = ['svg', 'png'] as const;
+export const EXPORT_FORMATS = ['pdf', 'svg', 'png', 'dxf', 'csv'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
-export const MIME_TYPES: Record<ExportFormat, string> = { svg: 'image/svg+xml', png: 'image/png' };
+export const MIME_TYPES: Record<ExportFormat | 'zip', string> = {
+  pdf: 'application/pdf',
+  svg: 'image/svg+xml',
+  png: 'image/png',
+  dxf: 'image/vnd.dxf',
+  csv: 'text/csv',
+  zip: 'application/zip',
+};
 
 /** In dots per inch. */
 export const PNG_RESOLUTIONS = [72, 150, 300, 600];
@@ -11,4 +18,4 @@ export interface ExportSettings {
   readonly dotsPerInch: number;
 }
 
-export const DEFAULT_EXPORT_SETTINGS: ExportSettings = { format: 'svg', dotsPerInch: 300 };
+export const DEFAULT_EXPORT_SETTINGS: ExportSettings = { format: 'pdf', dotsPerInch: 300 };

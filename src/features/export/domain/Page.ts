@@ -1,8 +1,6 @@
-import type { DisplayList } from '#shared/domain/display-list';
-import { expandBounds2, isEmptyBounds, type Bounds2 } from '#shared/domain/geometry';
+import { getPageBounds, type DisplayList } from '#shared/domain/display-list';
+import { isEmptyBounds, type Bounds2 } from '#shared/domain/geometry';
 import { createExportError } from './exportErrors';
-
-const PAGE_MARGIN_MM = 10;
 
 /** The paper that holds one drawing at its scale. */
 export interface Page {
@@ -13,11 +11,12 @@ export interface Page {
   readonly bounds: Bounds2;
 }
 
-export function createPage({ bounds: drawingBounds, scale }: DisplayList): Page {
-  if (isEmptyBounds(drawingBounds)) {
+export function createPage(displayList: DisplayList): Page {
+  const { scale } = displayList;
+  if (isEmptyBounds(displayList.bounds)) {
     throw createExportError('emptyDrawing', 'displayList.bounds is empty');
   }
-  const bounds = expandBounds2(drawingBounds, PAGE_MARGIN_MM * scale);
+  const bounds = getPageBounds(displayList);
   return {
     width: (bounds.maxX - bounds.minX) / scale,
     height: (bounds.maxY - bounds.minY) / scale,

@@ -2,3 +2,7 @@ export * from './ExportSettings';
 export * from './Page';
 export * from './writePng';
 export * from './writeSvg';
+export { getRecordLayer } from './dxf/dxfLayers';
+export * from './font/listUsedCharacters';
+export * from './font/subsetFont';
+export * from './JobRunner';

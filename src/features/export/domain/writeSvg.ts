@@ -1,3 +1,4 @@
+import { encodeBase64Chunks } from '#features/canvas/domain';
 import {
   formatSvgPathData,
   resolvePrintColour,
@@ -10,6 +11,7 @@ import {
 import { convertToDegrees, type Point2 } from '#shared/domain/geometry';
 import { runInBatches, type Job } from '#shared/domain/job';
 import { measureText, replaceUnprintableCharacters } from '#shared/domain/text';
+import type { FontSubset } from './font/subsetFont';
 import { createPage } from './Page';
 import { SvgTextures } from './SvgTextures';
 
@@ -24,6 +26,12 @@ const FONT_ATTRIBUTES: Record<FontName, Attributes> = {
   'NotoSansSC-Regular': { 'font-family': "'Noto Sans SC', 'PingFang SC', sans-serif" },
 };
 
+interface SvgOptions {
+  readonly isTransparent?: boolean;
+  /** They are embedded, so that the text does not depend on installed fonts. */
+  readonly fonts?: readonly FontSubset[];
+}
+
 /**
  * Returns an SVG document whose user unit is 1 paper mm, so that it prints to scale. Textures need
  * `createTextureEmbeddingJob` first, and are otherwise written as their plain colours.
@@ -31,7 +39,7 @@ const FONT_ATTRIBUTES: Record<FontName, Attributes> = {
 export function* writeSvg(
   displayList: DisplayList,
   title: string,
-  { isTransparent = false } = {},
+  { isTransparent = false, fonts = [] }: SvgOptions = {},
 ): Job<string> {
   const { width, height, bounds } = createPage(displayList);
   const projectPoint: Projection = ({ x, y }) => ({
@@ -54,6 +62,9 @@ export function* writeSvg(
     `<svg ${rootAttributes}>`,
     `<title>${escapeXml(title)}</title>`,
   ];
+  for (const font of fonts) {
+    header.push(yield* formatFontFace(font));
+  }
   const textures = new SvgTextures(projectPoint);
   const lines: string[] = [];
   if (!isTransparent) {
@@ -69,6 +80,13 @@ export function* writeSvg(
       ),
   );
   return header.concat('<defs>', textures.definitions, '</defs>', lines, '</svg>\n').join('\n');
+}
+
+function* formatFontFace({ name, file }: FontSubset): Job<string> {
+  const { 'font-family': families, 'font-weight': weight = 400 } = FONT_ATTRIBUTES[name];
+  const [family] = String(families).split(',');
+  const uri = `data:font/ttf;base64,${(yield* encodeBase64Chunks(file)).join('')}`;
+  return `<style>@font-face{font-family:${family};font-weight:${weight};src:url(${uri})}</style>`;
 }
 
 function formatPath(path: PathPrimitive, projectPoint: Projection, textures: SvgTextures): string {

@@ -3,30 +3,39 @@ import { useTranslation } from 'react-i18next';
 import type { Size } from '#features/canvas/domain';
 import type { Editor } from '#features/editor/application';
 import type { Id } from '#features/model/domain';
+import { useSaveSheetThumbnails, useSheetDrawer } from '#features/sheets';
 import type { ShareSheet } from '#shared/application/ports';
 import { runAfterOverlayCloses, showToast, useErrorTranslator } from '#shared/ui';
 import {
   DEFAULT_EXPORT_SETTINGS,
+  EXPORT_FORMATS,
   findPixelSizeError,
   getPixelSize,
-  type ExportSettings,
 } from '../domain';
-import { useExportDrawing, type ExportDrawingState } from './useExportDrawing';
+import type { ExportFormat, ExportSettings } from '../domain';
+import { useExportPreview, type PreviewState } from './useExportPreview';
+import { useExportScope, type ExportScope } from './useExportScope';
 import { useFileExport } from './useFileExport';
 
 export interface ExportDialogModel {
-  readonly drawingState: ExportDrawingState;
+  readonly scope: ExportScope;
+  readonly preview: PreviewState;
+  /** In `scope.ids`. */
+  readonly previewIndex: number;
+  readonly formats: readonly ExportFormat[];
   readonly settings: ExportSettings;
-  /** Defined for PNG, once the view is drawn. */
+  /** Defined for PNG, once the page is drawn. */
   readonly pixelSize: Size | undefined;
   readonly sizeErrorMessage: string | undefined;
   readonly canExport: boolean;
   readonly exportProgress: number | undefined;
+  readonly setPreviewIndex: (index: number) => void;
   readonly updateSettings: (changes: Partial<ExportSettings>) => void;
   readonly exportFile: (delivery: keyof ShareSheet) => void;
   readonly cancelExport: () => void;
 }
 
+/** `viewId` is that of the open view, schedule or sheet. */
 export function useExportDialog(
   editor: Editor,
   viewId: Id,
@@ -34,29 +43,48 @@ export function useExportDialog(
 ): ExportDialogModel {
   const { t } = useTranslation('fileExport');
   const getErrorMessage = useErrorTranslator();
-  const [settings, setSettings] = useState(DEFAULT_EXPORT_SETTINGS);
-  const drawingState = useExportDrawing(editor, viewId);
-  const { progress, startExport, cancelExport } = useFileExport(fileName => {
+  const saveSheetThumbnails = useSaveSheetThumbnails();
+  const drawer = useSheetDrawer(editor);
+  const scope = useExportScope(editor.model, viewId);
+  const { ids } = scope;
+  const table = ids.length > 0 ? editor.model.locateRecord(ids[0])?.table : undefined;
+
+  const [previewId, setPreviewId] = useState(viewId);
+  const previewIndex = Math.max(0, ids.indexOf(previewId));
+  const preview = useExportPreview(drawer, ids[previewIndex]);
+
+  const formats = EXPORT_FORMATS.filter(format => format !== 'csv' || table === 'schedules');
+  const [chosenSettings, setSettings] = useState(DEFAULT_EXPORT_SETTINGS);
+  const settings = formats.includes(chosenSettings.format)
+    ? chosenSettings
+    : DEFAULT_EXPORT_SETTINGS;
+  const pixelSize =
+    preview.status === 'ready' && settings.format === 'png'
+      ? getPixelSize(preview.page, settings.dotsPerInch)
+      : undefined;
+  const sizeError = pixelSize && findPixelSizeError(pixelSize);
+
+  const { progress, startExport, cancelExport } = useFileExport(({ fileName, content }) => {
+    if (table === 'sheets' && settings.format === 'pdf' && typeof content !== 'string') {
+      saveSheetThumbnails({ sheetIds: ids, pdf: content });
+    }
     onClose();
     runAfterOverlayCloses(() => showToast(t('exported', { fileName })));
   });
 
-  const drawing = drawingState.status === 'ready' ? drawingState.drawing : undefined;
-  const pixelSize =
-    drawing && settings.format === 'png'
-      ? getPixelSize(drawing.page, settings.dotsPerInch)
-      : undefined;
-  const sizeError = pixelSize && findPixelSizeError(pixelSize);
-
   return {
-    drawingState,
+    scope,
+    preview,
+    previewIndex,
+    formats,
     settings,
     pixelSize,
     sizeErrorMessage: sizeError && getErrorMessage(sizeError),
-    canExport: drawing !== undefined && sizeError === undefined,
+    canExport: preview.status === 'ready' && sizeError === undefined,
     exportProgress: progress,
+    setPreviewIndex: index => setPreviewId(ids[index]),
     updateSettings: changes => setSettings({ ...settings, ...changes }),
-    exportFile: delivery => drawing && startExport({ drawing, settings, delivery }),
+    exportFile: delivery => startExport({ drawer, ids, settings }, delivery),
     cancelExport,
   };
 }

@@ -2,45 +2,39 @@ import { Skia } from '@shopify/react-native-skia';
 import { useEffect, useRef, useState } from 'react';
 import { createRasterizer, createTextureEmbeddingJob } from '#features/canvas';
 import { startJob } from '#shared/application/jobs';
-import type { AssetStore, ShareSheet } from '#shared/application/ports';
-import type { DisplayList } from '#shared/domain/display-list';
-import { createFileBaseName } from '#shared/domain/files';
-import type { Job } from '#shared/domain/job';
+import type { ExportedFile, ShareSheet } from '#shared/application/ports';
 import { useServices } from '#shared/services';
 import { useErrorToast } from '#shared/ui';
-import { MIME_TYPES, writePng, writeSvg, type ExportSettings } from '../domain';
-import type { ExportDrawing } from './useExportDrawing';
+import { createExportFile, type ExportRequest } from '../application';
+import type { JobRunner } from '../domain';
 
-interface ExportRequest {
-  readonly drawing: ExportDrawing;
-  readonly settings: ExportSettings;
-  readonly delivery: keyof ShareSheet;
-}
+/** Each change of the progress renders the dialog, so it advances in steps. */
+const PROGRESS_STEP_COUNT = 50;
 
 interface FileExport {
   /** From 0 to 1 during an export, and otherwise undefined. */
   readonly progress: number | undefined;
-  readonly startExport: (request: ExportRequest) => void;
+  readonly startExport: (request: ExportRequest, delivery: keyof ShareSheet) => void;
   readonly cancelExport: () => void;
 }
 
-function* writeTexturedSvg(embeddingJob: Job<DisplayList>, title: string): Job<string> {
-  return yield* writeSvg(yield* embeddingJob, title);
-}
-
-async function createWriteJob(
-  { drawing: { displayList, title }, settings }: ExportRequest,
-  assetStore: AssetStore,
-): Promise<Job<string | Uint8Array>> {
-  if (settings.format === 'svg') {
-    return writeTexturedSvg(await createTextureEmbeddingJob(Skia, assetStore, displayList), title);
-  }
-  const rasterizer = await createRasterizer(Skia, assetStore, displayList);
-  return writePng(displayList, settings.dotsPerInch, rasterizer);
+function createJobRunner(signal: AbortSignal, onProgress: (progress: number) => void): JobRunner {
+  return async job => {
+    const runningJob = startJob(job, { onProgress });
+    signal.addEventListener('abort', runningJob.cancel);
+    if (signal.aborted) {
+      runningJob.cancel();
+    }
+    const outcome = await runningJob.outcome;
+    if (outcome.isCancelled) {
+      throw new Error('signal was aborted');
+    }
+    return outcome.value;
+  };
 }
 
 /** `onExported` is called once the user has shared or saved the file. */
-export function useFileExport(onExported: (fileName: string) => void): FileExport {
+export function useFileExport(onExported: (file: ExportedFile) => void): FileExport {
   const { assetStore, shareSheet } = useServices();
   const showError = useErrorToast();
   const [progress, setProgress] = useState<number>();
@@ -48,33 +42,33 @@ export function useFileExport(onExported: (fileName: string) => void): FileExpor
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function exportFile(request: ExportRequest, signal: AbortSignal): Promise<void> {
-    const writeJob = await createWriteJob(request, assetStore);
-    if (signal.aborted) {
-      return;
-    }
-    const runningJob = startJob(writeJob, { onProgress: setProgress });
-    signal.addEventListener('abort', runningJob.cancel);
-    const outcome = await runningJob.outcome;
-    if (outcome.isCancelled) {
-      return;
-    }
-    const { format } = request.settings;
-    const fileName = `${createFileBaseName(request.drawing.title)}.${format}`;
-    const file = { fileName, mimeType: MIME_TYPES[format], content: outcome.value };
-    if (await shareSheet[request.delivery](file)) {
-      onExported(fileName);
+  async function exportFile(
+    request: ExportRequest,
+    delivery: keyof ShareSheet,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const file = await createExportFile(request, {
+      assetStore,
+      runJob: createJobRunner(signal, value =>
+        setProgress(Math.round(value * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT),
+      ),
+      createRasterizer: displayList => createRasterizer(Skia, assetStore, displayList),
+      createTextureEmbeddingJob: displayList =>
+        createTextureEmbeddingJob(Skia, assetStore, displayList),
+    });
+    if (!signal.aborted && (await shareSheet[delivery](file))) {
+      onExported(file);
     }
   }
 
-  function startExport(request: ExportRequest): void {
+  function startExport(request: ExportRequest, delivery: keyof ShareSheet): void {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
     setProgress(0);
-    exportFile(request, signal)
+    exportFile(request, delivery, signal)
       .finally(() => !signal.aborted && setProgress(undefined))
-      .catch(showError);
+      .catch((error: unknown) => !signal.aborted && showError(error));
   }
 
   function cancelExport(): void {

@@ -25,6 +25,7 @@ describe('ExportDialog', () => {
   it('shares an SVG file that is named after the project and the view', async () => {
     const { shareSheet } = await renderDialog();
 
+    pressControl('SVG');
     pressControl('Share');
     await screen.findByText(/^Exported /, {}, WAIT_OPTIONS);
 

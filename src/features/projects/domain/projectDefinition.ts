@@ -4,6 +4,7 @@ import type {
   Project,
   RecordDefinition,
 } from '#features/model/domain';
+import { PROJECT_TITLE_PARAMETERS } from '#features/sheets/domain';
 import { NAME_PARAMETER, validateUniqueName } from '#features/views/domain';
 import { createRuleErrorFactory } from '#shared/domain/errors';
 import { LENGTH_UNITS } from '#shared/domain/units';
@@ -28,6 +29,7 @@ export const projectDefinition: RecordDefinition<Project> = {
         draft.units = units;
       },
     },
+    ...PROJECT_TITLE_PARAMETERS,
     createCoordinateParameter('lat', 90),
     createCoordinateParameter('lon', 180),
     {

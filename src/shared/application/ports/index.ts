@@ -5,5 +5,6 @@ export * from './FileStore';
 export * from './HardwareInput';
 export * from './ImagePicker';
 export * from './KeyValueStore';
+export * from './PdfThumbnailer';
 export * from './SceneSurface';
 export * from './ShareSheet';

@@ -2,6 +2,7 @@ import {
   addScaled2,
   createUnitVector,
   EMPTY_BOUNDS,
+  expandBounds2,
   getLeftNormal,
   mergeBounds2,
   type Bounds2,
@@ -15,6 +16,8 @@ import type {
   Primitive,
   TextPrimitive,
 } from './displayList';
+
+const PAGE_MARGIN_MM = 10;
 
 /** `scale` is view mm per paper mm. It gives text its extent in the group's bounds. */
 export function createDisplayGroup(
@@ -59,6 +62,11 @@ export function createDisplayList(groups: readonly DisplayGroup[], scale: number
       .sort((a, b) => a - b)
       .flatMap(paintOrder => filledGroups.filter(group => group.paintOrder === paintOrder)),
   };
+}
+
+/** Returns the edges of the paper, in view coordinates. */
+export function getPageBounds({ bounds, scale, isWholePage }: DisplayList): Bounds2 {
+  return isWholePage ? bounds : expandBounds2(bounds, PAGE_MARGIN_MM * scale);
 }
 
 /** Returns the corners of the text's line box in view coordinates, counterclockwise. */

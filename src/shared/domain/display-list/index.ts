@@ -8,3 +8,4 @@ export * from './palette';
 export * from './pathBuilders';
 export * from './TextContext';
 export * from './texturePaint';
+export * from './transformGroup';

@@ -45,6 +45,10 @@ export function createImageMatrix({ minX, minY, maxX, maxY }: Bounds2): Matrix3 
 
 const PNG_SIGNATURE_BASE64 = 'iVBORw';
 
+export function isPngBase64(base64: string): boolean {
+  return base64.startsWith(PNG_SIGNATURE_BASE64);
+}
+
 export function formatImageUri(base64: string): string {
-  return `data:image/${base64.startsWith(PNG_SIGNATURE_BASE64) ? 'png' : 'jpeg'};base64,${base64}`;
+  return `data:image/${isPngBase64(base64) ? 'png' : 'jpeg'};base64,${base64}`;
 }

@@ -106,3 +106,7 @@ export function getBoundsCorners({ minX, minY, maxX, maxY }: Bounds2): Point2[] 
     { x: minX, y: maxY },
   ];
 }
+
+export function getBoundsCentre2({ minX, minY, maxX, maxY }: Bounds2): Point2 {
+  return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+}

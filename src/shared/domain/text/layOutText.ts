@@ -3,7 +3,7 @@ import type { Colour } from '../display-list/paint';
 import { addScaled2, createUnitVector, getLeftNormal, type Point2 } from '../geometry';
 import { FONT_METRICS, hasInterGlyph, measureText } from './fontMetrics';
 
-const LINE_HEIGHT = 1.35;
+export const LINE_HEIGHT = 1.35;
 const FONTS_BY_WEIGHT = { regular: 'Inter-Regular', semiBold: 'Inter-SemiBold' } as const;
 const HORIZONTAL_RATIOS = { left: 0, centre: 0.5, right: 1 };
 const VERTICAL_RATIOS = { top: 0, middle: 0.5, baseline: 1 };

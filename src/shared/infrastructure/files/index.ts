@@ -1,1 +1,2 @@
 export * from './createFileServices';
+export * from './devicePdfThumbnailer';

@@ -31,7 +31,7 @@ export function buildDatumGraphics(context: ViewGraphicContext): ViewGraphic[] {
 }
 
 function buildLineGraphics(
-  { model, view }: ViewGraphicContext,
+  { model, view, isPrinted }: ViewGraphicContext,
   findViewLine: (planLine: Curve) => Curve | undefined,
 ): ViewGraphic[] {
   const gridGraphics = model.listRecords('grids').flatMap(grid => {
@@ -43,5 +43,5 @@ function buildLineGraphics(
     const line = findViewLine(getDatumCurve(plane));
     return line ? buildReferencePlaneGraphic(plane, line, view.scale) : [];
   });
-  return [...gridGraphics, ...planeGraphics];
+  return isPrinted ? gridGraphics : [...gridGraphics, ...planeGraphics];
 }

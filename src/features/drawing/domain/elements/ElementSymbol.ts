@@ -18,6 +18,7 @@ import {
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
 import { cropPrimitives } from '../graphics/cropPrimitives';
 import { createInkStroke } from '../graphics/drawLines';
+import { setLayer } from '../layers';
 import { projectElement } from '../projection/projectElement';
 import { projectBounds } from '../projection/viewBounds';
 import type { ViewSetup } from '../ViewSetup';
@@ -38,7 +39,7 @@ export function createSymbol(
   id: Id,
   uncroppedPrimitives: readonly Primitive[],
   regions: readonly Region[],
-  { view, projection }: ViewSetup,
+  { view, projection, getLayer }: ViewSetup,
 ): ElementSymbol | undefined {
   const primitives = cropPrimitives(uncroppedPrimitives, projection.cropBounds);
   if (primitives.length === 0) {
@@ -48,7 +49,12 @@ export function createSymbol(
   const bounds = regions
     .map(region => calculateBounds2(region[0]))
     .reduce(mergeBounds2, group.bounds);
-  return { id, bounds, primitives, regions };
+  return {
+    id,
+    bounds,
+    primitives: getLayer ? setLayer(primitives, getLayer(id)) : primitives,
+    regions,
+  };
 }
 
 /** Returns the dashed outline of geometry that starts between a plan's cut and its top. */

@@ -1,4 +1,3 @@
-import { createPolygon, createPolylines } from '#shared/domain/display-list';
 import type { PathPrimitive, Primitive } from '#shared/domain/display-list';
 import {
   calculateBounds2,
@@ -33,11 +32,16 @@ function cropPath(path: PathPrimitive, bounds: Bounds2): PathPrimitive[] {
   if (fill) {
     const clips = [[getBoundsCorners(bounds)]];
     const rings = contours.flatMap(ring => intersectRegions([createRegion(ring)], clips).flat());
-    paths.push(createPolygon(rings, { fill }));
+    paths.push({ ...path, contours: rings, stroke: undefined });
   }
   if (stroke) {
     const polylines = contours.map(ring => ring.concat(ring[0]));
-    paths.push(createPolylines(cropPolylines(polylines, bounds), stroke));
+    paths.push({
+      ...path,
+      contours: cropPolylines(polylines, bounds),
+      isClosed: false,
+      fill: undefined,
+    });
   }
   return paths;
 }

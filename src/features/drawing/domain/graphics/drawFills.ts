@@ -1,6 +1,7 @@
 import { createPolygon, type Colour, type PathPrimitive } from '#shared/domain/display-list';
 import { runInBatches, type Job } from '#shared/domain/job';
 import { groupBy } from '#shared/domain/collections';
+import { drawByLayer } from '../layers';
 import type { ViewFace } from '../projection/ViewFace';
 import type { ViewSetup } from '../ViewSetup';
 import { traceOutline } from '../visibility/traceOutline';
@@ -8,7 +9,9 @@ import type { VisibleFace } from '../visibility/VisibleFace';
 import { getCutColour, getFacetBaseColour, getShadedColour } from './faceColours';
 
 export function drawCutFills(cuts: readonly VisibleFace[], setup: ViewSetup): Job<PathPrimitive[]> {
-  return drawFills(cuts, face => getCutColour(face, setup));
+  return drawByLayer(cuts, setup.getLayer, faces =>
+    drawFills(faces, face => getCutColour(face, setup)),
+  );
 }
 
 export function* drawShadedFills(

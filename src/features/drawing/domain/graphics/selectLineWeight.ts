@@ -14,7 +14,7 @@ const TANGENT_MINIMUM_COSINE = 0.99;
 
 const WEIGHT_RANKS: Record<LineWeight, number> = { fine: 1, visible: 2, cut: 3 };
 
-interface LineContext {
+export interface LineContext {
   readonly view: View;
   /** By index of the visible face; undefined for a face that is not a cut. */
   readonly cutWeights: readonly (LineWeight | undefined)[];

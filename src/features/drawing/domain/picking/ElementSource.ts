@@ -59,7 +59,3 @@ export function listBodies(elements: readonly ViewElement[]): ProjectedElement[]
 export function getBoundsAround({ x, y }: Point2, radius: number): Bounds2 {
   return { minX: x - radius, minY: y - radius, maxX: x + radius, maxY: y + radius };
 }
-
-export function getBoundsCentre2({ minX, minY, maxX, maxY }: Bounds2): Point2 {
-  return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
-}

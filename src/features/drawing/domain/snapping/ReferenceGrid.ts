@@ -2,6 +2,7 @@ import { getElementDefinition } from '#features/elements/domain';
 import type { Derivation, Id, ModelReader, ObservableModel } from '#features/model/domain';
 import { isPlanView } from '#features/views/domain';
 import {
+  getBoundsCentre2,
   getClosestCurvePoint,
   hasBoundsOverlap2,
   intersectBounds2,
@@ -9,12 +10,7 @@ import {
 } from '#shared/domain/geometry';
 import type { Bounds2, Point2 } from '#shared/domain/geometry';
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
-import {
-  findNearbyElements,
-  getBoundsAround,
-  getBoundsCentre2,
-  listBodies,
-} from '../picking/ElementSource';
+import { findNearbyElements, getBoundsAround, listBodies } from '../picking/ElementSource';
 import type { ElementSource } from '../picking/ElementSource';
 import type { ProjectedElement } from '../projection/projectElement';
 import { getPlaneDepth } from '../projection/viewCoordinates';

@@ -1,5 +1,6 @@
 import type { View } from '#features/model/domain';
 import {
+  getBoundsCentre2,
   calculateBounds2,
   expandBounds2,
   getSegmentDistance,
@@ -10,12 +11,7 @@ import {
 import type { Bounds2 } from '#shared/domain/geometry';
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
 import { createLineContext, selectLineWeight } from '../graphics/selectLineWeight';
-import {
-  getBoundsAround,
-  getBoundsCentre2,
-  probeVisibleFaces,
-  type ElementSource,
-} from '../picking/ElementSource';
+import { getBoundsAround, probeVisibleFaces, type ElementSource } from '../picking/ElementSource';
 import { listFaceEdges } from '../visibility/faceEdges';
 import type { Border, VisibleFace } from '../visibility/VisibleFace';
 import { createSnapEntry, type SnapEntry } from './SnapEntry';

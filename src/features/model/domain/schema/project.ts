@@ -2,9 +2,13 @@ import { z } from 'zod';
 import { LENGTH_UNITS } from '#shared/domain/units';
 import { angleSchema, dateTimeSchema, idSchema, lengthSchema } from './values';
 
+export const PROJECT_TITLE_FIELDS = ['owner', 'client', 'address'] as const;
+
 export const projectSchema = z.object({
   id: z.uuid(),
   name: z.string(),
+  /** For the title blocks of all sheets. Absent until the first one is filled in. */
+  titleFields: z.partialRecord(z.enum(PROJECT_TITLE_FIELDS), z.string()).optional(),
   units: z.enum(LENGTH_UNITS),
   /** The name of a bundled template, not a record id. */
   templateId: z.string(),

@@ -6,8 +6,10 @@ import { annotateSections } from './annotations/annotateSections';
 import { buildFurniture } from './buildFurniture';
 import { buildCameras } from './buildCameras';
 import { buildGroundFloor } from './buildGroundFloor';
+import { buildLongSection } from './buildLongSection';
 import { buildRoof } from './buildRoof';
 import { buildSchedules } from './buildSchedules';
+import { buildSheets } from './buildSheets';
 import { buildCanopy, buildTerrace } from './buildTerrace';
 import { buildUpperFloor } from './buildUpperFloor';
 import { buildViews } from './buildViews';
@@ -23,8 +25,10 @@ const BUILD_STEPS = [
   buildViews,
   annotatePlans,
   annotateSections,
+  buildLongSection,
   buildCameras,
   buildSchedules,
+  buildSheets,
 ];
 
 /** Builds a two-storey brick house in `editor`, which holds a new project from the metric template. */

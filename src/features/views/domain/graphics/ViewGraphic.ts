@@ -20,4 +20,6 @@ export interface ViewGraphicContext<Target extends View = View> {
   readonly text: TextContext;
   /** The bounds of the drawn elements, possibly empty. Plans do not depend on them. */
   readonly contentBounds: Bounds2;
+  /** True omits the working aids: the crop box, cameras and reference planes. */
+  readonly isPrinted?: boolean;
 }

@@ -22,14 +22,20 @@ import type { Point2 } from '#shared/domain/geometry';
 import { layOutText } from '#shared/domain/text';
 import { getViewFrame } from '../getViewFrame';
 import { getViewDirection } from '../sectionLine';
+import { findSheetReference, type SheetReference } from '../sheetQueries';
 import { isSectionView } from '../viewQueries';
 import { clipToCropBox } from './clipToCropBox';
 import { BUBBLE_RADIUS, createBubble, type Bubble } from './createBubble';
+import { createReferenceBubble, REFERENCE_BUBBLE_RADIUS } from './createReferenceBubble';
 import type { ViewGraphic } from './ViewGraphic';
 
 /** In paper mm. */
 const END_STROKE_LENGTH = 4;
 const NAME_OFFSET = 6.5;
+
+interface MarkedView extends SectionView {
+  readonly reference: SheetReference | undefined;
+}
 
 /** Returns the section lines and elevation markers that `plan` shows. */
 export function buildMarkerGraphics(plan: PlanView, records: RecordReader): ViewGraphic[] {
@@ -40,6 +46,7 @@ export function buildMarkerGraphics(plan: PlanView, records: RecordReader): View
     .filter(
       ({ cropBox }) => !cropBox || (cropBox.minY <= cutElevation && cutElevation <= cropBox.maxY),
     )
+    .map(view => ({ ...view, reference: findSheetReference(records, view.id) }))
     .flatMap(
       view =>
         (view.kind === 'section'
@@ -48,14 +55,14 @@ export function buildMarkerGraphics(plan: PlanView, records: RecordReader): View
     );
 }
 
-function buildSectionMarker(view: SectionView, plan: PlanView): ViewGraphic | undefined {
+function buildSectionMarker(view: MarkedView, plan: PlanView): ViewGraphic | undefined {
   const { scale } = plan;
   const line = clipToCropBox({ start: view.sectionLine[0], end: view.sectionLine[1] }, plan);
   if (!line) {
     return undefined;
   }
   const length = getCurveLength(line);
-  const headOffset = BUBBLE_RADIUS * scale;
+  const headOffset = getHeadRadius(view) * scale;
   const strokeLength = Math.min(END_STROKE_LENGTH * scale, length / 2);
   const heads = [-headOffset, length + headOffset].map(distance =>
     createHead(view, getCurvePoint(line, distance), scale),
@@ -83,7 +90,7 @@ function buildSectionMarker(view: SectionView, plan: PlanView): ViewGraphic | un
 }
 
 function buildElevationMarker(
-  view: SectionView,
+  view: MarkedView,
   { cropBox, scale }: PlanView,
 ): ViewGraphic | undefined {
   const centre = interpolate2(...view.sectionLine, 0.5);
@@ -96,7 +103,7 @@ function buildElevationMarker(
     paintOrder: PAINT_ORDER.datum,
     primitives: [
       ...head.primitives,
-      ...(findViewNumber(view) ? [] : layOutName(view, centre, scale)),
+      ...(view.reference || findViewNumber(view) ? [] : layOutName(view, centre, scale)),
     ],
     outline: { regions: [head.region], polylines: [] },
     snapCandidates: [],
@@ -108,17 +115,23 @@ function findViewNumber({ name }: SectionView): string | undefined {
   return /(?:^| )([A-Z\d-]{1,3})$/.exec(name)?.[1];
 }
 
+function getHeadRadius({ reference }: MarkedView): number {
+  return reference ? REFERENCE_BUBBLE_RADIUS : BUBBLE_RADIUS;
+}
+
 /** A bubble inside a right-angled arrowhead that points in the direction of the view. */
-function createHead(view: SectionView, centre: Point2, scale: number): Bubble {
+function createHead(view: MarkedView, centre: Point2, scale: number): Bubble {
   const direction = getViewDirection(view.sectionLine);
-  const cornerDistance = Math.SQRT2 * BUBBLE_RADIUS * scale;
+  const cornerDistance = Math.SQRT2 * getHeadRadius(view) * scale;
   const arrowhead = [
     addScaled2(centre, getLeftNormal(direction), -cornerDistance),
     addScaled2(centre, direction, cornerDistance),
     addScaled2(centre, getLeftNormal(direction), cornerDistance),
   ];
   const label = findViewNumber(view) ?? Array.from(view.name)[0];
-  const { primitives, region } = createBubble(label, centre, scale, 'ink');
+  const { primitives, region } = view.reference
+    ? createReferenceBubble(view.reference, centre, scale)
+    : createBubble(label, centre, scale, 'ink');
   return {
     primitives: [createPolygon([arrowhead], { fill: { colour: 'ink' } }), ...primitives],
     region,

@@ -16,18 +16,22 @@ import type { ViewGraphic, ViewGraphicContext } from './ViewGraphic';
 const GROUND_LINE_WIDTH_FACTOR = 1.4;
 
 /** Returns the view's own crop box and ground line, and in a plan the markers of other views. */
-export function buildViewGraphics({ model, view }: ViewGraphicContext): ViewGraphic[] {
+export function buildViewGraphics({
+  model,
+  view,
+  isPrinted = false,
+}: ViewGraphicContext): ViewGraphic[] {
   const markers = [
     ...(isPlanView(view) ? buildMarkerGraphics(view, model) : []),
-    ...(view.kind === 'plan' ? buildCameraMarkers(view, model) : []),
+    ...(view.kind === 'plan' && !isPrinted ? buildCameraMarkers(view, model) : []),
   ];
-  const ownGraphic = buildOwnGraphic(view);
+  const ownGraphic = buildOwnGraphic(view, isPrinted);
   return ownGraphic.primitives.length > 0 ? [...markers, ownGraphic] : markers;
 }
 
-function buildOwnGraphic(view: View): ViewGraphic {
+function buildOwnGraphic(view: View, isPrinted: boolean): ViewGraphic {
   const corners = view.cropBox && getBoundsCorners(view.cropBox);
-  const cropLines = corners ? [[...corners, corners[0]]] : [];
+  const cropLines = corners && !isPrinted ? [[...corners, corners[0]]] : [];
   const groundLines = clipGroundLine(view);
   const cropStroke = {
     colour: 'muted',

@@ -24,6 +24,7 @@ export function WorkspaceDialogs(): React.JSX.Element | null {
   const { runCommand } = useCommandRunner(editor);
   const dialog = useWorkspaceState(state => state.dialog);
   const viewId = useWorkspaceState(getActiveViewId);
+  const pageId = useWorkspaceState(state => state.pageId);
   const closeDialog = (): void => store.setState({ dialog: undefined });
 
   switch (dialog?.type) {
@@ -42,7 +43,7 @@ export function WorkspaceDialogs(): React.JSX.Element | null {
     case 'enterText':
       return <TextDialog editor={editor} draft={dialog.draft} onClose={closeDialog} />;
     case 'export':
-      return <ExportDialog editor={editor} viewId={viewId} onClose={closeDialog} />;
+      return <ExportDialog editor={editor} viewId={pageId ?? viewId} onClose={closeDialog} />;
     case 'library':
       return <LibraryDialog typeId={dialog.typeId} onClose={closeDialog} />;
     case 'materials':

@@ -119,7 +119,7 @@ function* annotateElevation(annotator: ViewAnnotator, view: SectionView): Job<vo
 }
 
 /** Adds a chain through `records`, one for the storeys, and the elevations of ridge and ground. */
-function addHeights(
+export function addHeights(
   annotator: ViewAnnotator,
   { chainX, strokeXs, ridgeX, groundX }: HeightLayout,
   records: readonly Pick<Element, 'id'>[],
@@ -146,7 +146,7 @@ function addHeights(
 }
 
 /** Adds the chain of the grids below the ground line, and one of `references` below that. */
-function addWidths(annotator: ViewAnnotator, references: AnnotationReference[]): void {
+export function addWidths(annotator: ViewAnnotator, references: AnnotationReference[]): void {
   const { model, view } = annotator.context;
   const grids = resolveReferences(
     annotator.context,

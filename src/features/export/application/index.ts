@@ -1,0 +1,3 @@
+export * from './createExportFile';
+export * from './drawExportPages';
+export type { ExportContext } from './pageWriters';

@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+import type { Id } from '#features/model/domain';
+import type { SheetDrawer } from '#features/sheets/application';
+import { startJob } from '#shared/application/jobs';
+import { drawExportPage, type ExportPage } from '../application';
+
+export type PreviewState =
+  | { readonly status: 'empty' }
+  | { readonly status: 'drawing'; readonly progress: number }
+  | { readonly status: 'failed'; readonly error: unknown }
+  | { readonly status: 'ready'; readonly page: ExportPage };
+
+/** Draws a view, schedule or sheet in a job. Unmounting cancels the job. */
+export function useExportPreview(drawer: SheetDrawer, id: Id | undefined): PreviewState {
+  const [state, setState] = useState<PreviewState>({ status: 'drawing', progress: 0 });
+
+  useEffect(() => {
+    if (id === undefined) {
+      setState({ status: 'empty' });
+      return undefined;
+    }
+    const job = startJob(drawExportPage(drawer, id), {
+      onProgress: progress => setState({ status: 'drawing', progress }),
+    });
+    job.outcome.then(
+      outcome => !outcome.isCancelled && setState({ status: 'ready', page: outcome.value }),
+      (error: unknown) => setState({ status: 'failed', error }),
+    );
+    return job.cancel;
+  }, [drawer, id]);
+
+  return state;
+}

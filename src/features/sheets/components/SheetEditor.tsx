@@ -1,0 +1,120 @@
+import Scan from 'lucide-react-native/icons/scan';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Keyboard, useWindowDimensions, View } from 'react-native';
+import { DrawingCanvas } from '#features/canvas';
+import type { PointerInput } from '#features/canvas/domain';
+import type { Editor } from '#features/editor/application';
+import type { Id, Sheet } from '#features/model/domain';
+import { useSettings } from '#features/settings';
+import { AppText, FloatingCard, IconButton, useThemeColours } from '#shared/ui';
+import { getContentName } from '../domain';
+import { useContentDrag } from '../hooks/useContentDrag';
+import { useSheetEditor } from '../hooks/useSheetEditor';
+import type { SheetContent } from './ContentRow';
+import { DraggedContent } from './DraggedContent';
+import { PlacementBar } from './PlacementBar';
+import { SheetPanel } from './SheetPanel';
+
+/** The space that the floating bars take. */
+const CANVAS_INSETS = { top: 64, bottom: 48 };
+
+interface SheetEditorProps {
+  editor: Editor;
+  sheet: Sheet;
+  contents: readonly SheetContent[];
+  onOpenContent: (id: Id) => void;
+  onStylusContact: () => void;
+}
+
+export function SheetEditor({
+  editor,
+  sheet,
+  contents,
+  onOpenContent,
+  onStylusContact,
+}: SheetEditorProps): React.JSX.Element {
+  const { t } = useTranslation('sheets');
+  const { width, height } = useWindowDimensions();
+  const { stylusOnly } = useSettings();
+  const colours = useThemeColours();
+  const { drawing, isBusy, tool, selectedLayout, overflowingLayout, placeContent } = useSheetEditor(
+    editor,
+    sheet,
+  );
+  const { areaRef, canvasRef, dragStore, handlers } = useContentDrag(sheet, placeContent);
+  const isLandscape = width > height;
+
+  function handlePointerInput(input: PointerInput): void {
+    if (input.phase === 'down') {
+      Keyboard.dismiss();
+    }
+    tool.handlePointer(input);
+  }
+
+  return (
+    <View className={`flex-1 overflow-hidden ${isLandscape ? 'flex-row' : ''}`}>
+      <View ref={areaRef} collapsable={false} className="flex-1">
+        <DrawingCanvas
+          ref={canvasRef}
+          viewKey={`${drawing.format.size} ${drawing.format.orientation}`}
+          displayList={drawing.displayList}
+          overlayStore={tool.store}
+          isStylusOnly={stylusOnly}
+          insets={CANVAS_INSETS}
+          onPointerInput={handlePointerInput}
+          onUndo={editor.undo}
+          onRedo={editor.redo}
+          onStylusContact={onStylusContact}
+        />
+        <View pointerEvents="box-none" className="absolute inset-x-3 top-3 items-center">
+          {selectedLayout ? (
+            <PlacementBar
+              editor={editor}
+              sheetId={sheet.id}
+              layout={selectedLayout}
+              onOpen={onOpenContent}
+            />
+          ) : (
+            <FloatingCard className="px-4 py-3">
+              <AppText tone="mutedForeground" className="text-center">
+                {t(sheet.placements.length === 0 ? 'hints.empty' : 'hints.select')}
+              </AppText>
+            </FloatingCard>
+          )}
+        </View>
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-x-3 bottom-3 flex-row items-center gap-3"
+        >
+          <FloatingCard className="p-0.5">
+            <IconButton
+              label={t('tools:names.zoomToFit')}
+              icon={Scan}
+              onPress={() => canvasRef.current?.zoomToFit()}
+            />
+          </FloatingCard>
+          {overflowingLayout && (
+            <FloatingCard className="shrink px-4 py-3">
+              <AppText role="alert" variant="captionStrong" tone="error">
+                {t('placement.overflow', {
+                  name: getContentName(editor.model, overflowingLayout.placement.viewId),
+                })}
+              </AppText>
+            </FloatingCard>
+          )}
+          {isBusy && (
+            <ActivityIndicator aria-label={t('updating')} color={colours.mutedForeground} />
+          )}
+        </View>
+      </View>
+      <SheetPanel
+        editor={editor}
+        sheet={sheet}
+        contents={contents}
+        handlers={handlers}
+        isBeside={isLandscape}
+      />
+      <DraggedContent dragStore={dragStore} />
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import type { Editor } from '#features/editor/application';
+import type { Sheet } from '#features/model/domain';
+import { findSheetReference } from '#features/views/domain';
+import { SegmentedControl, useKeyboardHeight } from '#shared/ui';
+import { isPlaced } from '../domain';
+import { ContentRow, type ContentHandlers, type SheetContent } from './ContentRow';
+import { SheetSettings } from './SheetSettings';
+
+const TABS = ['contents', 'settings'];
+
+interface SheetPanelProps {
+  editor: Editor;
+  sheet: Sheet;
+  contents: readonly SheetContent[];
+  handlers: ContentHandlers;
+  /** False puts the panel below the sheet. */
+  isBeside: boolean;
+}
+
+export function SheetPanel({
+  editor,
+  sheet,
+  contents,
+  handlers,
+  isBeside,
+}: SheetPanelProps): React.JSX.Element {
+  const { t } = useTranslation('sheets');
+  const [tab, setTab] = useState(TABS[0]);
+  return (
+    <View
+      role="region"
+      aria-label={t('panel')}
+      className={`border-border bg-card ${isBeside ? 'border-l' : 'border-t'}`}
+      style={{ paddingBottom: useKeyboardHeight() }}
+    >
+      <View className={isBeside ? 'w-[304px] flex-1' : 'h-64'}>
+        <View className="px-4 pb-1 pt-3">
+          <SegmentedControl
+            label={t('panel')}
+            choices={TABS.map(value => ({ value, label: t(`tabs.${value}`) }))}
+            value={tab}
+            onChange={setTab}
+          />
+        </View>
+        <ScrollView
+          key={tab}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="px-2 pb-6"
+        >
+          {tab === 'settings' ? (
+            <SheetSettings editor={editor} sheet={sheet} />
+          ) : (
+            contents.map(content => (
+              <ContentRow
+                key={content.id}
+                content={content}
+                isPlaced={isPlaced(sheet, content.id)}
+                sheetNumber={findSheetReference(editor.model, content.id)?.sheetNumber}
+                handlers={handlers}
+              />
+            ))
+          )}
+        </ScrollView>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { RecordReader, Sheet } from '#features/model/domain';
+import { createDisplayList, transformGroup } from '#shared/domain/display-list';
+import type { DisplayGroup, DisplayList } from '#shared/domain/display-list';
+import { getPaperBounds, type Paper } from './paperSizes';
+import type { PlacementLayout } from './placement/PlacementLayout';
+import type { SheetFormat } from './titleBlock/titleBlockLayouts';
+
+/** View mm per paper mm in a sheet's display list. It suits the zoom range of the canvas. */
+export const SHEET_SCALE = 100;
+
+export interface SheetDrawing {
+  readonly sheet: Sheet;
+  readonly format: SheetFormat;
+  readonly displayList: DisplayList;
+  readonly layouts: readonly PlacementLayout[];
+}
+
+export function getSheetFormat(
+  records: RecordReader,
+  { size, orientation, titleBlockId }: Sheet,
+): SheetFormat {
+  return { size, orientation, layout: records.getRecord('titleBlocks', titleBlockId).layout };
+}
+
+/** Converts `group` from paper mm to the coordinates of a sheet's display list. */
+export function convertPaperGroup(group: DisplayGroup): DisplayGroup {
+  return transformGroup(group, { factor: SHEET_SCALE, offset: { x: 0, y: 0 } });
+}
+
+export function createSheetDisplayList(paper: Paper, groups: readonly DisplayGroup[]): DisplayList {
+  const { maxX, maxY } = getPaperBounds(paper);
+  return {
+    ...createDisplayList(groups, SHEET_SCALE),
+    bounds: { minX: 0, minY: 0, maxX: maxX * SHEET_SCALE, maxY: maxY * SHEET_SCALE },
+    isOnPaper: true,
+    isWholePage: true,
+  };
+}

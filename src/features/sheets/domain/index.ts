@@ -1,0 +1,10 @@
+export * from './paperSizes';
+export * from './placement/alignPlacement';
+export * from './placement/findFreeCentre';
+export * from './placement/PlacementLayout';
+export * from './sheetDefinition';
+export * from './SheetDrawing';
+export * from './titleBlock/drawTitleBlock';
+export * from './titleBlock/getTitleValues';
+export * from './titleBlock/titleBlockLayouts';
+export { PROJECT_TITLE_PARAMETERS } from './titleBlock/titleParameters';

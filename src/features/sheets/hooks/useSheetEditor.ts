@@ -1,0 +1,80 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useCommandRunner } from '#features/editor';
+import type { Editor } from '#features/editor/application';
+import type { Id, Sheet } from '#features/model/domain';
+import { createTaskQueue, startJob } from '#shared/application/jobs';
+import { isBoundsInside2, type Point2 } from '#shared/domain/geometry';
+import { useServices } from '#shared/services';
+import { hasOpenOverlay, useErrorToast } from '#shared/ui';
+import { addPlacement, PlacementTool, preparePlacement, removePlacement } from '../application';
+import { getDrawingArea, isPlaced, type PlacementLayout, type SheetDrawing } from '../domain';
+import { useSheetDrawer } from './useSheetDrawer';
+import { useSheetDrawing } from './useSheetDrawing';
+
+interface SheetEditorModel {
+  readonly drawing: SheetDrawing;
+  readonly isBusy: boolean;
+  readonly tool: PlacementTool;
+  readonly selectedLayout: PlacementLayout | undefined;
+  readonly overflowingLayout: PlacementLayout | undefined;
+  /** Places and selects a view or schedule. `centre` is in paper mm. */
+  placeContent(viewId: Id, centre?: Point2): void;
+}
+
+export function useSheetEditor(editor: Editor, sheet: Sheet): SheetEditorModel {
+  const drawer = useSheetDrawer(editor);
+  const { drawing, isDrawing } = useSheetDrawing(drawer, sheet.id);
+  const { runCommand } = useCommandRunner(editor);
+  const showError = useErrorToast();
+  const [tool] = useState(() => new PlacementTool(editor));
+  // Each placement must know the space that the previous one took.
+  const [enqueueTask] = useState(createTaskQueue);
+  const [pendingCount, setPendingCount] = useState(0);
+  const selectedViewId = useStore(tool.store, state => state.selectedViewId);
+  const layouts = drawing.layouts.filter(({ placement }) => isPlaced(sheet, placement.viewId));
+
+  useEffect(() => tool.setDrawing(drawing), [tool, drawing]);
+  useDeleteKey(() => selectedViewId && runCommand(removePlacement(sheet.id, selectedViewId)));
+
+  async function addContent(viewId: Id, centre: Point2 | undefined): Promise<void> {
+    const currentSheet = editor.model.findRecord('sheets', sheet.id);
+    if (currentSheet && !isPlaced(currentSheet, viewId)) {
+      const job = preparePlacement(drawer, { sheet: currentSheet, viewId, centre });
+      const outcome = await startJob(job).outcome;
+      if (!outcome.isCancelled) {
+        runCommand(addPlacement(sheet.id, outcome.value));
+      }
+    }
+    tool.selectPlacement(viewId);
+  }
+
+  return {
+    drawing,
+    isBusy: isDrawing || pendingCount > 0,
+    tool,
+    selectedLayout: layouts.find(({ placement }) => placement.viewId === selectedViewId),
+    overflowingLayout: layouts.find(
+      ({ bounds }) => !isBoundsInside2(bounds, getDrawingArea(drawing.format)),
+    ),
+    placeContent: (viewId, centre) => {
+      setPendingCount(count => count + 1);
+      enqueueTask(() => addContent(viewId, centre))
+        .finally(() => setPendingCount(count => count - 1))
+        .catch(showError);
+    },
+  };
+}
+
+function useDeleteKey(onPress: () => void): void {
+  const { hardwareInput } = useServices();
+  useEffect(
+    () =>
+      hardwareInput.subscribeToKeys(({ phase, key }) => {
+        if (phase === 'down' && (key === 'Delete' || key === 'Backspace') && !hasOpenOverlay()) {
+          onPress();
+        }
+      }),
+    [hardwareInput, onPress],
+  );
+}

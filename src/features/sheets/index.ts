@@ -1,0 +1,5 @@
+export * from './components/NewSheetDialog';
+export * from './components/SheetEditor';
+export * from './components/SheetThumbnail';
+export { useSaveSheetThumbnails } from './hooks/sheetThumbnails';
+export * from './hooks/useSheetDrawer';
