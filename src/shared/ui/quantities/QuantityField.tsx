@@ -6,6 +6,7 @@ export interface QuantityProps {
   /** Null shows `placeholder`, as for a selection with mixed values. */
   value: number | null;
   placeholder?: string;
+  autoFocus?: boolean;
   /** Returns an error message if it refuses `value`. */
   onCommit: (value: number) => string | undefined;
 }

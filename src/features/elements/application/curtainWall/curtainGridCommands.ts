@@ -63,15 +63,19 @@ export function setCurtainPanel({
       cells.forEach(validateDoorCell);
     }
     const panelTypeId = getNextPanelTypeId(model, kind, createPanelLookup(wall, grid)(position));
-    const overrides = cells.map(({ minX, minY, maxX, maxY }) => ({
-      u: (minX + maxX) / 2,
-      v: (minY + maxY) / 2,
-      panelTypeId,
-    }));
+    const paramsByCell = new Map(
+      wall.panelOverrides.map(override => [getCellKey(grid, override), override.params]),
+    );
+    const overrides = cells.map(({ minX, minY, maxX, maxY }) => {
+      const centre = { u: (minX + maxX) / 2, v: (minY + maxY) / 2 };
+      // A door keeps its mark and fire rating when it gets another door type.
+      const params = kind === 'doorPanel' ? paramsByCell.get(getCellKey(grid, centre)) : undefined;
+      return { ...centre, panelTypeId, ...(params && { params }) };
+    });
     const cellKeys = new Set(overrides.map(override => getCellKey(grid, override)));
     draft.panelOverrides = wall.panelOverrides
       .filter(override => !cellKeys.has(getCellKey(grid, override)))
-      .concat(panelTypeId === wall.panelTypeId ? [] : overrides);
+      .concat(overrides.filter(({ params }) => params || panelTypeId !== wall.panelTypeId));
   });
 }
 

@@ -7,6 +7,7 @@ import { useWorkspace } from '../../hooks/WorkspaceContext';
 
 const MESSAGE_KEYS: Partial<Record<TableName, string>> = {
   levels: 'deletion.level',
+  schedules: 'schedules:deletion',
   sheets: 'sheets:deletion',
 };
 

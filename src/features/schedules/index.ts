@@ -1,0 +1,2 @@
+export * from './components/dialogs/NewScheduleDialog';
+export * from './components/ScheduleEditor';

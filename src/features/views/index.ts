@@ -1,0 +1,2 @@
+export * from './components/FilterRuleEditor';
+export * from './components/ParameterInput';
