@@ -2,6 +2,7 @@ import { groupBy } from '#shared/domain/collections';
 import { createDisplayGroup, createPolygon, PAINT_ORDER } from '#shared/domain/display-list';
 import type { DisplayGroup, Fill, PathPrimitive } from '#shared/domain/display-list';
 import {
+  calculateBounds2,
   EMPTY_BOUNDS,
   mergeBounds3,
   type Bounds2,
@@ -17,6 +18,9 @@ import { createShadowReceiver, findShadow, type ShadowReceiver } from './findSha
 import { getShadingFill, getShadowFill, isFacingSun, type Lighting } from './illumination';
 import type { ShadowMap, SunlitTile } from './ShadowMap';
 import { getVisibleNormal, groupByPlane } from './surfacePlanes';
+
+/** In paper mm. The end of a distant sill is not worth a shadow map of everything before it. */
+const MINIMUM_RECEIVER_SIZE = 0.5;
 
 /** The opaque surfaces that one tile of a realistic view shows, also those behind glass. */
 export interface TileSurfaces {
@@ -44,6 +48,7 @@ export function* drawTileShade(
   shadowMap: ShadowMap,
 ): Job<TileShade> {
   const projections = { view: projection, sun: shadowMap.projection };
+  const minimumSize = MINIMUM_RECEIVER_SIZE * view.scale;
   const shadings: ShadeArea[] = [];
   const receivers: ShadowReceiver[] = [];
   for (const [planeKey, members] of yield* groupByPlane(faces, projection)) {
@@ -51,7 +56,11 @@ export function* drawTileShade(
     const normal = getVisibleNormal(plane, projection);
     const rings = traceOutline(members);
     shadings.push({ fill: getShadingFill(normal, lighting), rings: cropRings(rings, tileBounds) });
-    if (lighting.hasShadows && isFacingSun(normal, lighting)) {
+    if (
+      lighting.hasShadows &&
+      isFacingSun(normal, lighting) &&
+      rings.some(ring => isLargerThan(ring, minimumSize))
+    ) {
       receivers.push(createShadowReceiver({ planeKey, plane, rings }, projections));
     }
     yield;
@@ -74,6 +83,11 @@ export function* drawTileShade(
     mapBounds,
     sunlitTiles,
   };
+}
+
+function isLargerThan(ring: Ring, size: number): boolean {
+  const { minX, minY, maxX, maxY } = calculateBounds2(ring);
+  return maxX - minX > size || maxY - minY > size;
 }
 
 function mergeAreas(areas: readonly ShadeArea[]): PathPrimitive[] {
