@@ -6,7 +6,7 @@ import type { Editor } from '#features/editor/application';
 import { RecordReader, type FamilyType, type Id } from '#features/model/domain';
 import { runAfterOverlayCloses } from '#shared/ui';
 import { duplicateType, importEditedType, importFamily } from '../application';
-import { isEntryMatch, listLibraryEntries } from '../domain';
+import { listLibraryEntries, searchEntries } from '../domain';
 import type { LibraryCategory, LibraryEntry, LibraryGroup } from '../domain';
 
 export type GroupFilter = LibraryGroup | 'all';
@@ -60,9 +60,9 @@ export function useComponentLibrary({
     query: '',
     group: initialEntry && initialEntry.category !== 'component' ? initialEntry.group : 'all',
   });
-  const entries = allEntries
-    .filter(entry => group === 'all' || entry.group === group)
-    .filter(entry => isEntryMatch(entry, query, t(`groups.${entry.group}`)));
+  const entries = searchEntries(allEntries, query, t).filter(
+    entry => group === 'all' || entry.group === group,
+  );
   const selectedEntry = entries.find(({ key }) => key === selectedKey) ?? entries[0];
 
   function getEditor({ types }: LibraryEntry): Editor {
@@ -110,7 +110,10 @@ export function useComponentLibrary({
     entries,
     selection,
     getEditor,
-    setQuery: text => setFilter({ query: text, group: 'all' }),
+    setQuery: text => {
+      setFilter({ query: text, group: 'all' });
+      selectType(null);
+    },
     setGroup: name => setFilter({ query: '', group: name }),
     selectEntry,
   };

@@ -7,8 +7,6 @@ import type { DisplayList } from '#shared/domain/display-list';
 import { drawTypeAxonometric } from '../application';
 import { getFamilyKey } from '../domain';
 
-const CACHE_DURATION_MS = 30 * 60_000;
-
 /** Returns the last picture, or nothing, while a job draws the next. Jobs of one queue take turns. */
 export function useTypeAxonometric(
   editor: Editor,
@@ -36,6 +34,5 @@ export function useTypeAxonometric(
       enqueueTask(async () => (signal.aborted ? undefined : drawPicture(signal))),
     placeholderData: keepPreviousData,
     structuralSharing: false,
-    gcTime: CACHE_DURATION_MS,
   }).data;
 }

@@ -5,7 +5,9 @@ import { addLibraryFamily, createLibraryEditor } from '#test/builders/components
 import { createTestEditor } from '#test/builders/createTestEditor';
 import { createTestTextContext } from '#test/builders/createTestTextContext';
 import { drawTypeAxonometric } from '../application';
-import { isEntryMatch, listLibraryEntries } from '../domain';
+import { listLibraryEntries, searchEntries } from '../domain';
+
+const { translate } = createTestTextContext();
 
 const listEntries = options =>
   listLibraryEntries(createTestEditor().model, createLibraryEditor(options).model);
@@ -28,9 +30,15 @@ describe('the library', () => {
     ['fauteuil', ['sofa']],
     ['garage porte', ['garageDoor']],
   ])('finds "%s" in French', (query, expectedNames) => {
-    const matches = listEntries({ language: 'fr' }).filter(entry => isEntryMatch(entry, query, ''));
+    const matches = searchEntries(listEntries({ language: 'fr' }), query, translate);
 
     expect(matches.map(({ family }) => family.builderName)).toEqual(expectedNames);
+  });
+
+  it('puts the type that was searched for first', () => {
+    const [entry] = searchEntries(listEntries(), 'wardrobe', translate);
+
+    expect(entry.types[0].name).toBe('Wardrobe');
   });
 
   it('has a picture of every family', () => {

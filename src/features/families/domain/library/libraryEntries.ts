@@ -1,5 +1,6 @@
 import { getComponentBuilder } from '#features/elements/domain';
 import type { ComponentFamily, FamilyType, RecordReader } from '#features/model/domain';
+import type { Translate } from '#shared/domain/display-list';
 import { normalizeSearchText } from '#shared/domain/naming';
 
 export const LIBRARY_CATEGORIES = ['component', 'door', 'window', 'column'] as const;
@@ -43,18 +44,25 @@ export function listLibraryEntries(project: RecordReader, library: RecordReader)
   );
 }
 
-/** Tells whether each word of `query` is in the name of the family, of a type or of the group. */
-export function isEntryMatch(
-  { family, types }: LibraryEntry,
+/**
+ * Returns the entries that have each word of `query` in the name of the family, of its group or of
+ * one type. The matching types of each come first.
+ */
+export function searchEntries(
+  entries: readonly LibraryEntry[],
   query: string,
-  groupName: string,
-): boolean {
-  const text = normalizeSearchText(
-    [family.name, groupName, ...types.map(type => type.name)].join(' '),
-  );
-  return normalizeSearchText(query)
-    .split(/\s+/)
-    .every(word => text.includes(word));
+  translate: Translate,
+): LibraryEntry[] {
+  const words = normalizeSearchText(query).split(/\s+/);
+  return entries.flatMap(entry => {
+    const groupName = translate(`components:groups.${entry.group}`);
+    const matches = entry.types.filter(type => {
+      const text = normalizeSearchText(`${entry.family.name} ${groupName} ${type.name}`);
+      return words.every(word => text.includes(word));
+    });
+    const otherTypes = entry.types.filter(type => !matches.includes(type));
+    return matches.length > 0 ? { ...entry, types: [...matches, ...otherTypes] } : [];
+  });
 }
 
 export function listFamilyTypes(records: RecordReader, family: ComponentFamily): FamilyType[] {
