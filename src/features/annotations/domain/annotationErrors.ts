@@ -1,6 +1,7 @@
 import { createRuleErrorFactory } from '#shared/domain/errors';
 
 export const createAnnotationError = createRuleErrorFactory<
+  | 'alreadyTagged'
   | 'drawingRequired'
   | 'emptyText'
   | 'facadeRequired'

@@ -16,6 +16,7 @@ import {
   addWindow,
   createRectangleLoop,
 } from '#test/builders/elements';
+import { addRoof } from '#test/builders/roofs';
 import { addWall, addWallLoop } from '#test/builders/walls';
 
 let driver;
@@ -189,6 +190,21 @@ it.each([
   expect(listAnnotationTexts(editor).flat()).toEqual([expected]);
 });
 
+it('measures the pitch of a roof against a level in a section', () => {
+  addRoof(editor, [createRectangleLoop([0, 0], [6000, 9000])], {
+    form: 'gable',
+    slope: 30,
+    heightOffset: 3500,
+  });
+  driver.openView(addSection(editor, 7000));
+  driver.session.activateTool('angleDimension');
+  const roofTop = 3500 + 2000 * Math.tan(Math.PI / 6) + 200 / Math.cos(Math.PI / 6);
+
+  driver.tapPoints([2000, roofTop], [-2000, 3000], [3000, 3500]);
+
+  expect(listAnnotationTexts(editor)).toEqual([['30°']]);
+});
+
 it('measures the radius of the tapped face of a curved wall', () => {
   addWall(editor, [10_000, 0], [14_000, 0], { bulge: 1 });
   driver.session.activateTool('radiusDimension');
@@ -214,6 +230,15 @@ describe('tagging', () => {
     expect(listAnnotationRecords(editor)).toMatchObject([
       { hasLeader: true, geometry: [{ x: 500, y: -1500 }] },
     ]);
+  });
+
+  it('refuses a second tap on a tagged element', () => {
+    driver.typeKeys('TG');
+    driver.tapPoints([2000, 0]);
+
+    expect(() => driver.tapPoints([2000, 0])).toThrow(
+      expect.objectContaining({ code: 'alreadyTagged' }),
+    );
   });
 
   it('tags the room in a section, not the wall beyond it', () => {

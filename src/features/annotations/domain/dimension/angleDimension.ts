@@ -33,7 +33,7 @@ import { getExtensionLine, LABEL_GAP } from './drawChain';
 /** In paper mm. It takes a label that is wider than its arc past the extension lines. */
 const NARROW_ANGLE_LABEL_GAP = 2;
 
-export interface AngleLayout {
+interface AngleLayout {
   readonly vertex: Point2;
   /** Counterclockwise, from the first of `references` to the second. */
   readonly arc: Curve;

@@ -64,7 +64,13 @@ const PARAMETERS: ParameterDescriptor<Dimension>[] = [
     getValue: dimension => dimension.wallLine,
     setValue: (draft, value, model) => {
       draft.wallLine = wallLineSchema.parse(value);
-      draft.refs = convertWallReferences(draft.refs, draft.wallLine, model);
+      // Only a chain has room for both faces in place of a centre line.
+      draft.refs =
+        draft.measure === 'aligned'
+          ? convertWallReferences(draft.refs, draft.wallLine, model)
+          : draft.refs.map(
+              reference => convertWallReferences([reference], draft.wallLine, model)[0],
+            );
     },
   },
   SUFFIX_PARAMETER,

@@ -45,7 +45,7 @@ export function updateDimension(dimension: Dimension, transaction: Transaction):
   if (!isKept || !isUnedited(dimension, transaction)) {
     return;
   }
-  const offset = findCommonOffset(dimension, transaction);
+  const offset = dimension.pinned ? undefined : findCommonOffset(dimension, transaction);
   const refs = dimension.refs.map(reference =>
     isMirrored(reference.elementId, transaction) ? mirrorReference(reference) : reference,
   );

@@ -1,5 +1,5 @@
 /** Distances along the dimension line. */
-export interface ChainSegment {
+interface ChainSegment {
   readonly start: number;
   readonly end: number;
   /** The width of the label, with the space that it needs on both sides. */
@@ -9,7 +9,7 @@ export interface ChainSegment {
 /** `inline` is directly above the dimension line. The other rows are clear of its marks. */
 export type LabelRow = 'inline' | 'below' | 'raised';
 
-export interface LabelPlacement {
+interface LabelPlacement {
   readonly row: LabelRow;
   /** The distance of the label's centre along the dimension line. */
   readonly distance: number;

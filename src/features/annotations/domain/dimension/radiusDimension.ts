@@ -16,7 +16,7 @@ import { ARROW_LENGTH, drawLeader } from '../graphics/strokes';
 import type { ResolvedReference } from '../references/resolveReferences';
 import { LABEL_GAP } from './drawChain';
 
-export interface RadiusLayout {
+interface RadiusLayout {
   readonly radius: number;
   /** The point of the arc that the arrow touches. */
   readonly tip: Point2;

@@ -1,7 +1,8 @@
 import type { Annotation, ModelReader, View } from '#features/model/domain';
 import { isDrawingView, type ViewGraphic } from '#features/views/domain';
 import { PAINT_ORDER, type TextContext } from '#shared/domain/display-list';
-import type { AnnotationDefinition } from '../AnnotationDefinition';
+import type { DrawingContext } from '../AnnotationContext';
+import type { AnnotationDefinition, AnnotationFigure } from '../AnnotationDefinition';
 import { ANNOTATION_DEFINITIONS } from '../annotationDefinitions';
 import { listViewReferences } from '../references/listViewReferences';
 
@@ -20,11 +21,8 @@ export function buildAnnotationGraphics(
   if (!isDrawingView(view) || annotation.viewId !== view.id) {
     return [];
   }
-  const definition: Pick<AnnotationDefinition<Annotation>, 'drawFigure'> = ANNOTATION_DEFINITIONS[
-    annotation.kind
-  ];
   const style = model.getRecord('annotationStyles', annotation.styleId);
-  const figure = definition.drawFigure(annotation, { model, view, text, style, scale: view.scale });
+  const figure = findFigure(annotation, { model, view, text, style, scale: view.scale });
   if (!figure) {
     return [];
   }
@@ -60,4 +58,16 @@ export function buildAnnotationGraphics(
     },
   ];
   return graphics.filter(graphic => graphic.primitives.length > 0);
+}
+
+function findFigure(annotation: Annotation, context: DrawingContext): AnnotationFigure | undefined {
+  const definition: Pick<AnnotationDefinition<Annotation>, 'drawFigure'> = ANNOTATION_DEFINITIONS[
+    annotation.kind
+  ];
+  try {
+    return definition.drawFigure(annotation, context);
+  } catch {
+    // The view marks an element whose geometry throws, and must still open so that it can be deleted.
+    return undefined;
+  }
 }

@@ -9,11 +9,12 @@ import {
   JOIN_TOLERANCE_MM,
 } from '#shared/domain/geometry';
 import type { Bounds3, Curve, Point3 } from '#shared/domain/geometry';
+import { listSlopeReferences } from './listSlopeReferences';
 
 /** Gives a direction to a ridge that the view sees as a point. */
 const EXTREME_OVERHANG_MM = 1;
 
-/** Returns the vertical lines of `planReferences`, and the top and bottom of the element. */
+/** Returns the vertical lines of `planReferences`, and the element's top, bottom and slopes. */
 export function listSectionReferences(
   model: ModelReader,
   view: SectionView,
@@ -42,6 +43,7 @@ export function listSectionReferences(
     { feature: 'bottom', kind: 'face', curve: getExtremeLine(vertices, 'minZ', view) },
     { feature: 'structureTop', kind: 'face', curve: getExtremeLine(core, 'maxZ', view) },
     { feature: 'structureBottom', kind: 'face', curve: getExtremeLine(core, 'minZ', view) },
+    ...listSlopeReferences(solids, view),
   ];
 }
 

@@ -15,7 +15,11 @@ import type { Transition } from '../../machines/stage/Stage';
 import { findHostId } from '../../select/selectionQueries';
 import type { ToolPointer } from '../../Tool';
 import type { ToolHost } from '../../ToolHost';
-import { createAnnotationTransition, getHostContext } from './createAnnotationTransition';
+import {
+  createAnnotationTransition,
+  createRefusedTransition,
+  getHostContext,
+} from './createAnnotationTransition';
 import { createContactTool } from './createContactTool';
 
 export const STROKE_DIMENSION_TOOL = createContactTool(
@@ -66,12 +70,8 @@ function findFacadeTransition(host: ToolHost, pointer: ToolPointer): Transition 
   if (chains.length > 0) {
     return createAnnotationTransition(host, chains);
   }
-  return {
-    commit: () => {
-      host.reportRefusal(
-        createAnnotationError('facadeRequired', 'the contact did not begin on a straight wall'),
-      );
-      return undefined;
-    },
-  };
+  return createRefusedTransition(
+    host,
+    createAnnotationError('facadeRequired', 'the contact did not begin on a straight wall'),
+  );
 }

@@ -2,6 +2,7 @@ import { createAnnotations } from '#features/annotations/application';
 import { getAnnotationContext, type AnnotationContext } from '#features/annotations/domain';
 import type { Annotation } from '#features/model/domain';
 import type { Primitive } from '#shared/domain/display-list';
+import type { RuleError } from '#shared/domain/errors';
 import type { Transition } from '../../machines/stage/Stage';
 import type { ToolHost } from '../../ToolHost';
 import { drawAnnotationPreview } from './drawAnnotationPreview';
@@ -20,6 +21,15 @@ export function createAnnotationTransition(
     getPreview: () => ({ overlay: [...guides, ...drawAnnotationPreview(host, drafts)] }),
     commit: () => {
       host.commitCommand(createAnnotations(drafts));
+      return undefined;
+    },
+  };
+}
+
+export function createRefusedTransition(host: ToolHost, error: RuleError): Transition {
+  return {
+    commit: () => {
+      host.reportRefusal(error);
       return undefined;
     },
   };

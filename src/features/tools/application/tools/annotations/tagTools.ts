@@ -1,5 +1,10 @@
 import { tagElements } from '#features/annotations/application';
-import { findRoomAt, placeTag } from '#features/annotations/domain';
+import {
+  createAnnotationError,
+  findRoomAt,
+  isTagged,
+  placeTag,
+} from '#features/annotations/domain';
 import type { Id } from '#features/model/domain';
 import { calculateModelBounds } from '#features/views/domain';
 import { INFINITE_BOUNDS } from '#shared/domain/geometry';
@@ -9,7 +14,11 @@ import { pickAtContact } from '../../select/picking';
 import { listSelectedEntries } from '../../select/selectionQueries';
 import type { ToolPointer } from '../../Tool';
 import type { ToolHost } from '../../ToolHost';
-import { createAnnotationTransition, getHostContext } from './createAnnotationTransition';
+import {
+  createAnnotationTransition,
+  createRefusedTransition,
+  getHostContext,
+} from './createAnnotationTransition';
 import { createContactTool } from './createContactTool';
 
 export const TAG_TOOL = createContactTool('tag', 'annotations:prompts.tag', findTagTransition);
@@ -44,13 +53,23 @@ function findTagTransition(host: ToolHost, pointer: ToolPointer): Transition | u
         ? placeTag(getHostContext(host), { ...draft, hasLeader: true }, id, pointer.point)
         : placeTag(getHostContext(host), draft, id)) ?? [],
   );
-  return (
-    tag &&
-    createAnnotationTransition(
+  if (!tag) {
+    return undefined;
+  }
+  const [{ elementId }] = tag.refs;
+  if (!pointer.isDrag && isTagged(host.editor.model, elementId, tag.viewId)) {
+    return createRefusedTransition(
       host,
-      [tag],
-      drawOutline(host.view.getRecordOutline(tag.refs[0].elementId)),
-    )
+      createAnnotationError(
+        'alreadyTagged',
+        `element "${elementId}" has a tag in view "${tag.viewId}"`,
+      ),
+    );
+  }
+  return createAnnotationTransition(
+    host,
+    [tag],
+    drawOutline(host.view.getRecordOutline(elementId)),
   );
 }
 
