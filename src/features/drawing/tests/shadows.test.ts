@@ -1,7 +1,8 @@
+import fc from 'fast-check';
 import { RecordReader } from '#features/model/domain';
-import { calculateSunPosition } from '#features/views/domain';
+import { calculateSunDirection, calculateSunPosition } from '#features/views/domain';
 import { createDisplayList, PAINT_ORDER } from '#shared/domain/display-list';
-import { convertToRadians, isPointInRing } from '#shared/domain/geometry';
+import { convertToRadians, expandBounds3, isPointInRing } from '#shared/domain/geometry';
 import { completeJob } from '#shared/domain/job';
 import { createTestDocument } from '#test/builders/createTestDocument';
 import { projectElement } from '../domain/projection/projectElement';
@@ -69,8 +70,17 @@ function measureBrightness(group, x, y) {
     .reduce((brightness, path) => brightness * (1 - path.fill.opacity), 1);
 }
 
+/** Every sunlit face in these scenes is brighter than the threshold, and every shadow darker. */
 function isInShadow({ shadow }, x, y) {
   return measureBrightness(shadow, x, y) < 0.87;
+}
+
+function isRayInBounds(start, direction, bounds) {
+  const ranges = ['x', 'y', 'z'].map(axis =>
+    ['min', 'max'].map(side => (bounds[side + axis.toUpperCase()] - start[axis]) / direction[axis]),
+  );
+  const entry = Math.max(0, ...ranges.map(range => Math.min(...range)));
+  return ranges.every(range => entry < Math.max(...range));
 }
 
 describe('the shadow of a 1 m post', () => {
@@ -153,6 +163,40 @@ describe('cast shadows', () => {
     scene.setPart(CANOPY, 1);
 
     expect(isInShadow(scene.drawGroups(), 0, 2800)).toBe(true);
+  });
+
+  it('cover the points of a floor whose ray to the sun meets a box', () => {
+    const coordinate = fc.integer({ min: -2000, max: 2000 });
+    const size = fc.integer({ min: 200, max: 2000 });
+    const box = fc
+      .tuple(coordinate, coordinate, fc.integer({ min: 0, max: 800 }), size, size)
+      .map(([x, y, z, width, depth]) => createBox([x, y, z], [x + width, y + depth, z + 300]));
+    const samples = Array.from({ length: 400 }, (_value, index) => ({
+      x: -2000.5 + 331 * (index % 20),
+      y: -2000.5 + 337 * Math.floor(index / 20),
+      z: 0,
+    }));
+    const sunDirection = calculateSunDirection(AFTERNOON, SITE);
+
+    fc.assert(
+      fc.property(fc.array(box, { minLength: 1, maxLength: 6 }), boxes => {
+        const isBlocked = (point, direction, margin) =>
+          boxes.some(({ solid }) =>
+            isRayInBounds(point, direction, expandBounds3(solid.bounds, margin)),
+          );
+        const clearCases = samples
+          .filter(point => !isBlocked(point, { x: 0, y: 0, z: 1 }, 1))
+          .filter(
+            point => isBlocked(point, sunDirection, 1) === isBlocked(point, sunDirection, -1),
+          );
+
+        const groups = createScene([FLOOR, ...boxes], PLAN).drawGroups();
+
+        expect(clearCases.map(({ x, y }) => isInShadow(groups, x, y))).toEqual(
+          clearCases.map(point => isBlocked(point, sunDirection, 0)),
+        );
+      }),
+    );
   });
 
   it('are reused while the sun and the casters stay', () => {

@@ -15,11 +15,6 @@ export interface Projection {
   readonly cropBounds: Bounds2;
   /** The distance at which a perspective is true to size; absent for a parallel projection. */
   readonly focalLength?: number;
-  /**
-   * Present for an oblique projection, whose `frame` is not orthonormal: `frame` converts model
-   * points to view coordinates, and this basis converts them back. Its z axis is along the rays.
-   */
-  readonly obliqueBasis?: Frame3;
 }
 
 export function createProjection(view: View, records: RecordReader): Projection {

@@ -16,12 +16,9 @@ import type { FaceOwner, ViewFace } from './ViewFace';
 const EDGE_ON_ANGLE = 1e-4;
 
 /** Returns the faces that are turned to the viewer, and for an open mesh also those turned away. */
-export function listFrontFaces(
-  { frame, focalLength, obliqueBasis }: Projection,
-  { part }: FaceOwner,
-): Face[] {
+export function listFrontFaces({ frame, focalLength }: Projection, { part }: FaceOwner): Face[] {
   const { faces, vertices } = part.solid;
-  const { x, y, z } = (obliqueBasis ?? frame).zAxis;
+  const { x, y, z } = frame.zAxis;
   const frontFaces: Face[] = [];
   for (let index = 0; index < faces.length; index++) {
     const face = faces[index];
@@ -59,11 +56,10 @@ export function projectFace(
   ) {
     return undefined;
   }
-  const basis = projection.obliqueBasis ?? frame;
   const normal = {
-    x: dot3(source.normal, basis.xAxis),
-    y: dot3(source.normal, basis.yAxis),
-    z: dot3(source.normal, basis.zAxis),
+    x: dot3(source.normal, frame.xAxis),
+    y: dot3(source.normal, frame.yAxis),
+    z: dot3(source.normal, frame.zAxis),
   };
   const { slopeX, slopeY, offset } = projectPlane(projection, {
     normal,

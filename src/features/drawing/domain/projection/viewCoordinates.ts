@@ -39,17 +39,13 @@ export function projectPoint({ focalLength }: Projection, localPoint: Point3): P
 
 /** Returns the model point that appears at `point` with the given `depth`. */
 export function unprojectPoint(
-  { frame, focalLength, obliqueBasis }: Projection,
+  { frame, focalLength }: Projection,
   point: Point2,
   depth: number,
 ): Point3 {
   const distance = focalLength ? getDepthFactor(focalLength) / depth : depth;
   const factor = focalLength ? distance / focalLength : 1;
-  return convertToWorldPoint(obliqueBasis ?? frame, {
-    x: point.x * factor,
-    y: point.y * factor,
-    z: -distance,
-  });
+  return convertToWorldPoint(frame, { x: point.x * factor, y: point.y * factor, z: -distance });
 }
 
 /** The plane is in the projection's frame and must not be seen edge-on. */

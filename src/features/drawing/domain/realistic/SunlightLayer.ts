@@ -8,11 +8,11 @@ import type { ViewElement } from '../elements/ViewElement';
 import type { ViewSetup } from '../ViewSetup';
 import { drawBackground } from './drawBackground';
 import { findGround } from './findGround';
+import { CasterIndex } from './sunlight/CasterIndex';
 import { createLighting } from './sunlight/createLighting';
 import { drawGroundShadow, type Ground } from './sunlight/drawGroundShadow';
 import { drawTileShade, type TileShade, type TileSurfaces } from './sunlight/drawTileShade';
 import { isFacingSun, type Lighting } from './sunlight/illumination';
-import { ShadowMap } from './sunlight/ShadowMap';
 
 const INDEXING_PROGRESS = 0.1;
 
@@ -28,11 +28,11 @@ interface CachedShade extends TileShade {
 }
 
 /**
- * The last step of a realistic view, and the only one that depends on the sun. It keeps its shadow
- * map until the sun moves, and the shade of a tile until that tile or its part of the map changes.
+ * The last step of a realistic view, and the only one that depends on the sun. It keeps the
+ * shade of a tile until the sun moves, the tile is redrawn, or a caster near its rays changes.
  */
 export class SunlightLayer {
-  private shadowMap = new ShadowMap(WORLD_FRAME.zAxis, WORLD_FRAME);
+  private casterIndex = new CasterIndex(WORLD_FRAME.zAxis, WORLD_FRAME);
   private readonly shades = new WeakMap<TileSurfaces, CachedShade>();
 
   constructor(private readonly setup: ViewSetup) {}
@@ -48,12 +48,12 @@ export class SunlightLayer {
 
     const { view, projection } = this.setup;
     const lighting = createLighting({ ...view, sun }, project, modelBounds);
-    if (!isEqual(lighting.sunDirection, this.shadowMap.sunDirection)) {
+    if (!isEqual(lighting.sunDirection, this.casterIndex.sunDirection)) {
       const pictureFrame = isCameraView(view) ? WORLD_FRAME : projection.frame;
-      this.shadowMap = new ShadowMap(lighting.sunDirection, pictureFrame);
+      this.casterIndex = new CasterIndex(lighting.sunDirection, pictureFrame);
     }
     const indexingJob = runInBatches(lighting.hasShadows ? elements : [], ([id, element]) =>
-      this.shadowMap.setCaster(id, element.shadowCaster),
+      this.casterIndex.setCaster(id, element.shadowCaster),
     );
     yield* scaleProgress(indexingJob, 0, INDEXING_PROGRESS);
 
@@ -69,12 +69,12 @@ export class SunlightLayer {
   private *drawShade(tile: TileSurfaces, lighting: Lighting): Job<DisplayGroup> {
     const cachedShade = this.shades.get(tile);
     if (cachedShade && isEqual(cachedShade.lighting, lighting)) {
-      const sunlitTiles = yield* this.shadowMap.listSunlitTiles(cachedShade.mapBounds);
-      if (hasSameItems(sunlitTiles, cachedShade.sunlitTiles)) {
+      const casterTiles = this.casterIndex.listTiles(cachedShade.sunBounds);
+      if (hasSameItems(casterTiles, cachedShade.casterTiles)) {
         return cachedShade.group;
       }
     }
-    const shade = yield* drawTileShade(tile, this.setup, lighting, this.shadowMap);
+    const shade = yield* drawTileShade(tile, this.setup, lighting, this.casterIndex);
     this.shades.set(tile, { ...shade, lighting });
     return shade.group;
   }
@@ -84,7 +84,7 @@ export class SunlightLayer {
     const background = groundElevation === undefined ? [] : drawBackground(ground, projection);
     const shadows =
       lighting.hasShadows && isFacingSun(WORLD_FRAME.zAxis, lighting)
-        ? [yield* drawGroundShadow(ground, projection, lighting, this.shadowMap)]
+        ? [yield* drawGroundShadow(ground, projection, lighting, this.casterIndex)]
         : [];
     return [
       createDisplayGroup(PAINT_ORDER.background, background, view.scale),

@@ -14,7 +14,7 @@ export function clipGeometry(geometry: ElementGeometry, plane: Plane): ElementGe
   );
 }
 
-function isBehindPlane(bounds: Bounds3, { normal, distance }: Plane): boolean {
+export function isBehindPlane(bounds: Bounds3, { normal, distance }: Plane): boolean {
   const foremostCorner = {
     x: normal.x > 0 ? bounds.maxX : bounds.minX,
     y: normal.y > 0 ? bounds.maxY : bounds.minY,

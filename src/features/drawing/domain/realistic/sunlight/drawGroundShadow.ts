@@ -1,20 +1,21 @@
 import { createPolygon, type PathPrimitive } from '#shared/domain/display-list';
 import {
-  add3,
   convertToLocalPoint,
+  getBoundsCorners,
   INFINITE_BOUNDS,
-  scale3,
   WORLD_FRAME,
 } from '#shared/domain/geometry';
 import type { Bounds2, Point2, Point3, Ring } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import { clipLoop } from '../../projection/clipLoop';
 import type { Projection } from '../../projection/Projection';
-import { projectPoint, unprojectPoint } from '../../projection/viewCoordinates';
-import { traceOutline } from '../../visibility/traceOutline';
+import { projectPoint } from '../../projection/viewCoordinates';
+import { findExaminedArea } from '../../tiles/findExaminedArea';
 import { cropRings } from '../clipRings';
+import type { CasterIndex } from './CasterIndex';
 import { getShadowFill, type Lighting } from './illumination';
-import type { ShadowMap } from './ShadowMap';
+import { convertToSunPlane, intersectSunRay } from './SunFrame';
+import { traceShadow } from './traceShadow';
 
 export interface Ground {
   readonly elevation: number;
@@ -22,28 +23,29 @@ export interface Ground {
   readonly bounds: Bounds2;
 }
 
-/** Projects the model's silhouette from the sun onto the ground. The model is painted over it. */
+/** The result also covers the ground that the model hides, so the model is painted over it. */
 export function* drawGroundShadow(
-  { elevation, bounds }: Ground,
+  ground: Ground,
   projection: Projection,
   lighting: Lighting,
-  shadowMap: ShadowMap,
+  casterIndex: CasterIndex,
 ): Job<PathPrimitive> {
-  const { sunDirection } = lighting;
-
-  function convertToViewFrame(mapPoint: Point2): Point3 {
-    const rayPoint = unprojectPoint(shadowMap.projection, mapPoint, 0);
-    const distance = (elevation - rayPoint.z) / sunDirection.z;
-    return convertToLocalPoint(projection.frame, add3(rayPoint, scale3(sunDirection, distance)));
-  }
+  const { sunFrame } = casterIndex;
+  const plane = { normal: WORLD_FRAME.zAxis, distance: ground.elevation };
+  const sunPlane = convertToSunPlane(sunFrame, plane);
+  const convertToViewFrame = (point: Point2): Point3 =>
+    convertToLocalPoint(projection.frame, intersectSunRay(sunFrame, point, sunPlane));
 
   const rings: Ring[] = [];
-  for (const tile of yield* shadowMap.listSunlitTiles(INFINITE_BOUNDS)) {
-    const groundRings = cropRings(traceOutline(tile.faces), tile.bounds)
-      .map(ring => clipLoop(ring.map(convertToViewFrame), -projection.nearDistance, 1))
-      .map(loop => loop.map(point => projectPoint(projection, point)));
-    rings.push(...cropRings(groundRings, bounds));
-    yield;
+  for (const tile of casterIndex.listTiles(INFINITE_BOUNDS)) {
+    const bounds = findExaminedArea(tile.casters, tile.bounds, sunFrame.projection);
+    if (bounds) {
+      const receiver = { plane, rings: [getBoundsCorners(bounds)], bounds };
+      const viewRings = (yield* traceShadow(receiver, [tile], sunFrame))
+        .map(ring => clipLoop(ring.map(convertToViewFrame), -projection.nearDistance, 1))
+        .map(loop => loop.map(point => projectPoint(projection, point)));
+      rings.push(...cropRings(viewRings, ground.bounds));
+    }
   }
-  return createPolygon(rings, { fill: getShadowFill(WORLD_FRAME.zAxis, lighting) });
+  return createPolygon(rings, { fill: getShadowFill(plane.normal, lighting) });
 }

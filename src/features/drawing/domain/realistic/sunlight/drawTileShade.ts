@@ -3,24 +3,24 @@ import { createDisplayGroup, createPolygon, PAINT_ORDER } from '#shared/domain/d
 import type { DisplayGroup, Fill, PathPrimitive } from '#shared/domain/display-list';
 import {
   calculateBounds2,
+  convertToLocalPoint,
   EMPTY_BOUNDS,
-  mergeBounds3,
-  type Bounds2,
-  type Bounds3,
-  type Ring,
+  mergeBounds2,
 } from '#shared/domain/geometry';
+import type { Bounds2, Ring } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
+import type { Projection } from '../../projection/Projection';
+import { getPlaneDepth, projectPoint, unprojectPoint } from '../../projection/viewCoordinates';
+import type { ViewFace } from '../../projection/ViewFace';
 import type { ViewSetup } from '../../ViewSetup';
 import { traceOutline } from '../../visibility/traceOutline';
 import type { VisibleFace } from '../../visibility/VisibleFace';
 import { cropRings } from '../clipRings';
-import { createShadowReceiver, findShadow, type ShadowReceiver } from './findShadow';
+import type { CasterIndex, CasterTile } from './CasterIndex';
 import { getShadingFill, getShadowFill, isFacingSun, type Lighting } from './illumination';
-import type { ShadowMap, SunlitTile } from './ShadowMap';
-import { getVisibleNormal, groupByPlane } from './surfacePlanes';
-
-/** In paper mm. The end of a distant sill is not worth a shadow map of everything before it. */
-const MINIMUM_RECEIVER_SIZE = 0.5;
+import { convertToSunPlane, intersectSunRay, type SunFrame } from './SunFrame';
+import { getVisiblePlane, groupByPlane } from './surfacePlanes';
+import { traceShadow, type ShadowReceiver } from './traceShadow';
 
 /** The opaque surfaces that one tile of a realistic view shows, also those behind glass. */
 export interface TileSurfaces {
@@ -30,9 +30,9 @@ export interface TileSurfaces {
 
 export interface TileShade {
   readonly group: DisplayGroup;
-  /** The part of the shadow map that decides `group`. */
-  readonly mapBounds: Bounds3;
-  readonly sunlitTiles: readonly SunlitTile[];
+  /** In sun coordinates: only the casters within them decide `group`. */
+  readonly sunBounds: Bounds2;
+  readonly casterTiles: readonly CasterTile[];
 }
 
 interface ShadeArea {
@@ -45,49 +45,77 @@ export function* drawTileShade(
   { faces, tileBounds }: TileSurfaces,
   { projection, view }: ViewSetup,
   lighting: Lighting,
-  shadowMap: ShadowMap,
+  casterIndex: CasterIndex,
 ): Job<TileShade> {
-  const projections = { view: projection, sun: shadowMap.projection };
-  const minimumSize = MINIMUM_RECEIVER_SIZE * view.scale;
+  const { sunFrame } = casterIndex;
   const shadings: ShadeArea[] = [];
   const receivers: ShadowReceiver[] = [];
-  for (const [planeKey, members] of yield* groupByPlane(faces, projection)) {
-    const plane = members[0].face;
-    const normal = getVisibleNormal(plane, projection);
+  for (const members of (yield* groupByPlane(faces, projection)).values()) {
+    const { normal } = getVisiblePlane(members[0].face, projection);
     const rings = traceOutline(members);
     shadings.push({ fill: getShadingFill(normal, lighting), rings: cropRings(rings, tileBounds) });
-    if (
-      lighting.hasShadows &&
-      isFacingSun(normal, lighting) &&
-      rings.some(ring => isLargerThan(ring, minimumSize))
-    ) {
-      receivers.push(createShadowReceiver({ planeKey, plane, rings }, projections));
+    if (lighting.hasShadows && isFacingSun(normal, lighting) && rings.length > 0) {
+      receivers.push(createReceiver(rings, members[0].face, projection, sunFrame));
     }
     yield;
   }
 
-  const mapBounds = receivers
-    .map(receiver => receiver.mapBounds)
-    .reduce(mergeBounds3, EMPTY_BOUNDS);
-  const sunlitTiles = yield* shadowMap.listSunlitTiles(mapBounds);
+  const sunBounds = receivers.map(receiver => receiver.bounds).reduce(mergeBounds2, EMPTY_BOUNDS);
+  const casterTiles = casterIndex.listTiles(sunBounds);
   const shadows: ShadeArea[] = [];
   for (const receiver of receivers) {
-    const fill = getShadowFill(getVisibleNormal(receiver.plane, projection), lighting);
-    const rings = yield* findShadow(receiver, sunlitTiles, projections);
-    shadows.push({ fill, rings: cropRings(rings, tileBounds) });
-    yield;
+    const sunRings = yield* traceShadow(receiver, casterTiles, sunFrame);
+    const rings = cropRings(
+      convertToViewRings(sunRings, receiver, projection, sunFrame),
+      tileBounds,
+    );
+    shadows.push({ fill: getShadowFill(receiver.plane.normal, lighting), rings });
   }
   const paths = [...mergeAreas(shadings), ...mergeAreas(shadows)];
   return {
     group: createDisplayGroup(PAINT_ORDER.shadow, paths, view.scale),
-    mapBounds,
-    sunlitTiles,
+    sunBounds,
+    casterTiles,
   };
 }
 
-function isLargerThan(ring: Ring, size: number): boolean {
-  const { minX, minY, maxX, maxY } = calculateBounds2(ring);
-  return maxX - minX > size || maxY - minY > size;
+/** `viewRings` lie in the plane of `face`. */
+function createReceiver(
+  viewRings: readonly Ring[],
+  face: ViewFace,
+  projection: Projection,
+  sunFrame: SunFrame,
+): ShadowReceiver {
+  const rings = viewRings.map(ring =>
+    ring.map(point =>
+      convertToLocalPoint(
+        sunFrame.projection.frame,
+        unprojectPoint(projection, point, getPlaneDepth(face, point)),
+      ),
+    ),
+  );
+  return {
+    plane: getVisiblePlane(face, projection),
+    rings,
+    bounds: calculateBounds2(rings.flat()),
+  };
+}
+
+function convertToViewRings(
+  sunRings: readonly Ring[],
+  { plane }: ShadowReceiver,
+  projection: Projection,
+  sunFrame: SunFrame,
+): Ring[] {
+  const sunPlane = convertToSunPlane(sunFrame, plane);
+  return sunRings.map(ring =>
+    ring.map(point =>
+      projectPoint(
+        projection,
+        convertToLocalPoint(projection.frame, intersectSunRay(sunFrame, point, sunPlane)),
+      ),
+    ),
+  );
 }
 
 function mergeAreas(areas: readonly ShadeArea[]): PathPrimitive[] {

@@ -1,20 +1,13 @@
 import { dot3, scale3, subtract3, type Plane, type Vector3 } from '#shared/domain/geometry';
 import { runInBatches, type Job } from '#shared/domain/job';
+import { DRAWING_TOLERANCE_MM } from '../../drawingTolerance';
 import type { Projection } from '../../projection/Projection';
 import type { ViewFace } from '../../projection/ViewFace';
 import type { VisibleFace } from '../../visibility/VisibleFace';
 
 const NORMAL_STEP_COUNT = 1e5;
 
-/** Keeps the round distances that buildings have away from the limits of a key's range. */
-const DISTANCE_OFFSET_MM = 0.37;
-
-/** Returns the normal of the side of `face` that `projection` shows. */
-export function getVisibleNormal(face: ViewFace, projection: Projection): Vector3 {
-  return getVisiblePlane(face, projection).normal;
-}
-
-/** A plane of the model has the same key in every projection that shows the same side of it. */
+/** Groups coplanar faces, between which shade must have no seam. */
 export function* groupByPlane(
   surfaces: readonly VisibleFace[],
   projection: Projection,
@@ -33,10 +26,14 @@ function formatPlaneKey({ normal, distance }: Plane): string {
   const x = Math.round(normal.x * NORMAL_STEP_COUNT);
   const y = Math.round(normal.y * NORMAL_STEP_COUNT);
   const z = Math.round(normal.z * NORMAL_STEP_COUNT);
-  return `${x} ${y} ${z} ${Math.floor(distance + DISTANCE_OFFSET_MM)}`;
+  return `${x} ${y} ${z} ${Math.round(distance / DRAWING_TOLERANCE_MM)}`;
 }
 
-function getVisiblePlane({ source, owner }: ViewFace, { frame, focalLength }: Projection): Plane {
+/** The normal is that of the side of the face that the projection shows. */
+export function getVisiblePlane(
+  { source, owner }: ViewFace,
+  { frame, focalLength }: Projection,
+): Plane {
   if (!source) {
     throw new TypeError(`face of element "${owner.elementId}" must be a surface, received a cut`);
   }
