@@ -1,10 +1,11 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { addWall, createEditorWithWall } from '#test/builders/walls';
+import { installFakeTimers } from '#test/fakes/installFakeTimers';
 import { useViewDrawing } from '../hooks/useViewDrawing';
 import { TEXT } from './drawTestScene';
 import { listContours } from './measureDrawing';
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => installFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 function finishJobs() {

@@ -4,6 +4,7 @@ import { completeJob } from '#shared/domain/job';
 import { createTestDocument } from '#test/builders/createTestDocument';
 import { addProjectFile, createProjectTaskContext, CURRENT_TIME } from '#test/builders/projects';
 import { addWall } from '#test/builders/walls';
+import { installFakeTimers } from '#test/fakes/installFakeTimers';
 
 let fileStore;
 let file;
@@ -96,7 +97,7 @@ describe('saving a session', () => {
   });
 
   it('completes a save in progress after the timers have stopped', async () => {
-    jest.useFakeTimers();
+    installFakeTimers();
     addWalls(1);
     void session.save();
     await Promise.resolve();

@@ -5,6 +5,7 @@ import { createI18n } from '#shared/i18n';
 import { createTestDocument } from '#test/builders/createTestDocument';
 import { addProjectFile, createProjectTaskContext } from '#test/builders/projects';
 import { addWall } from '#test/builders/walls';
+import { installFakeTimers } from '#test/fakes/installFakeTimers';
 import { useAutosave } from '../hooks/useAutosave';
 import { changeAppState } from './changeAppState';
 
@@ -17,7 +18,7 @@ beforeEach(async () => {
   const context = createProjectTaskContext();
   session = await openProject(addProjectFile(context.fileStore, createTestDocument()), context);
   addWall(session.editor, [0, 0], [5000, 0]);
-  jest.useFakeTimers();
+  installFakeTimers();
   ({ unmount } = renderHook(() => useAutosave(session), {
     wrapper: props => <I18nextProvider i18n={i18n} {...props} />,
   }));

@@ -1,3 +1,7 @@
+import {
+  unstable_LowPriority as LOW_PRIORITY,
+  unstable_scheduleCallback as scheduleCallback,
+} from 'scheduler';
 import type { Job } from '#shared/domain/job';
 
 const SLICE_DURATION_MS = 6;
@@ -23,27 +27,44 @@ export function startJob<Result>(
 ): RunningJob<Result> {
   let isCancelled = false;
 
-  async function runSlices(): Promise<JobOutcome<Result>> {
-    for (;;) {
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+  const outcome = new Promise<JobOutcome<Result>>((resolve, reject) => {
+    function advanceJob(): void {
       if (isCancelled) {
         // Runs the job's `finally` blocks, which release what it holds.
         job.return(undefined as Result);
-        return { isCancelled: true };
+        resolve({ isCancelled: true });
+        return;
       }
       const step = runSlice(job, onProgress);
       if (step.done) {
-        return { isCancelled: false, value: step.value };
+        resolve({ isCancelled: false, value: step.value });
+      } else {
+        scheduleTask(advanceJob, reject);
       }
     }
-  }
+    scheduleTask(advanceJob, reject);
+  });
 
   return {
-    outcome: runSlices(),
+    outcome,
     cancel: () => {
       isCancelled = true;
     },
   };
+}
+
+/**
+ * On a device `setTimeout(0)` waits for the next frame, which would leave most of each frame idle.
+ * React's scheduler runs a task of low priority as soon as no event, timer or render is waiting.
+ */
+function scheduleTask(task: () => void, onError: (error: unknown) => void): void {
+  scheduleCallback(LOW_PRIORITY, () => {
+    try {
+      task();
+    } catch (error) {
+      onError(error);
+    }
+  });
 }
 
 function runSlice<Result>(

@@ -38,7 +38,7 @@ function traceRoom(
 
 /** Cached. Undefined for a room that is not enclosed. */
 export function findRoomEnclosure(model: ModelReader, roomId: Id): Enclosure | undefined {
-  return model.derive(traceRoom, roomId)?.enclosure;
+  return model.derive<RoomTrace | undefined>(traceRoom, roomId)?.enclosure;
 }
 
 /** Returns another room in the same enclosure. Deleting the wall between two rooms leaves one. */
