@@ -47,7 +47,8 @@ export function ContentRow({
 }: ContentRowProps): React.JSX.Element {
   const { t } = useTranslation('sheets');
   const hasDraggedRef = useRef(false);
-  const dragConfig: PanGestureConfig = {
+  const createDragConfig = (activation: PanGestureConfig): PanGestureConfig => ({
+    ...activation,
     enabled: !isPlaced,
     disableReanimated: true,
     onUpdate: ({ absoluteX, absoluteY }) => {
@@ -56,12 +57,13 @@ export function ContentRow({
     },
     onDeactivate: ({ absoluteX, absoluteY, canceled }) =>
       handlers.onDrop(content, { x: absoluteX, y: absoluteY }, canceled),
-  };
-  const rowGesture = usePanGesture({
-    ...dragConfig,
-    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
   });
-  const gripGesture = usePanGesture({ ...dragConfig, minDistance: 0 });
+  const rowGesture = usePanGesture(
+    createDragConfig({
+      activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    }),
+  );
+  const gripGesture = usePanGesture(createDragConfig({ minDistance: 0 }));
 
   return (
     <View className="select-none flex-row">
