@@ -32,7 +32,7 @@ export function StylePicker({
   return (
     <View>
       <Select
-        label={t('parameters.style')}
+        label={t('style', { count: 1 })}
         placeholder={t('styleEditor.mixed')}
         choices={styles.map(style => ({
           value: style.id,
