@@ -28,11 +28,12 @@ function defineSteps({ given, when, then }) {
   when(/^I enter "(.*)" in the "(.*)" cell$/, async (text, label) => {
     await fireEventAsync.press(await screen.findByLabelText(label));
     await fireEventAsync.changeText(screen.getByPlaceholderText(label), text);
-    await pressByRole('button', 'Done');
+    await fireEventAsync.press(screen.getByLabelText('Done'));
+    await screen.findByText(text);
   });
 
   when('I show the row in plan and open its properties', async () => {
-    await pressByRole('button', 'Show in plan');
+    await fireEventAsync.press(screen.getByLabelText('Show in plan'));
     openProperties();
   });
 

@@ -49,14 +49,25 @@ export function useViewport(options: ViewportOptions): ViewportController {
     setZoom(nextViewport.mmPerPoint);
   });
 
-  const zoomToBounds = useStableCallback((targetViewKey: string, targetBounds: Bounds2) => {
+  const fitBounds = useStableCallback((targetBounds: Bounds2) => {
     const fittedViewport = fitViewport(targetBounds, size, insets);
-    savedViewports.set(targetViewKey, fittedViewport);
-    if (targetViewKey === viewKey) {
-      showViewport(fittedViewport);
-    }
+    showViewport(fittedViewport);
+    saveViewport(fittedViewport);
   });
-  const zoomToFit = useStableCallback(() => zoomToBounds(viewKey, bounds));
+  const zoomToFit = useStableCallback(() => fitBounds(bounds));
+
+  const [zoomRequest, setZoomRequest] = useState<Pick<ViewportOptions, 'viewKey' | 'bounds'>>();
+  const zoomToBounds = useStableCallback((targetViewKey: string, targetBounds: Bounds2) =>
+    setZoomRequest({ viewKey: targetViewKey, bounds: targetBounds }),
+  );
+
+  // A request waits for its view, and for the layout of a canvas that was hidden.
+  useEffect(() => {
+    if (zoomRequest?.viewKey === viewKey && size.width > 0 && size.height > 0) {
+      fitBounds(zoomRequest.bounds);
+      setZoomRequest(undefined);
+    }
+  }, [zoomRequest, viewKey, size, fitBounds]);
 
   useEffect(() => {
     const savedViewport = savedViewports.get(viewKey);

@@ -7,7 +7,7 @@ import { useCommandRunner } from '#features/editor';
 import type { Editor } from '#features/editor/application';
 import type { Category, Id } from '#features/model/domain';
 import { ParameterInput } from '#features/views';
-import { AppText, Button, IconButton, useIsPhoneWidth } from '#shared/ui';
+import { AppText, Button, IconButton } from '#shared/ui';
 import { setCellValue } from '../application';
 import { listCellChoices } from '../domain';
 import type { ActiveCell, CellAddress } from '../hooks/useScheduleEditor';
@@ -30,14 +30,13 @@ interface CellEditBarProps {
 /** Edits the active cell above the table, where no keyboard can cover the field or its error. */
 export function CellEditBar({
   editor,
-  cell: { row, column, nextAddress },
+  cell: { row, rowLabel, column, nextAddress },
   TypePicker,
   onActivateCell,
 }: CellEditBarProps): React.ReactNode {
   const { t } = useTranslation('schedules');
   const { commitField, runCommand } = useCommandRunner(editor);
   const text = useTextContext();
-  const isPhoneWidth = useIsPhoneWidth();
   const { model } = editor;
   const { parameter } = row.cells[column.key];
   // The model is read directly, because the table follows an edit a few frames later.
@@ -49,11 +48,14 @@ export function CellEditBar({
 
   return (
     <View className="min-h-[63px] flex-row items-center gap-2 border-b border-border bg-card px-3 py-2">
-      {!isPhoneWidth && (
-        <AppText variant="strong" className="px-1">
+      <View className="max-w-[22%] pl-1">
+        <AppText variant="caption" tone="mutedForeground" numberOfLines={1}>
+          {rowLabel}
+        </AppText>
+        <AppText variant="label" numberOfLines={1}>
           {column.label}
         </AppText>
-      )}
+      </View>
       <View className="max-w-md flex-1">
         {parameter.kind === 'choice' && parameter.typeCategory ? (
           <TypePicker

@@ -14,6 +14,8 @@ export interface CellAddress {
 export interface ActiveCell {
   readonly row: ScheduleRow;
   readonly rowIndex: number;
+  /** The text of the row's first cell, which may be scrolled out of view. */
+  readonly rowLabel: string;
   readonly column: ScheduleColumn;
   /** The next editable cell of the column, if any. */
   readonly nextAddress: CellAddress | undefined;
@@ -44,6 +46,7 @@ function findActiveCell(
     column,
     rowIndex,
     row: rows[rowIndex],
+    rowLabel: rows[rowIndex].cells[columns[0].key].text,
     nextAddress: nextRow && { rowKey: nextRow.key, columnKey },
   };
 }

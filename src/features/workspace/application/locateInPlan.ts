@@ -22,18 +22,15 @@ export function locateInPlan(model: ModelReader, elementId: Id): { viewId: Id; b
     .filter(isPlanView)
     .filter(view => view.kind === 'plan');
   const isOnRoof = element.category === 'roofWindow' || element.category === 'dormer';
-  const lowestCut = isOnRoof ? elementBounds.maxZ : elementBounds.minZ;
-  const candidates = [
-    ...plans.filter(plan => !isOnRoof && plan.levelId === element.levelId),
-    ...plans.filter(
-      plan => getLevelElevation(model, plan.levelId) + plan.viewRange.cut > lowestCut,
-    ),
-  ];
-  const nearestPlan = candidates[0] ?? plans[plans.length - 1];
+  const plansAbove = plans.filter(
+    plan => getLevelElevation(model, plan.levelId) + plan.viewRange.cut > elementBounds.maxZ,
+  );
+  const levelPlans = (isOnRoof ? plansAbove : plans).filter(
+    plan => plan.levelId === element.levelId,
+  );
   const view =
-    candidates.find(
-      plan => plan.levelId === nearestPlan.levelId && isElementVisible(plan, element),
-    ) ?? nearestPlan;
+    levelPlans.find(plan => isElementVisible(plan, element)) ??
+    [...levelPlans, ...plansAbove, ...plans][0];
 
   const regionPoints = (definition.getPlanRegions?.(element, model) ?? []).flat(2);
   const bounds = calculateBounds2([...getBoundsCorners(elementBounds), ...regionPoints]);

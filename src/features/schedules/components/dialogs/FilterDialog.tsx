@@ -46,7 +46,10 @@ export function FilterDialog({
     >
       <AppText tone="mutedForeground">{t('filter.description')}</AppText>
       {rules.map((rule, ruleIndex) => (
-        <View key={`${ruleIndex}/${rule.param}`} className="flex-row gap-1">
+        <View
+          key={`${ruleIndex}/${rule.param}`}
+          className="flex-row gap-1 rounded-card border border-border bg-background py-2 pl-2 pr-1"
+        >
           <View className="flex-1">
             <FilterRuleEditor
               rule={rule}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { translateChoices } from '#features/model/domain';
 import {
   formatAngle,
   formatArea,
@@ -19,7 +20,7 @@ const FORMATTERS: Partial<
 };
 
 export function ComputedValue({
-  row: { parameter, value, isMixed },
+  row: { parameter, value, isMixed, choices },
   label,
 }: {
   row: ParameterRow;
@@ -28,10 +29,11 @@ export function ComputedValue({
   const { t } = useTranslation('workspace');
   const format = useUnitFormat();
   const emptyLabelKey = isMixed ? 'properties.mixed' : (parameter.emptyLabelKey ?? 'common:none');
+  const choice = translateChoices(choices, t).find(candidate => candidate.value === value);
   const text =
     value === null
       ? t(emptyLabelKey)
-      : (FORMATTERS[parameter.kind]?.(Number(value), format) ?? String(value));
+      : (FORMATTERS[parameter.kind]?.(Number(value), format) ?? choice?.label ?? String(value));
   return (
     <AppText aria-label={`${label} ${text}`} className="py-2 text-right">
       {text}
