@@ -1,3 +1,4 @@
+import type { AnnotationStyle } from '#features/model/domain';
 import { createPolygon, type Primitive, type TextPrimitive } from '#shared/domain/display-list';
 import {
   calculateBounds2,
@@ -44,13 +45,20 @@ export function createLabel(
   const ring = getBoundsCorners(expandBounds2(bounds, MASK_MARGIN * emSize)).map(corner =>
     transformPoint(transform, corner),
   );
-  const masks = style.isMasking ? [createPolygon([ring], { fill: { colour: 'paper' } })] : [];
   const rotatedRuns = runs.map(run => ({
     ...run,
     rotation,
     position: transformPoint(transform, run.position),
   }));
-  return { primitives: [...masks, ...rotatedRuns], ring };
+  return { primitives: [...createMask(ring, style).primitives, ...rotatedRuns], ring };
+}
+
+/** Returns a patch of paper, which paints nothing unless the style is masking. */
+export function createMask(ring: Ring, { isMasking }: AnnotationStyle): Label {
+  return {
+    primitives: isMasking ? [createPolygon([ring], { fill: { colour: 'paper' } })] : [],
+    ring,
+  };
 }
 
 function getRunBounds(runs: readonly TextPrimitive[], emSize: number): Bounds2 {

@@ -3,7 +3,10 @@ import { getElement, type AnnotationOf, type Room } from '#features/model/domain
 import { isPlanView } from '#features/views/domain';
 import {
   addScaled2,
+  calculateBounds2,
   clamp,
+  expandBounds2,
+  getBoundsCorners,
   getCurvePoint,
   getLeftNormal,
   getLoopCurves,
@@ -19,6 +22,7 @@ import type { DrawingContext } from '../AnnotationContext';
 import type { AnnotationFigure } from '../AnnotationDefinition';
 import {
   createLabel,
+  createMask,
   getReadingDirection,
   measureLabel,
   type Label,
@@ -124,9 +128,12 @@ function createRoomLabels(room: Room, centre: Point2, context: DrawingContext): 
     createLabel({ ...line, position: getPosition(index, index === 1 ? areaOffset : 0) }, context),
   );
   const position = getPosition(1, -(measureLabel(lines[1].text, context).width + gap) / 2);
-  return hasNumber
-    ? [...labels, createFramedLabel({ text: room.number, position }, 'rectangle', context)]
-    : labels;
+  if (!hasNumber) {
+    return labels;
+  }
+  const number = createFramedLabel({ text: room.number, position }, 'rectangle', context);
+  const rowBounds = expandBounds2(calculateBounds2([...number.ring, ...labels[1].ring]), gap);
+  return [createMask(getBoundsCorners(rowBounds), context.style), ...labels, number];
 }
 
 /** In plan, a leader ends on the face of the wall that is nearer to the tag. */
