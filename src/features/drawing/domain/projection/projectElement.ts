@@ -2,10 +2,11 @@ import type { ElementGeometry, ElementSolid } from '#features/elements/domain';
 import type { Id } from '#features/model/domain';
 import { hasBoundsOverlap2 } from '#shared/domain/geometry';
 import type { Projection } from './Projection';
-import { projectSolid, type SolidProjection } from './projectSolid';
+import { FACES_PER_BATCH, projectSolid, type SolidProjection } from './projectSolid';
 import { projectBounds, type ViewBounds } from './viewBounds';
 import type { ElementBody, FaceOwner } from './ViewFace';
 
+/** A solid, or one batch of the faces of a large one. */
 export interface ProjectedSolid {
   readonly part: ElementSolid;
   readonly bounds: ViewBounds;
@@ -37,25 +38,35 @@ export function projectElement(
     isContinuedAbove,
     bounds,
     getSolids: () =>
-      (solids ??= geometry.solids
-        .map(part =>
-          createProjectedSolid(projection, { elementId, geometry, isContinuedAbove, part }),
-        )
-        .filter(solid => solid !== undefined)),
+      (solids ??= listProjectedSolids(projection, { elementId, geometry, isContinuedAbove })),
   };
+}
+
+function listProjectedSolids(
+  projection: Projection,
+  { elementId, geometry, isContinuedAbove }: ElementBody,
+): ProjectedSolid[] {
+  const solids: ProjectedSolid[] = [];
+  for (const part of geometry.solids) {
+    const owner = { elementId, geometry, isContinuedAbove, part };
+    const bounds = projectBounds(projection, part.solid.bounds);
+    for (let index = 0; bounds && index * FACES_PER_BATCH < part.solid.faces.length; index++) {
+      solids.push(createProjectedSolid(projection, owner, bounds, index));
+    }
+  }
+  return solids;
 }
 
 function createProjectedSolid(
   projection: Projection,
   owner: FaceOwner,
-): ProjectedSolid | undefined {
-  const bounds = projectBounds(projection, owner.part.solid.bounds);
+  bounds: ViewBounds,
+  batchIndex: number,
+): ProjectedSolid {
   let result: SolidProjection | undefined;
-  return (
-    bounds && {
-      part: owner.part,
-      bounds,
-      getProjection: () => (result ??= projectSolid(projection, owner, bounds)),
-    }
-  );
+  return {
+    part: owner.part,
+    bounds,
+    getProjection: () => (result ??= projectSolid(projection, owner, bounds, batchIndex)),
+  };
 }

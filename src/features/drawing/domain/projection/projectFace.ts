@@ -16,8 +16,12 @@ import type { FaceOwner, ViewFace } from './ViewFace';
 const EDGE_ON_ANGLE = 1e-4;
 
 /** Returns the faces that are turned to the viewer, and for an open mesh also those turned away. */
-export function listFrontFaces({ frame, focalLength }: Projection, { part }: FaceOwner): Face[] {
-  const { faces, vertices } = part.solid;
+export function listFrontFaces(
+  { frame, focalLength }: Projection,
+  { part }: FaceOwner,
+  faces: readonly Face[],
+): Face[] {
+  const { vertices } = part.solid;
   const { x, y, z } = frame.zAxis;
   const frontFaces: Face[] = [];
   for (let index = 0; index < faces.length; index++) {

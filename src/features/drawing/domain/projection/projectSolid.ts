@@ -12,17 +12,23 @@ export interface SolidProjection {
   readonly cutPolylines: readonly (readonly Point2[])[];
 }
 
-/** Returns the cut through a solid and its front faces, clipped to the depth range. */
+/** A larger mesh is projected in several batches, so that no job step depends on its size. */
+export const FACES_PER_BATCH = 400;
+
+/** Returns the front faces of a batch, clipped to the depth range. Batch 0 also has the cut. */
 export function projectSolid(
   projection: Projection,
   owner: FaceOwner,
   bounds: ViewBounds,
+  batchIndex: number,
 ): SolidProjection {
-  const faces = listFrontFaces(projection, owner)
+  const startIndex = batchIndex * FACES_PER_BATCH;
+  const batch = owner.part.solid.faces.slice(startIndex, startIndex + FACES_PER_BATCH);
+  const faces = listFrontFaces(projection, owner, batch)
     .map(source => projectFace(projection, owner, source))
     .filter(face => face !== undefined);
   const cutDepth = getCutDepth(projection);
-  if (bounds.nearestDepth > cutDepth) {
+  if (batchIndex > 0 || bounds.nearestDepth > cutDepth) {
     return { faces, cutPolylines: [] };
   }
   const { rings, polylines } = cutSolid(owner.part.solid, projection);

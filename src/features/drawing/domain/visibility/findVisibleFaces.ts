@@ -11,6 +11,7 @@ import { traceBorders } from './traceBorders';
 import type { VisibleFace } from './VisibleFace';
 
 const ENTRIES_PER_STEP = 12;
+const QUEUE_GROWTH_PER_STEP = 150;
 
 /** At equal depths larger items come first, so that the lines of smaller ones divide few cells. */
 const SIZE_WEIGHT = 1e-5;
@@ -55,7 +56,8 @@ function enqueueEntry(search: Search, entry: QueueEntry, depth: number): void {
 }
 
 function processEntries(search: Search): void {
-  for (let count = 0; count < ENTRIES_PER_STEP; count++) {
+  const maximumLength = search.queue.length + QUEUE_GROWTH_PER_STEP;
+  for (let count = 0; count < ENTRIES_PER_STEP && search.queue.length < maximumLength; count++) {
     const entry = search.queue.pop();
     if (!entry) {
       return;

@@ -11,11 +11,6 @@ import { removeSeams } from './removeSeams';
 
 const PAIR_KEY_SEPARATOR = '\n';
 
-interface Contact {
-  readonly neighbour: Element;
-  readonly solidContacts: readonly SolidContact[];
-}
-
 function buildOutlines(
   model: ModelReader,
   id: Id,
@@ -54,13 +49,10 @@ function findPairContacts(
  * Includes the element itself, whose solids can touch each other. Other categories are left out,
  * or each wall edit would compare a floor with every wall that stands on it.
  */
-function findContacts(model: ModelReader, id: Id): Contact[] {
+function listNeighbours(model: ModelReader, id: Id): Element[] {
   const { category } = model.getRecord('elements', id);
   const bounds = expandBounds3(getElementGeometry(model, id).bounds, EDGE_TOLERANCE_MM);
-  return model.searchElements(bounds, [category]).map(neighbour => ({
-    neighbour,
-    solidContacts: model.derive(findPairContacts, id + PAIR_KEY_SEPARATOR + neighbour.id),
-  }));
+  return model.searchElements(bounds, [category]);
 }
 
 /** Caches the element's solids and outlines, if it exists. */
@@ -73,10 +65,9 @@ export function prepareOutlines(model: ModelReader, id: Id): void {
 /** Returns where the element's edges coincide with those of solids that `view` shows. */
 export function listVisibleOverlaps(model: ModelReader, view: View, id: Id): EdgeOverlap[] {
   return model
-    .derive(findContacts, id)
-    .flatMap(({ neighbour, solidContacts }) =>
-      isElementVisible(view, neighbour) ? solidContacts : [],
-    )
+    .derive(listNeighbours, id)
+    .filter(neighbour => isElementVisible(view, neighbour))
+    .flatMap(neighbour => model.derive(findPairContacts, id + PAIR_KEY_SEPARATOR + neighbour.id))
     .flatMap(contact => contact.overlaps);
 }
 
@@ -103,5 +94,8 @@ export function listDrawnEdgePoints(
 
 /** Returns the elements whose seams `change` may have changed, also through a neighbour. */
 export function listChangedSeamIds(change: ModelChange): Id[] {
-  return change.getInvalidatedKeys(findContacts);
+  return change
+    .getInvalidatedKeys(findPairContacts)
+    .map(pairKey => pairKey.split(PAIR_KEY_SEPARATOR)[0])
+    .concat(change.getInvalidatedKeys(listNeighbours));
 }

@@ -16,19 +16,19 @@ export function findSolidContacts(
   previousContacts: readonly SolidContact[],
 ): SolidContact[] {
   const previousByOutline = groupBy(previousContacts, contact => contact.outline);
-  const othersByMaterial = groupBy(otherOutlines, other => other.part.materialId);
-  return outlines.flatMap(
-    outline =>
-      othersByMaterial
-        .get(outline.part.materialId)
-        ?.filter(other => other !== outline && hasBoundsOverlap3(outline.bounds, other.bounds))
-        .map(
-          other =>
-            previousByOutline.get(outline)?.find(contact => contact.other === other) ?? {
-              outline,
-              other,
-              overlaps: findEdgeOverlaps(outline, other),
-            },
-        ) ?? [],
-  );
+  const contacts: SolidContact[] = [];
+  for (const outline of outlines) {
+    const { bounds, part } = outline;
+    for (const other of otherOutlines) {
+      if (
+        other.part.materialId === part.materialId &&
+        other !== outline &&
+        hasBoundsOverlap3(bounds, other.bounds)
+      ) {
+        const previous = previousByOutline.get(outline)?.find(contact => contact.other === other);
+        contacts.push(previous ?? { outline, other, overlaps: findEdgeOverlaps(outline, other) });
+      }
+    }
+  }
+  return contacts;
 }

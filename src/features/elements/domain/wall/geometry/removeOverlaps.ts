@@ -2,13 +2,14 @@ import type { ModelReader } from '#features/model/domain';
 import { calculateBounds2, expandBounds2, hasBoundsOverlap2 } from '#shared/domain/geometry';
 import type { Bounds2, Point2 } from '#shared/domain/geometry';
 import { subtractCell } from '../cells';
-import { buildJoinedLayer, getEndJoin, isInsideWall, listJoinableWalls } from '../joins';
+import { getEndJoin, isInsideWall, listJoinableWalls } from '../joins';
 import type { EndJoins, LayerCells, WallShape } from '../joins';
+import { getJoinedLayers } from './getJoinedLayers';
 import { hasPrecedence } from './hasPrecedence';
 
 interface OverlappingWall {
   readonly shape: WallShape;
-  readonly joins: EndJoins;
+  readonly layers: LayerCells;
   /** True if it wins where layers of equal priority overlap. */
   readonly isPreferred: boolean;
 }
@@ -38,11 +39,12 @@ export function removeOverlaps(
   return neighbours
     .filter(neighbour => !isDividedByCorner(shape, ownJoins, neighbour))
     .reduce((layers, neighbour) => {
-      const joins = neighbour.wall.baseLine.map((point, endIndex) =>
-        isRelevantEnd(neighbour, point) ? getEndJoin(model, neighbour.wall.id, endIndex) : [],
-      );
-      const isPreferred = hasPrecedence(neighbour, shape, neighbours);
-      return subtractWall(shape, layers, { shape: neighbour, joins, isPreferred });
+      const joinedEnds = neighbour.wall.baseLine.map(point => isRelevantEnd(neighbour, point));
+      return subtractWall(shape, layers, {
+        shape: neighbour,
+        layers: getJoinedLayers(model, neighbour.wall.id, joinedEnds),
+        isPreferred: hasPrecedence(neighbour, shape, neighbours),
+      });
     }, joinedLayers);
 }
 
@@ -62,10 +64,9 @@ function subtractWall(shape: WallShape, layers: LayerCells, other: OverlappingWa
     if (!shape.shieldedPriorities.some(isYielding)) {
       return remainingLayers;
     }
-    const otherCells = buildJoinedLayer(other.shape, other.joins, otherIndex);
     return remainingLayers.map((cells, layerIndex) =>
       isYielding(shape.shieldedPriorities[layerIndex])
-        ? otherCells.reduce(subtractCell, cells)
+        ? other.layers[otherIndex].reduce(subtractCell, cells)
         : cells,
     );
   }, layers);
