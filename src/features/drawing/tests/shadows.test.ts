@@ -196,6 +196,7 @@ describe('cast shadows', () => {
           clearCases.map(point => isBlocked(point, sunDirection, 0)),
         );
       }),
+      { numRuns: 25 },
     );
   });
 

@@ -5,7 +5,7 @@ import {
   POINTS_PER_PAPER_MM,
 } from '#features/materials/domain';
 import { getTotalThickness } from '#features/model/domain';
-import type { LayeredType, Material, RecordReader } from '#features/model/domain';
+import type { LayeredType, RecordReader } from '#features/model/domain';
 import { createCircle } from '#shared/domain/display-list';
 import type { DisplayList, Primitive } from '#shared/domain/display-list';
 import { clamp, type Bounds2 } from '#shared/domain/geometry';

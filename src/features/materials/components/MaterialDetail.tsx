@@ -48,7 +48,7 @@ export function MaterialDetail({
         </View>
         <View className="flex-1 justify-between gap-2">
           <View className="gap-0.5">
-            <AppText variant="heading" numberOfLines={2}>
+            <AppText role="heading" variant="heading" numberOfLines={2}>
               {material.name}
             </AppText>
             <AppText variant="caption" tone="mutedForeground">

@@ -9,7 +9,7 @@ import type { ViewSetup } from '../ViewSetup';
 import { drawBackground } from './drawBackground';
 import { findGround } from './findGround';
 import { CasterIndex } from './sunlight/CasterIndex';
-import { createLighting } from './sunlight/createLighting';
+import { createLighting, isAboveEye } from './sunlight/createLighting';
 import { drawGroundShadow, type Ground } from './sunlight/drawGroundShadow';
 import { drawTileShade, type TileShade, type TileSurfaces } from './sunlight/drawTileShade';
 import { isFacingSun, type Lighting } from './sunlight/illumination';
@@ -40,14 +40,18 @@ export class SunlightLayer {
   /** `sun` replaces that of the setup's view. The job can be abandoned at any step. */
   *drawGroups(drawing: UnlitDrawing, sun: SunSettings, project: Project): Job<DisplayGroup[]> {
     const elements = Array.from(drawing.elements);
+    const { view, projection } = this.setup;
     let modelBounds = EMPTY_BOUNDS;
+    let isEyeCovered = false;
     const measuringJob = runInBatches(elements, ([, { shadowCaster }]) => {
-      modelBounds = shadowCaster ? mergeBounds3(modelBounds, shadowCaster.bounds) : modelBounds;
+      if (shadowCaster) {
+        modelBounds = mergeBounds3(modelBounds, shadowCaster.bounds);
+        isEyeCovered ||= isAboveEye(view, shadowCaster.bounds);
+      }
     });
     yield* scaleProgress(measuringJob, 0, 0);
 
-    const { view, projection } = this.setup;
-    const lighting = createLighting({ ...view, sun }, project, modelBounds);
+    const lighting = createLighting({ ...view, sun }, project, isEyeCovered);
     if (!isEqual(lighting.sunDirection, this.casterIndex.sunDirection)) {
       const pictureFrame = isCameraView(view) ? WORLD_FRAME : projection.frame;
       this.casterIndex = new CasterIndex(lighting.sunDirection, pictureFrame);

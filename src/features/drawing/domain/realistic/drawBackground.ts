@@ -18,8 +18,11 @@ const LAWN = createBundledTextureRecord('grass-lawn');
 /** Keeps the lawn quieter than the building. */
 const WASH_FILL = { colour: '#E4EAD2', opacity: 0.42 } as const;
 
+/** Neutral, because rounding errors would add up to a visible hue over so many layers. */
+const HAZE_FILL = { colour: '#FFFFFF', opacity: 0.025 } as const;
+
 /** `slope` is that of the line of sight at which the haze ends, or the sky has its full colour. */
-const HAZE = { fill: { colour: '#DCE5DA', opacity: 0.05 }, slope: -0.12, bandCount: 48 } as const;
+const HAZE = { fill: HAZE_FILL, slope: -0.12, bandCount: 40 } as const;
 const SKY = { horizonColour: '#EEF4F9', colour: '#A3C6EA', slope: 0.45, bandCount: 96 };
 
 /** Each band continues under the next one, so that antialiasing leaves no seam. */

@@ -8,12 +8,12 @@ import type { Ground } from './sunlight/drawGroundShadow';
 const GROUND_FLOOR_RANGE_MM = 1500;
 
 /** The ground around an uncropped parallel view, as a fraction of the drawing's longer side. */
-const MARGIN_RATIO = 0.15;
+const MARGIN_RATIOS = { lawn: 0.15, shadowOnly: 1 };
 const MINIMUM_MARGIN_MM = 3000;
 
 /** The ground is level with the lowest point of `modelBounds`. Sections see it edge-on. */
 export function findGround(
-  { view, projection }: ViewSetup,
+  { view, projection, groundElevation }: ViewSetup,
   modelBounds: Bounds3,
   contentBounds: Bounds2,
 ): Ground | undefined {
@@ -32,7 +32,8 @@ export function findGround(
     return undefined;
   }
   const { minX, minY, maxX, maxY } = contentBounds;
-  const margin = Math.max(MINIMUM_MARGIN_MM, MARGIN_RATIO * Math.max(maxX - minX, maxY - minY));
+  const ratio = MARGIN_RATIOS[groundElevation === undefined ? 'shadowOnly' : 'lawn'];
+  const margin = Math.max(MINIMUM_MARGIN_MM, ratio * Math.max(maxX - minX, maxY - minY));
   const bounds =
     view.cropBox ?? intersectBounds2(expandBounds2(contentBounds, margin), projection.cropBounds);
   return bounds && { elevation, bounds };

@@ -1,4 +1,4 @@
-import { dot3, scale3, subtract3, type Plane, type Vector3 } from '#shared/domain/geometry';
+import { dot3, scale3, subtract3, type Plane } from '#shared/domain/geometry';
 import { runInBatches, type Job } from '#shared/domain/job';
 import { DRAWING_TOLERANCE_MM } from '../../drawingTolerance';
 import type { Projection } from '../../projection/Projection';
