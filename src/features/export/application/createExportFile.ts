@@ -29,9 +29,7 @@ export async function createExportFile(
   } = drawer;
   const { format } = settings;
   const subject =
-    ids.length > 1
-      ? text.translate('sheets:sheet', { count: ids.length })
-      : getPageName(model, ids[0]);
+    ids.length > 1 ? text.translate('fileExport:scopes.sheets') : getPageName(model, ids[0]);
   const title = `${model.getProject().name} - ${subject}`;
   if (format === 'csv') {
     const csvJob = writeScheduleCsv(model, model.getRecord('schedules', ids[0]), text);

@@ -2,7 +2,7 @@ import type { Id, Sheet, SheetPlacement } from '#features/model/domain';
 import { listScales } from '#features/views/domain';
 import { getBoundsCentre2, subtract2, type Bounds2, type Point2 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
-import { findFreeCentre, getDrawingArea, getTitleBlockBounds } from '../domain';
+import { clampCentre, findFreeCentre, getDrawingArea, getTitleBlockBounds } from '../domain';
 import { createPlacement } from './placementCommands';
 import type { SheetDrawer } from './SheetDrawer';
 
@@ -31,7 +31,9 @@ export function* preparePlacement(
 
   const { bounds } = yield* drawer.layOutPlacement(sheet, { ...placement, scale });
   const obstacles = [getTitleBlockBounds(format), ...layouts.map(layout => layout.bounds)];
-  const target = centre ?? findFreeCentre(bounds, area, obstacles);
+  const target = centre
+    ? clampCentre(centre, bounds, area)
+    : findFreeCentre(bounds, area, obstacles);
   return { ...placement, scale, origin: subtract2(target, getBoundsCentre2(bounds)) };
 }
 

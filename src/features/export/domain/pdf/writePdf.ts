@@ -10,10 +10,13 @@ import { embedFont, formatCode } from './embedFont';
 import { embedImages } from './embedImages';
 import { PageResources, type DocumentResources, type EmbeddedFont } from './PageResources';
 
-/** A page's content is a list of streams of about this size, each compressed in one short step. */
-const CHARACTERS_PER_STREAM = 12_000;
-const CONTOURS_PER_STEP = 200;
+/** A page's content is a list of streams of about this size, each written in one short step. */
+const CHARACTERS_PER_STREAM = 6000;
+const CONTOURS_PER_STEP = 50;
 const OBJECTS_PER_TICK = 10;
+
+/** Compression takes 1.3 s per MB on Hermes. It is worth that only where the file would be large. */
+const MAXIMUM_UNCOMPRESSED_PAGE_BYTES = 1_000_000;
 
 interface PdfContent {
   readonly title: string;
@@ -110,10 +113,15 @@ function* formatPrimitives(primitives: readonly Primitive[], writer: ContentWrit
 
 function* writeStreams(context: PDFContext, parts: readonly string[]): Job<PDFRef[]> {
   const streams: PDFRef[] = [];
+  const shouldCompress =
+    parts.reduce((size, part) => size + part.length, 0) > MAXIMUM_UNCOMPRESSED_PAGE_BYTES;
   let text = '';
   function writeStream(): void {
-    const bytes = zlibSync(strToU8(text, true), { level: 1 });
-    streams.push(context.register(context.stream(bytes, { Filter: 'FlateDecode' })));
+    const bytes = strToU8(text, true);
+    const stream = shouldCompress
+      ? context.stream(zlibSync(bytes, { level: 1 }), { Filter: 'FlateDecode' })
+      : context.stream(bytes);
+    streams.push(context.register(stream));
     text = '';
   }
   function appendPart(part: string): void {
@@ -122,7 +130,7 @@ function* writeStreams(context: PDFContext, parts: readonly string[]): Job<PDFRe
     }
     text += part;
   }
-  yield* runInBatches(parts, appendPart, 3);
+  yield* runInBatches(parts, appendPart, 1);
   writeStream();
   return streams;
 }

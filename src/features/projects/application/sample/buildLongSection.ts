@@ -10,12 +10,15 @@ import type { Coordinates } from './StoreyBuilder';
 const START = { x: 15_900, y: 6270 };
 const END = { x: -4900, y: 6270 };
 
+/** Just beyond the ridge. */
+const FAR_CLIP = 2200;
+
 const GROUND_XS = [-15_000, 900];
 const HEIGHT_LAYOUT = { chainX: 1500, strokeXs: [-2400], ridgeX: -9600, groundX: -14_200 };
 const ROOM_TAGS: readonly Coordinates[] = [
-  [-2400, 1900],
-  [-10_200, 2150],
-  [-9600, 5300],
+  [-2400, 1400],
+  [-10_200, 1400],
+  [-9600, 4400],
 ];
 
 export function* buildLongSection({
@@ -25,7 +28,11 @@ export function* buildLongSection({
 }: SampleHouse): Job<void> {
   const { model } = editor;
   const viewId = storey.runCommand(createSection({ start: START, end: END, translate }));
-  const fields = { groundLine: GROUND_XS.map(x => ({ x, y: GROUND_ELEVATION })) };
+  const fields = {
+    farClip: FAR_CLIP,
+    hiddenCategories: ['component' as const],
+    groundLine: GROUND_XS.map(x => ({ x, y: GROUND_ELEVATION })),
+  };
   storey.runCommand(({ putRecord }) =>
     putRecord('views', { ...model.getRecord('views', viewId), ...fields }),
   );
@@ -34,6 +41,6 @@ export function* buildLongSection({
   addHeights(annotator, HEIGHT_LAYOUT, model.searchElements(INFINITE_BOUNDS, ['floor']));
   yield;
   const walls = model.searchElements(INFINITE_BOUNDS, ['wall']);
-  addWidths(annotator, annotator.listCrossedReferences([START.x, 2500], [END.x, 2500], walls));
+  addWidths(annotator, annotator.listCrossedReferences([-START.x, 2500], [-END.x, 2500], walls));
   ROOM_TAGS.forEach(position => annotator.addRoomTag(position));
 }

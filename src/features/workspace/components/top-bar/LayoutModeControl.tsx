@@ -8,7 +8,8 @@ export function LayoutModeControl(): React.JSX.Element | null {
   const { store } = useWorkspace();
   const layoutMode = useWorkspaceState(state => state.layoutMode);
   const hasSceneView = useWorkspaceState(state => state.sceneViewId !== undefined);
-  return hasSceneView ? (
+  const isPageOpen = useWorkspaceState(state => state.pageId !== undefined);
+  return hasSceneView && !isPageOpen ? (
     <SegmentedControl
       label={t('layout')}
       choices={LAYOUT_MODES.map(value => ({ value, label: t(`layoutModes.${value}`) }))}

@@ -1,0 +1,37 @@
+import { unzipSync } from 'fflate';
+import { exportTestFile } from '#test/builders/exports';
+import { addSheet } from '#test/builders/sheets';
+import { createEditorWithWall } from '#test/builders/walls';
+
+describe('createExportFile', () => {
+  it('puts the SVG files of several sheets in a ZIP file', async () => {
+    const { editor } = createEditorWithWall({ length: 5000 });
+    const ids = [addSheet(editor), addSheet(editor, { number: 'A-201', name: 'Řezy' })];
+
+    const { fileName, content } = await exportTestFile(editor, ids, 'svg');
+
+    expect(fileName).toBe('Test project - Sheets.zip');
+    expect(Object.keys(unzipSync(content))).toEqual(['A-101 Plans.svg', 'A-201 Řezy.svg']);
+  });
+
+  it('embeds the fonts of an SVG file', async () => {
+    const { editor } = createEditorWithWall({ length: 5000 });
+
+    const { content } = await exportTestFile(editor, [addSheet(editor)], 'svg');
+
+    expect(content).toMatch(
+      /@font-face\{font-family:Inter;font-weight:600;src:url\(data:font\/ttf/,
+    );
+  });
+
+  it('omits the crop box of a view', async () => {
+    const { editor } = createEditorWithWall({ length: 5000 });
+    const uncroppedFile = await exportTestFile(editor, ['plan-1'], 'svg');
+    const cropBox = { minX: -3000, minY: -3000, maxX: 8000, maxY: 3000 };
+    editor.runTransaction(({ model, putRecord }) =>
+      putRecord('views', { ...model.getRecord('views', 'plan-1'), cropBox }),
+    );
+
+    expect(await exportTestFile(editor, ['plan-1'], 'svg')).toEqual(uncroppedFile);
+  });
+});
