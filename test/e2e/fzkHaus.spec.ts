@@ -45,8 +45,8 @@ async function drawInteriorWalls(workspace) {
   await workspace.tapPoints([11_700, 4130]);
   await workspace.dragBetween([300, 5870], [7410, 5870]);
   await workspace.enterValue('From the corner', 9700 - 5870);
-  await workspace.dragBetween([3920, 9700], [3920, 5990]);
-  await workspace.enterValue('From the corner', 7410 - 3920);
+  await workspace.dragBetween([3200, 9700], [3200, 5990]);
+  await workspace.enterValue('From the corner', 3920 - 300);
   await workspace.dragBetween([300, 4130], [3800, 4130]);
   await workspace.enterValue('From the corner', 5750 - 4130);
   await workspace.enterValue('Length', 3800 - 300);
