@@ -41,6 +41,29 @@ describe('derive', () => {
     expect(listener.mock.calls).toEqual([[['key']]]);
   });
 
+  it('passes the discarded value to the next computation', () => {
+    const editor = createRoomEditor();
+    const derivation = jest.fn(listNearRooms);
+    const rooms = editor.model.derive(derivation, '');
+    editor.runTransaction(putRoom('a', 50));
+
+    editor.model.derive(derivation, '');
+
+    expect(derivation.mock.lastCall[2]).toBe(rooms);
+  });
+
+  it('frees a discarded value that is not computed again before the next commit', () => {
+    const editor = createRoomEditor();
+    const derivation = jest.fn(listNearRooms);
+    editor.model.derive(derivation, '');
+    editor.runTransaction(putRoom('a', 50));
+    editor.runTransaction(putRoom('b', 500));
+
+    editor.model.derive(derivation, '');
+
+    expect(derivation.mock.lastCall[2]).toBeUndefined();
+  });
+
   it('equals a cold computation after any sequence of edits, refusals, previews and undos', () => {
     const id = fc.constantFrom('a', 'b', 'c');
     const command = fc.oneof(

@@ -44,14 +44,15 @@ function orientRing(ring: Ring, areaSign: 1 | -1): Ring {
 }
 
 /** The result is unspecified for a point on the boundary. */
-export function isPointInRing(point: Point2, ring: Ring): boolean {
+export function isPointInRing({ x, y }: Point2, ring: Ring): boolean {
+  const pointCount = ring.length;
   let isInside = false;
-  let start = ring[ring.length - 1];
-  for (let index = 0; index < ring.length; index++) {
+  let start = ring[pointCount - 1];
+  for (let index = 0; index < pointCount; index++) {
     const end = ring[index];
     if (
-      start.y > point.y !== end.y > point.y &&
-      point.x < start.x + ((end.x - start.x) * (point.y - start.y)) / (end.y - start.y)
+      start.y > y !== end.y > y &&
+      x < start.x + ((end.x - start.x) * (y - start.y)) / (end.y - start.y)
     ) {
       isInside = !isInside;
     }

@@ -19,7 +19,7 @@ import { getSearchBounds } from './getSearchBounds';
 import { isContinuedAbove } from './isContinuedAbove';
 
 /** Small, because building an element can include building its geometry. */
-export const ELEMENTS_PER_STEP = 2;
+export const ELEMENTS_PER_STEP = 1;
 
 /** What one element contributes to a view. It has neither part if it is hidden or out of range. */
 export interface ViewElement {
@@ -33,7 +33,7 @@ export interface ViewElement {
 export function buildViewElement(model: ModelReader, setup: ViewSetup, id: Id): ViewElement {
   const { view } = setup;
   const element = model.findRecord('elements', id);
-  if (!element || !isElementVisible(view, element)) {
+  if (!element || !isElementVisible(model, view, element)) {
     return {};
   }
   try {
@@ -56,7 +56,7 @@ function buildSpatialElement(model: ModelReader, setup: ViewSetup, element: Elem
   const { view, projection } = setup;
   const definition = getElementDefinition(element.category);
   const hostId = getEmbeddingHostId(element);
-  if (!hostId || !isElementVisible(view, model.getRecord('elements', hostId))) {
+  if (!hostId || !isElementVisible(model, view, model.getRecord('elements', hostId))) {
     return { body: buildBody(model, setup, element) };
   }
   const primitives = isSectionView(view)

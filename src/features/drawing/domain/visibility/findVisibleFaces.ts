@@ -7,6 +7,7 @@ import { createRootCell, type Cell } from './Cell';
 import { findEnclosingCell, isOccluded } from './cellQueries';
 import { listFaceEdges } from './faceEdges';
 import { insertFace } from './insertFace';
+import { isBehindCell } from './isBehindCell';
 import { traceBorders } from './traceBorders';
 import type { VisibleFace } from './VisibleFace';
 
@@ -65,7 +66,9 @@ function processEntries(search: Search): void {
     const { item } = entry;
     const cell = findEnclosingCell(entry.cell, item.bounds);
     if ('rings' in item) {
-      insertFace(cell, item, listFaceEdges(item, search.bounds));
+      if (!isBehindCell(item, cell)) {
+        insertFace(cell, item, listFaceEdges(item, search.bounds));
+      }
     } else if (!isOccluded(cell, item.bounds)) {
       enqueueChildren(search, item, cell);
     }

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { getLayeredType, getTotalThickness } from '#features/model/domain';
 import type { Layer, RecordReader, Wall } from '#features/model/domain';
 import { getCurveLength, type Curve } from '#shared/domain/geometry';
@@ -5,7 +6,7 @@ import { getBaseLineCurve } from '../baseLine';
 import { getFaceBounds } from '../roof/RoofFace';
 import { getVerticalExtent } from '../verticalExtent';
 import { getWallBand } from './attachment/getWallBand';
-import { listAttachedFaces } from './attachment/topFaces';
+import { listAttachedFaces, listAttachedUndersides } from './attachment/topFaces';
 
 /** Offsets are measured to the left of the base line, so `rightOffset < leftOffset`. */
 export interface WallLayerLayout extends Layer {
@@ -35,19 +36,32 @@ export interface WallLayout {
 /** The fraction of the thickness that lies on the exterior side of the base line. */
 const EXTERIOR_FRACTIONS = { finishExt: 0, center: 0.5, finishInt: 1 };
 
+/** Clipping is slow, and bounds and rules ask for a layout many times but cannot use derivations. */
+const attachedTopsByWall = new WeakMap<Wall, { inputs: unknown[]; elevation: number }>();
+
 export function isTopAttached({ attachedTopIds = [] }: Wall): boolean {
   return attachedTopIds.length > 0;
 }
 
 export function getWallLayout(wall: Wall, records: RecordReader): WallLayout {
   const layout = getUnattachedLayout(wall, records);
-  if (!isTopAttached(wall)) {
-    return layout;
-  }
+  return isTopAttached(wall)
+    ? { ...layout, topElevation: getAttachedTopElevation(wall, layout, records) }
+    : layout;
+}
+
+function getAttachedTopElevation(wall: Wall, layout: WallLayout, records: RecordReader): number {
   // A join extends the wall by about its thickness.
   const band = getWallBand(layout, -layout.thickness, layout.length + layout.thickness);
+  const inputs = [band, layout.topElevation, listAttachedUndersides(wall, records)];
+  const cachedTop = attachedTopsByWall.get(wall);
+  if (cachedTop && isEqual(cachedTop.inputs, inputs)) {
+    return cachedTop.elevation;
+  }
   const { maxZ } = getFaceBounds(listAttachedFaces(wall, records, band, layout.topElevation));
-  return { ...layout, topElevation: Math.max(layout.topElevation, Math.ceil(maxZ)) };
+  const elevation = Math.max(layout.topElevation, Math.ceil(maxZ));
+  attachedTopsByWall.set(wall, { inputs, elevation });
+  return elevation;
 }
 
 function getUnattachedLayout(wall: Wall, records: RecordReader): WallLayout {

@@ -1,5 +1,6 @@
 import type { ElementSolid } from '#features/elements/domain';
-import { dot3, hasBoundsOverlap3, type Bounds3 } from '#shared/domain/geometry';
+import { calculateBounds3, dot3, expandBounds3, type Bounds3 } from '#shared/domain/geometry';
+import { createCandidateSearch } from './createCandidateSearch';
 import { isContinuousSurface, type SolidEdge } from './listSharpEdges';
 
 /** Edges closer than this coincide. */
@@ -39,12 +40,19 @@ function isSameOverlap(a: EdgeOverlap, b: EdgeOverlap): boolean {
 /** Finds where edges of two solids coincide. It rejects most pairs without a function call. */
 export function findEdgeOverlaps(outline: SolidOutline, other: SolidOutline): EdgeOverlap[] {
   const overlaps: EdgeOverlap[] = [];
-  const otherEdges = selectEdgesInBounds(other.edges, outline.bounds);
-  const otherCount = otherEdges.length;
+  const nearEdges = selectEdgesInBounds(other.edges, outline.bounds);
+  if (nearEdges.length === 0) {
+    return overlaps;
+  }
+  const listCandidates = createCandidateSearch(nearEdges, ({ start, end }) =>
+    expandBounds3(calculateBounds3([start, end]), EDGE_TOLERANCE_MM),
+  );
   const maximumSquaredDistance = EDGE_TOLERANCE_MM * EDGE_TOLERANCE_MM;
   selectEdgesInBounds(outline.edges, other.bounds).forEach(edge => {
     const { x: startX, y: startY, z: startZ } = edge.start;
     const { x: axisX, y: axisY, z: axisZ } = edge.direction;
+    const otherEdges = listCandidates(edge);
+    const otherCount = otherEdges.length;
     for (let index = 0; index < otherCount; index++) {
       const point = otherEdges[index].start;
       const x = point.x - startX;

@@ -1,5 +1,6 @@
 import { groupBy } from '#shared/domain/collections';
 import { hasBoundsOverlap3 } from '#shared/domain/geometry';
+import { createCandidateSearch } from './createCandidateSearch';
 import { findEdgeOverlaps, type EdgeOverlap, type SolidOutline } from './findEdgeOverlaps';
 
 /** Two solids of one material whose bounds touch. */
@@ -16,10 +17,11 @@ export function findSolidContacts(
   previousContacts: readonly SolidContact[],
 ): SolidContact[] {
   const previousByOutline = groupBy(previousContacts, contact => contact.outline);
+  const listCandidates = createCandidateSearch(otherOutlines, other => other.bounds);
   const contacts: SolidContact[] = [];
   for (const outline of outlines) {
     const { bounds, part } = outline;
-    for (const other of otherOutlines) {
+    for (const other of listCandidates(outline)) {
       if (
         other.part.materialId === part.materialId &&
         other !== outline &&

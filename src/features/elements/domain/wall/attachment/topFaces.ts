@@ -35,16 +35,25 @@ export function listFacesAbove(
     .filter(face => getFaceBounds([face]).maxZ > minZ + JOIN_TOLERANCE_MM);
 }
 
-/** An element that the pending transaction has deleted contributes nothing. */
 export function listAttachedFaces(
-  { attachedTopIds = [] }: Wall,
+  wall: Wall,
   records: RecordReader,
   area: Region,
   baseElevation: number,
 ): TopFace[] {
-  return attachedTopIds
-    .flatMap(id => records.findRecord('elements', id) ?? [])
-    .flatMap(element => listFacesAbove(element, records, area, baseElevation));
+  return listAttachedElements(wall, records).flatMap(element =>
+    listFacesAbove(element, records, area, baseElevation),
+  );
+}
+
+/** Returns the whole undersides that `listAttachedFaces` clips. */
+export function listAttachedUndersides(wall: Wall, records: RecordReader): RoofFace[] {
+  return listAttachedElements(wall, records).flatMap(element => getUnderside(element, records));
+}
+
+/** Omits an element that the pending transaction has deleted. */
+function listAttachedElements({ attachedTopIds = [] }: Wall, records: RecordReader): Element[] {
+  return attachedTopIds.flatMap(id => records.findRecord('elements', id) ?? []);
 }
 
 function getUnderside(element: Element, records: RecordReader): RoofFace[] {
