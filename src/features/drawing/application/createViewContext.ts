@@ -1,4 +1,5 @@
-import type { ViewContext, ViewGraphic } from '#features/views/domain';
+import type { Id } from '#features/model/domain';
+import { isElementDimmed, type ViewContext, type ViewGraphic } from '#features/views/domain';
 import type { Bounds2 } from '#shared/domain/geometry';
 import { convertToModelPoint } from '../domain/picking/convertToModelPoint';
 import { getBoundsAround, type ElementSource } from '../domain/picking/ElementSource';
@@ -15,6 +16,11 @@ export function createViewContext(liveView: LiveView): ViewContext {
     ...liveView.getDatums().graphics,
     ...liveView.getAnnotations().searchGraphics(bounds),
   ];
+  const isSelectable = (id: Id): boolean => {
+    const element = getSource().model.findRecord('elements', id);
+    return !element || !isElementDimmed(liveView.getView(), element);
+  };
+
   return {
     getView: () => liveView.getView(),
     getFrame: () => getSource().setup.projection.frame,
@@ -25,9 +31,9 @@ export function createViewContext(liveView: LiveView): ViewContext {
         listGraphics(getBoundsAround(point, toleranceMm)),
         point,
         toleranceMm,
-      ),
+      ).filter(isSelectable),
     pickRecordsInBounds: (bounds, mode) =>
-      pickRecordsInBounds(getSource(), listGraphics(bounds), bounds, mode),
+      pickRecordsInBounds(getSource(), listGraphics(bounds), bounds, mode).filter(isSelectable),
     getSnapCandidates: bounds => {
       const entryLists = liveView.getLayers().flatMap(layer => layer.listSnapEntries(bounds));
       const detailEntries = liveView

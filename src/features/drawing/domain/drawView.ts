@@ -22,13 +22,15 @@ interface DrawingOptions {
   readonly getLayer?: LayerResolver;
 }
 
-/** Draws `view` from scratch. It does not have to be a record of the document. */
+/** Draws a view from scratch. It does not have to be a record of the document. */
 export function* drawView(
   model: ModelReader,
-  view: View,
+  record: View,
   text: TextContext,
   { isPrinted, getLayer }: DrawingOptions = {},
 ): Job<DisplayList> {
+  // Dimming is an aid for editing a design option, which no output shows.
+  const view = { ...record, editedOptionId: undefined };
   const setups = listViewSetups(model, view, text).map(setup => ({ ...setup, getLayer }));
   const drawings = setups.map(setup => new TiledDrawing(setup, getTileOptions(view, 'export')));
   const progress = view.style === 'realistic' ? SUNLIGHT_START_PROGRESS : 1;

@@ -5,12 +5,26 @@ import type {
   PlanView,
   SpatialDefinition,
 } from '#features/model/domain';
-import type { Primitive, TextContext } from '#shared/domain/display-list';
+import type { HexColour, Primitive, TextContext } from '#shared/domain/display-list';
 import type { Bounds3, Curve, Frame3, Region, Solid } from '#shared/domain/geometry';
+
+/** How a view draws a solid in place of the normal graphics of its material. */
+export interface GraphicOverride {
+  /** Equal for equal overrides. */
+  readonly key: string;
+  readonly style: 'normal' | 'existing' | 'demolished' | 'temporary' | 'dimmed';
+  /** From a filter. */
+  readonly colour: HexColour | null;
+}
+
+/** The solids of an element, divided by what the work of one phase does to them. */
+export type Alteration = Record<'retained' | 'added' | 'removed', readonly ElementSolid[]>;
 
 export interface ElementSolid {
   readonly solid: Solid;
   readonly materialId: Id;
+  /** Set by a view, never by a definition. */
+  readonly override?: GraphicOverride;
   /** True for a mesh that encloses no volume, so that both sides of its faces are visible. */
   readonly isOpen?: boolean;
   /** True if plans draw the element's symbol instead of this solid, as for a door leaf. */
@@ -60,6 +74,8 @@ export interface CutSymbolContext {
 export interface ElementDefinition<Target> extends SpatialDefinition<Target> {
   /** Closed solids in model coordinates, which 3D, every drawing and quantities share. */
   buildSolids?(element: Target, context: GeometryContext): ElementSolid[];
+  /** Returns undefined if `phaseId` neither cuts a new opening in the element nor fills an old one. */
+  findAlteration?(element: Target, model: ModelReader, phaseId: Id): Alteration | undefined;
   /** Conventional graphics in plans and ceiling plans, in model coordinates. */
   buildPlanSymbol?(element: Target, context: PlanSymbolContext): Primitive[];
   /** True if the plan symbol is a label, which a view omits where the element has a tag. */

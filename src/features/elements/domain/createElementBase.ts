@@ -1,15 +1,19 @@
-import { listPhases, type ElementBase, type Id, type RecordReader } from '#features/model/domain';
+import {
+  getLatestPhaseId,
+  type ElementBase,
+  type Id,
+  type RecordReader,
+} from '#features/model/domain';
 
-/** Returns the common fields of a new element, which is created in the latest phase. */
+/** Returns the common fields of a new element, which is created in the scope of `records`. */
 export function createElementBase(records: RecordReader, id: Id, levelId: Id): ElementBase {
-  const phases = listPhases(records);
   return {
     id,
     levelId,
     typeId: null,
-    phaseCreatedId: phases[phases.length - 1].id,
+    phaseCreatedId: records.scope.phaseId ?? getLatestPhaseId(records),
     phaseDemolishedId: null,
-    designOptionId: null,
+    designOptionId: records.scope.editedOptionId ?? null,
     pinned: false,
     params: {},
   };

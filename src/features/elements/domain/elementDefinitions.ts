@@ -7,6 +7,7 @@ import { dormerDefinition } from './dormer/dormerDefinition';
 import type { ElementDefinition } from './ElementDefinition';
 import { floorDefinition } from './floor/floorDefinition';
 import { openingDefinition } from './opening/openingDefinition';
+import { addPhasing } from './phasing/addPhasing';
 import { propertyLineDefinition } from './propertyLine/propertyLineDefinition';
 import { railingDefinition } from './railing/railingDefinition';
 import { rampDefinition } from './ramp/rampDefinition';
@@ -22,8 +23,9 @@ import { stairDefinition } from './stair/stairDefinition';
 import { wallDefinition } from './wall/wallDefinition';
 import { windowDefinition } from './window/windowDefinition';
 
-/** A project that contains a category without a definition is refused when it is opened. */
-export const ELEMENT_DEFINITIONS: { readonly [C in Category]?: ElementDefinition<ElementOf<C>> } = {
+type DefinitionsByCategory = { readonly [C in Category]?: ElementDefinition<ElementOf<C>> };
+
+const CATEGORY_DEFINITIONS: DefinitionsByCategory = {
   wall: wallDefinition,
   door: doorDefinition,
   window: windowDefinition,
@@ -46,6 +48,16 @@ export const ELEMENT_DEFINITIONS: { readonly [C in Category]?: ElementDefinition
   roomSeparator: roomSeparatorDefinition,
   propertyLine: propertyLineDefinition,
 };
+
+/** A project that contains a category without a definition is refused when it is opened. */
+export const ELEMENT_DEFINITIONS: DefinitionsByCategory = Object.fromEntries(
+  Object.entries(CATEGORY_DEFINITIONS).map(([category, definition]) => [
+    category,
+    addPhasing(definition as ElementDefinition<Element>),
+  ]),
+);
+
+export const ELEMENT_CATEGORIES = Object.keys(CATEGORY_DEFINITIONS) as readonly Category[];
 
 export function getElementDefinition(category: Category): ElementDefinition<Element> {
   const definition = ELEMENT_DEFINITIONS[category];

@@ -1,5 +1,10 @@
 import isEqual from 'fast-deep-equal';
-import type { Id, ModelChange, ModelReader } from '#features/model/domain';
+import {
+  selectElementScope,
+  type Id,
+  type ModelChange,
+  type ModelReader,
+} from '#features/model/domain';
 import { EMPTY_BOUNDS, mergeBounds3 } from '#shared/domain/geometry';
 import type { ElementGeometry } from './ElementDefinition';
 import { getElementDefinition } from './elementDefinitions';
@@ -10,6 +15,10 @@ function buildElementGeometry(
   previousGeometry?: ElementGeometry,
 ): ElementGeometry {
   const element = model.getRecord('elements', elementId);
+  const elementModel = selectElementScope(model, element);
+  if (elementModel !== model) {
+    return getElementGeometry(elementModel, elementId);
+  }
   const context = { model, getGeometry: (id: Id) => getElementGeometry(model, id) };
   const solids = getElementDefinition(element.category).buildSolids?.(element, context) ?? [];
   return previousGeometry && isEqual(previousGeometry.solids, solids)

@@ -54,3 +54,4 @@ export { getSketchHandles } from './sketch/getSketchHandles';
 export * from './createTypeParameter';
 export * from './curtainWall/panels/listCurtainDoors';
 export { fitDormerWindow } from './dormer/buildDormerWalls';
+export { listPhaseChoices } from './phasing/phasingParameters';

@@ -16,6 +16,8 @@ import {
 } from './indexes/ElementIndex';
 import type { ReferenceIndex } from './indexes/ReferenceIndex';
 import type { Category, ElementOf, Id, RecordEntry, RecordOf, TableName } from './schema';
+import { isElementInScope, type Scope } from './scope';
+import { ScopeTable } from './scope/ScopeTable';
 
 interface PendingEdit {
   readonly previousDocument: Document;
@@ -32,6 +34,7 @@ export interface ModelIndexes {
 /** The open document, with its indexes and its derivation cache kept in step. See `loadModel`. */
 export class Model extends RecordReader implements ObservableModel {
   private readonly cache = new DerivationCache();
+  private readonly scopes = new ScopeTable(this);
   private readonly listeners = new Set<(change: ModelChange) => void>();
   private pendingEdit?: PendingEdit;
 
@@ -64,6 +67,18 @@ export class Model extends RecordReader implements ObservableModel {
   }
 
   searchElements<C extends Category>(bounds: Bounds3, categories?: readonly C[]): ElementOf<C>[] {
+    return this.searchAllScopes(bounds, categories).filter(element =>
+      element.designOptionId === null
+        ? element.phaseDemolishedId === null
+        : isElementInScope(this, element),
+    );
+  }
+
+  selectScope(scope: Scope): ObservableModel {
+    return this.scopes.selectScope(scope);
+  }
+
+  searchAllScopes<C extends Category>(bounds: Bounds3, categories?: readonly C[]): ElementOf<C>[] {
     this.cache.trackSpatialQuery({ bounds, categories });
     const ids = this.indexes.elements.search(bounds, categories).sort();
     return ids.map(id => this.document.elements.get(id) as ElementOf<C>);
@@ -74,7 +89,7 @@ export class Model extends RecordReader implements ObservableModel {
   }
 
   evict(derivation: AnyDerivation): void {
-    this.cache.evict(derivation);
+    this.scopes.listVariants(derivation).forEach(variant => this.cache.evict(variant));
   }
 
   subscribe(listener: (change: ModelChange) => void): () => void {
@@ -119,8 +134,12 @@ export class Model extends RecordReader implements ObservableModel {
     const invalidatedEntries = this.cache.listInvalidatedEntries();
     return {
       recordChanges: Array.from(this.getPendingEdit().changes.values()),
-      getInvalidatedKeys: derivation =>
-        invalidatedEntries.filter(entry => entry.derivation === derivation).map(entry => entry.key),
+      getInvalidatedKeys: derivation => {
+        const variants = this.scopes.listVariants(derivation);
+        return invalidatedEntries
+          .filter(entry => variants.includes(entry.derivation))
+          .map(entry => entry.key);
+      },
     };
   }
 

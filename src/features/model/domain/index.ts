@@ -6,3 +6,4 @@ export * from './loadModel';
 export * from './Model';
 export * from './modelErrors';
 export * from './schema';
+export * from './scope';

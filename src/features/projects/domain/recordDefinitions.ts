@@ -4,20 +4,30 @@ import { ELEMENT_DEFINITIONS } from '#features/elements/domain';
 import { elementTypeDefinition } from '#features/families/domain';
 import type { DefinitionTable } from '#features/model/domain';
 import { scheduleDefinition } from '#features/schedules/domain';
-import { viewDefinition } from '#features/views/domain';
+import {
+  designOptionDefinition,
+  filterDefinition,
+  phaseDefinition,
+  viewDefinition,
+  viewTemplateDefinition,
+} from '#features/views/domain';
 import { sheetDefinition } from '#features/sheets/domain';
 import { projectDefinition } from './projectDefinition';
 
 export const RECORD_DEFINITIONS: DefinitionTable = {
   annotations: ANNOTATION_DEFINITIONS,
   annotationStyles: annotationStyleDefinition,
+  designOptions: designOptionDefinition,
   elements: ELEMENT_DEFINITIONS,
   elementTypes: elementTypeDefinition,
+  filters: filterDefinition,
   grids: gridDefinition,
   levels: levelDefinition,
+  phases: phaseDefinition,
   project: projectDefinition,
   referencePlanes: referencePlaneDefinition,
   schedules: scheduleDefinition,
   sheets: sheetDefinition,
   views: viewDefinition,
+  viewTemplates: viewTemplateDefinition,
 };

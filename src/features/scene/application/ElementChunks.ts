@@ -71,12 +71,12 @@ export class ElementChunks {
   }
 
   /** Runs before any mesh, or one mesh would build the solids of all its neighbours in one step. */
-  rebuildNextOutline({ model }: MeshContext): boolean {
+  rebuildNextOutline({ model, view }: MeshContext): boolean {
     const id = this.staleElementIds.pop();
     if (id === undefined) {
       return false;
     }
-    prepareOutlines(model, id);
+    prepareOutlines(model, view, id);
     this.staleMeshIds.push(id);
     return true;
   }

@@ -19,6 +19,7 @@ import {
   chooseSceneOrigin,
   convertToHighlight,
   hasSameMeshSettings,
+  isAppearanceTable,
   isTextureMappingChanged,
   listChangedHostIds,
   listChangedSeamIds,
@@ -176,6 +177,9 @@ export class SceneBuilder {
     }
     if (this.view.style === 'realistic' && change.recordChanges.some(isTextureMappingChanged)) {
       this.elements.discardMeshes();
+    }
+    if (change.recordChanges.some(({ table }) => isAppearanceTable(table, this.view))) {
+      this.unvisitedIds = this.iterateElementIds();
     }
     for (const { id, after } of change.recordChanges) {
       if (id === this.view.id && after) {

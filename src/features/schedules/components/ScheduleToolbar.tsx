@@ -56,7 +56,7 @@ export function ScheduleToolbar({
         <SettingsDialog
           model={model}
           schedule={schedule}
-          fields={listScheduleFields(model, schedule.category, text)}
+          fields={listScheduleFields(model.selectScope(schedule), schedule.category, text)}
           onChange={onChange}
           onClose={closeDialog}
         />

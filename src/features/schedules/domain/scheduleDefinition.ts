@@ -5,6 +5,14 @@ export const scheduleDefinition: RecordDefinition<Schedule> = {
   labelKey: 'schedules:schedule',
   parameters: [NAME_PARAMETER],
   validate: (schedule, model) => validateUniqueName(schedule, model.listRecords('schedules')),
+  updateFromDependencies: (schedule, { model, putRecord }) => {
+    if (schedule.designOptionIds) {
+      const designOptionIds = schedule.designOptionIds.filter(id =>
+        model.findRecord('designOptions', id),
+      );
+      putRecord('schedules', { ...schedule, designOptionIds });
+    }
+  },
 };
 
 /** Sorted by name. */

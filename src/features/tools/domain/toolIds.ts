@@ -58,6 +58,7 @@ export type ToolId =
   | 'editSketch'
   | 'roofEdges'
   | 'attachWalls'
+  | 'demolish'
   | 'camera'
   | 'section'
   | 'elevation';

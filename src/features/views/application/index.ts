@@ -6,3 +6,6 @@ export * from './visibilityCommands';
 export * from './setSun';
 export * from './cameraCommands';
 export * from './fitSectionBox';
+export * from './designOptionCommands';
+export * from './phaseCommands';
+export * from './viewSettingCommands';

@@ -1,4 +1,5 @@
 import type { Category, Command, Id } from '#features/model/domain';
+import { applyViewTemplate, findViewTemplate } from '../domain';
 
 /** Ids of records that are not elements are ignored, so a whole selection can be passed. */
 export function hideElements({
@@ -30,12 +31,14 @@ export function hideCategories({
   };
 }
 
+/** The categories that the view's template hides stay hidden. */
 export function unhideAll(viewId: Id): Command {
   return ({ model, putRecord }) => {
-    putRecord('views', {
+    const view = {
       ...model.getRecord('views', viewId),
       hiddenElementIds: [],
       hiddenCategories: [],
-    });
+    };
+    putRecord('views', applyViewTemplate(view, findViewTemplate(model, view)));
   };
 }

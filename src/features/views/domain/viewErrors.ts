@@ -2,6 +2,7 @@ import { createRuleErrorFactory } from '#shared/domain/errors';
 
 export const createViewError = createRuleErrorFactory<
   | 'cameraTooShort'
+  | 'controlledByTemplate'
   | 'cropBoxTooSmall'
   | 'duplicateName'
   | 'emptyName'

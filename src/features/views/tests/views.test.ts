@@ -12,7 +12,11 @@ import { commitCommand, createTestEditor } from '#test/builders/createTestEditor
 import { createEditorWithWall } from '#test/builders/walls';
 
 function isVisibleInView({ model }, viewId, elementId) {
-  return isElementVisible(model.getRecord('views', viewId), model.getRecord('elements', elementId));
+  return isElementVisible(
+    model,
+    model.getRecord('views', viewId),
+    model.getRecord('elements', elementId),
+  );
 }
 
 describe('visibility', () => {

@@ -29,7 +29,7 @@ export function locateInPlan(model: ModelReader, elementId: Id): { viewId: Id; b
     plan => plan.levelId === element.levelId,
   );
   const view =
-    levelPlans.find(plan => isElementVisible(plan, element)) ??
+    levelPlans.find(plan => isElementVisible(model, plan, element)) ??
     [...levelPlans, ...plansAbove, ...plans][0];
 
   const regionPoints = (definition.getPlanRegions?.(element, model) ?? []).flat(2);

@@ -13,6 +13,7 @@ import filters from './filters.json';
 import materials from './materials.json';
 import model from './model.json';
 import modify from './modify.json';
+import phases from './phases.json';
 import presentation from './presentation.json';
 import projectSettings from './projectSettings.json';
 import projects from './projects.json';
@@ -47,6 +48,7 @@ export const fr = {
   materials,
   model,
   modify,
+  phases,
   presentation,
   projectSettings,
   projects,

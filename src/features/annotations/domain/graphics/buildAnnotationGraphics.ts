@@ -1,5 +1,5 @@
 import type { Annotation, ModelReader, View } from '#features/model/domain';
-import { isDrawingView, type ViewGraphic } from '#features/views/domain';
+import { isDrawingView, selectViewScope, type ViewGraphic } from '#features/views/domain';
 import { PAINT_ORDER, type TextContext } from '#shared/domain/display-list';
 import type { DrawingContext } from '../AnnotationContext';
 import type { AnnotationDefinition, AnnotationFigure } from '../AnnotationDefinition';
@@ -22,7 +22,13 @@ export function buildAnnotationGraphics(
     return [];
   }
   const style = model.getRecord('annotationStyles', annotation.styleId);
-  const figure = findFigure(annotation, { model, view, text, style, scale: view.scale });
+  const figure = findFigure(annotation, {
+    model: selectViewScope(model, view),
+    view,
+    text,
+    style,
+    scale: view.scale,
+  });
   if (!figure) {
     return [];
   }

@@ -6,7 +6,7 @@ import type { AnnotationContext } from '../AnnotationContext';
 /** Returns undefined if the element is deleted, hidden, or outside the range of a plan. */
 export function findShownElement({ model, view }: AnnotationContext, id: Id): Element | undefined {
   const element = model.findRecord('elements', id);
-  if (!element || !isElementVisible(view, element)) {
+  if (!element || !isElementVisible(model, view, element)) {
     return undefined;
   }
   if (!isPlanView(view)) {

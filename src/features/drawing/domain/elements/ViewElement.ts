@@ -2,13 +2,21 @@ import { isTagged } from '#features/annotations/domain';
 import {
   createElementGeometry,
   getElementDefinition,
-  getElementGeometry,
   getEmbeddingHostId,
 } from '#features/elements/domain';
 import type { ElementGeometry } from '#features/elements/domain';
 import type { Element, Id, ModelReader, PlanView } from '#features/model/domain';
-import { isElementVisible, isPlanView, isSectionView } from '#features/views/domain';
+import {
+  findAppearance,
+  getStyledGeometry,
+  isElementVisible,
+  isPlanView,
+  isSectionView,
+  overrideSolids,
+  type Appearance,
+} from '#features/views/domain';
 import { hasBoundsOverlap3 } from '#shared/domain/geometry';
+import { overrideSymbol } from '../graphics/overrideGraphics';
 import { projectElement, type ProjectedElement } from '../projection/projectElement';
 import { getShownGeometry } from '../realistic/getShownGeometry';
 import { getShadowCaster } from '../realistic/sunlight/getShadowCaster';
@@ -30,20 +38,29 @@ export interface ViewElement {
 }
 
 /** An element whose geometry or symbol throws is shown as a marker, which can still be selected. */
-export function buildViewElement(model: ModelReader, setup: ViewSetup, id: Id): ViewElement {
+export function buildViewElement(records: ModelReader, setup: ViewSetup, id: Id): ViewElement {
   const { view } = setup;
-  const element = model.findRecord('elements', id);
-  if (!element || !isElementVisible(model, view, element)) {
+  const element = records.findRecord('elements', id);
+  const appearance = element && findAppearance(records, view, element);
+  if (!appearance) {
     return {};
   }
+  const { model, override } = appearance;
   try {
-    const viewElement = isPlanView(view)
-      ? buildPlanElement(model, setup, view, element)
-      : buildSpatialElement(model, setup, element);
+    const { body, symbol } = isPlanView(view)
+      ? buildPlanElement(appearance, setup, view, element)
+      : buildSpatialElement(appearance, setup, element);
+    const viewElement = {
+      body,
+      symbol:
+        symbol && override
+          ? { ...symbol, primitives: overrideSymbol(symbol.primitives, override) }
+          : symbol,
+    };
     if (!isSunlit(setup)) {
       return viewElement;
     }
-    const shadowCaster = getShadowCaster(model, setup, element, viewElement.body?.geometry);
+    const shadowCaster = getShadowCaster(appearance, setup, element, body?.geometry);
     return { ...viewElement, shadowCaster };
   } catch {
     const bounds = getElementDefinition(element.category).getBounds(element, model);
@@ -52,12 +69,17 @@ export function buildViewElement(model: ModelReader, setup: ViewSetup, id: Id): 
 }
 
 /** An element inside a visible host has no visible surface, so only its cut symbol is drawn. */
-function buildSpatialElement(model: ModelReader, setup: ViewSetup, element: Element): ViewElement {
+function buildSpatialElement(
+  appearance: Appearance,
+  setup: ViewSetup,
+  element: Element,
+): ViewElement {
+  const { model } = appearance;
   const { view, projection } = setup;
   const definition = getElementDefinition(element.category);
   const hostId = getEmbeddingHostId(element);
   if (!hostId || !isElementVisible(model, view, model.getRecord('elements', hostId))) {
-    return { body: buildBody(model, setup, element) };
+    return { body: buildBody(appearance, setup, element) };
   }
   const primitives = isSectionView(view)
     ? definition.buildCutSymbol?.(element, { model, view, frame: projection.frame })
@@ -66,26 +88,27 @@ function buildSpatialElement(model: ModelReader, setup: ViewSetup, element: Elem
 }
 
 function buildBody(
-  model: ModelReader,
+  appearance: Appearance,
   setup: ViewSetup,
   element: Element,
 ): ProjectedElement | undefined {
   const { view, projection } = setup;
   const elementId = element.id;
-  const geometry = getShownGeometry(model, setup, elementId);
+  const geometry = getShownGeometry(appearance, setup, element);
   const body = projectElement(projection, { elementId, geometry });
   const isAtCut = body?.bounds.nearestDepth === 0;
-  return isAtCut && isSectionView(view) && isContinuedAbove(model, element, view)
+  return isAtCut && isSectionView(view) && isContinuedAbove(appearance.model, element, view)
     ? projectElement(projection, { elementId, geometry, isContinuedAbove: true })
     : body;
 }
 
 function buildPlanElement(
-  model: ModelReader,
+  appearance: Appearance,
   setup: ViewSetup,
   view: PlanView,
   element: Element,
 ): ViewElement {
+  const { model, override } = appearance;
   const { projection, text } = setup;
   const definition = getElementDefinition(element.category);
   const searchBounds = getSearchBounds(setup, projection.cropBounds);
@@ -95,8 +118,8 @@ function buildPlanElement(
   const context = { model, view, cutElevation: projection.frame.origin.z, text };
   const planSolids = definition.buildPlanSolids?.(element, context);
   const geometry = planSolids
-    ? createElementGeometry(planSolids)
-    : getPlanGeometry(model, element.id);
+    ? createElementGeometry(overrideSolids(planSolids, override))
+    : getPlanGeometry(getStyledGeometry(appearance, element));
   const primitives =
     definition.buildPlanSymbol?.(element, context) ??
     drawOverheadOutline(element.id, geometry, setup);
@@ -114,8 +137,7 @@ function buildPlanElement(
   };
 }
 
-function getPlanGeometry(model: ModelReader, id: Id): ElementGeometry {
-  const geometry = getElementGeometry(model, id);
+function getPlanGeometry(geometry: ElementGeometry): ElementGeometry {
   const solids = geometry.solids.filter(part => !part.isReplacedByPlanSymbol);
   return solids.length === geometry.solids.length ? geometry : { solids, bounds: geometry.bounds };
 }

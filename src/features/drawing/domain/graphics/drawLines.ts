@@ -1,3 +1,4 @@
+import { groupBy } from '#shared/domain/collections';
 import { createPolygon, createPolylines, getLineWidth } from '#shared/domain/display-list';
 import type { LineWeight, PathPrimitive, Stroke } from '#shared/domain/display-list';
 import { runInBatches, type Job } from '#shared/domain/job';
@@ -7,6 +8,7 @@ import type { ProjectedElement } from '../projection/projectElement';
 import { getCutDepth } from '../projection/viewCoordinates';
 import type { ViewSetup } from '../ViewSetup';
 import type { VisibleFace } from '../visibility/VisibleFace';
+import { overrideStroke } from './overrideGraphics';
 import { createLineContext, selectLineWeight, type LineContext } from './selectLineWeight';
 
 const ASCENDING_WEIGHTS = ['fine', 'visible', 'cut'] as const;
@@ -17,7 +19,21 @@ export function drawLines(
   { view, getLayer }: ViewSetup,
 ): Job<PathPrimitive[]> {
   const context = createLineContext(visibleFaces, view);
-  return drawByLayer(visibleFaces, getLayer, faces => drawFaceLines(faces, context));
+  return drawByLayer(visibleFaces, getLayer, faces => drawByOverride(faces, context));
+}
+
+function* drawByOverride(
+  visibleFaces: readonly VisibleFace[],
+  context: LineContext,
+): Job<PathPrimitive[]> {
+  const paths: PathPrimitive[] = [];
+  for (const faces of groupBy(
+    visibleFaces,
+    ({ face }) => face.owner.part.override?.style,
+  ).values()) {
+    paths.push(...(yield* drawFaceLines(faces, context)));
+  }
+  return paths;
 }
 
 function* drawFaceLines(
@@ -40,7 +56,8 @@ function* drawFaceLines(
     const { rings, polylines } = chainSegments(segments[weight]);
     // Shade and texture already show the form, which wide edges would hide in small parts.
     const isThinned = view.style === 'realistic' && weight === 'visible';
-    const stroke = createInkStroke(isThinned ? 'fine' : weight, view.scale);
+    const inkStroke = createInkStroke(isThinned ? 'fine' : weight, view.scale);
+    const stroke = overrideStroke(inkStroke, visibleFaces[0].face.owner.part.override);
     paths.push(createPolygon(rings, { stroke }), createPolylines(polylines, stroke));
     yield;
   }

@@ -31,7 +31,9 @@ export function* drawPatternGroup(
   // Translucent caps that overlapped those of the next tile would mark the border between them.
   const cropBounds = expandBounds2(tileBounds, -CAP_LENGTH * stroke.width * scale);
   const patternedFaces = visibleFaces.filter(
-    ({ face }) => setup.materials.get(face.owner.part.materialId)?.[kind] !== 'none',
+    ({ face }) =>
+      !face.owner.part.override &&
+      setup.materials.get(face.owner.part.materialId)?.[kind] !== 'none',
   );
   const lines: (readonly Point2[])[] = [];
   const addLines = (visibleFace: VisibleFace): void => {

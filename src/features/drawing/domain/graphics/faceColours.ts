@@ -4,6 +4,7 @@ import { convertToWorldVector, dot3, normalize3 } from '#shared/domain/geometry'
 import type { ViewFace } from '../projection/ViewFace';
 import type { ViewSetup } from '../ViewSetup';
 import { getCutWeight } from './getCutWeight';
+import { findOverrideFill } from './overrideGraphics';
 
 /** Towards the light, in the view's frame: over the viewer's left shoulder, by convention. */
 const LIGHT_DIRECTION = normalize3({ x: -0.45, y: 0.5, z: 0.74 });
@@ -13,6 +14,10 @@ const AMBIENT_BRIGHTNESS = 0.68;
 const PLAN_COLOUR_STRENGTH = 0.4;
 
 export function getCutColour(face: ViewFace, { view, materials }: ViewSetup): Colour {
+  const overrideFill = findOverrideFill(face.owner.part.override);
+  if (overrideFill) {
+    return overrideFill;
+  }
   if (view.detailLevel === 'coarse') {
     return getCutWeight(face, view.scale) === 'cut' ? 'ink' : 'paper';
   }
@@ -41,7 +46,8 @@ function illuminateFace(
   illumination: number,
   { view, materials }: ViewSetup,
 ): Colour {
-  const colour = materials.get(owner.part.materialId)?.colour;
+  const colour =
+    findOverrideFill(owner.part.override) ?? materials.get(owner.part.materialId)?.colour;
   if (!colour) {
     return 'paper';
   }

@@ -1,3 +1,4 @@
+import { isRemoval } from '#features/views/domain';
 import { getLineWidth, type LineWeight } from '#shared/domain/display-list';
 import { getRegionArea, getRingPerimeter } from '#shared/domain/geometry';
 import type { ViewFace } from '../projection/ViewFace';
@@ -7,6 +8,9 @@ const MINIMUM_HEAVY_THICKNESS_MM = 60;
 
 /** Returns the weight of the outline of a cut face. `scale` is view mm per paper mm. */
 export function getCutWeight({ owner, rings }: ViewFace, scale: number): LineWeight {
+  if (isRemoval(owner.part.override)) {
+    return 'visible';
+  }
   if (owner.part.layer) {
     return 'cut';
   }

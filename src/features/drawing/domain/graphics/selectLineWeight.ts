@@ -6,6 +6,7 @@ import { getPlaneDepth } from '../projection/viewCoordinates';
 import { isCutFace, isLayerEdge, type ViewFace } from '../projection/ViewFace';
 import type { Border, VisibleFace } from '../visibility/VisibleFace';
 import { getCutWeight } from './getCutWeight';
+import { isHalftone } from './overrideGraphics';
 
 /** The cosine of 0.25°. */
 const COPLANAR_MINIMUM_COSINE = 0.99999;
@@ -48,7 +49,12 @@ export function selectLineWeight(
   if (!cutWeight) {
     return selectSurfaceLineWeight(visibleFace, neighbour, border);
   }
-  const isFilledSolid = cutWeight === 'cut' && view.detailLevel === 'coarse';
+  const { override } = visibleFace.face.owner.part;
+  if (override?.key !== neighbour.face.owner.part.override?.key) {
+    return isMoreProminent(visibleFace, neighbour) ? cutWeight : undefined;
+  }
+  const isFilledSolid =
+    override !== undefined || (cutWeight === 'cut' && view.detailLevel === 'coarse');
   const isLayerLine = !isFilledSolid && !hasSameMaterial(visibleFace.face, neighbour.face);
   return isLayerLine && isFirstOfPair(visibleFace, neighbour) ? 'fine' : undefined;
 }
@@ -80,6 +86,9 @@ function selectSurfaceLineWeight(
       ? edgeWeight
       : undefined;
   }
+  if (face.owner.part.override?.key !== otherFace.owner.part.override?.key) {
+    return isMoreProminent(visibleFace, neighbour) ? edgeWeight : undefined;
+  }
   if (!isFirstOfPair(visibleFace, neighbour)) {
     return undefined;
   }
@@ -94,6 +103,14 @@ function isLayerJoint(a: ViewFace, b: ViewFace): boolean {
   return a.owner.elementId === b.owner.elementId
     ? a.owner.part.layer !== undefined
     : isLayerEdge(a) && isLayerEdge(b);
+}
+
+/** New and demolished work keeps its whole outline where it meets something that is greyed. */
+function isMoreProminent(a: VisibleFace, b: VisibleFace): boolean {
+  const [overrideA, overrideB] = [a.face.owner.part.override, b.face.owner.part.override];
+  return isHalftone(overrideA) === isHalftone(overrideB)
+    ? (overrideA?.key ?? '') < (overrideB?.key ?? '')
+    : isHalftone(overrideB);
 }
 
 function hasSameMaterial(a: ViewFace, b: ViewFace): boolean {

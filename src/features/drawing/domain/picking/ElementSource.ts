@@ -32,7 +32,7 @@ export function findNearbyElements(source: ElementSource, bounds: Bounds2): Near
   if (!hasBoundsOverlap2(bounds, source.setup.projection.cropBounds)) {
     return nearbyElements;
   }
-  source.model.searchElements(getSearchBounds(source.setup, bounds)).forEach(element => {
+  source.model.searchAllScopes(getSearchBounds(source.setup, bounds)).forEach(element => {
     const { body, symbol } = source.getViewElement(element.id);
     if (
       (body && hasBoundsOverlap2(body.bounds, bounds)) ||

@@ -103,7 +103,7 @@ function findRegionHit({ element, symbol }: NearbyElement, point: Point2): Hit |
 function listRoomHits(source: ElementSource, point: Point2): Hit[] {
   const { model, setup } = source;
   const rooms = isPlanView(setup.view)
-    ? model.searchElements(getSearchBounds(setup, setup.projection.cropBounds), ['room'])
+    ? model.searchAllScopes(getSearchBounds(setup, setup.projection.cropBounds), ['room'])
     : [];
   return rooms
     .filter(({ id }) =>

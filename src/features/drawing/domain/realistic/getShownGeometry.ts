@@ -1,16 +1,16 @@
-import { getElementGeometry, type ElementGeometry } from '#features/elements/domain';
-import type { Id, ModelReader } from '#features/model/domain';
-import { clipToSectionBox } from '#features/views/domain';
+import { type ElementGeometry } from '#features/elements/domain';
+import type { Element } from '#features/model/domain';
+import { clipToSectionBox, getStyledGeometry, type Appearance } from '#features/views/domain';
 import type { ViewSetup } from '../ViewSetup';
 import { clipGeometry } from './clipGeometry';
 
 /** Returns the part of an element that is inside the section box, or not buried in the ground. */
 export function getShownGeometry(
-  model: ModelReader,
+  appearance: Appearance,
   { view, groundElevation }: ViewSetup,
-  elementId: Id,
+  element: Element,
 ): ElementGeometry {
-  const geometry = clipToSectionBox(getElementGeometry(model, elementId), view);
+  const geometry = clipToSectionBox(getStyledGeometry(appearance, element), view);
   return groundElevation === undefined
     ? geometry
     : clipGeometry(geometry, { normal: { x: 0, y: 0, z: -1 }, distance: -groundElevation });

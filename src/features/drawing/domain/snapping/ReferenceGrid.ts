@@ -1,6 +1,6 @@
 import { getElementDefinition } from '#features/elements/domain';
 import type { Derivation, Id, ModelReader, ObservableModel } from '#features/model/domain';
-import { isPlanView } from '#features/views/domain';
+import { findAppearance, isPlanView } from '#features/views/domain';
 import {
   getBoundsCentre2,
   getClosestCurvePoint,
@@ -57,7 +57,8 @@ function buildCellEntries(source: ElementSource, centre: Point2): SnapEntry[] {
   const elements = findNearbyElements(source, bounds);
   const bodies = listBodies(elements);
   return elements.flatMap(({ element, body }) => {
-    const entries = source.model
+    const { model } = findAppearance(source.model, view, element) ?? source;
+    const entries = model
       .derive(buildElementEntries, element.id)
       .filter(entry => hasBoundsOverlap2(entry.bounds, bounds));
     // The walls of the storey below reach into the view range, but a floor usually hides them.

@@ -1,12 +1,14 @@
 import type { ElementSolid } from '#features/elements/domain';
 import { layerFunctionSchema } from '#features/model/domain';
+import { isRemoval } from '#features/views/domain';
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
 import { isCutFace, isSlabLayer, isWallLayer } from '../projection/ViewFace';
 import type { FaceOwner, ViewFace } from '../projection/ViewFace';
 
 /**
  * Tells whether `face` is shown where it overlaps the coplanar `otherFace`: a cut before a surface,
- * then by layer priority, then slabs before other solids before walls.
+ * then what remains before what is demolished, then by layer priority, then slabs
+ * before other solids before walls.
  */
 export function hasPrecedence(face: ViewFace, otherFace: ViewFace): boolean {
   if (isCutFace(face) !== isCutFace(otherFace)) {
@@ -14,6 +16,12 @@ export function hasPrecedence(face: ViewFace, otherFace: ViewFace): boolean {
   }
   const { owner } = face;
   const otherOwner = otherFace.owner;
+  if (
+    owner.part.override !== otherOwner.part.override &&
+    isRemoval(owner.part.override) !== isRemoval(otherOwner.part.override)
+  ) {
+    return isRemoval(otherOwner.part.override);
+  }
   const rankDifference =
     getOverlapRank(owner, otherOwner) - getOverlapRank(otherOwner, owner) ||
     getKindRank(owner.part) - getKindRank(otherOwner.part);

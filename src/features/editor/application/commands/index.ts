@@ -3,7 +3,7 @@ export * from './editRecords';
 export * from './listHostedIds';
 export * from './setParameter';
 export * from './alignRecord';
-export { copyRecords } from './copy/copyRecords';
+export * from './copy/copyRecords';
 export * from './copy/copyToClipboard';
 export * from './copy/copyToLevels';
 export * from './copy/createArray';

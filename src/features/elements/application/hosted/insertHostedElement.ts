@@ -18,7 +18,7 @@ export function insertHostedElement({
 }: HostedElementInput): Command<Id> {
   return transaction => {
     const { model } = transaction;
-    const { levelId, flip } = getElement(model, 'wall', fields.hostWallId);
+    const { levelId, flip, designOptionId } = getElement(model, 'wall', fields.hostWallId);
     const id = transaction.createId();
     const element = {
       ...createHostedDraft(model, category, levelId, typeId),
@@ -26,6 +26,7 @@ export function insertHostedElement({
       id,
       levelId,
     };
+    element.designOptionId = designOptionId ?? element.designOptionId;
     if (element.category !== 'opening') {
       element.isFacingFlipped = fields.isFacingFlipped ?? !flip;
       element.mark = fields.mark || getNextNumber(model, element.category);

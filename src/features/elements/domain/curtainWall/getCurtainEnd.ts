@@ -14,7 +14,6 @@ import {
 } from '#shared/domain/geometry';
 import type { Point2, Vector2 } from '#shared/domain/geometry';
 import { getBaseLineCurve } from '../baseLine';
-import { canElementsJoin } from '../canElementsJoin';
 import { findEndIndex } from '../structure/findEndIndex';
 import { getVerticalExtent } from '../verticalExtent';
 import { getWallLayout } from '../wall/getWallLayout';
@@ -47,7 +46,7 @@ export function getCurtainEnd(
       extrudeBounds(area, baseElevation + JOIN_TOLERANCE_MM, topElevation - JOIN_TOLERANCE_MM),
       ['curtainWall', 'wall'],
     )
-    .filter(other => other.id !== wall.id && canElementsJoin(wall, other));
+    .filter(other => other.id !== wall.id);
   const corners = neighbours
     .flatMap(other =>
       other.category === 'curtainWall' ? (findCorner(model, other, point) ?? []) : [],

@@ -1,4 +1,4 @@
-import { getElement, getLevelElevation } from '#features/model/domain';
+import { canElementsCoexist, getElement, getLevelElevation } from '#features/model/domain';
 import type { HostedElement, Id, ModelReader } from '#features/model/domain';
 import { findArc, FULL_TURN, POINT_TOLERANCE_MM } from '#shared/domain/geometry';
 import { createElementError } from '../elementErrors';
@@ -73,7 +73,10 @@ function findOverlappingIds(model: ModelReader, wallId: Id): Id[] | undefined {
     .flatMap(({ record }) => ('hostWallId' in record ? [record] : []));
   for (const opening of openings) {
     const other = openings.find(
-      candidate => candidate !== opening && hasOverlap(candidate, opening),
+      candidate =>
+        candidate !== opening &&
+        hasOverlap(candidate, opening) &&
+        canElementsCoexist(model, candidate, opening),
     );
     if (other) {
       return [opening.id, other.id];

@@ -38,7 +38,7 @@ export function getNextNumber(model: ModelReader, category: NumberedCategory): s
 function findHighestNumber(model: ModelReader, key: string): number {
   const [category, minZ, maxZ]: [NumberedCategory, number, number] = JSON.parse(key);
   return model
-    .searchElements(extrudeBounds(PLAN_LIMITS, minZ, maxZ), SEQUENCE_CATEGORIES[category])
+    .searchAllScopes(extrudeBounds(PLAN_LIMITS, minZ, maxZ), SEQUENCE_CATEGORIES[category])
     .map(getNumberText)
     .filter(text => NUMBER_PATTERN.test(text))
     .reduce((highestNumber, text) => Math.max(highestNumber, Number(text)), 0);

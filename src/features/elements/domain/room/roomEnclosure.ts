@@ -1,4 +1,4 @@
-import { getElement, getLevelElevation } from '#features/model/domain';
+import { getElement, getLevelElevation, selectElementScope } from '#features/model/domain';
 import type { Id, ModelReader, Room } from '#features/model/domain';
 import { hasSameItems } from '#shared/domain/collections';
 import { calculateBounds2, extrudeBounds, isPointInRegion } from '#shared/domain/geometry';
@@ -20,6 +20,10 @@ function traceRoom(
   previousTrace?: RoomTrace,
 ): RoomTrace | undefined {
   const room = getElement(model, 'room', roomId);
+  const roomModel = selectElementScope(model, room);
+  if (roomModel !== model) {
+    return roomModel.derive<RoomTrace | undefined>(traceRoom, roomId);
+  }
   const searchBoundaries = createBoundarySearch(model, room.levelId, true);
   const listBoundaries = ({ traces }: Enclosure): Boundary[] =>
     listTouchingBoundaries(

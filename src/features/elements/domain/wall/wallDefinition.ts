@@ -9,18 +9,25 @@ import { transformWall } from './editing/transformWall';
 import { updateWallNeighbours } from './editing/updateWallNeighbours';
 import { completeWallSplit } from './editing/wallOpenings';
 import { WALL_PARAMETERS } from './editing/wallParameters';
+import { findWallAlteration } from './geometry/findWallAlteration';
 import { getWallSolids } from './geometry/getWallSolids';
 import { getWallLayout } from './getWallLayout';
 import { getWallReferences } from './getWallReferences';
 import { calculateWallBounds } from './joins';
 import { validateWall } from './validateWall';
+import { createWallError } from './wallErrors';
 
 export const wallDefinition: ElementDefinition<Wall> = {
   labelKey: 'elements:categories.wall',
   parameters: WALL_PARAMETERS,
   validate: validateWall,
+  listWarnings: ({ id }, model) =>
+    model.findRecord('elements', id) && getWallSolids(model, id).length === 0
+      ? [createWallError('wallHidden', `wall "${id}" has no solids`)]
+      : [],
   getBounds: (wall, records) => calculateWallBounds(getWallLayout(wall, records)),
   buildSolids: (wall, { model }) => getWallSolids(model, wall.id),
+  findAlteration: findWallAlteration,
   getHandles: getWallHandles,
   getReferences: getWallReferences,
   getCurve: getBaseLineCurve,

@@ -13,6 +13,7 @@ export const PARAMETER_GROUPS = [
   'graphics',
   'extents',
   'identity',
+  'phasing',
 ] as const;
 export type ParameterGroup = (typeof PARAMETER_GROUPS)[number];
 
@@ -34,6 +35,8 @@ interface ParameterBase<Target, Value> {
   /** True if a tool offers it before placement. `record` is then not in the model yet. */
   readonly isToolOption?: boolean;
   isAvailable?(record: Target, model: ModelReader): boolean;
+  /** Returns the name of the record that dictates the value, such as a view template. */
+  findControllerName?(record: Target, model: ModelReader): string | undefined;
   getValue(record: Target, model: ModelReader): Value | null;
   /** Absent for a computed value. */
   setValue?(draft: Draft<Target>, value: Value, model: ModelReader): void;

@@ -1,14 +1,19 @@
 import type { Bounds3 } from '#shared/domain/geometry';
 import type { RecordChange, RecordReader } from '../document';
 import type { Category, ElementOf, Id, RecordEntry } from '../schema';
+import type { Scope } from '../scope/Scope';
 
 /** The records of the open document, their indexes, and cached values derived from them. */
 export interface ModelReader extends RecordReader {
-  /** Returns the records that refer to `id`, sorted by id. */
+  /** Returns the records of all scopes that refer to `id`, sorted by id. */
   listDependents(id: Id): RecordEntry[];
-  /** Returns the elements whose `getBounds` overlaps or touches `bounds`, sorted by id. */
+  /** Returns the elements in `scope` whose `getBounds` overlaps or touches `bounds`, sorted by id. */
   searchElements<C extends Category>(bounds: Bounds3, categories?: readonly C[]): ElementOf<C>[];
-  /** Returns the cached value of `derivation` for `key`, and computes it if necessary. */
+  /** Like `searchElements`, for the elements of every phase and design option. */
+  searchAllScopes<C extends Category>(bounds: Bounds3, categories?: readonly C[]): ElementOf<C>[];
+  /** Returns the reader of another phase or choice of design options. */
+  selectScope(scope: Scope): ModelReader;
+  /** Returns the cached value of `derivation` for `key` in `scope`, and computes it if necessary. */
   derive<Value>(derivation: Derivation<Value>, key: string): Value;
 }
 
@@ -25,11 +30,12 @@ export type AnyDerivation = (model: ModelReader, key: string) => unknown;
 
 export interface ModelChange {
   readonly recordChanges: readonly RecordChange[];
-  /** Returns the keys whose cached values of `derivation` this change discarded. */
+  /** Returns the keys whose cached values of `derivation` this change discarded, in any scope. */
   getInvalidatedKeys(derivation: AnyDerivation): string[];
 }
 
 export interface ObservableModel extends ModelReader {
+  selectScope(scope: Scope): ObservableModel;
   /** Calls `listener` after each commit, undo and redo. Returns the function that unsubscribes. */
   subscribe(listener: (change: ModelChange) => void): () => void;
   /** Frees the cached values of a derivation that is no longer used. */

@@ -1,5 +1,6 @@
 import { TABLE_NAMES } from '../schema';
 import type { Id, Project, RecordEntry, RecordOf, TableName } from '../schema';
+import type { Scope } from '../scope/Scope';
 import type { Document } from './Document';
 
 /** `locateRecord` searches the largest table first. */
@@ -9,7 +10,10 @@ export class MissingRecordError extends Error {}
 
 /** Reads the records of one document. */
 export class RecordReader {
-  constructor(protected document: Document) {}
+  constructor(
+    protected document: Document,
+    readonly scope: Scope = {},
+  ) {}
 
   findRecord<Table extends TableName>(table: Table, id: Id): RecordOf<Table> | undefined {
     return this.document[table].get(id);

@@ -1,5 +1,6 @@
 import type {
   Category,
+  DesignOption,
   ElementOf,
   ElementType,
   FamilyType,
@@ -83,4 +84,16 @@ export function findLevelAbove(records: RecordReader, levelId: Id): Level | unde
 /** Sorted from the earliest to the latest. */
 export function listPhases(records: RecordReader): Phase[] {
   return records.listRecords('phases').sort((a, b) => a.order - b.order);
+}
+
+export function getLatestPhaseId(records: RecordReader): Id {
+  const phases = listPhases(records);
+  return phases[phases.length - 1].id;
+}
+
+/** Sorted by set, and within a set by name. */
+export function listDesignOptions(records: RecordReader): DesignOption[] {
+  return records
+    .listRecords('designOptions')
+    .sort((a, b) => a.set.localeCompare(b.set) || a.name.localeCompare(b.name));
 }

@@ -10,6 +10,7 @@ const TABLES_BY_FIELD_NAME: Partial<Record<string, TableName>> = {
   chunkIds: 'chunks',
   designOptionId: 'designOptions',
   designOptionIds: 'designOptions',
+  editedOptionId: 'designOptions',
   familyId: 'families',
   filterIds: 'filters',
   hostId: 'elements',

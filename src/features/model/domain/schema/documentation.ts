@@ -12,5 +12,9 @@ export const scheduleSchema = z.object({
   /** A row is listed if it satisfies every rule. */
   filter: z.array(filterRuleSchema),
   hasTotals: z.boolean(),
+  /** The default is the latest phase. */
+  phaseId: idSchema.optional(),
+  /** A set that is not listed shows its primary option. */
+  designOptionIds: z.array(idSchema).optional(),
 });
 export type Schedule = z.infer<typeof scheduleSchema>;

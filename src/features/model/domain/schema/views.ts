@@ -17,6 +17,14 @@ export const viewStyleSchema = z.enum(['hidden', 'shaded', 'realistic']);
 export const detailLevelSchema = z.enum(['coarse', 'medium', 'fine']);
 export type DetailLevel = z.infer<typeof detailLevelSchema>;
 
+export const phaseFilterSchema = z.enum([
+  'all',
+  'complete',
+  'new',
+  'previousAndNew',
+  'previousAndDemolished',
+]);
+
 /** The settings that a view template can control. */
 const viewGraphicsSchema = z.object({
   id: idSchema,
@@ -25,12 +33,19 @@ const viewGraphicsSchema = z.object({
   /** The denominator: 100 for 1:100. */
   scale: z.int().positive(),
   detailLevel: detailLevelSchema,
-  phaseFilter: z.enum(['all', 'complete', 'new', 'previousAndNew', 'previousAndDemolished']),
+  phaseFilter: phaseFilterSchema,
   hiddenCategories: z.array(categorySchema),
   filterIds: z.array(idSchema),
 });
 
-export const viewTemplateSchema = viewGraphicsSchema;
+export const viewSettingKeySchema = viewGraphicsSchema.keyof().exclude(['id', 'name']);
+export type ViewSettingKey = z.infer<typeof viewSettingKeySchema>;
+
+export const viewTemplateSchema = viewGraphicsSchema.extend({
+  /** The settings that every view with this template takes from it. */
+  controlledKeys: z.array(viewSettingKeySchema),
+});
+export type ViewTemplate = z.infer<typeof viewTemplateSchema>;
 
 const sunSchema = z.object({
   date: z.iso.date(),
@@ -47,6 +62,8 @@ const modelViewSchema = viewGraphicsSchema.extend({
   phaseId: idSchema,
   /** At most one option of each set. A set that is not listed shows its primary option. */
   designOptionIds: z.array(idSchema),
+  /** The option being edited. On screen it is shown, and the rest of the model is dimmed. */
+  editedOptionId: idSchema.optional(),
   hiddenElementIds: z.array(idSchema),
   /** In view coordinates. */
   cropBox: bounds2Schema.nullable(),
@@ -123,3 +140,4 @@ export const filterSchema = z.object({
   rule: filterRuleSchema,
   overrides: z.object({ colour: colourSchema.nullable(), hidden: z.boolean() }),
 });
+export type Filter = z.infer<typeof filterSchema>;

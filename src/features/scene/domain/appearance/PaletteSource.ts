@@ -16,6 +16,7 @@ export interface PaletteSource {
   readonly style: CameraView['style'];
   readonly hasCaps: boolean;
   readonly materials: readonly Material[];
+  readonly filterColours: readonly string[];
   /** Only those in use, because each is decoded whenever the palette is loaded. */
   readonly textures: readonly Texture[];
 }
@@ -27,7 +28,17 @@ export function readPaletteSource(
   usedNodeNames: ReadonlySet<string>,
 ): PaletteSource {
   const materials = records.listRecords('materials');
-  const source = { appearance, style, hasCaps: sectionBox !== null, materials, textures: [] };
+  const filterColours = records
+    .listRecords('filters')
+    .flatMap(({ overrides }) => overrides.colour ?? []);
+  const source = {
+    appearance,
+    style,
+    hasCaps: sectionBox !== null,
+    materials,
+    filterColours,
+    textures: [],
+  };
   if (style !== 'realistic') {
     return source;
   }

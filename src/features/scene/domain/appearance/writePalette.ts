@@ -3,7 +3,13 @@ import type { Material, Texture } from '#features/model/domain';
 import type { ScenePalette } from '#shared/application/ports';
 import { WORLD_FRAME } from '#shared/domain/geometry';
 import { writeGlb, type GlbMaterial, type GlbNode } from '../glb/writeGlb';
-import { createMeshPart, getCapNodeName, getMaterialNodeName, NODE_NAMES } from '../mesh/MeshPart';
+import {
+  createMeshPart,
+  getCapNodeName,
+  getColourNodeName,
+  getMaterialNodeName,
+  NODE_NAMES,
+} from '../mesh/MeshPart';
 import { createLitMaterial, createUnlitMaterial, type TextureImage } from './gltfMaterials';
 import { LAWN_TEXTURE, type PaletteSource } from './PaletteSource';
 
@@ -14,6 +20,9 @@ export type TextureFiles = ReadonlyMap<Texture, Uint8Array | undefined>;
 const EDGE_COLOUR = '#40454E';
 const HIGHLIGHT_SURFACE_COLOUR = '#5AA7F8';
 const TRANSLUCENT_HOST = { colour: '#B8BCC0', opacity: 0.35 };
+const EXISTING_SURFACE = { colour: '#C9CCD1' };
+const DEMOLISHED_SURFACE = { colour: '#F2C230', opacity: 0.5 };
+const TEMPORARY_SURFACE = { colour: '#7FB2F0', opacity: 0.5 };
 const HIDDEN_LINE_SURFACE = { colour: '#FFFFFF' };
 const LEVEL_LINE = { colour: '#7C8AA0' };
 const LAWN_COLOUR = '#8A9E68';
@@ -41,7 +50,10 @@ const TRIANGLE_TEXTURE_COORDINATES = Float32Array.of(0, 0, 1, 0, 0, 1);
 
 export function writePalette(source: PaletteSource, files: TextureFiles = new Map()): ScenePalette {
   const gltfMaterials = createFixedMaterials(source, files);
-  const shadowCasterNames: string[] = [];
+  const shadowCasterNames = [NODE_NAMES.existing, ...source.filterColours.map(getColourNodeName)];
+  for (const colour of source.filterColours) {
+    gltfMaterials[getColourNodeName(colour)] = createLitMaterial({ colour });
+  }
   for (const material of source.materials) {
     const { id, colour, opacity } = material;
     gltfMaterials[getMaterialNodeName(id)] = createSurfaceMaterial(material, source, files);
@@ -82,6 +94,9 @@ function createFixedMaterials(
       opacity: PREVIEW_OPACITY,
     }),
     [NODE_NAMES.translucent]: createLitMaterial(TRANSLUCENT_HOST),
+    [NODE_NAMES.existing]: createLitMaterial(EXISTING_SURFACE),
+    [NODE_NAMES.demolished]: createLitMaterial(DEMOLISHED_SURFACE),
+    [NODE_NAMES.temporary]: createLitMaterial(TEMPORARY_SURFACE),
     [NODE_NAMES.ground]: createLitMaterial({ colour: groundColour, opacity: GROUND_OPACITY }),
     [NODE_NAMES.lawn]: createLitMaterial({ colour: LAWN_COLOUR }, lawnImage),
     [NODE_NAMES.lawnRim]: createLitMaterial(

@@ -20,7 +20,10 @@ interface Hit {
 
 /** Returns the element that `ray` enters first, or what it meets inside a translucent one. */
 export function pickElement(meshes: readonly ElementMesh[], ray: Ray): Id | undefined {
-  const id = findNearestHit(meshes, ray)?.id;
+  const selectableMeshes = meshes.filter(
+    ({ geometry }) => geometry.solids[0].override?.style !== 'dimmed',
+  );
+  const id = findNearestHit(selectableMeshes, ray)?.id;
   const embeddedMeshes = meshes.filter(mesh => mesh.embeddingHostId === id);
   return id && (findNearestHit(embeddedMeshes, ray)?.id ?? id);
 }

@@ -1,6 +1,10 @@
-import { getElementGeometry, getEmbeddingHostId } from '#features/elements/domain';
+import {
+  getElementGeometry,
+  getEmbeddingHostId,
+  type ElementSolid,
+} from '#features/elements/domain';
 import type { Element, Id, ModelChange, ModelReader, View } from '#features/model/domain';
-import { isElementVisible } from '#features/views/domain';
+import { findAppearance, isElementVisible } from '#features/views/domain';
 import { groupBy } from '#shared/domain/collections';
 import { expandBounds3, type Point3 } from '#shared/domain/geometry';
 import { EDGE_TOLERANCE_MM } from './findEdgeOverlaps';
@@ -22,13 +26,16 @@ function buildOutlines(
   }
   const outlinesByPart = new Map(previousOutlines.map(outline => [outline.part, outline]));
   return getElementGeometry(model, id).solids.map(
-    part =>
-      outlinesByPart.get(part) ?? {
-        part,
-        bounds: expandBounds3(part.solid.bounds, EDGE_TOLERANCE_MM),
-        edges: listSharpEdges(part.solid),
-      },
+    part => outlinesByPart.get(part) ?? createOutline(part),
   );
+}
+
+function createOutline(part: ElementSolid): SolidOutline {
+  return {
+    part,
+    bounds: expandBounds3(part.solid.bounds, EDGE_TOLERANCE_MM),
+    edges: listSharpEdges(part.solid),
+  };
 }
 
 /** Cached by pair, so that an edit compares only the pairs that include a changed element. */
@@ -55,10 +62,11 @@ function listNeighbours(model: ModelReader, id: Id): Element[] {
   return model.searchElements(bounds, [category]);
 }
 
-/** Caches the element's solids and outlines, if it exists. */
-export function prepareOutlines(model: ModelReader, id: Id): void {
-  if (model.findRecord('elements', id)) {
-    model.derive(buildOutlines, id);
+/** Caches the element's solids and outlines, if `view` shows it. */
+export function prepareOutlines(model: ModelReader, view: View, id: Id): void {
+  const element = model.findRecord('elements', id);
+  if (element) {
+    findAppearance(model, view, element)?.model.derive(buildOutlines, id);
   }
 }
 
@@ -66,7 +74,7 @@ export function prepareOutlines(model: ModelReader, id: Id): void {
 export function listVisibleOverlaps(model: ModelReader, view: View, id: Id): EdgeOverlap[] {
   return model
     .derive(listNeighbours, id)
-    .filter(neighbour => isElementVisible(view, neighbour))
+    .filter(neighbour => isElementVisible(model, view, neighbour))
     .flatMap(neighbour => model.derive(findPairContacts, id + PAIR_KEY_SEPARATOR + neighbour.id))
     .flatMap(contact => contact.overlaps);
 }
@@ -77,9 +85,25 @@ export function listDrawnEdgePoints(
   id: Id,
   visibleOverlaps: readonly EdgeOverlap[],
 ): Point3[] {
+  return listEdgePoints(model.derive(buildOutlines, id), visibleOverlaps);
+}
+
+/** Like `listDrawnEdgePoints`, for solids that are compared only with each other. */
+export function listUnitedEdgePoints(parts: readonly ElementSolid[]): Point3[] {
+  const outlines = parts.map(createOutline);
+  return listEdgePoints(
+    outlines,
+    findSolidContacts(outlines, outlines, []).flatMap(contact => contact.overlaps),
+  );
+}
+
+function listEdgePoints(
+  outlines: readonly SolidOutline[],
+  visibleOverlaps: readonly EdgeOverlap[],
+): Point3[] {
   const overlapsByEdge = groupBy(visibleOverlaps, ({ edge }) => edge);
   const points: Point3[] = [];
-  for (const { edges } of model.derive(buildOutlines, id)) {
+  for (const { edges } of outlines) {
     edges.forEach(edge => {
       const overlaps = overlapsByEdge.get(edge);
       if (overlaps) {

@@ -12,6 +12,9 @@ export const NODE_NAMES = {
   lawn: 'lawn',
   lawnRim: 'lawnRim',
   translucent: 'translucent',
+  existing: 'existing',
+  demolished: 'demolished',
+  temporary: 'temporary',
   selection: 'selection',
   preview: 'preview',
   highlightEdges: 'highlightEdges',
@@ -35,6 +38,11 @@ export interface MeshPart {
 export function getMaterialNodeName(materialId: Id): string {
   // The GLB writer encodes only ASCII.
   return `material:${encodeURIComponent(materialId)}`;
+}
+
+/** The node of the faces that a filter colours. */
+export function getColourNodeName(colour: string): string {
+  return `colour:${colour}`;
 }
 
 /** The node of the faces where a section box cuts the material. */

@@ -1,11 +1,17 @@
 import isEqual from 'fast-deep-equal';
-import { getElementGeometry, getEmbeddingHostId } from '#features/elements/domain';
+import { getEmbeddingHostId } from '#features/elements/domain';
 import type { ElementGeometry } from '#features/elements/domain';
 import type { Id } from '#features/model/domain';
-import { clipToSectionBox, isElementVisible, listCuttingPlanes } from '#features/views/domain';
+import {
+  clipToSectionBox,
+  findAppearance,
+  getStyledGeometry,
+  listCuttingPlanes,
+} from '#features/views/domain';
 import type { Plane } from '#shared/domain/geometry';
-import { listDrawnEdgePoints, listVisibleOverlaps } from '../edges/elementEdges';
+import { listVisibleOverlaps } from '../edges/elementEdges';
 import { hasSameOverlaps, type EdgeOverlap } from '../edges/findEdgeOverlaps';
+import { listStyledEdgePoints } from '../edges/listStyledEdgePoints';
 import { getBoundsCentre } from '../sceneCoordinates';
 import { buildSurfaces } from './buildSurfaces';
 import { clipEdges, listCapEdgePoints } from './clipEdges';
@@ -39,12 +45,14 @@ export function buildElementMesh(
   id: Id,
   previousMesh?: ElementMesh,
 ): ElementMesh | undefined {
-  const { model, view, origin } = context;
-  const element = model.findRecord('elements', id);
-  if (!element || !isElementVisible(view, element)) {
+  const { view, origin } = context;
+  const element = context.model.findRecord('elements', id);
+  const appearance = element && findAppearance(context.model, view, element);
+  if (!appearance) {
     return undefined;
   }
-  const wholeGeometry = getElementGeometry(model, id);
+  const { model } = appearance;
+  const wholeGeometry = getStyledGeometry(appearance, element);
   const cuttingPlanes = listCuttingPlanes(view.sectionBox, wholeGeometry.bounds);
   const isTranslucent = isHostTranslucent(model, view, id);
   const hasSameGeometry =
@@ -60,7 +68,10 @@ export function buildElementMesh(
     return previousMesh;
   }
   const isCut = cuttingPlanes.length > 0;
-  const edgePoints = cuttingPlanes.reduce(clipEdges, listDrawnEdgePoints(model, id, overlaps));
+  const edgePoints = cuttingPlanes.reduce(
+    clipEdges,
+    listStyledEdgePoints(appearance, id, overlaps),
+  );
   const { x, y } = getBoundsCentre(geometry.bounds);
   return {
     id,

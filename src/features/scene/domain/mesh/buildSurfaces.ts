@@ -1,12 +1,29 @@
-import { getTextureCoordinates, getTextureMapping } from '#features/elements/domain';
+import {
+  getTextureCoordinates,
+  getTextureMapping,
+  type GraphicOverride,
+} from '#features/elements/domain';
 import type { ElementSolid } from '#features/elements/domain';
 import type { Id, Material, Texture } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
 import type { Point2, Point3 } from '#shared/domain/geometry';
 import type { MeshContext } from './MeshContext';
-import { createMeshPart, getCapNodeName, getMaterialNodeName, NODE_NAMES } from './MeshPart';
+import {
+  createMeshPart,
+  getCapNodeName,
+  getColourNodeName,
+  getMaterialNodeName,
+  NODE_NAMES,
+} from './MeshPart';
 import type { MeshPart } from './MeshPart';
 import { triangulateFace, triangulateSolids } from './triangulateSolids';
+
+const OVERRIDE_NODE_NAMES: Partial<Record<GraphicOverride['style'], string>> = {
+  existing: NODE_NAMES.existing,
+  demolished: NODE_NAMES.demolished,
+  temporary: NODE_NAMES.temporary,
+  dimmed: NODE_NAMES.translucent,
+};
 
 /** Returns one part for each material, and for a cut element another for its caps. */
 export function buildSurfaces(
@@ -18,6 +35,33 @@ export function buildSurfaces(
   if (isTranslucent) {
     return [buildPlainPart(NODE_NAMES.translucent, solids, origin)];
   }
+  return Array.from(groupBy(solids, part => findOverrideNodeName(part, context))).flatMap(
+    ([nodeName, group]) =>
+      nodeName
+        ? buildPlainPart(nodeName, group, origin)
+        : buildMaterialSurfaces(group, context, isCut),
+  );
+}
+
+/** Glass stays transparent in an existing element. */
+function findOverrideNodeName(
+  { override, materialId }: ElementSolid,
+  { model }: MeshContext,
+): string | undefined {
+  if (override?.colour) {
+    return getColourNodeName(override.colour);
+  }
+  const isExistingGlass =
+    override?.style === 'existing' && model.getRecord('materials', materialId).opacity < 1;
+  return override && !isExistingGlass ? OVERRIDE_NODE_NAMES[override.style] : undefined;
+}
+
+function buildMaterialSurfaces(
+  solids: readonly ElementSolid[],
+  context: MeshContext,
+  isCut: boolean,
+): MeshPart[] {
+  const { origin } = context;
   return Array.from(groupBy(solids, part => part.materialId)).flatMap(([materialId, group]) =>
     isCut
       ? [

@@ -13,7 +13,9 @@ function listEmbeddedElements(model: ModelReader, hostId: Id): Element[] {
 export function isHostTranslucent(model: ModelReader, view: View, hostId: Id): boolean {
   return (
     view.style !== 'realistic' &&
-    model.derive(listEmbeddedElements, hostId).some(element => isElementVisible(view, element))
+    model
+      .derive(listEmbeddedElements, hostId)
+      .some(element => isElementVisible(model, view, element))
   );
 }
 

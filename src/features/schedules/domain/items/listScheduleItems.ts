@@ -9,15 +9,16 @@ import {
   listCurtainDoors,
   MARK_PARAMETER,
 } from '#features/elements/domain';
-import type {
-  Category,
-  ChoiceParameter,
-  Dormer,
-  Element,
-  ModelReader,
-  RoofHostedElement,
-  Room,
-  Schedule,
+import {
+  isElementInScope,
+  type Category,
+  type ChoiceParameter,
+  type Dormer,
+  type Element,
+  type ModelReader,
+  type RoofHostedElement,
+  type Room,
+  type Schedule,
 } from '#features/model/domain';
 import { CATEGORY_PARAMETER, SCHEDULE_PARAMETERS, type ScheduleItem } from './scheduleParameters';
 
@@ -74,7 +75,7 @@ function isRoomMeasured(room: Room, model: ModelReader): boolean {
   return !duplicate || room.id < duplicate.id;
 }
 
-/** Returns the elements of the finished building: in a primary design option, and not demolished. */
+/** Returns the elements that stand in the phase and design options of `model`. */
 export function listScheduledElements(
   model: ModelReader,
   category: Schedule['category'],
@@ -83,10 +84,7 @@ export function listScheduledElements(
     .listRecords('elements')
     .filter(
       element =>
-        SOURCE_CATEGORIES[category].includes(element.category) &&
-        element.phaseDemolishedId === null &&
-        (element.designOptionId === null ||
-          model.getRecord('designOptions', element.designOptionId).primary),
+        SOURCE_CATEGORIES[category].includes(element.category) && isElementInScope(model, element),
     );
 }
 

@@ -88,11 +88,12 @@ function buildColumn(
 
 /** Pass a cached `readRows` to compute only the rows that have changed since the last table. */
 export function* buildScheduleTable(
-  model: ModelReader,
+  records: ModelReader,
   schedule: Schedule,
   text: TextContext,
   readRows = createRowReader(listUsedKeys(schedule), text),
 ): Job<ScheduleTable> {
+  const model = records.selectScope(schedule);
   const includedRows: ScheduleRow[] = [];
   yield* runInBatches(
     listScheduledElements(model, schedule.category),

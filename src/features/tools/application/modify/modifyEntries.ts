@@ -1,5 +1,6 @@
 import { ATTACH_WALLS_TOOL } from '../tools/attachWallsTool';
 import { deleteSelection } from '../tools/deleteSelection';
+import { DEMOLISH_TOOL } from '../tools/demolishTool';
 import { EDIT_SKETCH_TOOL, ROOF_EDGES_TOOL } from '../tools/sketched/editSketchTools';
 import { ALL_VIEWS, defineGroup, DRAWING_VIEWS, PLAN_VIEWS } from '../toolTableRows';
 import { ALIGN_TOOL } from './curve/alignTool';
@@ -39,6 +40,7 @@ export const MODIFY_ENTRIES = defineGroup('modify', [
   { id: 'editSketch', viewKinds: PLAN_VIEWS, tool: EDIT_SKETCH_TOOL },
   { id: 'roofEdges', viewKinds: PLAN_VIEWS, tool: ROOF_EDGES_TOOL },
   { id: 'attachWalls', viewKinds: DRAWING_VIEWS, tool: ATTACH_WALLS_TOOL },
+  { id: 'demolish', shortcut: 'DX', viewKinds: DRAWING_VIEWS, tool: DEMOLISH_TOOL },
   { id: 'delete', shortcut: 'DE', ...SELECTION_ACTION, run: deleteSelection },
   { id: 'pin', shortcut: 'PN', ...SELECTION_ACTION, run: pinSelection },
   { id: 'unpin', shortcut: 'UP', ...SELECTION_ACTION, run: unpinSelection },

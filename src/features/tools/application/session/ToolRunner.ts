@@ -1,4 +1,5 @@
 import type { PointerInput } from '#features/canvas/domain';
+import { createScopedEditor, type Editor } from '#features/editor/application';
 import type {
   Annotation,
   Category,
@@ -12,7 +13,7 @@ import type { ViewContext } from '#features/views/domain';
 import { RuleError } from '#shared/domain/errors';
 import type { ActionId, ToolId, ToolModeId } from '../../domain';
 import { getWorkLevelId } from '../getWorkLevelId';
-import type { RunningTool, ToolEntry, ToolEvent, ToolMode, ToolPresentation } from '../Tool';
+import type { ToolEntry, ToolEvent, ToolMode, ToolPresentation, ToolStarter } from '../Tool';
 import type { ClipboardContent, Commit, ToolEnvironment, ToolHost } from '../ToolHost';
 import { listToolEntries, SELECT_ENTRY } from '../toolTable';
 import { AnnotationDrafts } from './AnnotationDrafts';
@@ -20,6 +21,7 @@ import { runCommit } from './commits';
 import { ContactTracker } from './ContactTracker';
 import { ToolDrafts } from './ToolDrafts';
 import type { ToolSessionOptions } from './ToolSession';
+import { UnfinishedSketches, type StartedTool, type ToolTarget } from './UnfinishedSketches';
 
 /** Starts the active tool in the current view and mode, and is its `ToolHost`. */
 export class ToolRunner {
@@ -31,14 +33,21 @@ export class ToolRunner {
   clipboard?: ClipboardContent;
   private viewId?: Id;
   private modeId?: ToolModeId;
-  private runningTool?: RunningTool;
+  private startedTool?: StartedTool;
   private isCommitting = false;
+  /** Works in the phase and design options of the open view. */
+  private readonly scopedEditor: Editor;
   private readonly drafts: ToolDrafts;
   private readonly annotationDrafts: AnnotationDrafts;
   private readonly contacts = new ContactTracker();
+  private readonly sketches = new UnfinishedSketches();
 
   constructor(private readonly options: ToolSessionOptions) {
     this.environment = options.environment;
+    this.scopedEditor = createScopedEditor(
+      options.editor,
+      () => (this.viewId && options.editor.model.findRecord('views', this.viewId)) || {},
+    );
     this.drafts = new ToolDrafts(options.editor.model);
     this.annotationDrafts = new AnnotationDrafts(options.editor.model);
   }
@@ -54,7 +63,7 @@ export class ToolRunner {
   }
 
   getPresentation(): ToolPresentation {
-    const presentation = this.hasView() ? this.runningTool?.getPresentation() : undefined;
+    const presentation = this.hasView() ? this.startedTool?.tool.getPresentation() : undefined;
     return presentation ?? { promptKey: 'tools:prompts.select' };
   }
 
@@ -100,14 +109,14 @@ export class ToolRunner {
     if (!entry.tool.shouldKeepSelection) {
       editor.setSelection([]);
     }
-    this.modeId = undefined;
+    this.modeId = this.sketches.findTool(this.getTarget(entry))?.modeId;
     this.startTool(entry);
   }
 
   setMode(modeId: ToolModeId): void {
-    const previousStarter = this.getMode()?.start;
     this.modeId = modeId;
-    if (this.getMode()?.start === previousStarter) {
+    if (this.startedTool?.starter === this.getStarter()) {
+      this.startedTool.modeId = modeId;
       this.sendEvent({ type: 'modeChanged' });
     } else {
       this.startTool(this.activeEntry);
@@ -131,7 +140,7 @@ export class ToolRunner {
 
   sendEvent(event: ToolEvent): void {
     if (this.hasView()) {
-      this.runningTool?.sendEvent(event);
+      this.startedTool?.tool.sendEvent(event);
     }
   }
 
@@ -162,15 +171,41 @@ export class ToolRunner {
   }
 
   private startTool(entry: ToolEntry): void {
+    const leftSketch = this.startedTool?.tool.hasUnfinishedSketch?.() && this.startedTool;
+    if (leftSketch) {
+      this.sketches.addTool(leftSketch);
+    }
     this.activeEntry = entry;
     this.contacts.dropContact();
-    this.runningTool =
-      this.view && (this.getMode()?.start ?? entry.tool.start)(this.createHost(this.view));
+    const target = this.getTarget(entry);
+    const starter = this.getStarter();
+    const resumedSketch = this.sketches.takeTool(target, starter);
+    const tool = resumedSketch?.tool ?? (this.view && starter(this.createHost(this.view)));
+    this.startedTool = tool && { target, starter, tool, modeId: this.modeId };
     this.updateDraft();
+    if (resumedSketch) {
+      this.sendEvent({ type: 'modeChanged' });
+    }
+    if (leftSketch && leftSketch !== resumedSketch) {
+      this.options.onRequest({ type: 'reportSketchKept' });
+    }
+  }
+
+  private getStarter(): ToolStarter {
+    return this.getMode()?.start ?? this.activeEntry.tool.start;
+  }
+
+  private getTarget({ id, tool }: ToolEntry): ToolTarget {
+    const { selectedIds } = this.options.editor.store.getState();
+    return {
+      toolId: id,
+      viewId: this.viewId,
+      selectedIds: tool.shouldKeepSelection ? selectedIds : [],
+    };
   }
 
   private updateDraft(): void {
-    const { model } = this.options.editor;
+    const { model } = this.scopedEditor;
     const { tool } = this.activeEntry;
     try {
       const levelId = this.view && getWorkLevelId(this.view.getView(), model);
@@ -217,7 +252,7 @@ export class ToolRunner {
 
   private createHost(view: ViewContext): ToolHost {
     return {
-      editor: this.options.editor,
+      editor: this.scopedEditor,
       view,
       getEnvironment: () => this.environment,
       getModeId: () => this.getMode()?.id ?? null,

@@ -50,7 +50,7 @@ export function listWallsAt(
   // The search starts above the level, which the walls of the storey below reach.
   return model
     .searchElements(extrudeBounds(area, elevation + 1, elevation + view.viewRange.cut), ['wall'])
-    .filter(wall => isElementVisible(view, wall))
+    .filter(wall => isElementVisible(model, view, wall))
     .map(wall => getWallPosition(model, wall, point))
     .map(position => ({ position, distance: getWallDistance(position.layout, point) }))
     .filter(({ distance }) => distance <= toleranceMm)

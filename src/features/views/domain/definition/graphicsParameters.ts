@@ -3,6 +3,7 @@ import { detailLevelSchema, viewStyleSchema } from '#features/model/domain';
 import type { ChoiceParameter, ParameterDescriptor, PlanView, View } from '#features/model/domain';
 import { isDrawingView, isPlanView } from '../viewQueries';
 import { formatScale, listScales } from '../viewScales';
+import { findControllingTemplate } from './viewTemplates';
 
 const NO_UNDERLAY = 'none';
 
@@ -30,6 +31,7 @@ export const GRAPHICS_PARAMETERS: readonly ParameterDescriptor<View>[] = [
     labelKey: 'views:parameters.scale',
     group: 'graphics',
     kind: 'choice',
+    findControllerName: (view, model) => findControllingTemplate(model, view, 'scale')?.name,
     isAvailable: isDrawingView,
     listChoices: (view, model) => {
       const { units } = model.getProject();
@@ -48,6 +50,7 @@ export const GRAPHICS_PARAMETERS: readonly ParameterDescriptor<View>[] = [
     labelKey: 'views:parameters.detailLevel',
     group: 'graphics',
     kind: 'choice',
+    findControllerName: (view, model) => findControllingTemplate(model, view, 'detailLevel')?.name,
     isAvailable: isDrawingView,
     listChoices: () =>
       detailLevelSchema.options.map(value => ({ value, labelKey: `views:detailLevels.${value}` })),
@@ -61,6 +64,7 @@ export const GRAPHICS_PARAMETERS: readonly ParameterDescriptor<View>[] = [
     labelKey: 'views:parameters.style',
     group: 'graphics',
     kind: 'choice',
+    findControllerName: (view, model) => findControllingTemplate(model, view, 'style')?.name,
     listChoices: () =>
       viewStyleSchema.options.map(value => ({ value, labelKey: `views:styles.${value}` })),
     getValue: view => view.style,

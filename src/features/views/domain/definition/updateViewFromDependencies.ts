@@ -1,6 +1,8 @@
-import type { PlanView, Transaction, View } from '#features/model/domain';
+import isEqual from 'fast-deep-equal';
+import type { Id, PlanView, RecordReader, Transaction, View } from '#features/model/domain';
 import { createUniqueName } from '#shared/domain/naming';
 import { findPlanNameSuffix, isPlanView } from '../viewQueries';
+import { applyViewTemplate, findViewTemplate } from './viewTemplates';
 
 export function updateViewFromDependencies(view: View, transaction: Transaction): void {
   const { model } = transaction;
@@ -8,9 +10,12 @@ export function updateViewFromDependencies(view: View, transaction: Transaction)
     transaction.deleteRecord(view.id);
     return;
   }
-  const hiddenElementIds = view.hiddenElementIds.filter(id => model.findRecord('elements', id));
-  if (hiddenElementIds.length < view.hiddenElementIds.length) {
-    transaction.putRecord('views', { ...view, hiddenElementIds });
+  const updatedView = applyViewTemplate(
+    removeDeletedIds(view, model),
+    findViewTemplate(model, view),
+  );
+  if (!isEqual(updatedView, view)) {
+    transaction.putRecord('views', updatedView);
   }
   if (isPlanView(view)) {
     transaction.updateRecord('views', view, draft => {
@@ -20,6 +25,17 @@ export function updateViewFromDependencies(view: View, transaction: Transaction)
       }
     });
   }
+}
+
+function removeDeletedIds({ editedOptionId, ...view }: View, records: RecordReader): View {
+  const isPresent = (id: Id): boolean => records.locateRecord(id) !== undefined;
+  return {
+    ...view,
+    ...(editedOptionId && isPresent(editedOptionId) ? { editedOptionId } : {}),
+    designOptionIds: view.designOptionIds.filter(isPresent),
+    filterIds: view.filterIds.filter(isPresent),
+    hiddenElementIds: view.hiddenElementIds.filter(isPresent),
+  };
 }
 
 function getUpdatedPlanName(view: PlanView, { model, previous }: Transaction): string {

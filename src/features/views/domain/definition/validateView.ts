@@ -9,6 +9,7 @@ import {
 import { validateUniqueName } from '../recordNames';
 import { createViewError } from '../viewErrors';
 import { isCameraView, isPlanView, isSectionView, listViewsOfKind } from '../viewQueries';
+import { validateControlledSettings } from './viewTemplates';
 
 /** The least width, height and depth of a view. */
 export const MINIMUM_VIEW_SIZE_MM = 100;
@@ -19,6 +20,7 @@ const SIZE_PARAMETERS = { minimum: { lengthMm: MINIMUM_VIEW_SIZE_MM } };
 
 export function validateView(view: View, records: RecordReader): void {
   validateUniqueName(view, records.listRecords('views'));
+  validateControlledSettings(view, records);
   if (view.cropBox) {
     validateCropBox(view.cropBox);
   }

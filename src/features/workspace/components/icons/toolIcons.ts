@@ -9,6 +9,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeClosed from 'lucide-react-native/icons/eye-closed';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Hammer from 'lucide-react-native/icons/hammer';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Layers from 'lucide-react-native/icons/layers';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -80,6 +81,7 @@ export const TOOL_ICONS: Record<ToolId | ActionId, LucideIcon> = {
   paste: ClipboardPaste,
   pin: Pin,
   unpin: PinOff,
+  demolish: Hammer,
   createSimilar: Pipette,
   copyToClipboard: ClipboardCopy,
   copyToLevels: Layers,

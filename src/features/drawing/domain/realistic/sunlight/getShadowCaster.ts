@@ -1,6 +1,6 @@
 import { getElementDefinition, type ElementGeometry } from '#features/elements/domain';
-import type { Element, ModelReader, View } from '#features/model/domain';
-import { isCameraView, isPlanView } from '#features/views/domain';
+import type { Element, View } from '#features/model/domain';
+import { isCameraView, isPlanView, type Appearance } from '#features/views/domain';
 import { dot3, scale3, type Plane } from '#shared/domain/geometry';
 import type { ViewSetup } from '../../ViewSetup';
 import { clipGeometry } from '../clipGeometry';
@@ -20,12 +20,12 @@ export function hasUnseenShadowCasters(view: View): boolean {
  * `shownGeometry` is that of the element's body in the view, if it has one.
  */
 export function getShadowCaster(
-  model: ModelReader,
+  appearance: Appearance,
   setup: ViewSetup,
   element: Element,
   shownGeometry: ElementGeometry | undefined,
 ): ElementGeometry | undefined {
-  const geometry = shownGeometry ?? findUnseenGeometry(model, setup, element);
+  const geometry = shownGeometry ?? findUnseenGeometry(appearance, setup, element);
   if (!geometry) {
     return undefined;
   }
@@ -34,13 +34,13 @@ export function getShadowCaster(
 }
 
 function findUnseenGeometry(
-  model: ModelReader,
+  appearance: Appearance,
   setup: ViewSetup,
   element: Element,
 ): ElementGeometry | undefined {
   return hasUnseenShadowCasters(setup.view) &&
     !getElementDefinition(element.category).isEmbeddedInHost
-    ? getShownGeometry(model, setup, element.id)
+    ? getShownGeometry(appearance, setup, element)
     : undefined;
 }
 

@@ -9,6 +9,7 @@ import type { Fill, PathPrimitive } from '#shared/domain/display-list';
 import { groupBy } from '#shared/domain/collections';
 import type { Point3 } from '#shared/domain/geometry';
 import { runInBatches, type Job } from '#shared/domain/job';
+import { drawShadedFills } from '../../graphics/drawFills';
 import { getPlaneDepth, unprojectPoint } from '../../projection/viewCoordinates';
 import { isLayerEdge, type ViewFace } from '../../projection/ViewFace';
 import type { ViewSetup } from '../../ViewSetup';
@@ -30,8 +31,12 @@ export function* drawMaterialFills(
   surfaces: readonly VisibleFace[],
   setup: ViewSetup,
 ): Job<PathPrimitive[]> {
-  const paths: PathPrimitive[] = [];
-  for (const [materialId, members] of groupBy(surfaces, ({ face }) => getSurfaceMaterialId(face))) {
+  const hasOverride = ({ face }: VisibleFace): boolean => face.owner.part.override !== undefined;
+  const paths = yield* drawShadedFills(surfaces.filter(hasOverride), setup);
+  const normalSurfaces = surfaces.filter(surface => !hasOverride(surface));
+  for (const [materialId, members] of groupBy(normalSurfaces, ({ face }) =>
+    getSurfaceMaterialId(face),
+  )) {
     const material = setup.materials.get(materialId);
     const viewTexture = setup.textures.get(materialId);
     const colour = material ? getRealisticColour(material, viewTexture?.texture) : 'paper';

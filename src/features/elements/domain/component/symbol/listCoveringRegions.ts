@@ -8,7 +8,6 @@ import {
   subtractPlanes,
 } from '#shared/domain/geometry';
 import type { Region } from '#shared/domain/geometry';
-import { canElementsJoin } from '../../canElementsJoin';
 import type { PlanSymbolContext } from '../../ElementDefinition';
 import { getRoofFaces } from '../../roof';
 import { cutRoofFaces, listRoofOpenings } from '../../roof/hosting/roofOpenings';
@@ -22,9 +21,7 @@ export function listCoveringRegions(component: Component, context: PlanSymbolCon
   const bounds = getComponentBounds(component, model);
   const area = extrudeBounds(expandBounds2(bounds, -JOIN_TOLERANCE_MM), bounds.minZ, cutElevation);
   const isShown = (other: Element): boolean =>
-    canElementsJoin(component, other) &&
-    !view.hiddenCategories.includes(other.category) &&
-    !view.hiddenElementIds.includes(other.id);
+    !view.hiddenCategories.includes(other.category) && !view.hiddenElementIds.includes(other.id);
   const isAbove = (other: Component): boolean =>
     getSurfaceElevation(other, model) > getSurfaceElevation(component, model) &&
     getPlanAppearance(other, context) === 'opaque';

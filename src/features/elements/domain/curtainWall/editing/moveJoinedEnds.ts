@@ -9,7 +9,7 @@ import {
 } from '#shared/domain/geometry';
 import type { Point2 } from '#shared/domain/geometry';
 import { getBaseLineCurve } from '../../baseLine';
-import { canElementsJoin } from '../../canElementsJoin';
+import { canFollowEdit } from '../../phasing/canFollowEdit';
 import { findEndIndex } from '../../structure/findEndIndex';
 import { getVerticalExtent } from '../../verticalExtent';
 import { setCurtainCurve } from './gridEdits';
@@ -40,12 +40,12 @@ export function moveJoinedEnds(
       topElevation - JOIN_TOLERANCE_MM,
     );
     const other = model
-      .searchElements(bounds, ['curtainWall'])
+      .searchAllScopes(bounds, ['curtainWall'])
       .find(
         candidate =>
           !editedIds.has(candidate.id) &&
           !candidate.pinned &&
-          canElementsJoin(wall, candidate) &&
+          canFollowEdit(model, candidate, wall) &&
           findEndIndex(candidate, point) >= 0,
       );
     const corner = other && findNearestIntersection(curve, getBaseLineCurve(other), point);

@@ -36,7 +36,7 @@ function listLevelWalls(model: ModelReader, levelId: Id): Wall[] {
     .searchElements(extrudeBounds(INFINITE_BOUNDS, elevation, elevation + BASE_SEARCH_HEIGHT_MM), [
       'wall',
     ])
-    .filter(wall => wall.levelId === levelId && !wall.phaseDemolishedId);
+    .filter(wall => wall.levelId === levelId);
 }
 
 function buildLevelOutlines(model: ModelReader, levelId: Id): BuildingOutline[] {

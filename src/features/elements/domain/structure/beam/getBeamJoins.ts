@@ -13,7 +13,6 @@ import {
   scale2,
 } from '#shared/domain/geometry';
 import type { Region, Vector2 } from '#shared/domain/geometry';
-import { canElementsJoin } from '../../canElementsJoin';
 import { getColumnLayout } from '../column/getColumnLayout';
 import { findEndIndex } from '../findEndIndex';
 import { getBeamBand, getBeamExtent, getBeamLayout, isBeamWithinExtent } from './getBeamLayout';
@@ -38,13 +37,11 @@ export function getBeamJoins(beam: Beam, layout: BeamLayout, model: ModelReader)
   );
   const columnOutlines = model
     .searchElements(bounds, ['column'])
-    .filter(column => canElementsJoin(beam, column))
+
     .map(column => getColumnLayout(column, model))
     .filter(column => isBeamWithinExtent(layout, column.frame.origin, column))
     .map(column => [column.outline]);
-  const otherBeams = model
-    .searchElements(bounds, ['beam'])
-    .filter(other => other.id !== beam.id && canElementsJoin(beam, other));
+  const otherBeams = model.searchElements(bounds, ['beam']).filter(other => other.id !== beam.id);
   const ends = beam.baseLine.map((point, endIndex) =>
     columnOutlines.some(outline => isPointInRegion(point, outline))
       ? {}

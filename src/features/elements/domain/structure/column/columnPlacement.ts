@@ -7,7 +7,6 @@ import {
   JOIN_TOLERANCE_MM,
 } from '#shared/domain/geometry';
 import type { Point2 } from '#shared/domain/geometry';
-import { canElementsJoin } from '../../canElementsJoin';
 import { getVerticalExtent } from '../../verticalExtent';
 
 /** Tells whether another column has the centre of `column` and shares a part of its height. */
@@ -20,11 +19,7 @@ export function isColumnPositionOccupied(model: ModelReader, column: Column): bo
   );
   return model
     .searchElements(bounds, ['column'])
-    .some(
-      other =>
-        canElementsJoin(column, other) &&
-        isSamePoint2(other.point, column.point, JOIN_TOLERANCE_MM),
-    );
+    .some(other => isSamePoint2(other.point, column.point, JOIN_TOLERANCE_MM));
 }
 
 export function listGridIntersections(grids: readonly Grid[]): Point2[] {

@@ -6,7 +6,7 @@ import {
   isSamePoint2,
   JOIN_TOLERANCE_MM,
 } from '#shared/domain/geometry';
-import { canElementsJoin } from '../../canElementsJoin';
+import { canFollowEdit } from '../../phasing/canFollowEdit';
 import { getVerticalExtent } from '../../verticalExtent';
 import { getBeamLayout, isBeamWithinExtent } from '../beam/getBeamLayout';
 import { findEndIndex } from '../findEndIndex';
@@ -25,8 +25,8 @@ export function moveSupportedBeams(
   const extent = getVerticalExtent(before, model);
   const area = expandBounds2(calculateBounds2([before.point]), JOIN_TOLERANCE_MM);
   model
-    .searchElements(extrudeBounds(area, extent.baseElevation, extent.topElevation), ['beam'])
-    .filter(beam => !editedIds.has(beam.id) && !beam.pinned && canElementsJoin(beam, before))
+    .searchAllScopes(extrudeBounds(area, extent.baseElevation, extent.topElevation), ['beam'])
+    .filter(beam => !editedIds.has(beam.id) && !beam.pinned && canFollowEdit(model, beam, before))
     .filter(beam => isBeamWithinExtent(getBeamLayout(beam, model), before.point, extent))
     .forEach(beam => {
       const endIndex = findEndIndex(beam, before.point);

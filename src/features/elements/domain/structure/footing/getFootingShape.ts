@@ -9,7 +9,6 @@ import {
 } from '#shared/domain/geometry';
 import type { Point2, Region } from '#shared/domain/geometry';
 import { clipPolyline } from '#shared/domain/patterns';
-import { canElementsJoin } from '../../canElementsJoin';
 import type { ElementSolid } from '../../ElementDefinition';
 import { isSliver } from '../../enclosure/isSliver';
 import { hasSpanOverlap, listElevations, type Span } from '../../wall/cells';
@@ -30,7 +29,7 @@ function buildFootingShape(model: ModelReader, footingId: Id): FootingShape {
   const layout = getFootingLayout(footing, model);
   const neighbours = model
     .searchElements(getFootingBounds(footing, model), ['footing'])
-    .filter(other => other.id !== footingId && canElementsJoin(footing, other))
+    .filter(other => other.id !== footingId)
     .map(other => getFootingLayout(other, model));
   const getRegions = (member: FootingLayout, partName: PartName): Region[] =>
     getCorneredRegions(member, [layout, ...neighbours], partName);

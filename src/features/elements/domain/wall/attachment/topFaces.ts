@@ -1,4 +1,10 @@
-import type { Element, RecordReader, Wall } from '#features/model/domain';
+import {
+  getPhaseStatus,
+  isOptionInScope,
+  type Element,
+  type RecordReader,
+  type Wall,
+} from '#features/model/domain';
 import {
   calculateBounds2,
   createHorizontalPlane,
@@ -52,8 +58,21 @@ export function listAttachedUndersides(wall: Wall, records: RecordReader): RoofF
 }
 
 /** Omits an element that the pending transaction has deleted. */
-function listAttachedElements({ attachedTopIds = [] }: Wall, records: RecordReader): Element[] {
-  return attachedTopIds.flatMap(id => records.findRecord('elements', id) ?? []);
+function listAttachedElements(wall: Wall, records: RecordReader): Element[] {
+  return (wall.attachedTopIds ?? [])
+    .flatMap(id => records.findRecord('elements', id) ?? [])
+    .filter(element => hasShapedWall(element, wall, records));
+}
+
+/** A roof shapes the wall from the phase that builds it. Its demolition leaves the gable standing. */
+function hasShapedWall(element: Element, wall: Wall, records: RecordReader): boolean {
+  const { scope } = records;
+  const isFuture = scope.phaseId && getPhaseStatus(records, element, scope.phaseId) === 'future';
+  return (
+    !isFuture &&
+    (element.designOptionId === wall.designOptionId ||
+      isOptionInScope(records, element.designOptionId, scope))
+  );
 }
 
 function getUnderside(element: Element, records: RecordReader): RoofFace[] {

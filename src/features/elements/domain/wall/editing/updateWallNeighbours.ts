@@ -8,13 +8,15 @@ import {
   JOIN_TOLERANCE_MM,
   offsetCurve,
 } from '#shared/domain/geometry';
+import { canFollowEdit } from '../../phasing/canFollowEdit';
 import { hasSpanOverlap } from '../cells';
 import {
   createEndArm,
   createWallShape,
+  getSearchBounds,
+  getWallShape,
   isInsideWall,
   isJoinable,
-  listJoinableWalls,
   type Arm,
   type WallShape,
 } from '../joins';
@@ -42,7 +44,10 @@ export function updateWallNeighbours(
   keepOpeningsInPlace(transaction, previousWall, editedIds);
 
   const area = expandBounds2(before.bounds, JOIN_TOLERANCE_MM);
-  const nearWalls = listJoinableWalls(model, before, area);
+  const nearWalls = model
+    .searchAllScopes(getSearchBounds(before, area), ['wall'])
+    .filter(other => other.id !== wall.id && canFollowEdit(model, other, wall))
+    .map(other => getWallShape(model, other.id));
   const neighbours = nearWalls.filter(
     shape => !editedIds.has(shape.wall.id) && hasSpanOverlap(shape.bounds, after.bounds),
   );

@@ -37,7 +37,7 @@ interface WallBody {
 function buildWallBody(model: ModelReader, wallId: Id, previousBody?: WallBody): WallBody {
   const shape = getWallShape(model, wallId);
   const previousParts = previousBody?.shape === shape ? previousBody.parts : [];
-  const cutTops = isTopAttached(shape.wall) ? model.derive(createWallCutter, wallId) : undefined;
+  const cutTops = findTopCutter(model, shape);
   const parts = listPartInputs(model, shape).map(
     input =>
       previousParts.find(part => isSameInput(part.input, input)) ?? {
@@ -48,7 +48,7 @@ function buildWallBody(model: ModelReader, wallId: Id, previousBody?: WallBody):
   return { shape, parts };
 }
 
-function listPartInputs(model: ModelReader, shape: WallShape): PartInput[] {
+export function listPartInputs(model: ModelReader, shape: WallShape): PartInput[] {
   const joinedLayers = getJoinedLayers(model, shape.wall.id);
   const area = joinedLayers
     .flat()
@@ -67,7 +67,7 @@ function isSameInput(a: PartInput, b: PartInput): boolean {
   return isSamePoint2(a.cells[0].ring[0], b.cells[0].ring[0]) && isEqual(a, b);
 }
 
-function buildPartSolids(
+export function buildPartSolids(
   { layout, path }: WallShape,
   { layerIndex, cells, voids }: PartInput,
   cutTops: TopCutter | undefined,
@@ -87,6 +87,10 @@ function buildPartSolids(
     materialId,
     layer: { thickness, function: layerFunction, centreLine },
   }));
+}
+
+export function findTopCutter(model: ModelReader, { wall }: WallShape): TopCutter | undefined {
+  return isTopAttached(wall) ? model.derive(createWallCutter, wall.id) : undefined;
 }
 
 /** The planes at the ends of the base line continue into the joins. */

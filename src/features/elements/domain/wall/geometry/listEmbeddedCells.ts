@@ -1,6 +1,5 @@
 import type { ModelReader } from '#features/model/domain';
 import type { Bounds2 } from '#shared/domain/geometry';
-import { canElementsJoin } from '../../canElementsJoin';
 import { findEmbeddedInterval } from '../../curtainWall/findEmbeddedInterval';
 import { getColumnLayout } from '../../structure/column/getColumnLayout';
 import { getVerticalExtent } from '../../verticalExtent';
@@ -12,7 +11,6 @@ import { buildWallVoid } from './listOpeningCells';
 export function listEmbeddedCells(model: ModelReader, shape: WallShape, area: Bounds2): Cell[] {
   return model
     .searchElements(getSearchBounds(shape, area), ['curtainWall', 'column'])
-    .filter(element => canElementsJoin(shape.wall, element))
     .flatMap(element => {
       const { baseElevation, topElevation } = getVerticalExtent(element, model);
       const spans = [{ minZ: baseElevation, maxZ: topElevation }];

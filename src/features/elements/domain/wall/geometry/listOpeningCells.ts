@@ -5,7 +5,6 @@ import {
   type ModelReader,
 } from '#features/model/domain';
 import { roundLength, type Bounds2 } from '#shared/domain/geometry';
-import { canElementsJoin } from '../../canElementsJoin';
 import { createCell, orientHalfPlane, splitRing, type Cell, type Span } from '../cells';
 import { getSearchBounds, getWallShape, type WallShape } from '../joins';
 
@@ -13,10 +12,7 @@ import { getSearchBounds, getWallShape, type WallShape } from '../joins';
 export function listOpeningCells(model: ModelReader, shape: WallShape, area: Bounds2): Cell[] {
   return model
     .searchElements(getSearchBounds(shape, area), ['door', 'window', 'opening'])
-    .flatMap(opening => {
-      const host = getWallShape(model, opening.hostWallId);
-      return canElementsJoin(shape.wall, host.wall) ? model.derive(buildVoid, opening.id) : [];
-    });
+    .flatMap(opening => model.derive(buildVoid, opening.id));
 }
 
 /** The jambs of an opening in an arc wall are radial. */

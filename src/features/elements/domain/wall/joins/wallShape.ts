@@ -2,7 +2,6 @@ import { getElement, layerFunctionSchema } from '#features/model/domain';
 import type { Id, ModelReader, RecordReader, Wall } from '#features/model/domain';
 import { calculateBounds2, extrudeBounds, POINT_TOLERANCE_MM } from '#shared/domain/geometry';
 import type { Bounds2, Bounds3 } from '#shared/domain/geometry';
-import { canElementsJoin } from '../../canElementsJoin';
 import { getWallLayout, type WallLayout } from '../getWallLayout';
 import { FacetedCurve } from './FacetedCurve';
 
@@ -68,6 +67,6 @@ export function listJoinableWalls(
 ): WallShape[] {
   return model
     .searchElements(getSearchBounds(shape, area), ['wall'])
-    .filter(other => other.id !== shape.wall.id && canElementsJoin(shape.wall, other))
+    .filter(other => other.id !== shape.wall.id)
     .map(other => getWallShape(model, other.id));
 }

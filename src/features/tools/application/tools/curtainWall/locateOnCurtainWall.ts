@@ -62,7 +62,7 @@ export function locateOnCurtainWall(
 
   const [hit] = model
     .searchElements(extrudeBounds(area, origin.z, origin.z), ['curtainWall'])
-    .filter(wall => isElementVisible(view.getView(), wall))
+    .filter(wall => isElementVisible(model, view.getView(), wall))
     .flatMap(wall => listHitPoints(wall).map(point => ({ wall, point })))
     .sort((a, b) => getDistance2(a.point, origin) - getDistance2(b.point, origin));
   if (!hit) {

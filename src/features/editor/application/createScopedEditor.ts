@@ -1,0 +1,22 @@
+import type { Command, Scope } from '#features/model/domain';
+import type { Editor } from './Editor';
+
+/** Lets `command` find only the elements in `scope`, and create its own there. */
+export function runInScope<Value>(scope: Scope, command: Command<Value>): Command<Value> {
+  return transaction => command({ ...transaction, model: transaction.model.selectScope(scope) });
+}
+
+/** Returns a facade of `editor` whose model and commands have the scope that is current at each use. */
+export function createScopedEditor(editor: Editor, getScope: () => Scope): Editor {
+  const scopedEditor: Editor = {
+    ...editor,
+    runTransaction: (command, options) =>
+      editor.runTransaction(runInScope(getScope(), command), options),
+    previewTransaction: (command, readPreview) =>
+      editor.previewTransaction(runInScope(getScope(), command), readPreview),
+  };
+  // A getter in the literal would be evaluated once, by Babel's transform of the spread.
+  return Object.defineProperty(scopedEditor, 'model', {
+    get: () => editor.model.selectScope(getScope()),
+  });
+}

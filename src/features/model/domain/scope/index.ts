@@ -1,0 +1,3 @@
+export * from './phaseStatus';
+export * from './Scope';
+export * from './scopeQueries';

@@ -1,0 +1,39 @@
+import type { ElementSolid, GraphicOverride } from '#features/elements/domain';
+import type { Id } from '#features/model/domain';
+import { isRemoval, type Appearance } from '#features/views/domain';
+import { groupBy } from '#shared/domain/collections';
+import { add3, getLength3, scale3, subtract3, type Point3 } from '#shared/domain/geometry';
+import { listDrawnEdgePoints, listUnitedEdgePoints } from './elementEdges';
+import type { EdgeOverlap } from './findEdgeOverlaps';
+
+const DASH_LENGTH_MM = 120;
+
+/** Returns the end points, in pairs, of the edges of an element. Demolished parts are dashed. */
+export function listStyledEdgePoints(
+  { model, override, alteredSolids }: Appearance,
+  id: Id,
+  overlaps: readonly EdgeOverlap[],
+): Point3[] {
+  if (!alteredSolids) {
+    return overrideEdges(listDrawnEdgePoints(model, id, overlaps), override);
+  }
+  const groups: ElementSolid[][] = Array.from(
+    groupBy(alteredSolids, part => part.override).values(),
+  );
+  return groups.flatMap(parts => overrideEdges(listUnitedEdgePoints(parts), parts[0].override));
+}
+
+function overrideEdges(points: Point3[], override: GraphicOverride | undefined): Point3[] {
+  return isRemoval(override)
+    ? points.flatMap((point, index) => (index % 2 === 0 ? dashEdge(point, points[index + 1]) : []))
+    : points;
+}
+
+/** An odd number of steps starts and ends the edge with a dash. */
+function dashEdge(start: Point3, end: Point3): Point3[] {
+  const vector = subtract3(end, start);
+  const stepCount = 2 * Math.round(getLength3(vector) / (2 * DASH_LENGTH_MM)) + 1;
+  return Array.from({ length: stepCount + 1 }, (_, index) =>
+    add3(start, scale3(vector, index / stepCount)),
+  );
+}

@@ -1,0 +1,47 @@
+import { createTypeParameter, getElementDefinition } from '#features/elements/domain';
+import type {
+  Category,
+  Element,
+  Filter,
+  Id,
+  ModelReader,
+  ParameterDescriptor,
+} from '#features/model/domain';
+import { isRuleSatisfied } from './filterRules';
+
+export function listFilterParameters(category: Category): ParameterDescriptor<Element>[] {
+  return [createTypeParameter(category), ...getElementDefinition(category).parameters];
+}
+
+/** An element that does not have the rule's parameter does not match. */
+export function isFilterMatched(
+  model: ModelReader,
+  { categories, rule }: Filter,
+  element: Element,
+): boolean {
+  if (!categories.includes(element.category)) {
+    return false;
+  }
+  const parameter = listFilterParameters(element.category).find(
+    candidate => candidate.key === rule.param && (candidate.isAvailable?.(element, model) ?? true),
+  );
+  return (
+    parameter !== undefined &&
+    isRuleSatisfied(rule, parameter.kind, parameter.getValue(element, model))
+  );
+}
+
+/** Returns the first of the filters that `element` matches. */
+export function findMatchingFilter(
+  model: ModelReader,
+  filterIds: readonly Id[],
+  element: Element,
+): Filter | undefined {
+  for (let index = 0; index < filterIds.length; index++) {
+    const filter = model.findRecord('filters', filterIds[index]);
+    if (filter && isFilterMatched(model, filter, element)) {
+      return filter;
+    }
+  }
+  return undefined;
+}
