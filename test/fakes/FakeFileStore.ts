@@ -29,6 +29,13 @@ export class FakeFileStore {
     this.storeFile(path, text);
   }
 
+  async append(path, text) {
+    if (!this.files.has(path)) {
+      throw createFileError('fileMissing', `cannot append to "${path}"`);
+    }
+    this.storeFile(path, this.files.get(path) + text);
+  }
+
   storeFile(path, text) {
     if (this.writeErrorCode) {
       throw createFileError(this.writeErrorCode, `cannot write "${path}"`);

@@ -51,6 +51,17 @@ export async function writeFile(path: FilePath, content: string | Blob): Promise
   }
 }
 
+async function appendText(path: FilePath, text: string): Promise<void> {
+  const { size } = await getFile(path);
+  try {
+    const stream = await (await getFileHandle(path)).createWritable({ keepExistingData: true });
+    await stream.write({ type: 'write', position: size, data: text });
+    await stream.close();
+  } catch (error) {
+    throw convertError(error as Error, 'writeFailed');
+  }
+}
+
 function hasFile(path: FilePath): Promise<boolean> {
   return getFileHandle(path).then(
     () => true,
@@ -65,6 +76,7 @@ export const browserFileStore: FileStore = {
   read: readFile,
   readPrefix: async (path, byteCount) => (await getFile(path)).slice(0, byteCount).text(),
   write: writeFile,
+  append: appendText,
   exists: hasFile,
   create: async (directory, name, text) => {
     const path = `${directory}/${name}`;

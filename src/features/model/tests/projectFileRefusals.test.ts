@@ -64,11 +64,16 @@ describe('loadProjectFile', () => {
     ['a length that is not a decimal string', wallId, { height: '1e400' }],
     ['a wall with a floor type', wallId, { typeId: 'floor-200' }],
     ['a door that hosts itself', doorId, { hostWallId: doorId }],
-    ['a door outside its wall', doorId, { offsetAlong: '9000' }],
-    ['a wall without length', wallId, { baseLine: Array(2).fill({ x: '0', y: '0' }) }],
     ['a wall type without layers', 'wall-200', { layers: [] }],
   ])('refuses %s as damaged', (_, id, changes) => {
     expect(loadText(editRecordText(id, changes)).errorCode).toBe('damagedFile');
+  });
+
+  it.each([
+    ['a door outside its wall', doorId, { offsetAlong: '9000' }],
+    ['a wall below the minimum height', wallId, { height: '5', topConstraint: { kind: 'height' } }],
+  ])('opens a file with %s, although an edit would be refused', (_, id, changes) => {
+    expect(loadText(editRecordText(id, changes)).model.listRecords('elements')).toHaveLength(2);
   });
 
   it.each([

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Editor } from '#features/editor/application';
 import type { FileEntry, FilePath } from '#shared/application/ports';
+import type { Recovery } from './recovery/recoverProject';
 
 export interface SaveState {
   /** `failed` lasts until the next attempt, also through edits. */
@@ -19,6 +20,8 @@ export interface ProjectSession {
   readonly editor: Editor;
   readonly file: FileEntry;
   readonly store: Omit<StoreApi<SaveState>, 'setState'>;
+  /** Undefined unless an earlier session of this file ended with unsaved edits. */
+  readonly recoveryOutcome: Recovery['outcome'] | undefined;
   /** Writes nothing if there is no unsaved edit. */
   save(): Promise<boolean>;
   /** Completes this save and those before it without timers, which stop in the background. */

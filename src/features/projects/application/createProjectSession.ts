@@ -1,35 +1,57 @@
 import { createStore } from 'zustand/vanilla';
 import { createEditor } from '#features/editor/application';
-import type { Model } from '#features/model/domain';
+import type { Model, RecordChange } from '#features/model/domain';
 import { createTaskQueue } from '#shared/application/jobs';
 import type { FilePath } from '#shared/application/ports';
 import { JobRunner } from './JobRunner';
 import { createProjectFile, replaceProjectFile, type FileRevision } from './projectFiles';
 import type { ProjectServices } from './ProjectServices';
 import type { ProjectSession, SaveState } from './ProjectSession';
+import { JournalWriter } from './recovery/JournalWriter';
+import type { Recovery } from './recovery/recoverProject';
 
-/** `model` must hold the content of `initialRevision`. */
+/** `model` must hold the content of `initialRevision`, with the edits of `recovery`. */
 export function createProjectSession(
   model: Model,
   initialRevision: FileRevision,
   services: ProjectServices,
+  recovery?: Recovery,
 ): ProjectSession {
   const editor = createEditor(model, services.createId);
   const store = createStore<SaveState>(() => ({
-    status: 'saved',
+    status: recovery?.entries ? 'unsaved' : 'saved',
     savedAt: initialRevision.modifiedAt,
     error: undefined,
   }));
+  const journal = new JournalWriter(
+    services,
+    model.getProject().id,
+    {
+      projectPath: initialRevision.file.path,
+      entries: recovery?.entries ?? [{ revisionId: initialRevision.revisionId }],
+    },
+    recovery?.journalPath,
+  );
   const enqueue = createTaskQueue();
   const pendingRunners = new Set<JobRunner>();
   let revision = initialRevision;
   let isDiscarded = false;
 
-  model.subscribe(() => {
+  model.subscribe(({ recordChanges }) => {
     if (store.getState().status === 'saved') {
       store.setState({ status: 'unsaved' });
     }
+    if (!isDiscarded) {
+      void recordEdit(recordChanges);
+    }
   });
+
+  /** An edit that the journal cannot store is saved at once, which also reports a full disk. */
+  async function recordEdit(changes: readonly RecordChange[]): Promise<void> {
+    if (!(await journal.addEntry({ changes })) && store.getState().status !== 'failed') {
+      await enqueueSave();
+    }
+  }
 
   function hasEditsToSave(): boolean {
     return !isDiscarded && store.getState().status !== 'saved';
@@ -41,15 +63,19 @@ export function createProjectSession(
     }
     const document = model.getDocument();
     const context = { ...services, jobRunner };
+    const revisionId = services.createId();
     store.setState({ status: 'saving' });
+    // The marker comes first, so the journal fits whichever revision a crash leaves in the file.
+    await journal.addEntry({ revisionId });
     try {
       revision = await (directory === undefined
-        ? replaceProjectFile(document, revision, context)
-        : createProjectFile(document, directory, context));
+        ? replaceProjectFile(document, revision, context, revisionId)
+        : createProjectFile(document, directory, context, revisionId));
     } catch (error) {
       store.setState({ status: 'failed', error });
       return false;
     }
+    await journal.removeSavedEntries(revisionId, revision.file.path);
     const status = model.getDocument() === document ? 'saved' : 'unsaved';
     store.setState({ status, savedAt: revision.modifiedAt, error: undefined });
     return true;
@@ -66,6 +92,7 @@ export function createProjectSession(
   return {
     editor,
     store,
+    recoveryOutcome: recovery?.outcome,
     get file() {
       return revision.file;
     },
@@ -85,6 +112,7 @@ export function createProjectSession(
     },
     discard: () => {
       isDiscarded = true;
+      void journal.removeAllEntries();
     },
   };
 }

@@ -21,7 +21,6 @@ export interface FileRevision {
 
 interface SerializedRevision {
   readonly text: string;
-  readonly revisionId: string;
   readonly project: Project;
 }
 
@@ -38,8 +37,9 @@ export async function createProjectFile(
   document: Document,
   directory: FilePath,
   context: ProjectTaskContext,
+  revisionId = context.createId(),
 ): Promise<FileRevision> {
-  const { text, revisionId, project } = await serializeRevision(document, context);
+  const { text, project } = await serializeRevision(document, revisionId, context);
   const existingFileNames = (await context.fileStore.list(directory)).map(({ name }) => name);
   const fileName = createProjectFileName(project.name, existingFileNames);
   const file = await context.fileStore.create(directory, fileName, text);
@@ -52,9 +52,10 @@ export async function replaceProjectFile(
   document: Document,
   expected: Pick<FileRevision, 'file' | 'revisionId'>,
   context: ProjectTaskContext,
+  revisionId = context.createId(),
 ): Promise<FileRevision> {
   const { file } = expected;
-  const { text, revisionId, project } = await serializeRevision(document, context);
+  const { text, project } = await serializeRevision(document, revisionId, context);
   const prefix = await context.fileStore.readPrefix(file.path, HEADER_PREFIX_BYTE_COUNT);
   const storedRevisionId = findRevisionId(prefix);
   if (storedRevisionId !== expected.revisionId) {
@@ -70,10 +71,10 @@ export async function replaceProjectFile(
 
 async function serializeRevision(
   source: Document,
+  revisionId: string,
   context: ProjectTaskContext,
 ): Promise<SerializedRevision> {
   const document = updateProjectRecord(source, { modifiedAt: context.getCurrentTime() });
-  const revisionId = context.createId();
   const text = await context.jobRunner.run(serializeProjectFile({ document, revisionId }));
-  return { text, revisionId, project: new RecordReader(document).getProject() };
+  return { text, project: new RecordReader(document).getProject() };
 }

@@ -1,7 +1,7 @@
-import { parseProjectFile, type ProjectRevision } from '#features/model/domain';
 import type { RecentProject } from '../domain';
 import { createProjectFile, replaceProjectFile, updateProjectRecord } from './projectFiles';
 import type { ProjectServices, ProjectTaskContext } from './ProjectServices';
+import { recoverProject } from './recovery/recoverProject';
 
 /** The file keeps its name: access to a picked file does not include the right to rename it. */
 export async function renameProject(
@@ -9,9 +9,13 @@ export async function renameProject(
   name: string,
   context: ProjectTaskContext,
 ): Promise<void> {
-  const { document, revisionId } = await readRevision(project, context);
+  const { model, revisionId, recovery } = await recoverProject(project.path, context);
   const file = { path: project.path, name: project.fileName };
-  await replaceProjectFile(updateProjectRecord(document, { name }), { file, revisionId }, context);
+  const document = updateProjectRecord(model.getDocument(), { name });
+  await replaceProjectFile(document, { file, revisionId }, context);
+  if (recovery?.journalPath) {
+    await context.fileStore.remove(recovery.journalPath);
+  }
 }
 
 /** Writes the copy beside the original, or else to the documents directory. */
@@ -20,9 +24,9 @@ export async function duplicateProject(
   name: string,
   context: ProjectTaskContext,
 ): Promise<void> {
-  const { document } = await readRevision(project, context);
+  const { model } = await recoverProject(project.path, context);
   await createProjectFile(
-    updateProjectRecord(document, {
+    updateProjectRecord(model.getDocument(), {
       id: context.createProjectId(),
       name,
       createdAt: context.getCurrentTime(),
@@ -42,11 +46,4 @@ export async function removeRecentProject(
   if (thumbnailPath) {
     await fileStore.remove(thumbnailPath);
   }
-}
-
-async function readRevision(
-  { path }: RecentProject,
-  { fileStore, jobRunner }: ProjectTaskContext,
-): Promise<ProjectRevision> {
-  return jobRunner.run(parseProjectFile(await fileStore.read(path)));
 }

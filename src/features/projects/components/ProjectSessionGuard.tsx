@@ -1,5 +1,6 @@
 import { useProjectSession } from '../hooks/ProjectsContext';
 import { useAutosave } from '../hooks/useAutosave';
+import { useRecoveryNotice } from '../hooks/useRecoveryNotice';
 import { useSaveBeforeLeaving } from '../hooks/useSaveBeforeLeaving';
 import { SaveFailedDialog } from './SaveFailedDialog';
 
@@ -7,6 +8,7 @@ import { SaveFailedDialog } from './SaveFailedDialog';
 export function ProjectSessionGuard(): React.JSX.Element | undefined {
   const session = useProjectSession();
   useAutosave(session);
+  useRecoveryNotice(session);
   const blockedNavigation = useSaveBeforeLeaving(session);
   return (
     blockedNavigation && (

@@ -40,6 +40,8 @@ export interface FileStore {
    * It also runs while the app moves to the background, so it must not wait for a timer.
    */
   write(path: FilePath, text: string): Promise<void>;
+  /** Extends an existing file in `privateDirectory`. A failure can leave a prefix of `text` in it. */
+  append(path: FilePath, text: string): Promise<void>;
   /** Writes a new file in `directory`. It never replaces an existing file. */
   create(directory: FilePath, fileName: string, text: string): Promise<FileEntry>;
   list(directory: FilePath): Promise<FileEntry[]>;

@@ -22,6 +22,7 @@ export class DeviceFileStore implements FileStore {
   constructor(
     private readonly nativeFiles: NativeFiles,
     private readonly locator: FileLocator,
+    private readonly appendText: (fileUri: string, text: string) => Promise<void>,
   ) {}
 
   read(path: FilePath): Promise<string> {
@@ -38,10 +39,15 @@ export class DeviceFileStore implements FileStore {
 
   write(path: FilePath, text: string): Promise<void> {
     return this.accessFile(path, 'writeFailed', async (uri, access) => {
-      if (!(await this.nativeFiles.fileExists(uri))) {
-        throw createFileError('fileMissing', `${uri} does not exist`);
-      }
+      await this.validateExistence(uri);
       await access.replaceText(uri, text);
+    });
+  }
+
+  append(path: FilePath, text: string): Promise<void> {
+    return this.accessFile(path, 'writeFailed', async uri => {
+      await this.validateExistence(uri);
+      await this.appendText(uri, text);
     });
   }
 
@@ -77,6 +83,12 @@ export class DeviceFileStore implements FileStore {
         await this.nativeFiles.deleteFile(uri);
       }
     });
+  }
+
+  private async validateExistence(uri: string): Promise<void> {
+    if (!(await this.nativeFiles.fileExists(uri))) {
+      throw createFileError('fileMissing', `${uri} does not exist`);
+    }
   }
 
   /** Operations on one path run in order, or recovery would roll back a write in progress. */

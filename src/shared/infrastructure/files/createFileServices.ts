@@ -1,4 +1,9 @@
-import { DocumentDirectoryPath, LibraryDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
+import {
+  appendFile,
+  DocumentDirectoryPath,
+  LibraryDirectoryPath,
+  mkdir,
+} from '@dr.pogodin/react-native-fs';
 import { nativeFiles } from 'lintel-native';
 import { Platform } from 'react-native';
 import type { KeyValueStore } from '#shared/application/ports';
@@ -27,13 +32,18 @@ async function getAppDirectoryUri(directory: AppDirectory): Promise<string> {
   return createFileUri(APP_DIRECTORY_PATHS[directory]);
 }
 
+/** react-native-fs removes the `file://` scheme, but does not decode the rest. */
+function appendText(fileUri: string, text: string): Promise<void> {
+  return appendFile(decodeURIComponent(fileUri), text, 'utf8');
+}
+
 export function createFileServices(
   keyValueStore: KeyValueStore,
 ): Pick<AppServices, 'documentPicker' | 'fileStore' | 'shareSheet'> {
   const locator = new FileLocator(nativeFiles, new GrantStore(keyValueStore), getAppDirectoryUri);
   return {
     documentPicker: createDeviceDocumentPicker(locator),
-    fileStore: new DeviceFileStore(nativeFiles, locator),
+    fileStore: new DeviceFileStore(nativeFiles, locator, appendText),
     shareSheet: deviceShareSheet,
   };
 }

@@ -129,3 +129,12 @@ describe('remove', () => {
     await expect(fileStore.remove('private/absent.json')).resolves.toBeUndefined();
   });
 });
+
+it('appends to a private file in the order of the calls', async () => {
+  const { fileStore } = createTestDevice();
+  const { path } = await fileStore.create('private', 'journal.jsonl', 'a');
+
+  await Promise.all([fileStore.append(path, 'b'), fileStore.append(path, 'c')]);
+
+  expect(await fileStore.read(path)).toBe('abc');
+});

@@ -8,6 +8,10 @@ export function createTestDevice() {
   const nativeFiles = new FakeNativeFiles();
   const storedValues = new Map<string, string>();
 
+  async function appendText(uri: string, text: string) {
+    await nativeFiles.writeText(uri, (await nativeFiles.readText(uri, Infinity)) + text);
+  }
+
   function launchApp(containerUri = 'file:///var/app') {
     const grantStore = new GrantStore({
       getItem: async key => storedValues.get(key) ?? null,
@@ -20,7 +24,7 @@ export function createTestDevice() {
       grantStore,
       async name => `${containerUri}/${name}`,
     );
-    return { locator, fileStore: new DeviceFileStore(nativeFiles, locator) };
+    return { locator, fileStore: new DeviceFileStore(nativeFiles, locator, appendText) };
   }
 
   return { nativeFiles, launchApp, ...launchApp() };

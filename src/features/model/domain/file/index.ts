@@ -3,3 +3,4 @@ export * from './loadProjectFile';
 export * from './parseProjectFile';
 export * from './ProjectRevision';
 export * from './serializeProjectFile';
+export * from './journalLines';

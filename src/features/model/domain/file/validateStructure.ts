@@ -1,25 +1,27 @@
-import type { Job } from '#shared/domain/job';
-import { findDefinition } from '../definition';
+import { runInBatches, type Job } from '#shared/domain/job';
 import { getElement } from '../document';
 import type { Model } from '../Model';
 import type { Element, TableName } from '../schema';
-import { visitRecords } from '../visitRecords';
 
 const REQUIRED_TABLE_NAMES: readonly TableName[] = ['phases', 'levels'];
 
-/** Applies the rules of a transaction to every record, since geometry relies on them. */
-export function* validateModel(model: Model): Job<void> {
+/**
+ * Refuses what no version of the app can have written. It must not run a definition's `validate`:
+ * those rules change, and a file that was saved under the old ones has to open.
+ */
+export function* validateStructure(model: Model): Job<void> {
   const document = model.getDocument();
   const emptyTable = REQUIRED_TABLE_NAMES.find(table => document[table].isEmpty());
   if (emptyTable) {
     throw new RangeError(`table "${emptyTable}" must have at least one record`);
   }
-  yield* visitRecords(document, entry => {
-    if (entry.table === 'elements') {
-      validateCategories(model, entry.record);
-    }
-    findDefinition(model.definitions, entry)?.validate?.(entry.record, model);
-  });
+  const emptyType = document.elementTypes.find(
+    type => 'layers' in type && type.layers.length === 0,
+  );
+  if (emptyType) {
+    throw new RangeError(`type "${emptyType.id}" must have at least one layer`);
+  }
+  yield* runInBatches(model.listRecords('elements'), element => validateCategories(model, element));
 }
 
 function validateCategories(model: Model, element: Element): void {
