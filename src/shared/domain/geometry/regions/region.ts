@@ -1,4 +1,4 @@
-import { getDistance2, type Point2 } from './point2';
+import { getDistance2, type Point2 } from '../coordinates/point2';
 
 /** A closed polygon. The first point is not repeated at the end. */
 export type Ring = readonly Point2[];

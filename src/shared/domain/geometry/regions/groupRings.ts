@@ -1,4 +1,4 @@
-import { interpolate2 } from './point2';
+import { interpolate2 } from '../coordinates/point2';
 import { createRegion, getSignedArea, isPointInRing, type Region, type Ring } from './region';
 
 /** Sorts rings into regions. Holes run opposite to outer rings, and the largest ring is outer. */

@@ -1,8 +1,14 @@
 import { getPolygonNormal } from './getPolygonNormal';
-import { cross2, getDirection2, interpolate2, isSamePoint2, type Point2 } from './point2';
-import type { Point3 } from './point3';
+import {
+  cross2,
+  getDirection2,
+  interpolate2,
+  isSamePoint2,
+  type Point2,
+} from '../coordinates/point2';
+import type { Point3 } from '../coordinates/point3';
 import { createSolid, type Face, type Solid } from './solid';
-import { PARALLEL_TOLERANCE, roundLength } from './tolerances';
+import { PARALLEL_TOLERANCE, roundLength } from '../tolerances';
 
 /** A vertical rectangle. `left` and `right` are as seen towards the next section. */
 export interface LoftSection {

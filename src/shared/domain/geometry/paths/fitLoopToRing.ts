@@ -1,8 +1,15 @@
-import type { Arc } from './curve';
+import type { Arc } from '../curves/curve';
 import type { PathVertex } from './path';
-import { cross2, dot2, getDistance2, interpolate2, subtract2, type Point2 } from './point2';
-import type { Ring } from './region';
-import { ARC_TOLERANCE_MM, JOIN_TOLERANCE_MM, POINT_TOLERANCE_MM } from './tolerances';
+import {
+  cross2,
+  dot2,
+  getDistance2,
+  interpolate2,
+  subtract2,
+  type Point2,
+} from '../coordinates/point2';
+import type { Ring } from '../regions/region';
+import { ARC_TOLERANCE_MM, JOIN_TOLERANCE_MM, POINT_TOLERANCE_MM } from '../tolerances';
 
 export type Circle = Pick<Arc, 'centre' | 'radius'>;
 

@@ -1,5 +1,5 @@
 import type { Frame3 } from './frame3';
-import { PARALLEL_TOLERANCE } from './tolerances';
+import { PARALLEL_TOLERANCE } from '../tolerances';
 
 /** Tells whether a view with this frame looks straight down or up. */
 export function isPlanFrame(frame: Frame3): boolean {

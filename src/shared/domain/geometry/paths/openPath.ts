@@ -1,8 +1,8 @@
-import { getClosestCurvePoint, tessellateCurve, type Curve } from './curve';
+import { getClosestCurvePoint, tessellateCurve, type Curve } from '../curves/curve';
 import { getPathCurves, type PathVertex } from './path';
-import { getDistance2, isSamePoint2, type Point2 } from './point2';
-import { JOIN_TOLERANCE_MM } from './tolerances';
-import { transformCurve, type Transform2 } from './transform2';
+import { getDistance2, isSamePoint2, type Point2 } from '../coordinates/point2';
+import { JOIN_TOLERANCE_MM } from '../tolerances';
+import { transformCurve, type Transform2 } from '../coordinates/transform2';
 
 /** The inverse of `getPathCurves`. */
 export function convertCurvesToPath(curves: readonly Curve[]): PathVertex[] {

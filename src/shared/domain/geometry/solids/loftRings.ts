@@ -1,5 +1,5 @@
 import { getPolygonNormal } from './getPolygonNormal';
-import { getSignedArea, type Ring } from './region';
+import { getSignedArea, type Ring } from '../regions/region';
 import { createSolid, type Face, type Solid } from './solid';
 
 /** A horizontal, counterclockwise ring. */

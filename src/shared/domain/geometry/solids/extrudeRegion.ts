@@ -1,7 +1,12 @@
-import { convertToWorldPoint, convertToWorldVector, WORLD_FRAME, type Frame3 } from './frame3';
-import { getDirection2, type Point2 } from './point2';
-import { scale3, type Point3 } from './point3';
-import type { Region } from './region';
+import {
+  convertToWorldPoint,
+  convertToWorldVector,
+  WORLD_FRAME,
+  type Frame3,
+} from '../coordinates/frame3';
+import { getDirection2, type Point2 } from '../coordinates/point2';
+import { scale3, type Point3 } from '../coordinates/point3';
+import type { Region } from '../regions/region';
 import { createSolid, type Face, type Solid } from './solid';
 
 export interface ExtrusionOptions {

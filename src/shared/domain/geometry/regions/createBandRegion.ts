@@ -1,4 +1,4 @@
-import { offsetCurve, tessellateCurve, type Curve } from './curve';
+import { offsetCurve, tessellateCurve, type Curve } from '../curves/curve';
 import { createRegion, type Region } from './region';
 
 /** Returns the area between two offsets to the left of `curve`. */

@@ -1,5 +1,5 @@
-import { createUnitVector, FULL_TURN, getVectorAngle, normalizeAngle } from './angle';
-import { clamp } from './clamp';
+import { createUnitVector, FULL_TURN, getVectorAngle, normalizeAngle } from '../coordinates/angle';
+import { clamp } from '../clamp';
 import {
   addScaled2,
   cross2,
@@ -11,8 +11,8 @@ import {
   subtract2,
   type Point2,
   type Vector2,
-} from './point2';
-import { ARC_TOLERANCE_MM, PARALLEL_TOLERANCE } from './tolerances';
+} from '../coordinates/point2';
+import { ARC_TOLERANCE_MM, PARALLEL_TOLERANCE } from '../tolerances';
 
 /**
  * A line segment or a circular arc. `bulge` is the tangent of a quarter of the sweep angle, as in

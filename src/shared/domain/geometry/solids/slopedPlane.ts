@@ -1,12 +1,12 @@
-import { calculateBounds2, expandBounds2, getBoundsCorners } from './bounds';
+import { calculateBounds2, expandBounds2, getBoundsCorners } from '../bounds/bounds';
 import { clipSolid } from './clipSolid';
-import { getLoopCurves } from './path';
-import { dot2, interpolate2, subtract2, type Point2, type Vector2 } from './point2';
-import { scale3, type Plane } from './point3';
-import type { Region } from './region';
-import { intersectRegions } from './regionOperations';
+import { getLoopCurves } from '../paths/path';
+import { dot2, interpolate2, subtract2, type Point2, type Vector2 } from '../coordinates/point2';
+import { scale3, type Plane } from '../coordinates/point3';
+import type { Region } from '../regions/region';
+import { intersectRegions } from '../regions/regionOperations';
 import type { Solid } from './solid';
-import { JOIN_TOLERANCE_MM } from './tolerances';
+import { JOIN_TOLERANCE_MM } from '../tolerances';
 
 /** A plane that is not vertical: `z = originZ + gradient · (x, y)`. */
 export interface SlopedPlane {

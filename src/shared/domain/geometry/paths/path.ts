@@ -1,5 +1,5 @@
-import { tessellateCurve, type Curve } from './curve';
-import type { Point2 } from './point2';
+import { tessellateCurve, type Curve } from '../curves/curve';
+import type { Point2 } from '../coordinates/point2';
 
 /** A vertex of a path or sketch loop. `bulge` belongs to the edge that starts here. */
 export interface PathVertex extends Point2 {

@@ -1,5 +1,5 @@
 import type { Bounds2 } from './bounds';
-import type { Point2 } from './point2';
+import type { Point2 } from '../coordinates/point2';
 
 /** A point on the boundary is inside. */
 export function isPointInBounds2({ x, y }: Point2, bounds: Bounds2): boolean {

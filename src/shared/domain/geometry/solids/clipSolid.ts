@@ -1,11 +1,19 @@
-import { cancelOppositeEdges, linkEdges, type DirectedEdge } from './directedEdges';
-import { WORLD_FRAME } from './frame3';
-import { groupRings } from './groupRings';
-import type { Point2 } from './point2';
-import { add3, cross3, dot3, getLength3, normalize3, scale3, subtract3 } from './point3';
-import type { Plane, Point3, Vector3 } from './point3';
+import { cancelOppositeEdges, linkEdges, type DirectedEdge } from '../regions/directedEdges';
+import { WORLD_FRAME } from '../coordinates/frame3';
+import { groupRings } from '../regions/groupRings';
+import type { Point2 } from '../coordinates/point2';
+import {
+  add3,
+  cross3,
+  dot3,
+  getLength3,
+  normalize3,
+  scale3,
+  subtract3,
+} from '../coordinates/point3';
+import type { Plane, Point3, Vector3 } from '../coordinates/point3';
 import { createSolid, type Face, type Solid } from './solid';
-import { POINT_TOLERANCE_MM } from './tolerances';
+import { POINT_TOLERANCE_MM } from '../tolerances';
 
 type IndexEdge = DirectedEdge<number>;
 

@@ -1,4 +1,4 @@
-import { POINT_TOLERANCE_MM } from './tolerances';
+import { POINT_TOLERANCE_MM } from '../tolerances';
 
 export interface Point2 {
   readonly x: number;

@@ -1,8 +1,8 @@
-import { offsetCurve, projectOntoCurve, type Curve } from './curve';
-import { findNearestIntersection } from './findNearestIntersection';
-import { interpolate2, isSamePoint2, type Point2 } from './point2';
-import { sliceCurve } from './sliceCurve';
-import { JOIN_TOLERANCE_MM } from './tolerances';
+import { offsetCurve, projectOntoCurve, type Curve } from '../curves/curve';
+import { findNearestIntersection } from '../curves/findNearestIntersection';
+import { interpolate2, isSamePoint2, type Point2 } from '../coordinates/point2';
+import { sliceCurve } from '../curves/sliceCurve';
+import { JOIN_TOLERANCE_MM } from '../tolerances';
 
 /** In multiples of the offset. Nearly tangent curves can intersect far from their joint. */
 const MITRE_LIMIT = 8;

@@ -1,4 +1,4 @@
-import type { Point2 } from './point2';
+import type { Point2 } from '../coordinates/point2';
 
 /** Returns the distance from `point` to the straight segment from `start` to `end`. */
 export function getSegmentDistance(point: Point2, start: Point2, end: Point2): number {

@@ -1,6 +1,6 @@
-import { normalize3 } from './point3';
+import { normalize3 } from '../coordinates/point3';
 import { createSolid, type Solid } from './solid';
-import type { Transform2 } from './transform2';
+import type { Transform2 } from '../coordinates/transform2';
 
 /** An invertible map in plan, with `z' = scaleZ z + offsetZ`. `scaleZ` must be positive. */
 export interface SolidTransform {

@@ -1,5 +1,5 @@
-import { calculateBounds3, type Bounds3 } from './bounds';
-import { cross3, dot3, subtract3, type Point3, type Vector3 } from './point3';
+import { calculateBounds3, type Bounds3 } from '../bounds/bounds';
+import { cross3, dot3, subtract3, type Point3, type Vector3 } from '../coordinates/point3';
 
 export interface Face {
   /** Vertex indices: the outer loop, counterclockwise seen from outside, then clockwise holes. */

@@ -1,5 +1,5 @@
-import type { Point2 } from './point2';
-import type { Point3 } from './point3';
+import type { Point2 } from '../coordinates/point2';
+import type { Point3 } from '../coordinates/point3';
 
 export interface Bounds2 {
   readonly minX: number;

@@ -1,6 +1,6 @@
-import { findArc, getCurveLength } from './curve';
+import { findArc, getCurveLength } from '../curves/curve';
 import { getLoopCurves, type PathVertex } from './path';
-import { getSignedArea } from './region';
+import { getSignedArea } from '../regions/region';
 
 /** Exact for arcs. Positive for a counterclockwise loop. */
 export function getSignedLoopArea(loop: readonly PathVertex[]): number {

@@ -1,4 +1,11 @@
-import { add3, cross3, normalize3, subtract3, type Point3, type Vector3 } from './point3';
+import {
+  add3,
+  cross3,
+  normalize3,
+  subtract3,
+  type Point3,
+  type Vector3,
+} from '../coordinates/point3';
 
 /** Returns the unit normal about which the planar polygon `points` runs counterclockwise. */
 export function getPolygonNormal(points: readonly Point3[]): Vector3 {

@@ -1,7 +1,14 @@
 import { findArc, getCurveLength, getCurvePoint, projectOntoCurve } from './curve';
 import type { Arc, Curve } from './curve';
-import { addScaled2, cross2, getDirection2, getDistance2, subtract2, type Point2 } from './point2';
-import { PARALLEL_TOLERANCE, POINT_TOLERANCE_MM } from './tolerances';
+import {
+  addScaled2,
+  cross2,
+  getDirection2,
+  getDistance2,
+  subtract2,
+  type Point2,
+} from '../coordinates/point2';
+import { PARALLEL_TOLERANCE, POINT_TOLERANCE_MM } from '../tolerances';
 
 /** Intersects the infinite lines or full circles on which `a` and `b` lie. */
 export function intersectExtendedCurves(a: Curve, b: Curve): Point2[] {

@@ -1,4 +1,4 @@
-import type { Curve } from './curve';
+import type { Curve } from '../curves/curve';
 import { getDirection2, type Point2, type Vector2 } from './point2';
 
 /** The affine map `x' = a x + c y + e`, `y' = b x + d y + f`, with SVG's coefficient names. */

@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { groupBy } from '../../collections';
 
 /** Two edges meet where their vertices are identical by `===`. */
 export interface DirectedEdge<Vertex = unknown> {
