@@ -10,7 +10,10 @@ declare module 'filament' {
 
 interface ResourceLoader {
   addStbProvider(mimeType: string, provider: object): void;
-  loadResources(asset: FilamentModule.gltfio$FilamentAsset): boolean;
+  asyncBeginLoad(asset: FilamentModule.gltfio$FilamentAsset): boolean;
+  asyncGetLoadProgress(): number;
+  /** Decodes the next image. */
+  asyncUpdateLoad(): void;
 }
 
 /** Filament.js, with the members that its type declarations omit. */
