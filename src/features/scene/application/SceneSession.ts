@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import type { Editor } from '#features/editor/application';
-import type { Id } from '#features/model/domain';
+import type { Id, View } from '#features/model/domain';
 import { calculateSunDirection } from '#features/views/domain';
 import { startJob, type RunningJob } from '#shared/application/jobs';
 import type {
@@ -39,6 +39,7 @@ export class SceneSession {
   readonly recorder: CameraRecorder;
   private readonly textureLoader: TextureLoader;
   private environment?: SceneEnvironment;
+  private shownStyle?: View['style'];
   private job?: RunningJob<SceneUpdate>;
   private isStale = true;
   private isUpdating = false;
@@ -115,6 +116,7 @@ export class SceneSession {
     const { view, summary } = this.builder;
     const picture = summary.ground && {
       view,
+      isStylePending: view.style !== this.shownStyle,
       camera: this.camera.getCamera(),
       size: this.camera.getSize(),
       sunDirection: this.getSunDirection(),
@@ -146,7 +148,7 @@ export class SceneSession {
     if (outcome.isCancelled) {
       return;
     }
-    const { summary } = this.builder;
+    const { summary, paletteSource } = this.builder;
     if (!isEmptyUpdate(outcome.value)) {
       const update = await this.addImages(outcome.value);
       if (this.isDisposed) {
@@ -154,6 +156,7 @@ export class SceneSession {
       }
       await this.options.surface.applyUpdate(update);
     }
+    this.shownStyle = paletteSource?.style;
     this.camera.setSummary(summary);
     this.publishPicture();
     this.options.onElementCountChange(summary.elementCount);

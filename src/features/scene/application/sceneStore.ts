@@ -7,6 +7,8 @@ import type { LevelOutline } from '../domain';
 /** What the sky behind the surface and the controls above it must agree with. */
 interface ScenePicture {
   readonly view: CameraView;
+  /** True while the surface still shows the previous style. */
+  readonly isStylePending: boolean;
   readonly camera: Camera;
   readonly size: Size;
   readonly sunDirection: Vector3;

@@ -23,10 +23,11 @@ export function SceneStatus({
   const emptyKey = useStore(store, ({ picture }) =>
     picture?.view.sectionBox ? 'emptyBox' : 'empty',
   );
-  if (elementCount && !hasFailed) {
+  const isStylePending = useStore(store, ({ picture }) => picture?.isStylePending);
+  if (elementCount && !hasFailed && !isStylePending) {
     return null;
   }
-  const isLoading = elementCount === undefined && !hasFailed;
+  const isLoading = (elementCount === undefined || isStylePending) && !hasFailed;
   return (
     <View
       pointerEvents={hasFailed ? 'auto' : 'none'}

@@ -12,7 +12,7 @@ import { createSkyLight } from '../domain';
 const SKY_LIGHT = createSkyLight();
 
 // In a small view, opaque edges of frames and layers merge into dark bands.
-const SMALL_VIEW_SIZE_POINTS = 420;
+const SMALL_VIEW_SIZE_POINTS = 280;
 const SMALL_VIEW_EDGE_OPACITY = 0.45;
 
 interface SceneSessionInput {
@@ -50,11 +50,15 @@ export function useSceneSession({
   const [elementCount, setElementCount] = useState<number>();
   const [hasFailed, setHasFailed] = useState(false);
 
-  const onError = useCallback((error: unknown) => {
-    console.error(error);
-    setSession(undefined);
-    setHasFailed(true);
-  }, []);
+  const onError = useCallback(
+    (error: unknown) => {
+      console.error(error);
+      store.setState({ picture: undefined });
+      setSession(undefined);
+      setHasFailed(true);
+    },
+    [store],
+  );
   const onReady = useStableCallback((surface: SceneSurface) => {
     setSession(
       new SceneSession({

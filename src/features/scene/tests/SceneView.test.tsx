@@ -16,7 +16,7 @@ async function renderScene(services = createFakeServices()) {
 
 async function showRealisticWall(editor) {
   act(() => setRecordFields(editor, 'views', VIEW_ID, { style: 'realistic' }));
-  addWall(editor, [0, 0], [5000, 0]);
+  act(() => void addWall(editor, [0, 0], [5000, 0]));
   await screen.findByLabelText('3D view, 1 element');
 }
 

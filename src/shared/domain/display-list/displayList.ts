@@ -51,6 +51,7 @@ export const PAINT_ORDER = {
   symbol: 70,
   filledRegion: 75,
   datum: 80,
+  cameraMarker: 81,
   annotation: 90,
   titleBlock: 100,
   annotationLabel: 95,

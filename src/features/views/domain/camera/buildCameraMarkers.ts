@@ -56,7 +56,7 @@ function buildCameraMarker({ id, camera, aspectRatio }: CameraView, scale: numbe
   const body = [BODY_OUTLINE.map(getPoint)];
   return {
     recordId: id,
-    paintOrder: PAINT_ORDER.datum,
+    paintOrder: PAINT_ORDER.cameraMarker,
     primitives: [
       createPolyline(rays, { colour: 'muted', width: getLineWidth('fine', scale) }),
       createPolygon(body, { fill: { colour: 'muted' } }),

@@ -25,6 +25,7 @@ export function SunPanel({ view }: { view: ModelView }): React.JSX.Element {
   return (
     <ViewPanelCard
       title={t('tools:names.sun')}
+      isWide={!isDrawingView(view)}
       caption={panel.positionText}
       action={
         <IconButton
@@ -42,41 +43,47 @@ export function SunPanel({ view }: { view: ModelView }): React.JSX.Element {
           />
         </View>
       )}
-      <Slider
-        label={t('sun.date')}
-        value={getDayIndex(date)}
-        valueText={panel.dateText}
-        minimum={0}
-        maximum={getLastDayIndex(date)}
-        step={1}
-        onSlideStart={panel.startSlide}
-        onChange={dayIndex => panel.slideSun({ date: replaceDayIndex(date, dayIndex) })}
-      />
-      <Slider
-        label={t('sun.time')}
-        value={minuteOfDay}
-        valueText={panel.timeText}
-        minimum={0}
-        maximum={MINUTES_PER_DAY - TIME_STEP_MINUTES}
-        step={TIME_STEP_MINUTES}
-        onSlideStart={panel.startSlide}
-        onChange={minutes => panel.slideSun({ minuteOfDay: minutes })}
-      />
-      <View className="flex-row items-center gap-4">
-        <View className="flex-1">
-          <Select
-            label={t('sun.utcOffset')}
-            choices={panel.utcOffsetChoices}
-            value={panel.utcOffsetMinutes}
-            onChange={utcOffsetMinutes => panel.commitSun({ utcOffsetMinutes })}
+      <View className="flex-row flex-wrap items-center gap-x-5">
+        <View className="grow basis-[150px]">
+          <Slider
+            label={t('sun.date')}
+            value={getDayIndex(date)}
+            valueText={panel.dateText}
+            minimum={0}
+            maximum={getLastDayIndex(date)}
+            step={1}
+            onSlideStart={panel.startSlide}
+            onChange={dayIndex => panel.slideSun({ date: replaceDayIndex(date, dayIndex) })}
           />
         </View>
-        <View className="flex-1">
-          <SwitchRow
-            label={t('sun.shadows')}
-            isOn={hasShadows}
-            onChange={isOn => panel.commitSun({ hasShadows: isOn })}
+        <View className="grow basis-[150px]">
+          <Slider
+            label={t('sun.time')}
+            value={minuteOfDay}
+            valueText={panel.timeText}
+            minimum={0}
+            maximum={MINUTES_PER_DAY - TIME_STEP_MINUTES}
+            step={TIME_STEP_MINUTES}
+            onSlideStart={panel.startSlide}
+            onChange={minutes => panel.slideSun({ minuteOfDay: minutes })}
           />
+        </View>
+        <View className="grow basis-[270px] flex-row items-center gap-4">
+          <View className="flex-1">
+            <Select
+              label={t('sun.utcOffset')}
+              choices={panel.utcOffsetChoices}
+              value={panel.utcOffsetMinutes}
+              onChange={utcOffsetMinutes => panel.commitSun({ utcOffsetMinutes })}
+            />
+          </View>
+          <View className="flex-1">
+            <SwitchRow
+              label={t('sun.shadows')}
+              isOn={hasShadows}
+              onChange={isOn => panel.commitSun({ hasShadows: isOn })}
+            />
+          </View>
         </View>
       </View>
     </ViewPanelCard>

@@ -9,6 +9,7 @@ interface ViewPanelCardProps {
   title: string;
   caption: string;
   action?: ReactNode;
+  isWide?: boolean;
   children: ReactNode;
 }
 
@@ -17,6 +18,7 @@ export function ViewPanelCard({
   title,
   caption,
   action,
+  isWide = false,
   children,
 }: ViewPanelCardProps): React.JSX.Element {
   const { t } = useTranslation();
@@ -24,7 +26,11 @@ export function ViewPanelCard({
   const areaClass = useIsCompactLayout() ? 'inset-2' : 'inset-x-3 bottom-[70px] top-3';
   return (
     <View pointerEvents="box-none" className={`absolute justify-end ${areaClass}`}>
-      <FloatingCard role="group" aria-label={title} className="max-h-full w-full max-w-[380px]">
+      <FloatingCard
+        role="group"
+        aria-label={title}
+        className={`max-h-full w-full ${isWide ? 'max-w-[780px]' : 'max-w-[380px]'}`}
+      >
         <View className="flex-row items-center py-1.5 pl-4 pr-1.5">
           <View className="flex-1">
             <AppText variant="strong">{title}</AppText>
