@@ -33,6 +33,8 @@ interface DrawingCanvasProps extends PropsWithChildren {
   /** Receives the viewports by `viewKey`, so that they outlive this component. */
   savedViewports?: Map<string, Viewport>;
   displayList: DisplayList | undefined;
+  /** What a fitted viewport shows. The default is the whole of `displayList`. */
+  fittedBounds?: Bounds2;
   overlayStore: OverlayStore;
   isStylusOnly: boolean;
   insets?: Partial<Insets>;
@@ -52,7 +54,7 @@ export function DrawingCanvas(props: DrawingCanvasProps): React.JSX.Element {
   const [size, handleLayout] = useLayoutSize();
   const { top, right, bottom, left } = { ...NO_INSETS, ...props.insets };
   const insets = useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
-  const bounds = displayList?.bounds ?? EMPTY_BOUNDS;
+  const bounds = props.fittedBounds ?? displayList?.bounds ?? EMPTY_BOUNDS;
   const controller = useViewport({ viewKey, savedViewports, bounds, size, insets });
   const { viewport, zoomStore, zoomToFit, zoomToBounds } = controller;
   const frame = useMemo(() => ({ viewport, size, insets }), [viewport, size, insets]);

@@ -2,3 +2,4 @@ export * from './keypadKeys';
 export * from './listParameterRows';
 export * from './listViewGroups';
 export * from './groupRecordsByKind';
+export * from './getPlanContentBounds';

@@ -1,12 +1,15 @@
-import { useEffect, useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { Keyboard } from 'react-native';
 import { DrawingCanvas, useTextContext } from '#features/canvas';
 import type { PointerInput } from '#features/canvas/domain';
 import { useViewDrawing } from '#features/drawing';
 import { useSettings } from '#features/settings';
 import { getToleranceMm } from '#features/tools/domain';
+import { isPlanView } from '#features/views/domain';
 import type { Point2 } from '#shared/domain/geometry';
 import { useIsCompactLayout } from '#shared/ui';
+import { getPlanContentBounds } from '../../domain';
+import { useSavedViewports } from '../../hooks/useSavedViewports';
 import { useStylusDetection } from '../../hooks/useStylusDetection';
 import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
 import { CanvasValues } from '../values/ValueButtons';
@@ -27,6 +30,12 @@ export function DrawingViewport(): React.JSX.Element {
   const { stylusOnly } = useSettings();
   const isCompact = useIsCompactLayout();
   const handleStylusContact = useStylusDetection();
+  const savedViewports = useSavedViewports();
+  const isPlan = isPlanView(context.getView());
+  const fittedBounds = useMemo(
+    () => (isPlan && displayList ? getPlanContentBounds(displayList) : undefined),
+    [isPlan, displayList],
+  );
 
   useLayoutEffect(() => tools.setView(context), [tools, context]);
   useEffect(() => tools.refreshOverlay(), [tools, displayList]);
@@ -64,7 +73,9 @@ export function DrawingViewport(): React.JSX.Element {
     <DrawingCanvas
       ref={canvasRef}
       viewKey={viewId}
+      savedViewports={savedViewports}
       displayList={displayList}
+      fittedBounds={fittedBounds}
       overlayStore={tools.store}
       isStylusOnly={stylusOnly}
       insets={isCompact ? COMPACT_INSETS : WIDE_INSETS}
