@@ -13,6 +13,7 @@ export function createDefaultSettings(deviceInfo: DeviceInfo): AppSettings {
     disabledSnapKinds: [],
     stylusOnly: false,
     hasDetectedStylus: false,
+    isDrawingHintDismissed: false,
   };
 }
 

@@ -28,5 +28,6 @@ export const appSettingsSchema = z.object({
   stylusOnly: z.boolean(),
   /** The first stylus contact turns `stylusOnly` on; this records that it has happened. */
   hasDetectedStylus: z.boolean(),
+  isDrawingHintDismissed: z.boolean(),
 });
 export type AppSettings = z.infer<typeof appSettingsSchema>;

@@ -10,6 +10,7 @@ import { PropertiesPanel } from './properties/PropertiesPanel';
 import { ViewPanels } from './scene/ViewPanels';
 import { BottomDock } from './tool-bar/BottomDock';
 import { CompactToolOverlay } from './tool-bar/CompactToolOverlay';
+import { DrawingHint } from './tool-bar/DrawingHint';
 import { FloatingToolBar } from './tool-bar/FloatingToolBar';
 import { TopBar } from './top-bar/TopBar';
 import { Keypad } from './values/Keypad';
@@ -33,6 +34,7 @@ export function WorkspaceLayout(): React.JSX.Element {
           {hasWideControls && <SidePalette />}
           <View className="flex-1">
             <Viewports />
+            <DrawingHint />
             {hasCompactControls && <CompactToolOverlay />}
             {hasWideControls && (
               <>

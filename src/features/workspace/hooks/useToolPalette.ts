@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { listToolEntries, type ToolTableEntry } from '#features/tools/application';
+import { listToolEntries, TOOL_TABLE, type ToolTableEntry } from '#features/tools/application';
 import { TOOL_GROUPS, type ToolGroup } from '#features/tools/domain';
-import type { Choice } from '#shared/ui';
+import { showToast, type Choice } from '#shared/ui';
 import { useApplicableActionIds } from './useApplicableActionIds';
 import { useHiddenCount } from './useHiddenCount';
 import { useToolState, useWorkspace, useWorkspaceState } from './WorkspaceContext';
@@ -12,12 +12,14 @@ export interface PaletteItem {
   readonly label: string;
   readonly isActive: boolean;
   readonly isDisabled: boolean;
+  /** True if it works only in another kind of view, which `activate` then names. */
+  readonly isInOtherView?: boolean;
   activate(): void;
 }
 
 interface ToolPaletteViewModel {
   readonly selectItem: PaletteItem;
-  /** The other tools and actions that work in the open drawing. */
+  /** The other tools and actions. Those that work in the open drawing come first. */
   readonly items: readonly PaletteItem[];
   readonly groups: readonly Choice<ToolGroup>[];
   readonly activeGroup: ToolGroup;
@@ -54,9 +56,27 @@ export function useToolPalette(): ToolPaletteViewModel {
     activate: () => tools.activateTool(entry.id),
   }));
 
+  const otherViewItems = TOOL_TABLE.filter(entry => !entry.viewKinds.includes(view.kind)).map(
+    ({ id, group, labelKey, viewKinds }) => {
+      const label = t(labelKey);
+      const viewKind = viewKinds.includes('plan') ? 'plan' : 'section';
+      const activate = (): void =>
+        showToast(t(`workspace:requiredView.${viewKind}`, { tool: label }));
+      return {
+        id,
+        group,
+        label,
+        isActive: false,
+        isDisabled: false,
+        isInOtherView: true,
+        activate,
+      };
+    },
+  );
+
   return {
     selectItem,
-    items,
+    items: [...items, ...otherViewItems],
     groups: TOOL_GROUPS.map(value => ({ value, label: t(`groups.${value}`) })),
     activeGroup,
     setActiveGroup: toolGroup => store.setState({ toolGroup }),

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Point2 } from '#shared/domain/geometry';
 import { AppText, Icon } from '../content';
@@ -17,6 +17,8 @@ export interface MenuItem {
   readonly preview?: ReactNode;
   readonly isChecked?: boolean;
   readonly isDestructive?: boolean;
+  /** Puts a divider above the item, unless it is the first. */
+  readonly isGroupStart?: boolean;
 }
 
 interface MenuProps {
@@ -45,7 +47,12 @@ export function ContextMenu({ items, position, onClose }: ContextMenuProps): Rea
 }
 
 function renderRows(items: readonly MenuItem[], onClose: () => void): ReactNode {
-  return items.map((item, index) => <MenuRow key={index} item={item} onClose={onClose} />);
+  return items.map((item, index) => (
+    <Fragment key={index}>
+      {item.isGroupStart && index > 0 && <View className="mx-3 my-1 h-px bg-border" />}
+      <MenuRow item={item} onClose={onClose} />
+    </Fragment>
+  ));
 }
 
 function MenuRow({ item, onClose }: { item: MenuItem; onClose: () => void }): React.JSX.Element {

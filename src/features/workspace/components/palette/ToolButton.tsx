@@ -18,7 +18,7 @@ export function ToolButton({ item, className }: ToolButtonProps): React.JSX.Elem
       aria-selected={item.isActive}
       disabled={item.isDisabled}
       onPress={item.activate}
-      className={`items-center gap-1.5 rounded-control active:opacity-60 ${className} ${item.isActive ? 'bg-accent' : ''} ${item.isDisabled ? 'opacity-30' : ''}`}
+      className={`items-center gap-1.5 rounded-control active:opacity-60 ${className} ${item.isActive ? 'bg-accent' : ''} ${item.isDisabled || item.isInOtherView ? 'opacity-30' : ''}`}
     >
       <Icon icon={TOOL_ICONS[item.id]} tone={tone} size={22} />
       <AppText variant="captionStrong" tone={tone} numberOfLines={2} className="text-center">

@@ -25,15 +25,17 @@ export function ViewSwitcher(): React.JSX.Element {
   return (
     <Menu
       items={[
-        ...views.map(view => ({
+        ...views.map((view, index) => ({
           label: view.name,
           icon: VIEW_ICONS[view.kind],
+          isGroupStart: view.kind !== views[index - 1]?.kind,
           isChecked: view.id === activeId,
           onPress: () => openView(store, editor.model, view.id),
         })),
-        ...pages.map(page => ({
+        ...pages.map((page, index) => ({
           label: page.name,
           icon: page.pageKind.icon,
+          isGroupStart: page.pageKind !== pages[index - 1]?.pageKind,
           isChecked: page.id === activeId,
           onPress: () => openPage(store, page.id),
         })),

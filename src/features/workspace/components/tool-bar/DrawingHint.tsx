@@ -1,0 +1,49 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSettings, useUpdateSettings } from '#features/settings';
+import { AppText, FloatingCard, IconButton, useIsCompactLayout } from '#shared/ui';
+import { useSelectedIds, useToolState, useWorkspaceState } from '../../hooks/WorkspaceContext';
+
+/** Tells a new user how to draw, until it is dismissed or a tool is chosen. Taps pass through it. */
+export function DrawingHint(): React.JSX.Element | null {
+  const { t } = useTranslation('workspace');
+  const { isDrawingHintDismissed } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const isCompact = useIsCompactLayout();
+  const isToolActive = useToolState(state => state.toolId !== 'select');
+  const hasSelection = useSelectedIds().length > 0;
+  const isDrawingAlone = useWorkspaceState(
+    state => state.layoutMode === 'drawing' && state.pageId === undefined,
+  );
+
+  useEffect(() => {
+    if (isToolActive && !isDrawingHintDismissed) {
+      updateSettings({ isDrawingHintDismissed: true });
+    }
+  }, [isToolActive, isDrawingHintDismissed, updateSettings]);
+
+  if (isDrawingHintDismissed || isToolActive || hasSelection || !isDrawingAlone) {
+    return null;
+  }
+  return (
+    <FloatingCard
+      pointerEvents="box-none"
+      className={`absolute w-[360px] flex-row items-start ${isCompact ? 'left-2 top-2 max-w-[58%]' : 'top-3 self-center'}`}
+    >
+      <View pointerEvents="none" className="flex-1 gap-0.5 py-2.5 pl-3">
+        <AppText variant="label">{t('hint.title')}</AppText>
+        <AppText variant="caption" tone="mutedForeground">
+          {t('hint.description')}
+        </AppText>
+      </View>
+      <IconButton
+        label={t('hint.dismiss')}
+        icon={X}
+        tone="mutedForeground"
+        onPress={() => updateSettings({ isDrawingHintDismissed: true })}
+      />
+    </FloatingCard>
+  );
+}
