@@ -14,6 +14,7 @@ export type WorkspaceDialog =
   | { readonly type: 'confirmDelete'; readonly ids: readonly Id[]; readonly hostedCount: number }
   | { readonly type: 'copyToLevels'; readonly ids: readonly Id[] }
   | { readonly type: 'materials' | 'projectSettings' }
+  | { readonly type: 'designOptions' | 'phases' | 'viewSettings' }
   | { readonly type: 'library'; readonly typeId: Id | null }
   | { readonly type: 'createPage'; readonly table: 'schedules' | 'sheets' }
   | { readonly type: 'enterText'; readonly draft: AnnotationOf<'text'> }

@@ -17,6 +17,8 @@ export interface ParameterRow {
   /** True if `value` is the sum over several records. */
   readonly isTotal: boolean;
   readonly choices: readonly ParameterChoice[];
+  /** The name of the view template that dictates the value. */
+  readonly controllerName?: string;
 }
 
 /** Returns the parameters that all of `entries` have, in the order of the first. */
@@ -43,6 +45,7 @@ export function listParameterRows(
       // The row is read-only if any of the records computes the value.
       parameter: matches.find(match => !match.setValue) ?? parameter,
       choices: parameter.kind === 'choice' ? parameter.listChoices(entries[0].record, model) : [],
+      controllerName: parameter.findControllerName?.(entries[0].record, model),
       ...combineValues(parameter, values),
     };
   });

@@ -1,16 +1,20 @@
+import type { CommandRunner } from '#features/editor';
 import { setParameter } from '#features/editor/application';
 import type { ProjectSession } from '#features/projects/application';
 import type { WorkspaceRequest } from '#features/tools/application';
+import type { Translate } from '#shared/domain/display-list';
+import { showToast } from '#shared/ui';
 import { editSectionBox, getActiveViewId, openView } from '../application';
 import type { Workspace } from './WorkspaceContext';
 
 interface RequestContext extends Workspace {
   readonly session: ProjectSession;
-  readonly isCompactLayout: boolean;
+  readonly runCommand: CommandRunner['runCommand'];
+  readonly translate: Translate;
 }
 
 export function handleWorkspaceRequest(request: WorkspaceRequest, context: RequestContext): void {
-  const { editor, tools, store } = context;
+  const { editor, store } = context;
   const { drawingViewId, sceneViewId, layoutMode } = store.getState();
   switch (request.type) {
     case 'openView':
@@ -29,9 +33,7 @@ export function handleWorkspaceRequest(request: WorkspaceRequest, context: Reque
       store.setState({ viewPanel: layoutMode === 'scene' ? 'sceneSun' : 'drawingSun' });
       break;
     case 'setViewStyle':
-      editor.runTransaction(
-        setParameter([getActiveViewId(store.getState())], 'style', request.style),
-      );
+      context.runCommand(setParameter([getActiveViewId(store.getState())], 'style', request.style));
       break;
     case 'zoomToFit':
       context.canvasRef.current?.zoomToFit();
@@ -42,6 +44,9 @@ export function handleWorkspaceRequest(request: WorkspaceRequest, context: Reque
       ) {
         context.sceneRef.current?.zoomToFit();
       }
+      break;
+    case 'reportSketchKept':
+      showToast(context.translate('tools:sketchKept'));
       break;
     case 'save':
       void context.session.save();
@@ -55,13 +60,7 @@ export function handleWorkspaceRequest(request: WorkspaceRequest, context: Reque
       store.setState({ dialog: { type: 'shortcuts' } });
       break;
     case 'showViewSettings':
-      tools.activateTool('select');
-      editor.setSelection([]);
-      store.setState(
-        context.isCompactLayout
-          ? { dialog: { type: 'properties' } }
-          : { isPropertiesPanelOpen: true },
-      );
+      store.setState({ dialog: { type: 'viewSettings' } });
       break;
   }
 }

@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useCommandRunner } from '#features/editor';
-import { setElementType, setParameter, type Editor } from '#features/editor/application';
-import { findDefinition } from '#features/model/domain';
+import {
+  createScopedEditor,
+  setElementType,
+  setParameter,
+  type Editor,
+} from '#features/editor/application';
+import { findDefinition, findViolation } from '#features/model/domain';
 import type {
   AnnotationKind,
   Category,
@@ -109,8 +114,10 @@ function findDraftSubject({
 export function useRecordProperties(ids: readonly Id[]): PropertiesViewModel {
   const { t } = useTranslation('workspace');
   const { editor } = useWorkspace();
-  const model = useLiveModel();
-  const { commitField, runCommand } = useCommandRunner(editor);
+  const scope = useLiveModel().getRecord('views', useWorkspaceState(getActiveViewId));
+  const scopedEditor = createScopedEditor(editor, () => scope);
+  const { model } = scopedEditor;
+  const { commitField, runCommand } = useCommandRunner(scopedEditor);
 
   const entries = ids.flatMap(id => model.locateRecord(id) ?? []);
   const labelKeys = entries.map(entry => findDefinition(editor.definitions, entry)?.labelKey);
@@ -132,7 +139,10 @@ function listWarnings(
   entries: readonly RecordEntry[],
 ): RuleError[] {
   return entries.flatMap(
-    entry => findDefinition(definitions, entry)?.listWarnings?.(entry.record, model) ?? [],
+    entry =>
+      findViolation(model, definitions, entry.record.id) ??
+      findDefinition(definitions, entry)?.listWarnings?.(entry.record, model) ??
+      [],
   );
 }
 

@@ -1,10 +1,11 @@
 import { createRef, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useStableCallback, useTextContext } from '#features/canvas';
+import { useCommandRunner } from '#features/editor';
 import { useProjectSession } from '#features/projects';
 import { useSettings } from '#features/settings';
 import { createToolSession, type WorkspaceRequest } from '#features/tools/application';
-import { useErrorToast, useIsCompactLayout, useUnitFormat } from '#shared/ui';
+import { useErrorToast, useUnitFormat } from '#shared/ui';
 import {
   createWorkspaceStore,
   getActiveViewId,
@@ -21,10 +22,15 @@ export function useWorkspaceInstance(): Workspace {
   const settings = useSettings();
   const format = useUnitFormat();
   const text = useTextContext();
-  const isCompactLayout = useIsCompactLayout();
-  const onRefusal = useStableCallback(useErrorToast());
+  const { runCommand } = useCommandRunner(session.editor);
+  const showError = useStableCallback(useErrorToast());
   const onRequest = useStableCallback((request: WorkspaceRequest): void =>
-    handleWorkspaceRequest(request, { ...workspace, session, isCompactLayout }),
+    handleWorkspaceRequest(request, {
+      ...workspace,
+      session,
+      runCommand,
+      translate: text.translate,
+    }),
   );
 
   const [workspace] = useState<Workspace>(() => ({
@@ -35,7 +41,8 @@ export function useWorkspaceInstance(): Workspace {
       editor: session.editor,
       environment: { mmPerPoint: 1, settings, format, text },
       requestFrame: callback => requestAnimationFrame(callback),
-      onRefusal,
+      onRefusal: showError,
+      onError: showError,
       onRequest,
     }),
     canvasRef: createRef(),

@@ -16,6 +16,7 @@ import { createComponentRecords, STARTING_COMPONENT_NAMES } from './createCompon
 import { createTemplateMaterials } from './createTemplateMaterials';
 import { createTemplateFamilies, createTemplateTypes } from './createTemplateTypes';
 import { createTemplateViews } from './createTemplateViews';
+import { createViewTemplates } from './createViewTemplates';
 import { PROJECT_TEMPLATES, type TemplateId } from './projectTemplates';
 import { createStructureRecords } from './structure/createStructureRecords';
 import { createTemplateTextures } from './templateAppearances';
@@ -85,6 +86,7 @@ export function createTemplateDocument(
       SCHEDULE_CATEGORIES.map(category => createDefaultSchedule(createId(), category, translate)),
     ),
     ...createEntries('annotationStyles', createAnnotationStyles(context)),
+    ...createEntries('viewTemplates', createViewTemplates(template.drawingScale, context)),
   ]);
 }
 

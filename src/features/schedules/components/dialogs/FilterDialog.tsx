@@ -3,7 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FilterRule } from '#features/model/domain';
-import { FilterRuleEditor } from '#features/views';
+import { FilterRuleEditor, ScopeFields } from '#features/views';
 import { createFilterRule } from '#features/views/domain';
 import { AppText, Button, Dialog, IconButton } from '#shared/ui';
 import type { SettingsDialogProps } from './SettingsDialogProps';
@@ -44,6 +44,7 @@ export function FilterDialog({
         </>
       }
     >
+      <ScopeFields records={model} scope={schedule} onChange={onChange} />
       <AppText tone="mutedForeground">{t('filter.description')}</AppText>
       {rules.map((rule, ruleIndex) => (
         <View

@@ -4,6 +4,7 @@ import { useCommandRunner } from '#features/editor';
 import { DatumEditorDialog } from '#features/datums';
 import { ExportDialog } from '#features/export';
 import { MaterialBrowserDialog } from '#features/materials';
+import { DesignOptionsDialog, PhasesDialog, ViewSettingsDialog } from '#features/views';
 import { renameView } from '#features/views/application';
 import { NameDialog } from '#shared/ui';
 import { getActiveViewId } from '../../application';
@@ -40,6 +41,8 @@ export function WorkspaceDialogs(): React.JSX.Element | null {
       return <PageCreationDialog table={dialog.table} onClose={closeDialog} />;
     case 'datums':
       return <DatumEditorDialog editor={editor} onClose={closeDialog} />;
+    case 'designOptions':
+      return <DesignOptionsDialog editor={editor} viewId={viewId} onClose={closeDialog} />;
     case 'enterText':
       return <TextDialog editor={editor} draft={dialog.draft} onClose={closeDialog} />;
     case 'export':
@@ -48,6 +51,8 @@ export function WorkspaceDialogs(): React.JSX.Element | null {
       return <LibraryDialog typeId={dialog.typeId} onClose={closeDialog} />;
     case 'materials':
       return <MaterialBrowserDialog editor={editor} onClose={closeDialog} />;
+    case 'phases':
+      return <PhasesDialog editor={editor} viewId={viewId} onClose={closeDialog} />;
     case 'projectSettings':
       return <ProjectSettingsDialog onClose={closeDialog} />;
     case 'properties':
@@ -58,6 +63,8 @@ export function WorkspaceDialogs(): React.JSX.Element | null {
       return <SelectionMenu position={dialog.position} onClose={closeDialog} />;
     case 'shortcuts':
       return <HelpDialog onClose={closeDialog} />;
+    case 'viewSettings':
+      return <ViewSettingsDialog editor={editor} viewId={viewId} onClose={closeDialog} />;
     case 'renameView':
       return (
         <NameDialog

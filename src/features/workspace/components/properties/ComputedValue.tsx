@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { translateChoices } from '#features/model/domain';
+import { ControlledValue } from '#features/views';
 import {
   formatAngle,
   formatArea,
@@ -20,7 +21,7 @@ const FORMATTERS: Partial<
 };
 
 export function ComputedValue({
-  row: { parameter, value, isMixed, choices },
+  row: { parameter, value, isMixed, choices, controllerName },
   label,
 }: {
   row: ParameterRow;
@@ -34,6 +35,9 @@ export function ComputedValue({
     value === null
       ? t(emptyLabelKey)
       : (FORMATTERS[parameter.kind]?.(Number(value), format) ?? choice?.label ?? String(value));
+  if (controllerName) {
+    return <ControlledValue text={text} controllerName={controllerName} />;
+  }
   return (
     <AppText aria-label={`${label} ${text}`} className="py-2 text-right">
       {text}

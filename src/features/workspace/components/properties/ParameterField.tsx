@@ -65,7 +65,7 @@ export function ParameterField({ row, onCommit }: ParameterFieldProps): React.JS
         {isTotal ? t('properties.total', { label }) : label}
       </AppText>
       <View className="w-[54%]">
-        {parameter.setValue ? (
+        {parameter.setValue && !row.controllerName ? (
           <ParameterInput
             kind={parameter.kind}
             label={label}

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
+import Clock from 'lucide-react-native/icons/clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileCog from 'lucide-react-native/icons/file-cog';
+import GitFork from 'lucide-react-native/icons/git-fork';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import PictureInPicture2 from 'lucide-react-native/icons/picture-in-picture-2';
@@ -35,7 +37,22 @@ export function OverflowMenu(): React.JSX.Element {
       icon: Share,
       onPress: requestExport,
     },
-    { label: t('components:library.title'), icon: LibraryBig, onPress: () => openLibrary(store) },
+    {
+      label: t('phases:phase', { count: 2 }),
+      icon: Clock,
+      onPress: () => store.setState({ dialog: { type: 'phases' } }),
+    },
+    {
+      label: t('phases:option', { count: 2 }),
+      icon: GitFork,
+      onPress: () => store.setState({ dialog: { type: 'designOptions' } }),
+    },
+    {
+      label: t('components:library.title'),
+      icon: LibraryBig,
+      isGroupStart: true,
+      onPress: () => openLibrary(store),
+    },
     {
       label: t('levelsAndGrids'),
       icon: LevelIcon,
@@ -54,6 +71,7 @@ export function OverflowMenu(): React.JSX.Element {
     {
       label: t('inset.show'),
       icon: PictureInPicture2,
+      isGroupStart: true,
       isChecked: isInsetVisible,
       onPress: () => store.setState({ isInsetVisible: !isInsetVisible }),
     },
@@ -63,7 +81,12 @@ export function OverflowMenu(): React.JSX.Element {
       isChecked: stylusOnly,
       onPress: () => updateSettings({ stylusOnly: !stylusOnly }),
     },
-    { label: t('settings:title'), icon: Settings, onPress: () => navigation.navigate('Settings') },
+    {
+      label: t('settings:title'),
+      icon: Settings,
+      isGroupStart: true,
+      onPress: () => navigation.navigate('Settings'),
+    },
     {
       label: t('help.title'),
       icon: CircleHelp,

@@ -12,6 +12,7 @@ import { useExportRequest } from '../../hooks/useExportRequest';
 import { useLiveModel, useToolState, useWorkspace } from '../../hooks/WorkspaceContext';
 import { LayoutModeControl } from './LayoutModeControl';
 import { OverflowMenu } from './OverflowMenu';
+import { ScopeControls } from './ScopeControls';
 import { ViewSwitcher } from './ViewSwitcher';
 
 export function TopBar(): React.JSX.Element {
@@ -38,6 +39,7 @@ export function TopBar(): React.JSX.Element {
       <ViewSwitcher />
       {!isCompact && <LayoutModeControl />}
       <View className="grow" />
+      <ScopeControls />
       <IconButton
         label={t('tools:keys.undo')}
         icon={Undo2}

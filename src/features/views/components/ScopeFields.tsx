@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { listPhaseChoices } from '#features/elements/domain';
+import {
+  listDesignOptions,
+  getLatestPhaseId,
+  type Id,
+  type RecordReader,
+  type Scope,
+} from '#features/model/domain';
+import { groupBy } from '#shared/domain/collections';
+import { Select } from '#shared/ui';
+import { FieldRow } from './fields/FieldRow';
+
+interface ScopeFieldsProps {
+  records: RecordReader;
+  scope: Scope;
+  onChange: (changes: { phaseId: Id } | { designOptionIds: Id[] }) => void;
+}
+
+/** The phase of a view or schedule, and the option that it shows of each set. */
+export function ScopeFields({ records, scope, onChange }: ScopeFieldsProps): React.JSX.Element {
+  const { t } = useTranslation('phases');
+  const { phaseId = getLatestPhaseId(records), designOptionIds = [] } = scope;
+  const sets = Array.from(groupBy(listDesignOptions(records), option => option.set));
+  return (
+    <View className="gap-2">
+      <FieldRow label={t('phase', { count: 1 })}>
+        <Select
+          label={t('phase', { count: 1 })}
+          choices={listPhaseChoices(records)}
+          value={phaseId}
+          onChange={id => onChange({ phaseId: id })}
+        />
+      </FieldRow>
+      {sets.map(([set, options]) => {
+        const chosenId = options.find(({ id }) => designOptionIds.includes(id))?.id;
+        const otherIds = designOptionIds.filter(id => id !== chosenId);
+        return (
+          <FieldRow key={set} label={set}>
+            <Select<Id | undefined>
+              label={set}
+              choices={[
+                { value: undefined, label: t('options.primary') },
+                ...options.map(({ id, name }) => ({ value: id, label: name })),
+              ]}
+              value={chosenId}
+              onChange={id => onChange({ designOptionIds: id ? [...otherIds, id] : otherIds })}
+            />
+          </FieldRow>
+        );
+      })}
+    </View>
+  );
+}
