@@ -1,7 +1,7 @@
 import { findEnclosure, getElementGeometry } from '#features/elements/domain';
 import { listLevels, type Element, type ModelReader } from '#features/model/domain';
 import { listSortedViews } from '#features/workspace/domain';
-import { groupBy } from '#shared/domain/collections';
+import { groupBy, sumBy } from '#shared/domain/collections';
 import {
   EMPTY_BOUNDS,
   getSolidVolume,
@@ -51,7 +51,5 @@ function calculateBounds(model: ModelReader, elements: readonly Element[]): obje
 
 function calculateVolumeM3(model: ModelReader, elements: readonly Element[]): number {
   const solids = elements.flatMap(({ id }) => getElementGeometry(model, id).solids);
-  return (
-    solids.reduce((volume, { solid }) => volume + getSolidVolume(solid), 0) / MM_PER_METRE ** 3
-  );
+  return sumBy(solids, ({ solid }) => getSolidVolume(solid)) / MM_PER_METRE ** 3;
 }

@@ -5,6 +5,7 @@ import {
   createStair,
 } from '#features/elements/application';
 import { getElementGeometry, getWalkwayLayout } from '#features/elements/domain';
+import { sumBy } from '#shared/domain/collections';
 import { getSolidVolume } from '#shared/domain/geometry';
 import { commitCommand } from './createTestEditor';
 
@@ -63,8 +64,5 @@ export function listMaterialSolids({ model }, id, materialId) {
 }
 
 export function getMaterialVolume(editor, id, materialId) {
-  return listMaterialSolids(editor, id, materialId).reduce(
-    (sum, solid) => sum + getSolidVolume(solid),
-    0,
-  );
+  return sumBy(listMaterialSolids(editor, id, materialId), getSolidVolume);
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '#shared/domain/collections';
 import { cancelOppositeEdges, cross3, dot3, subtract3 } from '#shared/domain/geometry';
 
 const PLANARITY_TOLERANCE_MM = 0.05;
@@ -10,9 +11,8 @@ export function isClosedSolid({ vertices, faces }) {
     );
   const isValidFace = face => {
     const getVector = index => subtract3(vertices[index], vertices[face.loops[0][0]]);
-    const doubleArea = listEdges(face).reduce(
-      (sum, { start, end }) => sum + dot3(face.normal, cross3(getVector(start), getVector(end))),
-      0,
+    const doubleArea = sumBy(listEdges(face), ({ start, end }) =>
+      dot3(face.normal, cross3(getVector(start), getVector(end))),
     );
     const distances = face.loops.flat().map(index => Math.abs(dot3(face.normal, getVector(index))));
     return doubleArea > -1 && Math.max(...distances) < PLANARITY_TOLERANCE_MM;

@@ -1,5 +1,6 @@
 import { createWall } from '#features/elements/application';
 import { getElementGeometry } from '#features/elements/domain';
+import { sumBy } from '#shared/domain/collections';
 import { getSolidVolume } from '#shared/domain/geometry';
 import { commitCommand, createTestEditor } from './createTestEditor';
 
@@ -39,9 +40,8 @@ export function createEditorWithWall({ length = 5000, ...fields } = {}) {
 
 /** Returns the total volume of the elements' solids in m³. */
 export function getVolumeM3(model, elementIds) {
-  return elementIds
-    .flatMap(id => getElementGeometry(model, id).solids)
-    .reduce((volume, { solid }) => volume + getSolidVolume(solid) / 1e9, 0);
+  const solids = elementIds.flatMap(id => getElementGeometry(model, id).solids);
+  return sumBy(solids, ({ solid }) => getSolidVolume(solid) / 1e9);
 }
 
 /** Returns the ends of an element's base line as `[x, y]`, rounded to 0.01 mm. */

@@ -1,14 +1,13 @@
-import { groupBy } from '#shared/domain/collections';
+import { groupBy, sumBy } from '#shared/domain/collections';
 import { getDistance2 } from '#shared/domain/geometry';
 import { getPathLength, listSegments } from './measureDrawing';
 
 /** Length and first moments do not depend on how paths are divided or ordered, but on position. */
 function measurePaths(paths) {
   const getMoment = axis =>
-    listSegments(paths).reduce(
-      (moment, { start, end }) =>
-        moment + (getDistance2(start, end) * (start[axis] + end[axis])) / 20_000,
-      0,
+    sumBy(
+      listSegments(paths),
+      ({ start, end }) => (getDistance2(start, end) * (start[axis] + end[axis])) / 20_000,
     );
   return [getPathLength(paths), getMoment('x'), getMoment('y')];
 }

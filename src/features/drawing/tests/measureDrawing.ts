@@ -1,3 +1,4 @@
+import { sumBy } from '#shared/domain/collections';
 import { getLineWidth, PAINT_ORDER } from '#shared/domain/display-list';
 import { getDistance2, getSegmentDistance } from '#shared/domain/geometry';
 
@@ -25,10 +26,7 @@ export function listSegments(paths) {
 }
 
 export function getPathLength(paths) {
-  return listSegments(paths).reduce(
-    (length, { start, end }) => length + getDistance2(start, end),
-    0,
-  );
+  return sumBy(listSegments(paths), ({ start, end }) => getDistance2(start, end));
 }
 
 /** Returns the length of the cut outlines and visible edges, or of those of one line weight. */

@@ -1,4 +1,5 @@
 import { strToU8, Zip, ZipPassThrough } from 'fflate';
+import { sumBy } from '#shared/domain/collections';
 import type { Job } from '#shared/domain/job';
 
 const BYTES_PER_STEP = 32_768;
@@ -34,7 +35,7 @@ export function* writeZip(entries: readonly ZipEntry[]): Job<Uint8Array> {
   }
   zip.end();
 
-  const bytes = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
+  const bytes = new Uint8Array(sumBy(chunks, chunk => chunk.length));
   let offset = 0;
   for (const chunk of chunks) {
     bytes.set(chunk, offset);

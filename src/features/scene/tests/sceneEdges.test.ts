@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { insertHostedElement } from '#features/elements/application';
+import { sumBy } from '#shared/domain/collections';
 import { getLength3, subtract3 } from '#shared/domain/geometry';
 import { commitCommand } from '#test/builders/createTestEditor';
 import { addWall, addWallChain } from '#test/builders/walls';
@@ -9,17 +10,15 @@ const HEIGHT = 3000;
 
 function measureEdges({ renderer, updateScene }) {
   updateScene();
-  return listShownEdges(renderer).reduce(
-    (length, [start, end]) => length + getLength3(subtract3(end, start)),
-    0,
-  );
+  return sumBy(listShownEdges(renderer), ([start, end]) => getLength3(subtract3(end, start)));
 }
 
 function measureTopEdges({ renderer, updateScene }) {
   updateScene();
-  return listShownEdges(renderer)
-    .filter(edge => edge.every(({ z }) => z === HEIGHT))
-    .reduce((length, [start, end]) => length + Math.hypot(end.x - start.x, end.y - start.y), 0);
+  return sumBy(
+    listShownEdges(renderer).filter(edge => edge.every(({ z }) => z === HEIGHT)),
+    ([start, end]) => Math.hypot(end.x - start.x, end.y - start.y),
+  );
 }
 
 describe('scene edges', () => {

@@ -1,4 +1,5 @@
 import type { Command, Id, PlanView, RecordReader } from '#features/model/domain';
+import { findMinimumBy } from '#shared/domain/collections';
 import { createUniqueName } from '#shared/domain/naming';
 import { createViewBase } from './createViewBase';
 import { createPlanView } from './viewFactories';
@@ -28,5 +29,5 @@ function getCeilingPlanSuffix(records: RecordReader): string {
     .flatMap(
       view => findPlanNameSuffix(view, records.getRecord('levels', view.levelId).name) ?? [],
     );
-  return suffixes.sort((a, b) => a.length - b.length)[0] ?? '';
+  return findMinimumBy(suffixes, suffix => suffix.length) ?? '';
 }

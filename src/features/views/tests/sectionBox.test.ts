@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { getElementGeometry } from '#features/elements/domain';
+import { sumBy } from '#shared/domain/collections';
 import { getSolidVolume } from '#shared/domain/geometry';
 import { createFzkHaus } from '#test/builders/createFzkHaus';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
@@ -18,10 +19,7 @@ function listClippedSolids({ model }, sides) {
 }
 
 function measureVolumeM3(editor, sides = {}) {
-  return listClippedSolids(editor, sides).reduce(
-    (sum, { solid }) => sum + getSolidVolume(solid) / 1e9,
-    0,
-  );
+  return sumBy(listClippedSolids(editor, sides), ({ solid }) => getSolidVolume(solid) / 1e9);
 }
 
 function fitBox(editor, ids) {

@@ -1,3 +1,5 @@
+export * from './extrema';
 export * from './groupBy';
 export * from './hasSameItems';
 export * from './MultiMap';
+export * from './sums';

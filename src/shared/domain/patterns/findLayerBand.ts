@@ -1,3 +1,4 @@
+import { findMinimumBy } from '../collections';
 import {
   addScaled2,
   cross2,
@@ -31,12 +32,12 @@ export function findLayerBand(
   if (centreLine) {
     return { thickness, centreLine };
   }
-  return ring
+  const bands = ring
     .map((start, index) => ({ start, end: ring[(index + 1) % ring.length] }))
     .filter(({ start, end }) => getDistance2(start, end) > POINT_TOLERANCE_MM)
     .map(({ start, end }) => getEnclosingBand(ring, start, end))
-    .filter(band => band.thickness <= MAXIMUM_WIDTH_RATIO * thickness)
-    .sort((a, b) => Math.abs(a.thickness - thickness) - Math.abs(b.thickness - thickness))[0];
+    .filter(band => band.thickness <= MAXIMUM_WIDTH_RATIO * thickness);
+  return findMinimumBy(bands, band => Math.abs(band.thickness - thickness));
 }
 
 function getEnclosingBand(ring: Ring, start: Point2, end: Point2): LayerBand {

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import type { FontName, TextPrimitive } from '../display-list/displayList';
 import type { Colour } from '../display-list/paint';
 import { addScaled2, createUnitVector, getLeftNormal, type Point2 } from '../geometry';
@@ -52,7 +53,7 @@ export function layOutText({
 
   return lines.flatMap((line, lineIndex) => {
     const runs = splitIntoRuns(line, FONTS_BY_WEIGHT[weight]);
-    const width = runs.reduce((sum, run) => sum + measureText(run.text, run.font), 0);
+    const width = sumBy(runs, run => measureText(run.text, run.font));
     const baseline = firstBaseline - lineIndex * LINE_HEIGHT;
     const lineAnchor = addScaled2(position, getLeftNormal(direction), baseline * emSize);
     let offset = -width * HORIZONTAL_RATIOS[alignment];

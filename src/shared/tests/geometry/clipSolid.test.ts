@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { sumBy } from '#shared/domain/collections';
 import {
   clipSolid,
   createRegion,
@@ -57,9 +58,7 @@ describe('clipSolid', () => {
           );
 
         expect(parts.every(isClosedSolid)).toBe(true);
-        expect(parts.reduce((sum, part) => sum + getSolidVolume(part), 0)).toBeCloseTo(
-          2 * BASE_AREA,
-        );
+        expect(sumBy(parts, getSolidVolume)).toBeCloseTo(2 * BASE_AREA);
       }),
       { numRuns: 400 },
     );

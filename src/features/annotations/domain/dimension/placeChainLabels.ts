@@ -1,3 +1,5 @@
+import { getMinimumBy } from '#shared/domain/collections';
+
 /** Distances along the dimension line. */
 interface ChainSegment {
   readonly start: number;
@@ -36,12 +38,11 @@ export function placeChainLabels(
     if (index === 0) {
       return { row: 'inline', distance: start - endGap - width / 2 };
     }
-    const placement = spareRows
-      .map(row => ({
-        row,
-        distance: Math.max(middle, (rowEnds.get(row) ?? -Infinity) + width / 2),
-      }))
-      .reduce((best, candidate) => (candidate.distance < best.distance ? candidate : best));
+    const candidates = spareRows.map(row => ({
+      row,
+      distance: Math.max(middle, (rowEnds.get(row) ?? -Infinity) + width / 2),
+    }));
+    const placement = getMinimumBy(candidates, candidate => candidate.distance);
     rowEnds.set(placement.row, placement.distance + width / 2);
     return placement;
   });

@@ -1,6 +1,7 @@
 import { getWallLayout, listRoomLabelLines } from '#features/elements/domain';
 import { getElement, type AnnotationOf, type Room } from '#features/model/domain';
 import { isPlanView } from '#features/views/domain';
+import { findMinimumBy } from '#shared/domain/collections';
 import {
   addScaled2,
   calculateBounds2,
@@ -168,8 +169,8 @@ function findLeaderEnd(
   if (labels.some(({ ring }) => isPointInRing(tip, ring))) {
     return undefined;
   }
-  return labels
+  const crossings = labels
     .flatMap(({ ring }) => getLoopCurves(ring))
-    .flatMap(edge => intersectCurves({ start: tip, end: position }, edge))
-    .sort((a, b) => getDistance2(a, tip) - getDistance2(b, tip))[0];
+    .flatMap(edge => intersectCurves({ start: tip, end: position }, edge));
+  return findMinimumBy(crossings, crossing => getDistance2(crossing, tip));
 }

@@ -2,6 +2,7 @@ import { findRoomEnclosure, getWallLayout } from '#features/elements/domain';
 import { getElement, getLevelElevation } from '#features/model/domain';
 import type { AnnotationOf, Door, ElementOf, Id, Room, Wall, Window } from '#features/model/domain';
 import { getSectionFrame, isPlanView } from '#features/views/domain';
+import { findMaximumBy } from '#shared/domain/collections';
 import {
   addScaled2,
   cross2,
@@ -76,9 +77,8 @@ function findRoomAnchor({ model, view }: AnnotationContext, room: Room): TagAnch
       : undefined;
   }
   const region = findRoomEnclosure(model, room.id)?.region;
-  const [longestCut] = (region ? clipPolyline(view.sectionLine, region) : []).sort(
-    (a, b) => getDistance2(b[0], b[1]) - getDistance2(a[0], a[1]),
-  );
+  const cuts = region ? clipPolyline(view.sectionLine, region) : [];
+  const longestCut = findMaximumBy(cuts, cut => getDistance2(cut[0], cut[1]));
   if (!longestCut) {
     return undefined;
   }

@@ -1,4 +1,5 @@
 import { isRemoval } from '#features/views/domain';
+import { sumBy } from '#shared/domain/collections';
 import { getLineWidth, type LineWeight } from '#shared/domain/display-list';
 import { getRegionArea, getRingPerimeter } from '#shared/domain/geometry';
 import type { ViewFace } from '../projection/ViewFace';
@@ -14,7 +15,7 @@ export function getCutWeight({ owner, rings }: ViewFace, scale: number): LineWei
   if (owner.part.layer) {
     return 'cut';
   }
-  const perimeter = rings.reduce((length, ring) => length + getRingPerimeter(ring), 0);
+  const perimeter = sumBy(rings, getRingPerimeter);
   const thickness = (2 * getRegionArea(rings)) / perimeter;
   if (thickness >= MINIMUM_HEAVY_THICKNESS_MM) {
     return 'cut';

@@ -1,3 +1,4 @@
+import { sumValues } from '#shared/domain/collections';
 import type { RuleError } from '#shared/domain/errors';
 import {
   convertToRadians,
@@ -13,10 +14,7 @@ const MINIMUM_LEG_LENGTH_MM = 10;
 /** `maximumTurn` is the largest change of direction at a vertex, in degrees. */
 export function validatePath(curves: readonly Curve[], maximumTurn: number): void {
   const lengths = curves.map(getCurveLength);
-  validateLength(
-    'pathLength',
-    lengths.reduce((sum, length) => sum + length, 0),
-  );
+  validateLength('pathLength', sumValues(lengths));
   if (Math.min(...lengths) < MINIMUM_LEG_LENGTH_MM) {
     throw createShortLegError(MINIMUM_LEG_LENGTH_MM - Math.min(...lengths));
   }

@@ -1,5 +1,6 @@
 import { getTotalThickness, listElementTypes } from '#features/model/domain';
 import type { Dormer, Id, RecordReader } from '#features/model/domain';
+import { findMinimumBy } from '#shared/domain/collections';
 import { createElementBase } from '../createElementBase';
 import { getDefaultTypeId } from '../getDefaultTypeId';
 
@@ -32,8 +33,8 @@ export function createDormerDraft(
 }
 
 function findThinnestInsulatedWallTypeId(records: RecordReader): Id | undefined {
-  return listElementTypes(records, 'wall')
+  const insulatedTypes = listElementTypes(records, 'wall')
     .filter(type => type.kind === 'layered')
-    .filter(type => type.layers.some(layer => layer.function === 'insulation'))
-    .sort((a, b) => getTotalThickness(a) - getTotalThickness(b))[0]?.id;
+    .filter(type => type.layers.some(layer => layer.function === 'insulation'));
+  return findMinimumBy(insulatedTypes, getTotalThickness)?.id;
 }

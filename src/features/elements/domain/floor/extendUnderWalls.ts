@@ -6,7 +6,7 @@ import type {
   RoomSeparator,
   Wall,
 } from '#features/model/domain';
-import { groupBy } from '#shared/domain/collections';
+import { getMaximumBy, groupBy } from '#shared/domain/collections';
 import {
   findArc,
   fitLoopToRing,
@@ -61,9 +61,7 @@ export function extendUnderWalls(
   const space = traces.map(trace => trace.map(step => step.point));
   const regions = uniteRegions([space, ...stripLoops.flatMap(listStripRegions)]);
   // Any smaller region is the tip of a corner that its neighbours cut off.
-  const [outline, ...holes] = weldRegions(regions, WELD_OFFSET_MM).sort(
-    (a, b) => getRegionArea(b) - getRegionArea(a),
-  )[0];
+  const [outline, ...holes] = getMaximumBy(weldRegions(regions, WELD_OFFSET_MM), getRegionArea);
   const openings = holes.filter(hole => !isSliver(hole, MINIMUM_HOLE_WIDTH_MM));
   return [outline, ...openings].map(ring => fitLoopToRing(ring, circles));
 }

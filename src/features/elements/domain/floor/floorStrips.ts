@@ -1,3 +1,4 @@
+import { findMinimumBy } from '#shared/domain/collections';
 import {
   createRegion,
   dot2,
@@ -61,9 +62,10 @@ function createCorner(strip: Strip, next: Strip): Corner {
     getDistance2(innerPoint, strip.outerEnd),
     getDistance2(next.face.start, next.outerStart),
   );
-  const [apex] = intersectExtendedCurves(strip.limit, next.limit)
-    .filter(point => getDistance2(innerPoint, point) <= MITRE_LIMIT * depth)
-    .sort((a, b) => getDistance2(innerPoint, a) - getDistance2(innerPoint, b));
+  const intersections = intersectExtendedCurves(strip.limit, next.limit).filter(
+    point => getDistance2(innerPoint, point) <= MITRE_LIMIT * depth,
+  );
+  const apex = findMinimumBy(intersections, point => getDistance2(innerPoint, point));
   if (!apex) {
     return { entry: strip.outerEnd, apex: strip.outerEnd, exit: next.outerStart };
   }

@@ -5,6 +5,7 @@ import type {
   RecordReader,
   WalkwaySide,
 } from '#features/model/domain';
+import { sumBy } from '#shared/domain/collections';
 import { getCurveLength } from '#shared/domain/geometry';
 import {
   COMMENTS_PARAMETER,
@@ -45,9 +46,7 @@ function hasOwnPath(railing: Railing): boolean {
 }
 
 function getSlopedLength(railing: Railing, records: RecordReader): number {
-  return listRailingSpans(railing, records).reduce(
-    (sum, span) =>
-      sum + Math.hypot(getCurveLength(span.curve), span.endElevation - span.startElevation),
-    0,
+  return sumBy(listRailingSpans(railing, records), span =>
+    Math.hypot(getCurveLength(span.curve), span.endElevation - span.startElevation),
   );
 }

@@ -1,4 +1,5 @@
 import type { Roof } from '#features/model/domain';
+import { getMaximumBy } from '#shared/domain/collections';
 import { createPolygon, createPolyline, createPolylines } from '#shared/domain/display-list';
 import { DASH_PATTERNS, TEXT_SIZES, type Primitive } from '#shared/domain/display-list';
 import {
@@ -113,12 +114,13 @@ function findClearPoint(
 ): { point: Point2; clearance: number } {
   const { minX, minY, maxX, maxY } = calculateBounds2(region[0]);
   const edges = region.flatMap(getLoopCurves);
-  return SAMPLE_RATIOS.flatMap(xRatio =>
+  const samples = SAMPLE_RATIOS.flatMap(xRatio =>
     SAMPLE_RATIOS.map(yRatio => {
       const point = { x: minX + xRatio * (maxX - minX), y: minY + yRatio * (maxY - minY) };
       const distances = edges.map(({ start, end }) => getSegmentDistance(point, start, end));
       const clearance = Math.round(Math.min(sufficientClearance, ...distances));
       return { point, clearance: isPointInRegion(point, region) ? clearance : 0 };
     }),
-  ).reduce((a, b) => (b.clearance > a.clearance ? b : a));
+  );
+  return getMaximumBy(samples, sample => sample.clearance);
 }

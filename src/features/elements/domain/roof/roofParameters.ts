@@ -1,5 +1,6 @@
 import { getLayeredType, getTotalThickness } from '#features/model/domain';
 import type { ModelReader, ParameterDescriptor, Roof } from '#features/model/domain';
+import { sumBy } from '#shared/domain/collections';
 import { getRegionArea, getSlopeFactor } from '#shared/domain/geometry';
 import {
   COMMENTS_PARAMETER,
@@ -29,9 +30,9 @@ function getThickness(roof: Roof, model: ModelReader): number {
 
 /** Measured on the slope, without the openings. */
 function getArea(roof: Roof, model: ModelReader): number {
-  return cutRoofFaces(getRoofFaces(roof, model), listRoofOpenings(model, roof.id)).reduce(
-    (area, { region, plane }) => area + getRegionArea(region) * getSlopeFactor(plane),
-    0,
+  return sumBy(
+    cutRoofFaces(getRoofFaces(roof, model), listRoofOpenings(model, roof.id)),
+    ({ region, plane }) => getRegionArea(region) * getSlopeFactor(plane),
   );
 }
 

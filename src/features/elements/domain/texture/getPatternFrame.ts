@@ -1,3 +1,4 @@
+import { getMaximumBy } from '#shared/domain/collections';
 import {
   add3,
   calculateBounds2,
@@ -52,9 +53,7 @@ export function getPatternFrame({ solid, layer }: ElementSolid, face: Face): Fra
 /** Of the directions along and across the longest edge, returns the one closest to the x axis. */
 function getMainAxis(points: readonly Point3[]): Vector3 {
   const getEdgeLength = (edge: Curve): number => getDistance2(edge.start, edge.end);
-  const { start, end } = getLoopCurves(points).reduce((longestEdge, edge) =>
-    getEdgeLength(edge) > getEdgeLength(longestEdge) ? edge : longestEdge,
-  );
+  const { start, end } = getMaximumBy(getLoopCurves(points), getEdgeLength);
   const angle = getVectorAngle(subtract2(end, start));
   return { ...createUnitVector(angle - QUARTER_TURN * Math.round(angle / QUARTER_TURN)), z: 0 };
 }

@@ -1,4 +1,5 @@
 import type { Ramp, RecordReader, Stair, Walkway } from '#features/model/domain';
+import { sumValues } from '#shared/domain/collections';
 import { getCurveLength, sliceCurve } from '#shared/domain/geometry';
 import { createCirculationError, validateLength } from '../circulation/circulationErrors';
 import { listRunLengths, validateSlope } from '../ramp/rampSlope';
@@ -99,7 +100,7 @@ function distributeRampRise(
   rise: number,
 ): RiseDistribution {
   const lengths = listRunLengths(legs, width);
-  const gradient = rise / lengths.reduce((sum, length) => sum + length);
+  const gradient = rise / sumValues(lengths);
   validateSlope(100 * gradient);
   return { runs: lengths.map(length => ({ length, riserCount: 0 })), riserHeight: 0, gradient };
 }

@@ -1,4 +1,5 @@
 import { moveHandle, setParameter, splitRecord } from '#features/editor/application';
+import { sumBy } from '#shared/domain/collections';
 import { getSolidVolume, WORLD_FRAME } from '#shared/domain/geometry';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addRoom } from '#test/builders/elements';
@@ -30,7 +31,7 @@ function listSolids(id, materialId) {
 }
 
 function getMaterialVolume(id, materialId) {
-  return listSolids(id, materialId).reduce((volume, solid) => volume + getSolidVolume(solid), 0);
+  return sumBy(listSolids(id, materialId), getSolidVolume);
 }
 
 function setPanel(wallId, u, kind) {

@@ -1,4 +1,5 @@
 import { getElementGeometry } from '#features/elements/domain';
+import { sumValues } from '#shared/domain/collections';
 import { createFzkHaus } from '#test/builders/createFzkHaus';
 import { createTestEditor } from '#test/builders/createTestEditor';
 import { addSlabInEnclosure, getParameterValue } from '#test/builders/elements';
@@ -58,7 +59,7 @@ describe('createSlabInEnclosure', () => {
       .map(point => addSlabInEnclosure(editor, point))
       .map(id => getParameterValue(editor.model, id, 'area') / 1e6);
 
-    expect(areas.reduce((sum, area) => sum + area)).toBeCloseTo(12 * 10, 4);
+    expect(sumValues(areas)).toBeCloseTo(12 * 10, 4);
   });
 
   it('gives a floor one vertex at each oblique corner between walls of unequal thickness', () => {

@@ -1,5 +1,6 @@
 import { strToU8, zlibSync } from 'fflate';
 import { PDFDocument, PDFName, type PDFContext, type PDFRef } from 'pdf-lib';
+import { sumBy } from '#shared/domain/collections';
 import type { DisplayList, Primitive } from '#shared/domain/display-list';
 import { runInBatches, scaleProgress, type Job } from '#shared/domain/job';
 import type { FontSubset } from '../font/subsetFont';
@@ -113,8 +114,7 @@ function* formatPrimitives(primitives: readonly Primitive[], writer: ContentWrit
 
 function* writeStreams(context: PDFContext, parts: readonly string[]): Job<PDFRef[]> {
   const streams: PDFRef[] = [];
-  const shouldCompress =
-    parts.reduce((size, part) => size + part.length, 0) > MAXIMUM_UNCOMPRESSED_PAGE_BYTES;
+  const shouldCompress = sumBy(parts, part => part.length) > MAXIMUM_UNCOMPRESSED_PAGE_BYTES;
   let text = '';
   function writeStream(): void {
     const bytes = strToU8(text, true);

@@ -1,3 +1,4 @@
+import { sumBy } from '#shared/domain/collections';
 import type {
   Category,
   DesignOption,
@@ -42,7 +43,7 @@ export function getFamilyType(records: RecordReader, typeId: Id): FamilyType {
 }
 
 export function getTotalThickness(type: Pick<LayeredType, 'layers'>): number {
-  return type.layers.reduce((thickness, layer) => thickness + layer.thickness, 0);
+  return sumBy(type.layers, layer => layer.thickness);
 }
 
 /** Sorted by name. */

@@ -1,6 +1,6 @@
 import { listPhases, type ModelReader, type View } from '#features/model/domain';
 import { createCameraView, createPlanView } from '#features/views/domain';
-import { groupBy } from '#shared/domain/collections';
+import { getMaximumBy, groupBy } from '#shared/domain/collections';
 import { SOUTH_EAST_CAMERA } from '../../domain';
 
 /** An axonometric builds every element, which takes many seconds above this count. */
@@ -25,6 +25,6 @@ export function createThumbnailView(model: ModelReader): View {
     return createCameraView({ ...fields, kind: 'threeD', camera: SOUTH_EAST_CAMERA });
   }
   const elementsByLevel = Array.from(groupBy(elements, element => element.levelId));
-  const [[levelId]] = elementsByLevel.sort(([, a], [, b]) => b.length - a.length);
+  const [levelId] = getMaximumBy(elementsByLevel, ([, levelElements]) => levelElements.length);
   return createPlanView({ ...fields, kind: 'plan', levelId, detailLevel: 'coarse' });
 }

@@ -1,4 +1,4 @@
-import { groupBy } from '#shared/domain/collections';
+import { groupBy, sumBy } from '#shared/domain/collections';
 import { createDisplayGroup, createDisplayList } from '#shared/domain/display-list';
 import type { DisplayGroup, DisplayList, PathPrimitive } from '#shared/domain/display-list';
 import { calculateBounds2, type Point2 } from '#shared/domain/geometry';
@@ -75,5 +75,5 @@ function* filterContours(
 }
 
 function countPoints(contours: readonly WeightedContour[]): number {
-  return contours.reduce((count, { points }) => count + points.length, 0);
+  return sumBy(contours, ({ points }) => points.length);
 }

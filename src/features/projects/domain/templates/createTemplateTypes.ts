@@ -4,6 +4,7 @@ import {
   FILLING_BUILDER_NAMES,
 } from '#features/elements/domain';
 import type { ComponentFamily, FamilyType, LayeredType, Material } from '#features/model/domain';
+import { sumBy } from '#shared/domain/collections';
 import type { MaterialKey } from './createTemplateMaterials';
 import { convertTemplateLength } from './convertTemplateLength';
 import type { ProjectTemplate, TemplateFilling } from './ProjectTemplate';
@@ -40,7 +41,7 @@ export function createTemplateTypes(
 function createLayeredTypes(template: ProjectTemplate, context: TypeContext): LayeredType[] {
   return LAYERED_CATEGORIES.flatMap(category =>
     template.constructions[category].map(({ nameKey, layers }) => {
-      const totalThickness = layers.reduce((sum, [, thickness]) => sum + thickness, 0);
+      const totalThickness = sumBy(layers, ([, thickness]) => thickness);
       return {
         id: context.createId(),
         kind: 'layered',

@@ -1,3 +1,5 @@
+import { sumBy } from '#shared/domain/collections';
+
 const FLOAT_COMPONENT_TYPE = 5126;
 const ARRAY_BUFFER_TARGET = 34962;
 const PNG_FIRST_BYTE = 0x89;
@@ -21,7 +23,7 @@ export class BufferTable {
       bufferView: this.addBufferView(arrays, ARRAY_BUFFER_TARGET),
       componentType: FLOAT_COMPONENT_TYPE,
       type: `VEC${size}`,
-      count: arrays.reduce((sum, array) => sum + array.length, 0) / size,
+      count: sumBy(arrays, array => array.length) / size,
       ...range,
     });
     return this.accessors.length - 1;
@@ -38,7 +40,7 @@ export class BufferTable {
   }
 
   private addBufferView(arrays: ArrayBufferView[], target?: number): number {
-    const byteLength = arrays.reduce((sum, array) => sum + array.byteLength, 0);
+    const byteLength = sumBy(arrays, array => array.byteLength);
     const paddedLength = Math.ceil(byteLength / ALIGNMENT_BYTES) * ALIGNMENT_BYTES;
     this.bufferViews.push({ buffer: 0, byteOffset: this.byteOffset, byteLength, target });
     this.arrays.push(...arrays, new Uint8Array(paddedLength - byteLength));

@@ -1,3 +1,5 @@
+import { sumBy } from '#shared/domain/collections';
+
 const GLB_MAGIC = 0x46546c67;
 const GLB_VERSION = 2;
 const JSON_CHUNK_TYPE = 0x4e4f534a;
@@ -20,7 +22,7 @@ export function encodePaddedAscii(text: string): Uint8Array {
  * The length of each must be a multiple of 4 bytes.
  */
 export function encodeGlb(gltf: object, arrays: readonly ArrayBufferView[]): Uint8Array {
-  const binarySize = arrays.reduce((sum, array) => sum + array.byteLength, 0);
+  const binarySize = sumBy(arrays, array => array.byteLength);
   const json = encodePaddedAscii(
     JSON.stringify({ ...gltf, buffers: [{ byteLength: binarySize }] }),
   );

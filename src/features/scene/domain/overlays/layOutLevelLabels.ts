@@ -1,5 +1,6 @@
 import type { Size } from '#features/canvas/domain';
 import type { Camera, Level } from '#features/model/domain';
+import { findMinimumBy } from '#shared/domain/collections';
 import { projectPoint } from '../camera/cameraProjection';
 import type { LevelOutline } from './levelOutlines';
 
@@ -27,9 +28,8 @@ export function layOutLevelLabels(
   const labels: LevelLabel[] = [];
   let maximumY = Infinity;
   for (const { level, corners } of outlines) {
-    const [corner] = corners
-      .flatMap(point => projectPoint(camera, size, point) ?? [])
-      .sort((a, b) => a.x - b.x);
+    const projectedCorners = corners.flatMap(point => projectPoint(camera, size, point) ?? []);
+    const corner = findMinimumBy(projectedCorners, point => point.x);
     if (corner && corner.y - maximumY < LEVEL_LABEL_HEIGHT) {
       const y = Math.min(corner.y, maximumY);
       labels.push({ level, x: Math.max(EDGE_MARGIN, corner.x - CORNER_OFFSET), y });

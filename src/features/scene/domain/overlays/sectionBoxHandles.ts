@@ -1,6 +1,7 @@
 import type { Size } from '#features/canvas/domain';
 import type { Camera } from '#features/model/domain';
 import { BOX_SIDES, getCameraFrame, type BoxSide } from '#features/views/domain';
+import { findMinimumBy } from '#shared/domain/collections';
 import {
   add3,
   dot2,
@@ -46,9 +47,8 @@ export function pickBoxHandle(
   position: Point2,
 ): BoxHandle | undefined {
   const getDistance = (handle: BoxHandle): number => getDistance2(handle.position, position);
-  return handles
-    .filter(handle => getDistance(handle) <= PICK_RADIUS_POINTS)
-    .sort((a, b) => getDistance(a) - getDistance(b))[0];
+  const nearbyHandles = handles.filter(handle => getDistance(handle) <= PICK_RADIUS_POINTS);
+  return findMinimumBy(nearbyHandles, getDistance);
 }
 
 /** Returns how far outwards, in mm, a drag of `translation` points moves the side of `handle`. */

@@ -1,5 +1,6 @@
 import type { Element, ModelReader, ParameterDescriptor, Schedule } from '#features/model/domain';
 import { isRuleSatisfied } from '#features/views/domain';
+import { sumBy } from '#shared/domain/collections';
 import type { TextContext } from '#shared/domain/display-list';
 import { runInBatches, sortInBatches, type Job } from '#shared/domain/job';
 import { getLengthSymbol } from '#shared/domain/units';
@@ -58,7 +59,7 @@ function formatTotal(
     kind === 'volume' ||
     (kind === 'length' && SUMMED_LENGTH_KEYS.includes(key))
   ) {
-    const total = rows.reduce((sum, row) => sum + Number(row.cells[key].value), 0);
+    const total = sumBy(rows, row => Number(row.cells[key].value));
     return NUMBER_FORMATTERS[kind](total, text.format);
   }
   return undefined;

@@ -1,4 +1,5 @@
 import type { SheetPlacement } from '#features/model/domain';
+import { findMinimumBy } from '#shared/domain/collections';
 import { transformBounds, transformGroup, type DisplayGroup } from '#shared/domain/display-list';
 import {
   getBoundsCentre2,
@@ -46,7 +47,6 @@ export function pickPlacement(
 ): PlacementLayout | undefined {
   const getCentreDistance = ({ bounds }: PlacementLayout): number =>
     getDistance2(getBoundsCentre2(bounds), point);
-  return layouts
-    .filter(({ bounds }) => isPointInBounds2(point, bounds))
-    .sort((a, b) => getCentreDistance(a) - getCentreDistance(b))[0];
+  const containingLayouts = layouts.filter(({ bounds }) => isPointInBounds2(point, bounds));
+  return findMinimumBy(containingLayouts, getCentreDistance);
 }

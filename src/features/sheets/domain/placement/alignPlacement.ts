@@ -1,3 +1,4 @@
+import { findMinimumBy } from '#shared/domain/collections';
 import { getBoundsCentre2, type Bounds2, type Point2, type Vector2 } from '#shared/domain/geometry';
 import type { PlacementLayout } from './PlacementLayout';
 
@@ -35,7 +36,8 @@ export function alignPlacement(
   ): FeaturePair | undefined {
     const getGap = ([moving, target]: FeaturePair): number =>
       Math.abs(moving[axis] + offset[axis] - target[axis]);
-    return pairs.filter(pair => getGap(pair) <= tolerance).sort((a, b) => getGap(a) - getGap(b))[0];
+    const nearbyPairs = pairs.filter(pair => getGap(pair) <= tolerance);
+    return findMinimumBy(nearbyPairs, getGap);
   }
 
   const xPair = findNearestPair(originPairs, 'x') ?? findNearestPair(edgePairs, 'x');

@@ -1,5 +1,6 @@
 import { getWallLayout } from '#features/elements/domain';
 import type { ModelReader } from '#features/model/domain';
+import { findMinimumBy } from '#shared/domain/collections';
 import {
   calculateBounds2,
   extrudeBounds,
@@ -35,9 +36,10 @@ export function findParallelNeighbour(
   candidates: readonly Band[],
   side: WallSide,
 ): ParallelNeighbour | undefined {
-  return candidates
-    .flatMap(candidate => measureNeighbour(subject, candidate, side) ?? [])
-    .sort((a, b) => a.clearDistance - b.clearDistance)[0];
+  const neighbours = candidates.flatMap(
+    candidate => measureNeighbour(subject, candidate, side) ?? [],
+  );
+  return findMinimumBy(neighbours, neighbour => neighbour.clearDistance);
 }
 
 /** Returns the straight walls beside `curve` that reach between the two elevations. */

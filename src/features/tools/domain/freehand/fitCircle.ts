@@ -1,3 +1,4 @@
+import { sumValues } from '#shared/domain/collections';
 import { calculateBounds2, getDistance2, type Curve, type Point2 } from '#shared/domain/geometry';
 import { roundToStep } from '../snapping/lengthSteps';
 
@@ -9,7 +10,7 @@ export function fitCircle(samples: readonly Point2[], lengthStep: number): Curve
   const { minX, minY, maxX, maxY } = calculateBounds2(samples);
   const centre = { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
   const distances = samples.map(sample => getDistance2(sample, centre));
-  const meanRadius = distances.reduce((sum, distance) => sum + distance) / distances.length;
+  const meanRadius = sumValues(distances) / distances.length;
   if (distances.some(distance => Math.abs(distance / meanRadius - 1) > MAXIMUM_RADIUS_ERROR)) {
     return undefined;
   }

@@ -1,3 +1,4 @@
+import { getMinimumBy } from '#shared/domain/collections';
 import {
   dot2,
   getDirection2,
@@ -61,16 +62,14 @@ function findClosestEnds(samples: readonly Point2[]): {
   gap: number;
 } {
   const firstEndIndex = Math.max(0, samples.length - OVERLAP_SAMPLE_COUNT);
-  return samples
-    .slice(0, OVERLAP_SAMPLE_COUNT)
-    .flatMap((start, startIndex) =>
-      samples.slice(firstEndIndex).map((end, index) => ({
-        startIndex,
-        endIndex: firstEndIndex + index,
-        gap: getDistance2(start, end),
-      })),
-    )
-    .reduce((closest, pair) => (pair.gap < closest.gap ? pair : closest));
+  const pairs = samples.slice(0, OVERLAP_SAMPLE_COUNT).flatMap((start, startIndex) =>
+    samples.slice(firstEndIndex).map((end, index) => ({
+      startIndex,
+      endIndex: firstEndIndex + index,
+      gap: getDistance2(start, end),
+    })),
+  );
+  return getMinimumBy(pairs, pair => pair.gap);
 }
 
 function rotateToSharpestCorner(loop: readonly Point2[]): Point2[] {

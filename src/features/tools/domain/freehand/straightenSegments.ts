@@ -1,3 +1,4 @@
+import { getMaximumBy } from '#shared/domain/collections';
 import {
   add2,
   addScaled2,
@@ -77,10 +78,8 @@ function findAxisAngle(segments: readonly StrokeSegment[], context: StrokeContex
         : [],
     );
   const ownAngles = lines.map(line => getVectorAngle(line.direction));
-  const findBestAngle = (angles: number[]): number =>
-    angles.sort((a, b) => getSquareLength(b) - getSquareLength(a))[0];
-  const givenAngle = findBestAngle([...wallAngles, 0]);
-  const ownAngle = findBestAngle([...ownAngles, 0]);
+  const givenAngle = getMaximumBy([...wallAngles, 0], getSquareLength);
+  const ownAngle = getMaximumBy([...ownAngles, 0], getSquareLength);
   return getSquareLength(givenAngle) > 0 ? givenAngle : ownAngle;
 }
 

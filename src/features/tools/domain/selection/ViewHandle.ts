@@ -1,4 +1,5 @@
 import type { Handle, ModelRecord } from '#features/model/domain';
+import { findMinimumBy } from '#shared/domain/collections';
 import {
   convertToLocalPoint,
   dot3,
@@ -39,9 +40,8 @@ export function findClosestHandle(
   point: Point2,
   toleranceMm: number,
 ): ViewHandle | undefined {
-  return handles
-    .filter(handle => isSamePoint2(handle.point, point, toleranceMm))
-    .sort((a, b) => getDistance2(a.point, point) - getDistance2(b.point, point))[0];
+  const nearbyHandles = handles.filter(handle => isSamePoint2(handle.point, point, toleranceMm));
+  return findMinimumBy(nearbyHandles, handle => getDistance2(handle.point, point));
 }
 
 function projectHandle(handle: Handle<ModelRecord>, frame: Frame3): ViewHandle {

@@ -1,3 +1,4 @@
+import { findMinimumBy } from '#shared/domain/collections';
 import { getClosestCurvePoint, getDistance2 } from '#shared/domain/geometry';
 import type { Curve, Point2 } from '#shared/domain/geometry';
 
@@ -17,10 +18,10 @@ export function findClosestEdge(
   point: Point2,
   toleranceMm: number,
 ): SketchEdge | undefined {
-  return edges
+  const nearbyEdges = edges
     .map(edge => ({ edge, distance: getDistance2(point, getClosestCurvePoint(edge, point)) }))
-    .filter(({ distance }) => distance <= toleranceMm)
-    .sort((a, b) => a.distance - b.distance)[0]?.edge;
+    .filter(({ distance }) => distance <= toleranceMm);
+  return findMinimumBy(nearbyEdges, candidate => candidate.distance)?.edge;
 }
 
 export function updateEdge(

@@ -1,3 +1,4 @@
+import { findMinimumBy } from '#shared/domain/collections';
 import {
   getClosestCurvePoint,
   getCurveLength,
@@ -38,9 +39,10 @@ function moveLooseEnd(
   edge: SketchEdge,
   corner: Point2,
 ): SketchEdge | undefined {
-  const [endName] = (['start', 'end'] as const)
-    .filter(name => !edges.some(other => other !== edge && findEndAt(other, edge[name])))
-    .sort((a, b) => getDistance2(corner, edge[a]) - getDistance2(corner, edge[b]));
+  const freeEndNames = (['start', 'end'] as const).filter(
+    name => !edges.some(other => other !== edge && findEndAt(other, edge[name])),
+  );
+  const endName = findMinimumBy(freeEndNames, name => getDistance2(corner, edge[name]));
   if (!endName) {
     return undefined;
   }

@@ -1,3 +1,4 @@
+import { findMinimumBy } from '#shared/domain/collections';
 import {
   add2,
   convertToRadians,
@@ -55,10 +56,12 @@ export function findAngleGuide(query: SnapQuery): SnapGuide | undefined {
     { name, step, maximumDeviation, toleranceFactor }: AngleStep,
     baseAngles: number[],
   ): SnapGuide | undefined => {
-    const [deviation] = baseAngles
-      .map(baseAngle => baseAngle + roundToStep(angle - baseAngle, step) - angle)
-      .sort((a, b) => Math.abs(a) - Math.abs(b));
-    return Math.abs(deviation) <= Math.min(maximumDeviation, toleranceFactor * toleranceAngle)
+    const deviations = baseAngles.map(
+      baseAngle => baseAngle + roundToStep(angle - baseAngle, step) - angle,
+    );
+    const deviation = findMinimumBy(deviations, Math.abs);
+    return deviation !== undefined &&
+      Math.abs(deviation) <= Math.min(maximumDeviation, toleranceFactor * toleranceAngle)
       ? { name, curve: { start: anchor, end: add2(anchor, createUnitVector(angle + deviation)) } }
       : undefined;
   };

@@ -1,5 +1,6 @@
 import { getElementDefinition, getWallLayout, type WallLayout } from '#features/elements/domain';
 import { getElement, type Id, type ModelReader } from '#features/model/domain';
+import { findMinimumBy } from '#shared/domain/collections';
 import {
   expandBounds2,
   extrudeBounds,
@@ -58,9 +59,7 @@ export function findAdjacentCorners(
   const { distanceAlong, layout } = position;
   const getGap = ({ before, after }: CornerPair): number =>
     Math.max(before - distanceAlong, distanceAlong - after);
-  const [closestPair] = listCornerPairs(model, position, ignoredWallIds).sort(
-    (a, b) => getGap(a) - getGap(b),
-  );
+  const closestPair = findMinimumBy(listCornerPairs(model, position, ignoredWallIds), getGap);
   return closestPair ?? { before: 0, after: layout.length };
 }
 

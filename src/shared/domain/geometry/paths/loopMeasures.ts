@@ -1,3 +1,4 @@
+import { sumBy } from '../../collections';
 import { findArc, getCurveLength } from '../curves/curve';
 import { getLoopCurves, type PathVertex } from './path';
 import { getSignedArea } from '../regions/region';
@@ -11,5 +12,5 @@ export function getSignedLoopArea(loop: readonly PathVertex[]): number {
 }
 
 export function getTotalLoopLength(loops: readonly (readonly PathVertex[])[]): number {
-  return loops.flatMap(getLoopCurves).reduce((length, curve) => length + getCurveLength(curve), 0);
+  return sumBy(loops.flatMap(getLoopCurves), getCurveLength);
 }

@@ -1,3 +1,4 @@
+import { findMinimumBy } from '../../collections';
 import { getClosestCurvePoint, tessellateCurve, type Curve } from '../curves/curve';
 import { getPathCurves, type PathVertex } from './path';
 import { getDistance2, isSamePoint2, type Point2 } from '../coordinates/point2';
@@ -31,6 +32,5 @@ export function isClosedPath(path: readonly PathVertex[]): boolean {
 }
 
 export function findNearestCurve(curves: readonly Curve[], point: Point2): Curve | undefined {
-  const distances = curves.map(curve => getDistance2(getClosestCurvePoint(curve, point), point));
-  return curves[distances.indexOf(Math.min(...distances))];
+  return findMinimumBy(curves, curve => getDistance2(getClosestCurvePoint(curve, point), point));
 }

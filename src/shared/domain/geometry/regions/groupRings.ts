@@ -1,3 +1,4 @@
+import { sumBy } from '../../collections';
 import { interpolate2 } from '../coordinates/point2';
 import { createRegion, getSignedArea, isPointInRing, type Region, type Ring } from './region';
 
@@ -6,7 +7,7 @@ export function groupRings(rings: readonly Ring[]): Region[] {
   if (rings.length <= 1) {
     return rings.map(ring => createRegion(ring));
   }
-  const totalArea = rings.reduce((area, ring) => area + getSignedArea(ring), 0);
+  const totalArea = sumBy(rings, getSignedArea);
   const entries = rings.map(ring => ({
     ring,
     area: getSignedArea(ring) * Math.sign(totalArea),

@@ -1,4 +1,5 @@
 import type { Component, ModelReader, Wall } from '#features/model/domain';
+import { findMinimumBy } from '#shared/domain/collections';
 import {
   calculateBounds2,
   expandBounds2,
@@ -46,13 +47,13 @@ export function findWallPlacement(
   const reach = depth / 2 + toleranceMm;
   const { minZ, maxZ } = getComponentBounds(component, model);
   const area = expandBounds2(calculateBounds2([point]), reach);
-  const [side] = model
+  const sides = model
     .searchElements(extrudeBounds(area, minZ + JOIN_TOLERANCE_MM, maxZ - JOIN_TOLERANCE_MM), [
       'wall',
     ])
     .flatMap(wall => findFacingSide(model, wall, point) ?? [])
-    .filter(({ distance }) => distance <= reach)
-    .sort((a, b) => a.distance - b.distance);
+    .filter(({ distance }) => distance <= reach);
+  const side = findMinimumBy(sides, candidate => candidate.distance);
   if (!side) {
     return undefined;
   }

@@ -1,3 +1,4 @@
+import { findMaximumBy } from '#shared/domain/collections';
 import {
   convertToRadians,
   createHorizontalPlane,
@@ -77,10 +78,8 @@ function sweepOutline({ loops }: EaveOutline, tolerance: number): RoofFace[] {
 
 /** Continues the face that shares the longest edge with `region`. Without one the roof is flat. */
 function extendAdjacentFace(region: Region, faces: readonly RoofFace[]): RoofFace {
-  const [longestEdge] = region
-    .flatMap(getLoopCurves)
-    .flatMap(createSharedEdgeFinder(faces))
-    .sort((a, b) => getCurveLength(b) - getCurveLength(a));
+  const sharedEdges = region.flatMap(getLoopCurves).flatMap(createSharedEdgeFinder(faces));
+  const longestEdge = findMaximumBy(sharedEdges, getCurveLength);
   return { region, plane: longestEdge?.neighbour.plane ?? createHorizontalPlane(0) };
 }
 

@@ -1,5 +1,6 @@
 import { getLevelElevation } from '#features/model/domain';
 import type { FootprintRoof, Handle, RecordReader } from '#features/model/domain';
+import { getMaximumBy } from '#shared/domain/collections';
 import {
   convertToDegrees,
   convertToRadians,
@@ -54,9 +55,8 @@ function getRidgeHandles(
   records: RecordReader,
   baseZ: number,
 ): Handle<FootprintRoof>[] {
-  const apex = getRoofFaces(roof, records)
-    .flatMap(listFaceVertices)
-    .reduce((a, b) => (b.z > a.z ? b : a));
+  const vertices = getRoofFaces(roof, records).flatMap(listFaceVertices);
+  const apex = getMaximumBy(vertices, vertex => vertex.z);
   const handle: Handle<FootprintRoof> = {
     key: 'ridge',
     kind: 'edge',

@@ -1,5 +1,6 @@
 import { getElement, getLayeredType, getTotalThickness } from '#features/model/domain';
 import type { LayeredType, RecordReader, RoofHostedElement } from '#features/model/domain';
+import { getMaximumBy } from '#shared/domain/collections';
 import {
   add2,
   getCurveLength,
@@ -54,6 +55,6 @@ function getEaveDirection({ plane: { gradient }, region }: RoofFace): Vector2 {
     return { x: gradient.y / riseRatio, y: -gradient.x / riseRatio };
   }
   const edges = getLoopCurves(region[0]);
-  const longestEdge = edges.reduce((a, b) => (getCurveLength(b) > getCurveLength(a) ? b : a));
+  const longestEdge = getMaximumBy(edges, getCurveLength);
   return getCurveTangent(longestEdge, 0);
 }

@@ -1,3 +1,4 @@
+import { getMaximumBy } from '#shared/domain/collections';
 import {
   add2,
   cross2,
@@ -62,7 +63,7 @@ function selectLeftmostTurn(candidates: FrontSegment[], previous: FrontSegment):
   const { direction } = previous.source;
   const getTurnAngle = ({ source }: FrontSegment): number =>
     Math.atan2(cross2(direction, source.direction), dot2(direction, source.direction));
-  return candidates.reduce((a, b) => (getTurnAngle(b) > getTurnAngle(a) ? b : a));
+  return getMaximumBy(candidates, getTurnAngle);
 }
 
 function isAligned(a: SourceEdge, b: SourceEdge, maximumSine: number): boolean {

@@ -1,4 +1,5 @@
 import { getFamilyType, type Walkway } from '#features/model/domain';
+import { getMaximumBy } from '#shared/domain/collections';
 import {
   createPolylines,
   DASH_PATTERNS,
@@ -96,7 +97,7 @@ function drawSlopeLabel(
   { flights, width, gradient }: WalkwayLayout,
   { view, text }: PlanSymbolContext,
 ): Primitive[] {
-  const flight = flights.reduce((a, b) => (getRangeLength(b) > getRangeLength(a) ? b : a));
+  const flight = getMaximumBy(flights, getRangeLength);
   const distance = (flight.startDistance + flight.endDistance) / 2;
   const { x, y } = getCurveTangent(flight.curve, distance);
   return layOutText({

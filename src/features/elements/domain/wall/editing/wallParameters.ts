@@ -1,5 +1,6 @@
 import { joinTypeSchema, locationLineSchema } from '#features/model/domain';
 import type { ModelReader, ParameterDescriptor, Wall } from '#features/model/domain';
+import { sumBy } from '#shared/domain/collections';
 import { getSolidVolume, offsetCurve } from '#shared/domain/geometry';
 import { ANGLE_PARAMETER, LENGTH_PARAMETER, setBaseLineCurve } from '../../baseLine';
 import {
@@ -49,10 +50,7 @@ const JOIN_PARAMETERS = ['startJoin', 'endJoin'].map(
 );
 
 function getNetVolume(wall: Wall, model: ModelReader): number {
-  return getWallSolids(model, wall.id).reduce(
-    (volume, { solid }) => volume + getSolidVolume(solid),
-    0,
-  );
+  return sumBy(getWallSolids(model, wall.id), ({ solid }) => getSolidVolume(solid));
 }
 
 function getThickness(wall: Wall, model: ModelReader): number {

@@ -17,6 +17,7 @@ import type {
   AnnotationReference,
   Id,
 } from '#features/model/domain';
+import { getMinimumBy } from '#shared/domain/collections';
 import { createPoint, type Coordinates } from '../StoreyBuilder';
 
 /** Adds annotations to one view of the sample. */
@@ -54,9 +55,8 @@ export class ViewAnnotator {
 
   /** The rooms are small for their furniture, so tags have the smallest style. */
   addTag(elementId: Id, position?: Coordinates): void {
-    const [style] = listAnnotationStyles(this.editor.model, 'tag').sort(
-      (a, b) => a.textSize - b.textSize,
-    );
+    const tagStyles = listAnnotationStyles(this.editor.model, 'tag');
+    const style = getMinimumBy(tagStyles, tagStyle => tagStyle.textSize);
     const tag = placeTag(
       this.context,
       { ...this.createDraft('tag'), styleId: style.id },

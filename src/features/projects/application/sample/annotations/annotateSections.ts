@@ -7,6 +7,7 @@ import {
   type SectionView,
 } from '#features/model/domain';
 import { getSectionFrame, isSectionView } from '#features/views/domain';
+import { getMaximumBy } from '#shared/domain/collections';
 import { calculateBounds2, dot2, extrudeBounds, INFINITE_BOUNDS } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import {
@@ -125,14 +126,12 @@ export function addHeights(
   records: readonly Pick<Element, 'id'>[],
 ): void {
   const { model, view } = annotator.context;
-  const [ridge] = model
-    .searchElements(INFINITE_BOUNDS, ['roof'])
-    .map(({ id }) => ({
-      elementId: id,
-      feature: 'top',
-      z: getElementGeometry(model, id).bounds.maxZ,
-    }))
-    .sort((a, b) => b.z - a.z);
+  const roofTops = model.searchElements(INFINITE_BOUNDS, ['roof']).map(({ id }) => ({
+    elementId: id,
+    feature: 'top',
+    z: getElementGeometry(model, id).bounds.maxZ,
+  }));
+  const ridge = getMaximumBy(roofTops, top => top.z);
   const outerChainX = chainX + Math.sign(chainX - ridgeX) * CHAIN_SPACING * view.scale;
   annotator.addChain(
     strokeXs.flatMap(x =>

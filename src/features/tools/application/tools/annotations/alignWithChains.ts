@@ -5,6 +5,7 @@ import {
   type ResolvedReference,
 } from '#features/annotations/domain';
 import type { AnnotationOf, Id } from '#features/model/domain';
+import { findMinimumBy } from '#shared/domain/collections';
 import {
   addScaled2,
   calculateBounds2,
@@ -44,7 +45,7 @@ export function alignWithChains(
   }
   const spacing = CHAIN_SPACING * context.view.scale;
   const tolerance = getToleranceMm('snap', pointer);
-  const [offset = 0] = host.view
+  const offsets = host.view
     .pickRecordsInBounds(expandBounds2(calculateBounds2([point]), spacing + tolerance), 'crossing')
     .flatMap(id => findChain(host, id) ?? [])
     .flatMap(
@@ -54,7 +55,7 @@ export function alignWithChains(
     .flatMap(({ origin }) =>
       [-spacing, 0, spacing].map(step => cross2(direction, subtract2(origin, point)) + step),
     )
-    .filter(candidate => Math.abs(candidate) <= tolerance)
-    .sort((a, b) => Math.abs(a) - Math.abs(b));
+    .filter(candidate => Math.abs(candidate) <= tolerance);
+  const offset = findMinimumBy(offsets, Math.abs) ?? 0;
   return addScaled2(point, getLeftNormal(direction), offset);
 }

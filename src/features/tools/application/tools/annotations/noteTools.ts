@@ -1,5 +1,6 @@
 import { listSpotReferences } from '#features/annotations/domain';
 import { isPlanView } from '#features/views/domain';
+import { findMinimumBy } from '#shared/domain/collections';
 import {
   calculateBounds2,
   expandBounds2,
@@ -66,12 +67,12 @@ function createSpotTransition(host: ToolHost, pointer: ToolPointer): Transition 
 function snapToEdge({ view }: ToolHost, pointer: ToolPointer): Point2 {
   const { downPoint } = pointer;
   const tolerance = getToleranceMm('snap', pointer);
-  const [edge] = view
+  const nearbyEdges = view
     .getSnapCandidates(expandBounds2(calculateBounds2([downPoint]), tolerance))
     .filter(({ curve }) => Math.abs(curve.end.x - curve.start.x) > JOIN_TOLERANCE_MM)
     .map(({ curve }) => ({ curve, point: getClosestCurvePoint(curve, downPoint) }))
-    .filter(({ point }) => getDistance2(point, downPoint) <= tolerance)
-    .sort((a, b) => getDistance2(a.point, downPoint) - getDistance2(b.point, downPoint));
+    .filter(({ point }) => getDistance2(point, downPoint) <= tolerance);
+  const edge = findMinimumBy(nearbyEdges, candidate => getDistance2(candidate.point, downPoint));
   return edge
     ? (findClosestPoint([edge.curve.start, edge.curve.end], downPoint, tolerance) ?? edge.point)
     : downPoint;

@@ -6,6 +6,7 @@ import {
   type WalkwayLayout,
 } from '#features/elements/domain';
 import type { Walkway } from '#features/model/domain';
+import { sumBy } from '#shared/domain/collections';
 import {
   createPolygon,
   createPolylines,
@@ -69,7 +70,7 @@ function describeProgress(
   }
   return text.translate('stairs:preview.risers', {
     remaining: countRemainingRisers(walkway, host.editor.model),
-    total: flights.reduce((sum, flight) => sum + flight.riserCount, 0),
+    total: sumBy(flights, flight => flight.riserCount),
   });
 }
 

@@ -1,5 +1,6 @@
 import { addCurtainGridLine, removeCurtainGridLine } from '#features/elements/application';
 import { findCellIndex, getCurtainWallSize, type GridAxis } from '#features/elements/domain';
+import { findMinimumBy } from '#shared/domain/collections';
 import type { ColourRole, Primitive } from '#shared/domain/display-list';
 import { calculateBounds2, expandBounds2, isPlanFrame } from '#shared/domain/geometry';
 import { DIMENSION_OFFSET, getToleranceMm, measureDimension } from '../../../domain';
@@ -136,13 +137,13 @@ function startRemoval(host: ToolHost): RunningTool {
     promptKey: 'curtainWalls:prompts.removeLine',
     findPlacement: pointer => {
       const location = locateOnCurtainWall(host, pointer);
-      const [line] = axes
+      const nearbyLines = axes
         .flatMap(
           axis =>
             location?.grid[axis].slice(1, -1).map(offset => ({ ...location, axis, offset })) ?? [],
         )
-        .filter(candidate => getDistance(candidate) <= getToleranceMm('handle', pointer))
-        .sort((a, b) => getDistance(a) - getDistance(b));
+        .filter(candidate => getDistance(candidate) <= getToleranceMm('handle', pointer));
+      const line = findMinimumBy(nearbyLines, getDistance);
       return (
         line && {
           command: removeCurtainGridLine({ ...line, wallId: line.wall.id }),

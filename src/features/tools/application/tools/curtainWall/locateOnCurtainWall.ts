@@ -8,6 +8,7 @@ import {
 import type { CurtainGrid, GridPosition } from '#features/elements/domain';
 import type { CurtainWall } from '#features/model/domain';
 import { isElementVisible } from '#features/views/domain';
+import { findMinimumBy } from '#shared/domain/collections';
 import type { ColourRole, Primitive } from '#shared/domain/display-list';
 import {
   addScaled2,
@@ -60,11 +61,11 @@ export function locateOnCurtainWall(
         )
       : intersectCurves(getBaseLineCurve(wall), sightLine);
 
-  const [hit] = model
+  const hits = model
     .searchElements(extrudeBounds(area, origin.z, origin.z), ['curtainWall'])
     .filter(wall => isElementVisible(model, view.getView(), wall))
-    .flatMap(wall => listHitPoints(wall).map(point => ({ wall, point })))
-    .sort((a, b) => getDistance2(a.point, origin) - getDistance2(b.point, origin));
+    .flatMap(wall => listHitPoints(wall).map(point => ({ wall, point })));
+  const hit = findMinimumBy(hits, candidate => getDistance2(candidate.point, origin));
   if (!hit) {
     return undefined;
   }
