@@ -35,11 +35,11 @@ test('a camera, the sun and a section box are created and edited with a pen', as
     await expect(workspace.getControl('img', '3D view, 3 elements')).toBeVisible();
   });
 
-  await test.step('slide the sun to the evening, as one undo step', async () => {
+  await test.step('slide the sun to the end of the day, as one undo step', async () => {
     const slider = workspace.getControl('slider', 'Time');
     await workspace.pressButton('Sun', controls);
-    await dragControl(workspace, slider, [87, 0]);
-    await expect(slider).toHaveAttribute('aria-valuetext', /^18:/);
+    await dragControl(workspace, slider, [(await slider.boundingBox()).width / 2, 0]);
+    await expect(slider).toHaveAttribute('aria-valuetext', '23:55');
     await workspace.pressButton('Undo');
     await expect(slider).toHaveAttribute('aria-valuetext', '14:30');
   });

@@ -15,8 +15,10 @@ async function renderScene(services = createFakeServices()) {
 }
 
 async function showRealisticWall(editor) {
-  act(() => setRecordFields(editor, 'views', VIEW_ID, { style: 'realistic' }));
-  act(() => void addWall(editor, [0, 0], [5000, 0]));
+  act(() => {
+    setRecordFields(editor, 'views', VIEW_ID, { style: 'realistic' });
+    addWall(editor, [0, 0], [5000, 0]);
+  });
   await screen.findByLabelText('3D view, 1 element');
 }
 
