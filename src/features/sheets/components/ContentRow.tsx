@@ -51,10 +51,14 @@ export function ContentRow({
     ...activation,
     enabled: !isPlaced,
     disableReanimated: true,
-    onUpdate: ({ absoluteX, absoluteY }) => {
-      hasDraggedRef.current = true;
-      handlers.onDrag(content, { x: absoluteX, y: absoluteY });
+    onBegin: () => {
+      hasDraggedRef.current = false;
     },
+    onActivate: () => {
+      hasDraggedRef.current = true;
+    },
+    onUpdate: ({ absoluteX, absoluteY }) =>
+      handlers.onDrag(content, { x: absoluteX, y: absoluteY }),
     onDeactivate: ({ absoluteX, absoluteY, canceled }) =>
       handlers.onDrop(content, { x: absoluteX, y: absoluteY }, canceled),
   });
@@ -65,16 +69,21 @@ export function ContentRow({
   );
   const gripGesture = usePanGesture(createDragConfig({ minDistance: 0 }));
 
+  /** The row captures the pointer, so the end of a drag can arrive as a press too. */
+  function handlePress(): void {
+    if (isPlaced || !hasDraggedRef.current) {
+      handlers.onPress(content);
+    }
+    hasDraggedRef.current = false;
+  }
+
   return (
     <View className="select-none flex-row">
       <GestureDetector gesture={rowGesture} touchAction="pan-y">
         <Pressable
           role="button"
           aria-label={t(isPlaced ? 'select' : 'place', { name: content.name })}
-          onPressIn={() => {
-            hasDraggedRef.current = false;
-          }}
-          onPress={() => !hasDraggedRef.current && handlers.onPress(content)}
+          onPress={handlePress}
           className="min-h-11 flex-1 flex-row items-center gap-3 pl-2 active:opacity-60"
         >
           <Icon icon={content.icon} tone="mutedForeground" size={18} />

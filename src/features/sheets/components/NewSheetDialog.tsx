@@ -5,9 +5,8 @@ import { useCommandRunner } from '#features/editor';
 import type { Editor } from '#features/editor/application';
 import type { Id } from '#features/model/domain';
 import { useLocale } from '#features/settings';
-import { Button, Dialog, TextField } from '#shared/ui';
+import { Button, Dialog, TextField, FieldRow } from '#shared/ui';
 import { createSheet, createSheetInput, type SheetInput } from '../application';
-import { FieldRow } from './FieldRow';
 import { SheetFormatFields } from './SheetFormatFields';
 
 interface NewSheetDialogProps {

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { sheetSchema, titleBlockSchema, type Sheet } from '#features/model/domain';
 import { MM_PER_INCH } from '#shared/domain/units';
-import { SectionLabel, SegmentedControl, Select } from '#shared/ui';
+import { SectionLabel, SegmentedControl, Select, FieldRow } from '#shared/ui';
 import { PAPER_SIDES, type SheetFormat } from '../domain';
-import { FieldRow } from './FieldRow';
 import { TitleBlockCard } from './TitleBlockCard';
 
 const SIZE_CHOICES = sheetSchema.shape.size.options.map(size => ({

@@ -3,10 +3,9 @@ import { View } from 'react-native';
 import { useCommandRunner } from '#features/editor';
 import { setParameter, type Editor } from '#features/editor/application';
 import type { Id, Sheet, TextParameter } from '#features/model/domain';
-import { BufferedTextField, SectionLabel } from '#shared/ui';
+import { BufferedTextField, SectionLabel, FieldRow } from '#shared/ui';
 import { setSheetFormat } from '../application';
 import { getSheetFormat, PROJECT_TITLE_PARAMETERS, SHEET_PARAMETERS } from '../domain';
-import { FieldRow } from './FieldRow';
 import { SheetFormatFields } from './SheetFormatFields';
 
 export function SheetSettings({

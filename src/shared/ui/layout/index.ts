@@ -5,3 +5,4 @@ export * from './FloatingCard';
 export * from './Screen';
 export * from './useSafeAreaPadding';
 export * from './useKeyboardHeight';
+export * from './FieldRow';

@@ -20,6 +20,12 @@ const PROJECT_FIELDS = {
   client: 'A. & J. Novak',
   address: '12 Orchard Lane, Fairfield',
 };
+const RENOVATION_ORIGINS = [
+  [125, 290],
+  [395, 290],
+  [125, 120],
+  [395, 120],
+] as const;
 const SHEET_FIELDS = {
   revision: 'A',
   date: '2026-08-21',
@@ -64,13 +70,16 @@ function listSampleSheets({ editor: { model }, translate }: SampleHouse): Sample
     model.listRecords('views').filter(view => view.name === name)[0].id;
   const findTemplateView = (key: string): Id =>
     findView(translate(`templates:views.${key}`, { level: lowerLevel }));
-  const findCamera = (key: string): Id => findView(translate(`sample:cameras.${key}`));
   const findSchedule = (category: string): Id =>
     model.listRecords('schedules').filter(schedule => schedule.category === category)[0].id;
   const [lowerLevel, upperLevel] = listLevels(model).map(level => level.name);
   const [crossSection, longSection] = listViewsOfKind(model, 'section').sort((a, b) =>
     compareSequentialNames(a.name, b.name),
   );
+
+  const renovationPlans = listViewsOfKind(model, 'plan')
+    .filter(view => view.templateId !== null)
+    .sort((a, b) => a.name.localeCompare(b.name));
 
   return [
     { number: 'A-001', nameKey: 'overview', rows: [[findTemplateView('threeD'), 275, 208, 52]] },
@@ -111,6 +120,11 @@ function listSampleSheets({ editor: { model }, translate }: SampleHouse): Sample
         [crossSection.id, 200, 225, 50],
         [longSection.id, 239, 56],
       ],
+    },
+    {
+      number: 'A-401',
+      nameKey: 'renovation',
+      rows: renovationPlans.map(({ id }, index) => [id, ...RENOVATION_ORIGINS[index]]),
     },
   ];
 }

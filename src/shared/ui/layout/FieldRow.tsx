@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { AppText } from '#shared/ui';
+import { AppText } from '../content';
 
 export function FieldRow({
   label,
