@@ -23,7 +23,9 @@ import { stairDefinition } from './stair/stairDefinition';
 import { wallDefinition } from './wall/wallDefinition';
 import { windowDefinition } from './window/windowDefinition';
 
-type DefinitionsByCategory = { readonly [C in Category]?: ElementDefinition<ElementOf<C>> };
+type DefinitionsByCategory = {
+  readonly [C in Element['category']]: ElementDefinition<ElementOf<C>>;
+};
 
 const CATEGORY_DEFINITIONS: DefinitionsByCategory = {
   wall: wallDefinition,
@@ -49,20 +51,21 @@ const CATEGORY_DEFINITIONS: DefinitionsByCategory = {
   propertyLine: propertyLineDefinition,
 };
 
-/** A project that contains a category without a definition is refused when it is opened. */
-export const ELEMENT_DEFINITIONS: DefinitionsByCategory = Object.fromEntries(
-  Object.entries(CATEGORY_DEFINITIONS).map(([category, definition]) => [
-    category,
-    addPhasing(definition as ElementDefinition<Element>),
-  ]),
-);
+export const ELEMENT_DEFINITIONS: Readonly<Record<string, ElementDefinition<Element>>> =
+  Object.fromEntries(
+    Object.entries(CATEGORY_DEFINITIONS).map(([category, definition]) => [
+      category,
+      addPhasing(definition as ElementDefinition<Element>),
+    ]),
+  );
 
 export const ELEMENT_CATEGORIES = Object.keys(CATEGORY_DEFINITIONS) as readonly Category[];
 
+/** Throws for a category that has types but no elements, such as "mullion". */
 export function getElementDefinition(category: Category): ElementDefinition<Element> {
   const definition = ELEMENT_DEFINITIONS[category];
   if (!definition) {
     throw new Error(`category "${category}" has no definition`);
   }
-  return definition as ElementDefinition<Element>;
+  return definition;
 }
