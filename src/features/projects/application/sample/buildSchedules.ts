@@ -14,10 +14,10 @@ export function* buildSchedules({
 }: SampleHouse): Job<void> {
   const getRoomName = (nameKey: string): string => translate(`sample:rooms.${nameKey}`);
   const wetRoomNames = WET_ROOM_KEYS.map(getRoomName);
-  for (const { id, name, levelId } of model.searchElements(INFINITE_BOUNDS, ['room'])) {
+  for (const { id, name } of model.searchElements(INFINITE_BOUNDS, ['room'])) {
     const isWet = wetRoomNames.includes(name);
     const finishKeys = {
-      floorFinish: isWet || levelId === groundFloor.levelId ? 'tiles' : 'oak',
+      floorFinish: isWet ? 'tiles' : 'oak',
       wallFinish: isWet ? 'tiles' : 'paint',
       ceilingFinish: name === getRoomName('utilityRoom') ? 'acousticTiles' : 'paint',
     };

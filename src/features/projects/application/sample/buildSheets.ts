@@ -15,33 +15,27 @@ interface SampleSheet {
   readonly rows: readonly PlacementRow[];
 }
 
-const PROJECT_FIELDS = {
-  owner: 'Lintel Architects',
-  client: 'A. & J. Novak',
-  address: '12 Orchard Lane, Fairfield',
-};
 const RENOVATION_ORIGINS = [
   [125, 290],
   [395, 290],
   [125, 120],
   [395, 120],
 ] as const;
-const SHEET_FIELDS = {
-  revision: 'A',
-  date: '2026-08-21',
-  creator: 'M. Silva',
-  approver: 'L. Chen',
-};
 
 export function* buildSheets(house: SampleHouse): Job<void> {
   const { editor, groundFloor: storey, translate } = house;
+  const translateFields = (...keys: string[]): Record<string, string> =>
+    Object.fromEntries(keys.map(key => [key, translate(`sample:sheets.${key}`)]));
   const titleFields = {
-    ...SHEET_FIELDS,
-    documentType: translate('sample:sheets.documentType'),
-    status: translate('sample:sheets.status'),
+    revision: 'A',
+    date: editor.model.getProject().createdAt.split('T')[0],
+    ...translateFields('creator', 'approver', 'documentType', 'status'),
   };
   storey.runCommand(({ model, putRecord }) =>
-    putRecord('project', { ...model.getProject(), titleFields: PROJECT_FIELDS }),
+    putRecord('project', {
+      ...model.getProject(),
+      titleFields: translateFields('owner', 'client', 'address'),
+    }),
   );
   for (const { number, nameKey, rows } of listSampleSheets(house)) {
     const name = translate(`sample:sheets.${nameKey}`);

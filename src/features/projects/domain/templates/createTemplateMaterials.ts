@@ -33,7 +33,7 @@ const TEMPLATE_MATERIALS = {
   softwood: ['timber', '#DDBF8E', '#F5E6C8', 'timber'],
   plywood: ['timber', '#D6B583', '#EBD5AE', 'timber'],
   oak: ['timber', '#B98B58', '#E8D0AC', 'timber'],
-  oakFlooring: ['timber', '#CBA474', '#E8D0AC', 'timber', 'horizontalBoards'],
+  oakFlooring: ['timber', '#CBA474', '#E8D0AC', 'timber', 'none'],
   larchCladding: ['timber', '#B88E62', '#E8D0AC', 'timber', 'verticalBoards'],
   siding: ['timber', '#93A9B8', '#DCE6EC', 'none', 'horizontalBoards'],
   paintedTimber: ['timber', '#F4F2EC', '#FAF8F3', 'timber'],
