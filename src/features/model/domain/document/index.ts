@@ -4,3 +4,4 @@ export * from './normalizeRecord';
 export * from './recordQueries';
 export * from './RecordReader';
 export * from './readBlob';
+export * from './selectRecordSchema';

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { createModelError } from '../modelErrors';
-import { TABLE_SCHEMAS, type ModelRecord, type TableName } from '../schema';
+import type { ModelRecord, TableName } from '../schema';
+import { selectRecordSchema } from './selectRecordSchema';
 
 /** Returns `record` as it would read back from a file: checked by its schema, with lengths rounded. */
 export function normalizeRecord(table: TableName, record: ModelRecord): ModelRecord {
-  const schema: z.ZodType<ModelRecord> = TABLE_SCHEMAS[table];
+  const schema = selectRecordSchema(table, record);
   const encoding = z.safeEncode(schema, record);
   if (!encoding.success) {
     throw createModelError(

@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { selectRecordSchema } from '../document';
 import { TABLE_NAMES, TABLE_SCHEMAS } from '../schema';
 import type { ModelRecord, RecordEntry, TableName } from '../schema';
 import { createProjectFileError } from './fileErrors';
 import { parseJsonLine } from './jsonLines';
-import { selectElementSchema } from './selectElementSchema';
 
 /** The project record is part of the header. */
 export const LINE_TABLE_NAMES = TABLE_NAMES.filter(table => table !== 'project');
@@ -27,7 +27,7 @@ export function serializeRecordLine(table: TableName, record: ModelRecord): stri
 
 export function parseRecordLine(line: string): RecordEntry {
   const { table, record: fields } = parseFields(lineSchema, parseJsonLine(line), line);
-  const schema = table === 'elements' ? selectElementSchema(fields) : TABLE_SCHEMAS[table];
+  const schema = selectRecordSchema(table, fields);
   const record = parseFields<ModelRecord>(schema, fields, line);
   linesByRecord.set(record, line);
   return { table, record } as RecordEntry;
