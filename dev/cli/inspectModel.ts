@@ -1,14 +1,8 @@
-import { findEnclosure, getElementGeometry } from '#features/elements/domain';
+import { findEnclosure, getElementGeometry, sumSolidVolumes } from '#features/elements/domain';
 import { listLevels, type Element, type ModelReader } from '#features/model/domain';
 import { listSortedViews } from '#features/workspace/domain';
-import { groupBy, sumBy } from '#shared/domain/collections';
-import {
-  EMPTY_BOUNDS,
-  getSolidVolume,
-  isEmptyBounds,
-  mergeBounds3,
-  roundLength,
-} from '#shared/domain/geometry';
+import { groupBy } from '#shared/domain/collections';
+import { EMPTY_BOUNDS, isEmptyBounds, mergeBounds3, roundLength } from '#shared/domain/geometry';
 import { MM_PER_METRE } from '#shared/domain/units';
 
 /** Returns the summary that `cli inspect` prints. */
@@ -51,5 +45,5 @@ function calculateBounds(model: ModelReader, elements: readonly Element[]): obje
 
 function calculateVolumeM3(model: ModelReader, elements: readonly Element[]): number {
   const solids = elements.flatMap(({ id }) => getElementGeometry(model, id).solids);
-  return sumBy(solids, ({ solid }) => getSolidVolume(solid)) / MM_PER_METRE ** 3;
+  return sumSolidVolumes(solids) / MM_PER_METRE ** 3;
 }

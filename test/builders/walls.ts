@@ -1,7 +1,5 @@
 import { createWall } from '#features/elements/application';
-import { getElementGeometry } from '#features/elements/domain';
-import { sumBy } from '#shared/domain/collections';
-import { getSolidVolume } from '#shared/domain/geometry';
+import { getElementGeometry, sumSolidVolumes } from '#features/elements/domain';
 import { commitCommand, createTestEditor } from './createTestEditor';
 
 /** Adds a 200 thick, 3000 high wall on level 1 and returns its id. Points are `[x, y]`. */
@@ -41,7 +39,7 @@ export function createEditorWithWall({ length = 5000, ...fields } = {}) {
 /** Returns the total volume of the elements' solids in m³. */
 export function getVolumeM3(model, elementIds) {
   const solids = elementIds.flatMap(id => getElementGeometry(model, id).solids);
-  return sumBy(solids, ({ solid }) => getSolidVolume(solid) / 1e9);
+  return sumSolidVolumes(solids) / 1e9;
 }
 
 /** Returns the ends of an element's base line as `[x, y]`, rounded to 0.01 mm. */

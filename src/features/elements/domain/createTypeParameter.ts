@@ -1,6 +1,7 @@
-import { listElementTypes } from '#features/model/domain';
+import { listElementTypes, type ParameterDescriptor } from '#features/model/domain';
 import type { Category, ChoiceParameter, Element } from '#features/model/domain';
 import { applyElementType } from './applyElementType';
+import { getElementDefinition } from './elementDefinitions';
 
 /** Describes an element's type. Definitions omit it, as the properties panel has a type picker. */
 export function createTypeParameter(category: Category): ChoiceParameter<Element> {
@@ -15,4 +16,8 @@ export function createTypeParameter(category: Category): ChoiceParameter<Element
     getValue: element => element.typeId,
     setValue: applyElementType,
   };
+}
+
+export function listParametersWithType(category: Category): ParameterDescriptor<Element>[] {
+  return [createTypeParameter(category), ...getElementDefinition(category).parameters];
 }

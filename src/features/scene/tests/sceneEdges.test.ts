@@ -15,10 +15,8 @@ function measureEdges({ renderer, updateScene }) {
 
 function measureTopEdges({ renderer, updateScene }) {
   updateScene();
-  return sumBy(
-    listShownEdges(renderer).filter(edge => edge.every(({ z }) => z === HEIGHT)),
-    ([start, end]) => Math.hypot(end.x - start.x, end.y - start.y),
-  );
+  const topEdges = listShownEdges(renderer).filter(edge => edge.every(({ z }) => z === HEIGHT));
+  return sumBy(topEdges, ([start, end]) => Math.hypot(end.x - start.x, end.y - start.y));
 }
 
 describe('scene edges', () => {

@@ -1,7 +1,5 @@
 import fc from 'fast-check';
-import { getElementGeometry } from '#features/elements/domain';
-import { sumBy } from '#shared/domain/collections';
-import { getSolidVolume } from '#shared/domain/geometry';
+import { getElementGeometry, sumSolidVolumes } from '#features/elements/domain';
 import { createFzkHaus } from '#test/builders/createFzkHaus';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addOpening, addRoom } from '#test/builders/elements';
@@ -19,7 +17,7 @@ function listClippedSolids({ model }, sides) {
 }
 
 function measureVolumeM3(editor, sides = {}) {
-  return sumBy(listClippedSolids(editor, sides), ({ solid }) => getSolidVolume(solid) / 1e9);
+  return sumSolidVolumes(listClippedSolids(editor, sides)) / 1e9;
 }
 
 function fitBox(editor, ids) {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { sumValues } from '#shared/domain/collections';
 import {
   createRegion,
   createRotation,
@@ -24,9 +25,10 @@ function createRectangle(minX, minY, maxX, maxY) {
 }
 
 function getTotalLength(polylines) {
-  return polylines
-    .flatMap(points => points.slice(1).map((point, index) => getDistance2(points[index], point)))
-    .reduce((sum, length) => sum + length, 0);
+  const segmentLengths = polylines.flatMap(points =>
+    points.slice(1).map((point, index) => getDistance2(points[index], point)),
+  );
+  return sumValues(segmentLengths);
 }
 
 describe('createCutPatternLines', () => {

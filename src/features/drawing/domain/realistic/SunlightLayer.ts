@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import type { Id, Project, SunSettings } from '#features/model/domain';
 import { isCameraView } from '#features/views/domain';
+import { hasSameItems } from '#shared/domain/collections';
 import { createDisplayGroup, PAINT_ORDER, type DisplayGroup } from '#shared/domain/display-list';
 import { EMPTY_BOUNDS, mergeBounds3, WORLD_FRAME, type Bounds2 } from '#shared/domain/geometry';
 import { runInBatches, scaleProgress, type Job } from '#shared/domain/job';
@@ -95,8 +96,4 @@ export class SunlightLayer {
       createDisplayGroup(PAINT_ORDER.groundShadow, shadows, view.scale),
     ];
   }
-}
-
-function hasSameItems<Item>(a: readonly Item[], b: readonly Item[]): boolean {
-  return a.length === b.length && a.every((item, index) => item === b[index]);
 }

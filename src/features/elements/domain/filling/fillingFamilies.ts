@@ -1,5 +1,6 @@
 import { createModelError } from '#features/model/domain';
 import type { ComponentFamily, FamilyType, Id } from '#features/model/domain';
+import { createFamilyType, type FamilyTypeFields } from '../family/familyRecords';
 
 export type MaterialSlot = 'frame' | 'leaf' | 'glass' | 'hardware';
 
@@ -80,33 +81,15 @@ export function createFillingFamily(fields: {
   };
 }
 
-export interface FillingTypeFields {
-  readonly id: Id;
-  readonly name: string;
-  readonly family: ComponentFamily;
-  /** The values that differ from the family's defaults. */
-  readonly params?: FamilyType['params'];
+interface FillingTypeFields extends Omit<FamilyTypeFields, 'materialIdsBySlot'> {
   /** The type keeps the slots that its family uses. */
   readonly materialIds: Readonly<Record<MaterialSlot, Id>>;
 }
 
-export function createFillingType({
-  id,
-  name,
-  family,
-  params,
-  materialIds,
-}: FillingTypeFields): FamilyType {
-  const defaults = family.parameters.map(parameter => [parameter.name, parameter.default]);
-  return {
-    id,
-    kind: 'family',
-    category: family.category,
-    name,
-    familyId: family.id,
-    params: { ...Object.fromEntries(defaults), ...params },
-    materials: getFillingStyle(family).slots.map(slot => ({ slot, materialId: materialIds[slot] })),
-  };
+export function createFillingType({ materialIds, ...fields }: FillingTypeFields): FamilyType {
+  const { slots } = getFillingStyle(fields.family);
+  const materialIdsBySlot = Object.fromEntries(slots.map(slot => [slot, materialIds[slot]]));
+  return createFamilyType({ ...fields, materialIdsBySlot });
 }
 
 export function getFillingStyle({ id, builderName }: ComponentFamily): FillingStyle {

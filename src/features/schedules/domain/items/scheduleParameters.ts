@@ -1,4 +1,4 @@
-import { createTypeParameter, getElementDefinition } from '#features/elements/domain';
+import { getElementDefinition, listParametersWithType } from '#features/elements/domain';
 import type { Element, ParameterDescriptor, Schedule } from '#features/model/domain';
 
 /** The parameters of one row: of an element, or of a part of one, such as a dormer's window. */
@@ -16,14 +16,10 @@ export const CATEGORY_PARAMETER: ParameterDescriptor<Element> = {
   getValue: element => element.category,
 };
 
-function listTypedParameters(category: Schedule['category']): ScheduleItem {
-  return [createTypeParameter(category), ...getElementDefinition(category).parameters];
-}
-
 /** The columns that a schedule of each category can have. */
 export const SCHEDULE_PARAMETERS: Record<Schedule['category'], ScheduleItem> = {
   room: getElementDefinition('room').parameters,
-  door: [...listTypedParameters('door'), CATEGORY_PARAMETER],
-  window: [...listTypedParameters('window'), CATEGORY_PARAMETER],
-  wall: listTypedParameters('wall'),
+  door: [...listParametersWithType('door'), CATEGORY_PARAMETER],
+  window: [...listParametersWithType('window'), CATEGORY_PARAMETER],
+  wall: listParametersWithType('wall'),
 };

@@ -1,5 +1,4 @@
-import { findMinimumBy } from '#shared/domain/collections';
-import { getClosestCurvePoint, getDistance2 } from '#shared/domain/geometry';
+import { findNearestCurve, getClosestCurvePoint, getDistance2 } from '#shared/domain/geometry';
 import type { Curve, Point2 } from '#shared/domain/geometry';
 
 /** A line or arc of a sketch. A roof gives its defaults to an edge without values of its own. */
@@ -18,10 +17,10 @@ export function findClosestEdge(
   point: Point2,
   toleranceMm: number,
 ): SketchEdge | undefined {
-  const nearbyEdges = edges
-    .map(edge => ({ edge, distance: getDistance2(point, getClosestCurvePoint(edge, point)) }))
-    .filter(({ distance }) => distance <= toleranceMm);
-  return findMinimumBy(nearbyEdges, candidate => candidate.distance)?.edge;
+  const edge = findNearestCurve(edges, point);
+  return edge && getDistance2(point, getClosestCurvePoint(edge, point)) <= toleranceMm
+    ? edge
+    : undefined;
 }
 
 export function updateEdge(

@@ -1,17 +1,6 @@
-import { createTypeParameter, getElementDefinition } from '#features/elements/domain';
-import type {
-  Category,
-  Element,
-  Filter,
-  Id,
-  ModelReader,
-  ParameterDescriptor,
-} from '#features/model/domain';
+import { listParametersWithType } from '#features/elements/domain';
+import type { Element, Filter, Id, ModelReader } from '#features/model/domain';
 import { isRuleSatisfied } from './filterRules';
-
-export function listFilterParameters(category: Category): ParameterDescriptor<Element>[] {
-  return [createTypeParameter(category), ...getElementDefinition(category).parameters];
-}
 
 /** An element that does not have the rule's parameter does not match. */
 export function isFilterMatched(
@@ -22,7 +11,7 @@ export function isFilterMatched(
   if (!categories.includes(element.category)) {
     return false;
   }
-  const parameter = listFilterParameters(element.category).find(
+  const parameter = listParametersWithType(element.category).find(
     candidate => candidate.key === rule.param && (candidate.isAvailable?.(element, model) ?? true),
   );
   return (

@@ -1,3 +1,4 @@
+import { listParametersWithType } from '#features/elements/domain';
 import { translateChoices } from '#features/model/domain';
 import type { Category, Filter, ModelReader, View } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
@@ -5,7 +6,7 @@ import type { Translate } from '#shared/domain/display-list';
 import { INFINITE_BOUNDS } from '#shared/domain/geometry';
 import { runInBatches, type Job } from '#shared/domain/job';
 import { findAppearance } from '../appearance/findAppearance';
-import { isFilterMatched, listFilterParameters } from './filterMatching';
+import { isFilterMatched } from './filterMatching';
 import type { FilterField } from './filterRules';
 
 /** Small, because a parameter such as a volume may have to build the element's solids. */
@@ -20,7 +21,7 @@ export function listFilterFields(
   const elements = model.listRecords('elements');
   const fields = categories.flatMap(category => {
     const element = elements.find(candidate => candidate.category === category);
-    return listFilterParameters(category).map(parameter => ({
+    return listParametersWithType(category).map(parameter => ({
       key: parameter.key,
       kind: parameter.kind,
       label: translate(parameter.labelKey),

@@ -31,6 +31,9 @@ export function isClosedPath(path: readonly PathVertex[]): boolean {
   return path.length > 2 && isSamePoint2(path[0], path[path.length - 1]);
 }
 
-export function findNearestCurve(curves: readonly Curve[], point: Point2): Curve | undefined {
+export function findNearestCurve<Item extends Curve>(
+  curves: readonly Item[],
+  point: Point2,
+): Item | undefined {
   return findMinimumBy(curves, curve => getDistance2(getClosestCurvePoint(curve, point), point));
 }

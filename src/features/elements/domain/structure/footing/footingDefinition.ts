@@ -28,9 +28,9 @@ import {
   createQuantityParameter,
   PINNED_PARAMETER,
 } from '../../parameters';
+import { sumSolidVolumes } from '../../sumSolidVolumes';
 import { createFollowerBehaviour, listFollowers } from '../hostFollowers';
 import { createStructureError } from '../structureErrors';
-import { sumSolidVolumes } from '../sumSolidVolumes';
 import { validateNotNegative } from '../validateSize';
 import { getFootingBounds, getFootingLayout } from './getFootingLayout';
 import { getFootingShape } from './getFootingShape';

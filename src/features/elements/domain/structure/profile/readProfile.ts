@@ -2,7 +2,7 @@ import type { FamilyType, Id, RecordReader } from '#features/model/domain';
 import { extrudeRegion, getSignedArea, type ExtrusionOptions } from '#shared/domain/geometry';
 import type { ElementSolid } from '../../ElementDefinition';
 import { getBuilderName, getSlotMaterialId, getTypeNumber } from '../../family';
-import { sumSolidVolumes } from '../sumSolidVolumes';
+import { sumSolidVolumes } from '../../sumSolidVolumes';
 import { PROFILE_BUILDERS, type ProfileShape } from './profileShapes';
 
 export interface Profile extends ProfileShape {

@@ -5,6 +5,7 @@ import type {
   ParameterDescriptor,
   Rebar,
 } from '#features/model/domain';
+import { sumValues } from '#shared/domain/collections';
 import { getLength3, subtract3 } from '#shared/domain/geometry';
 import {
   COMMENTS_PARAMETER,
@@ -47,14 +48,14 @@ function findHostBody(rebar: Rebar, model: ModelReader): ConcreteBody | undefine
 }
 
 function getTotalLength(rebar: Rebar, model: ModelReader): number {
-  return getRebarLayout(model, rebar.id)
+  const segmentLengths = getRebarLayout(model, rebar.id)
     .rows.flat()
     .flatMap(bar =>
       getBarPolyline(bar)
         .slice(1)
         .map((end, index) => getLength3(subtract3(end, bar.points[index]))),
-    )
-    .reduce((sum, length) => sum + length, 0);
+    );
+  return sumValues(segmentLengths);
 }
 
 export const REBAR_PARAMETERS: readonly ParameterDescriptor<Rebar>[] = [

@@ -1,7 +1,6 @@
 import { joinTypeSchema, locationLineSchema } from '#features/model/domain';
 import type { ModelReader, ParameterDescriptor, Wall } from '#features/model/domain';
-import { sumBy } from '#shared/domain/collections';
-import { getSolidVolume, offsetCurve } from '#shared/domain/geometry';
+import { offsetCurve } from '#shared/domain/geometry';
 import { ANGLE_PARAMETER, LENGTH_PARAMETER, setBaseLineCurve } from '../../baseLine';
 import {
   COMMENTS_PARAMETER,
@@ -10,6 +9,7 @@ import {
   MARK_PARAMETER,
   FIRE_RATING_PARAMETER,
 } from '../../parameters';
+import { sumSolidVolumes } from '../../sumSolidVolumes';
 import { getWallSolids } from '../geometry/getWallSolids';
 import { getWallLayout } from '../getWallLayout';
 import { VERTICAL_PARAMETERS } from './verticalParameters';
@@ -50,7 +50,7 @@ const JOIN_PARAMETERS = ['startJoin', 'endJoin'].map(
 );
 
 function getNetVolume(wall: Wall, model: ModelReader): number {
-  return sumBy(getWallSolids(model, wall.id), ({ solid }) => getSolidVolume(solid));
+  return sumSolidVolumes(getWallSolids(model, wall.id));
 }
 
 function getThickness(wall: Wall, model: ModelReader): number {
