@@ -23,7 +23,7 @@ export function ViewPanelCard({
 }: ViewPanelCardProps): React.JSX.Element {
   const { t } = useTranslation();
   const { store } = useWorkspace();
-  const areaClass = useIsCompactLayout() ? 'inset-2' : 'inset-x-3 bottom-[70px] top-3';
+  const areaClass = useIsCompactLayout() ? 'inset-2' : 'bottom-[70px] left-3 right-[72px] top-3';
   return (
     <View pointerEvents="box-none" className={`absolute justify-end ${areaClass}`}>
       <FloatingCard
