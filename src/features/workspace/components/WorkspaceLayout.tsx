@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useIsCompactLayout, useSafeAreaPadding } from '#shared/ui';
 import { useKeyboardShortcuts } from '../hooks/useKeyboardShortcuts';
-import { useWorkspaceState } from '../hooks/WorkspaceContext';
+import { useToolState, useWorkspaceState } from '../hooks/WorkspaceContext';
 import { BrowserPanel } from './browser/BrowserPanel';
 import { WorkspaceDialogs } from './dialogs/WorkspaceDialogs';
 import { OpenPage } from './pages/OpenPage';
@@ -22,6 +22,7 @@ export function WorkspaceLayout(): React.JSX.Element {
   const isCompact = useIsCompactLayout();
   const isBrowserOpen = useWorkspaceState(state => state.isBrowserOpen);
   const isPageOpen = useWorkspaceState(state => state.pageId !== undefined);
+  const isKeypadOpen = useToolState(state => state.entry !== null);
   const hasWideControls = !isPageOpen && !isCompact;
   const hasCompactControls = !isPageOpen && isCompact;
   useKeyboardShortcuts();
@@ -38,9 +39,8 @@ export function WorkspaceLayout(): React.JSX.Element {
             {hasCompactControls && <CompactToolOverlay />}
             {hasWideControls && (
               <>
-                <ViewBar />
                 <FloatingToolBar />
-                <Keypad />
+                {isKeypadOpen ? <Keypad /> : <ViewBar />}
               </>
             )}
             {isPageOpen ? <OpenPage /> : <ViewPanels />}

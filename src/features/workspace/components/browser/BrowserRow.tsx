@@ -86,7 +86,7 @@ export function BrowserRow({
 
 function renderDeleteAction(): React.JSX.Element {
   return (
-    <View className="w-20 items-center justify-center rounded-control bg-destructive">
+    <View className="m-0.5 w-20 items-center justify-center rounded-control bg-destructive">
       <Icon icon={Trash2} tone="destructiveForeground" />
     </View>
   );

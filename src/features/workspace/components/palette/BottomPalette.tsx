@@ -1,36 +1,41 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { SegmentedControl, useIsShortWindow } from '#shared/ui';
+import { SegmentedControl, Select, useIsShortWindow } from '#shared/ui';
 import { useToolPalette } from '../../hooks/useToolPalette';
 import { ToolButton } from './ToolButton';
 
-/** A phone in landscape has no height for the row of groups, so it scrolls through all tools. */
+/** A phone in landscape has no height for the row of groups, so it lists them in a menu. */
 export function BottomPalette(): React.JSX.Element {
   const { t } = useTranslation('workspace');
   const { selectItem, items, groups, activeGroup, setActiveGroup } = useToolPalette();
   const isShort = useIsShortWindow();
   const sizeClass = isShort ? 'h-11 flex-row px-3' : 'h-[60px] min-w-16 justify-center px-2';
+  const groupProps = {
+    label: t('toolGroups'),
+    choices: groups,
+    value: activeGroup,
+    onChange: setActiveGroup,
+  };
   return (
     <View role="toolbar" aria-label={t('tools')} className="gap-1.5">
       <View className="flex-row gap-1">
         <ToolButton item={selectItem} className={sizeClass} />
-        <View className="my-2 w-px bg-border" />
+        {isShort ? (
+          <View className="w-36">
+            <Select {...groupProps} />
+          </View>
+        ) : (
+          <View className="my-2 w-px bg-border" />
+        )}
         <ScrollView key={activeGroup} horizontal showsHorizontalScrollIndicator={false}>
           {items
-            .filter(item => isShort || item.group === activeGroup)
+            .filter(item => item.group === activeGroup)
             .map(item => (
               <ToolButton key={item.id} item={item} className={sizeClass} />
             ))}
         </ScrollView>
       </View>
-      {!isShort && (
-        <SegmentedControl
-          label={t('toolGroups')}
-          choices={groups}
-          value={activeGroup}
-          onChange={setActiveGroup}
-        />
-      )}
+      {!isShort && <SegmentedControl {...groupProps} />}
     </View>
   );
 }

@@ -21,7 +21,13 @@ export function ToolButton({ item, className }: ToolButtonProps): React.JSX.Elem
       className={`items-center gap-1.5 rounded-control active:opacity-60 ${className} ${item.isActive ? 'bg-accent' : ''} ${item.isDisabled || item.isInOtherView ? 'opacity-30' : ''}`}
     >
       <Icon icon={TOOL_ICONS[item.id]} tone={tone} size={22} />
-      <AppText variant="captionStrong" tone={tone} numberOfLines={2} className="text-center">
+      <AppText
+        variant="captionStrong"
+        tone={tone}
+        numberOfLines={2}
+        android_hyphenationFrequency="normal"
+        className="text-center"
+      >
         {item.label}
       </AppText>
     </Pressable>

@@ -4,22 +4,35 @@ import Palette from 'lucide-react-native/icons/palette';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { Id } from '#features/model/domain';
-import { FloatingCard, IconButton, Menu, useIsCompactLayout } from '#shared/ui';
+import {
+  FloatingCard,
+  IconButton,
+  Menu,
+  useIsCompactLayout,
+  useIsPhoneWidth,
+  useIsShortWindow,
+} from '#shared/ui';
 import { useSceneControls } from '../../hooks/useSceneControls';
 import { TOOL_ICONS } from '../icons/toolIcons';
 import { NavigationControls } from './NavigationControls';
 
-/** The column of buttons at the right of the 3D view. It stays clear of the other floating bars. */
+/** The buttons of the 3D view, clear of the other floating bars. A phone has height only for a row. */
 export function SceneControls({ viewId }: { viewId: Id }): React.JSX.Element {
   const { t } = useTranslation('presentation');
   const controls = useSceneControls(viewId);
+  const isPhone = useIsPhoneWidth();
+  const isShort = useIsShortWindow();
   const areaClass = useIsCompactLayout()
     ? 'bottom-[62px] right-2 top-2'
     : 'bottom-3 right-3 top-[76px]';
   return (
     <View pointerEvents="box-none" className={`absolute ${areaClass}`}>
       <FloatingCard role="toolbar" aria-label={t('controls')} className="max-h-full p-0.5">
-        <ScrollView alwaysBounceVertical={false} showsVerticalScrollIndicator={false}>
+        <ScrollView
+          horizontal={isPhone || isShort}
+          bounces={false}
+          showsVerticalScrollIndicator={false}
+        >
           <NavigationControls />
           <Menu
             items={controls.directionItems}
@@ -27,7 +40,7 @@ export function SceneControls({ viewId }: { viewId: Id }): React.JSX.Element {
               <IconButton label={t('directions.label')} icon={Compass} onPress={openMenu} />
             )}
           />
-          <View className="mx-2 my-0.5 h-px bg-border" />
+          <View className="m-0.5 min-h-px min-w-px bg-border" />
           <Menu
             items={controls.displayItems}
             renderTrigger={openMenu => (

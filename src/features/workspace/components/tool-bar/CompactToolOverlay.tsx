@@ -13,16 +13,18 @@ import { CanvasWarnings } from './CanvasWarnings';
 export function CompactToolOverlay(): React.JSX.Element {
   const { t } = useTranslation('workspace');
   const { editor, store } = useWorkspace();
-  const promptKey = useToolState(state =>
-    state.toolId === 'select' ? undefined : state.promptKey,
-  );
+  const toolId = useToolState(state => state.toolId);
+  const promptKey = useToolState(state => state.promptKey);
   const { type, setType } = useProperties();
   return (
     <>
-      {promptKey !== undefined && (
+      {toolId !== 'select' && (
         <FloatingCard pointerEvents="none" className="absolute left-2 top-2 max-w-[58%] px-3 py-2">
-          <AppText aria-live="polite" variant="captionStrong">
-            {t(promptKey)}
+          <AppText variant="captionStrong">
+            {`${t(`tools:names.${toolId}`)}  `}
+            <AppText aria-live="polite" variant="caption" tone="mutedForeground">
+              {t(promptKey)}
+            </AppText>
           </AppText>
         </FloatingCard>
       )}

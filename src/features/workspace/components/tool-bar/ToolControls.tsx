@@ -1,42 +1,23 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { Button, SegmentedControl, useIsPhoneWidth } from '#shared/ui';
+import { View } from 'react-native';
+import { Button, useIsPhoneWidth } from '#shared/ui';
 import { useToolState, useWorkspace } from '../../hooks/WorkspaceContext';
-import { MODE_ICONS } from '../icons/toolIcons';
-
-function ToolModeControl(): React.JSX.Element | null {
-  const { t } = useTranslation('workspace');
-  const { tools } = useWorkspace();
-  const modeIds = useToolState(state => state.modeIds);
-  const modeId = useToolState(state => state.modeId);
-  return (
-    modeId && (
-      <SegmentedControl
-        label={t('toolModes')}
-        choices={modeIds.map(value => ({
-          value,
-          label: t(`tools:modes.${value}`),
-          icon: MODE_ICONS[value],
-        }))}
-        value={modeId}
-        onChange={tools.setMode}
-      />
-    )
-  );
-}
+import { ToolModeControl } from './ToolModeControl';
 
 /** The modes of the active tool, Cancel and Done, for a parent that lays them out in a row. */
 export function ToolControls(): React.JSX.Element {
   const { t } = useTranslation();
   const { tools } = useWorkspace();
+  const toolId = useToolState(state => state.toolId);
+  const modeId = useToolState(state => state.modeId);
   const canFinish = useToolState(state => state.canFinish);
   const isPhone = useIsPhoneWidth();
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <ToolModeControl />
-      </ScrollView>
+      <View className="shrink grow flex-row">
+        {modeId && <ToolModeControl key={toolId} modeId={modeId} />}
+      </View>
       <Button variant="ghost" label={t('actions.cancel')} onPress={tools.cancel} />
       <Button
         variant="primary"

@@ -7,7 +7,7 @@ import { useSettings } from '#features/settings';
 import { getToleranceMm } from '#features/tools/domain';
 import { isPlanView } from '#features/views/domain';
 import type { Point2 } from '#shared/domain/geometry';
-import { useIsCompactLayout } from '#shared/ui';
+import { useIsCompactLayout, useIsShortWindow } from '#shared/ui';
 import { getPlanContentBounds } from '../../domain';
 import { useSavedViewports } from '../../hooks/useSavedViewports';
 import { useStylusDetection } from '../../hooks/useStylusDetection';
@@ -17,7 +17,8 @@ import { DrawingIndicator } from './DrawingIndicator';
 
 /** The space that the floating bars take. */
 const WIDE_INSETS = { top: 76, bottom: 68 };
-const COMPACT_INSETS = { top: 44, bottom: 56 };
+const COMPACT_INSETS = { top: 56, bottom: 56 };
+const SHORT_INSETS = { right: 56 };
 
 export function DrawingViewport(): React.JSX.Element {
   const { editor, tools, store, canvasRef } = useWorkspace();
@@ -29,6 +30,7 @@ export function DrawingViewport(): React.JSX.Element {
   });
   const { stylusOnly } = useSettings();
   const isCompact = useIsCompactLayout();
+  const compactInsets = useIsShortWindow() ? SHORT_INSETS : COMPACT_INSETS;
   const handleStylusContact = useStylusDetection();
   const savedViewports = useSavedViewports();
   const isPlan = isPlanView(context.getView());
@@ -78,7 +80,7 @@ export function DrawingViewport(): React.JSX.Element {
       fittedBounds={fittedBounds}
       overlayStore={tools.store}
       isStylusOnly={stylusOnly}
-      insets={isCompact ? COMPACT_INSETS : WIDE_INSETS}
+      insets={isCompact ? compactInsets : WIDE_INSETS}
       onPointerInput={handlePointerInput}
       onZoomChange={mmPerPoint => tools.setEnvironment({ mmPerPoint })}
       onUndo={tools.undo}

@@ -22,6 +22,7 @@ export function SceneViewport({ viewId }: { viewId: Id }): React.JSX.Element {
   const navigationMode = useWorkspaceState(state => state.navigationMode);
   const hasBoxHandles = useWorkspaceState(state => !isInset && state.viewPanel === 'sectionBox');
   const isTogglingSelection = useToolState(state => state.modeId === 'toggleSelection');
+  const isKeypadOpen = useToolState(state => state.entry !== null);
   const layoutClasses = {
     drawing: `absolute rounded-card border ${useInsetPositionClass()}`,
     split: 'flex-1 border-l border-t',
@@ -56,7 +57,7 @@ export function SceneViewport({ viewId }: { viewId: Id }): React.JSX.Element {
         isTogglingSelection={isTogglingSelection}
         renderLevelLabel={level => <SceneLevelLabel level={level} />}
       />
-      {!isInset && <SceneControls viewId={viewId} />}
+      {!isInset && !isKeypadOpen && <SceneControls viewId={viewId} />}
       {isInset && !isHidden && (
         <View
           pointerEvents="box-none"
