@@ -1,5 +1,5 @@
 import type { SceneVector } from '#shared/application/ports';
-import { scale3, subtract3 } from '#shared/domain/geometry';
+import { roundToStep, scale3, subtract3 } from '#shared/domain/geometry';
 import type { Bounds3, Point3, Vector3 } from '#shared/domain/geometry';
 
 export const METRES_PER_MM = 0.001;
@@ -34,5 +34,5 @@ export function chooseSceneOrigin(bounds: Bounds3, currentOrigin: Point3): Point
 }
 
 function roundToGrid(coordinate: number): number {
-  return Math.round(coordinate / ORIGIN_GRID_MM) * ORIGIN_GRID_MM;
+  return roundToStep(coordinate, ORIGIN_GRID_MM);
 }

@@ -5,10 +5,9 @@ import {
   clamp,
   expandBounds2,
   extrudeBounds,
-  getClosestCurvePoint,
+  getCurveDistance,
   getCurveLength,
   getCurveTangent,
-  getDistance2,
   getLeftNormal,
   projectOntoCurve,
   scale2,
@@ -59,7 +58,7 @@ function measureWall(wall: Wall, point: Point2): FacedWall {
   const tangent = getCurveTangent(curve, clamp(distanceAlong, 0, getCurveLength(curve)));
   return {
     wall,
-    distance: getDistance2(point, getClosestCurvePoint(curve, point)),
+    distance: getCurveDistance(curve, point),
     viewDirection: scale2(getLeftNormal(tangent), leftOffset > 0 ? -1 : 1),
     depth: Math.abs(leftOffset),
   };

@@ -1,4 +1,4 @@
-import { addScaled2, createUnitVector, FULL_TURN, type Point2 } from '../geometry';
+import { addScaled2, listRadialDirections, type Point2 } from '../geometry';
 import type { PathPrimitive } from './displayList';
 import type { Stroke } from './paint';
 
@@ -24,8 +24,8 @@ export function createPolygon(rings: PathPrimitive['contours'], paint: PathPaint
 
 /** `radius` is in view mm. */
 export function createCircle(centre: Point2, radius: number, paint: PathPaint): PathPrimitive {
-  const ring = Array.from({ length: CIRCLE_SEGMENT_COUNT }, (_, index) =>
-    addScaled2(centre, createUnitVector((FULL_TURN * index) / CIRCLE_SEGMENT_COUNT), radius),
+  const ring = listRadialDirections(CIRCLE_SEGMENT_COUNT).map(direction =>
+    addScaled2(centre, direction, radius),
   );
   return createPolygon([ring], paint);
 }

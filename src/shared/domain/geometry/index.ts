@@ -23,6 +23,7 @@ export * from './regions/directedEdges';
 export * from './regions/groupRings';
 export * from './regions/region';
 export * from './regions/regionOperations';
+export * from './roundToStep';
 export * from './solids/clipSolid';
 export * from './solids/extrudeRegion';
 export * from './solids/loftRings';

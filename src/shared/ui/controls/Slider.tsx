@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
-import { clamp } from '#shared/domain/geometry';
+import { clamp, roundToStep } from '#shared/domain/geometry';
 import { AppText } from '../content';
 
 const THUMB_SIZE = 24;
@@ -33,7 +33,7 @@ export function Slider({
   const thumbOffset = trackLength * clamp((value - minimum) / (maximum - minimum), 0, 1);
 
   function changeValue(newValue: number): void {
-    onChange(clamp(Math.round(newValue / step) * step, minimum, maximum));
+    onChange(clamp(roundToStep(newValue, step), minimum, maximum));
   }
 
   function followPointer({ nativeEvent }: GestureResponderEvent): void {

@@ -1,6 +1,6 @@
 import { getFamilyType } from '#features/model/domain';
 import type { ComponentFamily, FamilyType, Id, RecordReader } from '#features/model/domain';
-import { roundLength } from '#shared/domain/geometry';
+import { roundLength, roundToStep } from '#shared/domain/geometry';
 import {
   createFamilyType,
   createParametricFamily,
@@ -97,7 +97,7 @@ export function createCirculationType(fields: CirculationTypeFields): {
   const { category, defaultLengths, slots }: CirculationStyle = CIRCULATION_STYLES[builderName];
   const roundedLengths = Object.entries(defaultLengths).map(([lengthName, length]) => [
     lengthName,
-    roundLength(Math.round(length / lengthStep) * lengthStep),
+    roundLength(roundToStep(length, lengthStep)),
   ]);
   const family = createParametricFamily({
     id: familyId,

@@ -8,6 +8,7 @@ import {
   createUnitVector,
   getVectorAngle,
   normalizeAngle,
+  roundToStep,
   subtract2,
   transformPoint,
 } from '#shared/domain/geometry';
@@ -48,7 +49,7 @@ export function getAxisRotation(axis: Vector2): number {
 /** Returns the stepped rotation that turns the element's direction `localAngle` to `target`. */
 export function getDraggedRotation(point: Point2, target: Point2, localAngle: number): number {
   const rotation = getAxisRotation(subtract2(target, point)) - localAngle + 360;
-  return (Math.round(rotation / ROTATION_STEP_DEGREES) * ROTATION_STEP_DEGREES) % 360;
+  return roundToStep(rotation, ROTATION_STEP_DEGREES) % 360;
 }
 
 /** The handle is beyond the face that is `faceDistance` away in the direction `localAngle`. */

@@ -1,6 +1,6 @@
 import type { CameraView, RecordReader } from '#features/model/domain';
 import { getGroundElevation } from '#features/views/domain';
-import type { Bounds3, Point3 } from '#shared/domain/geometry';
+import { roundToStep, type Bounds3, type Point3 } from '#shared/domain/geometry';
 import { getBoundsCentre } from '../sceneCoordinates';
 
 /** The ground moves and grows in steps, so that most edits leave it as it is. */
@@ -33,11 +33,11 @@ export function calculateGround(bounds: Bounds3, view: CameraView, records: Reco
   const height = bounds.maxZ - bounds.minZ;
   return {
     kind,
-    centre: { x: roundToStep(x), y: roundToStep(y), z: z - CLEARANCE_MM },
-    radius: roundToStep(diagonal + 1.5 * height) + SIZE_STEP_MM,
+    centre: {
+      x: roundToStep(x, SIZE_STEP_MM),
+      y: roundToStep(y, SIZE_STEP_MM),
+      z: z - CLEARANCE_MM,
+    },
+    radius: roundToStep(diagonal + 1.5 * height, SIZE_STEP_MM) + SIZE_STEP_MM,
   };
-}
-
-function roundToStep(length: number): number {
-  return Math.round(length / SIZE_STEP_MM) * SIZE_STEP_MM;
 }

@@ -3,8 +3,7 @@ import { createPolyline, type Primitive } from '#shared/domain/display-list';
 import {
   calculateBounds2,
   expandBounds2,
-  getClosestCurvePoint,
-  getDistance2,
+  getCurveDistance,
   tessellateCurve,
 } from '#shared/domain/geometry';
 import type { Curve, Point2 } from '#shared/domain/geometry';
@@ -33,8 +32,7 @@ export interface LinePick {
 export function listLinePicks(host: ToolHost, pointer: ToolPointer): LinePick[] {
   const { point } = pointer;
   const radius = Math.max(getToleranceMm('handle', pointer), MINIMUM_LINE_RADIUS_MM);
-  const getDistance = ({ curve }: LinePick): number =>
-    getDistance2(getClosestCurvePoint(curve, point), point);
+  const getDistance = ({ curve }: LinePick): number => getCurveDistance(curve, point);
   return host.view
     .getSnapCandidates(expandBounds2(calculateBounds2([point]), radius))
     .map(({ recordId, curve }) => ({ id: recordId, curve, point }))

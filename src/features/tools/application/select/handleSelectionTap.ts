@@ -1,11 +1,6 @@
 import { moveHandle } from '#features/editor/application';
 import type { Id } from '#features/model/domain';
-import {
-  getClosestCurvePoint,
-  getDistance2,
-  isSamePoint2,
-  type Point2,
-} from '#shared/domain/geometry';
+import { getCurveDistance, getDistance2, isSamePoint2, type Point2 } from '#shared/domain/geometry';
 import {
   cycleIds,
   findClosestHandle,
@@ -90,6 +85,6 @@ function findTappedHandle(host: ToolHost, pointer: ToolPointer): ViewHandle | un
     return handle;
   }
   // Zoomed out, a finger's tolerance around a flip handle reaches the wall itself.
-  const curveDistance = getDistance2(getClosestCurvePoint(curve, downPoint), downPoint);
+  const curveDistance = getCurveDistance(curve, downPoint);
   return getDistance2(handle.point, downPoint) < curveDistance ? handle : undefined;
 }

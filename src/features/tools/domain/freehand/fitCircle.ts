@@ -1,6 +1,11 @@
 import { sumValues } from '#shared/domain/collections';
-import { calculateBounds2, getDistance2, type Curve, type Point2 } from '#shared/domain/geometry';
-import { roundToStep } from '../snapping/lengthSteps';
+import {
+  calculateBounds2,
+  getDistance2,
+  roundToStep,
+  type Curve,
+  type Point2,
+} from '#shared/domain/geometry';
 
 /** As a fraction of the radius. The corners of a square exceed its mean radius by 0.23. */
 const MAXIMUM_RADIUS_ERROR = 0.14;

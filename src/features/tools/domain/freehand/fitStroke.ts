@@ -10,9 +10,9 @@ import {
   intersectExtendedCurves,
   JOIN_TOLERANCE_MM,
   projectOntoCurve,
+  roundToStep,
 } from '#shared/domain/geometry';
 import type { Curve, Point2 } from '#shared/domain/geometry';
-import { roundToStep } from '../snapping/lengthSteps';
 import { findClosestPoint } from '../snapping/nearbyLines';
 import { fitCircle } from './fitCircle';
 import { getPolylineLength, sampleStroke } from './sampleStroke';

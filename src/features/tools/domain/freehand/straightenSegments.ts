@@ -9,10 +9,10 @@ import {
   getDirection2,
   getLeftNormal,
   getVectorAngle,
+  roundToStep,
   subtract2,
 } from '#shared/domain/geometry';
 import type { Curve, Point2 } from '#shared/domain/geometry';
-import { roundToStep } from '../snapping/lengthSteps';
 import type { StrokeSegment } from './segmentStroke';
 
 const RIGHT_ANGLE = convertToRadians(90);

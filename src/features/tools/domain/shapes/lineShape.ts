@@ -7,10 +7,10 @@ import {
   getDistance2,
   getVectorAngle,
   normalizeAngle,
+  roundToStep,
   type Point2,
 } from '#shared/domain/geometry';
 import { DIMENSION_OFFSET, measureDimension } from '../overlay/dimensions';
-import { roundToStep } from '../snapping/lengthSteps';
 import { UNSET_LENGTH_MM, type Shape, type ShapeValue } from './Shape';
 import { validateTypedLength } from './validateTypedLength';
 

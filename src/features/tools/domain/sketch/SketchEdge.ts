@@ -1,4 +1,4 @@
-import { findNearestCurve, getClosestCurvePoint, getDistance2 } from '#shared/domain/geometry';
+import { findNearestCurve, getCurveDistance } from '#shared/domain/geometry';
 import type { Curve, Point2 } from '#shared/domain/geometry';
 
 /** A line or arc of a sketch. A roof gives its defaults to an edge without values of its own. */
@@ -18,9 +18,7 @@ export function findClosestEdge(
   toleranceMm: number,
 ): SketchEdge | undefined {
   const edge = findNearestCurve(edges, point);
-  return edge && getDistance2(point, getClosestCurvePoint(edge, point)) <= toleranceMm
-    ? edge
-    : undefined;
+  return edge && getCurveDistance(edge, point) <= toleranceMm ? edge : undefined;
 }
 
 export function updateEdge(

@@ -1,6 +1,6 @@
 import { findMinimumBy } from '#shared/domain/collections';
 import {
-  getClosestCurvePoint,
+  getCurveDistance,
   getCurveLength,
   getDistance2,
   intersectExtendedCurves,
@@ -22,7 +22,7 @@ export function addTrimmedEdge(
   edges.forEach((edge, index) => {
     const pair = [edge, result[newIndex]];
     const corner = intersectExtendedCurves(edge, result[newIndex]).find(point =>
-      pair.every(curve => getDistance2(point, getClosestCurvePoint(curve, point)) <= reach),
+      pair.every(curve => getCurveDistance(curve, point) <= reach),
     );
     const [first, second] = pair.map(curve => corner && moveLooseEnd(result, curve, corner));
     if (first && second) {

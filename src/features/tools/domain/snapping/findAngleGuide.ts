@@ -8,10 +8,10 @@ import {
   getVectorAngle,
   JOIN_TOLERANCE_MM,
   projectOntoCurve,
+  roundToStep,
   subtract2,
   type Point2,
 } from '#shared/domain/geometry';
-import { roundToStep } from './lengthSteps';
 import { listClosestLines } from './nearbyLines';
 import type { SnapGuide, SnapName, SnapQuery } from './Snap';
 

@@ -5,12 +5,12 @@ import {
   getDistance2,
   intersectExtendedCurves,
   projectOntoCurve,
+  roundToStep,
   type Point2,
 } from '#shared/domain/geometry';
 import { findAngleGuide } from './findAngleGuide';
 import { findPointSnap } from './findPointSnap';
 import { findExtensionGuide, listAlignmentGuides } from './inferredGuides';
-import { roundToStep } from './lengthSteps';
 import { findClosestPoint, listClosestLines } from './nearbyLines';
 import type { Snap, SnapGuide, SnapLine, SnapQuery } from './Snap';
 

@@ -12,8 +12,3 @@ export function getLengthStep(mmPerPoint: number, units: LengthUnit): number {
   const steps = units === 'ft-in' ? IMPERIAL_STEPS_MM : METRIC_STEPS_MM;
   return steps.find(step => step >= MINIMUM_LENGTH_STEP * mmPerPoint) ?? steps[steps.length - 1];
 }
-
-/** A `step` of 0 leaves `value` unchanged. */
-export function roundToStep(value: number, step: number): number {
-  return step > 0 ? Math.round(value / step) * step : value;
-}

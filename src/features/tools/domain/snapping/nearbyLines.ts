@@ -1,7 +1,7 @@
 import {
   calculateBounds2,
   expandBounds2,
-  getClosestCurvePoint,
+  getCurveDistance,
   getCurveMidpoint,
   getDistance2,
 } from '#shared/domain/geometry';
@@ -30,7 +30,7 @@ export function listClosestLines(query: SnapQuery, point: Point2, radius: number
   return listLinesAround(query, point, Math.max(radius, CORNER_MARGIN_MM))
     .flatMap(line => query.listVisibleLines(line))
     .filter(({ curve }) => curve.bulge || isNearSegmentBounds(curve, point, radius))
-    .map(line => ({ line, distance: getDistance2(getClosestCurvePoint(line.curve, point), point) }))
+    .map(line => ({ line, distance: getCurveDistance(line.curve, point) }))
     .filter(({ distance }) => distance <= radius)
     .sort((a, b) => a.distance - b.distance)
     .slice(0, MAXIMUM_LINE_COUNT)

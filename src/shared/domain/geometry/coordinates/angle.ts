@@ -23,3 +23,8 @@ export function getVectorAngle(vector: Vector2): number {
 export function createUnitVector(radians: number): Vector2 {
   return { x: Math.cos(radians), y: Math.sin(radians) };
 }
+
+/** Returns `count` unit vectors at equal angles, anticlockwise from the x axis. */
+export function listRadialDirections(count: number): Vector2[] {
+  return Array.from({ length: count }, (_, index) => createUnitVector((FULL_TURN * index) / count));
+}

@@ -109,6 +109,10 @@ export function getClosestCurvePoint(curve: Curve, point: Point2): Point2 {
   return getCurvePoint(curve, clamp(distanceAlong, 0, getCurveLength(curve)));
 }
 
+export function getCurveDistance(curve: Curve, point: Point2): number {
+  return getDistance2(getClosestCurvePoint(curve, point), point);
+}
+
 /** For an arc, `leftOffset` must not reach its centre. */
 export function offsetCurve(curve: Curve, leftOffset: number): Curve {
   return {

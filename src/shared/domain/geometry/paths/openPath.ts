@@ -1,7 +1,7 @@
 import { findMinimumBy } from '../../collections';
-import { getClosestCurvePoint, tessellateCurve, type Curve } from '../curves/curve';
+import { getCurveDistance, tessellateCurve, type Curve } from '../curves/curve';
 import { getPathCurves, type PathVertex } from './path';
-import { getDistance2, isSamePoint2, type Point2 } from '../coordinates/point2';
+import { isSamePoint2, type Point2 } from '../coordinates/point2';
 import { JOIN_TOLERANCE_MM } from '../tolerances';
 import { transformCurve, type Transform2 } from '../coordinates/transform2';
 
@@ -35,5 +35,5 @@ export function findNearestCurve<Item extends Curve>(
   curves: readonly Item[],
   point: Point2,
 ): Item | undefined {
-  return findMinimumBy(curves, curve => getDistance2(getClosestCurvePoint(curve, point), point));
+  return findMinimumBy(curves, curve => getCurveDistance(curve, point));
 }

@@ -3,6 +3,7 @@ import {
   createUnitVector,
   FULL_TURN,
   getBoundsCorners,
+  listRadialDirections,
   type Ring,
 } from '#shared/domain/geometry';
 
@@ -67,13 +68,10 @@ export function createRoundedRectangle(x: Interval, y: Interval, cornerRadius: n
 }
 
 export function createEllipse(x: Interval, y: Interval, segmentCount = SMOOTH_SEGMENT_COUNT): Ring {
-  return Array.from({ length: segmentCount }, (_value, index) => {
-    const direction = createUnitVector((FULL_TURN * index) / segmentCount);
-    return {
-      x: getMiddle(x) + (direction.x * (x[1] - x[0])) / 2,
-      y: getMiddle(y) + (direction.y * (y[1] - y[0])) / 2,
-    };
-  });
+  return listRadialDirections(segmentCount).map(direction => ({
+    x: getMiddle(x) + (direction.x * (x[1] - x[0])) / 2,
+    y: getMiddle(y) + (direction.y * (y[1] - y[0])) / 2,
+  }));
 }
 
 export function createDisc(centreX: number, centreY: number, diameter: number): Ring {

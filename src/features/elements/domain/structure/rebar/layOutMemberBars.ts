@@ -1,10 +1,9 @@
 import {
   calculateBounds2,
   clamp,
-  createUnitVector,
-  FULL_TURN,
   getLoopCurves,
   interpolate2,
+  listRadialDirections,
   scale2,
 } from '#shared/domain/geometry';
 import type { Bounds2, Point2, Point3 } from '#shared/domain/geometry';
@@ -75,9 +74,7 @@ function distributeOnCircle(set: BarSet, diameter: number): Point2[] {
       ? set.count
       : Math.max(MINIMUM_ROUND_COUNT, countGaps(Math.PI * diameter, set.spacing));
   validateBarSpacing(set, diameter * Math.sin(Math.PI / Math.max(2, count)));
-  return Array.from({ length: count }, (_value, index) =>
-    scale2(createUnitVector((FULL_TURN * index) / count), diameter / 2),
-  );
+  return listRadialDirections(count).map(direction => scale2(direction, diameter / 2));
 }
 
 /** Each corner has a bar, and opposite sides have equally many. */

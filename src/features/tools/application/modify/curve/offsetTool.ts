@@ -1,7 +1,7 @@
 import { offsetRecord } from '#features/editor/application';
-import { getCurvePoint, projectOntoCurve } from '#shared/domain/geometry';
+import { getCurvePoint, projectOntoCurve, roundToStep } from '#shared/domain/geometry';
 import { MM_PER_INCH } from '#shared/domain/units';
-import { measureDimension, roundToStep, validateTypedLength } from '../../../domain';
+import { measureDimension, validateTypedLength } from '../../../domain';
 import type { Placement } from '../../machines/placement/placementMachine';
 import { startPlacementTool } from '../../machines/placement/startPlacementTool';
 import { findRecordCurve, findSubjectId } from '../../select/selectionQueries';

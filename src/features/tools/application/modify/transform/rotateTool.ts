@@ -5,9 +5,9 @@ import {
   createRotation,
   cross2,
   dot2,
+  roundToStep,
   subtract2,
 } from '#shared/domain/geometry';
-import { roundToStep } from '../../../domain';
 import type { ToolBehaviour } from '../../Tool';
 import { requirePlanarSelection } from '../requireSelection';
 import type { PivotTool } from './PivotTool';

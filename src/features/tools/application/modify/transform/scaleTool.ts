@@ -1,6 +1,6 @@
 import { transformRecords } from '#features/editor/application';
-import { createScaling, getDistance2 } from '#shared/domain/geometry';
-import { createToolError, roundToStep } from '../../../domain';
+import { createScaling, getDistance2, roundToStep } from '#shared/domain/geometry';
+import { createToolError } from '../../../domain';
 import type { ToolBehaviour } from '../../Tool';
 import { requirePlanarSelection } from '../requireSelection';
 import type { PivotInput, PivotValue } from './PivotTool';

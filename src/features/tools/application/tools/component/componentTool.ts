@@ -7,7 +7,8 @@ import {
   listSideGaps,
 } from '#features/elements/domain';
 import type { Component } from '#features/model/domain';
-import { getToleranceMm, roundToStep } from '../../../domain';
+import { roundToStep } from '#shared/domain/geometry';
+import { getToleranceMm } from '../../../domain';
 import type { Placement } from '../../machines/placement/placementMachine';
 import { startPlacementTool } from '../../machines/placement/startPlacementTool';
 import { getEnabledLengthStep, snapPointer } from '../../snapPointer';

@@ -8,14 +8,9 @@ import {
   getCurveTangent,
   JOIN_TOLERANCE_MM,
   projectOntoCurve,
-} from '#shared/domain/geometry';
-import {
-  findAdjacentCorners,
-  getToleranceMm,
-  getWallPosition,
-  listWallsAt,
   roundToStep,
-} from '../../../domain';
+} from '#shared/domain/geometry';
+import { findAdjacentCorners, getToleranceMm, getWallPosition, listWallsAt } from '../../../domain';
 import type { SnapName, WallPosition } from '../../../domain';
 import { getEnabledLengthStep, listEnabledSnapKinds } from '../../snapPointer';
 import type { ToolPointer } from '../../Tool';
