@@ -3,6 +3,7 @@ import type { AppServices } from '#shared/services';
 import { ErrorBoundary, ToastHost } from '#shared/ui';
 import { RootNavigator } from './src/app/navigation/RootNavigator';
 import { AppProviders } from './src/app/providers/AppProviders';
+import { UncaughtErrorHandler } from './src/app/providers/UncaughtErrorHandler';
 
 export function App({ services }: { services: AppServices }): React.JSX.Element {
   return (
@@ -13,6 +14,7 @@ export function App({ services }: { services: AppServices }): React.JSX.Element 
         </ErrorBoundary>
       </ProjectsProvider>
       <ToastHost />
+      <UncaughtErrorHandler />
     </AppProviders>
   );
 }

@@ -3,8 +3,8 @@ import { buildSampleHouse } from '#features/projects/application';
 import { completeJob } from '#shared/domain/job';
 import { createMetricEditor, translate } from './createMetricEditor';
 
-export function createHouse(): Editor {
-  const editor = createMetricEditor('Sample house');
+export function createHouse(createId?: () => string): Editor {
+  const editor = createMetricEditor('Sample house', createId);
   completeJob(buildSampleHouse(editor, translate));
   return editor;
 }

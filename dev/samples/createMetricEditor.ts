@@ -11,8 +11,10 @@ const ID_LENGTH = 12;
 export const translate = createI18n('en').t;
 
 /** Returns the editor of a new English project from the metric template. */
-export function createMetricEditor(name: string): Editor {
-  const createId = (): string => nanoid(ID_LENGTH);
+export function createMetricEditor(
+  name: string,
+  createId = (): string => nanoid(ID_LENGTH),
+): Editor {
   const document = createTemplateDocument(
     {
       templateId: 'metric',

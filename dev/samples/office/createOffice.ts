@@ -23,8 +23,8 @@ import {
 } from './officeLayout';
 
 /** A three-storey concrete frame on pad footings, glazed to the south and east. */
-export function createOffice(): Editor {
-  const editor = createMetricEditor('Sample office');
+export function createOffice(createId?: () => string): Editor {
+  const editor = createMetricEditor('Sample office', createId);
   const storeys = createStoreys(editor);
   const [groundFloor] = storeys;
   const gridIds = addGrids(groundFloor);

@@ -16,3 +16,4 @@ export * from './circulation/createRailing';
 export * from './circulation/createWalkway';
 export * from './loadTextureBytes';
 export * from './component/createComponent';
+export * from './wall/createVisibleWalls';

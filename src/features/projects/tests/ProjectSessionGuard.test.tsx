@@ -54,3 +54,14 @@ describe('a full disk', () => {
     expect(hasWallInFile(path)).toBe(isWallExpected);
   });
 });
+
+it('says that unsaved changes were restored after the process ended', async () => {
+  const relaunched = await createServicesWithProject();
+  relaunched.services.fileStore.files = new Map(services.fileStore.files);
+  await screen.unmountAsync();
+
+  await renderProjectScreens(relaunched.services);
+  await pressByRole('button', 'Test project');
+
+  expect(await screen.findByText('Your unsaved changes were restored.')).toBeOnTheScreen();
+});

@@ -64,6 +64,8 @@ export interface ToolPresentation {
 export interface RunningTool {
   sendEvent(event: ToolEvent): void;
   getPresentation(): ToolPresentation;
+  /** A tool that is left while this is true continues when the user returns to it. */
+  hasUnfinishedSketch?(): boolean;
 }
 
 export type ToolStarter = (host: ToolHost) => RunningTool;

@@ -32,6 +32,7 @@ export type WorkspaceRequest =
   | { readonly type: 'showCamera'; readonly viewId: Id }
   | { readonly type: 'editSectionBox' }
   | { readonly type: 'showSun' }
+  | { readonly type: 'reportSketchKept' }
   | { readonly type: 'zoomToFit' }
   | { readonly type: 'save' }
   | { readonly type: 'showShortcuts' }

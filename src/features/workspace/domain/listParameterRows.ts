@@ -8,6 +8,7 @@ import type {
   ParameterValue,
   RecordEntry,
 } from '#features/model/domain';
+import { ignoreRuleError } from '#shared/domain/errors';
 
 export interface ParameterRow {
   readonly parameter: ParameterDescriptor<ModelRecord>;
@@ -40,7 +41,9 @@ export function listParameterRows(
     if (matches.length < entries.length) {
       return [];
     }
-    const values = matches.map((match, index) => match.getValue(entries[index].record, model));
+    const values = matches.map(
+      (match, index) => ignoreRuleError(() => match.getValue(entries[index].record, model)) ?? null,
+    );
     return {
       // The row is read-only if any of the records computes the value.
       parameter: matches.find(match => !match.setValue) ?? parameter,

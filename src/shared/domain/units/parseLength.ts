@@ -8,7 +8,8 @@ const MM_PER_METRIC_UNIT: Record<string, number> = { mm: 1, cm: 10, m: MM_PER_ME
 export function parseLength(text: string, format: UnitFormat): number | undefined {
   const { sign, magnitudeText } = splitSign(replaceUnitWords(normalizeTypedText(text)));
   const magnitude = parseMagnitude(magnitudeText, format);
-  return magnitude && roundLength(sign * magnitude);
+  const length = magnitude && roundLength(sign * magnitude);
+  return Number.isFinite(length) ? length : undefined;
 }
 
 function replaceUnitWords(text: string): string {

@@ -33,7 +33,8 @@ export function parseUnsignedNumber(text: string, groupSeparator?: string): numb
   const separator = GROUPED_NUMBER_PATTERN.exec(text)?.[1];
   const isGrouped = separator && (separator === groupSeparator || !PLAIN_NUMBER_PATTERN.test(text));
   const plainText = isGrouped ? text.split(separator).join('') : text;
-  return PLAIN_NUMBER_PATTERN.test(plainText) ? Number(plainText.replace(',', '.')) : undefined;
+  const value = Number(plainText.replace(',', '.'));
+  return PLAIN_NUMBER_PATTERN.test(plainText) && Number.isFinite(value) ? value : undefined;
 }
 
 /** Parses a typed count, factor or angle in degrees. Returns undefined if `text` is not a number. */

@@ -99,3 +99,24 @@ describe('formatArea', () => {
     expect(formatArea(12_985_000, createFormat('mm'))).toBe('12.99 m²');
   });
 });
+
+it('parses any sequence of digits, separators and units to a finite length or to undefined', () => {
+  const token = fc.constantFrom(
+    ...'0179 .,-+/\'"’″e米',
+    'mm',
+    'cm',
+    'm',
+    'ft',
+    'in',
+    '9'.repeat(200),
+  );
+  const property = fc.property(
+    fc.array(token, { maxLength: 8 }),
+    fc.constantFrom('mm', 'm', 'ft-in'),
+    fc.constantFrom(...LANGUAGES),
+    (tokens, units, language) =>
+      Number.isFinite(parseLength(tokens.join(''), createFormat(units, language)) ?? 0),
+  );
+
+  fc.assert(property, { numRuns: 5000 });
+});

@@ -8,6 +8,7 @@ import type { Id, Model, RecordChange, Transaction } from '#features/model/domai
 import { groupBy } from '#shared/domain/collections';
 import type { RuleError } from '#shared/domain/errors';
 import { validatePinning } from './validatePinning';
+import { validateRules } from './validateRules';
 
 /** Throws a `RuleError` if the pending edit breaks a rule of a changed or dependent record. */
 export function validateTransaction(model: Model, transaction: Transaction): void {
@@ -20,12 +21,7 @@ export function validateTransaction(model: Model, transaction: Transaction): voi
     recordChanges.map(change => change.id),
   );
   affectedIds.forEach(id => validatePinning(transaction, id));
-  affectedIds.forEach(id => {
-    const entry = model.locateRecord(id);
-    if (entry) {
-      findDefinition(model.definitions, entry)?.validate?.(entry.record, model);
-    }
-  });
+  validateRules(model, transaction.previous, Array.from(affectedIds));
 }
 
 function validateDeletion(

@@ -3,6 +3,7 @@ import { getElement, getLevelElevation } from '#features/model/domain';
 import type { Id, ModelReader } from '#features/model/domain';
 import {
   calculateBounds2,
+  expandBounds2,
   extrudeBounds,
   findArc,
   getDirection2,
@@ -16,7 +17,7 @@ import { getBaseLineCurve } from '../baseLine';
 import { listGridPoints } from '../curtainWall/getCurtainGrid';
 import { getColumnLayout } from '../structure/column/getColumnLayout';
 import { getWallFootprint } from '../wall';
-import { getWallShape } from '../wall/joins';
+import { getLongestJoinReach, getWallShape } from '../wall/joins';
 
 /** A wall bounds the spaces of a level if any part of it is this close above the level. */
 const BOUNDING_HEIGHT_MM = 1200;
@@ -43,6 +44,7 @@ export interface Boundary {
   readonly circles: readonly Circle[];
 }
 
+/** Returns the boundaries that can reach into `bounds`. */
 export type BoundarySearch = (bounds: Bounds2) => Boundary[];
 
 export function createBoundarySearch(
@@ -51,10 +53,15 @@ export function createBoundarySearch(
   hasColumns: boolean,
 ): BoundarySearch {
   const elevation = getLevelElevation(model, levelId);
+  const joinReach = getLongestJoinReach(model);
   return bounds =>
     model
       .searchElements(
-        extrudeBounds(bounds, elevation + JOIN_TOLERANCE_MM, elevation + BOUNDING_HEIGHT_MM),
+        extrudeBounds(
+          expandBounds2(bounds, joinReach),
+          elevation + JOIN_TOLERANCE_MM,
+          elevation + BOUNDING_HEIGHT_MM,
+        ),
         hasColumns ? [...BOUNDING_CATEGORIES, 'column'] : BOUNDING_CATEGORIES,
       )
       .filter(element =>

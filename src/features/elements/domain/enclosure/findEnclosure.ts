@@ -1,7 +1,6 @@
 import type { Id, ModelReader } from '#features/model/domain';
 import {
   addScaled2,
-  calculateBounds2,
   fitLoopToRing,
   getSignedArea,
   getSignedLoopArea,
@@ -15,7 +14,7 @@ import {
 import type { PathVertex, Point2, Region, Ring } from '#shared/domain/geometry';
 import { createBoundarySearch, type BoundarySearch } from './createBoundarySearch';
 import { isSliver } from './isSliver';
-import { castRay, traceBoundary, type TraceStep } from './traceBoundary';
+import { castRay, listTouchingBoundaries, traceBoundary, type TraceStep } from './traceBoundary';
 
 const EAST = { x: 1, y: 0 };
 const SOUTH = { x: 0, y: -1 };
@@ -46,7 +45,7 @@ export function findEnclosure(
 ): Enclosure | undefined {
   const searchBoundaries = createBoundarySearch(model, levelId, hasColumns);
   const point = leaveColumn(model, searchBoundaries, startPoint);
-  const isInsideWall = searchBoundaries(calculateBounds2([point])).some(({ regions }) =>
+  const isInsideWall = listTouchingBoundaries(searchBoundaries, [point]).some(({ regions }) =>
     regions.some(region => isPointInRegion(point, region)),
   );
   // A free ray proves that the space is open, which saves a trace around the whole building.
@@ -59,7 +58,7 @@ export function findEnclosure(
 
 /** A room keeps its space when a column is placed on its point. */
 function leaveColumn(model: ModelReader, searchBoundaries: BoundarySearch, point: Point2): Point2 {
-  const column = searchBoundaries(calculateBounds2([point])).find(
+  const column = listTouchingBoundaries(searchBoundaries, [point]).find(
     ({ id }) => model.getRecord('elements', id).category === 'column',
   );
   return column ? { x: column.bounds.maxX + 2 * JOIN_TOLERANCE_MM, y: point.y } : point;
@@ -84,7 +83,7 @@ function traceOutline(searchBoundaries: BoundarySearch, point: Point2): TraceSte
 function traceIslands(searchBoundaries: BoundarySearch, outline: TraceStep[]): TraceStep[][] {
   const region = [outline.map(step => step.point)];
   const tracedIds = new Set(outline.map(step => step.edge.boundary.id));
-  const candidates = searchBoundaries(calculateBounds2(region[0]))
+  const candidates = listTouchingBoundaries(searchBoundaries, region[0])
     .filter(({ id, edges }) => !tracedIds.has(id) && edges.length > 0)
     .map(({ id, edges }) => ({ id, point: getEasternmostPoint(edges.map(edge => edge.start)) }))
     .sort((a, b) => b.point.x - a.point.x);

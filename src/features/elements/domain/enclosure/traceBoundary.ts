@@ -16,9 +16,6 @@ import type { Boundary, BoundaryEdge, BoundarySearch } from './createBoundarySea
 /** Limits each search, so that a trace along a long wall reads only the walls that it passes. */
 const MAXIMUM_STEP_MM = 3000;
 
-/** At an acute join, a wall exceeds its indexed bounds by several times its thickness. */
-const SEARCH_MARGIN_MM = 1500;
-
 const RAY_GROWTH_FACTOR = 3;
 
 /** A larger turn is a reversal, which is taken only at the free end of a separator. */
@@ -40,7 +37,7 @@ export function castRay(searchBoundaries: BoundarySearch, ray: Ray): Point2 | un
   const { point, direction } = ray;
   for (let length = MAXIMUM_STEP_MM; length < MAXIMUM_LENGTH_MM; length *= RAY_GROWTH_FACTOR) {
     const bounds = calculateBounds2([point, addScaled2(point, direction, length)]);
-    const boundaries = searchBoundaries(expandBounds2(bounds, SEARCH_MARGIN_MM));
+    const boundaries = searchBoundaries(bounds);
     const distance = findJunctionDistance(boundaries, ray, 0);
     if (distance <= length) {
       return addScaled2(point, direction, distance);
@@ -56,7 +53,7 @@ export function castRay(searchBoundaries: BoundarySearch, ray: Ray): Point2 | un
 export function traceBoundary(searchBoundaries: BoundarySearch, arrival: Ray): TraceStep[] {
   const steps: TraceStep[] = [];
   let point = arrival.point;
-  let boundaries = searchBoundaries(expandBounds2(calculateBounds2([point]), SEARCH_MARGIN_MM));
+  let boundaries = searchBoundaries(calculateBounds2([point]));
   let edge = findLeftmostEdge(boundaries, arrival);
   while (edge) {
     const firstIndex = findRepeatedStepIndex(steps, { point, edge });
@@ -112,9 +109,7 @@ export function listTouchingBoundaries(
   points: readonly Point2[],
 ): Boundary[] {
   const bounds = getTouchingBounds(points);
-  return searchBoundaries(expandBounds2(bounds, SEARCH_MARGIN_MM)).filter(boundary =>
-    hasBoundsOverlap2(boundary.bounds, bounds),
-  );
+  return searchBoundaries(bounds).filter(boundary => hasBoundsOverlap2(boundary.bounds, bounds));
 }
 
 function getTouchingBounds(points: readonly Point2[]): Bounds2 {

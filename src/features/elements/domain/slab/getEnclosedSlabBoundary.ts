@@ -11,6 +11,7 @@ import type { PathVertex, Point2 } from '#shared/domain/geometry';
 import { createElementError } from '../elementErrors';
 import { findEnclosure, type Enclosure } from '../enclosure/findEnclosure';
 import { extendUnderWalls } from '../floor/extendUnderWalls';
+import { separateTouchingCorners } from '../sketch/separateTouchingCorners';
 import { getSketchRegions } from '../sketch/sketchGeometry';
 import { getSlabExtent, type Slab } from './slabGeometry';
 
@@ -31,9 +32,9 @@ export function getEnclosedSlabBoundary(
   if (isCovered(model, slab, point)) {
     throw createElementError('slabAlreadyPlaced', `another ${slab.category} covers ${location}`);
   }
-  return slab.category === 'floor'
-    ? extendUnderWalls(model, slab.levelId, enclosure)
-    : enclosure.loops;
+  return separateTouchingCorners(
+    slab.category === 'floor' ? extendUnderWalls(model, slab.levelId, enclosure) : enclosure.loops,
+  );
 }
 
 /** A slab continues through columns, unless they close a gap between the walls of its space. */

@@ -1,5 +1,7 @@
 export * from './createWallDraft';
 export * from './geometry/getWallFootprint';
 export * from './getWallLayout';
-export { MINIMUM_WALL_SIZE_MM } from './validateWall';
+export { MINIMUM_WALL_SIZE_MM, validateWall } from './validateWall';
 export { getIdsAboveWall } from './attachment/wallAttachment';
+export * from './geometry/isWallCovered';
+export * from './wallErrors';

@@ -1,5 +1,10 @@
 import { createRuleErrorFactory } from '#shared/domain/errors';
 
 export const createWallError = createRuleErrorFactory<
-  'arcRadiusTooSmall' | 'splitAtOpening' | 'wallTooLow' | 'wallTooShort'
+  | 'arcRadiusTooSmall'
+  | 'splitAtOpening'
+  | 'wallAlreadyPlaced'
+  | 'wallHidden'
+  | 'wallTooLow'
+  | 'wallTooShort'
 >('walls');

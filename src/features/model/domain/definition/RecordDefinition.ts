@@ -111,4 +111,6 @@ export interface SpatialDefinition<Target> extends RecordDefinition<Target> {
    * indirectly, so geometry that depends on neighbours (a mitre, a room outline) can exceed it.
    */
   getBounds(record: Target, records: RecordReader): Bounds3;
+  /** True if `validate` depends on joins or openings, and so also runs after an edit nearby. */
+  readonly isValidatedWithNeighbours?: boolean;
 }

@@ -3,3 +3,4 @@ export * from './ParameterDescriptor';
 export * from './RecordDefinition';
 export * from './Transaction';
 export * from './parameterText';
+export * from './findViolation';

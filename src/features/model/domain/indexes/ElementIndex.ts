@@ -41,7 +41,12 @@ export class ElementIndex {
     return previousExtent;
   }
 
-  search(bounds: Bounds3, categories: readonly Category[] = Array.from(this.indexes.keys())): Id[] {
+  /** Includes a category whose last element was deleted. */
+  listCategories(): Category[] {
+    return Array.from(this.indexes.keys());
+  }
+
+  search(bounds: Bounds3, categories: readonly Category[] = this.listCategories()): Id[] {
     return categories.flatMap(category => this.indexes.get(category)?.search(bounds) ?? []);
   }
 }

@@ -7,6 +7,7 @@ import type { Element, Id, ModelChange, ModelReader, View } from '#features/mode
 import { findAppearance, isElementVisible } from '#features/views/domain';
 import { groupBy } from '#shared/domain/collections';
 import { expandBounds3, type Point3 } from '#shared/domain/geometry';
+import { canBuildGeometry } from '../canBuildGeometry';
 import { EDGE_TOLERANCE_MM } from './findEdgeOverlaps';
 import type { EdgeOverlap, SolidOutline } from './findEdgeOverlaps';
 import { findSolidContacts, type SolidContact } from './findSolidContacts';
@@ -21,7 +22,7 @@ function buildOutlines(
   previousOutlines: SolidOutline[] = [],
 ): SolidOutline[] {
   // Edges would cover a thin bar entirely, and comparing hundreds of bars in pairs is slow.
-  if (getEmbeddingHostId(model.getRecord('elements', id))) {
+  if (getEmbeddingHostId(model.getRecord('elements', id)) || !canBuildGeometry(model, id)) {
     return [];
   }
   const outlinesByPart = new Map(previousOutlines.map(outline => [outline.part, outline]));

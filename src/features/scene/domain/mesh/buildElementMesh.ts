@@ -9,6 +9,7 @@ import {
   listCuttingPlanes,
 } from '#features/views/domain';
 import type { Plane } from '#shared/domain/geometry';
+import { canBuildGeometry } from '../canBuildGeometry';
 import { listVisibleOverlaps } from '../edges/elementEdges';
 import { hasSameOverlaps, type EdgeOverlap } from '../edges/findEdgeOverlaps';
 import { listStyledEdgePoints } from '../edges/listStyledEdgePoints';
@@ -48,7 +49,7 @@ export function buildElementMesh(
   const { view, origin } = context;
   const element = context.model.findRecord('elements', id);
   const appearance = element && findAppearance(context.model, view, element);
-  if (!appearance) {
+  if (!appearance || !canBuildGeometry(appearance.model, id)) {
     return undefined;
   }
   const { model } = appearance;

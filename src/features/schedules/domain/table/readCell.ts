@@ -15,6 +15,7 @@ import {
   formatPercentage,
   formatVolume,
 } from '#shared/domain/units';
+import { ignoreRuleError } from '#shared/domain/errors';
 import type { ScheduleCell } from './ScheduleTable';
 
 interface CellContext {
@@ -113,7 +114,7 @@ export function readCell(
   if (!parameter) {
     return EMPTY_CELL;
   }
-  const value = parameter.getValue(context.element, context.model);
+  const value = ignoreRuleError(() => parameter.getValue(context.element, context.model)) ?? null;
   const { text, sortKey } = describeValue(parameter, value, context);
   return {
     parameter,

@@ -50,6 +50,9 @@ export class EditorDriver {
         settings: { snapping: true, disabledSnapKinds: [] },
       },
       onRefusal: error => this.refusals.push(error),
+      onError: error => {
+        throw error;
+      },
       onRequest: request => this.requests.push(request),
     });
     this.openView(viewId);

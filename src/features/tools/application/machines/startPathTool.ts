@@ -99,7 +99,7 @@ export function startPathTool(host: ToolHost, tool: PathTool): RunningTool {
     };
   }
 
-  return { sendEvent, getPresentation };
+  return { sendEvent, getPresentation, hasUnfinishedSketch: () => figures.length > 0 };
 }
 
 /** A straight leg closes each gap, so that two parallel strokes make a U. */

@@ -251,9 +251,13 @@ export class ToolRunner {
   }
 
   private createHost(view: ViewContext): ToolHost {
+    // A resumed sketch outlives the context that its view had when it was started.
+    const getView = (): ViewContext => this.view ?? view;
     return {
       editor: this.scopedEditor,
-      view,
+      get view() {
+        return getView();
+      },
       getEnvironment: () => this.environment,
       getModeId: () => this.getMode()?.id ?? null,
       getDraft: category => this.getDraft(category),

@@ -37,6 +37,8 @@ export interface ToolSessionOptions {
   readonly environment: ToolEnvironment;
   /** A refusal of a typed value goes to `entry.error` instead. */
   onRefusal(error: RuleError): void;
+  /** Receives anything that a tool or command throws. The session stays usable. */
+  onError(error: unknown): void;
   onRequest(request: WorkspaceRequest): void;
   /** Without it, every pointer event updates the store at once. */
   requestFrame?(callback: () => void): void;

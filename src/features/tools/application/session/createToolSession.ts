@@ -40,14 +40,39 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
     return (...args) => {
       updateDepth++;
       try {
-        update(...args);
+        reportErrors(() => update(...args));
       } finally {
         updateDepth--;
       }
       if (updateDepth === 0) {
-        store.setState(buildState, true);
+        reportErrors(publishState);
       }
     };
+  }
+
+  function reportErrors(action: () => void): void {
+    try {
+      action();
+    } catch (error) {
+      options.onError(error);
+    }
+  }
+
+  /** A step that cannot be presented is cancelled, since it would fail again at every event. */
+  function publishState(): void {
+    try {
+      store.setState(buildState, true);
+    } catch (error) {
+      keypad.closeEntry();
+      cancelStep();
+      store.setState(buildState, true);
+      throw error;
+    }
+  }
+
+  function cancelStep(): void {
+    runner.dropContact();
+    runner.sendEvent({ type: 'cancel' });
   }
 
   function closeEntryBefore<Arguments extends unknown[]>(
@@ -78,7 +103,7 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
       publishAfter(handlePointer)(input);
       return;
     }
-    handlePointer(input);
+    reportErrors(() => handlePointer(input));
     if (!isFrameRequested) {
       isFrameRequested = true;
       options.requestFrame(
@@ -93,8 +118,7 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
     if (keypad.entry) {
       keypad.closeEntry();
     } else if (runner.getPresentation().canCancel) {
-      runner.dropContact();
-      runner.sendEvent({ type: 'cancel' });
+      cancelStep();
     } else {
       runner.activateTool('select');
     }

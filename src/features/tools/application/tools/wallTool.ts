@@ -1,4 +1,4 @@
-import { createWall } from '#features/elements/application';
+import { createVisibleWalls } from '#features/elements/application';
 import { createWallDraft, getWallLayout } from '#features/elements/domain';
 import { createBandRegion, type Point2 } from '#shared/domain/geometry';
 import {
@@ -10,11 +10,7 @@ import {
   listWallsAt,
   type JoinTarget,
 } from '../../domain';
-import {
-  commitFigure,
-  repeatForCurves,
-  type CurveCommandFactory,
-} from '../machines/figure/commitFigure';
+import { commitFigure, type CurveCommandFactory } from '../machines/figure/commitFigure';
 import { getModeShape, SHAPE_MODES } from '../machines/figure/shapeModes';
 import { startFigureTool } from '../machines/figure/startFigureTool';
 import { startStrokeTool } from '../machines/startStrokeTool';
@@ -30,9 +26,10 @@ export const WALL_TOOL: ToolBehaviour = {
 
 function createWallFactory(host: ToolHost): CurveCommandFactory {
   const draft = host.getDraft('wall');
-  return repeatForCurves(({ start, end, bulge }) =>
-    createWall({ ...draft, baseLine: [start, end], bulge }),
-  );
+  return curves =>
+    createVisibleWalls(
+      curves.map(({ start, end, bulge }) => ({ ...draft, baseLine: [start, end], bulge })),
+    );
 }
 
 function startWallFigures(host: ToolHost): RunningTool {

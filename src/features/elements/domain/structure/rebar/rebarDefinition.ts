@@ -105,6 +105,7 @@ export const rebarDefinition: ElementDefinition<Rebar> = {
   parameters: REBAR_PARAMETERS,
   isEmbeddedInHost: true,
   validate: validateRebar,
+  isValidatedWithNeighbours: true,
   getBounds: getHostBounds,
   getHandles: getCoverHandles,
   buildPlanSymbol: buildRebarPlanSymbol,

@@ -68,12 +68,17 @@ export function buildRebarPlanSymbol(
   rebar: Rebar,
   { model, view, cutElevation }: PlanSymbolContext,
 ): Primitive[] {
+  const { rows, refusal } = getRebarLayout(model, rebar.id);
+  if (refusal) {
+    // The plan then shows a failure marker, by which a set without bars can still be selected.
+    throw refusal;
+  }
   const frame = { ...WORLD_FRAME, origin: { x: 0, y: 0, z: cutElevation } };
   const cutSymbol = buildRebarCutSymbol(rebar, { model, view, frame });
   if (cutSymbol.length > 0 || view.kind !== 'plan' || view.levelId !== rebar.levelId) {
     return cutSymbol;
   }
-  return getRebarLayout(model, rebar.id).rows.map(row =>
+  return rows.map(row =>
     createPolyline(getBarPolyline(row[Math.floor(row.length / 3)]), {
       ...createSymbolStroke(view, 'visible'),
       colour: 'muted',

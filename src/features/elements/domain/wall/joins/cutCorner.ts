@@ -11,7 +11,7 @@ import { isAcuteCorner, type Corner } from './findCorner';
 import { createCut, createSquareCut, createStopCuts, type LayerCut } from './layerCut';
 import type { Seam } from './traceSeam';
 
-const MITRE_LIMIT_IN_HALF_THICKNESSES = 10;
+export const MITRE_LIMIT_IN_HALF_THICKNESSES = 10;
 
 /** Returns the cuts of one end of a corner. Both ends get the same dividing line. */
 export function cutCorner(end: Arm, { pair, seam }: Corner): LayerCut[] {

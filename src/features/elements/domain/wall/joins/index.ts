@@ -3,3 +3,4 @@ export * from './buildJoinedLayer';
 export * from './compareWalls';
 export * from './getEndJoin';
 export * from './wallShape';
+export * from './getLongestJoinReach';

@@ -10,9 +10,10 @@ import { startSketchInput } from './startSketchInput';
 export function startSketchTool(host: ToolHost, tool: SketchTool): RunningTool {
   const sketch = new SketchHistory(tool.initialEdges);
   const inputTool = startSketchInput(host, tool, sketch);
-  return runMachine(sketchMachine, { host, tool, sketch, inputTool }, ({ context }) =>
+  const runningTool = runMachine(sketchMachine, { host, tool, sketch, inputTool }, ({ context }) =>
     presentSketch(context),
   );
+  return { ...runningTool, hasUnfinishedSketch: () => sketch.isEdited };
 }
 
 function presentSketch(context: SketchContext): ToolPresentation {
