@@ -4,6 +4,7 @@ import { createWall } from '#features/elements/application';
 import { renameView } from '#features/views/application';
 import { createTranslation } from '#shared/domain/geometry';
 import { completeJob } from '#shared/domain/job';
+import { createRoomRow } from '#test/builders/createRoomRow';
 import { createTestDocument } from '#test/builders/createTestDocument';
 import { commitCommand, createColdModel, createTestEditor } from '#test/builders/createTestEditor';
 import { addWall, addWallRectangle } from '#test/builders/walls';
@@ -77,6 +78,27 @@ describe('an updated drawing', () => {
 
         const coldDrawing = openView(createColdModel(editor), viewId);
         expectSamePicture(completeJob(drawing.update()), completeJob(coldDrawing.update()));
+      }),
+      { numRuns: 10 },
+    );
+  });
+
+  it('of layered walls at any angle equals a cold one after each move', () => {
+    const distanceArbitrary = createLengthArbitrary(-1500, 1500);
+    const moveArbitrary = fc.tuple(fc.nat(8), distanceArbitrary, distanceArbitrary);
+    const movesArbitrary = fc.tuple(moveArbitrary, moveArbitrary);
+    fc.assert(
+      fc.property(fc.constantFrom(0, 0.3, 2), movesArbitrary, (angle, moves) => {
+        const { editor, outerWallIds, partitionIds, moveWall } = createRoomRow(angle);
+        const drawing = openView(editor.model);
+        completeJob(drawing.update());
+
+        for (const [wallIndex, ...distances] of moves) {
+          moveWall([...outerWallIds, ...partitionIds][wallIndex], ...distances);
+
+          const coldDrawing = openView(createColdModel(editor));
+          expectSamePicture(completeJob(drawing.update()), completeJob(coldDrawing.update()));
+        }
       }),
       { numRuns: 10 },
     );
