@@ -112,6 +112,7 @@ function isSameLayer({ part: a }: FaceOwner, { part: b }: FaceOwner): boolean {
   const isStraight = !a.layer?.centreLine?.bulge && !b.layer?.centreLine?.bulge;
   return (
     a.materialId === b.materialId &&
+    a.override?.key === b.override?.key &&
     a.layer?.function === b.layer?.function &&
     a.layer?.thickness === b.layer?.thickness &&
     (isStraight || isEqual(a.layer, b.layer))

@@ -10,6 +10,7 @@ export function createWall(input: WallInput): Command<Id> {
     const id = transaction.createId();
     transaction.putRecord('elements', {
       ...draft,
+      designOptionId: transaction.model.scope.editedOptionId ?? null,
       topConstraint: input.height === undefined ? draft.topConstraint : { kind: 'height' },
       ...input,
       id,

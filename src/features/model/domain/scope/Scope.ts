@@ -11,6 +11,9 @@ export interface Scope {
   readonly stage?: 'start' | 'cleared' | 'temporary';
   /** The first option of each set counts. A set that is not listed has its primary option. */
   readonly designOptionIds?: readonly Id[];
-  /** The option that new elements join. It takes precedence over `designOptionIds`. */
+  /**
+   * The option that new elements join. It takes precedence over `designOptionIds`. A derivation
+   * does not see it, because its value is shared by all scopes that have the same elements.
+   */
   readonly editedOptionId?: Id;
 }

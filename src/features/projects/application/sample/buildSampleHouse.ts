@@ -13,6 +13,7 @@ import { buildSheets } from './buildSheets';
 import { buildCanopy, buildTerrace } from './buildTerrace';
 import { buildUpperFloor } from './buildUpperFloor';
 import { buildViews } from './buildViews';
+import { buildRenovation } from './renovation/buildRenovation';
 import { createSampleHouse } from './SampleHouse';
 
 const BUILD_STEPS = [
@@ -28,6 +29,7 @@ const BUILD_STEPS = [
   buildLongSection,
   buildCameras,
   buildSchedules,
+  buildRenovation,
   buildSheets,
 ];
 

@@ -19,6 +19,10 @@ export function isHostTranslucent(model: ModelReader, view: View, hostId: Id): b
   );
 }
 
+/** Includes the walls of edited openings, since a hidden wall shows the infill of a demolished one. */
 export function listChangedHostIds(change: ModelChange): Id[] {
-  return change.getInvalidatedKeys(listEmbeddedElements);
+  const wallIds = change.recordChanges.flatMap(({ after }) =>
+    after && 'hostWallId' in after ? after.hostWallId : [],
+  );
+  return change.getInvalidatedKeys(listEmbeddedElements).concat(wallIds);
 }

@@ -31,6 +31,7 @@ const CASES = [
   { toolId: 'array', modeId: 'radial', contacts: DRAG },
   { toolId: 'mirror', contacts: [ON_OTHER_WALL] },
   { toolId: 'split', contacts: [ON_SELECTED_WALL] },
+  { toolId: 'demolish', contacts: [ON_OTHER_WALL] },
   { toolId: 'attachWalls', contacts: [ON_OTHER_WALL] },
   { toolId: 'align', contacts: [ON_OTHER_WALL, ON_SELECTED_WALL] },
   { toolId: 'trim', contacts: [ON_OTHER_WALL, ON_SELECTED_WALL] },

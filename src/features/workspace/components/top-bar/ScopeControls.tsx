@@ -1,4 +1,7 @@
+import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Clock from 'lucide-react-native/icons/clock';
+import GitFork from 'lucide-react-native/icons/git-fork';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions } from 'react-native';
@@ -30,6 +33,7 @@ export function ScopeControls(): React.JSX.Element | null {
     <>
       <ScopeMenu
         label={t('phase', { count: 1 })}
+        icon={Clock}
         choices={listPhaseChoices(editor.model)}
         value={phaseId}
         onChange={id => runCommand(updateView(viewId, { phaseId: id }))}
@@ -40,6 +44,7 @@ export function ScopeControls(): React.JSX.Element | null {
       />
       <ScopeMenu
         label={t('parameters.designOption')}
+        icon={GitFork}
         {...editedOption}
         editItem={{
           label: t('options.manage'),
@@ -52,6 +57,7 @@ export function ScopeControls(): React.JSX.Element | null {
 
 interface ScopeMenuProps<Value> {
   label: string;
+  icon: LucideIcon;
   choices: readonly Choice<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;
@@ -60,6 +66,7 @@ interface ScopeMenuProps<Value> {
 
 function ScopeMenu<Value>({
   label,
+  icon,
   choices,
   value,
   onChange,
@@ -72,25 +79,28 @@ function ScopeMenu<Value>({
     onPress: () => onChange(choice.value),
   }));
   return (
-    <Menu
-      items={[...items, { ...editItem, icon: Pencil }]}
-      renderTrigger={openMenu => (
-        <Pressable
-          role="combobox"
-          aria-label={label}
-          aria-valuetext={text}
-          onPress={openMenu}
-          className="min-h-11 max-w-60 flex-row items-center gap-2 rounded-control border border-border px-3 active:opacity-60"
-        >
-          <AppText tone="mutedForeground" className="hidden xl:flex">
-            {label}
-          </AppText>
-          <AppText variant="label" numberOfLines={1} className="shrink">
-            {text}
-          </AppText>
-          <Icon icon={ChevronDown} tone="mutedForeground" size={16} />
-        </Pressable>
-      )}
-    />
+    <View className="shrink-0">
+      <Menu
+        items={[...items, { ...editItem, icon: Pencil, isGroupStart: true }]}
+        renderTrigger={openMenu => (
+          <Pressable
+            role="combobox"
+            aria-label={label}
+            aria-valuetext={text}
+            onPress={openMenu}
+            className="min-h-11 max-w-60 flex-row items-center gap-2 rounded-control border border-border px-3 active:opacity-60"
+          >
+            <Icon icon={icon} tone="mutedForeground" size={16} />
+            <AppText tone="mutedForeground" className="hidden 2xl:flex">
+              {label}
+            </AppText>
+            <AppText variant="label" numberOfLines={1} className="shrink">
+              {text}
+            </AppText>
+            <Icon icon={ChevronDown} tone="mutedForeground" size={16} />
+          </Pressable>
+        )}
+      />
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ModelReader } from '#features/model/domain';
+import { getPhaseStatus, type ModelReader } from '#features/model/domain';
 import { calculateBounds2, expandBounds2, hasBoundsOverlap2 } from '#shared/domain/geometry';
 import type { Bounds2, Point2 } from '#shared/domain/geometry';
 import { subtractCell } from '../cells';
@@ -12,6 +12,8 @@ interface OverlappingWall {
   readonly layers: LayerCells;
   /** True if it wins where layers of equal priority overlap. */
   readonly isPreferred: boolean;
+  /** Undefined within one phase. Otherwise the older wall wins, whatever the layers. */
+  readonly isOlder: boolean | undefined;
 }
 
 /** How far a join is expected to extend a wall: the longest mitre of a wall 300 mm thick. */
@@ -40,10 +42,12 @@ export function removeOverlaps(
     .filter(neighbour => !isDividedByCorner(shape, ownJoins, neighbour))
     .reduce((layers, neighbour) => {
       const joinedEnds = neighbour.wall.baseLine.map(point => isRelevantEnd(neighbour, point));
+      const status = getPhaseStatus(model, neighbour.wall, shape.wall.phaseCreatedId);
       return subtractWall(shape, layers, {
         shape: neighbour,
         layers: getJoinedLayers(model, neighbour.wall.id, joinedEnds),
         isPreferred: hasPrecedence(neighbour, shape, neighbours),
+        isOlder: status === 'new' || status === 'temporary' ? undefined : status !== 'future',
       });
     }, joinedLayers);
 }
@@ -60,7 +64,8 @@ function isDividedByCorner(shape: WallShape, joins: EndJoins, neighbour: WallSha
 function subtractWall(shape: WallShape, layers: LayerCells, other: OverlappingWall): LayerCells {
   return other.shape.shieldedPriorities.reduce((remainingLayers, otherPriority, otherIndex) => {
     const isYielding = (priority: number): boolean =>
-      priority < otherPriority || (priority === otherPriority && other.isPreferred);
+      other.isOlder ??
+      (priority < otherPriority || (priority === otherPriority && other.isPreferred));
     if (!shape.shieldedPriorities.some(isYielding)) {
       return remainingLayers;
     }

@@ -71,7 +71,9 @@ function findAdjacentArms(end: Arm, hostArms: readonly Arm[]): Arm[] {
 /** A layer passes through layers of lower priority and stops at an equal or higher one. */
 function findStop(end: Arm, layerIndex: number, arm: Arm): Stop | undefined {
   const { layerIndices, offsets } = getLayerProfile(arm.shape, getFacingSide(arm, end));
-  const priority = getJoinType(end) === 'butt' ? -Infinity : end.shape.priorities[layerIndex];
+  const isButted =
+    getJoinType(end) === 'butt' || end.shape.wall.phaseCreatedId !== arm.shape.wall.phaseCreatedId;
+  const priority = isButted ? -Infinity : end.shape.priorities[layerIndex];
   const passedCount = layerIndices.findIndex(index => arm.shape.priorities[index] >= priority);
   const offset = offsets[passedCount < 0 ? layerIndices.length : passedCount];
 
