@@ -19,21 +19,19 @@ function mapPoint(normal, [x, y, z], materialFields = {}) {
   return getTextureCoordinates(mapping, { x, y, z });
 }
 
-const matchCoordinates = (x, y) => ({ x: expect.closeTo(x), y: expect.closeTo(y) });
+const matchPoint = (x, y) => ({ x: expect.closeTo(x), y: expect.closeTo(y) });
 
 describe('getTextureMapping', () => {
   it('repeats an image upright at its true size', () => {
-    expect(mapPoint(SOUTH, [3000, 0, 1000])).toEqual(matchCoordinates(3, -2));
+    expect(mapPoint(SOUTH, [3000, 0, 1000])).toEqual(matchPoint(3, -2));
   });
 
   it('enlarges the image by the scale of the material', () => {
-    expect(mapPoint(SOUTH, [3000, 0, 1000], { textureScale: 2 })).toEqual(
-      matchCoordinates(1.5, -1),
-    );
+    expect(mapPoint(SOUTH, [3000, 0, 1000], { textureScale: 2 })).toEqual(matchPoint(1.5, -1));
   });
 
   it('turns the image counterclockwise', () => {
-    expect(mapPoint(SOUTH, [0, 0, 2000], { textureRotation: 90 })).toEqual(matchCoordinates(2, 0));
+    expect(mapPoint(SOUTH, [0, 0, 2000], { textureRotation: 90 })).toEqual(matchPoint(2, 0));
   });
 
   it('continues a course round a corner', () => {
@@ -43,7 +41,7 @@ describe('getTextureMapping', () => {
   });
 
   it('lays rows along the eaves, at true size up the slope', () => {
-    expect(mapPoint(ROOF, [2000, 4000, 3000])).toEqual(matchCoordinates(2, -5000 / 500));
+    expect(mapPoint(ROOF, [2000, 4000, 3000])).toEqual(matchPoint(2, -5000 / 500));
   });
 });
 

@@ -6,10 +6,10 @@ import { createTestDriver } from '#test/builders/createTestDriver';
 import { addWallRectangle } from '#test/builders/walls';
 import {
   createArcVertices,
-  createShakyStroke,
+  createNoisyStroke,
   shakeArbitrary,
   STROKE_MM_PER_POINT,
-} from './createShakyStroke';
+} from './createNoisyStroke';
 
 /** Parses `x,y x,y …` in metres. */
 function parsePolyline(text) {
@@ -18,15 +18,15 @@ function parsePolyline(text) {
 
 const RECTANGLE = parsePolyline('0,0 6,0 6,4 0,4 0,0.3');
 
-/** Calls `verifyResult` with a driver that has drawn a shaky version of `vertices`, for many shakes. */
-function drawShakyStrokes(vertices, verifyResult, { hasRoom = false } = {}) {
+/** Calls `verifyResult` with a driver that has drawn a noisy version of `vertices`, for many seeds. */
+function drawNoisyStrokes(vertices, verifyResult, { hasRoom = false } = {}) {
   const property = fc.property(shakeArbitrary, phases => {
     const driver = createTestDriver({ shortcut: 'WA', mmPerPoint: STROKE_MM_PER_POINT });
     if (hasRoom) {
       addWallRectangle(driver.editor, [-5030, -1030], [-30, 5030]);
     }
     driver.session.setMode('freehand');
-    driver.dragThrough(createShakyStroke(vertices, phases));
+    driver.dragThrough(createNoisyStroke(vertices, phases));
     verifyResult(driver);
   });
   fc.assert(property, { numRuns: 10 });
@@ -52,7 +52,7 @@ describe('a freehand stroke', () => {
     ['a diagonal between two lines', '0,0 4,0 7,3 7,7', [0, 45, 90]],
     ['a line with a hook', '0.1,-0.12 0,0 5,0', [0]],
   ])('becomes %s', (_, polyline, expectedDirections) => {
-    drawShakyStrokes(parsePolyline(polyline), driver =>
+    drawNoisyStrokes(parsePolyline(polyline), driver =>
       expect(listDirections(driver)).toEqual(expectedDirections),
     );
   });
@@ -65,20 +65,20 @@ describe('a freehand stroke', () => {
     ['outlines an L', '0,0 6,0 6,3 3,3 3,5 0,5 0,0', 6],
     ['outlines a house with a recess', '0,0 5,0 5,1.5 8,1.5 8,0 13,0 13,9 0,9 0,0', 8],
   ])('that %s becomes a closed loop of square walls', (_, polyline, wallCount) => {
-    drawShakyStrokes(parsePolyline(polyline), driver => {
+    drawNoisyStrokes(parsePolyline(polyline), driver => {
       expect(listDirections(driver).map(degrees => degrees % 90)).toEqual(Array(wallCount).fill(0));
       expect(getAreaM2(driver, 1000, 1000)).toBeGreaterThan(0);
     });
   });
 
   it('keeps the size that was drawn', () => {
-    drawShakyStrokes(RECTANGLE, driver =>
+    drawNoisyStrokes(RECTANGLE, driver =>
       expect(Math.abs(getAreaM2(driver, 1000, 1000) - 5.8 * 3.8)).toBeLessThan(2),
     );
   });
 
   it('runs clockwise when it is closed, so that the exterior is outside', () => {
-    drawShakyStrokes(RECTANGLE, driver =>
+    drawNoisyStrokes(RECTANGLE, driver =>
       expect(getSignedArea(driver.listElements('wall').map(wall => wall.baseLine[0]))).toBeLessThan(
         0,
       ),
@@ -86,7 +86,7 @@ describe('a freehand stroke', () => {
   });
 
   it('is squared in itself when it is rotated against the view', () => {
-    drawShakyStrokes(parsePolyline('0,0 5.5,2.5 3.85,6.13 -1.65,3.63 0,0'), driver => {
+    drawNoisyStrokes(parsePolyline('0,0 5.5,2.5 3.85,6.13 -1.65,3.63 0,0'), driver => {
       const angles = listDirections(driver).map(degrees => degrees % 90);
       expect(angles).toEqual(Array(4).fill(expect.closeTo(angles[0], 1)));
       expect(Math.abs(angles[0] - 24.4)).toBeLessThan(6);
@@ -94,7 +94,7 @@ describe('a freehand stroke', () => {
   });
 
   it.each([90, 180])('becomes an arc of %d°', degrees => {
-    drawShakyStrokes(createArcVertices([0, 0], 4000, 0, degrees), driver =>
+    drawNoisyStrokes(createArcVertices([0, 0], 4000, 0, degrees), driver =>
       expect(
         driver
           .listElements('wall')
@@ -106,11 +106,11 @@ describe('a freehand stroke', () => {
   it('becomes an arc between two lines', () => {
     const vertices = [[-5000, -2500], ...createArcVertices([0, 0], 2500, -90, 90), [-5000, 2500]];
 
-    drawShakyStrokes(vertices, driver => expect(listDirections(driver)).toEqual([0, 'arc', 180]));
+    drawNoisyStrokes(vertices, driver => expect(listDirections(driver)).toEqual([0, 'arc', 180]));
   });
 
   it('becomes a circle of two arcs', () => {
-    drawShakyStrokes(createArcVertices([0, 0], 3000, 0, 360), driver =>
+    drawNoisyStrokes(createArcVertices([0, 0], 3000, 0, 360), driver =>
       expect(listDirections(driver)).toEqual(['arc', 'arc']),
     );
   });
@@ -120,7 +120,7 @@ describe('a freehand stroke', () => {
     ['ends near two corners', '0.1,-0.9 4,-0.9 4,4.9 0.1,4.9', 3],
     ['follows a wall', '0,0 4,0 4,4 0,4 0,0', 3],
   ])('that %s encloses a room with the existing walls', (_, polyline, wallCount) => {
-    drawShakyStrokes(
+    drawNoisyStrokes(
       parsePolyline(polyline),
       driver =>
         expect([driver.listElements('wall').length, getAreaM2(driver, 2000, 2000) > 0]).toEqual([
@@ -132,7 +132,7 @@ describe('a freehand stroke', () => {
   });
 
   it('is one undo step', () => {
-    drawShakyStrokes(RECTANGLE, driver => {
+    drawNoisyStrokes(RECTANGLE, driver => {
       driver.session.undo();
       expect(driver.listElements('wall')).toEqual([]);
     });

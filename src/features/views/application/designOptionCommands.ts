@@ -29,13 +29,13 @@ export function listOptionElementIds(model: ModelReader, optionId: Id): Id[] {
 /** The first option of a set creates the set, and is its primary. */
 export function createDesignOption({ set, name }: Pick<DesignOption, 'set' | 'name'>): Command<Id> {
   return ({ model, createId, putRecord }) => {
-    const rivals = listSetOptions(model, set);
+    const existingOptions = listSetOptions(model, set);
     const id = createId();
     putRecord('designOptions', {
       id,
       set,
-      name: createSequentialName(name, rivals),
-      primary: rivals.length === 0,
+      name: createSequentialName(name, existingOptions),
+      primary: existingOptions.length === 0,
     });
     return id;
   };
@@ -105,7 +105,7 @@ export function moveToOption(ids: readonly Id[], designOptionId: Id | null): Com
 
 /**
  * Copies the elements in place, with those that they host. An original in the main model would
- * coincide with its copy, so it moves to the option, and each rival gets a copy.
+ * coincide with its copy, so it moves to the option, and each other option gets a copy.
  */
 export function copyToOption(ids: readonly Id[], optionId: Id): Command {
   return transaction => {
@@ -118,7 +118,7 @@ export function copyToOption(ids: readonly Id[], optionId: Id): Command {
     insertCopies(otherIds, optionId)(transaction);
     listSetOptions(model, model.getRecord('designOptions', optionId).set)
       .filter(option => option.id !== optionId)
-      .forEach(rival => insertCopies(mainIds, rival.id)(transaction));
+      .forEach(otherOption => insertCopies(mainIds, otherOption.id)(transaction));
     moveToOption(mainIds, optionId)(transaction);
   };
 }

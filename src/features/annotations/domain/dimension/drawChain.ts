@@ -43,7 +43,11 @@ export function drawChain(
     return { start, end, text, height, width: width + 2 * LABEL_CLEARANCE * scale };
   });
   const leaders: Point2[][] = [];
-  const placements = placeChainLabels(segments, listSpareRows(chain, paper), END_LABEL_GAP * scale);
+  const placements = placeChainLabels(
+    segments,
+    listOverflowRows(chain, paper),
+    END_LABEL_GAP * scale,
+  );
   const labels = placements.map(({ row, distance }, index) => {
     const { start, end, text, height } = segments[index];
     const position = getPoint(distance, getRowOffset(row, height, scale));
@@ -92,7 +96,7 @@ export function getExtensionLine(
 }
 
 /** Extension lines would run through the labels on their side. */
-function listSpareRows({ direction, stations }: Chain, { style }: PaperStyle): LabelRow[] {
+function listOverflowRows({ direction, stations }: Chain, { style }: PaperStyle): LabelRow[] {
   const sourceOffset = stations
     .map(({ reference, point }) =>
       cross2(direction, subtract2(getClosestReferencePoint(reference, point), point)),

@@ -23,7 +23,7 @@ interface LabelPlacement {
  */
 export function placeChainLabels(
   segments: readonly ChainSegment[],
-  spareRows: readonly LabelRow[],
+  overflowRows: readonly LabelRow[],
   endGap: number,
 ): LabelPlacement[] {
   const rowEnds = new Map<LabelRow, number>();
@@ -38,7 +38,7 @@ export function placeChainLabels(
     if (index === 0) {
       return { row: 'inline', distance: start - endGap - width / 2 };
     }
-    const candidates = spareRows.map(row => ({
+    const candidates = overflowRows.map(row => ({
       row,
       distance: Math.max(middle, (rowEnds.get(row) ?? -Infinity) + width / 2),
     }));

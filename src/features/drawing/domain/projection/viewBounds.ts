@@ -76,9 +76,9 @@ export function unprojectBounds(projection: Projection, bounds: Bounds2): Bounds
   const corners = [projection.nearDistance, projection.farDistance].flatMap(distance =>
     getBoundsCorners(bounds).map(({ x, y }) =>
       convertToWorldPoint(projection.frame, {
-        x: makeFinite(x),
-        y: makeFinite(y),
-        z: makeFinite(-distance),
+        x: clampCoordinate(x),
+        y: clampCoordinate(y),
+        z: clampCoordinate(-distance),
       }),
     ),
   );
@@ -86,6 +86,6 @@ export function unprojectBounds(projection: Projection, bounds: Bounds2): Bounds
 }
 
 /** An infinite coordinate would become NaN when it is multiplied by a zero axis component. */
-function makeFinite(coordinate: number): number {
+function clampCoordinate(coordinate: number): number {
   return clamp(coordinate, -4 * MAXIMUM_LENGTH_MM, 4 * MAXIMUM_LENGTH_MM);
 }

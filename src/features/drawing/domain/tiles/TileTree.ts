@@ -67,10 +67,10 @@ export class TileTree<Item extends TileItem, Drawing> {
       node.items.delete(item);
     }
 
-    const isCrowded = node.smallItemCount > this.options.capacity;
-    if (!isCrowded && node.halves) {
+    const isOverCapacity = node.smallItemCount > this.options.capacity;
+    if (!isOverCapacity && node.halves) {
       joinHalves(node);
-    } else if (isCrowded && !node.halves && node.size > this.options.minimumSize) {
+    } else if (isOverCapacity && !node.halves && node.size > this.options.minimumSize) {
       this.divideNode(node);
     }
   }

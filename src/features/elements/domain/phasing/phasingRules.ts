@@ -55,12 +55,12 @@ export function followHostPhasing(transaction: Transaction, element: Element, ho
   const { model, previous } = transaction;
   const previousHost = previous.findRecord('elements', host.id);
   const previousElement = previous.findRecord('elements', element.id);
-  const wasShared = (field: PhasingField): boolean =>
+  const isInheritedFromHost = (field: PhasingField): boolean =>
     element[field] === previousElement?.[field] && element[field] === previousHost?.[field];
   for (const field of PHASING_FIELDS) {
     if (
       element[field] !== host[field] &&
-      (wasShared(field) || exceedsHost(model, element, host, field))
+      (isInheritedFromHost(field) || exceedsHost(model, element, host, field))
     ) {
       transaction.updateRecord('elements', element, draft =>
         Object.assign(draft, { [field]: host[field] }),

@@ -27,7 +27,7 @@ const LAYERED_TYPE = createLayeredType('roof-layered', 'roof', [
 
 const gridIndex = fc.integer({ min: 0, max: 7 });
 const gridSize = fc.integer({ min: 1, max: 6 });
-const perVertex = arbitrary =>
+const repeatPerVertex = arbitrary =>
   fc.array(arbitrary, { minLength: MAXIMUM_VERTEX_COUNT, maxLength: MAXIMUM_VERTEX_COUNT });
 const errorRatio = fc.integer({ min: -1000, max: 1000 }).map(value => value / 1000);
 
@@ -40,10 +40,10 @@ const footprints = fc
     }),
     rotation: fc.oneof(fc.constant(0), fc.integer({ min: 1, max: 628 })),
     surveyError: fc.constantFrom(0, 0, 0.02, 1, 40),
-    errorRatios: perVertex(fc.tuple(errorRatio, errorRatio)),
+    errorRatios: repeatPerVertex(fc.tuple(errorRatio, errorRatio)),
     slopes: fc.oneof(
       ...[[30], [40, 40, null], [15, 30, 45, 60], [20, 35, 50, null]].map(values =>
-        perVertex(fc.constantFrom(...values)),
+        repeatPerVertex(fc.constantFrom(...values)),
       ),
     ),
   })

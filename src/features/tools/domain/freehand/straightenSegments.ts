@@ -77,10 +77,10 @@ function findAxisAngle(segments: readonly StrokeSegment[], context: StrokeContex
         ? getVectorAngle(subtract2(target.baseLine.end, target.baseLine.start))
         : [],
     );
-  const ownAngles = lines.map(line => getVectorAngle(line.direction));
-  const givenAngle = getMaximumBy([...wallAngles, 0], getSquareLength);
-  const ownAngle = getMaximumBy([...ownAngles, 0], getSquareLength);
-  return getSquareLength(givenAngle) > 0 ? givenAngle : ownAngle;
+  const strokeAngles = lines.map(line => getVectorAngle(line.direction));
+  const wallAngle = getMaximumBy([...wallAngles, 0], getSquareLength);
+  const strokeAngle = getMaximumBy([...strokeAngles, 0], getSquareLength);
+  return getSquareLength(wallAngle) > 0 ? wallAngle : strokeAngle;
 }
 
 function getDeviation(angle: number, step: number): number {

@@ -24,14 +24,14 @@ export function projectHandles(
   mmPerPoint: number,
 ): ViewHandle[] {
   const viewHandles = handles.map(handle => projectHandle(handle, frame));
-  const isCrowded = ({ point }: ViewHandle): boolean =>
+  const isNearPointHandle = ({ point }: ViewHandle): boolean =>
     viewHandles.some(
       other =>
         other.kind === 'point' &&
         isSamePoint2(other.point, point, BULGE_HANDLE_CLEARANCE * mmPerPoint),
     );
   return viewHandles.filter(
-    handle => !(handle.kind === 'bulge' || handle.isSecondary) || !isCrowded(handle),
+    handle => !(handle.kind === 'bulge' || handle.isSecondary) || !isNearPointHandle(handle),
   );
 }
 

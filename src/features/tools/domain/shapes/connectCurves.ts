@@ -4,19 +4,21 @@ import type { Curve, PathVertex, Point2 } from '#shared/domain/geometry';
 export interface ConnectedCurves {
   readonly loops: PathVertex[][];
   /** The points where the number of curve ends is not two. There are no loops unless it is empty. */
-  readonly looseEnds: Point2[];
+  readonly unconnectedEnds: Point2[];
 }
 
 /** Connects curves, given in any order and direction, into closed loops. */
 export function connectCurves(curves: readonly Curve[]): ConnectedCurves {
   const ends = curves.flatMap(({ start, end }) => [start, end]);
-  const looseEnds = ends.filter(end => ends.filter(other => isJoined(end, other)).length !== 2);
-  const remainingCurves = looseEnds.length > 0 ? [] : [...curves];
+  const unconnectedEnds = ends.filter(
+    end => ends.filter(other => isJoined(end, other)).length !== 2,
+  );
+  const remainingCurves = unconnectedEnds.length > 0 ? [] : [...curves];
   const loops: PathVertex[][] = [];
   while (remainingCurves.length > 0) {
     loops.push(extractLoop(remainingCurves));
   }
-  return { loops, looseEnds };
+  return { loops, unconnectedEnds };
 }
 
 /** Removes the loop of the first curve from `curves`. */

@@ -24,7 +24,7 @@ export function addTrimmedEdge(
     const corner = intersectExtendedCurves(edge, result[newIndex]).find(point =>
       pair.every(curve => getCurveDistance(curve, point) <= reach),
     );
-    const [first, second] = pair.map(curve => corner && moveLooseEnd(result, curve, corner));
+    const [first, second] = pair.map(curve => corner && moveUnconnectedEnd(result, curve, corner));
     if (first && second) {
       result[index] = first;
       result[newIndex] = second;
@@ -34,7 +34,7 @@ export function addTrimmedEdge(
 }
 
 /** Moves the nearer loose end along the edge. Returns undefined if both ends are joined. */
-function moveLooseEnd(
+function moveUnconnectedEnd(
   edges: SketchEdges,
   edge: SketchEdge,
   corner: Point2,

@@ -6,7 +6,7 @@ import { addWall } from '#test/builders/walls';
 let driver, editor, wallId;
 
 const listWallYs = () => driver.listBaseLines().map(([, y]) => y);
-const containCode = code => expect.objectContaining({ code });
+const matchErrorCode = code => expect.objectContaining({ code });
 
 beforeEach(() => {
   driver = createTestDriver({ mmPerPoint: 10 });
@@ -51,7 +51,7 @@ describe('move', () => {
   it('refuses a pinned wall', () => {
     driver.typeKeys('PNMV');
 
-    expect(() => driver.tapPoints([0, 0], [0, 2000])).toThrow(containCode('recordPinned'));
+    expect(() => driver.tapPoints([0, 0], [0, 2000])).toThrow(matchErrorCode('recordPinned'));
   });
 
   it('moves a window along and up in an elevation', () => {
@@ -213,7 +213,7 @@ describe('array', () => {
   });
 
   it.each([1, 2.5, 501])('refuses a count of %d', count => {
-    expect(() => driver.enterValue('count', count)).toThrow(containCode('arrayCountOutOfRange'));
+    expect(() => driver.enterValue('count', count)).toThrow(matchErrorCode('arrayCountOutOfRange'));
   });
 
   it('keeps a full circle full when its count changes', () => {
@@ -257,6 +257,6 @@ describe('scale', () => {
   });
 
   it('refuses a factor of 0', () => {
-    expect(() => driver.typeValues(0)).toThrow(containCode('factorNotPositive'));
+    expect(() => driver.typeValues(0)).toThrow(matchErrorCode('factorNotPositive'));
   });
 });

@@ -52,7 +52,7 @@ export function getCurtainHandles(
   if (isPlan) {
     return [
       ...getBaseLineHandles(wall, extent.baseElevation).map(handle =>
-        keepEditsInPlace(wall, handle),
+        preserveEditPositions(wall, handle),
       ),
       ...verticalLineHandles,
     ];
@@ -79,7 +79,10 @@ export function getCurtainHandles(
   ];
 }
 
-function keepEditsInPlace(wall: CurtainWall, handle: Handle<CurtainWall>): Handle<CurtainWall> {
+function preserveEditPositions(
+  wall: CurtainWall,
+  handle: Handle<CurtainWall>,
+): Handle<CurtainWall> {
   return handle.key === 'start'
     ? {
         ...handle,

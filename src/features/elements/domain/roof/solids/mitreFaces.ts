@@ -69,7 +69,7 @@ export function mitreFaces(faces: readonly RoofFace[], options: MitreOptions): M
   const isValid = mitredFaces.every(({ loops }) =>
     loops.every(loop => !hasReversedEdge(loop, options.thickness)),
   );
-  return isValid ? mitredFaces : mitredFaces.map(makeSidesPlumb);
+  return isValid ? mitredFaces : mitredFaces.map(cutSidesPlumb);
 }
 
 function createSideEdge(
@@ -148,7 +148,7 @@ function hasReversedEdge(loop: readonly MitredCorner[], thickness: number): bool
 }
 
 /** Also removes the returns, which then never have a length. */
-function makeSidesPlumb(face: MitredFace): MitredFace {
+function cutSidesPlumb(face: MitredFace): MitredFace {
   const drift = { x: 0, y: 0 };
   const loops = face.loops.map(loop =>
     loop

@@ -58,7 +58,7 @@ function buildBeamShape(model: ModelReader, beamId: Id): BeamShape {
       ),
     [getBeamBand(layout, reach)],
   );
-  const pieces = intersectRegions(band, supports)
+  const segments = intersectRegions(band, supports)
     .map(([ring]) => getRingSpan(curve, ring))
     .reduce(
       subtractBeamSpan,
@@ -71,14 +71,14 @@ function buildBeamShape(model: ModelReader, beamId: Id): BeamShape {
     ? subtractRegions(band, supports).filter(([ring]) => !isSliver(ring))
     : intersectRegions(
         band,
-        pieces.map(({ start, end }) =>
+        segments.map(({ start, end }) =>
           createBandRegion(sliceCurve(curve, start, end), reach, -reach),
         ),
       );
   return {
     layout,
     planRegions,
-    spans: pieces
+    spans: segments
       .map(({ start, end }) => ({ start: Math.max(0, start), end: Math.min(length, end) }))
       .filter(({ start, end }) => start < end),
     solids: planRegions.flatMap(region =>

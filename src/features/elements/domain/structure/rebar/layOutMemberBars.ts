@@ -24,7 +24,7 @@ import type { BarSet } from './distributeBars';
 const MINIMUM_ROUND_COUNT = 4;
 
 /** Returns the extent along x of each piece of a member that is long enough for `endInset`. */
-function listPieces(body: ConcreteBody, endInset: number): Bounds2[] {
+function listSegmentBounds(body: ConcreteBody, endInset: number): Bounds2[] {
   return body.regions
     .map(([ring]) => calculateBounds2(ring))
     .map(bounds => ({ ...bounds, minX: bounds.minX + endInset, maxX: bounds.maxX - endInset }))
@@ -46,9 +46,9 @@ function convertSectionPoint(body: ConcreteBody, point: Point2, x: number): Poin
 }
 
 export function layOutStirrups(set: BarSet, body: ConcreteBody): BarRow[] {
-  return listPieces(body, set.inset).map(piece => {
-    const [ring] = getCageShape(set, body, piece).region;
-    return distributeBars(set, piece.minX, piece.maxX).map(x => ({
+  return listSegmentBounds(body, set.inset).map(segmentBounds => {
+    const [ring] = getCageShape(set, body, segmentBounds).region;
+    return distributeBars(set, segmentBounds.minX, segmentBounds.maxX).map(x => ({
       points: ring.map(point => convertSectionPoint(body, point, x)),
       isClosed: true,
     }));
@@ -56,13 +56,15 @@ export function layOutStirrups(set: BarSet, body: ConcreteBody): BarRow[] {
 }
 
 export function layOutPerimeterBars(set: BarSet, body: ConcreteBody): BarRow[] {
-  return listPieces(body, set.cover).map(piece => {
-    const cage = getCageShape(set, body, piece);
+  return listSegmentBounds(body, set.cover).map(segmentBounds => {
+    const cage = getCageShape(set, body, segmentBounds);
     const points = cage.isRound
       ? distributeOnCircle(set, cage.width)
       : distributeOnRectangle(set, cage);
     return points.map(point => ({
-      points: [piece.minX, piece.maxX].map(x => convertSectionPoint(body, point, x)),
+      points: [segmentBounds.minX, segmentBounds.maxX].map(x =>
+        convertSectionPoint(body, point, x),
+      ),
       isClosed: false,
     }));
   });

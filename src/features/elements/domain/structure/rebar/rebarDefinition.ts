@@ -50,16 +50,18 @@ function getHostBounds(rebar: Rebar, records: RecordReader): Bounds3 {
 }
 
 function validateRebar(rebar: Rebar, model: ModelReader): void {
-  const siblings = listFollowers(model, rebar.hostId, 'rebar').filter(({ id }) => id !== rebar.id);
+  const otherSets = listFollowers(model, rebar.hostId, 'rebar').filter(({ id }) => id !== rebar.id);
   // Stirrups push the other sets inward, where they may no longer fit.
-  for (const { id } of [rebar, ...siblings]) {
+  for (const { id } of [rebar, ...otherSets]) {
     const { refusal } = getRebarLayout(model, id);
     if (refusal) {
       throw refusal;
     }
   }
   const { body } = getRebarLayout(model, rebar.id);
-  const clashingSet = siblings.find(other => hasSamePosition(rebar, other, body?.hasPerimeterBars));
+  const clashingSet = otherSets.find(other =>
+    hasSamePosition(rebar, other, body?.hasPerimeterBars),
+  );
   if (clashingSet) {
     throw createStructureError(
       'rebarAlreadyPlaced',

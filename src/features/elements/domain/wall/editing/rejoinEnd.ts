@@ -21,7 +21,7 @@ import {
 } from '../joins';
 import { stretchWallEnd } from './stretchWallEnd';
 import type { WallEdit } from './WallEdit';
-import { keepOpeningsInPlace } from './wallOpenings';
+import { preserveOpeningPositions } from './wallOpenings';
 
 /** To keep a join, a wall may change its length by this many times its sideways move. */
 const MAXIMUM_STRETCH_RATIO = 5;
@@ -33,15 +33,15 @@ export function rejoinEnd(edit: WallEdit, endIndex: number): void {
   if (!isJoinable(end) || isSamePoint2(end.point, previousPoint)) {
     return;
   }
-  const partners = edit.neighbours
+  const joinedEnds = edit.neighbours
     .map(shape => createNearestEndArm(shape, previousPoint))
     .filter(
       other => isJoinable(other) && isSamePoint2(other.point, previousPoint, JOIN_TOLERANCE_MM),
     );
   const previousEnd = createEndArm(edit.before, endIndex);
-  if (partners.length === 1 && isNearlyParallel(partners[0], previousEnd)) {
-    dragTangentArc(edit, partners[0], end.point);
-  } else if (!partners.some(partner => moveCorner(edit, end, partner, partners))) {
+  if (joinedEnds.length === 1 && isNearlyParallel(joinedEnds[0], previousEnd)) {
+    dragTangentArc(edit, joinedEnds[0], end.point);
+  } else if (!joinedEnds.some(joinedEnd => moveCorner(edit, end, joinedEnd, joinedEnds))) {
     slideAlongHost(edit, end, previousPoint);
   }
 }
@@ -53,29 +53,29 @@ function dragTangentArc({ transaction }: WallEdit, arcEnd: Arm, point: Point2): 
     transaction.updateRecord('elements', wall, draft => {
       draft.baseLine[getEndIndex(arcEnd)] = point;
     });
-    keepOpeningsInPlace(transaction, wall);
+    preserveOpeningPositions(transaction, wall);
   }
 }
 
 /** Stretches both walls to their new intersection. Returns false if the corner cannot follow. */
-function moveCorner(edit: WallEdit, end: Arm, partner: Arm, partners: readonly Arm[]): boolean {
+function moveCorner(edit: WallEdit, end: Arm, joinedEnd: Arm, joinedEnds: readonly Arm[]): boolean {
   const corner = findNearestIntersection(
-    partner.shape.layout.curve,
+    joinedEnd.shape.layout.curve,
     edit.after.layout.curve,
     end.point,
   );
   if (!corner || !(canStretchTo(edit, end, corner) || isInsideWall(edit.after, corner))) {
     return false;
   }
-  // The partner must neither leave a third wall at the junction nor grow into one.
-  const isShortened = getDepth(partner, corner) > 0;
-  const isHeld = partners.some(
+  // `joinedEnd` must neither leave a third wall at the junction nor grow into one.
+  const isShortened = getDepth(joinedEnd, corner) > 0;
+  const isConstrained = joinedEnds.some(
     other =>
-      other !== partner &&
+      other !== joinedEnd &&
       (isShortened ||
-        (isNearlyParallel(other, partner) && dot2(other.direction, partner.direction) < 0)),
+        (isNearlyParallel(other, joinedEnd) && dot2(other.direction, joinedEnd.direction) < 0)),
   );
-  if (isHeld || !stretchWallEnd(edit.transaction, partner, corner)) {
+  if (isConstrained || !stretchWallEnd(edit.transaction, joinedEnd, corner)) {
     return false;
   }
   if (canStretchTo(edit, end, corner)) {

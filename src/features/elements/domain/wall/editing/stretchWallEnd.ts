@@ -9,7 +9,7 @@ import {
 import { getBaseLineCurve, setBaseLineCurve } from '../../baseLine';
 import { getEndIndex, type Arm } from '../joins';
 import { MINIMUM_WALL_SIZE_MM } from '../validateWall';
-import { keepOpeningsInPlace } from './wallOpenings';
+import { preserveOpeningPositions } from './wallOpenings';
 
 /**
  * Moves a wall's end along its own line or circle to `point`, and leaves its openings in place.
@@ -28,7 +28,7 @@ export function stretchWallEnd(transaction: Transaction, end: Arm, point: Point2
     transaction.updateRecord('elements', wall, draft =>
       setBaseLineCurve(draft, sliceCurve(curve, distances[0], distances[1])),
     );
-    keepOpeningsInPlace(transaction, wall);
+    preserveOpeningPositions(transaction, wall);
   }
   return true;
 }

@@ -24,7 +24,7 @@ import { validateWall } from '../validateWall';
 import { rejoinEnd } from './rejoinEnd';
 import { stretchWallEnd } from './stretchWallEnd';
 import type { WallEdit } from './WallEdit';
-import { keepOpeningsInPlace } from './wallOpenings';
+import { preserveOpeningPositions } from './wallOpenings';
 
 /** Keeps the joins of an edited wall, by stretching walls along their own direction. */
 export function updateWallNeighbours(
@@ -41,7 +41,7 @@ export function updateWallNeighbours(
   if (isEqual(before.layout, after.layout)) {
     return;
   }
-  keepOpeningsInPlace(transaction, previousWall, editedIds);
+  preserveOpeningPositions(transaction, previousWall, editedIds);
 
   const area = expandBounds2(before.bounds, JOIN_TOLERANCE_MM);
   const nearWalls = model

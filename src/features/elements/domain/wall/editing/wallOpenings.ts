@@ -18,7 +18,7 @@ function listWallOpenings(model: ModelReader, wallId: Id): HostedElement[] {
 }
 
 /** Keeps the openings of a wall where they were before its base line changed. */
-export function keepOpeningsInPlace(
+export function preserveOpeningPositions(
   transaction: Transaction,
   before: Wall,
   skippedIds?: ReadonlySet<Id>,

@@ -32,9 +32,9 @@ export function findJunction(model: ModelReader, end: Arm): Junction {
   const ends = nearEnds.filter(
     other => isSamePoint2(other.point, end.point, JOIN_TOLERANCE_MM) && isJoinable(other),
   );
-  const partner = ends.length === 0 ? findCornerPartner(end, nearEnds) : undefined;
-  if (partner && isSameEnd(end, findCornerPartner(partner, listNearEnds(model, partner)))) {
-    return { ends: [partner], hostArms: [], passingWalls: [] };
+  const cornerEnd = ends.length === 0 ? findCornerNeighbour(end, nearEnds) : undefined;
+  if (cornerEnd && isSameEnd(end, findCornerNeighbour(cornerEnd, listNearEnds(model, cornerEnd)))) {
+    return { ends: [cornerEnd], hostArms: [], passingWalls: [] };
   }
   const touchedEnds = nearEnds.filter(
     other => !ends.includes(other) && isInsideWall(other.shape, end.point),
@@ -79,7 +79,7 @@ function listNearEnds(model: ModelReader, end: Arm): Arm[] {
  * Two ends that do not coincide still form a corner if both lie where the walls cross and neither
  * touches a third wall, as when one was drawn to the face of the other.
  */
-function findCornerPartner(end: Arm, nearEnds: readonly Arm[]): Arm | undefined {
+function findCornerNeighbour(end: Arm, nearEnds: readonly Arm[]): Arm | undefined {
   const candidates = nearEnds.filter(
     other => isInsideWall(other.shape, end.point) || isOverlappingCorner(end, other),
   );

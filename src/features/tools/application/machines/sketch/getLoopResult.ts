@@ -9,10 +9,10 @@ export function getLoopResult(
   edges: SketchEdges,
   createCommand: (loops: PathVertex[][]) => Command<unknown>,
 ): SketchResult {
-  const { loops, looseEnds } = connectCurves(edges);
-  if (looseEnds.length > 0) {
-    const message = `sketch has ${looseEnds.length} unconnected ends`;
-    return createRefusedResult(createToolError('sketchNotClosed', message), looseEnds);
+  const { loops, unconnectedEnds } = connectCurves(edges);
+  if (unconnectedEnds.length > 0) {
+    const message = `sketch has ${unconnectedEnds.length} unconnected ends`;
+    return createRefusedResult(createToolError('sketchNotClosed', message), unconnectedEnds);
   }
   const faultPoint = findSketchFault(loops)?.point;
   return { command: createCommand(loops), faultPoints: faultPoint ? [faultPoint] : [] };

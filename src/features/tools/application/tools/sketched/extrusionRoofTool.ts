@@ -29,14 +29,20 @@ export const EXTRUSION_ROOF_TOOL: ToolBehaviour = {
 };
 
 function getProfileResult(edges: SketchEdges, draft: ExtrusionRoof, frame: Frame3): SketchResult {
-  const { looseEnds } = connectCurves(edges);
+  const { unconnectedEnds } = connectCurves(edges);
   // A line between the two ends of one open path closes it, and the loop starts with that line.
-  const [start, end] = looseEnds;
-  const hasTwoEnds = looseEnds.length === 2 && !isSamePoint2(start, end, JOIN_TOLERANCE_MM);
+  const [start, end] = unconnectedEnds;
+  const hasTwoEnds = unconnectedEnds.length === 2 && !isSamePoint2(start, end, JOIN_TOLERANCE_MM);
   const loops = hasTwoEnds ? connectCurves([{ start, end }, ...edges]).loops : [];
   if (loops.length !== 1) {
-    const error = createRoofError('profileInvalid', `profile has ${looseEnds.length} loose ends`);
-    return createRefusedResult(error, looseEnds.length > 0 ? looseEnds : [edges[0].start]);
+    const error = createRoofError(
+      'profileInvalid',
+      `profile has ${unconnectedEnds.length} unconnected ends`,
+    );
+    return createRefusedResult(
+      error,
+      unconnectedEnds.length > 0 ? unconnectedEnds : [edges[0].start],
+    );
   }
   const [[last, ...others]] = loops;
   const profile = [...others, last];

@@ -17,7 +17,7 @@ export const shakeArbitrary = fc.array(
 );
 
 /** Returns the `[x, y]` points of a hand that follows the polyline `vertices`. */
-export function createShakyStroke(vertices, phases) {
+export function createNoisyStroke(vertices, phases) {
   const points = vertices.slice(1).flatMap(([endX, endY], index) => {
     const [x, y] = vertices[index];
     const count = Math.ceil(Math.hypot(endX - x, endY - y) / SPACING_MM);
@@ -27,11 +27,11 @@ export function createShakyStroke(vertices, phases) {
     ]);
   });
   return [...points, vertices[vertices.length - 1]].map((point, index) =>
-    point.map((coordinate, axis) => coordinate + calculateShake(index, phases.slice(3 * axis))),
+    point.map((coordinate, axis) => coordinate + calculateNoise(index, phases.slice(3 * axis))),
   );
 }
 
-function calculateShake(pointIndex, phases) {
+function calculateNoise(pointIndex, phases) {
   const distance = (pointIndex * SPACING_MM) / STROKE_MM_PER_POINT;
   return WAVES.reduce(
     (sum, { wavelength, amplitude }, index) =>
