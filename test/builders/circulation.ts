@@ -4,9 +4,7 @@ import {
   createRamp,
   createStair,
 } from '#features/elements/application';
-import { getElementGeometry, getWalkwayLayout } from '#features/elements/domain';
-import { sumBy } from '#shared/domain/collections';
-import { getSolidVolume } from '#shared/domain/geometry';
+import { getWalkwayLayout } from '#features/elements/domain';
 import { commitCommand } from './createTestEditor';
 
 /** With the default sizes, each has 17 risers. The two with a landing have flights of 9 and 8. */
@@ -55,14 +53,4 @@ export function addHostedRailing(editor, hostId, side, fields = {}) {
 
 export function getLayout({ model }, id) {
   return getWalkwayLayout(model.getRecord('elements', id), model);
-}
-
-export function listMaterialSolids({ model }, id, materialId) {
-  return getElementGeometry(model, id)
-    .solids.filter(part => part.materialId === materialId)
-    .map(part => part.solid);
-}
-
-export function getMaterialVolume(editor, id, materialId) {
-  return sumBy(listMaterialSolids(editor, id, materialId), getSolidVolume);
 }

@@ -1,5 +1,4 @@
-import { transformRecords } from '#features/editor/application';
-import { createTranslation } from '#shared/domain/geometry';
+import { moveRecords } from './commands';
 import { commitCommand } from './createTestEditor';
 import { addRoom } from './elements';
 import { createWallEditor } from './wallNetworks';
@@ -29,10 +28,7 @@ export function createRoomRow(angle = 0) {
   );
   function moveWall(id, distanceAlong, distanceAcross = 0) {
     const [x, y] = rotatePoint(distanceAlong, distanceAcross);
-    commitCommand(
-      editor,
-      transformRecords([id], { plan: createTranslation({ x, y }), offsetZ: 0 }),
-    );
+    commitCommand(editor, moveRecords([id], [x, y]));
   }
   return { editor, outerWallIds, partitionIds, roomIds, moveWall };
 }

@@ -5,8 +5,9 @@ import {
   createSlabInEnclosure,
   insertHostedElement,
 } from '#features/elements/application';
-import { getElementDefinition } from '#features/elements/domain';
-import { getBoundsCorners } from '#shared/domain/geometry';
+import { getElementDefinition, getElementGeometry } from '#features/elements/domain';
+import { sumBy } from '#shared/domain/collections';
+import { getBoundsCorners, getSolidVolume } from '#shared/domain/geometry';
 import { commitCommand } from './createTestEditor';
 
 function addHostedElement(editor, fields) {
@@ -74,4 +75,14 @@ export function getParameterValue(model, elementId, key) {
   const element = model.getRecord('elements', elementId);
   const { parameters } = getElementDefinition(element.category);
   return parameters.find(parameter => parameter.key === key).getValue(element, model);
+}
+
+export function listMaterialSolids({ model }, id, materialId) {
+  return getElementGeometry(model, id)
+    .solids.filter(part => part.materialId === materialId)
+    .map(part => part.solid);
+}
+
+export function getMaterialVolume(editor, id, materialId) {
+  return sumBy(listMaterialSolids(editor, id, materialId), getSolidVolume);
 }

@@ -23,8 +23,7 @@ test('a component is chosen in the library, placed and edited by pen', async ({ 
 
   await test.step('place it against the wall', async () => {
     await workspace.tapPoints([2500, 300]);
-    await workspace.chooseTool('Select');
-    await workspace.tapPoints([2800, 900]);
+    await workspace.selectAt([2800, 900]);
     await expect(getField('Rotation')).toHaveValue('180');
     await expect(getField('Depth')).toHaveValue('1000');
   });

@@ -54,8 +54,7 @@ test('a camera, the sun and a section box are created and edited with a pen', as
     await workspace.chooseTool('Camera');
     await workspace.tapPoints([1500, 2500], [5000, 2500]);
     await workspace.pressButton('Hide the 3D view');
-    await workspace.chooseTool('Select');
-    await workspace.tapPoints([1200, 2500]);
+    await workspace.selectAt([1200, 2500]);
     await expect(workspace.getControl('textbox', 'Name')).toHaveValue('Camera 2');
     await workspace.fillField('Eye height', 1200);
     await workspace.pressButton('Undo');

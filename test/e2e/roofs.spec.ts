@@ -17,11 +17,6 @@ async function createWorkspaceWithWalls(page) {
   return { workspace, properties: page.getByLabel('Properties', { exact: true }) };
 }
 
-async function selectAt(workspace, point) {
-  await workspace.chooseTool('Select');
-  await workspace.tapPoints(point);
-}
-
 test('a roof with a dormer and a roof window is created and edited with a pen', async ({
   page,
 }) => {
@@ -34,7 +29,7 @@ test('a roof with a dormer and a roof window is created and edited with a pen', 
     await workspace.fillField('Overhang', 500);
     await workspace.tapPoints(CENTRE, [0, 2000], [10_000, 2000]);
     await workspace.pressButton('Done');
-    await selectAt(workspace, southEave);
+    await workspace.selectAt(southEave);
     await expect(properties).toContainText(`${(11 * 9 * Math.SQRT2).toFixed(2)} m²`);
   });
 
@@ -56,7 +51,7 @@ test('a roof with a dormer and a roof window is created and edited with a pen', 
   });
 
   await test.step('edit them', async () => {
-    await selectAt(workspace, [5000, 6500]);
+    await workspace.selectAt([5000, 6500]);
     await workspace.fillField('Width', 1000);
     await expect(workspace.getControl('textbox', 'Width')).toHaveValue('1000');
     await workspace.tapPoints([5400, 1500]);
@@ -72,7 +67,7 @@ test('a floor is picked from walls and gets an opening later', async ({ page }) 
   await workspace.tapPoints([5000, 0], [10_000, 4000], [5000, 8000], [0, 4000]);
   await workspace.pressButton('Done');
 
-  await selectAt(workspace, CENTRE);
+  await workspace.selectAt(CENTRE);
   await workspace.pressButton('Edit outline');
   await workspace.pressRadio('Rectangle');
   await workspace.dragBetween([3000, 3000], [6000, 5000]);
@@ -93,7 +88,7 @@ test('an extrusion roof is sketched in an elevation and lengthened', async ({ pa
   await workspace.enterValue('Length', 5000);
   await workspace.pressButton('Done');
 
-  await selectAt(workspace, [-1000, 2850]);
+  await workspace.selectAt([-1000, 2850]);
   await workspace.fillField('Extrusion end', 9000);
 
   await expect(page.getByLabel('Properties', { exact: true })).toContainText('45.00 m²');

@@ -6,17 +6,12 @@ test('a stair, a ramp and railings are created and edited by pen', async ({ page
   await workspace.createProject();
   await workspace.setZoom(15, [3000, 0]);
 
-  async function selectAt(point) {
-    await workspace.chooseTool('Select');
-    await workspace.tapPoints(point);
-  }
-
   await test.step('draw a U-shaped stair with a typed leg', async () => {
     await workspace.chooseTool('Stair');
     await workspace.tapPoints([0, 0], [2000, 0]);
     await workspace.enterValue('Length', 2580);
     await workspace.tapPoints([2580, 1500], [0, 1500]);
-    await selectAt([520, 0]);
+    await workspace.selectAt([520, 0]);
     await expect(page.getByLabel('Risers 17')).toBeVisible();
   });
 
@@ -43,7 +38,7 @@ test('a stair, a ramp and railings are created and edited by pen', async ({ page
     await workspace.chooseOption('Railings', 'None');
     await workspace.dragBetween([0, -3000], [4500, -3000]);
     await workspace.pressButton('Done');
-    await selectAt([3500, -3000]);
+    await workspace.selectAt([3500, -3000]);
     await workspace.enterValue('Length', 6000);
     await expect(workspace.getControl('textbox', 'Slope')).toHaveValue('7.5');
   });
@@ -52,7 +47,7 @@ test('a stair, a ramp and railings are created and edited by pen', async ({ page
     await workspace.chooseTool('Railing');
     await workspace.pressRadio('On a stair or ramp');
     await workspace.tapPoints([3500, -3300]);
-    await selectAt([3500, -3560]);
+    await workspace.selectAt([3500, -3560]);
     await workspace.chooseOption('Side', 'Left');
     await expect(workspace.getControl('combobox', 'Side')).toHaveText('Left');
   });
@@ -60,7 +55,7 @@ test('a stair, a ramp and railings are created and edited by pen', async ({ page
   await test.step('draw a railing and drag its end', async () => {
     await workspace.chooseTool('Railing');
     await workspace.tapPoints([5000, 0], [8000, 0], [8000, 3000]);
-    await selectAt([7000, 0]);
+    await workspace.selectAt([7000, 0]);
     await workspace.dragBetween([8000, 3000], [8000, 4000]);
     await expect(page.getByLabel('Length 7000 mm')).toBeVisible();
   });

@@ -14,16 +14,11 @@ test.beforeEach(async ({ page }) => {
   await workspace.setZoom(MM_PER_POINT, CENTRE);
 });
 
-async function selectAt(point) {
-  await workspace.chooseTool('Select');
-  await workspace.tapPoints(point);
-}
-
 test('a reinforced frame on footings is created and edited with a pen', async ({ page }) => {
   await test.step('place two columns, and turn one by its handle', async () => {
     await workspace.chooseTool('Column');
     await workspace.tapPoints([0, 0], [6000, 0]);
-    await selectAt([6000, 0]);
+    await workspace.selectAt([6000, 0]);
     await workspace.dragBetween([6900, 0], [6000, 1500]);
     await expect(workspace.getControl('textbox', 'Rotation')).toHaveValue('90');
   });
@@ -31,7 +26,7 @@ test('a reinforced frame on footings is created and edited with a pen', async ({
   await test.step('span them with a beam, and slope it', async () => {
     await workspace.chooseTool('Beam');
     await workspace.dragBetween([0, 0], [6000, 0]);
-    await selectAt([2000, 0]);
+    await workspace.selectAt([2000, 0]);
     await expect(properties).toContainText('5700');
     await workspace.fillField('End offset', -600);
     await expect(properties).toContainText(`${Math.floor(Math.hypot(5700, 570))}`);
@@ -42,7 +37,7 @@ test('a reinforced frame on footings is created and edited with a pen', async ({
     await workspace.pressRadio('Several');
     await workspace.dragBetween([-1000, 1000], [7000, -1000]);
     await workspace.pressButton('Done');
-    await selectAt([-450, -450]);
+    await workspace.selectAt([-450, -450]);
     await workspace.chooseOption('Type', 'Pad footing 1800 × 1800');
     await expect(properties).toContainText('1.62');
   });
@@ -58,7 +53,7 @@ test('a reinforced frame on footings is created and edited with a pen', async ({
   await test.step('give the footing a mat, and remove its top layer', async () => {
     await workspace.pressRadio('Mat');
     await workspace.tapPoints([-600, -600]);
-    await selectAt([-288, 600]);
+    await workspace.selectAt([-288, 600]);
     await workspace.chooseOption('Faces', 'Bottom');
     await expect(properties).toContainText(`${2 * 10 * 1740}`);
   });
@@ -72,7 +67,7 @@ test('a curtain wall is created and edited with a pen', async ({ page }) => {
   });
 
   await test.step('move a grid line by its handle', async () => {
-    await selectAt([2200, 0]);
+    await workspace.selectAt([2200, 0]);
     await expect(properties).toContainText('18.00 m²');
     await workspace.dragBetween([4500, 600], [5100, 600]);
   });
@@ -92,7 +87,7 @@ test('a curtain wall is created and edited with a pen', async ({ page }) => {
     await workspace.tapPoints([700, 0], [1750, 0]);
     await expect(page.getByText('A door needs a cell of at least')).toBeVisible();
     // Only the swing of the door is here.
-    await selectAt([50, 500]);
+    await workspace.selectAt([50, 500]);
     await expect(properties).toContainText('Border mullions');
   });
 });

@@ -110,6 +110,11 @@ export class WorkspacePage {
     }
   }
 
+  async selectAt(point) {
+    await this.chooseTool('Select');
+    await this.tapPoints(point);
+  }
+
   async dragBetween(startPoint, endPoint) {
     const [start, end] = [startPoint, endPoint].map(this.getPosition);
     const middle = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };

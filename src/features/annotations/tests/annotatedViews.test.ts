@@ -4,7 +4,6 @@ import {
   deleteRecords,
   pasteClipboard,
   setElementType,
-  transformRecords,
 } from '#features/editor/application';
 import { loadProjectFile, serializeProjectFile } from '#features/model/domain';
 import { duplicateView } from '#features/views/application';
@@ -17,6 +16,7 @@ import {
   listAnnotationRecords,
   listAnnotationTexts,
 } from '#test/builders/annotations';
+import { transformInPlan } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { createTestTextContext } from '#test/builders/createTestTextContext';
 import { createRectangleLoop } from '#test/builders/elements';
@@ -90,10 +90,7 @@ it('keeps an annotation at its model position when its section is reversed', () 
   const viewId = addSection(editor, 0);
   addAnnotation(editor, 'text', { viewId, text: 'Note', points: [[2000, 500]] });
 
-  commitCommand(
-    editor,
-    transformRecords([viewId], { plan: createRotation({ x: 0, y: 0 }, Math.PI), offsetZ: 0 }),
-  );
+  commitCommand(editor, transformInPlan([viewId], createRotation({ x: 0, y: 0 }, Math.PI)));
 
   expect(listAnnotationRecords(editor)[0].geometry).toEqual([{ x: -2000, y: 500 }]);
 });

@@ -6,6 +6,7 @@ import {
   listAnnotationRuns,
   listAnnotationTexts,
 } from '#test/builders/annotations';
+import { transformInPlan } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { createLoop, createRectangleLoop } from '#test/builders/elements';
 import { duplicateStyle, updateStyle } from '../application';
@@ -46,10 +47,7 @@ describe('a text', () => {
   });
 
   it('turns with a rotation', () => {
-    commitCommand(
-      editor,
-      transformRecords([id], { plan: createRotation({ x: 0, y: 0 }, Math.PI / 6), offsetZ: 0 }),
-    );
+    commitCommand(editor, transformInPlan([id], createRotation({ x: 0, y: 0 }, Math.PI / 6)));
 
     expect(listAnnotationRuns(editor, id)[0].rotation).toBeCloseTo(Math.PI / 6);
   });

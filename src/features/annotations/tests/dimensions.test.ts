@@ -5,7 +5,6 @@ import {
   setElementType,
   setParameter,
   splitRecord,
-  transformRecords,
 } from '#features/editor/application';
 import { hideElements } from '#features/views/application';
 import { getTextCorners } from '#shared/domain/display-list';
@@ -13,7 +12,6 @@ import {
   calculateBounds2,
   createReflection,
   createRotation,
-  createTranslation,
   expandBounds2,
   hasBoundsOverlap2,
 } from '#shared/domain/geometry';
@@ -24,6 +22,7 @@ import {
   listAnnotationRuns,
   listAnnotationTexts,
 } from '#test/builders/annotations';
+import { moveRecords, transformInPlan } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addWindow } from '#test/builders/elements';
 import { addWall } from '#test/builders/walls';
@@ -33,10 +32,6 @@ let editor;
 beforeEach(() => {
   editor = createTestEditor();
 });
-
-function transformInPlan(ids, plan) {
-  commitCommand(editor, transformRecords(ids, { plan, offsetZ: 0 }));
-}
 
 function flipWall(id) {
   commitCommand(editor, ({ model, putRecord }) =>
@@ -73,7 +68,7 @@ describe('a dimension between the inner faces of two walls', () => {
 
   it('follows a wall that is moved, thickened and flipped', () => {
     const edits = [
-      () => transformInPlan([eastId], createTranslation({ x: 500, y: 0 })),
+      () => commitCommand(editor, moveRecords([eastId], [500, 0])),
       () => commitCommand(editor, setElementType([eastId], 'wall-300')),
       () => flipWall(eastId),
     ];
@@ -107,13 +102,13 @@ describe('a dimension between the inner faces of two walls', () => {
     );
     commitCommand(editor, deleteRecords([eastId]));
 
-    transformInPlan([northPartId], createTranslation({ x: 300, y: 0 }));
+    commitCommand(editor, moveRecords([northPartId], [300, 0]));
 
     expect(listAnnotationTexts(editor)).toEqual([['4300']]);
   });
 
   it('moves along when both walls move', () => {
-    transformInPlan([westId, eastId], createTranslation({ x: 100, y: 9000 }));
+    commitCommand(editor, moveRecords([westId, eastId], [100, 9000]));
 
     expect(listAnnotationRecords(editor)[0].geometry).toEqual([{ x: 2100, y: 13_000 }]);
   });
@@ -122,7 +117,7 @@ describe('a dimension between the inner faces of two walls', () => {
     ['rotated', createRotation({ x: 0, y: 0 }, 0.6)],
     ['mirrored', MIRROR],
   ])('keeps its value when the walls are %s', (_name, plan) => {
-    transformInPlan([westId, eastId], plan);
+    commitCommand(editor, transformInPlan([westId, eastId], plan));
 
     expect(listAnnotationTexts(editor)).toEqual([['4000']]);
   });

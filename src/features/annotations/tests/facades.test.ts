@@ -1,7 +1,7 @@
 import { createGrid } from '#features/datums/application';
-import { transformRecords } from '#features/editor/application';
 import { createRotation } from '#shared/domain/geometry';
 import { listAnnotationRecords, listAnnotationTexts } from '#test/builders/annotations';
+import { transformInPlan } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addDoor, addWindow } from '#test/builders/elements';
 import { addWall, addWallLoop } from '#test/builders/walls';
@@ -74,10 +74,7 @@ it.each([0, 0.5])('includes the step and the recessed window of a building turne
     [0, 6000],
   ]);
   addWindow(editor, ids[2], 2500);
-  commitCommand(
-    editor,
-    transformRecords(ids, { plan: createRotation({ x: 0, y: 0 }, angle), offsetZ: 0 }),
-  );
+  commitCommand(editor, transformInPlan(ids, createRotation({ x: 0, y: 0 }, angle)));
 
   dimensionFacade(ids[0]);
 

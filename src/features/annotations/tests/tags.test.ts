@@ -4,9 +4,7 @@ import {
   setElementType,
   setParameter,
   splitRecord,
-  transformRecords,
 } from '#features/editor/application';
-import { createTranslation } from '#shared/domain/geometry';
 import { completeJob } from '#shared/domain/job';
 import {
   addSection,
@@ -14,6 +12,7 @@ import {
   listAnnotationRuns,
   listAnnotationTexts,
 } from '#test/builders/annotations';
+import { moveRecords } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { createTestTextContext } from '#test/builders/createTestTextContext';
 import { addDoor, addRoom } from '#test/builders/elements';
@@ -44,10 +43,7 @@ function addTag(elementId, fields = {}) {
 }
 
 function moveRecords(ids, x) {
-  commitCommand(
-    editor,
-    transformRecords(ids, { plan: createTranslation({ x, y: 0 }), offsetZ: 0 }),
-  );
+  commitCommand(editor, moveRecords(ids, [x, 0]));
 }
 
 function getTextPosition(tagId) {

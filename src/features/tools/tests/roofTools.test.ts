@@ -1,11 +1,7 @@
-import {
-  deleteRecords,
-  moveHandle,
-  setParameter,
-  transformRecords,
-} from '#features/editor/application';
+import { deleteRecords, moveHandle, setParameter } from '#features/editor/application';
 import { getElementGeometry } from '#features/elements/domain';
 import { createReflection, createTranslation, WORLD_FRAME } from '#shared/domain/geometry';
+import { transformInPlan } from '#test/builders/commands';
 import { createTestDriver, openSouthElevation } from '#test/builders/createTestDriver';
 import { commitCommand } from '#test/builders/createTestEditor';
 import { createRectangleLoop } from '#test/builders/elements';
@@ -185,7 +181,7 @@ describe('an extrusion roof', () => {
     const { driver, roof } = createVaultDriver();
     const plan = createTranslation({ x: 0, y: -500 });
 
-    commitCommand(driver.editor, transformRecords([roof.workPlaneId], { plan, offsetZ: 0 }));
+    commitCommand(driver.editor, transformInPlan([roof.workPlaneId], plan));
 
     expect(getBounds(driver, 'roof').minY).toBeCloseTo(-800);
   });
@@ -202,7 +198,7 @@ describe('an extrusion roof', () => {
     const { driver, roof } = createVaultDriver();
     const plan = createReflection({ x: 0, y: 0 }, { x: 1, y: 0 });
 
-    commitCommand(driver.editor, transformRecords([roof.id], { plan, offsetZ: 0 }));
+    commitCommand(driver.editor, transformInPlan([roof.id], plan));
 
     expect(getBounds(driver, 'roof').minY).toBeCloseTo(-8300);
   });

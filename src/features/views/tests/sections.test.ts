@@ -1,7 +1,8 @@
-import { moveHandle, setParameter, transformRecords } from '#features/editor/application';
+import { moveHandle, setParameter } from '#features/editor/application';
 import { createElevation, createSection } from '#features/views/application';
 import { getViewDirection, getViewFrame } from '#features/views/domain';
 import { createRotation } from '#shared/domain/geometry';
+import { transformInPlan } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { createTestTextContext } from '#test/builders/createTestTextContext';
 import { addWallRectangle } from '#test/builders/walls';
@@ -70,10 +71,7 @@ describe('sections', () => {
     const { editor, id, getSection } = createEditorWithSection();
     commitCommand(editor, setParameter([id], 'isCropped', true));
 
-    commitCommand(
-      editor,
-      transformRecords([id], { plan: createRotation(LINE.start, Math.PI / 2), offsetZ: 0 }),
-    );
+    commitCommand(editor, transformInPlan([id], createRotation(LINE.start, Math.PI / 2)));
 
     expect(getSection().cropBox).toMatchObject({ minX: 2000, maxX: 10_000 });
   });

@@ -14,6 +14,7 @@ import {
 } from '#shared/domain/geometry';
 import { completeJob } from '#shared/domain/job';
 import { addHostedRailing, addRamp, addStair, L_PATH } from '#test/builders/circulation';
+import { findRefusalCode, moveRecords, transformInPlan } from '#test/builders/commands';
 import { addComponent } from '#test/builders/components';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import {
@@ -28,17 +29,9 @@ import {
 } from '#test/builders/elements';
 import { serializeDocument } from '#test/builders/projects';
 import { addRoof, addRoofElement } from '#test/builders/roofs';
-import {
-  addBeam,
-  addColumn,
-  addCurtainWall,
-  addFooting,
-  addRebar,
-  findRefusalCode,
-  moveElements,
-} from '#test/builders/structure';
+import { addBeam, addColumn, addCurtainWall, addFooting, addRebar } from '#test/builders/structure';
 import { addWall } from '#test/builders/walls';
-import { copyRecords, deleteRecords, setPinned, transformRecords } from '../../application';
+import { copyRecords, deleteRecords, setPinned } from '../../application';
 
 const OUTLINE = createRectangleLoop([0, 0], [10_000, 8000]);
 
@@ -124,7 +117,7 @@ describe.each(Object.keys(ELEMENT_DEFINITIONS))('an element of category %s', cat
   });
 
   it.each(Object.entries(TRANSFORMS))('follows a %s', (_name, plan) => {
-    commitCommand(editor, transformRecords(selectedIds, { plan, offsetZ: 0 }));
+    commitCommand(editor, transformInPlan(selectedIds, plan));
 
     expect(listUnmatchedPoints(originalPoints, plan, listPoints(editor.model, id))).toEqual([]);
   });
@@ -145,10 +138,7 @@ describe.each(Object.keys(ELEMENT_DEFINITIONS))('an element of category %s', cat
   });
 
   it('is restored by undo', () => {
-    commitCommand(
-      editor,
-      transformRecords(selectedIds, { plan: TRANSFORMS.reflection, offsetZ: 0 }),
-    );
+    commitCommand(editor, transformInPlan(selectedIds, TRANSFORMS.reflection));
     commitCommand(editor, deleteRecords(selectedIds));
 
     editor.undo();
@@ -160,7 +150,7 @@ describe.each(Object.keys(ELEMENT_DEFINITIONS))('an element of category %s', cat
   it('refuses a move while it is pinned', () => {
     commitCommand(editor, setPinned([id], true));
 
-    expect(findRefusalCode(editor, moveElements(selectedIds, [1000, 0]))).toBe('recordPinned');
+    expect(findRefusalCode(editor, moveRecords(selectedIds, [1000, 0]))).toBe('recordPinned');
   });
 
   it('is the same after a save and an open', () => {

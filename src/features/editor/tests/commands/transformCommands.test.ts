@@ -5,6 +5,7 @@ import {
   createScaling,
   createTranslation,
 } from '#shared/domain/geometry';
+import { moveRecords, transformInPlan } from '#test/builders/commands';
 import { commitCommand } from '#test/builders/createTestEditor';
 import { addDoor } from '#test/builders/elements';
 import { createEditorWithWall, getBaseLineEnds } from '#test/builders/walls';
@@ -47,7 +48,7 @@ describe('transformRecords', () => {
     const { editor, wallId, doorId } = createWallWithDoor();
     const plan = createReflection({ x: 6000, y: 0 }, { x: 6000, y: 1 });
 
-    commitCommand(editor, transformRecords([wallId], { plan, offsetZ: 0 }));
+    commitCommand(editor, transformInPlan([wallId], plan));
 
     expect(describeSwing(editor, doorId)).toEqual({ hingeX: 11450, swingY: 1 });
     expect(getBrickMinimumY(editor, wallId)).toBeCloseTo(75);
@@ -56,10 +57,7 @@ describe('transformRecords', () => {
   it('rotates a wall about a centre', () => {
     const { editor, wallId } = createEditorWithWall();
 
-    commitCommand(
-      editor,
-      transformRecords([wallId], { plan: createRotation(ORIGIN, Math.PI / 2), offsetZ: 0 }),
-    );
+    commitCommand(editor, transformInPlan([wallId], createRotation(ORIGIN, Math.PI / 2)));
 
     expect(getBaseLineEnds(editor, wallId)[1]).toEqual([0, 5000]);
   });
@@ -67,10 +65,7 @@ describe('transformRecords', () => {
   it('scales the position of a door but not its size', () => {
     const { editor, wallId, doorId } = createWallWithDoor();
 
-    commitCommand(
-      editor,
-      transformRecords([wallId], { plan: createScaling(ORIGIN, 2), offsetZ: 0 }),
-    );
+    commitCommand(editor, transformInPlan([wallId], createScaling(ORIGIN, 2)));
 
     expect(editor.model.getRecord('elements', doorId)).toMatchObject({
       offsetAlong: 2000,
@@ -81,10 +76,7 @@ describe('transformRecords', () => {
   it('moves a door once when it is selected with its wall', () => {
     const { editor, wallId, doorId } = createWallWithDoor();
 
-    commitCommand(
-      editor,
-      transformRecords([doorId, wallId], { plan: createTranslation({ x: 700, y: 0 }), offsetZ: 0 }),
-    );
+    commitCommand(editor, moveRecords([doorId, wallId], [700, 0]));
 
     expect(describeSwing(editor, doorId).hingeX).toBe(1250);
   });
@@ -154,9 +146,7 @@ describe('setPinned', () => {
     const { editor, wallId, doorId } = createWallWithDoor();
     commitCommand(editor, setPinned([doorId], isPinned));
 
-    const result = editor.runTransaction(
-      transformRecords([wallId], { plan: createTranslation({ x: 0, y: 100 }), offsetZ: 0 }),
-    );
+    const result = editor.runTransaction(moveRecords([wallId], [0, 100]));
 
     expect(result.isSuccess).toBe(!isPinned);
   });

@@ -10,13 +10,13 @@ import {
   addHostedRailing,
   addRailing,
   addStair,
-  getMaterialVolume,
   L_PATH,
-  listMaterialSolids,
   STRAIGHT_PATH,
   U_PATH,
 } from '#test/builders/circulation';
+import { transformInPlan } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
+import { getMaterialVolume, listMaterialSolids } from '#test/builders/elements';
 import { getElementGeometry } from '../../domain';
 
 const CORNER_PATH = [
@@ -139,7 +139,7 @@ describe('hosted railing', () => {
     const id = addHostedRailing(editor, stairId, 'left');
     const plan = createReflection({ x: 0, y: 0 }, { x: 1, y: 0 });
 
-    commitCommand(editor, transformRecords([stairId], { plan, offsetZ: 0 }));
+    commitCommand(editor, transformInPlan([stairId], plan));
 
     expect(editor.model.getRecord('elements', id).side).toBe('right');
   });

@@ -1,7 +1,7 @@
 import { setParameter } from '#features/editor/application';
-import { addRamp, getMaterialVolume } from '#test/builders/circulation';
+import { addRamp } from '#test/builders/circulation';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
-import { getParameterValue } from '#test/builders/elements';
+import { getMaterialVolume, getParameterValue } from '#test/builders/elements';
 import { getElementGeometry } from '../../domain';
 import { buildPlanSymbol } from '../buildPlanSymbol';
 

@@ -1,15 +1,9 @@
 import fc from 'fast-check';
 import { ignoreRuleError } from '#shared/domain/errors';
 import { convertToRadians, getSolidVolume, hasBoundsOverlap3 } from '#shared/domain/geometry';
-import {
-  addHostedRailing,
-  addRamp,
-  addStair,
-  getLayout,
-  getMaterialVolume,
-  listMaterialSolids,
-} from '#test/builders/circulation';
+import { addHostedRailing, addRamp, addStair, getLayout } from '#test/builders/circulation';
 import { createTestEditor } from '#test/builders/createTestEditor';
+import { getMaterialVolume, listMaterialSolids } from '#test/builders/elements';
 import { isClosedSolid } from '#test/builders/isClosedSolid';
 import { getElementGeometry } from '../../domain';
 

@@ -1,14 +1,8 @@
 import { deleteRecords, setParameter } from '#features/editor/application';
 import { getBoundsCorners } from '#shared/domain/geometry';
-import {
-  addStair,
-  getMaterialVolume,
-  L_PATH,
-  STRAIGHT_PATH,
-  U_PATH,
-} from '#test/builders/circulation';
+import { addStair, L_PATH, STRAIGHT_PATH, U_PATH } from '#test/builders/circulation';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
-import { addSlab, getParameterValue } from '#test/builders/elements';
+import { addSlab, getMaterialVolume, getParameterValue } from '#test/builders/elements';
 import { getElementGeometry } from '../../domain';
 
 const SLAB_LOOPS = [getBoundsCorners({ minX: -2000, minY: -2000, maxX: 8000, maxY: 8000 })];

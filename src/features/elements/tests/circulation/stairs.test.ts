@@ -1,14 +1,9 @@
-import { moveHandle, setParameter, transformRecords } from '#features/editor/application';
-import { createReflection, WORLD_FRAME } from '#shared/domain/geometry';
-import {
-  addStair,
-  getLayout,
-  getMaterialVolume,
-  L_PATH,
-  STRAIGHT_PATH,
-  U_PATH,
-} from '#test/builders/circulation';
+import { setParameter } from '#features/editor/application';
+import { createReflection } from '#shared/domain/geometry';
+import { addStair, getLayout, L_PATH, STRAIGHT_PATH, U_PATH } from '#test/builders/circulation';
+import { dragHandle, transformInPlan } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
+import { getMaterialVolume } from '#test/builders/elements';
 import { getElementDefinition, getElementGeometry } from '../../domain';
 
 const RISER = 3000 / 17;
@@ -27,13 +22,6 @@ function listWarningCodes(id) {
   return getElementDefinition('stair')
     .listWarnings(stair, editor.model)
     .map(({ code }) => code);
-}
-
-function dragHandle(id, handleKey, [x, y]) {
-  commitCommand(
-    editor,
-    moveHandle({ id, handleKey, position: { x, y, z: 0 }, viewFrame: WORLD_FRAME }),
-  );
 }
 
 describe('stair layout', () => {
@@ -184,7 +172,7 @@ describe('stair edits', () => {
       [1000, 0],
     ]);
 
-    dragHandle(id, 'flip', [0, 0]);
+    commitCommand(editor, dragHandle(id, 'flip', [0, 0]));
 
     expect(editor.model.getRecord('elements', id).path).toEqual([
       { x: 4160, y: 0 },
@@ -195,7 +183,7 @@ describe('stair edits', () => {
   it('widens about its centre line by the width handle', () => {
     const id = addStair(editor, STRAIGHT_PATH);
 
-    dragHandle(id, 'width', [2000, 600]);
+    commitCommand(editor, dragHandle(id, 'width', [2000, 600]));
 
     expect(editor.model.getRecord('elements', id).width).toBe(1200);
   });
@@ -204,7 +192,7 @@ describe('stair edits', () => {
     const id = addStair(editor, STRAIGHT_PATH, { locationLine: 'right' });
     const plan = createReflection({ x: 0, y: 0 }, { x: 1, y: 0 });
 
-    commitCommand(editor, transformRecords([id], { plan, offsetZ: 0 }));
+    commitCommand(editor, transformInPlan([id], plan));
 
     expect(getElementGeometry(editor.model, id).bounds).toMatchObject({ minY: -1000, maxY: 0 });
   });

@@ -1,11 +1,10 @@
-import { moveHandle, setElementType, setParameter, setPinned } from '#features/editor/application';
+import { setElementType, setParameter, setPinned } from '#features/editor/application';
 import { setTypeParameter } from '#features/families/application';
-import { WORLD_FRAME } from '#shared/domain/geometry';
+import { dragHandle, findRefusalCode } from '#test/builders/commands';
 import { addComponent, addLibraryFamily } from '#test/builders/components';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addSlab, createRectangleLoop } from '#test/builders/elements';
 import { addRoof } from '#test/builders/roofs';
-import { findRefusalCode } from '#test/builders/structure';
 import { addWall } from '#test/builders/walls';
 import { getElementGeometry } from '../../domain';
 
@@ -19,13 +18,6 @@ beforeEach(() => {
 
 const getRecord = id => editor.model.getRecord('elements', id);
 const getBounds = id => getElementGeometry(editor.model, id).bounds;
-
-function dragHandle(id, handleKey, [x, y]) {
-  commitCommand(
-    editor,
-    moveHandle({ id, handleKey, position: { x, y, z: 0 }, viewFrame: WORLD_FRAME }),
-  );
-}
 
 describe('a sofa of 2200 × 900 at the origin', () => {
   let id;
@@ -67,13 +59,13 @@ describe('a sofa of 2200 × 900 at the origin', () => {
   });
 
   it('keeps the opposite side when a side is dragged', () => {
-    dragHandle(id, 'right', [1500, 0]);
+    commitCommand(editor, dragHandle(id, 'right', [1500, 0]));
 
     expect(getRecord(id)).toMatchObject({ width: 2600, point: { x: 200, y: 0 } });
   });
 
   it('turns its front to the rotation handle', () => {
-    dragHandle(id, 'rotation', [2000, 30]);
+    commitCommand(editor, dragHandle(id, 'rotation', [2000, 30]));
 
     expect(getRecord(id).rotation).toBe(90);
   });
@@ -81,7 +73,7 @@ describe('a sofa of 2200 × 900 at the origin', () => {
   it('backs onto a wall that its centre is dragged to', () => {
     addWall(editor, [3000, -3000], [3000, 3000]);
 
-    dragHandle(id, 'centre', [2800, 500]);
+    commitCommand(editor, dragHandle(id, 'centre', [2800, 500]));
 
     expect(getRecord(id)).toMatchObject({ point: { x: 2900 - 450, y: 500 }, rotation: 270 });
   });

@@ -1,17 +1,12 @@
-import { moveHandle, setParameter, splitRecord } from '#features/editor/application';
-import { sumBy } from '#shared/domain/collections';
-import { getSolidVolume, WORLD_FRAME } from '#shared/domain/geometry';
+import { setParameter, splitRecord } from '#features/editor/application';
+import { getSolidVolume } from '#shared/domain/geometry';
+import { dragHandle, findRefusalCode, moveRecords } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
-import { addRoom } from '#test/builders/elements';
-import {
-  addCurtainWall,
-  findRefusalCode,
-  getSolidBounds,
-  moveElements,
-} from '#test/builders/structure';
+import { addRoom, getMaterialVolume, listMaterialSolids } from '#test/builders/elements';
+import { addCurtainWall, getSolidBounds } from '#test/builders/structure';
 import { addWall, addWallChain, getBaseLineEnds, getVolumeM3 } from '#test/builders/walls';
 import { addCurtainGridLine, removeCurtainGridLine, setCurtainPanel } from '../../application';
-import { findRoomEnclosure, getCurtainGrid, getElementGeometry } from '../../domain';
+import { findRoomEnclosure, getCurtainGrid } from '../../domain';
 
 let editor;
 
@@ -24,25 +19,12 @@ function getGrid(id) {
   return { u: u.map(Math.round), v: v.map(Math.round) };
 }
 
-function listSolids(id, materialId) {
-  return getElementGeometry(editor.model, id)
-    .solids.filter(part => part.materialId === materialId)
-    .map(part => part.solid);
-}
-
-function getMaterialVolume(id, materialId) {
-  return sumBy(listSolids(id, materialId), getSolidVolume);
-}
-
 function setPanel(wallId, u, kind) {
   commitCommand(editor, setCurtainPanel({ wallId, position: { u, v: 1000 }, kind }));
 }
 
 function dragGridLine(id, handleKey, x) {
-  commitCommand(
-    editor,
-    moveHandle({ id, handleKey, position: { x, y: 0, z: 0 }, viewFrame: WORLD_FRAME }),
-  );
+  commitCommand(editor, dragHandle(id, handleKey, [x, 0]));
 }
 
 describe('curtain wall grid', () => {
@@ -90,7 +72,10 @@ describe('curtain wall grid', () => {
 
     dragGridLine(id, 'u:1', 500);
 
-    expect(listSolids(id, 'timber')[0].bounds).toMatchObject({ minX: 50, maxX: 475 });
+    expect(listMaterialSolids(editor, id, 'timber')[0].bounds).toMatchObject({
+      minX: 50,
+      maxX: 475,
+    });
   });
 
   it('keeps an overridden panel in place when the wall is split', () => {
@@ -99,7 +84,7 @@ describe('curtain wall grid', () => {
 
     const secondId = commitCommand(editor, splitRecord({ id, point: { x: 1500, y: 0 } }));
 
-    const panels = [id, secondId].flatMap(wallId => listSolids(wallId, 'timber'));
+    const panels = [id, secondId].flatMap(wallId => listMaterialSolids(editor, wallId, 'timber'));
     expect(panels.map(({ bounds }) => bounds.minX)).toEqual([3025]);
   });
 
@@ -118,7 +103,7 @@ describe('curtain wall solids', () => {
     const id = addCurtainWall(editor, [0, 0], [3000, 0], { borderMullionTypeId: 'mullion-80' });
 
     const borderLength = 2 * 3000 + 2 * (3000 - 2 * 80 - 50);
-    expect(getMaterialVolume(id, 'steel')).toBeCloseTo(
+    expect(getMaterialVolume(editor, id, 'steel')).toBeCloseTo(
       borderLength * 80 * 200 + 3000 * 50 * 150,
       0,
     );
@@ -127,7 +112,7 @@ describe('curtain wall solids', () => {
   it('has the volume of glass between the mullions', () => {
     const id = addCurtainWall(editor, [0, 0], [3000, 0], { gridV: 1500 });
 
-    expect(getMaterialVolume(id, 'glass')).toBeCloseTo(2850 * 2850 * 20, 0);
+    expect(getMaterialVolume(editor, id, 'glass')).toBeCloseTo(2850 * 2850 * 20, 0);
   });
 
   it('leaves an empty cell open', () => {
@@ -135,23 +120,26 @@ describe('curtain wall solids', () => {
 
     setPanel(id, 700, 'emptyPanel');
 
-    expect(getMaterialVolume(id, 'glass')).toBeCloseTo(1425 * 2900 * 20, 0);
+    expect(getMaterialVolume(editor, id, 'glass')).toBeCloseTo(1425 * 2900 * 20, 0);
   });
 
   it('has no sill under a door', () => {
     const id = addCurtainWall(editor, [0, 0], [3000, 0]);
-    const volume = getMaterialVolume(id, 'steel');
+    const volume = getMaterialVolume(editor, id, 'steel');
 
     setPanel(id, 700, 'doorPanel');
 
-    expect(volume - getMaterialVolume(id, 'steel')).toBeCloseTo(1425 * 50 * 150, 0);
+    expect(volume - getMaterialVolume(editor, id, 'steel')).toBeCloseTo(1425 * 50 * 150, 0);
   });
 
   it('has one flat pane for each chord of an arc', () => {
     const id = addCurtainWall(editor, [0, 0], [8000, 0], { bulge: 1 });
 
     const chordLength = 2 * 4000 * Math.sin(Math.PI / 18);
-    expect(getMaterialVolume(id, 'glass')).toBeCloseTo((9 * chordLength - 10 * 50) * 2900 * 20, -1);
+    expect(getMaterialVolume(editor, id, 'glass')).toBeCloseTo(
+      (9 * chordLength - 10 * 50) * 2900 * 20,
+      -1,
+    );
   });
 
   it('shares a square post at a corner', () => {
@@ -160,7 +148,7 @@ describe('curtain wall solids', () => {
       addCurtainWall(editor, [0, 0], [0, 3000]),
     ];
 
-    const halves = ids.map(id => listSolids(id, 'steel')[0]);
+    const halves = ids.map(id => listMaterialSolids(editor, id, 'steel')[0]);
 
     expect(getSolidVolume(halves[0]) + getSolidVolume(halves[1])).toBeCloseTo(150 * 150 * 3000, 0);
     expect(halves[0].bounds).toMatchObject({ minX: -75, minY: -75, maxX: 75, maxY: 75 });
@@ -218,7 +206,7 @@ describe('curtain wall and its neighbours', () => {
     const id = addCurtainWall(editor, [0, 0], [3000, 0]);
     const otherId = addCurtainWall(editor, [3000, 0], [3000, 3000]);
 
-    commitCommand(editor, moveElements([id], [0, -500]));
+    commitCommand(editor, moveRecords([id], [0, -500]));
 
     expect(getBaseLineEnds(editor, otherId)[0]).toEqual([3000, -500]);
   });

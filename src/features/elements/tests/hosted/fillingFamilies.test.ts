@@ -1,10 +1,10 @@
 import { setTypeParameter } from '#features/families/application';
 import { calculateBounds2, getSolidVolume } from '#shared/domain/geometry';
+import { findRefusalCode } from '#test/builders/commands';
 import { addLibraryFamily } from '#test/builders/components';
 import { commitCommand } from '#test/builders/createTestEditor';
 import { addDoor, addWindow } from '#test/builders/elements';
 import { isClosedSolid } from '#test/builders/isClosedSolid';
-import { findRefusalCode } from '#test/builders/structure';
 import { createEditorWithWall, getVolumeM3 } from '#test/builders/walls';
 import { getElementGeometry } from '../../domain';
 import { buildPlanSymbol } from '../buildPlanSymbol';

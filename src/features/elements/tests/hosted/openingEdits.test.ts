@@ -3,7 +3,6 @@ import {
   moveHandle,
   setElementType,
   setParameter,
-  transformRecords,
 } from '#features/editor/application';
 import { getSectionFrame } from '#features/views/domain';
 import {
@@ -12,6 +11,7 @@ import {
   createTranslation,
   WORLD_FRAME,
 } from '#shared/domain/geometry';
+import { moveRecords, transformInPlan } from '#test/builders/commands';
 import { commitCommand } from '#test/builders/createTestEditor';
 import { addDoor, addWindow, getParameterValue } from '#test/builders/elements';
 import { addWall, createEditorWithWall } from '#test/builders/walls';
@@ -37,10 +37,6 @@ function getOpenLeafEnd(editor, doorId) {
   return [Math.round(x), Math.round(y)];
 }
 
-function transformInPlan(editor, id, plan) {
-  commitCommand(editor, transformRecords([id], { plan, offsetZ: 0 }));
-}
-
 function createReflectionAboutX(x) {
   return createReflection({ x, y: 0 }, { x, y: 1 });
 }
@@ -57,7 +53,7 @@ describe('the swing of a door', () => {
   it('is mirrored with its wall', () => {
     const { editor, wallId, doorId } = createEditorWithDoor();
 
-    transformInPlan(editor, wallId, createReflectionAboutX(6000));
+    commitCommand(editor, transformInPlan([wallId], createReflectionAboutX(6000)));
 
     expect(getOpenLeafEnd(editor, doorId)).toEqual([11450, 1000]);
   });
@@ -70,7 +66,7 @@ describe('the swing of a door', () => {
   ])('stays in the wall when only the door is %s', (_name, plan, expectedEnd) => {
     const { editor, doorId } = createEditorWithDoor();
 
-    transformInPlan(editor, doorId, plan);
+    commitCommand(editor, transformInPlan([doorId], plan));
 
     expect(getOpenLeafEnd(editor, doorId)).toEqual(expectedEnd);
   });
@@ -79,7 +75,7 @@ describe('the swing of a door', () => {
     const { editor, doorId } = createEditorWithDoor();
     addWall(editor, [5000, 3000], [0, 3000]);
 
-    transformInPlan(editor, doorId, createTranslation({ x: 0, y: 3000 }));
+    commitCommand(editor, moveRecords([doorId], [0, 3000]));
 
     expect(getOpenLeafEnd(editor, doorId)).toEqual([550, 4000]);
   });

@@ -1,6 +1,7 @@
-import { moveHandle, setParameter, transformRecords } from '#features/editor/application';
+import { moveHandle, setParameter } from '#features/editor/application';
 import { getElementGeometry } from '#features/elements/domain';
 import { createReflection, getTotalArea, WORLD_FRAME } from '#shared/domain/geometry';
+import { transformInPlan } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { createLoop, createRectangleLoop, getParameterValue } from '#test/builders/elements';
 import { addRoof, listRoofFaces, listRoofVertices } from '#test/builders/roofs';
@@ -91,7 +92,7 @@ describe('a gable roof on a trapezium', () => {
     const { editor, model, roofId } = createRoofModel(boundary, { slopes });
 
     const plan = createReflection({ x: 0, y: 0 }, { x: 1, y: 3 });
-    commitCommand(editor, transformRecords([roofId], { plan, offsetZ: 0 }));
+    commitCommand(editor, transformInPlan([roofId], plan));
 
     expect(getParameterValue(model, roofId, 'area') / 1e6).toBeCloseTo(110.309, 3);
   });

@@ -1,6 +1,7 @@
-import { copyRecords, deleteRecords, transformRecords } from '#features/editor/application';
+import { copyRecords, deleteRecords } from '#features/editor/application';
 import { getElementGeometry } from '#features/elements/domain';
 import { createRotation, createTranslation } from '#shared/domain/geometry';
+import { transformInPlan } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { createRectangleLoop, getParameterValue } from '#test/builders/elements';
 import { isClosedSolid } from '#test/builders/isClosedSolid';
@@ -60,7 +61,7 @@ describe('a dormer', () => {
     const volume = getVolumeM3(model, [dormerId]);
 
     const plan = createRotation({ x: -20_000, y: 0 }, 1);
-    commitCommand(editor, transformRecords([roofId], { plan, offsetZ: 0 }));
+    commitCommand(editor, transformInPlan([roofId], plan));
 
     expect(getVolumeM3(model, [dormerId])).toBeCloseTo(volume, 4);
   });

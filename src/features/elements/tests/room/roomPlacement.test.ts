@@ -1,6 +1,7 @@
-import { deleteRecords, setParameter, transformRecords } from '#features/editor/application';
+import { deleteRecords, setParameter } from '#features/editor/application';
 import { createRoom } from '#features/elements/application';
 import { createTranslation } from '#shared/domain/geometry';
+import { transformInPlan } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addRoom, getParameterValue } from '#test/builders/elements';
 import { addWall, addWallRectangle } from '#test/builders/walls';
@@ -30,7 +31,7 @@ describe('a room', () => {
     const roomId = addRoom(editor, [6000, 1000]);
     const plan = createTranslation({ x: -4000, y: 0 });
 
-    const result = editor.runTransaction(transformRecords([roomId], { plan, offsetZ: 0 }));
+    const result = editor.runTransaction(transformInPlan([roomId], plan));
 
     expect(result).toMatchObject({ error: { code: 'roomAlreadyPlaced' } });
   });

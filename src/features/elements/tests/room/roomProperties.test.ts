@@ -1,15 +1,15 @@
 import fc from 'fast-check';
-import { deleteRecords, transformRecords } from '#features/editor/application';
+import { deleteRecords } from '#features/editor/application';
 import { createLineElement, createWall } from '#features/elements/application';
 import { findEnclosure, findRoomEnclosure, getWallFootprint } from '#features/elements/domain';
 import {
-  createTranslation,
   getBoundsCorners,
   getRegionArea,
   isPointInRegion,
   subtractRegions,
   weldRegions,
 } from '#shared/domain/geometry';
+import { moveRecords } from '#test/builders/commands';
 import { commitCommand, createColdModel, createTestEditor } from '#test/builders/createTestEditor';
 import { addRoom } from '#test/builders/elements';
 import { addWall, addWallRectangle } from '#test/builders/walls';
@@ -22,10 +22,6 @@ const wallArbitrary = fc.record({
   baseLine: baseLineArbitrary,
   typeId: fc.constantFrom('wall-100', 'wall-300', 'wall-cavity'),
 });
-
-function moveRecord(id, offset) {
-  return transformRecords([id], { plan: createTranslation(offset), offsetZ: 0 });
-}
 
 const editArbitrary = fc.record({
   kind: fc.constantFrom('addWall', 'addSeparator', 'move', 'previewMove', 'delete', 'undo'),
@@ -41,7 +37,7 @@ function applyEdit(editor, { kind, wall, targetIndex, distance }) {
     .map(({ id }) => id)
     .sort();
   const targetId = ids[targetIndex % ids.length];
-  const move = moveRecord(targetId, { x: distance, y: distance });
+  const move = moveRecords([targetId], [distance, distance]);
   const actions = {
     addWall: () => editor.runTransaction(createWall(wall)),
     addSeparator: () =>
@@ -112,7 +108,7 @@ describe('room enclosures', () => {
     const { editor, partitionIds, roomIds } = createRoomRow(12, 5000);
     const enclosure = findRoomEnclosure(editor.model, roomIds[8]);
 
-    commitCommand(editor, moveRecord(partitionIds[3], { x: 500, y: 0 }));
+    commitCommand(editor, moveRecords([partitionIds[3]], [500, 0]));
 
     expect(findRoomEnclosure(editor.model, roomIds[8]) === enclosure).toBe(true);
   });

@@ -1,6 +1,6 @@
-import { moveHandle, transformRecords } from '#features/editor/application';
 import { getElementGeometry } from '#features/elements/domain';
-import { createReflection, WORLD_FRAME } from '#shared/domain/geometry';
+import { createReflection } from '#shared/domain/geometry';
+import { dragHandle, transformInPlan } from '#test/builders/commands';
 import { createLayeredType, createTestDocument } from '#test/builders/createTestDocument';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import {
@@ -17,12 +17,6 @@ const SEMICIRCLE = createLoop([
   [-2000, 0],
   [2000, 0, 1],
 ]);
-
-function dragHandle(editor, id, handleKey, [x, y]) {
-  return editor.runTransaction(
-    moveHandle({ id, handleKey, position: { x, y, z: 0 }, viewFrame: WORLD_FRAME }),
-  );
-}
 
 describe('a slab', () => {
   it('stacks the layers of a floor down from its height offset', () => {
@@ -95,7 +89,7 @@ describe('a slab', () => {
     const id = addSlab(editor, [SEMICIRCLE]);
     const plan = createReflection({ x: 0, y: 0 }, { x: 1, y: 0 });
 
-    commitCommand(editor, transformRecords([id], { plan, offsetZ: 0 }));
+    commitCommand(editor, transformInPlan([id], plan));
 
     expect(getElementGeometry(editor.model, id).bounds.minY).toBeCloseTo(-2000, -1);
   });
@@ -112,7 +106,7 @@ describe('the handles of a slab', () => {
       ]),
     ]);
 
-    dragHandle(editor, id, 'edge:0:0', [500, 1000]);
+    editor.runTransaction(dragHandle(id, 'edge:0:0', [500, 1000]));
 
     expect(editor.model.getRecord('elements', id).boundary).toEqual([
       createLoop([
@@ -127,7 +121,7 @@ describe('the handles of a slab', () => {
     const editor = createTestEditor();
     const id = addSlab(editor, [RECTANGLE]);
 
-    dragHandle(editor, id, 'bulge:0:0', [3000, -3000]);
+    editor.runTransaction(dragHandle(id, 'bulge:0:0', [3000, -3000]));
 
     expect(getParameterValue(editor.model, id, 'area') / 1e6).toBeCloseTo(
       24 + (Math.PI * 9) / 2,
@@ -139,7 +133,7 @@ describe('the handles of a slab', () => {
     const editor = createTestEditor();
     const id = addSlab(editor, [RECTANGLE]);
 
-    const result = dragHandle(editor, id, 'vertex:0:0', [8000, 2000]);
+    const result = editor.runTransaction(dragHandle(id, 'vertex:0:0', [8000, 2000]));
 
     expect(result).toMatchObject({ error: { code: 'sketchCrossesItself' } });
   });

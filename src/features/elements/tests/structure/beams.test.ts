@@ -1,8 +1,9 @@
 import { copyToLevels, splitRecord } from '#features/editor/application';
+import { moveRecords } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { getParameterValue } from '#test/builders/elements';
 import { isClosedSolid } from '#test/builders/isClosedSolid';
-import { addBeam, addColumn, getSolidBounds, moveElements } from '#test/builders/structure';
+import { addBeam, addColumn, getSolidBounds } from '#test/builders/structure';
 import { getBaseLineEnds, getVolumeM3 } from '#test/builders/walls';
 import { getElementGeometry } from '../../domain';
 
@@ -96,7 +97,7 @@ describe('beam', () => {
     const columnId = addColumn(editor, [6000, 0]);
     const id = addBeam(editor, [0, 0], [6000, 0]);
 
-    commitCommand(editor, moveElements([columnId], [1000, 500]));
+    commitCommand(editor, moveRecords([columnId], [1000, 500]));
 
     expect(getBaseLineEnds(editor, id)[1]).toEqual([7000, 500]);
   });
@@ -123,7 +124,7 @@ describe('beam', () => {
     const id = addBeam(editor, [0, 0], [6000, 0]);
     const geometry = getElementGeometry(editor.model, id);
 
-    commitCommand(editor, moveElements([columnId], [100, 0]));
+    commitCommand(editor, moveRecords([columnId], [100, 0]));
 
     expect(getElementGeometry(editor.model, id)).toBe(geometry);
   });

@@ -1,8 +1,9 @@
 import { setParameter } from '#features/editor/application';
 import { setTypeParameter } from '#features/families/application';
+import { findRefusalCode } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addRoom, addSlabInEnclosure, getParameterValue } from '#test/builders/elements';
-import { addColumn, findRefusalCode, getSolidBounds } from '#test/builders/structure';
+import { addColumn, getSolidBounds } from '#test/builders/structure';
 import { addWall, addWallRectangle, getVolumeM3 } from '#test/builders/walls';
 import { createColumn } from '../../application';
 import { findRoomEnclosure } from '../../domain';

@@ -5,15 +5,10 @@ import {
   splitRecord,
 } from '#features/editor/application';
 import { getBoundsCorners } from '#shared/domain/geometry';
+import { findRefusalCode, moveRecords } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addSlab } from '#test/builders/elements';
-import {
-  addColumn,
-  addFooting,
-  findRefusalCode,
-  getSolidBounds,
-  moveElements,
-} from '#test/builders/structure';
+import { addColumn, addFooting, getSolidBounds } from '#test/builders/structure';
 import { addWall, addWallRectangle, getVolumeM3 } from '#test/builders/walls';
 import { createFooting } from '../../application';
 import { listFollowers } from '../../domain';
@@ -40,7 +35,7 @@ describe('pad footing', () => {
   it('follows the position, rotation and base of its column', () => {
     const id = addFooting(editor, columnId);
 
-    commitCommand(editor, moveElements([columnId], [2000, 0]));
+    commitCommand(editor, moveRecords([columnId], [2000, 0]));
     commitCommand(editor, setParameter([columnId], 'rotation', 90));
     commitCommand(editor, setParameter([columnId], 'baseOffset', -600));
 
@@ -65,13 +60,13 @@ describe('pad footing', () => {
     const id = addFooting(editor, columnId);
     const otherColumnId = addColumn(editor, [5000, 0]);
 
-    commitCommand(editor, moveElements([id], [5000, 0]));
+    commitCommand(editor, moveRecords([id], [5000, 0]));
 
     expect(editor.model.getRecord('elements', id).hostId).toBe(otherColumnId);
   });
 
   it.each([
-    ['followsHost', id => moveElements([id], [5000, 0])],
+    ['followsHost', id => moveRecords([id], [5000, 0])],
     ['footingAlreadyPlaced', () => createFooting({ hostId: columnId })],
     ['footingTypeMismatch', id => setElementType([id], 'footing-strip')],
     ['footingMissesHost', id => setParameter([id], 'offsetSideways', 600)],

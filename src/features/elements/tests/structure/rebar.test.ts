@@ -1,16 +1,10 @@
 import { copyRecords, setElementType, setParameter } from '#features/editor/application';
 import { createTranslation, getBoundsCorners, getSolidVolume } from '#shared/domain/geometry';
+import { findRefusalCode } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addSlab, addWindow, getParameterValue } from '#test/builders/elements';
 import { isClosedSolid } from '#test/builders/isClosedSolid';
-import {
-  addBeam,
-  addColumn,
-  addFooting,
-  addRebar,
-  findRefusalCode,
-  getSolidBounds,
-} from '#test/builders/structure';
+import { addBeam, addColumn, addFooting, addRebar, getSolidBounds } from '#test/builders/structure';
 import { addWall } from '#test/builders/walls';
 import { createRebar } from '../../application';
 import { getElementGeometry, listFollowers } from '../../domain';

@@ -1,10 +1,6 @@
-import {
-  moveHandle,
-  setElementType,
-  setPinned,
-  transformRecords,
-} from '#features/editor/application';
-import { createTranslation, WORLD_FRAME } from '#shared/domain/geometry';
+import { setElementType, setPinned } from '#features/editor/application';
+import { WORLD_FRAME } from '#shared/domain/geometry';
+import { dragHandle, moveRecords } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addDoor } from '#test/builders/elements';
 import {
@@ -22,14 +18,6 @@ const SOUTH_ELEVATION_FRAME = {
   zAxis: { x: 0, y: -1, z: 0 },
 };
 
-function moveWall(wallId, x, y) {
-  return transformRecords([wallId], { plan: createTranslation({ x, y }), offsetZ: 0 });
-}
-
-function dragHandle(id, handleKey, [x, y, z = 0], viewFrame = WORLD_FRAME) {
-  return moveHandle({ id, handleKey, position: { x, y, z }, viewFrame });
-}
-
 function createRoom() {
   const editor = createTestEditor();
   const [southId, eastId, , westId] = addWallRectangle(editor, [0, 0], [4000, 3000]);
@@ -40,7 +28,7 @@ describe('moving a wall', () => {
   it.each([0, 300])('by (%d, -500) stretches its neighbours along their own direction', x => {
     const { editor, southId, eastId, westId } = createRoom();
 
-    commitCommand(editor, moveWall(southId, x, -500));
+    commitCommand(editor, moveRecords([southId], [x, -500]));
 
     const corners = [getBaseLineEnds(editor, westId)[1], getBaseLineEnds(editor, eastId)[0]];
     expect(corners).toEqual([
@@ -59,7 +47,7 @@ describe('moving a wall', () => {
       [4000, 0],
     ]);
 
-    commitCommand(editor, moveWall(wallId, 0, -400));
+    commitCommand(editor, moveRecords([wallId], [0, -400]));
 
     expect(getBaseLineEnds(editor, wallId)).toEqual([
       [600, 600],
@@ -71,7 +59,7 @@ describe('moving a wall', () => {
     const { editor, southId, eastId } = createRoom();
     const doorId = addDoor(editor, eastId, 1500);
 
-    commitCommand(editor, moveWall(southId, 0, -500));
+    commitCommand(editor, moveRecords([southId], [0, -500]));
 
     expect(editor.model.getRecord('elements', doorId).offsetAlong).toBe(2000);
   });
@@ -80,7 +68,7 @@ describe('moving a wall', () => {
     const { editor, southId, eastId } = createRoom();
     addDoor(editor, eastId, 1000);
 
-    expect(editor.runTransaction(moveWall(southId, 0, 800))).toMatchObject({
+    expect(editor.runTransaction(moveRecords([southId], [0, 800]))).toMatchObject({
       error: { code: 'openingDoesNotFit' },
     });
   });
@@ -89,7 +77,7 @@ describe('moving a wall', () => {
     const { editor, southId, eastId } = createRoom();
     commitCommand(editor, setPinned([eastId], true));
 
-    expect(editor.runTransaction(moveWall(southId, 0, -500))).toMatchObject({
+    expect(editor.runTransaction(moveRecords([southId], [0, -500]))).toMatchObject({
       error: { code: 'recordPinned' },
     });
   });
@@ -98,7 +86,7 @@ describe('moving a wall', () => {
     const { editor, wallId } = createEditorWithWall();
     const branchId = addWall(editor, [2000, 100], [2000, 3000]);
 
-    commitCommand(editor, moveWall(wallId, 0, -500));
+    commitCommand(editor, moveRecords([wallId], [0, -500]));
 
     expect(getBaseLineEnds(editor, branchId)[0]).toEqual([2000, -400]);
   });
@@ -108,7 +96,7 @@ describe('moving a wall', () => {
     addWall(editor, [0, 0], [4000, 2000]);
     const branchId = addWall(editor, [2000, 1000], [2000, 5000]);
 
-    commitCommand(editor, moveWall(branchId, 1000, 0));
+    commitCommand(editor, moveRecords([branchId], [1000, 0]));
 
     expect(getBaseLineEnds(editor, branchId)[0]).toEqual([3000, 1500]);
   });
@@ -122,7 +110,7 @@ describe('moving a wall', () => {
     ]);
     const branchId = addWall(editor, [2000, 0], [2000, 3000]);
 
-    commitCommand(editor, moveWall(branchId, 700, 0));
+    commitCommand(editor, moveRecords([branchId], [700, 0]));
 
     expect(getBaseLineEnds(editor, firstId)[1]).toEqual([2000, 0]);
   });
@@ -131,7 +119,7 @@ describe('moving a wall', () => {
     const { editor, wallId } = createEditorWithWall();
     const arcId = addWall(editor, [5000, 0], [5000, 4000], { bulge: 1 });
 
-    commitCommand(editor, moveWall(wallId, 0, -500));
+    commitCommand(editor, moveRecords([wallId], [0, -500]));
 
     expect(getBaseLineEnds(editor, arcId)[0]).toEqual([5000, -500]);
   });
@@ -139,7 +127,7 @@ describe('moving a wall', () => {
   it('past the far end of a neighbour leaves that neighbour unchanged', () => {
     const { editor, southId, eastId } = createRoom();
 
-    commitCommand(editor, moveWall(southId, 0, 5000));
+    commitCommand(editor, moveRecords([southId], [0, 5000]));
 
     expect(getBaseLineEnds(editor, eastId)[0]).toEqual([4000, 0]);
   });

@@ -1,13 +1,7 @@
 import fc from 'fast-check';
-import {
-  deleteRecords,
-  setParameter,
-  splitRecord,
-  transformRecords,
-} from '#features/editor/application';
+import { deleteRecords, setParameter, splitRecord } from '#features/editor/application';
 import {
   add3,
-  createTranslation,
   dot3,
   getCurvePoint,
   getSolidVolume,
@@ -16,6 +10,7 @@ import {
   subtract3,
   uniteRegions,
 } from '#shared/domain/geometry';
+import { moveRecords } from '#test/builders/commands';
 import { createColdModel } from '#test/builders/createTestEditor';
 import {
   createWallNetwork,
@@ -41,8 +36,8 @@ const editsArbitrary = fc.array(
   fc.tuple(
     fc.nat(),
     fc.constantFrom(
-      id => transformRecords([id], { plan: createTranslation({ x: 300, y: -500 }), offsetZ: 0 }),
-      id => transformRecords([id], { plan: createTranslation({ x: 0, y: 2000 }), offsetZ: 0 }),
+      id => moveRecords([id], [300, -500]),
+      id => moveRecords([id], [0, 2000]),
       id => setParameter([id], 'flip', true),
       id => setParameter([id], 'height', 2600),
       id => splitRecord({ id, point: { x: 1500, y: 1500 } }),
