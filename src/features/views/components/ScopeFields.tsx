@@ -9,8 +9,7 @@ import {
   type Scope,
 } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
-import { Select } from '#shared/ui';
-import { FieldRow } from './fields/FieldRow';
+import { FieldRow, Select } from '#shared/ui';
 
 interface ScopeFieldsProps {
   records: RecordReader;
@@ -25,7 +24,7 @@ export function ScopeFields({ records, scope, onChange }: ScopeFieldsProps): Rea
   const sets = Array.from(groupBy(listDesignOptions(records), option => option.set));
   return (
     <View className="gap-2">
-      <FieldRow label={t('phase', { count: 1 })}>
+      <FieldRow variant="dialog" label={t('phase', { count: 1 })}>
         <Select
           label={t('phase', { count: 1 })}
           choices={listPhaseChoices(records)}
@@ -37,7 +36,7 @@ export function ScopeFields({ records, scope, onChange }: ScopeFieldsProps): Rea
         const chosenId = options.find(({ id }) => designOptionIds.includes(id))?.id;
         const otherIds = designOptionIds.filter(id => id !== chosenId);
         return (
-          <FieldRow key={set} label={set}>
+          <FieldRow key={set} variant="dialog" label={set}>
             <Select<Id | undefined>
               label={set}
               choices={[

@@ -5,10 +5,9 @@ import { useTextContext } from '#features/canvas';
 import { useCommandRunner } from '#features/editor';
 import { deleteRecords } from '#features/editor/application';
 import type { Category, Filter } from '#features/model/domain';
-import { Button, Dialog, SectionLabel, SwitchRow } from '#shared/ui';
+import { Button, Dialog, FieldRow, SectionLabel, SwitchRow } from '#shared/ui';
 import { updateFilter } from '../../application';
 import { createFilterRule, listFilterFields } from '../../domain';
-import { FieldRow } from '../fields/FieldRow';
 import { RecordNameField } from '../fields/RecordNameField';
 import { CategoryChips } from '../fields/ToggleChips';
 import { FilterRuleEditor } from '../FilterRuleEditor';
@@ -52,7 +51,7 @@ export function ViewFilterDialog({
         </>
       }
     >
-      <FieldRow label={t('common:name')}>
+      <FieldRow variant="dialog" label={t('common:name')}>
         <RecordNameField editor={editor} record={filter} />
       </FieldRow>
       <SectionLabel>{t('filters.categories')}</SectionLabel>

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useCommandRunner } from '#features/editor';
 import { listDesignOptions } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
-import { AppText, Button, Dialog, Select } from '#shared/ui';
+import { AppText, Button, Dialog, FieldRow, Select } from '#shared/ui';
 import { createOptionSet } from '../../application';
 import { useEditedModel } from '../../hooks/useEditedModel';
 import { useEditedOption } from '../../hooks/useEditedOption';
-import { FieldRow } from '../fields/FieldRow';
 import type { ViewDialogProps } from '../ViewDialogProps';
 import { OptionSetCard } from './OptionSetCard';
 
@@ -37,7 +36,7 @@ export function DesignOptionsDialog({
       }
     >
       {options.length > 0 && (
-        <FieldRow label={t('options.edited')}>
+        <FieldRow variant="dialog" label={t('options.edited')}>
           <Select label={t('options.edited')} {...editedOption} />
         </FieldRow>
       )}

@@ -5,10 +5,9 @@ import { View } from 'react-native';
 import { useCommandRunner } from '#features/editor';
 import { listPhaseChoices } from '#features/elements/domain';
 import { listPhases } from '#features/model/domain';
-import { AppText, Button, Dialog, RowMenu, Select, type MenuItem } from '#shared/ui';
+import { AppText, Button, Dialog, FieldRow, RowMenu, Select, type MenuItem } from '#shared/ui';
 import { createPhase, mergePhase, swapPhases, updateView } from '../../application';
 import { useEditedModel } from '../../hooks/useEditedModel';
-import { FieldRow } from '../fields/FieldRow';
 import { OrderButtons } from '../fields/OrderButtons';
 import { RecordNameField } from '../fields/RecordNameField';
 import type { ViewDialogProps } from '../ViewDialogProps';
@@ -47,7 +46,7 @@ export function PhasesDialog({ editor, viewId, onClose }: ViewDialogProps): Reac
         </>
       }
     >
-      <FieldRow label={t('phases.ofView')}>
+      <FieldRow variant="dialog" label={t('phases.ofView')}>
         <Select
           label={t('phases.ofView')}
           choices={listPhaseChoices(model)}

@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import { useCommandRunner } from '#features/editor';
 import type { Editor } from '#features/editor/application';
 import type { Command, Id, ViewSettingKey } from '#features/model/domain';
-import { SectionLabel, SegmentedControl, Select } from '#shared/ui';
+import { FieldRow, SectionLabel, SegmentedControl, Select } from '#shared/ui';
 import type { ViewSettings } from '../../application';
-import { FieldRow } from '../fields/FieldRow';
 import { CategoryChips } from '../fields/ToggleChips';
 import { FilterList } from '../filters/FilterList';
 import { listOtherCategories, listSettingChoices } from './settingChoices';
@@ -85,6 +84,8 @@ export function SettingRow({
       {children}
     </View>
   ) : (
-    <FieldRow label={label}>{children}</FieldRow>
+    <FieldRow variant="dialog" label={label}>
+      {children}
+    </FieldRow>
   );
 }

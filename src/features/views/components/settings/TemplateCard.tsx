@@ -4,10 +4,9 @@ import { View } from 'react-native';
 import { useCommandRunner } from '#features/editor';
 import type { Editor } from '#features/editor/application';
 import type { Id } from '#features/model/domain';
-import { Button, Select } from '#shared/ui';
+import { Button, FieldRow, Select } from '#shared/ui';
 import { assignViewTemplate, createViewTemplate } from '../../application';
 import { findViewTemplate } from '../../domain';
-import { FieldRow } from '../fields/FieldRow';
 import { ViewTemplateDialog } from './ViewTemplateDialog';
 
 /** Assigns, creates, edits and detaches the template of a view. */
@@ -34,7 +33,7 @@ export function TemplateCard({
 
   return (
     <View className="gap-1 rounded-card border border-border bg-background px-3 pb-1 pt-3">
-      <FieldRow label={label}>
+      <FieldRow variant="dialog" label={label}>
         <Select
           label={label}
           placeholder={t('common:none')}

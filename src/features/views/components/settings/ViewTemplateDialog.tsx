@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import { useCommandRunner } from '#features/editor';
 import { deleteRecords } from '#features/editor/application';
 import type { ViewTemplate } from '#features/model/domain';
-import { AppText, Button, Dialog, SectionLabel } from '#shared/ui';
+import { AppText, Button, Dialog, FieldRow, SectionLabel } from '#shared/ui';
 import { updateViewTemplate } from '../../application';
-import { FieldRow } from '../fields/FieldRow';
 import { RecordNameField } from '../fields/RecordNameField';
 import { ToggleChips } from '../fields/ToggleChips';
 import type { ViewDialogProps } from '../ViewDialogProps';
@@ -41,7 +40,7 @@ export function ViewTemplateDialog({
       <AppText tone="mutedForeground">
         {t('templates.viewCount', { count: editor.model.listDependents(template.id).length })}
       </AppText>
-      <FieldRow label={t('common:name')}>
+      <FieldRow variant="dialog" label={t('common:name')}>
         <RecordNameField editor={editor} record={template} />
       </FieldRow>
       <SectionLabel>{t('templates.controls')}</SectionLabel>
