@@ -1,8 +1,8 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { AppText, Icon } from '#shared/ui';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import { AppText, Icon, useThemeColours } from '#shared/ui';
 import type { TemplateChoice } from '../domain';
 import { useTemplatePreview } from '../hooks/useTemplatePreview';
 import { BuildingPicture } from './BuildingPicture';
@@ -20,6 +20,7 @@ export function TemplateCard({
 }: TemplateCardProps): React.JSX.Element {
   const { t } = useTranslation('projects', { keyPrefix: `templates.${templateId}` });
   const preview = useTemplatePreview(templateId);
+  const { mutedForeground } = useThemeColours();
   return (
     <Pressable
       role="radio"
@@ -31,6 +32,11 @@ export function TemplateCard({
     >
       <View className="w-32 sm:aspect-[3/2] sm:w-full">
         <BuildingPicture svg={preview} />
+        {preview === undefined && (
+          <View className="absolute inset-0 justify-center">
+            <ActivityIndicator color={mutedForeground} />
+          </View>
+        )}
       </View>
       <View className="shrink grow gap-1 p-3 sm:p-4">
         <View className="flex-row items-center gap-2">

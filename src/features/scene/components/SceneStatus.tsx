@@ -36,7 +36,7 @@ export function SceneStatus({
       {isLoading ? (
         <ActivityIndicator color={mutedForeground} aria-label={t('loading')} />
       ) : (
-        <AppText variant="caption" tone="mutedForeground" className="text-center">
+        <AppText variant="caption" tone="mutedForeground" className="pt-7 text-center">
           {hasFailed ? t('failure') : t(emptyKey)}
         </AppText>
       )}

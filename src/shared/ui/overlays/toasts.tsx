@@ -6,8 +6,8 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { AppText, Icon } from '../content';
 import { FloatingCard } from '../layout/FloatingCard';
 
-/** Clears the top bar and the tool bar of the workspace. */
-const TOP_OFFSET = 132;
+/** Clears the top bar of the workspace, and its tool bar when that has two rows. */
+const TOP_OFFSET = 164;
 
 type ToastType = 'info' | 'error';
 

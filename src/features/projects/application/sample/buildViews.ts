@@ -27,12 +27,15 @@ const SECTION_EXTENSION = 800;
 const SOUTH_END_Y = -5900;
 const ATTIC_HEIGHT = 5500;
 
+/** Between the first grid and the heads of the long section. */
+const SIDE_MARKER_Y = 2600;
+
 /** By the direction of its line: the marker of each elevation, and the ends of its ground line. */
 const ELEVATIONS: Record<string, { marker: Point2; groundXs: number[] }> = {
   '1,0': { marker: { x: EAST_BAY_X, y: -6300 }, groundXs: [-4000, 14_800] },
-  '0,1': { marker: { x: 16_400, y: HOUSE_DEPTH / 2 }, groundXs: [-4800, 13_000] },
+  '0,1': { marker: { x: 16_400, y: SIDE_MARKER_Y }, groundXs: [-4800, 13_000] },
   '-1,0': { marker: { x: EAST_BAY_X, y: 13_200 }, groundXs: [-14_600, 5000] },
-  '0,-1': { marker: { x: -5300, y: HOUSE_DEPTH / 2 }, groundXs: [-13_000, 5000] },
+  '0,-1': { marker: { x: -5300, y: SIDE_MARKER_Y }, groundXs: [-13_000, 5000] },
 };
 const SECTION_GROUND_XS = [-5000, 9400];
 

@@ -38,6 +38,12 @@ export function OverflowMenu(): React.JSX.Element {
       onPress: requestExport,
     },
     {
+      label: t('levelsAndGrids'),
+      icon: LevelIcon,
+      isGroupStart: true,
+      onPress: () => store.setState({ dialog: { type: 'datums' } }),
+    },
+    {
       label: t('phases:phase', { count: 2 }),
       icon: Clock,
       onPress: () => store.setState({ dialog: { type: 'phases' } }),
@@ -52,11 +58,6 @@ export function OverflowMenu(): React.JSX.Element {
       icon: LibraryBig,
       isGroupStart: true,
       onPress: () => openLibrary(store),
-    },
-    {
-      label: t('levelsAndGrids'),
-      icon: LevelIcon,
-      onPress: () => store.setState({ dialog: { type: 'datums' } }),
     },
     {
       label: t('materials:title'),

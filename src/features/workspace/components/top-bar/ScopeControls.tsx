@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import GitFork from 'lucide-react-native/icons/git-fork';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useCommandRunner } from '#features/editor';
 import { listPhaseChoices } from '#features/elements/domain';

@@ -52,11 +52,9 @@ export function ViewSwitcher(): React.JSX.Element {
           <AppText variant="label" numberOfLines={1} className="shrink">
             {name}
           </AppText>
-          {!isCompact && (
-            <AppText tone="mutedForeground" numberOfLines={1}>
-              {t(labelKey, { count: 1 })}
-            </AppText>
-          )}
+          <AppText tone="mutedForeground" numberOfLines={1} className="hidden 2xl:flex">
+            {t(labelKey, { count: 1 })}
+          </AppText>
           <Icon icon={ChevronDown} tone="mutedForeground" size={16} />
         </Pressable>
       )}
