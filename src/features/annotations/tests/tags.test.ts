@@ -42,10 +42,6 @@ function addTag(elementId, fields = {}) {
   return commitCommand(editor, tagElements(draft, [elementId]))[0];
 }
 
-function moveRecords(ids, x) {
-  commitCommand(editor, moveRecords(ids, [x, 0]));
-}
-
 function getTextPosition(tagId) {
   return listAnnotationRuns(editor, tagId)[0].position;
 }
@@ -53,7 +49,7 @@ function getTextPosition(tagId) {
 it('shows the current name, area and number of a room', () => {
   addTag(roomId);
 
-  moveRecords([wallIds[1]], 1000);
+  commitCommand(editor, moveRecords([wallIds[1]], [1000, 0]));
 
   expect(listAnnotationTexts(editor)).toEqual([['Study', '25.00 m²', '1']]);
 });
@@ -98,7 +94,7 @@ it.each([false, true])('moves once with its door (selected too: %s)', isSelected
   const tagId = addTag(doorId);
   const { x } = getTextPosition(tagId);
 
-  moveRecords(isSelected ? [doorId, tagId] : [doorId], 700);
+  commitCommand(editor, moveRecords(isSelected ? [doorId, tagId] : [doorId], [700, 0]));
 
   expect(getTextPosition(tagId).x).toBeCloseTo(x + 700);
 });
