@@ -102,6 +102,16 @@ describe('the content of a template', () => {
     expect(getTotalThickness(type)).toBe(203.2);
   });
 
+  it('cuts the plans of a project in feet and inches at 4 ft', () => {
+    const { views } = createTemplateDocument(
+      { ...PROJECT_FIELDS, templateId: 'imperial', units: 'ft-in' },
+      { createId: createSequentialId, translate: createI18n('en').t },
+    );
+    const plan = Array.from(views.values()).find(({ name }) => name === 'Level 1');
+
+    expect(plan.viewRange.cut).toBeCloseTo(4 * 304.8);
+  });
+
   it('is named in the language of its creation', () => {
     expect(listLevels(loadTemplate('residential', createI18n('de').t))[1].name).toBe('Erdgeschoss');
   });

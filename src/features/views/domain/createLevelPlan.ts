@@ -2,7 +2,7 @@ import type { Command, Id, PlanView, RecordReader } from '#features/model/domain
 import { findMinimumBy } from '#shared/domain/collections';
 import { createUniqueName } from '#shared/domain/naming';
 import { createViewBase } from './createViewBase';
-import { createPlanView } from './viewFactories';
+import { createPlanView, getDefaultViewRange } from './viewFactories';
 import { findPlanNameSuffix, isPlanView } from './viewQueries';
 
 /** Creates a plan or ceiling plan that is named after its level. */
@@ -14,7 +14,14 @@ export function createLevelPlan({
     const level = model.getRecord('levels', levelId);
     const suffix = kind === 'ceilingPlan' ? getCeilingPlanSuffix(model) : '';
     const name = createUniqueName(level.name + suffix, model.listRecords('views'));
-    const view = createPlanView({ ...createViewBase(model, createId()), kind, name, levelId });
+    const viewRange = getDefaultViewRange(kind, model.getProject().units);
+    const view = createPlanView({
+      ...createViewBase(model, createId()),
+      kind,
+      name,
+      levelId,
+      viewRange,
+    });
     putRecord('views', view);
     return view.id;
   };

@@ -1,8 +1,11 @@
 import { getLevelElevation } from '#features/model/domain';
 import type { ExtrusionRoof, FootprintRoof, Id, ModelReader } from '#features/model/domain';
+import { MM_PER_INCH } from '#shared/domain/units';
 import { createElementBase } from '../createElementBase';
 import { getDefaultTypeId } from '../getDefaultTypeId';
 import { findBuildingOutline } from './walls/buildingOutlines';
+
+const DEFAULT_OVERHANG_MM = { metric: 400, imperial: 16 * MM_PER_INCH };
 
 /** Returns a roof at the height of the walls' tops, which has no final id or boundary yet. */
 export function createFootprintRoofDraft(model: ModelReader, levelId: Id): FootprintRoof {
@@ -18,7 +21,7 @@ export function createFootprintRoofDraft(model: ModelReader, levelId: Id): Footp
     overhangs: [],
     form: 'hip',
     slope: 35,
-    overhang: 400,
+    overhang: DEFAULT_OVERHANG_MM[model.getProject().units === 'ft-in' ? 'imperial' : 'metric'],
   };
 }
 

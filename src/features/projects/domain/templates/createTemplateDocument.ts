@@ -49,6 +49,7 @@ export function createTemplateDocument(
   const views = createTemplateViews(template, {
     ...context,
     phaseId: newPhase.id,
+    units: fields.units,
     levels,
     storeys,
   });

@@ -4,7 +4,9 @@ import {
   createGroundLine,
   createPlanView,
   createSectionView,
+  getDefaultViewRange,
 } from '#features/views/domain';
+import type { LengthUnit } from '#shared/domain/units';
 import type { ProjectTemplate } from './ProjectTemplate';
 import type { TemplateContext } from './TemplateContext';
 
@@ -30,6 +32,7 @@ export const SOUTH_EAST_CAMERA: Camera = {
 
 interface ViewFactoryContext extends TemplateContext {
   readonly phaseId: Id;
+  readonly units: LengthUnit;
   /** Both are sorted from the lowest to the highest. */
   readonly levels: readonly Level[];
   readonly storeys: readonly Level[];
@@ -39,20 +42,26 @@ export function createTemplateViews(
   template: ProjectTemplate,
   context: ViewFactoryContext,
 ): View[] {
-  const { translate, phaseId, levels, storeys } = context;
+  const { translate, phaseId, units, levels, storeys } = context;
 
   function createCommonFields(name: string): Pick<View, 'id' | 'name' | 'phaseId' | 'scale'> {
     return { id: context.createId(), name, phaseId, scale: template.drawingScale };
   }
 
   const plans = storeys.map(level =>
-    createPlanView({ ...createCommonFields(level.name), kind: 'plan', levelId: level.id }),
+    createPlanView({
+      ...createCommonFields(level.name),
+      kind: 'plan',
+      levelId: level.id,
+      viewRange: getDefaultViewRange('plan', units),
+    }),
   );
   const ceilingPlans = storeys.map(level =>
     createPlanView({
       ...createCommonFields(translate('templates:views.ceilingPlan', { level: level.name })),
       kind: 'ceilingPlan',
       levelId: level.id,
+      viewRange: getDefaultViewRange('ceilingPlan', units),
     }),
   );
   const roofPlan = createPlanView({
