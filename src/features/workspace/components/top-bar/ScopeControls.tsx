@@ -88,7 +88,7 @@ function ScopeMenu<Value>({
             aria-label={label}
             aria-valuetext={text}
             onPress={openMenu}
-            className="min-h-11 max-w-60 flex-row items-center gap-2 rounded-control border border-border px-3 active:opacity-60"
+            className="min-h-11 max-w-36 xl:max-w-60 flex-row items-center gap-2 rounded-control border border-border px-3 active:opacity-60"
           >
             <Icon icon={icon} tone="mutedForeground" size={16} />
             <AppText tone="mutedForeground" className="hidden 2xl:flex">

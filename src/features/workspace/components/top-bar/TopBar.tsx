@@ -62,7 +62,7 @@ export function TopBar(): React.JSX.Element {
 
 function ProjectTitle(): React.JSX.Element {
   return (
-    <View className="min-w-28 max-w-48 shrink">
+    <View className="min-w-28 max-w-48 shrink lg:max-w-28 xl:max-w-48">
       <AppText variant="strong" numberOfLines={1}>
         {useLiveModel().getProject().name}
       </AppText>

@@ -17,7 +17,7 @@ import { HiddenElementsButton } from './HiddenElementsButton';
 
 const PARAMETER_KEYS = ['scale', 'detailLevel', 'style', 'projection'];
 
-/** The view's most used settings, floating at the bottom of the wide layout. */
+/** The view's most used settings, floating beside the 3D inset in the wide layout. */
 export function ViewBar(): React.JSX.Element {
   const { t } = useTranslation('tools');
   const { editor, tools } = useWorkspace();
@@ -33,9 +33,9 @@ export function ViewBar(): React.JSX.Element {
     <FloatingCard
       role="toolbar"
       aria-label={t('groups.view')}
-      className="absolute bottom-3 left-3 flex-row p-0.5"
+      className="absolute bottom-3 left-3 max-w-[58%] flex-row p-0.5"
     >
-      <View className="hidden flex-row pl-1 xl:flex">
+      <View className="hidden shrink flex-row pl-1 xl:flex">
         {rows.map(row => (
           <ParameterMenu key={row.parameter.key} row={row} viewId={view.id} />
         ))}
@@ -94,7 +94,9 @@ function ParameterMenu({ row, viewId }: { row: ParameterRow; viewId: Id }): Reac
           onPress={openMenu}
           className="min-h-11 flex-row items-center gap-1.5 px-2 active:opacity-60"
         >
-          <AppText variant="label">{text}</AppText>
+          <AppText variant="label" numberOfLines={1} className="shrink">
+            {text}
+          </AppText>
           <Icon icon={ChevronDown} tone="mutedForeground" size={16} />
         </Pressable>
       )}
