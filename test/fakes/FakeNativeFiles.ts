@@ -1,6 +1,6 @@
 import type { DirectoryEntry, NativeFiles } from 'lintel-native';
 
-export interface FakeFile {
+interface FakeFile {
   uri: string;
   name: string;
   directoryUri: string;

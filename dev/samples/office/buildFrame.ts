@@ -11,7 +11,7 @@ import { GRID_XS, GRID_YS, GROUND_SLAB_THICKNESS } from './officeLayout';
 /** From the ground floor to the top of every footing, below the reach of frost. */
 const FOOTING_DEPTH = 800;
 
-export interface Frame {
+interface Frame {
   readonly columnIds: readonly Id[];
   readonly beamIds: readonly Id[];
 }

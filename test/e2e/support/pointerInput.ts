@@ -62,7 +62,7 @@ export function moveFingers(cdp, positions) {
   return dispatchTouchEvent(cdp, 'touchMove', positions);
 }
 
-export function releaseFingers(cdp) {
+function releaseFingers(cdp) {
   return dispatchTouchEvent(cdp, 'touchEnd', []);
 }
 

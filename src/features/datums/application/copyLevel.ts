@@ -2,7 +2,7 @@ import { copyToLevels } from '#features/editor/application';
 import type { Command, Id } from '#features/model/domain';
 import { calculateStackedElevation, createLevel, type LevelInput } from './createLevel';
 
-export interface LevelCopyInput extends LevelInput {
+interface LevelCopyInput extends LevelInput {
   readonly levelId: Id;
   readonly shouldCopyElements: boolean;
 }

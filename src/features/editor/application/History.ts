@@ -1,7 +1,7 @@
 import { invertRecordChanges, type RecordChange } from '#features/model/domain';
 import { rebaseChange } from './rebaseChange';
 
-export const MAXIMUM_UNDO_STEP_COUNT = 200;
+const MAXIMUM_UNDO_STEP_COUNT = 200;
 
 type Step = readonly RecordChange[];
 

@@ -26,7 +26,7 @@ interface PendingEdit {
   readonly previousExtents: Map<Id, ElementExtent | undefined>;
 }
 
-export interface ModelIndexes {
+interface ModelIndexes {
   readonly references: ReferenceIndex;
   readonly elements: ElementIndex;
 }

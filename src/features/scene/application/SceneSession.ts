@@ -21,7 +21,7 @@ import { TextureLoader } from './TextureLoader';
 /** Leaves the JavaScript thread to pointer events between the previews of a drag. */
 const UPDATE_INTERVAL_MS = 40;
 
-export interface SceneSessionOptions {
+interface SceneSessionOptions {
   readonly editor: Editor;
   readonly viewId: Id;
   readonly surface: SceneSurface;

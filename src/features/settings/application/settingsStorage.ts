@@ -4,7 +4,7 @@ import { appSettingsSchema, type AppSettings } from '../domain';
 
 const STORAGE_KEY = 'settings';
 
-export function createDefaultSettings(deviceInfo: DeviceInfo): AppSettings {
+function createDefaultSettings(deviceInfo: DeviceInfo): AppSettings {
   return {
     language: selectLanguage(deviceInfo.getLanguageTags()),
     units: deviceInfo.isMetricRegion() ? 'mm' : 'ft-in',

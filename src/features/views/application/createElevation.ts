@@ -4,7 +4,7 @@ import type { Point2 } from '#shared/domain/geometry';
 import { createSequentialName } from '#shared/domain/naming';
 import { createSectionView, createViewBase, layOutElevation } from '../domain';
 
-export interface ElevationInput {
+interface ElevationInput {
   readonly levelId: Id;
   readonly point: Point2;
   readonly translate: Translate;

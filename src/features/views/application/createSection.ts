@@ -4,7 +4,7 @@ import type { Point2 } from '#shared/domain/geometry';
 import { createSequentialName } from '#shared/domain/naming';
 import { createGroundLine, createSectionView, createViewBase } from '../domain';
 
-export interface SectionInput {
+interface SectionInput {
   readonly start: Point2;
   readonly end: Point2;
   readonly translate: Translate;

@@ -18,7 +18,7 @@ import type { Point2, Vector2 } from '#shared/domain/geometry';
 const SEARCH_RADII_MM = [4000, 20_000, Infinity];
 const SEARCH_HEIGHT_MM = { minimum: 100, maximum: 2000 };
 
-export interface FacedWall {
+interface FacedWall {
   readonly wall: Wall;
   readonly distance: number;
   /** The wall's unit normal that points away from the viewer. */

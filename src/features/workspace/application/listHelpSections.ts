@@ -22,7 +22,7 @@ interface HelpRow {
   readonly input: string;
 }
 
-export interface HelpSection {
+interface HelpSection {
   readonly title: string;
   readonly rows: readonly HelpRow[];
 }

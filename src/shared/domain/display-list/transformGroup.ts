@@ -9,7 +9,7 @@ import type { DisplayGroup, Primitive } from './displayList';
 import type { Matrix3 } from './texturePaint';
 
 /** Maps a point to `point × factor + offset`. Line widths and text sizes stay as they are. */
-export interface DisplayTransform {
+interface DisplayTransform {
   readonly factor: number;
   readonly offset: Point2;
 }

@@ -10,9 +10,9 @@ interface CountsParameter {
 
 export type RuleErrorParameter = string | number | LengthParameter | CountsParameter;
 
-export type RuleErrorParameters = Readonly<Record<string, RuleErrorParameter>>;
+type RuleErrorParameters = Readonly<Record<string, RuleErrorParameter>>;
 
-export interface RuleErrorOptions {
+interface RuleErrorOptions {
   /** The translation namespace that has the user's message at `errors.<code>`. */
   readonly namespace: string;
   readonly code: string;
@@ -36,7 +36,7 @@ export class RuleError extends Error {
   }
 }
 
-export type RuleErrorFactory<Code extends string> = (
+type RuleErrorFactory<Code extends string> = (
   code: Code,
   message: string,
   parameters?: RuleErrorParameters,

@@ -32,7 +32,7 @@ export function getFamilyTransform(
   };
 }
 
-export interface RegionSize {
+interface RegionSize {
   readonly area: number;
   readonly diagonal: number;
 }
@@ -43,7 +43,7 @@ export function measureRegions(regions: readonly Region[]): RegionSize {
 }
 
 /** Lengths are in view mm. */
-export interface FamilySize {
+interface FamilySize {
   readonly spacing: number;
   readonly dashLength: number;
   readonly estimatedSegmentCount: number;

@@ -11,7 +11,7 @@ import {
 } from './LineFamily';
 import type { CutPattern } from './patternNames';
 
-export interface CutPatternInput {
+interface CutPatternInput {
   readonly pattern: CutPattern;
   /** In view coordinates. They must not overlap. */
   readonly regions: readonly Region[];

@@ -6,7 +6,7 @@ const EIGHTH_FRACTIONS = ['', ' 1/8', ' 1/4', ' 3/8', ' 1/2', ' 5/8', ' 3/4', ' 
 /** Makes a tie such as 12.985 round up, although its binary value is slightly below the tie. */
 const ROUNDING_BIAS = 1e-6;
 
-export function formatFixed(value: number, decimalCount: number, format: NumberSeparators): string {
+function formatFixed(value: number, decimalCount: number, format: NumberSeparators): string {
   const factor = 10 ** decimalCount;
   const magnitude = Math.round(Math.abs(value) * factor + ROUNDING_BIAS) / factor;
   const sign = value < 0 && magnitude > 0 ? '-' : '';

@@ -6,7 +6,7 @@ import { getLocationKey } from './uris';
 export type AppDirectory = 'documents' | 'private';
 
 /** A file named `fileName` in the directory at `rootUri`, or the root itself. */
-export interface FileLocation {
+interface FileLocation {
   readonly rootUri: string;
   readonly fileName?: string;
 }

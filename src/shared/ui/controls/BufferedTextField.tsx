@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../overlays/toasts';
 import { TextField, type TextFieldProps } from './TextField';
 
-export interface BufferedTextFieldProps extends Omit<TextFieldProps, 'onChangeText'> {
+interface BufferedTextFieldProps extends Omit<TextFieldProps, 'onChangeText'> {
   value: string;
   /** Returns an error message if it refuses `text`, which then stays in the field. */
   onCommit: (text: string) => string | undefined;

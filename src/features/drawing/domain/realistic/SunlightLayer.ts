@@ -18,7 +18,7 @@ import { isFacingSun, type Lighting } from './sunlight/illumination';
 const INDEXING_PROGRESS = 0.1;
 
 /** A complete drawing without sunlight. */
-export interface UnlitDrawing {
+interface UnlitDrawing {
   readonly elements: ReadonlyMap<Id, ViewElement>;
   readonly tiles: readonly TileSurfaces[];
   readonly bounds: Bounds2;

@@ -14,7 +14,7 @@ import type { Curve, Transform2 } from '#shared/domain/geometry';
 import { createModifyError } from './modifyErrors';
 import { transformRecords } from './transformRecords';
 
-export interface AlignInput {
+interface AlignInput {
   readonly id: Id;
   /** A line of the record, such as one of its faces. */
   readonly source: Curve;

@@ -2,7 +2,7 @@ import { produce, type Draft } from 'immer';
 import { findDefinition } from '#features/model/domain';
 import type { Command, Id, ModelRecord, RecordDefinition } from '#features/model/domain';
 
-export type RecordRecipe = (
+type RecordRecipe = (
   draft: Draft<ModelRecord>,
   record: ModelRecord,
   definition: RecordDefinition<ModelRecord> | undefined,

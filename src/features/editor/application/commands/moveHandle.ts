@@ -2,7 +2,7 @@ import type { Command, Id } from '#features/model/domain';
 import type { Frame3, Point3 } from '#shared/domain/geometry';
 import { editRecords } from './editRecords';
 
-export interface MoveHandleInput {
+interface MoveHandleInput {
   readonly id: Id;
   readonly handleKey: string;
   /** Ignored by a flip handle. */

@@ -1,7 +1,7 @@
 import type { Command, Component, Id } from '#features/model/domain';
 import { createComponentDraft, isCeilingMounted, mountOnCeiling } from '../../domain';
 
-export type ComponentInput = Pick<Component, 'levelId' | 'point'> & Partial<Component>;
+type ComponentInput = Pick<Component, 'levelId' | 'point'> & Partial<Component>;
 
 /** A ceiling-mounted component finds its ceiling, unless `heightOffset` differs from its type's. */
 export function createComponent(input: ComponentInput): Command<Id> {

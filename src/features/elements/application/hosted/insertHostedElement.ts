@@ -2,7 +2,7 @@ import { getElement } from '#features/model/domain';
 import type { Command, Door, HostedElement, Id } from '#features/model/domain';
 import { createHostedDraft, getNextNumber } from '../../domain';
 
-export type HostedElementInput = Pick<HostedElement, 'category' | 'hostWallId' | 'offsetAlong'> &
+type HostedElementInput = Pick<HostedElement, 'category' | 'hostWallId' | 'offsetAlong'> &
   Partial<
     Omit<HostedElement, 'category'> & Pick<Door, 'isHandFlipped' | 'isFacingFlipped' | 'mark'>
   >;

@@ -1,7 +1,7 @@
 import type { Command, Id } from '#features/model/domain';
 import { createElementBase, type LineElement } from '../../domain';
 
-export type LineElementInput = Pick<LineElement, 'category' | 'levelId' | 'baseLine' | 'bulge'>;
+type LineElementInput = Pick<LineElement, 'category' | 'levelId' | 'baseLine' | 'bulge'>;
 
 export function createLineElement(input: LineElementInput): Command<Id> {
   return transaction => {

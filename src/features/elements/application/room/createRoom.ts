@@ -1,7 +1,7 @@
 import type { Command, Id, Room } from '#features/model/domain';
 import { createRoomDraft, getNextNumber, validateRoomPlacement } from '../../domain';
 
-export type RoomInput = Pick<Room, 'levelId' | 'point' | 'name'> & Partial<Room>;
+type RoomInput = Pick<Room, 'levelId' | 'point' | 'name'> & Partial<Room>;
 
 /** Refuses an enclosure that has a room. A room in an open space is created without an area. */
 export function createRoom(input: RoomInput): Command<Id> {

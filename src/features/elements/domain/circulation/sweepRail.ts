@@ -10,7 +10,7 @@ import {
 import type { Point3, Solid } from '#shared/domain/geometry';
 
 /** A rectangle that stays vertical. `bottom` and `top` are heights above the line of the rail. */
-export interface RailProfile {
+interface RailProfile {
   readonly width: number;
   readonly bottom: number;
   readonly top: number;

@@ -7,7 +7,7 @@ export const SIZE_NAMES = ['width', 'depth', 'height'] as const;
 export const COMPONENT_SIZE_RANGE_MM = { minimum: 10, maximum: 50_000 };
 
 /** The values that a component takes from its type, and can then override. */
-export interface ComponentTypeValues extends ComponentSize {
+interface ComponentTypeValues extends ComponentSize {
   readonly heightOffset: number;
 }
 

@@ -14,7 +14,7 @@ export interface FillingStyle {
   readonly slots: readonly MaterialSlot[];
 }
 
-export const FILLING_STYLES = {
+const FILLING_STYLES = {
   singleDoor: { category: 'door', leafCount: 1, slots: ['frame', 'leaf', 'hardware'] },
   doubleDoor: { category: 'door', leafCount: 2, slots: ['frame', 'leaf', 'hardware'] },
   glazedDoor: { category: 'door', leafCount: 1, slots: ['frame', 'leaf', 'glass', 'hardware'] },
@@ -42,7 +42,7 @@ export const FILLING_STYLES = {
   barredWindow: { category: 'window', leafCount: 2, slots: ['frame', 'glass', 'hardware'] },
 } satisfies Record<string, FillingStyle>;
 
-export type FillingBuilderName = keyof typeof FILLING_STYLES;
+type FillingBuilderName = keyof typeof FILLING_STYLES;
 
 export const FILLING_BUILDER_NAMES = Object.keys(FILLING_STYLES) as FillingBuilderName[];
 

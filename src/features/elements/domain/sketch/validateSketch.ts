@@ -18,7 +18,7 @@ const MINIMUM_LOOP_AREA_MM2 = 100;
 /** Closed loops in any orientation. A loop inside another loop is an opening. */
 export type Sketch = readonly (readonly PathVertex[])[];
 
-export interface SketchFault {
+interface SketchFault {
   readonly code: 'sketchEmpty' | 'sketchDegenerate' | 'sketchCrossesItself';
   /** Absent for an empty sketch. */
   readonly point?: Point2;

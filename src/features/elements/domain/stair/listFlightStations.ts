@@ -4,7 +4,7 @@ import { clampBottom, type Station } from '../walkway/geometry/sweepStations';
 import type { Flight, WalkwayLayout } from '../walkway/WalkwayLayout';
 
 /** The stepped member that carries a stair: its slab, or one of its stringers. */
-export interface Carriage {
+interface Carriage {
   /** How far it lies below the walking surface. */
   readonly treadThickness: number;
   /** Measured vertically below the inner corners of its steps, and at a landing. */

@@ -1,7 +1,7 @@
 import type { Texture } from '#features/model/domain';
 import catalogue from './textureCatalogue.json';
 
-export interface BundledTexture extends Pick<Texture, 'widthMm' | 'heightMm' | 'averageColour'> {
+interface BundledTexture extends Pick<Texture, 'widthMm' | 'heightMm' | 'averageColour'> {
   /** The base name of the image file. */
   readonly name: string;
   readonly group: string;

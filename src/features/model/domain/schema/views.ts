@@ -15,7 +15,6 @@ import {
 
 export const viewStyleSchema = z.enum(['hidden', 'shaded', 'realistic']);
 export const detailLevelSchema = z.enum(['coarse', 'medium', 'fine']);
-export type DetailLevel = z.infer<typeof detailLevelSchema>;
 
 export const phaseFilterSchema = z.enum([
   'all',

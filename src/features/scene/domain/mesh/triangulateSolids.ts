@@ -5,7 +5,7 @@ import type { Face, Point3, Solid, Vector3 } from '#shared/domain/geometry';
 import { projectOntoFace } from './projectOntoFace';
 
 /** Three points for each triangle, counterclockwise seen from outside, and a normal per point. */
-export interface Triangles {
+interface Triangles {
   readonly points: Point3[];
   readonly normals: Vector3[];
 }

@@ -22,7 +22,7 @@ const NEAR_DISTANCE_MM = 100;
 /** A side that moves almost along the line of sight would jump at the slightest drag. */
 const MINIMUM_FORESHORTENING = 0.1;
 
-export interface BoxHandle {
+interface BoxHandle {
   readonly side: BoxSide;
   /** The centre of the side on screen. */
   readonly position: Point2;

@@ -5,7 +5,7 @@ import { readCell } from './readCell';
 import type { ScheduleCell, ScheduleRow } from './ScheduleTable';
 
 /** Returns the rows of the element with the given id. */
-export type RowReader = Derivation<ScheduleRow[]>;
+type RowReader = Derivation<ScheduleRow[]>;
 
 /** Returns the sorted keys of the parameters that `schedule` shows, sorts by or filters by. */
 export function listUsedKeys({ columns, sort, filter }: Schedule): string[] {

@@ -17,7 +17,7 @@ import type { ToolSession } from '../session/ToolSession';
 import type { WorkspaceRequest } from '../ToolHost';
 import type { Coordinates, DriverStep } from './driverSteps';
 
-export interface EditorDriverOptions {
+interface EditorDriverOptions {
   readonly editor: Editor;
   readonly text: TextContext;
   readonly format: UnitFormat;

@@ -10,7 +10,7 @@ import { getModeShape } from './figure/shapeModes';
 import { startFigureTool } from './figure/startFigureTool';
 
 /** The configuration of a tool that makes one element from a chain of lines and arcs. */
-export interface PathTool {
+interface PathTool {
   readonly startPromptKey: string;
   /** Shown once the path has a leg. */
   readonly continuationPromptKey: string;

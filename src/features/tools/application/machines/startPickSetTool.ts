@@ -8,7 +8,7 @@ import type { ToolHost } from '../ToolHost';
 import { runMachine } from './runMachine';
 
 /** The configuration of a tool that collects records in the selection and then runs one command. */
-export interface PickSetTool {
+interface PickSetTool {
   readonly promptKey: string;
   isPickable(id: Id): boolean;
   drawPreview(ids: readonly Id[]): Primitive[];

@@ -5,7 +5,7 @@ import type { RunningTool, ToolEvent, ToolPointer } from '../Tool';
 import { runMachine } from './runMachine';
 
 /** The configuration of a tool that takes one freehand stroke at a time. */
-export interface StrokeTool {
+interface StrokeTool {
   readonly promptKey: string;
   commitStroke(points: readonly Point2[], pointer: ToolPointer): void;
 }

@@ -1,7 +1,7 @@
 import { isSamePoint2, JOIN_TOLERANCE_MM, reverseCurve } from '#shared/domain/geometry';
 import type { Curve, PathVertex, Point2 } from '#shared/domain/geometry';
 
-export interface ConnectedCurves {
+interface ConnectedCurves {
   readonly loops: PathVertex[][];
   /** The points where the number of curve ends is not two. There are no loops unless it is empty. */
   readonly unconnectedEnds: Point2[];

@@ -3,7 +3,7 @@ import { measureDimension } from '../overlay/dimensions';
 import type { EditableValue } from '../values/ValueLabel';
 import type { CornerPair } from './wallCorners';
 
-export interface CornerValueOptions<Target> {
+interface CornerValueOptions<Target> {
   readonly distanceAlong: number;
   readonly corners: CornerPair;
   /** The offset of the dimension line, to the left of the wall's direction in the view. */

@@ -17,7 +17,7 @@ export const BOX_SIDES: readonly BoxSide[] = [
   { key: 'maxZ', oppositeKey: 'minZ', axis: 'z', normal: { x: 0, y: 0, z: 1 } },
 ];
 
-export function getSidePlane(box: Bounds3, { key, axis, normal }: BoxSide): Plane {
+function getSidePlane(box: Bounds3, { key, axis, normal }: BoxSide): Plane {
   return { normal, distance: normal[axis] * box[key] };
 }
 

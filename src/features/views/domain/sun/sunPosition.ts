@@ -7,7 +7,7 @@ const MS_PER_MINUTE = 60_000;
 
 type Site = Pick<Project, 'location' | 'northAngle'>;
 
-export interface SunPosition {
+interface SunPosition {
   /** Degrees clockwise from true north. */
   readonly azimuth: number;
   /** Degrees above the horizon; negative at night. */

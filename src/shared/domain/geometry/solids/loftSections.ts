@@ -11,7 +11,7 @@ import { createSolid, type Face, type Solid } from './solid';
 import { PARALLEL_TOLERANCE, roundLength } from '../tolerances';
 
 /** A vertical rectangle. `left` and `right` are as seen towards the next section. */
-export interface LoftSection {
+interface LoftSection {
   readonly left: Point2;
   readonly right: Point2;
   readonly bottom: number;

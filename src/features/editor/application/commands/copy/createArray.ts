@@ -22,13 +22,13 @@ interface ArrayInput {
   readonly count: number;
 }
 
-export interface LinearArrayInput extends ArrayInput {
+interface LinearArrayInput extends ArrayInput {
   readonly step: Vector3;
   /** `step` in the coordinates of the open view. */
   readonly viewStep?: Vector2;
 }
 
-export interface RadialArrayInput extends ArrayInput {
+interface RadialArrayInput extends ArrayInput {
   readonly centre: Point2;
   /** Degrees, counterclockwise. */
   readonly stepAngle: number;

@@ -6,7 +6,7 @@ import { insertTransformedCopies } from './copyRecords';
 import type { Clipboard } from './copyToClipboard';
 import { createLevelShift } from './createLevelShift';
 
-export interface PasteInput {
+interface PasteInput {
   readonly clipboard: Clipboard;
   /** Takes the place of the lowest level of the copied elements. */
   readonly levelId: Id;

@@ -5,7 +5,7 @@ import { createModifyError } from '../modifyErrors';
 import { getCurveRecord, type CurvePick } from './getCurveRecord';
 
 /** `point` is on the side that the record moves to. */
-export interface OffsetInput extends CurvePick {
+interface OffsetInput extends CurvePick {
   readonly distance: number;
   /** A copy does not include what the record hosts. */
   readonly isCopy: boolean;

@@ -7,7 +7,7 @@ import { getRoofFaces } from '../getRoofFaces';
 import { getFaceBounds, type RoofFace } from '../RoofFace';
 
 /** The hole that a dormer or a roof window cuts in the underside of one roof face. */
-export interface RoofOpening {
+interface RoofOpening {
   readonly elementId: Id;
   /** Clockwise. */
   readonly ring: Ring;

@@ -13,7 +13,7 @@ import { findNextEventRise } from './findNextEventRise';
 import { linkWavefront } from './wavefront';
 import type { FrontSegment, MovingSegment, SourceEdge } from './wavefront';
 
-export interface SweptAreas {
+interface SweptAreas {
   readonly regionsBySource: ReadonlyMap<SourceEdge, Region[]>;
   /** The areas that no slope reaches, because gables surround them. */
   readonly unsweptRegions: Region[];

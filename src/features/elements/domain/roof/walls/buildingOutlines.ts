@@ -16,7 +16,7 @@ import {
 import type { PathVertex, Ring } from '#shared/domain/geometry';
 import { getWallFootprint, getWallLayout, type WallLayout } from '../../wall';
 
-export interface BuildingOutline {
+interface BuildingOutline {
   /** The outer faces of the walls. */
   readonly loop: readonly PathVertex[];
   readonly ring: Ring;

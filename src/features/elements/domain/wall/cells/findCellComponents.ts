@@ -19,7 +19,7 @@ export interface LinkedCell {
 }
 
 /** Cells that are connected through their sides. Their vertex indices refer to `points`. */
-export interface CellComponent {
+interface CellComponent {
   readonly points: readonly Point2[];
   readonly cells: readonly LinkedCell[];
 }

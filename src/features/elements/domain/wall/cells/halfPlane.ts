@@ -7,7 +7,7 @@ export interface HalfPlane {
   readonly direction: Vector2;
 }
 
-export interface RingParts {
+interface RingParts {
   readonly inside?: Ring;
   readonly outside?: Ring;
 }

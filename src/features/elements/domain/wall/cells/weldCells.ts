@@ -12,7 +12,7 @@ import type { Cell } from './cell';
 import { createHalfPlane, getSignedDistance } from './halfPlane';
 import type { Loop } from './loops';
 
-export interface WeldedCells {
+interface WeldedCells {
   readonly points: readonly Point2[];
   /** The ring of each cell, as indices into `points`. */
   readonly loops: readonly Loop[];

@@ -21,7 +21,6 @@ export const topConstraintSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('height') }),
   z.object({ kind: z.literal('level'), levelId: idSchema, offset: lengthSchema }),
 ]);
-export type TopConstraint = z.infer<typeof topConstraintSchema>;
 
 export const verticalExtentFields = {
   baseOffset: lengthSchema,

@@ -11,7 +11,7 @@ export interface RoofSketchEdge {
   readonly overhang: number;
 }
 
-export interface RoofSketch {
+interface RoofSketch {
   readonly roof: FootprintRoof;
   /** Empty, like the roof's boundary, until the sketch is closed. */
   readonly roofEdges: readonly RoofSketchEdge[];
