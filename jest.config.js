@@ -8,7 +8,6 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'clipper2-ts',
   'earcut',
-  'flatbush',
   'flatqueue',
   'immer',
   'nanoid',
