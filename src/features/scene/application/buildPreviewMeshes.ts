@@ -1,4 +1,4 @@
-import type { Editor } from '#features/editor/application';
+import { runInScope, type Editor } from '#features/editor/application';
 import type { Command } from '#features/model/domain';
 import { buildElementMesh, type ElementMesh, type MeshContext } from '../domain';
 
@@ -11,7 +11,7 @@ export function buildPreviewMeshes(
   command: Command<unknown>,
   context: MeshContext,
 ): ElementMesh[] {
-  const result = editor.previewTransaction(command, ({ model, change }) =>
+  const result = editor.previewTransaction(runInScope(context.view, command), ({ model, change }) =>
     change.recordChanges
       .filter(({ table, after }) => table === 'elements' && after)
       .slice(0, MAXIMUM_PREVIEW_COUNT)

@@ -60,6 +60,19 @@ describe('design options', () => {
     expect(getVolumeM3(editor.model, [wallId])).toBeCloseTo(3 - 2 * 2.1 * 0.2);
   });
 
+  it('drags the walls of every option along with a main wall', () => {
+    const { editor, primary, rival } = createOptions();
+    const mainId = addWall(editor, [5000, -2000], [5000, 2000]);
+    const wallIds = [primary, rival].map(option => addWall(option.editor, [0, 0], [5000, 0]));
+    commitCommand(
+      editor,
+      transformRecords([mainId], { plan: createTranslation({ x: 1000, y: 0 }), offsetZ: 0 }),
+    );
+    expect(wallIds.map(id => editor.model.getRecord('elements', id).baseLine[1].x)).toEqual([
+      6000, 6000,
+    ]);
+  });
+
   it('dims the main model and hides the rival of the edited option', () => {
     const { editor, primary, rival } = createOptions();
     const mainId = addWall(editor, [0, 0], [5000, 0]);

@@ -17,3 +17,4 @@ export * from './setElementType';
 export * from './setPinned';
 export * from './transformRecords';
 export * from './copy/replaceReferencedIds';
+export * from './copy/convertClipboardToScope';

@@ -1,4 +1,4 @@
-import { pasteClipboard } from '#features/editor/application';
+import { convertClipboardToScope, pasteClipboard } from '#features/editor/application';
 import { createTranslation, isSamePoint2, subtract2, type Point2 } from '#shared/domain/geometry';
 import { getToleranceMm, SINGLE_LINE_SHAPE, type Snap } from '../../domain';
 import { getWorkLevelId } from '../getWorkLevelId';
@@ -40,7 +40,12 @@ function createPasteEdit(
   const offset = subtract2(target, basePoint);
   const levelId = getWorkLevelId(host.view.getView(), host.editor.model);
   return {
-    command: pasteClipboard({ clipboard, levelId, offset, viewId: host.view.getView().id }),
+    command: pasteClipboard({
+      clipboard: convertClipboardToScope(clipboard, host.editor.model),
+      levelId,
+      offset,
+      viewId: host.view.getView().id,
+    }),
     ids: clipboard.entries.map(({ record }) => record.id),
     outlines,
     transforms: [createTranslation(offset)],

@@ -239,7 +239,7 @@ export class ToolRunner {
   ): Commit<Value> | undefined {
     this.isCommitting = true;
     try {
-      const result = runCommit(this.options.editor, command, replacedCommit);
+      const result = runCommit(this.scopedEditor, command, replacedCommit);
       if (result.isSuccess) {
         return result.value;
       }
