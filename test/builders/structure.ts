@@ -1,4 +1,3 @@
-import { transformRecords } from '#features/editor/application';
 import {
   createBeam,
   createColumn,
@@ -7,7 +6,6 @@ import {
   createRebar,
 } from '#features/elements/application';
 import { getElementGeometry } from '#features/elements/domain';
-import { createTranslation } from '#shared/domain/geometry';
 import { commitCommand } from './createTestEditor';
 
 function createBaseLine(...points) {
@@ -43,15 +41,6 @@ export function addCurtainWall(editor, start, end, fields = {}) {
     editor,
     createCurtainWall({ levelId: 'level-1', baseLine: createBaseLine(start, end), ...fields }),
   );
-}
-
-export function moveElements(ids, [x, y]) {
-  return transformRecords(ids, { plan: createTranslation({ x, y }), offsetZ: 0 });
-}
-
-/** Returns the code with which `command` is refused, or undefined if it is committed. */
-export function findRefusalCode(editor, command) {
-  return editor.runTransaction(command).error?.code;
 }
 
 /** Returns the bounds of an element's solids, rounded to 0.01 mm. */

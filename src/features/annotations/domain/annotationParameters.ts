@@ -1,5 +1,10 @@
 import { PINNED_PARAMETER } from '#features/elements/domain';
-import type { Annotation, ChoiceParameter, TextParameter } from '#features/model/domain';
+import {
+  createRecordChoice,
+  type Annotation,
+  type ChoiceParameter,
+  type TextParameter,
+} from '#features/model/domain';
 import { listAnnotationStyles } from './annotationQueries';
 
 export const ANNOTATION_STYLE_PARAMETER: ChoiceParameter<Annotation> = {
@@ -8,8 +13,7 @@ export const ANNOTATION_STYLE_PARAMETER: ChoiceParameter<Annotation> = {
   group: 'graphics',
   kind: 'choice',
   isToolOption: true,
-  listChoices: ({ kind }, model) =>
-    listAnnotationStyles(model, kind).map(({ id, name }) => ({ value: id, label: name })),
+  listChoices: ({ kind }, model) => listAnnotationStyles(model, kind).map(createRecordChoice),
   getValue: annotation => annotation.styleId,
   // A selection can include annotations of other kinds than the style's.
   setValue: (draft, styleId, model) => {

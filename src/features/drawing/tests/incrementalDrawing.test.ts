@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { deleteRecords, setParameter, transformRecords } from '#features/editor/application';
+import { deleteRecords, setParameter } from '#features/editor/application';
 import { createWall } from '#features/elements/application';
 import { renameView } from '#features/views/application';
-import { createTranslation } from '#shared/domain/geometry';
 import { completeJob } from '#shared/domain/job';
+import { moveRecords } from '#test/builders/commands';
 import { createRoomRow } from '#test/builders/createRoomRow';
 import { createTestDocument } from '#test/builders/createTestDocument';
 import { commitCommand, createColdModel, createTestEditor } from '#test/builders/createTestEditor';
@@ -17,10 +17,6 @@ const HOUSE = createTwoStoreyHouse();
 
 function copyHouse() {
   return createTestEditor(HOUSE.editor.store.getState().document);
-}
-
-function moveRecord(id, offset) {
-  return transformRecords([id], { plan: createTranslation(offset), offsetZ: 0 });
 }
 
 function createLengthArbitrary(minimum, maximum) {
@@ -39,7 +35,7 @@ const wallIdArbitrary = fc.constantFrom(...HOUSE.wallIds);
 const commandArbitrary = fc.oneof(
   fc
     .tuple(wallIdArbitrary, createPointArbitrary(-1000, 1000))
-    .map(([id, offset]) => moveRecord(id, offset)),
+    .map(([id, { x, y }]) => moveRecords([id], [x, y])),
   wallIdArbitrary.map(id => deleteRecords([id])),
   fc
     .tuple(createPointArbitrary(-3000, 14_000), createPointArbitrary(-3000, 14_000))
@@ -136,7 +132,7 @@ describe('an updated drawing', () => {
       group => group.bounds.maxX < 15_000,
     );
 
-    commitCommand(editor, moveRecord(shedWallId, { x: 0, y: -500 }));
+    commitCommand(editor, moveRecords([shedWallId], [0, -500]));
 
     const { groups } = completeJob(drawing.update());
     expect(houseGroups).not.toEqual([]);

@@ -1,7 +1,8 @@
 import { createColumn } from '#features/elements/application';
 import { createDocument } from '#features/model/domain';
+import { findRefusalCode, moveRecords } from '#test/builders/commands';
 import { createTestEditor } from '#test/builders/createTestEditor';
-import { addBeam, addRebar, findRefusalCode, moveElements } from '#test/builders/structure';
+import { addBeam, addRebar } from '#test/builders/structure';
 
 function createReinforcedBeam(length) {
   const editor = createTestEditor();
@@ -25,7 +26,7 @@ it('accepts an edit of a host whose rebar already broke a rule in the file', () 
     editor.store.getState().document,
   );
 
-  const code = findRefusalCode(createTestEditor(document), moveElements([beamId], [0, 1000]));
+  const code = findRefusalCode(createTestEditor(document), moveRecords([beamId], [0, 1000]));
 
   expect(code).toBeUndefined();
 });

@@ -1,4 +1,8 @@
-import { listElementTypes, type ParameterDescriptor } from '#features/model/domain';
+import {
+  createRecordChoice,
+  listElementTypes,
+  type ParameterDescriptor,
+} from '#features/model/domain';
 import type { Category, ChoiceParameter, Element } from '#features/model/domain';
 import { applyElementType } from './applyElementType';
 import { getElementDefinition } from './elementDefinitions';
@@ -11,8 +15,7 @@ export function createTypeParameter(category: Category): ChoiceParameter<Element
     group: 'identity',
     kind: 'choice',
     typeCategory: category,
-    listChoices: (_element, model) =>
-      listElementTypes(model, category).map(type => ({ value: type.id, label: type.name })),
+    listChoices: (_element, model) => listElementTypes(model, category).map(createRecordChoice),
     getValue: element => element.typeId,
     setValue: applyElementType,
   };

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { listPhaseChoices } from '#features/elements/domain';
 import {
+  createRecordChoice,
   listDesignOptions,
   getLatestPhaseId,
   type Id,
@@ -41,7 +42,7 @@ export function ScopeFields({ records, scope, onChange }: ScopeFieldsProps): Rea
               label={set}
               choices={[
                 { value: undefined, label: t('options.primary') },
-                ...options.map(({ id, name }) => ({ value: id, label: name })),
+                ...options.map(createRecordChoice),
               ]}
               value={chosenId}
               onChange={id => onChange({ designOptionIds: id ? [...otherIds, id] : otherIds })}

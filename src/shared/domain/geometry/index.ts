@@ -26,6 +26,7 @@ export * from './regions/regionOperations';
 export * from './roundToStep';
 export * from './solids/clipSolid';
 export * from './solids/extrudeRegion';
+export * from './solids/listFaceElevations';
 export * from './solids/loftRings';
 export * from './solids/loftSections';
 export * from './solids/slopedPlane';

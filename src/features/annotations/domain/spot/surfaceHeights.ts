@@ -6,31 +6,22 @@ import {
   calculateBounds2,
   convertToLocalPoint,
   convertToWorldPoint,
-  dot2,
   extrudeBounds,
   getLoopCurves,
-  isPointInRegion,
   JOIN_TOLERANCE_MM,
+  listFaceElevations,
   PARALLEL_TOLERANCE,
   POINT_TOLERANCE_MM,
-  subtract2,
 } from '#shared/domain/geometry';
 import type { Curve, Point2 } from '#shared/domain/geometry';
 import { findShownElement } from '../references/findShownElement';
 
 /** Returns the elevations at which the vertical line through `point` meets the element's faces. */
 function listFaceHeights(model: ModelReader, elementId: Id, point: Point2): number[] {
-  return getElementGeometry(model, elementId).solids.flatMap(({ solid: { vertices, faces } }) =>
-    faces
-      .filter(({ normal }) => Math.abs(normal.z) > PARALLEL_TOLERANCE)
-      .flatMap(({ loops, normal }) => {
-        const region = loops.map(loop => loop.map(index => vertices[index]));
-        const [[corner]] = region;
-        return isPointInRegion(point, region)
-          ? corner.z - dot2(normal, subtract2(point, corner)) / normal.z
-          : [];
-      }),
-  );
+  return getElementGeometry(model, elementId).solids.flatMap(({ solid }) => {
+    const faces = solid.faces.filter(({ normal }) => Math.abs(normal.z) > PARALLEL_TOLERANCE);
+    return listFaceElevations(solid, faces, point);
+  });
 }
 
 /** Returns the elevation of the surface that a plan shows at `point`, or else that of its level. */

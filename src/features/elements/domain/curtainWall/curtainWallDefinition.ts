@@ -9,9 +9,10 @@ import {
 } from '#shared/domain/geometry';
 import { getBaseLineCurve } from '../baseLine';
 import type { ElementDefinition } from '../ElementDefinition';
+import { validateChordLength } from '../sizeRules';
 import { countGaps } from '../structure/countGaps';
 import { getBandReferences } from '../structure/getBandReferences';
-import { validateChordLength, validateExtentHeight } from '../structure/validateSize';
+import { validateExtentHeight } from '../structure/validateSize';
 import { getVerticalExtent } from '../verticalExtent';
 import { buildCurtainSolids } from './buildCurtainSolids';
 import { createCurtainWallError } from './curtainWallErrors';

@@ -15,9 +15,9 @@ import {
 import type { Region, Ring, SlopedPlane } from '#shared/domain/geometry';
 import { validateOverhang, validateRoofSlope } from '../roof/footprint/validateFootprintRoof';
 import { createSiteRegion, getRoofSite, type RoofSite } from '../roof/hosting/getRoofSite';
-import { validateMinimumSize } from '../roof/hosting/validateMinimumSize';
 import { createRoofError } from '../roof/roofErrors';
 import { getPlaneSlope, type RoofFace } from '../roof/RoofFace';
+import { validateMinimumSize } from '../sizeRules';
 
 export interface DormerLayout {
   readonly site: RoofSite;

@@ -1,4 +1,5 @@
 import type { Id, ModelReader } from '#features/model/domain';
+import { getMaximumBy, sumBy } from '#shared/domain/collections';
 import {
   addScaled2,
   fitLoopToRing,
@@ -105,7 +106,7 @@ function traceIslands(searchBoundaries: BoundarySearch, outline: TraceStep[]): T
 }
 
 function getEasternmostPoint(points: readonly Point2[]): Point2 {
-  return points.reduce((easternmost, point) => (point.x > easternmost.x ? point : easternmost));
+  return getMaximumBy(points, point => point.x);
 }
 
 function createEnclosure(traces: readonly TraceStep[][]): Enclosure {
@@ -120,7 +121,7 @@ function createEnclosure(traces: readonly TraceStep[][]): Enclosure {
   return {
     loops,
     region: loops.map(tessellateLoop),
-    area: measuredLoops.reduce((sum, { area }) => sum + area, 0),
+    area: sumBy(measuredLoops, ({ area }) => area),
     perimeter: getTotalLoopLength(loops),
     traces,
   };

@@ -3,6 +3,7 @@ import type { HostedElement, Id, ModelReader } from '#features/model/domain';
 import { findArc, FULL_TURN, POINT_TOLERANCE_MM } from '#shared/domain/geometry';
 import { createElementError } from '../elementErrors';
 import { getFaceBounds } from '../roof/RoofFace';
+import { validateMinimumSize } from '../sizeRules';
 import { getWallBand } from '../wall/attachment/getWallBand';
 import { getWallTop } from '../wall/attachment/getWallTop';
 import { isTopAttached, type WallLayout } from '../wall/getWallLayout';
@@ -15,22 +16,14 @@ const MINIMUM_FILLING_SIZE_MM = 200;
 const MAXIMUM_FILLING_SWEEP_ANGLE = FULL_TURN / 4;
 
 export function validateHostedElement(element: HostedElement, model: ModelReader): void {
-  validateSize(element);
+  validateMinimumSize(
+    element,
+    element.category === 'opening' ? MINIMUM_OPENING_SIZE_MM : MINIMUM_FILLING_SIZE_MM,
+  );
   validateFit(element, model);
   const overlappingIds = model.derive(findOverlappingIds, element.hostWallId);
   if (overlappingIds?.includes(element.id)) {
     throw createElementError('openingsOverlap', `openings ${overlappingIds.join(' and ')} overlap`);
-  }
-}
-
-function validateSize({ category, width, height }: HostedElement): void {
-  const minimum = category === 'opening' ? MINIMUM_OPENING_SIZE_MM : MINIMUM_FILLING_SIZE_MM;
-  if (Math.min(width, height) < minimum) {
-    throw createElementError(
-      'openingTooSmall',
-      `width and height must be at least ${minimum}, received ${width} and ${height}`,
-      { minimum: { lengthMm: minimum } },
-    );
   }
 }
 

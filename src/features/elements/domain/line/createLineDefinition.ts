@@ -3,7 +3,6 @@ import {
   calculateBounds2,
   extrudeBounds,
   getCurveMidpoint,
-  getDistance2,
   isPlanFrame,
   tessellateCurve,
   transformCurve,
@@ -16,8 +15,8 @@ import {
   setBaseLineCurve,
 } from '../baseLine';
 import type { ElementDefinition } from '../ElementDefinition';
-import { createElementError } from '../elementErrors';
 import { COMMENTS_PARAMETER, LEVEL_PARAMETER, PINNED_PARAMETER } from '../parameters';
+import { validateChordLength } from '../sizeRules';
 
 export type LineElement = RoomSeparator | PropertyLine;
 
@@ -25,17 +24,6 @@ const MINIMUM_LENGTH_MM = 10;
 
 /** Lets a search that starts just above a level, to exclude the walls below it, find its lines. */
 const BOUNDS_HEIGHT_MM = 10;
-
-function validateLength({ baseLine: [start, end] }: LineElement): void {
-  const length = getDistance2(start, end);
-  if (length < MINIMUM_LENGTH_MM) {
-    throw createElementError(
-      'lineTooShort',
-      `length must be at least ${MINIMUM_LENGTH_MM}, received ${length}`,
-      { minimum: { lengthMm: MINIMUM_LENGTH_MM } },
-    );
-  }
-}
 
 /** Defines a line or arc that lies on its level and has no solids. */
 export function createLineDefinition<Target extends LineElement>(
@@ -50,7 +38,7 @@ export function createLineDefinition<Target extends LineElement>(
       ANGLE_PARAMETER,
       COMMENTS_PARAMETER,
     ],
-    validate: validateLength,
+    validate: line => validateChordLength(line, MINIMUM_LENGTH_MM),
     getCurve: getBaseLineCurve,
     setCurve: setBaseLineCurve,
     transform: (draft, { plan }) =>

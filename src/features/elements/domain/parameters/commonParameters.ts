@@ -1,4 +1,4 @@
-import { listLevels } from '#features/model/domain';
+import { createRecordChoice, listLevels } from '#features/model/domain';
 import type {
   BooleanParameter,
   ChoiceParameter,
@@ -9,7 +9,7 @@ import type {
 } from '#features/model/domain';
 
 export function listLevelChoices(records: RecordReader): ParameterChoice[] {
-  return listLevels(records).map(level => ({ value: level.id, label: level.name }));
+  return listLevels(records).map(createRecordChoice);
 }
 
 export const LEVEL_PARAMETER: ChoiceParameter<Pick<ElementBase, 'levelId'>> = {

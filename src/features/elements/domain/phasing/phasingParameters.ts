@@ -1,10 +1,10 @@
-import { listDesignOptions, listPhases } from '#features/model/domain';
+import { createRecordChoice, listDesignOptions, listPhases } from '#features/model/domain';
 import type { ChoiceParameter, ElementBase, RecordReader } from '#features/model/domain';
 
 const NO_ID = 'none';
 
 export function listPhaseChoices(records: RecordReader): { value: string; label: string }[] {
-  return listPhases(records).map(({ id, name }) => ({ value: id, label: name }));
+  return listPhases(records).map(createRecordChoice);
 }
 
 export const PHASING_PARAMETERS: readonly ChoiceParameter<ElementBase>[] = [

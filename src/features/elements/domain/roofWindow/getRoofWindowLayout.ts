@@ -9,7 +9,7 @@ import {
 } from '#shared/domain/geometry';
 import type { Bounds2, Frame3, Point3 } from '#shared/domain/geometry';
 import { getRoofSite, type RoofSite } from '../roof/hosting/getRoofSite';
-import { validateMinimumSize } from '../roof/hosting/validateMinimumSize';
+import { validateMinimumSize } from '../sizeRules';
 
 export interface RoofWindowLayout {
   readonly site: RoofSite;

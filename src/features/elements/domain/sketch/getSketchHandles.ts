@@ -4,6 +4,7 @@ import {
   calculateBounds2,
   calculateBulge,
   findArc,
+  getBoundsCentre2,
   getCurveMidpoint,
   getDirection2,
   getLeftNormal,
@@ -69,11 +70,11 @@ export function getSketchHeightHandle<Target extends SketchRecord & Pick<Floor, 
   record: Target,
   elevation: number,
 ): Handle<Target> {
-  const { minX, minY, maxX, maxY } = calculateBounds2(record.boundary.flat());
+  const bounds = calculateBounds2(record.boundary.flat());
   return {
     key: 'height',
     kind: 'edge',
-    position: { x: (minX + maxX) / 2, y: (minY + maxY) / 2, z: elevation },
+    position: { ...getBoundsCentre2(bounds), z: elevation },
     direction: WORLD_FRAME.zAxis,
     moveTo: (draft, position) => {
       draft.heightOffset = record.heightOffset + position.z - elevation;

@@ -1,23 +1,6 @@
 import { createModelError, type RecordReader } from '#features/model/domain';
-import { getDistance2 } from '#shared/domain/geometry';
-import type { BaseLineRecord } from '../baseLine';
-import { createElementError } from '../elementErrors';
 import { getExtentHeight, type TopRecord } from '../verticalExtent';
 import { createStructureError } from './structureErrors';
-
-export function validateChordLength(
-  { baseLine: [start, end] }: BaseLineRecord,
-  minimum: number,
-): void {
-  const length = getDistance2(start, end);
-  if (length < minimum) {
-    throw createElementError(
-      'lineTooShort',
-      `length must be at least ${minimum}, received ${length}`,
-      { minimum: { lengthMm: minimum } },
-    );
-  }
-}
 
 export function validateExtentHeight(
   element: TopRecord,

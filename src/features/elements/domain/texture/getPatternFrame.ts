@@ -8,6 +8,7 @@ import {
   cross3,
   dot2,
   dot3,
+  getBoundsCentre2,
   getCurveTangent,
   getDistance2,
   getLength3,
@@ -60,10 +61,8 @@ function getMainAxis(points: readonly Point3[]): Vector3 {
 
 /** Gives the cut tiles along opposite edges the same width. */
 function centreFrame(frame: Frame3, points: readonly Point3[]): Frame3 {
-  const { minX, minY, maxX, maxY } = calculateBounds2(
-    points.map(point => convertToLocalPoint(frame, point)),
-  );
-  const centre = { x: (minX + maxX) / 2, y: (minY + maxY) / 2, z: 0 };
+  const bounds = calculateBounds2(points.map(point => convertToLocalPoint(frame, point)));
+  const centre = { ...getBoundsCentre2(bounds), z: 0 };
   return { ...frame, origin: convertToWorldPoint(frame, centre) };
 }
 

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useCommandRunner } from '#features/editor';
+import { createRecordChoice } from '#features/model/domain';
 import { createTaskQueue } from '#shared/application/jobs';
 import { Button, IconButton } from '#shared/ui';
 import { deleteType } from '../../application';
@@ -41,7 +42,7 @@ export function LibraryDetails({ selection, isInProject }: LibraryDetailsProps):
         <ChoiceChips
           label={t('families:type', { count: entry.types.length })}
           choices={entry.types
-            .map(({ id, name }) => ({ value: id, label: name }))
+            .map(createRecordChoice)
             .sort((a, b) => a.label.localeCompare(b.label))}
           value={type.id}
           onChange={selection.selectType}

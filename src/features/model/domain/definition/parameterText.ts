@@ -33,6 +33,13 @@ export function getDecimalUnit(kind: ParameterKind, units: LengthUnit): DecimalU
   }
 }
 
+export function createRecordChoice({ id, name }: { readonly id: string; readonly name: string }): {
+  value: string;
+  label: string;
+} {
+  return { value: id, label: name };
+}
+
 export function translateChoices(
   choices: readonly ParameterChoice[],
   translate: Translate,

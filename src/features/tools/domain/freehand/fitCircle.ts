@@ -1,6 +1,7 @@
 import { sumValues } from '#shared/domain/collections';
 import {
   calculateBounds2,
+  getBoundsCentre2,
   getDistance2,
   roundToStep,
   type Curve,
@@ -12,8 +13,7 @@ const MAXIMUM_RADIUS_ERROR = 0.14;
 
 /** Returns two clockwise semicircles, or undefined if the closed `samples` are not round. */
 export function fitCircle(samples: readonly Point2[], lengthStep: number): Curve[] | undefined {
-  const { minX, minY, maxX, maxY } = calculateBounds2(samples);
-  const centre = { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+  const centre = getBoundsCentre2(calculateBounds2(samples));
   const distances = samples.map(sample => getDistance2(sample, centre));
   const meanRadius = sumValues(distances) / distances.length;
   if (distances.some(distance => Math.abs(distance / meanRadius - 1) > MAXIMUM_RADIUS_ERROR)) {

@@ -1,5 +1,5 @@
 import type { RecordOutline } from '#features/views/domain';
-import { calculateBounds2, transformPoint } from '#shared/domain/geometry';
+import { calculateBounds2, getBoundsCentre2, transformPoint } from '#shared/domain/geometry';
 import type { Point2, Transform2 } from '#shared/domain/geometry';
 
 export function transformOutline(
@@ -19,6 +19,5 @@ export function findOutlineCentre(outlines: readonly RecordOutline[]): Point2 | 
   const points = outlines.flatMap(({ regions, polylines }) =>
     regions.flat(2).concat(polylines.flat()),
   );
-  const { minX, minY, maxX, maxY } = calculateBounds2(points);
-  return points.length > 0 ? { x: (minX + maxX) / 2, y: (minY + maxY) / 2 } : undefined;
+  return points.length > 0 ? getBoundsCentre2(calculateBounds2(points)) : undefined;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCommandRunner } from '#features/editor';
 import type { Editor } from '#features/editor/application';
-import type { Id } from '#features/model/domain';
+import { createRecordChoice, type Id } from '#features/model/domain';
 import { Button, FieldRow, Select } from '#shared/ui';
 import { assignViewTemplate, createViewTemplate } from '../../application';
 import { findViewTemplate } from '../../domain';
@@ -26,7 +26,7 @@ export function TemplateCard({
   const label = t('template', { count: 1 });
   const choices = model
     .listRecords('viewTemplates')
-    .map(({ id, name }) => ({ value: id, label: name }))
+    .map(createRecordChoice)
     .sort((a, b) => a.label.localeCompare(b.label));
   const assignTemplate = (templateId: Id | null): unknown =>
     runCommand(assignViewTemplate({ viewId, templateId }));

@@ -1,11 +1,5 @@
 import { getLevelElevation, type Component, type ModelReader } from '#features/model/domain';
-import {
-  calculateBounds2,
-  dot2,
-  extrudeBounds,
-  isPointInRegion,
-  subtract2,
-} from '#shared/domain/geometry';
+import { calculateBounds2, extrudeBounds, listFaceElevations } from '#shared/domain/geometry';
 import type { Point2, Solid } from '#shared/domain/geometry';
 import { getElementGeometry } from '../../elementGeometry';
 
@@ -31,14 +25,7 @@ export function mountOnCeiling(model: ModelReader, component: Component): Compon
     : component;
 }
 
-function listUndersideElevations({ vertices, faces }: Solid, point: Point2): number[] {
-  return faces
-    .filter(({ normal }) => normal.z < 0)
-    .flatMap(({ loops, normal }) => {
-      const region = loops.map(loop => loop.map(index => vertices[index]));
-      const [[corner]] = region;
-      return isPointInRegion(point, region)
-        ? corner.z - dot2(normal, subtract2(point, corner)) / normal.z
-        : [];
-    });
+function listUndersideElevations(solid: Solid, point: Point2): number[] {
+  const undersides = solid.faces.filter(({ normal }) => normal.z < 0);
+  return listFaceElevations(solid, undersides, point);
 }

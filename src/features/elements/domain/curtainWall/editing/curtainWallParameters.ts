@@ -1,4 +1,4 @@
-import { listElementTypes } from '#features/model/domain';
+import { createRecordChoice, listElementTypes } from '#features/model/domain';
 import type {
   Category,
   ChoiceParameter,
@@ -42,8 +42,7 @@ function createTypeParameter(
     kind: 'choice',
     typeCategory,
     isToolOption: true,
-    listChoices: (_wall, model) =>
-      listElementTypes(model, typeCategory).map(({ id, name }) => ({ value: id, label: name })),
+    listChoices: (_wall, model) => listElementTypes(model, typeCategory).map(createRecordChoice),
     getValue: wall => wall[field],
     setValue: (draft, typeId) => {
       draft[field] = typeId;

@@ -4,6 +4,7 @@ import {
   calculateBounds2,
   calculateBulge,
   dot2,
+  getBoundsCentre2,
   getCurveMidpoint,
   getCurvePoint,
   getCurveTangent,
@@ -33,8 +34,7 @@ export function getExtrusionHandles(
   });
 
   if (Math.abs(dot2(normal, viewFrame.zAxis)) < Math.SQRT1_2) {
-    const { minX, minY, maxX, maxY } = calculateBounds2(roof.profile);
-    const centre = { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+    const centre = getBoundsCentre2(calculateBounds2(roof.profile));
     return (['start', 'end'] as const).map(key => ({
       key,
       kind: 'edge',

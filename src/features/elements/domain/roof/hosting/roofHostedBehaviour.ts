@@ -1,4 +1,4 @@
-import { listElementTypes } from '#features/model/domain';
+import { createRecordChoice, listElementTypes } from '#features/model/domain';
 import type { ChoiceParameter, Id, ModelReader, RoofHostedElement } from '#features/model/domain';
 import {
   createRegion,
@@ -44,8 +44,7 @@ export function createPartTypeParameter<Category extends 'wall' | 'window'>(
     group: 'constraints',
     kind: 'choice',
     isToolOption: true,
-    listChoices: (_element, model) =>
-      listElementTypes(model, category).map(type => ({ value: type.id, label: type.name })),
+    listChoices: (_element, model) => listElementTypes(model, category).map(createRecordChoice),
     getValue: element => element[field],
     setValue: (draft, typeId) => {
       Object.assign(draft, { [field]: typeId });

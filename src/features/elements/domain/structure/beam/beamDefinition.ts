@@ -28,6 +28,7 @@ import {
   LEVEL_PARAMETER,
   PINNED_PARAMETER,
 } from '../../parameters';
+import { validateChordLength } from '../../sizeRules';
 import {
   BASE_LEVEL_PARAMETER,
   EXTENT_HEIGHT_PARAMETER,
@@ -39,7 +40,6 @@ import {
 import { getBandReferences } from '../getBandReferences';
 import { copyFollowers } from '../hostFollowers';
 import { getMemberVolume } from '../profile/readProfile';
-import { validateChordLength } from '../validateSize';
 import { getBeamBand, getBeamExtent, getBeamLayout } from './getBeamLayout';
 import { getBeamShape } from './getBeamShape';
 
