@@ -51,6 +51,6 @@ export function addHostedRailing(editor, hostId, side, fields = {}) {
   return commitCommand(editor, createHostedRailing({ hostId, side, ...fields }));
 }
 
-export function getLayout({ model }, id) {
+export function getWalkwayLayoutById({ model }, id) {
   return getWalkwayLayout(model.getRecord('elements', id), model);
 }

@@ -47,7 +47,7 @@ export * from './structure/column/createColumnDraft';
 export { getColumnLayout } from './structure/column/getColumnLayout';
 export * from './structure/footing/createFootingDraft';
 export { getFootingLayout } from './structure/footing/getFootingLayout';
-export { listFollowers } from './structure/hostFollowers';
+export { listHostedParts } from './structure/hostedParts';
 export { readProfile } from './structure/profile/readProfile';
 export * from './structure/rebar/createRebarDraft';
 export * from './structure/rebar/findConcreteBody';

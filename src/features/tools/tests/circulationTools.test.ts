@@ -1,4 +1,4 @@
-import { addStair, getLayout, L_PATH, STRAIGHT_PATH } from '#test/builders/circulation';
+import { addStair, getWalkwayLayoutById, L_PATH, STRAIGHT_PATH } from '#test/builders/circulation';
 import { createTestDriver } from '#test/builders/createTestDriver';
 
 function listPaths(driver, category) {
@@ -63,9 +63,9 @@ describe('stair tool', () => {
 
     driver.session.finish();
 
-    expect(getLayout(driver.editor, driver.listElements('stair')[0].id).flights[0].riserCount).toBe(
-      17,
-    );
+    expect(
+      getWalkwayLayoutById(driver.editor, driver.listElements('stair')[0].id).flights[0].riserCount,
+    ).toBe(17);
   });
 
   it('continues from a leg whose length was typed', () => {

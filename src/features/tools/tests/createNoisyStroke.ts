@@ -11,7 +11,7 @@ const WAVES = [
 ];
 
 /** One phase for each wave and axis. */
-export const shakeArbitrary = fc.array(
+export const noisePhasesArbitrary = fc.array(
   fc.integer({ min: 0, max: 628 }).map(value => value / 100),
   { minLength: 6, maxLength: 6 },
 );

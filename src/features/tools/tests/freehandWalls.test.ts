@@ -7,7 +7,7 @@ import { addWallRectangle } from '#test/builders/walls';
 import {
   createArcVertices,
   createNoisyStroke,
-  shakeArbitrary,
+  noisePhasesArbitrary,
   STROKE_MM_PER_POINT,
 } from './createNoisyStroke';
 
@@ -20,7 +20,7 @@ const RECTANGLE = parsePolyline('0,0 6,0 6,4 0,4 0,0.3');
 
 /** Calls `verifyResult` with a driver that has drawn a noisy version of `vertices`, for many seeds. */
 function drawNoisyStrokes(vertices, verifyResult, { hasRoom = false } = {}) {
-  const property = fc.property(shakeArbitrary, phases => {
+  const property = fc.property(noisePhasesArbitrary, phases => {
     const driver = createTestDriver({ shortcut: 'WA', mmPerPoint: STROKE_MM_PER_POINT });
     if (hasRoom) {
       addWallRectangle(driver.editor, [-5030, -1030], [-30, 5030]);

@@ -2,7 +2,7 @@ import type { Wall } from '#features/model/domain';
 import { getCurveMidpoint } from '#shared/domain/geometry';
 import { getBaseLineCurve, setBaseLineCurve } from '../baseLine';
 import type { ElementDefinition } from '../ElementDefinition';
-import { copyFollowers } from '../structure/hostFollowers';
+import { copyHostedParts } from '../structure/hostedParts';
 import { detachFromDeletedTops } from './attachment/wallAttachment';
 import { getWallHandles } from './editing/getWallHandles';
 import { transformWall } from './editing/transformWall';
@@ -37,7 +37,7 @@ export const wallDefinition: ElementDefinition<Wall> = {
   updateNeighbours: updateWallNeighbours,
   completeSplit: (first, second, transaction) => {
     completeWallSplit(first, second, transaction);
-    copyFollowers(transaction, first.id, second.id);
+    copyHostedParts(transaction, first.id, second.id);
   },
   getPinnedPoints: (wall, records) => {
     const { curve, baseElevation } = getWallLayout(wall, records);

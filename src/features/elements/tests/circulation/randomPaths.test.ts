@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { ignoreRuleError } from '#shared/domain/errors';
 import { convertToRadians, getSolidVolume, hasBoundsOverlap3 } from '#shared/domain/geometry';
-import { addHostedRailing, addRamp, addStair, getLayout } from '#test/builders/circulation';
+import {
+  addHostedRailing,
+  addRamp,
+  addStair,
+  getWalkwayLayoutById,
+} from '#test/builders/circulation';
 import { createTestEditor } from '#test/builders/createTestEditor';
 import { getMaterialVolume, listMaterialSolids } from '#test/builders/elements';
 import { isClosedSolid } from '#test/builders/isClosedSolid';
@@ -71,7 +76,7 @@ describe('stairs and ramps on random paths', () => {
 
   it('reach their top', () => {
     checkWalkways((editor, id) => {
-      const { flights, topElevation } = getLayout(editor, id);
+      const { flights, topElevation } = getWalkwayLayoutById(editor, id);
 
       expect(flights[flights.length - 1].topElevation).toBeCloseTo(topElevation, 6);
     });

@@ -1,6 +1,12 @@
 import { setParameter } from '#features/editor/application';
 import { createReflection } from '#shared/domain/geometry';
-import { addStair, getLayout, L_PATH, STRAIGHT_PATH, U_PATH } from '#test/builders/circulation';
+import {
+  addStair,
+  getWalkwayLayoutById,
+  L_PATH,
+  STRAIGHT_PATH,
+  U_PATH,
+} from '#test/builders/circulation';
 import { dragHandle, transformInPlan } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { getMaterialVolume } from '#test/builders/elements';
@@ -14,7 +20,7 @@ beforeEach(() => {
 });
 
 function listRiserCounts(id) {
-  return getLayout(editor, id).flights.map(flight => flight.riserCount);
+  return getWalkwayLayoutById(editor, id).flights.map(flight => flight.riserCount);
 }
 
 function listWarningCodes(id) {
@@ -32,7 +38,7 @@ describe('stair layout', () => {
       [4900, 0],
     ]);
 
-    const { riserHeight, landings, flights, topElevation } = getLayout(editor, id);
+    const { riserHeight, landings, flights, topElevation } = getWalkwayLayoutById(editor, id);
     const { minX, maxX } = getElementGeometry(editor.model, id).bounds;
     expect(listRiserCounts(id)).toEqual([9, 8]);
     expect(riserHeight).toBeCloseTo(176.47, 2);
@@ -43,7 +49,7 @@ describe('stair layout', () => {
   });
 
   it('merges the two corners of a U into one landing', () => {
-    expect(getLayout(editor, addStair(editor, U_PATH)).landings).toHaveLength(1);
+    expect(getWalkwayLayoutById(editor, addStair(editor, U_PATH)).landings).toHaveLength(1);
   });
 
   it('adds risers to the last flight when the level above rises', () => {

@@ -11,7 +11,7 @@ import { addSlab } from '#test/builders/elements';
 import { addColumn, addFooting, getSolidBounds } from '#test/builders/structure';
 import { addWall, addWallRectangle, getVolumeM3 } from '#test/builders/walls';
 import { createFooting } from '../../application';
-import { listFollowers } from '../../domain';
+import { listHostedParts } from '../../domain';
 
 let editor;
 
@@ -115,7 +115,7 @@ describe('strip footing', () => {
 
     const secondId = commitCommand(editor, splitRecord({ id: wallId, point: { x: 2000, y: 0 } }));
 
-    const [second] = listFollowers(editor.model, secondId, 'footing');
+    const [second] = listHostedParts(editor.model, secondId, 'footing');
     expect(getVolumeM3(editor.model, [id, second.id])).toBeCloseTo(6 * 0.6 * 0.3, 4);
   });
 });

@@ -7,7 +7,7 @@ import { isClosedSolid } from '#test/builders/isClosedSolid';
 import { addBeam, addColumn, addFooting, addRebar, getSolidBounds } from '#test/builders/structure';
 import { addWall } from '#test/builders/walls';
 import { createRebar } from '../../application';
-import { getElementGeometry, listFollowers } from '../../domain';
+import { getElementGeometry, listHostedParts } from '../../domain';
 
 const SQUARE = getBoundsCorners({ minX: 0, minY: 0, maxX: 4000, maxY: 4000 });
 
@@ -100,7 +100,7 @@ describe('reinforcement', () => {
       copyRecords([id], { plan: createTranslation({ x: 0, y: 4000 }), offsetZ: 0 }),
     );
 
-    expect(listFollowers(editor.model, hostId, 'rebar')).toHaveLength(1);
+    expect(listHostedParts(editor.model, hostId, 'rebar')).toHaveLength(1);
   });
 
   it('keeps its cover around a window', () => {

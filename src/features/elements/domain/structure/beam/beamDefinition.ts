@@ -38,7 +38,7 @@ import {
   TOP_OFFSET_PARAMETER,
 } from '../../verticalExtent';
 import { getBandReferences } from '../getBandReferences';
-import { copyFollowers } from '../hostFollowers';
+import { copyHostedParts } from '../hostedParts';
 import { getMemberVolume } from '../profile/readProfile';
 import { getBeamBand, getBeamExtent, getBeamLayout } from './getBeamLayout';
 import { getBeamShape } from './getBeamShape';
@@ -144,6 +144,6 @@ export const beamDefinition: ElementDefinition<Beam> = {
     const offset = first.startOffset + ratio * (first.endOffset - first.startOffset);
     transaction.putRecord('elements', { ...first, endOffset: offset });
     transaction.putRecord('elements', { ...second, startOffset: offset });
-    copyFollowers(transaction, first.id, second.id);
+    copyHostedParts(transaction, first.id, second.id);
   },
 };

@@ -29,7 +29,7 @@ import {
   PINNED_PARAMETER,
 } from '../../parameters';
 import { sumSolidVolumes } from '../../sumSolidVolumes';
-import { createFollowerBehaviour, listFollowers } from '../hostFollowers';
+import { createHostedPartBehaviour, listHostedParts } from '../hostedParts';
 import { createStructureError } from '../structureErrors';
 import { validateNotNegative } from '../validateSize';
 import { getFootingBounds, getFootingLayout } from './getFootingLayout';
@@ -44,7 +44,7 @@ function validateFooting(footing: Footing, model: ModelReader): void {
       `type "${footing.typeId}" takes a ${type.hostCategory}, received a ${host.category}`,
     );
   }
-  if (listFollowers(model, host.id, 'footing').length > 1) {
+  if (listHostedParts(model, host.id, 'footing').length > 1) {
     throw createStructureError('footingAlreadyPlaced', `host "${host.id}" has several footings`);
   }
   if (!isPointInRegion(hostFrame.origin, base.getRegion())) {
@@ -110,13 +110,13 @@ function getFootingHandles(
   ];
 }
 
-const FOLLOWER_BEHAVIOUR = createFollowerBehaviour((footing: Footing, records) => {
+const HOSTED_PART_BEHAVIOUR = createHostedPartBehaviour((footing: Footing, records) => {
   const { hostFrame, stem } = getFootingLayout(footing, records);
   return calculateBounds3([{ ...hostFrame.origin, z: stem.maxZ + JOIN_TOLERANCE_MM }]);
 });
 
 export const footingDefinition: ElementDefinition<Footing> = {
-  ...FOLLOWER_BEHAVIOUR,
+  ...HOSTED_PART_BEHAVIOUR,
   labelKey: 'elements:categories.footing',
   parameters: [
     createLengthFieldParameter('stemHeight', 'constraints'),
@@ -135,7 +135,7 @@ export const footingDefinition: ElementDefinition<Footing> = {
   ],
   validate: validateFooting,
   transform: (draft, transform, context) => {
-    FOLLOWER_BEHAVIOUR.transform?.(draft, transform, context);
+    HOSTED_PART_BEHAVIOUR.transform?.(draft, transform, context);
     draft.eccentricity.y *= isReflection(transform.plan) ? -1 : 1;
   },
   getBounds: getFootingBounds,

@@ -4,7 +4,7 @@ import { RuleError } from '#shared/domain/errors';
 import { add3, scale3, subtract3, type Point3 } from '#shared/domain/geometry';
 import { getSlotMaterialId, getTypeNumber } from '../../family';
 import { countGaps } from '../countGaps';
-import { listFollowers } from '../hostFollowers';
+import { listHostedParts } from '../hostedParts';
 import { createStructureError } from '../structureErrors';
 import { validateNotNegative } from '../validateSize';
 import type { Bar, BarRow, ConcreteBody } from './ConcreteBody';
@@ -49,7 +49,7 @@ function buildRebarLayout(model: ModelReader, rebarId: Id): RebarLayout {
 
 function createBarSet(model: ModelReader, rebar: Rebar): BarSet {
   const diameter = getRebarDiameter(rebar, model);
-  const stirrupDepths = listFollowers(model, rebar.hostId, 'rebar')
+  const stirrupDepths = listHostedParts(model, rebar.hostId, 'rebar')
     .filter(other => other.shape === 'stirrup' && rebar.shape !== 'stirrup')
     .map(stirrup => stirrup.cover + getRebarDiameter(stirrup, model));
   return { ...rebar, diameter, inset: Math.max(rebar.cover, ...stirrupDepths) + diameter / 2 };

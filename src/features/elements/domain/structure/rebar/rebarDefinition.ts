@@ -22,7 +22,7 @@ import { wallDefinition } from '../../wall/wallDefinition';
 import { beamDefinition } from '../beam/beamDefinition';
 import { columnDefinition } from '../column/columnDefinition';
 import { footingDefinition } from '../footing/footingDefinition';
-import { createFollowerBehaviour, listFollowers } from '../hostFollowers';
+import { createHostedPartBehaviour, listHostedParts } from '../hostedParts';
 import { createStructureError } from '../structureErrors';
 import { getRebarLayout } from './getRebarLayout';
 import { REBAR_PARAMETERS } from './rebarParameters';
@@ -50,7 +50,9 @@ function getHostBounds(rebar: Rebar, records: RecordReader): Bounds3 {
 }
 
 function validateRebar(rebar: Rebar, model: ModelReader): void {
-  const otherSets = listFollowers(model, rebar.hostId, 'rebar').filter(({ id }) => id !== rebar.id);
+  const otherSets = listHostedParts(model, rebar.hostId, 'rebar').filter(
+    ({ id }) => id !== rebar.id,
+  );
   // Stirrups push the other sets inward, where they may no longer fit.
   for (const { id } of [rebar, ...otherSets]) {
     const { refusal } = getRebarLayout(model, id);
@@ -102,7 +104,7 @@ function getCoverHandles(rebar: Rebar, model: ModelReader, viewFrame: Frame3): H
 }
 
 export const rebarDefinition: ElementDefinition<Rebar> = {
-  ...createFollowerBehaviour(getHostBounds),
+  ...createHostedPartBehaviour(getHostBounds),
   labelKey: 'elements:categories.rebar',
   parameters: REBAR_PARAMETERS,
   isEmbeddedInHost: true,

@@ -57,20 +57,20 @@ function isDividedByCorner(shape: WallShape, joins: EndJoins, neighbour: WallSha
   return (
     !shape.path.isArc &&
     !neighbour.path.isArc &&
-    joins.some(bands => bands.every(band => band.cornerPartner === neighbour))
+    joins.some(bands => bands.every(band => band.cornerNeighbour === neighbour))
   );
 }
 
 function subtractWall(shape: WallShape, layers: LayerCells, other: OverlappingWall): LayerCells {
   return other.shape.shieldedPriorities.reduce((remainingLayers, otherPriority, otherIndex) => {
-    const isYielding = (priority: number): boolean =>
+    const hasLowerPrecedence = (priority: number): boolean =>
       other.isOlder ??
       (priority < otherPriority || (priority === otherPriority && other.isPreferred));
-    if (!shape.shieldedPriorities.some(isYielding)) {
+    if (!shape.shieldedPriorities.some(hasLowerPrecedence)) {
       return remainingLayers;
     }
     return remainingLayers.map((cells, layerIndex) =>
-      isYielding(shape.shieldedPriorities[layerIndex])
+      hasLowerPrecedence(shape.shieldedPriorities[layerIndex])
         ? other.layers[otherIndex].reduce(subtractCell, cells)
         : cells,
     );

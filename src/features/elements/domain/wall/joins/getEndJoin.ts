@@ -15,7 +15,7 @@ export interface JoinBand {
   readonly span: Span;
   readonly cuts: readonly LayerCut[];
   /** The other wall, if the end is one of a corner. */
-  readonly cornerPartner?: WallShape;
+  readonly cornerNeighbour?: WallShape;
 }
 
 function buildEndJoin(model: ModelReader, end: Arm): JoinBand[] {
@@ -50,8 +50,8 @@ function joinBand(model: ModelReader, end: Arm, junction: Junction, span: Span):
     ? undefined
     : findCorner(model, rankedEnds);
   if (corner?.pair.includes(end)) {
-    const cornerPartner = corner.pair.find(arm => arm !== end)?.shape;
-    return { span, cuts: cutCorner(end, corner), cornerPartner };
+    const cornerNeighbour = corner.pair.find(arm => arm !== end)?.shape;
+    return { span, cuts: cutCorner(end, corner), cornerNeighbour };
   }
   const cornerArms: readonly Arm[] = corner?.pair ?? [];
   const rank = rankedEnds.indexOf(end);

@@ -3,7 +3,7 @@ import {
   createFootingDraft,
   fitFootingToHost,
   getFootingLayout,
-  listFollowers,
+  listHostedParts,
 } from '#features/elements/domain';
 import type { Category, Footing, Id } from '#features/model/domain';
 import type { Primitive } from '#shared/domain/display-list';
@@ -67,7 +67,7 @@ function startWithSeveralHosts(host: ToolHost): RunningTool {
     promptKey: 'structure:prompts.footings',
     isPickable: id =>
       HOST_CATEGORIES.some(category => category === model.findRecord('elements', id)?.category) &&
-      listFollowers(model, id, 'footing').length === 0,
+      listHostedParts(model, id, 'footing').length === 0,
     drawPreview: hostIds => listFootings(hostIds).flatMap(footing => drawFooting(host, footing)),
     createCommand: hostIds => {
       const commands = listFootings(hostIds).map(createFooting);

@@ -13,9 +13,9 @@ import type { ElementDefinition } from '../ElementDefinition';
 import { createStructureError } from './structureErrors';
 
 /** An element that takes its whole position from its host. */
-type Follower = Footing | Rebar;
+type HostedPart = Footing | Rebar;
 
-export function listFollowers<C extends Follower['category']>(
+export function listHostedParts<C extends HostedPart['category']>(
   model: ModelReader,
   hostId: Id,
   category: C,
@@ -27,52 +27,52 @@ export function listFollowers<C extends Follower['category']>(
 }
 
 /** Gives the second part of a split host the footing and the reinforcement of the first. */
-export function copyFollowers(transaction: Transaction, sourceHostId: Id, hostId: Id): void {
-  const followers = [
-    ...listFollowers(transaction.model, sourceHostId, 'footing'),
-    ...listFollowers(transaction.model, sourceHostId, 'rebar'),
+export function copyHostedParts(transaction: Transaction, sourceHostId: Id, hostId: Id): void {
+  const parts = [
+    ...listHostedParts(transaction.model, sourceHostId, 'footing'),
+    ...listHostedParts(transaction.model, sourceHostId, 'rebar'),
   ];
-  for (const follower of followers) {
+  for (const part of parts) {
     const id = transaction.createId();
-    transaction.putRecord('elements', { ...follower, id, hostId, pinned: false });
-    copyFollowers(transaction, follower.id, id);
+    transaction.putRecord('elements', { ...part, id, hostId, pinned: false });
+    copyHostedParts(transaction, part.id, id);
   }
 }
 
-type FollowerBehaviour<Target> = Pick<
+type HostedPartBehaviour<Target> = Pick<
   ElementDefinition<Target>,
   'getHostId' | 'getPinnedPoints' | 'transform' | 'updateFromDependencies'
 >;
 
-/** Transformed without its host, a follower passes to a host of the same category at its target. */
-export function createFollowerBehaviour<Target extends Follower>(
-  getHostBounds: (follower: Target, records: RecordReader) => Bounds3,
-): FollowerBehaviour<Target> {
-  const getCentre = (follower: Target, records: RecordReader): Point3 => {
-    const { minX, minY, minZ, maxX, maxY, maxZ } = getHostBounds(follower, records);
+/** Transformed without its host, a part passes to a host of the same category at its target. */
+export function createHostedPartBehaviour<Target extends HostedPart>(
+  getHostBounds: (part: Target, records: RecordReader) => Bounds3,
+): HostedPartBehaviour<Target> {
+  const getCentre = (part: Target, records: RecordReader): Point3 => {
+    const { minX, minY, minZ, maxX, maxY, maxZ } = getHostBounds(part, records);
     return { x: (minX + maxX) / 2, y: (minY + maxY) / 2, z: (minZ + maxZ) / 2 };
   };
   return {
-    getHostId: follower => follower.hostId,
-    getPinnedPoints: (follower, records) => {
-      const { x, y } = getCentre(follower, records);
+    getHostId: part => part.hostId,
+    getPinnedPoints: (part, records) => {
+      const { x, y } = getCentre(part, records);
       return [{ x, y }];
     },
-    updateFromDependencies: (follower, transaction) => {
-      const host = transaction.model.findRecord('elements', follower.hostId);
+    updateFromDependencies: (part, transaction) => {
+      const host = transaction.model.findRecord('elements', part.hostId);
       if (host) {
-        transaction.putRecord('elements', { ...follower, levelId: host.levelId });
+        transaction.putRecord('elements', { ...part, levelId: host.levelId });
       } else {
-        transaction.deleteRecord(follower.id);
+        transaction.deleteRecord(part.id);
       }
     },
     transform: (draft, { plan, offsetZ }, { model, transformedIds }) => {
       if (transformedIds.has(draft.hostId)) {
         return;
       }
-      const follower = draft as Target;
-      const previousHost = model.findRecord('elements', follower.hostId);
-      const centre = previousHost && getCentre(follower, model);
+      const part = draft as Target;
+      const previousHost = model.findRecord('elements', part.hostId);
+      const centre = previousHost && getCentre(part, model);
       const target = centre && { ...transformPoint(plan, centre), z: centre.z + offsetZ };
       const host =
         target &&
@@ -82,7 +82,7 @@ export function createFollowerBehaviour<Target extends Follower>(
       if (!host) {
         throw createStructureError(
           'followsHost',
-          `${follower.category} "${follower.id}" has no other host at its new position`,
+          `${part.category} "${part.id}" has no other host at its new position`,
         );
       }
       draft.hostId = host.id;
