@@ -2,7 +2,7 @@ import type { Command, Scope } from '#features/model/domain';
 import type { Editor } from './Editor';
 
 /** Lets `command` find only the elements in `scope`, and create its own there. */
-function runInScope<Value>(scope: Scope, command: Command<Value>): Command<Value> {
+export function runInScope<Value>(scope: Scope, command: Command<Value>): Command<Value> {
   return transaction => command({ ...transaction, model: transaction.model.selectScope(scope) });
 }
 
