@@ -1,9 +1,9 @@
 import {
   getTextureCoordinates,
   getTextureMapping,
+  type ElementSolid,
   type GraphicOverride,
 } from '#features/elements/domain';
-import type { ElementSolid } from '#features/elements/domain';
 import type { Id, Material, Texture } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
 import type { Point2, Point3 } from '#shared/domain/geometry';
