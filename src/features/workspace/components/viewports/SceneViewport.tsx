@@ -86,7 +86,7 @@ function useInsetPositionClass(): string {
   const isNarrow = useIsPhoneWidth();
   const isShort = useIsShortWindow();
   if (!isCompact) {
-    return 'bottom-3 right-3 h-[208px] w-[300px] max-w-[38%]';
+    return 'bottom-3 right-3 h-[208px] w-[300px] max-w-[38%] xl:max-w-[32%]';
   }
   return isNarrow || isShort
     ? 'right-2 top-2 h-[104px] w-[136px]'

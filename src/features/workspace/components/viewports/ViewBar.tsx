@@ -33,7 +33,7 @@ export function ViewBar(): React.JSX.Element {
     <FloatingCard
       role="toolbar"
       aria-label={t('groups.view')}
-      className="absolute bottom-3 left-3 max-w-[58%] flex-row p-0.5"
+      className="absolute bottom-3 left-3 max-w-[64%] flex-row p-0.5"
     >
       <View className="hidden shrink flex-row pl-1 xl:flex">
         {rows.map(row => (
