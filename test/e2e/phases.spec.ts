@@ -26,8 +26,7 @@ test('phases, design options, filters and templates are created and edited by pe
     await workspace.pressRadio('Modify');
     await workspace.chooseTool('Demolish');
     await workspace.tapPoints([1500, 0]);
-    await workspace.chooseTool('Select');
-    await workspace.tapPoints([3500, 0]);
+    await workspace.selectAt([3500, 0]);
     await expect(workspace.getControl('combobox', 'Demolished')).toHaveText('Loft');
   });
 

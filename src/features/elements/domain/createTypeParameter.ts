@@ -1,9 +1,10 @@
-import {
-  createRecordChoice,
-  listElementTypes,
-  type ParameterDescriptor,
+import { createRecordChoice, listElementTypes } from '#features/model/domain';
+import type {
+  Category,
+  ChoiceParameter,
+  Element,
+  ParameterDescriptor,
 } from '#features/model/domain';
-import type { Category, ChoiceParameter, Element } from '#features/model/domain';
 import { applyElementType } from './applyElementType';
 import { getElementDefinition } from './elementDefinitions';
 

@@ -5,7 +5,7 @@ import {
   LengthField,
   NumberField,
   Select,
-  showToast,
+  showCommitError,
   useUnitFormat,
   type Choice,
 } from '#shared/ui';
@@ -33,10 +33,7 @@ export function ParameterInput({
   const { label, placeholder, onCommit } = fieldProps;
 
   function commitChoice(choice: ParameterValue): void {
-    const errorMessage = onCommit(choice);
-    if (errorMessage !== undefined) {
-      showToast(errorMessage, 'error');
-    }
+    showCommitError(onCommit(choice));
   }
 
   if (kind === 'text') {

@@ -47,3 +47,10 @@ export function showToast(message: string, type: ToastType = 'info'): void {
   // VoiceOver and TalkBack do not announce a view because of its alert role.
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+/** Does nothing if `errorMessage` is undefined, which is the result of an accepted commit. */
+export function showCommitError(errorMessage: string | undefined): void {
+  if (errorMessage !== undefined) {
+    showToast(errorMessage, 'error');
+  }
+}

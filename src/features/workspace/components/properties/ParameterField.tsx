@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { translateChoices, type ParameterValue } from '#features/model/domain';
 import { ParameterInput } from '#features/views';
-import { AppText, BufferedTextField, showToast, SwitchRow } from '#shared/ui';
+import { AppText, BufferedTextField, showCommitError, SwitchRow } from '#shared/ui';
 import type { ParameterRow } from '../../domain';
 import { ComputedValue } from './ComputedValue';
 import { TypeField } from './TypeField';
@@ -20,10 +20,7 @@ export function ParameterField({ row, onCommit }: ParameterFieldProps): React.JS
   const placeholder = isMixed ? t('properties.mixed') : undefined;
 
   function commitChoice(choice: ParameterValue): void {
-    const errorMessage = onCommit(choice);
-    if (errorMessage !== undefined) {
-      showToast(errorMessage, 'error');
-    }
+    showCommitError(onCommit(choice));
   }
 
   if (parameter.kind === 'choice' && parameter.typeCategory) {
