@@ -1,7 +1,13 @@
 import { findDefinition, TABLE_NAMES } from '#features/model/domain';
 import type { Editor } from '#features/editor/application';
-import type { Id, ParameterDescriptor, ParameterValue } from '#features/model/domain';
-import type { RecordEntry, RecordOf, TableName } from '#features/model/domain';
+import type {
+  Id,
+  ParameterDescriptor,
+  ParameterValue,
+  RecordEntry,
+  RecordOf,
+  TableName,
+} from '#features/model/domain';
 import { interpolate2, type Point2, type Point3 } from '#shared/domain/geometry';
 import type { Random } from './Random';
 

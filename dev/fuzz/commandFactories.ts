@@ -4,7 +4,7 @@ import { createFooting, createRebar, toggleTopAttachment } from '#features/eleme
 import * as types from '#features/families/application';
 import { deleteMaterial, duplicateMaterial } from '#features/materials/application';
 import { findDefinition, listElementTypes } from '#features/model/domain';
-import type { Command, RecordEntry } from '#features/model/domain';
+import type { Command, ModelTransform, RecordEntry } from '#features/model/domain';
 import { duplicateSheet } from '#features/sheets/application';
 import { duplicateView, hideElements } from '#features/views/application';
 import { getViewFrame } from '#features/views/domain';
@@ -18,7 +18,7 @@ type CommandFactory = (
   sampler: ModelSampler,
 ) => Command<unknown> | undefined | false;
 
-function pickTransform(entry: RecordEntry, sampler: ModelSampler) {
+function pickTransform(entry: RecordEntry, sampler: ModelSampler): ModelTransform {
   const { random } = sampler;
   const centre = sampler.pickPoint(entry);
   const angle = random.pickItem([Math.PI / 2, Math.PI, 0.01, random.getNumber(0, 6)]);

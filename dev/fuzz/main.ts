@@ -1,4 +1,6 @@
 import { parseArgs } from 'node:util';
+import { createHouse } from '../samples/createHouse';
+import { createOffice } from '../samples/office/createOffice';
 import { runRandomSequence } from './runRandomSequence';
 
 const { values } = parseArgs({
@@ -11,8 +13,10 @@ const { values } = parseArgs({
 
 for (let runIndex = 0; runIndex < Number(values.runs); runIndex++) {
   const seed = Number(values.seed) + runIndex;
+  let idCount = 0;
+  const editor = (seed % 2 === 0 ? createHouse : createOffice)(() => `id-${++idCount}`);
   try {
-    runRandomSequence(seed, Number(values.steps));
+    runRandomSequence(editor, seed, Number(values.steps));
     console.log(`seed ${seed} passed`);
   } catch (error) {
     console.error(`seed ${seed} failed:`, error instanceof Error ? error.stack : error);

@@ -4,8 +4,6 @@ import { SceneBuilder } from '#features/scene/application';
 import { EditorDriver } from '#features/tools/application';
 import { completeJob } from '#shared/domain/job';
 import { createEnglishText } from '../cli/englishText';
-import { createHouse } from '../samples/createHouse';
-import { createOffice } from '../samples/office/createOffice';
 import { COMMAND_FACTORIES } from './commandFactories';
 import { checkReopenedModel, checkViews } from './invariants';
 import { ModelSampler } from './ModelSampler';
@@ -17,10 +15,8 @@ const STEPS_PER_CHECK = 20;
 /** These have a variant for every parameter, handle and layer. */
 const FREQUENT_COMMAND_NAMES = ['setParameter', 'moveHandle', 'editType'];
 
-/** Edits the sample house for an even `seed` and the office for an odd one. Throws at any fault. */
-export function runRandomSequence(seed: number, stepCount: number): void {
-  let idCount = 0;
-  const editor = (seed % 2 === 0 ? createHouse : createOffice)(() => `id-${++idCount}`);
+/** Throws at the first fault. A run is reproducible if `editor` creates the same ids each time. */
+export function runRandomSequence(editor: Editor, seed: number, stepCount: number): void {
   const random = new Random(seed);
   const sampler = new ModelSampler(editor, random);
   const { text, format } = createEnglishText('mm');

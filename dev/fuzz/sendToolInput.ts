@@ -15,8 +15,8 @@ export function sendToolInput(driver: EditorDriver, view: View, sampler: ModelSa
     const { x, y } = convertToLocalPoint(frame, sampler.pickPoint());
     return [x, y];
   });
-  const pickPoint = () => random.pickItem(points);
-  const tapPoint = () => driver.tapPoints(pickPoint());
+  const pickPoint = (): [number, number] => random.pickItem(points);
+  const tapPoint = (): void => driver.tapPoints(pickPoint());
 
   function changeMode(): void {
     const { modeIds } = session.store.getState();

@@ -1,8 +1,12 @@
 import { updateLayer } from '#features/families/application';
 import { findEnclosure } from '#features/elements/domain';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
-import { addRoomSeparator, addSlabInEnclosure } from '#test/builders/elements';
-import { createRectangleLoop, getParameterValue } from '#test/builders/elements';
+import {
+  addRoomSeparator,
+  addSlabInEnclosure,
+  createRectangleLoop,
+  getParameterValue,
+} from '#test/builders/elements';
 import { addWallChain } from '#test/builders/walls';
 
 function addSeparatorLoop(editor, points) {

@@ -1,6 +1,7 @@
 import { findDefinition, type Id, type RecordEntry } from '#features/model/domain';
 import { isPlanView } from '#features/views/domain';
 import type { Curve, Point2 } from '#shared/domain/geometry';
+import { ignoreRuleError } from '#shared/domain/errors';
 import { isEntryPinned, listEditableEntries, projectHandles, type ViewHandle } from '../../domain';
 import type { ToolHost } from '../ToolHost';
 
@@ -53,7 +54,9 @@ export function listViewHandles(host: ToolHost, id: Id | undefined): ViewHandle[
     return [];
   }
   const frame = host.view.getFrame();
-  const handles = findDefinition(definitions, entry)?.getHandles?.(entry.record, model, frame);
+  const handles = ignoreRuleError(() =>
+    findDefinition(definitions, entry)?.getHandles?.(entry.record, model, frame),
+  );
   return projectHandles(handles ?? [], frame, host.getEnvironment().mmPerPoint);
 }
 
