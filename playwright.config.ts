@@ -32,7 +32,7 @@ export default defineConfig({
   webServer: {
     command: 'npm run dev',
     env: { PORT: port },
-    url: `${baseURL}/dev/preview/main.bundle?platform=web`,
+    url: `${baseURL}/dev/preview/main.bundle?platform=web&dev=false`,
     timeout: 600_000,
     reuseExistingServer: !process.env.CI,
   },

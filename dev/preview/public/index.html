@@ -16,7 +16,8 @@
       // React Native Skia reads the `CanvasKit` global when its module loads.
       globalThis.CanvasKit = await CanvasKitInit({ locateFile: name => `/canvaskit/${name}` });
       const script = document.createElement('script');
-      script.src = '/dev/preview/main.bundle?platform=web';
+      // The page's query passes Metro options, such as `dev=false` for a release build.
+      script.src = `/dev/preview/main.bundle?platform=web&${location.search.slice(1)}`;
       document.body.append(script);
     </script>
   </body>

@@ -23,7 +23,7 @@ export class WorkspacePage {
   actionCount = 0;
 
   static async create(page, pointerKind = 'pen') {
-    await page.goto('/');
+    await page.goto('/?dev=false');
     return new WorkspacePage(page, await page.context().newCDPSession(page), pointerKind);
   }
 
