@@ -19,11 +19,13 @@ function listThumbnails() {
 }
 
 /** Returns the function that lets the read finish. */
-function suspendNextRead() {
+function suspendProjectRead() {
   let resolveRead;
+  const suspendedRead = new Promise(resolve => (resolveRead = resolve));
+  const readFile = services.fileStore.read.bind(services.fileStore);
   jest
     .spyOn(services.fileStore, 'read')
-    .mockReturnValueOnce(new Promise(resolve => (resolveRead = resolve)));
+    .mockImplementation(path => (path === file.path ? suspendedRead : readFile(path)));
   return () => act(async () => resolveRead(services.fileStore.files.get(file.path)));
 }
 
@@ -79,7 +81,7 @@ describe('the project browser', () => {
   });
 
   it('stays in the browser when opening is cancelled', async () => {
-    const finishRead = suspendNextRead();
+    const finishRead = suspendProjectRead();
     await pressByRole('button', 'Test project');
     await screen.findByRole('progressbar', { name: 'Opening Test project' });
 
@@ -93,7 +95,7 @@ describe('the project browser', () => {
 
 describe('moving to the background', () => {
   it('does not write a file that is still loading', async () => {
-    const finishRead = suspendNextRead();
+    const finishRead = suspendProjectRead();
     await pressByRole('button', 'Test project');
 
     await changeAppState('background');
