@@ -125,7 +125,8 @@ test('the FZK-Haus, drawn with a pen, reopens with its areas and wall volume', a
   });
 
   await test.step('read the volume of all walls', async () => {
-    await workspace.dragBetween([-700, 10_700], [12_700, -700]);
+    await workspace.pressRadio('Modify');
+    await workspace.chooseTool('Select all');
     await workspace.pressButton(/^Filter/);
     await workspace.pressButton(
       'Only',

@@ -32,7 +32,7 @@ export function getSpatialDefinition(
   if (!definition) {
     throw createModelError('newerVersion', `category "${category}" has no definition`);
   }
-  return definition;
+  return definition as SpatialDefinition<Element>;
 }
 
 export function findDefinition(
@@ -40,9 +40,11 @@ export function findDefinition(
   entry: RecordEntry,
 ): RecordDefinition<ModelRecord> | undefined {
   if (entry.table === 'annotations') {
-    return definitions.annotations?.[entry.record.kind];
+    return definitions.annotations?.[entry.record.kind] as RecordDefinition<ModelRecord>;
   }
-  return entry.table === 'elements'
-    ? getSpatialDefinition(definitions, entry.record.category)
-    : definitions[entry.table];
+  const definition =
+    entry.table === 'elements'
+      ? getSpatialDefinition(definitions, entry.record.category)
+      : definitions[entry.table];
+  return definition as RecordDefinition<ModelRecord> | undefined;
 }
