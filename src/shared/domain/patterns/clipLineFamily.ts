@@ -1,20 +1,20 @@
-import type { Point2, Region, Ring, Transform2 } from '../geometry';
+import type { Point2, Ring, Transform2 } from '../geometry';
 import { getFamilyTransform, type LineFamily } from './LineFamily';
-import { scanRings } from './scanRings';
+import { scanRings, type ScanEdge } from './scanRings';
 
 /** In line spacings. Assigns a line on a shared edge to one region, whatever the rounding error. */
 const LINE_INDEX_BIAS = 1e-4;
 
-/** Returns the segments of `family` inside `regions`, by scanline conversion. */
+/** Appends the parts of `family` inside `rings` to `segments`, by scanline conversion. */
 export function clipLineFamily(
   family: LineFamily,
   patternTransform: Transform2,
-  regions: readonly Region[],
-): Point2[][] {
+  rings: readonly Ring[],
+  segments: Point2[][],
+): void {
   const transform = getFamilyTransform(family, patternTransform);
   const { a, b, c, d, e, f } = transform;
   const { length = 0, period = 0, shift = 0 } = family.dash ?? {};
-  const segments: Point2[][] = [];
 
   function addSegment(lineIndex: number, start: number, end: number): void {
     const originX = c * lineIndex + e;
@@ -25,18 +25,29 @@ export function clipLineFamily(
     ];
   }
 
-  function addDashes(lineIndex: number, spanStart: number, spanEnd: number): void {
-    const phase = shift * lineIndex;
-    const firstStart = phase + (Math.floor((spanStart - length - phase) / period) + 1) * period;
-    for (let start = firstStart; start < spanEnd; start += period) {
-      const end = start + length;
-      addSegment(lineIndex, start > spanStart ? start : spanStart, end < spanEnd ? end : spanEnd);
+  function addLines(left: ScanEdge, right: ScanEdge, startY: number, endY: number): void {
+    for (let y = startY; y < endY; y++) {
+      addSegment(y, left.originX + left.slope * y, right.originX + right.slope * y);
     }
   }
 
-  const rings = regions.flat().map(ring => convertToFamilyCoordinates(ring, transform));
-  scanRings(rings, family.dash ? addDashes : addSegment);
-  return segments;
+  function addDashes(left: ScanEdge, right: ScanEdge, startY: number, endY: number): void {
+    for (let y = startY; y < endY; y++) {
+      const spanStart = left.originX + left.slope * y;
+      const spanEnd = right.originX + right.slope * y;
+      const phase = shift * y;
+      const firstStart = phase + (Math.floor((spanStart - length - phase) / period) + 1) * period;
+      for (let start = firstStart; start < spanEnd; start += period) {
+        const end = start + length;
+        addSegment(y, start > spanStart ? start : spanStart, end < spanEnd ? end : spanEnd);
+      }
+    }
+  }
+
+  scanRings(
+    rings.map(ring => convertToFamilyCoordinates(ring, transform)),
+    family.dash ? addDashes : addLines,
+  );
 }
 
 function convertToFamilyCoordinates(ring: Ring, { a, b, c, d, e, f }: Transform2): Ring {

@@ -57,5 +57,8 @@ function createHatchLines(
   );
   const enlargement = roundUpToPowerOfTwo(Math.max(0, ...segmentCounts) / MAXIMUM_SEGMENT_COUNT);
   const transform = createScaling(origin, scale * enlargement);
-  return families.flatMap(family => clipLineFamily(family, transform, regions));
+  const rings = regions.flat();
+  const segments: Point2[][] = [];
+  families.forEach(family => clipLineFamily(family, transform, rings, segments));
+  return segments;
 }

@@ -67,7 +67,9 @@ export function createSurfacePatternLines({
     return [];
   }
   const regionSize = measureRegions(regions);
-  return SURFACE_PATTERN_FAMILIES[pattern].flatMap(family => {
+  const rings = regions.flat();
+  const segments: Point2[][] = [];
+  SURFACE_PATTERN_FAMILIES[pattern].forEach(family => {
     const size = measureLineFamily(family, transform, regionSize);
     const lineStep = roundUpToPowerOfTwo(
       Math.max(
@@ -75,8 +77,9 @@ export function createSurfacePatternLines({
         size.estimatedSegmentCount / MAXIMUM_SEGMENT_COUNT,
       ),
     );
-    return family.dash && lineStep > 1
-      ? []
-      : clipLineFamily({ ...family, spacing: family.spacing * lineStep }, transform, regions);
+    if (!family.dash || lineStep === 1) {
+      clipLineFamily({ ...family, spacing: family.spacing * lineStep }, transform, rings, segments);
+    }
   });
+  return segments;
 }

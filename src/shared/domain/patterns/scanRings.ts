@@ -1,9 +1,10 @@
 import type { Ring } from '../geometry';
 
-type SpanVisitor = (y: number, startX: number, endX: number) => void;
+/** Receives the lines from `startY` to before `endY`, each between the two edges. */
+type BandVisitor = (left: ScanEdge, right: ScanEdge, startY: number, endY: number) => void;
 
 /** The edge `x = originX + slope * y`, which crosses the lines from `startY` to before `endY`. */
-interface ScanEdge {
+export interface ScanEdge {
   readonly startY: number;
   readonly endY: number;
   readonly originX: number;
@@ -11,12 +12,12 @@ interface ScanEdge {
 }
 
 /**
- * Calls `visitSpan` for each interval of a line of integer y that is inside `rings` by the even-odd
- * rule. The edges of `rings` must not cross each other.
+ * Calls `visitBand` for the intervals of the lines of integer y that are inside `rings` by the
+ * even-odd rule. The edges of `rings` must not cross each other.
  */
-export function scanRings(rings: readonly Ring[], visitSpan: SpanVisitor): void {
+export function scanRings(rings: readonly Ring[], visitBand: BandVisitor): void {
   const edges = listScanEdges(rings).sort((a, b) => a.startY - b.startY);
-  let activeEdges: ScanEdge[] = [];
+  const activeEdges: ScanEdge[] = [];
   let nextIndex = 0;
   let startY = edges[0]?.startY ?? Infinity;
   // Each iteration handles a band of lines that cross the same edges in the same order.
@@ -24,12 +25,12 @@ export function scanRings(rings: readonly Ring[], visitSpan: SpanVisitor): void 
     while (nextIndex < edges.length && edges[nextIndex].startY === startY) {
       activeEdges.push(edges[nextIndex++]);
     }
-    const endY = activeEdges.reduce(
-      (y, edge) => (edge.endY < y ? edge.endY : y),
-      edges[nextIndex]?.startY ?? Infinity,
+    const endY = findBandEnd(
+      activeEdges,
+      nextIndex < edges.length ? edges[nextIndex].startY : Infinity,
     );
-    scanBand(activeEdges, startY, endY, visitSpan);
-    activeEdges = activeEdges.filter(edge => edge.endY > endY);
+    scanBand(activeEdges, startY, endY, visitBand);
+    removeEndedEdges(activeEdges, endY);
     startY = endY;
   }
 }
@@ -51,14 +52,30 @@ function listScanEdges(rings: readonly Ring[]): ScanEdge[] {
   return edges;
 }
 
-function scanBand(edges: ScanEdge[], startY: number, endY: number, visitSpan: SpanVisitor): void {
+function findBandEnd(edges: readonly ScanEdge[], maximumY: number): number {
+  let bandEndY = maximumY;
+  for (let index = 0; index < edges.length; index++) {
+    const { endY } = edges[index];
+    bandEndY = endY < bandEndY ? endY : bandEndY;
+  }
+  return bandEndY;
+}
+
+function removeEndedEdges(edges: ScanEdge[], y: number): void {
+  let keptCount = 0;
+  for (let index = 0; index < edges.length; index++) {
+    const edge = edges[index];
+    if (edge.endY > y) {
+      edges[keptCount++] = edge;
+    }
+  }
+  edges.length = keptCount;
+}
+
+function scanBand(edges: ScanEdge[], startY: number, endY: number, visitBand: BandVisitor): void {
   sortEdges(edges, (startY + endY - 1) / 2);
   for (let index = 1; index < edges.length; index += 2) {
-    const left = edges[index - 1];
-    const right = edges[index];
-    for (let y = startY; y < endY; y++) {
-      visitSpan(y, left.originX + left.slope * y, right.originX + right.slope * y);
-    }
+    visitBand(edges[index - 1], edges[index], startY, endY);
   }
 }
 
