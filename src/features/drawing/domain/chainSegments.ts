@@ -11,41 +11,72 @@ export interface Chains {
   readonly polylines: Point2[][];
 }
 
+interface Vertex {
+  readonly point: Point2;
+  /** The top of a stack of the segments that start here and are in no chain yet. */
+  outgoingLink: Link | undefined;
+  hasIncomingSegment: boolean;
+}
+
+interface Link {
+  readonly end: Vertex;
+  readonly nextLink: Link | undefined;
+}
+
 /**
  * Links directed segments whose ends are the same object, and removes collinear points. Chains
  * that are smaller than the drawing tolerance are dropped.
  */
 export function chainSegments(segments: readonly Segment[]): Chains {
-  const successors = new Map<Point2, Point2[]>();
-  const ends = new Set<Point2>();
-  segments.forEach(({ start, end }) => {
-    const points = successors.get(start);
-    if (points) {
-      points.push(end);
-    } else {
-      successors.set(start, [end]);
-    }
-    ends.add(end);
-  });
-
+  const startVertices = linkVertices(segments);
   const chains: Chains = { rings: [], polylines: [] };
-  const addChainFrom = ({ start }: Segment): void => {
-    if (successors.get(start)?.length) {
-      addChain(chains, takeChain(start, successors));
+  startVertices.forEach(vertex => {
+    if (vertex.outgoingLink && !vertex.hasIncomingSegment) {
+      addChain(chains, takeChain(vertex));
     }
-  };
-  segments.filter(({ start }) => !ends.has(start)).forEach(addChainFrom);
-  segments.forEach(addChainFrom);
+  });
+  startVertices.forEach(vertex => {
+    if (vertex.outgoingLink) {
+      addChain(chains, takeChain(vertex));
+    }
+  });
   return chains;
 }
 
-function takeChain(start: Point2, successors: Map<Point2, Point2[]>): Point2[] {
-  const points = [start];
-  for (let point = successors.get(start)?.pop(); point; point = successors.get(point)?.pop()) {
-    const count = points.length;
-    const isExtension = count > 1 && isRedundant(points[count - 2], points[count - 1], point);
-    points[isExtension ? count - 1 : count] = point;
+/** Returns the start vertex of each segment. */
+function linkVertices(segments: readonly Segment[]): Vertex[] {
+  const vertices = new Map<Point2, Vertex>();
+  const getVertex = (point: Point2): Vertex => {
+    let vertex = vertices.get(point);
+    if (!vertex) {
+      vertex = { point, outgoingLink: undefined, hasIncomingSegment: false };
+      vertices.set(point, vertex);
+    }
+    return vertex;
+  };
+  return segments.map(segment => {
+    const start = getVertex(segment.start);
+    const end = getVertex(segment.end);
+    start.outgoingLink = { end, nextLink: start.outgoingLink };
+    end.hasIncomingSegment = true;
+    return start;
+  });
+}
+
+function takeChain(start: Vertex): Point2[] {
+  const points = [start.point];
+  let corner = start.point;
+  let vertex = start;
+  while (vertex.outgoingLink) {
+    const { end, nextLink } = vertex.outgoingLink;
+    vertex.outgoingLink = nextLink;
+    if (!isRedundant(corner, vertex.point, end.point)) {
+      corner = vertex.point;
+      points.push(corner);
+    }
+    vertex = end;
   }
+  points.push(vertex.point);
   return points;
 }
 

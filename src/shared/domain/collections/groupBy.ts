@@ -4,7 +4,7 @@ export function groupBy<Item, Key>(
   getKey: (item: Item) => Key,
 ): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
-  for (const item of items) {
+  items.forEach(item => {
     const key = getKey(item);
     const group = groups.get(key);
     if (group) {
@@ -12,6 +12,6 @@ export function groupBy<Item, Key>(
     } else {
       groups.set(key, [item]);
     }
-  }
+  });
   return groups;
 }

@@ -1,8 +1,7 @@
 import type { View } from '#features/model/domain';
 import type { LineWeight } from '#shared/domain/display-list';
-import { dot3, interpolate2, isSmoothEdge, type Face, type Point2 } from '#shared/domain/geometry';
+import { dot3, isSmoothEdge, type Face } from '#shared/domain/geometry';
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
-import { getPlaneDepth } from '../projection/viewCoordinates';
 import { isCutFace, isLayerEdge, type ViewFace } from '../projection/ViewFace';
 import type { Border, VisibleFace } from '../visibility/VisibleFace';
 import { getCutWeight } from './getCutWeight';
@@ -70,7 +69,7 @@ function getWeightRank(weight: LineWeight | undefined): number {
 function selectSurfaceLineWeight(
   visibleFace: VisibleFace,
   neighbour: VisibleFace,
-  { start, end }: Border,
+  border: Border,
 ): LineWeight | undefined {
   const { face } = visibleFace;
   const otherFace = neighbour.face;
@@ -80,11 +79,9 @@ function selectSurfaceLineWeight(
     face.owner !== otherFace.owner;
   const edgeWeight = isInternalDetail ? 'fine' : getOutlineWeight(face);
 
-  if (!isTouchingAt(face, otherFace, start) || !isTouchingAt(face, otherFace, end)) {
-    const midpoint = interpolate2(start, end, 0.5);
-    return getPlaneDepth(face, midpoint) < getPlaneDepth(otherFace, midpoint)
-      ? edgeWeight
-      : undefined;
+  const depthGap = getDepthGap(face, otherFace, border);
+  if (depthGap !== undefined) {
+    return depthGap < 0 ? edgeWeight : undefined;
   }
   if (face.owner.part.override?.key !== otherFace.owner.part.override?.key) {
     return isMoreProminent(visibleFace, neighbour) ? edgeWeight : undefined;
@@ -124,11 +121,18 @@ function isFirstOfPair(a: VisibleFace, b: VisibleFace): boolean {
     : a.face.owner.part.materialId < b.face.owner.part.materialId;
 }
 
-/** `point` can be off by the tolerance, which changes the depth of a steep face by much more. */
-function isTouchingAt(a: ViewFace, b: ViewFace, point: Point2): boolean {
-  const slope = Math.abs(a.slopeX) + Math.abs(a.slopeY) + Math.abs(b.slopeX) + Math.abs(b.slopeY);
-  const gap = Math.abs(getPlaneDepth(a, point) - getPlaneDepth(b, point));
-  return gap <= DRAWING_TOLERANCE_MM * (1 + slope);
+/** Returns how far `a` is behind `b` at the middle of a border, or undefined if they touch along it. */
+function getDepthGap(a: ViewFace, b: ViewFace, { start, end }: Border): number | undefined {
+  const slopeX = a.slopeX - b.slopeX;
+  const slopeY = a.slopeY - b.slopeY;
+  const offset = a.offset - b.offset;
+  const startGap = slopeX * start.x + slopeY * start.y + offset;
+  const endGap = slopeX * end.x + slopeY * end.y + offset;
+  const { abs } = Math;
+  // A point can be off by the tolerance, which changes the depth of a steep face by much more.
+  const steepness = abs(a.slopeX) + abs(a.slopeY) + abs(b.slopeX) + abs(b.slopeY);
+  const limit = DRAWING_TOLERANCE_MM * (1 + steepness);
+  return abs(startGap) <= limit && abs(endGap) <= limit ? undefined : (startGap + endGap) / 2;
 }
 
 function isContinuousSurface(a: Face, b: Face): boolean {

@@ -27,9 +27,9 @@ export function cutSolid({ vertices, faces }: Solid, projection: Projection): Ch
   }
 
   const segments: Segment[] = [];
+  const starts: Point2[] = [];
+  const ends: Point2[] = [];
   faces.forEach(({ loops }) => {
-    const starts: Point2[] = [];
-    const ends: Point2[] = [];
     for (let loopIndex = 0; loopIndex < loops.length; loopIndex++) {
       const loop = loops[loopIndex];
       let previous = loop[loop.length - 1];
@@ -43,7 +43,11 @@ export function cutSolid({ vertices, faces }: Solid, projection: Projection): Ch
         previous = current;
       }
     }
-    addFaceSegments(starts, ends, segments);
+    if (starts.length > 0) {
+      addFaceSegments(starts, ends, segments);
+      starts.length = 0;
+      ends.length = 0;
+    }
   });
   return chainSegments(segments);
 }

@@ -47,13 +47,13 @@ function listProjectedSolids(
   { elementId, geometry, isContinuedAbove }: ElementBody,
 ): ProjectedSolid[] {
   const solids: ProjectedSolid[] = [];
-  for (const part of geometry.solids) {
+  geometry.solids.forEach(part => {
     const owner = { elementId, geometry, isContinuedAbove, part };
     const bounds = projectBounds(projection, part.solid.bounds);
     for (let index = 0; bounds && index * FACES_PER_BATCH < part.solid.faces.length; index++) {
       solids.push(createProjectedSolid(projection, owner, bounds, index));
     }
-  }
+  });
   return solids;
 }
 

@@ -5,7 +5,7 @@ import {
   getLength3,
   subtract3,
 } from '#shared/domain/geometry';
-import type { Face, Point3 } from '#shared/domain/geometry';
+import type { Face, Frame3, Point3 } from '#shared/domain/geometry';
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
 import { clipLoop } from './clipLoop';
 import type { Projection } from './Projection';
@@ -50,16 +50,16 @@ export function projectFace(
 ): ViewFace | undefined {
   const { frame, nearDistance, farDistance, focalLength } = projection;
   const { vertices } = owner.part.solid;
-  let loops = source.loops.map(loop =>
-    loop.map(index => convertToLocalPoint(frame, vertices[index])),
-  );
-  const { minimum, maximum } = getDistanceRange(loops[0]);
+  const { minimum, maximum } = getDistanceRange(frame, vertices, source.loops[0]);
   if (
     maximum < nearDistance - DRAWING_TOLERANCE_MM ||
     minimum > farDistance + DRAWING_TOLERANCE_MM
   ) {
     return undefined;
   }
+  let loops = source.loops.map(loop =>
+    loop.map(index => convertToLocalPoint(frame, vertices[index])),
+  );
   const normal = {
     x: dot3(source.normal, frame.xAxis),
     y: dot3(source.normal, frame.yAxis),
@@ -89,11 +89,16 @@ export function projectFace(
   };
 }
 
-function getDistanceRange(loop: readonly Point3[]): { minimum: number; maximum: number } {
+function getDistanceRange(
+  { origin, zAxis }: Frame3,
+  vertices: readonly Point3[],
+  loop: readonly number[],
+): { minimum: number; maximum: number } {
   let minimum = Infinity;
   let maximum = -Infinity;
   for (let index = 0; index < loop.length; index++) {
-    const distance = -loop[index].z;
+    const { x, y, z } = vertices[loop[index]];
+    const distance = zAxis.x * (origin.x - x) + zAxis.y * (origin.y - y) + zAxis.z * (origin.z - z);
     minimum = distance < minimum ? distance : minimum;
     maximum = distance > maximum ? distance : maximum;
   }

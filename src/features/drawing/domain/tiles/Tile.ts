@@ -22,9 +22,14 @@ export interface Tile<Item, Drawing = unknown> {
 export interface TileNode<Item, Drawing> extends Tile<Item, Drawing> {
   /** The length of the longer side. */
   readonly size: number;
-  /** Items that are much larger than a tile do not count, since dividing it cannot separate them. */
+  /** How many of `items` are small. Only leaves have items. */
   smallItemCount: number;
-  halves?: readonly [TileNode<Item, Drawing>, TileNode<Item, Drawing>];
+  halves?: Halves<Item, Drawing>;
+}
+
+interface Halves<Item, Drawing> {
+  readonly lower: TileNode<Item, Drawing>;
+  readonly upper: TileNode<Item, Drawing>;
 }
 
 /** Sorted by id, so that a drawing does not depend on the order of edits. */
@@ -54,12 +59,18 @@ export function createNode<Item, Drawing>(
 export function createHalves<Item, Drawing>({
   bounds,
   size,
-}: TileNode<Item, Drawing>): [TileNode<Item, Drawing>, TileNode<Item, Drawing>] {
+}: TileNode<Item, Drawing>): Halves<Item, Drawing> {
   const { minX, minY } = bounds;
   const half = size / 2;
   return Math.round(bounds.maxX - minX) === size
-    ? [createNode(minX, minY, half, size), createNode(minX + half, minY, half, size)]
-    : [createNode(minX, minY, half, half), createNode(minX, minY + half, half, half)];
+    ? {
+        lower: createNode(minX, minY, half, size),
+        upper: createNode(minX + half, minY, half, size),
+      }
+    : {
+        lower: createNode(minX, minY, half, half),
+        upper: createNode(minX, minY + half, half, half),
+      };
 }
 
 export function discardDrawings<Item, Drawing>(
@@ -69,15 +80,42 @@ export function discardDrawings<Item, Drawing>(
   if (hasBoundsOverlap2(node.outerBounds, bounds)) {
     node.drawing = undefined;
     if (node.halves) {
-      discardDrawings(node.halves[0], bounds);
-      discardDrawings(node.halves[1], bounds);
+      discardDrawings(node.halves.lower, bounds);
+      discardDrawings(node.halves.upper, bounds);
     }
   }
 }
 
-export function joinHalves<Item, Drawing>(node: TileNode<Item, Drawing>): void {
-  collectLeaves(node, []).forEach(leaf => leaf.items.forEach(item => node.items.add(item)));
-  node.halves = undefined;
+/** Returns the smallest part of `outerNode` that has all the leaves that `bounds` overlaps. */
+export function findEnclosingNode<Item, Drawing>(
+  outerNode: TileNode<Item, Drawing>,
+  { minX, minY, maxX, maxY }: Bounds2,
+): TileNode<Item, Drawing> {
+  let node = outerNode;
+  while (node.halves) {
+    const { lower, upper } = node.halves;
+    if (minX > lower.outerBounds.maxX || minY > lower.outerBounds.maxY) {
+      node = upper;
+    } else if (maxX < upper.outerBounds.minX || maxY < upper.outerBounds.minY) {
+      node = lower;
+    } else {
+      break;
+    }
+  }
+  return node;
+}
+
+/** Dividing a tile cannot separate items that are much larger than it. */
+export function isSmallItem({ bounds }: TileItem, { size }: { readonly size: number }): boolean {
+  return bounds.maxX - bounds.minX <= 2 * size && bounds.maxY - bounds.minY <= 2 * size;
+}
+
+export function addLeafItem<Item extends TileItem, Drawing>(
+  leaf: TileNode<Item, Drawing>,
+  item: Item,
+): void {
+  leaf.items.add(item);
+  leaf.smallItemCount += isSmallItem(item, leaf) ? 1 : 0;
 }
 
 export function collectLeaves<Item, Drawing>(
@@ -85,8 +123,8 @@ export function collectLeaves<Item, Drawing>(
   leaves: Tile<Item, Drawing>[],
 ): Tile<Item, Drawing>[] {
   if (node.halves) {
-    collectLeaves(node.halves[0], leaves);
-    collectLeaves(node.halves[1], leaves);
+    collectLeaves(node.halves.lower, leaves);
+    collectLeaves(node.halves.upper, leaves);
   } else if (node.items.size > 0) {
     leaves.push(node);
   }

@@ -1,5 +1,13 @@
 import { hasBoundsOverlap2, type Bounds2 } from '#shared/domain/geometry';
-import { collectLeaves, createHalves, createNode, discardDrawings, joinHalves } from './Tile';
+import {
+  collectLeaves,
+  createHalves,
+  createNode,
+  discardDrawings,
+  addLeafItem,
+  findEnclosingNode,
+  isSmallItem,
+} from './Tile';
 import type { Tile, TileItem, TileNode } from './Tile';
 
 const ROOT_SIZE_MM = 2 ** 32;
@@ -31,10 +39,10 @@ export class TileTree<Item extends TileItem, Drawing> {
   /** It keeps the drawings of the tiles. See `discardDrawings`. */
   replaceItem(previousItem: Item | undefined, item: Item | undefined): void {
     if (item) {
-      this.updateNode(this.root, item, 1);
+      this.addItem(this.root, item);
     }
     if (previousItem) {
-      this.updateNode(this.root, previousItem, -1);
+      this.deleteItem(this.root, previousItem);
     }
   }
 
@@ -47,43 +55,46 @@ export class TileTree<Item extends TileItem, Drawing> {
     return collectLeaves(this.root, []);
   }
 
-  private updateNode(node: TileNode<Item, Drawing>, item: Item, countChange: 1 | -1): void {
-    const { minX, minY, maxX, maxY } = item.bounds;
-    if (maxX - minX <= 2 * node.size && maxY - minY <= 2 * node.size) {
-      node.smallItemCount += countChange;
-    }
+  private addItem(outerNode: TileNode<Item, Drawing>, item: Item): void {
+    const node = findEnclosingNode(outerNode, item.bounds);
     if (node.halves) {
-      const lowerBounds = node.halves[0].outerBounds;
-      const upperBounds = node.halves[1].outerBounds;
-      if (minX <= lowerBounds.maxX && minY <= lowerBounds.maxY) {
-        this.updateNode(node.halves[0], item, countChange);
-      }
-      if (maxX >= upperBounds.minX && maxY >= upperBounds.minY) {
-        this.updateNode(node.halves[1], item, countChange);
-      }
-    } else if (countChange > 0) {
-      node.items.add(item);
-    } else {
-      node.items.delete(item);
+      this.addItem(node.halves.lower, item);
+      this.addItem(node.halves.upper, item);
+      return;
     }
-
-    const isOverCapacity = node.smallItemCount > this.options.capacity;
-    if (!isOverCapacity && node.halves) {
-      joinHalves(node);
-    } else if (isOverCapacity && !node.halves && node.size > this.options.minimumSize) {
+    addLeafItem(node, item);
+    if (node.smallItemCount > this.options.capacity && node.size > this.options.minimumSize) {
       this.divideNode(node);
+    }
+  }
+
+  private deleteItem(node: TileNode<Item, Drawing>, item: Item): void {
+    if (!node.halves) {
+      node.items.delete(item);
+      node.smallItemCount -= isSmallItem(item, node) ? 1 : 0;
+      return;
+    }
+    const halves = [node.halves.lower, node.halves.upper];
+    halves
+      .filter(half => hasBoundsOverlap2(item.bounds, half.outerBounds))
+      .forEach(half => this.deleteItem(half, item));
+    // If a half is over capacity, so is the whole.
+    if (halves.some(half => half.halves)) {
+      return;
+    }
+    const items = Array.from(new Set(halves.flatMap(half => Array.from(half.items))));
+    if (items.filter(other => isSmallItem(other, node)).length <= this.options.capacity) {
+      node.halves = undefined;
+      items.forEach(other => addLeafItem(node, other));
     }
   }
 
   private divideNode(node: TileNode<Item, Drawing>): void {
     const items = Array.from(node.items);
     node.items.clear();
+    node.smallItemCount = 0;
     node.drawing = undefined;
     node.halves = createHalves(node);
-    for (const half of node.halves) {
-      items
-        .filter(item => hasBoundsOverlap2(item.bounds, half.outerBounds))
-        .forEach(item => this.updateNode(half, item, 1));
-    }
+    items.forEach(item => this.addItem(node, item));
   }
 }

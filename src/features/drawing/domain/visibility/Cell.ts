@@ -1,6 +1,6 @@
 import { getBoundsCorners, type Bounds2, type Point2 } from '#shared/domain/geometry';
 import type { ViewFace } from '../projection/ViewFace';
-import { createLineThrough, type Line } from './Line';
+import type { Line } from './Line';
 
 /**
  * A convex part of the picture, and a node of a binary space partition. In each leaf one face is
@@ -9,9 +9,9 @@ import { createLineThrough, type Line } from './Line';
 export interface Cell {
   /** Counterclockwise. */
   readonly points: readonly Point2[];
-  /** The line of the edge that starts at each point. Cells along one line share its object. */
-  readonly edgeLines: readonly Line[];
   readonly parent: Cell | undefined;
+  /** The parent's edge on which edge 0 lies. The others follow it, except the last: the split. */
+  readonly parentEdgeIndex: number;
   /** Meaningful only in a leaf. */
   face: ViewFace | undefined;
   /** Nothing at a greater depth can be visible in the cell. */
@@ -26,14 +26,10 @@ export interface Split {
 }
 
 export function createRootCell(bounds: Bounds2): Cell {
-  const points = getBoundsCorners(bounds);
-  const edgeLines = points.map((point, index) =>
-    createLineThrough(point, points[(index + 1) % points.length]),
-  );
   return {
-    points,
-    edgeLines,
+    points: getBoundsCorners(bounds),
     parent: undefined,
+    parentEdgeIndex: 0,
     face: undefined,
     farthestDepth: Infinity,
     split: undefined,

@@ -7,6 +7,7 @@ import { createRootCell, type Cell } from './Cell';
 import { findEnclosingCell, isOccluded } from './cellQueries';
 import { listFaceEdges } from './faceEdges';
 import { insertFace } from './insertFace';
+import { insertRectangle, isAlignedRectangle } from './insertRectangle';
 import { isBehindCell } from './isBehindCell';
 import { traceBorders } from './traceBorders';
 import type { VisibleFace } from './VisibleFace';
@@ -66,12 +67,21 @@ function processEntries(search: Search): void {
     const { item } = entry;
     const cell = findEnclosingCell(entry.cell, item.bounds);
     if ('rings' in item) {
-      if (!isBehindCell(item, cell)) {
-        insertFace(cell, item, listFaceEdges(item, search.bounds));
-      }
+      insertViewFace(search, item, cell);
     } else if (!isOccluded(cell, item.bounds)) {
       enqueueChildren(search, item, cell);
     }
+  }
+}
+
+function insertViewFace(search: Search, face: ViewFace, cell: Cell): void {
+  if (isBehindCell(face, cell)) {
+    return;
+  }
+  if (isAlignedRectangle(face)) {
+    insertRectangle(cell, face);
+  } else {
+    insertFace(cell, face, listFaceEdges(face, search.bounds));
   }
 }
 

@@ -1,4 +1,5 @@
 import { isPointInRing, type Point2 } from '#shared/domain/geometry';
+import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
 import type { ViewFace } from '../projection/ViewFace';
 import { getCellCentre, type Cell } from './Cell';
 import { findEnclosingCell } from './cellQueries';
@@ -12,6 +13,9 @@ import { isBehindCell } from './isBehindCell';
  * its edges that pass through the cell.
  */
 export function insertFace(outerCell: Cell, face: ViewFace, edges: readonly FaceEdge[]): void {
+  if (face.nearestDepth > outerCell.farthestDepth + DRAWING_TOLERANCE_MM) {
+    return;
+  }
   const cell = edges.length > 0 ? findEnclosingCell(outerCell, face.bounds) : outerCell;
   if (isBehindCell(face, cell)) {
     return;

@@ -23,12 +23,11 @@ export function isCrossedBy({ points }: Cell, { normalX, normalY, offset }: Line
 export function splitCell(cell: Cell, line: Line): Split | undefined {
   const { points } = cell;
   const { normalX, normalY, offset } = line;
-  const distances: number[] = [];
   let leftIndex = -1;
   let rightIndex = -1;
   for (let index = 0; index < points.length; index++) {
-    const distance = normalX * points[index].x + normalY * points[index].y + offset;
-    distances[index] = distance;
+    const { x, y } = points[index];
+    const distance = normalX * x + normalY * y + offset;
     if (distance > DRAWING_TOLERANCE_MM) {
       leftIndex = index;
     } else if (distance < -DRAWING_TOLERANCE_MM) {
@@ -38,12 +37,12 @@ export function splitCell(cell: Cell, line: Line): Split | undefined {
   if (leftIndex < 0 || rightIndex < 0) {
     return undefined;
   }
-  const leftExit = findExit(points, distances, leftIndex);
-  const rightExit = findExit(points, distances, rightIndex);
+  const leftExit = findExit(points, line, leftIndex);
+  const rightExit = findExit(points, line, rightIndex);
   return {
     line,
-    left: createPart(cell, rightExit, leftExit, line),
-    right: createPart(cell, leftExit, rightExit, line),
+    left: createPart(cell, rightExit, leftExit),
+    right: createPart(cell, leftExit, rightExit),
   };
 }
 
@@ -55,35 +54,55 @@ interface Crossing {
 }
 
 /** Follows the perimeter from `startIndex` until it leaves that vertex's side of the line. */
-function findExit(points: Cell['points'], distances: number[], startIndex: number): Crossing {
-  const side = distances[startIndex] > 0 ? 1 : -1;
+function findExit(
+  points: Cell['points'],
+  { normalX, normalY, offset }: Line,
+  startIndex: number,
+): Crossing {
   let index = startIndex;
-  let nextIndex = (index + 1) % points.length;
-  while (distances[nextIndex] * side > DRAWING_TOLERANCE_MM) {
-    index = nextIndex;
-    nextIndex = (index + 1) % points.length;
+  let start = points[index];
+  let startDistance = normalX * start.x + normalY * start.y + offset;
+  const side = startDistance > 0 ? 1 : -1;
+  for (;;) {
+    const endIndex = index + 1 < points.length ? index + 1 : 0;
+    const end = points[endIndex];
+    const endDistance = normalX * end.x + normalY * end.y + offset;
+    if (endDistance * side < -DRAWING_TOLERANCE_MM) {
+      const point = interpolate2(start, end, startDistance / (startDistance - endDistance));
+      return { point, incomingEdgeIndex: index, outgoingEdgeIndex: index };
+    }
+    if (endDistance * side <= DRAWING_TOLERANCE_MM) {
+      return { point: end, incomingEdgeIndex: index, outgoingEdgeIndex: endIndex };
+    }
+    index = endIndex;
+    start = end;
+    startDistance = endDistance;
   }
-  if (distances[nextIndex] * side >= -DRAWING_TOLERANCE_MM) {
-    return { point: points[nextIndex], incomingEdgeIndex: index, outgoingEdgeIndex: nextIndex };
-  }
-  const ratio = distances[index] / (distances[index] - distances[nextIndex]);
-  const point = interpolate2(points[index], points[nextIndex], ratio);
-  return { point, incomingEdgeIndex: index, outgoingEdgeIndex: index };
 }
 
-function createPart(parent: Cell, entry: Crossing, exit: Crossing, line: Line): Cell {
-  const parentCount = parent.points.length;
-  const firstIndex = entry.outgoingEdgeIndex;
-  const edgeCount = ((exit.incomingEdgeIndex - firstIndex + parentCount) % parentCount) + 1;
-  const points = [entry.point];
-  const edgeLines = [parent.edgeLines[firstIndex]];
-  for (let index = 1; index < edgeCount; index++) {
-    const parentIndex = (firstIndex + index) % parentCount;
-    points[index] = parent.points[parentIndex];
-    edgeLines[index] = parent.edgeLines[parentIndex];
+function createPart(parent: Cell, entry: Crossing, exit: Crossing): Cell {
+  return {
+    points: listPartPoints(parent.points, entry, exit),
+    parent,
+    parentEdgeIndex: entry.outgoingEdgeIndex,
+    face: parent.face,
+    farthestDepth: parent.farthestDepth,
+    split: undefined,
+  };
+}
+
+function listPartPoints(parentPoints: Cell['points'], entry: Crossing, exit: Crossing): Point2[] {
+  const lastIndex = exit.incomingEdgeIndex;
+  let index = (entry.outgoingEdgeIndex + 1) % parentPoints.length;
+  // Most parts have four points, and Hermes creates a literal much faster than it grows an array.
+  if ((index + 1) % parentPoints.length === lastIndex) {
+    return [entry.point, parentPoints[index], parentPoints[lastIndex], exit.point];
   }
-  points[edgeCount] = exit.point;
-  edgeLines[edgeCount] = line;
-  const { face, farthestDepth } = parent;
-  return { points, edgeLines, parent, face, farthestDepth, split: undefined };
+  const points = [entry.point, parentPoints[index]];
+  while (index !== lastIndex) {
+    index = (index + 1) % parentPoints.length;
+    points.push(parentPoints[index]);
+  }
+  points.push(exit.point);
+  return points;
 }

@@ -43,7 +43,7 @@ function getVisibleFace(visibleFaces: VisibleFaces, face: ViewFace): VisibleFace
 }
 
 function addPerimeterBorders(root: Cell, visibleFaces: VisibleFaces): void {
-  const runs = root.edgeLines.flatMap((_line, index) => collectRuns(root, index, []));
+  const runs = root.points.flatMap((_point, index) => collectRuns(root, index, []));
   runs.forEach(({ start, end, face }) => {
     if (face) {
       const border = { start, end, neighbour: undefined, isOnPerimeter: true };
@@ -93,7 +93,7 @@ function addBorderPair(start: Point2, end: Point2, left?: VisibleFace, right?: V
 function collectRuns(cell: Cell, edgeIndex: number, runs: EdgeRun[]): EdgeRun[] {
   const { points, split, face } = cell;
   if (!split) {
-    const end = points[(edgeIndex + 1) % points.length];
+    const end = points[edgeIndex + 1 < points.length ? edgeIndex + 1 : 0];
     const count = runs.length;
     if (count > 0 && runs[count - 1].face === face) {
       runs[count - 1].end = end;
@@ -103,13 +103,15 @@ function collectRuns(cell: Cell, edgeIndex: number, runs: EdgeRun[]): EdgeRun[] 
     return runs;
   }
   const { left, right } = split;
-  const line = cell.edgeLines[edgeIndex];
-  const leftIndex = left.edgeLines.indexOf(line);
-  const rightIndex = right.edgeLines.indexOf(line);
-  if (leftIndex < 0 || rightIndex < 0) {
-    return leftIndex < 0
-      ? collectRuns(right, rightIndex, runs)
-      : collectRuns(left, leftIndex, runs);
+  const leftOffset = edgeIndex - left.parentEdgeIndex;
+  const rightOffset = edgeIndex - right.parentEdgeIndex;
+  const leftIndex = leftOffset < 0 ? leftOffset + points.length : leftOffset;
+  const rightIndex = rightOffset < 0 ? rightOffset + points.length : rightOffset;
+  if (leftIndex >= left.points.length - 1) {
+    return collectRuns(right, rightIndex, runs);
+  }
+  if (rightIndex >= right.points.length - 1) {
+    return collectRuns(left, leftIndex, runs);
   }
   return left.points[leftIndex] === points[edgeIndex]
     ? collectRuns(right, rightIndex, collectRuns(left, leftIndex, runs))
