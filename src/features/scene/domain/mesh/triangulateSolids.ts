@@ -1,6 +1,5 @@
 import earcut from 'earcut';
-import { MultiMap } from '#shared/domain/collections';
-import { add3, isSmoothEdge, normalize3 } from '#shared/domain/geometry';
+import { isSmoothEdge, normalize3 } from '#shared/domain/geometry';
 import type { Face, Point3, Solid, Vector3 } from '#shared/domain/geometry';
 import { projectOntoFace } from './projectOntoFace';
 
@@ -15,31 +14,55 @@ export function triangulateSolids(solids: readonly Solid[]): Triangles {
   const normals: Vector3[] = [];
   for (const { vertices, faces } of solids) {
     const curvedFaces = groupCurvedFacesByVertex(faces);
-    for (const face of faces) {
+    faces.forEach(face => {
       const indices = triangulateFace(face, vertices);
-      for (let index = 0; index < indices.length; index++) {
-        const vertexIndex = indices[index];
+      const smoothNormals = face.isCurved ? calculateSmoothNormals(face, curvedFaces) : undefined;
+      indices.forEach(vertexIndex => {
         points.push(vertices[vertexIndex]);
-        normals.push(
-          face.isCurved ? calculateSmoothNormal(face, curvedFaces.get(vertexIndex)) : face.normal,
-        );
-      }
-    }
+        normals.push(smoothNormals?.get(vertexIndex) ?? face.normal);
+      });
+    });
   }
   return { points, normals };
 }
 
-function groupCurvedFacesByVertex(faces: readonly Face[]): MultiMap<number, Face> {
-  const facesByVertex = new MultiMap<number, Face>();
-  for (const face of faces.filter(({ isCurved }) => isCurved)) {
-    face.loops.flat().forEach(vertexIndex => facesByVertex.add(vertexIndex, face));
-  }
+function groupCurvedFacesByVertex(faces: readonly Face[]): Map<number, Face[]> {
+  const facesByVertex = new Map<number, Face[]>();
+  faces
+    .filter(face => face.isCurved)
+    .forEach(face =>
+      face.loops.flat().forEach(vertexIndex => {
+        const vertexFaces = facesByVertex.get(vertexIndex);
+        if (!vertexFaces) {
+          facesByVertex.set(vertexIndex, [face]);
+        } else if (!vertexFaces.includes(face)) {
+          vertexFaces.push(face);
+        }
+      }),
+    );
   return facesByVertex;
 }
 
-function calculateSmoothNormal(face: Face, facesAtVertex: readonly Face[]): Vector3 {
-  const smoothFaces = facesAtVertex.filter(other => isSmoothEdge(face, other));
-  return normalize3(smoothFaces.map(({ normal }) => normal).reduce(add3));
+/** Returns the normals by vertex index. */
+function calculateSmoothNormals(
+  face: Face,
+  facesByVertex: ReadonlyMap<number, Face[]>,
+): Map<number, Vector3> {
+  const normals = new Map<number, Vector3>();
+  face.loops.forEach(loop =>
+    loop.forEach(vertexIndex => {
+      const sum = { x: 0, y: 0, z: 0 };
+      facesByVertex.get(vertexIndex)?.forEach(other => {
+        if (other === face || isSmoothEdge(face, other)) {
+          sum.x += other.normal.x;
+          sum.y += other.normal.y;
+          sum.z += other.normal.z;
+        }
+      });
+      normals.set(vertexIndex, normalize3(sum));
+    }),
+  );
+  return normals;
 }
 
 /** Returns vertex indices. Most faces are convex quadrilaterals, which do not need earcut. */

@@ -66,7 +66,7 @@ export function getCurveLength(curve: Curve): number {
 /** Returns the point at the given `CurveCoordinates`. The curve continues beyond its ends. */
 export function getCurvePoint(curve: Curve, distanceAlong: number, leftOffset = 0): Point2 {
   const arc = findArc(curve);
-  const tangent = getCurveTangent(curve, distanceAlong);
+  const tangent = arc ? getArcTangent(arc, distanceAlong) : getDirection2(curve.start, curve.end);
   const normal = getLeftNormal(tangent);
   return arc
     ? addScaled2(arc.centre, normal, leftOffset - Math.sign(arc.sweepAngle) * arc.radius)
@@ -79,9 +79,10 @@ export function getCurveMidpoint(curve: Curve): Point2 {
 
 export function getCurveTangent(curve: Curve, distanceAlong: number): Vector2 {
   const arc = findArc(curve);
-  if (!arc) {
-    return getDirection2(curve.start, curve.end);
-  }
+  return arc ? getArcTangent(arc, distanceAlong) : getDirection2(curve.start, curve.end);
+}
+
+function getArcTangent(arc: Arc, distanceAlong: number): Vector2 {
   const turnSign = Math.sign(arc.sweepAngle);
   return createUnitVector(arc.startAngle + turnSign * (distanceAlong / arc.radius + Math.PI / 2));
 }

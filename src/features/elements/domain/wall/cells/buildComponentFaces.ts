@@ -39,21 +39,39 @@ function groupSidesByPlane(
   sides.forEach(side => {
     const start = grid.points[side.startIndex];
     const end = grid.points[side.endIndex];
-    const sideLine = createHalfPlane(start, end);
     const loops = side.exposedSpans.map(span => createSideLoop(side, span, grid));
-    const plane = planes.find(
-      ({ line }) =>
-        Math.abs(getSignedDistance(line, start)) <= POINT_TOLERANCE_MM &&
-        Math.abs(getSignedDistance(line, end)) <= POINT_TOLERANCE_MM &&
-        dot2(line.direction, sideLine.direction) > 0,
-    );
+    const plane = findPlane(planes, start, end);
     if (plane) {
       plane.loops.push(...loops);
     } else {
-      planes.push({ line: sideLine, isCurved: isCurvedEdge(start, end), loops });
+      planes.push({ line: createHalfPlane(start, end), isCurved: isCurvedEdge(start, end), loops });
     }
   });
   return planes;
+}
+
+/** An arc has a plane for each facet, so most planes are rejected without a function call. */
+function findPlane(
+  planes: readonly VerticalPlane[],
+  start: Point2,
+  end: Point2,
+): VerticalPlane | undefined {
+  const { x, y } = start;
+  const planeCount = planes.length;
+  for (let index = 0; index < planeCount; index++) {
+    const { line } = planes[index];
+    const { origin, direction } = line;
+    const startDistance = direction.x * (y - origin.y) - direction.y * (x - origin.x);
+    if (
+      startDistance <= POINT_TOLERANCE_MM &&
+      startDistance >= -POINT_TOLERANCE_MM &&
+      Math.abs(getSignedDistance(line, end)) <= POINT_TOLERANCE_MM &&
+      direction.x * (end.x - x) + direction.y * (end.y - y) > 0
+    ) {
+      return planes[index];
+    }
+  }
+  return undefined;
 }
 
 /** The vertical edges have a vertex at every elevation, so they cancel those of adjacent sides. */
