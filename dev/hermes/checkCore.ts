@@ -4,7 +4,12 @@ import { test } from 'node:test';
 import { runCoreScenario } from './coreScenario';
 import { runOnHermes } from './runOnHermes';
 
-const { summary, drawings } = JSON.parse(runOnHermes(join(__dirname, 'printCoreScenario.ts')));
+// The result is the last line. i18next reports before it that the bare VM has no `Intl`.
+const [resultLine] = runOnHermes(join(__dirname, 'printCoreScenario.ts'))
+  .trim()
+  .split('\n')
+  .slice(-1);
+const { summary, drawings } = JSON.parse(resultLine);
 
 test('Hermes measures the room to its interior faces', () => {
   assert.equal(summary.rooms[0].areaM2.toFixed(6), (4 * 5).toFixed(6));
