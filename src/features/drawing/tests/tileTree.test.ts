@@ -35,4 +35,13 @@ describe('TileTree', () => {
       }),
     );
   });
+
+  it('keeps an item that is replaced by itself', () => {
+    const item = { id: 'wall', bounds: { minX: 0, minY: 0, maxX: 1000, maxY: 200 } };
+    const tree = createTree([item]);
+
+    tree.replaceItem(item, item);
+
+    expect(tree.listTiles().map(listTileItems)).toEqual([[item]]);
+  });
 });

@@ -38,6 +38,9 @@ export class TileTree<Item extends TileItem, Drawing> {
 
   /** It keeps the drawings of the tiles. See `discardDrawings`. */
   replaceItem(previousItem: Item | undefined, item: Item | undefined): void {
+    if (item === previousItem) {
+      return;
+    }
     if (item) {
       this.addItem(this.root, item);
     }
@@ -74,15 +77,18 @@ export class TileTree<Item extends TileItem, Drawing> {
       node.smallItemCount -= isSmallItem(item, node) ? 1 : 0;
       return;
     }
-    const halves = [node.halves.lower, node.halves.upper];
-    halves
-      .filter(half => hasBoundsOverlap2(item.bounds, half.outerBounds))
-      .forEach(half => this.deleteItem(half, item));
+    const { lower, upper } = node.halves;
+    if (hasBoundsOverlap2(item.bounds, lower.outerBounds)) {
+      this.deleteItem(lower, item);
+    }
+    if (hasBoundsOverlap2(item.bounds, upper.outerBounds)) {
+      this.deleteItem(upper, item);
+    }
     // If a half is over capacity, so is the whole.
-    if (halves.some(half => half.halves)) {
+    if (lower.halves || upper.halves) {
       return;
     }
-    const items = Array.from(new Set(halves.flatMap(half => Array.from(half.items))));
+    const items = Array.from(new Set([...lower.items, ...upper.items]));
     if (items.filter(other => isSmallItem(other, node)).length <= this.options.capacity) {
       node.halves = undefined;
       items.forEach(other => addLeafItem(node, other));

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type { Id, Project, SunSettings } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
 import { createDisplayGroup, PAINT_ORDER, type DisplayGroup } from '#shared/domain/display-list';
@@ -34,11 +35,16 @@ export class TiledDrawing {
     this.sunlight = new SunlightLayer(setup);
   }
 
-  setElement(id: Id, element: ViewElement): void {
+  setElement(id: Id, newElement: ViewElement): void {
     const previousElement = this.elements.get(id) ?? {};
-    if (element === previousElement) {
+    if (newElement === previousElement) {
       return;
     }
+    // An edit of a long wall rebuilds the symbol of every door and room along it, mostly unchanged.
+    const element =
+      previousElement.symbol && isEqual(previousElement.symbol, newElement.symbol)
+        ? { ...newElement, symbol: previousElement.symbol }
+        : newElement;
     this.bodyTiles.replaceItem(previousElement.body, element.body);
     this.symbolTiles.replaceItem(previousElement.symbol, element.symbol);
     this.elements.set(id, element);
@@ -94,9 +100,11 @@ export class TiledDrawing {
         ? listChangedBounds(before.body, after.body, this.setup.view)
         : [before.body?.bounds, after.body?.bounds];
     changedBounds.forEach(bounds => bounds && this.bodyTiles.discardDrawings(bounds));
-    [before.symbol, after.symbol].forEach(
-      symbol => symbol && this.symbolTiles.discardDrawings(symbol.bounds),
-    );
+    if (before.symbol !== after.symbol) {
+      [before.symbol, after.symbol].forEach(
+        symbol => symbol && this.symbolTiles.discardDrawings(symbol.bounds),
+      );
+    }
   }
 
   /** A symbol is not clipped to tiles. It belongs to the one that contains its minimum corner. */
