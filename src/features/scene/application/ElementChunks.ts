@@ -3,16 +3,21 @@ import {
   buildElementMesh,
   ChunkTable,
   convertToHighlight,
+  hasCurrentSeams,
   listMeshParts,
   prepareOutlines,
 } from '../domain';
-import type { MeshContext } from '../domain';
+import type { ElementPair, MeshContext } from '../domain';
 import type { PendingUpdate } from './PendingUpdate';
 
 /** A stack that holds each key at most once. */
 class KeyStack {
   private readonly keys: string[] = [];
   private readonly keySet = new Set<string>();
+
+  has(key: string): boolean {
+    return this.keySet.has(key);
+  }
 
   push(key: string): void {
     if (!this.keySet.has(key)) {
@@ -36,6 +41,7 @@ class KeyStack {
  */
 export class ElementChunks {
   private readonly staleElementIds = new KeyStack();
+  private readonly stalePairs: ElementPair[] = [];
   private readonly staleMeshIds = new KeyStack();
   private readonly staleChunkKeys = new KeyStack();
   private readonly staleHighlightKeys = new KeyStack();
@@ -50,6 +56,10 @@ export class ElementChunks {
 
   invalidateElement(id: Id): void {
     this.staleElementIds.push(id);
+  }
+
+  invalidatePair(pair: ElementPair): void {
+    this.stalePairs.push(pair);
   }
 
   /** Discards the meshes, so that none is reused. */
@@ -78,6 +88,23 @@ export class ElementChunks {
     }
     prepareOutlines(model, view, id);
     this.staleMeshIds.push(id);
+    return true;
+  }
+
+  /**
+   * A long wall has many neighbours, and an edit changes its seams with few of them. Runs after the
+   * outlines, when `staleMeshIds` has every changed or deleted element.
+   */
+  rebuildNextPair(context: MeshContext): boolean {
+    const pair = this.stalePairs.pop();
+    if (!pair) {
+      return false;
+    }
+    const { id, neighbourId } = pair;
+    const mesh = this.table.findMesh(id);
+    if (mesh && !this.staleMeshIds.has(id) && !hasCurrentSeams(context, mesh, neighbourId)) {
+      this.staleMeshIds.push(id);
+    }
     return true;
   }
 

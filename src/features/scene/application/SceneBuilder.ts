@@ -22,7 +22,8 @@ import {
   isAppearanceTable,
   isTextureMappingChanged,
   listChangedHostIds,
-  listChangedSeamIds,
+  listChangedPairs,
+  listIdsWithChangedNeighbours,
   listLevelOutlines,
   listMeshParts,
   pickElement,
@@ -170,11 +171,12 @@ export class SceneBuilder {
   private handleModelChange(change: ModelChange): void {
     for (const id of [
       ...listChangedElementIds(change),
-      ...listChangedSeamIds(change),
+      ...listIdsWithChangedNeighbours(change),
       ...listChangedHostIds(change),
     ]) {
       this.elements.invalidateElement(id);
     }
+    listChangedPairs(change).forEach(pair => this.elements.invalidatePair(pair));
     if (this.view.style === 'realistic' && change.recordChanges.some(isTextureMappingChanged)) {
       this.elements.discardMeshes();
     }
@@ -199,6 +201,7 @@ export class SceneBuilder {
     const context = this.getMeshContext();
     return (
       this.elements.rebuildNextOutline(context) ||
+      this.elements.rebuildNextPair(context) ||
       this.elements.rebuildNextMesh(context) ||
       this.elements.rebuildNextChunk() ||
       this.elements.rebuildNextHighlight()

@@ -7,7 +7,12 @@ export * from './camera/convertToSceneCamera';
 export * from './camera/fitCamera';
 export * from './camera/pickElement';
 export * from './ChunkTable';
-export { listChangedSeamIds, prepareOutlines } from './edges/elementEdges';
+export {
+  listChangedPairs,
+  listIdsWithChangedNeighbours,
+  type ElementPair,
+  prepareOutlines,
+} from './edges/elementEdges';
 export * from './glb/writeChunk';
 export * from './mesh/buildElementMesh';
 export { convertToHighlight, type MeshPart } from './mesh/MeshPart';
@@ -23,3 +28,4 @@ export * from './overlays/layOutLevelLabels';
 export * from './overlays/levelOutlines';
 export * from './overlays/sectionBoxHandles';
 export * from './mesh/meshInvalidation';
+export { hasCurrentSeams } from './mesh/hasCurrentSeams';

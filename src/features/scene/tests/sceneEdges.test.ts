@@ -95,4 +95,17 @@ describe('scene edges', () => {
 
     expect(measureTopEdges(scene)).toBe(2 * (5000 + 200));
   });
+
+  it('restores an edge when an opening is cut at the base of the wall above', () => {
+    const scene = createTestScene();
+    addWall(scene.editor, [0, 0], [5000, 0]);
+    const upperFields = { levelId: 'level-2', height: HEIGHT };
+    const hostWallId = addWall(scene.editor, [0, 0], [5000, 0], upperFields);
+    scene.updateScene();
+
+    const opening = { hostWallId, offsetAlong: 2500, width: 1000, height: 1200, sillHeight: 0 };
+    commitCommand(scene.editor, insertHostedElement({ category: 'opening', ...opening }));
+
+    expect(measureEdges(scene)).toBe(4 * (5000 + 200 + 2 * HEIGHT) + 4 * (1000 + 200 + 1200));
+  });
 });

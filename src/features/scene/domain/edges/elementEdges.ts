@@ -16,6 +16,17 @@ import { removeSeams } from './removeSeams';
 
 const PAIR_KEY_SEPARATOR = '\n';
 
+/** An element, and a neighbour that can turn its edges into seams. */
+export interface ElementPair {
+  readonly id: Id;
+  readonly neighbourId: Id;
+}
+
+function parsePairKey(pairKey: string): ElementPair {
+  const [id, neighbourId] = pairKey.split(PAIR_KEY_SEPARATOR);
+  return { id, neighbourId };
+}
+
 function buildOutlines(
   model: ModelReader,
   id: Id,
@@ -27,12 +38,13 @@ function buildOutlines(
   }
   const outlinesByPart = new Map(previousOutlines.map(outline => [outline.part, outline]));
   return getElementGeometry(model, id).solids.map(
-    part => outlinesByPart.get(part) ?? createOutline(part),
+    part => outlinesByPart.get(part) ?? createOutline(id, part),
   );
 }
 
-function createOutline(part: ElementSolid): SolidOutline {
+function createOutline(elementId: Id, part: ElementSolid): SolidOutline {
   return {
+    elementId,
     part,
     bounds: expandBounds3(part.solid.bounds, EDGE_TOLERANCE_MM),
     edges: listSharpEdges(part.solid),
@@ -45,7 +57,7 @@ function findPairContacts(
   pairKey: string,
   previousContacts: SolidContact[] = [],
 ): SolidContact[] {
-  const [id, neighbourId] = pairKey.split(PAIR_KEY_SEPARATOR);
+  const { id, neighbourId } = parsePairKey(pairKey);
   return findSolidContacts(
     model.derive(buildOutlines, id),
     model.derive(buildOutlines, neighbourId),
@@ -73,8 +85,26 @@ export function prepareOutlines(model: ModelReader, view: View, id: Id): void {
 
 /** Returns where the element's edges coincide with those of solids that `view` shows. */
 export function listVisibleOverlaps(model: ModelReader, view: View, id: Id): EdgeOverlap[] {
-  return model
-    .derive(listNeighbours, id)
+  return listOverlaps(model, view, id, model.derive(listNeighbours, id));
+}
+
+/** Returns the part of `listVisibleOverlaps` that is due to one neighbour. */
+export function listPairOverlaps(
+  model: ModelReader,
+  view: View,
+  { id, neighbourId }: ElementPair,
+): EdgeOverlap[] {
+  const neighbours = model.derive(listNeighbours, id).filter(other => other.id === neighbourId);
+  return listOverlaps(model, view, id, neighbours);
+}
+
+function listOverlaps(
+  model: ModelReader,
+  view: View,
+  id: Id,
+  neighbours: readonly Element[],
+): EdgeOverlap[] {
+  return neighbours
     .filter(neighbour => isElementVisible(model, view, neighbour))
     .flatMap(neighbour => model.derive(findPairContacts, id + PAIR_KEY_SEPARATOR + neighbour.id))
     .flatMap(contact => contact.overlaps);
@@ -90,8 +120,8 @@ export function listDrawnEdgePoints(
 }
 
 /** Like `listDrawnEdgePoints`, for solids that are compared only with each other. */
-export function listUnitedEdgePoints(parts: readonly ElementSolid[]): Point3[] {
-  const outlines = parts.map(createOutline);
+export function listUnitedEdgePoints(id: Id, parts: readonly ElementSolid[]): Point3[] {
+  const outlines = parts.map(part => createOutline(id, part));
   return listEdgePoints(
     outlines,
     findSolidContacts(outlines, outlines, []).flatMap(contact => contact.overlaps),
@@ -117,10 +147,12 @@ function listEdgePoints(
   return points;
 }
 
-/** Returns the elements whose seams `change` may have changed, also through a neighbour. */
-export function listChangedSeamIds(change: ModelChange): Id[] {
-  return change
-    .getInvalidatedKeys(findPairContacts)
-    .map(pairKey => pairKey.split(PAIR_KEY_SEPARATOR)[0])
-    .concat(change.getInvalidatedKeys(listNeighbours));
+/** Returns the elements that may have gained or lost a neighbour. */
+export function listIdsWithChangedNeighbours(change: ModelChange): Id[] {
+  return change.getInvalidatedKeys(listNeighbours);
+}
+
+/** Returns the pairs whose seams `change` may have changed. */
+export function listChangedPairs(change: ModelChange): ElementPair[] {
+  return change.getInvalidatedKeys(findPairContacts).map(parsePairKey);
 }

@@ -1,4 +1,5 @@
 import type { ElementSolid } from '#features/elements/domain';
+import type { Id } from '#features/model/domain';
 import { calculateBounds3, dot3, expandBounds3, type Bounds3 } from '#shared/domain/geometry';
 import { createCandidateSearch } from './createCandidateSearch';
 import { isContinuousSurface, type SolidEdge } from './listSharpEdges';
@@ -7,6 +8,7 @@ import { isContinuousSurface, type SolidEdge } from './listSharpEdges';
 export const EDGE_TOLERANCE_MM = 0.1;
 
 export interface SolidOutline {
+  readonly elementId: Id;
   readonly part: ElementSolid;
   /** Expanded by `EDGE_TOLERANCE_MM`. */
   readonly bounds: Bounds3;
@@ -18,6 +20,7 @@ export interface EdgeOverlap {
   readonly edge: SolidEdge;
   readonly from: number;
   readonly to: number;
+  readonly otherElementId: Id;
   readonly otherInteriorAngle: number;
   /** True if a face of `edge` continues into the other solid. */
   readonly hasContinuousFace: boolean;
@@ -32,6 +35,7 @@ function isSameOverlap(a: EdgeOverlap, b: EdgeOverlap): boolean {
     a.edge === b.edge &&
     a.from === b.from &&
     a.to === b.to &&
+    a.otherElementId === b.otherElementId &&
     a.otherInteriorAngle === b.otherInteriorAngle &&
     a.hasContinuousFace === b.hasContinuousFace
   );
@@ -60,7 +64,7 @@ export function findEdgeOverlaps(outline: SolidOutline, other: SolidOutline): Ed
       const z = point.z - startZ;
       const along = x * axisX + y * axisY + z * axisZ;
       const isOnLine = x * x + y * y + z * z - along * along < maximumSquaredDistance;
-      const overlap = isOnLine && findOverlap(edge, otherEdges[index], along);
+      const overlap = isOnLine && findOverlap(edge, otherEdges[index], along, other.elementId);
       if (overlap) {
         overlaps.push(overlap);
       }
@@ -94,6 +98,7 @@ function findOverlap(
   edge: SolidEdge,
   other: SolidEdge,
   startOffset: number,
+  otherElementId: Id,
 ): EdgeOverlap | undefined {
   const along = dot3(edge.direction, other.direction) * other.length;
   if (other.length * other.length - along * along > EDGE_TOLERANCE_MM * EDGE_TOLERANCE_MM) {
@@ -107,5 +112,12 @@ function findOverlap(
   const hasContinuousFace =
     isContinuousSurface(edge.leftFace, along > 0 ? other.rightFace : other.leftFace) ||
     isContinuousSurface(edge.rightFace, along > 0 ? other.leftFace : other.rightFace);
-  return { edge, from, to, otherInteriorAngle: other.interiorAngle, hasContinuousFace };
+  return {
+    edge,
+    from,
+    to,
+    otherElementId,
+    otherInteriorAngle: other.interiorAngle,
+    hasContinuousFace,
+  };
 }

@@ -20,7 +20,7 @@ export function listStyledEdgePoints(
   const groups: ElementSolid[][] = Array.from(
     groupBy(alteredSolids, part => part.override).values(),
   );
-  return groups.flatMap(parts => overrideEdges(listUnitedEdgePoints(parts), parts[0].override));
+  return groups.flatMap(parts => overrideEdges(listUnitedEdgePoints(id, parts), parts[0].override));
 }
 
 function overrideEdges(points: Point3[], override: GraphicOverride | undefined): Point3[] {
