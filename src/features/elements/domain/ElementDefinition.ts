@@ -77,7 +77,7 @@ export interface ElementDefinition<Target> extends SpatialDefinition<Target> {
   /** Returns undefined if `phaseId` neither cuts a new opening in the element nor fills an old one. */
   findAlteration?(element: Target, model: ModelReader, phaseId: Id): Alteration | undefined;
   /** Conventional graphics in plans and ceiling plans, in model coordinates. */
-  buildPlanSymbol?(element: Target, context: PlanSymbolContext): Primitive[];
+  buildPlanSymbol?(element: Target, context: PlanSymbolContext): Primitive[] | undefined;
   /** True if the plan symbol is a label, which a view omits where the element has a tag. */
   readonly isSymbolReplacedByTag?: boolean;
   /** True if cuts and other symbols are painted over the plan symbol, as over furniture. */

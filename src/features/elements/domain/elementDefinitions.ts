@@ -6,6 +6,7 @@ import { doorDefinition } from './door/doorDefinition';
 import { dormerDefinition } from './dormer/dormerDefinition';
 import type { ElementDefinition } from './ElementDefinition';
 import { floorDefinition } from './floor/floorDefinition';
+import { meshDefinition } from './mesh/meshDefinition';
 import { openingDefinition } from './opening/openingDefinition';
 import { addPhasing } from './phasing/addPhasing';
 import { propertyLineDefinition } from './propertyLine/propertyLineDefinition';
@@ -49,6 +50,7 @@ const CATEGORY_DEFINITIONS: DefinitionsByCategory = {
   room: roomDefinition,
   roomSeparator: roomSeparatorDefinition,
   propertyLine: propertyLineDefinition,
+  mesh: meshDefinition,
 };
 
 export const ELEMENT_DEFINITIONS: Readonly<Record<string, ElementDefinition<Element>>> =
@@ -59,7 +61,10 @@ export const ELEMENT_DEFINITIONS: Readonly<Record<string, ElementDefinition<Elem
     ]),
   );
 
-export const ELEMENT_CATEGORIES = Object.keys(CATEGORY_DEFINITIONS) as readonly Category[];
+/** The categories that the user chooses from. A mesh counts as the one that it represents. */
+export const ELEMENT_CATEGORIES = Object.keys(CATEGORY_DEFINITIONS).filter(
+  category => category !== 'mesh',
+) as readonly Category[];
 
 /** Throws for a category that has types but no elements, such as "mullion". */
 export function getElementDefinition(category: Category): ElementDefinition<Element> {

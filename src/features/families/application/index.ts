@@ -2,4 +2,5 @@ export * from './familyTypeCommands';
 export * from './layerCommands';
 export { deleteType, duplicateType } from './typeCommands';
 export * from './drawTypeAxonometric';
+export * from './importedComponents';
 export * from './importFamily';

@@ -1,6 +1,6 @@
 import type { Draft } from 'immer';
 import { listElementTypes } from '#features/model/domain';
-import type { Command, ElementType, Id } from '#features/model/domain';
+import type { Command, ElementType, Id, Transaction } from '#features/model/domain';
 import { createUniqueName } from '#shared/domain/naming';
 import { createFamilyError } from '../domain';
 
@@ -16,13 +16,31 @@ export function duplicateType(typeId: Id): Command<Id> {
 
 /** New types are made by duplication, so the last type of a category stays. */
 export function deleteType(typeId: Id): Command {
-  return ({ model, deleteRecord }) => {
-    const { category } = model.getRecord('elementTypes', typeId);
+  return transaction => {
+    const { model, deleteRecord } = transaction;
+    const type = model.getRecord('elementTypes', typeId);
+    const { category } = type;
     if (listElementTypes(model, category).length === 1) {
       throw createFamilyError('lastType', `type "${typeId}" is the last of category "${category}"`);
     }
     deleteRecord(typeId);
+    if (type.kind === 'family') {
+      deleteUnusedImportedFamily(type.familyId, transaction);
+    }
   };
+}
+
+/** Without a type, nothing could reach the family or free its meshes. */
+function deleteUnusedImportedFamily(familyId: Id, { model, deleteRecord }: Transaction): void {
+  const { instances } = model.getRecord('families', familyId);
+  const isUnused = (id: Id): boolean => model.listDependents(id).length === 0;
+  if (instances && isUnused(familyId)) {
+    deleteRecord(familyId);
+    instances
+      .flatMap(({ chunkIds }) => chunkIds)
+      .filter(isUnused)
+      .forEach(id => deleteRecord(id));
+  }
 }
 
 /** Does nothing if the type is deleted: a focused field commits its text when it is removed. */

@@ -1,6 +1,6 @@
 import { ANNOTATION_DEFINITIONS, annotationStyleDefinition } from '#features/annotations/domain';
 import { gridDefinition, levelDefinition, referencePlaneDefinition } from '#features/datums/domain';
-import { ELEMENT_DEFINITIONS } from '#features/elements/domain';
+import { ELEMENT_DEFINITIONS, importDefinition } from '#features/elements/domain';
 import { elementTypeDefinition } from '#features/families/domain';
 import type { DefinitionTable } from '#features/model/domain';
 import { scheduleDefinition } from '#features/schedules/domain';
@@ -22,6 +22,7 @@ export const RECORD_DEFINITIONS: DefinitionTable = {
   elementTypes: elementTypeDefinition,
   filters: filterDefinition,
   grids: gridDefinition,
+  imports: importDefinition,
   levels: levelDefinition,
   phases: phaseDefinition,
   project: projectDefinition,

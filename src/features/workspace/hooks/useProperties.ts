@@ -6,11 +6,13 @@ import {
   setParameter,
   type Editor,
 } from '#features/editor/application';
+import { getElementDefinition } from '#features/elements/domain';
 import { findDefinition, findViolation } from '#features/model/domain';
 import type {
   AnnotationKind,
   Category,
   Id,
+  IfcData,
   ParameterValue,
   RecordEntry,
 } from '#features/model/domain';
@@ -45,6 +47,8 @@ export interface PropertiesViewModel {
   readonly type: TypeSelection | undefined;
   readonly annotationStyle: StyleSelection | undefined;
   readonly warnings: readonly RuleError[];
+  /** Present if the subject is one imported element. */
+  readonly ifc?: IfcData;
   listRows(): ParameterRow[];
   setType(typeId: Id): void;
   /** Returns the user's message if the value is refused. */
@@ -121,10 +125,20 @@ export function useRecordProperties(ids: readonly Id[]): PropertiesViewModel {
 
   const entries = ids.flatMap(id => model.locateRecord(id) ?? []);
   const labelKeys = entries.map(entry => findDefinition(editor.definitions, entry)?.labelKey);
-  const name = t(findCommonValue(labelKeys) ?? 'selection', { count: entries.length });
+  const elements = entries.map(entry => (entry.table === 'elements' ? entry.record : undefined));
+  const meshCategory = findCommonValue(
+    elements.map(element =>
+      element?.category === 'mesh' ? element.representedCategory : undefined,
+    ),
+  );
+  const count = entries.length;
+  const name = meshCategory
+    ? t('meshes:title', { category: t(getElementDefinition(meshCategory).labelKey, { count }) })
+    : t(findCommonValue(labelKeys) ?? 'selection', { count });
   return {
     subjectKey: ids.join(),
-    title: entries.length > 1 ? `${name} (${entries.length})` : name,
+    title: count > 1 ? `${name} (${count})` : name,
+    ifc: count === 1 ? elements[0]?.ifc : undefined,
     type: findTypeSelection(entries),
     annotationStyle: findStyleSelection(entries),
     warnings: listWarnings(editor, entries),

@@ -13,6 +13,8 @@ export * from './curves/curveIntersection';
 export * from './curves/findNearestIntersection';
 export * from './curves/getSegmentDistance';
 export * from './curves/sliceCurve';
+export * from './meshes/affineMatrix';
+export * from './meshes/convertMeshToSolid';
 export * from './paths/fitLoopToRing';
 export * from './paths/loopMeasures';
 export * from './paths/offsetPath';

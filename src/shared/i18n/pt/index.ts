@@ -3,6 +3,7 @@ import annotations from './annotations.json';
 import canvas from './canvas.json';
 import common from './common.json';
 import components from './components.json';
+import converter from './converter.json';
 import curtainWalls from './curtainWalls.json';
 import datums from './datums.json';
 import elements from './elements.json';
@@ -10,7 +11,9 @@ import families from './families.json';
 import fileExport from './fileExport.json';
 import files from './files.json';
 import filters from './filters.json';
+import ifcFiles from './ifcFiles.json';
 import materials from './materials.json';
+import meshes from './meshes.json';
 import model from './model.json';
 import modify from './modify.json';
 import phases from './phases.json';
@@ -38,6 +41,7 @@ export const pt = {
   canvas,
   common,
   components,
+  converter,
   curtainWalls,
   datums,
   elements,
@@ -45,7 +49,9 @@ export const pt = {
   fileExport,
   files,
   filters,
+  ifcFiles,
   materials,
+  meshes,
   model,
   modify,
   phases,

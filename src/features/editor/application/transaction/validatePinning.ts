@@ -12,6 +12,9 @@ export function validatePinning(transaction: Transaction, id: Id): void {
   if (!before || !isPinned(before.record)) {
     return;
   }
+  if (findDefinition(transaction.definitions, before)?.isPinIgnored?.(before.record, transaction)) {
+    return;
+  }
   const after = transaction.model.locateRecord(id);
   if (!after || (isPinned(after.record) && hasMoved(transaction, before, after))) {
     throw createModelError('recordPinned', `record "${id}" is pinned`);

@@ -27,6 +27,7 @@ import {
   addWindow,
   createRectangleLoop,
 } from '#test/builders/elements';
+import { addMeshElement } from '#test/builders/meshes';
 import { serializeDocument } from '#test/builders/projects';
 import { addRoof, addRoofElement } from '#test/builders/roofs';
 import { addBeam, addColumn, addCurtainWall, addFooting, addRebar } from '#test/builders/structure';
@@ -71,6 +72,7 @@ const ELEMENT_FACTORIES = {
     addFooting(editor, addColumn(editor, [500, 700]), { eccentricity: { x: 100, y: 200 } }),
   rebar: editor => addRebar(editor, addHostWall(editor), { faces: 'top', count: 3 }),
   component: editor => addComponent(editor, 'desk', [500, 700], { rotation: 20 }),
+  mesh: editor => addMeshElement(editor),
   room: editor => addRoom(editor, [500, 700]),
   roomSeparator: editor => addRoomSeparator(editor, [0, 0], [5000, 1000]),
   propertyLine: editor => addPropertyLine(editor, [0, 0], [5000, 1000]),

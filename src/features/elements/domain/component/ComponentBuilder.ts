@@ -1,4 +1,5 @@
 import type { Ring, Solid } from '#shared/domain/geometry';
+import type { ElementSolid } from '../ElementDefinition';
 
 export interface ComponentSize {
   readonly width: number;
@@ -37,6 +38,8 @@ type DefaultMaterial =
 export interface ComponentPart {
   readonly slot: ComponentSlot;
   readonly solid: Solid;
+  /** Present for an imported part, whose own material replaces that of `slot`. */
+  readonly mesh?: Omit<ElementSolid, 'solid'>;
 }
 
 /**
@@ -45,7 +48,7 @@ export interface ComponentPart {
  * the first type: a smaller component is built at that size and scaled down.
  */
 export interface ComponentBuilder {
-  readonly group: 'furniture' | 'kitchen' | 'sanitary' | 'lighting' | 'planting';
+  readonly group: 'furniture' | 'kitchen' | 'sanitary' | 'lighting' | 'planting' | 'imported';
   /** The name of each is `components:names.<key>`. */
   readonly types: Readonly<
     Record<string, readonly [width: number, depth: number, height: number, heightOffset?: number]>

@@ -1,10 +1,9 @@
 import type { FamilyType, RecordReader } from '#features/model/domain';
 import { createPolygon, type PathPaint } from '#shared/domain/display-list';
 import { createSymbolStroke } from '../createSymbolStroke';
-import { getBuilderName, getTypeNumber, validateTypeLength, type FamilyBehaviour } from '../family';
-import { COMPONENT_BUILDERS } from './componentBuilders';
+import { getTypeNumber, validateTypeLength, type FamilyBehaviour } from '../family';
 import { getBuildSize } from './componentGeometry';
-import { COMPONENT_SIZE_RANGE_MM, SIZE_NAMES } from './readComponentType';
+import { COMPONENT_SIZE_RANGE_MM, getTypeBuilder, SIZE_NAMES } from './readComponentType';
 
 const PAINT: PathPaint = {
   stroke: createSymbolStroke({ scale: 100 }, 'fine'),
@@ -18,7 +17,7 @@ function listTypeSizes(type: FamilyType, records: RecordReader): number[] {
 export const COMPONENT_FAMILY_BEHAVIOUR: FamilyBehaviour = {
   listTypeSizes,
   drawType: (type, records) => {
-    const builder = COMPONENT_BUILDERS[getBuilderName(type, records, COMPONENT_BUILDERS)];
+    const builder = getTypeBuilder(type, records);
     const [width, depth, height] = listTypeSizes(type, records);
     const size = getBuildSize(builder, { width, depth, height });
     return builder

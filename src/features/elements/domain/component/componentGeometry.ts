@@ -48,9 +48,9 @@ export function buildComponentSolids(component: Component, records: RecordReader
   const builder = getComponentBuilder(records, component.typeId);
   const size = getBuildSize(builder, component);
   const transform = getFamilyTransform(component, size, records);
-  return builder.buildParts(size).map(({ slot, solid }) => ({
+  return builder.buildParts(size).map(({ slot, solid, mesh }) => ({
     solid: transformSolid(solid, transform),
-    materialId: getSlotMaterialId(type, slot),
+    ...(mesh ?? { materialId: getSlotMaterialId(type, slot) }),
   }));
 }
 

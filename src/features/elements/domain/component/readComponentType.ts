@@ -1,7 +1,8 @@
-import { getFamilyType, type Id, type RecordReader } from '#features/model/domain';
+import { getFamilyType, type FamilyType, type Id, type RecordReader } from '#features/model/domain';
 import { getBuilderName, getTypeNumber } from '../family';
 import type { ComponentBuilder, ComponentSize } from './ComponentBuilder';
 import { COMPONENT_BUILDERS } from './componentBuilders';
+import { getImportedBuilder } from './getImportedBuilder';
 
 export const SIZE_NAMES = ['width', 'depth', 'height'] as const;
 export const COMPONENT_SIZE_RANGE_MM = { minimum: 10, maximum: 50_000 };
@@ -18,6 +19,12 @@ export function readComponentType(records: RecordReader, typeId: Id): ComponentT
 }
 
 export function getComponentBuilder(records: RecordReader, typeId: Id): ComponentBuilder {
-  const type = getFamilyType(records, typeId);
-  return COMPONENT_BUILDERS[getBuilderName(type, records, COMPONENT_BUILDERS)];
+  return getTypeBuilder(getFamilyType(records, typeId), records);
+}
+
+export function getTypeBuilder(type: FamilyType, records: RecordReader): ComponentBuilder {
+  const family = records.getRecord('families', type.familyId);
+  return family.instances
+    ? getImportedBuilder(records, family)
+    : COMPONENT_BUILDERS[getBuilderName(type, records, COMPONENT_BUILDERS)];
 }

@@ -10,3 +10,4 @@ export * from './roofErrors';
 export * from './roofDrafts';
 export * from './walls/buildingOutlines';
 export * from './walls/listWallsUnderRoof';
+export { mergeRegions } from './RoofFace';

@@ -1,5 +1,6 @@
 import type { ModelReader, Room } from '#features/model/domain';
 import { TEXT_SIZES, type Primitive, type TextContext } from '#shared/domain/display-list';
+import type { Point2 } from '#shared/domain/geometry';
 import { layOutText, type TextLayout } from '#shared/domain/text';
 import type { PlanSymbolContext } from '../ElementDefinition';
 import { findDuplicateRoom, findRoomEnclosure } from './roomEnclosure';
@@ -27,12 +28,20 @@ export function buildRoomSymbol(room: Room, { model, view, text }: PlanSymbolCon
   if (view.levelId !== room.levelId) {
     return [];
   }
-  return listRoomLabelLines(room, model, text).flatMap((line, index) =>
+  return layOutRoomLabel(listRoomLabelLines(room, model, text), room.point, view.scale);
+}
+
+export function layOutRoomLabel(
+  lines: readonly LabelLine[],
+  point: Point2,
+  scale: number,
+): Primitive[] {
+  return lines.flatMap((line, index) =>
     layOutText({
       ...line,
-      position: { x: room.point.x, y: room.point.y + (0.5 - index) * LINE_PITCH * view.scale },
+      position: { x: point.x, y: point.y + (0.5 - index) * LINE_PITCH * scale },
       size: TEXT_SIZES.normal,
-      scale: view.scale,
+      scale,
       alignment: 'centre',
       verticalAlignment: 'middle',
     }),

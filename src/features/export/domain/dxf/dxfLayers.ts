@@ -1,12 +1,11 @@
-import type { Annotation, Category, Id, RecordReader } from '#features/model/domain';
+import { getRepresentedCategory } from '#features/elements/domain';
+import type { Annotation, Id, RecordReader, RepresentedCategory } from '#features/model/domain';
 import { PAINT_ORDER } from '#shared/domain/display-list';
 
 /** The names follow the AIA CAD Layer Guidelines, which consultants' programs expect. */
-const CATEGORY_LAYERS: Record<Category, string> = {
+const CATEGORY_LAYERS: Record<RepresentedCategory, string> = {
   wall: 'A-WALL',
   curtainWall: 'A-GLAZ-CURT',
-  curtainPanel: 'A-GLAZ-CURT',
-  mullion: 'A-GLAZ-CURT',
   door: 'A-DOOR',
   window: 'A-GLAZ',
   opening: 'A-WALL-OPNG',
@@ -53,7 +52,7 @@ export function getRecordLayer(records: RecordReader, id: Id): string {
   const entry = records.locateRecord(id);
   switch (entry?.table) {
     case 'elements':
-      return CATEGORY_LAYERS[entry.record.category];
+      return CATEGORY_LAYERS[getRepresentedCategory(entry.record)];
     case 'annotations':
       return ANNOTATION_LAYERS[entry.record.kind];
     case 'grids':

@@ -46,9 +46,11 @@ export function FamilyTypeFields({
           </FormRow>
         );
       })}
-      <View className="pt-3">
-        <SectionLabel>{t('families:editor.materials')}</SectionLabel>
-      </View>
+      {type.materials.length > 0 && (
+        <View className="pt-3">
+          <SectionLabel>{t('families:editor.materials')}</SectionLabel>
+        </View>
+      )}
       {type.materials.map(({ slot, materialId }) => (
         <FormRow key={slot} label={t(`materialSlots.${slot}`)}>
           <Select

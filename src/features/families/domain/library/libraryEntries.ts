@@ -8,6 +8,7 @@ export type LibraryCategory = (typeof LIBRARY_CATEGORIES)[number];
 
 /** In the order of the library. The label of each is `components:groups.<name>`. */
 export const LIBRARY_GROUPS = [
+  'imported',
   'furniture',
   'kitchen',
   'sanitary',
@@ -81,8 +82,13 @@ function listEntries(records: RecordReader): LibraryEntry[] {
     if (!category || types.length === 0) {
       return [];
     }
+    const entry = { key: getFamilyKey(family), category, family, types };
+    // The builder of an imported family would decode its meshes.
+    if (family.instances) {
+      return { ...entry, group: 'imported' };
+    }
     const group =
       category === 'component' ? getComponentBuilder(records, types[0].id).group : category;
-    return { key: getFamilyKey(family), category, group, family, types };
+    return { ...entry, group };
   });
 }

@@ -79,6 +79,8 @@ export interface RecordDefinition<Target> {
   getHostId?(record: Target): Id | null;
   /** The points that no edit may move while the record is pinned. */
   getPinnedPoints?(record: Target, records: RecordReader): (Point2 | Point3)[];
+  /** True if `transaction` may move or delete `record` although it is pinned. */
+  isPinIgnored?(record: Target, transaction: Transaction): boolean;
   transform?(draft: Draft<Target>, transform: ModelTransform, context: TransformContext): void;
   /** `viewFrame` is the coordinate system of the view; its z axis points at the viewer. */
   getHandles?(record: Target, model: ModelReader, viewFrame: Frame3): Handle<Target>[];

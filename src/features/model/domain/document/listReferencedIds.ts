@@ -1,7 +1,15 @@
 import type { Id, ModelRecord, TableName } from '../schema';
 
 /** Fields that hold user-defined keys or only coordinates. */
-const SKIPPED_FIELDS = new Set(['params', 'titleFields', 'baseLine', 'boundary', 'path']);
+const SKIPPED_FIELDS = new Set([
+  'params',
+  'titleFields',
+  'baseLine',
+  'boundary',
+  'path',
+  'matrix',
+  'lineIndices',
+]);
 
 type ReferenceVisitor = (id: Id, fieldName: string) => void;
 

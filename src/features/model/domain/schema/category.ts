@@ -22,6 +22,7 @@ export const categorySchema = z.enum([
   'room',
   'roomSeparator',
   'propertyLine',
+  'mesh',
   // The parts of a curtain wall have types, but are not elements.
   'curtainPanel',
   'mullion',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { categorySchema } from './category';
+import { meshInstanceSchema } from './ifcData';
 import {
   blobSchema,
   idSchema,
@@ -62,5 +63,9 @@ export const componentFamilySchema = z.object({
   /** Selects the code that builds a parametric family. */
   builderName: z.string().nullable(),
   ifcBlob: blobSchema.nullable(),
+  /** The shape of an imported family, at its default size. Its bounds start at the origin. */
+  instances: z.array(meshInstanceSchema).optional(),
+  /** The class that the components of an imported family are exported as, such as `IfcFurniture`. */
+  ifcClassName: z.string().optional(),
 });
 export type ComponentFamily = z.infer<typeof componentFamilySchema>;

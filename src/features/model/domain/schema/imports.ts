@@ -8,7 +8,7 @@ import {
   point2Schema,
 } from './values';
 
-const MAXIMUM_CHUNK_LENGTH = 256 * 1024;
+export const MAXIMUM_CHUNK_LENGTH = 256 * 1024;
 
 export const chunkSchema = z.object({ id: idSchema, data: z.string().max(MAXIMUM_CHUNK_LENGTH) });
 

@@ -3,6 +3,7 @@ export * from './category';
 export * from './datums';
 export * from './documentation';
 export * from './elementTypes';
+export * from './ifcData';
 export * from './imports';
 export * from './materials';
 export * from './project';

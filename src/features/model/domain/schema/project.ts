@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LENGTH_UNITS } from '#shared/domain/units';
-import { angleSchema, dateTimeSchema, idSchema, lengthSchema } from './values';
+import { angleSchema, dateTimeSchema, idSchema, lengthSchema, point3Schema } from './values';
 
 export const PROJECT_TITLE_FIELDS = ['owner', 'client', 'address'] as const;
 
@@ -14,6 +14,8 @@ export const projectSchema = z.object({
   templateId: z.string(),
   /** From the model's y axis to true north. */
   northAngle: angleSchema,
+  /** Where the model's origin lies in the coordinates of the IFC file that it came from. */
+  originOffset: point3Schema.optional(),
   location: z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) }),
   /** A stair whose riser height is outside this range gets a warning. */
   riserRange: z.object({ minimum: lengthSchema, maximum: lengthSchema }),

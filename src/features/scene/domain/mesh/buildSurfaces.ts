@@ -6,7 +6,7 @@ import {
 } from '#features/elements/domain';
 import type { Id, Material, Texture } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
-import type { Point2, Point3 } from '#shared/domain/geometry';
+import { reverseFace, type Point2, type Point3 } from '#shared/domain/geometry';
 import type { MeshContext } from './MeshContext';
 import {
   createMeshPart,
@@ -27,11 +27,12 @@ const OVERRIDE_NODE_NAMES: Partial<Record<GraphicOverride['style'], string>> = {
 
 /** Returns one part for each material, and for a cut element another for its caps. */
 export function buildSurfaces(
-  solids: readonly ElementSolid[],
+  elementSolids: readonly ElementSolid[],
   context: MeshContext,
   { isTranslucent, isCut }: { isTranslucent: boolean; isCut: boolean },
 ): MeshPart[] {
   const { origin } = context;
+  const solids = elementSolids.map(addBackFaces);
   if (isTranslucent) {
     return [buildPlainPart(NODE_NAMES.translucent, solids, origin)];
   }
@@ -41,6 +42,14 @@ export function buildSurfaces(
         ? buildPlainPart(nodeName, group, origin)
         : buildMaterialSurfaces(group, context, isCut),
   );
+}
+
+/** The renderer culls back faces, and an open mesh shows both of its sides. */
+function addBackFaces(part: ElementSolid): ElementSolid {
+  const { solid, isOpen } = part;
+  return isOpen
+    ? { ...part, solid: { ...solid, faces: solid.faces.concat(solid.faces.map(reverseFace)) } }
+    : part;
 }
 
 /** Glass stays transparent in an existing element. */

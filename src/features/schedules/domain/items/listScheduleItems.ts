@@ -5,6 +5,7 @@ import {
   findDuplicateRoom,
   FIRE_RATING_PARAMETER,
   fitDormerWindow,
+  getRepresentedCategory,
   LEVEL_PARAMETER,
   listCurtainDoors,
   MARK_PARAMETER,
@@ -20,6 +21,7 @@ import {
   type Room,
   type Schedule,
 } from '#features/model/domain';
+import { MESH_ITEM } from './meshItem';
 import { CATEGORY_PARAMETER, SCHEDULE_PARAMETERS, type ScheduleItem } from './scheduleParameters';
 
 const SOURCE_CATEGORIES: Record<Schedule['category'], readonly Category[]> = {
@@ -75,7 +77,7 @@ function isRoomMeasured(room: Room, model: ModelReader): boolean {
   return !duplicate || room.id < duplicate.id;
 }
 
-/** Returns the elements that stand in the phase and design options of `model`. */
+/** Returns the elements in the phase and design options of `model`, without reference models. */
 export function listScheduledElements(
   model: ModelReader,
   category: Schedule['category'],
@@ -84,7 +86,9 @@ export function listScheduledElements(
     .listRecords('elements')
     .filter(
       element =>
-        SOURCE_CATEGORIES[category].includes(element.category) && isElementInScope(model, element),
+        SOURCE_CATEGORIES[category].includes(getRepresentedCategory(element)) &&
+        !('importId' in element) &&
+        isElementInScope(model, element),
     );
 }
 
@@ -96,6 +100,8 @@ export function listScheduleItems(element: Element, model: ModelReader): Schedul
     case 'window':
     case 'wall':
       return [SCHEDULE_PARAMETERS[element.category]];
+    case 'mesh':
+      return [MESH_ITEM];
     case 'roofWindow':
       return [ROOF_WINDOW_ITEM];
     case 'dormer':

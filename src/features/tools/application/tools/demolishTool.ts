@@ -6,7 +6,7 @@ import { pickElement } from '../pickElement';
 import type { ToolBehaviour } from '../Tool';
 
 /** A tap that just misses a wall must not remove the room beside it. */
-const BUILT_CATEGORIES = ELEMENT_CATEGORIES.filter(category => category !== 'room');
+const BUILT_CATEGORIES = ELEMENT_CATEGORIES.concat('mesh').filter(category => category !== 'room');
 
 export const DEMOLISH_TOOL: ToolBehaviour = {
   start: host =>

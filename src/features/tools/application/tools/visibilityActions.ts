@@ -1,3 +1,4 @@
+import { getRepresentedCategory } from '#features/elements/domain';
 import type { Id } from '#features/model/domain';
 import { hideCategories, hideElements, unhideAll } from '#features/views/application';
 import type { ToolHost } from '../ToolHost';
@@ -16,9 +17,9 @@ export function hideSelection(host: ToolHost): void {
 export function hideSelectedCategories(host: ToolHost): void {
   const { editor, commitCommand } = host;
   const { selectedIds } = editor.store.getState();
-  const categories = selectedIds.flatMap(
-    id => editor.model.findRecord('elements', id)?.category ?? [],
-  );
+  const categories = selectedIds
+    .flatMap(id => editor.model.findRecord('elements', id) ?? [])
+    .map(getRepresentedCategory);
   commitCommand(hideCategories({ viewId: getActiveViewId(host), categories }));
   editor.setSelection([]);
 }

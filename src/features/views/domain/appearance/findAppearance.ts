@@ -2,6 +2,7 @@ import {
   createElementGeometry,
   getElementDefinition,
   getElementGeometry,
+  getRepresentedCategory,
 } from '#features/elements/domain';
 import type { ElementGeometry, ElementSolid, GraphicOverride } from '#features/elements/domain';
 import { getPhaseStatus, isOptionInScope } from '#features/model/domain';
@@ -32,7 +33,7 @@ export function findAppearance(
   element: Element,
 ): Appearance | undefined {
   if (
-    view.hiddenCategories.includes(element.category) ||
+    view.hiddenCategories.includes(getRepresentedCategory(element)) ||
     view.hiddenElementIds.includes(element.id) ||
     !isOptionInScope(records, element.designOptionId, view)
   ) {
@@ -103,7 +104,8 @@ export function getStyledGeometry(
   return override ? { ...geometry, solids: overrideSolids(geometry.solids, override) } : geometry;
 }
 
-function isSpatial({ category }: Element): boolean {
+function isSpatial(element: Element): boolean {
+  const category = getRepresentedCategory(element);
   return category === 'room' || category === 'roomSeparator';
 }
 

@@ -1,4 +1,4 @@
-import { listParametersWithType } from '#features/elements/domain';
+import { getRepresentedCategory, listParametersWithType } from '#features/elements/domain';
 import type { Element, Filter, Id, ModelReader } from '#features/model/domain';
 import { isRuleSatisfied } from './filterRules';
 
@@ -8,7 +8,7 @@ export function isFilterMatched(
   { categories, rule }: Filter,
   element: Element,
 ): boolean {
-  if (!categories.includes(element.category)) {
+  if (!categories.includes(getRepresentedCategory(element))) {
     return false;
   }
   const parameter = listParametersWithType(element.category).find(

@@ -45,7 +45,7 @@ export function* countFilterMatches(model: ModelReader, view: View, filter: Filt
   const unfilteredView = { ...view, filterIds: [] };
   let matchCount = 0;
   yield* runInBatches(
-    model.searchAllScopes(INFINITE_BOUNDS, filter.categories),
+    model.searchAllScopes(INFINITE_BOUNDS, [...filter.categories, 'mesh']),
     element => {
       const appearance = findAppearance(model, unfilteredView, element);
       matchCount += appearance && isFilterMatched(appearance.model, filter, element) ? 1 : 0;

@@ -4,18 +4,20 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, SectionList, View } from 'react-native';
+import { useStore } from 'zustand';
 import { listLevelsByOrder } from '#features/datums/domain';
-import type { Level, View as ViewRecord } from '#features/model/domain';
+import type { Level, RecordOf, View as ViewRecord } from '#features/model/domain';
 import { AppText, Icon, IconButton } from '#shared/ui';
 import { usePageGroups, type Page } from '../../hooks/usePageGroups';
 import { useViewGroups } from '../../hooks/useViewGroups';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
 import type { PageKind } from '../pages/PageKind';
+import { ImportRow } from './ImportRow';
 import { LevelRow } from './LevelRow';
 import { PageRow } from './PageRow';
 import { ViewRow } from './ViewRow';
 
-type BrowserItem = ViewRecord | Page | Level;
+type BrowserItem = ViewRecord | Page | Level | RecordOf<'imports'>;
 
 /** The count that selects the plural form of a heading in each of the app's languages. */
 const PLURAL_COUNT = 2;
@@ -24,6 +26,7 @@ export function BrowserTree(): React.JSX.Element {
   const { t } = useTranslation('workspace');
   const { editor, store } = useWorkspace();
   const [isCollapsedByKey, setIsCollapsedByKey] = useState<Record<string, boolean>>({});
+  const imports = Array.from(useStore(editor.store, state => state.document.imports).values());
   const groups = [
     ...useViewGroups().map(({ kind, views }) => ({ key: `viewKinds.${kind}`, data: views })),
     ...usePageGroups().map(({ pageKind, pages }) => ({
@@ -32,6 +35,7 @@ export function BrowserTree(): React.JSX.Element {
       pageKind,
     })),
     { key: 'datums:level', data: listLevelsByOrder(editor.model) },
+    ...(imports.length > 0 ? [{ key: 'meshes:reference.name', data: imports }] : []),
   ];
 
   return (
@@ -78,6 +82,9 @@ export function BrowserTree(): React.JSX.Element {
 function renderRow({ item }: { item: BrowserItem }): React.JSX.Element {
   if ('pageKind' in item) {
     return <PageRow page={item} />;
+  }
+  if ('fileName' in item) {
+    return <ImportRow record={item} />;
   }
   return 'kind' in item ? <ViewRow view={item} /> : <LevelRow level={item} />;
 }

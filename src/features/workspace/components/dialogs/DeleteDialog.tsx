@@ -6,6 +6,7 @@ import { ConfirmDialog } from '#shared/ui';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
 
 const MESSAGE_KEYS: Partial<Record<TableName, string>> = {
+  imports: 'meshes:reference.deletion',
   levels: 'deletion.level',
   schedules: 'schedules:deletion',
   sheets: 'sheets:deletion',

@@ -9,6 +9,7 @@ import { SectionLabel } from '#shared/ui';
 import { openLibrary } from '../../application';
 import type { PropertiesViewModel } from '../../hooks/useProperties';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
+import { IfcProperties } from './IfcProperties';
 import { ParameterField } from './ParameterField';
 import { WarningList } from './WarningList';
 
@@ -55,6 +56,7 @@ export function PropertiesForm({
           ))}
         </View>
       ))}
+      {properties.ifc && <IfcProperties ifc={properties.ifc} />}
     </View>
   );
 }

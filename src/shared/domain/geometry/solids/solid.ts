@@ -20,7 +20,7 @@ export interface Solid {
 }
 
 /** The cosine of 20°. Arcs are tessellated in steps of at most 15°. */
-const SMOOTH_EDGE_MINIMUM_COSINE = 0.94;
+export const SMOOTH_EDGE_MINIMUM_COSINE = 0.94;
 
 export function createSolid(vertices: readonly Point3[], faces: readonly Face[]): Solid {
   return { vertices, faces, bounds: calculateBounds3(vertices) };

@@ -10,6 +10,9 @@ export function insertCopy(transaction: Transaction, entry: RecordEntry, id: Id)
     if ('pinned' in draft) {
       draft.pinned = false;
     }
+    if ('ifc' in draft && draft.ifc) {
+      draft.ifc.guid = null;
+    }
     definition?.initializeCopy?.(draft, transaction.model);
   });
   transaction.putRecord(entry.table, copy);

@@ -16,6 +16,9 @@ export function getPlanAppearance(
   const { group, isCeilingMounted } = getComponentBuilder(model, component.typeId);
   const base = getBaseElevation(component, model);
   const isOnLevel = component.levelId === view.levelId;
+  if (group === 'imported') {
+    return view.kind === 'plan' && base >= cutElevation ? 'dashed' : 'solids';
+  }
   if (group === 'planting') {
     return view.kind === 'plan' ? 'transparent' : 'hidden';
   }

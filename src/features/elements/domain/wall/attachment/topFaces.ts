@@ -14,10 +14,12 @@ import {
   JOIN_TOLERANCE_MM,
 } from '#shared/domain/geometry';
 import type { Region } from '#shared/domain/geometry';
+import { getRepresentedCategory } from '../../mesh/getRepresentedCategory';
 import { getRoofFaces } from '../../roof/getRoofFaces';
 import { getFaceBounds, type RoofFace } from '../../roof/RoofFace';
 import { getSketchRegions } from '../../sketch/sketchGeometry';
 import { getSlabExtent } from '../../slab/slabGeometry';
+import { getMeshUnderside } from './getMeshUnderside';
 
 /** A planar part of the top of a wall. */
 export interface TopFace extends RoofFace {
@@ -32,7 +34,7 @@ export function listFacesAbove(
   minZ: number,
 ): TopFace[] {
   const bounds = extrudeBounds(calculateBounds2(area[0]), minZ, Infinity);
-  const isRoof = element.category === 'roof';
+  const isRoof = getRepresentedCategory(element) === 'roof';
   return getUnderside(element, records)
     .filter(face => hasBoundsOverlap3(bounds, getFaceBounds([face])))
     .flatMap(face =>
@@ -79,6 +81,9 @@ function getUnderside(element: Element, records: RecordReader): RoofFace[] {
   if (element.category === 'floor') {
     const plane = createHorizontalPlane(getSlabExtent(element, records).minZ);
     return getSketchRegions(element.boundary).map(region => ({ region, plane }));
+  }
+  if (element.category === 'mesh') {
+    return getMeshUnderside(element, records);
   }
   return element.category === 'roof' ? getRoofFaces(element, records) : [];
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Category } from '../category';
 import { railingSchema, rampSchema, stairSchema } from './circulationElements';
 import { doorSchema, openingSchema, windowSchema } from './hostedElements';
+import { meshElementSchema } from './meshElement';
 import {
   componentSchema,
   propertyLineSchema,
@@ -40,6 +41,7 @@ export const elementSchema = z.discriminatedUnion('category', [
   roomSchema,
   roomSeparatorSchema,
   propertyLineSchema,
+  meshElementSchema,
 ]);
 export type Element = z.infer<typeof elementSchema>;
 

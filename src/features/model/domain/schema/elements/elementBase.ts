@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ifcDataSchema } from '../ifcData';
 import { bulgeSchema, idSchema, lengthSchema, lineSchema, parametersSchema } from '../values';
 
 export const elementBaseSchema = z.object({
@@ -10,6 +11,7 @@ export const elementBaseSchema = z.object({
   designOptionId: idSchema.nullable(),
   pinned: z.boolean(),
   params: parametersSchema,
+  ifc: ifcDataSchema.optional(),
 });
 export type ElementBase = z.infer<typeof elementBaseSchema>;
 

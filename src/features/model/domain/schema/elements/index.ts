@@ -2,6 +2,7 @@ export * from './circulationElements';
 export * from './element';
 export * from './elementBase';
 export * from './hostedElements';
+export * from './meshElement';
 export * from './planElements';
 export * from './sketchElements';
 export * from './structuralElements';

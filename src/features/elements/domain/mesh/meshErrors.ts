@@ -1,0 +1,3 @@
+import { createRuleErrorFactory } from '#shared/domain/errors';
+
+export const createMeshError = createRuleErrorFactory<'damagedMesh' | 'partOfReference'>('meshes');

@@ -1,0 +1,111 @@
+import { getLevelElevation } from '#features/model/domain';
+import type { MeshElement, MeshInstance, RecordReader, Reference } from '#features/model/domain';
+import {
+  calculateBounds3,
+  convertToWorldPoint,
+  convertToWorldVector,
+  createRegion,
+  dot2,
+  getDistance2,
+  getLeftNormal,
+  PARALLEL_TOLERANCE,
+  scale2,
+  uniteRegions,
+  WORLD_FRAME,
+} from '#shared/domain/geometry';
+import type { Bounds3, Frame3, Point3, Region } from '#shared/domain/geometry';
+import type { ElementSolid } from '../ElementDefinition';
+import { getPlacementAxis } from '../placement/pointPlacement';
+import { buildInstanceSolid } from './meshInstances';
+
+/** Their parts are frames, panes and boards, which a heavy cut line would fill. */
+const SLENDER_CATEGORIES = [
+  'component',
+  'curtainWall',
+  'door',
+  'railing',
+  'rebar',
+  'roofWindow',
+  'window',
+];
+
+const MINIMUM_REFERENCE_LENGTH_MM = 50;
+
+/** Left-handed if the element is mirrored. */
+function getMeshFrame(element: MeshElement, records: RecordReader): Frame3 {
+  const axis = getPlacementAxis(element);
+  const z = getLevelElevation(records, element.levelId) + element.heightOffset;
+  return {
+    origin: { ...element.point, z },
+    xAxis: { ...axis, z: 0 },
+    yAxis: { ...scale2(getLeftNormal(axis), element.isMirrored ? -1 : 1), z: 0 },
+    zAxis: WORLD_FRAME.zAxis,
+  };
+}
+
+/** Returns the corners of the local bounds in model coordinates. */
+export function listMeshCorners(element: MeshElement, records: RecordReader): Point3[] {
+  const frame = getMeshFrame(element, records);
+  const { minX, minY, minZ, maxX, maxY, maxZ } = element.localBounds;
+  return [minX, maxX].flatMap(x =>
+    [minY, maxY].flatMap(y => [minZ, maxZ].map(z => convertToWorldPoint(frame, { x, y, z }))),
+  );
+}
+
+export function getMeshBounds(element: MeshElement, records: RecordReader): Bounds3 {
+  return calculateBounds3(listMeshCorners(element, records));
+}
+
+/** Returns the element's instances with matrices that map to model coordinates. */
+export function listWorldInstances(element: MeshElement, records: RecordReader): MeshInstance[] {
+  const frame = getMeshFrame(element, records);
+  return element.instances.map(instance => ({
+    ...instance,
+    matrix: [0, 3, 6, 9].flatMap(offset => {
+      const [x, y, z] = instance.matrix.slice(offset, offset + 3);
+      const convert = offset === 9 ? convertToWorldPoint : convertToWorldVector;
+      const column = convert(frame, { x, y, z });
+      return [column.x, column.y, column.z];
+    }),
+  }));
+}
+
+export function buildMeshSolids(element: MeshElement, records: RecordReader): ElementSolid[] {
+  const isSlender = SLENDER_CATEGORIES.includes(element.representedCategory);
+  return listWorldInstances(element, records).map(instance => ({
+    ...buildInstanceSolid(records, instance),
+    isSlender,
+  }));
+}
+
+/** Returns the plan lines of the flat vertical faces. Small parts would only clutter the snaps. */
+export function getMeshReferences(element: MeshElement, records: RecordReader): Reference[] {
+  if (SLENDER_CATEGORIES.includes(element.representedCategory)) {
+    return [];
+  }
+  return buildMeshSolids(element, records).flatMap(({ solid: { faces, vertices } }, solidIndex) =>
+    faces.flatMap(({ loops, normal, isCurved }, faceIndex): Reference[] => {
+      if (isCurved || Math.abs(normal.z) > PARALLEL_TOLERANCE) {
+        return [];
+      }
+      const direction = getLeftNormal(normal);
+      const points = loops[0]
+        .map(index => ({ x: vertices[index].x, y: vertices[index].y }))
+        .sort((a, b) => dot2(a, direction) - dot2(b, direction));
+      const curve = { start: points[0], end: points[points.length - 1] };
+      return getDistance2(curve.start, curve.end) < MINIMUM_REFERENCE_LENGTH_MM
+        ? []
+        : [{ feature: `face:${solidIndex}:${faceIndex}`, kind: 'edge', curve }];
+    }),
+  );
+}
+
+/** Returns the area that a solid covers in plan. */
+export function getSilhouette({ solid, isOpen }: ElementSolid): Region[] {
+  return uniteRegions(
+    solid.faces
+      .filter(({ normal }) => (isOpen ? Math.abs(normal.z) : normal.z) > PARALLEL_TOLERANCE)
+      .map(({ loops }) => loops.map(loop => loop.map(index => solid.vertices[index])))
+      .map(([outerRing, ...holes]) => createRegion(outerRing, holes)),
+  );
+}

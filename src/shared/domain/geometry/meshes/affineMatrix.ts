@@ -1,0 +1,40 @@
+import { convertToWorldPoint, convertToWorldVector } from '../coordinates/frame3';
+import { cross3, dot3, normalize3, scale3, type Point3 } from '../coordinates/point3';
+import { createSolid, type Solid } from '../solids/solid';
+
+/** An invertible affine map, as 12 numbers: its x, y and z axes, and then its origin. */
+export type AffineMatrix = readonly number[];
+
+function getColumns(matrix: AffineMatrix) {
+  const [xAxis, yAxis, zAxis, origin] = [0, 3, 6, 9].map(offset => ({
+    x: matrix[offset],
+    y: matrix[offset + 1],
+    z: matrix[offset + 2],
+  }));
+  return { xAxis, yAxis, zAxis, origin };
+}
+
+export function applyMatrixToPoints(matrix: AffineMatrix, points: readonly Point3[]): Point3[] {
+  const columns = getColumns(matrix);
+  return points.map(point => convertToWorldPoint(columns, point));
+}
+
+export function applyMatrixToSolid(matrix: AffineMatrix, { vertices, faces }: Solid): Solid {
+  const { xAxis, yAxis, zAxis, origin } = getColumns(matrix);
+  const sign = dot3(xAxis, cross3(yAxis, zAxis)) < 0 ? -1 : 1;
+  // Normals map by the inverse transpose, which is proportional to the cofactors.
+  const cofactors = {
+    origin,
+    xAxis: scale3(cross3(yAxis, zAxis), sign),
+    yAxis: scale3(cross3(zAxis, xAxis), sign),
+    zAxis: scale3(cross3(xAxis, yAxis), sign),
+  };
+  return createSolid(
+    applyMatrixToPoints(matrix, vertices),
+    faces.map(({ loops, normal, isCurved }) => ({
+      loops: sign < 0 ? loops.map(loop => loop.slice().reverse()) : loops,
+      normal: normalize3(convertToWorldVector(cofactors, normal)),
+      isCurved,
+    })),
+  );
+}

@@ -1,0 +1,70 @@
+import type { Point3 } from '../coordinates/point3';
+
+/** Absorbs the error of single-precision coordinates within 100 m of a mesh's origin. */
+export const MESH_TOLERANCE_MM = 0.05;
+
+const CELL_SIZE_MM = 4;
+
+/** Keeps round coordinates away from the cell borders, where a search reads several cells. */
+const CELL_OFFSET = 0.34;
+
+interface WeldedVertices {
+  readonly vertices: Point3[];
+  /** The index in `vertices` of each input position. */
+  readonly vertexIndices: number[];
+}
+
+/** Unites the positions (x, y, z, x, …) that are within `MESH_TOLERANCE_MM` on each axis. */
+export function weldVertices(positions: ArrayLike<number>): WeldedVertices {
+  const vertices: Point3[] = [];
+  const vertexIndices: number[] = [];
+  const cells = new Map<number, number[]>();
+  for (let offset = 0; offset < positions.length; offset += 3) {
+    const point = { x: positions[offset], y: positions[offset + 1], z: positions[offset + 2] };
+    let index = findVertexIndex(point, vertices, cells);
+    if (index === undefined) {
+      index = vertices.push(point) - 1;
+      const key = hashCell(getCell(point.x), getCell(point.y), getCell(point.z));
+      const cell = cells.get(key);
+      if (cell) {
+        cell.push(index);
+      } else {
+        cells.set(key, [index]);
+      }
+    }
+    vertexIndices.push(index);
+  }
+  return { vertices, vertexIndices };
+}
+
+function findVertexIndex(
+  { x, y, z }: Point3,
+  vertices: readonly Point3[],
+  cells: ReadonlyMap<number, readonly number[]>,
+): number | undefined {
+  const tolerance = MESH_TOLERANCE_MM;
+  const isNear = (index: number) =>
+    Math.abs(vertices[index].x - x) <= tolerance &&
+    Math.abs(vertices[index].y - y) <= tolerance &&
+    Math.abs(vertices[index].z - z) <= tolerance;
+  for (let cellX = getCell(x - tolerance); cellX <= getCell(x + tolerance); cellX++) {
+    for (let cellY = getCell(y - tolerance); cellY <= getCell(y + tolerance); cellY++) {
+      for (let cellZ = getCell(z - tolerance); cellZ <= getCell(z + tolerance); cellZ++) {
+        const index = cells.get(hashCell(cellX, cellY, cellZ))?.find(isNear);
+        if (index !== undefined) {
+          return index;
+        }
+      }
+    }
+  }
+  return undefined;
+}
+
+/** The remainder keeps a loop over cells finite for any coordinate. */
+function getCell(coordinate: number): number {
+  return Math.floor(coordinate / CELL_SIZE_MM + CELL_OFFSET) % 2 ** 26;
+}
+
+function hashCell(x: number, y: number, z: number): number {
+  return (x * 73_856_093 + y * 19_349_663 + z * 8_349_279) % 1_000_000_007;
+}
