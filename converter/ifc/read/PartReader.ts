@@ -1,0 +1,84 @@
+import type { FlatMesh, PlacedGeometry } from 'web-ifc';
+import type { SourcePart } from '#features/ifc/domain';
+import type { TriangleMesh } from '#shared/domain/geometry';
+import { formatColour } from './readMaterials';
+import type { StepEntity, StepFile } from './StepFile';
+
+const TRIANGLES_GEOMETRY_TYPE = 0;
+
+/** A position and a normal. */
+const VERTEX_STRIDE = 6;
+
+/** Meshes products with web-ifc, and copies each distinct mesh out of its memory once. */
+export class PartReader {
+  private readonly meshes = new Map<string, TriangleMesh>();
+
+  constructor(
+    private readonly file: StepFile,
+    private readonly unitFactor: number,
+  ) {}
+
+  /** `entities` are products or representation maps. Returns their parts by entity id. */
+  readParts(
+    entities: readonly StepEntity[],
+    onProgress?: (fraction: number) => void,
+  ): Map<number, SourcePart[]> {
+    const partsById = new Map<number, SourcePart[]>();
+    const readFlatMesh = ({ expressID, geometries }: FlatMesh): void => {
+      const parts = Array.from({ length: geometries.size() }, (_, index) => geometries.get(index))
+        .filter(geometry => geometry.geomType === TRIANGLES_GEOMETRY_TYPE)
+        .filter(geometry => geometry.flatTransformation.every(Number.isFinite))
+        .map(geometry => this.readPart(geometry))
+        .filter(({ triangles }) => triangles.indices.length > 0);
+      partsById.set(expressID, parts);
+      onProgress?.(partsById.size / entities.length);
+    };
+    const ids = entities.map(entity => entity.id);
+    this.file.api.StreamMeshes(this.file.modelId, ids, readFlatMesh, false);
+    return partsById;
+  }
+
+  private readPart(geometry: PlacedGeometry): SourcePart {
+    const { flatTransformation: matrix, color } = geometry;
+    // web-ifc turns the model so that y is up.
+    const getColumn = (offset: number): number[] => [
+      matrix[offset],
+      -matrix[offset + 2],
+      matrix[offset + 1],
+    ];
+    const origin = getColumn(12).map(coordinate => coordinate * this.unitFactor);
+    return {
+      triangles: this.readMesh(geometry.geometryExpressID),
+      matrix: [0, 4, 8].flatMap(getColumn).concat(origin),
+      colour: geometry.hasColor ? formatColour([color.x, color.y, color.z]) : undefined,
+      opacity: color.w,
+    };
+  }
+
+  private readMesh(geometryId: number): TriangleMesh {
+    const { api, modelId } = this.file;
+    const geometry = api.GetGeometry(modelId, geometryId);
+    const vertices = api.GetVertexArray(geometry.GetVertexData(), geometry.GetVertexDataSize());
+    const indices = api.GetIndexArray(geometry.GetIndexData(), geometry.GetIndexDataSize());
+    geometry.delete();
+    const positions = extractPositions(vertices, this.unitFactor);
+
+    // One id can have several meshes, since each occurrence is cut by its own openings.
+    const checksum = positions.reduce((sum, value, index) => sum + value * (index + 1), 0);
+    if (!Number.isFinite(checksum)) {
+      return { positions: [], indices: [] };
+    }
+    const key = `${geometryId} ${indices.length} ${checksum}`;
+    const mesh = this.meshes.get(key) ?? { positions, indices };
+    this.meshes.set(key, mesh);
+    return mesh;
+  }
+}
+
+function extractPositions(vertices: Float32Array, unitFactor: number): Float64Array {
+  const positions = new Float64Array((vertices.length / VERTEX_STRIDE) * 3);
+  for (let index = 0; index < positions.length; index++) {
+    positions[index] = vertices[Math.floor(index / 3) * VERTEX_STRIDE + (index % 3)] * unitFactor;
+  }
+  return positions;
+}

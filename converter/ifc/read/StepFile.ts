@@ -1,0 +1,98 @@
+import type { IfcAPI } from 'web-ifc';
+
+/** The token type of a reference to another entity. */
+const REFERENCE_TYPE = 5;
+
+export type StepValue = string | number | boolean;
+
+interface Token {
+  readonly type?: number;
+  readonly value?: StepValue | null;
+}
+
+type Attribute = Token | StepValue | null | undefined | Attribute[];
+
+/** An open web-ifc model. */
+export class StepFile {
+  private readonly entities = new Map<number, StepEntity>();
+
+  constructor(
+    readonly api: IfcAPI,
+    readonly modelId: number,
+  ) {}
+
+  /** A dangling `id` gives an entity without attributes. */
+  getEntity(id: number): StepEntity {
+    let entity = this.entities.get(id);
+    if (!entity) {
+      entity = new StepEntity(this, id);
+      this.entities.set(id, entity);
+    }
+    return entity;
+  }
+
+  /** Includes the subtypes of `typeCode`. */
+  listEntities(typeCode: number): StepEntity[] {
+    const ids = this.api.GetLineIDsWithType(this.modelId, typeCode, true);
+    return Array.from({ length: ids.size() }, (_, index) => this.getEntity(ids.get(index)));
+  }
+}
+
+/** Typed access to the attributes of an entity, which are parsed on first use. */
+export class StepEntity {
+  private attributes?: Record<string, Attribute>;
+
+  constructor(
+    readonly file: StepFile,
+    readonly id: number,
+  ) {}
+
+  getClassName(): string {
+    const { api, modelId } = this.file;
+    return api.GetNameFromTypeCode(api.GetLineType(modelId, this.id));
+  }
+
+  /** Nested lists are flattened, and an unset attribute is empty. */
+  listValues(name: string): StepValue[] {
+    return this.listTokens(name).flatMap(({ type, value }) =>
+      type === REFERENCE_TYPE ? [] : (value ?? []),
+    );
+  }
+
+  listNumbers(name: string): number[] {
+    return this.listValues(name).map(Number);
+  }
+
+  findNumber(name: string): number | undefined {
+    return this.listNumbers(name)[0];
+  }
+
+  getText(name: string): string {
+    return String(this.listValues(name)[0] ?? '');
+  }
+
+  listEntities(name: string): StepEntity[] {
+    return this.listTokens(name)
+      .filter(({ type, value }) => type === REFERENCE_TYPE && value)
+      .map(({ value }) => this.file.getEntity(Number(value)));
+  }
+
+  findEntity(name: string): StepEntity | undefined {
+    return this.listEntities(name)[0];
+  }
+
+  private listTokens(name: string): Token[] {
+    this.attributes ??= this.file.api.GetLine(this.file.modelId, this.id);
+    return flattenAttribute(this.attributes?.[name]);
+  }
+}
+
+function flattenAttribute(attribute: Attribute): Token[] {
+  if (Array.isArray(attribute)) {
+    return attribute.flatMap(flattenAttribute);
+  }
+  if (attribute === null || attribute === undefined) {
+    return [];
+  }
+  return [typeof attribute === 'object' ? attribute : { value: attribute }];
+}

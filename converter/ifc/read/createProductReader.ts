@@ -1,0 +1,84 @@
+import { IFCBUILDINGSTOREY } from 'web-ifc';
+import type { SourcePart, SourceProduct } from '#features/ifc/domain';
+import { roundLength } from '#shared/domain/geometry';
+import { readCurve } from './readCurve';
+import { readMaterialColours, readMaterialFields } from './readMaterials';
+import { readPlacement, type CoordinateSystem } from './readPlacement';
+import { readPropertySets } from './readPropertySets';
+import { readRelations } from './readRelations';
+import type { StepEntity, StepFile } from './StepFile';
+
+type ProductReader = (product: StepEntity, parts: readonly SourcePart[]) => SourceProduct;
+
+const OWNER_ROLES = ['container', 'parent', 'filledOpening', 'voidedElement'] as const;
+
+export function isBodyRepresentation(representation: StepEntity): boolean {
+  return ['Body', 'Facetation', ''].includes(representation.getText('RepresentationIdentifier'));
+}
+
+export function createProductReader(file: StepFile, system: CoordinateSystem): ProductReader {
+  const listRelating = readRelations(file);
+  const materialColours = readMaterialColours(file);
+  const storeys = new Set(file.listEntities(IFCBUILDINGSTOREY));
+
+  function findStorey(product: StepEntity): StepEntity | undefined {
+    // A set visits the entities that are added during iteration, and each only once.
+    const owners = new Set([product]);
+    for (const owner of owners) {
+      if (storeys.has(owner)) {
+        return owner;
+      }
+      OWNER_ROLES.flatMap(role => listRelating(owner, role)).forEach(next => owners.add(next));
+    }
+    return undefined;
+  }
+
+  return (product, parts) => {
+    const type: StepEntity | undefined = listRelating(product, 'type')[0];
+    const host =
+      listRelating(product, 'voidedElement')[0] ?? listRelating(product, 'filledOpening')[0];
+    const material = listRelating(product, 'material')[0] ?? listRelating(type, 'material')[0];
+    const getTypedText = (name: string): string =>
+      product.getText(name) || (type?.getText(name) ?? '');
+    const ifcClass = product.getClassName();
+    const placement = readPlacement(product, system);
+    const [width, height] = ['OverallWidth', 'OverallHeight'].map(name =>
+      roundLength((product.findNumber(name) ?? 0) * system.unitFactor),
+    );
+    const axis = ifcClass.startsWith('IfcWall') ? findAxisCurve(product) : undefined;
+    return {
+      id: product.id,
+      ifcClass,
+      predefinedType: getTypedText('PredefinedType'),
+      operationType: getTypedText('OperationType'),
+      globalId: product.getText('GlobalId'),
+      name: product.getText('Name'),
+      longName: product.getText('LongName'),
+      tag: product.getText('Tag'),
+      typeName: type?.getText('Name') || product.getText('ObjectType'),
+      storeyId: findStorey(product)?.id,
+      parentId: listRelating(product, 'parent')[0]?.id,
+      hostId: host?.id,
+      placement,
+      overallSize: width && height ? { width, height } : undefined,
+      axis: readCurve(axis, placement, system.unitFactor),
+      ...readMaterialFields(material, materialColours, system.unitFactor),
+      propertySets: readPropertySets([
+        ...(type ?? product).listEntities('HasPropertySets'),
+        ...listRelating(product, 'propertySet'),
+      ]),
+      hasBody: parts.length > 0 || listRepresentations(product).some(isBodyRepresentation),
+      parts,
+    };
+  };
+}
+
+function listRepresentations(product: StepEntity): StepEntity[] {
+  return product.findEntity('Representation')?.listEntities('Representations') ?? [];
+}
+
+function findAxisCurve(product: StepEntity): StepEntity | undefined {
+  return listRepresentations(product)
+    .find(representation => representation.getText('RepresentationIdentifier') === 'Axis')
+    ?.findEntity('Items');
+}

@@ -1,0 +1,83 @@
+import { IFCBUILDINGSTOREY, IFCGRID, IFCPRODUCT, type IfcAPI } from 'web-ifc';
+import { translatePart } from '#features/ifc/domain';
+import type { SourceGridAxis, SourceModel, SourcePart, SourceStorey } from '#features/ifc/domain';
+import { roundToStep, scale3, type Point3 } from '#shared/domain/geometry';
+import { createProductReader } from './createProductReader';
+import { PartReader } from './PartReader';
+import { readCurve } from './readCurve';
+import { readPlacement, type CoordinateSystem } from './readPlacement';
+import { readSite } from './readSite';
+import { readStepFile } from './readStepFile';
+import { readUnitFactor } from './readUnitFactor';
+import type { StepEntity } from './StepFile';
+
+/** Beyond 1 km, the single-precision coordinates of the renderers become visibly coarse. */
+const MAXIMUM_ORIGIN_DISTANCE_MM = 1e6;
+const ORIGIN_STEP_MM = 1000;
+
+export function readIfcModel(
+  api: IfcAPI,
+  bytes: Uint8Array,
+  onProgress?: (fraction: number) => void,
+): SourceModel {
+  return readStepFile(api, bytes, file => {
+    const storeys = file.listEntities(IFCBUILDINGSTOREY);
+    const grids = file.listEntities(IFCGRID);
+    const datums = new Set([...storeys, ...grids]);
+    const products = file.listEntities(IFCPRODUCT).filter(product => !datums.has(product));
+
+    const unitFactor = readUnitFactor(file);
+    const partsById = new PartReader(file, unitFactor).readParts(products, onProgress);
+    const origin = selectOrigin(Array.from(partsById.values()).flat());
+    const offset = scale3(origin, -1);
+    const system = { unitFactor, origin };
+    const readProduct = createProductReader(file, system);
+    return {
+      ...readSite(file),
+      origin,
+      storeys: readStoreys(storeys, system),
+      gridAxes: grids.flatMap(grid => readGridAxes(grid, system)),
+      products: products.map(product =>
+        readProduct(
+          product,
+          partsById.get(product.id)?.map(part => translatePart(part, offset)) ?? [],
+        ),
+      ),
+    };
+  });
+}
+
+/** Uses the median, because a georeferenced file often has a marker at its own origin. */
+function selectOrigin(parts: readonly SourcePart[]): Point3 {
+  const selectCoordinate = (matrixIndex: number): number => {
+    const coordinates = parts.map(part => part.matrix[matrixIndex]).sort((a, b) => a - b);
+    const median = coordinates[Math.floor(coordinates.length / 2)] ?? 0;
+    return Math.abs(median) > MAXIMUM_ORIGIN_DISTANCE_MM ? roundToStep(median, ORIGIN_STEP_MM) : 0;
+  };
+  return { x: selectCoordinate(9), y: selectCoordinate(10), z: selectCoordinate(11) };
+}
+
+/** Geometry follows the placement of a storey. `Elevation` applies where placements say nothing. */
+function readStoreys(storeys: readonly StepEntity[], system: CoordinateSystem): SourceStorey[] {
+  const elevations = storeys.map(storey => readPlacement(storey, system).origin.z);
+  const isPlacementShared = storeys.length > 1 && new Set(elevations).size === 1;
+  return storeys.map((storey, index) => {
+    const isPlaced = !isPlacementShared && storey.findEntity('ObjectPlacement') !== undefined;
+    const offset = isPlaced ? 0 : (storey.findNumber('Elevation') ?? 0) * system.unitFactor;
+    return {
+      id: storey.id,
+      name: storey.getText('Name') || storey.getText('LongName'),
+      elevation: elevations[index] + offset,
+    };
+  });
+}
+
+function readGridAxes(grid: StepEntity, system: CoordinateSystem): SourceGridAxis[] {
+  const placement = readPlacement(grid, system);
+  return ['UAxes', 'VAxes', 'WAxes']
+    .flatMap(attribute => grid.listEntities(attribute))
+    .map(axis => ({
+      name: axis.getText('AxisTag'),
+      curve: readCurve(axis.findEntity('AxisCurve'), placement, system.unitFactor),
+    }));
+}

@@ -1,0 +1,118 @@
+import { ChunkWriter, createElementBase, createMeshElement } from '#features/elements/domain';
+import type { StoredMesh } from '#features/elements/domain';
+import { listLevels } from '#features/model/domain';
+import type {
+  ElementBase,
+  Id,
+  Level,
+  MeshElement,
+  RecordEntry,
+  RecordReader,
+} from '#features/model/domain';
+import { findMinimumBy } from '#shared/domain/collections';
+import type { TriangleMesh } from '#shared/domain/geometry';
+import { ImportLibrary } from './ImportLibrary';
+import { ProductIndex } from './ProductIndex';
+import type { SourceModel, SourceProduct, SourcePropertySet } from './SourceModel';
+
+/** Our export stores element parameters in such sets. They are read, and not kept as properties. */
+const PARAMETER_SET_PREFIX = 'Lintel_';
+
+/** The records that the elements of one import share. */
+export class ImportContext {
+  readonly index: ProductIndex;
+  readonly library: ImportLibrary;
+  private readonly chunks: ChunkWriter;
+  private readonly storedMeshes = new Map<TriangleMesh, StoredMesh | undefined>();
+  private readonly levels: readonly Level[];
+
+  constructor(
+    source: SourceModel,
+    readonly records: RecordReader,
+    readonly createId: () => Id,
+    private readonly levelsByStoreyId: ReadonlyMap<number | undefined, Level> = new Map(),
+  ) {
+    this.index = new ProductIndex(source.products);
+    this.library = new ImportLibrary(records, createId);
+    this.chunks = new ChunkWriter(createId);
+    this.levels = listLevels(records);
+  }
+
+  /** A product without a storey belongs to the level below it. */
+  getLevel({ storeyId, parts }: SourceProduct): Level {
+    const z = findMinimumBy(parts, part => part.matrix[11])?.matrix[11] ?? 0;
+    return (
+      this.levelsByStoreyId.get(storeyId) ??
+      this.levels.filter(level => level.elevation <= z).pop() ??
+      this.levels[0]
+    );
+  }
+
+  createBase(product: SourceProduct): ElementBase {
+    const { globalId, ifcClass, name, typeName } = product;
+    const propertySets = this.chunks.addPropertySets(
+      this.listPropertySets(product)
+        .filter(set => !set.name.startsWith(PARAMETER_SET_PREFIX))
+        .map(set => ({ name: set.name, properties: Object.entries(set.properties) })),
+    );
+    return {
+      ...createElementBase(this.records, this.createId(), this.getLevel(product).id),
+      ifc: { guid: globalId, className: ifcClass, name, typeName, propertySets },
+    };
+  }
+
+  /** Undefined if the product has no face. */
+  createMesh(product: SourceProduct, importId?: Id): MeshElement | undefined {
+    const meshes = product.parts.flatMap(({ triangles, matrix, colour, opacity }) => {
+      const mesh = this.storedMeshes.get(triangles) ?? this.chunks.addMesh(triangles);
+      this.storedMeshes.set(triangles, mesh);
+      // The product's material describes only one of several differently styled parts.
+      const name = product.parts.every(part => part.colour === colour) ? product.materialName : '';
+      return mesh
+        ? { mesh, matrix, materialId: this.library.addMaterial({ name, colour, opacity }) }
+        : [];
+    });
+    if (meshes.length === 0) {
+      return undefined;
+    }
+    return createMeshElement({
+      base: { ...this.createBase(product), params: product.overallSize ?? {} },
+      levelElevation: this.getLevel(product).elevation,
+      representedCategory: this.index.getCategory(product),
+      meshes,
+      importId,
+    });
+  }
+
+  /** Returns the chunks, materials and types that have been added so far. */
+  listSharedEntries(): RecordEntry[] {
+    return [
+      ...this.chunks.listChunks().map(record => ({ table: 'chunks' as const, record })),
+      ...this.library.materials.map(record => ({ table: 'materials' as const, record })),
+      ...this.library.types.map(record => ({ table: 'elementTypes' as const, record })),
+    ].filter(({ table, record }) => !this.records.findRecord(table, record.id));
+  }
+
+  /** An assembly has no element, so its children keep its property sets. */
+  private listPropertySets(product: SourceProduct): SourcePropertySet[] {
+    const parent = this.index.findParent(product);
+    const isInherited = parent && this.index.isAssembly(parent) && !isSpatialContainer(parent);
+    const parentSets = isInherited ? parent.propertySets : [];
+    return product.propertySets.concat(
+      parentSets.filter(set => product.propertySets.every(({ name }) => name !== set.name)),
+    );
+  }
+}
+
+/** True for a site or building that only groups other products. */
+export function isSpatialContainer({ ifcClass, hasBody }: SourceProduct): boolean {
+  return !hasBody && ['IfcSite', 'IfcBuilding'].includes(ifcClass);
+}
+
+/** Undefined for a product from another application. */
+export function findStoredParameters(
+  { propertySets }: SourceProduct,
+  kind: 'Wall' | 'Filling',
+): SourcePropertySet['properties'] | undefined {
+  return propertySets.find(({ name }) => name === PARAMETER_SET_PREFIX + kind)?.properties;
+}

@@ -1,0 +1,78 @@
+import type { Project } from '#features/model/domain';
+import type { HexColour } from '#shared/domain/display-list';
+import type { AffineMatrix, Curve, Frame3, Point3, TriangleMesh } from '#shared/domain/geometry';
+
+export interface SourcePart {
+  /** The occurrences of a mapped shape share this object. */
+  readonly triangles: TriangleMesh;
+  /** From `triangles` to the model. Its axes can be scaled or mirrored. */
+  readonly matrix: AffineMatrix;
+  /** Undefined if the file gives the part no style. */
+  readonly colour?: HexColour;
+  readonly opacity: number;
+}
+
+export interface SourceLayer {
+  readonly materialName: string;
+  readonly category: string;
+  readonly colour?: HexColour;
+  readonly thickness: number;
+}
+
+export interface SourcePropertySet {
+  readonly name: string;
+  readonly properties: Record<string, string | number | boolean>;
+}
+
+/** Ids are STEP instance numbers. An unset text attribute is empty. */
+export interface SourceProduct {
+  readonly id: number;
+  readonly ifcClass: string;
+  readonly predefinedType: string;
+  readonly operationType: string;
+  readonly globalId: string;
+  readonly name: string;
+  readonly longName: string;
+  readonly tag: string;
+  readonly typeName: string;
+  readonly storeyId?: number;
+  /** The product that aggregates this one. */
+  readonly parentId?: number;
+  /** The element that an opening voids, or the opening that a door or window fills. */
+  readonly hostId?: number;
+  readonly placement: Frame3;
+  /** The line or arc of a wall's Axis representation. */
+  readonly axis?: Curve;
+  /** Of a door or window. */
+  readonly overallSize?: { width: number; height: number };
+  readonly materialName: string;
+  readonly layers: readonly SourceLayer[];
+  /** True if the layers run to the right of a wall's axis, or down a slab's z axis. */
+  readonly isLayerSenseNegative: boolean;
+  readonly propertySets: readonly SourcePropertySet[];
+  /** A product with a body and no `parts` could not be meshed. */
+  readonly hasBody: boolean;
+  readonly parts: readonly SourcePart[];
+}
+
+export interface SourceStorey {
+  readonly id: number;
+  readonly name: string;
+  readonly elevation: number;
+}
+
+export interface SourceGridAxis {
+  readonly name: string;
+  readonly curve?: Curve;
+}
+
+/** The content of an IFC file, in millimetres with z up. */
+export interface SourceModel {
+  readonly storeys: readonly SourceStorey[];
+  readonly gridAxes: readonly SourceGridAxis[];
+  readonly products: readonly SourceProduct[];
+  /** The point of the file that has become the model's origin. */
+  readonly origin: Point3;
+  readonly northAngle: number;
+  readonly location?: Project['location'];
+}

@@ -1,0 +1,108 @@
+import { getElementDefinition } from '#features/elements/domain';
+import {
+  createDocument,
+  listLevels,
+  listReferencedIds,
+  loadModel,
+  normalizeRecord,
+  RecordReader,
+  validateElementCount,
+} from '#features/model/domain';
+import type { DefinitionTable, Document, Id, RecordEntry, View } from '#features/model/domain';
+import { EMPTY_BOUNDS, getLength3, mergeBounds3 } from '#shared/domain/geometry';
+import { completeJob } from '#shared/domain/job';
+import { convertProducts } from './convertProducts';
+import { frameView } from './frameView';
+import { createImportReport, type IfcImportReport } from './IfcImportReport';
+import { ImportContext } from './ImportContext';
+import {
+  createGrids,
+  createStoreyLevels,
+  getGridOutcome,
+  getGroundLevel,
+  replaceLevels,
+} from './replaceDatums';
+import type { SourceModel } from './SourceModel';
+
+interface ImportOptions {
+  /** A new project, which has no elements. */
+  readonly template: Document;
+  readonly definitions: DefinitionTable;
+  readonly createId: () => Id;
+}
+
+/** Builds the project of an IFC file. */
+export function importIfcModel(
+  source: SourceModel,
+  { template, definitions, createId }: ImportOptions,
+): { document: Document; report: IfcImportReport } {
+  const levelsByStoreyId = createStoreyLevels(source, createId);
+  const baseDocument = replaceLevels(template, Array.from(levelsByStoreyId.values()), createId);
+  const records = new RecordReader(baseDocument);
+  const context = new ImportContext(source, records, createId, levelsByStoreyId);
+  const { elements, outcomes } = convertProducts(
+    context,
+    completeJob(loadModel(baseDocument, definitions)),
+  );
+  validateElementCount(elements.length);
+
+  const elementEntries = elements.map(record => ({ table: 'elements' as const, record }));
+  const document = createDocument(
+    [
+      createProjectEntry(source, records),
+      ...createGrids(source, createId).map(record => ({ table: 'grids' as const, record })),
+      ...selectUsedEntries(context.listSharedEntries(), elementEntries),
+      ...elementEntries,
+    ],
+    baseDocument,
+  );
+  const report = createImportReport(source, levelsByStoreyId.size, [
+    ...outcomes,
+    ...source.gridAxes.map(getGridOutcome),
+  ]);
+  return { document: frameViews(document), report };
+}
+
+function createProjectEntry(
+  { northAngle, location, origin }: SourceModel,
+  records: RecordReader,
+): RecordEntry {
+  const record = {
+    ...records.getProject(),
+    northAngle,
+    ...(location && { location }),
+    ...(getLength3(origin) > 0 && { originOffset: origin }),
+  };
+  return { table: 'project', record };
+}
+
+function frameViews(document: Document): Document {
+  if (document.elements.size === 0) {
+    return document;
+  }
+  const records = new RecordReader(document);
+  const bounds = records
+    .listRecords('elements')
+    .map(element => getElementDefinition(element.category).getBounds(element, records))
+    .reduce(mergeBounds3, EMPTY_BOUNDS);
+  const { elevation } = getGroundLevel(listLevels(records));
+  const views = document.views.map(
+    view => normalizeRecord('views', frameView(view, bounds, elevation)) as View,
+  );
+  return { ...document, views };
+}
+
+/** Omits the types and materials that only rejected candidates used. */
+function selectUsedEntries(
+  entries: readonly RecordEntry[],
+  users: readonly RecordEntry[],
+): RecordEntry[] {
+  const listIds = ({ table, record }: RecordEntry): Id[] => listReferencedIds(table, record);
+  const usedIds = new Set(users.flatMap(listIds));
+  const isUsed = ({ record }: RecordEntry): boolean => usedIds.has(record.id);
+  entries
+    .filter(isUsed)
+    .flatMap(listIds)
+    .forEach(id => usedIds.add(id));
+  return entries.filter(isUsed);
+}

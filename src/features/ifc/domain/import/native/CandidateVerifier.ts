@@ -1,0 +1,97 @@
+import { findViolation, normalizeRecord } from '#features/model/domain';
+import type { Element, Model, RecordEntry } from '#features/model/domain';
+import { ignoreRuleError } from '#shared/domain/errors';
+import type { Candidate } from './Candidate';
+
+/** Keeps in a model the first variant of each candidate that is valid and matches its source. */
+export class CandidateVerifier {
+  /** The first remaining variant is the one in the model. */
+  private readonly remainingVariants = new Map<Candidate, Candidate['variants']>();
+  private insertedElements = new Set<Element>();
+
+  constructor(readonly model: Model) {}
+
+  /** Inserts records that need no verification. */
+  putEntries(entries: readonly RecordEntry[]): void {
+    this.model.beginEdit();
+    for (const { table, record } of entries) {
+      const before = this.model.findRecord(table, record.id);
+      if (!before) {
+        this.model.applyChange({ table, id: record.id, after: record });
+      }
+    }
+    this.model.commitEdit();
+  }
+
+  /** Elements shape their neighbours, so all candidates are tested again after each change. */
+  addCandidates(candidates: readonly Candidate[]): void {
+    candidates.forEach(candidate => this.setVariants(candidate, candidate.variants));
+    let failures: Candidate[];
+    do {
+      this.updateModel();
+      failures = this.listCandidates().filter(candidate => !this.isAccepted(candidate));
+      // A last variant may fail only because of a neighbour that still has another.
+      const retries = failures.filter(candidate => this.getVariants(candidate).length > 1);
+      for (const candidate of retries.length > 0 ? retries : failures) {
+        this.setVariants(candidate, this.getVariants(candidate).slice(1));
+      }
+    } while (failures.length > 0);
+  }
+
+  /** Returns the candidates that have not been rejected. */
+  listCandidates(): Candidate[] {
+    return Array.from(this.remainingVariants.keys());
+  }
+
+  private getVariants(candidate: Candidate): Candidate['variants'] {
+    return this.remainingVariants.get(candidate) ?? [];
+  }
+
+  private setVariants(candidate: Candidate, variants: Candidate['variants']): void {
+    if (variants.length > 0) {
+      this.remainingVariants.set(candidate, variants);
+    } else {
+      this.remainingVariants.delete(candidate);
+    }
+  }
+
+  private isAccepted(candidate: Candidate): boolean {
+    const { model } = this;
+    const [elements] = this.getVariants(candidate);
+    return (
+      elements.every(({ id }) => model.findRecord('elements', id)) &&
+      elements.every(({ id }) => !findViolation(model, model.definitions, id)) &&
+      candidate.isMatch(model)
+    );
+  }
+
+  /** Variants and candidates can share an element. A host precedes the elements that it hosts. */
+  private updateModel(): void {
+    const { model } = this;
+    const elements = new Set(
+      Array.from(this.remainingVariants.values()).flatMap(([first]) => first),
+    );
+    const ids = new Set(Array.from(elements, ({ id }) => id));
+    model.beginEdit();
+    for (const { id } of Array.from(this.insertedElements).reverse()) {
+      const before = model.findRecord('elements', id);
+      if (before && !ids.has(id)) {
+        model.applyChange({ table: 'elements', id, before });
+      }
+    }
+    for (const element of elements) {
+      if (!this.insertedElements.has(element)) {
+        const { id } = element;
+        const after = ignoreRuleError(() => normalizeRecord('elements', element));
+        model.applyChange({
+          table: 'elements',
+          id,
+          before: model.findRecord('elements', id),
+          after,
+        });
+      }
+    }
+    model.commitEdit();
+    this.insertedElements = elements;
+  }
+}

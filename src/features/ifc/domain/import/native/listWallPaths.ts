@@ -1,0 +1,77 @@
+import isEqual from 'fast-deep-equal';
+import { joinTypeSchema, type Wall } from '#features/model/domain';
+import {
+  expandBounds2,
+  extrudeBounds,
+  getCurveLength,
+  hasBoundsOverlap3,
+  isSamePoint2,
+  projectOntoCurve,
+} from '#shared/domain/geometry';
+import type { Curve, Point2 } from '#shared/domain/geometry';
+import { findStoredParameters } from '../ImportContext';
+import { SHAPE_TOLERANCE_MM } from './isSameShape';
+import type { MeasuredWall } from './measureWall';
+
+type JoinType = Wall['joinTypes'][number];
+
+export interface WallPath extends Pick<Wall, 'locationLine' | 'joinTypes'> {
+  readonly curve: Curve;
+}
+
+/** Returns the ways to lay out a wall: as we exported it, joined, and with free square ends. */
+export function listWallPaths(wall: MeasuredWall, walls: readonly MeasuredWall[]): WallPath[] {
+  const { centreLine: curve, isEndSquare } = wall;
+  const { bounds } = wall.shape;
+  const reach = extrudeBounds(
+    expandBounds2(bounds, SHAPE_TOLERANCE_MM),
+    bounds.minZ + SHAPE_TOLERANCE_MM,
+    bounds.maxZ - SHAPE_TOLERANCE_MM,
+  );
+  const neighbours = walls.filter(
+    other => other !== wall && hasBoundsOverlap3(reach, other.shape.bounds),
+  );
+  const joined = [curve.start, curve.end].map(point => inferJoinType(point, neighbours));
+  const unjoined = joined.map((joinType, index) => (isEndSquare[index] ? 'none' : joinType));
+  const measuredPaths = (isEqual(joined, unjoined) ? [joined] : [joined, unjoined]).map(
+    ([start, end]): WallPath => ({ curve, locationLine: 'center', joinTypes: [start, end] }),
+  );
+  const storedPath = findStoredPath(wall);
+  return storedPath ? [storedPath, ...measuredPaths] : measuredPaths;
+}
+
+function inferJoinType(point: Point2, neighbours: readonly MeasuredWall[]): JoinType {
+  const isMitred = neighbours.some(({ centreLine: { start, end }, isEndSquare }) =>
+    [start, end].some(
+      (other, index) => !isEndSquare[index] && isSamePoint2(point, other, SHAPE_TOLERANCE_MM),
+    ),
+  );
+  if (isMitred) {
+    return 'mitre';
+  }
+  return neighbours.some(neighbour => isOnFace(point, neighbour)) ? 'butt' : 'automatic';
+}
+
+function isOnFace(point: Point2, { centreLine, thickness }: MeasuredWall): boolean {
+  const { distanceAlong, leftOffset } = projectOntoCurve(centreLine, point);
+  return (
+    Math.abs(Math.abs(leftOffset) - thickness / 2) < SHAPE_TOLERANCE_MM &&
+    distanceAlong > 0 &&
+    distanceAlong < getCurveLength(centreLine)
+  );
+}
+
+function findStoredPath({ product, centreOffset, thickness }: MeasuredWall): WallPath | undefined {
+  const parameters = findStoredParameters(product, 'Wall');
+  if (!parameters || !product.axis) {
+    return undefined;
+  }
+  const joinType = joinTypeSchema.catch('automatic');
+  const isBodyOnRight = centreOffset < 0;
+  const face = isBodyOnRight === product.isLayerSenseNegative ? 'finishExt' : 'finishInt';
+  return {
+    curve: product.axis,
+    locationLine: Math.abs(centreOffset) < thickness / 4 ? 'center' : face,
+    joinTypes: [joinType.parse(parameters.startJoin), joinType.parse(parameters.endJoin)],
+  };
+}

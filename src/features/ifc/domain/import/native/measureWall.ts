@@ -1,0 +1,81 @@
+import { sumBy } from '#shared/domain/collections';
+import {
+  add2,
+  calculateBounds2,
+  calculateBounds3,
+  findArc,
+  isSamePoint2,
+  offsetCurve,
+  projectOntoCurve,
+  sliceCurve,
+} from '#shared/domain/geometry';
+import type { Bounds2, Curve, Point3 } from '#shared/domain/geometry';
+import type { SourceProduct } from '../SourceModel';
+import { SHAPE_TOLERANCE_MM } from './isSameShape';
+import { buildSourceShape, getMainDirection, type SourceShape } from './sourceShape';
+
+export interface MeasuredWall {
+  readonly product: SourceProduct;
+  readonly shape: SourceShape;
+  /** Between the middles of the end faces, in the direction of the product's axis. */
+  readonly centreLine: Curve;
+  /** From the product's axis to `centreLine`, measured to the left. */
+  readonly centreOffset: number;
+  readonly thickness: number;
+  /** For the start and the end: true if both faces of the wall end at the same distance. */
+  readonly isEndSquare: readonly [boolean, boolean];
+}
+
+/** The resulting x runs along `curve`, y to its left and z up. */
+function convertToWallPoints(curve: Curve, points: readonly Point3[]): Point3[] {
+  return points.map(point => {
+    const { distanceAlong, leftOffset } = projectOntoCurve(curve, point);
+    return { x: distanceAlong, y: leftOffset, z: point.z };
+  });
+}
+
+/** Returns the bounds of `points` in elevation: x runs along `curve`, and y is the elevation. */
+export function measureElevation(curve: Curve, points: readonly Point3[]): Bounds2 {
+  const { minX, maxX, minZ, maxZ } = calculateBounds3(convertToWallPoints(curve, points));
+  return { minX, maxX, minY: minZ, maxY: maxZ };
+}
+
+/** Undefined for a shape without length or thickness. */
+export function measureWall(product: SourceProduct): MeasuredWall | undefined {
+  const shape = buildSourceShape(product);
+  const axis = selectAxis(product, shape);
+  const points = convertToWallPoints(axis, shape.vertices);
+  const { minY, maxY } = calculateBounds3(points);
+
+  // The chords of an arc lie inside it, so only its outer face is measured exactly.
+  const arc = findArc(axis);
+  const thickness = (arc && sumBy(product.layers, layer => layer.thickness)) || maxY - minY;
+  const centreOffset = arc && arc.sweepAngle < 0 ? maxY - thickness / 2 : minY + thickness / 2;
+  const faceDepth = arc ? thickness / 4 : SHAPE_TOLERANCE_MM;
+  const left = calculateBounds2(points.filter(({ y }) => y > maxY - faceDepth));
+  const right = calculateBounds2(points.filter(({ y }) => y < minY + faceDepth));
+  const startDistance = (left.minX + right.minX) / 2;
+  const endDistance = (left.maxX + right.maxX) / 2;
+  if (!(Math.min(thickness, endDistance - startDistance) > SHAPE_TOLERANCE_MM)) {
+    return undefined;
+  }
+  return {
+    product,
+    shape,
+    centreLine: offsetCurve(sliceCurve(axis, startDistance, endDistance), centreOffset),
+    centreOffset,
+    thickness,
+    isEndSquare: [
+      Math.abs(left.minX - right.minX) < SHAPE_TOLERANCE_MM,
+      Math.abs(left.maxX - right.maxX) < SHAPE_TOLERANCE_MM,
+    ],
+  };
+}
+
+function selectAxis({ axis, placement }: SourceProduct, shape: SourceShape): Curve {
+  if (axis && !isSamePoint2(axis.start, axis.end)) {
+    return axis;
+  }
+  const start = shape.vertices[0] ?? placement.origin;
+  return { start, end: add2(start, getMainDirection(shape)) };
+}

@@ -1,0 +1,117 @@
+import { createFamilyType } from '#features/elements/domain';
+import type { Beam, Column, ElementBase, Id } from '#features/model/domain';
+import {
+  add2,
+  calculateBounds2,
+  convertToDegrees,
+  dot2,
+  getBoundsCentre2,
+  getLeftNormal,
+  getVectorAngle,
+  scale2,
+} from '#shared/domain/geometry';
+import type { Point2, Vector2 } from '#shared/domain/geometry';
+import type { ImportContext } from '../ImportContext';
+import type { SourceProduct } from '../SourceModel';
+import { createShapeTest, type Candidate } from './Candidate';
+import { listProfileFits } from './listProfileFits';
+import { buildSourceShape, getMainDirection, type SourceShape } from './sourceShape';
+
+interface Member {
+  readonly base: ElementBase;
+  readonly shape: SourceShape;
+  readonly levelElevation: number;
+  /** Returns a type for each profile that can have the vertices `section`. */
+  readonly addTypes: (section: readonly Point2[]) => Id[];
+}
+
+/** Proposes a vertical column or a horizontal beam. */
+export function proposeMember(
+  product: SourceProduct,
+  context: ImportContext,
+): Candidate | undefined {
+  const member: Member = {
+    base: context.createBase(product),
+    shape: buildSourceShape(product),
+    levelElevation: context.getLevel(product).elevation,
+    addTypes: section => addProfileTypes(product, section, context),
+  };
+  const direction = getMainDirection(member.shape);
+  const elements =
+    context.index.getCategory(product) === 'column'
+      ? [direction, getLeftNormal(direction)].flatMap(xAxis => listColumns(member, xAxis))
+      : listBeams(member, direction);
+  if (elements.length === 0) {
+    return undefined;
+  }
+  return {
+    products: [product],
+    variants: elements.map(element => [element]),
+    isMatch: createShapeTest(member.base.id, member.shape),
+  };
+}
+
+function listColumns({ base, shape, levelElevation, addTypes }: Member, xAxis: Vector2): Column[] {
+  const section = shape.vertices.map(point => convertToAxes(xAxis, point));
+  const { minZ, maxZ } = shape.bounds;
+  return addTypes(section).map(typeId => ({
+    ...base,
+    category: 'column',
+    typeId,
+    point: convertFromAxes(xAxis, getBoundsCentre2(calculateBounds2(section))),
+    rotation: convertToDegrees(getVectorAngle(xAxis)),
+    baseOffset: minZ - levelElevation,
+    height: maxZ - minZ,
+    topConstraint: { kind: 'height' },
+    isRoomBounding: true,
+  }));
+}
+
+function listBeams({ base, shape, levelElevation, addTypes }: Member, direction: Vector2): Beam[] {
+  const planPoints = shape.vertices.map(point => convertToAxes(direction, point));
+  const { minX, maxX, minY, maxY } = calculateBounds2(planPoints);
+  const [start, end] = [minX, maxX].map(x =>
+    convertFromAxes(direction, { x, y: (minY + maxY) / 2 }),
+  );
+  const section = shape.vertices.map(({ z }, index) => ({ x: planPoints[index].y, y: z }));
+  return addTypes(section).map(typeId => ({
+    ...base,
+    category: 'beam',
+    typeId,
+    baseLine: [start, end],
+    height: shape.bounds.maxZ - levelElevation,
+    topConstraint: { kind: 'height' },
+    startOffset: 0,
+    endOffset: 0,
+  }));
+}
+
+function convertToAxes(xAxis: Vector2, point: Point2): Point2 {
+  return { x: dot2(xAxis, point), y: dot2(getLeftNormal(xAxis), point) };
+}
+
+function convertFromAxes(xAxis: Vector2, { x, y }: Point2): Point2 {
+  return add2(scale2(xAxis, x), scale2(getLeftNormal(xAxis), y));
+}
+
+function addProfileTypes(
+  product: SourceProduct,
+  section: readonly Point2[],
+  { index, library, records }: ImportContext,
+): Id[] {
+  const families = records
+    .listRecords('families')
+    .filter(({ category }) => category === index.getCategory(product));
+  const [{ colour, opacity }] = product.parts;
+  return listProfileFits(section).flatMap(({ builderName, params }) => {
+    const family = families.find(candidate => candidate.builderName === builderName);
+    if (!family) {
+      return [];
+    }
+    const name = product.typeName || `${family.name} ${Object.values(params).join(' × ')}`;
+    const body = library.addMaterial({ name: product.materialName, colour, opacity });
+    return library.addType(
+      createFamilyType({ id: 'draft', name, family, params, materialIdsBySlot: { body } }),
+    );
+  });
+}

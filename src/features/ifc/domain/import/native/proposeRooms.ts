@@ -1,0 +1,130 @@
+import {
+  createElementBase,
+  findDuplicateRoom,
+  findRoomEnclosure,
+  getWallFootprint,
+} from '#features/elements/domain';
+import type { Level, ModelReader, Room, RoomSeparator } from '#features/model/domain';
+import { findMaximumBy } from '#shared/domain/collections';
+import {
+  calculateBounds2,
+  expandBounds2,
+  extrudeBounds,
+  getBoundsCentre2,
+  getCurveLength,
+  getCurvePoint,
+  getLoopCurves,
+  getSegmentDistance,
+  getTotalArea,
+  isPointInRegion,
+  subtractRegions,
+} from '#shared/domain/geometry';
+import type { Curve, Point2, Region } from '#shared/domain/geometry';
+import type { ImportContext } from '../ImportContext';
+import type { SourceProduct } from '../SourceModel';
+import type { Candidate } from './Candidate';
+import { buildSourceShape, getFootprint } from './sourceShape';
+
+/** The part of a space's area by which its outline and the room's may differ. */
+const OUTLINE_TOLERANCE_RATIO = 0.01;
+
+/** An edge of a space lies on a wall if the wall is this close behind it. */
+const WALL_PROBE_DEPTH_MM = 0.5;
+const WALL_PROBE_SPACING_MM = 50;
+const WALL_PROBE_HEIGHT_MM = 1000;
+const MINIMUM_SEPARATOR_LENGTH_MM = 10;
+const LABEL_INSETS_MM = [100, 600, 1500];
+
+/** Proposes rooms between the walls of `model`, with a separator on each edge that has no wall. */
+export function proposeRooms(
+  products: readonly SourceProduct[],
+  context: ImportContext,
+  model: ModelReader,
+): Candidate[] {
+  const separatorsByKey = new Map<string, RoomSeparator>();
+
+  /** Two spaces share the separator between them. */
+  function getSeparator({ start, end }: Curve, level: Level): RoomSeparator {
+    const ends = [start, end].map(({ x, y }) => `${Math.round(x)},${Math.round(y)}`);
+    const key = `${level.id} ${ends.sort().join(' ')}`;
+    const separator = separatorsByKey.get(key) ?? {
+      ...createElementBase(model, context.createId(), level.id),
+      category: 'roomSeparator',
+      baseLine: [start, end],
+    };
+    separatorsByKey.set(key, separator);
+    return separator;
+  }
+
+  return products.flatMap(product => {
+    const [region, ...otherRegions] = getFootprint(buildSourceShape(product));
+    const point = region && findInteriorPoint(region);
+    if (!point || otherRegions.length > 0) {
+      return [];
+    }
+    const level = context.getLevel(product);
+    const { name, longName } = product;
+    const room: Room = {
+      ...context.createBase(product),
+      category: 'room',
+      point,
+      name: longName || name,
+      number: longName ? name : '',
+    };
+    const separators = listOpenEdges(region, level, model).map(edge => getSeparator(edge, level));
+    return {
+      products: [product],
+      variants: [[room, ...separators]],
+      isMatch: currentModel => hasOutline(currentModel, room, region),
+    } satisfies Candidate;
+  });
+}
+
+function hasOutline(model: ModelReader, room: Room, region: Region): boolean {
+  const enclosure = findRoomEnclosure(model, room.id);
+  if (!enclosure) {
+    return false;
+  }
+  const difference = [
+    ...subtractRegions([region], [enclosure.region]),
+    ...subtractRegions([enclosure.region], [region]),
+  ];
+  return (
+    getTotalArea(difference) <= OUTLINE_TOLERANCE_RATIO * enclosure.area &&
+    !findDuplicateRoom(model, room)
+  );
+}
+
+/** Returns a point that is far from the edges, since the room's label is drawn there. */
+function findInteriorPoint(region: Region): Point2 | undefined {
+  const edges = region.flatMap(getLoopCurves);
+  const points = [
+    getBoundsCentre2(calculateBounds2(region[0])),
+    ...edges.flatMap(edge =>
+      LABEL_INSETS_MM.map(inset => getCurvePoint(edge, getCurveLength(edge) / 2, inset)),
+    ),
+  ];
+  return findMaximumBy(
+    points.filter(point => isPointInRegion(point, region)),
+    point => Math.min(...edges.map(({ start, end }) => getSegmentDistance(point, start, end))),
+  );
+}
+
+function listOpenEdges(region: Region, level: Level, model: ModelReader): Curve[] {
+  const z = level.elevation + WALL_PROBE_HEIGHT_MM;
+  const bounds = expandBounds2(calculateBounds2(region[0]), WALL_PROBE_SPACING_MM);
+  const footprints = model
+    .searchElements(extrudeBounds(bounds, z, z), ['wall'])
+    .filter(wall => wall.isRoomBounding)
+    .flatMap(wall => getWallFootprint(model, wall.id));
+  const isOnWalls = (edge: Curve): boolean => {
+    const length = getCurveLength(edge);
+    const count = Math.ceil(length / WALL_PROBE_SPACING_MM);
+    return Array.from({ length: count }, (_, index) =>
+      getCurvePoint(edge, ((index + 0.5) * length) / count, -WALL_PROBE_DEPTH_MM),
+    ).every(point => footprints.some(footprint => isPointInRegion(point, footprint)));
+  };
+  return region
+    .flatMap(getLoopCurves)
+    .filter(edge => getCurveLength(edge) >= MINIMUM_SEPARATOR_LENGTH_MM && !isOnWalls(edge));
+}

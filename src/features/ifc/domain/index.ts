@@ -1,0 +1,10 @@
+export type * from './export/IfcExportData';
+export * from './export/buildIfcExportData';
+export * from './export/countExportedElements';
+export type { IfcExportScope } from './export/exportScope';
+export type { IfcImportReport } from './import/IfcImportReport';
+export * from './import/importIfcModel';
+export * from './import/importIfcReference';
+export { UNSTYLED_COLOUR } from './import/ImportLibrary';
+export type * from './import/SourceModel';
+export * from './import/translatePart';
