@@ -68,3 +68,20 @@ export function addMeshElement(
     return element.id;
   });
 }
+
+export function addReferenceImport(editor) {
+  const record = {
+    id: 'import-1',
+    kind: 'ifc',
+    fileName: 'Structure.ifc',
+    levelId: 'level-1',
+    layers: [],
+    geometry: { chunkIds: [] },
+    origin: { x: 0, y: 0 },
+    rotation: 0,
+    mmPerUnit: 1,
+    pinned: true,
+  };
+  commitCommand(editor, ({ putRecord }) => putRecord('imports', record));
+  return record.id;
+}

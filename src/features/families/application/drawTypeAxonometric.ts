@@ -1,5 +1,5 @@
 import { drawView } from '#features/drawing/domain';
-import { createEditor, unwrapResult } from '#features/editor/application';
+import { unwrapResult } from '#features/editor/application';
 import {
   createColumn,
   createComponent,
@@ -7,20 +7,13 @@ import {
   insertHostedElement,
 } from '#features/elements/application';
 import { isCeilingMounted, resolveFillingType } from '#features/elements/domain';
-import { EMPTY_DOCUMENT, listLevels, loadModel } from '#features/model/domain';
-import type {
-  Command,
-  DefinitionTable,
-  Document,
-  FamilyType,
-  Id,
-  RecordReader,
-  View,
-} from '#features/model/domain';
+import { listLevels } from '#features/model/domain';
+import type { Command, FamilyType, Id, RecordReader, View } from '#features/model/domain';
 import { createCameraView, createViewBase } from '#features/views/domain';
 import { createDisplayList, PAINT_ORDER } from '#shared/domain/display-list';
 import type { DisplayList, TextContext } from '#shared/domain/display-list';
 import type { Job } from '#shared/domain/job';
+import { createScratchEditor, type EditorContent } from './createScratchEditor';
 
 const ORIGIN = { x: 0, y: 0 };
 
@@ -33,14 +26,11 @@ const HOST_MARGIN_MM = 500;
 /** Draws an element of `type` by itself, from the solids that it has in a model. */
 export function* drawTypeAxonometric(
   type: FamilyType,
-  { document, definitions }: { document: Document; definitions: DefinitionTable },
+  content: EditorContent,
   text: TextContext,
 ): Job<DisplayList> {
-  const { project, phases, levels, chunks, textures, materials, families, elementTypes } = document;
-  const tables = { project, phases, levels, chunks, textures, materials, families, elementTypes };
-  const model = yield* loadModel({ ...EMPTY_DOCUMENT, ...tables }, definitions);
-  let idCount = 0;
-  unwrapResult(createEditor(model, () => `sample-${++idCount}`).runTransaction(createSample(type)));
+  const { model, runTransaction } = yield* createScratchEditor(content, 'sample');
+  unwrapResult(runTransaction(createSample(type)));
   const { groups, scale } = yield* drawView(model, createSampleView(type, model), text);
   return createDisplayList(
     groups.filter(group => group.paintOrder !== PAINT_ORDER.surfacePattern),

@@ -2,5 +2,6 @@ export * from './familyTypeCommands';
 export * from './layerCommands';
 export { deleteType, duplicateType } from './typeCommands';
 export * from './drawTypeAxonometric';
-export * from './importedComponents';
+export * from './addImportedFamilies';
+export * from './createScratchEditor';
 export * from './importFamily';

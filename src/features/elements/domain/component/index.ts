@@ -3,7 +3,7 @@ export * from './componentBuilders';
 export { buildComponentRings, getComponentFootprint, getComponentPoint } from './componentGeometry';
 export { isCeilingMounted } from './componentSizes';
 export * from './createComponentDraft';
-export * from './createImportedFamily';
+export * from './convertComponent';
 export { FRONT_ANGLE_DEGREES } from './getComponentHandles';
 export * from './placement/findWallPlacement';
 export * from './placement/mountOnCeiling';

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Dialog, useIsPhoneWidth } from '#shared/ui';
+import { getFamilyKey } from '../../domain';
 import { useComponentLibrary, type ComponentLibraryOptions } from '../../hooks/useComponentLibrary';
+import { ComponentImportButton } from '../import/ComponentImportButton';
 import { LibraryDetails } from './LibraryDetails';
 import { LibraryFilters } from './LibraryFilters';
 import { LibraryGrid } from './LibraryGrid';
@@ -32,7 +34,15 @@ export function ComponentLibrary(options: ComponentLibraryOptions): React.JSX.El
     >
       <View className="flex-1 flex-row overflow-hidden rounded-b-card">
         <View className="flex-1" aria-hidden={isGridCovered}>
-          <LibraryFilters library={library} />
+          <LibraryFilters library={library}>
+            <ComponentImportButton
+              editor={options.editor}
+              onImport={family => {
+                library.setGroup('imported');
+                library.selectEntry(getFamilyKey(family));
+              }}
+            />
+          </LibraryFilters>
           <LibraryGrid
             library={library}
             selectedKey={isPhone ? undefined : selection?.entry.key}

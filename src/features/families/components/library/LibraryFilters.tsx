@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { TextField } from '#shared/ui';
@@ -7,20 +8,27 @@ import { ChoiceChips } from './ChoiceChips';
 
 const GROUP_FILTERS: readonly GroupFilter[] = ['all', ...LIBRARY_GROUPS];
 
-export function LibraryFilters({ library }: { library: ComponentLibraryModel }): React.JSX.Element {
+/** `children` are beside the search field, or below it where the width is limited. */
+export function LibraryFilters({
+  library,
+  children,
+}: PropsWithChildren<{ library: ComponentLibraryModel }>): React.JSX.Element {
   const { t } = useTranslation('components');
   return (
     <View className="gap-1.5 pb-2.5">
-      <View className="px-5">
-        <TextField
-          label={t('library.search')}
-          placeholder={t('library.search')}
-          autoCapitalize="none"
-          clearButtonMode="while-editing"
-          returnKeyType="search"
-          value={library.query}
-          onChangeText={library.setQuery}
-        />
+      <View className="flex-row flex-wrap gap-2 px-5">
+        <View className="min-w-48 flex-1">
+          <TextField
+            label={t('library.search')}
+            placeholder={t('library.search')}
+            autoCapitalize="none"
+            clearButtonMode="while-editing"
+            returnKeyType="search"
+            value={library.query}
+            onChangeText={library.setQuery}
+          />
+        </View>
+        {children}
       </View>
       <ScrollView
         horizontal

@@ -101,7 +101,8 @@ export function listScheduleItems(element: Element, model: ModelReader): Schedul
     case 'wall':
       return [SCHEDULE_PARAMETERS[element.category]];
     case 'mesh':
-      return [MESH_ITEM];
+      // The doors and windows in an imported curtain wall or dormer are elements of their own.
+      return ['curtainWall', 'dormer'].includes(element.representedCategory) ? [] : [MESH_ITEM];
     case 'roofWindow':
       return [ROOF_WINDOW_ITEM];
     case 'dormer':
