@@ -20,6 +20,7 @@ import { listSheets } from '#features/views/domain';
 import { listSortedViews } from '#features/workspace/domain';
 import type { AssetStore } from '#shared/application/ports';
 import { completeJob } from '#shared/domain/job';
+import { convertToIfc, type IfcOptions } from './convertToIfc';
 import { createEnglishText } from './englishText';
 import { serializeDocument } from './projectFiles';
 
@@ -27,26 +28,33 @@ const assetStore: AssetStore = {
   readBytes: assetPath => readFile(join(__dirname, '../../assets', assetPath)),
 };
 
+export interface ConvertOptions extends IfcOptions {
+  readonly view?: string;
+}
+
 /** Returns the content of `outputPath`, in the format that its extension names. */
 export async function convertModel(
   model: Model,
   outputPath: string,
-  viewName?: string,
+  options: ConvertOptions = {},
 ): Promise<string | Uint8Array> {
   const extension = extname(outputPath).toLowerCase();
   if (extension === '.lintel') {
     return serializeDocument(model.getDocument());
   }
+  if (extension === '.ifc') {
+    return convertToIfc(model, options);
+  }
   const format = EXPORT_FORMATS.find(name => extension === `.${name}`);
   if (!format) {
     throw new InvalidArgumentError(
-      `OUTPUT must end in one of .lintel, .${EXPORT_FORMATS.join(', .')}, received "${extension}"`,
+      `OUTPUT must end in one of .lintel, .ifc, .${EXPORT_FORMATS.join(', .')}, received "${extension}"`,
     );
   }
   const { text } = createEnglishText(model.getProject().units);
   const request = {
     drawer: new SheetDrawer(createEditor(model, nanoid), text),
-    ids: selectExportedIds(model, format, viewName),
+    ids: selectExportedIds(model, format, options.view),
     settings: { ...DEFAULT_EXPORT_SETTINGS, format },
   };
   return (await createExportFile(request, await createExportContext())).content;

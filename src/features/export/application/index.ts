@@ -1,3 +1,4 @@
 export * from './createExportFile';
 export * from './drawExportPages';
 export type { ExportContext } from './pageWriters';
+export * from './createIfcFile';

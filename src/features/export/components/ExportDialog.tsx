@@ -9,6 +9,8 @@ import { useExportDialog, type ExportDialogModel } from '../hooks/useExportDialo
 import { ExportPreview } from './ExportPreview';
 import { ExportScopeFields } from './ExportScopeFields';
 import { ExportSettingsFields } from './ExportSettingsFields';
+import { IfcScopeFields } from './IfcScopeFields';
+import { IfcSummary } from './IfcSummary';
 
 function ExportActions({ model }: { model: ExportDialogModel }): React.JSX.Element {
   const { t } = useTranslation('fileExport');
@@ -51,6 +53,7 @@ interface ExportDialogProps {
 export function ExportDialog({ editor, viewId, onClose }: ExportDialogProps): React.JSX.Element {
   const { t } = useTranslation('fileExport');
   const model = useExportDialog(editor, viewId, onClose);
+  const isIfc = model.format === 'ifc';
   const actions =
     model.preview.status === 'drawing' && model.exportProgress === undefined ? (
       <Button label={t('common:actions.cancel')} onPress={onClose} />
@@ -61,11 +64,11 @@ export function ExportDialog({ editor, viewId, onClose }: ExportDialogProps): Re
     <Dialog isWide title={t('title')} actions={actions} onClose={onClose}>
       <View className="gap-5 sm:flex-row">
         <View className="sm:flex-1">
-          <ExportPreview model={model} />
+          {isIfc ? <IfcSummary counts={model.ifc.counts} /> : <ExportPreview model={model} />}
         </View>
         <View className="gap-4 sm:flex-1">
           <ExportSettingsFields model={model} />
-          <ExportScopeFields scope={model.scope} />
+          {isIfc ? <IfcScopeFields ifc={model.ifc} /> : <ExportScopeFields scope={model.scope} />}
         </View>
       </View>
     </Dialog>

@@ -6,7 +6,7 @@ import type { ExportDialogModel } from '../hooks/useExportDialog';
 
 export function ExportSettingsFields({ model }: { model: ExportDialogModel }): React.JSX.Element {
   const { t } = useTranslation('fileExport');
-  const { settings, pixelSize, sizeErrorMessage, updateSettings } = model;
+  const { format, settings, pixelSize, sizeErrorMessage, updateSettings } = model;
   return (
     <>
       <View className="gap-2">
@@ -14,19 +14,19 @@ export function ExportSettingsFields({ model }: { model: ExportDialogModel }): R
         <SegmentedControl
           label={t('format')}
           choices={model.formats.map(value => ({ value, label: value.toUpperCase() }))}
-          value={settings.format}
-          onChange={format => updateSettings({ format })}
+          value={format}
+          onChange={model.setFormat}
         />
         <AppText variant="caption" tone="mutedForeground">
-          {t(`formatDescriptions.${settings.format}`)}
+          {t(`formatDescriptions.${format}`)}
         </AppText>
-        {settings.format !== 'pdf' && model.scope.ids.length > 1 && (
+        {format !== 'pdf' && format !== 'ifc' && model.scope.ids.length > 1 && (
           <AppText variant="caption" tone="mutedForeground">
             {t('archiveNote')}
           </AppText>
         )}
       </View>
-      {settings.format === 'png' && (
+      {format === 'png' && (
         <View className="gap-2">
           <SectionLabel>{t('resolution')}</SectionLabel>
           <SegmentedControl

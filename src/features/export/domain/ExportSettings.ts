@@ -1,12 +1,13 @@
 export const EXPORT_FORMATS = ['pdf', 'svg', 'png', 'dxf', 'csv'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
-export const MIME_TYPES: Record<ExportFormat | 'zip', string> = {
+export const MIME_TYPES: Record<ExportFormat | 'ifc' | 'zip', string> = {
   pdf: 'application/pdf',
   svg: 'image/svg+xml',
   png: 'image/png',
   dxf: 'image/vnd.dxf',
   csv: 'text/csv',
+  ifc: 'application/x-step',
   zip: 'application/zip',
 };
 

@@ -16,13 +16,19 @@ import type { ExportFormat, ExportSettings } from '../domain';
 import { useExportPreview, type PreviewState } from './useExportPreview';
 import { useExportScope, type ExportScope } from './useExportScope';
 import { useFileExport } from './useFileExport';
+import { useIfcScope, type IfcScopeModel } from './useIfcScope';
+
+type DialogFormat = ExportFormat | 'ifc';
 
 export interface ExportDialogModel {
   readonly scope: ExportScope;
   readonly preview: PreviewState;
   /** In `scope.ids`. */
   readonly previewIndex: number;
-  readonly formats: readonly ExportFormat[];
+  readonly formats: readonly DialogFormat[];
+  /** `ifc` applies to IFC, and `scope`, `preview` and `settings` to the other formats. */
+  readonly format: DialogFormat;
+  readonly ifc: IfcScopeModel;
   readonly settings: ExportSettings;
   /** Defined for PNG, once the page is drawn. */
   readonly pixelSize: Size | undefined;
@@ -30,6 +36,7 @@ export interface ExportDialogModel {
   readonly canExport: boolean;
   readonly exportProgress: number | undefined;
   readonly setPreviewIndex: (index: number) => void;
+  readonly setFormat: (format: DialogFormat) => void;
   readonly updateSettings: (changes: Partial<ExportSettings>) => void;
   readonly exportFile: (delivery: keyof ShareSheet) => void;
   readonly cancelExport: () => void;
@@ -49,9 +56,12 @@ export function useExportDialog(
   const { ids } = scope;
   const table = ids.length > 0 ? editor.model.locateRecord(ids[0])?.table : undefined;
 
+  const [isIfc, setIsIfc] = useState(false);
+  const ifc = useIfcScope(editor.model, viewId, isIfc);
+
   const [previewId, setPreviewId] = useState(viewId);
   const previewIndex = Math.max(0, ids.indexOf(previewId));
-  const preview = useExportPreview(drawer, ids[previewIndex]);
+  const preview = useExportPreview(drawer, isIfc ? undefined : ids[previewIndex]);
 
   const formats = EXPORT_FORMATS.filter(format => format !== 'csv' || table === 'schedules');
   const [chosenSettings, setSettings] = useState(DEFAULT_EXPORT_SETTINGS);
@@ -76,15 +86,29 @@ export function useExportDialog(
     scope,
     preview,
     previewIndex,
-    formats,
+    formats: [...formats, 'ifc'],
+    format: isIfc ? 'ifc' : settings.format,
+    ifc,
     settings,
     pixelSize,
     sizeErrorMessage: sizeError && getErrorMessage(sizeError),
-    canExport: preview.status === 'ready' && sizeError === undefined,
+    canExport: isIfc
+      ? Boolean(ifc.counts?.length)
+      : preview.status === 'ready' && sizeError === undefined,
     exportProgress: progress,
     setPreviewIndex: index => setPreviewId(ids[index]),
+    setFormat: format => {
+      setIsIfc(format === 'ifc');
+      if (format !== 'ifc') {
+        setSettings({ ...settings, format });
+      }
+    },
     updateSettings: changes => setSettings({ ...settings, ...changes }),
-    exportFile: delivery => startExport({ drawer, ids, settings }, delivery),
+    exportFile: delivery =>
+      startExport(
+        isIfc ? { model: editor.model, scope: ifc.scope } : { drawer, ids, settings },
+        delivery,
+      ),
     cancelExport,
   };
 }

@@ -5,16 +5,23 @@ import { startJob } from '#shared/application/jobs';
 import type { ExportedFile, ShareSheet } from '#shared/application/ports';
 import { useServices } from '#shared/services';
 import { useErrorToast } from '#shared/ui';
-import { createExportFile, type ExportRequest } from '../application';
+import {
+  createExportFile,
+  createIfcFile,
+  type ExportRequest,
+  type IfcExportRequest,
+} from '../application';
 import type { JobRunner } from '../domain';
 
 /** Each change of the progress renders the dialog, so it advances in steps. */
 const PROGRESS_STEP_COUNT = 50;
 
+type FileRequest = ExportRequest | IfcExportRequest;
+
 interface FileExport {
   /** From 0 to 1 during an export, and otherwise undefined. */
   readonly progress: number | undefined;
-  readonly startExport: (request: ExportRequest, delivery: keyof ShareSheet) => void;
+  readonly startExport: (request: FileRequest, delivery: keyof ShareSheet) => void;
   readonly cancelExport: () => void;
 }
 
@@ -35,33 +42,41 @@ function createJobRunner(signal: AbortSignal, onProgress: (progress: number) => 
 
 /** `onExported` is called once the user has shared or saved the file. */
 export function useFileExport(onExported: (file: ExportedFile) => void): FileExport {
-  const { assetStore, shareSheet } = useServices();
+  const { assetStore, fileConverter, shareSheet } = useServices();
   const showError = useErrorToast();
   const [progress, setProgress] = useState<number>();
   const controllerRef = useRef<AbortController>(undefined);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function exportFile(
-    request: ExportRequest,
-    delivery: keyof ShareSheet,
-    signal: AbortSignal,
-  ): Promise<void> {
-    const file = await createExportFile(request, {
+  function createFile(request: FileRequest, signal: AbortSignal): Promise<ExportedFile> {
+    const runJob = createJobRunner(signal, value =>
+      setProgress(Math.round(value * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT),
+    );
+    if ('scope' in request) {
+      return createIfcFile(request, { fileConverter, runJob, signal });
+    }
+    return createExportFile(request, {
       assetStore,
-      runJob: createJobRunner(signal, value =>
-        setProgress(Math.round(value * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT),
-      ),
+      runJob,
       createRasterizer: displayList => createRasterizer(Skia, assetStore, displayList),
       createTextureEmbeddingJob: displayList =>
         createTextureEmbeddingJob(Skia, assetStore, displayList),
     });
+  }
+
+  async function exportFile(
+    request: FileRequest,
+    delivery: keyof ShareSheet,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const file = await createFile(request, signal);
     if (!signal.aborted && (await shareSheet[delivery](file))) {
       onExported(file);
     }
   }
 
-  function startExport(request: ExportRequest, delivery: keyof ShareSheet): void {
+  function startExport(request: FileRequest, delivery: keyof ShareSheet): void {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;

@@ -3,6 +3,6 @@ export * from './createMeshElement';
 export * from './getRepresentedCategory';
 export * from './ImportedComponent';
 export { listWorldInstances } from './meshGeometry';
-export { readMesh, type PlacedMesh } from './meshInstances';
+export { buildInstanceSolid, readMesh, type PlacedMesh } from './meshInstances';
 export { readPropertySets, type PropertySet } from './propertySets';
 export { importDefinition } from './referenceImport';

@@ -1,0 +1,44 @@
+import { IFC4 } from 'web-ifc';
+import type { ExportedClass } from '#features/ifc/domain';
+import type { Attributes } from './EntityWriter';
+import { createEmptyEntity } from './schemaClasses';
+import { createEnum, createLabel } from './stepValues';
+
+interface ResolvedClasses {
+  readonly productClass: string;
+  /** Undefined if IFC4 has no type for the class. */
+  readonly typeClass?: string;
+  readonly productAttributes: Attributes;
+  readonly typeAttributes: Attributes;
+}
+
+const PROXY_CLASS = 'IfcBuildingElementProxy';
+
+/** IFC2X3 files use these classes for occurrences, but their types are abstract. */
+const ABSTRACT_TYPE_PATTERN =
+  /^Ifc(Flow(Controller|Fitting|MovingDevice|Segment|StorageDevice|Terminal|TreatmentDevice)|Distribution(Control|Flow)Element|EnergyConversionDevice)Type$/i;
+
+/** A class of another schema becomes a proxy that has the class as its ObjectType. */
+export function resolveClasses({ ifcClass, predefinedType }: ExportedClass): ResolvedClasses {
+  const entity = createEmptyEntity(ifcClass);
+  const isSupported = entity instanceof IFC4.IfcElement || entity instanceof IFC4.IfcSpace;
+  const productClass = isSupported ? ifcClass : PROXY_CLASS;
+  const typeClass = `${productClass}Type`;
+  const hasType = createEmptyEntity(typeClass) && !ABSTRACT_TYPE_PATTERN.test(typeClass);
+  const notDefined = createEnum('NOTDEFINED');
+  return {
+    productClass,
+    typeClass: hasType ? typeClass : undefined,
+    productAttributes: {
+      PredefinedType: createEnum(predefinedType),
+      ObjectType: isSupported ? undefined : createLabel(ifcClass),
+    },
+    // Each is mandatory in the type classes that have it.
+    typeAttributes: {
+      PredefinedType: createEnum(predefinedType) ?? notDefined,
+      OperationType: notDefined,
+      PartitioningType: notDefined,
+      AssemblyPlace: notDefined,
+    },
+  };
+}

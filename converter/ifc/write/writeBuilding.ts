@@ -1,0 +1,118 @@
+import type { ExportedProduct, IfcExportData } from '#features/ifc/domain';
+import { groupBy } from '#shared/domain/collections';
+import { subtract3 } from '#shared/domain/geometry';
+import type { Attributes, EntityWriter, Reference } from './EntityWriter';
+import { MaterialWriter } from './MaterialWriter';
+import { resolveClasses } from './resolveClasses';
+import { ShapeWriter } from './ShapeWriter';
+import { createLabel, createReal } from './stepValues';
+import { writePlacement } from './writeGeometry';
+import { writeGrid } from './writeGrid';
+import { writeProperties } from './writeProperties';
+import { writeRelations } from './writeRelations';
+import {
+  writeAggregation,
+  writeProject,
+  writeSpatialStructure,
+  type WrittenStorey,
+} from './writeSpatialStructure';
+
+interface BuildingContext {
+  readonly data: IfcExportData;
+  readonly writer: EntityWriter;
+  readonly materials: MaterialWriter;
+  readonly shapes: ShapeWriter;
+  /** The products that have been written, by key. */
+  readonly references: Record<string, Reference>;
+}
+
+export function writeBuilding(writer: EntityWriter, data: IfcExportData): void {
+  const { project, contexts } = writeProject(writer, data);
+  const materials = new MaterialWriter(writer, contexts.Body, data.materials);
+  const shapes = new ShapeWriter(writer, contexts, materials);
+  const context: BuildingContext = { data, writer, materials, shapes, references: {} };
+  writeSpatialStructure(writer, data, project).forEach((storey, index) => {
+    const grid = index === 0 ? writeGrid(writer, shapes, data.grids, storey.placement) : undefined;
+    writeStoreyContent(context, storey, grid);
+  });
+  writeTypes(context);
+  writeRelations(writer, data, context.references);
+}
+
+function writeStoreyContent(
+  context: BuildingContext,
+  storey: WrittenStorey,
+  grid?: Reference,
+): void {
+  const { data, writer, references } = context;
+  const spaces: Reference[] = [];
+  const elements = grid ? [grid] : [];
+  for (const product of data.products.filter(({ storeyKey }) => storeyKey === storey.key)) {
+    references[product.key] = writeProduct(context, product, storey);
+    // An opening is in the spatial structure only through the element that it voids.
+    if (!product.voidedKey) {
+      (product.ifcClass === 'IfcSpace' ? spaces : elements).push(references[product.key]);
+    }
+  }
+  writeAggregation(writer, storey.key, storey.reference, spaces);
+  if (elements.length > 0) {
+    writer.writeRoot(
+      'IfcRelContainedInSpatialStructure',
+      { key: `${storey.key}/elements` },
+      { RelatedElements: elements, RelatingStructure: storey.reference },
+    );
+  }
+}
+
+function createAttributes({ attributes = {} }: ExportedProduct): Attributes {
+  return Object.fromEntries(
+    Object.entries(attributes).map(([name, value]) => [
+      name,
+      typeof value === 'number' ? createReal(value) : createLabel(value || undefined),
+    ]),
+  );
+}
+
+function writeProduct(
+  { data, writer, materials, shapes }: BuildingContext,
+  product: ExportedProduct,
+  storey: WrittenStorey,
+): Reference {
+  const { productClass, productAttributes } = resolveClasses(product);
+  const body = data.bodies[product.bodyIndex];
+  const type = data.types.find(({ key }) => key === product.typeKey);
+  const origin = subtract3(product.placement.origin, { x: 0, y: 0, z: storey.elevation });
+  const reference = writer.writeRoot(productClass, product, {
+    ...productAttributes,
+    ...createAttributes(product),
+    ObjectPlacement: writePlacement(writer, { ...product.placement, origin }, storey.placement),
+    Representation: shapes.writeProductShape(product, body),
+  });
+  const material = materials.findProductMaterial(product, type, body);
+  materials.writeAssociation(product.key, reference, material);
+  writeProperties(writer, product, reference);
+  return reference;
+}
+
+function writeTypes({ data, writer, materials, shapes, references }: BuildingContext): void {
+  const productsByType = groupBy(data.products, product => product.typeKey);
+  for (const type of data.types) {
+    const { typeClass, typeAttributes } = resolveClasses(type);
+    if (!typeClass) {
+      continue;
+    }
+    const reference = writer.writeRoot(typeClass, type, {
+      ...typeAttributes,
+      RepresentationMaps: shapes.listTypeMaps(type.key),
+    });
+    materials.writeAssociation(type.key, reference, materials.findLayerSet(type));
+    writer.writeRoot(
+      'IfcRelDefinesByType',
+      { key: `${type.key}/occurrences` },
+      {
+        RelatedObjects: productsByType.get(type.key)?.map(({ key }) => references[key]),
+        RelatingType: reference,
+      },
+    );
+  }
+}

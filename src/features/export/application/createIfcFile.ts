@@ -1,0 +1,31 @@
+import { writeIfc } from '#features/ifc/application';
+import { buildIfcExportData, type IfcExportScope } from '#features/ifc/domain';
+import type { ModelReader } from '#features/model/domain';
+import type { ConversionOptions, ExportedFile, FileConverter } from '#shared/application/ports';
+import { createFileBaseName } from '#shared/domain/files';
+import { MIME_TYPES, scaleRunner, type JobRunner } from '../domain';
+
+/** The share of the progress that reading the model takes. The worker then writes the file. */
+const READING_PROGRESS = 0.8;
+
+export interface IfcExportRequest {
+  readonly model: ModelReader;
+  readonly scope: IfcExportScope;
+}
+
+interface IfcExportContext extends Pick<ConversionOptions, 'signal'> {
+  readonly fileConverter: FileConverter;
+  readonly runJob: JobRunner;
+}
+
+export async function createIfcFile(
+  { model, scope }: IfcExportRequest,
+  { fileConverter, runJob, signal }: IfcExportContext,
+): Promise<ExportedFile> {
+  const data = await scaleRunner(runJob, 0, READING_PROGRESS)(buildIfcExportData(model, scope));
+  return {
+    fileName: `${createFileBaseName(data.project.name)}.ifc`,
+    mimeType: MIME_TYPES.ifc,
+    content: await writeIfc(fileConverter, data, { signal }),
+  };
+}

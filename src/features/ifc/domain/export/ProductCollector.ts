@@ -1,0 +1,140 @@
+import { listWallConnections } from '#features/elements/domain';
+import { selectElementScope } from '#features/model/domain';
+import type { Element, ElementType, Id, ModelReader, Wall } from '#features/model/domain';
+import { classifyElement } from './classifyElement';
+import { convertPrisms, type ProductShape } from './convertBody';
+import { describeShape } from './describeShape';
+import { describeWall } from './describeWall';
+import type {
+  ExportedClass,
+  ExportedConnection,
+  ExportedItem,
+  ExportedProduct,
+  ExportedType,
+} from './IfcExportData';
+import { listPropertySets } from './listPropertySets';
+
+const END_POSITIONS = ['ATSTART', 'ATEND'] as const;
+
+function getAttributes(element: Element): ExportedProduct['attributes'] {
+  const Tag = 'mark' in element ? element.mark : String(element.params.mark ?? '');
+  switch (element.category) {
+    case 'room':
+      return { LongName: element.name };
+    case 'door':
+    case 'window':
+    case 'roofWindow':
+      return { Tag, OverallWidth: element.width, OverallHeight: element.height };
+    case 'mesh': {
+      const [OverallWidth, OverallHeight] = [element.params.width, element.params.height].map(
+        Number,
+      );
+      return OverallWidth > 0 && OverallHeight > 0 ? { Tag, OverallWidth, OverallHeight } : { Tag };
+    }
+    default:
+      return { Tag };
+  }
+}
+
+/** Converts elements one at a time, and stores each distinct type and body once. */
+export class ProductCollector {
+  readonly products: ExportedProduct[] = [];
+  readonly bodies: (readonly ExportedItem[])[] = [];
+  readonly types = new Map<string, ExportedType>();
+  readonly connections = new Map<string, ExportedConnection>();
+  private readonly bodyIndices = new Map<string, number>();
+
+  constructor(
+    private readonly model: ModelReader,
+    private readonly statusPhaseId: Id,
+  ) {}
+
+  addElement(element: Element): void {
+    const model = selectElementScope(this.model, element);
+    if (element.category === 'wall') {
+      this.addWall(model, element);
+      this.addConnections(model, element.id);
+    } else {
+      this.addProduct(element, describeShape(model, element));
+    }
+  }
+
+  private addWall(model: ModelReader, wall: Wall): void {
+    const { shape, openings } = describeWall(model, wall);
+    this.addProduct(wall, shape);
+    for (const { prisms, ...opening } of openings) {
+      this.products.push({
+        ...opening,
+        name: 'Opening',
+        ifcClass: 'IfcOpeningElement',
+        predefinedType: 'OPENING',
+        storeyKey: wall.levelId,
+        voidedKey: wall.id,
+        bodyIndex: this.addBody(convertPrisms(prisms, opening.placement)),
+        propertySets: [],
+        quantities: [],
+      });
+    }
+  }
+
+  private addConnections(model: ModelReader, wallId: Id): void {
+    for (const { endIndex, otherWallId, otherEndIndex } of listWallConnections(model, wallId)) {
+      const position = END_POSITIONS[endIndex];
+      const otherPosition = otherEndIndex === undefined ? 'ATPATH' : END_POSITIONS[otherEndIndex];
+      // Both walls of a corner list it.
+      const key = [wallId + position, otherWallId + otherPosition].sort().join();
+      this.connections.set(key, {
+        keys: [otherWallId, wallId],
+        positions: [otherPosition, position],
+      });
+    }
+  }
+
+  private addProduct(element: Element, { body, ...shape }: ProductShape): void {
+    const { model, statusPhaseId } = this;
+    const classification = classifyElement(model, element);
+    const type = element.typeId ? model.getRecord('elementTypes', element.typeId) : undefined;
+    const name = element.ifc?.name ?? type?.name ?? classification.ifcClass.replace(/^Ifc/, '');
+    const propertySets = listPropertySets(model, element, classification.ifcClass, statusPhaseId);
+    this.products.push({
+      ...shape,
+      ...classification,
+      key: element.id,
+      globalId: element.ifc?.guid ?? undefined,
+      name: element.category === 'room' ? element.number : name,
+      storeyKey: element.levelId,
+      typeKey: this.addType(element, type, classification),
+      bodyIndex: this.addBody(body),
+      attributes: getAttributes(element),
+      // Measured quantities replace imported ones, which an edit may have made wrong.
+      propertySets: propertySets.filter(
+        set => shape.quantities.length === 0 || !set.name.endsWith('BaseQuantities'),
+      ),
+    });
+  }
+
+  /** One type of the model can serve two classes, such as windows and roof windows. */
+  private addType(
+    element: Element,
+    type: ElementType | undefined,
+    classification: ExportedClass,
+  ): string | undefined {
+    const name = type?.name ?? element.ifc?.typeName;
+    if (name === undefined) {
+      return undefined;
+    }
+    const key = [type?.id ?? name, classification.ifcClass, classification.predefinedType].join(
+      '/',
+    );
+    const layers = type?.kind === 'layered' ? type.layers : undefined;
+    this.types.set(key, { ...classification, key, name, layers });
+    return key;
+  }
+
+  private addBody(body: readonly ExportedItem[]): number {
+    const key = JSON.stringify(body);
+    const index = this.bodyIndices.get(key) ?? this.bodies.push(body) - 1;
+    this.bodyIndices.set(key, index);
+    return index;
+  }
+}
