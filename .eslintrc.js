@@ -28,7 +28,7 @@ const featureZones = FEATURE_ROWS.flatMap((row, rowIndex) =>
 );
 
 const layerZones = [
-  { target: './src', from: ['./dev', './test'] },
+  { target: './src', from: ['./converter', './dev', './test'] },
   { target: './src/shared', from: ['./src/features', './src/app'] },
   { target: './src/features', from: ['./src/app', './src/shared/infrastructure'] },
   {
@@ -118,7 +118,7 @@ module.exports = {
         'no-restricted-imports': ['error', { patterns: ['*react*', 'nativewind'] }],
       },
     },
-    { files: ['dev/**/*.{js,ts,tsx}'], env: { node: true, browser: true } },
+    { files: ['{converter,dev}/**/*.{js,ts,tsx}'], env: { node: true, browser: true } },
     { files: ['test/**/*.{ts,tsx}'], env: { jest: true } },
   ],
 };

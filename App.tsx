@@ -6,6 +6,7 @@ import { AppProviders } from './src/app/providers/AppProviders';
 import { UncaughtErrorHandler } from './src/app/providers/UncaughtErrorHandler';
 
 export function App({ services }: { services: AppServices }): React.JSX.Element {
+  const ConverterHost = services.fileConverter.Host;
   return (
     <AppProviders services={services}>
       <ProjectsProvider>
@@ -13,6 +14,7 @@ export function App({ services }: { services: AppServices }): React.JSX.Element 
           <RootNavigator />
         </ErrorBoundary>
       </ProjectsProvider>
+      {ConverterHost && <ConverterHost />}
       <ToastHost />
       <UncaughtErrorHandler />
     </AppProviders>

@@ -17,7 +17,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedOptions = {
-  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/converter'],
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
   transform: { '\\.(m?js|jsx|ts|tsx)$': 'babel-jest' },
 };

@@ -1,7 +1,7 @@
 import { relative, sep } from 'node:path';
 
 const FORBIDDEN_PATH_PATTERNS = [
-  /^(dev|test)\//,
+  /^(converter|dev|test)\//,
   /^src\/.*\/tests\//,
   /node_modules\/(web-ifc|react-native-web)\//,
   // Metro does not remove unused exports, so this index brings in every icon.

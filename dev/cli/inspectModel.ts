@@ -1,4 +1,9 @@
-import { findEnclosure, getElementGeometry, sumSolidVolumes } from '#features/elements/domain';
+import {
+  findEnclosure,
+  getElementGeometry,
+  getRepresentedCategory,
+  sumSolidVolumes,
+} from '#features/elements/domain';
 import { listLevels, type Element, type ModelReader } from '#features/model/domain';
 import { listSortedViews } from '#features/workspace/domain';
 import { groupBy } from '#shared/domain/collections';
@@ -6,16 +11,15 @@ import { EMPTY_BOUNDS, isEmptyBounds, mergeBounds3, roundLength } from '#shared/
 import { MM_PER_METRE } from '#shared/domain/units';
 
 /** Returns the summary that `cli inspect` prints. */
-export function inspectModel(model: ModelReader): object {
+export function inspectModel(model: ModelReader, importReport: readonly string[] = []): object {
   const elements = model.listRecords('elements');
-  const elementsByCategory = groupBy(elements, element => element.category);
+  const walls = elements.filter(element => getRepresentedCategory(element) === 'wall');
   return {
     levels: listLevels(model).map(({ name, elevation }) => ({ name, elevationMm: elevation })),
-    elementCounts: Object.fromEntries(
-      Array.from(elementsByCategory, ([category, group]) => [category, group.length]),
-    ),
+    elementCounts: countByCategory(elements),
+    meshElementCounts: countByCategory(elements.filter(({ category }) => category === 'mesh')),
     boundsMm: calculateBounds(model, elements),
-    wallVolumeM3: calculateVolumeM3(model, elementsByCategory.get('wall') ?? []),
+    wallVolumeM3: calculateVolumeM3(model, walls),
     rooms: elements
       .filter(element => element.category === 'room')
       .sort((a, b) => a.number.localeCompare(b.number, 'en', { numeric: true }))
@@ -24,11 +28,15 @@ export function inspectModel(model: ModelReader): object {
         return { name, areaM2: enclosure ? enclosure.area / MM_PER_METRE ** 2 : null };
       }),
     views: listSortedViews(model).map(({ name, kind }) => ({ name, kind })),
-    // Only imports produce these three, and a project file cannot contain an import.
-    meshElementCounts: {},
+    // A project cannot contain a drawing underlay.
     underlays: [],
-    importReport: [],
+    importReport,
   };
+}
+
+function countByCategory(elements: readonly Element[]): Record<string, number> {
+  const groups = groupBy(elements, getRepresentedCategory);
+  return Object.fromEntries(Array.from(groups, ([category, group]) => [category, group.length]));
 }
 
 function calculateBounds(model: ModelReader, elements: readonly Element[]): object | null {

@@ -3,10 +3,11 @@ import { Argument, program } from 'commander';
 import { RuleError } from '#shared/domain/errors';
 import { translateError } from '#shared/i18n';
 import { SAMPLE_FACTORIES } from '../samples/sampleFactories';
-import { convertModel } from './convertModel';
+import { convertModel, type ConvertOptions } from './convertModel';
 import { createEnglishText } from './englishText';
 import { inspectModel } from './inspectModel';
-import { readInputFile, readModel, serializeDocument } from './projectFiles';
+import { readInputFile, serializeDocument } from './projectFiles';
+import { readProject } from './readProject';
 import { replaySteps } from './replaySteps';
 
 program.name('npm run -s cli --').description("Runs Lintel's use cases under Node.");
@@ -25,28 +26,35 @@ program
 
 program
   .command('convert <FILE> <OUTPUT>')
-  .description('export a project as .lintel, .pdf, .svg, .png, .dxf or .csv')
+  .description('export a project as .lintel, .ifc, .pdf, .svg, .png, .dxf or .csv')
   .option(
     '--view <NAME>',
     'a view, a schedule, or the number or name of a sheet (default: all sheets for PDF, otherwise the lowest plan)',
   )
-  .action(async (inputPath: string, outputPath: string, options: { view?: string }) => {
-    writeFileSync(outputPath, await convertModel(readModel(inputPath), outputPath, options.view));
+  .option('--phase <NAME>', 'for IFC: a phase, or "all" (default: the latest phase)')
+  .option(
+    '--option <NAME...>',
+    'for IFC: design options, as NAME or SET/NAME (default: the primary ones)',
+  )
+  .action(async (inputPath: string, outputPath: string, options: ConvertOptions) => {
+    const { model } = await readProject(inputPath);
+    writeFileSync(outputPath, await convertModel(model, outputPath, options));
   });
 
 program
   .command('replay <STEPS> <OUTPUT>')
   .description('run pointer and key input on a new metric project')
   .action((stepsPath: string, outputPath: string) => {
-    writeFileSync(outputPath, serializeDocument(replaySteps(readInputFile(stepsPath))));
+    writeFileSync(outputPath, serializeDocument(replaySteps(readInputFile(stepsPath).toString())));
   });
 
 program
   .command('inspect <FILE>')
   .description('print levels, counts, bounds, volumes and areas as JSON')
-  .action((inputPath: string) =>
-    console.log(JSON.stringify(inspectModel(readModel(inputPath)), null, 2)),
-  );
+  .action(async (inputPath: string) => {
+    const { model, reportLines } = await readProject(inputPath);
+    console.log(JSON.stringify(inspectModel(model, reportLines), null, 2));
+  });
 
 program.parseAsync().catch((error: Error) => {
   const { text, format } = createEnglishText('mm');

@@ -1,6 +1,7 @@
 import type { AppServices } from '#shared/services';
 import { version } from '../../package.json';
 import { browserDocumentPicker } from './adapters/browserDocumentPicker';
+import { browserFileConverter } from './adapters/browserFileConverter';
 import { browserFileStore } from './adapters/browserFileStore';
 import { browserHardwareInput } from './adapters/browserHardwareInput';
 import { browserImagePicker } from './adapters/browserImagePicker';
@@ -26,6 +27,7 @@ export function createPreviewServices(): AppServices {
       subscribeToMemoryWarning: () => () => undefined,
     },
     documentPicker: browserDocumentPicker,
+    fileConverter: browserFileConverter,
     fileStore: browserFileStore,
     hardwareInput: browserHardwareInput,
     imagePicker: browserImagePicker,

@@ -5,6 +5,7 @@ const Metro = require('metro');
 const postcss = require('postcss');
 const serveStatic = require('serve-static');
 const tailwindcss = require('tailwindcss');
+const { buildPage } = require('../../converter/buildPage');
 const metroConfig = require('./metro.config');
 
 const port = Number(process.env.PORT ?? 8090);
@@ -18,9 +19,18 @@ async function serveStylesheet(_request, response) {
   response.writeHead(200, { 'Content-Type': 'text/css' }).end(result.css);
 }
 
+/** Built for each request, so that the worker follows edits of its source. */
+async function serveConverterPage(response) {
+  const html = await buildPage();
+  response.writeHead(200, { 'Content-Type': 'text/html' }).end(html);
+}
+
 async function startServer() {
   const middleware = connect()
     .use('/global.css', (request, response, next) => serveStylesheet(request, response).catch(next))
+    .use('/bundled/converter', (_request, response, next) =>
+      serveConverterPage(response).catch(next),
+    )
     .use('/bundled', serveStatic(resolvePath('assets')))
     .use('/canvaskit', serveStatic(resolvePath('node_modules/canvaskit-wasm/bin/full')))
     .use('/filament', serveStatic(resolvePath('node_modules/filament')))

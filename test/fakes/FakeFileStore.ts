@@ -18,6 +18,10 @@ export class FakeFileStore {
     return this.files.get(path);
   }
 
+  async readBytes(path) {
+    return new Uint8Array(Buffer.from(await this.read(path)));
+  }
+
   async readPrefix(path, byteCount) {
     return Buffer.from(await this.read(path)).toString('utf8', 0, byteCount);
   }

@@ -39,6 +39,10 @@ export class FakeNativeFiles implements NativeFiles {
     return text;
   }
 
+  async readBase64(uri: string, maximumByteCount: number): Promise<string> {
+    return Buffer.from(await this.readText(uri, maximumByteCount)).toString('base64');
+  }
+
   async readPrefix(uri: string, byteCount: number): Promise<string> {
     return this.getFile(uri).text.slice(0, byteCount);
   }

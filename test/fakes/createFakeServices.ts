@@ -18,6 +18,14 @@ export function createFakeServices(overrides = {}) {
       pickFile: jest.fn(async () => undefined),
       pickDirectory: jest.fn(async () => undefined),
     },
+    fileConverter: {
+      // Loaded on first use, because web-ifc takes a second to load and few tests need it.
+      convert: (request, options) =>
+        require('../../converter/inProcessFileConverter').inProcessFileConverter.convert(
+          request,
+          options,
+        ),
+    },
     fileStore: new FakeFileStore(),
     hardwareInput: new FakeHardwareInput(),
     imagePicker: { pickImage: jest.fn(async () => undefined) },

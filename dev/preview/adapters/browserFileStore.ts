@@ -32,12 +32,12 @@ async function getFile(path: FilePath): Promise<File> {
   }
 }
 
-async function readFile(path: FilePath): Promise<string> {
+async function getFileWithinLimit(path: FilePath): Promise<File> {
   const file = await getFile(path);
   if (file.size > MAXIMUM_FILE_SIZE_BYTES) {
     throw createFileError('fileTooLarge', `"${path}" has ${file.size} bytes`);
   }
-  return file.text();
+  return file;
 }
 
 /** The browser writes to a temporary file, and replaces the original on `close`. */
@@ -73,7 +73,8 @@ function hasFile(path: FilePath): Promise<boolean> {
 export const browserFileStore: FileStore = {
   documentsDirectory: 'Documents',
   privateDirectory: 'Private',
-  read: readFile,
+  read: async path => (await getFileWithinLimit(path)).text(),
+  readBytes: async path => new Uint8Array(await (await getFileWithinLimit(path)).arrayBuffer()),
   readPrefix: async (path, byteCount) => (await getFile(path)).slice(0, byteCount).text(),
   write: writeFile,
   append: appendText,

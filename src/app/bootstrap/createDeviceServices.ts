@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createDeviceFileConverter } from '#shared/infrastructure/converter';
 import {
   deviceAssetStore,
   deviceHardwareInput,
@@ -15,6 +16,7 @@ export function createDeviceServices(): AppServices {
     ...createFileServices(keyValueStore),
     assetStore: deviceAssetStore,
     deviceInfo,
+    fileConverter: createDeviceFileConverter(),
     hardwareInput: deviceHardwareInput,
     imagePicker: deviceImagePicker,
     keyValueStore,

@@ -5,3 +5,5 @@ export { useProjectSession } from './hooks/ProjectsContext';
 export * from './screens/ProjectBrowserScreen';
 export * from './screens/TemplatePickerScreen';
 export * from './hooks/useLibraryEditor';
+export * from './components/TaskProgressDialog';
+export * from './hooks/useReferenceImport';

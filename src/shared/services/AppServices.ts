@@ -9,6 +9,7 @@ import type {
   PdfThumbnailer,
   ShareSheet,
 } from '#shared/application/ports';
+import type { HostedFileConverter } from './HostedFileConverter';
 import type { SceneRenderer } from './SceneRenderer';
 
 /** The adapters that an entry point passes to `App`. */
@@ -16,6 +17,7 @@ export interface AppServices {
   readonly assetStore: AssetStore;
   readonly deviceInfo: DeviceInfo;
   readonly documentPicker: DocumentPicker;
+  readonly fileConverter: HostedFileConverter;
   readonly fileStore: FileStore;
   readonly hardwareInput: HardwareInput;
   readonly imagePicker: ImagePicker;

@@ -57,6 +57,14 @@ export function AboutScreen(): React.JSX.Element {
           ))}
           <LicenceButton assetPath="licenses/Textures.txt" />
         </SettingsSection>
+        <SettingsSection title={t('software')}>
+          <CreditRow
+            title="web-ifc"
+            detail="github.com/ThatOpen/engine_web-ifc"
+            licence="MPL-2.0"
+          />
+          <LicenceButton assetPath="licenses/WebIfc.txt" />
+        </SettingsSection>
       </ScrollView>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { startJob, type JobOptions, type JobOutcome } from '#shared/application/jobs';
+import type { ConversionOptions } from '#shared/application/ports';
 import { completeJob, type Job } from '#shared/domain/job';
 
 export class JobCancelledError extends Error {}
@@ -7,6 +8,7 @@ export class JobCancelledError extends Error {}
 export class JobRunner {
   private mode: 'sliced' | 'uninterrupted' | 'cancelled' = 'sliced';
   private stopSlices?: () => void;
+  private readonly abortController = new AbortController();
 
   constructor(private readonly options: JobOptions = {}) {}
 
@@ -24,8 +26,14 @@ export class JobRunner {
     return completeJob(job);
   }
 
+  /** Gives a conversion the progress callback and the cancellation of the jobs. */
+  getConversionOptions(): ConversionOptions {
+    return { signal: this.abortController.signal, onProgress: this.options.onProgress };
+  }
+
   cancel(): void {
     this.mode = 'cancelled';
+    this.abortController.abort();
     this.stopSlices?.();
   }
 

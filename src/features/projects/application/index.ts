@@ -1,4 +1,5 @@
 export * from './createProject';
+export * from './ifcFiles';
 export * from './JobRunner';
 export * from './openProject';
 export * from './pictures/drawTemplatePreview';

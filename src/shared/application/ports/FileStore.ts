@@ -33,6 +33,8 @@ export interface FileStore {
   readonly privateDirectory: FilePath;
   /** Reads UTF-8 text. A file above `MAXIMUM_FILE_SIZE_BYTES` is refused before it is read. */
   read(path: FilePath): Promise<string>;
+  /** Reads binary content, with the same size limit as `read`. */
+  readBytes(path: FilePath): Promise<Uint8Array>;
   /** Reads at most the first `byteCount` bytes. Only their ASCII characters must be correct. */
   readPrefix(path: FilePath, byteCount: number): Promise<string>;
   /**

@@ -1,6 +1,7 @@
 export * from './AssetStore';
 export * from './DeviceInfo';
 export * from './DocumentPicker';
+export * from './FileConverter';
 export * from './FileStore';
 export * from './HardwareInput';
 export * from './ImagePicker';

@@ -23,11 +23,18 @@ export class DeviceFileStore implements FileStore {
     private readonly nativeFiles: NativeFiles,
     private readonly locator: FileLocator,
     private readonly appendText: (fileUri: string, text: string) => Promise<void>,
+    private readonly decodeBase64: (base64: string) => Uint8Array,
   ) {}
 
   read(path: FilePath): Promise<string> {
     return this.accessFile(path, 'fileUnreadable', uri =>
       this.nativeFiles.readText(uri, MAXIMUM_FILE_SIZE_BYTES),
+    );
+  }
+
+  readBytes(path: FilePath): Promise<Uint8Array> {
+    return this.accessFile(path, 'fileUnreadable', async uri =>
+      this.decodeBase64(await this.nativeFiles.readBase64(uri, MAXIMUM_FILE_SIZE_BYTES)),
     );
   }
 

@@ -6,6 +6,7 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { nativeFiles } from 'lintel-native';
 import { Platform } from 'react-native';
+import { toByteArray } from 'react-native-quick-base64';
 import type { KeyValueStore } from '#shared/application/ports';
 import type { AppServices } from '#shared/services';
 import { createDeviceDocumentPicker } from './createDeviceDocumentPicker';
@@ -43,7 +44,7 @@ export function createFileServices(
   const locator = new FileLocator(nativeFiles, new GrantStore(keyValueStore), getAppDirectoryUri);
   return {
     documentPicker: createDeviceDocumentPicker(locator),
-    fileStore: new DeviceFileStore(nativeFiles, locator, appendText),
+    fileStore: new DeviceFileStore(nativeFiles, locator, appendText, toByteArray),
     shareSheet: deviceShareSheet,
   };
 }

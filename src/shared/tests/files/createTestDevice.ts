@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import { FakeNativeFiles } from '#test/fakes/FakeNativeFiles';
 import { DeviceFileStore } from '../../infrastructure/files/DeviceFileStore';
 import { FileLocator } from '../../infrastructure/files/FileLocator';
@@ -24,7 +25,10 @@ export function createTestDevice() {
       grantStore,
       async name => `${containerUri}/${name}`,
     );
-    return { locator, fileStore: new DeviceFileStore(nativeFiles, locator, appendText) };
+    return {
+      locator,
+      fileStore: new DeviceFileStore(nativeFiles, locator, appendText, toByteArray),
+    };
   }
 
   return { nativeFiles, launchApp, ...launchApp() };

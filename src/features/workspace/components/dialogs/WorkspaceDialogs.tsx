@@ -14,6 +14,7 @@ import { PropertiesDialog } from '../properties/PropertiesDialog';
 import { CopyToLevelsDialog } from './CopyToLevelsDialog';
 import { DeleteDialog } from './DeleteDialog';
 import { HelpDialog } from './HelpDialog';
+import { ImportIfcDialog } from './ImportIfcDialog';
 import { LibraryDialog } from './LibraryDialog';
 import { ProjectSettingsDialog } from './ProjectSettingsDialog';
 import { SelectionFilterDialog } from './SelectionFilterDialog';
@@ -47,6 +48,8 @@ export function WorkspaceDialogs(): React.JSX.Element | null {
       return <TextDialog editor={editor} draft={dialog.draft} onClose={closeDialog} />;
     case 'export':
       return <ExportDialog editor={editor} viewId={pageId ?? viewId} onClose={closeDialog} />;
+    case 'importIfc':
+      return <ImportIfcDialog onClose={closeDialog} />;
     case 'library':
       return <LibraryDialog typeId={dialog.typeId} onClose={closeDialog} />;
     case 'materials':

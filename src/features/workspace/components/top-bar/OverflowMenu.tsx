@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import Clock from 'lucide-react-native/icons/clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileBox from 'lucide-react-native/icons/file-box';
 import FileCog from 'lucide-react-native/icons/file-cog';
 import GitFork from 'lucide-react-native/icons/git-fork';
 import LibraryBig from 'lucide-react-native/icons/library-big';
@@ -36,6 +37,11 @@ export function OverflowMenu(): React.JSX.Element {
       label: t('export'),
       icon: Share,
       onPress: requestExport,
+    },
+    {
+      label: t('ifcFiles:references.title'),
+      icon: FileBox,
+      onPress: () => store.setState({ dialog: { type: 'importIfc' } }),
     },
     {
       label: t('levelsAndGrids'),

@@ -1,0 +1,100 @@
+import { nanoid } from 'nanoid';
+import type { IfcAPI } from 'web-ifc';
+import { convertComponent } from '#features/elements/domain';
+import {
+  createIfcFileError,
+  type IfcOperations,
+  type IfcParameters,
+  type IfcResult,
+} from '#features/ifc/application';
+import { importIfcModel, importIfcReference, type SourceModel } from '#features/ifc/domain';
+import {
+  parseProjectFile,
+  RecordReader,
+  serializeProjectFile,
+  type Document,
+} from '#features/model/domain';
+import { RECORD_DEFINITIONS } from '#features/projects/domain';
+import type { ConversionRequest } from '#shared/application/ports';
+import { RuleError } from '#shared/domain/errors';
+import { completeJob } from '#shared/domain/job';
+import { extractIfcSource } from './ifc/extractIfcSource';
+import { readIfcComponents } from './ifc/read/readIfcComponents';
+import { readIfcModel } from './ifc/read/readIfcModel';
+import { writeIfc } from './ifc/writeIfc';
+
+const ID_LENGTH = 12;
+
+/** The share of the progress that parsing and meshing take. */
+const READING_PROGRESS = 0.8;
+
+interface OperationContext {
+  readonly api: IfcAPI;
+  readonly bytes: Uint8Array;
+  readonly onProgress: (progress: number) => void;
+}
+
+type OperationTable = {
+  [Name in keyof IfcOperations]: (
+    parameters: IfcParameters<Name>,
+    context: OperationContext,
+  ) => IfcResult<Name>;
+};
+
+const OPERATIONS: OperationTable = {
+  readIfcProject: ({ templateText }, context) => {
+    const { document, report } = importIfcModel(readSource(context), {
+      template: parseDocument(templateText),
+      definitions: RECORD_DEFINITIONS,
+      createId,
+    });
+    const projectText = completeJob(serializeProjectFile({ document, revisionId: createId() }));
+    return { projectText, report };
+  },
+  readIfcComponents: (_parameters, { api, bytes, onProgress }) => {
+    const components = readIfcBytes(bytes, source => readIfcComponents(api, source));
+    const families = components.flatMap((component, index) => {
+      onProgress(index / components.length);
+      return convertComponent(component, createId) ?? [];
+    });
+    return { families, omittedCount: components.length - families.length };
+  },
+  readIfcReference: ({ projectText, fileName }, context) => {
+    const records = new RecordReader(parseDocument(projectText));
+    return importIfcReference(readSource(context), { records, fileName, createId });
+  },
+  writeIfc: (data, { api }) => writeIfc(api, data),
+};
+
+/** The functions of `#features/ifc/application` give each operation its matching parameters. */
+export function runOperation(
+  api: IfcAPI,
+  { operation, parameters, bytes = new Uint8Array() }: ConversionRequest,
+  onProgress: (progress: number) => void,
+): unknown {
+  const context = { api, bytes, onProgress };
+  return OPERATIONS[operation as keyof IfcOperations](parameters as never, context);
+}
+
+function readSource({ api, bytes, onProgress }: OperationContext): SourceModel {
+  return readIfcBytes(bytes, source =>
+    readIfcModel(api, source, progress => onProgress(progress * READING_PROGRESS)),
+  );
+}
+
+function readIfcBytes<Result>(bytes: Uint8Array, read: (source: Uint8Array) => Result): Result {
+  const source = extractIfcSource(bytes);
+  try {
+    return read(source);
+  } catch (error) {
+    throw error instanceof RuleError ? error : createIfcFileError('damaged', String(error));
+  }
+}
+
+function parseDocument(projectText: string): Document {
+  return completeJob(parseProjectFile(projectText)).document;
+}
+
+function createId(): string {
+  return nanoid(ID_LENGTH);
+}

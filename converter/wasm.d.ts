@@ -1,0 +1,5 @@
+/** esbuild's `binary` loader inlines the file. */
+declare module '*.wasm' {
+  const bytes: Uint8Array<ArrayBuffer>;
+  export default bytes;
+}

@@ -1,0 +1,43 @@
+import { parse } from 'node:path';
+import { describeImportReport, readIfcProject } from '#features/ifc/application';
+import type { IfcImportReport } from '#features/ifc/domain';
+import { loadProjectFile, type Model } from '#features/model/domain';
+import { isIfcFileName } from '#features/projects/application';
+import { RECORD_DEFINITIONS } from '#features/projects/domain';
+import { completeJob } from '#shared/domain/job';
+import { inProcessFileConverter } from '../../converter/inProcessFileConverter';
+import { createMetricEditor } from '../samples/createMetricEditor';
+import { createEnglishText } from './englishText';
+import { readInputFile, serializeDocument } from './projectFiles';
+
+interface InputProject {
+  readonly model: Model;
+  /** The import report of an IFC file, in English. */
+  readonly reportLines: readonly string[];
+}
+
+/** Reads a .lintel, .ifc or .ifczip file. */
+export async function readProject(path: string): Promise<InputProject> {
+  const bytes = readInputFile(path);
+  if (!isIfcFileName(path)) {
+    return { model: loadProjectText(bytes.toString()), reportLines: [] };
+  }
+  const template = createMetricEditor(parse(path).name).store.getState().document;
+  const { projectText, report } = await readIfcProject(inProcessFileConverter, bytes, {
+    templateText: serializeDocument(template),
+  });
+  return { model: loadProjectText(projectText), reportLines: listReportLines(report) };
+}
+
+function listReportLines(report: IfcImportReport): string[] {
+  const { text, format } = createEnglishText('mm');
+  const { notes, sections } = describeImportReport(report, text.translate, format);
+  const groupLines = sections.flatMap(({ title, groups }) =>
+    groups.map(({ classCounts, reason = '' }) => `${title}: ${classCounts}. ${reason}`.trim()),
+  );
+  return [...notes, ...groupLines];
+}
+
+function loadProjectText(text: string): Model {
+  return completeJob(loadProjectFile(text, RECORD_DEFINITIONS)).model;
+}

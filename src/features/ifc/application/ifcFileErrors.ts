@@ -1,0 +1,5 @@
+import { createRuleErrorFactory } from '#shared/domain/errors';
+
+export const createIfcFileError = createRuleErrorFactory<
+  'damaged' | 'empty' | 'noModelInArchive' | 'notIfc' | 'truncated' | 'unsupportedSchema'
+>('ifcFiles');

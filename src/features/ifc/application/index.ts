@@ -1,0 +1,4 @@
+export * from './addReference';
+export * from './conversions';
+export * from './ifcFileErrors';
+export * from './describeImportReport';

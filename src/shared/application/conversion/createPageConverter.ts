@@ -1,0 +1,134 @@
+import { fromByteArray } from 'base64-js';
+import { createTaskQueue } from '../jobs';
+import {
+  createConversionError,
+  type ConversionOptions,
+  type ConversionRequest,
+  type FileConverter,
+} from '../ports';
+import {
+  CHUNK_LENGTH,
+  deserializeError,
+  splitIntoChunks,
+  type RequestMessage,
+  type ResponseMessage,
+} from './converterMessages';
+
+/** The longest time without a message from the page. */
+export const IDLE_TIMEOUT_SECONDS = 180;
+
+const BYTES_PER_CHUNK = (CHUNK_LENGTH * 3) / 4;
+
+export interface ConverterPageListener {
+  onLoad(): void;
+  onMessage(json: string): void;
+  /** The page did not load, or its process ended. */
+  onFailure(reason: string): void;
+}
+
+export interface ConverterPage {
+  postMessage(json: string): void;
+  close(): void;
+}
+
+type OpenConverterPage = (listener: ConverterPageListener) => ConverterPage;
+
+/**
+ * Runs conversions one at a time, each in a new page. Closing the page stops a worker that hangs,
+ * and releases the WebAssembly memory, which never shrinks.
+ */
+export function createPageConverter(openPage: OpenConverterPage): FileConverter {
+  const enqueueTask = createTaskQueue();
+  return {
+    convert: (request, options = {}) => enqueueTask(() => runInPage(openPage, request, options)),
+  };
+}
+
+function runInPage(
+  openPage: OpenConverterPage,
+  request: ConversionRequest,
+  { signal, onProgress }: ConversionOptions,
+): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    const requestMessages = generateRequestMessages(request);
+    const resultChunks: string[] = [];
+    const page = openPage({
+      onLoad: sendNextMessage,
+      onMessage: json => handleMessage(JSON.parse(json)),
+      onFailure: reason => failConversion(createConversionError('processEnded', reason)),
+    });
+
+    // Counting ticks leaves out the time in which the app, and the page with it, is suspended.
+    let idleSeconds = 0;
+    const timer = setInterval(() => {
+      idleSeconds += 1;
+      if (idleSeconds >= IDLE_TIMEOUT_SECONDS) {
+        failConversion(createConversionError('timeout', `no message for ${idleSeconds} s`));
+      }
+    }, 1000);
+
+    signal?.addEventListener('abort', cancelConversion);
+    if (signal?.aborted) {
+      cancelConversion();
+    }
+
+    function sendNextMessage(): void {
+      const step = requestMessages.next();
+      if (!step.done) {
+        page.postMessage(JSON.stringify(step.value));
+      }
+    }
+
+    function handleMessage(message: ResponseMessage): void {
+      idleSeconds = 0;
+      switch (message.type) {
+        case 'ready':
+          sendNextMessage();
+          break;
+        case 'progress':
+          onProgress?.(message.progress);
+          break;
+        case 'resultChunk':
+          resultChunks.push(message.text);
+          break;
+        case 'end':
+          closePage();
+          resolve(JSON.parse(resultChunks.join('')));
+          break;
+        case 'error':
+          failConversion(deserializeError(message));
+          break;
+      }
+    }
+
+    function cancelConversion(): void {
+      failConversion(createConversionError('cancelled', `${request.operation} was aborted`));
+    }
+
+    function failConversion(error: Error): void {
+      closePage();
+      reject(error);
+    }
+
+    function closePage(): void {
+      clearInterval(timer);
+      signal?.removeEventListener('abort', cancelConversion);
+      page.close();
+    }
+  });
+}
+
+function* generateRequestMessages({
+  operation,
+  parameters,
+  bytes = new Uint8Array(),
+}: ConversionRequest): Generator<RequestMessage, void> {
+  for (let start = 0; start < bytes.length; start += BYTES_PER_CHUNK) {
+    const base64 = fromByteArray(bytes.subarray(start, start + BYTES_PER_CHUNK));
+    yield { type: 'bytesChunk', base64 };
+  }
+  for (const text of splitIntoChunks(JSON.stringify(parameters))) {
+    yield { type: 'parametersChunk', text };
+  }
+  yield { type: 'start', operation };
+}

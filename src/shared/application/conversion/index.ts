@@ -1,0 +1,2 @@
+export * from './converterMessages';
+export * from './createPageConverter';
