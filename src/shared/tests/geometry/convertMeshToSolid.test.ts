@@ -35,6 +35,19 @@ describe('convertMeshToSolid', () => {
     expect(getSolidVolume(solid)).toBeCloseTo(1e9);
   });
 
+  it.each([
+    ['ends', true],
+    ['sides', false],
+  ])('closes a cube whose %s are reversed', (_name, areEndsReversed) => {
+    const polygons = CUBE.map((polygon, index) =>
+      [0, 1].includes(index) === areEndsReversed ? polygon.slice().reverse() : polygon,
+    );
+
+    const { solid, isOpen } = convertPolygons(polygons);
+
+    expect([isOpen, getSolidVolume(solid)]).toEqual([false, expect.closeTo(1e9)]);
+  });
+
   it('closes a mesh whose top has vertices on the edges of its sides', () => {
     const halves = [0, 500].map(x => createTile(x, 0, 500, 1000, 1000));
 
