@@ -6,15 +6,12 @@ import { readMaterialColours, readMaterialFields } from './readMaterials';
 import { readPlacement, type CoordinateSystem } from './readPlacement';
 import { readPropertySets } from './readPropertySets';
 import { readRelations } from './readRelations';
+import { getIdentifier, isBodyRepresentation, listRepresentations } from './representations';
 import type { StepEntity, StepFile } from './StepFile';
 
 type ProductReader = (product: StepEntity, parts: readonly SourcePart[]) => SourceProduct;
 
 const OWNER_ROLES = ['container', 'parent', 'filledOpening', 'voidedElement'] as const;
-
-export function isBodyRepresentation(representation: StepEntity): boolean {
-  return ['Body', 'Facetation', ''].includes(representation.getText('RepresentationIdentifier'));
-}
 
 export function createProductReader(file: StepFile, system: CoordinateSystem): ProductReader {
   const listRelating = readRelations(file);
@@ -73,12 +70,8 @@ export function createProductReader(file: StepFile, system: CoordinateSystem): P
   };
 }
 
-function listRepresentations(product: StepEntity): StepEntity[] {
-  return product.findEntity('Representation')?.listEntities('Representations') ?? [];
-}
-
 function findAxisCurve(product: StepEntity): StepEntity | undefined {
   return listRepresentations(product)
-    .find(representation => representation.getText('RepresentationIdentifier') === 'Axis')
+    .find(representation => getIdentifier(representation) === 'Axis')
     ?.findEntity('Items');
 }

@@ -2,10 +2,11 @@ import { IFCTYPEPRODUCT, type IfcAPI } from 'web-ifc';
 import type { ImportedComponent } from '#features/elements/domain';
 import { UNSTYLED_COLOUR, type SourceProduct } from '#features/ifc/domain';
 import { WORLD_FRAME } from '#shared/domain/geometry';
-import { createProductReader, isBodyRepresentation } from './createProductReader';
+import { createProductReader } from './createProductReader';
 import { PartReader } from './PartReader';
 import { readStepFile } from './readStepFile';
 import { readUnitFactor } from './readUnitFactor';
+import { isBodyRepresentation } from './representations';
 import { readIfcModel } from './readIfcModel';
 
 const NON_COMPONENT_CLASSES = ['IfcOpeningElement', 'IfcSpace', 'IfcSite'];

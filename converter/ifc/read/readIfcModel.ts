@@ -3,12 +3,14 @@ import { translatePart } from '#features/ifc/domain';
 import type { SourceGridAxis, SourceModel, SourcePart, SourceStorey } from '#features/ifc/domain';
 import { roundToStep, scale3, type Point3 } from '#shared/domain/geometry';
 import { createProductReader } from './createProductReader';
+import { orientOpeningFaces } from './orientOpeningFaces';
 import { PartReader } from './PartReader';
 import { readCurve } from './readCurve';
 import { readPlacement, type CoordinateSystem } from './readPlacement';
 import { readSite } from './readSite';
 import { readStepFile } from './readStepFile';
 import { readUnitFactor } from './readUnitFactor';
+import { discardAlternativeRepresentations } from './representations';
 import type { StepEntity } from './StepFile';
 
 /** Beyond 1 km, the single-precision coordinates of the renderers become visibly coarse. */
@@ -26,6 +28,8 @@ export function readIfcModel(
     const datums = new Set([...storeys, ...grids]);
     const products = file.listEntities(IFCPRODUCT).filter(product => !datums.has(product));
 
+    products.forEach(discardAlternativeRepresentations);
+    orientOpeningFaces(file);
     const unitFactor = readUnitFactor(file);
     const partsById = new PartReader(file, unitFactor).readParts(products, onProgress);
     const origin = selectOrigin(Array.from(partsById.values()).flat());

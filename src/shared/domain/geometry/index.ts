@@ -35,3 +35,4 @@ export * from './solids/slopedPlane';
 export * from './solids/solid';
 export * from './solids/transformSolid';
 export * from './tolerances';
+export * from './meshes/orientLoops';

@@ -18,6 +18,13 @@ import type { SourceModel, SourceProduct, SourcePropertySet } from './SourceMode
 /** Our export stores element parameters in such sets. They are read, and not kept as properties. */
 const PARAMETER_SET_PREFIX = 'Lintel_';
 
+interface ImportTarget {
+  /** Present for a new project. */
+  readonly levelsByStoreyId?: ReadonlyMap<number | undefined, Level>;
+  /** Present for a reference. */
+  readonly importId?: Id;
+}
+
 /** The records that the elements of one import share. */
 export class ImportContext {
   readonly index: ProductIndex;
@@ -30,10 +37,11 @@ export class ImportContext {
     source: SourceModel,
     readonly records: RecordReader,
     readonly createId: () => Id,
-    private readonly levelsByStoreyId: ReadonlyMap<number | undefined, Level> = new Map(),
+    private readonly target: ImportTarget,
   ) {
     this.index = new ProductIndex(source.products);
-    this.library = new ImportLibrary(records, createId);
+    // A reference owns its materials, because they are deleted with it.
+    this.library = new ImportLibrary(records, createId, target.importId === undefined);
     this.chunks = new ChunkWriter(createId);
     this.levels = listLevels(records);
   }
@@ -42,7 +50,7 @@ export class ImportContext {
   getLevel({ storeyId, parts }: SourceProduct): Level {
     const z = findMinimumBy(parts, part => part.matrix[11])?.matrix[11] ?? 0;
     return (
-      this.levelsByStoreyId.get(storeyId) ??
+      this.target.levelsByStoreyId?.get(storeyId) ??
       this.levels.filter(level => level.elevation <= z).pop() ??
       this.levels[0]
     );
@@ -62,7 +70,7 @@ export class ImportContext {
   }
 
   /** Undefined if the product has no face. */
-  createMesh(product: SourceProduct, importId?: Id): MeshElement | undefined {
+  createMesh(product: SourceProduct): MeshElement | undefined {
     const meshes = product.parts.flatMap(({ triangles, matrix, colour, opacity }) => {
       const mesh = this.storedMeshes.get(triangles) ?? this.chunks.addMesh(triangles);
       this.storedMeshes.set(triangles, mesh);
@@ -75,12 +83,15 @@ export class ImportContext {
     if (meshes.length === 0) {
       return undefined;
     }
+    const representedCategory = this.index.getCategory(product);
+    const params =
+      representedCategory === 'room' ? getRoomLabels(product) : { ...product.overallSize };
     return createMeshElement({
-      base: { ...this.createBase(product), params: product.overallSize ?? {} },
+      base: { ...this.createBase(product), params },
       levelElevation: this.getLevel(product).elevation,
-      representedCategory: this.index.getCategory(product),
+      representedCategory,
       meshes,
-      importId,
+      importId: this.target.importId,
     });
   }
 
@@ -102,6 +113,10 @@ export class ImportContext {
       parentSets.filter(set => product.propertySets.every(({ name }) => name !== set.name)),
     );
   }
+}
+
+export function getRoomLabels({ name, longName }: SourceProduct): { name: string; number: string } {
+  return longName ? { name: longName, number: name } : { name, number: '' };
 }
 
 /** True for a site or building that only groups other products. */

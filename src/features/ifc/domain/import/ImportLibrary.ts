@@ -30,6 +30,7 @@ export class ImportLibrary {
   constructor(
     records: RecordReader,
     private readonly createId: () => Id,
+    private readonly shouldReuseMaterials: boolean,
   ) {
     this.materials = records.listRecords('materials');
     this.types = records.listRecords('elementTypes');
@@ -43,7 +44,7 @@ export class ImportLibrary {
           other.colour.toLowerCase() === colour &&
           other.opacity.toFixed(2) === opacity.toFixed(2),
       );
-      if (equalMaterial) {
+      if (equalMaterial && this.shouldReuseMaterials) {
         return equalMaterial.id;
       }
       const id = this.createId();

@@ -46,17 +46,17 @@ export function convertProducts(
     verifier.addCandidates(candidates);
   }
 
-  // Roofs and floors shape the tops of walls, and walls and columns enclose rooms.
+  // Roofs, floors and columns shape walls, and walls and columns enclose rooms.
   const roofs = createMeshes(index.listProducts('roof'));
   verifier.putEntries(context.listSharedEntries());
   verifier.putEntries(roofs.map(record => ({ table: 'elements', record })));
   verifyCandidates(
     index.listProducts('floor', 'ceiling').flatMap(slab => proposeSlab(slab, context) ?? []),
   );
-  verifyCandidates(proposeWalls(index.listProducts('wall'), context, model));
   verifyCandidates(
     index.listProducts('column', 'beam').flatMap(member => proposeMember(member, context) ?? []),
   );
+  verifyCandidates(proposeWalls(index.listProducts('wall'), context, model));
   verifyCandidates(proposeRooms(index.listProducts('room'), context, model));
 
   const editable = new Set(verifier.listCandidates().flatMap(({ products }) => products));

@@ -39,7 +39,7 @@ export function importIfcModel(
   const levelsByStoreyId = createStoreyLevels(source, createId);
   const baseDocument = replaceLevels(template, Array.from(levelsByStoreyId.values()), createId);
   const records = new RecordReader(baseDocument);
-  const context = new ImportContext(source, records, createId, levelsByStoreyId);
+  const context = new ImportContext(source, records, createId, { levelsByStoreyId });
   const { elements, outcomes } = convertProducts(
     context,
     completeJob(loadModel(baseDocument, definitions)),

@@ -24,9 +24,12 @@ export function importIfcReference(
   options: ReferenceOptions,
 ): { entries: RecordEntry[]; report: IfcImportReport } {
   const alignedSource = alignWithProject(source, options.records);
-  const context = new ImportContext(alignedSource, options.records, options.createId);
-  const { index } = context;
   const reference = createImportRecord(options);
+  const context = new ImportContext(alignedSource, options.records, options.createId, {
+    importId: reference.id,
+  });
+  const { index } = context;
+
   const elementEntries: RecordEntry[] = [];
   const outcomes: ImportOutcome[] = [];
   for (const product of index.products) {
@@ -34,7 +37,7 @@ export function importIfcReference(
       continue;
     }
     const { ifcClass } = product;
-    const mesh = context.createMesh(product, reference.id);
+    const mesh = context.createMesh(product);
     if (mesh) {
       elementEntries.push({ table: 'elements', record: mesh });
       outcomes.push({ ifcClass, outcome: 'mesh', reason: null });

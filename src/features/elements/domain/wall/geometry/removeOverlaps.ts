@@ -30,6 +30,9 @@ export function removeOverlaps(
   joinedLayers: LayerCells,
   area: Bounds2,
 ): LayerCells {
+  if (shape.wall.shouldKeepOverlaps) {
+    return joinedLayers;
+  }
   const reach = expandBounds2(area, JOIN_REACH_MM);
   const neighbours = listJoinableWalls(model, shape, reach);
   // The join of a distant end is not read, so that editing it does not rebuild this wall.

@@ -1,12 +1,12 @@
 import type { Id, LayeredType, LayerFunction } from '#features/model/domain';
-import { getMaximumBy, sumBy } from '#shared/domain/collections';
+import { sumBy } from '#shared/domain/collections';
 import { roundLength, roundToStep } from '#shared/domain/geometry';
 import type { ImportLibrary } from '../ImportLibrary';
 import type { SourceLayer, SourceProduct } from '../SourceModel';
 import { SHAPE_TOLERANCE_MM } from './isSameShape';
 
+/** Other layers are structure. Equal priorities make a wall stop at the face of the next one. */
 const FUNCTION_KEYWORDS: [RegExp, LayerFunction][] = [
-  [/loadbearing|structure/i, 'structure'],
   [/insulation/i, 'insulation'],
   [/membrane/i, 'membrane'],
   [/finish/i, 'finish'],
@@ -30,7 +30,7 @@ export function addLayeredType(
   }: { category: LayeredType['category']; thickness: number; isReversed?: boolean },
 ): Id {
   const layers = selectLayers(product, thickness);
-  const core = getMaximumBy(layers, layer => layer.thickness);
+
   const [{ colour, opacity }] = product.parts;
   return library.addType({
     id: 'draft',
@@ -46,8 +46,7 @@ export function addLayeredType(
       }),
       thickness: roundLength(layer.thickness),
       function:
-        FUNCTION_KEYWORDS.find(([keyword]) => keyword.test(layer.category))?.[1] ??
-        (layer === core ? 'structure' : 'finish'),
+        FUNCTION_KEYWORDS.find(([keyword]) => keyword.test(layer.category))?.[1] ?? 'structure',
     })),
   });
 }

@@ -15,11 +15,11 @@ import type { MeasuredWall } from './measureWall';
 
 type JoinType = Wall['joinTypes'][number];
 
-export interface WallPath extends Pick<Wall, 'locationLine' | 'joinTypes'> {
+export interface WallPath extends Pick<Wall, 'locationLine' | 'joinTypes' | 'shouldKeepOverlaps'> {
   readonly curve: Curve;
 }
 
-/** Returns the ways to lay out a wall: as we exported it, joined, and with free square ends. */
+/** Returns the ways to lay out a wall: as exported, joined, with free ends, and overlapping. */
 export function listWallPaths(wall: MeasuredWall, walls: readonly MeasuredWall[]): WallPath[] {
   const { centreLine: curve, isEndSquare } = wall;
   const { bounds } = wall.shape;
@@ -36,6 +36,7 @@ export function listWallPaths(wall: MeasuredWall, walls: readonly MeasuredWall[]
   const measuredPaths = (isEqual(joined, unjoined) ? [joined] : [joined, unjoined]).map(
     ([start, end]): WallPath => ({ curve, locationLine: 'center', joinTypes: [start, end] }),
   );
+  measuredPaths.push({ ...measuredPaths[measuredPaths.length - 1], shouldKeepOverlaps: true });
   const storedPath = findStoredPath(wall);
   return storedPath ? [storedPath, ...measuredPaths] : measuredPaths;
 }

@@ -20,7 +20,7 @@ import {
   subtractRegions,
 } from '#shared/domain/geometry';
 import type { Curve, Point2, Region } from '#shared/domain/geometry';
-import type { ImportContext } from '../ImportContext';
+import { getRoomLabels, type ImportContext } from '../ImportContext';
 import type { SourceProduct } from '../SourceModel';
 import type { Candidate } from './Candidate';
 import { buildSourceShape, getFootprint } from './sourceShape';
@@ -63,13 +63,12 @@ export function proposeRooms(
       return [];
     }
     const level = context.getLevel(product);
-    const { name, longName } = product;
+
     const room: Room = {
       ...context.createBase(product),
       category: 'room',
       point,
-      name: longName || name,
-      number: longName ? name : '',
+      ...getRoomLabels(product),
     };
     const separators = listOpenEdges(region, level, model).map(edge => getSeparator(edge, level));
     return {

@@ -22,6 +22,8 @@ export const wallSchema = typedElementSchema.extend({
   isRoomBounding: z.boolean(),
   /** For the start and the end. */
   joinTypes: z.tuple([joinTypeSchema, joinTypeSchema]),
+  /** True for an imported wall that overlaps others in its file. They take no volume from it. */
+  shouldKeepOverlaps: z.boolean().optional(),
 });
 export type Wall = z.infer<typeof wallSchema>;
 

@@ -1,0 +1,38 @@
+import { IFCOPENINGELEMENT } from 'web-ifc';
+import { orientLoops } from '#shared/domain/geometry';
+import { listRepresentations } from './representations';
+import type { StepEntity, StepFile } from './StepFile';
+
+/** web-ifc does not cut an opening whose faces point inwards, so they are corrected in its copy. */
+export function orientOpeningFaces(file: StepFile): void {
+  const faceSets = file
+    .listEntities(IFCOPENINGELEMENT)
+    .flatMap(listRepresentations)
+    .flatMap(representation => representation.listEntities('Items'))
+    .filter(item => item.getClassName() === 'IfcPolygonalFaceSet');
+  new Set(faceSets).forEach(orientFaceSet);
+}
+
+function orientFaceSet(faceSet: StepEntity): void {
+  const { api, modelId } = faceSet.file;
+  const coordinates = faceSet.findEntity('Coordinates')?.listNumbers('CoordList') ?? [];
+  const vertices = Array.from({ length: coordinates.length / 3 }, (_, index) => {
+    const [x, y, z] = coordinates.slice(3 * index, 3 * index + 3);
+    return { x, y, z };
+  });
+  const pointIndices = faceSet.listNumbers('PnIndex');
+  const faces = faceSet.listEntities('Faces');
+  const loops = faces.map(face =>
+    face.listNumbers('CoordIndex').map(index => (pointIndices[index - 1] ?? index) - 1),
+  );
+  if (loops.flat().some(index => !vertices[index])) {
+    return;
+  }
+  orientLoops(loops, vertices).forEach((loop, index) => {
+    if (loop !== loops[index]) {
+      const line = api.GetLine(modelId, faces[index].id);
+      line.CoordIndex.reverse();
+      api.WriteLine(modelId, line);
+    }
+  });
+}

@@ -1,0 +1,128 @@
+type Coordinates = readonly number[];
+
+interface ProductFields {
+  readonly items: readonly string[];
+  readonly name?: string;
+  /** The attributes that follow `Representation`. */
+  readonly attributes?: string;
+  readonly otherRepresentations?: readonly string[];
+}
+
+/** Writes a small IFC4 file with one storey. Arguments are in mm, and relative to that storey. */
+export class IfcFixture {
+  private readonly lines: string[] = [];
+  private readonly unitFactor: number;
+  private readonly context: string;
+  private readonly placement: string;
+  private readonly storey: string;
+
+  constructor({ unitFactor = 1, storeyOrigin = [0, 0, 0] } = {}) {
+    this.unitFactor = unitFactor;
+    const millimetre = this.addEntity('IFCSIUNIT(*,.LENGTHUNIT.,.MILLI.,.METRE.)');
+    const measure = this.addEntity(
+      `IFCMEASUREWITHUNIT(IFCRATIOMEASURE(${unitFactor.toFixed(1)}),${millimetre})`,
+    );
+    const exponents = this.addEntity('IFCDIMENSIONALEXPONENTS(1,0,0,0,0,0,0)');
+    const unit = this.addEntity(
+      `IFCCONVERSIONBASEDUNIT(${exponents},.LENGTHUNIT.,'Unit',${measure})`,
+    );
+    const units = this.addEntity(`IFCUNITASSIGNMENT((${unit}))`);
+    this.context = this.addEntity(
+      `IFCGEOMETRICREPRESENTATIONCONTEXT($,'Model',3,1.E-5,${this.addAxes([0, 0, 0])},$)`,
+    );
+    this.addRooted('IFCPROJECT', `'Project',$,$,$,$,(${this.context}),${units}`);
+    this.placement = this.addEntity(`IFCLOCALPLACEMENT($,${this.addAxes(storeyOrigin)})`);
+    this.storey = this.addRooted('IFCBUILDINGSTOREY', `'Ground',$,$,${this.placement},$,$,$,$`);
+  }
+
+  /** Returns the reference to the new entity. */
+  addEntity(text: string): string {
+    const reference = `#${this.lines.length + 1}`;
+    this.lines.push(`${reference}=${text};`);
+    return reference;
+  }
+
+  /** `attributes` start at `Name`. */
+  addRooted(className: string, attributes: string): string {
+    const globalId = String(this.lines.length).padStart(22, '0');
+    return this.addEntity(`${className}('${globalId}',$,${attributes})`);
+  }
+
+  addPolyline(points: readonly Coordinates[]): string {
+    return this.addEntity(`IFCPOLYLINE((${points.map(point => this.addPoint(point))}))`);
+  }
+
+  addPrism(outline: readonly Coordinates[], minZ: number, maxZ: number): string {
+    const curve = this.addPolyline([...outline, outline[0]]);
+    const profile = this.addEntity(`IFCARBITRARYCLOSEDPROFILEDEF(.AREA.,$,${curve})`);
+    const direction = this.addEntity('IFCDIRECTION((0.,0.,1.))');
+    const axes = this.addAxes([0, 0, minZ]);
+    return this.addEntity(
+      `IFCEXTRUDEDAREASOLID(${profile},${axes},${direction},${this.formatLength(maxZ - minZ)})`,
+    );
+  }
+
+  addBox([minX, minY, minZ]: Coordinates, [maxX, maxY, maxZ]: Coordinates): string {
+    return this.addPrism(
+      [
+        [minX, minY],
+        [maxX, minY],
+        [maxX, maxY],
+        [minX, maxY],
+      ],
+      minZ,
+      maxZ,
+    );
+  }
+
+  addRepresentation(identifier: string, items: readonly string[]): string {
+    return this.addEntity(
+      `IFCSHAPEREPRESENTATION(${this.context},'${identifier}','SweptSolid',(${items}))`,
+    );
+  }
+
+  addProduct(
+    className: string,
+    { items, name = 'Product', attributes = '$,$', otherRepresentations = [] }: ProductFields,
+  ): string {
+    const representations = [this.addRepresentation('Body', items), ...otherRepresentations];
+    const shape =
+      items.length > 0
+        ? this.addEntity(`IFCPRODUCTDEFINITIONSHAPE($,$,(${representations}))`)
+        : '$';
+    const product = this.addRooted(
+      className,
+      `'${name}',$,$,${this.placement},${shape},${attributes}`,
+    );
+    this.addRooted('IFCRELCONTAINEDINSPATIALSTRUCTURE', `$,$,(${product}),${this.storey}`);
+    return product;
+  }
+
+  addOpening(host: string, item: string): string {
+    const opening = this.addProduct('IFCOPENINGELEMENT', { items: [item] });
+    this.addRooted('IFCRELVOIDSELEMENT', `$,$,${host},${opening}`);
+    return opening;
+  }
+
+  getBytes(): Uint8Array {
+    const header = [
+      "FILE_DESCRIPTION((''),'2;1');",
+      "FILE_NAME('','',(''),(''),'','','');",
+      "FILE_SCHEMA(('IFC4'));",
+    ];
+    const sections = ['HEADER;', ...header, 'ENDSEC;', 'DATA;', ...this.lines, 'ENDSEC;'];
+    return new TextEncoder().encode(['ISO-10303-21;', ...sections, 'END-ISO-10303-21;'].join('\n'));
+  }
+
+  private formatLength(length: number): string {
+    return (length / this.unitFactor).toFixed(9);
+  }
+
+  private addPoint(point: Coordinates): string {
+    return this.addEntity(`IFCCARTESIANPOINT((${point.map(length => this.formatLength(length))}))`);
+  }
+
+  private addAxes(origin: Coordinates): string {
+    return this.addEntity(`IFCAXIS2PLACEMENT3D(${this.addPoint(origin)},$,$)`);
+  }
+}

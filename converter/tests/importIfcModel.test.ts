@@ -1,0 +1,209 @@
+import type { IfcAPI } from 'web-ifc';
+import {
+  findRoomEnclosure,
+  getElementGeometry,
+  readPropertySets,
+  sumSolidVolumes,
+} from '#features/elements/domain';
+import { importIfcModel, importIfcReference } from '#features/ifc/domain';
+import { loadModel, type Category } from '#features/model/domain';
+import { createTemplateDocument, RECORD_DEFINITIONS } from '#features/projects/domain';
+import { completeJob } from '#shared/domain/job';
+import { createI18n } from '#shared/i18n';
+import { readIfcModel } from '../ifc/read/readIfcModel';
+import { loadIfcApi } from '../loadIfcApi';
+import { IfcFixture } from './IfcFixture';
+
+let api: IfcAPI;
+let idCount = 0;
+const createId = () => `id${idCount++}`;
+const template = createTemplateDocument(
+  {
+    templateId: 'metric',
+    id: '00000000-0000-4000-8000-000000000000',
+    name: 'Import',
+    units: 'mm',
+    createdAt: '2026-01-01T00:00:00Z',
+  },
+  { createId, translate: createI18n('en').t },
+);
+
+beforeAll(async () => {
+  api = await loadIfcApi();
+});
+
+function importFixture(fixture: IfcFixture) {
+  const source = readIfcModel(api, fixture.getBytes());
+  const { document, report } = importIfcModel(source, {
+    template,
+    definitions: RECORD_DEFINITIONS,
+    createId,
+  });
+  const model = completeJob(loadModel(document, RECORD_DEFINITIONS));
+  const listElements = (category: Category) =>
+    model.listRecords('elements').filter(element => element.category === category);
+  const getCubicMetres = (category: Category) =>
+    sumSolidVolumes(
+      listElements(category).flatMap(({ id }) => getElementGeometry(model, id).solids),
+    ) / 1e9;
+  return { model, report, listElements, getCubicMetres };
+}
+
+function addWall(fixture: IfcFixture): string {
+  return fixture.addProduct('IFCWALL', { items: [fixture.addBox([0, 0, 0], [5000, 200, 3000])] });
+}
+
+test.each([1, 304.8, 1000])('rebuilds a wall and its door in a unit of %d mm', unitFactor => {
+  const fixture = new IfcFixture({ unitFactor, storeyOrigin: [0, 0, 3000] });
+  const opening = fixture.addOpening(
+    addWall(fixture),
+    fixture.addBox([1000, -50, 0], [1900, 250, 2100]),
+  );
+  const door = fixture.addProduct('IFCDOOR', {
+    items: [fixture.addBox([1000, 0, 0], [1900, 50, 2100])],
+    attributes: '$,$,$,$,.SINGLE_SWING_LEFT.,$',
+  });
+  fixture.addRooted('IFCRELFILLSELEMENT', `$,$,${opening},${door}`);
+
+  const { listElements, getCubicMetres } = importFixture(fixture);
+
+  expect(getCubicMetres('wall')).toBeCloseTo((5 * 3 - 0.9 * 2.1) * 0.2, 4);
+  expect(listElements('door')).toMatchObject([
+    { width: expect.closeTo(900), sillHeight: expect.closeTo(0) },
+  ]);
+});
+
+test('turns a storey into a level with a plan', () => {
+  const { model } = importFixture(new IfcFixture({ unitFactor: 1000, storeyOrigin: [0, 0, 3000] }));
+
+  expect(model.listRecords('levels')).toMatchObject([{ name: 'Ground', elevation: 3000 }]);
+  expect(model.listRecords('views')).toContainEqual(
+    expect.objectContaining({ kind: 'plan', name: 'Ground' }),
+  );
+});
+
+test('keeps a wall with a recess as an exact mesh, and reports why', () => {
+  const fixture = new IfcFixture();
+  fixture.addOpening(addWall(fixture), fixture.addBox([1000, -50, 1000], [1100, 20, 1100]));
+
+  const { report, getCubicMetres } = importFixture(fixture);
+
+  expect(getCubicMetres('mesh')).toBeCloseTo(3 - 0.1 * 0.1 * 0.02, 5);
+  expect(report.rows).toContainEqual({
+    ifcClass: 'IfcWall',
+    outcome: 'mesh',
+    reason: 'shapeDiffers',
+    count: 1,
+  });
+});
+
+test('keeps the full volume of walls that overlap in the file', () => {
+  const fixture = new IfcFixture();
+  addWall(fixture);
+  fixture.addProduct('IFCWALL', { items: [fixture.addBox([0, 0, 0], [200, 4000, 3000])] });
+
+  expect(importFixture(fixture).getCubicMetres('wall')).toBeCloseTo((5 + 4) * 3 * 0.2, 4);
+});
+
+test('rebuilds a floor with a hole', () => {
+  const fixture = new IfcFixture();
+  const slab = fixture.addProduct('IFCSLAB', {
+    items: [fixture.addBox([0, 0, -200], [5000, 4000, 0])],
+  });
+  fixture.addOpening(slab, fixture.addBox([1000, 1000, -300], [2000, 2000, 100]));
+
+  expect(importFixture(fixture).getCubicMetres('floor')).toBeCloseTo((20 - 1) * 0.2, 4);
+});
+
+test.each([
+  ['column', [300, 400, 3000]],
+  ['beam', [3000, 300, 400]],
+] as const)('rebuilds a rectangular %s', (category, size) => {
+  const fixture = new IfcFixture();
+  fixture.addProduct(`IFC${category.toUpperCase()}`, { items: [fixture.addBox([0, 0, 0], size)] });
+
+  expect(importFixture(fixture).getCubicMetres(category)).toBeCloseTo(0.3 * 0.4 * 3, 4);
+});
+
+test('encloses a room with separators where it has no wall', () => {
+  const fixture = new IfcFixture();
+  addWall(fixture);
+  fixture.addProduct('IFCSPACE', {
+    items: [fixture.addBox([0, 200, 0], [5000, 4200, 3000])],
+    attributes: "'Hall',$,$,$",
+  });
+
+  const { model, listElements } = importFixture(fixture);
+
+  expect(listElements('roomSeparator')).toHaveLength(3);
+  expect(findRoomEnclosure(model, listElements('room')[0].id)?.area).toBeCloseTo(20e6, -2);
+});
+
+test('omits the clearance of a product', () => {
+  const fixture = new IfcFixture();
+  const clearance = fixture.addRepresentation('Clearance', [
+    fixture.addBox([0, 0, 0], [2000, 2000, 2000]),
+  ]);
+  fixture.addProduct('IFCFURNITURE', {
+    items: [fixture.addBox([0, 0, 0], [1000, 1000, 1000])],
+    otherRepresentations: [clearance],
+  });
+
+  expect(importFixture(fixture).getCubicMetres('mesh')).toBeCloseTo(1, 4);
+});
+
+test('reports a product without a shape', () => {
+  const fixture = new IfcFixture();
+  fixture.addProduct('IFCFURNITURE', { items: [] });
+
+  expect(importFixture(fixture).report.rows).toEqual([
+    { ifcClass: 'IfcFurniture', outcome: 'unread', reason: 'noGeometry', count: 1 },
+  ]);
+});
+
+test('keeps the values of a property set', () => {
+  const fixture = new IfcFixture();
+  const properties = [
+    "'FireRating',$,IFCLABEL('60')",
+    "'IsExternal',$,IFCBOOLEAN(.F.)",
+    "'Ratio',$,IFCREAL(0.5)",
+  ].map(text => fixture.addEntity(`IFCPROPERTYSINGLEVALUE(${text},$)`));
+  const set = fixture.addRooted('IFCPROPERTYSET', `'Common',$,(${properties})`);
+  fixture.addRooted('IFCRELDEFINESBYPROPERTIES', `$,$,(${addWall(fixture)}),${set}`);
+
+  const { model, listElements } = importFixture(fixture);
+
+  expect(readPropertySets(model, listElements('wall')[0].ifc!)).toEqual([
+    {
+      name: 'Common',
+      properties: Object.entries({ FireRating: '60', IsExternal: false, Ratio: 0.5 }),
+    },
+  ]);
+});
+
+test('moves a distant model to the origin', () => {
+  const fixture = new IfcFixture({ storeyOrigin: [6e9, 0, 0] });
+  addWall(fixture);
+
+  const { model, listElements } = importFixture(fixture);
+
+  const { minX } = getElementGeometry(model, listElements('wall')[0].id).bounds;
+  expect(model.getProject().originOffset?.x).toBeCloseTo(6e9 - minX);
+});
+
+test('aligns a distant reference with the project of the same site', () => {
+  const [first, second] = [6e9, 6e9 + 20_000].map(x => new IfcFixture({ storeyOrigin: [x, 0, 0] }));
+  [first, second].forEach(addWall);
+  const { model, listElements } = importFixture(first);
+  const { minX } = getElementGeometry(model, listElements('wall')[0].id).bounds;
+
+  const { entries } = importIfcReference(readIfcModel(api, second.getBytes()), {
+    records: model,
+    fileName: 'second.ifc',
+    createId,
+  });
+
+  expect(entries.filter(({ table }) => table === 'elements')).toMatchObject([
+    { record: { pinned: true, point: { x: expect.closeTo(minX + 20_000 + 2500) } } },
+  ]);
+});
