@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LENGTH_UNITS } from '#shared/domain/units';
-import { angleSchema, dateTimeSchema, idSchema, lengthSchema, point3Schema } from './values';
+import { angleSchema, dateTimeSchema, idSchema, lengthSchema } from './values';
 
 export const PROJECT_TITLE_FIELDS = ['owner', 'client', 'address'] as const;
 
@@ -14,8 +14,8 @@ export const projectSchema = z.object({
   templateId: z.string(),
   /** From the model's y axis to true north. */
   northAngle: angleSchema,
-  /** Where the model's origin lies in the coordinates of the IFC file that it came from. */
-  originOffset: point3Schema.optional(),
+  /** The model's origin in its source IFC file. Map coordinates exceed the range of a length. */
+  originOffset: z.object({ x: z.number(), y: z.number(), z: z.number() }).optional(),
   location: z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) }),
   /** A stair whose riser height is outside this range gets a warning. */
   riserRange: z.object({ minimum: lengthSchema, maximum: lengthSchema }),
