@@ -133,6 +133,17 @@ describe('the IFC file', () => {
     expect(text).toContain("IFCPROPERTYSINGLEVALUE('Rating',$,IFCLABEL('Rw 52'),$)");
   });
 
+  it('associates no material with the mesh of a room', () => {
+    const editor = createTestEditor();
+    const room = editor.model.getRecord(
+      'elements',
+      addMeshElement(editor, { representedCategory: 'room' }),
+    );
+    updateRecord(editor, 'elements', room, { ifc: { ...room.ifc, className: 'IfcSpace' } });
+
+    expect(listLines(exportText(editor), 'IFCRELASSOCIATESMATERIAL')).toEqual([]);
+  });
+
   it('has a repeated imported GlobalId only once', () => {
     const editor = createTestEditor();
     addMeshElement(editor);

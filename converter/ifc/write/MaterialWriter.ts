@@ -46,12 +46,15 @@ export class MaterialWriter {
     }));
   }
 
-  /** Returns the layers of `type` if it has any, and otherwise the materials of `body`. */
+  /** Returns the layers of `type`, or else the materials of `body`. IFC allows a space neither. */
   findProductMaterial(
-    { layerUsage }: ExportedProduct,
+    { ifcClass, layerUsage }: ExportedProduct,
     type: ExportedType | undefined,
     body: readonly ExportedItem[],
   ): Reference | undefined {
+    if (ifcClass === 'IfcSpace') {
+      return undefined;
+    }
     const layerSet = type && this.findLayerSet(type);
     if (!layerSet || !layerUsage) {
       return layerSet ?? this.findBodyMaterial(body);
