@@ -22,6 +22,7 @@ export * from './paths/openPath';
 export * from './paths/path';
 export * from './regions/createBandRegion';
 export * from './regions/directedEdges';
+export * from './regions/findInteriorPoint';
 export * from './regions/groupRings';
 export * from './regions/region';
 export * from './regions/regionOperations';

@@ -1,6 +1,11 @@
 import type { MeshElement, RecordReader } from '#features/model/domain';
 import type { Primitive } from '#shared/domain/display-list';
-import { getTotalArea, uniteRegions, type Region } from '#shared/domain/geometry';
+import {
+  findInteriorPoint,
+  getTotalArea,
+  uniteRegions,
+  type Region,
+} from '#shared/domain/geometry';
 import type { PlanSymbolContext } from '../ElementDefinition';
 import { layOutRoomLabel } from '../room/buildRoomSymbol';
 import { buildMeshSolids, getSilhouette } from './meshGeometry';
@@ -29,13 +34,14 @@ export function buildSpaceLabel(
   if (view.levelId !== element.levelId) {
     return [];
   }
-  const area = text.formatArea(getTotalArea(getSpaceRegions(element, model)));
+  const regions = getSpaceRegions(element, model);
+  const area = text.formatArea(getTotalArea(regions));
   return layOutRoomLabel(
     [
       { text: getSpaceName(element), weight: 'semiBold' },
       { text: area, colour: 'muted' },
     ],
-    element.point,
+    regions.map(findInteriorPoint).find(Boolean) ?? element.point,
     view.scale,
   );
 }

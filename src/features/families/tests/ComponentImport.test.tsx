@@ -1,0 +1,61 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { convertComponent } from '#features/elements/domain';
+import { createIfcFileError } from '#features/ifc/application';
+import { listElementTypes } from '#features/model/domain';
+import { createSequentialId, createTestEditor } from '#test/builders/createTestEditor';
+import { IDENTITY_MATRIX, WEDGE_TRIANGLES } from '#test/builders/meshes';
+import { createFakeServices } from '#test/fakes/createFakeServices';
+import { pressByRole } from '#test/ui/pressByRole';
+import { renderWithProviders } from '#test/ui/renderWithProviders';
+import { ComponentImportButton } from '../components/import/ComponentImportButton';
+
+const PARTS = [
+  { triangles: WEDGE_TRIANGLES, matrix: IDENTITY_MATRIX, colour: '#AA5500', opacity: 1 },
+];
+
+async function readTwoFamilies() {
+  const families = ['Bench', 'Plinth'].map(name =>
+    convertComponent({ name, className: 'IfcFurniture', parts: PARTS }, createSequentialId),
+  );
+  return { families, omittedCount: 0 };
+}
+
+/** Returns a function that lists the names of the project's component types. */
+async function chooseFile(convert) {
+  const editor = createTestEditor();
+  const services = createFakeServices({ fileConverter: { convert } });
+  const { fileStore, documentPicker } = services;
+  documentPicker.pickFile.mockResolvedValue(
+    await fileStore.create(fileStore.documentsDirectory, 'Furniture.ifc', 'ISO-10303-21;'),
+  );
+  await renderWithProviders(
+    <ComponentImportButton editor={editor} onImport={jest.fn()} />,
+    services,
+  );
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Import IFC component' }));
+  return () => listElementTypes(editor.model, 'component').map(({ name }) => name);
+}
+
+describe('importing IFC components', () => {
+  it('previews the types without changing the project', async () => {
+    const listTypeNames = await chooseFile(readTwoFamilies);
+
+    expect(await screen.findAllByRole('checkbox')).toHaveLength(2);
+    expect(listTypeNames()).toEqual([]);
+  });
+
+  it('adds only the checked types', async () => {
+    const listTypeNames = await chooseFile(readTwoFamilies);
+
+    await pressByRole('checkbox', 'Bench');
+    await pressByRole('button', 'Add to project (1)');
+
+    expect(listTypeNames()).toEqual(['Plinth']);
+  });
+
+  it('names the cause if the file is refused', async () => {
+    await chooseFile(() => Promise.reject(createIfcFileError('truncated', 'no trailer')));
+
+    expect(await screen.findByText(/its end is missing/)).toBeOnTheScreen();
+  });
+});
