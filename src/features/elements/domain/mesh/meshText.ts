@@ -57,7 +57,7 @@ function parseMesh(text: string): MeshSolid {
     normal: { x: face[1], y: face[2], z: face[3] },
     isCurved: face[0] === 1,
   }));
-  const isLoop = (loop: readonly number[]) =>
+  const isLoop = (loop: readonly number[]): boolean =>
     loop.length > 2 && loop.every(index => vertices[index]);
   if (
     !coordinates.every(Number.isFinite) ||

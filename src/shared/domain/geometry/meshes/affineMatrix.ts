@@ -5,7 +5,7 @@ import { createSolid, type Solid } from '../solids/solid';
 /** An invertible affine map, as 12 numbers: its x, y and z axes, and then its origin. */
 export type AffineMatrix = readonly number[];
 
-function getColumns(matrix: AffineMatrix) {
+function getColumns(matrix: AffineMatrix): Record<'xAxis' | 'yAxis' | 'zAxis' | 'origin', Point3> {
   const [xAxis, yAxis, zAxis, origin] = [0, 3, 6, 9].map(offset => ({
     x: matrix[offset],
     y: matrix[offset + 1],

@@ -2,7 +2,7 @@ import { dot3, getLength3, scale3, subtract3, type Point3 } from '../coordinates
 import { createSolid, getSolidVolume, SMOOTH_EDGE_MINIMUM_COSINE } from '../solids/solid';
 import type { Face, Solid } from '../solids/solid';
 import { EdgeTable } from './EdgeTable';
-import { createFacet, forEachEdge, type Facet } from './Facet';
+import { createFacet, type Facet } from './Facet';
 import { mergeCoplanarFacets, type MergedFace } from './mergeCoplanarFacets';
 import { orientLoops } from './orientLoops';
 import { orientFacets } from './orientFacets';

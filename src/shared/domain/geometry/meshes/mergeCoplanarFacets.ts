@@ -29,7 +29,7 @@ function collectGroup(
   visited: Set<Facet>,
 ): Facet[] {
   const distance = dot3(seed.normal, vertices[seed.loop[0]]);
-  const isInPlane = (index: number) =>
+  const isInPlane = (index: number): boolean =>
     Math.abs(dot3(seed.normal, vertices[index]) - distance) <= MESH_TOLERANCE_MM;
   const group = [seed];
   visited.add(seed);

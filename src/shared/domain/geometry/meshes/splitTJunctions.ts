@@ -56,7 +56,8 @@ function listVerticesOnEdge(
 ): number[] {
   const edge = subtract3(end, start);
   const length = getLength3(edge);
-  const getStation = (index: number) => dot3(subtract3(vertices[index], start), edge) / length;
+  const getStation = (index: number): number =>
+    dot3(subtract3(vertices[index], start), edge) / length;
   return candidates
     .filter(
       index =>

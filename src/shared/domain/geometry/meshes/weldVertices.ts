@@ -43,7 +43,7 @@ function findVertexIndex(
   cells: ReadonlyMap<number, readonly number[]>,
 ): number | undefined {
   const tolerance = MESH_TOLERANCE_MM;
-  const isNear = (index: number) =>
+  const isNear = (index: number): boolean =>
     Math.abs(vertices[index].x - x) <= tolerance &&
     Math.abs(vertices[index].y - y) <= tolerance &&
     Math.abs(vertices[index].z - z) <= tolerance;
