@@ -1,13 +1,20 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { DisplayListPicture } from '#features/canvas';
 import { convertComponent } from '#features/elements/domain';
 import { createIfcFileError } from '#features/ifc/application';
 import { listElementTypes } from '#features/model/domain';
-import { createSequentialId, createTestEditor } from '#test/builders/createTestEditor';
+import {
+  commitCommand,
+  createSequentialId,
+  createTestEditor,
+} from '#test/builders/createTestEditor';
 import { IDENTITY_MATRIX, WEDGE_TRIANGLES } from '#test/builders/meshes';
 import { createFakeServices } from '#test/fakes/createFakeServices';
 import { pressByRole } from '#test/ui/pressByRole';
 import { renderWithProviders } from '#test/ui/renderWithProviders';
+import { addImportedFamilies } from '../application';
 import { ComponentImportButton } from '../components/import/ComponentImportButton';
+import { TypePicture } from '../components/pictures/TypePicture';
 
 const PARTS = [
   { triangles: WEDGE_TRIANGLES, matrix: IDENTITY_MATRIX, colour: '#AA5500', opacity: 1 },
@@ -51,6 +58,20 @@ describe('importing IFC components', () => {
     await pressByRole('button', 'Add to project (1)');
 
     expect(listTypeNames()).toEqual(['Plinth']);
+  });
+
+  it('gives an imported type a thumbnail of its outline', async () => {
+    const editor = createTestEditor();
+    const [type] = commitCommand(editor, addImportedFamilies((await readTwoFamilies()).families));
+    await renderWithProviders(
+      <TypePicture editor={editor} type={type} variant="thumbnail" className="h-11" />,
+    );
+
+    const [frame] = (await waitFor(() => screen.UNSAFE_getByType(TypePicture))).children;
+    await fireEventAsync(frame, 'layout', { nativeEvent: { layout: { width: 56, height: 44 } } });
+
+    const { displayList } = screen.UNSAFE_getByType(DisplayListPicture).props;
+    expect(displayList.groups[0].primitives).toHaveLength(1);
   });
 
   it('names the cause if the file is refused', async () => {

@@ -7,6 +7,9 @@ import { AppText, Button, useIsPhoneWidth } from '#shared/ui';
 import type { ComponentPreview } from '../../hooks/useComponentImport';
 import { CandidateCard } from './CandidateCard';
 
+/** From a larger library, the user picks the few types that the project needs. */
+const MAXIMUM_PRESELECTED_COUNT = 12;
+
 interface ComponentChoicesProps {
   fileName: string;
   preview: ComponentPreview;
@@ -20,7 +23,9 @@ export function ComponentChoices({
 }: ComponentChoicesProps): React.JSX.Element {
   const { t } = useTranslation('meshes');
   const { editor, candidates, omittedCount } = preview;
-  const [selection, setSelection] = useState(candidates);
+  const [selection, setSelection] = useState(
+    candidates.length > MAXIMUM_PRESELECTED_COUNT ? [] : candidates,
+  );
   const [taskQueue] = useState(createTaskQueue);
   const columnCount = Math.min(useIsPhoneWidth() ? 2 : 4, candidates.length);
   const isAllSelected = selection.length === candidates.length;

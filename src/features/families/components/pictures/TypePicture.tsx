@@ -7,6 +7,7 @@ import { FAMILY_BEHAVIOURS } from '#features/elements/domain';
 import { EMPTY_DOCUMENT, RecordReader, type ElementType } from '#features/model/domain';
 import { createDisplayGroup, createDisplayList, PAINT_ORDER } from '#shared/domain/display-list';
 import type { DisplayList } from '#shared/domain/display-list';
+import { ignoreRuleError } from '#shared/domain/errors';
 import { drawLayerSection, type LayerSectionOptions } from '../../domain';
 
 const FILLING_SCALE = 100;
@@ -36,7 +37,7 @@ function drawType(
   }
   const group = createDisplayGroup(
     PAINT_ORDER.symbol,
-    FAMILY_BEHAVIOURS[type.category]?.drawType(type, records) ?? [],
+    ignoreRuleError(() => FAMILY_BEHAVIOURS[type.category]?.drawType(type, records)) ?? [],
     FILLING_SCALE,
   );
   return createDisplayList([group], FILLING_SCALE);
@@ -52,15 +53,16 @@ export function TypePicture({
   const [size, handleLayout] = useLayoutSize();
   const materials = useStore(editor.store, state => state.document.materials);
   const families = useStore(editor.store, state => state.document.families);
+  const chunks = useStore(editor.store, state => state.document.chunks);
   const options = VARIANTS[variant];
   const displayList = useMemo(() => {
-    const records = new RecordReader({ ...EMPTY_DOCUMENT, materials, families });
+    const records = new RecordReader({ ...EMPTY_DOCUMENT, materials, families, chunks });
     const width = size.width - 2 * options.padding;
     const height = size.height - 2 * options.padding;
     return Math.min(width, height) > 0
       ? drawType(type, records, { ...options, width, height })
       : undefined;
-  }, [type, materials, families, options, size]);
+  }, [type, materials, families, chunks, options, size]);
   return (
     <View className={className} onLayout={handleLayout}>
       {displayList && (
