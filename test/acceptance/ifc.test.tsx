@@ -26,6 +26,7 @@ function defineSteps({ given, when, then }) {
     await pressByRole('button', 'More');
     await pressByRole('menuitem', 'Export');
     await pressByRole('radio', 'IFC');
+    await screen.findByText('7 elements');
     await pressByRole('button', 'Share');
     await screen.findByText(/^Exported /);
     const [[{ content }]] = services.shareSheet.shareFile.mock.calls;

@@ -24,6 +24,7 @@ test('the conversion worker writes IFC, refuses a truncated file and opens an ar
     await workspace.tapPoints([2500, 50]);
     await workspace.pressButton('Export');
     await workspace.pressRadio('IFC');
+    await page.getByText('2 elements').waitFor();
     const [download] = await Promise.all([
       page.waitForEvent('download'),
       workspace.pressButton('Save'),

@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { useSettings } from '#features/settings';
 import type { FileEntry, FilePath } from '#shared/application/ports';
 import { useServices } from '#shared/services';
-import { useErrorToast } from '#shared/ui';
+import { runAfterOverlayCloses, useErrorToast } from '#shared/ui';
 import {
   createProjectFromDocument,
   duplicateProject,
@@ -89,7 +89,7 @@ export function useProjectBrowser(): ProjectBrowser {
       readIfcAsProject(file, { units, translate: t }, fileConverter, context),
     );
     if (draft) {
-      setIfcDraft(draft);
+      runAfterOverlayCloses(() => setIfcDraft(draft));
     }
   }
 
