@@ -25,7 +25,8 @@ function orientFaceSet(faceSet: StepEntity): void {
   const loops = faces.map(face =>
     face.listNumbers('CoordIndex').map(index => (pointIndices[index - 1] ?? index) - 1),
   );
-  if (loops.flat().some(index => !vertices[index])) {
+  const isValid = loops.every(loop => loop.length >= 3 && loop.every(index => vertices[index]));
+  if (loops.length === 0 || !isValid) {
     return;
   }
   orientLoops(loops, vertices).forEach((loop, index) => {

@@ -18,18 +18,21 @@ export function listRepresentations(product: StepEntity): StepEntity[] {
 
 /**
  * web-ifc meshes all representations together, including clearances and alternative bodies.
- * This leaves only the first body in its copy of the product.
+ * This leaves only the 3D bodies in its copy of the product.
  */
 export function discardAlternativeRepresentations(product: StepEntity): void {
   const shape = product.findEntity('Representation');
   const representations = listRepresentations(product).filter(
     representation => !FACELESS_IDENTIFIERS.includes(getIdentifier(representation)),
   );
-  const body = representations.find(isBodyRepresentation);
-  if (shape && body && representations.length > 1) {
+  const modelBodies = representations
+    .filter(isBodyRepresentation)
+    .filter(body => body.findEntity('ContextOfItems')?.getText('ContextType') !== 'Plan');
+  const bodies = modelBodies.filter(body => getIdentifier(body) === getIdentifier(modelBodies[0]));
+  if (shape && bodies.length > 0 && bodies.length < representations.length) {
     const { api, modelId } = product.file;
     const line = api.GetLine(modelId, shape.id);
-    line.Representations = [new Handle(body.id)];
+    line.Representations = bodies.map(body => new Handle(body.id));
     api.WriteLine(modelId, line);
   }
 }

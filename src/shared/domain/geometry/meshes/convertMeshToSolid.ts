@@ -4,7 +4,6 @@ import type { Face, Solid } from '../solids/solid';
 import { EdgeTable } from './EdgeTable';
 import { createFacet, type Facet } from './Facet';
 import { mergeCoplanarFacets, type MergedFace } from './mergeCoplanarFacets';
-import { orientLoops } from './orientLoops';
 import { orientFacets } from './orientFacets';
 import { splitTJunctions } from './splitTJunctions';
 import { weldVertices } from './weldVertices';
@@ -40,17 +39,6 @@ export function convertMeshToSolid({ positions, indices }: TriangleMesh): MeshSo
   }
   let edges = indexEdges(facets, vertices.length);
   let unpairedEdges = edges.listUnpairedEdges();
-  if (unpairedEdges.length > 0) {
-    const loops = orientLoops(
-      facets.map(facet => facet.loop),
-      vertices,
-    );
-    facets = facets.map((facet, index) =>
-      loops[index] === facet.loop ? facet : createFacet([...loops[index]], vertices),
-    );
-    edges = indexEdges(facets, vertices.length);
-    unpairedEdges = edges.listUnpairedEdges();
-  }
   if (unpairedEdges.length > 0) {
     facets = splitTJunctions(facets, unpairedEdges, vertices);
     facets = orientFacets(facets, indexEdges(facets, vertices.length), vertices);

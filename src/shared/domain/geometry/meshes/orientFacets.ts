@@ -29,7 +29,7 @@ export function orientFacets(
 }
 
 /** `sign` is -1 for a facet that is wound against `seed`. */
-function collectShell(
+export function collectShell(
   seed: Facet,
   edges: EdgeTable<Facet>,
   visited: Set<Facet>,

@@ -23,24 +23,40 @@ export class CandidateVerifier {
     this.model.commitEdit();
   }
 
-  /** Elements shape their neighbours, so all candidates are tested again after each change. */
+  /** Elements shape their neighbours, so all candidates are tested until none fails. */
   addCandidates(candidates: readonly Candidate[]): void {
     candidates.forEach(candidate => this.setVariants(candidate, candidate.variants));
+    this.updateModel();
     let failures: Candidate[];
     do {
-      this.updateModel();
-      failures = this.listCandidates().filter(candidate => !this.isAccepted(candidate));
-      // A last variant may fail only because of a neighbour that still has another.
-      const retries = failures.filter(candidate => this.getVariants(candidate).length > 1);
-      for (const candidate of retries.length > 0 ? retries : failures) {
-        this.setVariants(candidate, this.getVariants(candidate).slice(1));
-      }
+      failures = this.selectFailures(this.listCandidates());
+      this.resolveFailures(failures);
     } while (failures.length > 0);
   }
 
   /** Returns the candidates that have not been rejected. */
   listCandidates(): Candidate[] {
     return Array.from(this.remainingVariants.keys());
+  }
+
+  /** Ends when each of `failures` is accepted or has no variant left. */
+  private resolveFailures(failures: readonly Candidate[]): void {
+    if (failures.length === 0) {
+      return;
+    }
+    // A last variant may fail only because of a neighbour that still has another.
+    const retries = failures.filter(candidate => this.getVariants(candidate).length > 1);
+    for (const candidate of retries.length > 0 ? retries : failures) {
+      this.setVariants(candidate, this.getVariants(candidate).slice(1));
+    }
+    this.updateModel();
+    this.resolveFailures(this.selectFailures(failures));
+  }
+
+  private selectFailures(candidates: readonly Candidate[]): Candidate[] {
+    return candidates.filter(
+      candidate => this.remainingVariants.has(candidate) && !this.isAccepted(candidate),
+    );
   }
 
   private getVariants(candidate: Candidate): Candidate['variants'] {

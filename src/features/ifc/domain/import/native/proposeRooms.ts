@@ -5,21 +5,19 @@ import {
   getWallFootprint,
 } from '#features/elements/domain';
 import type { Level, ModelReader, Room, RoomSeparator } from '#features/model/domain';
-import { findMaximumBy } from '#shared/domain/collections';
 import {
   calculateBounds2,
   expandBounds2,
   extrudeBounds,
-  getBoundsCentre2,
+  findInteriorPoint,
   getCurveLength,
   getCurvePoint,
   getLoopCurves,
-  getSegmentDistance,
   getTotalArea,
   isPointInRegion,
   subtractRegions,
 } from '#shared/domain/geometry';
-import type { Curve, Point2, Region } from '#shared/domain/geometry';
+import type { Curve, Region } from '#shared/domain/geometry';
 import { getRoomLabels, type ImportContext } from '../ImportContext';
 import type { SourceProduct } from '../SourceModel';
 import type { Candidate } from './Candidate';
@@ -33,7 +31,6 @@ const WALL_PROBE_DEPTH_MM = 0.5;
 const WALL_PROBE_SPACING_MM = 50;
 const WALL_PROBE_HEIGHT_MM = 1000;
 const MINIMUM_SEPARATOR_LENGTH_MM = 10;
-const LABEL_INSETS_MM = [100, 600, 1500];
 
 /** Proposes rooms between the walls of `model`, with a separator on each edge that has no wall. */
 export function proposeRooms(
@@ -91,21 +88,6 @@ function hasOutline(model: ModelReader, room: Room, region: Region): boolean {
   return (
     getTotalArea(difference) <= OUTLINE_TOLERANCE_RATIO * enclosure.area &&
     !findDuplicateRoom(model, room)
-  );
-}
-
-/** Returns a point that is far from the edges, since the room's label is drawn there. */
-function findInteriorPoint(region: Region): Point2 | undefined {
-  const edges = region.flatMap(getLoopCurves);
-  const points = [
-    getBoundsCentre2(calculateBounds2(region[0])),
-    ...edges.flatMap(edge =>
-      LABEL_INSETS_MM.map(inset => getCurvePoint(edge, getCurveLength(edge) / 2, inset)),
-    ),
-  ];
-  return findMaximumBy(
-    points.filter(point => isPointInRegion(point, region)),
-    point => Math.min(...edges.map(({ start, end }) => getSegmentDistance(point, start, end))),
   );
 }
 
