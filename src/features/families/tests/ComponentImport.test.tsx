@@ -1,5 +1,4 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { DisplayListPicture } from '#features/canvas';
 import { convertComponent } from '#features/elements/domain';
 import { createIfcFileError } from '#features/ifc/application';
 import { listElementTypes } from '#features/model/domain';
@@ -70,7 +69,7 @@ describe('importing IFC components', () => {
     const [frame] = (await waitFor(() => screen.UNSAFE_getByType(TypePicture))).children;
     await fireEventAsync(frame, 'layout', { nativeEvent: { layout: { width: 56, height: 44 } } });
 
-    const { displayList } = screen.UNSAFE_getByType(DisplayListPicture).props;
+    const { displayList } = frame.findAll(node => node.props.displayList)[0].props;
     expect(displayList.groups[0].primitives).toHaveLength(1);
   });
 
