@@ -18,7 +18,7 @@ import { createSection } from '#features/views/application';
 import { buildLoungeStructure, buildTowerBase, buildTowerRoof } from './buildTowerExtras';
 import { createMetricEditor, translate } from './createMetricEditor';
 
-const STOREY_COUNT = 26;
+export const TOWER_STOREY_COUNT = 26;
 const FLATS_PER_SIDE = 6;
 const FLAT_WIDTH = 8000;
 const FLAT_DEPTH = 8000;
@@ -45,15 +45,15 @@ const CORNER_FLAT_ITEMS: readonly FurnitureItem[] = [
   ['sink', 7300, 5900],
 ];
 
-/** A block of flats with varied layouts, and more than 5,000 elements of every category. */
-export function createTower(): Editor {
+/** A block of flats with varied layouts. It has about 200 elements in each storey. */
+export function createTower(storeyCount = TOWER_STOREY_COUNT): Editor {
   const editor = createMetricEditor('Sample tower');
   importComponentFamilies(editor, translate);
-  while (listLevels(editor.model).length < STOREY_COUNT) {
+  while (listLevels(editor.model).length < storeyCount) {
     unwrapResult(editor.runTransaction(createLevel({ translate })));
   }
   listLevels(editor.model).forEach((level, storeyIndex) =>
-    buildStorey(new StoreyBuilder(editor, level.id), storeyIndex),
+    buildStorey(new StoreyBuilder(editor, level.id), storeyIndex, storeyCount),
   );
   unwrapResult(
     editor.runTransaction(
@@ -68,10 +68,11 @@ export function createTower(): Editor {
 }
 
 function getFacadeType(storeyIndex: number): string {
-  return FACADE_TYPES[Math.floor((storeyIndex * FACADE_TYPES.length) / STOREY_COUNT)];
+  const bandIndex = Math.floor((storeyIndex * FACADE_TYPES.length) / TOWER_STOREY_COUNT);
+  return FACADE_TYPES[bandIndex % FACADE_TYPES.length];
 }
 
-function buildStorey(storey: StoreyBuilder, storeyIndex: number): void {
+function buildStorey(storey: StoreyBuilder, storeyIndex: number, storeyCount: number): void {
   const facadeType = getFacadeType(storeyIndex);
   storey.addFloor('Tiled concrete floor', [
     [
@@ -95,7 +96,7 @@ function buildStorey(storey: StoreyBuilder, storeyIndex: number): void {
   storey.addRoom('Lounge', [LENGTH + 1800, DEPTH / 2]);
 
   completeJob(furnishStorey(storey, CORNER_FLAT_ITEMS, translate));
-  const isTopStorey = storeyIndex === STOREY_COUNT - 1;
+  const isTopStorey = storeyIndex === storeyCount - 1;
   const columnIds = buildLoungeStructure(storey, SIZE, !isTopStorey);
   if (storeyIndex === 0) {
     buildEntrance(storey, westWall);
