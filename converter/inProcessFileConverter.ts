@@ -7,7 +7,7 @@ let apiPromise: Promise<IfcAPI> | undefined;
 
 /** Runs the worker's operations under Node, for tests and the command line. It cannot be aborted. */
 export const inProcessFileConverter: FileConverter = {
-  convert: async (request, { onProgress = () => {} } = {}) => {
+  runConversion: async (request, { onProgress = () => {} } = {}) => {
     apiPromise ??= loadIfcApi();
     const parameters = copyThroughJson(request.parameters);
     return copyThroughJson(runOperation(await apiPromise, { ...request, parameters }, onProgress));

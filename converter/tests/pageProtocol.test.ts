@@ -32,7 +32,7 @@ function connectConverter(runRequest) {
 async function startEndlessConversion(options) {
   jest.useFakeTimers();
   const { converter, pages } = connectConverter(() => new Promise(() => {}));
-  const errorCode = converter.convert(REQUEST, options).catch(error => error.code);
+  const errorCode = converter.runConversion(REQUEST, options).catch(error => error.code);
   await jest.advanceTimersByTimeAsync(0);
   return { errorCode, page: pages[0] };
 }
@@ -42,13 +42,13 @@ afterEach(() => jest.useRealTimers());
 test('bytes that span several chunks arrive unchanged', async () => {
   const bytes = Buffer.alloc(2 * CHUNK_LENGTH + 1, '00ff1080feab07', 'hex');
   const { converter } = connectConverter(request => bytes.equals(request.bytes));
-  expect(await converter.convert({ ...REQUEST, bytes })).toBe(true);
+  expect(await converter.runConversion({ ...REQUEST, bytes })).toBe(true);
 });
 
 test('parameters and results that span several chunks arrive unchanged', async () => {
   const parameters = { text: '墙"\n'.repeat(CHUNK_LENGTH / 2) };
   const { converter } = connectConverter(request => request.parameters);
-  expect(await converter.convert({ ...REQUEST, parameters })).toEqual(parameters);
+  expect(await converter.runConversion({ ...REQUEST, parameters })).toEqual(parameters);
 });
 
 test('a chunk never ends inside a surrogate pair', () => {
@@ -61,7 +61,7 @@ test('progress reaches the caller', async () => {
     postProgress(0.5);
     return null;
   });
-  await converter.convert(REQUEST, { onProgress });
+  await converter.runConversion(REQUEST, { onProgress });
   expect(onProgress.mock.calls).toEqual([[0.5]]);
 });
 
@@ -69,7 +69,7 @@ test('a refusal in the worker is a refusal in the app', async () => {
   const { converter } = connectConverter(() => {
     throw createFileError('fileTooLarge', 'too large');
   });
-  const error = await converter.convert(REQUEST).catch(reason => reason);
+  const error = await converter.runConversion(REQUEST).catch(reason => reason);
   expect(error).toBeInstanceOf(RuleError);
   expect(error).toMatchObject({ namespace: 'files', code: 'fileTooLarge' });
 });
@@ -100,6 +100,6 @@ test('the end of the process fails one conversion, and the next gets a new page'
   const runRequest = jest.fn(() => 'converted');
   const { converter, pages } = connectConverter(runRequest);
   runRequest.mockImplementationOnce(() => new Promise(() => pages[0].listener.onFailure('ended')));
-  await expect(converter.convert(REQUEST)).rejects.toMatchObject({ code: 'processEnded' });
-  expect(await converter.convert(REQUEST)).toBe('converted');
+  await expect(converter.runConversion(REQUEST)).rejects.toMatchObject({ code: 'processEnded' });
+  expect(await converter.runConversion(REQUEST)).toBe('converted');
 });

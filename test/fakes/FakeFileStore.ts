@@ -33,7 +33,7 @@ export class FakeFileStore {
     this.storeFile(path, text);
   }
 
-  async append(path, text) {
+  async appendText(path, text) {
     if (!this.files.has(path)) {
       throw createFileError('fileMissing', `cannot append to "${path}"`);
     }
@@ -51,7 +51,7 @@ export class FakeFileStore {
     this.writtenPaths.push(path);
   }
 
-  async create(directory, name, text) {
+  async createFile(directory, name, text) {
     const path = `${directory}/${name}`;
     if (this.files.has(path)) {
       throw createFileError('writeFailed', `"${path}" already exists`);
@@ -70,7 +70,7 @@ export class FakeFileStore {
     return this.files.has(path);
   }
 
-  async remove(path) {
+  async deleteFile(path) {
     this.files.delete(path);
   }
 }

@@ -20,8 +20,8 @@ export function createFakeServices(overrides = {}) {
     },
     fileConverter: {
       // Loaded on first use, because web-ifc takes a second to load and few tests need it.
-      convert: (request, options) =>
-        require('../../converter/inProcessFileConverter').inProcessFileConverter.convert(
+      runConversion: (request, options) =>
+        require('../../converter/inProcessFileConverter').inProcessFileConverter.runConversion(
           request,
           options,
         ),

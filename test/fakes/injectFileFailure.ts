@@ -1,6 +1,14 @@
 import { createFileError } from '#shared/application/ports';
 
-const OPERATION_NAMES = ['read', 'readPrefix', 'write', 'append', 'create', 'list', 'remove'];
+const OPERATION_NAMES = [
+  'read',
+  'readPrefix',
+  'write',
+  'appendText',
+  'createFile',
+  'list',
+  'deleteFile',
+];
 
 /**
  * Returns a view of the `FakeFileStore` whose operation at `failingIndex` fails halfway. With
@@ -9,8 +17,8 @@ const OPERATION_NAMES = ['read', 'readPrefix', 'write', 'append', 'create', 'lis
 export function injectFileFailure(fileStore, { failingIndex, isCrash = false }) {
   const view = Object.assign(Object.create(fileStore), { operationCount: 0 });
   const partialEffects = {
-    append: (path, text) => fileStore.append(path, text.slice(0, text.length / 2)),
-    create: (directory, name) => isCrash && fileStore.create(directory, name, ''),
+    appendText: (path, text) => fileStore.appendText(path, text.slice(0, text.length / 2)),
+    createFile: (directory, name) => isCrash && fileStore.createFile(directory, name, ''),
   };
   for (const name of OPERATION_NAMES) {
     view[name] = async (...args) => {

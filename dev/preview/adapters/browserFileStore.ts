@@ -77,9 +77,9 @@ export const browserFileStore: FileStore = {
   readBytes: async path => new Uint8Array(await (await getFileWithinLimit(path)).arrayBuffer()),
   readPrefix: async (path, byteCount) => (await getFile(path)).slice(0, byteCount).text(),
   write: writeFile,
-  append: appendText,
+  appendText,
   exists: hasFile,
-  create: async (directory, name, text) => {
+  createFile: async (directory, name, text) => {
     const path = `${directory}/${name}`;
     if (await hasFile(path)) {
       throw createFileError('writeFailed', `"${path}" already exists`);
@@ -94,7 +94,7 @@ export const browserFileStore: FileStore = {
     }
     return entries;
   },
-  remove: async path => {
+  deleteFile: async path => {
     const [directoryName, fileName] = path.split('/');
     if (await hasFile(path)) {
       await (await getDirectoryHandle(directoryName)).removeEntry(fileName);

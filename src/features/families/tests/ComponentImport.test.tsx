@@ -27,12 +27,12 @@ async function readTwoFamilies() {
 }
 
 /** Returns a function that lists the names of the project's component types. */
-async function chooseFile(convert) {
+async function chooseFile(runConversion) {
   const editor = createTestEditor();
-  const services = createFakeServices({ fileConverter: { convert } });
+  const services = createFakeServices({ fileConverter: { runConversion } });
   const { fileStore, documentPicker } = services;
   documentPicker.pickFile.mockResolvedValue(
-    await fileStore.create(fileStore.documentsDirectory, 'Furniture.ifc', 'ISO-10303-21;'),
+    await fileStore.createFile(fileStore.documentsDirectory, 'Furniture.ifc', 'ISO-10303-21;'),
   );
   await renderWithProviders(
     <ComponentImportButton editor={editor} onImport={jest.fn()} />,

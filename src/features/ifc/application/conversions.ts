@@ -28,7 +28,7 @@ function requestOperation<Name extends keyof IfcOperations>(
   request: { operation: Name; parameters: IfcParameters<Name>; bytes?: Uint8Array },
   options?: ConversionOptions,
 ): Promise<IfcResult<Name>> {
-  return converter.convert(request, options) as Promise<IfcResult<Name>>;
+  return converter.runConversion(request, options) as Promise<IfcResult<Name>>;
 }
 
 export function readIfcProject(

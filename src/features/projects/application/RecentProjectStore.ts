@@ -12,12 +12,12 @@ export class RecentProjectStore {
 
   constructor(private readonly keyValueStore: KeyValueStore) {}
 
-  list(): Promise<RecentProject[]> {
+  listEntries(): Promise<RecentProject[]> {
     return this.enqueue(() => this.readEntries());
   }
 
-  async find(path: FilePath): Promise<RecentProject | undefined> {
-    return (await this.list()).find(entry => entry.path === path);
+  async findEntry(path: FilePath): Promise<RecentProject | undefined> {
+    return (await this.listEntries()).find(entry => entry.path === path);
   }
 
   /** Never rejects: a project that was opened or saved must not be reported as failed. */
@@ -42,13 +42,13 @@ export class RecentProjectStore {
     }).catch(() => undefined);
   }
 
-  update(path: FilePath, changes: Partial<RecentProject>): Promise<void> {
+  updateEntry(path: FilePath, changes: Partial<RecentProject>): Promise<void> {
     return this.editEntries(entries =>
       entries.map(entry => (entry.path === path ? { ...entry, ...changes } : entry)),
     );
   }
 
-  remove(path: FilePath): Promise<void> {
+  removeEntry(path: FilePath): Promise<void> {
     return this.editEntries(entries => entries.filter(entry => entry.path !== path));
   }
 

@@ -42,7 +42,7 @@ export async function createProjectFile(
   const { text, project } = await serializeRevision(document, revisionId, context);
   const existingFileNames = (await context.fileStore.list(directory)).map(({ name }) => name);
   const fileName = createProjectFileName(project.name, existingFileNames);
-  const file = await context.fileStore.create(directory, fileName, text);
+  const file = await context.fileStore.createFile(directory, fileName, text);
   await context.recentProjects.recordUse(file, project, directory);
   return { file, revisionId, modifiedAt: project.modifiedAt };
 }

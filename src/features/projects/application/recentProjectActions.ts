@@ -14,7 +14,7 @@ export async function renameProject(
   const document = updateProjectRecord(model.getDocument(), { name });
   await replaceProjectFile(document, { file, revisionId }, context);
   if (recovery?.journalPath) {
-    await context.fileStore.remove(recovery.journalPath);
+    await context.fileStore.deleteFile(recovery.journalPath);
   }
 }
 
@@ -41,9 +41,9 @@ export async function removeRecentProject(
   { path }: RecentProject,
   { fileStore, recentProjects }: ProjectServices,
 ): Promise<void> {
-  const thumbnailPath = (await recentProjects.find(path))?.thumbnailPath;
-  await recentProjects.remove(path);
+  const thumbnailPath = (await recentProjects.findEntry(path))?.thumbnailPath;
+  await recentProjects.removeEntry(path);
   if (thumbnailPath) {
-    await fileStore.remove(thumbnailPath);
+    await fileStore.deleteFile(thumbnailPath);
   }
 }

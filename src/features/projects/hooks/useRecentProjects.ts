@@ -11,7 +11,7 @@ export function useRecentProjects(): UseQueryResult<RecentProject[]> {
   const { recentProjects } = useProjectsContext().services;
   return useQuery({
     queryKey: [QUERY_KEY, 'list'],
-    queryFn: () => recentProjects.list(),
+    queryFn: () => recentProjects.listEntries(),
     enabled: useIsFocused(),
     staleTime: 0,
   });

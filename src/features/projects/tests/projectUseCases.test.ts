@@ -35,11 +35,11 @@ function readProjectRecord(path) {
 
 async function createRecentProject() {
   const { file } = await createProject(NEW_PROJECT, context);
-  return context.recentProjects.find(file.path);
+  return context.recentProjects.findEntry(file.path);
 }
 
 async function listRecentNames() {
-  return (await context.recentProjects.list()).map(({ name }) => name);
+  return (await context.recentProjects.listEntries()).map(({ name }) => name);
 }
 
 describe('createProject', () => {
@@ -125,7 +125,7 @@ describe('duplicateProject', () => {
       context,
     );
 
-    await duplicateProject(await context.recentProjects.find(file.path), 'Copy', context);
+    await duplicateProject(await context.recentProjects.findEntry(file.path), 'Copy', context);
 
     expect(context.fileStore.writtenPaths).toEqual(['documents/Copy.lintel']);
   });

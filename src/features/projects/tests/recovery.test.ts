@@ -135,8 +135,8 @@ describe('opening a project after the process ended', () => {
     ['duplicated', duplicateProject],
   ])('has the edits in a project that was %s first', async (_, runAction) => {
     await openAndAddWalls(1);
-    await runAction(await context.recentProjects.find(file.path), 'Barn', context);
-    const [{ path, fileName }] = await context.recentProjects.list();
+    await runAction(await context.recentProjects.findEntry(file.path), 'Barn', context);
+    const [{ path, fileName }] = await context.recentProjects.listEntries();
 
     expect(await reopenProject({ path, name: fileName })).toEqual({ wallCount: 1 });
   });

@@ -40,7 +40,8 @@ type OpenConverterPage = (listener: ConverterPageListener) => ConverterPage;
 export function createPageConverter(openPage: OpenConverterPage): FileConverter {
   const enqueueTask = createTaskQueue();
   return {
-    convert: (request, options = {}) => enqueueTask(() => runInPage(openPage, request, options)),
+    runConversion: (request, options = {}) =>
+      enqueueTask(() => runInPage(openPage, request, options)),
   };
 }
 

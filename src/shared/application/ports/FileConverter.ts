@@ -22,5 +22,5 @@ export const createConversionError = createRuleErrorFactory<
 /** Runs the file libraries that need WebAssembly, which Hermes lacks. */
 export interface FileConverter {
   /** Rejects with the operation's error, or with one from `createConversionError`. */
-  convert(request: ConversionRequest, options?: ConversionOptions): Promise<unknown>;
+  runConversion(request: ConversionRequest, options?: ConversionOptions): Promise<unknown>;
 }

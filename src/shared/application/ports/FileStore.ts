@@ -43,11 +43,11 @@ export interface FileStore {
    */
   write(path: FilePath, text: string): Promise<void>;
   /** Extends an existing file in `privateDirectory`. A failure can leave a prefix of `text` in it. */
-  append(path: FilePath, text: string): Promise<void>;
+  appendText(path: FilePath, text: string): Promise<void>;
   /** Writes a new file in `directory`. It never replaces an existing file. */
-  create(directory: FilePath, fileName: string, text: string): Promise<FileEntry>;
+  createFile(directory: FilePath, fileName: string, text: string): Promise<FileEntry>;
   list(directory: FilePath): Promise<FileEntry[]>;
   exists(path: FilePath): Promise<boolean>;
   /** Deletes a file in `privateDirectory`. A missing file is not an error. */
-  remove(path: FilePath): Promise<void>;
+  deleteFile(path: FilePath): Promise<void>;
 }

@@ -22,7 +22,7 @@ export class DeviceFileStore implements FileStore {
   constructor(
     private readonly nativeFiles: NativeFiles,
     private readonly locator: FileLocator,
-    private readonly appendText: (fileUri: string, text: string) => Promise<void>,
+    private readonly appendToUri: (fileUri: string, text: string) => Promise<void>,
     private readonly decodeBase64: (base64: string) => Uint8Array,
   ) {}
 
@@ -51,14 +51,14 @@ export class DeviceFileStore implements FileStore {
     });
   }
 
-  append(path: FilePath, text: string): Promise<void> {
+  appendText(path: FilePath, text: string): Promise<void> {
     return this.accessFile(path, 'writeFailed', async uri => {
       await this.validateExistence(uri);
-      await this.appendText(uri, text);
+      await this.appendToUri(uri, text);
     });
   }
 
-  create(directory: FilePath, fileName: string, text: string): Promise<FileEntry> {
+  createFile(directory: FilePath, fileName: string, text: string): Promise<FileEntry> {
     return mapFileErrors('writeFailed', async () => {
       const directoryUri = await this.locator.resolveRoot(directory);
       const uri = await this.nativeFiles.createFile(directoryUri, fileName);
@@ -84,7 +84,7 @@ export class DeviceFileStore implements FileStore {
     );
   }
 
-  remove(path: FilePath): Promise<void> {
+  deleteFile(path: FilePath): Promise<void> {
     return this.accessFile(path, 'writeFailed', async uri => {
       if (await this.nativeFiles.fileExists(uri)) {
         await this.nativeFiles.deleteFile(uri);

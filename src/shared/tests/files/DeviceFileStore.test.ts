@@ -8,13 +8,13 @@ const MAXIMUM_CHANGE_COUNT = 10;
 
 async function createLocalFile() {
   const device = createTestDevice();
-  return { ...device, ...(await device.fileStore.create('documents', 'A.lintel', 'old')) };
+  return { ...device, ...(await device.fileStore.createFile('documents', 'A.lintel', 'old')) };
 }
 
 async function createTreeDocument() {
   const device = createTestDevice();
   const directory = await device.locator.registerGrant({ uri: TREE_URI, isDirectory: true });
-  return { ...device, ...(await device.fileStore.create(directory.path, 'A.lintel', 'old')) };
+  return { ...device, ...(await device.fileStore.createFile(directory.path, 'A.lintel', 'old')) };
 }
 
 async function createUnrenamableDocument() {
@@ -105,36 +105,36 @@ describe('a read-only document', () => {
   });
 });
 
-describe('create', () => {
+describe('createFile', () => {
   it('refuses a used name with an error that the user can read', async () => {
     const { fileStore } = await createLocalFile();
 
-    await expect(fileStore.create('documents', 'A.lintel', 'new')).rejects.toThrow(RuleError);
+    await expect(fileStore.createFile('documents', 'A.lintel', 'new')).rejects.toThrow(RuleError);
   });
 
   it('leaves no empty file when the disk is full', async () => {
     const { fileStore, nativeFiles } = createTestDevice();
     nativeFiles.maximumTextLength = 0;
 
-    await Promise.allSettled([fileStore.create('documents', 'A.lintel', 'text')]);
+    await Promise.allSettled([fileStore.createFile('documents', 'A.lintel', 'text')]);
 
     expect(nativeFiles.files).toEqual([]);
   });
 });
 
-describe('remove', () => {
+describe('deleteFile', () => {
   it('accepts a missing file', async () => {
     const { fileStore } = createTestDevice();
 
-    await expect(fileStore.remove('private/absent.json')).resolves.toBeUndefined();
+    await expect(fileStore.deleteFile('private/absent.json')).resolves.toBeUndefined();
   });
 });
 
 it('appends to a private file in the order of the calls', async () => {
   const { fileStore } = createTestDevice();
-  const { path } = await fileStore.create('private', 'journal.jsonl', 'a');
+  const { path } = await fileStore.createFile('private', 'journal.jsonl', 'a');
 
-  await Promise.all([fileStore.append(path, 'b'), fileStore.append(path, 'c')]);
+  await Promise.all([fileStore.appendText(path, 'b'), fileStore.appendText(path, 'c')]);
 
   expect(await fileStore.read(path)).toBe('abc');
 });

@@ -8,21 +8,21 @@ async function createBookmarkedFile() {
   device.nativeFiles.bookmarks.set('first', { uri: CLOUD_URI, bookmark: 'first' });
   const grant = { uri: CLOUD_URI, isDirectory: true, bookmark: 'first' };
   const directory = await device.locator.registerGrant(grant);
-  return { ...device, ...(await device.fileStore.create(directory.path, 'A.lintel', 'old')) };
+  return { ...device, ...(await device.fileStore.createFile(directory.path, 'A.lintel', 'old')) };
 }
 
 describe('a path in the documents directory', () => {
   it.each(['Dům 100% #2.lintel', '住宅.lintel', 'a%20b.lintel'])('locates %s', async name => {
     const { fileStore } = createTestDevice();
 
-    const { path } = await fileStore.create('documents', name, 'text');
+    const { path } = await fileStore.createFile('documents', name, 'text');
 
     expect(await fileStore.read(path)).toBe('text');
   });
 
   it('stays valid when an update moves the container', async () => {
     const { fileStore, nativeFiles, launchApp } = createTestDevice();
-    const { path } = await fileStore.create('documents', 'A.lintel', 'text');
+    const { path } = await fileStore.createFile('documents', 'A.lintel', 'text');
     nativeFiles.files = [];
     nativeFiles.addFile('file:///var/updated/documents', 'A.lintel', 'text');
 
@@ -37,7 +37,7 @@ describe('a path in the documents directory', () => {
     ],
   ])('is the path of the same file from the %s picker', async (_platform, uri) => {
     const { fileStore, locator } = createTestDevice();
-    const { path } = await fileStore.create('documents', 'Dům.lintel', 'text');
+    const { path } = await fileStore.createFile('documents', 'Dům.lintel', 'text');
 
     expect(await locator.registerGrant({ uri, isDirectory: false })).toMatchObject({ path });
   });
@@ -75,7 +75,7 @@ describe('a path of an Android document', () => {
   it('is the same whether the document was created or picked', async () => {
     const { fileStore, locator } = createTestDevice();
     const directory = await locator.registerGrant({ uri: TREE_URI, isDirectory: true });
-    const createdFile = await fileStore.create(directory.path, 'A.lintel', 'text');
+    const createdFile = await fileStore.createFile(directory.path, 'A.lintel', 'text');
 
     const uri = 'content://drive/document/1';
 

@@ -27,7 +27,7 @@ export async function updateThumbnail(
   context: ProjectTaskContext,
 ): Promise<void> {
   const { fileStore, jobRunner, recentProjects } = context;
-  const project = await recentProjects.find(path);
+  const project = await recentProjects.findEntry(path);
   if (!project || !isThumbnailStale(project)) {
     return;
   }
@@ -35,16 +35,16 @@ export async function updateThumbnail(
     loadProjectFile(await fileStore.read(path), RECORD_DEFINITIONS),
   );
   const svg = await jobRunner.run(drawThumbnail(model, text));
-  const thumbnail = await fileStore.create(
+  const thumbnail = await fileStore.createFile(
     fileStore.privateDirectory,
     `thumbnail-${context.createId()}.svg`,
     svg,
   );
-  await recentProjects.update(path, {
+  await recentProjects.updateEntry(path, {
     thumbnailPath: thumbnail.path,
     thumbnailModifiedAt: project.modifiedAt,
   });
   if (project.thumbnailPath !== null) {
-    await fileStore.remove(project.thumbnailPath);
+    await fileStore.deleteFile(project.thumbnailPath);
   }
 }

@@ -56,11 +56,11 @@ export class JournalWriter {
         ? await createJournalFile(this.projectId, serializeJournal(journal), this.services)
         : undefined;
     } else if (!hasEdits(journal.entries)) {
-      await fileStore.remove(path);
+      await fileStore.deleteFile(path);
       this.path = undefined;
     } else if (storedJournal && storedJournal.entries[0] === journal.entries[0]) {
       const newEntries = journal.entries.slice(storedJournal.entries.length);
-      await fileStore.append(path, serializeJournalEntries(newEntries));
+      await fileStore.appendText(path, serializeJournalEntries(newEntries));
     } else {
       await fileStore.write(path, serializeJournal(journal));
     }

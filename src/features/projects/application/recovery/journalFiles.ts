@@ -12,7 +12,7 @@ export async function createJournalFile(
   { fileStore, getCurrentTime, createId }: ProjectServices,
 ): Promise<FilePath> {
   const name = `${getFileNamePrefix(projectId)}${Date.parse(getCurrentTime())}-${createId()}.jsonl`;
-  return (await fileStore.create(fileStore.privateDirectory, name, text)).path;
+  return (await fileStore.createFile(fileStore.privateDirectory, name, text)).path;
 }
 
 /** Returns the journals of every file that holds this project, from the newest. */

@@ -71,7 +71,7 @@ async function replayJournal(
   if (journal && journal.projectPath !== path) {
     return undefined;
   }
-  await Promise.allSettled([fileStore.remove(journalPath)]);
+  await Promise.allSettled([fileStore.deleteFile(journalPath)]);
   if (journal?.isDamaged) {
     return { ...saved, recovery: { outcome: 'unreadable' } };
   }
