@@ -1,0 +1,2 @@
+export * from './describeCadReport';
+export * from './readCadDrawing';

@@ -1,0 +1,3 @@
+export * from './cadChunkText';
+export * from './CadDrawing';
+export * from './cadFileErrors';
