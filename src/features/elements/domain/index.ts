@@ -31,7 +31,7 @@ export * from './mesh';
 export * from './numbering/getNextNumber';
 export * from './parameters';
 export { listPhaseChoices } from './phasing/phasingParameters';
-export { getDraggedRotation } from './placement/pointPlacement';
+export { getAxisRotation, getDraggedRotation } from './placement/pointPlacement';
 export * from './roof';
 export * from './roofWindow/createRoofWindowDraft';
 export { listRoomLabelLines } from './room/buildRoomSymbol';

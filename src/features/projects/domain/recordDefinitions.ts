@@ -4,6 +4,7 @@ import { ELEMENT_DEFINITIONS, importDefinition } from '#features/elements/domain
 import { elementTypeDefinition } from '#features/families/domain';
 import type { DefinitionTable } from '#features/model/domain';
 import { scheduleDefinition } from '#features/schedules/domain';
+import { underlayDefinition } from '#features/underlays/domain';
 import {
   designOptionDefinition,
   filterDefinition,
@@ -29,6 +30,7 @@ export const RECORD_DEFINITIONS: DefinitionTable = {
   referencePlanes: referencePlaneDefinition,
   schedules: scheduleDefinition,
   sheets: sheetDefinition,
+  underlays: underlayDefinition,
   views: viewDefinition,
   viewTemplates: viewTemplateDefinition,
 };

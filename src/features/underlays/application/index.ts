@@ -1,2 +1,4 @@
 export * from './describeCadReport';
 export * from './readCadDrawing';
+export * from './insertUnderlay';
+export * from './underlayCommands';

@@ -1,1 +1,2 @@
 export * from './cad';
+export * from './record';

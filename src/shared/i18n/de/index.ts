@@ -31,6 +31,7 @@ import structure from './structure.json';
 import templates from './templates.json';
 import textures from './textures.json';
 import tools from './tools.json';
+import underlays from './underlays.json';
 import views from './views.json';
 import walls from './walls.json';
 import workspace from './workspace.json';
@@ -69,6 +70,7 @@ export const de = {
   templates,
   textures,
   tools,
+  underlays,
   views,
   walls,
   workspace,

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { produce } from 'immer';
-import { normalizeRecord, RecordReader } from '#features/model/domain';
+import { findDefinition, normalizeRecord, RecordReader } from '#features/model/domain';
 import type { Id, Model, ModelRecord, TableName, Transaction } from '#features/model/domain';
 
 /** `model` must have a pending edit. */
@@ -17,7 +17,7 @@ export function createTransaction(model: Model, createId: () => Id): Transaction
     }
   }
 
-  return {
+  const transaction: Transaction = {
     model,
     previous: new RecordReader(model.getDocument()),
     definitions: model.definitions,
@@ -36,7 +36,9 @@ export function createTransaction(model: Model, createId: () => Id): Transaction
       const entry = model.locateRecord(id);
       if (entry) {
         model.applyChange({ table: entry.table, id, before: entry.record });
+        findDefinition(model.definitions, entry)?.completeDeletion?.(entry.record, transaction);
       }
     },
   };
+  return transaction;
 }

@@ -1,14 +1,16 @@
 import { createModelError } from '../modelErrors';
-import type {
-  AnnotationKind,
-  AnnotationOf,
-  Category,
-  Element,
-  ElementOf,
-  ModelRecord,
-  RecordEntry,
-  RecordOf,
-  TableName,
+import {
+  isUnderlay,
+  type AnnotationKind,
+  type AnnotationOf,
+  type Category,
+  type Element,
+  type ElementOf,
+  type ModelRecord,
+  type RecordEntry,
+  type RecordOf,
+  type TableName,
+  type Underlay,
 } from '../schema';
 import type { RecordDefinition, SpatialDefinition } from './RecordDefinition';
 
@@ -18,6 +20,8 @@ export type DefinitionTable = {
   readonly annotations?: {
     readonly [Kind in AnnotationKind]: RecordDefinition<AnnotationOf<Kind>>;
   };
+  /** Replaces `imports` for the records of that table that are underlays. */
+  readonly underlays?: RecordDefinition<Underlay>;
 } & {
   readonly [Table in Exclude<TableName, 'elements' | 'annotations'>]?: RecordDefinition<
     RecordOf<Table>
@@ -41,6 +45,9 @@ export function findDefinition(
 ): RecordDefinition<ModelRecord> | undefined {
   if (entry.table === 'annotations') {
     return definitions.annotations?.[entry.record.kind] as RecordDefinition<ModelRecord>;
+  }
+  if (entry.table === 'imports' && isUnderlay(entry.record)) {
+    return definitions.underlays as RecordDefinition<ModelRecord> | undefined;
   }
   const definition =
     entry.table === 'elements'

@@ -68,6 +68,9 @@ export interface RecordDefinition<Target> {
   listWarnings?(record: Target, model: ModelReader): RuleError[];
   /** Throws a `RuleError` if `record` must stay. `model` no longer has it. */
   validateDeletion?(record: Target, model: ModelReader): void;
+
+  /** Deletes the records that only `record` used. The model no longer has `record`. */
+  completeDeletion?(record: Target, transaction: Transaction): void;
   /**
    * Updates or deletes `record` after a record that it refers to was changed or deleted.
    * A reference that still names a deleted record afterwards refuses the transaction.

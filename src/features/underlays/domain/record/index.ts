@@ -1,0 +1,6 @@
+export * from './drawingUnits';
+export * from './placeDrawing';
+export * from './underlayDefinition';
+export * from './underlayErrors';
+export * from './underlayPlacement';
+export * from './underlayQueries';

@@ -1,0 +1,5 @@
+import { createRuleErrorFactory } from '#shared/domain/errors';
+
+export const createUnderlayError = createRuleErrorFactory<
+  'cannotMirror' | 'distanceNotPositive' | 'noUnderlay' | 'notAnImage' | 'tooLarge'
+>('underlays');
