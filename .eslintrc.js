@@ -8,8 +8,8 @@ const FEATURE_ROWS = [
   ['drawing', 'scene'],
   ['sheets', 'materials', 'ifc', 'about'],
   ['tools', 'export'],
-  ['families', 'room-scan'],
-  ['projects'],
+  ['families'],
+  ['projects', 'room-scan'],
   ['workspace'],
 ];
 

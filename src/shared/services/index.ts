@@ -1,4 +1,5 @@
 export * from './AppServices';
+export * from './HostedDepthScanner';
 export * from './HostedFileConverter';
 export * from './routes';
 export * from './SceneRenderer';

@@ -55,6 +55,7 @@ export type ToolId =
   | 'split'
   | 'offset'
   | 'paste'
+  | 'placeScan'
   | 'editSketch'
   | 'roofEdges'
   | 'attachWalls'

@@ -75,6 +75,16 @@ export class ToolRunner {
     );
   }
 
+  /** Includes the sketches that were left for another tool or view, unless they cannot be resumed. */
+  hasUnfinishedSketch(): boolean {
+    const { model } = this.options.editor;
+    const canResume = ({ viewId, selectedIds }: ToolTarget): boolean =>
+      [viewId, ...selectedIds].every(id => id && model.locateRecord(id));
+    return (
+      this.startedTool?.tool.hasUnfinishedSketch?.() || this.sketches.listTargets().some(canResume)
+    );
+  }
+
   setView(view: ViewContext): void {
     const { id, kind } = view.getView();
     if (id !== this.viewId) {
@@ -106,8 +116,12 @@ export class ToolRunner {
     } else if (template?.table === 'annotations') {
       this.annotationDrafts.copyOptions(template.record);
     }
+    this.activateEntry(entry);
+  }
+
+  activateEntry(entry: ToolEntry): void {
     if (!entry.tool.shouldKeepSelection) {
-      editor.setSelection([]);
+      this.options.editor.setSelection([]);
     }
     this.modeId = this.sketches.findTool(this.getTarget(entry))?.modeId;
     this.startTool(entry);

@@ -7,6 +7,7 @@ import type { KeyInput } from '#shared/application/ports';
 import type { Primitive } from '#shared/domain/display-list';
 import type { RuleError } from '#shared/domain/errors';
 import type { ActionId, ToolId, ToolModeId, ValueEntry, ValueLabel } from '../../domain';
+import type { ToolEntry } from '../Tool';
 import type { ToolEnvironment, WorkspaceRequest } from '../ToolHost';
 
 export interface ToolState {
@@ -20,6 +21,8 @@ export interface ToolState {
   readonly canUndo: boolean;
   readonly canRedo: boolean;
   readonly canPaste: boolean;
+  /** True if any tool holds a sketch that is not in the document yet. */
+  readonly hasUnfinishedSketch: boolean;
   /** The element that the tool will create. It is not in the model. */
   readonly draft: Element | null;
   /** The options of the annotation that the tool will create. */
@@ -49,6 +52,8 @@ export interface ToolSession {
   readonly store: Omit<StoreApi<ToolState>, 'setState'>;
   /** Activates a tool or runs an action. Does nothing if it does not work in the current view. */
   activateTool(id: ToolId | ActionId): void;
+  /** Activates a tool that is not in the tool table, because it carries data of its own. */
+  activateEntry(entry: ToolEntry): void;
   setMode(modeId: ToolModeId): void;
   setDraftType(typeId: Id): void;
   setDraftParameter(key: string, value: ParameterValue): void;

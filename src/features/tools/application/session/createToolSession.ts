@@ -143,6 +143,7 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
   const session: Omit<ToolSession, 'handleKey'> = {
     store,
     activateTool: closeEntryBefore(id => runner.activateTool(id)),
+    activateEntry: closeEntryBefore(entry => runner.activateEntry(entry)),
     setMode: closeEntryBefore(modeId => runner.setMode(modeId)),
     setDraftType: publishAfter(typeId => runner.setDraftType(typeId)),
     setDraftParameter: publishAfter((key, value) => runner.setDraftParameter(key, value)),

@@ -30,6 +30,7 @@ import SquareStack from 'lucide-react-native/icons/square-stack';
 import Trash2 from 'lucide-react-native/icons/trash';
 import MountainSnow from 'lucide-react-native/icons/mountain-snow';
 import PackageOpen from 'lucide-react-native/icons/package-open';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Sun from 'lucide-react-native/icons/sun';
 import Video from 'lucide-react-native/icons/video';
 import type { ActionId, ToolId, ToolModeId } from '#features/tools/domain';
@@ -39,6 +40,7 @@ import { ROOF_TOOL_ICONS, SKETCH_MODE_ICONS } from './roofIcons';
 
 export const TOOL_ICONS: Record<ToolId | ActionId, LucideIcon> = {
   select: MousePointer2,
+  placeScan: ScanLine,
   wall: icons.WallIcon,
   door: icons.DoorIcon,
   window: icons.WindowIcon,
