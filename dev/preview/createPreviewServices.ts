@@ -5,6 +5,7 @@ import { browserFileConverter } from './adapters/browserFileConverter';
 import { browserFileStore } from './adapters/browserFileStore';
 import { browserHardwareInput } from './adapters/browserHardwareInput';
 import { browserImagePicker } from './adapters/browserImagePicker';
+import { browserIncomingFiles } from './adapters/browserIncomingFiles';
 import { browserPdfThumbnailer } from './adapters/browserPdfThumbnailer';
 import { browserShareSheet } from './adapters/browserShareSheet';
 import { browserSceneRenderer } from './adapters/filament/browserSceneRenderer';
@@ -31,6 +32,7 @@ export function createPreviewServices(): AppServices {
     fileStore: browserFileStore,
     hardwareInput: browserHardwareInput,
     imagePicker: browserImagePicker,
+    incomingFiles: browserIncomingFiles,
     keyValueStore: {
       getItem: async key => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),

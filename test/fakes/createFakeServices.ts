@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { FakeDeviceInfo } from './FakeDeviceInfo';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeHardwareInput } from './FakeHardwareInput';
+import { FakeIncomingFiles } from './FakeIncomingFiles';
 import { fakePdfThumbnailer } from './fakePdfThumbnailer';
 import { FakeSceneRenderer } from './FakeSceneRenderer';
 
@@ -29,6 +30,7 @@ export function createFakeServices(overrides = {}) {
     fileStore: new FakeFileStore(),
     hardwareInput: new FakeHardwareInput(),
     imagePicker: { pickImage: jest.fn(async () => undefined) },
+    incomingFiles: new FakeIncomingFiles(),
     keyValueStore: {
       getItem: async key => storedValues.get(key) ?? null,
       setItem: async (key, value) => {

@@ -33,6 +33,43 @@
                 <action android:name="android.intent.action.MAIN" />
                 <category android:name="android.intent.category.LAUNCHER" />
             </intent-filter>
+            <!-- A file whose extension Android does not know has the type application/octet-stream. -->
+            <intent-filter>
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <data android:scheme="content" />
+                <data android:mimeType="application/octet-stream" />
+                <data android:mimeType="application/acad" />
+                <data android:mimeType="application/dxf" />
+                <data android:mimeType="application/p21" />
+                <data android:mimeType="application/x-step" />
+                <data android:mimeType="image/vnd.dwg" />
+                <data android:mimeType="image/vnd.dxf" />
+            </intent-filter>
+            <intent-filter>
+                <action android:name="android.intent.action.SEND" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <data android:mimeType="application/octet-stream" />
+                <data android:mimeType="application/acad" />
+                <data android:mimeType="application/dxf" />
+                <data android:mimeType="application/p21" />
+                <data android:mimeType="application/x-step" />
+                <data android:mimeType="image/vnd.dwg" />
+                <data android:mimeType="image/vnd.dxf" />
+            </intent-filter>
+            <!-- pathPattern fails on a path with a second dot, and pathSuffix needs Android 12. -->
+            <intent-filter>
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <data android:scheme="content" />
+                <data android:host="*" />
+                <data android:mimeType="*/*" />
+                <data android:pathPattern=".*\\.lintel" android:pathSuffix=".lintel" />
+                <data android:pathPattern=".*\\.ifc" android:pathSuffix=".ifc" />
+                <data android:pathPattern=".*\\.ifczip" android:pathSuffix=".ifczip" />
+                <data android:pathPattern=".*\\.dxf" android:pathSuffix=".dxf" />
+                <data android:pathPattern=".*\\.dwg" android:pathSuffix=".dwg" />
+            </intent-filter>
         </activity>
 
         <provider

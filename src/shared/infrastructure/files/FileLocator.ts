@@ -3,6 +3,8 @@ import { createFileError, type FileEntry, type FilePath } from '#shared/applicat
 import type { Grant, GrantStore } from './GrantStore';
 import { getLocationKey } from './uris';
 
+const TEMPORARY_PREFIX = 'temporary:';
+
 export type AppDirectory = 'documents' | 'private';
 
 /** A file named `fileName` in the directory at `rootUri`, or the root itself. */
@@ -13,6 +15,11 @@ interface FileLocation {
 
 export function createChildPath(directory: FilePath, fileName: string): FilePath {
   return `${directory}/${encodeURIComponent(fileName.normalize())}`;
+}
+
+/** The path contains `uri`, so no grant has to be stored for it. */
+export function createTemporaryPath(uri: string): FilePath {
+  return TEMPORARY_PREFIX + encodeURIComponent(uri);
 }
 
 function createGrantId(uri: string): string {
@@ -39,6 +46,9 @@ export class FileLocator {
   async resolveRoot(root: FilePath): Promise<string> {
     if (root === 'documents' || root === 'private') {
       return this.getAppDirectoryUri(root);
+    }
+    if (root.startsWith(TEMPORARY_PREFIX)) {
+      return decodeURIComponent(root.slice(TEMPORARY_PREFIX.length));
     }
     const grant = (await this.grantStore.getGrants())[root];
     if (!grant) {
@@ -76,6 +86,13 @@ export class FileLocator {
       await this.grantStore.saveGrant(grantId, grant);
     }
     return { path, name: (await this.nativeFiles.getDisplayName(grant.uri)).normalize() };
+  }
+
+  /** Returns the path of a file in `documents`, or of one that an earlier grant covers. */
+  async findFilePath(uri: string): Promise<FilePath | undefined> {
+    const grantId = createGrantId(uri);
+    const grants = await this.grantStore.getGrants();
+    return grantId in grants ? grantId : this.findExistingPath({ uri, isDirectory: false });
   }
 
   private async findExistingPath({ uri, isDirectory }: Grant): Promise<FilePath | undefined> {

@@ -4,12 +4,13 @@ import {
   LibraryDirectoryPath,
   mkdir,
 } from '@dr.pogodin/react-native-fs';
-import { nativeFiles } from 'lintel-native';
+import { nativeFiles, nativeIncomingFiles } from 'lintel-native';
 import { Platform } from 'react-native';
 import { toByteArray } from 'react-native-quick-base64';
 import type { KeyValueStore } from '#shared/application/ports';
 import type { AppServices } from '#shared/services';
 import { createDeviceDocumentPicker } from './createDeviceDocumentPicker';
+import { createDeviceIncomingFiles } from './createDeviceIncomingFiles';
 import { DeviceFileStore } from './DeviceFileStore';
 import { deviceShareSheet } from './deviceShareSheet';
 import { FileLocator, type AppDirectory } from './FileLocator';
@@ -40,11 +41,12 @@ function appendText(fileUri: string, text: string): Promise<void> {
 
 export function createFileServices(
   keyValueStore: KeyValueStore,
-): Pick<AppServices, 'documentPicker' | 'fileStore' | 'shareSheet'> {
+): Pick<AppServices, 'documentPicker' | 'fileStore' | 'incomingFiles' | 'shareSheet'> {
   const locator = new FileLocator(nativeFiles, new GrantStore(keyValueStore), getAppDirectoryUri);
   return {
     documentPicker: createDeviceDocumentPicker(locator),
     fileStore: new DeviceFileStore(nativeFiles, locator, appendText, toByteArray),
+    incomingFiles: createDeviceIncomingFiles(nativeIncomingFiles, locator),
     shareSheet: deviceShareSheet,
   };
 }
