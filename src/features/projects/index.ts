@@ -7,3 +7,4 @@ export * from './screens/TemplatePickerScreen';
 export * from './hooks/useLibraryEditor';
 export * from './components/TaskProgressDialog';
 export * from './hooks/useReferenceImport';
+export * from './hooks/useUnderlaySource';

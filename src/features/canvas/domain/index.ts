@@ -10,3 +10,4 @@ export * from './getLineScale';
 export * from './PointerInput';
 export * from './Rasterizer';
 export * from './Viewport';
+export * from './selectRasterGroups';

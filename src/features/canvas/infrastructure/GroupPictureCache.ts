@@ -1,17 +1,23 @@
 import type { SkCanvas, SkPath, SkPicture } from '@shopify/react-native-skia';
 import { createPolygon, getPageBounds, resolvePrintColour } from '#shared/domain/display-list';
 import type { DisplayGroup, DisplayList, PathPrimitive } from '#shared/domain/display-list';
-import { getBoundsCorners, isEmptyBounds } from '#shared/domain/geometry';
+import { expandBounds2, getBoundsCorners, isEmptyBounds } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
-import { getLineScale } from '../domain';
+import { getLineScale, selectRasterGroups } from '../domain';
 import { createSkiaPath } from './createSkiaPath';
 import { PrimitivePainter, type PaintResources } from './PrimitivePainter';
+import { rasterizePicture } from './rasterizePicture';
 import { recordPicture } from './recordPicture';
+
+/** In paper mm. It covers the widest stroke, which the bounds of a group leave out. */
+const STROKE_MARGIN = 3;
 
 interface RecordingOptions {
   readonly painter: PrimitivePainter;
   readonly scale: number;
   readonly lineScale: number;
+  /** Defined if the group is recorded as an image for this zoom. */
+  readonly rasterMmPerPoint: number | undefined;
 }
 
 interface CacheEntry {
@@ -38,18 +44,21 @@ export class GroupPictureCache {
   *recordDisplayList(displayList: DisplayList, mmPerPoint: number): Job<SkPicture> {
     const { groups, scale, isOnPaper } = displayList;
     const painter = isOnPaper ? this.printPainter : this.screenPainter;
+    const rasterGroups = selectRasterGroups(groups, mmPerPoint);
     const pictures: SkPicture[] = [];
     for (const group of groups) {
       const lineScale = getLineScale(group.paintOrder, scale, mmPerPoint);
+      const rasterMmPerPoint = rasterGroups.has(group) ? mmPerPoint : undefined;
       const recording = this.entries.get(group)?.recording;
       const isCurrent =
         recording?.painter === painter &&
         recording.scale === scale &&
-        recording.lineScale === lineScale;
+        recording.lineScale === lineScale &&
+        recording.rasterMmPerPoint === rasterMmPerPoint;
       pictures.push(
         isCurrent
           ? recording.picture
-          : yield* this.recordGroup(group, { painter, scale, lineScale }),
+          : yield* this.recordGroup(group, { painter, scale, lineScale, rasterMmPerPoint }),
       );
     }
     this.releaseEntriesExcept(new Set(groups));
@@ -75,7 +84,7 @@ export class GroupPictureCache {
   }
 
   private *recordGroup(group: DisplayGroup, options: RecordingOptions): Job<SkPicture> {
-    const { painter, scale, lineScale } = options;
+    const { painter, scale, lineScale, rasterMmPerPoint } = options;
     const { skia } = this.resources;
     const entry: CacheEntry = this.entries.get(group) ?? { paths: new Map() };
     this.entries.set(group, entry);
@@ -85,9 +94,15 @@ export class GroupPictureCache {
         paths.set(primitive, yield* createSkiaPath(skia, primitive));
       }
     }
-    const picture = recordPicture(skia, canvas =>
-      painter.paintPrimitives(canvas, group.primitives, { scale, lineScale, paths }),
+    const bounds = expandBounds2(group.bounds, STROKE_MARGIN * lineScale);
+    const vectorPicture = recordPicture(
+      skia,
+      canvas => painter.paintPrimitives(canvas, group.primitives, { scale, lineScale, paths }),
+      bounds,
     );
+    const picture = rasterMmPerPoint
+      ? rasterizePicture(skia, vectorPicture, bounds, rasterMmPerPoint)
+      : vectorPicture;
     entry.recording?.picture.dispose();
     entry.recording = { ...options, picture };
     yield;

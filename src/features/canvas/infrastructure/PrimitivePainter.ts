@@ -124,7 +124,7 @@ export class PrimitivePainter {
       this.strokePaint.setPathEffect(null);
       canvas.drawText(primitive.text, 0, 0, this.strokePaint, font);
     }
-    this.setColour(this.fillPaint, resolveColour(primitive.colour, 'line'));
+    this.setColour(this.fillPaint, resolveColour(primitive.colour, 'line'), primitive.opacity);
     canvas.drawText(primitive.text, 0, 0, this.fillPaint, font);
     canvas.restore();
   }

@@ -10,6 +10,7 @@ import { createDatumGroups } from '../domain/createDatumGroups';
 import { createViewDisplayList } from '../domain/createViewDisplayList';
 import { createSnapEntry, type SnapEntry } from '../domain/snapping/SnapEntry';
 import type { DrawingStage } from '../domain/tiles/drawTile';
+import { UnderlayDrawing } from '../domain/UnderlayDrawing';
 import { isSameSetup, listViewSetups, type ViewSetup } from '../domain/ViewSetup';
 import { LiveAnnotations } from './LiveAnnotations';
 import { LiveElements } from './LiveElements';
@@ -26,6 +27,7 @@ export class LiveView {
   private setups: readonly ViewSetup[];
   private layers: readonly LiveElements[] = [];
   private annotations?: LiveAnnotations;
+  private underlays = new UnderlayDrawing();
   /** The bounds of the elements as they were last drawn, which level lines extend across. */
   private contentBounds: Bounds2 = EMPTY_BOUNDS;
 
@@ -86,6 +88,7 @@ export class LiveView {
     if (stage === 'complete') {
       groups.push(...(yield* layers[0].drawSunlight(bounds, view.sun)));
       groups.push(...(yield* this.getAnnotations().drawGroups(view.scale)));
+      groups.push(...(yield* this.underlays.drawGroups(this.model, view)));
     }
     yield;
     return createViewDisplayList([...groups, ...this.getDatums().groups], view);
@@ -97,6 +100,7 @@ export class LiveView {
     this.layers = [];
     this.annotations?.dispose();
     this.annotations = undefined;
+    this.underlays = new UnderlayDrawing();
     this.model.evict(this.deriveSetups);
     this.model.evict(this.deriveDatums);
   }

@@ -1,4 +1,5 @@
 import type { Id } from '#features/model/domain';
+import { findUnderlay, getUnderlayOutline } from '#features/underlays/domain';
 import { isElementDimmed, type ViewContext, type ViewGraphic } from '#features/views/domain';
 import type { Bounds2 } from '#shared/domain/geometry';
 import { convertToModelPoint } from '../domain/picking/convertToModelPoint';
@@ -9,7 +10,7 @@ import { pickRecordsInBounds } from '../domain/picking/pickRecordsInBounds';
 import { createSnapEntry, selectSnapCandidates } from '../domain/snapping/SnapEntry';
 import type { LiveView } from './LiveView';
 
-/** An underlay can be snapped to, but not picked. */
+/** The plan of another level, shown as an underlay, can be snapped to, but not picked. */
 export function createViewContext(liveView: LiveView): ViewContext {
   const getSource = (): ElementSource => liveView.getLayers()[0];
   const listGraphics = (bounds: Bounds2): ViewGraphic[] => [
@@ -47,6 +48,10 @@ export function createViewContext(liveView: LiveView): ViewContext {
     },
     getRecordOutline: recordId => {
       const source = getSource();
+      const underlay = findUnderlay(source.model, recordId);
+      if (underlay) {
+        return getUnderlayOutline(underlay, liveView.getView());
+      }
       return source.model.findRecord('elements', recordId)
         ? getElementOutline(source.getViewElement(recordId))
         : getGraphicsOutline(

@@ -1,16 +1,17 @@
 import { buildDatumGraphics } from '#features/datums/domain';
-import type { ModelReader, View } from '#features/model/domain';
+import type { Id, ModelReader, View } from '#features/model/domain';
 import { createDisplayList } from '#shared/domain/display-list';
 import type { DisplayGroup, DisplayList, TextContext } from '#shared/domain/display-list';
-import { runInBatches, scaleProgress, type Job } from '#shared/domain/job';
+import { scaleProgress, type Job } from '#shared/domain/job';
 import { createDatumGroups } from './createDatumGroups';
 import { createViewDisplayList } from './createViewDisplayList';
 import { drawAnnotations } from './drawAnnotations';
 import { listCandidateIds } from './elements/listCandidateIds';
-import { buildViewElement, ELEMENTS_PER_STEP } from './elements/ViewElement';
+import { buildViewElement, type ViewElement } from './elements/ViewElement';
 import { setGraphicLayers, type LayerResolver } from './layers';
 import { getTileOptions } from './tiles/getTileOptions';
 import { TiledDrawing } from './tiles/TiledDrawing';
+import { UnderlayDrawing } from './UnderlayDrawing';
 import { listViewSetups, type ViewSetup } from './ViewSetup';
 
 const INDEXING_PROGRESS = 0.3;
@@ -45,6 +46,7 @@ export function* drawView(
   const contentBounds = createDisplayList(groups, view.scale).bounds;
   const sunlightJob = drawings[0].drawSunlight(contentBounds, view.sun, model.getProject());
   groups.push(...(yield* scaleProgress(sunlightJob, progress, 1)));
+  groups.push(...(yield* new UnderlayDrawing(getLayer !== undefined).drawGroups(model, view)));
   groups.push(...(yield* drawAnnotations(model, view, text, getLayer)));
   const graphics = setGraphicLayers(
     buildDatumGraphics({ model, view, text, contentBounds, isPrinted }),
@@ -58,11 +60,12 @@ function* drawElements(
   setup: ViewSetup,
   drawing: TiledDrawing,
 ): Job<DisplayGroup[]> {
-  const indexingJob = runInBatches(
-    yield* listCandidateIds(model, setup),
-    id => drawing.setElement(id, buildViewElement(model, setup, id)),
-    ELEMENTS_PER_STEP,
-  );
-  yield* scaleProgress(indexingJob, 0, INDEXING_PROGRESS);
+  const ids = yield* listCandidateIds(model, setup);
+  const buildElement = (id: Id): Job<ViewElement> =>
+    model.readInSteps(() => buildViewElement(model, setup, id));
+  for (let index = 0; index < ids.length; index++) {
+    drawing.setElement(ids[index], yield* buildElement(ids[index]));
+    yield (INDEXING_PROGRESS * (index + 1)) / ids.length;
+  }
   return yield* scaleProgress(drawing.drawGroups('complete'), INDEXING_PROGRESS, 1);
 }

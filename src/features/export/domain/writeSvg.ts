@@ -116,6 +116,7 @@ function formatText(primitive: TextPrimitive, projectPoint: Projection): string 
     // Keeps the alignment in a viewer that substitutes another font.
     textLength: measureText(text, font) * size,
     fill: resolvePrintColour(primitive.colour),
+    'fill-opacity': primitive.opacity,
     'xml:space': 'preserve',
   });
   return `<text ${attributes}>${escapeXml(text)}</text>`;

@@ -52,6 +52,8 @@ export interface ToolPresentation {
   readonly values?: readonly ToolValue[];
   /** The value that must be typed next for the step to commit. The keypad moves on to it. */
   readonly missingValueKey?: string;
+  /** The value whose keypad opens as soon as the pointer lifts. */
+  readonly requestedValueKey?: string;
   readonly previewCommand?: Command<unknown>;
   /** False if no step is in progress, so that Cancel leaves the tool. */
   readonly canCancel?: boolean;
@@ -74,6 +76,8 @@ export interface ToolMode {
   readonly id: ToolModeId;
   /** Replaces the tool's `start`. Modes with the same starter share one running tool. */
   readonly start?: ToolStarter;
+  /** False while the view has nothing for the mode to work on. */
+  isAvailable?(host: ToolHost): boolean;
 }
 
 interface TableEntryBase {

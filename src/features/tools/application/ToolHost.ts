@@ -30,6 +30,8 @@ export type WorkspaceRequest =
   | { readonly type: 'openThreeDView' }
   /** Shows a camera beside the drawing, which stays open. */
   | { readonly type: 'showCamera'; readonly viewId: Id }
+  /** Fits the plan to an underlay. */
+  | { readonly type: 'showUnderlay'; readonly underlayId: Id }
   | { readonly type: 'editSectionBox' }
   | { readonly type: 'showSun' }
   | { readonly type: 'reportSketchKept' }

@@ -7,3 +7,4 @@ export { drawPointerSnap, snapPointer } from './snapPointer';
 export type * from './Tool';
 export type { ToolEnvironment, ToolHost, WorkspaceRequest } from './ToolHost';
 export { listToolEntries, TOOL_TABLE } from './toolTable';
+export * from './getWorkLevelId';

@@ -2,3 +2,4 @@ export * from './describeCadReport';
 export * from './readCadDrawing';
 export * from './insertUnderlay';
 export * from './underlayCommands';
+export * from './createTracedWall';

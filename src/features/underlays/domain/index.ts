@@ -1,2 +1,10 @@
 export * from './cad';
 export * from './record';
+export { convertToPaperColour } from './graphics/batchPaint';
+export * from './graphics/drawBatches';
+export * from './graphics/drawCadPreview';
+export * from './graphics/drawPhoto';
+export * from './tracing/pickUnderlays';
+export * from './tracing/searchUnderlayLines';
+export { getSegmentTables } from './tracing/segmentTables';
+export * from './tracing/wallLines';

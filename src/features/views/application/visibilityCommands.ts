@@ -1,7 +1,7 @@
 import type { Category, Command, Id } from '#features/model/domain';
 import { applyViewTemplate, findViewTemplate } from '../domain';
 
-/** Ids of records that are not elements are ignored, so a whole selection can be passed. */
+/** Ids of records other than elements and underlays are ignored, so a whole selection can be passed. */
 export function hideElements({
   viewId,
   elementIds,
@@ -11,7 +11,9 @@ export function hideElements({
 }): Command {
   return ({ model, putRecord }) => {
     const view = model.getRecord('views', viewId);
-    const addedIds = elementIds.filter(id => model.findRecord('elements', id));
+    const addedIds = elementIds.filter(
+      id => model.findRecord('elements', id) ?? model.findRecord('imports', id),
+    );
     const hiddenElementIds = Array.from(new Set([...view.hiddenElementIds, ...addedIds]));
     putRecord('views', { ...view, hiddenElementIds });
   };

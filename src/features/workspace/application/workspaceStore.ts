@@ -13,7 +13,7 @@ export type WorkspaceDialog =
   | { readonly type: 'datums' | 'export' | 'properties' | 'selectionFilter' | 'shortcuts' }
   | { readonly type: 'confirmDelete'; readonly ids: readonly Id[]; readonly hostedCount: number }
   | { readonly type: 'copyToLevels'; readonly ids: readonly Id[] }
-  | { readonly type: 'importIfc' | 'materials' | 'projectSettings' }
+  | { readonly type: 'importIfc' | 'importUnderlay' | 'materials' | 'projectSettings' }
   | { readonly type: 'designOptions' | 'phases' | 'viewSettings' }
   | { readonly type: 'library'; readonly typeId: Id | null }
   | { readonly type: 'createPage'; readonly table: 'schedules' | 'sheets' }

@@ -5,6 +5,7 @@ import type { WorkspaceRequest } from '#features/tools/application';
 import type { Translate } from '#shared/domain/display-list';
 import { showToast } from '#shared/ui';
 import { editSectionBox, getActiveViewId, openView } from '../application';
+import { showUnderlay } from './showUnderlay';
 import type { Workspace } from './WorkspaceContext';
 
 interface RequestContext extends Workspace {
@@ -25,6 +26,9 @@ export function handleWorkspaceRequest(request: WorkspaceRequest, context: Reque
       break;
     case 'showCamera':
       store.setState({ sceneViewId: request.viewId, isInsetVisible: true });
+      break;
+    case 'showUnderlay':
+      showUnderlay(context, request.underlayId);
       break;
     case 'editSectionBox':
       editSectionBox(store, editor);

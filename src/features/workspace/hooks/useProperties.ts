@@ -7,7 +7,7 @@ import {
   type Editor,
 } from '#features/editor/application';
 import { getElementDefinition } from '#features/elements/domain';
-import { findDefinition, findViolation } from '#features/model/domain';
+import { findDefinition, type Underlay } from '#features/model/domain';
 import type {
   AnnotationKind,
   Category,
@@ -17,9 +17,10 @@ import type {
   RecordEntry,
 } from '#features/model/domain';
 import type { ToolState } from '#features/tools/application';
+import { findUnderlay } from '#features/underlays/domain';
 import type { RuleError } from '#shared/domain/errors';
 import { getActiveViewId } from '../application';
-import { listParameterRows, type ParameterRow } from '../domain';
+import { listParameterRows, listWarnings, type ParameterRow } from '../domain';
 import {
   useLiveModel,
   useSelectedIds,
@@ -49,6 +50,8 @@ export interface PropertiesViewModel {
   readonly warnings: readonly RuleError[];
   /** Present if the subject is one imported element. */
   readonly ifc?: IfcData;
+  /** Present if the subject is one underlay. */
+  readonly underlay?: Underlay;
   listRows(): ParameterRow[];
   setType(typeId: Id): void;
   /** Returns the user's message if the value is refused. */
@@ -139,6 +142,7 @@ export function useRecordProperties(ids: readonly Id[]): PropertiesViewModel {
     subjectKey: ids.join(),
     title: count > 1 ? `${name} (${count})` : name,
     ifc: count === 1 ? elements[0]?.ifc : undefined,
+    underlay: count === 1 ? findUnderlay(model, ids[0]) : undefined,
     type: findTypeSelection(entries),
     annotationStyle: findStyleSelection(entries),
     warnings: listWarnings(editor, entries),
@@ -146,18 +150,6 @@ export function useRecordProperties(ids: readonly Id[]): PropertiesViewModel {
     setType: typeId => runCommand(setElementType(ids, typeId)),
     setValue: (key, value) => commitField(setParameter(ids, key, value)),
   };
-}
-
-function listWarnings(
-  { model, definitions }: Editor,
-  entries: readonly RecordEntry[],
-): RuleError[] {
-  return entries.flatMap(
-    entry =>
-      findViolation(model, definitions, entry.record.id) ??
-      findDefinition(definitions, entry)?.listWarnings?.(entry.record, model) ??
-      [],
-  );
 }
 
 function findTypeSelection(entries: readonly RecordEntry[]): TypeSelection | undefined {

@@ -30,6 +30,7 @@ export interface TextPrimitive extends LayerMember {
   /** Counterclockwise about `position`, in radians. */
   readonly rotation: number;
   readonly colour: Colour;
+  readonly opacity?: number;
 }
 
 export type Primitive = PathPrimitive | TextPrimitive;
@@ -37,12 +38,15 @@ export type Primitive = PathPrimitive | TextPrimitive;
 /** Groups are painted in ascending order of these values. */
 export const PAINT_ORDER = {
   background: -10,
-  underlay: 0,
   groundShadow: 5,
   surfaceFill: 10,
   surfacePattern: 20,
   shadow: 22,
   glass: 24,
+  // Above floors, which would hide what is being traced, and beneath every line of the model.
+  underlayPhoto: 26,
+  underlayFill: 27,
+  underlayLine: 28,
   visibleLine: 30,
   symbolBelowCut: 35,
   cutFill: 40,

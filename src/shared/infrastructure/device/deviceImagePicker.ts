@@ -7,12 +7,12 @@ const MAXIMUM_SIDE_PIXELS = 2048;
 
 /** The system pickers run outside the app, so neither platform asks for a permission. */
 export const deviceImagePicker: ImagePicker = {
-  pickImage: async () => {
+  pickImage: async (maximumSidePixels = MAXIMUM_SIDE_PIXELS) => {
     const { didCancel, errorCode, errorMessage, assets } = await launchImageLibrary({
       mediaType: 'photo',
       includeBase64: true,
-      maxWidth: MAXIMUM_SIDE_PIXELS,
-      maxHeight: MAXIMUM_SIDE_PIXELS,
+      maxWidth: maximumSidePixels,
+      maxHeight: maximumSidePixels,
       // Converts HEIC, which Skia cannot decode, to JPEG.
       assetRepresentationMode: 'compatible',
     });

@@ -1,6 +1,7 @@
 import { buildAnnotationGraphics } from '#features/annotations/domain';
 import { buildDatumGraphics } from '#features/datums/domain';
 import type { Id, ModelReader, View } from '#features/model/domain';
+import { findUnderlay, getUnderlayOutline } from '#features/underlays/domain';
 import type { RecordOutline, ViewGraphic } from '#features/views/domain';
 import type { Primitive, TextContext } from '#shared/domain/display-list';
 import { EMPTY_BOUNDS } from '#shared/domain/geometry';
@@ -24,6 +25,10 @@ export function getRecordOutline(
   const annotation = model.findRecord('annotations', recordId);
   if (annotation) {
     return getGraphicsOutline(buildAnnotationGraphics(annotation, { model, view, text }), recordId);
+  }
+  const underlay = findUnderlay(model, recordId);
+  if (underlay) {
+    return getUnderlayOutline(underlay, view);
   }
   // The view's own outline is its crop box and ground line, which the preview may have edited.
   const currentView = model.findRecord('views', view.id) ?? view;

@@ -136,7 +136,9 @@ class DxfBuilder {
     yield* runInBatches(contours, addContour, CONTOURS_PER_STEP);
   }
 
-  private defineLayer(name: string): string {
+  /** An underlay brings its own layer names, such as `xref|Walls`. */
+  private defineLayer(layer: string): string {
+    const name = replaceUnprintableCharacters(layer).replace(/[<>/\\":;?*|=`,]/g, '_');
     return (this.writer.layer(name) ?? this.writer.addLayer(name, getLayerColour(name))).name;
   }
 

@@ -65,7 +65,7 @@ export class ContentWriter {
     return isClosed ? `${text}h\n` : text;
   }
 
-  formatText({ text, font, size, position, rotation, colour }: TextPrimitive): string {
+  formatText({ text, font, size, position, rotation, colour, opacity }: TextPrimitive): string {
     const embeddedFont = this.resources.document.fonts[font];
     if (!embeddedFont) {
       throw new Error(`fonts must include "${font}"`);
@@ -76,7 +76,7 @@ export class ContentWriter {
       Number(value.toFixed(5)),
     );
     const matrix = [cosine, sine, -sine, cosine, ...this.projectPoint(position).map(Math.round)];
-    const paint = this.formatOpacity() + this.formatFill({ colour });
+    const paint = this.formatOpacity(opacity) + this.formatFill({ colour });
     return `${paint}BT ${fontName} ${(size * UNITS_PER_MM).toFixed(1)} Tf ${matrix.join(' ')} Tm <${codes.join('')}> Tj ET\n`;
   }
 

@@ -14,6 +14,7 @@ import {
   getSelectedIds,
   isInViewPlane,
 } from '../select/selectionQueries';
+import { listUnderlayLines } from '../snapPointer';
 import type { ToolPointer } from '../Tool';
 import type { ToolHost } from '../ToolHost';
 
@@ -35,6 +36,7 @@ export function listLinePicks(host: ToolHost, pointer: ToolPointer): LinePick[] 
   const getDistance = ({ curve }: LinePick): number => getCurveDistance(curve, point);
   return host.view
     .getSnapCandidates(expandBounds2(calculateBounds2([point]), radius))
+    .concat(listUnderlayLines(host, pointer))
     .map(({ recordId, curve }) => ({ id: recordId, curve, point }))
     .filter(pick => getDistance(pick) <= radius)
     .sort((a, b) => getDistance(a) - getDistance(b));

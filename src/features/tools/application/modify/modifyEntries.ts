@@ -2,6 +2,7 @@ import { ATTACH_WALLS_TOOL } from '../tools/attachWallsTool';
 import { deleteSelection } from '../tools/deleteSelection';
 import { DEMOLISH_TOOL } from '../tools/demolishTool';
 import { EDIT_SKETCH_TOOL, ROOF_EDGES_TOOL } from '../tools/sketched/editSketchTools';
+import { CALIBRATE_TOOL } from '../tools/underlay/calibrateTool';
 import { ALL_VIEWS, defineGroup, DRAWING_VIEWS, PLAN_VIEWS } from '../toolTableRows';
 import { ALIGN_TOOL } from './curve/alignTool';
 import { OFFSET_TOOL } from './curve/offsetTool';
@@ -37,6 +38,7 @@ export const MODIFY_ENTRIES = defineGroup('modify', [
   { id: 'split', shortcut: 'SL', viewKinds: DRAWING_VIEWS, tool: SPLIT_TOOL },
   { id: 'offset', shortcut: 'OF', viewKinds: DRAWING_VIEWS, tool: OFFSET_TOOL },
   { id: 'scale', shortcut: 'RE', viewKinds: DRAWING_VIEWS, tool: SCALE_TOOL },
+  { id: 'calibrate', viewKinds: PLAN_VIEWS, tool: CALIBRATE_TOOL },
   { id: 'editSketch', viewKinds: PLAN_VIEWS, tool: EDIT_SKETCH_TOOL },
   { id: 'roofEdges', viewKinds: PLAN_VIEWS, tool: ROOF_EDGES_TOOL },
   { id: 'attachWalls', viewKinds: DRAWING_VIEWS, tool: ATTACH_WALLS_TOOL },

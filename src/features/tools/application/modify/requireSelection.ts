@@ -3,7 +3,7 @@ import { isPlanView } from '#features/views/domain';
 import { toggleIds } from '../../domain';
 import type { Stage } from '../machines/stage/Stage';
 import { startStageTool } from '../machines/stage/startStageTool';
-import { createBoxTransition, pickAtContact } from '../select/picking';
+import { createBoxTransition, pickSelectableAtContact } from '../select/picking';
 import { listEditableIds, listMovableIds, listPlanarIds } from '../select/selectionQueries';
 import type { RunningTool, ToolStarter } from '../Tool';
 import type { ToolHost } from '../ToolHost';
@@ -57,6 +57,6 @@ function createPickingStage(host: ToolHost, getPresentation: Stage['getPresentat
     findTransition: pointer =>
       pointer.isDrag
         ? createBoxTransition(host, pointer, toggleSelection)
-        : { commit: () => toggleSelection(pickAtContact(host, pointer).slice(0, 1)) },
+        : { commit: () => toggleSelection(pickSelectableAtContact(host, pointer).slice(0, 1)) },
   };
 }

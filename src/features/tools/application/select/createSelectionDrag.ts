@@ -14,6 +14,7 @@ import type { Point2, Vector2 } from '#shared/domain/geometry';
 import { findClosestPoint, getToleranceMm } from '../../domain';
 import { listChangedIds } from '../modify/previewEdit';
 import { createMoveEdit } from '../modify/translationEdits';
+import { listUnderlayLines } from '../snapPointer';
 import type { ToolPointer } from '../Tool';
 import type { ToolHost } from '../ToolHost';
 import { findPositionHandle } from './createHandleDrag';
@@ -49,6 +50,7 @@ function findOrigin(host: ToolHost, ids: readonly Id[], pointer: ToolPointer): P
   const radius = getToleranceMm('handle', pointer);
   const curves = host.view
     .getSnapCandidates(expandBounds2(calculateBounds2([downPoint]), radius))
+    .concat(listUnderlayLines(host, { ...pointer, point: downPoint }))
     .filter(({ recordId }) => ids.includes(recordId))
     .map(({ curve }) => curve);
   const corners = curves.flatMap(({ start, end }) => [start, end]);

@@ -21,7 +21,7 @@ import { createHandleDrag } from './createHandleDrag';
 import { createSelectionDrag } from './createSelectionDrag';
 import { listTemporaryDimensions } from './dimensions/listTemporaryDimensions';
 import { snapDrag, type Drag } from './Drag';
-import { pickAtContact } from './picking';
+import { pickSelectableAtContact } from './picking';
 import { createDimensionContext } from './presentSelection';
 import { findSubjectId, listMovableIds, listViewHandles } from './selectionQueries';
 
@@ -34,7 +34,8 @@ export function findDrag(host: ToolHost, pointer: ToolPointer): Drag | undefined
     return createHandleDrag(host, subjectId, handle);
   }
   const ids = listMovableIds(host);
-  const isOnSelection = ids.length > 0 && pickAtContact(host, pointer).some(id => ids.includes(id));
+  const isOnSelection =
+    ids.length > 0 && pickSelectableAtContact(host, pointer).some(id => ids.includes(id));
   return isOnSelection ? createSelectionDrag(host, ids, pointer) : undefined;
 }
 

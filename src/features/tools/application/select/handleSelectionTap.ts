@@ -10,7 +10,7 @@ import {
 } from '../../domain';
 import type { ToolPointer } from '../Tool';
 import type { ToolHost } from '../ToolHost';
-import { findMarkerHeadId, pickAtContact } from './picking';
+import { findMarkerHeadId, pickSelectableAtContact } from './picking';
 import { presentSelection } from './presentSelection';
 import {
   findRecordCurve,
@@ -27,7 +27,7 @@ export function handleSelectionTap(
 ): void {
   const { editor } = host;
   const selectedIds = getSelectedIds(host);
-  const candidateIds = pickAtContact(host, pointer);
+  const candidateIds = pickSelectableAtContact(host, pointer);
   if (host.getModeId() === 'toggleSelection') {
     editor.setSelection(toggleIds(selectedIds, candidateIds.slice(0, 1)));
     return;

@@ -1,4 +1,5 @@
 import type { Id } from '#features/model/domain';
+import { pickUnderlays } from '#features/underlays/domain';
 import { isSectionView } from '#features/views/domain';
 import { calculateBounds2, isPointInRegion, type Point2 } from '#shared/domain/geometry';
 import { drawSelectionBox, getToleranceMm } from '../../domain';
@@ -9,6 +10,20 @@ import type { ToolHost } from '../ToolHost';
 /** Returns the records where the contact began, the most likely target first. */
 export function pickAtContact({ view }: ToolHost, pointer: ToolPointer): Id[] {
   return view.pickRecords(pointer.downPoint, getToleranceMm('pick', pointer));
+}
+
+/** Like `pickAtContact`, followed by the underlays there. A pinned one ignores contacts. */
+export function pickSelectableAtContact(host: ToolHost, pointer: ToolPointer): Id[] {
+  const radius = getToleranceMm('pick', pointer);
+  const underlays = pickUnderlays(
+    host.editor.model,
+    host.view.getView(),
+    pointer.downPoint,
+    radius,
+  );
+  return pickAtContact(host, pointer).concat(
+    underlays.filter(({ pinned }) => !pinned).map(({ id }) => id),
+  );
 }
 
 /** Returns the section or elevation whose marker has its head at `point`. */

@@ -21,6 +21,13 @@ export class EntryController {
     this.entry = label ? { label, text: '', value: undefined, error: null } : null;
   }
 
+  openRequestedEntry(): void {
+    const { requestedValueKey } = this.runner.getPresentation();
+    if (requestedValueKey) {
+      this.openEntry(requestedValueKey);
+    }
+  }
+
   closeEntry(): void {
     this.entry = null;
   }

@@ -54,7 +54,11 @@ export class ToolRunner {
 
   listModes(): readonly ToolMode[] {
     const { modes = [], hasModes } = this.activeEntry.tool;
-    return this.view && hasModes?.(this.createHost(this.view)) === false ? [] : modes;
+    const host = this.view && this.createHost(this.view);
+    if (!host) {
+      return modes;
+    }
+    return hasModes?.(host) === false ? [] : modes.filter(mode => mode.isAvailable?.(host) ?? true);
   }
 
   getMode(): ToolMode | undefined {

@@ -89,6 +89,9 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
     runner.environment = { ...runner.environment, mmPerPoint: input.mmPerPoint };
     if (!keypad.entry) {
       runner.handlePointer(input);
+      if (input.phase === 'up') {
+        keypad.openRequestedEntry();
+      }
     } else if (input.phase === 'down') {
       keypad.dismissEntry();
     } else if (input.phase === 'up' || input.phase === 'interrupt') {

@@ -17,10 +17,11 @@ import { startStrokeTool } from '../machines/startStrokeTool';
 import { getEnabledLengthStep } from '../snapPointer';
 import type { RunningTool, ToolBehaviour } from '../Tool';
 import type { ToolHost } from '../ToolHost';
+import { TRACE_WALLS_MODE } from './underlay/traceWallsMode';
 
 export const WALL_TOOL: ToolBehaviour = {
   start: startWallFigures,
-  modes: [...SHAPE_MODES, { id: 'freehand', start: startFreehandWalls }],
+  modes: [...SHAPE_MODES, { id: 'freehand', start: startFreehandWalls }, TRACE_WALLS_MODE],
   createDraft: createWallDraft,
 };
 

@@ -50,16 +50,17 @@ const SELECTION_ACTIONS: readonly SelectionAction[] = [
   { id: 'roofEdges', isApplicable: entries => findSketchedElement(entries)?.category === 'roof' },
   { id: 'editSketch', isApplicable: entries => findSketchedElement(entries) !== undefined },
   { id: 'move', isApplicable: hasRecords },
-  { id: 'copy', isApplicable: hasRecords },
+  { id: 'copy', isApplicable: hasMoreThanUnderlays },
   { id: 'rotate', isApplicable: hasRecords },
-  { id: 'mirror', isApplicable: hasRecords },
-  { id: 'mirrorDrawn', isApplicable: hasRecords },
-  { id: 'array', isApplicable: hasRecords },
+  { id: 'mirror', isApplicable: hasMoreThanUnderlays },
+  { id: 'mirrorDrawn', isApplicable: hasMoreThanUnderlays },
+  { id: 'array', isApplicable: hasMoreThanUnderlays },
   { id: 'scale', isApplicable: hasRecords },
+  { id: 'calibrate', isApplicable: entries => entries.length === 1 && hasUnderlays(entries) },
   { id: 'createSimilar', isApplicable: entries => findCreationToolId(entries) !== undefined },
   {
     id: 'copyToClipboard',
-    isApplicable: entries => entries.some(({ table }) => table !== 'levels'),
+    isApplicable: entries => entries.some(({ table }) => table !== 'levels' && table !== 'imports'),
   },
   { id: 'copyToLevels', isApplicable: hasElements },
   {
@@ -72,7 +73,7 @@ const SELECTION_ACTIONS: readonly SelectionAction[] = [
     isApplicable: entries =>
       entries.some(({ table }) => table === 'elements' || table === 'levels'),
   },
-  { id: 'hideElements', isApplicable: hasElements },
+  { id: 'hideElements', isApplicable: entries => hasElements(entries) || hasUnderlays(entries) },
   { id: 'hideCategories', isApplicable: hasElements },
   { id: 'delete', isApplicable: hasRecords },
 ];
@@ -129,4 +130,12 @@ function hasRecords(entries: readonly RecordEntry[]): boolean {
 
 function hasElements(entries: readonly RecordEntry[]): boolean {
   return entries.some(({ table }) => table === 'elements');
+}
+
+function hasUnderlays(entries: readonly RecordEntry[]): boolean {
+  return entries.some(({ table }) => table === 'imports');
+}
+
+function hasMoreThanUnderlays(entries: readonly RecordEntry[]): boolean {
+  return entries.some(({ table }) => table !== 'imports');
 }

@@ -4,3 +4,4 @@ export * from './underlayDefinition';
 export * from './underlayErrors';
 export * from './underlayPlacement';
 export * from './underlayQueries';
+export * from './readChunk';

@@ -13,8 +13,13 @@ import {
   type Transform2,
 } from '#shared/domain/geometry';
 
+export type UnderlayPlacement = Pick<
+  Underlay,
+  'basePoint' | 'extents' | 'mmPerUnit' | 'origin' | 'rotation'
+>;
+
 /** Maps drawing units to mm in plan. */
-export function getUnderlayTransform(underlay: Underlay): Transform2 {
+export function getUnderlayTransform(underlay: UnderlayPlacement): Transform2 {
   const { origin, basePoint, rotation, mmPerUnit } = underlay;
   const { x: a, y: b } = scale2(createUnitVector(convertToRadians(rotation)), mmPerUnit);
   return {
@@ -28,7 +33,7 @@ export function getUnderlayTransform(underlay: Underlay): Transform2 {
 }
 
 /** The inverse of `getUnderlayTransform`. */
-export function convertToDrawingPoint(underlay: Underlay, point: Point2): Point2 {
+export function convertToDrawingPoint(underlay: UnderlayPlacement, point: Point2): Point2 {
   const { origin, basePoint, rotation, mmPerUnit } = underlay;
   const axis = createUnitVector(convertToRadians(rotation));
   const offset = subtract2(point, origin);
@@ -39,7 +44,7 @@ export function convertToDrawingPoint(underlay: Underlay, point: Point2): Point2
 }
 
 /** Returns the corners of `extents` in plan, counterclockwise from the drawing's bottom left. */
-export function getUnderlayCorners(underlay: Underlay): Point2[] {
+export function getUnderlayCorners(underlay: UnderlayPlacement): Point2[] {
   const transform = getUnderlayTransform(underlay);
   return getBoundsCorners(underlay.extents).map(corner => transformPoint(transform, corner));
 }

@@ -6,7 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, SectionList, View } from 'react-native';
 import { useStore } from 'zustand';
 import { listLevelsByOrder } from '#features/datums/domain';
-import type { Level, RecordOf, View as ViewRecord } from '#features/model/domain';
+import {
+  isUnderlay,
+  type Level,
+  type RecordOf,
+  type View as ViewRecord,
+} from '#features/model/domain';
+import { groupBy } from '#shared/domain/collections';
 import { AppText, Icon, IconButton } from '#shared/ui';
 import { usePageGroups, type Page } from '../../hooks/usePageGroups';
 import { useViewGroups } from '../../hooks/useViewGroups';
@@ -35,7 +41,10 @@ export function BrowserTree(): React.JSX.Element {
       pageKind,
     })),
     { key: 'datums:level', data: listLevelsByOrder(editor.model) },
-    ...(imports.length > 0 ? [{ key: 'meshes:reference.name', data: imports }] : []),
+    ...Array.from(
+      groupBy(imports, record => (isUnderlay(record) ? 'underlays:name' : 'meshes:reference.name')),
+      ([key, data]) => ({ key, data }),
+    ),
   ];
 
   return (

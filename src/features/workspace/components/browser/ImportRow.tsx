@@ -1,38 +1,46 @@
+import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
 import FileBox from 'lucide-react-native/icons/file-box';
+import ImageIcon from 'lucide-react-native/icons/image';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommandRunner } from '#features/editor';
 import { setPinned } from '#features/editor/application';
-import type { RecordOf } from '#features/model/domain';
+import { isUnderlay, type RecordOf } from '#features/model/domain';
 import { Dialog } from '#shared/ui';
+import { showUnderlay } from '../../hooks/showUnderlay';
+import { useDeletionRequest } from '../../hooks/useDeletionRequest';
 import { useRecordProperties } from '../../hooks/useProperties';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
 import { PropertiesForm } from '../properties/PropertiesForm';
 import { BrowserRow } from './BrowserRow';
 
+const KIND_ICONS = { dwg: DraftingCompass, dxf: DraftingCompass, ifc: FileBox, image: ImageIcon };
+
 export function ImportRow({ record }: { record: RecordOf<'imports'> }): React.JSX.Element {
   const { t } = useTranslation('meshes');
-  const { editor, store } = useWorkspace();
-  const { runCommand } = useCommandRunner(editor);
+  const workspace = useWorkspace();
+  const { runCommand } = useCommandRunner(workspace.editor);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const ids = [record.id];
+  const requestDeletion = useDeletionRequest();
   return (
     <>
       <BrowserRow
         name={record.fileName}
         detail={record.pinned ? t('elements:parameters.pinned') : ''}
-        icon={FileBox}
+        icon={KIND_ICONS[record.kind]}
         menuItems={[
           {
             label: t(record.pinned ? 'tools:names.unpin' : 'tools:names.pin'),
             icon: record.pinned ? PinOff : Pin,
-            onPress: () => runCommand(setPinned(ids, !record.pinned)),
+            onPress: () => runCommand(setPinned([record.id], !record.pinned)),
           },
         ]}
-        onOpen={() => setIsDialogOpen(true)}
-        onDelete={() => store.setState({ dialog: { type: 'confirmDelete', ids, hostedCount: 0 } })}
+        onOpen={() =>
+          isUnderlay(record) ? showUnderlay(workspace, record.id) : setIsDialogOpen(true)
+        }
+        onDelete={() => requestDeletion(record.id)}
       />
       {isDialogOpen && <ImportDialog record={record} onClose={() => setIsDialogOpen(false)} />}
     </>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCommandRunner } from '#features/editor';
 import { deleteRecords } from '#features/editor/application';
-import type { Id, TableName } from '#features/model/domain';
+import { isUnderlay, type Id, type TableName } from '#features/model/domain';
 import { ConfirmDialog } from '#shared/ui';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
 
@@ -23,7 +23,10 @@ export function DeleteDialog({ ids, hostedCount, onClose }: DeleteDialogProps): 
   const { editor } = useWorkspace();
   const { runCommand } = useCommandRunner(editor);
   const entry = ids.length === 1 ? editor.model.locateRecord(ids[0]) : undefined;
-  const messageKey = (entry && MESSAGE_KEYS[entry.table]) ?? 'deletion.view';
+  const messageKey =
+    entry?.table === 'imports' && isUnderlay(entry.record)
+      ? 'underlays:deletion'
+      : ((entry && MESSAGE_KEYS[entry.table]) ?? 'deletion.view');
   return (
     <ConfirmDialog
       title={

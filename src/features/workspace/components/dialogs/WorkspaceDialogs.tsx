@@ -15,6 +15,7 @@ import { CopyToLevelsDialog } from './CopyToLevelsDialog';
 import { DeleteDialog } from './DeleteDialog';
 import { HelpDialog } from './HelpDialog';
 import { ImportIfcDialog } from './ImportIfcDialog';
+import { ImportUnderlayDialog } from './ImportUnderlayDialog';
 import { LibraryDialog } from './LibraryDialog';
 import { ProjectSettingsDialog } from './ProjectSettingsDialog';
 import { SelectionFilterDialog } from './SelectionFilterDialog';
@@ -50,6 +51,8 @@ export function WorkspaceDialogs(): React.JSX.Element | null {
       return <ExportDialog editor={editor} viewId={pageId ?? viewId} onClose={closeDialog} />;
     case 'importIfc':
       return <ImportIfcDialog onClose={closeDialog} />;
+    case 'importUnderlay':
+      return <ImportUnderlayDialog onClose={closeDialog} />;
     case 'library':
       return <LibraryDialog typeId={dialog.typeId} onClose={closeDialog} />;
     case 'materials':

@@ -22,6 +22,7 @@ import Pipette from 'lucide-react-native/icons/pipette';
 import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Ruler from 'lucide-react-native/icons/ruler';
+import RulerDimensionLine from 'lucide-react-native/icons/ruler-dimension-line';
 import Scaling from 'lucide-react-native/icons/scaling';
 import Scan from 'lucide-react-native/icons/scan';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -76,6 +77,7 @@ export const TOOL_ICONS: Record<ToolId | ActionId, LucideIcon> = {
   mirrorDrawn: icons.DrawnMirrorIcon,
   array: LayoutGrid,
   scale: Scaling,
+  calibrate: RulerDimensionLine,
   align: AlignStartVertical,
   trim: icons.TrimIcon,
   split: icons.SplitIcon,

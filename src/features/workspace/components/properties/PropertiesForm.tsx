@@ -4,13 +4,16 @@ import { StylePicker } from '#features/annotations';
 import { ANNOTATION_STYLE_PARAMETER } from '#features/annotations/domain';
 import { TypePicker } from '#features/families';
 import { PARAMETER_GROUPS } from '#features/model/domain';
+import { UnderlayGraphics } from '#features/underlays';
+import { isUnderlayShown } from '#features/underlays/domain';
 import { groupBy } from '#shared/domain/collections';
 import { SectionLabel } from '#shared/ui';
-import { openLibrary } from '../../application';
+import { getActiveViewId, openLibrary } from '../../application';
 import type { PropertiesViewModel } from '../../hooks/useProperties';
-import { useWorkspace } from '../../hooks/WorkspaceContext';
+import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
 import { IfcProperties } from './IfcProperties';
 import { ParameterField } from './ParameterField';
+import { UnderlayActions } from './UnderlayActions';
 import { WarningList } from './WarningList';
 
 export function PropertiesForm({
@@ -20,6 +23,8 @@ export function PropertiesForm({
 }): React.JSX.Element {
   const { t } = useTranslation('model');
   const { editor, store } = useWorkspace();
+  const view = editor.model.getRecord('views', useWorkspaceState(getActiveViewId));
+  const { underlay } = properties;
   const rows = properties
     .listRows()
     .filter(row => row.parameter.key !== ANNOTATION_STYLE_PARAMETER.key);
@@ -41,6 +46,7 @@ export function PropertiesForm({
           onChange={styleId => properties.setValue(ANNOTATION_STYLE_PARAMETER.key, styleId)}
         />
       )}
+      {underlay && isUnderlayShown(underlay, view) && <UnderlayActions underlay={underlay} />}
       <WarningList warnings={properties.warnings} />
       {PARAMETER_GROUPS.filter(group => rowsByGroup.has(group)).map(group => (
         <View key={group} className="gap-1">
@@ -56,6 +62,7 @@ export function PropertiesForm({
           ))}
         </View>
       ))}
+      {underlay && <UnderlayGraphics editor={editor} underlay={underlay} view={view} />}
       {properties.ifc && <IfcProperties ifc={properties.ifc} />}
     </View>
   );

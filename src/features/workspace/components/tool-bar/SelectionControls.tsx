@@ -12,7 +12,7 @@ import { createMenuItem } from '../dialogs/SelectionMenu';
 import { TOOL_ICONS } from '../icons/toolIcons';
 import { CountButton } from './CountButton';
 
-const PHONE_BUTTON_IDS: readonly PaletteItem['id'][] = ['move', 'copy', 'delete'];
+const PHONE_BUTTON_IDS: readonly PaletteItem['id'][] = ['move', 'copy', 'calibrate', 'delete'];
 const BUTTON_IDS: readonly PaletteItem['id'][] = [
   ...PHONE_BUTTON_IDS,
   'roofEdges',

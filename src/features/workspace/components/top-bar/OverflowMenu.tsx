@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import Clock from 'lucide-react-native/icons/clock';
+import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileBox from 'lucide-react-native/icons/file-box';
 import FileCog from 'lucide-react-native/icons/file-cog';
@@ -42,6 +43,11 @@ export function OverflowMenu(): React.JSX.Element {
       label: t('ifcFiles:references.title'),
       icon: FileBox,
       onPress: () => store.setState({ dialog: { type: 'importIfc' } }),
+    },
+    {
+      label: t('underlays:import.title'),
+      icon: DraftingCompass,
+      onPress: () => store.setState({ dialog: { type: 'importUnderlay' } }),
     },
     {
       label: t('levelsAndGrids'),

@@ -1,6 +1,7 @@
 import { alignRecord } from '#features/editor/application';
 import { getToleranceMm, isParallelLine } from '../../../domain';
 import { isInViewPlane } from '../../select/selectionQueries';
+import { listUnderlayLines } from '../../snapPointer';
 import type { ToolBehaviour, ToolPointer } from '../../Tool';
 import type { ToolHost } from '../../ToolHost';
 import { listLinePicks, type LinePick } from '../linePicks';
@@ -30,6 +31,11 @@ export const ALIGN_TOOL: ToolBehaviour = {
 function listMovableLines(host: ToolHost, pointer: ToolPointer, target: LinePick): LinePick[] {
   const ids = host.view
     .pickRecords(pointer.point, getToleranceMm('handle', pointer))
+    .concat(
+      listUnderlayLines(host, pointer)
+        .slice(0, 1)
+        .map(({ recordId }) => recordId),
+    )
     .filter(id => isInViewPlane(host, id));
   const lines = listLinePicks(host, pointer);
   const parallelLines = lines.filter(line => isParallelLine(target.curve, line.curve));

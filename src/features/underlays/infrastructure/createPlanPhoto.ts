@@ -1,0 +1,26 @@
+import { Skia } from '@shopify/react-native-skia';
+import { convertImageToFile, decodeImage, resizeImage } from '#features/canvas';
+import { encodeBase64Chunks } from '#features/canvas/domain';
+import type { Job } from '#shared/domain/job';
+import type { PlanPhoto } from '../application';
+import { createUnderlayError } from '../domain';
+
+/** About 185 dots per inch on an A3 sheet, which keeps its dimensions legible. */
+export const MAXIMUM_PHOTO_SIDE_PIXELS = 3072;
+
+/** Skia applies the EXIF orientation as it decodes, so the result needs none. PDF would ignore it. */
+export function* createPlanPhoto(fileBytes: Uint8Array): Job<PlanPhoto> {
+  const original = fileBytes.length > 0 ? decodeImage(Skia, fileBytes) : undefined;
+  if (!original) {
+    throw createUnderlayError(
+      'notAnImage',
+      `fileBytes of length ${fileBytes.length} are not an image`,
+    );
+  }
+  const side = Math.max(original.width(), original.height());
+  const image = resizeImage(Skia, original, Math.min(1, MAXIMUM_PHOTO_SIDE_PIXELS / side));
+  original.dispose();
+  const size = { width: image.width(), height: image.height() };
+  yield 0.5;
+  return { ...size, base64Chunks: yield* encodeBase64Chunks(convertImageToFile(image, 'jpeg')) };
+}
