@@ -8,13 +8,9 @@ import type {
 import { isPlanView } from '#features/views/domain';
 import type { DisplayGroup } from '#shared/domain/display-list';
 import type { Bounds2 } from '#shared/domain/geometry';
-import { runInBatches, type Job } from '#shared/domain/job';
+import type { Job } from '#shared/domain/job';
 import { listCandidateIds } from '../domain/elements/listCandidateIds';
-import {
-  buildViewElement,
-  ELEMENTS_PER_STEP,
-  type ViewElement,
-} from '../domain/elements/ViewElement';
+import { buildViewElement, type ViewElement } from '../domain/elements/ViewElement';
 import type { ElementSource } from '../domain/picking/ElementSource';
 import { listEdgeEntries } from '../domain/snapping/listEdgeEntries';
 import { ReferenceGrid } from '../domain/snapping/ReferenceGrid';
@@ -64,11 +60,9 @@ export class LiveElements implements ElementSource {
       this.hasListedElements = true;
     }
     while (this.staleIds.size > 0) {
-      yield* runInBatches(
-        Array.from(this.staleIds),
-        id => this.refreshElement(id),
-        ELEMENTS_PER_STEP,
-      );
+      for (const id of Array.from(this.staleIds)) {
+        yield* this.refreshElement(id);
+      }
     }
     return yield* this.drawing.drawGroups(stage);
   }
@@ -99,8 +93,9 @@ export class LiveElements implements ElementSource {
     }
   }
 
-  private refreshElement(id: Id): void {
-    this.drawing.setElement(id, this.getViewElement(id));
+  private *refreshElement(id: Id): Job<void> {
+    this.drawing.setElement(id, yield* this.model.readInSteps(() => this.getViewElement(id)));
     this.staleIds.delete(id);
+    yield;
   }
 }

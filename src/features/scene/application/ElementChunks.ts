@@ -1,13 +1,14 @@
 import type { Id } from '#features/model/domain';
+import type { Job } from '#shared/domain/job';
 import {
   buildElementMesh,
   ChunkTable,
   convertToHighlight,
-  hasCurrentSeams,
+  findSeamInput,
   listMeshParts,
-  prepareOutlines,
+  SeamTable,
 } from '../domain';
-import type { ElementPair, MeshContext } from '../domain';
+import type { MeshContext } from '../domain';
 import type { PendingUpdate } from './PendingUpdate';
 
 /** A stack that holds each key at most once. */
@@ -35,17 +36,24 @@ class KeyStack {
   }
 }
 
+/** The work on one element that is in progress. */
+interface ElementTask {
+  readonly id: Id;
+  readonly job: Job<void>;
+}
+
 /**
  * Keeps the chunks of the elements, and of the selection's highlight, up to date in small steps.
  * Each `rebuildNext…` method returns false if nothing of its kind is stale.
  */
 export class ElementChunks {
   private readonly staleElementIds = new KeyStack();
-  private readonly stalePairs: ElementPair[] = [];
   private readonly staleMeshIds = new KeyStack();
   private readonly staleChunkKeys = new KeyStack();
   private readonly staleHighlightKeys = new KeyStack();
+  private readonly seams = new SeamTable();
   private selectedIds = new Set<Id>();
+  private task?: ElementTask;
 
   readonly table = new ChunkTable(chunkKey => {
     this.staleChunkKeys.push(chunkKey);
@@ -58,8 +66,12 @@ export class ElementChunks {
     this.staleElementIds.push(id);
   }
 
-  invalidatePair(pair: ElementPair): void {
-    this.stalePairs.push(pair);
+  /** Must be called when the model or the view changes, since a task has read part of them. */
+  restartTask(): void {
+    if (this.task) {
+      this.invalidateElement(this.task.id);
+      this.task = undefined;
+    }
   }
 
   /** Discards the meshes, so that none is reused. */
@@ -80,41 +92,10 @@ export class ElementChunks {
     this.selectedIds = new Set(ids);
   }
 
-  /** Runs before any mesh, or one mesh would build the solids of all its neighbours in one step. */
-  rebuildNextOutline({ model, view }: MeshContext): boolean {
-    const id = this.staleElementIds.pop();
-    if (id === undefined) {
-      return false;
-    }
-    prepareOutlines(model, view, id);
-    this.staleMeshIds.push(id);
-    return true;
-  }
-
-  /**
-   * A long wall has many neighbours, and an edit changes its seams with few of them. Runs after the
-   * outlines, when `staleMeshIds` has every changed or deleted element.
-   */
-  rebuildNextPair(context: MeshContext): boolean {
-    const pair = this.stalePairs.pop();
-    if (!pair) {
-      return false;
-    }
-    const { id, neighbourId } = pair;
-    const mesh = this.table.findMesh(id);
-    if (mesh && !this.staleMeshIds.has(id) && !hasCurrentSeams(context, mesh, neighbourId)) {
-      this.staleMeshIds.push(id);
-    }
-    return true;
-  }
-
-  rebuildNextMesh(context: MeshContext): boolean {
-    const id = this.staleMeshIds.pop();
-    if (id === undefined) {
-      return false;
-    }
-    this.table.replaceMesh(id, buildElementMesh(context, id, this.table.findMesh(id)));
-    return true;
+  rebuildNextElement(context: MeshContext): boolean {
+    const task = this.task ?? this.startTask(context);
+    this.task = task?.job.next().done ? undefined : task;
+    return task !== undefined;
   }
 
   rebuildNextChunk(): boolean {
@@ -137,5 +118,27 @@ export class ElementChunks {
       convertToHighlight(listMeshParts(meshes), 'selection'),
     );
     return true;
+  }
+
+  /** A mesh depends on the seams with its neighbours, so all seams precede the first mesh. */
+  private startTask(context: MeshContext): ElementTask | undefined {
+    const elementId = this.staleElementIds.pop();
+    if (elementId !== undefined) {
+      return { id: elementId, job: this.rebuildSeams(context, elementId) };
+    }
+    const id = this.staleMeshIds.pop();
+    return id === undefined ? undefined : { id, job: this.rebuildMesh(context, id) };
+  }
+
+  private *rebuildSeams({ model, view }: MeshContext, id: Id): Job<void> {
+    const input = yield* model.readInSteps(() => findSeamInput(model, view, id));
+    yield;
+    this.seams.replaceElement(id, input).forEach(otherId => this.staleMeshIds.push(otherId));
+    this.staleMeshIds.push(id);
+  }
+
+  private *rebuildMesh(context: MeshContext, id: Id): Job<void> {
+    const mesh = yield* buildElementMesh(context, this.seams, id, this.table.findMesh(id));
+    this.table.replaceMesh(id, mesh);
   }
 }

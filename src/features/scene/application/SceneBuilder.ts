@@ -22,8 +22,6 @@ import {
   isAppearanceTable,
   isTextureMappingChanged,
   listChangedHostIds,
-  listChangedPairs,
-  listIdsWithChangedNeighbours,
   listLevelOutlines,
   listMeshParts,
   pickElement,
@@ -109,6 +107,7 @@ export class SceneBuilder {
     if (!hasSameMeshSettings(view, this.view)) {
       this.unvisitedIds = this.iterateElementIds();
     }
+    this.elements.restartTask();
     this.view = view;
     this.onChange?.();
   }
@@ -169,14 +168,10 @@ export class SceneBuilder {
   }
 
   private handleModelChange(change: ModelChange): void {
-    for (const id of [
-      ...listChangedElementIds(change),
-      ...listIdsWithChangedNeighbours(change),
-      ...listChangedHostIds(change),
-    ]) {
+    this.elements.restartTask();
+    for (const id of [...listChangedElementIds(change), ...listChangedHostIds(change)]) {
       this.elements.invalidateElement(id);
     }
-    listChangedPairs(change).forEach(pair => this.elements.invalidatePair(pair));
     if (this.view.style === 'realistic' && change.recordChanges.some(isTextureMappingChanged)) {
       this.elements.discardMeshes();
     }
@@ -198,11 +193,8 @@ export class SceneBuilder {
     if (!unvisited.done) {
       this.elements.invalidateElement(unvisited.value);
     }
-    const context = this.getMeshContext();
     return (
-      this.elements.rebuildNextOutline(context) ||
-      this.elements.rebuildNextPair(context) ||
-      this.elements.rebuildNextMesh(context) ||
+      this.elements.rebuildNextElement(this.getMeshContext()) ||
       this.elements.rebuildNextChunk() ||
       this.elements.rebuildNextHighlight()
     );

@@ -9,7 +9,7 @@ const MAXIMUM_BOX_COUNT = 300;
 
 /**
  * Assigns element meshes to chunks. A changed mesh goes to one small chunk, so that further edits
- * rewrite only that one. When it is full, its meshes return to the chunks of their cells.
+ * rewrite only that one. When it is full, the cell of its oldest mesh gets all its meshes back.
  */
 export class ChunkTable {
   private readonly meshes = new Map<Id, ElementMesh>();
@@ -67,7 +67,7 @@ export class ChunkTable {
     }
     if (mesh) {
       if (this.recentIds.size >= MAXIMUM_RECENT_COUNT) {
-        this.flushRecentChunk();
+        this.releaseOldestCell();
       }
       this.meshes.set(id, mesh);
       this.recentIds.add(id);
@@ -75,8 +75,9 @@ export class ChunkTable {
     }
   }
 
-  private flushRecentChunk(): void {
-    for (const mesh of this.chunks.get(RECENT_CHUNK_KEY)) {
+  private releaseOldestCell(): void {
+    const recentMeshes = this.chunks.get(RECENT_CHUNK_KEY);
+    for (const mesh of recentMeshes.filter(({ cellKey }) => cellKey === recentMeshes[0].cellKey)) {
       this.removeFromChunk(mesh);
       this.addToChunk(mesh);
     }

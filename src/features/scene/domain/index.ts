@@ -7,12 +7,8 @@ export * from './camera/convertToSceneCamera';
 export * from './camera/fitCamera';
 export * from './camera/pickElement';
 export * from './ChunkTable';
-export {
-  listChangedPairs,
-  listIdsWithChangedNeighbours,
-  type ElementPair,
-  prepareOutlines,
-} from './edges/elementEdges';
+export * from './edges/findSeamInput';
+export * from './edges/SeamTable';
 export * from './glb/writeChunk';
 export * from './mesh/buildElementMesh';
 export { convertToHighlight, type MeshPart } from './mesh/MeshPart';
@@ -28,4 +24,3 @@ export * from './overlays/layOutLevelLabels';
 export * from './overlays/levelOutlines';
 export * from './overlays/sectionBoxHandles';
 export * from './mesh/meshInvalidation';
-export { hasCurrentSeams } from './mesh/hasCurrentSeams';

@@ -26,9 +26,6 @@ import type { ElementSymbol } from './ElementSymbol';
 import { getSearchBounds } from './getSearchBounds';
 import { isContinuedAbove } from './isContinuedAbove';
 
-/** Small, because building an element can include building its geometry. */
-export const ELEMENTS_PER_STEP = 1;
-
 /** What one element contributes to a view. It has neither part if it is hidden or out of range. */
 export interface ViewElement {
   readonly body?: ProjectedElement;

@@ -8,6 +8,8 @@ import {
   findArc,
   getDirection2,
   getDistance2,
+  hasBoundsOverlap2,
+  isBoundsInside2,
   JOIN_TOLERANCE_MM,
   offsetCurve,
   tessellateCurve,
@@ -21,6 +23,9 @@ import { getLongestJoinReach, getWallShape } from '../wall/joins';
 
 /** A wall bounds the spaces of a level if any part of it is this close above the level. */
 const BOUNDING_HEIGHT_MM = 1200;
+
+/** Lets one search of the model answer the nearby searches of the following trace steps. */
+const SEARCH_MARGIN_MM = 300;
 
 const BOUNDING_CATEGORIES = ['wall', 'curtainWall', 'roomSeparator'] as const;
 
@@ -44,14 +49,33 @@ export interface Boundary {
   readonly circles: readonly Circle[];
 }
 
-/** Returns the boundaries that can reach into `bounds`. */
+/** Returns the boundaries whose bounds overlap or touch `bounds`. */
 export type BoundarySearch = (bounds: Bounds2) => Boundary[];
 
+/** The search remembers its results, so it is valid only until the model changes. */
 export function createBoundarySearch(
   model: ModelReader,
   levelId: Id,
   hasColumns: boolean,
 ): BoundarySearch {
+  const listCandidates = createCandidateSearch(model, levelId, hasColumns);
+  const results: { area: Bounds2; candidates: Boundary[] }[] = [];
+  return bounds => {
+    let result = results.find(({ area }) => isBoundsInside2(bounds, area));
+    if (!result) {
+      const area = expandBounds2(bounds, SEARCH_MARGIN_MM);
+      result = { area, candidates: listCandidates(area) };
+      results.push(result);
+    }
+    return result.candidates.filter(boundary => hasBoundsOverlap2(boundary.bounds, bounds));
+  };
+}
+
+function createCandidateSearch(
+  model: ModelReader,
+  levelId: Id,
+  hasColumns: boolean,
+): (bounds: Bounds2) => Boundary[] {
   const elevation = getLevelElevation(model, levelId);
   const joinReach = getLongestJoinReach(model);
   return bounds =>

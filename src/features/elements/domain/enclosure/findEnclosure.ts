@@ -44,7 +44,15 @@ export function findEnclosure(
   startPoint: Point2,
   { hasColumns = true } = {},
 ): Enclosure | undefined {
-  const searchBoundaries = createBoundarySearch(model, levelId, hasColumns);
+  return traceEnclosure(model, createBoundarySearch(model, levelId, hasColumns), startPoint);
+}
+
+/** `findEnclosure` for a caller that already has the search of the level. */
+export function traceEnclosure(
+  model: ModelReader,
+  searchBoundaries: BoundarySearch,
+  startPoint: Point2,
+): Enclosure | undefined {
   const point = leaveColumn(model, searchBoundaries, startPoint);
   const isInsideWall = listTouchingBoundaries(searchBoundaries, [point]).some(({ regions }) =>
     regions.some(region => isPointInRegion(point, region)),

@@ -36,8 +36,8 @@ interface Ray {
 export function castRay(searchBoundaries: BoundarySearch, ray: Ray): Point2 | undefined {
   const { point, direction } = ray;
   for (let length = MAXIMUM_STEP_MM; length < MAXIMUM_LENGTH_MM; length *= RAY_GROWTH_FACTOR) {
-    const bounds = calculateBounds2([point, addScaled2(point, direction, length)]);
-    const boundaries = searchBoundaries(bounds);
+    const segment = [point, addScaled2(point, direction, length)];
+    const boundaries = listTouchingBoundaries(searchBoundaries, segment);
     const distance = findJunctionDistance(boundaries, ray, 0);
     if (distance <= length) {
       return addScaled2(point, direction, distance);
@@ -53,7 +53,7 @@ export function castRay(searchBoundaries: BoundarySearch, ray: Ray): Point2 | un
 export function traceBoundary(searchBoundaries: BoundarySearch, arrival: Ray): TraceStep[] {
   const steps: TraceStep[] = [];
   let point = arrival.point;
-  let boundaries = searchBoundaries(calculateBounds2([point]));
+  let boundaries = listTouchingBoundaries(searchBoundaries, [point]);
   let edge = findLeftmostEdge(boundaries, arrival);
   while (edge) {
     const firstIndex = findRepeatedStepIndex(steps, { point, edge });
@@ -108,8 +108,7 @@ export function listTouchingBoundaries(
   searchBoundaries: BoundarySearch,
   points: readonly Point2[],
 ): Boundary[] {
-  const bounds = getTouchingBounds(points);
-  return searchBoundaries(bounds).filter(boundary => hasBoundsOverlap2(boundary.bounds, bounds));
+  return searchBoundaries(getTouchingBounds(points));
 }
 
 function getTouchingBounds(points: readonly Point2[]): Bounds2 {

@@ -4,7 +4,7 @@ import { hasSameItems } from '#shared/domain/collections';
 import { calculateBounds2, extrudeBounds, isPointInRegion } from '#shared/domain/geometry';
 import { createElementError } from '../elementErrors';
 import { createBoundarySearch, type Boundary } from '../enclosure/createBoundarySearch';
-import { findEnclosure, type Enclosure } from '../enclosure/findEnclosure';
+import { traceEnclosure, type Enclosure } from '../enclosure/findEnclosure';
 import { listTouchingBoundaries } from '../enclosure/traceBoundary';
 
 interface RoomTrace {
@@ -36,7 +36,7 @@ function traceRoom(
   ) {
     return previousTrace;
   }
-  const enclosure = findEnclosure(model, room.levelId, room.point);
+  const enclosure = traceEnclosure(model, searchBoundaries, room.point);
   return enclosure && { room, enclosure, boundaries: listBoundaries(enclosure) };
 }
 

@@ -1,9 +1,12 @@
 import { MultiMap } from '#shared/domain/collections';
 import { BoundsIndex, hasBoundsOverlap3, mergeBounds3 } from '#shared/domain/geometry';
 import type { Bounds3 } from '#shared/domain/geometry';
+import type { Job } from '#shared/domain/job';
 import type { Category } from '../schema';
-import { EntryTable, type CacheEntry, type Source, type SpatialQuery } from './EntryTable';
+import { EntryTable } from './EntryTable';
+import type { CacheEntry, Outcome, Source, SpatialQuery } from './EntryTable';
 import type { AnyDerivation, Derivation, ModelReader } from './ModelReader';
+import { StepBudget } from './StepBudget';
 
 interface Journal {
   readonly createdEntries: Set<CacheEntry>;
@@ -14,13 +17,14 @@ interface Journal {
 /** Memoises derivations and tracks what each value was computed from. */
 export class DerivationCache {
   private readonly entries = new EntryTable();
-  private readonly readers = new MultiMap<Source, CacheEntry>();
+  private readonly readersByKey = new MultiMap<string, CacheEntry>();
   /** Each entry that has searched, by the bounds of all its queries. */
   private readonly spatialReaders = new BoundsIndex<CacheEntry>();
   /** The source of `previousValue`. Each commit replaces it, which frees the deleted elements. */
   private discardedEntries = new EntryTable();
   private runningEntry?: CacheEntry;
   private journal?: Journal;
+  private stepBudget?: StepBudget;
 
   getValue<Value>(model: ModelReader, derivation: Derivation<Value>, key: string): Value {
     const entry =
@@ -29,15 +33,27 @@ export class DerivationCache {
       throw new Error(`derivation "${derivation.name}" depends on itself for key "${key}"`);
     }
     this.trackRead(entry);
-    if ('error' in entry.outcome) {
-      throw entry.outcome.error;
+    return unwrapOutcome(entry.outcome);
+  }
+
+  /** See `ModelReader.readInSteps`. */
+  *readInSteps<Value>(readValue: () => Value): Job<Value> {
+    for (;;) {
+      const outerBudget = this.stepBudget;
+      const budget = new StepBudget();
+      this.stepBudget = budget;
+      const outcome = captureOutcome(readValue);
+      this.stepBudget = outerBudget;
+      if (!budget.isInterrupted) {
+        return unwrapOutcome(outcome);
+      }
+      yield;
     }
-    return entry.outcome.value as Value;
   }
 
   trackRead(source: Source): void {
     const entry = this.runningEntry;
-    if (entry && this.readers.add(source, entry)) {
+    if (entry && this.addReader(source, entry)) {
       entry.sources.push(source);
     }
   }
@@ -46,8 +62,8 @@ export class DerivationCache {
     this.runningEntry?.spatialQueries.push(query);
   }
 
-  invalidateReaders(source: Source): void {
-    this.readers.get(source).forEach(entry => this.invalidateEntry(entry));
+  invalidateReaders(key: string): void {
+    this.readersByKey.get(key).forEach(entry => this.invalidateEntry(entry));
   }
 
   invalidateSpatialQueries(bounds: Bounds3, category: Category): void {
@@ -101,22 +117,37 @@ export class DerivationCache {
       sources: [],
       spatialQueries: [],
       outcome: undefined,
+      readers: undefined,
     };
     this.entries.addEntry(entry);
     this.journal?.createdEntries.add(entry);
     const callingEntry = this.runningEntry;
     this.runningEntry = entry;
-    try {
-      entry.outcome = { value: derivation(model, key, this.findPreviousValue(derivation, key)) };
-    } catch (error) {
-      entry.outcome = { error };
-    }
+    const { stepBudget } = this;
+    const runDerivation = (): Value =>
+      derivation(model, key, this.findPreviousValue(derivation, key));
+    entry.outcome = captureOutcome(
+      stepBudget ? () => stepBudget.measureRun(runDerivation) : runDerivation,
+    );
     this.runningEntry = callingEntry;
-    if (entry.spatialQueries.length > 0) {
+    if (stepBudget?.isInterrupted) {
+      this.invalidateEntry(entry);
+    } else if (entry.spatialQueries.length > 0) {
       const bounds = entry.spatialQueries.map(query => query.bounds).reduce(mergeBounds3);
       this.spatialReaders.set(entry, bounds);
     }
     return entry;
+  }
+
+  /** Returns false if `reader` has already read `source`. */
+  private addReader(source: Source, reader: CacheEntry): boolean {
+    if (typeof source === 'string') {
+      return this.readersByKey.add(source, reader);
+    }
+    const readers = (source.readers ??= new Set());
+    const isNewReader = !readers.has(reader);
+    readers.add(reader);
+    return isNewReader;
   }
 
   private findPreviousValue<Value>(derivation: Derivation<Value>, key: string): Value | undefined {
@@ -134,11 +165,32 @@ export class DerivationCache {
     } else {
       this.unlinkEntry(entry);
     }
-    this.invalidateReaders(entry);
+    entry.readers?.forEach(reader => this.invalidateEntry(reader));
   }
 
   private unlinkEntry(entry: CacheEntry): void {
-    entry.sources.forEach(source => this.readers.delete(source, entry));
+    for (const source of entry.sources) {
+      if (typeof source === 'string') {
+        this.readersByKey.delete(source, entry);
+      } else {
+        source.readers?.delete(entry);
+      }
+    }
     this.spatialReaders.delete(entry);
   }
+}
+
+function captureOutcome(readValue: () => unknown): Outcome {
+  try {
+    return { value: readValue() };
+  } catch (error) {
+    return { error };
+  }
+}
+
+function unwrapOutcome<Value>(outcome: Outcome): Value {
+  if ('error' in outcome) {
+    throw outcome.error;
+  }
+  return outcome.value as Value;
 }

@@ -10,13 +10,17 @@ export interface SpatialQuery {
   readonly categories: readonly Category[] | undefined;
 }
 
+export type Outcome = { readonly value: unknown } | { readonly error: unknown };
+
 export interface CacheEntry {
   readonly derivation: AnyDerivation;
   readonly key: string;
   readonly sources: Source[];
   readonly spatialQueries: SpatialQuery[];
   /** Undefined while the derivation runs. An error is cached too, together with what caused it. */
-  outcome: { readonly value: unknown } | { readonly error: unknown } | undefined;
+  outcome: Outcome | undefined;
+  /** The entries that have read this one. */
+  readers: Set<CacheEntry> | undefined;
 }
 
 /** Holds at most one entry for each derivation and key. */

@@ -1,4 +1,5 @@
 import type { Bounds3 } from '#shared/domain/geometry';
+import type { Job } from '#shared/domain/job';
 import type { RecordChange, RecordReader } from '../document';
 import type { Category, ElementOf, Id, RecordEntry } from '../schema';
 import type { Scope } from '../scope/Scope';
@@ -15,6 +16,11 @@ export interface ModelReader extends RecordReader {
   selectScope(scope: Scope): ModelReader;
   /** Returns the cached value of `derivation` for `key` in `scope`, and computes it if necessary. */
   derive<Value>(derivation: Derivation<Value>, key: string): Value;
+  /**
+   * Returns the result of `readValue`, and computes the derivations that it needs in short steps.
+   * Each step calls it again and finds more of them cached, so it must have no side effects.
+   */
+  readInSteps<Value>(readValue: () => Value): Job<Value>;
 }
 
 /**

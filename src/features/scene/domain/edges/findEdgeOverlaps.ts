@@ -1,6 +1,4 @@
-import type { ElementSolid } from '#features/elements/domain';
-import type { Id } from '#features/model/domain';
-import { calculateBounds3, dot3, expandBounds3, type Bounds3 } from '#shared/domain/geometry';
+import { calculateBounds3, expandBounds3, type Bounds3 } from '#shared/domain/geometry';
 import { createCandidateSearch } from './createCandidateSearch';
 import { isContinuousSurface, type SolidEdge } from './listSharpEdges';
 
@@ -8,40 +6,22 @@ import { isContinuousSurface, type SolidEdge } from './listSharpEdges';
 export const EDGE_TOLERANCE_MM = 0.1;
 
 export interface SolidOutline {
-  readonly elementId: Id;
-  readonly part: ElementSolid;
   /** Expanded by `EDGE_TOLERANCE_MM`. */
   readonly bounds: Bounds3;
   readonly edges: readonly SolidEdge[];
 }
 
-/** The interval of `edge`, as fractions of its length, along which another solid's edge runs. */
+/** The interval of `edge`, as fractions of its length, along which `otherEdge` runs. */
 export interface EdgeOverlap {
   readonly edge: SolidEdge;
   readonly from: number;
   readonly to: number;
-  readonly otherElementId: Id;
-  readonly otherInteriorAngle: number;
+  readonly otherEdge: SolidEdge;
   /** True if a face of `edge` continues into the other solid. */
   readonly hasContinuousFace: boolean;
 }
 
-export function hasSameOverlaps(a: readonly EdgeOverlap[], b: readonly EdgeOverlap[]): boolean {
-  return a.length === b.length && a.every((overlap, index) => isSameOverlap(overlap, b[index]));
-}
-
-function isSameOverlap(a: EdgeOverlap, b: EdgeOverlap): boolean {
-  return (
-    a.edge === b.edge &&
-    a.from === b.from &&
-    a.to === b.to &&
-    a.otherElementId === b.otherElementId &&
-    a.otherInteriorAngle === b.otherInteriorAngle &&
-    a.hasContinuousFace === b.hasContinuousFace
-  );
-}
-
-/** Finds where edges of two solids coincide. It rejects most pairs without a function call. */
+/** Finds where the edges of `outline` coincide with those of `other`. */
 export function findEdgeOverlaps(outline: SolidOutline, other: SolidOutline): EdgeOverlap[] {
   const overlaps: EdgeOverlap[] = [];
   const nearEdges = selectEdgesInBounds(other.edges, outline.bounds);
@@ -51,26 +31,61 @@ export function findEdgeOverlaps(outline: SolidOutline, other: SolidOutline): Ed
   const listCandidates = createCandidateSearch(nearEdges, ({ start, end }) =>
     expandBounds3(calculateBounds3([start, end]), EDGE_TOLERANCE_MM),
   );
-  const maximumSquaredDistance = EDGE_TOLERANCE_MM * EDGE_TOLERANCE_MM;
-  selectEdgesInBounds(outline.edges, other.bounds).forEach(edge => {
-    const { x: startX, y: startY, z: startZ } = edge.start;
-    const { x: axisX, y: axisY, z: axisZ } = edge.direction;
-    const otherEdges = listCandidates(edge);
-    const otherCount = otherEdges.length;
-    for (let index = 0; index < otherCount; index++) {
-      const point = otherEdges[index].start;
-      const x = point.x - startX;
-      const y = point.y - startY;
-      const z = point.z - startZ;
-      const along = x * axisX + y * axisY + z * axisZ;
-      const isOnLine = x * x + y * y + z * z - along * along < maximumSquaredDistance;
-      const overlap = isOnLine && findOverlap(edge, otherEdges[index], along, other.elementId);
-      if (overlap) {
-        overlaps.push(overlap);
-      }
-    }
-  });
+  selectEdgesInBounds(outline.edges, other.bounds).forEach(edge =>
+    collectOverlaps(edge, listCandidates(edge), overlaps),
+  );
   return overlaps;
+}
+
+/** Rejects most of `otherEdges` without a function call. */
+function collectOverlaps(
+  edge: SolidEdge,
+  otherEdges: readonly SolidEdge[],
+  overlaps: EdgeOverlap[],
+): void {
+  const { x: startX, y: startY, z: startZ } = edge.start;
+  const { end } = edge;
+  const length = Math.hypot(end.x - startX, end.y - startY, end.z - startZ);
+  const axisX = (end.x - startX) / length;
+  const axisY = (end.y - startY) / length;
+  const axisZ = (end.z - startZ) / length;
+  const maximumSquaredDistance = EDGE_TOLERANCE_MM * EDGE_TOLERANCE_MM;
+  for (const otherEdge of otherEdges) {
+    const otherStart = otherEdge.start;
+    const x = otherStart.x - startX;
+    const y = otherStart.y - startY;
+    const z = otherStart.z - startZ;
+    const offset = x * axisX + y * axisY + z * axisZ;
+    const isOnLine = x * x + y * y + z * z - offset * offset < maximumSquaredDistance;
+    if (!isOnLine) {
+      continue;
+    }
+    const otherEnd = otherEdge.end;
+    const deltaX = otherEnd.x - otherStart.x;
+    const deltaY = otherEnd.y - otherStart.y;
+    const deltaZ = otherEnd.z - otherStart.z;
+    const advance = deltaX * axisX + deltaY * axisY + deltaZ * axisZ;
+    const squaredLength = deltaX * deltaX + deltaY * deltaY + deltaZ * deltaZ;
+    const isParallel = squaredLength - advance * advance <= maximumSquaredDistance;
+    const from = (advance > 0 ? offset : offset + advance) / length;
+    const to = (advance > 0 ? offset + advance : offset) / length;
+    if (isParallel && from < to && from < 1 && to > 0) {
+      overlaps.push({
+        edge,
+        from: Math.max(0, from),
+        to: Math.min(1, to),
+        otherEdge,
+        hasContinuousFace: hasContinuousFace(edge, otherEdge, advance > 0),
+      });
+    }
+  }
+}
+
+function hasContinuousFace(edge: SolidEdge, other: SolidEdge, isSameDirection: boolean): boolean {
+  return (
+    isContinuousSurface(edge.leftFace, isSameDirection ? other.rightFace : other.leftFace) ||
+    isContinuousSurface(edge.rightFace, isSameDirection ? other.leftFace : other.rightFace)
+  );
 }
 
 function selectEdgesInBounds(edges: readonly SolidEdge[], bounds: Bounds3): SolidEdge[] {
@@ -91,33 +106,4 @@ function selectEdgesInBounds(edges: readonly SolidEdge[], bounds: Bounds3): Soli
     }
   }
   return selectedEdges;
-}
-
-/** `other` starts on the line of `edge`, `startOffset` mm from the start of `edge`. */
-function findOverlap(
-  edge: SolidEdge,
-  other: SolidEdge,
-  startOffset: number,
-  otherElementId: Id,
-): EdgeOverlap | undefined {
-  const along = dot3(edge.direction, other.direction) * other.length;
-  if (other.length * other.length - along * along > EDGE_TOLERANCE_MM * EDGE_TOLERANCE_MM) {
-    return undefined;
-  }
-  const from = Math.max(0, Math.min(startOffset, startOffset + along) / edge.length);
-  const to = Math.min(1, Math.max(startOffset, startOffset + along) / edge.length);
-  if (from >= to) {
-    return undefined;
-  }
-  const hasContinuousFace =
-    isContinuousSurface(edge.leftFace, along > 0 ? other.rightFace : other.leftFace) ||
-    isContinuousSurface(edge.rightFace, along > 0 ? other.leftFace : other.rightFace);
-  return {
-    edge,
-    from,
-    to,
-    otherElementId,
-    otherInteriorAngle: other.interiorAngle,
-    hasContinuousFace,
-  };
 }

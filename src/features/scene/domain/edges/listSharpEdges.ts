@@ -1,5 +1,5 @@
-import { cross3, dot3, getLength3, isSmoothEdge, scale3, subtract3 } from '#shared/domain/geometry';
-import type { Face, Point3, Solid, Vector3 } from '#shared/domain/geometry';
+import { cross3, dot3, getLength3, isSmoothEdge, subtract3 } from '#shared/domain/geometry';
+import type { Face, Point3, Solid } from '#shared/domain/geometry';
 
 /** The cosine of 0.25°. */
 const COPLANAR_MINIMUM_COSINE = 0.99999;
@@ -7,13 +7,9 @@ const COPLANAR_MINIMUM_COSINE = 0.99999;
 export interface SolidEdge {
   readonly start: Point3;
   readonly end: Point3;
-  readonly direction: Vector3;
-  readonly length: number;
   /** Seen from outside, looking from `start` to `end`. */
   readonly leftFace: Face;
   readonly rightFace: Face;
-  /** The angle between the faces through the solid, in radians. */
-  readonly interiorAngle: number;
 }
 
 /** Tells whether two faces that share an edge look like one surface. */
@@ -35,7 +31,7 @@ export function listSharpEdges({ vertices, faces }: Solid): SolidEdge[] {
         if (!rightFace) {
           facesByDirectedEdge.set(startIndex * vertexCount + endIndex, leftFace);
         } else if (!isContinuousSurface(leftFace, rightFace)) {
-          edges.push(createEdge(vertices[startIndex], vertices[endIndex], leftFace, rightFace));
+          edges.push({ start: vertices[startIndex], end: vertices[endIndex], leftFace, rightFace });
         }
         startIndex = endIndex;
       }
@@ -44,13 +40,10 @@ export function listSharpEdges({ vertices, faces }: Solid): SolidEdge[] {
   return edges;
 }
 
-function createEdge(start: Point3, end: Point3, leftFace: Face, rightFace: Face): SolidEdge {
-  const vector = subtract3(end, start);
-  const length = getLength3(vector);
-  const direction = scale3(vector, 1 / length);
+/** Returns the angle between the faces through the solid, in radians. */
+export function getInteriorAngle({ start, end, leftFace, rightFace }: SolidEdge): number {
   const axis = cross3(leftFace.normal, rightFace.normal);
   const bendAngle = Math.atan2(getLength3(axis), dot3(leftFace.normal, rightFace.normal));
-  const isConvex = dot3(axis, vector) > 0;
-  const interiorAngle = isConvex ? Math.PI - bendAngle : Math.PI + bendAngle;
-  return { start, end, direction, length, leftFace, rightFace, interiorAngle };
+  const isConvex = dot3(axis, subtract3(end, start)) > 0;
+  return isConvex ? Math.PI - bendAngle : Math.PI + bendAngle;
 }

@@ -1,26 +1,38 @@
+import { createElementGeometry } from '#features/elements/domain';
 import type { ElementSolid, GraphicOverride } from '#features/elements/domain';
 import type { Id } from '#features/model/domain';
 import { isRemoval, type Appearance } from '#features/views/domain';
 import { groupBy } from '#shared/domain/collections';
 import { add3, getLength3, scale3, subtract3, type Point3 } from '#shared/domain/geometry';
-import { listDrawnEdgePoints, listUnitedEdgePoints } from './elementEdges';
-import type { EdgeOverlap } from './findEdgeOverlaps';
+import { SeamTable } from './SeamTable';
 
 const DASH_LENGTH_MM = 120;
 
 /** Returns the end points, in pairs, of the edges of an element. Demolished parts are dashed. */
 export function listStyledEdgePoints(
-  { model, override, alteredSolids }: Appearance,
+  { override, alteredSolids }: Appearance,
   id: Id,
-  overlaps: readonly EdgeOverlap[],
+  seams: SeamTable,
 ): Point3[] {
   if (!alteredSolids) {
-    return overrideEdges(listDrawnEdgePoints(model, id, overlaps), override);
+    return overrideEdges(listEdgePoints(seams, id), override);
   }
   const groups: ElementSolid[][] = Array.from(
     groupBy(alteredSolids, part => part.override).values(),
   );
   return groups.flatMap(parts => overrideEdges(listUnitedEdgePoints(id, parts), parts[0].override));
+}
+
+function listEdgePoints(seams: SeamTable, id: Id): Point3[] {
+  // `concat` is several times faster than `flat` on Hermes.
+  return ([] as Point3[]).concat(...seams.listDrawnPoints(id));
+}
+
+/** Compares `parts` only with each other. */
+function listUnitedEdgePoints(id: Id, parts: readonly ElementSolid[]): Point3[] {
+  const seams = new SeamTable();
+  seams.replaceElement(id, { groupKey: '', geometry: createElementGeometry(parts) });
+  return listEdgePoints(seams, id);
 }
 
 function overrideEdges(points: Point3[], override: GraphicOverride | undefined): Point3[] {

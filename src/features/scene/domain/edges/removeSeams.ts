@@ -1,6 +1,13 @@
-import { add3, convertToRadians, scale3, subtract3, type Point3 } from '#shared/domain/geometry';
+import {
+  add3,
+  convertToRadians,
+  getLength3,
+  scale3,
+  subtract3,
+  type Point3,
+} from '#shared/domain/geometry';
 import { EDGE_TOLERANCE_MM, type EdgeOverlap } from './findEdgeOverlaps';
-import type { SolidEdge } from './listSharpEdges';
+import { getInteriorAngle, type SolidEdge } from './listSharpEdges';
 
 /** The facets of a curved surface deviate from a flat angle by less than this. */
 const FLAT_ANGLE_MAXIMUM_SINE = Math.sin(convertToRadians(20));
@@ -13,7 +20,7 @@ export function removeSeams(edge: SolidEdge, overlaps: readonly EdgeOverlap[]): 
     return first.hasContinuousFace ? [] : [edge.start, edge.end];
   }
   const vector = subtract3(edge.end, edge.start);
-  const minimumFraction = EDGE_TOLERANCE_MM / edge.length;
+  const minimumFraction = EDGE_TOLERANCE_MM / getLength3(vector);
   const points: Point3[] = [];
   let from = 0;
   while (from < 1 - minimumFraction) {
@@ -46,8 +53,8 @@ function isSeam(overlaps: readonly EdgeOverlap[]): boolean {
     return true;
   }
   const totalAngle = overlaps.reduce(
-    (sum, overlap) => sum + overlap.otherInteriorAngle,
-    overlaps[0].edge.interiorAngle,
+    (sum, overlap) => sum + getInteriorAngle(overlap.otherEdge),
+    getInteriorAngle(overlaps[0].edge),
   );
   return Math.abs(Math.sin(totalAngle)) < FLAT_ANGLE_MAXIMUM_SINE;
 }

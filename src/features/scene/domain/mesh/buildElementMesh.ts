@@ -8,13 +8,14 @@ import {
   getStyledGeometry,
   listCuttingPlanes,
 } from '#features/views/domain';
-import type { Plane } from '#shared/domain/geometry';
+import { hasSameItems } from '#shared/domain/collections';
+import type { Plane, Point3 } from '#shared/domain/geometry';
+import type { Job } from '#shared/domain/job';
 import { canBuildGeometry } from '../canBuildGeometry';
-import { listVisibleOverlaps } from '../edges/elementEdges';
-import { hasSameOverlaps, type EdgeOverlap } from '../edges/findEdgeOverlaps';
 import { listStyledEdgePoints } from '../edges/listStyledEdgePoints';
+import type { SeamTable } from '../edges/SeamTable';
 import { getBoundsCentre } from '../sceneCoordinates';
-import { buildSurfaces } from './buildSurfaces';
+import { buildSurfaces, type Surface } from './buildSurfaces';
 import { clipEdges, listCapEdgePoints } from './clipEdges';
 import { isHostTranslucent } from './embeddedElements';
 import type { MeshContext } from './MeshContext';
@@ -32,20 +33,23 @@ export interface ElementMesh {
   readonly geometry: ElementGeometry;
   readonly isTranslucent: boolean;
   readonly embeddingHostId: Id | null;
-  readonly overlaps: readonly EdgeOverlap[];
-  readonly surfaces: readonly MeshPart[];
+  /** The source of `edges`, from `SeamTable.listDrawnPoints`. */
+  readonly drawnPoints: readonly (readonly Point3[])[];
+  readonly surfaces: readonly Surface[];
   readonly edges: readonly MeshPart[];
 }
 
 /**
  * Returns undefined if the element is deleted, hidden or without solids, and `previousMesh` itself
  * if nothing has changed. `previousMesh` must have the same origin and texture mapping.
+ * `seams` must have the element and its neighbours. Abandon the job if the element changes.
  */
-export function buildElementMesh(
+export function* buildElementMesh(
   context: MeshContext,
+  seams: SeamTable,
   id: Id,
   previousMesh?: ElementMesh,
-): ElementMesh | undefined {
+): Job<ElementMesh | undefined> {
   const { view, origin } = context;
   const element = context.model.findRecord('elements', id);
   const appearance = element && findAppearance(context.model, view, element);
@@ -64,15 +68,16 @@ export function buildElementMesh(
   if (geometry.solids.length === 0) {
     return undefined;
   }
-  const overlaps = listVisibleOverlaps(model, view, id);
-  if (hasSameGeometry && hasSameOverlaps(previousMesh.overlaps, overlaps)) {
+  const drawnPoints = seams.listDrawnPoints(id);
+  if (hasSameGeometry && hasSameItems(previousMesh.drawnPoints, drawnPoints)) {
     return previousMesh;
   }
   const isCut = cuttingPlanes.length > 0;
-  const edgePoints = cuttingPlanes.reduce(
-    clipEdges,
-    listStyledEdgePoints(appearance, id, overlaps),
-  );
+  const previousSurfaces = previousMesh?.surfaces ?? [];
+  const surfaces = hasSameGeometry
+    ? previousSurfaces
+    : yield* buildSurfaces(geometry.solids, context, { isTranslucent, isCut, previousSurfaces });
+  const edgePoints = cuttingPlanes.reduce(clipEdges, listStyledEdgePoints(appearance, id, seams));
   const { x, y } = getBoundsCentre(geometry.bounds);
   return {
     id,
@@ -82,10 +87,8 @@ export function buildElementMesh(
     geometry,
     embeddingHostId: getEmbeddingHostId(element),
     isTranslucent,
-    overlaps,
-    surfaces: hasSameGeometry
-      ? previousMesh.surfaces
-      : buildSurfaces(geometry.solids, context, { isTranslucent, isCut }),
+    drawnPoints,
+    surfaces,
     edges: [
       createMeshPart(NODE_NAMES.edges, { points: edgePoints }, origin),
       ...(isCut
@@ -96,5 +99,5 @@ export function buildElementMesh(
 }
 
 export function listMeshParts(meshes: readonly ElementMesh[]): MeshPart[] {
-  return meshes.flatMap(mesh => mesh.surfaces.concat(mesh.edges));
+  return meshes.flatMap(mesh => mesh.surfaces.flatMap(({ parts }) => parts).concat(mesh.edges));
 }

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {
   getTextureCoordinates,
   getTextureMapping,
@@ -7,6 +8,7 @@ import {
 import type { Id, Material, Texture } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
 import { reverseFace, type Point2, type Point3 } from '#shared/domain/geometry';
+import type { Job } from '#shared/domain/job';
 import type { MeshContext } from './MeshContext';
 import {
   createMeshPart,
@@ -25,23 +27,48 @@ const OVERRIDE_NODE_NAMES: Partial<Record<GraphicOverride['style'], string>> = {
   dimmed: NODE_NAMES.translucent,
 };
 
-/** Returns one part for each material, and for a cut element another for its caps. */
-export function buildSurfaces(
+/** The solids of an element that have one material or override, and their triangles. */
+export interface Surface {
+  readonly nodeName: string;
+  readonly solids: readonly ElementSolid[];
+  /** One part, and in a cut element another for the caps of a material. */
+  readonly parts: readonly MeshPart[];
+}
+
+interface SurfaceOptions {
+  readonly isTranslucent: boolean;
+  readonly isCut: boolean;
+  /** They must have the same origin and texture mapping. */
+  readonly previousSurfaces: readonly Surface[];
+}
+
+/** Builds one surface a step, and keeps each previous one whose solids are unchanged. */
+export function* buildSurfaces(
   elementSolids: readonly ElementSolid[],
   context: MeshContext,
-  { isTranslucent, isCut }: { isTranslucent: boolean; isCut: boolean },
-): MeshPart[] {
-  const { origin } = context;
-  const solids = elementSolids.map(addBackFaces);
-  if (isTranslucent) {
-    return [buildPlainPart(NODE_NAMES.translucent, solids, origin)];
-  }
-  return Array.from(groupBy(solids, part => findOverrideNodeName(part, context))).flatMap(
-    ([nodeName, group]) =>
-      nodeName
-        ? buildPlainPart(nodeName, group, origin)
-        : buildMaterialSurfaces(group, context, isCut),
+  { isTranslucent, isCut, previousSurfaces }: SurfaceOptions,
+): Job<Surface[]> {
+  const groups = groupBy(elementSolids, part =>
+    isTranslucent
+      ? NODE_NAMES.translucent
+      : (findOverrideNodeName(part, context) ?? getMaterialNodeName(part.materialId)),
   );
+  const surfaces: Surface[] = [];
+  for (const [nodeName, solids] of groups) {
+    const previous = findSurface(previousSurfaces, nodeName);
+    if (previous && isEqual(previous.solids, solids)) {
+      surfaces.push(previous);
+    } else {
+      const parts = buildParts(nodeName, solids.map(addBackFaces), context, isCut);
+      surfaces.push({ nodeName, solids, parts });
+      yield;
+    }
+  }
+  return surfaces;
+}
+
+function findSurface(surfaces: readonly Surface[], nodeName: string): Surface | undefined {
+  return surfaces.find(surface => surface.nodeName === nodeName);
 }
 
 /** The renderer culls back faces, and an open mesh shows both of its sides. */
@@ -65,20 +92,23 @@ function findOverrideNodeName(
   return override && !isExistingGlass ? OVERRIDE_NODE_NAMES[override.style] : undefined;
 }
 
-function buildMaterialSurfaces(
+function buildParts(
+  nodeName: string,
   solids: readonly ElementSolid[],
   context: MeshContext,
   isCut: boolean,
 ): MeshPart[] {
   const { origin } = context;
-  return Array.from(groupBy(solids, part => part.materialId)).flatMap(([materialId, group]) =>
-    isCut
-      ? [
-          buildMaterialPart(materialId, selectFaces(group, { isCut: false }), context),
-          buildPlainPart(getCapNodeName(materialId), selectFaces(group, { isCut: true }), origin),
-        ]
-      : buildMaterialPart(materialId, group, context),
-  );
+  const { materialId } = solids[0];
+  if (nodeName !== getMaterialNodeName(materialId)) {
+    return [buildPlainPart(nodeName, solids, origin)];
+  }
+  return isCut
+    ? [
+        buildMaterialPart(materialId, selectFaces(solids, { isCut: false }), context),
+        buildPlainPart(getCapNodeName(materialId), selectFaces(solids, { isCut: true }), origin),
+      ]
+    : [buildMaterialPart(materialId, solids, context)];
 }
 
 function selectFaces(

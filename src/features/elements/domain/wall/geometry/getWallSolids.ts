@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import type { Id, ModelReader } from '#features/model/domain';
+import type { Derivation, Id, ModelReader } from '#features/model/domain';
 import {
   hasBoundsOverlap2,
   isSamePoint2,
@@ -28,24 +28,36 @@ interface PartInput {
   readonly voids: readonly Cell[];
 }
 
-interface WallBody {
+interface LayerBody {
   readonly shape: WallShape;
   readonly parts: readonly { readonly input: PartInput; readonly solids: ElementSolid[] }[];
 }
 
+/** One for each layer index, so that a job can build a long wall one layer at a time. */
+const layerDerivations: Derivation<LayerBody>[] = [];
+
 /** Moving a branch changes few parts of a long wall, so the others keep their solids. */
-function buildWallBody(model: ModelReader, wallId: Id, previousBody?: WallBody): WallBody {
-  const shape = getWallShape(model, wallId);
-  const previousParts = previousBody?.shape === shape ? previousBody.parts : [];
-  const cutTops = findTopCutter(model, shape);
-  const parts = listPartInputs(model, shape).map(
-    input =>
-      previousParts.find(part => isSameInput(part.input, input)) ?? {
-        input,
-        solids: buildPartSolids(shape, input, cutTops),
-      },
-  );
-  return { shape, parts };
+function createLayerDerivation(layerIndex: number): Derivation<LayerBody> {
+  return (model, wallId, previousBody) => {
+    const shape = getWallShape(model, wallId);
+    const previousParts = previousBody?.shape === shape ? previousBody.parts : [];
+    const cutTops = findTopCutter(model, shape);
+    const parts = model
+      .derive(buildPartInputs, wallId)
+      .filter(input => input.layerIndex === layerIndex)
+      .map(
+        input =>
+          previousParts.find(part => isSameInput(part.input, input)) ?? {
+            input,
+            solids: buildPartSolids(shape, input, cutTops),
+          },
+      );
+    return { shape, parts };
+  };
+}
+
+function buildPartInputs(model: ModelReader, wallId: Id): PartInput[] {
+  return listPartInputs(model, getWallShape(model, wallId));
 }
 
 export function listPartInputs(model: ModelReader, shape: WallShape): PartInput[] {
@@ -101,5 +113,8 @@ function createWallCutter(model: ModelReader, wallId: Id): TopCutter {
 
 /** Cached. The solids of the wall's layers, joined and with every opening cut. */
 export function getWallSolids(model: ModelReader, wallId: Id): ElementSolid[] {
-  return model.derive(buildWallBody, wallId).parts.flatMap(part => part.solids);
+  return getWallShape(model, wallId).layout.layers.flatMap((_layer, index) => {
+    layerDerivations[index] ??= createLayerDerivation(index);
+    return model.derive(layerDerivations[index], wallId).parts.flatMap(part => part.solids);
+  });
 }

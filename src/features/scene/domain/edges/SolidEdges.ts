@@ -1,0 +1,85 @@
+import isEqual from 'fast-deep-equal';
+import type { ElementSolid } from '#features/elements/domain';
+import type { Id } from '#features/model/domain';
+import { groupBy } from '#shared/domain/collections';
+import { expandBounds3, type Bounds3, type Point3 } from '#shared/domain/geometry';
+import { EDGE_TOLERANCE_MM, findEdgeOverlaps } from './findEdgeOverlaps';
+import type { EdgeOverlap, SolidOutline } from './findEdgeOverlaps';
+import { listSharpEdges, type SolidEdge } from './listSharpEdges';
+import { removeSeams } from './removeSeams';
+
+interface Contact {
+  readonly other: SolidEdges;
+  readonly overlaps: readonly EdgeOverlap[];
+}
+
+/** The sharp edges of one solid, and the solids that turn parts of them into seams. */
+export class SolidEdges implements SolidOutline {
+  readonly bounds: Bounds3;
+  readonly edges: readonly SolidEdge[];
+  private contacts: readonly Contact[] = [];
+  private drawnPoints: readonly Point3[] = [];
+  private isStale = true;
+
+  constructor(
+    readonly elementId: Id,
+    readonly part: ElementSolid,
+  ) {
+    this.bounds = expandBounds3(part.solid.bounds, EDGE_TOLERANCE_MM);
+    this.edges = listSharpEdges(part.solid);
+  }
+
+  /** Adds a contact to both solids. Returns false if none of their edges coincide. */
+  linkSolid(other: SolidEdges): boolean {
+    const overlaps = findEdgeOverlaps(this, other);
+    const otherOverlaps = findEdgeOverlaps(other, this);
+    if (overlaps.length === 0 && otherOverlaps.length === 0) {
+      return false;
+    }
+    this.setContacts(this.contacts.concat({ other, overlaps }));
+    other.setContacts(other.contacts.concat({ other: this, overlaps: otherOverlaps }));
+    return true;
+  }
+
+  /** Removes every contact with this solid, and returns the solids that had one. */
+  unlinkSolids(): SolidEdges[] {
+    const others = this.contacts.map(({ other }) => other);
+    others.forEach(other =>
+      other.setContacts(other.contacts.filter(contact => contact.other !== this)),
+    );
+    this.setContacts([]);
+    return others;
+  }
+
+  /** Returns the ends, in pairs, of the edges without seams. Equal results keep their identity. */
+  listDrawnPoints(): readonly Point3[] {
+    if (this.isStale) {
+      const points = this.calculateDrawnPoints();
+      this.drawnPoints = isEqual(points, this.drawnPoints) ? this.drawnPoints : points;
+      this.isStale = false;
+    }
+    return this.drawnPoints;
+  }
+
+  private setContacts(contacts: readonly Contact[]): void {
+    this.contacts = contacts;
+    this.isStale = true;
+  }
+
+  private calculateDrawnPoints(): Point3[] {
+    const overlapsByEdge = groupBy(
+      this.contacts.flatMap(contact => contact.overlaps),
+      ({ edge }) => edge,
+    );
+    const points: Point3[] = [];
+    for (const edge of this.edges) {
+      const overlaps = overlapsByEdge.get(edge);
+      if (overlaps) {
+        points.push(...removeSeams(edge, overlaps));
+      } else {
+        points.push(edge.start, edge.end);
+      }
+    }
+    return points;
+  }
+}
