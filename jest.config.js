@@ -19,7 +19,10 @@ const TRANSFORMED_PACKAGES = [
 const sharedOptions = {
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/converter'],
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
-  transform: { '\\.(m?js|jsx|ts|tsx)$': 'babel-jest' },
+  transform: {
+    'acad-ts/dist/index\\.js$': '<rootDir>/test/setup/acadTransformer.js',
+    '\\.(m?js|jsx|ts|tsx)$': 'babel-jest',
+  },
 };
 
 module.exports = {

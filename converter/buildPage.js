@@ -1,6 +1,15 @@
 const { createHash } = require('node:crypto');
 const path = require('node:path');
 const esbuild = require('esbuild');
+const { ACAD_ENTRY_PATTERN, bundleAcad } = require('./bundleAcad');
+
+const acadPlugin = {
+  name: 'acad-ts',
+  setup: build =>
+    build.onLoad({ filter: ACAD_ENTRY_PATTERN }, entry => ({
+      contents: bundleAcad(entry.path, 'esm'),
+    })),
+};
 
 async function bundleEntry(fileName, define) {
   const { outputFiles } = await esbuild.build({
@@ -10,6 +19,7 @@ async function bundleEntry(fileName, define) {
     write: false,
     target: ['safari15', 'chrome97'],
     loader: { '.wasm': 'binary' },
+    plugins: [acadPlugin],
     logLevel: 'error',
     define,
   });

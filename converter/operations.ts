@@ -15,9 +15,11 @@ import {
   type Document,
 } from '#features/model/domain';
 import { RECORD_DEFINITIONS } from '#features/projects/domain';
+import type { CadDrawing } from '#features/underlays/domain/cad';
 import type { ConversionRequest } from '#shared/application/ports';
 import { RuleError } from '#shared/domain/errors';
 import { completeJob } from '#shared/domain/job';
+import { readCadFile } from './cad/readCadFile';
 import { extractIfcSource } from './ifc/extractIfcSource';
 import { readIfcComponents } from './ifc/read/readIfcComponents';
 import { readIfcModel } from './ifc/read/readIfcModel';
@@ -39,9 +41,10 @@ type OperationTable = {
     parameters: IfcParameters<Name>,
     context: OperationContext,
   ) => IfcResult<Name>;
-};
+} & { readCadDrawing: (parameters: object, context: OperationContext) => CadDrawing };
 
 const OPERATIONS: OperationTable = {
+  readCadDrawing: (_parameters, { bytes, onProgress }) => readCadFile(bytes, onProgress),
   readIfcProject: ({ templateText }, context) => {
     const { document, report } = importIfcModel(readSource(context), {
       template: parseDocument(templateText),
@@ -66,14 +69,14 @@ const OPERATIONS: OperationTable = {
   writeIfc: (data, { api }) => writeIfc(api, data),
 };
 
-/** The functions of `#features/ifc/application` give each operation its matching parameters. */
+/** The features' application functions give each operation its matching parameters. */
 export function runOperation(
   api: IfcAPI,
   { operation, parameters, bytes = new Uint8Array() }: ConversionRequest,
   onProgress: (progress: number) => void,
 ): unknown {
   const context = { api, bytes, onProgress };
-  return OPERATIONS[operation as keyof IfcOperations](parameters as never, context);
+  return OPERATIONS[operation as keyof OperationTable](parameters as never, context);
 }
 
 function readSource({ api, bytes, onProgress }: OperationContext): SourceModel {

@@ -12,5 +12,5 @@ export function readCadDrawing(
   options?: ConversionOptions,
 ): Promise<CadDrawing> {
   const request = { operation: 'readCadDrawing', parameters: {}, bytes };
-  return converter.convert(request, options) as Promise<CadDrawing>;
+  return converter.runConversion(request, options) as Promise<CadDrawing>;
 }

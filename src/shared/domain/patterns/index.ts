@@ -3,3 +3,4 @@ export * from './createCutPatternLines';
 export * from './createSurfacePatternLines';
 export * from './patternNames';
 export * from './findLayerBand';
+export * from './clipLineFamily';

@@ -1,5 +1,6 @@
 import about from './about.json';
 import annotations from './annotations.json';
+import cadFiles from './cadFiles.json';
 import canvas from './canvas.json';
 import common from './common.json';
 import components from './components.json';
@@ -21,6 +22,7 @@ import presentation from './presentation.json';
 import projectSettings from './projectSettings.json';
 import projects from './projects.json';
 import roofs from './roofs.json';
+import roomScan from './roomScan.json';
 import sample from './sample.json';
 import scene from './scene.json';
 import schedules from './schedules.json';
@@ -39,6 +41,7 @@ import workspace from './workspace.json';
 export const fr = {
   about,
   annotations,
+  cadFiles,
   canvas,
   common,
   components,
@@ -60,6 +63,7 @@ export const fr = {
   projectSettings,
   projects,
   roofs,
+  roomScan,
   sample,
   scene,
   schedules,

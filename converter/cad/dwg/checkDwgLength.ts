@@ -1,0 +1,60 @@
+import { DwgLZ77AC21Decompressor } from '@node-projects/acad-ts';
+import { createCadFileError } from '#features/underlays/domain/cad';
+
+const FIRST_PAGED_VERSION = 'AC1018';
+const REED_SOLOMON_VERSION = 'AC1021';
+
+/** Every supported version has a file header or sections that reach beyond this offset. */
+const MINIMUM_LENGTH = 0x480;
+
+/** Refuses a file that is shorter than its header states, since acad-ts can loop on one forever. */
+export function checkDwgLength(bytes: Uint8Array, version: string): void {
+  if (bytes.length < MINIMUM_LENGTH || bytes.length < readStatedLength(bytes, version)) {
+    throw createCadFileError(
+      'truncated',
+      `the ${version} header states more than ${bytes.length} bytes`,
+    );
+  }
+}
+
+function readStatedLength(bytes: Uint8Array, version: string): number {
+  if (version < FIRST_PAGED_VERSION) {
+    return readSectionsEnd(bytes);
+  }
+  return version === REED_SOLOMON_VERSION ? readFileSize(bytes) : readSecondHeaderOffset(bytes);
+}
+
+/** R13 to 2000 list their sections from 0x19, each as a number, an offset and a size. */
+function readSectionsEnd(bytes: Uint8Array): number {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const sectionEnds = Array.from({ length: bytes[0x15] }, (_, index) => {
+    const offset = 0x19 + 9 * index;
+    return view.getUint32(offset + 1, true) + view.getUint32(offset + 5, true);
+  });
+  return Math.max(...sectionEnds);
+}
+
+/** 2004, 2010 and later have a header at 0x80 that is masked with a pseudorandom sequence. */
+function readSecondHeaderOffset(bytes: Uint8Array): number {
+  let seed = 1;
+  const header = Uint8Array.from(bytes.subarray(0x80, 0xec), byte => {
+    seed = (seed * 0x343fd + 0x269ec3) % 2 ** 32;
+    // eslint-disable-next-line no-bitwise -- The format defines the mask by bit operations.
+    return byte ^ (seed >>> 16);
+  });
+  return new DataView(header.buffer).getUint32(0x34, true);
+}
+
+/** 2007 has a compressed header at 0x80, in three interleaved Reed-Solomon blocks of 239 bytes. */
+function readFileSize(bytes: Uint8Array): number {
+  const data = Uint8Array.from(
+    { length: 3 * 239 },
+    (_, index) => bytes[0x80 + 3 * (index % 239) + Math.floor(index / 239)],
+  );
+  const compressedLength = new DataView(data.buffer).getInt32(24, true);
+  const header = data.slice(32, 32 + 0x110);
+  if (compressedLength > 0 && compressedLength < data.length) {
+    DwgLZ77AC21Decompressor.decompress(data, 32, compressedLength, header);
+  }
+  return new DataView(header.buffer).getUint32(8, true);
+}
