@@ -9,6 +9,7 @@ import { browserIncomingFiles } from './adapters/browserIncomingFiles';
 import { browserPdfThumbnailer } from './adapters/browserPdfThumbnailer';
 import { browserShareSheet } from './adapters/browserShareSheet';
 import { browserSceneRenderer } from './adapters/filament/browserSceneRenderer';
+import { PreviewDepthScanner } from './adapters/PreviewDepthScanner';
 
 export function createPreviewServices(): AppServices {
   return {
@@ -18,6 +19,7 @@ export function createPreviewServices(): AppServices {
         return new Uint8Array(await response.arrayBuffer());
       },
     },
+    depthScanner: new PreviewDepthScanner(new URLSearchParams(location.search).get('scanner')),
     deviceInfo: {
       getAppVersion: () => version,
       getLanguageTags: () => navigator.languages,

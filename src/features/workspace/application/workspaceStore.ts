@@ -15,6 +15,7 @@ export type WorkspaceDialog =
   | { readonly type: 'copyToLevels'; readonly ids: readonly Id[] }
   | { readonly type: 'importIfc' | 'importUnderlay' | 'materials' | 'projectSettings' }
   | { readonly type: 'designOptions' | 'phases' | 'viewSettings' }
+  | { readonly type: 'roomScan' }
   | { readonly type: 'library'; readonly typeId: Id | null }
   | { readonly type: 'createPage'; readonly table: 'schedules' | 'sheets' }
   | { readonly type: 'enterText'; readonly draft: AnnotationOf<'text'> }

@@ -18,6 +18,7 @@ import { ImportIfcDialog } from './ImportIfcDialog';
 import { ImportUnderlayDialog } from './ImportUnderlayDialog';
 import { LibraryDialog } from './LibraryDialog';
 import { ProjectSettingsDialog } from './ProjectSettingsDialog';
+import { ScanDialog } from './ScanDialog';
 import { SelectionFilterDialog } from './SelectionFilterDialog';
 import { SelectionMenu } from './SelectionMenu';
 
@@ -63,6 +64,8 @@ export function WorkspaceDialogs(): React.JSX.Element | null {
       return <ProjectSettingsDialog onClose={closeDialog} />;
     case 'properties':
       return <PropertiesDialog onClose={closeDialog} />;
+    case 'roomScan':
+      return <ScanDialog onClose={closeDialog} />;
     case 'selectionFilter':
       return <SelectionFilterDialog onClose={closeDialog} />;
     case 'selectionMenu':

@@ -10,12 +10,14 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import PictureInPicture2 from 'lucide-react-native/icons/picture-in-picture-2';
 import Save from 'lucide-react-native/icons/save';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { useTranslation } from 'react-i18next';
 import { useProjectSession } from '#features/projects';
 import { useSettings, useUpdateSettings } from '#features/settings';
+import { useServices } from '#shared/services';
 import { IconButton, Menu, type MenuItem } from '#shared/ui';
 import { openLibrary } from '../../application';
 import { useExportRequest } from '../../hooks/useExportRequest';
@@ -31,7 +33,13 @@ export function OverflowMenu(): React.JSX.Element {
   const { stylusOnly } = useSettings();
   const updateSettings = useUpdateSettings();
   const isInsetVisible = useWorkspaceState(state => state.isInsetVisible);
+  const { depthScanner } = useServices();
 
+  const scanItem: MenuItem = {
+    label: t('roomScan:title'),
+    icon: ScanLine,
+    onPress: () => store.setState({ dialog: { type: 'roomScan' } }),
+  };
   const items: MenuItem[] = [
     { label: t('common:actions.save'), icon: Save, onPress: () => session.save() },
     {
@@ -49,6 +57,7 @@ export function OverflowMenu(): React.JSX.Element {
       icon: DraftingCompass,
       onPress: () => store.setState({ dialog: { type: 'importUnderlay' } }),
     },
+    ...(depthScanner?.isAvailable() ? [scanItem] : []),
     {
       label: t('levelsAndGrids'),
       icon: LevelIcon,

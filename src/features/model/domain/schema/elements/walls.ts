@@ -24,6 +24,8 @@ export const wallSchema = typedElementSchema.extend({
   joinTypes: z.tuple([joinTypeSchema, joinTypeSchema]),
   /** True for an imported wall that overlaps others in its file. They take no volume from it. */
   shouldKeepOverlaps: z.boolean().optional(),
+  /** What a scanned wall got for lack of a second face. A scan of that face replaces it. */
+  assumedThickness: lengthSchema.optional(),
 });
 export type Wall = z.infer<typeof wallSchema>;
 

@@ -1,0 +1,4 @@
+export * from './CaptureSession';
+export * from './placement/placeScan';
+export * from './tool/createPlacementEntry';
+export * from './tool/proposePlacement';

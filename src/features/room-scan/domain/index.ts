@@ -1,0 +1,18 @@
+export * from './fitOpening';
+export * from './furnitureFamilies';
+export * from './graphics/drawScanItems';
+export * from './graphics/scanPictures';
+export * from './plan/assessCoverage';
+export * from './plan/createScanPlan';
+export * from './plan/ScanPlan';
+export * from './roomPlan/parseRoomPlanJson';
+export * from './scanErrors';
+export * from './ScanOptions';
+export * from './ScanPose';
+export * from './scanTolerances';
+export * from './walls/fitToModelWalls';
+export * from './walls/joinWalls';
+export * from './walls/listOpenEdges';
+export * from './walls/listScannedWalls';
+export { getNearestTangent, projectInterval } from './walls/parallelOverlap';
+export { getBandDistance, type ScannedWall, type WallBand } from './walls/ScannedWall';

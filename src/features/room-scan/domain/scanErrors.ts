@@ -1,0 +1,5 @@
+import { createRuleErrorFactory } from '#shared/domain/errors';
+
+export const createScanError = createRuleErrorFactory<
+  'invalidJson' | 'notRoomPlan' | 'invalidField' | 'tooManyItems' | 'emptyScan'
+>('roomScan');
