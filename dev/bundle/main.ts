@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 import { findForbiddenSources } from './findForbiddenSources';
+import { updateLibraryCredits } from './licences/updateLibraryCredits';
 
 const PROJECT_ROOT = resolve(__dirname, '../..');
 const OUTPUT_DIRECTORY = join(PROJECT_ROOT, 'build', 'bundle');
@@ -21,16 +22,17 @@ function runReactNative(command: string, options: Record<string, string>): void 
   });
 }
 
-function checkSources(sourceMapPath: string): void {
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
+function checkSources(platform: string, sources: readonly string[]): void {
   const forbiddenSources = findForbiddenSources(PROJECT_ROOT, sources);
   if (forbiddenSources.length > 0) {
-    throw new Error(`${sourceMapPath} has forbidden sources:\n${forbiddenSources.join('\n')}`);
+    throw new Error(
+      `The ${platform} bundle has forbidden sources:\n${forbiddenSources.join('\n')}`,
+    );
   }
 }
 
-/** Uses the options of the Xcode and Gradle release builds. */
-function buildBundle(platform: string): void {
+/** Uses the options of the Xcode and Gradle release builds. Returns the paths of the sources. */
+function buildBundle(platform: string): string[] {
   const bundlePath = join(OUTPUT_DIRECTORY, `${platform}.js`);
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = join(OUTPUT_DIRECTORY, `${platform}.hbc`);
@@ -43,19 +45,28 @@ function buildBundle(platform: string): void {
     'sourcemap-output': sourceMapPath,
     'assets-dest': join(OUTPUT_DIRECTORY, `${platform}-assets`),
   });
-  checkSources(sourceMapPath);
+  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
+  checkSources(platform, sources);
   execFileSync(HERMESC_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
   console.log(`${platform}: ${(statSync(bytecodePath).size / 1e6).toFixed(1)} MB of bytecode`);
+  return sources;
 }
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 
+const bundleSources: string[] = [];
 // Not in parallel: NativeWind empties every platform's stylesheet when a process loads it.
 for (const platform of ['ios', 'android']) {
-  buildBundle(platform);
+  bundleSources.push(...buildBundle(platform));
   runReactNative('codegen', {
     platform,
     outputPath: join(OUTPUT_DIRECTORY, `${platform}-codegen`),
   });
+}
+
+if (updateLibraryCredits(PROJECT_ROOT, bundleSources)) {
+  throw new Error(
+    'The shipped libraries changed. Review and commit the update of assets/licenses.',
+  );
 }

@@ -1,28 +1,20 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useServices } from '#shared/services';
-import { AppText, Button, Dialog, useErrorToast } from '#shared/ui';
+import { Button, Dialog } from '#shared/ui';
+import { useAssetText } from '../hooks/useAssetText';
+import { LicenceText } from './LicenceText';
 
-/** Opens a bundled licence file, which must be ASCII. */
-export function LicenceButton({ assetPath }: { assetPath: string }): React.JSX.Element {
-  const { t } = useTranslation('about');
-  const { assetStore } = useServices();
-  const showError = useErrorToast();
-  const [licenceText, setLicenceText] = useState<string>();
+interface LicenceButtonProps {
+  label: string;
+  assetPath: string;
+}
 
-  function openLicence(): void {
-    assetStore
-      .readBytes(assetPath)
-      .then(bytes => setLicenceText(Array.from(bytes, code => String.fromCharCode(code)).join('')))
-      .catch(showError);
-  }
-
+export function LicenceButton({ label, assetPath }: LicenceButtonProps): React.JSX.Element {
+  const { text, loadText, clearText } = useAssetText(assetPath);
   return (
     <>
-      <Button variant="link" label={t('licenceTerms')} onPress={openLicence} />
-      {licenceText !== undefined && (
-        <Dialog isWide title={t('licenceTerms')} onClose={() => setLicenceText(undefined)}>
-          <AppText selectable>{licenceText}</AppText>
+      <Button variant="link" label={label} onPress={loadText} />
+      {text !== undefined && (
+        <Dialog isFullSize title={label} onClose={clearText}>
+          <LicenceText text={text} />
         </Dialog>
       )}
     </>

@@ -7,12 +7,13 @@ import { groupBy } from '#shared/domain/collections';
 import { useServices } from '#shared/services';
 import { AppText, Screen } from '#shared/ui';
 import { CreditRow } from '../components/CreditRow';
+import { LibrariesButton } from '../components/LibrariesButton';
 import { LicenceButton } from '../components/LicenceButton';
 
 const FONT_LICENCE = 'OFL-1.1';
 const FONT_CREDITS = [
-  { name: 'Inter', author: '2020 The Inter Project Authors' },
-  { name: 'Noto Sans SC', author: '2014-2021 Adobe' },
+  { name: 'Inter', author: '2020 The Inter Project Authors', assetPath: 'licenses/Inter.txt' },
+  { name: 'Noto Sans SC', author: '2014-2021 Adobe', assetPath: 'licenses/NotoSansSC.txt' },
 ];
 
 const TEXTURES_BY_CREDIT = groupBy(BUNDLED_TEXTURES, ({ author, licence }) => author + licence);
@@ -37,11 +38,16 @@ export function AboutScreen(): React.JSX.Element {
             {t('version', { version: deviceInfo.getAppVersion() })}
           </AppText>
         </View>
+        <SettingsSection title={t('software')}>
+          <LibrariesButton />
+        </SettingsSection>
         <SettingsSection title={t('fonts')}>
           {FONT_CREDITS.map(({ name, author }) => (
             <CreditRow key={name} title={name} detail={`© ${author}`} licence={FONT_LICENCE} />
           ))}
-          <LicenceButton assetPath="licenses/Inter.txt" />
+          {FONT_CREDITS.map(({ name, assetPath }) => (
+            <LicenceButton key={name} label={t('fontLicence', { name })} assetPath={assetPath} />
+          ))}
         </SettingsSection>
         <SettingsSection title={t('textures')}>
           <AppText tone="mutedForeground" className="py-1">
@@ -55,15 +61,7 @@ export function AboutScreen(): React.JSX.Element {
               licence={textures[0].licence}
             />
           ))}
-          <LicenceButton assetPath="licenses/Textures.txt" />
-        </SettingsSection>
-        <SettingsSection title={t('software')}>
-          <CreditRow
-            title="web-ifc"
-            detail="github.com/ThatOpen/engine_web-ifc"
-            licence="MPL-2.0"
-          />
-          <LicenceButton assetPath="licenses/WebIfc.txt" />
+          <LicenceButton label={t('licenceTerms')} assetPath="licenses/Textures.txt" />
         </SettingsSection>
       </ScrollView>
     </Screen>

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AboutScreen } from '#features/about';
 import { BUNDLED_TEXTURES } from '#features/elements/domain';
+import { pressByRole } from '#test/ui/pressByRole';
 import { renderWithProviders } from '#test/ui/renderWithProviders';
 
 describe('AboutScreen', () => {
@@ -25,8 +26,16 @@ describe('AboutScreen', () => {
     expect(screen.queryAllByText(/names\./)).toEqual([]);
   });
 
-  it('opens the licence of the fonts', async () => {
-    fireEvent.press(screen.getAllByRole('button', { name: 'Licence terms' })[0]);
+  it('opens the licence of a library', async () => {
+    await pressByRole('button', 'Open-source libraries');
+
+    await pressByRole('button', '@babel/runtime, MIT');
+
+    expect(await screen.findByText(/^Permission is hereby granted/)).toBeOnTheScreen();
+  });
+
+  it('opens the licence of a font', async () => {
+    await pressByRole('button', 'Licence of Inter');
 
     expect(await screen.findByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen();
   });
