@@ -9,6 +9,7 @@ import { useThemeColours } from '#shared/ui';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** With Metro's inline requires, `getComponent` evaluates a feature when its screen first opens. */
 export function RootNavigator(): React.JSX.Element {
   const { background } = useThemeColours();
   return (
@@ -21,11 +22,11 @@ export function RootNavigator(): React.JSX.Element {
         {/* A swipe from the edge must draw or pan, not leave the project. */}
         <Stack.Screen
           name="Workspace"
-          component={WorkspaceScreen}
+          getComponent={() => WorkspaceScreen}
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="About" getComponent={() => AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

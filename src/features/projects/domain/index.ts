@@ -1,5 +1,6 @@
 export * from './createProjectFileName';
 export * from './dateFormats';
 export * from './RecentProject';
-export * from './recordDefinitions';
+// Unlike `export *`, a named export evaluates its module on first use, not at launch.
+export { RECORD_DEFINITIONS } from './recordDefinitions';
 export * from './templates';

@@ -1,6 +1,6 @@
 export * from './createDefaultSchedule';
 export * from './output/drawSchedule';
-export * from './output/writeScheduleCsv';
+export { writeScheduleCsv } from './output/writeScheduleCsv';
 export * from './scheduleDefinition';
 export * from './table/buildScheduleTable';
 export * from './table/createRowReader';

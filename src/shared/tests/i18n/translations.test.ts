@@ -1,4 +1,4 @@
-import { LANGUAGES, TRANSLATIONS } from '#shared/i18n';
+import { LANGUAGES, TRANSLATION_LOADERS } from '#shared/i18n';
 
 const PLURAL_SUFFIX_PATTERN = /_(one|few|many|other)$/;
 
@@ -9,7 +9,7 @@ function flattenTexts(texts, prefix = '') {
 }
 
 function getPlaceholdersByKey(language) {
-  const entries = flattenTexts(TRANSLATIONS[language]).map(([key, text]) => [
+  const entries = flattenTexts(TRANSLATION_LOADERS[language]()).map(([key, text]) => [
     key.replace(PLURAL_SUFFIX_PATTERN, ''),
     new Set(text.match(/{{(?!count}})[^}]+}}/g)),
   ]);
@@ -22,7 +22,7 @@ describe.each(LANGUAGES)('the %s translation', language => {
   });
 
   it('has every plural form of its language', () => {
-    const keys = flattenTexts(TRANSLATIONS[language]).map(([key]) => key);
+    const keys = flattenTexts(TRANSLATION_LOADERS[language]()).map(([key]) => key);
     const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
 
     const missingKeys = keys
