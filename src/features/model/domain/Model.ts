@@ -1,4 +1,5 @@
 import type { Bounds3 } from '#shared/domain/geometry';
+import type { Job } from '#shared/domain/job';
 import type { DefinitionTable } from './definition';
 import { DerivationCache } from './derivation';
 import type { AnyDerivation, Derivation, ModelChange, ObservableModel } from './derivation';
@@ -15,7 +16,15 @@ import {
   type ElementIndex,
 } from './indexes/ElementIndex';
 import type { ReferenceIndex } from './indexes/ReferenceIndex';
-import type { Category, ElementOf, Id, RecordEntry, RecordOf, TableName } from './schema';
+import type {
+  Category,
+  ElementOf,
+  Id,
+  ModelRecord,
+  RecordEntry,
+  RecordOf,
+  TableName,
+} from './schema';
 import { isElementInScope, type Scope } from './scope';
 import { ScopeTable } from './scope/ScopeTable';
 
@@ -36,6 +45,8 @@ export class Model extends RecordReader implements ObservableModel {
   private readonly cache = new DerivationCache();
   private readonly scopes = new ScopeTable(this);
   private readonly listeners = new Set<(change: ModelChange) => void>();
+  /** The records that have been read. On Hermes a `Map` is 15 times faster than a table. */
+  private readonly foundEntries = new Map<Id, { table: TableName; record: ModelRecord }>();
   private pendingEdit?: PendingEdit;
 
   constructor(
@@ -52,12 +63,17 @@ export class Model extends RecordReader implements ObservableModel {
 
   override findRecord<Table extends TableName>(table: Table, id: Id): RecordOf<Table> | undefined {
     this.cache.trackRead(id);
-    return this.document[table].get(id);
+    return this.findUntrackedRecord(table, id);
   }
 
   override listRecords<Table extends TableName>(table: Table): RecordOf<Table>[] {
     this.cache.trackRead(`table:${table}`);
     return super.listRecords(table);
+  }
+
+  override countRecords(table: TableName): number {
+    this.cache.trackRead(`table:${table}`);
+    return super.countRecords(table);
   }
 
   listDependents(id: Id): RecordEntry[] {
@@ -81,11 +97,15 @@ export class Model extends RecordReader implements ObservableModel {
   searchAllScopes<C extends Category>(bounds: Bounds3, categories?: readonly C[]): ElementOf<C>[] {
     this.cache.trackSpatialQuery({ bounds, categories });
     const ids = this.indexes.elements.search(bounds, categories).sort();
-    return ids.map(id => this.document.elements.get(id) as ElementOf<C>);
+    return ids.map(id => this.findUntrackedRecord('elements', id) as ElementOf<C>);
   }
 
   derive<Value>(derivation: Derivation<Value>, key: string): Value {
     return this.cache.getValue(this, derivation, key);
+  }
+
+  readInSteps<Value>(readValue: () => Value): Job<Value> {
+    return this.cache.readInSteps(readValue);
   }
 
   evict(derivation: AnyDerivation): void {
@@ -120,6 +140,7 @@ export class Model extends RecordReader implements ObservableModel {
     }
 
     this.document = applyRecordChange(this.document, change);
+    this.foundEntries.delete(id);
     this.cache.invalidateReaders(id);
     this.cache.invalidateReaders(`table:${table}`);
     for (const referencedId of this.indexes.references.applyChange(change)) {
@@ -153,12 +174,28 @@ export class Model extends RecordReader implements ObservableModel {
   rollBackEdit(): void {
     const { previousDocument, changes, previousExtents } = this.getPendingEdit();
     for (const change of invertRecordChanges(Array.from(changes.values()))) {
+      this.foundEntries.delete(change.id);
       this.indexes.references.applyChange(change);
     }
     previousExtents.forEach((extent, id) => this.indexes.elements.replaceExtent(id, extent));
     this.document = previousDocument;
     this.cache.rollBack();
     this.pendingEdit = undefined;
+  }
+
+  private findUntrackedRecord<Table extends TableName>(
+    table: Table,
+    id: Id,
+  ): RecordOf<Table> | undefined {
+    const entry = this.foundEntries.get(id);
+    if (entry?.table === table) {
+      return entry.record as RecordOf<Table>;
+    }
+    const record = this.document[table].get(id);
+    if (record) {
+      this.foundEntries.set(id, { table, record });
+    }
+    return record;
   }
 
   private getPendingEdit(): PendingEdit {

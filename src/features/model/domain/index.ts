@@ -7,3 +7,4 @@ export * from './Model';
 export * from './modelErrors';
 export * from './schema';
 export * from './scope';
+export * from './visitRecords';

@@ -4,6 +4,7 @@ export const MAXIMUM_ELEMENT_COUNT = 100_000;
 
 export const createModelError = createRuleErrorFactory<
   | 'danglingReference'
+  | 'geometryFailed'
   | 'neighbourDoesNotFit'
   | 'newerVersion'
   | 'recordInUse'

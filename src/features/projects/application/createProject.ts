@@ -1,4 +1,4 @@
-import { loadModel, type Document } from '#features/model/domain';
+import { loadStoredDocument, type Document } from '#features/model/domain';
 import type { FilePath } from '#shared/application/ports';
 import { RECORD_DEFINITIONS } from '../domain';
 import { createProjectSession } from './createProjectSession';
@@ -26,7 +26,7 @@ export async function createProjectFromDocument(
 ): Promise<ProjectSession> {
   const { jobRunner, ...services } = context;
   const document = updateProjectRecord(source, { name });
-  const model = await jobRunner.run(loadModel(document, RECORD_DEFINITIONS));
+  const model = await jobRunner.run(loadStoredDocument(document, RECORD_DEFINITIONS));
   const revision = await createProjectFile(document, directory, context);
   return createProjectSession(model, revision, services);
 }

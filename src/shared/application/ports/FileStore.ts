@@ -23,7 +23,7 @@ export type FileErrorCode =
 
 export const createFileError = createRuleErrorFactory<FileErrorCode>('files');
 
-export const MAXIMUM_FILE_SIZE_BYTES = 200_000_000;
+export { MAXIMUM_FILE_SIZE_BYTES } from '#shared/domain/files';
 
 /** Every method rejects with an error from `createFileError`. */
 export interface FileStore {
@@ -48,6 +48,6 @@ export interface FileStore {
   createFile(directory: FilePath, fileName: string, text: string): Promise<FileEntry>;
   list(directory: FilePath): Promise<FileEntry[]>;
   exists(path: FilePath): Promise<boolean>;
-  /** Deletes a file in `privateDirectory`. A missing file is not an error. */
+  /** Deletes a file of a directory that can be listed. A missing file is not an error. */
   deleteFile(path: FilePath): Promise<void>;
 }

@@ -1,1 +1,2 @@
 export * from './createFileBaseName';
+export * from './fileSizeLimit';

@@ -2,6 +2,7 @@ import {
   createModelError,
   findDefinition,
   listReferencedIds,
+  validateDocumentSize,
   validateElementCount,
 } from '#features/model/domain';
 import type { Id, Model, RecordChange, Transaction } from '#features/model/domain';
@@ -14,6 +15,9 @@ import { validateRules } from './validateRules';
 export function validateTransaction(model: Model, transaction: Transaction): void {
   const { recordChanges } = model.getPendingChange();
   validateElementCount(model.getDocument().elements.size);
+  if (recordChanges.some(({ table, after }) => table === 'chunks' && after)) {
+    validateDocumentSize(model.getDocument());
+  }
   recordChanges.forEach(change => validateReferences(model, change));
   recordChanges.forEach(change => validateDeletion(transaction, change));
 

@@ -24,6 +24,10 @@ export class RecordReader {
     return this.document[table].valueSeq().toArray();
   }
 
+  countRecords(table: TableName): number {
+    return this.document[table].size;
+  }
+
   getRecord<Table extends TableName>(table: Table, id: Id): RecordOf<Table> {
     const record = this.findRecord(table, id);
     if (!record) {

@@ -1,5 +1,5 @@
 import { createRuleErrorFactory } from '#shared/domain/errors';
 
 export const createProjectFileError = createRuleErrorFactory<
-  'emptyFile' | 'notAProject' | 'truncatedFile' | 'damagedFile'
+  'emptyFile' | 'notAProject' | 'truncatedFile' | 'damagedFile' | 'projectTooLarge'
 >('files');

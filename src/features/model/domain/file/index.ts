@@ -4,3 +4,4 @@ export * from './parseProjectFile';
 export * from './ProjectRevision';
 export * from './serializeProjectFile';
 export * from './journalLines';
+export { validateDocumentSize } from './fileSize';

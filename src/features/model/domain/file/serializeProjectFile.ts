@@ -1,6 +1,7 @@
 import { runInBatches, type Job } from '#shared/domain/job';
 import { RecordReader } from '../document';
 import { serializeHeader } from './fileHeader';
+import { validateFileSize } from './fileSize';
 import type { ProjectRevision } from './ProjectRevision';
 import { LINE_TABLE_NAMES, serializeRecordLine } from './recordLines';
 import { sortIds } from './sortIds';
@@ -21,5 +22,6 @@ export function* serializeProjectFile({ document, revisionId }: ProjectRevision)
     );
   }
   lines.push(`${JSON.stringify({ recordCount: lines.length - 1 })}\n`);
+  validateFileSize(lines);
   return lines.join('\n');
 }

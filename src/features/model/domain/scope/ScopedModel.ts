@@ -1,4 +1,5 @@
 import type { Bounds3 } from '#shared/domain/geometry';
+import type { Job } from '#shared/domain/job';
 import type { AnyDerivation, ModelChange, ModelReader, ObservableModel } from '../derivation';
 import { createDocument, RecordReader } from '../document';
 import type { Category, ElementOf, Id, RecordEntry, RecordOf, TableName } from '../schema';
@@ -26,6 +27,10 @@ export class ScopedModel extends RecordReader implements ObservableModel {
     return this.root.listRecords(table);
   }
 
+  override countRecords(table: TableName): number {
+    return this.root.countRecords(table);
+  }
+
   listDependents(id: Id): RecordEntry[] {
     return this.root.listDependents(id);
   }
@@ -42,6 +47,10 @@ export class ScopedModel extends RecordReader implements ObservableModel {
 
   selectScope(scope: Scope): ObservableModel {
     return this.root.selectScope(scope);
+  }
+
+  readInSteps<Value>(readValue: () => Value): Job<Value> {
+    return this.root.readInSteps(readValue);
   }
 
   subscribe(listener: (change: ModelChange) => void): () => void {

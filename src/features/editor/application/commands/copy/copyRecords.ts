@@ -4,6 +4,7 @@ import type { Command, Id, ModelTransform, RecordEntry, Transaction } from '#fea
 import { copyToClipboard } from './copyToClipboard';
 import { insertCopy } from './insertCopy';
 import { replaceReferencedIds } from './replaceReferencedIds';
+import { validateCopyCount } from './validateCopyCount';
 
 /** Copies the records with everything that they host, and returns the ids of all copies. */
 export function copyRecords(ids: readonly Id[], transform: ModelTransform): Command<Id[]> {
@@ -21,6 +22,7 @@ export function insertTransformedCopies(
   entries: readonly RecordEntry[],
   getTransform: (entry: RecordEntry) => ModelTransform,
 ): Id[] {
+  validateCopyCount(transaction, entries, 1);
   const { model, definitions } = transaction;
   const context = { model, transformedIds: new Set(entries.map(({ record }) => record.id)) };
   const transformedEntries = entries.map(entry =>

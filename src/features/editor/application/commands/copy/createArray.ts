@@ -1,4 +1,3 @@
-import { validateElementCount } from '#features/model/domain';
 import type { Command, Id, ModelTransform } from '#features/model/domain';
 import {
   convertToRadians,
@@ -12,6 +11,7 @@ import type { Point2, Vector2, Vector3 } from '#shared/domain/geometry';
 import { createModifyError } from '../modifyErrors';
 import { insertTransformedCopies } from './copyRecords';
 import { copyToClipboard } from './copyToClipboard';
+import { validateCopyCount } from './validateCopyCount';
 
 const MINIMUM_ARRAY_COUNT = 2;
 const MAXIMUM_ARRAY_COUNT = 500;
@@ -59,8 +59,7 @@ function createArray(
     validateArrayCount(count);
     validateStep(getTransform(1));
     const { entries } = copyToClipboard(transaction, ids);
-    // The transaction checks this limit too, but only after every copy is written.
-    validateElementCount(entries.length * count);
+    validateCopyCount(transaction, entries, count - 1);
     return Array.from({ length: count - 1 }, (_value, index) => getTransform(index + 1)).flatMap(
       transform => insertTransformedCopies(transaction, entries, () => transform),
     );

@@ -1,0 +1,1 @@
+export const MAXIMUM_FILE_SIZE_BYTES = 200_000_000;
