@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { serializeProjectFile } from '#features/model/domain';
 import { JobRunner, RecentProjectStore } from '#features/projects/application';
 import { completeJob } from '#shared/domain/job';
+import { createI18n } from '#shared/i18n';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createSequentialId } from './createTestEditor';
 
@@ -15,6 +16,7 @@ export function createProjectTaskContext({ fileStore, keyValueStore } = createFa
     createId: createSequentialId,
     createProjectId: randomUUID,
     getCurrentTime: () => CURRENT_TIME,
+    translate: createI18n('en').t,
   };
 }
 

@@ -1,5 +1,6 @@
 import type { Id } from '#features/model/domain';
 import type { FileStore } from '#shared/application/ports';
+import type { Translate } from '#shared/domain/display-list';
 import type { JobRunner } from './JobRunner';
 import type { RecentProjectStore } from './RecentProjectStore';
 
@@ -10,6 +11,8 @@ export interface ProjectServices {
   readonly createProjectId: () => string;
   /** Returns an ISO 8601 time in UTC. */
   readonly getCurrentTime: () => string;
+  /** Follows the current language. */
+  readonly translate: Translate;
 }
 
 /** The services and the job runner of one call of a use case. */

@@ -22,6 +22,8 @@ export interface ProjectSession {
   readonly store: Omit<StoreApi<SaveState>, 'setState'>;
   /** Undefined unless an earlier session of this file ended with unsaved edits. */
   readonly recoveryOutcome: Recovery['outcome'] | undefined;
+  /** The project that received those edits, if `recoveryOutcome` is `savedAsCopy`. */
+  readonly recoveredCopyName: string | undefined;
   /** Writes nothing if there is no unsaved edit. */
   save(): Promise<boolean>;
   /** Completes this save and those before it without timers, which stop in the background. */

@@ -7,6 +7,7 @@ import { JobRunner } from './JobRunner';
 import { createProjectFile, replaceProjectFile, type FileRevision } from './projectFiles';
 import type { ProjectServices } from './ProjectServices';
 import type { ProjectSession, SaveState } from './ProjectSession';
+import { JournaledRecords } from './recovery/JournaledRecords';
 import { JournalWriter } from './recovery/JournalWriter';
 import type { Recovery } from './recovery/recoverProject';
 
@@ -35,6 +36,7 @@ export function createProjectSession(
   const enqueue = createTaskQueue();
   const pendingRunners = new Set<JobRunner>();
   let revision = initialRevision;
+  let journaledRecords = new JournaledRecords(model);
   let isDiscarded = false;
 
   model.subscribe(({ recordChanges }) => {
@@ -42,7 +44,7 @@ export function createProjectSession(
       store.setState({ status: 'unsaved' });
     }
     if (!isDiscarded) {
-      void recordEdit(recordChanges);
+      void recordEdit(journaledRecords.addReferencedRecords(recordChanges));
     }
   });
 
@@ -65,6 +67,7 @@ export function createProjectSession(
     const context = { ...services, jobRunner };
     const revisionId = services.createId();
     store.setState({ status: 'saving' });
+    journaledRecords = new JournaledRecords(model);
     // The marker comes first, so the journal fits whichever revision a crash leaves in the file.
     await journal.addEntry({ revisionId });
     try {
@@ -93,6 +96,7 @@ export function createProjectSession(
     editor,
     store,
     recoveryOutcome: recovery?.outcome,
+    recoveredCopyName: recovery?.copyName,
     get file() {
       return revision.file;
     },

@@ -47,6 +47,21 @@ export async function createProjectFile(
   return { file, revisionId, modifiedAt: project.modifiedAt };
 }
 
+/** Writes `document` as a project of its own, beside `originalPath` or in the documents directory. */
+export async function createProjectCopy(
+  document: Document,
+  { name, originalPath }: { name: string; originalPath: FilePath },
+  context: ProjectTaskContext,
+): Promise<void> {
+  const { fileStore, recentProjects, createProjectId, getCurrentTime } = context;
+  const original = await recentProjects.findEntry(originalPath);
+  await createProjectFile(
+    updateProjectRecord(document, { id: createProjectId(), name, createdAt: getCurrentTime() }),
+    original?.directory ?? fileStore.documentsDirectory,
+    context,
+  );
+}
+
 /** Refuses if the file no longer holds the revision `expected`. */
 export async function replaceProjectFile(
   document: Document,
@@ -56,17 +71,24 @@ export async function replaceProjectFile(
 ): Promise<FileRevision> {
   const { file } = expected;
   const { text, project } = await serializeRevision(document, revisionId, context);
-  const prefix = await context.fileStore.readPrefix(file.path, HEADER_PREFIX_BYTE_COUNT);
-  const storedRevisionId = findRevisionId(prefix);
-  if (storedRevisionId !== expected.revisionId) {
-    throw createFileError(
-      'fileChanged',
-      `"${file.name}" has revisionId "${storedRevisionId}", expected "${expected.revisionId}"`,
-    );
-  }
+  await validateStoredRevision(expected, context);
   await context.fileStore.write(file.path, text);
   await context.recentProjects.recordUse(file, project);
   return { file, revisionId, modifiedAt: project.modifiedAt };
+}
+
+export async function validateStoredRevision(
+  { file, revisionId }: Pick<FileRevision, 'file' | 'revisionId'>,
+  { fileStore }: ProjectTaskContext,
+): Promise<void> {
+  const prefix = await fileStore.readPrefix(file.path, HEADER_PREFIX_BYTE_COUNT);
+  const storedRevisionId = findRevisionId(prefix);
+  if (storedRevisionId !== revisionId) {
+    throw createFileError(
+      'fileChanged',
+      `"${file.name}" has revisionId "${storedRevisionId}", expected "${revisionId}"`,
+    );
+  }
 }
 
 async function serializeRevision(

@@ -1,39 +1,57 @@
-import type { RecentProject } from '../domain';
-import { createProjectFile, replaceProjectFile, updateProjectRecord } from './projectFiles';
+import type { FilePath } from '#shared/application/ports';
+import { isNamedAfterProject, type RecentProject } from '../domain';
+import {
+  createProjectCopy,
+  createProjectFile,
+  replaceProjectFile,
+  updateProjectRecord,
+  validateStoredRevision,
+} from './projectFiles';
 import type { ProjectServices, ProjectTaskContext } from './ProjectServices';
 import { recoverProject } from './recovery/recoverProject';
 
-/** The file keeps its name: access to a picked file does not include the right to rename it. */
+/** A file that was picked alone keeps its name: access to it does not include its directory. */
 export async function renameProject(
   project: RecentProject,
   name: string,
   context: ProjectTaskContext,
 ): Promise<void> {
+  const { fileStore, recentProjects } = context;
   const { model, revisionId, recovery } = await recoverProject(project.path, context);
-  const file = { path: project.path, name: project.fileName };
+  const original = { file: { path: project.path, name: project.fileName }, revisionId };
   const document = updateProjectRecord(model.getDocument(), { name });
-  await replaceProjectFile(document, { file, revisionId }, context);
+  const directory = await findAccessibleDirectory(project, context);
+  if (directory === undefined || isNamedAfterProject(project.fileName, name)) {
+    await replaceProjectFile(document, original, context);
+  } else {
+    // The original is deleted last, so a failure at any step leaves at least one complete file.
+    const { file } = await createProjectFile(document, directory, context);
+    await validateStoredRevision(original, context);
+    await fileStore.deleteFile(project.path);
+    await recentProjects.removeEntry(project.path);
+    await recentProjects.updateEntry(file.path, { thumbnailPath: project.thumbnailPath });
+  }
   if (recovery?.journalPath) {
-    await context.fileStore.deleteFile(recovery.journalPath);
+    await fileStore.deleteFile(recovery.journalPath);
   }
 }
 
-/** Writes the copy beside the original, or else to the documents directory. */
-export async function duplicateProject(
+async function findAccessibleDirectory(
   project: RecentProject,
+  { fileStore }: ProjectServices,
+): Promise<FilePath | undefined> {
+  const directory = project.directory ?? fileStore.documentsDirectory;
+  const files = await fileStore.list(directory);
+  return files.some(({ path }) => path === project.path) ? directory : undefined;
+}
+
+export async function duplicateProject(
+  { path }: RecentProject,
   name: string,
   context: ProjectTaskContext,
 ): Promise<void> {
-  const { model } = await recoverProject(project.path, context);
-  await createProjectFile(
-    updateProjectRecord(model.getDocument(), {
-      id: context.createProjectId(),
-      name,
-      createdAt: context.getCurrentTime(),
-    }),
-    project.directory ?? context.fileStore.documentsDirectory,
-    context,
-  );
+  const { model } = await recoverProject(path, context);
+  await createProjectCopy(model.getDocument(), { name, originalPath: path }, context);
 }
 
 /** Leaves the project's file untouched. */

@@ -1,5 +1,6 @@
 import { nanoid } from 'nanoid';
 import { useMemo, useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { useServices } from '#shared/services';
 import { RecentProjectStore, type ProjectServices, type ProjectSession } from '../application';
@@ -10,6 +11,7 @@ const ID_LENGTH = 12;
 
 export function ProjectsProvider({ children }: PropsWithChildren): React.JSX.Element {
   const { fileStore, keyValueStore } = useServices();
+  const { i18n } = useTranslation();
   const [session, setSession] = useState<ProjectSession>();
   const [services] = useState<ProjectServices>(() => ({
     fileStore,
@@ -17,6 +19,7 @@ export function ProjectsProvider({ children }: PropsWithChildren): React.JSX.Ele
     createId: () => nanoid(ID_LENGTH),
     createProjectId: () => createUuid(),
     getCurrentTime: () => new Date().toISOString(),
+    translate: i18n.t,
   }));
   const value = useMemo(() => ({ services, session, setSession }), [services, session]);
   return <ProjectsContext value={value}>{children}</ProjectsContext>;

@@ -16,6 +16,10 @@ export function createProjectFileName(
   return fileName;
 }
 
+export function isNamedAfterProject(fileName: string, projectName: string): boolean {
+  return getComparisonKey(fileName) === getComparisonKey(createProjectFileName(projectName, []));
+}
+
 /** Some file systems ignore case and Unicode normalisation. */
 function getComparisonKey(fileName: string): string {
   return fileName.normalize().toLowerCase();

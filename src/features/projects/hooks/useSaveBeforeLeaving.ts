@@ -4,16 +4,22 @@ import { useStore } from 'zustand';
 import { runAfterOverlayCloses } from '#shared/ui';
 import type { ProjectSession } from '../application';
 
+type BlockingCause = 'unfinishedSketch' | 'failedSave';
+
 interface BlockedNavigation {
+  readonly cause: BlockingCause;
   readonly resume: () => void;
   readonly cancel: () => void;
 }
 
-/** Holds back navigation until the project is saved. Returns a value only after a failed save. */
-export function useSaveBeforeLeaving(session: ProjectSession): BlockedNavigation | undefined {
+/** Holds back navigation until the project is saved. Returns a value only if the user must decide. */
+export function useSaveBeforeLeaving(
+  session: ProjectSession,
+  hasUnfinishedSketch: boolean,
+): BlockedNavigation | undefined {
   const navigation = useNavigation();
   const isSaved = useStore(session.store, ({ status }) => status === 'saved');
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const [blocked, setBlocked] = useState<{ action: NavigationAction; cause: BlockingCause }>();
   const isClosing = useRef(false);
 
   async function closeSession(action: NavigationAction): Promise<void> {
@@ -26,19 +32,22 @@ export function useSaveBeforeLeaving(session: ProjectSession): BlockedNavigation
     if (isClosed) {
       navigation.dispatch(action);
     } else {
-      setBlockedAction(action);
+      setBlocked({ action, cause: 'failedSave' });
     }
   }
 
-  usePreventRemove(!isSaved, ({ data }) => closeSession(data.action));
+  usePreventRemove(!isSaved || hasUnfinishedSketch, ({ data: { action } }) =>
+    hasUnfinishedSketch ? setBlocked({ action, cause: 'unfinishedSketch' }) : closeSession(action),
+  );
 
   return (
-    blockedAction && {
+    blocked && {
+      cause: blocked.cause,
       resume: () => {
-        setBlockedAction(undefined);
-        runAfterOverlayCloses(() => closeSession(blockedAction));
+        setBlocked(undefined);
+        runAfterOverlayCloses(() => closeSession(blocked.action));
       },
-      cancel: () => setBlockedAction(undefined),
+      cancel: () => setBlocked(undefined),
     }
   );
 }

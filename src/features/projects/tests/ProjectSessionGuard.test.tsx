@@ -65,3 +65,16 @@ it('says that unsaved changes were restored after the process ended', async () =
 
   expect(await screen.findByText('Your unsaved changes were restored.')).toBeOnTheScreen();
 });
+
+it('names the copy that holds the unsaved changes of a file that was changed elsewhere', async () => {
+  const relaunched = await createServicesWithProject();
+  const files = new Map(services.fileStore.files);
+  files.set(file.path, files.get(file.path).replace('revision-1', 'revision-2'));
+  relaunched.services.fileStore.files = files;
+  await screen.unmountAsync();
+
+  await renderProjectScreens(relaunched.services);
+  await pressByRole('button', 'Test project');
+
+  expect(await screen.findByText(/new project “Test project recovered”/)).toBeOnTheScreen();
+});

@@ -67,6 +67,19 @@ describe('openProject', () => {
     expect(await listRecentNames()).toEqual(['Barn', 'Studio']);
   });
 
+  it.each([
+    ['truncatedFile', text => text.slice(0, -100)],
+    ['damagedFile', text => text.replace('"elevation":"0"', '"elevation":null')],
+    ['danglingReference', text => text.replace('"levelId":"level-1"', '"levelId":"level-9"')],
+  ])('refuses a file with the code %s, and writes nothing', async (code, editText) => {
+    const { files, writtenPaths } = context.fileStore;
+    const file = addProjectFile(context.fileStore, createTestDocument());
+    files.set(file.path, editText(files.get(file.path)));
+
+    await expect(openProject(file, context)).rejects.toMatchObject({ code });
+    expect(writtenPaths).toEqual([]);
+  });
+
   it('can be cancelled', async () => {
     const opening = openProject(addProjectFile(context.fileStore, createTestDocument()), context);
 
@@ -95,8 +108,36 @@ describe('renameProject', () => {
   it('changes the name in the file and in the recents', async () => {
     await renameProject(await createRecentProject(), 'Stable', context);
 
-    expect(readProjectRecord('drive/Barn.lintel').name).toBe('Stable');
+    expect(readProjectRecord('drive/Stable.lintel').name).toBe('Stable');
     expect(await listRecentNames()).toEqual(['Stable']);
+  });
+
+  it.each([
+    ['Stable', 'drive/Stable.lintel'],
+    ['BARN', 'drive/Barn.lintel'],
+  ])('leaves one file for the name "%s"', async (name, expectedPath) => {
+    await renameProject(await createRecentProject(), name, context);
+
+    expect([...context.fileStore.files.keys()]).toEqual([expectedPath]);
+  });
+
+  it('keeps the original if the new file cannot be written', async () => {
+    const project = await createRecentProject();
+    context.fileStore.freeByteCount = 0;
+
+    await expect(renameProject(project, 'Stable', context)).rejects.toMatchObject({
+      code: 'diskFull',
+    });
+    expect(readProjectRecord(project.path).name).toBe('Barn');
+  });
+
+  it('renames only the project in a file that was picked alone', async () => {
+    const file = addProjectFile(context.fileStore, createTestDocument());
+    await openProject(file, context);
+
+    await renameProject(await context.recentProjects.findEntry(file.path), 'Stable', context);
+
+    expect(readProjectRecord(file.path).name).toBe('Stable');
   });
 
   it('refuses a damaged file', async () => {

@@ -1,9 +1,10 @@
 import { deleteRecords } from '#features/editor/application';
+import { insertHostedElement } from '#features/elements/application';
 import { duplicateProject, openProject, renameProject } from '#features/projects/application';
 import { createTestDocument } from '#test/builders/createTestDocument';
 import { commitCommand } from '#test/builders/createTestEditor';
 import { addProjectFile, createProjectTaskContext } from '#test/builders/projects';
-import { addWall } from '#test/builders/walls';
+import { addWall, createEditorWithWall } from '#test/builders/walls';
 import { injectFileFailure } from '#test/fakes/injectFileFailure';
 
 let context;
@@ -106,13 +107,6 @@ describe('opening a project after the process ended', () => {
     expect(await reopenProject()).toEqual({ wallCount: 0, outcome: 'unreadable' });
   });
 
-  it('does not replay onto another revision', async () => {
-    await openAndAddWalls(1);
-    addProjectFile(fileStore, createTestDocument(), 'revision-2');
-
-    expect(await reopenProject()).toEqual({ wallCount: 0, outcome: 'fileChanged' });
-  });
-
   it('leaves the edits to the original when a copy of the file is opened', async () => {
     await openAndAddWalls(1);
 
@@ -139,6 +133,73 @@ describe('opening a project after the process ended', () => {
     const [{ path, fileName }] = await context.recentProjects.listEntries();
 
     expect(await reopenProject({ path, name: fileName })).toEqual({ wallCount: 1 });
+  });
+});
+
+describe('a file that was changed elsewhere after the process ended', () => {
+  const COPY = { path: 'documents/Test project recovered.lintel', name: 'Test project recovered' };
+  const insertDoor = hostWallId =>
+    insertHostedElement({ category: 'door', hostWallId, offsetAlong: 2000 });
+  const deleteWall = wallId => deleteRecords([wallId]);
+
+  /** Both edits start from a saved project with one wall. */
+  async function editInBothLocations({ createLocalEdit, createRemoteEdit }) {
+    const { editor: remoteEditor, wallId } = createEditorWithWall({ length: 5000 });
+    addProjectFile(fileStore, remoteEditor.store.getState().document);
+    commitCommand((await openProject(file, context)).editor, createLocalEdit(wallId));
+    await waitForWrites();
+    commitCommand(remoteEditor, createRemoteEdit(wallId));
+    addProjectFile(fileStore, remoteEditor.store.getState().document, 'revision-2');
+  }
+
+  async function listCategories(openedFile) {
+    const { model } = (await openProject(openedFile, context)).editor;
+    return model
+      .listRecords('elements')
+      .map(({ category }) => category)
+      .sort();
+  }
+
+  describe('by deleting the host of an unsaved door', () => {
+    beforeEach(() =>
+      editInBothLocations({ createLocalEdit: insertDoor, createRemoteEdit: deleteWall }),
+    );
+
+    it('opens without the unsaved edits', async () => {
+      expect(await reopenProject()).toEqual({ wallCount: 0, outcome: 'savedAsCopy' });
+    });
+
+    it('gets a copy with the door and its host', async () => {
+      await reopenProject();
+
+      expect(await listCategories(COPY)).toEqual(['door', 'wall']);
+    });
+
+    it('gets no second copy when it is opened again', async () => {
+      await reopenProject();
+
+      expect((await reopenProject()).outcome).toBeUndefined();
+    });
+
+    it.each([1, 2, 3, 4, 5])(
+      'still gets the copy after operation %i failed',
+      async failingIndex => {
+        const failingStore = injectFileFailure(fileStore, { failingIndex });
+        await openProject(file, { ...context, fileStore: failingStore });
+
+        await reopenProject();
+
+        expect(await listCategories(COPY)).toEqual(['door', 'wall']);
+      },
+    );
+  });
+
+  it('keeps a deleted wall in the copy if the other version has a new door in it', async () => {
+    await editInBothLocations({ createLocalEdit: deleteWall, createRemoteEdit: insertDoor });
+
+    await reopenProject();
+
+    expect(await listCategories(COPY)).toEqual(['door', 'wall']);
   });
 });
 
