@@ -1,10 +1,13 @@
 import isEqual from 'fast-deep-equal';
 import {
+  createModelError,
   selectElementScope,
+  type Element,
   type Id,
   type ModelChange,
   type ModelReader,
 } from '#features/model/domain';
+import { ignoreRuleError, RuleError } from '#shared/domain/errors';
 import { EMPTY_BOUNDS, mergeBounds3 } from '#shared/domain/geometry';
 import type { ElementGeometry } from './ElementDefinition';
 import { getElementDefinition } from './elementDefinitions';
@@ -19,11 +22,23 @@ function buildElementGeometry(
   if (elementModel !== model) {
     return getElementGeometry(elementModel, elementId);
   }
-  const context = { model, getGeometry: (id: Id) => getElementGeometry(model, id) };
-  const solids = getElementDefinition(element.category).buildSolids?.(element, context) ?? [];
+  const solids = buildSolids(model, element);
   return previousGeometry && isEqual(previousGeometry.solids, solids)
     ? previousGeometry
     : createElementGeometry(solids);
+}
+
+function buildSolids(model: ModelReader, element: Element): ElementGeometry['solids'] {
+  const context = { model, getGeometry: (id: Id) => getElementGeometry(model, id) };
+  try {
+    return getElementDefinition(element.category).buildSolids?.(element, context) ?? [];
+  } catch (error) {
+    if (error instanceof RuleError) {
+      throw error;
+    }
+    const cause = error instanceof Error ? error.stack : String(error);
+    throw createModelError('geometryFailed', `cannot build element "${element.id}": ${cause}`);
+  }
 }
 
 export function createElementGeometry(solids: ElementGeometry['solids']): ElementGeometry {
@@ -36,6 +51,11 @@ export function createElementGeometry(solids: ElementGeometry['solids']): Elemen
 /** Cached: the result keeps its identity through an edit that leaves its solids as they were. */
 export function getElementGeometry(model: ModelReader, elementId: Id): ElementGeometry {
   return model.derive(buildElementGeometry, elementId);
+}
+
+/** For readers that only look at nearby elements, and must not fail because one of them does. */
+export function getGeometryOrEmpty(model: ModelReader, elementId: Id): ElementGeometry {
+  return ignoreRuleError(() => getElementGeometry(model, elementId)) ?? createElementGeometry([]);
 }
 
 /** Returns the elements that `change` inserted, edited or deleted, or whose geometry it discarded. */

@@ -54,6 +54,22 @@ describe('an unfinished sketch', () => {
     expect(driver.requests).toEqual([{ type: 'reportSketchKept' }]);
   });
 
+  it('is still in the tool state after another view was opened', () => {
+    const driver = createSketchingDriver();
+
+    openSouthElevation(driver);
+
+    expect(driver.getState().hasUnfinishedSketch).toBe(true);
+  });
+
+  it('is not in the tool state after it was finished', () => {
+    const driver = createSketchingDriver();
+
+    driver.pressKey('Enter');
+
+    expect(driver.getState().hasUnfinishedSketch).toBe(false);
+  });
+
   it('does not return after it was cancelled', () => {
     const driver = createSketchingDriver();
 

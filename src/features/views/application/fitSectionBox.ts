@@ -1,4 +1,4 @@
-import { getElementDefinition, getElementGeometry } from '#features/elements/domain';
+import { getElementDefinition, getGeometryOrEmpty } from '#features/elements/domain';
 import { listLevels } from '#features/model/domain';
 import type { Command, Element, Id, Level, ModelReader } from '#features/model/domain';
 import {
@@ -41,7 +41,7 @@ export function fitSectionBox(viewId: Id, ids: readonly Id[]): Command {
 
 /** An element without solids, such as a room, counts with its area in plan. */
 function getElementBounds(model: ModelReader, element: Element): Bounds3 {
-  const { bounds } = getElementGeometry(model, element.id);
+  const { bounds } = getGeometryOrEmpty(model, element.id);
   if (!isEmptyBounds(bounds)) {
     return bounds;
   }

@@ -12,7 +12,6 @@ import type {
   AnnotationKind,
   Category,
   Id,
-  IfcData,
   ParameterValue,
   RecordEntry,
 } from '#features/model/domain';
@@ -48,8 +47,8 @@ export interface PropertiesViewModel {
   readonly type: TypeSelection | undefined;
   readonly annotationStyle: StyleSelection | undefined;
   readonly warnings: readonly RuleError[];
-  /** Present if the subject is one imported element. */
-  readonly ifc?: IfcData;
+  /** Present if the subject is one record of the document. */
+  readonly singleEntry?: RecordEntry;
   /** Present if the subject is one underlay. */
   readonly underlay?: Underlay;
   listRows(): ParameterRow[];
@@ -141,7 +140,7 @@ export function useRecordProperties(ids: readonly Id[]): PropertiesViewModel {
   return {
     subjectKey: ids.join(),
     title: count > 1 ? `${name} (${count})` : name,
-    ifc: count === 1 ? elements[0]?.ifc : undefined,
+    singleEntry: count === 1 ? entries[0] : undefined,
     underlay: count === 1 ? findUnderlay(model, ids[0]) : undefined,
     type: findTypeSelection(entries),
     annotationStyle: findStyleSelection(entries),

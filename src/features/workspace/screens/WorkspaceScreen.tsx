@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { ProjectSessionGuard, useProjectSession } from '#features/projects';
 import { ErrorBoundary, LengthUnitContext } from '#shared/ui';
@@ -7,22 +9,39 @@ import { WorkspaceContext } from '../hooks/WorkspaceContext';
 
 /** The guard is outside the error boundary, so autosave continues after a render error. */
 export function WorkspaceScreen(): React.JSX.Element {
+  const navigation = useNavigation();
   const { editor } = useProjectSession();
   const units = useStore(editor.store, () => editor.model.getProject().units);
+  const [hasUnfinishedSketch, setHasUnfinishedSketch] = useState(false);
   return (
     <LengthUnitContext value={units}>
-      <ErrorBoundary>
-        <WorkspaceRoot />
+      <ErrorBoundary onBack={navigation.goBack}>
+        <WorkspaceRoot onSketchChange={setHasUnfinishedSketch} />
       </ErrorBoundary>
-      <ProjectSessionGuard />
+      <ProjectSessionGuard hasUnfinishedSketch={hasUnfinishedSketch} />
     </LengthUnitContext>
   );
 }
 
-function WorkspaceRoot(): React.JSX.Element {
+interface WorkspaceRootProps {
+  onSketchChange: (hasUnfinishedSketch: boolean) => void;
+}
+
+const WorkspaceRoot = memo(({ onSketchChange }: WorkspaceRootProps) => {
+  const workspace = useWorkspaceInstance();
+  const { tools } = workspace;
+
+  useEffect(() => {
+    const unsubscribe = tools.store.subscribe(state => onSketchChange(state.hasUnfinishedSketch));
+    return () => {
+      unsubscribe();
+      onSketchChange(false);
+    };
+  }, [tools, onSketchChange]);
+
   return (
-    <WorkspaceContext value={useWorkspaceInstance()}>
+    <WorkspaceContext value={workspace}>
       <WorkspaceLayout />
     </WorkspaceContext>
   );
-}
+});

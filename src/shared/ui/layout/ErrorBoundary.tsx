@@ -5,11 +5,16 @@ import { View } from 'react-native';
 import { Button } from '../controls';
 import { EmptyState } from './EmptyState';
 
+interface ErrorBoundaryProps extends PropsWithChildren {
+  /** Adds a way out of a screen that fails at every attempt. */
+  onBack?: () => void;
+}
+
 interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   override state = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
@@ -18,14 +23,22 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
 
   override render(): ReactNode {
     return this.state.hasError ? (
-      <ErrorFallback onRetry={() => this.setState({ hasError: false })} />
+      <ErrorFallback
+        onBack={this.props.onBack}
+        onRetry={() => this.setState({ hasError: false })}
+      />
     ) : (
       this.props.children
     );
   }
 }
 
-function ErrorFallback({ onRetry }: { onRetry: () => void }): React.JSX.Element {
+interface ErrorFallbackProps {
+  onBack: (() => void) | undefined;
+  onRetry: () => void;
+}
+
+function ErrorFallback({ onBack, onRetry }: ErrorFallbackProps): React.JSX.Element {
   const { t } = useTranslation();
   return (
     <View className="flex-1 bg-background">
@@ -33,7 +46,12 @@ function ErrorFallback({ onRetry }: { onRetry: () => void }): React.JSX.Element 
         icon={TriangleAlert}
         title={t('errorBoundary.title')}
         description={t('errorBoundary.description')}
-        actions={<Button variant="primary" label={t('actions.retry')} onPress={onRetry} />}
+        actions={
+          <>
+            {onBack && <Button label={t('actions.back')} onPress={onBack} />}
+            <Button variant="primary" label={t('actions.retry')} onPress={onRetry} />
+          </>
+        }
       />
     </View>
   );

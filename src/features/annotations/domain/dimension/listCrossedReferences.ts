@@ -1,5 +1,5 @@
 import type { Category, Id, WallLine } from '#features/model/domain';
-import { getElementGeometry } from '#features/elements/domain';
+import { getGeometryOrEmpty } from '#features/elements/domain';
 import { getViewFrame } from '#features/views/domain';
 import {
   convertToLocalPoint,
@@ -72,7 +72,7 @@ function listMeasuredLines(
 
 function isCut({ model, view }: AnnotationContext, id: Id): boolean {
   const frame = getViewFrame(view, model);
-  const depths = getElementGeometry(model, id).solids.flatMap(({ solid }) =>
+  const depths = getGeometryOrEmpty(model, id).solids.flatMap(({ solid }) =>
     solid.vertices.map(vertex => convertToLocalPoint(frame, vertex).z),
   );
   return depths.some(depth => depth > 0) && depths.some(depth => depth < 0);

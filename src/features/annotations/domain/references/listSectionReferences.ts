@@ -1,4 +1,4 @@
-import { getElementDefinition, getElementGeometry } from '#features/elements/domain';
+import { getElementDefinition, getGeometryOrEmpty } from '#features/elements/domain';
 import type { Element, ModelReader, Reference, SectionView } from '#features/model/domain';
 import { getSectionFrame } from '#features/views/domain';
 import {
@@ -21,7 +21,7 @@ export function listSectionReferences(
   element: Element,
   planReferences: readonly Reference[],
 ): Reference[] {
-  const { solids } = getElementGeometry(model, element.id);
+  const { solids } = getGeometryOrEmpty(model, element.id);
   const vertices =
     'hostWallId' in element
       ? listRoughOpeningCorners(model, element, planReferences)

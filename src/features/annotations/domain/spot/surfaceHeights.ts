@@ -1,4 +1,4 @@
-import { getElementGeometry } from '#features/elements/domain';
+import { getGeometryOrEmpty } from '#features/elements/domain';
 import { getLevelElevation } from '#features/model/domain';
 import type { Id, ModelReader, PlanView, SectionView } from '#features/model/domain';
 import { getSectionFrame } from '#features/views/domain';
@@ -18,7 +18,7 @@ import { findShownElement } from '../references/findShownElement';
 
 /** Returns the elevations at which the vertical line through `point` meets the element's faces. */
 function listFaceHeights(model: ModelReader, elementId: Id, point: Point2): number[] {
-  return getElementGeometry(model, elementId).solids.flatMap(({ solid }) => {
+  return getGeometryOrEmpty(model, elementId).solids.flatMap(({ solid }) => {
     const faces = solid.faces.filter(({ normal }) => Math.abs(normal.z) > PARALLEL_TOLERANCE);
     return listFaceElevations(solid, faces, point);
   });
@@ -50,7 +50,7 @@ export function getPlanElevation(model: ModelReader, view: PlanView, point: Poin
 /** Returns the edges of an element in the coordinates of a section or elevation. */
 export function listProjectedEdges(model: ModelReader, view: SectionView, elementId: Id): Curve[] {
   const frame = getSectionFrame(view);
-  return getElementGeometry(model, elementId).solids.flatMap(({ solid: { vertices, faces } }) => {
+  return getGeometryOrEmpty(model, elementId).solids.flatMap(({ solid: { vertices, faces } }) => {
     const points = vertices.map(vertex => convertToLocalPoint(frame, vertex));
     return faces
       .flatMap(face => face.loops)

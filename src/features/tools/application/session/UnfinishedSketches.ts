@@ -25,6 +25,10 @@ export class UnfinishedSketches {
     this.tools.add(startedTool);
   }
 
+  listTargets(): ToolTarget[] {
+    return Array.from(this.tools, ({ target }) => target);
+  }
+
   findTool(target: ToolTarget): StartedTool | undefined {
     return Array.from(this.tools).find(startedTool => isEqual(startedTool.target, target));
   }

@@ -36,6 +36,7 @@ export function buildToolState(
     canUndo: presentation.canUndo || editorState.canUndo,
     canRedo: presentation.canRedo || editorState.canRedo,
     canPaste: runner.clipboard !== undefined,
+    hasUnfinishedSketch: runner.hasUnfinishedSketch(),
     draft: runner.draft,
     annotationDraft: runner.annotationDraft,
     overlay: selectionHighlight.concat(dimensionLines, overlay),

@@ -1,5 +1,6 @@
 import { getRepresentedCategory, listParametersWithType } from '#features/elements/domain';
 import type { Element, Filter, Id, ModelReader } from '#features/model/domain';
+import { ignoreRuleError } from '#shared/domain/errors';
 import { isRuleSatisfied } from './filterRules';
 
 /** An element that does not have the rule's parameter does not match. */
@@ -16,7 +17,11 @@ export function isFilterMatched(
   );
   return (
     parameter !== undefined &&
-    isRuleSatisfied(rule, parameter.kind, parameter.getValue(element, model))
+    isRuleSatisfied(
+      rule,
+      parameter.kind,
+      ignoreRuleError(() => parameter.getValue(element, model)) ?? null,
+    )
   );
 }
 

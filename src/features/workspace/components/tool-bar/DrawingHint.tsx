@@ -2,11 +2,17 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { useSettings, useUpdateSettings } from '#features/settings';
 import { AppText, FloatingCard, IconButton, useIsCompactLayout } from '#shared/ui';
-import { useSelectedIds, useToolState, useWorkspaceState } from '../../hooks/WorkspaceContext';
+import {
+  useSelectedIds,
+  useToolState,
+  useWorkspace,
+  useWorkspaceState,
+} from '../../hooks/WorkspaceContext';
 
-/** Tells a new user how to draw, until it is dismissed or a tool is chosen. Taps pass through it. */
+/** Tells a new user how to draw in an empty project, until it is dismissed or a tool is chosen. */
 export function DrawingHint(): React.JSX.Element | null {
   const { t } = useTranslation('workspace');
   const { isDrawingHintDismissed } = useSettings();
@@ -14,6 +20,10 @@ export function DrawingHint(): React.JSX.Element | null {
   const isCompact = useIsCompactLayout();
   const isToolActive = useToolState(state => state.toolId !== 'select');
   const hasSelection = useSelectedIds().length > 0;
+  const hasElements = useStore(
+    useWorkspace().editor.store,
+    ({ document }) => document.elements.size > 0,
+  );
   const isDrawingAlone = useWorkspaceState(
     state => state.layoutMode === 'drawing' && state.pageId === undefined,
   );
@@ -24,7 +34,7 @@ export function DrawingHint(): React.JSX.Element | null {
     }
   }, [isToolActive, isDrawingHintDismissed, updateSettings]);
 
-  if (isDrawingHintDismissed || isToolActive || hasSelection || !isDrawingAlone) {
+  if (isDrawingHintDismissed || hasElements || isToolActive || hasSelection || !isDrawingAlone) {
     return null;
   }
   return (
