@@ -2,7 +2,11 @@ import { nanoid } from 'nanoid';
 import { v4 as createUuid } from 'uuid';
 import { createEditor, type Editor } from '#features/editor/application';
 import { loadModel } from '#features/model/domain';
-import { createTemplateDocument, RECORD_DEFINITIONS } from '#features/projects/domain';
+import {
+  createTemplateDocument,
+  RECORD_DEFINITIONS,
+  type TemplateId,
+} from '#features/projects/domain';
 import { completeJob } from '#shared/domain/job';
 import { createI18n } from '#shared/i18n';
 
@@ -10,14 +14,19 @@ const ID_LENGTH = 12;
 
 export const translate = createI18n('en').t;
 
-/** Returns the editor of a new English project from the metric template. */
-export function createMetricEditor(
+export function createMetricEditor(name: string, createId?: () => string): Editor {
+  return createTemplateEditor('metric', name, createId);
+}
+
+/** Returns the editor of a new English project. */
+export function createTemplateEditor(
+  templateId: TemplateId,
   name: string,
   createId = (): string => nanoid(ID_LENGTH),
 ): Editor {
   const document = createTemplateDocument(
     {
-      templateId: 'metric',
+      templateId,
       id: createUuid(),
       name,
       units: 'mm',

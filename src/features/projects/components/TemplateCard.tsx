@@ -1,11 +1,12 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable, View } from 'react-native';
-import { AppText, Icon, useThemeColours } from '#shared/ui';
+import { Pressable, View } from 'react-native';
+import { AppText, Icon } from '#shared/ui';
 import type { TemplateChoice } from '../domain';
-import { useTemplatePreview } from '../hooks/useTemplatePreview';
 import { BuildingPicture } from './BuildingPicture';
+// Written by dev/samples/generateTemplatePictures.ts.
+import templatePictures from './templatePictures.json';
 
 interface TemplateCardProps {
   templateId: TemplateChoice;
@@ -19,8 +20,6 @@ export function TemplateCard({
   onPress,
 }: TemplateCardProps): React.JSX.Element {
   const { t } = useTranslation('projects', { keyPrefix: `templates.${templateId}` });
-  const preview = useTemplatePreview(templateId);
-  const { mutedForeground } = useThemeColours();
   return (
     <Pressable
       role="radio"
@@ -31,12 +30,7 @@ export function TemplateCard({
       className="flex-row overflow-hidden rounded-card bg-card active:opacity-60 sm:flex-1 sm:flex-col"
     >
       <View className="w-32 sm:aspect-[3/2] sm:w-full">
-        <BuildingPicture svg={preview} />
-        {preview === undefined && (
-          <View className="absolute inset-0 justify-center">
-            <ActivityIndicator color={mutedForeground} />
-          </View>
-        )}
+        <BuildingPicture svg={templatePictures[templateId]} />
       </View>
       <View className="shrink grow gap-1 p-3 sm:p-4">
         <View className="flex-row items-center gap-2">

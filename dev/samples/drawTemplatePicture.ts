@@ -1,18 +1,18 @@
-import { createEditor, unwrapResult } from '#features/editor/application';
+import { unwrapResult, type Editor } from '#features/editor/application';
 import {
   createSlabInEnclosure,
   createWall,
   insertHostedElement,
 } from '#features/elements/application';
-import { listLevels, loadModel, type Command, type Id } from '#features/model/domain';
-import type { TextContext } from '#shared/domain/display-list';
+import { listLevels, type Command, type Id } from '#features/model/domain';
+import { drawThumbnail } from '#features/projects/application';
+import type { TemplateChoice, TemplateId } from '#features/projects/domain';
 import { getDistance2, scale2 } from '#shared/domain/geometry';
-import type { Job } from '#shared/domain/job';
+import { completeJob } from '#shared/domain/job';
 import { MM_PER_METRE } from '#shared/domain/units';
-import { RECORD_DEFINITIONS, type TemplateChoice, type TemplateId } from '../../domain';
-import { createStartingDocument } from '../createStartingDocument';
-import type { ProjectServices } from '../ProjectServices';
-import { drawThumbnail } from './drawThumbnail';
+import { createEnglishText } from '../cli/englishText';
+import { createHouse } from './createHouse';
+import { createTemplateEditor } from './createMetricEditor';
 
 type Opening = 'door' | 'window';
 
@@ -50,30 +50,20 @@ const SAMPLE_WALLS: Record<TemplateId, readonly SampleWall[]> = {
 const INTERIOR_POINT = { x: 2000, y: 4000 };
 
 /** Returns the SVG of the sample house, or of a small building of an empty template's default types. */
-export function* drawTemplatePreview(
-  templateId: TemplateChoice,
-  text: TextContext,
-  services: ProjectServices,
-): Job<string> {
-  const { createId } = services;
-  const document = yield* createStartingDocument(
-    { templateId, name: '', units: 'mm', translate: text.translate },
-    services,
-  );
-  const editor = createEditor(yield* loadModel(document, RECORD_DEFINITIONS), createId);
-  if (templateId === 'sampleHouse') {
-    return yield* drawThumbnail(editor.model, text);
-  }
+export function drawTemplatePicture(templateId: TemplateChoice): string {
+  const { model } = templateId === 'sampleHouse' ? createHouse() : createSmallBuilding(templateId);
+  return completeJob(drawThumbnail(model, createEnglishText('mm').text));
+}
+
+function createSmallBuilding(templateId: TemplateId): Editor {
+  const editor = createTemplateEditor(templateId, templateId);
   const [{ id: levelId }] = listLevels(editor.model).filter(level => level.elevation === 0);
   const commands = [
     ...SAMPLE_WALLS[templateId].map(wall => createSampleWall(wall, levelId)),
     createSlabInEnclosure({ category: 'floor', levelId, point: INTERIOR_POINT }),
   ];
-  for (const command of commands) {
-    unwrapResult(editor.runTransaction(command));
-    yield;
-  }
-  return yield* drawThumbnail(editor.model, text);
+  commands.forEach(command => unwrapResult(editor.runTransaction(command)));
+  return editor;
 }
 
 function createSampleWall([x1, y1, x2, y2, ...openings]: SampleWall, levelId: Id): Command<Id> {
