@@ -2,6 +2,7 @@ import {
   findEnclosure,
   getElementGeometry,
   getRepresentedCategory,
+  listCountedCategories,
   sumSolidVolumes,
 } from '#features/elements/domain';
 import { listLevels, type Element, type ModelReader } from '#features/model/domain';
@@ -16,8 +17,11 @@ export function inspectModel(model: ModelReader, importReport: readonly string[]
   const walls = elements.filter(element => getRepresentedCategory(element) === 'wall');
   return {
     levels: listLevels(model).map(({ name, elevation }) => ({ name, elevationMm: elevation })),
-    elementCounts: countByCategory(elements),
-    meshElementCounts: countByCategory(elements.filter(({ category }) => category === 'mesh')),
+    elementCounts: countByCategory(model, elements),
+    meshElementCounts: countByCategory(
+      model,
+      elements.filter(({ category }) => category === 'mesh'),
+    ),
     boundsMm: calculateBounds(model, elements),
     wallVolumeM3: calculateVolumeM3(model, walls),
     rooms: elements
@@ -34,8 +38,11 @@ export function inspectModel(model: ModelReader, importReport: readonly string[]
   };
 }
 
-function countByCategory(elements: readonly Element[]): Record<string, number> {
-  const groups = groupBy(elements, getRepresentedCategory);
+function countByCategory(model: ModelReader, elements: readonly Element[]): Record<string, number> {
+  const groups = groupBy(
+    elements.flatMap(element => listCountedCategories(element, model)),
+    category => category,
+  );
   return Object.fromEntries(Array.from(groups, ([category, group]) => [category, group.length]));
 }
 

@@ -1,7 +1,6 @@
 import { parse } from 'node:path';
 import { describeImportReport, readIfcProject } from '#features/ifc/application';
-import type { IfcImportReport } from '#features/ifc/domain';
-import { loadProjectFile, type Model } from '#features/model/domain';
+import { loadProjectFile, type Model, type IfcImportReport } from '#features/model/domain';
 import { isIfcFileName } from '#features/projects/application';
 import { RECORD_DEFINITIONS } from '#features/projects/domain';
 import { completeJob } from '#shared/domain/job';

@@ -8,6 +8,8 @@ export type StepValue = string | number | boolean;
 interface Token {
   readonly type?: number;
   readonly value?: StepValue | null;
+  /** The defined type of `value`, in upper case. */
+  readonly name?: string;
 }
 
 type Attribute = Token | StepValue | null | undefined | Attribute[];
@@ -15,6 +17,7 @@ type Attribute = Token | StepValue | null | undefined | Attribute[];
 /** An open web-ifc model. */
 export class StepFile {
   private readonly entities = new Map<number, StepEntity>();
+  private readonly classNames: Record<number, string> = {};
 
   constructor(
     readonly api: IfcAPI,
@@ -31,6 +34,10 @@ export class StepFile {
     return entity;
   }
 
+  getClassName(typeCode: number): string {
+    return (this.classNames[typeCode] ??= this.api.GetNameFromTypeCode(typeCode));
+  }
+
   /** Includes the subtypes of `typeCode`. */
   listEntities(typeCode: number): StepEntity[] {
     const ids = this.api.GetLineIDsWithType(this.modelId, typeCode, true);
@@ -41,6 +48,7 @@ export class StepFile {
 /** Typed access to the attributes of an entity, which are parsed on first use. */
 export class StepEntity {
   private attributes?: Record<string, Attribute>;
+  private className?: string;
 
   constructor(
     readonly file: StepFile,
@@ -49,14 +57,18 @@ export class StepEntity {
 
   getClassName(): string {
     const { api, modelId } = this.file;
-    return api.GetNameFromTypeCode(api.GetLineType(modelId, this.id));
+    return (this.className ??= this.file.getClassName(api.GetLineType(modelId, this.id)));
   }
 
   /** Nested lists are flattened, and an unset attribute is empty. */
   listValues(name: string): StepValue[] {
-    return this.listTokens(name).flatMap(({ type, value }) =>
-      type === REFERENCE_TYPE ? [] : (value ?? []),
-    );
+    return this.listTokens(name)
+      .map(({ type, value }) => (type === REFERENCE_TYPE ? undefined : value))
+      .filter(value => value !== undefined && value !== null);
+  }
+
+  findValueType(name: string): string | undefined {
+    return this.listTokens(name)[0]?.name;
   }
 
   listNumbers(name: string): number[] {
@@ -87,12 +99,11 @@ export class StepEntity {
   }
 }
 
-function flattenAttribute(attribute: Attribute): Token[] {
+function flattenAttribute(attribute: Attribute, tokens: Token[] = []): Token[] {
   if (Array.isArray(attribute)) {
-    return attribute.flatMap(flattenAttribute);
+    attribute.forEach(item => flattenAttribute(item, tokens));
+  } else if (attribute !== null && attribute !== undefined) {
+    tokens.push(typeof attribute === 'object' ? attribute : { value: attribute });
   }
-  if (attribute === null || attribute === undefined) {
-    return [];
-  }
-  return [typeof attribute === 'object' ? attribute : { value: attribute }];
+  return tokens;
 }

@@ -1,10 +1,11 @@
 import { IFCBUILDINGSTOREY } from 'web-ifc';
 import type { SourcePart, SourceProduct } from '#features/ifc/domain';
 import { roundLength } from '#shared/domain/geometry';
+import { FileUnits } from './FileUnits';
+import { PropertyReader } from './PropertyReader';
 import { readCurve } from './readCurve';
 import { readMaterialColours, readMaterialFields } from './readMaterials';
 import { readPlacement, type CoordinateSystem } from './readPlacement';
-import { readPropertySets } from './readPropertySets';
 import { readRelations } from './readRelations';
 import { getIdentifier, isBodyRepresentation, listRepresentations } from './representations';
 import type { StepEntity, StepFile } from './StepFile';
@@ -15,6 +16,7 @@ const OWNER_ROLES = ['container', 'parent', 'filledOpening', 'voidedElement'] as
 
 export function createProductReader(file: StepFile, system: CoordinateSystem): ProductReader {
   const listRelating = readRelations(file);
+  const propertyReader = new PropertyReader(new FileUnits(file));
   const materialColours = readMaterialColours(file);
   const storeys = new Set(file.listEntities(IFCBUILDINGSTOREY));
 
@@ -36,7 +38,8 @@ export function createProductReader(file: StepFile, system: CoordinateSystem): P
       listRelating(product, 'voidedElement')[0] ?? listRelating(product, 'filledOpening')[0];
     const material = listRelating(product, 'material')[0] ?? listRelating(type, 'material')[0];
     const getTypedText = (name: string): string =>
-      product.getText(name) || (type?.getText(name) ?? '');
+      [product.getText(name), type?.getText(name)].find(text => text && text !== 'NOTDEFINED') ??
+      '';
     const ifcClass = product.getClassName();
     const placement = readPlacement(product, system);
     const [width, height] = ['OverallWidth', 'OverallHeight'].map(name =>
@@ -53,6 +56,7 @@ export function createProductReader(file: StepFile, system: CoordinateSystem): P
       longName: product.getText('LongName'),
       tag: product.getText('Tag'),
       typeName: type?.getText('Name') || product.getText('ObjectType'),
+      typeGlobalId: type?.getText('GlobalId'),
       storeyId: findStorey(product)?.id,
       parentId: listRelating(product, 'parent')[0]?.id,
       hostId: host?.id,
@@ -60,7 +64,7 @@ export function createProductReader(file: StepFile, system: CoordinateSystem): P
       overallSize: width && height ? { width, height } : undefined,
       axis: readCurve(axis, placement, system.unitFactor),
       ...readMaterialFields(material, materialColours, system.unitFactor),
-      propertySets: readPropertySets([
+      propertySets: propertyReader.readSets([
         ...(type ?? product).listEntities('HasPropertySets'),
         ...listRelating(product, 'propertySet'),
       ]),

@@ -3,9 +3,9 @@ import type { ImportedComponent } from '#features/elements/domain';
 import { UNSTYLED_COLOUR, type SourceProduct } from '#features/ifc/domain';
 import { WORLD_FRAME } from '#shared/domain/geometry';
 import { createProductReader } from './createProductReader';
+import { FileUnits } from './FileUnits';
 import { PartReader } from './PartReader';
 import { readStepFile } from './readStepFile';
-import { readUnitFactor } from './readUnitFactor';
 import { isBodyRepresentation } from './representations';
 import { readIfcModel } from './readIfcModel';
 
@@ -28,7 +28,7 @@ function isComponent({ parts, ifcClass }: SourceProduct): boolean {
 
 function readTypes(api: IfcAPI, bytes: Uint8Array): SourceProduct[] {
   return readStepFile(api, bytes, file => {
-    const unitFactor = readUnitFactor(file);
+    const unitFactor = new FileUnits(file).lengthFactor;
     const partReader = new PartReader(file, unitFactor);
     const readProduct = createProductReader(file, { unitFactor, origin: WORLD_FRAME.origin });
     return file.listEntities(IFCTYPEPRODUCT).map(type => {

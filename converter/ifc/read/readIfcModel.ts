@@ -1,15 +1,23 @@
-import { IFCBUILDINGSTOREY, IFCGRID, IFCPRODUCT, type IfcAPI } from 'web-ifc';
+import {
+  IFCBUILDING,
+  IFCBUILDINGSTOREY,
+  IFCGRID,
+  IFCPRODUCT,
+  IFCPROJECT,
+  IFCSITE,
+  type IfcAPI,
+} from 'web-ifc';
 import { translatePart } from '#features/ifc/domain';
 import type { SourceGridAxis, SourceModel, SourcePart, SourceStorey } from '#features/ifc/domain';
 import { roundToStep, scale3, type Point3 } from '#shared/domain/geometry';
 import { createProductReader } from './createProductReader';
+import { FileUnits } from './FileUnits';
 import { orientOpeningFaces } from './orientOpeningFaces';
 import { PartReader } from './PartReader';
 import { readCurve } from './readCurve';
 import { readPlacement, type CoordinateSystem } from './readPlacement';
 import { readSite } from './readSite';
 import { readStepFile } from './readStepFile';
-import { readUnitFactor } from './readUnitFactor';
 import { discardAlternativeRepresentations } from './representations';
 import type { StepEntity } from './StepFile';
 
@@ -30,7 +38,7 @@ export function readIfcModel(
 
     products.forEach(discardAlternativeRepresentations);
     orientOpeningFaces(file);
-    const unitFactor = readUnitFactor(file);
+    const unitFactor = new FileUnits(file).lengthFactor;
     const partsById = new PartReader(file, unitFactor).readParts(products, onProgress);
     const origin = selectOrigin(Array.from(partsById.values()).flat());
     const offset = scale3(origin, -1);
@@ -40,6 +48,9 @@ export function readIfcModel(
       ...readSite(file),
       origin,
       storeys: readStoreys(storeys, system),
+      containers: [IFCPROJECT, IFCSITE, IFCBUILDING, IFCBUILDINGSTOREY]
+        .flatMap(typeCode => file.listEntities(typeCode))
+        .map(container => readProduct(container, [])),
       gridAxes: grids.flatMap(grid => readGridAxes(grid, system)),
       products: products.map(product =>
         readProduct(
@@ -76,10 +87,16 @@ function readStoreys(storeys: readonly StepEntity[], system: CoordinateSystem): 
   });
 }
 
+/** A grid with lines in one direction has one unnamed axis for the other, which IFC requires. */
+function isPlaceholder(axes: readonly StepEntity[]): boolean {
+  return axes.length === 1 && axes[0].getText('AxisTag') === '';
+}
+
 function readGridAxes(grid: StepEntity, system: CoordinateSystem): SourceGridAxis[] {
   const placement = readPlacement(grid, system);
   return ['UAxes', 'VAxes', 'WAxes']
-    .flatMap(attribute => grid.listEntities(attribute))
+    .map(attribute => grid.listEntities(attribute))
+    .flatMap(axes => (isPlaceholder(axes) ? [] : axes))
     .map(axis => ({
       name: axis.getText('AxisTag'),
       curve: readCurve(axis.findEntity('AxisCurve'), placement, system.unitFactor),

@@ -27,15 +27,16 @@ export type RelationLookup = (
 ) => readonly StepEntity[];
 
 export function readRelations(file: StepFile): RelationLookup {
-  const relatingEntities = new Map<string, StepEntity[]>();
+  const relatingByRole: Record<string, Map<StepEntity | undefined, StepEntity[]>> = {};
   for (const [role, [typeCode, relatedName, relatingName]] of Object.entries(RELATIONSHIPS)) {
+    const relatingEntities = new Map<StepEntity | undefined, StepEntity[]>();
     for (const relationship of file.listEntities(typeCode)) {
       const entities = relationship.listEntities(relatingName);
-      for (const { id } of relationship.listEntities(relatedName)) {
-        const key = `${role} ${id}`;
-        relatingEntities.set(key, relatingEntities.get(key)?.concat(entities) ?? entities);
+      for (const related of relationship.listEntities(relatedName)) {
+        relatingEntities.set(related, relatingEntities.get(related)?.concat(entities) ?? entities);
       }
     }
+    relatingByRole[role] = relatingEntities;
   }
-  return (entity, role) => relatingEntities.get(`${role} ${entity?.id}`) ?? [];
+  return (entity, role) => relatingByRole[role].get(entity) ?? [];
 }

@@ -11,6 +11,12 @@ export function findSchemaClass<Instance>(name: string): SchemaClass<Instance> |
   return CLASSES_BY_NAME.get(name.toUpperCase()) as SchemaClass<Instance> | undefined;
 }
 
+/** False for `USERDEFINED`, which is valid only with a further attribute. */
+export function isStandardEnumValue(enumName: string, value: string): boolean {
+  const values = CLASSES_BY_NAME.get(enumName.toUpperCase()) ?? {};
+  return value !== 'USERDEFINED' && Object.keys(values).includes(value);
+}
+
 /** Sets every attribute to null, because web-ifc writes an undefined one as `*`. */
 export function createEmptyEntity(className: string): IfcLineObject | undefined {
   const Entity = findSchemaClass<IfcLineObject>(className);

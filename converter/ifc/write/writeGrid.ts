@@ -1,27 +1,49 @@
 import { IFC4 } from 'web-ifc';
 import type { Grid } from '#features/model/domain';
-import { dot2, getDirection2, WORLD_FRAME } from '#shared/domain/geometry';
+import {
+  addScaled2,
+  dot2,
+  getDirection2,
+  getLeftNormal,
+  subtract2,
+  WORLD_FRAME,
+  type Curve,
+} from '#shared/domain/geometry';
 import type { EntityWriter, Reference } from './EntityWriter';
 import type { ShapeWriter } from './ShapeWriter';
 import { createLabel } from './stepValues';
 import { writeCurve, writePlacement } from './writeGeometry';
 
-/** Returns undefined unless `grids` run in two directions, which an IfcGrid requires. */
+type Axis = Curve & { readonly name?: string };
+
+const CROSS_AXIS_OVERHANG_MM = 1000;
+
+/** An IfcGrid needs axes in two directions, so parallel lines get an unnamed one across them. */
+function createCrossAxis(grids: readonly Grid[]): Axis {
+  const [{ start, end }] = grids;
+  const normal = getLeftNormal(getDirection2(start, end));
+  const offsets = grids.map(grid => dot2(subtract2(grid.start, start), normal));
+  return {
+    start: addScaled2(start, normal, Math.min(...offsets) - CROSS_AXIS_OVERHANG_MM),
+    end: addScaled2(start, normal, Math.max(...offsets) + CROSS_AXIS_OVERHANG_MM),
+  };
+}
+
 export function writeGrid(
   writer: EntityWriter,
   shapes: ShapeWriter,
   grids: readonly Grid[],
   storeyPlacement: Reference,
 ): Reference | undefined {
-  const directions = grids.map(({ start, end }) => getDirection2(start, end));
-  const isUAxis = directions.map(
-    direction => Math.abs(dot2(direction, directions[0])) > Math.SQRT1_2,
-  );
-  if (isUAxis.every(Boolean)) {
+  if (grids.length === 0) {
     return undefined;
   }
-  const curves = grids.map(grid => writeCurve(writer, grid));
-  const axes = grids.map(({ name }, index) =>
+  const uDirection = getDirection2(grids[0].start, grids[0].end);
+  const isUAxis = ({ start, end }: Axis): boolean =>
+    Math.abs(dot2(getDirection2(start, end), uDirection)) > Math.SQRT1_2;
+  const lines: readonly Axis[] = grids.every(isUAxis) ? [...grids, createCrossAxis(grids)] : grids;
+  const curves = lines.map(line => writeCurve(writer, line));
+  const axes = lines.map(({ name }, index) =>
     writer.writeEntity('IfcGridAxis', {
       AxisTag: createLabel(name),
       AxisCurve: curves[index],
@@ -40,8 +62,8 @@ export function writeGrid(
           ]),
         ],
       }),
-      UAxes: axes.filter((_, index) => isUAxis[index]),
-      VAxes: axes.filter((_, index) => !isUAxis[index]),
+      UAxes: axes.filter((_, index) => isUAxis(lines[index])),
+      VAxes: axes.filter((_, index) => !isUAxis(lines[index])),
     },
   );
 }

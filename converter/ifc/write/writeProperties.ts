@@ -1,29 +1,45 @@
 import { IFC4, INTEGER, REAL, STRING } from 'web-ifc';
 import type { PropertySet } from '#features/elements/domain';
-import type { ExportedProduct, ExportedQuantity } from '#features/ifc/domain';
+import { removeRepeatedProperties, type ExportedContainer } from '#features/ifc/domain';
 import type { Attributes, EntityWriter, Reference } from './EntityWriter';
 import { findSchemaClass } from './schemaClasses';
 import { createLabel, createReal, MAXIMUM_LABEL_LENGTH } from './stepValues';
 
 type Property = PropertySet['properties'][number];
 
-/** The file's units are mm, m² and m³. */
-const QUANTITY_DIVISORS = { Length: 1, Area: 1e6, Volume: 1e9 };
+const QUANTITY_CLASS_PATTERN = /^IfcQuantity(Length|Area|Volume|Count|Weight|Time)$/;
+
+/** An imported value can break the rule of its own type. */
+function isInTypeRange(value: number, valueType: string): boolean {
+  if (/^IfcPositive/i.test(valueType)) {
+    return value > 0;
+  }
+  if (/^IfcNormalisedRatio/i.test(valueType)) {
+    return value >= 0 && value <= 1;
+  }
+  return value >= 0 || !/^IfcNonNegative/i.test(valueType);
+}
+
+/** Returns the measure type that stands for a quantity class outside a set of quantities. */
+function getMeasureType(valueType: string): string {
+  return valueType.replace('QuantityWeight', 'QuantityMass').replace(/Quantity(\w+)/, '$1Measure');
+}
 
 /** Returns undefined unless `valueType` is an IFC4 type that can hold `value`. */
-function createTypedValue(value: string | number, valueType = ''): object | undefined {
+function createTypedValue(value: string | number, valueType: string): object | undefined {
   const ValueClass = findSchemaClass<{ type: number }>(valueType);
   const typedValue = ValueClass && new ValueClass(value);
   const stepTypes = typeof value === 'string' ? [STRING] : [REAL, INTEGER];
   return typedValue && stepTypes.includes(typedValue.type) ? typedValue : undefined;
 }
 
-function createPropertyValue([, value, valueType]: Property): object {
+function createPropertyValue([, value, valueType = '']: Property): object {
   if (typeof value === 'boolean') {
     return new IFC4.IfcBoolean(value);
   }
   if (typeof value === 'number') {
-    return createTypedValue(value, valueType) ?? createReal(value);
+    const measureType = isInTypeRange(value, valueType) ? getMeasureType(valueType) : '';
+    return createTypedValue(value, measureType) ?? createReal(value);
   }
   return value.length > MAXIMUM_LABEL_LENGTH
     ? new IFC4.IfcText(value)
@@ -34,25 +50,29 @@ function writeProperty(writer: EntityWriter, setName: string, property: Property
   const [name] = property;
   const Name = createLabel(name);
   const value = createPropertyValue(property);
-  return name === 'Status' && setName.startsWith('Pset_')
+  return name === 'Status' && /^Pset_\w+Common$/.test(setName)
     ? writer.writeShared('IfcPropertyEnumeratedValue', { Name, EnumerationValues: [value] })
     : writer.writeShared('IfcPropertySingleValue', { Name, NominalValue: value });
 }
 
-function writeQuantity(writer: EntityWriter, { name, kind, value }: ExportedQuantity): Reference {
-  return writer.writeShared(`IfcQuantity${kind}`, {
+function isQuantity([, value, valueType = '']: Property): boolean {
+  return QUANTITY_CLASS_PATTERN.test(valueType) && Number(value) >= 0;
+}
+
+function writeQuantity(writer: EntityWriter, [name, value, className = '']: Property): Reference {
+  return writer.writeShared(className, {
     Name: createLabel(name),
-    [`${kind}Value`]: createReal(value / QUANTITY_DIVISORS[kind]),
+    [className.replace(QUANTITY_CLASS_PATTERN, '$1Value')]: createReal(Number(value)),
   });
 }
 
 export function writeProperties(
   writer: EntityWriter,
-  product: ExportedProduct,
+  owner: Pick<ExportedContainer, 'key' | 'propertySets'>,
   reference: Reference,
 ): void {
   function writeSet(className: string, name: string, attributes: Attributes): void {
-    const key = `${product.key}/${className}/${name}`;
+    const key = `${owner.key}/${className}/${name}`;
     const definition = writer.writeRoot(className, { key, name }, attributes);
     writer.writeRoot(
       'IfcRelDefinesByProperties',
@@ -61,14 +81,15 @@ export function writeProperties(
     );
   }
 
-  for (const { name, properties } of product.propertySets) {
-    writeSet('IfcPropertySet', name, {
-      HasProperties: properties.map(property => writeProperty(writer, name, property)),
-    });
-  }
-  if (product.quantities.length > 0) {
-    writeSet('IfcElementQuantity', `Qto_${product.ifcClass.replace(/^Ifc/, '')}BaseQuantities`, {
-      Quantities: product.quantities.map(quantity => writeQuantity(writer, quantity)),
-    });
+  for (const { name, properties } of owner.propertySets.map(removeRepeatedProperties)) {
+    if (properties.every(isQuantity)) {
+      writeSet('IfcElementQuantity', name, {
+        Quantities: properties.map(quantity => writeQuantity(writer, quantity)),
+      });
+    } else {
+      writeSet('IfcPropertySet', name, {
+        HasProperties: properties.map(property => writeProperty(writer, name, property)),
+      });
+    }
   }
 }

@@ -4,6 +4,7 @@ import { convertToRadians, WORLD_FRAME } from '#shared/domain/geometry';
 import type { EntityWriter, Reference } from './EntityWriter';
 import { createEnum, createLabel, createReal } from './stepValues';
 import { writeDirection, writeFrame, writePlacement } from './writeGeometry';
+import { writeProperties } from './writeProperties';
 
 export type Contexts = Record<'Body' | 'Axis' | 'FootPrint', Reference>;
 
@@ -20,6 +21,9 @@ const UNITS = [
   ['AREAUNIT', 'SQUARE_METRE'],
   ['VOLUMEUNIT', 'CUBIC_METRE'],
   ['PLANEANGLEUNIT', 'RADIAN'],
+  ['MASSUNIT', 'GRAM', 'KILO'],
+  ['TIMEUNIT', 'SECOND'],
+  ['THERMODYNAMICTEMPERATUREUNIT', 'DEGREE_CELSIUS'],
 ];
 
 /** Returns degrees, minutes, seconds and millionths of a second, all with the same sign. */
@@ -58,15 +62,11 @@ export function writeProject(
     return writer.writeEntity('IfcSIUnit', { UnitType, Name, Prefix });
   });
   return {
-    project: writer.writeRoot(
-      'IfcProject',
-      { key: 'project', name: data.project.name },
-      {
-        Phase: createLabel(data.phaseName),
-        RepresentationContexts: [context],
-        UnitsInContext: writer.writeEntity('IfcUnitAssignment', { Units: units }),
-      },
-    ),
+    project: writer.writeRoot('IfcProject', data.project, {
+      Phase: createLabel(data.phaseName),
+      RepresentationContexts: [context],
+      UnitsInContext: writer.writeEntity('IfcUnitAssignment', { Units: units }),
+    }),
     contexts: {
       Body: writeSubContext('Body', 'MODEL_VIEW'),
       Axis: writeSubContext('Axis', 'GRAPH_VIEW'),
@@ -93,25 +93,20 @@ export function writeSpatialStructure(
   data: IfcExportData,
   project: Reference,
 ): WrittenStorey[] {
-  const { name, location } = data.project;
+  const { location } = data.project;
   const CompositionType = createEnum('ELEMENT');
   const sitePlacement = writePlacement(writer, { ...WORLD_FRAME, origin: data.origin });
-  const site = writer.writeRoot(
-    'IfcSite',
-    { key: 'site', name },
-    {
-      ObjectPlacement: sitePlacement,
-      CompositionType,
-      RefLatitude: createCompoundAngle(location.lat),
-      RefLongitude: createCompoundAngle(location.lon),
-    },
-  );
+  const site = writer.writeRoot('IfcSite', data.site, {
+    ObjectPlacement: sitePlacement,
+    CompositionType,
+    RefLatitude: createCompoundAngle(location.lat),
+    RefLongitude: createCompoundAngle(location.lon),
+  });
   const buildingPlacement = writePlacement(writer, WORLD_FRAME, sitePlacement);
-  const building = writer.writeRoot(
-    'IfcBuilding',
-    { key: 'building', name },
-    { ObjectPlacement: buildingPlacement, CompositionType },
-  );
+  const building = writer.writeRoot('IfcBuilding', data.building, {
+    ObjectPlacement: buildingPlacement,
+    CompositionType,
+  });
   const storeys = data.storeys.map(storey => {
     const { key, elevation } = storey;
     const frame = { ...WORLD_FRAME, origin: { x: 0, y: 0, z: elevation } };
@@ -121,9 +116,13 @@ export function writeSpatialStructure(
       CompositionType,
       Elevation: createReal(elevation),
     });
+    writeProperties(writer, storey, reference);
     return { key, reference, placement, elevation };
   });
   const storeyReferences = storeys.map(storey => storey.reference);
+  writeProperties(writer, data.project, project);
+  writeProperties(writer, data.site, site);
+  writeProperties(writer, data.building, building);
   writeAggregation(writer, 'project', project, [site]);
   writeAggregation(writer, 'site', site, [building]);
   writeAggregation(writer, 'building', building, storeyReferences);

@@ -4,6 +4,7 @@ import { RuleError } from '#shared/domain/errors';
 import type { Editor, EditorState } from './Editor';
 import { History } from './History';
 import { createTransaction } from './transaction/createTransaction';
+import { deleteUnusedChunks } from './transaction/deleteUnusedChunks';
 import type { TransactionResult } from './transaction/TransactionResult';
 import { updateDependents } from './transaction/updateDependents';
 import { validateTransaction } from './transaction/validateTransaction';
@@ -24,6 +25,7 @@ export function createEditor(model: Model, createId: () => Id): Editor {
       const transaction = createTransaction(model, createId);
       const value = command(transaction);
       updateDependents(model, transaction);
+      deleteUnusedChunks(model, transaction);
       validateTransaction(model, transaction);
       return { isSuccess: true, value };
     } catch (error) {

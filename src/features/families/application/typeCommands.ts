@@ -33,13 +33,8 @@ export function deleteType(typeId: Id): Command {
 /** Without a type, nothing could reach the family or free its meshes. */
 function deleteUnusedImportedFamily(familyId: Id, { model, deleteRecord }: Transaction): void {
   const { instances } = model.getRecord('families', familyId);
-  const isUnused = (id: Id): boolean => model.listDependents(id).length === 0;
-  if (instances && isUnused(familyId)) {
+  if (instances && model.listDependents(familyId).length === 0) {
     deleteRecord(familyId);
-    instances
-      .flatMap(({ chunkIds }) => chunkIds)
-      .filter(isUnused)
-      .forEach(id => deleteRecord(id));
   }
 }
 

@@ -1,7 +1,7 @@
 import type { ImportedFamily } from '#features/elements/domain';
-import type { RecordEntry } from '#features/model/domain';
+import type { RecordEntry, IfcImportReport } from '#features/model/domain';
 import type { ConversionOptions, FileConverter } from '#shared/application/ports';
-import type { IfcExportData, IfcImportReport } from '../domain';
+import type { IfcExportData } from '../domain';
 
 /** The operations of the conversion worker. A `…Text` has the format of a project file. */
 export interface IfcOperations {

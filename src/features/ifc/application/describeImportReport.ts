@@ -1,7 +1,7 @@
 import { groupBy } from '#shared/domain/collections';
 import type { Translate } from '#shared/domain/display-list';
 import { formatLengthWithSymbol, type UnitFormat } from '#shared/domain/units';
-import type { IfcImportReport } from '../domain';
+import type { IfcImportReport } from '#features/model/domain';
 
 type ReportRow = IfcImportReport['rows'][number];
 

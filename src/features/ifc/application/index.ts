@@ -2,3 +2,4 @@ export * from './addReference';
 export * from './conversions';
 export * from './ifcFileErrors';
 export * from './describeImportReport';
+export * from './formatPropertyValue';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Badge, Card, Icon, SectionLabel, useUnitFormat } from '#shared/ui';
 import { describeImportReport, type ReportSection } from '../application';
-import type { IfcImportReport } from '../domain';
+import type { IfcImportReport } from '#features/model/domain';
 
 const OUTCOME_STYLES = {
   editable: { icon: PencilRuler, tone: 'link', badgeVariant: 'accent' },

@@ -1,6 +1,10 @@
 import { readIfcProject, readIfcReference, type IfcResult } from '#features/ifc/application';
-import type { IfcImportReport } from '#features/ifc/domain';
-import { parseProjectFile, serializeProjectFile, type Document } from '#features/model/domain';
+import {
+  parseProjectFile,
+  serializeProjectFile,
+  type Document,
+  type IfcImportReport,
+} from '#features/model/domain';
 import type { FileConverter, FileEntry } from '#shared/application/ports';
 import { createStartingDocument, type StartingPoint } from './createStartingDocument';
 import type { ProjectTaskContext } from './ProjectServices';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCommandRunner } from '#features/editor';
 import type { Editor } from '#features/editor/application';
 import { addReference } from '#features/ifc/application';
-import type { IfcImportReport } from '#features/ifc/domain';
+import type { IfcImportReport } from '#features/model/domain';
 import { useServices } from '#shared/services';
 import { useErrorToast } from '#shared/ui';
 import { readIfcAsReference } from '../application';

@@ -5,11 +5,18 @@ import type { ElementSolid } from '../ElementDefinition';
 import { getSlotMaterialId } from '../family';
 import { createPlanFrame } from '../structure/planFrame';
 import { getVerticalExtent } from '../verticalExtent';
-import { getCurtainLayout } from './getCurtainLayout';
+import { getCurtainLayout, type CurtainCell } from './getCurtainLayout';
 import { buildPanelParts } from './panels/panelParts';
 
 export function buildCurtainSolids(wall: CurtainWall, model: ModelReader): ElementSolid[] {
-  const { posts, transoms, cells } = getCurtainLayout(model, wall.id);
+  const { cells } = getCurtainLayout(model, wall.id);
+  return buildMullionSolids(wall, model).concat(
+    cells.flatMap(cell => buildPanelSolids(cell, model)),
+  );
+}
+
+export function buildMullionSolids(wall: CurtainWall, model: ModelReader): ElementSolid[] {
+  const { posts, transoms } = getCurtainLayout(model, wall.id);
   const { baseElevation, topElevation } = getVerticalExtent(wall, model);
   return [
     ...posts.map(({ ring, materialId }) => ({
@@ -24,14 +31,18 @@ export function buildCurtainSolids(wall: CurtainWall, model: ModelReader): Eleme
       }),
       materialId,
     })),
-    ...cells.flatMap(({ chord, opening, type, kind }) =>
-      buildPanelParts(type, model, opening).map(({ slot, region, minZ, maxZ }) => ({
-        solid: extrudeRegion(region, { frame: getBayFrame(chord), minZ, maxZ }),
-        materialId: getSlotMaterialId(type, slot),
-        isReplacedByPlanSymbol: kind === 'doorPanel',
-      })),
-    ),
   ];
+}
+
+export function buildPanelSolids(
+  { chord, opening, type, kind }: CurtainCell,
+  model: ModelReader,
+): ElementSolid[] {
+  return buildPanelParts(type, model, opening).map(({ slot, region, minZ, maxZ }) => ({
+    solid: extrudeRegion(region, { frame: getBayFrame(chord), minZ, maxZ }),
+    materialId: getSlotMaterialId(type, slot),
+    isReplacedByPlanSymbol: kind === 'doorPanel',
+  }));
 }
 
 function getBayFrame({ start, end }: Curve): Frame3 {

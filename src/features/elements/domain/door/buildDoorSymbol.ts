@@ -14,9 +14,9 @@ import type { FillingLayout } from '../filling/getFillingLayout';
 import { getPlanSlideArrow } from '../filling/slidingSashes';
 import { buildUncutSymbol, isOpeningCut } from '../hosted/buildUncutSymbol';
 import { buildDoorParts } from './buildDoorParts';
+import { QUARTER_TURN_BULGE } from './drawLeafSwing';
 import { getRaisedDoorRing } from './getRaisedDoorRing';
 
-export const QUARTER_TURN_BULGE = Math.tan(Math.PI / 8);
 const SWING_TOLERANCE_MM = 1;
 
 /** A leaf that is open by 90°, in model coordinates. */
@@ -32,6 +32,9 @@ export function buildDoorSymbol(door: Door, context: PlanSymbolContext): Primiti
   const layout = getFillingLayout(door, model);
   if (!isOpeningCut(layout.placement, cutElevation)) {
     return buildUncutSymbol(layout.placement, context);
+  }
+  if (layout.shape.style.isCutInPlan) {
+    return [];
   }
   if (layout.shape.style.operation) {
     return buildUnhingedSymbol(layout, context);

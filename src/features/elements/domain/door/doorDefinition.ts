@@ -5,6 +5,7 @@ import { buildFillingSolids } from '../filling/buildFillingSolids';
 import { FILLING_BEHAVIOUR } from '../filling/fillingBehaviour';
 import { getFillingHandles } from '../filling/getFillingHandles';
 import { getFillingLayout } from '../filling/getFillingLayout';
+import { buildImportedSolids } from '../filling/importedFillings';
 import { getOpeningRing } from '../hosted/getOpeningPlacement';
 import { buildDoorParts } from './buildDoorParts';
 import { buildDoorSymbol, getDoorSwings } from './buildDoorSymbol';
@@ -16,15 +17,16 @@ export const doorDefinition: ElementDefinition<Door> = {
   buildPlanSymbol: buildDoorSymbol,
   buildSolids: (door, { model }) => {
     const layout = getFillingLayout(door, model);
-    return buildFillingSolids(
-      layout,
-      buildDoorParts(layout.shape),
-      getFamilyType(model, door.typeId),
+    return (
+      buildImportedSolids(door, layout, model) ??
+      buildFillingSolids(layout, buildDoorParts(layout.shape), getFamilyType(model, door.typeId))
     );
   },
   getPlanRegions: (door, model) => {
     const layout = getFillingLayout(door, model);
-    const swings = getDoorSwings(layout, buildDoorParts(layout.shape));
+    const swings = layout.shape.style.isCutInPlan
+      ? []
+      : getDoorSwings(layout, buildDoorParts(layout.shape));
     return [
       [getOpeningRing(layout.placement)],
       ...swings.map(({ hinge, arc }) => createRegion([hinge, ...arc])),

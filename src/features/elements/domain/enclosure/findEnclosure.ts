@@ -53,7 +53,17 @@ export function traceEnclosure(
   searchBoundaries: BoundarySearch,
   startPoint: Point2,
 ): Enclosure | undefined {
-  const point = leaveColumn(model, searchBoundaries, startPoint);
+  const outline = findOutline(searchBoundaries, leaveColumn(model, searchBoundaries, startPoint));
+  return outline && createEnclosure([outline, ...traceIslands(searchBoundaries, outline)]);
+}
+
+/** Faster than `findEnclosure`, since it ignores columns and islands. */
+export function isPointEnclosed(model: ModelReader, levelId: Id, point: Point2): boolean {
+  const hasColumns = false;
+  return findOutline(createBoundarySearch(model, levelId, hasColumns), point) !== undefined;
+}
+
+function findOutline(searchBoundaries: BoundarySearch, point: Point2): TraceStep[] | undefined {
   const isInsideWall = listTouchingBoundaries(searchBoundaries, [point]).some(({ regions }) =>
     regions.some(region => isPointInRegion(point, region)),
   );
@@ -61,8 +71,7 @@ export function traceEnclosure(
   if (isInsideWall || !castRay(searchBoundaries, { point, direction: WEST })) {
     return undefined;
   }
-  const outline = traceOutline(searchBoundaries, point);
-  return outline && createEnclosure([outline, ...traceIslands(searchBoundaries, outline)]);
+  return traceOutline(searchBoundaries, point);
 }
 
 /** A room keeps its space when a column is placed on its point. */

@@ -21,7 +21,7 @@ export interface FillingPart {
   readonly maxZ: number;
 }
 
-interface OpeningSize {
+export interface OpeningSize {
   readonly width: number;
   readonly height: number;
   readonly wallThickness: number;

@@ -4,6 +4,8 @@ import type { Primitive } from '#shared/domain/display-list';
 import type { Point2 } from '#shared/domain/geometry';
 import { createSymbolStroke } from '../createSymbolStroke';
 import { buildDoorParts } from '../door/buildDoorParts';
+import type { ElementSolid } from '../ElementDefinition';
+import { getSilhouette } from '../mesh/meshGeometry';
 import { buildWindowParts } from '../window/buildWindowParts';
 import {
   createFillingShape,
@@ -11,6 +13,7 @@ import {
   type FillingPart,
   type FillingShape,
 } from './FillingPart';
+import { buildImportedParts } from './importedFillings';
 import { resolveFillingType } from './readFillingType';
 import { createSlideArrow } from './slidingSashes';
 
@@ -21,6 +24,10 @@ const STROKE = createSymbolStroke({ scale: 100 }, 'fine');
 export function drawFillingElevation(type: FamilyType, records: RecordReader): Primitive[] {
   const values = resolveFillingType(type, records);
   const shape = createFillingShape(values, { ...values, wallThickness: NOMINAL_WALL_THICKNESS_MM });
+  const importedParts = buildImportedParts(type, records, shape);
+  if (importedParts) {
+    return drawImportedParts(importedParts, records);
+  }
   const parts = values.style.category === 'door' ? buildDoorParts(shape) : buildWindowParts(shape);
   const openingMarks = listOpeningMarks(shape, parts);
   const faces = parts
@@ -33,6 +40,15 @@ export function drawFillingElevation(type: FamilyType, records: RecordReader): P
       return createPolygon(getPartRegion(part), { stroke: STROKE, fill: { colour } });
     });
   return [...faces, createPolylines(openingMarks, { ...STROKE, opacity: 0.45 })];
+}
+
+function drawImportedParts(parts: ElementSolid[], records: RecordReader): Primitive[] {
+  return parts
+    .sort((a, b) => a.solid.bounds.maxZ - b.solid.bounds.maxZ)
+    .flatMap(part => {
+      const fill = { colour: records.getRecord('materials', part.materialId).colour };
+      return getSilhouette(part).map(region => createPolygon(region, { stroke: STROKE, fill }));
+    });
 }
 
 function listOpeningMarks(

@@ -1,4 +1,5 @@
 import type { Transaction } from '#features/model/domain';
+import { mergeBounds3 } from '#shared/domain/geometry';
 import type { ElementDefinition } from '../ElementDefinition';
 import { followHost, HOSTED_BEHAVIOUR } from '../hosted/hostedBehaviour';
 import { HOSTED_PARAMETERS } from '../hosted/hostedParameters';
@@ -11,6 +12,7 @@ import {
   FIRE_RATING_PARAMETER,
 } from '../parameters';
 import type { Filling } from './getFillingLayout';
+import { findImportedBounds } from './importedFillings';
 import { readFillingType } from './readFillingType';
 
 /** A width or height follows an edit of the type unless the element overrides it. */
@@ -44,6 +46,11 @@ export const FILLING_BEHAVIOUR: Omit<ElementDefinition<Filling>, 'labelKey' | 'g
     // Refuses a family that this version cannot build.
     readFillingType(model, filling.typeId);
     validateHostedElement(filling, model);
+  },
+  getBounds: (filling, records) => {
+    const bounds = HOSTED_BEHAVIOUR.getBounds(filling, records);
+    const importedBounds = findImportedBounds(filling, records);
+    return importedBounds ? mergeBounds3(bounds, importedBounds) : bounds;
   },
   updateFromDependencies: (filling, transaction) => {
     followTypeSize(filling, transaction);

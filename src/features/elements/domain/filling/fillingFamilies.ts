@@ -12,6 +12,8 @@ export interface FillingStyle {
   /** Absent for hinged leaves. */
   readonly operation?: 'sliding' | 'overhead';
   readonly slots: readonly MaterialSlot[];
+  /** True for an imported family without a plan symbol, whose meshes a plan cuts. */
+  readonly isCutInPlan?: boolean;
 }
 
 const FILLING_STYLES = {
@@ -92,7 +94,12 @@ export function createFillingType({ materialIds, ...fields }: FillingTypeFields)
   return createFamilyType({ ...fields, materialIdsBySlot });
 }
 
-export function getFillingStyle({ id, builderName }: ComponentFamily): FillingStyle {
+export function getFillingStyle(family: ComponentFamily): FillingStyle {
+  const { id, builderName } = family;
+  if (family.hostFit && builderName === null) {
+    const category = family.category === 'door' ? 'door' : 'window';
+    return { category, leafCount: 1, slots: [], isCutInPlan: true };
+  }
   const knownName = FILLING_BUILDER_NAMES.find(name => name === builderName);
   if (!knownName) {
     throw createModelError(

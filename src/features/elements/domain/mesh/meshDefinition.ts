@@ -2,6 +2,7 @@ import type { MeshElement } from '#features/model/domain';
 import { isReflection } from '#shared/domain/geometry';
 import type { ElementDefinition } from '../ElementDefinition';
 import { transformPlacement } from '../placement/pointPlacement';
+import { drawMeshSwings } from './drawMeshSwings';
 import { createMeshError } from './meshErrors';
 import { buildMeshSolids, getMeshBounds, getMeshReferences, listMeshCorners } from './meshGeometry';
 import { MESH_PARAMETERS } from './meshParameters';
@@ -35,7 +36,9 @@ export const meshDefinition: ElementDefinition<MeshElement> = {
     if (isSpace(element)) {
       return buildSpaceLabel(element, context);
     }
-    return OVERHEAD_CATEGORIES.includes(element.representedCategory) ? undefined : [];
+    return OVERHEAD_CATEGORIES.includes(element.representedCategory)
+      ? undefined
+      : drawMeshSwings(element, context);
   },
   getPlanRegions: (element, model) => (isSpace(element) ? getSpaceRegions(element, model) : []),
   transform: (draft, { plan, offsetZ }) => {

@@ -1,19 +1,26 @@
 import { getLevelElevation } from '#features/model/domain';
-import type { MeshElement, MeshInstance, RecordReader, Reference } from '#features/model/domain';
+import type {
+  LeafSwing,
+  MeshElement,
+  MeshInstance,
+  RecordReader,
+  Reference,
+} from '#features/model/domain';
 import {
   calculateBounds3,
+  convertFrameToMatrix,
   convertToWorldPoint,
-  convertToWorldVector,
   createRegion,
   dot2,
   getDistance2,
   getLeftNormal,
+  multiplyMatrices,
   PARALLEL_TOLERANCE,
   scale2,
   uniteRegions,
   WORLD_FRAME,
 } from '#shared/domain/geometry';
-import type { Bounds3, Frame3, Point3, Region } from '#shared/domain/geometry';
+import type { Bounds3, Frame3, Point2, Point3, Region } from '#shared/domain/geometry';
 import type { ElementSolid } from '../ElementDefinition';
 import { getPlacementAxis } from '../placement/pointPlacement';
 import { buildInstanceSolid } from './meshInstances';
@@ -58,15 +65,20 @@ export function getMeshBounds(element: MeshElement, records: RecordReader): Boun
 
 /** Returns the element's instances with matrices that map to model coordinates. */
 export function listWorldInstances(element: MeshElement, records: RecordReader): MeshInstance[] {
-  const frame = getMeshFrame(element, records);
+  const placement = convertFrameToMatrix(getMeshFrame(element, records));
   return element.instances.map(instance => ({
     ...instance,
-    matrix: [0, 3, 6, 9].flatMap(offset => {
-      const [x, y, z] = instance.matrix.slice(offset, offset + 3);
-      const convert = offset === 9 ? convertToWorldPoint : convertToWorldVector;
-      const column = convert(frame, { x, y, z });
-      return [column.x, column.y, column.z];
-    }),
+    matrix: multiplyMatrices(placement, instance.matrix),
+  }));
+}
+
+export function listWorldSwings(element: MeshElement, records: RecordReader): LeafSwing[] {
+  const convertPoint = (point: Point2): Point2 =>
+    convertToWorldPoint(getMeshFrame(element, records), { ...point, z: 0 });
+  return (element.swings ?? []).map(({ hinge, closedLatch, openLatch }) => ({
+    hinge: convertPoint(hinge),
+    closedLatch: convertPoint(closedLatch),
+    openLatch: convertPoint(openLatch),
   }));
 }
 

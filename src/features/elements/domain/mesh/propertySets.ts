@@ -4,7 +4,10 @@ import type { Id, IfcData, ModelReader } from '#features/model/domain';
 
 export interface PropertySet {
   readonly name: string;
-  /** `valueType` is the IFC type of the value, such as `IfcLengthMeasure`. */
+  /**
+   * `valueType` is the IFC type of the value, such as `IfcLengthMeasure`, or the class of a quantity,
+   * in any letter case. Lengths are in mm, temperatures in °C, and other measures in SI units.
+   */
   readonly properties: readonly (readonly [
     name: string,
     value: string | number | boolean,
@@ -50,7 +53,8 @@ function splitChunkLines(model: ModelReader, chunkId: Id): string[] {
   return model.getRecord('chunks', chunkId).data.split('\n');
 }
 
-function decodePropertySet(line: string): PropertySet | undefined {
+/** Undefined if `line` is damaged. */
+export function decodePropertySet(line: string): PropertySet | undefined {
   try {
     const [name, properties] = lineSchema.parse(JSON.parse(line));
     return {

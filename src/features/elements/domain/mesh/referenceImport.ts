@@ -82,13 +82,13 @@ export function followImport(element: MeshElement, transaction: Transaction): vo
   });
 }
 
-/** Keeps the chunks and materials that something else has come to use, such as a copy of a part. */
+/** Keeps the materials that something else has come to use, such as a copy of a part. */
 function deleteImportedRecords(importId: Id, { model, deleteRecord }: Transaction): void {
   const parts = model.listDependents(importId);
   const usedIds = new Set(parts.flatMap(({ table, record }) => listReferencedIds(table, record)));
   parts.forEach(({ record }) => deleteRecord(record.id));
   Array.from(usedIds)
-    .filter(id => model.findRecord('chunks', id) ?? model.findRecord('materials', id))
+    .filter(id => model.findRecord('materials', id))
     .filter(id => model.listDependents(id).length === 0)
     .forEach(id => deleteRecord(id));
 }

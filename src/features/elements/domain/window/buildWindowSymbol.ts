@@ -14,6 +14,9 @@ export function buildWindowSymbol(window: Window, context: PlanSymbolContext): P
   if (!isOpeningCut(layout.placement, cutElevation)) {
     return buildUncutSymbol(layout.placement, context);
   }
+  if (layout.shape.style.isCutInPlan) {
+    return [];
+  }
   const stroke = createSymbolStroke(view, 'fine');
   if (view.detailLevel === 'coarse') {
     const { start, end } = layout.placement.centreLine;

@@ -4,6 +4,7 @@ import { buildFillingSolids } from '../filling/buildFillingSolids';
 import { FILLING_BEHAVIOUR } from '../filling/fillingBehaviour';
 import { getFillingHandles } from '../filling/getFillingHandles';
 import { getFillingLayout } from '../filling/getFillingLayout';
+import { buildImportedSolids } from '../filling/importedFillings';
 import { buildWindowParts } from './buildWindowParts';
 import { buildWindowSymbol } from './buildWindowSymbol';
 
@@ -14,10 +15,13 @@ export const windowDefinition: ElementDefinition<Window> = {
   buildPlanSymbol: buildWindowSymbol,
   buildSolids: (window, { model }) => {
     const layout = getFillingLayout(window, model);
-    return buildFillingSolids(
-      layout,
-      buildWindowParts(layout.shape),
-      getFamilyType(model, window.typeId),
+    return (
+      buildImportedSolids(window, layout, model) ??
+      buildFillingSolids(
+        layout,
+        buildWindowParts(layout.shape),
+        getFamilyType(model, window.typeId),
+      )
     );
   },
 };

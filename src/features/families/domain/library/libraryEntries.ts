@@ -31,8 +31,13 @@ export interface LibraryEntry {
   readonly types: readonly FamilyType[];
 }
 
-export function getFamilyKey({ id, category, builderName }: ComponentFamily): string {
-  return `${category}/${builderName ?? id}`;
+export function getFamilyKey({
+  id,
+  category,
+  builderName,
+  geometrySource,
+}: ComponentFamily): string {
+  return `${category}/${geometrySource === 'ifc' ? id : builderName}`;
 }
 
 /** Returns the families of `project`, and those of `library` that it has no type of. */

@@ -10,6 +10,11 @@ export interface ExportedIdentity {
   readonly name: string;
 }
 
+/** The project, the site, the building or a storey. */
+export interface ExportedContainer extends ExportedIdentity {
+  readonly propertySets: readonly PropertySet[];
+}
+
 export interface ExportedExtrusion {
   readonly kind: 'extrusion';
   /** `profile` and `vector` are in this frame. */
@@ -28,16 +33,11 @@ export interface ExportedFaceSet {
 
 export type ExportedItem = (ExportedExtrusion | ExportedFaceSet) & { readonly materialId?: Id };
 
-export interface ExportedQuantity {
-  readonly name: string;
-  readonly kind: 'Length' | 'Area' | 'Volume';
-  /** In mm, mm² or mm³. */
-  readonly value: number;
-}
-
 export interface ExportedClass {
   readonly ifcClass: string;
   readonly predefinedType?: string;
+  /** Of a door. */
+  readonly operationType?: string;
 }
 
 export interface ExportedType extends ExportedIdentity, ExportedClass {
@@ -61,7 +61,6 @@ export interface ExportedProduct extends ExportedIdentity, ExportedClass {
   /** By IFC attribute name. A number is a length. */
   readonly attributes?: Readonly<Record<string, string | number>>;
   readonly propertySets: readonly PropertySet[];
-  readonly quantities: readonly ExportedQuantity[];
   /** Present for an opening. */
   readonly voidedKey?: string;
   readonly fillingKey?: string;
@@ -74,11 +73,13 @@ export interface ExportedConnection {
 
 /** What the IFC writer needs, as JSON values. Lengths are in mm. */
 export interface IfcExportData {
-  readonly project: Pick<Project, 'id' | 'name' | 'northAngle' | 'location'>;
+  readonly project: ExportedContainer & Pick<Project, 'id' | 'northAngle' | 'location'>;
+  readonly site: ExportedContainer;
+  readonly building: ExportedContainer;
   readonly phaseName?: string;
   /** The position of the model's origin in the file. */
   readonly origin: Point3;
-  readonly storeys: readonly (ExportedIdentity & { readonly elevation: number })[];
+  readonly storeys: readonly (ExportedContainer & { readonly elevation: number })[];
   readonly grids: readonly Grid[];
   readonly materials: readonly Material[];
   readonly types: readonly ExportedType[];

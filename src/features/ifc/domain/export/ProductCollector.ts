@@ -1,8 +1,16 @@
-import { listWallConnections } from '#features/elements/domain';
+import { listWallConnections, type PropertySet } from '#features/elements/domain';
 import { selectElementScope } from '#features/model/domain';
-import type { Element, ElementType, Id, ModelReader, Wall } from '#features/model/domain';
+import type {
+  CurtainWall,
+  Element,
+  ElementType,
+  Id,
+  ModelReader,
+  Wall,
+} from '#features/model/domain';
 import { classifyElement } from './classifyElement';
-import { convertPrisms, type ProductShape } from './convertBody';
+import { convertPrisms, type ProductShape, type Quantity } from './convertBody';
+import { describeCurtainWall } from './describeCurtainWall';
 import { describeShape } from './describeShape';
 import { describeWall } from './describeWall';
 import type {
@@ -15,6 +23,29 @@ import type {
 import { listPropertySets } from './listPropertySets';
 
 const END_POSITIONS = ['ATSTART', 'ATEND'] as const;
+
+/** Property sets have lengths in mm, areas in m² and volumes in m³. */
+const QUANTITY_DIVISORS = { Length: 1, Area: 1e6, Volume: 1e9 };
+
+/** Measured quantities replace imported ones, which an edit may have made wrong. */
+function addQuantities(
+  sets: PropertySet[],
+  ifcClass: string,
+  quantities: readonly Quantity[],
+): PropertySet[] {
+  if (quantities.length === 0) {
+    return sets;
+  }
+  return sets
+    .filter(({ name }) => !name.endsWith('BaseQuantities'))
+    .concat({
+      name: `Qto_${ifcClass.replace(/^Ifc/, '')}BaseQuantities`,
+      properties: quantities.map(
+        ({ name, kind, value }) =>
+          [name, value / QUANTITY_DIVISORS[kind], `IfcQuantity${kind}`] as const,
+      ),
+    });
+}
 
 function getAttributes(element: Element): ExportedProduct['attributes'] {
   const Tag = 'mark' in element ? element.mark : String(element.params.mark ?? '');
@@ -54,6 +85,8 @@ export class ProductCollector {
     if (element.category === 'wall') {
       this.addWall(model, element);
       this.addConnections(model, element.id);
+    } else if (element.category === 'curtainWall') {
+      this.addCurtainWall(model, element);
     } else {
       this.addProduct(element, describeShape(model, element));
     }
@@ -72,7 +105,20 @@ export class ProductCollector {
         voidedKey: wall.id,
         bodyIndex: this.addBody(convertPrisms(prisms, opening.placement)),
         propertySets: [],
-        quantities: [],
+      });
+    }
+  }
+
+  /** A door has the level and phases of its wall, and the type and texts of its panel. */
+  private addCurtainWall(model: ModelReader, wall: CurtainWall): void {
+    const { shape, doors } = describeCurtainWall(model, wall);
+    this.addProduct(wall, shape);
+    for (const { key, type, params, operationType, width, height, shape: doorShape } of doors) {
+      const classification = { ifcClass: 'IfcDoor', predefinedType: 'DOOR', operationType };
+      this.products.push({
+        ...this.createProduct({ ...wall, typeId: type.id, params }, doorShape, classification),
+        key,
+        attributes: { Tag: String(params.mark ?? ''), OverallWidth: width, OverallHeight: height },
       });
     }
   }
@@ -90,13 +136,25 @@ export class ProductCollector {
     }
   }
 
-  private addProduct(element: Element, { body, ...shape }: ProductShape): void {
-    const { model, statusPhaseId } = this;
-    const classification = classifyElement(model, element);
+  private addProduct(element: Element, shape: ProductShape): void {
+    this.products.push(this.createProduct(element, shape, classifyElement(this.model, element)));
+  }
+
+  private createProduct(
+    element: Element,
+    { body, quantities, ...shape }: ProductShape,
+    classification: ExportedClass,
+  ): ExportedProduct {
+    const model = selectElementScope(this.model, element);
     const type = element.typeId ? model.getRecord('elementTypes', element.typeId) : undefined;
     const name = element.ifc?.name ?? type?.name ?? classification.ifcClass.replace(/^Ifc/, '');
-    const propertySets = listPropertySets(model, element, classification.ifcClass, statusPhaseId);
-    this.products.push({
+    const propertySets = listPropertySets(
+      model,
+      element,
+      classification.ifcClass,
+      this.statusPhaseId,
+    );
+    return {
       ...shape,
       ...classification,
       key: element.id,
@@ -106,28 +164,29 @@ export class ProductCollector {
       typeKey: this.addType(element, type, classification),
       bodyIndex: this.addBody(body),
       attributes: getAttributes(element),
-      // Measured quantities replace imported ones, which an edit may have made wrong.
-      propertySets: propertySets.filter(
-        set => shape.quantities.length === 0 || !set.name.endsWith('BaseQuantities'),
-      ),
-    });
+      propertySets: addQuantities(propertySets, classification.ifcClass, quantities),
+    };
   }
 
-  /** One type of the model can serve two classes, such as windows and roof windows. */
+  /** One type of the model can serve several of IFC, such as left-hand and right-hand doors. */
   private addType(
     element: Element,
     type: ElementType | undefined,
     classification: ExportedClass,
   ): string | undefined {
     const name = type?.name ?? element.ifc?.typeName;
-    if (name === undefined) {
+    if (!name) {
       return undefined;
     }
-    const key = [type?.id ?? name, classification.ifcClass, classification.predefinedType].join(
-      '/',
-    );
+    const { ifcClass, predefinedType, operationType } = classification;
+    const globalId = type
+      ? this.model.getProject().ifcSource?.typeGuids[type.id]
+      : element.ifc?.typeGuid;
+    const key = [type?.id ?? globalId ?? name, ifcClass, predefinedType]
+      .concat(operationType ?? [])
+      .join('/');
     const layers = type?.kind === 'layered' ? type.layers : undefined;
-    this.types.set(key, { ...classification, key, name, layers });
+    this.types.set(key, { ...classification, key, globalId, name, layers });
     return key;
   }
 

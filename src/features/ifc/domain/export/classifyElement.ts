@@ -1,10 +1,16 @@
-import { getRepresentedCategory, type ComponentBuilderName } from '#features/elements/domain';
+import {
+  getRepresentedCategory,
+  readFillingType,
+  type ComponentBuilderName,
+} from '#features/elements/domain';
 import type {
   ComponentFamily,
   Element,
+  MeshElement,
   RecordReader,
   RepresentedCategory,
 } from '#features/model/domain';
+import { cross2, subtract2 } from '#shared/domain/geometry';
 import type { ExportedClass } from './IfcExportData';
 
 type ClassRow = readonly [ifcClass: string, predefinedType?: string];
@@ -73,7 +79,55 @@ export function findFamily(
   return type?.kind === 'family' ? records.getRecord('families', type.familyId) : undefined;
 }
 
+/** A left-hand door has its hinge at the origin of its placement. */
+export function getSwingOperation(leafCount: number, isRightHand: boolean): string {
+  if (leafCount > 1) {
+    return 'DOUBLE_DOOR_SINGLE_SWING';
+  }
+  return isRightHand ? 'SINGLE_SWING_RIGHT' : 'SINGLE_SWING_LEFT';
+}
+
+function findOperationType(records: RecordReader, element: Element): string | undefined {
+  if (element.category === 'mesh') {
+    return findMeshOperationType(element);
+  }
+  if (element.category !== 'door') {
+    return undefined;
+  }
+  const { style } = readFillingType(records, element.typeId);
+  const isRightHand = element.isHandFlipped !== element.isFacingFlipped;
+  if (style.isCutInPlan) {
+    return element.ifc?.operationType?.replace(/(LEFT|RIGHT)$/, isRightHand ? 'RIGHT' : 'LEFT');
+  }
+  switch (style.operation) {
+    case 'overhead':
+      return 'ROLLINGUP';
+    case 'sliding':
+      return isRightHand ? 'SLIDING_TO_LEFT' : 'SLIDING_TO_RIGHT';
+    default:
+      return getSwingOperation(style.leafCount, isRightHand);
+  }
+}
+
+function findMeshOperationType({ swings, isMirrored, ifc }: MeshElement): string | undefined {
+  if (!swings?.length) {
+    return ifc?.operationType;
+  }
+  const [{ hinge, closedLatch, openLatch }] = swings;
+  const isClockwise = cross2(subtract2(closedLatch, hinge), subtract2(openLatch, hinge)) < 0;
+  return getSwingOperation(swings.length, isClockwise !== isMirrored);
+}
+
 export function classifyElement(records: RecordReader, element: Element): ExportedClass {
+  const { ifcClass, predefinedType } = selectClass(records, element);
+  return {
+    ifcClass,
+    predefinedType: element.ifc?.predefinedType ?? predefinedType,
+    operationType: ifcClass === 'IfcDoor' ? findOperationType(records, element) : undefined,
+  };
+}
+
+function selectClass(records: RecordReader, element: Element): ExportedClass {
   const category = getRepresentedCategory(element);
   const family = element.category === 'component' ? findFamily(records, element) : undefined;
   const [ifcClass, predefinedType] =

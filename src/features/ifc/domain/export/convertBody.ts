@@ -5,12 +5,20 @@ import type { Frame3 } from '#shared/domain/geometry';
 import { findExtrusion, roundPoint } from './findExtrusion';
 import type { ExportedItem, ExportedProduct } from './IfcExportData';
 
+export interface Quantity {
+  readonly name: string;
+  readonly kind: 'Length' | 'Area' | 'Volume';
+  /** In mm, mm² or mm³. */
+  readonly value: number;
+}
+
 /** The part of a product that depends on its geometry. */
 export interface ProductShape extends Pick<
   ExportedProduct,
-  'placement' | 'axis' | 'layerUsage' | 'isMapped' | 'quantities'
+  'placement' | 'axis' | 'layerUsage' | 'isMapped'
 > {
   readonly body: readonly ExportedItem[];
+  readonly quantities: readonly Quantity[];
 }
 
 /** `placement` must be upright. */

@@ -1,4 +1,4 @@
-import { getRepresentedCategory } from '#features/elements/domain';
+import { listCountedCategories } from '#features/elements/domain';
 import type { ModelReader, RepresentedCategory } from '#features/model/domain';
 import { runInBatches, type Job } from '#shared/domain/job';
 import { isExported, selectExportScope, type IfcExportScope } from './exportScope';
@@ -17,8 +17,9 @@ export function* countExportedElements(
   const counts = new Map<RepresentedCategory, number>();
   yield* runInBatches(model.listRecords('elements'), element => {
     if (isExported(model, element, scope)) {
-      const category = getRepresentedCategory(element);
-      counts.set(category, (counts.get(category) ?? 0) + 1);
+      for (const category of listCountedCategories(element, model)) {
+        counts.set(category, (counts.get(category) ?? 0) + 1);
+      }
     }
   });
   return Array.from(counts, ([category, count]) => ({ category, count })).sort(

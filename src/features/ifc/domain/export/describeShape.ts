@@ -10,7 +10,7 @@ import {
 } from '#features/elements/domain';
 import type { ElementGeometry, Slab } from '#features/elements/domain';
 import { findLevelAbove, getLayeredType } from '#features/model/domain';
-import type { Element, ModelReader, Room, Wall } from '#features/model/domain';
+import type { Door, Element, ModelReader, Room, Wall } from '#features/model/domain';
 import {
   calculateBounds2,
   extrudeBounds,
@@ -19,9 +19,8 @@ import {
   isPointInRegion,
   WORLD_FRAME,
 } from '#shared/domain/geometry';
-import { convertPrisms, convertSolids, type ProductShape } from './convertBody';
+import { convertPrisms, convertSolids, type ProductShape, type Quantity } from './convertBody';
 import { createPlacement, getPlacement } from './getPlacement';
-import type { ExportedQuantity } from './IfcExportData';
 
 /** For a room with neither a slab nor a level above it. */
 const DEFAULT_ROOM_HEIGHT_MM = 3000;
@@ -37,7 +36,7 @@ function describeSlab(model: ModelReader, slab: Slab): ProductShape {
   const visibleLayer = layers[isFloor ? 0 : layers.length - 1];
   const thickness = extent.maxZ - extent.minZ;
   const area = getTotalArea(regions);
-  const quantities: ExportedQuantity[] = [
+  const quantities: Quantity[] = [
     { name: 'Width', kind: 'Length', value: thickness },
     { name: 'NetArea', kind: 'Area', value: area },
   ];
@@ -90,8 +89,19 @@ function describeRoom(model: ModelReader, room: Room): ProductShape {
   };
 }
 
-function listQuantities(element: Element, { solids, bounds }: ElementGeometry): ExportedQuantity[] {
-  const listMemberQuantities = (name: string, length: number): ExportedQuantity[] => [
+export function listFillingQuantities({
+  width,
+  height,
+}: Pick<Door, 'width' | 'height'>): Quantity[] {
+  return [
+    { name: 'Width', kind: 'Length', value: width },
+    { name: 'Height', kind: 'Length', value: height },
+    { name: 'Area', kind: 'Area', value: width * height },
+  ];
+}
+
+function listQuantities(element: Element, { solids, bounds }: ElementGeometry): Quantity[] {
+  const listMemberQuantities = (name: string, length: number): Quantity[] => [
     { name, kind: 'Length', value: Math.max(0, length) },
     { name: 'NetVolume', kind: 'Volume', value: sumSolidVolumes(solids) },
   ];
@@ -99,11 +109,7 @@ function listQuantities(element: Element, { solids, bounds }: ElementGeometry): 
     case 'door':
     case 'window':
     case 'roofWindow':
-      return [
-        { name: 'Width', kind: 'Length', value: element.width },
-        { name: 'Height', kind: 'Length', value: element.height },
-        { name: 'Area', kind: 'Area', value: element.width * element.height },
-      ];
+      return listFillingQuantities(element);
     case 'column':
       return listMemberQuantities('Length', bounds.maxZ - bounds.minZ);
     case 'footing':

@@ -41,7 +41,11 @@ function listHostedOpenings(model: ModelReader, wall: Wall): WallOpening[] {
     const identity =
       record.category === 'opening'
         ? { key: record.id, globalId: record.ifc?.guid ?? undefined }
-        : { key: `${record.id}/opening`, fillingKey: record.id };
+        : {
+            key: `${record.id}/opening`,
+            fillingKey: record.id,
+            globalId: record.ifc?.guid ? record.ifc.openingGuid : undefined,
+          };
     return {
       ...identity,
       placement: getPlacement(model, record),

@@ -1,4 +1,4 @@
-import { createPlanFrame, getOpeningPlacement } from '#features/elements/domain';
+import { createPlanFrame, getOpeningPlacement, listWorldSwings } from '#features/elements/domain';
 import { getLevelElevation, type Element, type RecordReader } from '#features/model/domain';
 import {
   addScaled2,
@@ -31,6 +31,11 @@ export function getPlacement(records: RecordReader, element: Element): Frame3 {
     return createPlacement(sillElevation, corner, direction);
   }
   const elevation = getLevelElevation(records, element.levelId);
+  const [swing] = element.category === 'mesh' ? listWorldSwings(element, records) : [];
+  if (swing) {
+    const direction = getLeftNormal(getDirection2(swing.openLatch, swing.hinge));
+    return createPlacement(elevation, swing.hinge, direction);
+  }
   if ('baseLine' in element) {
     return createPlacement(elevation, element.baseLine[0], getDirection2(...element.baseLine));
   }

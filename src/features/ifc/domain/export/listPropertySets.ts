@@ -1,8 +1,9 @@
 import { readPropertySets, type PropertySet } from '#features/elements/domain';
 import { getFamilyType, getPhaseStatus } from '#features/model/domain';
 import type { Element, Id, ModelReader, PhaseStatus } from '#features/model/domain';
-import { groupBy } from '#shared/domain/collections';
+import { mergePropertySets } from '../mergePropertySets';
 import { findFamily } from './classifyElement';
+import { deriveCommonProperties } from './deriveCommonProperties';
 
 type Property = PropertySet['properties'][number];
 
@@ -56,8 +57,9 @@ function listCategorySets(model: ModelReader, element: Element): PropertySet[] {
     return [{ name: 'Lintel_Wall', properties }];
   }
   if (element.category === 'door' || element.category === 'window') {
+    const family = findFamily(model, element);
     const properties: Property[] = [
-      ['builderName', findFamily(model, element)?.builderName ?? ''],
+      ['builderName', (family?.geometrySource === 'parametric' && family.builderName) || ''],
       ['isHandFlipped', element.isHandFlipped],
       ['isFacingFlipped', element.isFacingFlipped],
       ...Object.entries(getFamilyType(model, element.typeId).params),
@@ -65,18 +67,6 @@ function listCategorySets(model: ModelReader, element: Element): PropertySet[] {
     return [{ name: 'Lintel_Filling', properties }];
   }
   return [];
-}
-
-/** IFC requires unique names and no empty set. Of two values with one name, the later is kept. */
-function mergePropertySets(sets: readonly PropertySet[]): PropertySet[] {
-  return Array.from(
-    groupBy(sets, set => set.name),
-    ([name, group]) => {
-      const properties = group.flatMap(set => set.properties);
-      const propertiesByName = new Map(properties.map(property => [property[0], property]));
-      return { name, properties: Array.from(propertiesByName.values()) };
-    },
-  ).filter(set => set.properties.length > 0);
 }
 
 /** Returns the imported sets, updated with the model's values. `Status` is that in `phaseId`. */
@@ -90,6 +80,10 @@ export function listPropertySets(
     ['Status', STATUS_LABELS[getPhaseStatus(model, element, phaseId)]],
     ...listTextProperties(element, { FireRating: 'fireRating' }),
   ];
+  // The source file is the authority on an imported element.
+  if (!element.ifc) {
+    commonProperties.push(...deriveCommonProperties(model, element));
+  }
   if (element.typeId && !element.ifc) {
     commonProperties.push([
       'Reference',

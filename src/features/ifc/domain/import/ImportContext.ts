@@ -1,22 +1,25 @@
 import { ChunkWriter, createElementBase, createMeshElement } from '#features/elements/domain';
-import type { StoredMesh } from '#features/elements/domain';
-import { listLevels } from '#features/model/domain';
+import type { PlacedMesh, PropertySet, StoredMesh } from '#features/elements/domain';
+import { listLevels, listPhases } from '#features/model/domain';
 import type {
   ElementBase,
   Id,
+  IfcData,
   Level,
   MeshElement,
+  Phase,
   RecordEntry,
   RecordReader,
 } from '#features/model/domain';
 import { findMinimumBy } from '#shared/domain/collections';
 import type { TriangleMesh } from '#shared/domain/geometry';
+import { getLifetime } from './getLifetime';
 import { ImportLibrary } from './ImportLibrary';
+import { listDoorSwings } from './listDoorSwings';
+import { FillingFamilies } from './native/FillingFamilies';
 import { ProductIndex } from './ProductIndex';
-import type { SourceModel, SourceProduct, SourcePropertySet } from './SourceModel';
-
-/** Our export stores element parameters in such sets. They are read, and not kept as properties. */
-const PARAMETER_SET_PREFIX = 'Lintel_';
+import { PARAMETER_SET_PREFIX } from './productProperties';
+import type { SourceModel, SourceProduct } from './SourceModel';
 
 interface ImportTarget {
   /** Present for a new project. */
@@ -29,9 +32,11 @@ interface ImportTarget {
 export class ImportContext {
   readonly index: ProductIndex;
   readonly library: ImportLibrary;
+  readonly fillingFamilies: FillingFamilies;
   private readonly chunks: ChunkWriter;
   private readonly storedMeshes = new Map<TriangleMesh, StoredMesh | undefined>();
   private readonly levels: readonly Level[];
+  private readonly phases: readonly Phase[];
 
   constructor(
     source: SourceModel,
@@ -42,8 +47,10 @@ export class ImportContext {
     this.index = new ProductIndex(source.products);
     // A reference owns its materials, because they are deleted with it.
     this.library = new ImportLibrary(records, createId, target.importId === undefined);
+    this.fillingFamilies = new FillingFamilies(this.library, createId);
     this.chunks = new ChunkWriter(createId);
     this.levels = listLevels(records);
+    this.phases = listPhases(records);
   }
 
   /** A product without a storey belongs to the level below it. */
@@ -56,22 +63,30 @@ export class ImportContext {
     );
   }
 
-  createBase(product: SourceProduct): ElementBase {
-    const { globalId, ifcClass, name, typeName } = product;
+  createBase(product: SourceProduct, ifcFields?: Partial<IfcData>): ElementBase {
+    const { globalId, ifcClass, name, typeName, predefinedType, operationType } = product;
     const propertySets = this.chunks.addPropertySets(
-      this.listPropertySets(product)
-        .filter(set => !set.name.startsWith(PARAMETER_SET_PREFIX))
-        .map(set => ({ name: set.name, properties: Object.entries(set.properties) })),
+      this.listPropertySets(product).filter(set => !set.name.startsWith(PARAMETER_SET_PREFIX)),
     );
     return {
       ...createElementBase(this.records, this.createId(), this.getLevel(product).id),
-      ifc: { guid: globalId, className: ifcClass, name, typeName, propertySets },
+      ...getLifetime(product, this.index, this.phases),
+      ifc: {
+        guid: globalId,
+        className: ifcClass,
+        name,
+        typeName,
+        propertySets,
+        ...(predefinedType && { predefinedType }),
+        ...(operationType && { operationType }),
+        ...ifcFields,
+      },
     };
   }
 
-  /** Undefined if the product has no face. */
-  createMesh(product: SourceProduct): MeshElement | undefined {
-    const meshes = product.parts.flatMap(({ triangles, matrix, colour, opacity }) => {
+  /** Stores the product's parts, and returns those that have a face. */
+  addMeshes(product: SourceProduct): PlacedMesh[] {
+    return product.parts.flatMap(({ triangles, matrix, colour, opacity }) => {
       const mesh = this.storedMeshes.get(triangles) ?? this.chunks.addMesh(triangles);
       this.storedMeshes.set(triangles, mesh);
       // The product's material describes only one of several differently styled parts.
@@ -80,32 +95,41 @@ export class ImportContext {
         ? { mesh, matrix, materialId: this.library.addMaterial({ name, colour, opacity }) }
         : [];
     });
+  }
+
+  /** Undefined if the product has no face. */
+  createMesh(product: SourceProduct): MeshElement | undefined {
+    const meshes = this.addMeshes(product);
     if (meshes.length === 0) {
       return undefined;
     }
     const representedCategory = this.index.getCategory(product);
     const params =
       representedCategory === 'room' ? getRoomLabels(product) : { ...product.overallSize };
-    return createMeshElement({
-      base: { ...this.createBase(product), params },
+    const element = createMeshElement({
+      base: { ...this.createBase(product, { typeGuid: product.typeGlobalId }), params },
       levelElevation: this.getLevel(product).elevation,
       representedCategory,
       meshes,
       importId: this.target.importId,
     });
+    return representedCategory === 'door'
+      ? { ...element, swings: listDoorSwings(product, element.point) }
+      : element;
   }
 
-  /** Returns the chunks, materials and types that have been added so far. */
+  /** Returns the chunks, materials, families and types that have been added so far. */
   listSharedEntries(): RecordEntry[] {
     return [
       ...this.chunks.listChunks().map(record => ({ table: 'chunks' as const, record })),
       ...this.library.materials.map(record => ({ table: 'materials' as const, record })),
+      ...this.library.families.map(record => ({ table: 'families' as const, record })),
       ...this.library.types.map(record => ({ table: 'elementTypes' as const, record })),
     ].filter(({ table, record }) => !this.records.findRecord(table, record.id));
   }
 
   /** An assembly has no element, so its children keep its property sets. */
-  private listPropertySets(product: SourceProduct): SourcePropertySet[] {
+  private listPropertySets(product: SourceProduct): PropertySet[] {
     const parent = this.index.findParent(product);
     const isInherited = parent && this.index.isAssembly(parent) && !isSpatialContainer(parent);
     const parentSets = isInherited ? parent.propertySets : [];
@@ -122,12 +146,4 @@ export function getRoomLabels({ name, longName }: SourceProduct): { name: string
 /** True for a site or building that only groups other products. */
 export function isSpatialContainer({ ifcClass, hasBody }: SourceProduct): boolean {
   return !hasBody && ['IfcSite', 'IfcBuilding'].includes(ifcClass);
-}
-
-/** Undefined for a product from another application. */
-export function findStoredParameters(
-  { propertySets }: SourceProduct,
-  kind: 'Wall' | 'Filling',
-): SourcePropertySet['properties'] | undefined {
-  return propertySets.find(({ name }) => name === PARAMETER_SET_PREFIX + kind)?.properties;
 }

@@ -1,5 +1,11 @@
 import isEqual from 'fast-deep-equal';
-import type { ElementType, Id, Material, RecordReader } from '#features/model/domain';
+import type {
+  ComponentFamily,
+  ElementType,
+  Id,
+  Material,
+  RecordReader,
+} from '#features/model/domain';
 import type { HexColour } from '#shared/domain/display-list';
 import { clamp } from '#shared/domain/geometry';
 import { createUniqueName } from '#shared/domain/naming';
@@ -25,6 +31,9 @@ interface MaterialSource {
 export class ImportLibrary {
   readonly materials: Material[];
   readonly types: ElementType[];
+  readonly families: ComponentFamily[] = [];
+  /** The first GlobalId that each type was added with, by type id. */
+  readonly typeGuids = new Map<Id, string>();
   private readonly idsByKey = new Map<string, Id>();
 
   constructor(
@@ -69,8 +78,8 @@ export class ImportLibrary {
   }
 
   /** Ignores the id of `draft`. A different type of the same name gets a numbered name. */
-  addType(draft: ElementType): Id {
-    return this.addOnce(JSON.stringify(draft), () => {
+  addType(draft: ElementType, globalId: string | undefined): Id {
+    const typeId = this.addOnce(JSON.stringify(draft), () => {
       const equalType = this.types.find(type => isEqual(type, { ...draft, id: type.id }));
       if (equalType) {
         return equalType.id;
@@ -79,6 +88,10 @@ export class ImportLibrary {
       this.types.push({ ...draft, id, name: createUniqueName(draft.name, this.types) });
       return id;
     });
+    if (globalId && !this.typeGuids.has(typeId)) {
+      this.typeGuids.set(typeId, globalId);
+    }
+    return typeId;
   }
 
   private addOnce(key: string, addRecord: () => Id): Id {

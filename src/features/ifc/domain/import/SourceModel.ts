@@ -1,3 +1,4 @@
+import type { PropertySet } from '#features/elements/domain';
 import type { Project } from '#features/model/domain';
 import type { HexColour } from '#shared/domain/display-list';
 import type { AffineMatrix, Curve, Frame3, Point3, TriangleMesh } from '#shared/domain/geometry';
@@ -19,11 +20,6 @@ export interface SourceLayer {
   readonly thickness: number;
 }
 
-export interface SourcePropertySet {
-  readonly name: string;
-  readonly properties: Record<string, string | number | boolean>;
-}
-
 /** Ids are STEP instance numbers. An unset text attribute is empty. */
 export interface SourceProduct {
   readonly id: number;
@@ -35,6 +31,7 @@ export interface SourceProduct {
   readonly longName: string;
   readonly tag: string;
   readonly typeName: string;
+  readonly typeGlobalId?: string;
   readonly storeyId?: number;
   /** The product that aggregates this one. */
   readonly parentId?: number;
@@ -49,7 +46,7 @@ export interface SourceProduct {
   readonly layers: readonly SourceLayer[];
   /** True if the layers run to the right of a wall's axis, or down a slab's z axis. */
   readonly isLayerSenseNegative: boolean;
-  readonly propertySets: readonly SourcePropertySet[];
+  readonly propertySets: readonly PropertySet[];
   /** A product with a body and no `parts` could not be meshed. */
   readonly hasBody: boolean;
   readonly parts: readonly SourcePart[];
@@ -69,6 +66,8 @@ export interface SourceGridAxis {
 /** The content of an IFC file, in millimetres with z up. */
 export interface SourceModel {
   readonly storeys: readonly SourceStorey[];
+  /** The project, sites, buildings and storeys, without their shapes. */
+  readonly containers: readonly SourceProduct[];
   readonly gridAxes: readonly SourceGridAxis[];
   readonly products: readonly SourceProduct[];
   /** The point of the file that has become the model's origin. */

@@ -1,5 +1,5 @@
 import type { Element, Model } from '#features/model/domain';
-import type { ImportOutcome } from './IfcImportReport';
+import type { ImportOutcome } from './createImportReport';
 import { isSpatialContainer, type ImportContext } from './ImportContext';
 import type { Candidate } from './native/Candidate';
 import { CandidateVerifier } from './native/CandidateVerifier';
@@ -79,10 +79,9 @@ export function convertProducts(
 
 function getOutcome(product: SourceProduct, index: ProductIndex, sets: ProductSets): Outcome {
   const category = index.getCategory(product);
-  const isFilling = category === 'door' || category === 'window';
   const host = index.findHost(product);
   if (sets.editable.has(category === 'opening' ? host : product)) {
-    return { outcome: 'editable', reason: isFilling ? 'standardFrame' : null };
+    return { outcome: 'editable', reason: null };
   }
   if (category === 'opening') {
     return { outcome: 'mesh', reason: 'hostNotEditable' };
@@ -90,7 +89,7 @@ function getOutcome(product: SourceProduct, index: ProductIndex, sets: ProductSe
   if (!sets.meshed.has(product)) {
     return getShapelessOutcome(product, index);
   }
-  if (isFilling) {
+  if (category === 'door' || category === 'window') {
     const isHostEditable = host && sets.editable.has(index.findHost(host));
     return { outcome: 'mesh', reason: isHostEditable ? 'unsupportedShape' : 'hostNotEditable' };
   }

@@ -1,4 +1,4 @@
-import { getElementDefinition } from '#features/elements/domain';
+import { encodePropertySet, getElementDefinition } from '#features/elements/domain';
 import {
   createDocument,
   listLevels,
@@ -8,12 +8,22 @@ import {
   RecordReader,
   validateElementCount,
 } from '#features/model/domain';
-import type { DefinitionTable, Document, Id, RecordEntry, View } from '#features/model/domain';
+import type {
+  DefinitionTable,
+  Document,
+  Id,
+  IfcContainer,
+  IfcImportReport,
+  IfcSource,
+  Level,
+  RecordEntry,
+  View,
+} from '#features/model/domain';
 import { EMPTY_BOUNDS, getLength3, mergeBounds3 } from '#shared/domain/geometry';
 import { completeJob } from '#shared/domain/job';
 import { convertProducts } from './convertProducts';
 import { frameView } from './frameView';
-import { createImportReport, type IfcImportReport } from './IfcImportReport';
+import { createImportReport } from './createImportReport';
 import { ImportContext } from './ImportContext';
 import {
   createGrids,
@@ -47,28 +57,52 @@ export function importIfcModel(
   validateElementCount(elements.length);
 
   const elementEntries = elements.map(record => ({ table: 'elements' as const, record }));
-  const document = createDocument(
-    [
-      createProjectEntry(source, records),
-      ...createGrids(source, createId).map(record => ({ table: 'grids' as const, record })),
-      ...selectUsedEntries(context.listSharedEntries(), elementEntries),
-      ...elementEntries,
-    ],
-    baseDocument,
-  );
+  const sharedEntries = selectUsedEntries(context.listSharedEntries(), elementEntries);
   const report = createImportReport(source, levelsByStoreyId.size, [
     ...outcomes,
     ...source.gridAxes.map(getGridOutcome),
   ]);
+  const typeIds = new Set(elements.map(element => element.typeId));
+  const ifcSource = {
+    report,
+    containers: listContainers(source, levelsByStoreyId),
+    typeGuids: Object.fromEntries(
+      Array.from(context.library.typeGuids).filter(([typeId]) => typeIds.has(typeId)),
+    ),
+  };
+  const document = createDocument(
+    [
+      createProjectEntry(source, ifcSource, records),
+      ...createGrids(source, createId).map(record => ({ table: 'grids' as const, record })),
+      ...sharedEntries,
+      ...elementEntries,
+    ],
+    baseDocument,
+  );
   return { document: frameViews(document), report };
+}
+
+function listContainers(
+  { containers }: SourceModel,
+  levelsByStoreyId: ReadonlyMap<number, Level>,
+): IfcContainer[] {
+  return containers.map(({ id, globalId, ifcClass, name, longName, propertySets }) => ({
+    guid: globalId,
+    className: ifcClass,
+    name: name || longName,
+    levelId: levelsByStoreyId.get(id)?.id,
+    propertySetLines: propertySets.flatMap(encodePropertySet),
+  }));
 }
 
 function createProjectEntry(
   { northAngle, location, origin }: SourceModel,
+  ifcSource: IfcSource,
   records: RecordReader,
 ): RecordEntry {
   const record = {
     ...records.getProject(),
+    ifcSource,
     northAngle,
     ...(location && { location }),
     ...(getLength3(origin) > 0 && { originOffset: origin }),
@@ -99,10 +133,11 @@ function selectUsedEntries(
 ): RecordEntry[] {
   const listIds = ({ table, record }: RecordEntry): Id[] => listReferencedIds(table, record);
   const usedIds = new Set(users.flatMap(listIds));
-  const isUsed = ({ record }: RecordEntry): boolean => usedIds.has(record.id);
-  entries
-    .filter(isUsed)
-    .flatMap(listIds)
-    .forEach(id => usedIds.add(id));
-  return entries.filter(isUsed);
+  const entriesById = new Map(entries.map(entry => [entry.record.id, entry]));
+  // A set also visits the ids that are added during the iteration.
+  for (const id of usedIds) {
+    const entry = entriesById.get(id);
+    (entry ? listIds(entry) : []).forEach(referencedId => usedIds.add(referencedId));
+  }
+  return entries.filter(({ record }) => usedIds.has(record.id));
 }

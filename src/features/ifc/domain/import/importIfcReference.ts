@@ -1,8 +1,14 @@
 import { listLevels } from '#features/model/domain';
-import type { Id, RecordEntry, RecordOf, RecordReader } from '#features/model/domain';
+import type {
+  Id,
+  IfcImportReport,
+  RecordEntry,
+  RecordOf,
+  RecordReader,
+} from '#features/model/domain';
 import { getLength3, subtract3, WORLD_FRAME } from '#shared/domain/geometry';
 import { getShapelessOutcome } from './convertProducts';
-import { createImportReport, type IfcImportReport, type ImportOutcome } from './IfcImportReport';
+import { createImportReport, type ImportOutcome } from './createImportReport';
 import { ImportContext, isSpatialContainer } from './ImportContext';
 import { getGroundLevel } from './replaceDatums';
 import type { SourceModel } from './SourceModel';
@@ -45,13 +51,14 @@ export function importIfcReference(
       outcomes.push({ ifcClass, ...getShapelessOutcome(product, index) });
     }
   }
+  const report = createImportReport(alignedSource, source.storeys.length, outcomes);
   return {
     entries: [
-      { table: 'imports', record: reference },
+      { table: 'imports', record: { ...reference, ifcReport: report } },
       ...context.listSharedEntries(),
       ...elementEntries,
     ],
-    report: createImportReport(alignedSource, source.storeys.length, outcomes),
+    report,
   };
 }
 

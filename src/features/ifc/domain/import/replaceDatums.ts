@@ -9,7 +9,7 @@ import {
   roundLength,
 } from '#shared/domain/geometry';
 import { createUniqueName } from '#shared/domain/naming';
-import type { ImportOutcome } from './IfcImportReport';
+import type { ImportOutcome } from './createImportReport';
 import type { SourceGridAxis, SourceModel } from './SourceModel';
 
 const MINIMUM_GRID_LENGTH_MM = 100;

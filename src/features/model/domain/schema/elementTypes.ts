@@ -3,6 +3,7 @@ import { categorySchema } from './category';
 import { meshInstanceSchema } from './ifcData';
 import {
   blobSchema,
+  bounds3Schema,
   idSchema,
   lengthSchema,
   parametersSchema,
@@ -60,11 +61,16 @@ export const componentFamilySchema = z.object({
     }),
   ),
   geometrySource: z.enum(['parametric', 'ifc']),
-  /** Selects the code that builds a parametric family. */
+  /** Selects the code that builds a parametric family, or the plan symbol of an imported door. */
   builderName: z.string().nullable(),
   ifcBlob: blobSchema.nullable(),
-  /** The shape of an imported family, at its default size. Its bounds start at the origin. */
-  instances: z.array(meshInstanceSchema).optional(),
+  /**
+   * The shape of an imported family, at its default size. The bounds of a component start at the
+   * origin. The material that a type has for `slot` replaces that of the instance.
+   */
+  instances: z.array(meshInstanceSchema.extend({ slot: z.string().optional() })).optional(),
+  /** Of an imported door or window: the wall that `instances` fit, and their bounds. */
+  hostFit: z.object({ wallThickness: lengthSchema, bounds: bounds3Schema }).optional(),
   /** The class that the components of an imported family are exported as, such as `IfcFurniture`. */
   ifcClassName: z.string().optional(),
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { blobSchema, idSchema } from './values';
+import { blobSchema, idSchema, parameterValueSchema } from './values';
 
 /** What an element keeps of the IFC entity that it was imported from. */
 export const ifcDataSchema = z.object({
@@ -9,6 +9,12 @@ export const ifcDataSchema = z.object({
   className: z.string(),
   name: z.string(),
   typeName: z.string().optional(),
+  /** Of a mesh, which has no type record. */
+  typeGuid: z.string().optional(),
+  /** Of the opening that a door or window fills. */
+  openingGuid: z.string().optional(),
+  predefinedType: z.string().optional(),
+  operationType: z.string().optional(),
   /** Each line of such a chunk is one property set, which any number of elements can share. */
   propertySets: z.array(z.object({ chunkId: idSchema, lineIndices: z.array(z.int()) })),
 });
@@ -21,3 +27,48 @@ export const meshInstanceSchema = blobSchema.extend({
   matrix: z.array(z.number()).length(12),
 });
 export type MeshInstance = z.infer<typeof meshInstanceSchema>;
+
+/** An IfcProject, IfcSite, IfcBuilding or IfcBuildingStorey. */
+const ifcContainerSchema = z.object({
+  guid: z.string(),
+  className: z.string(),
+  name: z.string(),
+  /** The level that a storey has become. The id of a deleted level is ignored. */
+  levelId: idSchema.optional(),
+  /** Each has the format of a line of a property chunk. */
+  propertySetLines: z.array(z.string()),
+});
+export type IfcContainer = z.infer<typeof ifcContainerSchema>;
+
+export const ifcImportReportSchema = z.object({
+  levelCount: z.int(),
+  /** The point of the file that has become the model's origin, if they differ. */
+  originShift: z.object({ x: z.number(), y: z.number(), z: z.number() }).nullable(),
+  rows: z.array(
+    z.object({
+      ifcClass: z.string(),
+      outcome: z.enum(['editable', 'mesh', 'unread']),
+      reason: z
+        .enum([
+          'unsupportedClass',
+          'unsupportedShape',
+          'shapeDiffers',
+          'hostNotEditable',
+          'assembly',
+          'noGeometry',
+        ])
+        .nullable(),
+      count: z.int(),
+    }),
+  ),
+});
+export type IfcImportReport = z.infer<typeof ifcImportReportSchema>;
+
+/** What a project keeps of the IFC file that it was created from. */
+export const ifcSourceSchema = z.object({
+  report: ifcImportReportSchema,
+  containers: z.array(ifcContainerSchema),
+  /** The GlobalId of each imported type, by its record id. */
+  typeGuids: z.record(z.string(), z.string()),
+});
+export type IfcSource = z.infer<typeof ifcSourceSchema>;

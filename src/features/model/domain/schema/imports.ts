@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ifcImportReportSchema } from './ifcData';
 import {
   angleSchema,
   blobSchema,
@@ -41,6 +42,7 @@ export const importSchema = z.object({
   rotation: angleSchema,
   mmPerUnit: z.number().positive(),
   pinned: z.boolean(),
+  ifcReport: ifcImportReportSchema.optional(),
   ...underlayFieldsSchema.partial().shape,
 });
 

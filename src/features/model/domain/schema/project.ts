@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LENGTH_UNITS } from '#shared/domain/units';
+import { ifcSourceSchema } from './ifcData';
 import { angleSchema, dateTimeSchema, idSchema, lengthSchema } from './values';
 
 export const PROJECT_TITLE_FIELDS = ['owner', 'client', 'address'] as const;
@@ -16,6 +17,7 @@ export const projectSchema = z.object({
   northAngle: angleSchema,
   /** The model's origin in its source IFC file. Map coordinates exceed the range of a length. */
   originOffset: z.object({ x: z.number(), y: z.number(), z: z.number() }).optional(),
+  ifcSource: ifcSourceSchema.optional(),
   location: z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) }),
   /** A stair whose riser height is outside this range gets a warning. */
   riserRange: z.object({ minimum: lengthSchema, maximum: lengthSchema }),

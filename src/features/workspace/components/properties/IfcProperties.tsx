@@ -3,18 +3,60 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { readPropertySets, type PropertySet } from '#features/elements/domain';
-import type { IfcData, ParameterValue } from '#features/model/domain';
-import { AppText, Icon, SectionLabel } from '#shared/ui';
+import { decodePropertySet, readPropertySets, type PropertySet } from '#features/elements/domain';
+import { ImportReport } from '#features/ifc';
+import { formatPropertyValue } from '#features/ifc/application';
+import type { IfcContainer, IfcData, RecordEntry } from '#features/model/domain';
+import { AppText, Icon, SectionLabel, useUnitFormat } from '#shared/ui';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
 
-const MAXIMUM_FRACTION_DIGITS = 4;
+/** What the source file says of an imported element, level, reference or project. */
+export function IfcProperties({ entry }: { entry: RecordEntry }): React.ReactNode {
+  const { model } = useWorkspace().editor;
+  const { containers = [], report } = model.getProject().ifcSource ?? {};
+  switch (entry.table) {
+    case 'elements': {
+      const { ifc } = entry.record;
+      return ifc && <SourceSection source={ifc} sets={readPropertySets(model, ifc)} />;
+    }
+    case 'levels':
+      return (
+        <ContainerList
+          containers={containers.filter(({ levelId }) => levelId === entry.record.id)}
+        />
+      );
+    case 'imports':
+      return entry.record.ifcReport && <ImportReport report={entry.record.ifcReport} />;
+    case 'project':
+      return (
+        <>
+          {report && <ImportReport report={report} />}
+          <ContainerList containers={containers.filter(({ levelId }) => !levelId)} />
+        </>
+      );
+    default:
+      return null;
+  }
+}
 
-/** The identity and property sets of an imported element, as its source file gave them. */
-export function IfcProperties({ ifc }: { ifc: IfcData }): React.JSX.Element {
+function ContainerList({ containers }: { containers: readonly IfcContainer[] }): React.ReactNode {
+  return containers.map((container, index) => (
+    <SourceSection
+      key={index}
+      source={container}
+      sets={container.propertySetLines.flatMap(line => decodePropertySet(line) ?? [])}
+    />
+  ));
+}
+
+interface SourceSectionProps {
+  source: Pick<IfcData, 'name' | 'typeName' | 'className' | 'guid'>;
+  sets: readonly PropertySet[];
+}
+
+function SourceSection({ source, sets }: SourceSectionProps): React.JSX.Element {
   const { t } = useTranslation('meshes');
-  const { editor } = useWorkspace();
-  const { name, typeName, className, guid } = ifc;
+  const { name, typeName, className, guid } = source;
   return (
     <View>
       <View className="pb-1">
@@ -29,7 +71,7 @@ export function IfcProperties({ ifc }: { ifc: IfcData }): React.JSX.Element {
         value ? <PropertyRow key={key} label={t(key)} value={value} /> : null,
       )}
       <View className="pt-2">
-        {readPropertySets(editor.model, ifc).map((set, index) => (
+        {sets.map((set, index) => (
           <PropertySetSection key={index} set={set} />
         ))}
       </View>
@@ -38,6 +80,8 @@ export function IfcProperties({ ifc }: { ifc: IfcData }): React.JSX.Element {
 }
 
 function PropertySetSection({ set }: { set: PropertySet }): React.JSX.Element {
+  const { t } = useTranslation();
+  const format = useUnitFormat();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View className="border-t border-border">
@@ -57,41 +101,25 @@ function PropertySetSection({ set }: { set: PropertySet }): React.JSX.Element {
         <Icon icon={isExpanded ? ChevronDown : ChevronRight} tone="mutedForeground" size={16} />
       </Pressable>
       {isExpanded &&
-        set.properties.map(([name, value], index) => (
-          <PropertyRow key={index} label={name} value={value} />
+        set.properties.map((property, index) => (
+          <PropertyRow
+            key={index}
+            label={property[0]}
+            value={formatPropertyValue(property, t, format)}
+          />
         ))}
     </View>
   );
 }
 
-function PropertyRow({
-  label,
-  value,
-}: {
-  label: string;
-  value: ParameterValue;
-}): React.JSX.Element {
-  const { t, i18n } = useTranslation('filters');
-
-  function formatValue(): string {
-    if (typeof value === 'boolean') {
-      return t(value ? 'yes' : 'no');
-    }
-    return typeof value === 'number'
-      ? value.toLocaleString(i18n.language, {
-          maximumFractionDigits: MAXIMUM_FRACTION_DIGITS,
-          useGrouping: false,
-        })
-      : value;
-  }
-
+function PropertyRow({ label, value }: { label: string; value: string }): React.JSX.Element {
   return (
     <View className="flex-row flex-wrap justify-between gap-x-3 py-1.5">
       <AppText tone="mutedForeground" className="max-w-full">
         {label}
       </AppText>
       <AppText selectable className="max-w-full grow text-right">
-        {formatValue()}
+        {value}
       </AppText>
     </View>
   );

@@ -63,7 +63,7 @@ export function PropertiesForm({
         </View>
       ))}
       {underlay && <UnderlayGraphics editor={editor} underlay={underlay} view={view} />}
-      {properties.ifc && <IfcProperties ifc={properties.ifc} />}
+      {properties.singleEntry && <IfcProperties entry={properties.singleEntry} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { convertToWorldPoint, convertToWorldVector } from '../coordinates/frame3';
+import { convertToWorldPoint, convertToWorldVector, type Frame3 } from '../coordinates/frame3';
 import { cross3, dot3, normalize3, scale3, type Point3 } from '../coordinates/point3';
 import { createSolid, type Solid } from '../solids/solid';
 
@@ -12,6 +12,31 @@ function getColumns(matrix: AffineMatrix): Record<'xAxis' | 'yAxis' | 'zAxis' | 
     z: matrix[offset + 2],
   }));
   return { xAxis, yAxis, zAxis, origin };
+}
+
+/** The axes of `frame` may be scaled or left-handed. */
+export function convertFrameToMatrix({ xAxis, yAxis, zAxis, origin }: Frame3): number[] {
+  return [xAxis, yAxis, zAxis, origin].flatMap(({ x, y, z }) => [x, y, z]);
+}
+
+/** Returns the map that applies `inner` and then `outer`. */
+export function multiplyMatrices(outer: AffineMatrix, inner: AffineMatrix): number[] {
+  const frame = getColumns(outer);
+  const { xAxis, yAxis, zAxis, origin } = getColumns(inner);
+  return convertFrameToMatrix({
+    xAxis: convertToWorldVector(frame, xAxis),
+    yAxis: convertToWorldVector(frame, yAxis),
+    zAxis: convertToWorldVector(frame, zAxis),
+    origin: convertToWorldPoint(frame, origin),
+  });
+}
+
+/** Returns the map from world coordinates to those of the orthonormal `frame`. */
+export function invertFrame({ xAxis, yAxis, zAxis, origin }: Frame3): number[] {
+  const axes = [xAxis, yAxis, zAxis];
+  return (['x', 'y', 'z'] as const)
+    .flatMap(coordinate => axes.map(axis => axis[coordinate]))
+    .concat(axes.map(axis => -dot3(axis, origin)));
 }
 
 export function applyMatrixToPoints(matrix: AffineMatrix, points: readonly Point3[]): Point3[] {

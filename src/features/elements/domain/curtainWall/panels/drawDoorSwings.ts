@@ -1,8 +1,8 @@
 import type { CurtainWall } from '#features/model/domain';
 import { createPolyline, type Primitive } from '#shared/domain/display-list';
-import { getCurvePoint, tessellateCurve } from '#shared/domain/geometry';
+import { getCurvePoint } from '#shared/domain/geometry';
 import { createSymbolStroke } from '../../createSymbolStroke';
-import { QUARTER_TURN_BULGE } from '../../door/buildDoorSymbol';
+import { drawLeafSwing } from '../../door/drawLeafSwing';
 import type { PlanSymbolContext } from '../../ElementDefinition';
 import { getCurtainLayout } from '../getCurtainLayout';
 import { listDoorLeaves } from './panelParts';
@@ -28,18 +28,12 @@ export function drawDoorSwings(
             stroke,
           );
         }
-        const openLatch = getCurvePoint(chord, hingeX, sideSign * (maxX - minX));
-        const bulge = sideSign * Math.sign(latchX - hingeX) * QUARTER_TURN_BULGE;
-        return [
-          createPolyline(
-            tessellateCurve({ start: getCurvePoint(chord, latchX), end: openLatch, bulge }),
-            stroke,
-          ),
-          createPolyline(
-            [getCurvePoint(chord, hingeX), openLatch],
-            createSymbolStroke(view, 'visible'),
-          ),
-        ];
+        const swing = {
+          hinge: getCurvePoint(chord, hingeX),
+          closedLatch: getCurvePoint(chord, latchX),
+          openLatch: getCurvePoint(chord, hingeX, sideSign * (maxX - minX)),
+        };
+        return drawLeafSwing(swing, view);
       }),
     );
 }

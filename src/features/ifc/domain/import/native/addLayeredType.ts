@@ -32,7 +32,7 @@ export function addLayeredType(
   const layers = selectLayers(product, thickness);
 
   const [{ colour, opacity }] = product.parts;
-  return library.addType({
+  const type: LayeredType = {
     id: 'draft',
     kind: 'layered',
     category,
@@ -48,7 +48,8 @@ export function addLayeredType(
       function:
         FUNCTION_KEYWORDS.find(([keyword]) => keyword.test(layer.category))?.[1] ?? 'structure',
     })),
-  });
+  };
+  return library.addType(type, product.typeGlobalId);
 }
 
 function selectLayers({ layers, materialName }: SourceProduct, thickness: number): SourceLayer[] {

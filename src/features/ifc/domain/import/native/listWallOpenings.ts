@@ -16,12 +16,13 @@ interface WallOpening {
   readonly filling?: SourceProduct;
 }
 
-/** A door or window that no family resembles gets a plain opening, and stays a mesh inside it. */
+/** An opening with several doors or windows becomes a plain one, and they stay meshes inside it. */
 export function listWallOpenings(
-  { product, shape, centreLine }: MeasuredWall,
+  wall: MeasuredWall,
   { id: hostWallId, levelId }: Pick<Wall, 'id' | 'levelId'>,
   context: ImportContext,
 ): WallOpening[] {
+  const { product, shape, centreLine } = wall;
   const wallOutline = measureElevation(centreLine, shape.vertices);
   return context.index.listHosted(product).flatMap((opening): WallOpening | [] => {
     const vertices = opening.parts.flatMap(listPartVertices);
@@ -44,9 +45,14 @@ export function listWallOpenings(
     };
     const [filling, ...otherFillings] = context.index.listHosted(opening);
     const fields =
-      filling && otherFillings.length === 0 && fitFilling(filling, centreLine, outline, context);
-    return fields
-      ? { centre, filling, element: { ...context.createBase(filling), ...placement, ...fields } }
-      : { centre, element: { ...context.createBase(opening), ...placement, category: 'opening' } };
+      filling && otherFillings.length === 0 && fitFilling(filling, wall, outline, context);
+    if (!fields) {
+      return {
+        centre,
+        element: { ...context.createBase(opening), ...placement, category: 'opening' },
+      };
+    }
+    const base = context.createBase(filling, { openingGuid: opening.globalId });
+    return { centre, filling, element: { ...base, ...placement, ...fields } };
   });
 }

@@ -9,7 +9,7 @@ import {
   projectOntoCurve,
 } from '#shared/domain/geometry';
 import type { Curve, Point2 } from '#shared/domain/geometry';
-import { findStoredParameters } from '../ImportContext';
+import { findStoredParameters } from '../productProperties';
 import { SHAPE_TOLERANCE_MM } from './isSameShape';
 import type { MeasuredWall } from './measureWall';
 

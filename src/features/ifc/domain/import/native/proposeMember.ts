@@ -112,6 +112,7 @@ function addProfileTypes(
     const body = library.addMaterial({ name: product.materialName, colour, opacity });
     return library.addType(
       createFamilyType({ id: 'draft', name, family, params, materialIdsBySlot: { body } }),
+      product.typeGlobalId,
     );
   });
 }

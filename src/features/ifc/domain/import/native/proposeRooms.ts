@@ -2,6 +2,7 @@ import {
   createElementBase,
   findDuplicateRoom,
   findRoomEnclosure,
+  getColumnLayout,
   getWallFootprint,
 } from '#features/elements/domain';
 import type { Level, ModelReader, Room, RoomSeparator } from '#features/model/domain';
@@ -32,7 +33,7 @@ const WALL_PROBE_SPACING_MM = 50;
 const WALL_PROBE_HEIGHT_MM = 1000;
 const MINIMUM_SEPARATOR_LENGTH_MM = 10;
 
-/** Proposes rooms between the walls of `model`, with a separator on each edge that has no wall. */
+/** Proposes rooms between the walls of `model`, with a separator on each edge without a wall or column. */
 export function proposeRooms(
   products: readonly SourceProduct[],
   context: ImportContext,
@@ -95,9 +96,13 @@ function listOpenEdges(region: Region, level: Level, model: ModelReader): Curve[
   const z = level.elevation + WALL_PROBE_HEIGHT_MM;
   const bounds = expandBounds2(calculateBounds2(region[0]), WALL_PROBE_SPACING_MM);
   const footprints = model
-    .searchElements(extrudeBounds(bounds, z, z), ['wall'])
-    .filter(wall => wall.isRoomBounding)
-    .flatMap(wall => getWallFootprint(model, wall.id));
+    .searchElements(extrudeBounds(bounds, z, z), ['wall', 'column'])
+    .filter(element => element.isRoomBounding)
+    .flatMap(element =>
+      element.category === 'wall'
+        ? getWallFootprint(model, element.id)
+        : [[getColumnLayout(element, model).outline]],
+    );
   const isOnWalls = (edge: Curve): boolean => {
     const length = getCurveLength(edge);
     const count = Math.ceil(length / WALL_PROBE_SPACING_MM);

@@ -7,7 +7,8 @@ import {
   POINT_TOLERANCE_MM,
   projectOntoCurve,
 } from '#shared/domain/geometry';
-import { findStoredParameters, type ImportContext } from '../ImportContext';
+import type { ImportContext } from '../ImportContext';
+import { findStoredParameters } from '../productProperties';
 import type { SourceProduct } from '../SourceModel';
 import { addLayeredType } from './addLayeredType';
 import { createShapeTest, type Candidate } from './Candidate';

@@ -1,28 +1,10 @@
+import type { IfcImportReport } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
 import { getLength3, type Point3 } from '#shared/domain/geometry';
 import type { SourceModel } from './SourceModel';
 
 /** What became of one entity of the file. */
-export interface ImportOutcome {
-  readonly ifcClass: string;
-  readonly outcome: 'editable' | 'mesh' | 'unread';
-  readonly reason:
-    | 'standardFrame'
-    | 'unsupportedClass'
-    | 'unsupportedShape'
-    | 'shapeDiffers'
-    | 'hostNotEditable'
-    | 'assembly'
-    | 'noGeometry'
-    | null;
-}
-
-export interface IfcImportReport {
-  readonly levelCount: number;
-  /** The point of the file that has become the model's origin, if they differ. */
-  readonly originShift: Point3 | null;
-  readonly rows: readonly (ImportOutcome & { readonly count: number })[];
-}
+export type ImportOutcome = Omit<IfcImportReport['rows'][number], 'count'>;
 
 export function createImportReport(
   { origin }: SourceModel,

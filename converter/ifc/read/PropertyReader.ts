@@ -1,0 +1,102 @@
+import type { PropertySet } from '#features/elements/domain';
+import { findMeasureName, mergePropertySets } from '#features/ifc/domain';
+import type { FileUnits } from './FileUnits';
+import type { StepEntity, StepValue } from './StepFile';
+
+type Property = PropertySet['properties'][number];
+
+const VALUE_ATTRIBUTES: Partial<Record<string, string[]>> = {
+  IfcPropertySingleValue: ['NominalValue'],
+  IfcPropertyEnumeratedValue: ['EnumerationValues'],
+  IfcPropertyListValue: ['ListValues'],
+  IfcPropertyBoundedValue: ['LowerBoundValue', 'UpperBoundValue'],
+  IfcPropertyTableValue: ['DefinedValues'],
+  IfcQuantityLength: ['LengthValue'],
+  IfcQuantityArea: ['AreaValue'],
+  IfcQuantityVolume: ['VolumeValue'],
+  IfcQuantityCount: ['CountValue'],
+  IfcQuantityWeight: ['WeightValue'],
+  IfcQuantityTime: ['TimeValue'],
+  IfcQuantityNumber: ['NumberValue'],
+};
+
+/** The export writes a value without a type as one of these. */
+const DEFAULT_VALUE_TYPES = ['IFCLABEL', 'IFCBOOLEAN', 'IFCREAL'];
+
+/** Removes the binary rounding error of a conversion. */
+const SIGNIFICANT_DIGIT_COUNT = 12;
+
+/** Reads each property set once, however many products share it. */
+export class PropertyReader {
+  private readonly setsByDefinition = new Map<StepEntity, PropertySet>();
+  private readonly propertiesByEntity = new Map<StepEntity, Property[]>();
+
+  constructor(private readonly units: FileUnits) {}
+
+  /** Sets of one name are merged, and later values win. */
+  readSets(definitions: readonly StepEntity[]): PropertySet[] {
+    return mergePropertySets(definitions.map(definition => this.readSet(definition)));
+  }
+
+  private readSet(definition: StepEntity): PropertySet {
+    const set = this.setsByDefinition.get(definition) ?? {
+      name: definition.getText('Name'),
+      properties: this.listProperties(definition),
+    };
+    this.setsByDefinition.set(definition, set);
+    return set;
+  }
+
+  private listProperties(group: StepEntity): Property[] {
+    const properties: Property[] = [];
+    for (const attribute of ['HasProperties', 'Quantities', 'HasQuantities']) {
+      for (const entity of group.listEntities(attribute)) {
+        const members = this.propertiesByEntity.get(entity) ?? this.readProperty(entity);
+        this.propertiesByEntity.set(entity, members);
+        properties.push(...members);
+      }
+    }
+    return properties;
+  }
+
+  /** A complex property gives one entry for each of its members. */
+  private readProperty(property: StepEntity): Property[] {
+    const name = property.getText('Name');
+    const className = property.getClassName();
+    const attributes = VALUE_ATTRIBUTES[className];
+    if (!attributes) {
+      return this.listProperties(property).map(([member, ...rest]) => [
+        `${name} / ${member}`,
+        ...rest,
+      ]);
+    }
+    const valueType = className.startsWith('IfcQuantity')
+      ? className
+      : property.findValueType(attributes[0]);
+    const values = attributes
+      .flatMap(attribute => property.listValues(attribute))
+      .map(value => this.convertValue(value, valueType, property));
+    if (values.length !== 1) {
+      return values.length === 0 ? [] : [[name, values.join(', ')]];
+    }
+    const isDefaultType = !valueType || DEFAULT_VALUE_TYPES.includes(valueType);
+    return [isDefaultType ? [name, values[0]] : [name, values[0], valueType]];
+  }
+
+  private convertValue(
+    value: StepValue,
+    valueType: string | undefined,
+    property: StepEntity,
+  ): StepValue {
+    const measureName = typeof value === 'number' && findMeasureName(valueType);
+    if (!measureName) {
+      return value;
+    }
+    const converted = this.units.convertValue(
+      Number(value),
+      measureName,
+      property.findEntity('Unit'),
+    );
+    return Number(converted.toPrecision(SIGNIFICANT_DIGIT_COUNT));
+  }
+}
