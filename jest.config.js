@@ -1,6 +1,7 @@
 // These packages ship ES modules, JSX or Flow, which Jest must transform.
 const TRANSFORMED_PACKAGES = [
   '@?react-native[^/]*',
+  '@node-projects',
   '@react-navigation',
   '@shopify',
   'lucide-react-native',

@@ -1,4 +1,11 @@
-import { Hatch, Insert, SpatialFilter, TableEntity } from '@node-projects/acad-ts';
+import {
+  Hatch,
+  Insert,
+  ProxyEntity,
+  SpatialFilter,
+  TableEntity,
+  UnknownEntity,
+} from '@node-projects/acad-ts';
 import type { CadDictionary, Color, Entity } from '@node-projects/acad-ts';
 import { convertIndexedColour, convertTrueColour } from '#features/underlays/domain/flatten';
 import type { SourceColour, SourceEntity, SourceShape } from '#features/underlays/domain/flatten';
@@ -8,6 +15,7 @@ import { createClipBoundary, createGraphicsInsert, UNSUPPORTED_SHAPE } from '../
 import { convertAnnotation, type EntityContext } from './convertAnnotation';
 import { convertCurve, convertSurface } from './convertGeometry';
 import { convertHatch } from './convertHatch';
+import { convertProxyGraphics } from './convertProxyGraphics';
 
 export function convertColour(colour: Color): SourceColour {
   return colour.isTrueColor
@@ -24,6 +32,7 @@ export function convertEntity(entity: Entity, context: EntityContext): SourceEnt
     lineTypeScale: entity.lineTypeScale,
     lineWeight: entity.lineWeight,
     shapes: entity.isInvisible ? [] : [convertShapes(entity, context)].flat(),
+    // The patch in patches/ stops acad-ts from applying the reference's transform to these.
     attributes:
       entity instanceof Insert && !entity.isInvisible
         ? Array.from(entity.attributes, attribute => convertEntity(attribute, context))
@@ -41,6 +50,9 @@ function convertShapes(entity: Entity, context: EntityContext): SourceShape | So
   }
   if (entity instanceof Insert) {
     return convertInsert(entity);
+  }
+  if (entity instanceof UnknownEntity || entity instanceof ProxyEntity) {
+    return convertProxyGraphics(entity.proxyGeometries);
   }
   if (entity instanceof Hatch) {
     return convertHatch(entity);

@@ -11,7 +11,6 @@ import {
   PolyfaceMesh,
   PolygonMesh,
   Polyline,
-  Polyline3D,
   Solid,
   Spline,
   Vertex,
@@ -19,9 +18,12 @@ import {
 } from '@node-projects/acad-ts';
 import type { SourceShape } from '#features/underlays/domain/flatten';
 import { FULL_TURN } from '#shared/domain/geometry';
-import { convertPolyline, POLYLINE_FLAGS } from '../convertPolyline';
+import { convertPolyline } from '../convertPolyline';
 import { hasFlag } from '../hasFlag';
 import { CLOSED_MULTILINE_FLAG, createFace } from '../sharedShapes';
+
+/** By knot parametrization: chord, square root and uniform. */
+const CHORD_EXPONENTS = [1, 0.5, 0];
 
 export function convertCurve(entity: Entity): SourceShape | undefined {
   if (entity instanceof Line) {
@@ -44,7 +46,8 @@ export function convertCurve(entity: Entity): SourceShape | undefined {
   if (entity instanceof Spline) {
     const { degree, controlPoints, knots, weights } = entity;
     const { fitPoints, startTangent, endTangent, isClosed } = entity;
-    const fitData = { fitPoints, startTangent, endTangent, isClosed };
+    const chordExponent = CHORD_EXPONENTS[entity.knotParametrization];
+    const fitData = { fitPoints, startTangent, endTangent, isClosed, chordExponent };
     return { kind: 'spline', degree, controlPoints, knots, weights, ...fitData };
   }
   if (entity instanceof LwPolyline) {
@@ -90,9 +93,8 @@ function convertLightweightPolyline(polyline: LwPolyline): SourceShape {
 function convertVertexPolyline(polyline: Polyline): SourceShape {
   const faces = polyline instanceof PolyfaceMesh ? Array.from(polyline.faces) : [];
   const mesh = polyline instanceof PolygonMesh ? polyline : undefined;
-  const spatialFlags = POLYLINE_FLAGS.spatial + (polyline.isClosed ? POLYLINE_FLAGS.closed : 0);
   return convertPolyline({
-    flags: polyline instanceof Polyline3D ? spatialFlags : polyline.flags,
+    flags: polyline.flags,
     normal: polyline.normal,
     elevation: polyline.elevation,
     vertices: Array.from(polyline.vertices)

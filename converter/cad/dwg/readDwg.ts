@@ -59,6 +59,7 @@ function readDocument(
     onProgress(eventCount / (eventCount + bytes.length / BYTES_PER_PROGRESS_EVENT));
   };
   reader.configuration.keepUnknownEntities = true;
+  reader.configuration.ignoreProxyGraphics = false;
   reader.configuration.readSummaryInfo = false;
   return { document: reader.read(), unreadTypes };
 }

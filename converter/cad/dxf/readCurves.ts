@@ -1,5 +1,5 @@
 import type { PolylineVertex, SourceShape } from '#features/underlays/domain/flatten';
-import { FULL_TURN, type Point3 } from '#shared/domain/geometry';
+import { FULL_TURN, normalize3, type Point3 } from '#shared/domain/geometry';
 import { convertPolyline, POLYLINE_FLAGS } from '../convertPolyline';
 import { CLOSED_MULTILINE_FLAG } from '../sharedShapes';
 import type { DxfRecord } from './DxfRecord';
@@ -39,8 +39,8 @@ export function readSpline(record: DxfRecord): SourceShape {
     knots: record.listNumbers(40),
     weights: record.listNumbers(41),
     fitPoints: record.listPoints(11),
-    startTangent: record.getPoint(12),
-    endTangent: record.getPoint(13),
+    startTangent: normalize3(record.getPoint(12)),
+    endTangent: normalize3(record.getPoint(13)),
     isClosed: record.hasFlag(70, CLOSED_SPLINE_FLAG),
   };
 }

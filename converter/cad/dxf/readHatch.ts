@@ -1,5 +1,5 @@
 import type { HatchEdge, HatchShape } from '#features/underlays/domain/flatten';
-import { FULL_TURN } from '#shared/domain/geometry';
+import { FULL_TURN, normalize3 } from '#shared/domain/geometry';
 import type { DxfRecord } from './DxfRecord';
 
 const POLYLINE_LOOP_FLAG = 2;
@@ -59,8 +59,8 @@ function readEdge(edge: DxfRecord): HatchEdge {
     knots: edge.listNumbers(40),
     weights: edge.listNumbers(42),
     fitPoints: edge.listPoints(11),
-    startTangent: edge.getPoint(12),
-    endTangent: edge.getPoint(13),
+    startTangent: normalize3(edge.getPoint(12)),
+    endTangent: normalize3(edge.getPoint(13)),
   };
 }
 

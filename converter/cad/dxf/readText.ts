@@ -1,6 +1,11 @@
 import { getObjectFrame } from '#features/underlays/domain/flatten';
 import type { MtextShape, SourceShape, TextShape } from '#features/underlays/domain/flatten';
-import { convertToWorldVector, createUnitVector } from '#shared/domain/geometry';
+import {
+  convertToWorldVector,
+  createUnitVector,
+  WORLD_FRAME,
+  type Vector3,
+} from '#shared/domain/geometry';
 import { decodeEscapes } from '../decodeEscapes';
 import { ATTRIBUTE_FLAGS, TEXT_FLAGS } from '../sharedShapes';
 import type { DxfRecord } from './DxfRecord';
@@ -60,21 +65,25 @@ export function readAttributeDefinition(record: DxfRecord, context: EntityContex
 }
 
 function readMtextGroups(record: DxfRecord, { tables }: EntityContext): MtextShape {
-  const normal = record.getNormal();
-  const rotatedAxis = { ...createUnitVector(record.getAngle(50)), z: 0 };
   return {
     kind: 'mtext',
     // An escape can span two of the pieces.
     text: decodeCarets(decodeEscapes([...record.listValues(3), ...record.listValues(1)].join(''))),
-    normal,
+    normal: record.getNormal(),
     position: record.getPoint(10),
-    direction: record.hasGroup(11)
-      ? record.getPoint(11)
-      : convertToWorldVector(getObjectFrame(normal), rotatedAxis),
+    direction: readMtextDirection(record),
     height: record.getNumber(40) || DEFAULT_TEXT_HEIGHT,
     widthFactor: tables.getStyle('STYLE', record.getText(7, 'Standard')).getNumber(41, 1),
     wrapWidth: record.getNumber(41),
     attachment: record.getNumber(71, 1),
     lineSpacing: record.getNumber(44, 1),
   };
+}
+
+function readMtextDirection(record: DxfRecord): Vector3 {
+  if (record.hasGroup(11) || !record.hasGroup(50)) {
+    return record.getPoint(11, WORLD_FRAME.xAxis);
+  }
+  const direction = { ...createUnitVector(record.getAngle(50)), z: 0 };
+  return convertToWorldVector(getObjectFrame(record.getNormal()), direction);
 }

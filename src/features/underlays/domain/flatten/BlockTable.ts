@@ -1,4 +1,5 @@
 import { createCadFileError } from '../cad';
+import { countCopies } from './blockPlacement';
 import type { SourceBlock, SourceEntity } from './CadSource';
 import { checkNestingDepth, checkPrimitiveCount } from './limits';
 import type { InsertShape } from './SourceShape';
@@ -42,13 +43,10 @@ export class BlockTable {
     return { shapeCount, nestingDepth };
   }
 
-  private measureInsert(
-    { blockName, array }: InsertShape,
-    ancestors: readonly SourceBlock[],
-  ): ExpandedSize {
-    const block = this.findBlock(blockName);
+  private measureInsert(insert: InsertShape, ancestors: readonly SourceBlock[]): ExpandedSize {
+    const block = this.findBlock(insert.blockName);
     if (!block) {
-      return SINGLE_SHAPE;
+      return { shapeCount: countCopies(insert), nestingDepth: 0 };
     }
     if (ancestors.includes(block)) {
       const { name } = block;
@@ -58,10 +56,9 @@ export class BlockTable {
     const size =
       this.sizesByBlock.get(block) ?? this.measureEntities(block.entities, [...ancestors, block]);
     this.sizesByBlock.set(block, size);
-    const copyCount = array ? array.columnCount * array.rowCount : 1;
     // A copy of an empty block also takes time.
     return {
-      shapeCount: copyCount * Math.max(1, size.shapeCount),
+      shapeCount: countCopies(insert) * Math.max(1, size.shapeCount),
       nestingDepth: size.nestingDepth + 1,
     };
   }

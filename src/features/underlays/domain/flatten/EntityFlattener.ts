@@ -1,7 +1,8 @@
-import { scale3, transformPoint, WORLD_FRAME, type Ring } from '#shared/domain/geometry';
+import { transformPoint, WORLD_FRAME, type Ring } from '#shared/domain/geometry';
 import type { CadReport, CadSkipReason } from '../cad';
+import { getBlockPlacement, listCopyOffsets } from './blockPlacement';
 import type { BlockTable } from './BlockTable';
-import type { SourceBlock, SourceEntity } from './CadSource';
+import type { SourceEntity } from './CadSource';
 import { clipFigure } from './clipFigure';
 import { countVertices, type Figure } from './Figure';
 import { flattenShape } from './flattenShape';
@@ -17,7 +18,6 @@ import type { Appearance, StyleTable } from './StyleTable';
 import {
   composeTransforms,
   createPlacement,
-  getObjectFrame,
   projectTransform,
   type Transform3,
 } from './transforms';
@@ -33,7 +33,6 @@ interface Scope {
 type EntityScope = Required<Scope> & { readonly entityType: string };
 
 const ROOT_SCOPE: Scope = { transform: WORLD_FRAME, clipBoundaries: [] };
-const SINGLE_COPY = { columnCount: 1, rowCount: 1, spacing: { x: 0, y: 0 } };
 
 /** Expands block references, and collects the primitives and what could not be drawn. */
 export class EntityFlattener {
@@ -67,11 +66,11 @@ export class EntityFlattener {
         this.countSkipped(entity.type, shape.reason);
       } else if (shape.kind === 'insert') {
         this.addInsert(shape, scope);
+        this.addAttributes(entity.attributes ?? [], shape, scope);
       } else {
         this.addFigures(flattenShape(shape, transform), scope);
       }
     }
-    this.addEntities(entity.attributes ?? [], scope);
   }
 
   private addInsert(insert: InsertShape, scope: EntityScope): void {
@@ -81,8 +80,9 @@ export class EntityFlattener {
     } else if (block.isExternal && block.entities.length === 0) {
       this.externalReferences.add(block.name);
     } else {
-      for (const placement of listPlacements(insert, block)) {
-        const transform = composeTransforms(scope.transform, placement);
+      const placement = getBlockPlacement(insert, block);
+      for (const offset of listCopyOffsets(insert)) {
+        const transform = composeTransforms(scope.transform, createPlacement(offset), placement);
         const plane = projectTransform(transform);
         const boundary = insert.clipBoundary?.map(point => transformPoint(plane, point));
         const clipBoundaries = boundary?.every(isValidVertex)
@@ -90,6 +90,17 @@ export class EntityFlattener {
           : scope.clipBoundaries;
         this.addEntities(block.entities, { ...scope, transform, clipBoundaries });
       }
+    }
+  }
+
+  private addAttributes(
+    attributes: readonly SourceEntity[],
+    insert: InsertShape,
+    scope: EntityScope,
+  ): void {
+    for (const offset of listCopyOffsets(insert)) {
+      const transform = composeTransforms(scope.transform, createPlacement(offset));
+      this.addEntities(attributes, { ...scope, transform });
     }
   }
 
@@ -116,19 +127,4 @@ export class EntityFlattener {
     const count = (this.skippedRows.get(key)?.count ?? 0) + 1;
     this.skippedRows.set(key, { entityType, reason, count });
   }
-}
-
-/** Returns the map from `block` for each copy. The spacing of an array is rotated but not scaled. */
-function listPlacements(insert: InsertShape, block: SourceBlock): Transform3[] {
-  const { columnCount, rowCount, spacing } = insert.array ?? SINGLE_COPY;
-  return Array.from({ length: columnCount * rowCount }, (_, index) => {
-    const x = (index % columnCount) * spacing.x;
-    const y = Math.floor(index / columnCount) * spacing.y;
-    return composeTransforms(
-      getObjectFrame(insert.normal),
-      createPlacement(insert.position, insert.rotation),
-      createPlacement({ x, y, z: 0 }, 0, insert.scale),
-      createPlacement(scale3(block.basePoint, -1)),
-    );
-  });
 }

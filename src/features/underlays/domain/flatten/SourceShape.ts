@@ -1,9 +1,13 @@
 import type { PathVertex, Point2, Point3, Ring, Vector2, Vector3 } from '#shared/domain/geometry';
 import type { CadSkipReason } from '../cad';
+import type { Transform3 } from './transforms';
 
 /** The geometry of an entity, with angles in radians. */
 export type SourceShape =
-  | { readonly kind: 'skipped'; readonly reason: CadSkipReason }
+  { readonly kind: 'skipped'; readonly reason: CadSkipReason } | InsertShape | DrawableShape;
+
+export type DrawableShape =
+  | { readonly kind: 'transformed'; readonly shape: DrawableShape; readonly transform: Transform3 }
   | { readonly kind: 'lines'; readonly points: readonly Point3[]; readonly isClosed?: boolean }
   | { readonly kind: 'point'; readonly position: Point3 }
   | PolylineShape
@@ -18,7 +22,6 @@ export type SourceShape =
   | TextShape
   | MtextShape
   | HatchShape
-  | InsertShape
   | LinearDimensionShape;
 
 /** A shape whose points are in the object coordinate system of `normal`. */
@@ -57,7 +60,7 @@ export interface EllipseShape {
   readonly endParameter: number;
 }
 
-/** The fit points and tangents apply only without control points. A tangent can be zero. */
+/** The fit points and tangents apply only without control points. A zero tangent is not stated. */
 export interface SplineShape {
   readonly kind: 'spline';
   readonly degree: number;
@@ -67,6 +70,8 @@ export interface SplineShape {
   readonly fitPoints: readonly Point3[];
   readonly startTangent?: Vector3;
   readonly endTangent?: Vector3;
+  /** The parameter grows by each chord's length to this power. The default is 1. */
+  readonly chordExponent?: number;
   readonly isClosed?: boolean;
 }
 

@@ -13,16 +13,16 @@ import { listFaceEdges, listGridLines, listParallelLines } from './curves/wirefr
 import { createPathFigure, type Figure } from './Figure';
 import { flattenLeader, flattenLinearDimension } from './flattenAnnotations';
 import { flattenHatch } from './hatch/flattenHatch';
-import type { SourceShape } from './SourceShape';
+import type { DrawableShape } from './SourceShape';
 import { flattenMtext } from './text/flattenMtext';
 import { flattenText } from './text/flattenText';
-import type { Transform3 } from './transforms';
-
-export type DrawableShape = Exclude<SourceShape, { kind: 'insert' | 'skipped' }>;
+import { composeTransforms, type Transform3 } from './transforms';
 
 /** `transform` maps the coordinates of the block that contains `shape` to the world. */
 export function flattenShape(shape: DrawableShape, transform: Transform3): Figure[] {
   switch (shape.kind) {
+    case 'transformed':
+      return flattenShape(shape.shape, composeTransforms(transform, shape.transform));
     case 'lines':
       return [
         createPathFigure(

@@ -2,4 +2,5 @@ export * from './CadSource';
 export * from './flattenDrawing';
 export * from './indexedColours';
 export * from './SourceShape';
-export { getObjectFrame, UNIT_SCALE } from './transforms';
+export { composeTransforms, getObjectFrame, UNIT_SCALE, type Transform3 } from './transforms';
+export { listExtremePoints } from './output/calculateFigureBounds';

@@ -1,12 +1,16 @@
-import { add3, getLength3, normalize3, scale3, subtract3 } from '#shared/domain/geometry';
+import { add3, getLength3, scale3, subtract3 } from '#shared/domain/geometry';
 import type { Vector3 } from '#shared/domain/geometry';
 import type { SplineShape } from '../SourceShape';
 import { closePath } from './arcs';
 
 export type Nurbs = Pick<SplineShape, 'degree' | 'controlPoints' | 'knots' | 'weights'>;
 
-type FitData = Pick<SplineShape, 'fitPoints' | 'startTangent' | 'endTangent' | 'isClosed'>;
+type FitData = Pick<
+  SplineShape,
+  'fitPoints' | 'startTangent' | 'endTangent' | 'isClosed' | 'chordExponent'
+>;
 
+/** `length` is an interval of the parameter, and `direction` the mean derivative over it. */
 interface Chord {
   readonly direction: Vector3;
   readonly length: number;
@@ -15,14 +19,15 @@ interface Chord {
 /** Each iteration at least halves the error of the tangents. */
 const ITERATION_COUNT = 30;
 
-/** Returns the cubic spline through the fit points, with chord lengths as its parameter. */
+/** Returns the cubic spline through the fit points. */
 export function interpolateFitPoints(data: FitData): Nurbs {
   const points = closePath(data.fitPoints, data.isClosed ?? false).filter(
     (point, index, all) => index === 0 || getLength3(subtract3(point, all[index - 1])) > 0,
   );
   const chords = points.slice(1).map((point, index): Chord => {
     const vector = subtract3(point, points[index]);
-    return { direction: normalize3(vector), length: getLength3(vector) };
+    const length = getLength3(vector) ** (data.chordExponent ?? 1);
+    return { direction: scale3(vector, 1 / length), length };
   });
   const tangents = chords.length > 0 ? solveTangents(chords, data) : [];
   const bezierPoints = chords.flatMap(({ length }, index) => [
@@ -70,7 +75,7 @@ function calculateEndTangent(
   statedTangent?: Vector3,
 ): Vector3 {
   return statedTangent && getLength3(statedTangent) > 0
-    ? normalize3(statedTangent)
+    ? statedTangent
     : scale3(subtract3(scale3(chord.direction, 3), otherTangent), 0.5);
 }
 
