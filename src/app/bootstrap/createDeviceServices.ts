@@ -9,12 +9,14 @@ import {
 import { filamentSceneRenderer } from '#shared/infrastructure/filament';
 import { createFileServices, devicePdfThumbnailer } from '#shared/infrastructure/files';
 import type { AppServices } from '#shared/services';
+import { createDepthScanner } from './createDepthScanner';
 
 export function createDeviceServices(): AppServices {
   const keyValueStore = createAsyncStorage('lintel');
   return {
     ...createFileServices(keyValueStore),
     assetStore: deviceAssetStore,
+    depthScanner: createDepthScanner(),
     deviceInfo,
     fileConverter: createDeviceFileConverter(),
     hardwareInput: deviceHardwareInput,

@@ -1,6 +1,12 @@
 import type { Id } from '#features/model/domain';
-import { findMinimumBy } from '#shared/domain/collections';
-import { getCurveLength, offsetCurve, sliceCurve, type Curve } from '#shared/domain/geometry';
+import { findMinimumBy, getMinimumBy } from '#shared/domain/collections';
+import {
+  getCurveLength,
+  offsetCurve,
+  reverseCurve,
+  sliceCurve,
+  type Curve,
+} from '#shared/domain/geometry';
 import {
   MAXIMUM_PARTITION_THICKNESS_MM,
   SAME_FACE_TOLERANCE_MM,
@@ -83,16 +89,20 @@ function isOnWall({ nearOffset, farOffset }: WallMatch): boolean {
   return nearOffset <= MAXIMUM_CLEARANCE_MM && farOffset >= -SAME_FACE_TOLERANCE_MM;
 }
 
-/** A part that continues a wall of the model is flush with its far face. */
+/** A part that continues a wall of the model takes its direction and is flush with its far face. */
 function listMissingParts(wall: ScannedWall, matches: readonly WallMatch[]): ScannedWall[] {
   if (matches.length === 0) {
     return [wall];
   }
-  return listRemainders(wall.curve, matches, SAME_FACE_TOLERANCE_MM).map(({ start, end }) => ({
-    ...wall,
-    curve: sliceCurve(wall.curve, start, end),
-    thickness: wall.thickness ?? roundThickness(matches[0].farOffset),
-  }));
+  return listRemainders(wall.curve, matches, SAME_FACE_TOLERANCE_MM).map(({ start, end }) => {
+    const { farOffset, isOpposite } = getMinimumBy(matches, match =>
+      Math.max(match.start - end, start - match.end),
+    );
+    const face = sliceCurve(wall.curve, start, end);
+    const thickness = wall.thickness ?? roundThickness(farOffset);
+    const curve = isOpposite ? reverseCurve(offsetCurve(face, thickness)) : face;
+    return { ...wall, curve, thickness };
+  });
 }
 
 /** Removes the step between a face and one of the model that it nearly continues. */

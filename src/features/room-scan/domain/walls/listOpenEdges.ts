@@ -1,10 +1,12 @@
 import { findMinimumBy, sumBy } from '#shared/domain/collections';
 import {
-  getClosestCurvePoint,
+  clamp,
   getCurveLength,
   getCurveMidpoint,
+  getCurvePoint,
   getLoopCurves,
   getRingPerimeter,
+  projectOntoCurve,
   sliceCurve,
 } from '#shared/domain/geometry';
 import type { Curve, Point2, Ring } from '#shared/domain/geometry';
@@ -18,6 +20,9 @@ import { getBandDistance, type WallBand } from './ScannedWall';
 
 /** With less of its outline along walls, a floor ends where scanning stopped, not where the room does. */
 const MINIMUM_WALLED_FRACTION = 0.6;
+
+/** A line that only touched the corner of a wall could leave the room open after rounding. */
+const END_INSET_MM = 5;
 
 /** Returns the lines that close a floor's outline between `walls`, or none for a partial scan. */
 export function listOpenEdges(outline: Ring, walls: readonly WallBand[]): Curve[] {
@@ -52,5 +57,14 @@ function findNearestWall(
 
 function snapToWall(point: Point2, walls: readonly WallBand[]): Point2 {
   const wall = findNearestWall(point, walls, SCAN_JOIN_TOLERANCE_MM);
-  return wall ? getClosestCurvePoint(wall.curve, point) : point;
+  if (!wall) {
+    return point;
+  }
+  const inset = Math.min(END_INSET_MM, (wall.leftOffset - wall.rightOffset) / 2);
+  const { distanceAlong, leftOffset } = projectOntoCurve(wall.curve, point);
+  return getCurvePoint(
+    wall.curve,
+    clamp(distanceAlong, inset, getCurveLength(wall.curve) - inset),
+    clamp(leftOffset, wall.rightOffset + inset, wall.leftOffset - inset),
+  );
 }

@@ -12,16 +12,58 @@ import {
   SAME_FACE_TOLERANCE_MM,
   SCAN_JOIN_TOLERANCE_MM,
 } from '../scanTolerances';
+import { projectInterval } from './parallelOverlap';
 import { sortByDescendingLength, uniteHeightRanges, type ScannedWall } from './ScannedWall';
 
 /** A face that is lower than its neighbour by more than this is a parapet or a knee wall. */
 const HEIGHT_TOLERANCE_MM = 400;
+const MINIMUM_COLLINEAR_COSINE = 0.9;
+
+/** How a face lies on the line of a longer one. */
+interface CollinearPair {
+  readonly longer: ScannedWall;
+  readonly shorter: ScannedWall;
+  /** Negative if they overlap. */
+  readonly gap: number;
+  readonly isLongerFirst: boolean;
+  readonly isOpposite: boolean;
+}
 
 /** Merges repeated scans of a face, and its pieces on both sides of a partition that meets it. */
 export function mergeCollinearFaces(faces: readonly ScannedWall[]): ScannedWall[] {
+  return mergePairs(faces, ({ longer, shorter, gap, isLongerFirst, isOpposite }) => {
+    const { curve } = isLongerFirst ? longer : shorter;
+    const isRecess = gap > SAME_FACE_TOLERANCE_MM && isBeforeRecess(curve, faces);
+    const isRepeated = gap < -SCAN_JOIN_TOLERANCE_MM;
+    return !isOpposite && (isRepeated || (canContinue(longer, shorter) && !isRecess));
+  });
+}
+
+/**
+ * RoomPlan can reduce a partition to one plane whose pieces face different rooms. Thickened to
+ * opposite sides, they would touch in only one point.
+ */
+export function mergeOpposedPieces(walls: readonly ScannedWall[]): ScannedWall[] {
+  return mergePairs(
+    walls,
+    ({ longer, shorter, gap }) =>
+      !longer.thickness &&
+      !shorter.thickness &&
+      Math.abs(gap) <= SAME_FACE_TOLERANCE_MM &&
+      canContinue(longer, shorter),
+  );
+}
+
+function mergePairs(
+  faces: readonly ScannedWall[],
+  shouldMerge: (pair: CollinearPair) => boolean,
+): ScannedWall[] {
   const mergedFaces: ScannedWall[] = [];
   for (const face of sortByDescendingLength(faces)) {
-    const index = mergedFaces.findIndex(longer => isSameFace(longer, face, faces));
+    const index = mergedFaces.findIndex(longer => {
+      const pair = findCollinearPair(longer, face);
+      return pair !== undefined && shouldMerge(pair);
+    });
     if (index < 0) {
       mergedFaces.push(face);
     } else {
@@ -29,34 +71,31 @@ export function mergeCollinearFaces(faces: readonly ScannedWall[]): ScannedWall[
     }
   }
   // A face that has grown may now reach another.
-  return mergedFaces.length < faces.length ? mergeCollinearFaces(mergedFaces) : mergedFaces;
+  return mergedFaces.length < faces.length ? mergePairs(mergedFaces, shouldMerge) : mergedFaces;
 }
 
-function isSameFace(
-  longer: ScannedWall,
-  shorter: ScannedWall,
-  faces: readonly ScannedWall[],
-): boolean {
+function findCollinearPair(longer: ScannedWall, shorter: ScannedWall): CollinearPair | undefined {
   const { curve } = shorter;
   const positions = [curve.start, curve.end, getCurveMidpoint(curve)].map(point =>
     projectOntoCurve(longer.curve, point),
   );
-  const [start, end] = positions.map(position => position.distanceAlong);
-  const isCollinear =
-    end - start > 0.9 * getCurveLength(curve) &&
-    positions.every(({ leftOffset }) => Math.abs(leftOffset) <= SAME_FACE_TOLERANCE_MM);
+  if (positions.some(({ leftOffset }) => Math.abs(leftOffset) > SAME_FACE_TOLERANCE_MM)) {
+    return undefined;
+  }
+  const { start, end } = projectInterval(longer.curve, curve);
   const gap = Math.max(start - getCurveLength(longer.curve), -end);
-  if (!isCollinear || gap > MAXIMUM_PARTITION_THICKNESS_MM) {
-    return false;
-  }
-  if (gap < -SCAN_JOIN_TOLERANCE_MM) {
-    return true;
-  }
+  const isOpposite = positions[0].distanceAlong > positions[1].distanceAlong;
+  const isParallel = end - start > MINIMUM_COLLINEAR_COSINE * getCurveLength(curve);
+  return isParallel && gap <= MAXIMUM_PARTITION_THICKNESS_MM
+    ? { longer, shorter, gap, isLongerFirst: start > 0, isOpposite }
+    : undefined;
+}
+
+function canContinue(a: ScannedWall, b: ScannedWall): boolean {
   return (
-    !longer.curve.bulge &&
-    Math.abs(longer.top - shorter.top) <= HEIGHT_TOLERANCE_MM &&
-    Math.abs(longer.bottom - shorter.bottom) <= HEIGHT_TOLERANCE_MM &&
-    (gap <= SAME_FACE_TOLERANCE_MM || !isBeforeRecess(start > 0 ? longer.curve : curve, faces))
+    !a.curve.bulge &&
+    Math.abs(a.top - b.top) <= HEIGHT_TOLERANCE_MM &&
+    Math.abs(a.bottom - b.bottom) <= HEIGHT_TOLERANCE_MM
   );
 }
 
@@ -76,8 +115,8 @@ function mergePair(longer: ScannedWall, shorter: ScannedWall): ScannedWall {
   const weight = 1 - length / (length + getCurveLength(shorter.curve));
   const span = sliceCurve(
     longer.curve,
-    Math.min(start.distanceAlong, 0),
-    Math.max(end.distanceAlong, length),
+    Math.min(start.distanceAlong, end.distanceAlong, 0),
+    Math.max(start.distanceAlong, end.distanceAlong, length),
   );
   return {
     ...uniteHeightRanges(longer, shorter),
