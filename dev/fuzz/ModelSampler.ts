@@ -1,6 +1,8 @@
 import { findDefinition, TABLE_NAMES } from '#features/model/domain';
 import type { Editor } from '#features/editor/application';
 import type {
+  Category,
+  FilterRule,
   Id,
   ParameterDescriptor,
   ParameterValue,
@@ -8,11 +10,14 @@ import type {
   RecordOf,
   TableName,
 } from '#features/model/domain';
+import { createFilterRule, listFilterOperators, type FilterField } from '#features/views/domain';
+import type { TextContext } from '#shared/domain/display-list';
 import { interpolate2, type Point2, type Point3 } from '#shared/domain/geometry';
 import type { Random } from './Random';
 
 const USUAL_NUMBERS = [1, 2, 4, 10, 25, 45, 89, 90, 180, 200, 600, 900, 1500, 3000, 8000];
 const EXTREME_NUMBERS = [0, 0.001, 0.5, -1, -90, -700, 360, 100_000, 1e12];
+const SCALES = [5, 20, 50, 100, 500, 5000];
 const TEXTS = [
   '',
   ' ',
@@ -29,6 +34,7 @@ export class ModelSampler {
   constructor(
     readonly editor: Editor,
     readonly random: Random,
+    readonly text: TextContext,
   ) {}
 
   pickRecord<Table extends TableName>(table: Table): RecordOf<Table> | undefined {
@@ -40,6 +46,16 @@ export class ModelSampler {
     return this.random.pickItem(this.editor.model.listRecords(table)).id;
   }
 
+  /** Returns one id of `table`, or none if it is empty. */
+  pickOptionalIds(table: TableName): Id[] {
+    const record = this.pickRecord(table);
+    return record ? [record.id] : [];
+  }
+
+  pickCategory(): Category {
+    return this.pickElement()?.category ?? 'wall';
+  }
+
   pickEntry(): RecordEntry {
     const table = this.random.getBoolean(0.75) ? 'elements' : this.random.pickItem(TABLE_NAMES);
     const record = table === 'elements' ? this.pickElement() : this.pickRecord(table);
@@ -48,6 +64,24 @@ export class ModelSampler {
 
   pickNumber(): number {
     return this.random.pickItem(this.random.getBoolean(0.8) ? USUAL_NUMBERS : EXTREME_NUMBERS);
+  }
+
+  pickText(): string {
+    return this.random.pickItem(TEXTS);
+  }
+
+  pickScale(): number {
+    return this.random.pickItem(SCALES);
+  }
+
+  pickRule(fields: readonly FilterField[]): FilterRule | undefined {
+    const field = this.random.pickItem(fields);
+    return (
+      field && {
+        ...createFilterRule(field),
+        op: this.random.pickItem(listFilterOperators(field.kind)),
+      }
+    );
   }
 
   pickOffset(): Point2 {
@@ -79,7 +113,7 @@ export class ModelSampler {
       case 'boolean':
         return this.random.getBoolean();
       case 'text':
-        return this.random.pickItem(TEXTS);
+        return this.pickText();
       case 'choice':
         return this.random.pickItem(parameter.listChoices(record, this.editor.model))?.value ?? '';
       case 'integer':

@@ -4,7 +4,9 @@ import { drawView } from '#features/drawing/domain';
 import type { Editor } from '#features/editor/application';
 import { findRoomEnclosure, getElementGeometry } from '#features/elements/domain';
 import { findDefinition, loadProjectFile, serializeProjectFile } from '#features/model/domain';
-import { TABLE_NAMES, type Element, type ModelReader } from '#features/model/domain';
+import { TABLE_NAMES, type Document, type Element, type ModelReader } from '#features/model/domain';
+import { drawSchedule } from '#features/schedules/domain';
+import { SheetDrawer } from '#features/sheets/application';
 import type { TextContext } from '#shared/domain/display-list';
 import { completeJob } from '#shared/domain/job';
 
@@ -64,5 +66,25 @@ function checkGeometry(
 export function checkViews({ model }: Editor, text: TextContext): void {
   for (const view of model.listRecords('views')) {
     completeJob(drawView(model, { ...view, sun: { ...view.sun, hasShadows: false } }, text));
+  }
+}
+
+export function checkPages(editor: Editor, text: TextContext): void {
+  const { model } = editor;
+  const drawer = new SheetDrawer(editor, text, { style: 'hidden' });
+  model.listRecords('schedules').forEach(item => completeJob(drawSchedule(model, item, text)));
+  model.listRecords('sheets').forEach(sheet => completeJob(drawer.drawSheet(sheet)));
+}
+
+/** `before` is the document that the last command started from. */
+export function checkUndo(editor: Editor, before: Document): void {
+  const after = editor.store.getState().document;
+  const isCurrent = (document: Document): boolean =>
+    TABLE_NAMES.every(table => editor.store.getState().document[table].equals(document[table]));
+  if (after !== before) {
+    editor.undo();
+    assert(isCurrent(before), 'undo did not restore the previous document');
+    editor.redo();
+    assert(isCurrent(after), 'redo did not restore the edited document');
   }
 }

@@ -4,8 +4,8 @@ import { SceneBuilder } from '#features/scene/application';
 import { EditorDriver } from '#features/tools/application';
 import { completeJob } from '#shared/domain/job';
 import { createEnglishText } from '../cli/englishText';
-import { COMMAND_FACTORIES } from './commandFactories';
-import { checkReopenedModel, checkViews } from './invariants';
+import { COMMAND_FACTORIES } from './commands';
+import { checkPages, checkReopenedModel, checkUndo, checkViews } from './invariants';
 import { ModelSampler } from './ModelSampler';
 import { Random } from './Random';
 import { sendToolInput } from './sendToolInput';
@@ -18,15 +18,15 @@ const FREQUENT_COMMAND_NAMES = ['setParameter', 'moveHandle', 'editType'];
 /** Throws at the first fault. A run is reproducible if `editor` creates the same ids each time. */
 export function runRandomSequence(editor: Editor, seed: number, stepCount: number): void {
   const random = new Random(seed);
-  const sampler = new ModelSampler(editor, random);
   const { text, format } = createEnglishText('mm');
+  const sampler = new ModelSampler(editor, random, text);
   const viewId = pickDrawing(sampler).id;
   const driver = new EditorDriver({ editor, text, format, viewId, mmPerPoint: 20 });
 
   for (let stepNumber = 1; stepNumber <= stepCount; stepNumber++) {
     if (random.getBoolean(0.15)) {
       editor[random.pickItem(['undo', 'undo', 'redo'] as const)]();
-    } else if (random.getBoolean(0.4)) {
+    } else if (random.getBoolean(0.3)) {
       const view = pickDrawing(sampler);
       driver.openView(view.id);
       sendToolInput(driver, view, sampler);
@@ -38,6 +38,7 @@ export function runRandomSequence(editor: Editor, seed: number, stepCount: numbe
     }
   }
   checkViews(editor, text);
+  checkPages(editor, text);
   buildScene(editor);
 }
 
@@ -49,10 +50,11 @@ function pickDrawing({ editor, random }: ModelSampler): View {
 
 function runCommand(sampler: ModelSampler): void {
   const { editor, random } = sampler;
-  const names = random.getBoolean() ? FREQUENT_COMMAND_NAMES : Object.keys(COMMAND_FACTORIES);
+  const names = random.getBoolean(0.3) ? FREQUENT_COMMAND_NAMES : Object.keys(COMMAND_FACTORIES);
   const command = COMMAND_FACTORIES[random.pickItem(names)](sampler.pickEntry(), sampler);
-  if (command) {
-    editor.runTransaction(command);
+  const before = editor.store.getState().document;
+  if (command && editor.runTransaction(command).isSuccess && random.getBoolean(0.2)) {
+    checkUndo(editor, before);
   }
 }
 

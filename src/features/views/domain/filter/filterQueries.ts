@@ -20,16 +20,19 @@ export function listFilterFields(
 ): FilterField[] {
   const elements = model.listRecords('elements');
   const fields = categories.flatMap(category => {
-    const element = elements.find(candidate => candidate.category === category);
-    return listParametersWithType(category).map(parameter => ({
-      key: parameter.key,
-      kind: parameter.kind,
-      label: translate(parameter.labelKey),
-      choices:
-        element && parameter.kind === 'choice'
-          ? translateChoices(parameter.listChoices(element, model), translate)
-          : [],
-    }));
+    const candidates = elements.filter(element => element.category === category);
+    return listParametersWithType(category).map(parameter => {
+      const element = candidates.find(item => parameter.isAvailable?.(item, model) ?? true);
+      return {
+        key: parameter.key,
+        kind: parameter.kind,
+        label: translate(parameter.labelKey),
+        choices:
+          element && parameter.kind === 'choice'
+            ? translateChoices(parameter.listChoices(element, model), translate)
+            : [],
+      };
+    });
   });
   return Array.from(groupBy(fields, field => field.key).values(), group => {
     const choicesByValue = groupBy(

@@ -1,22 +1,13 @@
-import { copyLevel, createLevel } from '#features/datums/application';
+import { appendGrid, copyGrid, copyLevel, createLevel } from '#features/datums/application';
 import * as modify from '#features/editor/application';
 import { createFooting, createRebar, toggleTopAttachment } from '#features/elements/application';
-import * as types from '#features/families/application';
-import { deleteMaterial, duplicateMaterial } from '#features/materials/application';
-import { findDefinition, listElementTypes } from '#features/model/domain';
+import { findDefinition } from '#features/model/domain';
 import type { Command, ModelTransform, RecordEntry } from '#features/model/domain';
-import { duplicateSheet } from '#features/sheets/application';
-import { duplicateView, hideElements } from '#features/views/application';
 import { getViewFrame } from '#features/views/domain';
 import * as geometry from '#shared/domain/geometry';
-import { translate } from '../samples/createMetricEditor';
-import type { ModelSampler } from './ModelSampler';
-
-/** Returns undefined or false if the workspace would not offer the command for `entry`. */
-type CommandFactory = (
-  entry: RecordEntry,
-  sampler: ModelSampler,
-) => Command<unknown> | undefined | false;
+import { translate } from '../../samples/createMetricEditor';
+import type { ModelSampler } from '../ModelSampler';
+import type { CommandFactory, OfferedCommand } from './CommandFactory';
 
 function pickTransform(entry: RecordEntry, sampler: ModelSampler): ModelTransform {
   const { random } = sampler;
@@ -75,41 +66,9 @@ const moveHandle: CommandFactory = (entry, sampler) => {
   );
 };
 
-const editType: CommandFactory = ({ table, record }, sampler) => {
-  const { editor, random } = sampler;
-  if (table !== 'elements' || record.typeId === null) {
-    return undefined;
-  }
-  const { typeId } = record;
-  const type = editor.model.getRecord('elementTypes', typeId);
-  const otherTypeId = random.pickItem(listElementTypes(editor.model, type.category)).id;
-  const commands: Command<unknown>[] = [
-    modify.setElementType([record.id], otherTypeId),
-    random.getBoolean() ? types.duplicateType(typeId) : types.deleteType(otherTypeId),
-  ];
-  if ('layers' in type) {
-    const index = random.getInteger(0, type.layers.length - 1);
-    commands.push(
-      types.addLayer({ typeId, materialId: sampler.pickId('materials') }),
-      types.updateLayer({ typeId, index, thickness: sampler.pickNumber() }),
-      types.removeLayer({ typeId, index }),
-      types.moveLayer({ typeId, index, targetIndex: 0 }),
-    );
-  } else {
-    Object.keys(type.params)
-      .filter(name => typeof type.params[name] === 'number')
-      .forEach(name =>
-        commands.push(types.setTypeParameter({ typeId, name, value: sampler.pickNumber() })),
-      );
-  }
-  return random.pickItem(commands);
-};
-
-/** The commands that create elements and annotations are reached through their tools. */
-export const COMMAND_FACTORIES: Record<string, CommandFactory> = {
+export const MODELLING_FACTORIES: Record<string, CommandFactory> = {
   setParameter,
   moveHandle,
-  editType,
   transform: (entry, sampler) =>
     modify.transformRecords([entry.record.id], pickTransform(entry, sampler)),
   copy: (entry, sampler) => modify.copyRecords([entry.record.id], pickTransform(entry, sampler)),
@@ -148,18 +107,14 @@ export const COMMAND_FACTORIES: Record<string, CommandFactory> = {
       ['wall', 'column'].includes(record.category) && createFooting({ hostId: record.id }),
       createRebar({ hostId: record.id }),
     ]),
-  editProject: ({ record }, sampler) => {
-    const viewId = sampler.pickId('views');
-    const sheet = sampler.pickRecord('sheets');
+  editDatums: (_entry, sampler) => {
+    const grid = sampler.pickRecord('grids');
     const level = { elevation: sampler.pickNumber(), translate };
-    return sampler.random.pickItem<Command<unknown> | undefined>([
+    return sampler.random.pickItem<OfferedCommand>([
       createLevel(level),
       copyLevel({ ...level, levelId: sampler.pickId('levels'), shouldCopyElements: true }),
-      duplicateView({ viewId }),
-      hideElements({ viewId, elementIds: [record.id] }),
-      duplicateMaterial(sampler.pickId('materials')),
-      deleteMaterial(sampler.pickId('materials')),
-      sheet && duplicateSheet(sheet.id),
+      appendGrid({ isVertical: sampler.random.getBoolean() }),
+      grid && copyGrid(grid.id),
     ]);
   },
 };
