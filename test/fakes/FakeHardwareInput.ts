@@ -3,6 +3,7 @@ const NO_MODIFIERS = { hasCommandModifier: false, hasShiftModifier: false, hasAl
 export class FakeHardwareInput {
   private readonly keyListeners = new Set();
   private readonly mouseListeners = new Set();
+  private readonly backListeners = new Set();
 
   subscribeToKeys(listener) {
     this.keyListeners.add(listener);
@@ -16,6 +17,18 @@ export class FakeHardwareInput {
     return () => {
       this.mouseListeners.delete(listener);
     };
+  }
+
+  subscribeToBackButton(listener) {
+    this.backListeners.add(listener);
+    return () => {
+      this.backListeners.delete(listener);
+    };
+  }
+
+  /** Returns true if a listener consumed the press. */
+  pressBackButton() {
+    return [...this.backListeners].some(listener => listener());
   }
 
   pressKey(key, modifiers = {}) {

@@ -25,6 +25,8 @@ function getPosition(event: MouseEvent): Point2 {
 }
 
 export const browserHardwareInput: HardwareInput = {
+  subscribeToBackButton: () => () => undefined,
+
   subscribeToKeys: listener => {
     const controller = new AbortController();
     const options = { capture: true, signal: controller.signal };

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useIsCompactLayout, useSafeAreaPadding } from '#shared/ui';
+import { useBackButton } from '../hooks/useBackButton';
 import { useKeyboardShortcuts } from '../hooks/useKeyboardShortcuts';
 import { useToolState, useWorkspaceState } from '../hooks/WorkspaceContext';
 import { BrowserPanel } from './browser/BrowserPanel';
@@ -26,6 +27,7 @@ export function WorkspaceLayout(): React.JSX.Element {
   const hasWideControls = !isPageOpen && !isCompact;
   const hasCompactControls = !isPageOpen && isCompact;
   useKeyboardShortcuts();
+  useBackButton();
 
   return (
     <View className="flex-1 bg-card" style={useSafeAreaPadding()}>

@@ -19,11 +19,13 @@ export type MouseInput =
   | { readonly type: 'secondaryClick'; readonly position: Point2 };
 
 /**
- * The keyboard and mouse events that React Native and gesture-handler do not deliver. Each method
+ * The keyboard, mouse and button events that no view or gesture receives. Each method
  * returns the function that removes its listener.
  */
 export interface HardwareInput {
   /** No `down` event is delivered while a text field has focus. */
   subscribeToKeys(listener: (input: KeyInput) => void): () => void;
   subscribeToMouse(listener: (input: MouseInput) => void): () => void;
+  /** Android's back button or gesture. `listener` returns true to keep the screen open. */
+  subscribeToBackButton(listener: () => boolean): () => void;
 }

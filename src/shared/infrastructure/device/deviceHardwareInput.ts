@@ -1,4 +1,5 @@
 import { nativeHardwareInput, type MouseEvent } from 'lintel-native';
+import { BackHandler } from 'react-native';
 import type { HardwareInput, MouseInput } from '#shared/application/ports';
 
 function createMouseInput({ type, x, y, deltaX, deltaY }: MouseEvent): MouseInput {
@@ -22,6 +23,10 @@ export const deviceHardwareInput: HardwareInput = {
   },
   subscribeToMouse: listener => {
     const subscription = nativeHardwareInput.onMouse(event => listener(createMouseInput(event)));
+    return () => subscription.remove();
+  },
+  subscribeToBackButton: listener => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', listener);
     return () => subscription.remove();
   },
 };

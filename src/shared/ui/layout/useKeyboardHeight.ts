@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, Platform, useWindowDimensions, type KeyboardMetrics } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /**
@@ -7,10 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
  * `KeyboardAvoidingView` is unsuitable: the floating keyboard of iPadOS can collapse its content.
  */
 export function useKeyboardHeight(): number {
-  const [frame, setFrame] = useState<KeyboardMetrics>();
+  const isIos = Platform.OS === 'ios';
+  // Android sends no event when the focus moves to a dialog's field with the keyboard open.
+  const [frame, setFrame] = useState(isIos ? undefined : Keyboard.metrics());
   const windowWidth = useWindowDimensions().width;
   const bottomInset = useSafeAreaInsets().bottom;
-  const isIos = Platform.OS === 'ios';
 
   useEffect(() => {
     const subscriptions = [
