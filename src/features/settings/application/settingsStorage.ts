@@ -31,6 +31,13 @@ export async function loadSettings(
   }
 }
 
-export function saveSettings(keyValueStore: KeyValueStore, settings: AppSettings): Promise<void> {
-  return keyValueStore.setItem(STORAGE_KEY, JSON.stringify(settings));
+/** The device's own language is not stored, so the app follows a change in the system settings. */
+export function saveSettings(
+  keyValueStore: KeyValueStore,
+  deviceInfo: DeviceInfo,
+  settings: AppSettings,
+): Promise<void> {
+  const isDeviceLanguage = settings.language === selectLanguage(deviceInfo.getLanguageTags());
+  const language = isDeviceLanguage ? undefined : settings.language;
+  return keyValueStore.setItem(STORAGE_KEY, JSON.stringify({ ...settings, language }));
 }

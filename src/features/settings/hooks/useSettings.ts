@@ -17,7 +17,7 @@ export function useSettings(): AppSettings {
 }
 
 export function useUpdateSettings(): (changes: Partial<AppSettings>) => void {
-  const { keyValueStore } = useServices();
+  const { keyValueStore, deviceInfo } = useServices();
   const queryClient = useQueryClient();
   const showError = useErrorToast();
   return useCallback(
@@ -27,9 +27,9 @@ export function useUpdateSettings(): (changes: Partial<AppSettings>) => void {
         current => current && { ...current, ...changes },
       );
       if (settings) {
-        saveSettings(keyValueStore, settings).catch(showError);
+        saveSettings(keyValueStore, deviceInfo, settings).catch(showError);
       }
     },
-    [keyValueStore, queryClient, showError],
+    [keyValueStore, deviceInfo, queryClient, showError],
   );
 }
