@@ -16,7 +16,12 @@ export interface PlanPhoto {
 type UnderlayTarget = Pick<Underlay, 'fileName' | 'levelId'>;
 
 export function insertCadUnderlay(
-  { format, layers, mainBounds, chunks }: CadDrawing,
+  {
+    format,
+    layers,
+    mainBounds,
+    chunks,
+  }: Pick<CadDrawing, 'format' | 'layers' | 'mainBounds' | 'chunks'>,
   { fileName, levelId, mmPerUnit }: UnderlayTarget & Pick<Underlay, 'mmPerUnit'>,
 ): Command<Id> {
   return transaction =>
