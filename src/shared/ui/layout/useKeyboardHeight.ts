@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 export function useKeyboardHeight(): number {
   const isIos = Platform.OS === 'ios';
   // Android sends no event when the focus moves to a dialog's field with the keyboard open.
-  const [frame, setFrame] = useState(isIos ? undefined : Keyboard.metrics());
+  const [frame, setFrame] = useState(Platform.OS === 'android' ? Keyboard.metrics() : undefined);
   const windowWidth = useWindowDimensions().width;
   const bottomInset = useSafeAreaInsets().bottom;
 
