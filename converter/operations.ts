@@ -1,4 +1,3 @@
-import { nanoid } from 'nanoid';
 import type { IfcAPI } from 'web-ifc';
 import { convertComponent } from '#features/elements/domain';
 import {
@@ -14,6 +13,7 @@ import {
   serializeProjectFile,
   type Document,
 } from '#features/model/domain';
+import { createRecordId as createId } from '#features/projects/application';
 import { RECORD_DEFINITIONS } from '#features/projects/domain';
 import type { CadDrawing } from '#features/underlays/domain/cad';
 import type { ConversionRequest } from '#shared/application/ports';
@@ -25,10 +25,8 @@ import { readIfcComponents } from './ifc/read/readIfcComponents';
 import { readIfcModel } from './ifc/read/readIfcModel';
 import { writeIfc } from './ifc/writeIfc';
 
-const ID_LENGTH = 12;
-
 /** The share of the progress that parsing and meshing take. */
-const READING_PROGRESS = 0.8;
+const READING_PROGRESS = 0.4;
 
 interface OperationContext {
   readonly api: IfcAPI;
@@ -50,6 +48,7 @@ const OPERATIONS: OperationTable = {
       template: parseDocument(templateText),
       definitions: RECORD_DEFINITIONS,
       createId,
+      onProgress: progress => reportMappingProgress(context, progress),
     });
     const projectText = completeJob(serializeProjectFile({ document, revisionId: createId() }));
     return { projectText, report };
@@ -64,7 +63,12 @@ const OPERATIONS: OperationTable = {
   },
   readIfcReference: ({ projectText, fileName }, context) => {
     const records = new RecordReader(parseDocument(projectText));
-    return importIfcReference(readSource(context), { records, fileName, createId });
+    return importIfcReference(readSource(context), {
+      records,
+      fileName,
+      createId,
+      onProgress: progress => reportMappingProgress(context, progress),
+    });
   },
   writeIfc: (data, { api }) => writeIfc(api, data),
 };
@@ -85,6 +89,10 @@ function readSource({ api, bytes, onProgress }: OperationContext): SourceModel {
   );
 }
 
+function reportMappingProgress({ onProgress }: OperationContext, progress: number): void {
+  onProgress(READING_PROGRESS + progress * (1 - READING_PROGRESS));
+}
+
 function readIfcBytes<Result>(bytes: Uint8Array, read: (source: Uint8Array) => Result): Result {
   const source = extractIfcSource(bytes);
   try {
@@ -96,8 +104,4 @@ function readIfcBytes<Result>(bytes: Uint8Array, read: (source: Uint8Array) => R
 
 function parseDocument(projectText: string): Document {
   return completeJob(parseProjectFile(projectText)).document;
-}
-
-function createId(): string {
-  return nanoid(ID_LENGTH);
 }

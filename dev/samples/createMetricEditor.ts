@@ -1,7 +1,7 @@
-import { nanoid } from 'nanoid';
 import { v4 as createUuid } from 'uuid';
 import { createEditor, type Editor } from '#features/editor/application';
 import { loadModel } from '#features/model/domain';
+import { createRecordId } from '#features/projects/application';
 import {
   createTemplateDocument,
   RECORD_DEFINITIONS,
@@ -9,8 +9,6 @@ import {
 } from '#features/projects/domain';
 import { completeJob } from '#shared/domain/job';
 import { createI18n } from '#shared/i18n';
-
-const ID_LENGTH = 12;
 
 export const translate = createI18n('en').t;
 
@@ -22,7 +20,7 @@ export function createMetricEditor(name: string, createId?: () => string): Edito
 export function createTemplateEditor(
   templateId: TemplateId,
   name: string,
-  createId = (): string => nanoid(ID_LENGTH),
+  createId = createRecordId,
 ): Editor {
   const document = createTemplateDocument(
     {

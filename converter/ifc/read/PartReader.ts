@@ -11,7 +11,7 @@ const VERTEX_STRIDE = 6;
 
 /** Meshes products with web-ifc, and copies each distinct mesh out of its memory once. */
 export class PartReader {
-  private readonly meshes = new Map<string, TriangleMesh>();
+  private readonly meshesByChecksum = new Map<number, TriangleMesh[]>();
 
   constructor(
     private readonly file: StepFile,
@@ -63,16 +63,39 @@ export class PartReader {
     geometry.delete();
     const positions = extractPositions(vertices, this.unitFactor);
 
-    // One id can have several meshes, since each occurrence is cut by its own openings.
-    const checksum = positions.reduce((sum, value, index) => sum + value * (index + 1), 0);
+    const checksum = calculateChecksum(positions);
     if (!Number.isFinite(checksum)) {
       return { positions: [], indices: [] };
     }
-    const key = `${geometryId} ${indices.length} ${checksum}`;
-    const mesh = this.meshes.get(key) ?? { positions, indices };
-    this.meshes.set(key, mesh);
+
+    // Equal shapes can have different ids, and one id has a mesh for each set of openings.
+    const meshes = this.meshesByChecksum.get(checksum) ?? [];
+    let mesh = meshes.find(
+      other => hasSameNumbers(other.positions, positions) && hasSameNumbers(other.indices, indices),
+    );
+    if (!mesh) {
+      mesh = { positions, indices };
+      this.meshesByChecksum.set(checksum, [...meshes, mesh]);
+    }
     return mesh;
   }
+}
+
+function calculateChecksum(values: Float64Array): number {
+  let sum = 0;
+  for (let index = 0; index < values.length; index++) {
+    sum += Math.abs(values[index]) * (index + 1);
+  }
+  return sum;
+}
+
+function hasSameNumbers(a: ArrayLike<number>, b: ArrayLike<number>): boolean {
+  for (let index = 0; index < a.length; index++) {
+    if (a[index] !== b[index]) {
+      return false;
+    }
+  }
+  return a.length === b.length;
 }
 
 function extractPositions(vertices: Float32Array, unitFactor: number): Float64Array {

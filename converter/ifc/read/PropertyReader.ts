@@ -29,6 +29,7 @@ const SIGNIFICANT_DIGIT_COUNT = 12;
 /** Reads each property set once, however many products share it. */
 export class PropertyReader {
   private readonly setsByDefinition = new Map<StepEntity, PropertySet>();
+  private readonly setsByContent = new Map<string, PropertySet>();
   private readonly propertiesByEntity = new Map<StepEntity, Property[]>();
 
   constructor(private readonly units: FileUnits) {}
@@ -39,24 +40,27 @@ export class PropertyReader {
   }
 
   private readSet(definition: StepEntity): PropertySet {
-    const set = this.setsByDefinition.get(definition) ?? {
-      name: definition.getText('Name'),
-      properties: this.listProperties(definition),
-    };
+    const set = this.setsByDefinition.get(definition) ?? this.readSetContent(definition);
     this.setsByDefinition.set(definition, set);
     return set;
   }
 
-  private listProperties(group: StepEntity): Property[] {
-    const properties: Property[] = [];
-    for (const attribute of ['HasProperties', 'Quantities', 'HasQuantities']) {
-      for (const entity of group.listEntities(attribute)) {
-        const members = this.propertiesByEntity.get(entity) ?? this.readProperty(entity);
-        this.propertiesByEntity.set(entity, members);
-        properties.push(...members);
-      }
-    }
-    return properties;
+  /** Exporters repeat a set for each product, with the same property entities. */
+  private readSetContent(definition: StepEntity): PropertySet {
+    const name = definition.getText('Name');
+    const members = listMembers(definition);
+    const key = `${members.map(({ id }) => id).join()} ${name}`;
+    const set = this.setsByContent.get(key) ?? { name, properties: this.readProperties(members) };
+    this.setsByContent.set(key, set);
+    return set;
+  }
+
+  private readProperties(entities: readonly StepEntity[]): Property[] {
+    return entities.flatMap(entity => {
+      const properties = this.propertiesByEntity.get(entity) ?? this.readProperty(entity);
+      this.propertiesByEntity.set(entity, properties);
+      return properties;
+    });
   }
 
   /** A complex property gives one entry for each of its members. */
@@ -65,7 +69,7 @@ export class PropertyReader {
     const className = property.getClassName();
     const attributes = VALUE_ATTRIBUTES[className];
     if (!attributes) {
-      return this.listProperties(property).map(([member, ...rest]) => [
+      return this.readProperties(listMembers(property)).map(([member, ...rest]) => [
         `${name} / ${member}`,
         ...rest,
       ]);
@@ -99,4 +103,10 @@ export class PropertyReader {
     );
     return Number(converted.toPrecision(SIGNIFICANT_DIGIT_COUNT));
   }
+}
+
+function listMembers(group: StepEntity): StepEntity[] {
+  return group
+    .listEntities('HasProperties')
+    .concat(group.listEntities('Quantities'), group.listEntities('HasQuantities'));
 }

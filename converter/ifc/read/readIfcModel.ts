@@ -4,6 +4,7 @@ import {
   IFCGRID,
   IFCPRODUCT,
   IFCPROJECT,
+  IFCRELVOIDSELEMENT,
   IFCSITE,
   type IfcAPI,
 } from 'web-ifc';
@@ -19,7 +20,7 @@ import { readPlacement, type CoordinateSystem } from './readPlacement';
 import { readSite } from './readSite';
 import { readStepFile } from './readStepFile';
 import { discardAlternativeRepresentations } from './representations';
-import type { StepEntity } from './StepFile';
+import type { StepEntity, StepFile } from './StepFile';
 
 /** Beyond 1 km, the single-precision coordinates of the renderers become visibly coarse. */
 const MAXIMUM_ORIGIN_DISTANCE_MM = 1e6;
@@ -39,7 +40,10 @@ export function readIfcModel(
     products.forEach(discardAlternativeRepresentations);
     orientOpeningFaces(file);
     const unitFactor = new FileUnits(file).lengthFactor;
-    const partsById = new PartReader(file, unitFactor).readParts(products, onProgress);
+    const partsById = new PartReader(file, unitFactor).readParts(
+      omitUnmeasuredOpenings(products, file),
+      onProgress,
+    );
     const origin = selectOrigin(Array.from(partsById.values()).flat());
     const offset = scale3(origin, -1);
     const system = { unitFactor, origin };
@@ -60,6 +64,20 @@ export function readIfcModel(
       ),
     };
   });
+}
+
+/** An opening is already cut from its host. Only that of a wall needs a mesh, to be measured. */
+function omitUnmeasuredOpenings(products: readonly StepEntity[], file: StepFile): StepEntity[] {
+  const openings = new Set(
+    file
+      .listEntities(IFCRELVOIDSELEMENT)
+      .filter(
+        relation =>
+          !relation.findEntity('RelatingBuildingElement')?.getClassName().startsWith('IfcWall'),
+      )
+      .map(relation => relation.findEntity('RelatedOpeningElement')),
+  );
+  return products.filter(product => !openings.has(product));
 }
 
 /** Uses the median, because a georeferenced file often has a marker at its own origin. */

@@ -22,6 +22,9 @@ export function listRepresentations(product: StepEntity): StepEntity[] {
  */
 export function discardAlternativeRepresentations(product: StepEntity): void {
   const shape = product.findEntity('Representation');
+  if (!shape || listRepresentations(product).length < 2) {
+    return;
+  }
   const representations = listRepresentations(product).filter(
     representation => !FACELESS_IDENTIFIERS.includes(getIdentifier(representation)),
   );
@@ -29,7 +32,7 @@ export function discardAlternativeRepresentations(product: StepEntity): void {
     .filter(isBodyRepresentation)
     .filter(body => body.findEntity('ContextOfItems')?.getText('ContextType') !== 'Plan');
   const bodies = modelBodies.filter(body => getIdentifier(body) === getIdentifier(modelBodies[0]));
-  if (shape && bodies.length > 0 && bodies.length < representations.length) {
+  if (bodies.length > 0 && bodies.length < representations.length) {
     const { api, modelId } = product.file;
     const line = api.GetLine(modelId, shape.id);
     line.Representations = bodies.map(body => new Handle(body.id));

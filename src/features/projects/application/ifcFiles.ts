@@ -1,15 +1,26 @@
-import { readIfcProject, readIfcReference, type IfcResult } from '#features/ifc/application';
+import type { Editor } from '#features/editor/application';
+import {
+  addReference,
+  readIfcProject,
+  readIfcReference,
+  removePartialReference,
+} from '#features/ifc/application';
 import {
   parseProjectFile,
   serializeProjectFile,
   type Document,
   type IfcImportReport,
 } from '#features/model/domain';
-import type { FileConverter, FileEntry } from '#shared/application/ports';
+import type { ConversionOptions, FileConverter, FileEntry } from '#shared/application/ports';
+import { scaleProgress } from '#shared/domain/job';
 import { createStartingDocument, type StartingPoint } from './createStartingDocument';
+import type { JobRunner } from './JobRunner';
 import type { ProjectTaskContext } from './ProjectServices';
 
 const IFC_EXTENSION_PATTERN = /\.ifc(zip)?$/i;
+
+/** The share of the progress that the worker takes. Loading its result takes the rest. */
+const CONVERSION_PROGRESS = 0.7;
 
 /** The content of an IFC file as a project that has no file yet. */
 export interface IfcProjectDraft {
@@ -34,28 +45,31 @@ export async function readIfcAsProject(
   const templateId = units === 'ft-in' ? 'imperial' : 'metric';
   const bytes = await fileStore.readBytes(file.path);
   const template = await jobRunner.run(
-    createStartingDocument({ templateId, name, units, translate }, context),
+    scaleProgress(createStartingDocument({ templateId, name, units, translate }, context), 0, 0),
   );
   const templateText = await jobRunner.run(
-    serializeProjectFile({ document: template, revisionId: createId() }),
+    scaleProgress(serializeProjectFile({ document: template, revisionId: createId() }), 0, 0),
   );
   const { projectText, report } = await readIfcProject(
     fileConverter,
     bytes,
     { templateText },
-    jobRunner.getConversionOptions(),
+    getWorkerOptions(jobRunner),
   );
-  const { document } = await jobRunner.run(parseProjectFile(projectText));
+  const { document } = await jobRunner.run(
+    scaleProgress(parseProjectFile(projectText), CONVERSION_PROGRESS, 1),
+  );
   return { name, document, report };
 }
 
-/** Returns the records that add `file` to `project` as a reference. */
-export async function readIfcAsReference(
+/** Adds `file` to the open project as a reference: all of it, or nothing if the task ends early. */
+export async function addIfcReference(
   file: FileEntry,
-  project: Document,
+  editor: Editor,
   fileConverter: FileConverter,
   { fileStore, jobRunner, createId }: ProjectTaskContext,
-): Promise<IfcResult<'readIfcReference'>> {
+): Promise<IfcImportReport> {
+  const project = editor.store.getState().document;
   const bytes = await fileStore.readBytes(file.path);
   // The worker needs neither of the two largest tables.
   const document = {
@@ -64,8 +78,25 @@ export async function readIfcAsReference(
     elements: project.elements.clear(),
   };
   const projectText = await jobRunner.run(
-    serializeProjectFile({ document, revisionId: createId() }),
+    scaleProgress(serializeProjectFile({ document, revisionId: createId() }), 0, 0),
   );
   const parameters = { projectText, fileName: file.name };
-  return readIfcReference(fileConverter, bytes, parameters, jobRunner.getConversionOptions());
+  const { entries, report } = await readIfcReference(
+    fileConverter,
+    bytes,
+    parameters,
+    getWorkerOptions(jobRunner),
+  );
+  try {
+    await jobRunner.run(scaleProgress(addReference(editor, entries), CONVERSION_PROGRESS, 1));
+    return report;
+  } catch (error) {
+    removePartialReference(editor, entries);
+    throw error;
+  }
+}
+
+function getWorkerOptions(jobRunner: JobRunner): ConversionOptions {
+  const { signal, onProgress } = jobRunner.getConversionOptions();
+  return { signal, onProgress: progress => onProgress?.(progress * CONVERSION_PROGRESS) };
 }

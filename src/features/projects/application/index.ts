@@ -13,3 +13,4 @@ export * from './RecentProjectStore';
 export { buildSampleHouse } from './sample/buildSampleHouse';
 export { createPoint, StoreyBuilder, type Coordinates } from './sample/StoreyBuilder';
 export { furnishStorey, importComponentFamilies, type FurnitureItem } from './sample/furnishStorey';
+export * from './createRecordId';

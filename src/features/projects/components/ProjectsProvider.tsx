@@ -1,13 +1,14 @@
-import { nanoid } from 'nanoid';
 import { useMemo, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { useServices } from '#shared/services';
-import { RecentProjectStore, type ProjectServices, type ProjectSession } from '../application';
+import {
+  createRecordId,
+  RecentProjectStore,
+  type ProjectServices,
+  type ProjectSession,
+} from '../application';
 import { ProjectsContext } from '../hooks/ProjectsContext';
-
-/** 72 random bits. On Hermes a table lookup is 5 times faster than with nanoid's default of 21. */
-const ID_LENGTH = 12;
 
 export function ProjectsProvider({ children }: PropsWithChildren): React.JSX.Element {
   const { fileStore, keyValueStore } = useServices();
@@ -16,7 +17,7 @@ export function ProjectsProvider({ children }: PropsWithChildren): React.JSX.Ele
   const [services] = useState<ProjectServices>(() => ({
     fileStore,
     recentProjects: new RecentProjectStore(keyValueStore),
-    createId: () => nanoid(ID_LENGTH),
+    createId: createRecordId,
     createProjectId: () => createUuid(),
     getCurrentTime: () => new Date().toISOString(),
     translate: i18n.t,

@@ -1,6 +1,6 @@
 import { copyLevel } from '#features/datums/application';
 import * as modify from '#features/editor/application';
-import { addReference } from '#features/ifc/application';
+import { insertEntries } from '#features/ifc/application';
 import { createDocument, MAXIMUM_CHUNK_LENGTH } from '#features/model/domain';
 import { createTranslation } from '#shared/domain/geometry';
 import { createI18n } from '#shared/i18n';
@@ -42,7 +42,7 @@ describe('a project with 100,000 elements', () => {
   });
 
   it('refuses an imported element', () => {
-    const { error } = editor.runTransaction(addReference([createWallEntry(100_000)]));
+    const { error } = editor.runTransaction(insertEntries([createWallEntry(100_000)]));
 
     expect(error.code).toBe('tooManyElements');
   });
@@ -58,7 +58,9 @@ describe('the 200 MB limit of a project file', () => {
   }
 
   it('refuses an import that would exceed it', () => {
-    const { error } = createTestEditor().runTransaction(addReference(createChunkEntries(770, 'a')));
+    const { error } = createTestEditor().runTransaction(
+      insertEntries(createChunkEntries(770, 'a')),
+    );
 
     expect(error.code).toBe('projectTooLarge');
   });

@@ -1,6 +1,7 @@
 import { MAXIMUM_CHUNK_LENGTH } from '#features/model/domain';
 import type { Id, IfcData, RecordOf } from '#features/model/domain';
-import { convertMeshToSolid, type MeshSolid, type TriangleMesh } from '#shared/domain/geometry';
+import type { MeshSolid, TriangleMesh } from '#shared/domain/geometry';
+import { getMeshSolid } from './getMeshSolid';
 import { encodeMesh } from './meshText';
 import { encodePropertySet, type PropertySet } from './propertySets';
 
@@ -23,27 +24,27 @@ interface LineLocation {
 export class ChunkWriter {
   private readonly meshChunks: RecordOf<'chunks'>[] = [];
   private readonly meshesByText = new Map<string, StoredMesh>();
+  private readonly meshesByTriangles = new Map<TriangleMesh, StoredMesh>();
   private readonly propertyChunks: PropertyChunk[] = [];
   private readonly locationsByLine = new Map<string, LineLocation>();
+  private readonly locationsBySet = new Map<PropertySet, LineLocation[]>();
 
   constructor(private readonly createId: () => Id) {}
 
   /** Returns undefined if no triangle has an area. */
   addMesh(triangles: TriangleMesh): StoredMesh | undefined {
-    const mesh = convertMeshToSolid(triangles);
+    const mesh = getMeshSolid(triangles);
     if (mesh.solid.faces.length === 0) {
       return undefined;
     }
-    const text = encodeMesh(mesh);
-    const storedMesh = this.meshesByText.get(text) ?? { ...mesh, chunkIds: this.addMeshText(text) };
-    this.meshesByText.set(text, storedMesh);
+    const storedMesh = this.meshesByTriangles.get(triangles) ?? this.addSolid(mesh);
+    this.meshesByTriangles.set(triangles, storedMesh);
     return storedMesh;
   }
 
   addPropertySets(sets: readonly PropertySet[]): IfcData['propertySets'] {
     const references: IfcData['propertySets'] = [];
-    for (const line of sets.flatMap(encodePropertySet)) {
-      const { chunkId, lineIndex } = this.locationsByLine.get(line) ?? this.addPropertyLine(line);
+    for (const { chunkId, lineIndex } of sets.flatMap(set => this.addPropertySet(set))) {
       const reference = references.find(candidate => candidate.chunkId === chunkId);
       if (reference) {
         reference.lineIndices.push(lineIndex);
@@ -58,6 +59,23 @@ export class ChunkWriter {
     return this.meshChunks.concat(
       this.propertyChunks.map(({ id, lines }) => ({ id, data: lines.join('\n') })),
     );
+  }
+
+  private addSolid(mesh: MeshSolid): StoredMesh {
+    const text = encodeMesh(mesh);
+    const storedMesh = this.meshesByText.get(text) ?? { ...mesh, chunkIds: this.addMeshText(text) };
+    this.meshesByText.set(text, storedMesh);
+    return storedMesh;
+  }
+
+  private addPropertySet(set: PropertySet): LineLocation[] {
+    const locations =
+      this.locationsBySet.get(set) ??
+      encodePropertySet(set).map(
+        line => this.locationsByLine.get(line) ?? this.addPropertyLine(line),
+      );
+    this.locationsBySet.set(set, locations);
+    return locations;
   }
 
   private addMeshText(text: string): Id[] {

@@ -1,5 +1,6 @@
 export * from './ChunkWriter';
 export * from './createMeshElement';
+export * from './getMeshSolid';
 export * from './getRepresentedCategory';
 export * from './ImportedComponent';
 export { listWorldInstances, listWorldSwings } from './meshGeometry';

@@ -1,5 +1,5 @@
 import { ChunkWriter, createElementBase, createMeshElement } from '#features/elements/domain';
-import type { PlacedMesh, PropertySet, StoredMesh } from '#features/elements/domain';
+import type { PlacedMesh, PropertySet } from '#features/elements/domain';
 import { listLevels, listPhases } from '#features/model/domain';
 import type {
   ElementBase,
@@ -12,7 +12,6 @@ import type {
   RecordReader,
 } from '#features/model/domain';
 import { findMinimumBy } from '#shared/domain/collections';
-import type { TriangleMesh } from '#shared/domain/geometry';
 import { getLifetime } from './getLifetime';
 import { ImportLibrary } from './ImportLibrary';
 import { listDoorSwings } from './listDoorSwings';
@@ -34,7 +33,6 @@ export class ImportContext {
   readonly library: ImportLibrary;
   readonly fillingFamilies: FillingFamilies;
   private readonly chunks: ChunkWriter;
-  private readonly storedMeshes = new Map<TriangleMesh, StoredMesh | undefined>();
   private readonly levels: readonly Level[];
   private readonly phases: readonly Phase[];
 
@@ -87,8 +85,7 @@ export class ImportContext {
   /** Stores the product's parts, and returns those that have a face. */
   addMeshes(product: SourceProduct): PlacedMesh[] {
     return product.parts.flatMap(({ triangles, matrix, colour, opacity }) => {
-      const mesh = this.storedMeshes.get(triangles) ?? this.chunks.addMesh(triangles);
-      this.storedMeshes.set(triangles, mesh);
+      const mesh = this.chunks.addMesh(triangles);
       // The product's material describes only one of several differently styled parts.
       const name = product.parts.every(part => part.colour === colour) ? product.materialName : '';
       return mesh

@@ -42,6 +42,7 @@ export class ProductIndex {
   private readonly productsById: Map<number | undefined, SourceProduct>;
   private readonly productsByHostId: Map<number | undefined, SourceProduct[]>;
   private readonly parentIds: Set<number | undefined>;
+  private readonly categoriesById: Record<number, RepresentedCategory> = {};
 
   constructor(products: readonly SourceProduct[]) {
     this.products = mergeParts(products);
@@ -51,6 +52,10 @@ export class ProductIndex {
   }
 
   getCategory(product: SourceProduct): RepresentedCategory {
+    return (this.categoriesById[product.id] ??= this.selectCategory(product));
+  }
+
+  private selectCategory(product: SourceProduct): RepresentedCategory {
     const parent = this.findParent(product);
     const isAssemblyPart =
       parent &&

@@ -1,5 +1,6 @@
-import type { Element, Model } from '#features/model/domain';
+import type { Element, Model, RepresentedCategory } from '#features/model/domain';
 import type { ImportOutcome } from './createImportReport';
+import { createStepCounter } from './createStepCounter';
 import { isSpatialContainer, type ImportContext } from './ImportContext';
 import type { Candidate } from './native/Candidate';
 import { CandidateVerifier } from './native/CandidateVerifier';
@@ -18,21 +19,34 @@ interface ProductSets {
   readonly meshed: ReadonlySet<SourceProduct>;
 }
 
-const CONVERTED_CATEGORIES = ['wall', 'floor', 'ceiling', 'column', 'beam', 'room'];
+const CONVERTED_CATEGORIES: RepresentedCategory[] = [
+  'wall',
+  'floor',
+  'ceiling',
+  'column',
+  'beam',
+  'room',
+];
 
 /** Turns each product into a native element or a mesh. `model` is edited to test the elements. */
 export function convertProducts(
   context: ImportContext,
   model: Model,
+  onProgress?: (fraction: number) => void,
 ): { elements: Element[]; outcomes: ImportOutcome[] } {
   const { index } = context;
-  const verifier = new CandidateVerifier(model);
+  const shapeCount = index.products.filter(
+    product => product.parts.length > 0 && !product.hostId,
+  ).length;
+  const countStep = createStepCounter(shapeCount, onProgress);
+  const verifier = new CandidateVerifier(model, countStep);
   const proposed = new Set<SourceProduct>();
   const meshed = new Set<SourceProduct>();
 
   function createMeshes(products: readonly SourceProduct[]): Element[] {
     return products.flatMap(product => {
       const mesh = context.createMesh(product);
+      countStep();
       if (mesh) {
         meshed.add(product);
       }

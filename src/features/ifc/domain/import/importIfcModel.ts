@@ -39,12 +39,13 @@ interface ImportOptions {
   readonly template: Document;
   readonly definitions: DefinitionTable;
   readonly createId: () => Id;
+  readonly onProgress?: (fraction: number) => void;
 }
 
 /** Builds the project of an IFC file. */
 export function importIfcModel(
   source: SourceModel,
-  { template, definitions, createId }: ImportOptions,
+  { template, definitions, createId, onProgress }: ImportOptions,
 ): { document: Document; report: IfcImportReport } {
   const levelsByStoreyId = createStoreyLevels(source, createId);
   const baseDocument = replaceLevels(template, Array.from(levelsByStoreyId.values()), createId);
@@ -53,6 +54,7 @@ export function importIfcModel(
   const { elements, outcomes } = convertProducts(
     context,
     completeJob(loadModel(baseDocument, definitions)),
+    onProgress,
   );
   validateElementCount(elements.length);
 

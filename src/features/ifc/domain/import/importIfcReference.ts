@@ -9,6 +9,7 @@ import type {
 import { getLength3, subtract3, WORLD_FRAME } from '#shared/domain/geometry';
 import { getShapelessOutcome } from './convertProducts';
 import { createImportReport, type ImportOutcome } from './createImportReport';
+import { createStepCounter } from './createStepCounter';
 import { ImportContext, isSpatialContainer } from './ImportContext';
 import { getGroundLevel } from './replaceDatums';
 import type { SourceModel } from './SourceModel';
@@ -22,6 +23,7 @@ interface ReferenceOptions {
   readonly records: RecordReader;
   readonly fileName: string;
   readonly createId: () => Id;
+  readonly onProgress?: (fraction: number) => void;
 }
 
 /** Returns the records of a reference: one pinned mesh for each product, on the project's levels. */
@@ -38,7 +40,9 @@ export function importIfcReference(
 
   const elementEntries: RecordEntry[] = [];
   const outcomes: ImportOutcome[] = [];
+  const countStep = createStepCounter(index.products.length, options.onProgress);
   for (const product of index.products) {
+    countStep();
     if (isSpatialContainer(product) || index.getCategory(product) === 'opening') {
       continue;
     }

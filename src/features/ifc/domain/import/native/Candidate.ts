@@ -1,4 +1,4 @@
-import { getElementGeometry, type ElementGeometry } from '#features/elements/domain';
+import { getGeometryOrEmpty, type ElementGeometry } from '#features/elements/domain';
 import type { Element, Id, ModelReader } from '#features/model/domain';
 import type { SourceProduct } from '../SourceModel';
 import { isSameShape } from './isSameShape';
@@ -14,16 +14,23 @@ export interface Candidate {
   readonly isMatch: (model: ModelReader) => boolean;
 }
 
-export function createShapeTest(elementId: Id, shape: SourceShape): Candidate['isMatch'] {
-  let testedGeometry: ElementGeometry | undefined;
-  let isMatch = false;
-  return model => {
-    const geometry = getElementGeometry(model, elementId);
-    if (geometry !== testedGeometry) {
-      const solids = geometry.solids.map(({ solid }) => solid);
-      testedGeometry = geometry;
-      isMatch = isSameShape(solids, shape.solids);
+/** A candidate is tested in every round, mostly with the cached geometry of the round before. */
+export function memoizeLast<Input>(test: (input: Input) => boolean): (input: Input) => boolean {
+  let last: { input: Input; result: boolean } | undefined;
+  return input => {
+    if (!last || last.input !== input) {
+      last = { input, result: test(input) };
     }
-    return isMatch;
+    return last.result;
   };
+}
+
+export function createShapeTest(elementId: Id, shape: SourceShape): Candidate['isMatch'] {
+  const hasSourceShape = memoizeLast(({ solids }: ElementGeometry) =>
+    isSameShape(
+      solids.map(({ solid }) => solid),
+      shape.solids,
+    ),
+  );
+  return model => hasSourceShape(getGeometryOrEmpty(model, elementId));
 }

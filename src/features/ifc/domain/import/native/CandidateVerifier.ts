@@ -9,7 +9,11 @@ export class CandidateVerifier {
   private readonly remainingVariants = new Map<Candidate, Candidate['variants']>();
   private insertedElements = new Set<Element>();
 
-  constructor(readonly model: Model) {}
+  /** `onFirstTest` is called once for each candidate. */
+  constructor(
+    private readonly model: Model,
+    private readonly onFirstTest: () => void,
+  ) {}
 
   /** Inserts records that need no verification. */
   putEntries(entries: readonly RecordEntry[]): void {
@@ -27,10 +31,13 @@ export class CandidateVerifier {
   addCandidates(candidates: readonly Candidate[]): void {
     candidates.forEach(candidate => this.setVariants(candidate, candidate.variants));
     this.updateModel();
-    let failures: Candidate[];
+    let failures = candidates.filter(candidate => {
+      this.onFirstTest();
+      return !this.isAccepted(candidate);
+    });
     do {
-      failures = this.selectFailures(this.listCandidates());
       this.resolveFailures(failures);
+      failures = this.selectFailures(this.listCandidates());
     } while (failures.length > 0);
   }
 

@@ -72,14 +72,17 @@ function measureFace(
 ): FaceMeasure {
   const origin = vertices[loops[0][0]];
   let area = 0;
-  let moment = { x: 0, y: 0, z: 0 };
+  const moment = { x: 0, y: 0, z: 0 };
   for (const loop of loops) {
-    for (let index = 0; index < loop.length; index++) {
-      const start = subtract3(vertices[loop[index]], origin);
-      const end = subtract3(vertices[loop[(index + 1) % loop.length]], origin);
+    let start = subtract3(vertices[loop[loop.length - 1]], origin);
+    for (const index of loop) {
+      const end = subtract3(vertices[index], origin);
       const triangleArea = dot3(cross3(start, end), normal) / 2;
       area += triangleArea;
-      moment = add3(moment, scale3(add3(start, end), triangleArea / 3));
+      moment.x += ((start.x + end.x) * triangleArea) / 3;
+      moment.y += ((start.y + end.y) * triangleArea) / 3;
+      moment.z += ((start.z + end.z) * triangleArea) / 3;
+      start = end;
     }
   }
   return { normal, centroid: add3(origin, scale3(moment, 1 / (area || 1))), area: sign * area };

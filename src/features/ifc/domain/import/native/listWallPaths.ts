@@ -4,11 +4,10 @@ import {
   expandBounds2,
   extrudeBounds,
   getCurveLength,
-  hasBoundsOverlap3,
   isSamePoint2,
   projectOntoCurve,
 } from '#shared/domain/geometry';
-import type { Curve, Point2 } from '#shared/domain/geometry';
+import type { BoundsIndex, Curve, Point2 } from '#shared/domain/geometry';
 import { findStoredParameters } from '../productProperties';
 import { SHAPE_TOLERANCE_MM } from './isSameShape';
 import type { MeasuredWall } from './measureWall';
@@ -20,7 +19,7 @@ export interface WallPath extends Pick<Wall, 'locationLine' | 'joinTypes' | 'sho
 }
 
 /** Returns the ways to lay out a wall: as exported, joined, with free ends, and overlapping. */
-export function listWallPaths(wall: MeasuredWall, walls: readonly MeasuredWall[]): WallPath[] {
+export function listWallPaths(wall: MeasuredWall, walls: BoundsIndex<MeasuredWall>): WallPath[] {
   const { centreLine: curve, isEndSquare } = wall;
   const { bounds } = wall.shape;
   const reach = extrudeBounds(
@@ -28,9 +27,7 @@ export function listWallPaths(wall: MeasuredWall, walls: readonly MeasuredWall[]
     bounds.minZ + SHAPE_TOLERANCE_MM,
     bounds.maxZ - SHAPE_TOLERANCE_MM,
   );
-  const neighbours = walls.filter(
-    other => other !== wall && hasBoundsOverlap3(reach, other.shape.bounds),
-  );
+  const neighbours = walls.search(reach).filter(other => other !== wall);
   const joined = [curve.start, curve.end].map(point => inferJoinType(point, neighbours));
   const unjoined = joined.map((joinType, index) => (isEndSquare[index] ? 'none' : joinType));
   const measuredPaths = (isEqual(joined, unjoined) ? [joined] : [joined, unjoined]).map(

@@ -4,6 +4,7 @@ import {
   findRoomEnclosure,
   getColumnLayout,
   getWallFootprint,
+  type Enclosure,
 } from '#features/elements/domain';
 import type { Level, ModelReader, Room, RoomSeparator } from '#features/model/domain';
 import {
@@ -16,12 +17,13 @@ import {
   getLoopCurves,
   getTotalArea,
   isPointInRegion,
-  subtractRegions,
+  intersectRegions,
+  hasBoundsOverlap2,
 } from '#shared/domain/geometry';
 import type { Curve, Region } from '#shared/domain/geometry';
 import { getRoomLabels, type ImportContext } from '../ImportContext';
 import type { SourceProduct } from '../SourceModel';
-import type { Candidate } from './Candidate';
+import { memoizeLast, type Candidate } from './Candidate';
 import { buildSourceShape, getFootprint } from './sourceShape';
 
 /** The part of a space's area by which its outline and the room's may differ. */
@@ -72,24 +74,21 @@ export function proposeRooms(
     return {
       products: [product],
       variants: [[room, ...separators]],
-      isMatch: currentModel => hasOutline(currentModel, room, region),
+      isMatch: createOutlineTest(room, region),
     } satisfies Candidate;
   });
 }
 
-function hasOutline(model: ModelReader, room: Room, region: Region): boolean {
-  const enclosure = findRoomEnclosure(model, room.id);
-  if (!enclosure) {
-    return false;
-  }
-  const difference = [
-    ...subtractRegions([region], [enclosure.region]),
-    ...subtractRegions([enclosure.region], [region]),
-  ];
-  return (
-    getTotalArea(difference) <= OUTLINE_TOLERANCE_RATIO * enclosure.area &&
-    !findDuplicateRoom(model, room)
-  );
+function createOutlineTest(room: Room, region: Region): Candidate['isMatch'] {
+  const isSameOutline = memoizeLast((enclosure: Enclosure) => {
+    const commonArea = getTotalArea(intersectRegions([region], [enclosure.region]));
+    const differenceArea = getTotalArea([region, enclosure.region]) - 2 * commonArea;
+    return differenceArea <= OUTLINE_TOLERANCE_RATIO * enclosure.area;
+  });
+  return model => {
+    const enclosure = findRoomEnclosure(model, room.id);
+    return enclosure !== undefined && isSameOutline(enclosure) && !findDuplicateRoom(model, room);
+  };
 }
 
 function listOpenEdges(region: Region, level: Level, model: ModelReader): Curve[] {
@@ -103,12 +102,17 @@ function listOpenEdges(region: Region, level: Level, model: ModelReader): Curve[
         ? getWallFootprint(model, element.id)
         : [[getColumnLayout(element, model).outline]],
     );
+  const footprintBounds = footprints.map(([outline]) => calculateBounds2(outline));
   const isOnWalls = (edge: Curve): boolean => {
+    const reach = expandBounds2(calculateBounds2([edge.start, edge.end]), WALL_PROBE_DEPTH_MM);
+    const nearFootprints = footprints.filter((_, index) =>
+      hasBoundsOverlap2(footprintBounds[index], reach),
+    );
     const length = getCurveLength(edge);
     const count = Math.ceil(length / WALL_PROBE_SPACING_MM);
     return Array.from({ length: count }, (_, index) =>
       getCurvePoint(edge, ((index + 0.5) * length) / count, -WALL_PROBE_DEPTH_MM),
-    ).every(point => footprints.some(footprint => isPointInRegion(point, footprint)));
+    ).every(point => nearFootprints.some(footprint => isPointInRegion(point, footprint)));
   };
   return region
     .flatMap(getLoopCurves)

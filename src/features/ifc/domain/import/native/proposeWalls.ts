@@ -2,6 +2,7 @@ import { getElementGeometry, getRepresentedCategory } from '#features/elements/d
 import { listLevels } from '#features/model/domain';
 import type { Element, Id, ModelReader, Wall } from '#features/model/domain';
 import {
+  BoundsIndex,
   expandBounds2,
   extrudeBounds,
   POINT_TOLERANCE_MM,
@@ -28,7 +29,9 @@ export function proposeWalls(
   model: ModelReader,
 ): Candidate[] {
   const walls = products.flatMap(product => measureWall(product) ?? []);
-  return walls.map(wall => proposeWall(wall, listWallPaths(wall, walls), context, model));
+  const wallIndex = new BoundsIndex<MeasuredWall>();
+  walls.forEach(wall => wallIndex.set(wall, wall.shape.bounds));
+  return walls.map(wall => proposeWall(wall, listWallPaths(wall, wallIndex), context, model));
 }
 
 function proposeWall(

@@ -1,10 +1,10 @@
-import { mergeRegions } from '#features/elements/domain';
+import { getMeshSolid, mergeRegions, removeCollinearPoints } from '#features/elements/domain';
 import { findMaximumBy } from '#shared/domain/collections';
 import {
   applyMatrixToPoints,
   applyMatrixToSolid,
   calculateBounds3,
-  convertMeshToSolid,
+  POINT_TOLERANCE_MM,
   createRegion,
   getDirection2,
   getDistance2,
@@ -23,7 +23,7 @@ export interface SourceShape {
 
 export function buildSourceShape({ parts }: SourceProduct): SourceShape {
   const solids = parts.map(({ triangles, matrix }) =>
-    applyMatrixToSolid(matrix, convertMeshToSolid(triangles).solid),
+    applyMatrixToSolid(matrix, getMeshSolid(triangles).solid),
   );
   const vertices = solids.flatMap(solid => solid.vertices);
   return { solids, vertices, bounds: calculateBounds3(vertices) };
@@ -39,14 +39,15 @@ export function listPartVertices({ triangles: { positions }, matrix }: SourcePar
 
 /** Returns the union in plan of the horizontal faces that point down. */
 export function getFootprint({ solids }: SourceShape): Region[] {
-  return mergeRegions(
-    solids.flatMap(({ vertices, faces }) =>
-      faces
-        .filter(({ normal }) => -normal.z > HORIZONTAL_MINIMUM_NORMAL_Z)
-        .map(({ loops }) => loops.map(loop => loop.map(index => vertices[index])))
-        .map(([outline, ...holes]) => createRegion(outline, holes)),
-    ),
+  const regions = solids.flatMap(({ vertices, faces }) =>
+    faces
+      .filter(({ normal }) => -normal.z > HORIZONTAL_MINIMUM_NORMAL_Z)
+      .map(({ loops }) => loops.map(loop => loop.map(index => vertices[index])))
+      .map(([outline, ...holes]) => createRegion(outline, holes)),
   );
+  return regions.length === 1
+    ? [regions[0].map(ring => removeCollinearPoints(ring, 2 * POINT_TOLERANCE_MM))]
+    : mergeRegions(regions);
 }
 
 /** Returns the direction of the edge that is longest in plan. */
