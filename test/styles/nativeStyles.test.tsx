@@ -1,5 +1,6 @@
 import type { Result } from 'postcss';
 import { Text } from 'react-native';
+import { cssToReactNativeRuntime } from 'react-native-css-interop/css-to-rn';
 import { render, screen, setupAllComponents } from 'react-native-css-interop/test';
 import { ThemeProvider } from '#shared/ui';
 import { compileNativeStylesheet } from './compileNativeStylesheet';
@@ -38,6 +39,16 @@ describe('class names on a device', () => {
 
     expect(classNames).toContain('flex-1');
     expect(classNames.filter((_name, index) => styles[index] === undefined)).toEqual([]);
+  });
+
+  it('all compile without a warning if they have a variant', () => {
+    const escapedNames = stylesheet.css.match(/(?<=\.)[a-z-]+\\:(\\.|[\w-])+/g);
+    const classNames = escapedNames.map(name => name.replaceAll('\\', ''));
+
+    const { rules } = cssToReactNativeRuntime(stylesheet.css);
+
+    expect(classNames).toContain('sm:flex-row');
+    expect(classNames.filter(name => !rules[name] || rules[name].warnings?.length)).toEqual([]);
   });
 
   it('select a font file and no weight', () => {
