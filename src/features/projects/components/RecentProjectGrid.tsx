@@ -24,6 +24,7 @@ export function RecentProjectGrid({
   return (
     <>
       <FlatList
+        keyboardShouldPersistTaps="handled"
         // A mounted FlatList cannot change its `numColumns`.
         key={columnCount}
         numColumns={columnCount}

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../overlays/toasts';
+import { registerPendingEdit } from './pendingEdit';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface BufferedTextFieldProps extends Omit<TextFieldProps, 'onChangeText'> {
@@ -9,7 +10,7 @@ interface BufferedTextFieldProps extends Omit<TextFieldProps, 'onChangeText'> {
   onCommit: (text: string) => string | undefined;
 }
 
-/** Commits an edit when the field loses focus or is removed. Focus alone commits nothing. */
+/** Commits an edit on blur, on removal and before a button's action. Focus alone commits nothing. */
 export function BufferedTextField({
   value,
   onCommit,
@@ -28,6 +29,8 @@ export function BufferedTextField({
     setEdit(errorMessage === undefined ? undefined : { ...activeEdit, errorMessage });
     return errorMessage;
   }
+
+  useEffect(() => activeEdit && registerPendingEdit(commitEdit));
 
   const commitOnUnmount = useEffectEvent(() => {
     const errorMessage = commitEdit();

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Pressable } from 'react-native';
 import { AppText, Icon } from '../content';
+import { commitPendingEdits } from './pendingEdit';
 
 const VARIANTS = {
   primary: { className: 'bg-primary', tone: 'primaryForeground' },
@@ -31,6 +32,7 @@ export function Button({
       role="button"
       aria-label={label}
       disabled={isDisabled}
+      onPressIn={commitPendingEdits}
       onPress={() => onPress()}
       className={`min-h-11 flex-row items-center justify-center gap-2 rounded-control px-4 active:opacity-60 ${className} ${isDisabled ? 'opacity-40' : ''}`}
     >

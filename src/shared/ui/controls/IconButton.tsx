@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Pressable } from 'react-native';
 import { Icon } from '../content';
+import { commitPendingEdits } from './pendingEdit';
 import type { ColourToken } from '../theme';
 
 interface IconButtonProps {
@@ -26,6 +27,7 @@ export function IconButton({
       aria-label={label}
       aria-selected={isSelected}
       disabled={isDisabled}
+      onPressIn={commitPendingEdits}
       onPress={() => onPress()}
       className={`h-11 w-11 items-center justify-center rounded-control active:opacity-60 ${isSelected ? 'bg-accent' : ''} ${isDisabled ? 'opacity-30' : ''}`}
     >

@@ -46,7 +46,11 @@ export function ViewPanelCard({
             onPress={() => store.setState({ viewPanel: undefined })}
           />
         </View>
-        <ScrollView alwaysBounceVertical={false} contentContainerClassName="px-4 pb-3 pt-1">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerClassName="px-4 pb-3 pt-1"
+        >
           {children}
         </ScrollView>
       </FloatingCard>
