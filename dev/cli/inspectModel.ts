@@ -6,10 +6,12 @@ import {
   sumSolidVolumes,
 } from '#features/elements/domain';
 import { listLevels, type Element, type ModelReader } from '#features/model/domain';
+import { listUnderlays } from '#features/underlays/domain';
 import { listSortedViews } from '#features/workspace/domain';
 import { groupBy } from '#shared/domain/collections';
 import { EMPTY_BOUNDS, isEmptyBounds, mergeBounds3, roundLength } from '#shared/domain/geometry';
 import { MM_PER_METRE } from '#shared/domain/units';
+import { inspectUnderlay } from './inspectUnderlay';
 
 /** Returns the summary that `cli inspect` prints. */
 export function inspectModel(model: ModelReader, importReport: readonly string[] = []): object {
@@ -32,8 +34,7 @@ export function inspectModel(model: ModelReader, importReport: readonly string[]
         return { name, areaM2: enclosure ? enclosure.area / MM_PER_METRE ** 2 : null };
       }),
     views: listSortedViews(model).map(({ name, kind }) => ({ name, kind })),
-    // A project cannot contain a drawing underlay.
-    underlays: [],
+    underlays: listUnderlays(model).map(underlay => inspectUnderlay(model, underlay)),
     importReport,
   };
 }

@@ -3,21 +3,31 @@ import { describeImportReport, readIfcProject } from '#features/ifc/application'
 import { loadProjectFile, type Model, type IfcImportReport } from '#features/model/domain';
 import { isIfcFileName } from '#features/projects/application';
 import { RECORD_DEFINITIONS } from '#features/projects/domain';
+import { isCadFileName } from '#features/underlays/application';
 import { completeJob } from '#shared/domain/job';
 import { inProcessFileConverter } from '../../converter/inProcessFileConverter';
 import { createMetricEditor } from '../samples/createMetricEditor';
 import { createEnglishText } from './englishText';
+import { placeCadFile } from './placeCadFile';
 import { readInputFile, serializeDocument } from './projectFiles';
 
 interface InputProject {
   readonly model: Model;
-  /** The import report of an IFC file, in English. */
+  /** The import report, in English. */
   readonly reportLines: readonly string[];
 }
 
-/** Reads a .lintel, .ifc or .ifczip file. */
+/** Reads a .lintel, .dxf, .dwg, .ifc or .ifczip file. */
 export async function readProject(path: string): Promise<InputProject> {
   const bytes = readInputFile(path);
+  if (isCadFileName(path)) {
+    const editor = createMetricEditor(parse(path).name);
+    const reportLines = await placeCadFile(editor, bytes, parse(path).base);
+    return {
+      model: loadProjectText(serializeDocument(editor.store.getState().document)),
+      reportLines,
+    };
+  }
   if (!isIfcFileName(path)) {
     return { model: loadProjectText(bytes.toString()), reportLines: [] };
   }

@@ -2,26 +2,37 @@ import { DwgLZ77AC21Decompressor } from '@node-projects/acad-ts';
 import { createCadFileError } from '#features/underlays/domain/cad';
 
 const FIRST_PAGED_VERSION = 'AC1018';
-const REED_SOLOMON_VERSION = 'AC1021';
+const MASKED_HEADER_ID = 'AcFssFcAJMB';
+const SECOND_HEADER_ADDRESS_OFFSET = 0x34;
 
 /** Every supported version has a file header or sections that reach beyond this offset. */
 const MINIMUM_LENGTH = 0x480;
+const MAXIMUM_PADDING_LENGTH = 0x400;
 
 /** Refuses a file that is shorter than its header states, since acad-ts can loop on one forever. */
 export function checkDwgLength(bytes: Uint8Array, version: string): void {
-  if (bytes.length < MINIMUM_LENGTH || bytes.length < readStatedLength(bytes, version)) {
+  if (bytes.length < MINIMUM_LENGTH || !hasDataUpTo(bytes, readStatedLength(bytes, version))) {
     throw createCadFileError(
       'truncated',
-      `the ${version} header states more than ${bytes.length} bytes`,
+      `the ${version} header states data that the ${bytes.length} bytes lack`,
     );
   }
+}
+
+/** An interrupted download can have its full length, with zeros in place of the rest. */
+function hasDataUpTo(bytes: Uint8Array, length: number): boolean {
+  const tail = bytes.subarray(Math.max(0, length - MAXIMUM_PADDING_LENGTH));
+  return bytes.length >= length && tail.some(byte => byte !== 0);
 }
 
 function readStatedLength(bytes: Uint8Array, version: string): number {
   if (version < FIRST_PAGED_VERSION) {
     return readSectionsEnd(bytes);
   }
-  return version === REED_SOLOMON_VERSION ? readFileSize(bytes) : readSecondHeaderOffset(bytes);
+  const header = unmaskHeader(bytes);
+  return String.fromCharCode(...header).startsWith(MASKED_HEADER_ID)
+    ? new DataView(header.buffer).getUint32(SECOND_HEADER_ADDRESS_OFFSET, true)
+    : readFileSize(bytes);
 }
 
 /** R13 to 2000 list their sections from 0x19, each as a number, an offset and a size. */
@@ -35,14 +46,13 @@ function readSectionsEnd(bytes: Uint8Array): number {
 }
 
 /** 2004, 2010 and later have a header at 0x80 that is masked with a pseudorandom sequence. */
-function readSecondHeaderOffset(bytes: Uint8Array): number {
+function unmaskHeader(bytes: Uint8Array): Uint8Array {
   let seed = 1;
-  const header = Uint8Array.from(bytes.subarray(0x80, 0xec), byte => {
+  return Uint8Array.from(bytes.subarray(0x80, 0xec), byte => {
     seed = (seed * 0x343fd + 0x269ec3) % 2 ** 32;
     // eslint-disable-next-line no-bitwise -- The format defines the mask by bit operations.
     return byte ^ (seed >>> 16);
   });
-  return new DataView(header.buffer).getUint32(0x34, true);
 }
 
 /** 2007 has a compressed header at 0x80, in three interleaved Reed-Solomon blocks of 239 bytes. */
