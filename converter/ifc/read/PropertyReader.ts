@@ -49,6 +49,7 @@ export class PropertyReader {
   private readSetContent(definition: StepEntity): PropertySet {
     const name = definition.getText('Name');
     const members = listMembers(definition);
+    definition.releaseAttributes();
     const key = `${members.map(({ id }) => id).join()} ${name}`;
     const set = this.setsByContent.get(key) ?? { name, properties: this.readProperties(members) };
     this.setsByContent.set(key, set);
@@ -59,6 +60,7 @@ export class PropertyReader {
     return entities.flatMap(entity => {
       const properties = this.propertiesByEntity.get(entity) ?? this.readProperty(entity);
       this.propertiesByEntity.set(entity, properties);
+      entity.releaseAttributes();
       return properties;
     });
   }

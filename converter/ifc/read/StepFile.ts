@@ -93,6 +93,11 @@ export class StepEntity {
     return this.listEntities(name)[0];
   }
 
+  /** Frees the parsed attributes of an entity that is read only once. */
+  releaseAttributes(): void {
+    this.attributes = undefined;
+  }
+
   private listTokens(name: string): Token[] {
     this.attributes ??= this.file.api.GetLine(this.file.modelId, this.id);
     return flattenAttribute(this.attributes?.[name]);

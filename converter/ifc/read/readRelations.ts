@@ -35,6 +35,7 @@ export function readRelations(file: StepFile): RelationLookup {
       for (const related of relationship.listEntities(relatedName)) {
         relatingEntities.set(related, relatingEntities.get(related)?.concat(entities) ?? entities);
       }
+      relationship.releaseAttributes();
     }
     relatingByRole[role] = relatingEntities;
   }
