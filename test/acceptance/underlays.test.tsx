@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { autoBindSteps, loadFeature } from 'jest-cucumber';
 import { DrawingCanvas } from '#features/canvas';
 import { parseProjectFile } from '#features/model/domain';
@@ -55,7 +55,7 @@ function defineSteps({ given, when, then }) {
 
   when(/^I open "(.*)"$/, async name => {
     preparePickedFile(name);
-    await pressByRole('button', 'Open');
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Open' }));
   });
 
   when('I accept that unit and create the project', async () => {

@@ -22,7 +22,10 @@ const createCanvasError = createRuleErrorFactory<'outOfMemory'>('canvas');
 
 /** Returns undefined if `bytes` are not an image file. The caller disposes of the result. */
 export function decodeImage(skia: SkiaApi, bytes: Uint8Array): SkImage | undefined {
-  return skia.Image.MakeImageFromEncoded(skia.Data.fromBytes(bytes)) ?? undefined;
+  const data = skia.Data.fromBytes(bytes);
+  const image = skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  return image ?? undefined;
 }
 
 /** Returns a white CPU surface, which is not limited by the GPU's maximum texture size. */

@@ -1,8 +1,10 @@
-import { createEditor } from '#features/editor/application';
-import { listLevels, loadModel } from '#features/model/domain';
+import { createEditor, unwrapResult } from '#features/editor/application';
+import { frameView } from '#features/ifc/domain';
+import { listLevels, loadModel, type Transaction } from '#features/model/domain';
 import { insertCadUnderlay } from '#features/underlays/application';
-import type { CadDrawing } from '#features/underlays/domain';
+import { getUnderlayCorners, listUnderlays, type CadDrawing } from '#features/underlays/domain';
 import type { FilePath } from '#shared/application/ports';
+import { calculateBounds2, extrudeBounds } from '#shared/domain/geometry';
 import { RECORD_DEFINITIONS } from '../domain';
 import { createProjectFromDocument } from './createProject';
 import { createStartingDocument, type StartingPoint } from './createStartingDocument';
@@ -29,11 +31,21 @@ export async function createProjectFromDrawing(
     createId,
   );
   const levelId = listLevels(editor.model)[0].id;
-  const result = editor.runTransaction(
-    insertCadUnderlay(drawing, { fileName, levelId, mmPerUnit }),
+  unwrapResult(
+    editor.runTransaction(transaction => {
+      insertCadUnderlay(drawing, { fileName, levelId, mmPerUnit })(transaction);
+      frameViews(transaction);
+    }),
   );
-  if (!result.isSuccess) {
-    throw result.error;
-  }
   return createProjectFromDocument(editor.store.getState().document, project, context);
+}
+
+/** The template's elevations would otherwise stand inside the drawing, and cut what is traced. */
+function frameViews({ model, putRecord }: Transaction): void {
+  const elevations = listLevels(model).map(level => level.elevation);
+  const area = calculateBounds2(listUnderlays(model).flatMap(getUnderlayCorners));
+  const bounds = extrudeBounds(area, elevations[0], Math.max(...elevations));
+  model
+    .listRecords('views')
+    .forEach(view => putRecord('views', frameView(view, bounds, elevations[0])));
 }

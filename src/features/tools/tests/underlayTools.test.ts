@@ -212,6 +212,34 @@ describe('the Trace mode of the wall tool', () => {
     expect(driver.listBaseLines()).toEqual([[0, 0, 7000, 0]]);
   });
 
+  it('extends a traced wall instead of doubling it', () => {
+    startTracing(createLinePath(0, 0, 4000, 0), createLinePath(4900, 0, 7000, 0));
+    driver.tapPoints([3000, 0]);
+
+    driver.dragThrough([
+      [3000, 0],
+      [5500, 0],
+    ]);
+
+    expect(driver.listBaseLines()).toEqual([[0, 0, 7000, 0]]);
+  });
+
+  it('refuses the other face of a traced wall', () => {
+    startTracing(createLinePath(0, 0, 6000, 0), createLinePath(0, 240, 6000, 240));
+    driver.tapPoints([3000, 0]);
+
+    expect(() => driver.tapPoints([3000, 240])).toThrow('covers the traced line');
+  });
+
+  it('prefers a layer that is named for walls to a closer line', () => {
+    addUnderlay(driver.editor, [{ name: 'A-Stěny', paths: [createLinePath(0, 0, 5000, 0)] }]);
+    startTracing(createLinePath(-3000, 30, 9000, 30));
+
+    driver.tapPoints([2000, 30]);
+
+    expect(driver.listBaseLines()).toEqual([[0, 0, 5000, 0]]);
+  });
+
   it('closes a room whose inner and outer faces are tapped in turn', () => {
     startTracing(...ROOM_PATHS);
 

@@ -1,165 +1,98 @@
-import { editRecords } from '#features/editor/application';
+import { getCurveRecord } from '#features/editor/application';
 import { createVisibleWalls } from '#features/elements/application';
-import { getBaseLineCurve, getWallLayout, type WallLayout } from '#features/elements/domain';
-import type { Command, ModelReader, Transaction, Wall } from '#features/model/domain';
-import { findMinimumBy, getMinimumBy } from '#shared/domain/collections';
+import { createWallError, getWallLayout, type WallLayout } from '#features/elements/domain';
+import type { Command, ModelReader, Wall } from '#features/model/domain';
 import {
   calculateBounds2,
-  cross2,
   expandBounds2,
   extrudeBounds,
-  findNearestIntersection,
-  getCurveDistance,
-  getCurveLength,
-  getCurveTangent,
-  getDistance2,
   JOIN_TOLERANCE_MM,
   offsetCurve,
   projectOntoCurve,
   sliceCurve,
-  tessellateCurve,
-  type Curve,
-  type Point2,
 } from '#shared/domain/geometry';
 import { MAXIMUM_BRIDGED_GAP_MM } from '../domain';
+import { joinNeighbours } from './joinNeighbours';
 
-const CURVE_ENDS = ['start', 'end'] as const;
-/** The sine of 10°. Walls at a flatter angle meet too far from where they were drawn. */
-const MINIMUM_JOIN_SINE = 0.17;
+const PARALLEL_DEVIATION_MM = 10;
 
-type CurveEnd = (typeof CURVE_ENDS)[number];
-
-interface Crossing {
-  readonly neighbour: Wall;
+/** An existing wall, and the range along it that a traced wall covers. */
+interface Overlap {
+  readonly existingWall: Wall;
   readonly layout: WallLayout;
-  /** Where the extended base lines cross. */
-  readonly point: Point2;
-  /** The farthest that an end of either wall is moved. */
-  readonly reach: number;
-  /** The end of `neighbour` that is within reach and joins no wall yet. */
-  readonly freeEnd: CurveEnd | undefined;
+  readonly startDistance: number;
+  readonly endDistance: number;
 }
 
-/**
- * Creates `wall`, and trims or extends it and its neighbours until they join. The faces of a survey
- * end where they meet, which is short of or beyond the point at which base lines do.
- */
+/** Creates `wall` joined to its neighbours. If it runs on from a wall of its type, that is extended. */
 export function createTracedWall(wall: Wall): Command {
   return transaction => {
-    const layout = getWallLayout(wall, transaction.model);
-    const crossings = listCrossings(transaction.model, layout);
-    const cornerCrossings: Crossing[] = [];
-    let { curve } = layout;
-
-    for (const end of CURVE_ENDS) {
-      const crossing = findEndCrossing(crossings, layout.curve, end);
-      if (crossing?.freeEnd) {
-        cornerCrossings.push(crossing);
-        curve = moveEnd(curve, end, crossing.point);
-      } else if (crossing) {
-        curve = moveEnd(curve, end, findCentreLinePoint(curve, crossing.layout, crossing.point));
-      }
+    const [overlap] = wall.bulge ? [] : listOverlaps(transaction.model, wall);
+    if (overlap) {
+      extendWall(overlap)(transaction);
+    } else {
+      const { start, end, bulge } = joinNeighbours(transaction, wall);
+      createVisibleWalls([{ ...wall, baseLine: [start, end], bulge }])(transaction);
     }
-
-    for (const crossing of crossings) {
-      const { point, layout: neighbourLayout } = crossing;
-      if (cornerCrossings.includes(crossing)) {
-        moveFreeEnd(transaction, crossing, point);
-      } else if (getCurveDistance(curve, point) <= JOIN_TOLERANCE_MM) {
-        moveFreeEnd(
-          transaction,
-          crossing,
-          findCentreLinePoint(neighbourLayout.curve, layout, point),
-        );
-      }
-    }
-
-    const { start, end, bulge } = curve;
-    createVisibleWalls([{ ...wall, baseLine: [start, end], bulge }])(transaction);
   };
 }
 
-function listCrossings(model: ModelReader, traced: WallLayout): Crossing[] {
-  const margin = MAXIMUM_BRIDGED_GAP_MM + 2 * traced.thickness;
-  const area = expandBounds2(calculateBounds2(tessellateCurve(traced.curve)), margin);
-  const walls = model
-    .searchElements(extrudeBounds(area, traced.baseElevation + 1, traced.topElevation - 1), [
-      'wall',
-    ])
-    .map(neighbour => ({ neighbour, layout: getWallLayout(neighbour, model) }));
-
-  return walls.flatMap(({ neighbour, layout }) => {
-    const points = CURVE_ENDS.map(end =>
-      findNearestIntersection(traced.curve, layout.curve, traced.curve[end]),
-    ).filter(point => point !== undefined);
-    return points
-      .filter(point => isSteepCrossing(traced.curve, layout.curve, point))
-      .map(point => {
-        const reach = Math.max(MAXIMUM_BRIDGED_GAP_MM, traced.thickness + layout.thickness);
-        const end = getCloserEnd(layout.curve, point);
-        const isFree =
-          !neighbour.pinned &&
-          getDistance2(layout.curve[end], point) <= reach &&
-          !walls.some(
-            other => other.layout !== layout && isInWall(layout.curve[end], other.layout),
-          );
-        return { neighbour, layout, point, reach, freeEnd: isFree ? end : undefined };
-      });
-  });
+function listOverlaps(model: ModelReader, wall: Wall): Overlap[] {
+  const { curve, centreOffset, thickness, baseElevation } = getWallLayout(wall, model);
+  const { start, end } = offsetCurve(curve, centreOffset);
+  const area = expandBounds2(calculateBounds2([start, end]), thickness);
+  return model
+    .searchElements(extrudeBounds(area, baseElevation + 1, baseElevation + 1), ['wall'])
+    .filter(
+      other =>
+        other.typeId === wall.typeId &&
+        other.levelId === wall.levelId &&
+        other.phaseCreatedId === wall.phaseCreatedId &&
+        other.designOptionId === wall.designOptionId &&
+        !other.bulge,
+    )
+    .flatMap(existingWall => {
+      const layout = getWallLayout(existingWall, model);
+      const positions = [start, end].map(point => projectOntoCurve(layout.curve, point));
+      const [startDistance, endDistance] = positions
+        .map(({ distanceAlong }) => distanceAlong)
+        .sort((a, b) => a - b);
+      const isAlongside = positions.every(
+        ({ leftOffset }) =>
+          Math.abs(leftOffset - layout.centreOffset) < thickness - JOIN_TOLERANCE_MM,
+      );
+      const isParallel =
+        Math.abs(positions[0].leftOffset - positions[1].leftOffset) <= PARALLEL_DEVIATION_MM;
+      const isTouching =
+        startDistance <= layout.length + JOIN_TOLERANCE_MM && endDistance >= -JOIN_TOLERANCE_MM;
+      return isAlongside && isParallel && isTouching
+        ? { existingWall, layout, startDistance, endDistance }
+        : [];
+    });
 }
 
-function findEndCrossing(
-  crossings: readonly Crossing[],
-  curve: Curve,
-  end: CurveEnd,
-): Crossing | undefined {
-  return findMinimumBy(
-    crossings.filter(
-      ({ point, reach, freeEnd, layout }) =>
-        getCloserEnd(curve, point) === end &&
-        getDistance2(curve[end], point) <= reach &&
-        (freeEnd !== undefined || getCurveDistance(layout.curve, point) <= JOIN_TOLERANCE_MM),
-    ),
-    ({ point }) => getDistance2(curve[end], point),
-  );
-}
-
-function moveFreeEnd(transaction: Transaction, crossing: Crossing, point: Point2): void {
-  const { neighbour, freeEnd } = crossing;
-  if (freeEnd) {
-    editRecords([neighbour.id], (draft, record, definition) => {
-      const curve = getBaseLineCurve(record as Wall);
-      definition?.setCurve?.(draft, moveEnd(curve, freeEnd, point), curve);
-    })(transaction);
-  }
-}
-
-function moveEnd(curve: Curve, end: CurveEnd, point: Point2): Curve {
-  const { distanceAlong } = projectOntoCurve(curve, point);
-  return end === 'start'
-    ? sliceCurve(curve, distanceAlong, getCurveLength(curve))
-    : sliceCurve(curve, 0, distanceAlong);
-}
-
-function getCloserEnd(curve: Curve, point: Point2): CurveEnd {
-  return getMinimumBy(CURVE_ENDS, end => getDistance2(curve[end], point));
-}
-
-/** Returns where `branch` meets the centre line of `host` near `point`. */
-function findCentreLinePoint(branch: Curve, host: WallLayout, point: Point2): Point2 {
-  return (
-    findNearestIntersection(branch, offsetCurve(host.curve, host.centreOffset), point) ?? point
-  );
-}
-
-function isInWall(point: Point2, { curve, centreOffset, thickness }: WallLayout): boolean {
-  const distance = getCurveDistance(offsetCurve(curve, centreOffset), point);
-  return distance <= thickness / 2 + JOIN_TOLERANCE_MM;
-}
-
-function isSteepCrossing(a: Curve, b: Curve, point: Point2): boolean {
-  const [tangentA, tangentB] = [a, b].map(curve =>
-    getCurveTangent(curve, projectOntoCurve(curve, point).distanceAlong),
-  );
-  return Math.abs(cross2(tangentA, tangentB)) >= MINIMUM_JOIN_SINE;
+/** One face of a wall overruns the other at each corner, so a small excess is no extension. */
+function extendWall({ existingWall, layout, startDistance, endDistance }: Overlap): Command {
+  return transaction => {
+    const isStartExtended = startDistance < -MAXIMUM_BRIDGED_GAP_MM;
+    const isEndExtended = endDistance > layout.length + MAXIMUM_BRIDGED_GAP_MM;
+    if (!isStartExtended && !isEndExtended) {
+      throw createWallError(
+        'wallAlreadyPlaced',
+        `wall "${existingWall.id}" covers the traced line`,
+      );
+    }
+    const { start, end } = sliceCurve(
+      layout.curve,
+      isStartExtended ? startDistance : 0,
+      isEndExtended ? endDistance : layout.length,
+    );
+    const curve = joinNeighbours(transaction, { ...existingWall, baseLine: [start, end] });
+    // `updateCurve` would drag a wall that is joined to the old end along.
+    const { table, record } = getCurveRecord(transaction, {
+      id: existingWall.id,
+      point: start,
+    }).replaceCurve(curve);
+    transaction.putRecord(table, record);
+  };
 }

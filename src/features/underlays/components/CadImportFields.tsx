@@ -32,7 +32,7 @@ export function CadImportFields({
       <View className="gap-4 sm:flex-row">
         <View className="gap-1.5 sm:flex-1">
           <AppText variant="label">{t('import.size')}</AppText>
-          <View className="flex-row flex-wrap items-center gap-x-3 sm:min-h-[46px]">
+          <View className="flex-row flex-wrap content-center items-center gap-x-3 sm:min-h-[46px]">
             <AppText variant="heading">{unit.sizeText}</AppText>
             <View>
               <Badge label={t('import.layerCount', { count: drawing.layers.length })} />

@@ -9,7 +9,7 @@ export function ImportPreview({ uri }: { uri: string }): React.JSX.Element {
   const { t } = useTranslation('underlays');
   return (
     <View
-      className="h-48 overflow-hidden rounded-control border border-border p-2 sm:h-72"
+      className="h-48 overflow-hidden rounded-control border border-border p-2 sm:h-80"
       style={{ backgroundColor: resolvePrintColour('paper') }}
     >
       <Image

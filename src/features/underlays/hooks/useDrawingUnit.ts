@@ -14,8 +14,9 @@ import {
   DRAWING_UNITS,
   findLikelyUnit,
   getLongestSide,
-  type CadDrawing,
+  hasDoors,
 } from '../domain';
+import type { CadImport } from '../infrastructure/prepareCadImport';
 
 export interface DrawingUnitViewModel {
   readonly mmPerUnit: number;
@@ -30,24 +31,38 @@ export interface DrawingUnitViewModel {
 
 /** `units` are those of the project that gets the drawing. */
 export function useDrawingUnit(
-  { mainBounds, mmPerUnit: statedMmPerUnit }: CadDrawing,
+  { drawing: { mainBounds, mmPerUnit: statedMmPerUnit }, swingRadii }: CadImport,
   units: UnitFormat['units'],
 ): DrawingUnitViewModel {
   const { t } = useTranslation('underlays');
   const format = { ...useUnitFormat(), units };
-  const likelyUnit = findLikelyUnit(mainBounds, units);
+  const likelyUnit = findLikelyUnit(mainBounds, swingRadii, units);
   const [mmPerUnit, setMmPerUnit] = useState(statedMmPerUnit ?? likelyUnit?.mmPerUnit ?? 1);
   const formatSize = (value: number): string => formatDrawingSize(mainBounds, value, format);
 
   const isStatedUnitListed = DRAWING_UNITS.some(unit => unit.mmPerUnit === statedMmPerUnit);
   const otherUnits =
     statedMmPerUnit && !isStatedUnitListed ? [{ name: 'stated', mmPerUnit: statedMmPerUnit }] : [];
-  const sizeClass = classifyDrawingSize(mainBounds, mmPerUnit);
-  const suggestedUnit = sizeClass === 'plausible' ? undefined : likelyUnit;
+
+  function findDoubt(): 'tooSmall' | 'tooLarge' | 'wrongDoors' | 'noUnit' | undefined {
+    const sizeClass = classifyDrawingSize(mainBounds, mmPerUnit);
+    if (sizeClass !== 'plausible') {
+      return sizeClass;
+    }
+    if (
+      likelyUnit &&
+      hasDoors(swingRadii, likelyUnit.mmPerUnit) &&
+      !hasDoors(swingRadii, mmPerUnit)
+    ) {
+      return 'wrongDoors';
+    }
+    return statedMmPerUnit === null ? 'noUnit' : undefined;
+  }
+
+  const doubt = findDoubt();
+  const suggestedUnit = doubt && doubt !== 'noUnit' ? likelyUnit : undefined;
   const sentences = [
-    sizeClass === 'plausible'
-      ? statedMmPerUnit === null && t('import.noUnit')
-      : t(`import.${sizeClass}`),
+    doubt && t(`import.${doubt}`),
     suggestedUnit &&
       t('import.suggestion', {
         unit: t(`units.${suggestedUnit.name}`),

@@ -4,10 +4,10 @@ import { encodeBase64Chunks, type Rasterizer } from '#features/canvas/domain';
 import type { ConversionOptions, FileEntry } from '#shared/application/ports';
 import { formatImageUri } from '#shared/domain/display-list';
 import { expandBounds2, type Bounds2 } from '#shared/domain/geometry';
-import type { Job } from '#shared/domain/job';
+import { scaleProgress, type Job } from '#shared/domain/job';
 import type { AppServices } from '#shared/services';
 import { readCadDrawing } from '../application';
-import { drawCadPreview, type CadDrawing } from '../domain';
+import { drawCadPreview, listSwingRadii, type CadDrawing } from '../domain';
 
 const PREVIEW_SIZE_PIXELS = { width: 1400, height: 600 };
 const PREVIEW_MARGIN_MM = 100;
@@ -17,6 +17,8 @@ export interface CadImport {
   readonly fileName: string;
   readonly drawing: CadDrawing;
   readonly previewUri: string;
+  /** See `listSwingRadii`. */
+  readonly swingRadii: readonly number[];
 }
 
 interface ImportRunner {
@@ -30,12 +32,19 @@ export async function prepareCadImport(
   runner: ImportRunner,
 ): Promise<CadImport> {
   const bytes = await fileStore.readBytes(file.path);
-  const drawing = await readCadDrawing(fileConverter, bytes, runner.getConversionOptions());
-  const preview = await runner.run(drawCadPreview(drawing));
+  const { signal, onProgress } = runner.getConversionOptions();
+  const drawing = await readCadDrawing(fileConverter, bytes, {
+    signal,
+    onProgress: progress => onProgress?.(0.7 * progress),
+  });
+  const preview = await runner.run(scaleProgress(drawCadPreview(drawing), 0.7, 0.85));
   const rasterizer = await createRasterizer(Skia, assetStore, preview);
   const bounds = expandBounds2(preview.bounds, PREVIEW_MARGIN_MM);
-  const previewUri = await runner.run(createPreviewUri(rasterizer, bounds));
-  return { fileName: file.name, drawing, previewUri };
+  const previewUri = await runner.run(
+    scaleProgress(createPreviewUri(rasterizer, bounds), 0.85, 0.95),
+  );
+  const swingRadii = await runner.run(scaleProgress(listSwingRadii(drawing.chunks), 0.95, 1));
+  return { fileName: file.name, drawing, previewUri, swingRadii };
 }
 
 function* createPreviewUri(rasterizeBounds: Rasterizer, bounds: Bounds2): Job<string> {

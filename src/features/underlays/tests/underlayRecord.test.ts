@@ -162,6 +162,10 @@ describe('the unit of a drawing', () => {
     [60, 'ft-in', 'feet'],
     [0.5, 'mm', undefined],
   ])('with a side of %d in a project in %s is probably %s', (side, units, expectedName) => {
-    expect(findLikelyUnit(createExtents(side), units)?.name).toBe(expectedName);
+    expect(findLikelyUnit(createExtents(side), [], units)?.name).toBe(expectedName);
+  });
+
+  it('is the one that gives its door swings the width of doors', () => {
+    expect(findLikelyUnit(createExtents(1800), [30, 32, 36], 'mm').name).toBe('inches');
   });
 });

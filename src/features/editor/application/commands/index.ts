@@ -8,7 +8,7 @@ export * from './copy/copyToClipboard';
 export * from './copy/copyToLevels';
 export * from './copy/createArray';
 export * from './copy/pasteClipboard';
-export type { CurvePick } from './curve/getCurveRecord';
+export * from './curve/getCurveRecord';
 export * from './curve/offsetRecord';
 export * from './curve/splitRecord';
 export * from './curve/trimRecords';

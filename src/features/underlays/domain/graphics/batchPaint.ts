@@ -12,7 +12,7 @@ import { clamp } from '#shared/domain/geometry';
 import type { CadColour, CadStyle } from '../cad';
 
 /** Of 255. Yellow, cyan and green are chosen for a black screen, and vanish on white paper. */
-const MAXIMUM_LUMA = 135;
+const MAXIMUM_LUMA = 120;
 const LUMA_WEIGHTS = [0.2126, 0.7152, 0.0722];
 const HALFTONE_OPACITY = 0.7;
 /** Lines, text and the model's floors stay legible under a solid fill. */

@@ -1,4 +1,4 @@
-import { findMinimumBy } from '#shared/domain/collections';
+import { findMaximumBy, findMinimumBy } from '#shared/domain/collections';
 import type { Bounds2 } from '#shared/domain/geometry';
 import { MM_PER_FOOT, MM_PER_INCH, MM_PER_METRE, type LengthUnit } from '#shared/domain/units';
 import { getLongestSide } from './underlayPlacement';
@@ -16,6 +16,10 @@ export type DrawingUnit = (typeof DRAWING_UNITS)[number];
 
 /** The longest side of a building's drawing, with its dimensions and notes. */
 const SIDE_MM = { minimum: 4000, typical: 30_000, maximum: 400_000 };
+/** A unit of the other system must be closer to the typical size by this factor. */
+const OTHER_SYSTEM_FACTOR = 3;
+const DOOR_WIDTH_MM = { minimum: 600, maximum: 1200 };
+const MINIMUM_DOOR_COUNT = 3;
 
 export function classifyDrawingSize(
   extents: Bounds2,
@@ -28,20 +32,36 @@ export function classifyDrawingSize(
   return side > SIDE_MM.maximum ? 'tooLarge' : 'plausible';
 }
 
-/** A unit of the other system must be closer to the typical size by this factor. */
-const OTHER_SYSTEM_FACTOR = 3;
-
-/** Returns the unit that makes `extents` most like a building, if any makes it plausible. */
+/**
+ * Returns the unit in which a drawing looks most like a building: by its doors if it has some, and
+ * otherwise by its size. Undefined if its size is implausible in every unit.
+ */
 export function findLikelyUnit(
   extents: Bounds2,
+  swingRadii: readonly number[],
   projectUnits: LengthUnit,
 ): DrawingUnit | undefined {
-  return findMinimumBy(
-    DRAWING_UNITS.filter(unit => classifyDrawingSize(extents, unit.mmPerUnit) === 'plausible'),
-    ({ mmPerUnit, isImperial }) => {
-      const ratio = (getLongestSide(extents) * mmPerUnit) / SIDE_MM.typical;
-      const isSameSystem = isImperial === (projectUnits === 'ft-in');
-      return Math.max(ratio, 1 / ratio) * (isSameSystem ? 1 : OTHER_SYSTEM_FACTOR);
-    },
+  const units = DRAWING_UNITS.filter(
+    ({ mmPerUnit }) => classifyDrawingSize(extents, mmPerUnit) === 'plausible',
   );
+  const unitByDoors = findMaximumBy(
+    units.filter(({ mmPerUnit }) => hasDoors(swingRadii, mmPerUnit)),
+    ({ mmPerUnit }) => countDoors(swingRadii, mmPerUnit),
+  );
+  const unitBySize = findMinimumBy(units, ({ mmPerUnit, isImperial }) => {
+    const ratio = (getLongestSide(extents) * mmPerUnit) / SIDE_MM.typical;
+    const isSameSystem = isImperial === (projectUnits === 'ft-in');
+    return Math.max(ratio, 1 / ratio) * (isSameSystem ? 1 : OTHER_SYSTEM_FACTOR);
+  });
+  return unitByDoors ?? unitBySize;
+}
+
+export function hasDoors(swingRadii: readonly number[], mmPerUnit: number): boolean {
+  return countDoors(swingRadii, mmPerUnit) >= MINIMUM_DOOR_COUNT;
+}
+
+function countDoors(swingRadii: readonly number[], mmPerUnit: number): number {
+  return swingRadii
+    .map(radius => radius * mmPerUnit)
+    .filter(width => width >= DOOR_WIDTH_MM.minimum && width <= DOOR_WIDTH_MM.maximum).length;
 }

@@ -5,3 +5,4 @@ export * from './underlayErrors';
 export * from './underlayPlacement';
 export * from './underlayQueries';
 export * from './readChunk';
+export * from './listSwingRadii';

@@ -10,8 +10,10 @@ import {
   reverseCurve,
   sliceCurve,
   type Curve,
+  type CurveCoordinates,
   type Point2,
 } from '#shared/domain/geometry';
+import { normalizeSearchText } from '#shared/domain/naming';
 import { searchUnderlayLines, type UnderlayLine } from './searchUnderlayLines';
 
 /** A survey interrupts a face where a partition meets it. No door is this narrow. */
@@ -21,6 +23,24 @@ const MAXIMUM_JOINED_LINE_COUNT = 50;
 const THICKNESS_MM = { minimum: 45, maximum: 800 };
 /** The faces of a surveyed wall may converge by this ratio of their length. */
 const MAXIMUM_TAPER = 0.02;
+/** Shorter lines are jambs, ticks and the chords of splines. */
+const MINIMUM_LINE_LENGTH_MM = 100;
+const WALL_LAYER_PATTERN = /wall|wand|mauer|mur|muur|pared|stena|steny|zdi|墙/;
+
+/**
+ * Returns the line that a user who traces walls means, of `lines` sorted by distance. In a real plan
+ * a face coincides with dimensions and footings, so long lines and layers named for walls come first.
+ */
+export function chooseWallLine(lines: readonly UnderlayLine[]): UnderlayLine | undefined {
+  const longLines = lines.filter(({ curve }) => getCurveLength(curve) > MAXIMUM_BRIDGED_GAP_MM);
+  return (
+    longLines.find(({ underlay, layerIndex }) =>
+      WALL_LAYER_PATTERN.test(normalizeSearchText(underlay.layers[layerIndex].name)),
+    ) ??
+    longLines[0] ??
+    lines.find(({ curve }) => getCurveLength(curve) >= MINIMUM_LINE_LENGTH_MM)
+  );
+}
 
 /** Extends a straight line over the lines of its layer that continue it. An arc stays as it is. */
 export function extendAlongLayer(records: RecordReader, line: UnderlayLine): Curve {
@@ -94,7 +114,7 @@ function findParallelOffset(curve: Curve, other: Curve): number | undefined {
     : undefined;
 }
 
-function projectEndsAndMidpoint(curve: Curve, other: Curve): ReturnType<typeof projectOntoCurve>[] {
+function projectEndsAndMidpoint(curve: Curve, other: Curve): CurveCoordinates[] {
   return [other.start, getCurveMidpoint(other), other.end].map(point =>
     projectOntoCurve(curve, point),
   );

@@ -1,6 +1,3 @@
-import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
-import FileBox from 'lucide-react-native/icons/file-box';
-import ImageIcon from 'lucide-react-native/icons/image';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import { useState } from 'react';
@@ -13,10 +10,9 @@ import { showUnderlay } from '../../hooks/showUnderlay';
 import { useDeletionRequest } from '../../hooks/useDeletionRequest';
 import { useRecordProperties } from '../../hooks/useProperties';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
+import { IMPORT_ICONS } from '../icons/importIcons';
 import { PropertiesForm } from '../properties/PropertiesForm';
 import { BrowserRow } from './BrowserRow';
-
-const KIND_ICONS = { dwg: DraftingCompass, dxf: DraftingCompass, ifc: FileBox, image: ImageIcon };
 
 export function ImportRow({ record }: { record: RecordOf<'imports'> }): React.JSX.Element {
   const { t } = useTranslation('meshes');
@@ -29,7 +25,7 @@ export function ImportRow({ record }: { record: RecordOf<'imports'> }): React.JS
       <BrowserRow
         name={record.fileName}
         detail={record.pinned ? t('elements:parameters.pinned') : ''}
-        icon={KIND_ICONS[record.kind]}
+        icon={IMPORT_ICONS[record.kind]}
         menuItems={[
           {
             label: t(record.pinned ? 'tools:names.unpin' : 'tools:names.pin'),

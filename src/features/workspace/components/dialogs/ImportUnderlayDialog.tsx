@@ -63,7 +63,7 @@ function DrawingStep({
 }: StepProps & { cadImport: CadImport }): React.JSX.Element {
   const { drawing, fileName } = cadImport;
   const placement = useUnderlayPlacement();
-  const unit = useDrawingUnit(drawing, useUnitFormat().units);
+  const unit = useDrawingUnit(cadImport, useUnitFormat().units);
   const target = { fileName, levelId: placement.levelId, mmPerUnit: unit.mmPerUnit };
   return (
     <ConfirmationDialog

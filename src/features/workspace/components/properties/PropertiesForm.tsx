@@ -14,6 +14,7 @@ import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
 import { IfcProperties } from './IfcProperties';
 import { ParameterField } from './ParameterField';
 import { UnderlayActions } from './UnderlayActions';
+import { ViewUnderlays } from './ViewUnderlays';
 import { WarningList } from './WarningList';
 
 export function PropertiesForm({
@@ -47,6 +48,7 @@ export function PropertiesForm({
         />
       )}
       {underlay && isUnderlayShown(underlay, view) && <UnderlayActions underlay={underlay} />}
+      {properties.subjectKey === view.id && <ViewUnderlays view={view} />}
       <WarningList warnings={properties.warnings} />
       {PARAMETER_GROUPS.filter(group => rowsByGroup.has(group)).map(group => (
         <View key={group} className="gap-1">

@@ -2,6 +2,7 @@ import { getWallLayout } from '#features/elements/domain';
 import type { Wall } from '#features/model/domain';
 import { createTracedWall } from '#features/underlays/application';
 import {
+  chooseWallLine,
   extendAlongLayer,
   findOtherFaceOffset,
   listCollinearDistances,
@@ -9,7 +10,9 @@ import {
   searchViewLines,
   type UnderlayLine,
 } from '#features/underlays/domain';
+import type { Primitive } from '#shared/domain/display-list';
 import {
+  addScaled2,
   createBandRegion,
   getCurveLength,
   getCurvePoint,
@@ -18,14 +21,16 @@ import {
   type Curve,
   type Point2,
 } from '#shared/domain/geometry';
+import { layOutText } from '#shared/domain/text';
 import { drawCurves, drawRegions, getToleranceMm } from '../../../domain';
 import type { Transition } from '../../machines/stage/Stage';
 import { startStageTool } from '../../machines/stage/startStageTool';
 import type { ToolMode, ToolPointer } from '../../Tool';
 import type { ToolHost } from '../../ToolHost';
 
-/** Shorter lines are jambs, ticks and the chords of splines. */
-const MINIMUM_LINE_LENGTH_MM = 100;
+/** In screen points. */
+const LABEL_OFFSET = { x: 20, y: 24 };
+const LABEL_SIZE = 13;
 
 /** The mode of the wall tool in which each contact on a line of an underlay makes a wall. */
 export const TRACE_WALLS_MODE: ToolMode = {
@@ -40,22 +45,27 @@ export const TRACE_WALLS_MODE: ToolMode = {
 };
 
 function findTraceTransition(host: ToolHost, pointer: ToolPointer): Transition | undefined {
-  const line = listLinesAt(host, pointer, pointer.downPoint).find(
-    ({ curve }) => getCurveLength(curve) >= MINIMUM_LINE_LENGTH_MM,
-  );
+  const line = chooseWallLine(listLinesAt(host, pointer, pointer.downPoint));
   if (!line) {
     return undefined;
   }
   const { model } = host.editor;
   const curve = extendAlongLayer(model, { ...line, curve: extendToPointer(host, line, pointer) });
-  const wall = locateWall(host, { ...line, curve }, pointer);
+  const draft = host.getDraft('wall');
+  const { thickness } = getWallLayout(draft, model);
+  const faceOffset = findOtherFaceOffset(model, { ...line, curve }, pointer.downPoint, thickness);
+  const wall = locateWall(draft, curve, faceOffset, pointer);
   const command = createTracedWall(wall);
   return {
     getPreview: () => {
       const { leftOffset, rightOffset } = getWallLayout(wall, model);
       const band = createBandRegion(curve, leftOffset, rightOffset);
       return {
-        overlay: [...drawRegions([band]), ...drawCurves([curve], 'snap')],
+        overlay: [
+          ...drawRegions([band]),
+          ...drawCurves([curve], 'snap'),
+          ...(faceOffset ? drawThicknessLabel(host, pointer.point, Math.abs(faceOffset)) : []),
+        ],
         previewCommand: command,
       };
     },
@@ -90,18 +100,18 @@ function extendToPointer(host: ToolHost, line: UnderlayLine, pointer: ToolPointe
  * The line is a face if the drawing has the wall's other face, or if the user drags to one side.
  * A single line takes the draft's location line.
  */
-function locateWall(host: ToolHost, line: UnderlayLine, pointer: ToolPointer): Wall {
-  const { model } = host.editor;
-  const { start, end, bulge } = line.curve;
-  const wall: Wall = { ...host.getDraft('wall'), baseLine: [start, end], bulge };
-  const { thickness } = getWallLayout(wall, model);
-  const bodyOffset =
-    findDraggedOffset(line.curve, pointer) ??
-    findOtherFaceOffset(model, line, pointer.downPoint, thickness);
+function locateWall(
+  draft: Wall,
+  curve: Curve,
+  otherFaceOffset: number | undefined,
+  pointer: ToolPointer,
+): Wall {
+  const wall: Wall = { ...draft, baseLine: [curve.start, curve.end], bulge: curve.bulge };
+  const bodyOffset = findDraggedOffset(curve, pointer) ?? otherFaceOffset;
   if (bodyOffset === undefined && wall.locationLine === 'center') {
     return wall;
   }
-  const isBodyLeft = (bodyOffset ?? projectOntoCurve(line.curve, pointer.point).leftOffset) > 0;
+  const isBodyLeft = (bodyOffset ?? projectOntoCurve(curve, pointer.point).leftOffset) > 0;
   return wall.locationLine === 'finishInt'
     ? { ...wall, flip: !isBodyLeft }
     : { ...wall, locationLine: 'finishExt', flip: isBodyLeft };
@@ -114,4 +124,18 @@ function findDraggedOffset(curve: Curve, pointer: ToolPointer): number | undefin
   const isAcross =
     Math.abs(leftOffset - down.leftOffset) > Math.abs(distanceAlong - down.distanceAlong);
   return pointer.isDrag && isAcross ? leftOffset : undefined;
+}
+
+/** Tells the user which type to choose. */
+function drawThicknessLabel(host: ToolHost, point: Point2, thickness: number): Primitive[] {
+  const { mmPerPoint, text } = host.getEnvironment();
+  return layOutText({
+    text: text.translate('underlays:drawnThickness', {
+      thickness: text.formatLength(Math.round(thickness)),
+    }),
+    position: addScaled2(point, LABEL_OFFSET, mmPerPoint),
+    size: LABEL_SIZE,
+    scale: mmPerPoint,
+    weight: 'semiBold',
+  });
 }
