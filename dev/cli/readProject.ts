@@ -9,6 +9,7 @@ import { inProcessFileConverter } from '../../converter/inProcessFileConverter';
 import { createMetricEditor } from '../samples/createMetricEditor';
 import { createEnglishText } from './englishText';
 import { placeCadFile } from './placeCadFile';
+import { placeScanFile } from './placeScanFile';
 import { readInputFile, serializeDocument } from './projectFiles';
 
 interface InputProject {
@@ -17,12 +18,15 @@ interface InputProject {
   readonly reportLines: readonly string[];
 }
 
-/** Reads a .lintel, .dxf, .dwg, .ifc or .ifczip file. */
+/** Reads a .lintel, .dxf, .dwg, .ifc, .ifczip or RoomPlan .json file. */
 export async function readProject(path: string): Promise<InputProject> {
   const bytes = readInputFile(path);
-  if (isCadFileName(path)) {
+  const isScan = parse(path).ext.toLowerCase() === '.json';
+  if (isScan || isCadFileName(path)) {
     const editor = createMetricEditor(parse(path).name);
-    const reportLines = await placeCadFile(editor, bytes, parse(path).base);
+    const reportLines = isScan
+      ? placeScanFile(editor, bytes)
+      : await placeCadFile(editor, bytes, parse(path).base);
     return {
       model: loadProjectText(serializeDocument(editor.store.getState().document)),
       reportLines,

@@ -74,7 +74,8 @@ export class CaptureSession {
     const liveResult = step.result;
     this.setStep({ ...step, name: 'finishing' });
     // The live result is only less exact than the refined one.
-    const result = await this.scanner.stop().catch(() => liveResult);
+    const refinedResult = await this.scanner.stop().catch(() => liveResult);
+    const result = refinedResult.items.length > 0 ? refinedResult : liveResult;
     this.reviewScan(result);
     this.saveLastScan(result);
   }

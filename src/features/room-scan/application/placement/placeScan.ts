@@ -31,7 +31,13 @@ export interface PendingScan {
 }
 
 /** The text of each is `roomScan:notes.<name>`. */
-const NOTE_NAMES = ['sharedWalls', 'unhostedOpenings', 'unknownObjects', 'openStoreys'] as const;
+const NOTE_NAMES = [
+  'sharedWalls',
+  'unhostedOpenings',
+  'omittedFloors',
+  'unknownObjects',
+  'openStoreys',
+] as const;
 
 /** How often each thing happened that the user should know about. */
 export type StoreyReport = Readonly<Record<(typeof NOTE_NAMES)[number], number>>;
@@ -68,7 +74,7 @@ export function placeScan(
 
 /** `scannedFloors` include those that the user excluded, which still show where a room ends. */
 function placeStorey(context: StoreyContext, scannedFloors: readonly PlanFloor[]): StoreyReport {
-  const { createdIds, sharedIds } = placeWalls(context);
+  const walls = placeWalls(context);
   const unhostedOpenings = placeOpenings(context);
   scannedFloors.forEach(floor => closeOutline(context, floor.outline));
   const spaces = listScannedSpaces(context);
@@ -79,11 +85,13 @@ function placeStorey(context: StoreyContext, scannedFloors: readonly PlanFloor[]
   const flooredSpaces = spaces.filter(
     space => scannedFloors.length === 0 || isMostlyCovered(space, floors),
   );
-  placeFloors(context, [...floors, ...flooredSpaces], [...createdIds, ...sharedIds]);
+  const omittedFloors = placeFloors(context, [...floors, ...flooredSpaces], walls);
+  const unknownObjects = placeFurniture(context);
   return {
-    sharedWalls: sharedIds.length,
+    sharedWalls: walls.sharedIds.length,
     unhostedOpenings,
-    unknownObjects: placeFurniture(context),
+    omittedFloors,
+    unknownObjects,
     openStoreys: listFaces(context.plan).length > 0 && spaces.length === 0 ? 1 : 0,
   };
 }

@@ -15,7 +15,7 @@ import {
 } from '../../domain';
 import { listModelWalls, type StoreyContext } from './StoreyContext';
 
-interface PlacedWalls {
+export interface PlacedWalls {
   readonly createdIds: readonly Id[];
   /** The walls that the model already had. */
   readonly sharedIds: readonly Id[];
