@@ -7,6 +7,7 @@ import { RuleError } from '#shared/domain/errors';
 import { completeJob } from '#shared/domain/job';
 import { commitCommand } from '#test/builders/createTestEditor';
 import { serializeDocument } from '#test/builders/projects';
+import { readReleasedFile } from '#test/builders/releasedFiles';
 import { createEditorWithWall } from '#test/builders/walls';
 
 const { editor, wallId } = createEditorWithWall({ length: 5000, typeId: 'wall-200' });
@@ -43,7 +44,7 @@ describe('loadProjectFile', () => {
     ['the JSON of another app', '{"format":"other"}', 'notAProject'],
     [
       'a newer version, whatever its layout',
-      '{"format":"lintel","schemaVersion":2}\n?',
+      '{"format":"lintel","schemaVersion":3}\n?',
       'newerVersion',
     ],
     ['a file that ends after its header', validLines[0], 'truncatedFile'],
@@ -81,6 +82,25 @@ describe('loadProjectFile', () => {
     ['a record of the wrong table', { phaseCreatedId: 'level-1' }],
   ])('refuses a reference to %s', (_, changes) => {
     expect(loadText(editRecordText(wallId, changes)).errorCode).toBe('danglingReference');
+  });
+
+  it('refuses an annotation whose view is a record of another table', () => {
+    const text = readReleasedFile('version1.lintel').replace(
+      /"viewId":"[^"]+","styleId":("[^"]+")/,
+      '"viewId":$1,"styleId":$1',
+    );
+
+    expect(loadText(text).errorCode).toBe('damagedFile');
+  });
+
+  it('opens a curtain wall with millions of cells, but does not build them', () => {
+    const text = readReleasedFile('version1.lintel').replace(/"gridU":"\d+"/, '"gridU":"0.001"');
+    const { model } = loadText(text);
+    const wall = model.listRecords('elements').find(({ category }) => category === 'curtainWall');
+
+    expect(() => getElementGeometry(model, wall.id)).toThrow(
+      expect.objectContaining({ code: 'tooManyCells' }),
+    );
   });
 
   it('refuses 100,001 elements before it parses any of them', () => {

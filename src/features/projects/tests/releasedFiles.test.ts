@@ -1,4 +1,5 @@
 import { drawView } from '#features/drawing/domain';
+import { setParameter } from '#features/editor/application';
 import { loadTextureBytes } from '#features/elements/application';
 import { findRoomEnclosure, getElementGeometry, sumSolidVolumes } from '#features/elements/domain';
 import { findViolation } from '#features/model/domain';
@@ -115,6 +116,18 @@ it('does not write to a file of format version 1 that is only opened', async () 
   await (await openProject(FILE, context)).close();
 
   expect(context.fileStore.files.get(FILE.path)).toBe(FILE_TEXT);
+});
+
+it('saves an edited file of format version 1 as version 2, with its other records unchanged', async () => {
+  const context = createContext();
+  const session = await openProject(FILE, context);
+  session.editor.runTransaction(setParameter([HEADER.project.id], 'northAngle', 30));
+
+  await session.close();
+
+  const [header, ...recordLines] = parseLines(context.fileStore.files.get(FILE.path));
+  expect(header.schemaVersion).toBe(2);
+  expect(recordLines).toEqual(RECORD_LINES);
 });
 
 it('restores the edits in a journal of format version 1', async () => {

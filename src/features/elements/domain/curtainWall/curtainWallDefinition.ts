@@ -10,7 +10,6 @@ import {
 import { getBaseLineCurve } from '../baseLine';
 import type { ElementDefinition } from '../ElementDefinition';
 import { validateChordLength } from '../sizeRules';
-import { countGaps } from '../structure/countGaps';
 import { getBandReferences } from '../structure/getBandReferences';
 import { validateExtentHeight } from '../structure/validateSize';
 import { getVerticalExtent } from '../verticalExtent';
@@ -25,10 +24,9 @@ import {
   getCurtainWallSize,
   getMinimumCellSize,
   readMullionProfiles,
+  validateCellCount,
 } from './getCurtainGrid';
 import { drawDoorSwings } from './panels/drawDoorSwings';
-
-const MAXIMUM_CELL_COUNT = 1000;
 
 function validateCurtainWall(wall: CurtainWall, records: RecordReader): void {
   const minimum = getMinimumCellSize(wall, records);
@@ -43,15 +41,7 @@ function validateCurtainWall(wall: CurtainWall, records: RecordReader): void {
       { minimum: { lengthMm: minimumSpacing } },
     );
   }
-  const { u, v } = getCurtainWallSize(wall, records);
-  const cellCount = countGaps(u, wall.gridU) * countGaps(v, wall.gridV);
-  if (cellCount > MAXIMUM_CELL_COUNT) {
-    throw createCurtainWallError(
-      'tooManyCells',
-      `cellCount must be at most ${MAXIMUM_CELL_COUNT}, received ${cellCount}`,
-      { maximum: MAXIMUM_CELL_COUNT },
-    );
-  }
+  validateCellCount(wall, getCurtainWallSize(wall, records));
 }
 
 export function getCurtainWallDepth(wall: CurtainWall, records: RecordReader): number {

@@ -6,6 +6,7 @@ import { getBaseLineCurve } from '../baseLine';
 import { countGaps } from '../structure/countGaps';
 import { readProfile, type Profile } from '../structure/profile/readProfile';
 import { getExtentHeight } from '../verticalExtent';
+import { createCurtainWallError } from './curtainWallErrors';
 
 /** `u` runs along the base line and `v` upward. A line of the `u` axis is therefore vertical. */
 export type GridAxis = keyof CurtainWall['gridEdits'];
@@ -16,6 +17,7 @@ export type GridPosition = Readonly<Record<GridAxis, number>>;
 export type CurtainGrid = Readonly<Record<GridAxis, readonly number[]>>;
 
 const MINIMUM_PANEL_SIZE_MM = 25;
+const MAXIMUM_CELL_COUNT = 1000;
 
 export function getCurtainWallSize(wall: CurtainWall, records: RecordReader): GridPosition {
   return { u: getCurveLength(getBaseLineCurve(wall)), v: getExtentHeight(wall, records) };
@@ -37,8 +39,21 @@ export function getMinimumCellSize(wall: CurtainWall, records: RecordReader): nu
   return 2 * Math.max(interior.width, border.width) + MINIMUM_PANEL_SIZE_MM;
 }
 
+export function validateCellCount(wall: CurtainWall, { u, v }: GridPosition): void {
+  const cellCount = countGaps(u, wall.gridU) * countGaps(v, wall.gridV);
+  if (cellCount > MAXIMUM_CELL_COUNT) {
+    throw createCurtainWallError(
+      'tooManyCells',
+      `cellCount must be at most ${MAXIMUM_CELL_COUNT}, received ${cellCount}`,
+      { maximum: MAXIMUM_CELL_COUNT },
+    );
+  }
+}
+
 export function getCurtainGrid(wall: CurtainWall, records: RecordReader): CurtainGrid {
   const size = getCurtainWallSize(wall, records);
+  // A file, or an edit that is not validated yet, can describe millions of cells.
+  validateCellCount(wall, size);
   const minimum = getMinimumCellSize(wall, records) - POINT_TOLERANCE_MM;
   return {
     u: listGridOffsets(size.u, wall.gridU, wall.gridEdits.u, minimum),

@@ -4,7 +4,11 @@ import { projectSchema, type Project } from '../schema';
 import { createProjectFileError } from './fileErrors';
 import { parseJsonLine } from './jsonLines';
 
-const SCHEMA_VERSION = 1;
+/**
+ * Version 2 adds only optional fields, so the records of version 1 need no conversion. The number
+ * keeps an older app, which would drop those fields when it saves, from opening the file.
+ */
+const SCHEMA_VERSION = 2;
 
 const FORMAT_PATTERN = /^\{.*"format"\s*:\s*"lintel"/;
 const REVISION_ID_PATTERN = /"revisionId"\s*:\s*"([\w-]+)"/;
@@ -13,7 +17,7 @@ const REVISION_ID_PATTERN = /"revisionId"\s*:\s*"([\w-]+)"/;
 const versionSchema = z.object({ format: z.literal('lintel'), schemaVersion: z.int() });
 
 const headerSchema = versionSchema.extend({
-  schemaVersion: z.literal(SCHEMA_VERSION),
+  schemaVersion: z.int().min(1).max(SCHEMA_VERSION),
   revisionId: z.string().regex(/^[\w-]+$/),
   project: projectSchema,
 });

@@ -21,6 +21,10 @@ export function* validateStructure(model: Model): Job<void> {
   if (emptyType) {
     throw new RangeError(`type "${emptyType.id}" must have at least one layer`);
   }
+  // `validateReference` allows any table for `viewId`, because a sheet can also place a schedule.
+  yield* runInBatches(model.listRecords('annotations'), ({ viewId }) =>
+    model.getRecord('views', viewId),
+  );
   yield* runInBatches(model.listRecords('elements'), element => validateCategories(model, element));
 }
 

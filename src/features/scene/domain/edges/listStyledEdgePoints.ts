@@ -7,6 +7,8 @@ import { add3, getLength3, scale3, subtract3, type Point3 } from '#shared/domain
 import { SeamTable } from './SeamTable';
 
 const DASH_LENGTH_MM = 120;
+/** An edge that is longer than about 100 m gets longer dashes. */
+const MAXIMUM_GAP_COUNT = 400;
 
 /** Returns the end points, in pairs, of the edges of an element. Demolished parts are dashed. */
 export function listStyledEdgePoints(
@@ -44,7 +46,8 @@ function overrideEdges(points: Point3[], override: GraphicOverride | undefined):
 /** An odd number of steps starts and ends the edge with a dash. */
 function dashEdge(start: Point3, end: Point3): Point3[] {
   const vector = subtract3(end, start);
-  const stepCount = 2 * Math.round(getLength3(vector) / (2 * DASH_LENGTH_MM)) + 1;
+  const gapCount = Math.round(getLength3(vector) / (2 * DASH_LENGTH_MM));
+  const stepCount = 2 * Math.min(gapCount, MAXIMUM_GAP_COUNT) + 1;
   return Array.from({ length: stepCount + 1 }, (_, index) =>
     add3(start, scale3(vector, index / stepCount)),
   );
