@@ -13,6 +13,9 @@ const BINARY_DIRECTORY = join(
 /** React Native defines `console`, and XState reads it when it loads. The bare VM has only `print`. */
 const CONSOLE_SOURCE = 'var console = { log: print, warn: print, error: print };';
 
+/** The limit that React Native sets. */
+const HEAP_LIMIT_FLAG = '-gc-max-heap=3GiB';
+
 function bundleScript(entryPath: string): string {
   const { outputFiles } = buildSync({
     entryPoints: [entryPath],
@@ -55,7 +58,7 @@ export function runOnHermes(entryPath: string, scriptInput: unknown = null): str
       bytecodePath,
       sourcePath,
     ]);
-    return execFileSync(join(BINARY_DIRECTORY, 'hermes'), [bytecodePath], {
+    return execFileSync(join(BINARY_DIRECTORY, 'hermes'), [HEAP_LIMIT_FLAG, bytecodePath], {
       encoding: 'utf8',
       maxBuffer: Infinity,
     });

@@ -1,5 +1,6 @@
 import { Skia, type SkFont, type SkImage } from '@shopify/react-native-skia';
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { PixelRatio } from 'react-native';
 import type { FontName, TexturePaint } from '#shared/domain/display-list';
 import { useServices } from '#shared/services';
 import { decodeImage, loadFont, readImageFile, type PaintResources } from '../infrastructure';
@@ -12,6 +13,12 @@ export function usePaintResources(onError: (error: unknown) => void): PaintResou
   const [fonts, setFonts] = useState<Partial<Record<FontName, SkFont>>>({});
   const [images, setImages] = useState<Partial<Record<string, SkImage>>>({});
   const [requestedKeys] = useState(() => new Set<string>());
+
+  // A recorded picture holds its own native reference to each of its images.
+  const disposeImages = useEffectEvent(() =>
+    Object.values(images).forEach(image => image?.dispose()),
+  );
+  useEffect(() => () => disposeImages(), []);
 
   return useMemo(() => {
     function getFont(name: FontName): SkFont | undefined {
@@ -35,6 +42,6 @@ export function usePaintResources(onError: (error: unknown) => void): PaintResou
       return images[source.key];
     }
 
-    return { skia: Skia, resolveColour, getFont, getImage };
+    return { skia: Skia, resolveColour, getFont, getImage, pixelRatio: PixelRatio.get() };
   }, [assetStore, fonts, images, onError, requestedKeys, resolveColour]);
 }

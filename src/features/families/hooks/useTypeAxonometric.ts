@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type QueryClient } from '@tanstack/react-query';
 import { useTextContext } from '#features/canvas';
 import type { Editor } from '#features/editor/application';
 import type { FamilyType } from '#features/model/domain';
@@ -6,6 +6,19 @@ import { startJob, type TaskQueue } from '#shared/application/jobs';
 import type { DisplayList } from '#shared/domain/display-list';
 import { drawTypeAxonometric } from '../application';
 import { getFamilyKey } from '../domain';
+
+const QUERY_KEY = 'typeAxonometric';
+
+/** More than the built-in library has. Every edit of a parameter adds a picture. */
+const MAXIMUM_UNUSED_PICTURE_COUNT = 150;
+
+function evictOldestPictures(client: QueryClient): void {
+  const cache = client.getQueryCache();
+  cache
+    .findAll({ queryKey: [QUERY_KEY], type: 'inactive' })
+    .slice(0, -MAXIMUM_UNUSED_PICTURE_COUNT)
+    .forEach(query => cache.remove(query));
+}
 
 /** Returns the last picture, or nothing, while a job draws the next. Jobs of one queue take turns. */
 export function useTypeAxonometric(
@@ -29,9 +42,11 @@ export function useTypeAxonometric(
   }
 
   return useQuery({
-    queryKey: ['typeAxonometric', familyKey, type.params, colours],
-    queryFn: ({ signal }) =>
-      enqueueTask(async () => (signal.aborted ? undefined : drawPicture(signal))),
+    queryKey: [QUERY_KEY, familyKey, type.params, colours],
+    queryFn: ({ client, signal }) => {
+      evictOldestPictures(client);
+      return enqueueTask(async () => (signal.aborted ? undefined : drawPicture(signal)));
+    },
     placeholderData: keepPreviousData,
     structuralSharing: false,
   }).data;

@@ -19,6 +19,9 @@ import {
 import type { PlacementLayout, SheetDrawing } from '../domain';
 import { listContentDependencies } from './listContentDependencies';
 
+/** The number of cached views and schedules beyond those of the sheet that was drawn last. */
+const MAXIMUM_UNUSED_CONTENT_COUNT = 8;
+
 interface ViewOptions {
   /** Replaces the style of every view. */
   readonly style?: View['style'];
@@ -47,6 +50,7 @@ export class SheetDrawer {
     const { model } = this.editor;
     const { translate } = this.text;
     const { placements } = sheet;
+    this.evictContents(sheet);
     const layouts: PlacementLayout[] = [];
     const groups: DisplayGroup[] = [];
     for (const [index, placement] of placements.entries()) {
@@ -79,6 +83,14 @@ export class SheetDrawer {
   /** Returns the view or schedule in its own coordinates. */
   *drawContent(placement: SheetPlacement): Job<DisplayList> {
     return (yield* this.getContent(placement)).displayList;
+  }
+
+  /** Removes the oldest first. */
+  private evictContents({ placements }: Sheet): void {
+    Array.from(this.contents.keys())
+      .filter(id => !placements.some(({ viewId }) => viewId === id))
+      .slice(0, -MAXIMUM_UNUSED_CONTENT_COUNT)
+      .forEach(id => this.contents.delete(id));
   }
 
   private *getContent({ viewId, scale }: SheetPlacement): Job<CachedContent> {
