@@ -1,5 +1,6 @@
 const GROUPS_PER_PIECE = 10_000;
 const TEXT_CONTINUATION_CODE = 3;
+const CHILD_TYPES = ['VERTEX', 'ATTRIB', 'SEQEND'];
 const BLOCK_DELIMITERS = ['BLOCK', 'ENDBLK'];
 
 /** Dimension style overrides are the only extended data that a handler reads. */
@@ -17,7 +18,7 @@ export class SectionText {
   addGroup(code: number, value: string): void {
     if (code === 0 && !BLOCK_DELIMITERS.includes(value.trim())) {
       this.entityTypes.add(value.trim());
-      this.entityCount++;
+      this.entityCount += CHILD_TYPES.includes(value.trim()) ? 0 : 1;
     }
     if (isUsedCode(code)) {
       this.groupTexts.push(`${code}\n${normalizeValue(code, value)}\n`);

@@ -1,4 +1,5 @@
 import DxfParser, { type IBlock, type IDxf, type IEntity } from 'dxf-parser';
+import { checkPrimitiveCount } from '#features/underlays/domain/flatten';
 import type { CadSource, SourceBlock, SourceEntity } from '#features/underlays/domain/flatten';
 import { WORLD_FRAME } from '#shared/domain/geometry';
 import { decodeEscapes } from '../decodeEscapes';
@@ -12,14 +13,15 @@ import { splitSections } from './splitSections';
 
 export function readDxf(bytes: Uint8Array, onProgress: (progress: number) => void): CadSource {
   const sections = splitSections(bytes);
+  checkPrimitiveCount(sections.entities.entityCount);
   const tables = new DxfTables(sections.records);
   const totalCount = sections.blocks.entityCount + sections.entities.entityCount;
   let readCount = 0;
 
   function createReader(isInBlock: boolean): EntityReader {
     return (record, children) => {
-      readCount += 1 + children.length;
-      onProgress(readCount / totalCount);
+      readCount++;
+      onProgress(Math.min(1, readCount / totalCount));
       return readEntity(record, { children, tables, isInBlock });
     };
   }

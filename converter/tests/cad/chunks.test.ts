@@ -4,7 +4,6 @@ import { sumBy } from '#shared/domain/collections';
 import { listRadialDirections } from '#shared/domain/geometry';
 import {
   createSquareLoop,
-  listPrimitives,
   matchRefusal,
   readContent,
   readEntities,

@@ -87,6 +87,12 @@ describe('DWG files', () => {
     }
   });
 
+  it.each(['AC1015', 'AC1032'] as const)('refuses a %s whose second half is zeros', version => {
+    const bytes = createDwg(version);
+
+    expect(() => readCadFile(bytes.fill(0, bytes.length / 2))).toThrow(matchRefusal('truncated'));
+  });
+
   it.each([
     ['AC1009', 'R11/R12 (AC1009)'],
     ['AC2.10', 'AC2.10'],

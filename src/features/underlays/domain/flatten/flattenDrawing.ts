@@ -9,7 +9,7 @@ import { mergePrimitiveBounds, type FlatPrimitive } from './output/FlatPrimitive
 import { writeChunks } from './output/writeChunks';
 import { StyleTable } from './StyleTable';
 
-/** By the value of $INSUNITS. A unit that no building is drawn in counts as not stated. */
+/** By the value of $INSUNITS. A microscopic or astronomical unit counts as not stated. */
 const MM_PER_UNIT: Record<number, number | undefined> = {
   1: 25.4,
   2: 304.8,
