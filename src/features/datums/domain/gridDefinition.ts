@@ -43,7 +43,7 @@ export const gridDefinition: RecordDefinition<Grid> = {
     validateDatumLength(grid);
     validateUniqueName(grid, model.listRecords('grids'));
   },
-  initializeCopy: (draft, model) => {
+  initializeCopy: (draft, { model }) => {
     draft.name = createGridName(model, draft);
   },
 };

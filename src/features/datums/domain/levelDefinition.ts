@@ -34,7 +34,7 @@ export const levelDefinition: RecordDefinition<Level> = {
   transform: (draft, { offsetZ }) => {
     draft.elevation += offsetZ;
   },
-  initializeCopy: (draft, model) => {
+  initializeCopy: (draft, { model }) => {
     draft.name = createSequentialName(draft.name, model.listRecords('levels'));
   },
   completeCopy: completeNewLevel,

@@ -1,2 +1,3 @@
 export { drawView } from './drawView';
+export { findFootprintOutline } from './picking/findFootprintOutline';
 export { getRecordOutline } from './picking/getRecordOutline';

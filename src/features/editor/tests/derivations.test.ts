@@ -30,6 +30,17 @@ describe('derive', () => {
     expect(editor.model.derive(listNearRooms, '')).toBe(rooms);
   });
 
+  it('measures elements again after one of them moves', () => {
+    const editor = createRoomEditor();
+    editor.runTransaction(putRoom('a', 50));
+    const measureRoom = model => model.measureElements([model.getRecord('elements', 'a')]);
+    editor.model.derive(measureRoom, '');
+
+    editor.runTransaction(setLevelElevation(400));
+
+    expect(editor.model.derive(measureRoom, '')).toMatchObject({ minX: 50, minZ: 400 });
+  });
+
   it('reports the invalidated keys to subscribers', () => {
     const editor = createRoomEditor();
     editor.model.derive(listNearRooms, 'key');

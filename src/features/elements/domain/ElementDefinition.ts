@@ -88,6 +88,8 @@ export interface ElementDefinition<Target> extends SpatialDefinition<Target> {
   readonly isEmbeddedInHost?: boolean;
   /** The solids that a plan shows with the symbol. Undefined stands for the element's own. */
   buildPlanSolids?(element: Target, context: PlanSymbolContext): ElementSolid[] | undefined;
+  /** The area that the element covers in plan, if that is much quicker to find than its solids. */
+  getFootprint?(element: Target, model: ModelReader): readonly Region[];
   /** The area that picks and highlights the element in plan, where its solids do not give one. */
   getPlanRegions?(element: Target, model: ModelReader): readonly Region[];
 }

@@ -1,4 +1,5 @@
-import type { Bounds3 } from '#shared/domain/geometry';
+import isEqual from 'fast-deep-equal';
+import { EMPTY_BOUNDS, mergeBounds3, type Bounds3 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import type { DefinitionTable } from './definition';
 import { DerivationCache } from './derivation';
@@ -18,6 +19,7 @@ import {
 import type { ReferenceIndex } from './indexes/ReferenceIndex';
 import type {
   Category,
+  Element,
   ElementOf,
   Id,
   ModelRecord,
@@ -100,6 +102,16 @@ export class Model extends RecordReader implements ObservableModel {
     return ids.map(id => this.findUntrackedRecord('elements', id) as ElementOf<C>);
   }
 
+  measureElements(elements: readonly Element[]): Bounds3 {
+    const bounds = elements
+      .map(({ id }) => this.indexes.elements.getBounds(id))
+      .reduce(mergeBounds3, EMPTY_BOUNDS);
+    if (elements.length > 0) {
+      this.cache.trackSpatialQuery({ bounds, categories: undefined });
+    }
+    return bounds;
+  }
+
   derive<Value>(derivation: Derivation<Value>, key: string): Value {
     return this.cache.getValue(this, derivation, key);
   }
@@ -164,6 +176,13 @@ export class Model extends RecordReader implements ObservableModel {
     };
   }
 
+  /** Returns the bounds of the elements that the pending edit affects, before and after it. */
+  getPendingBounds(): Bounds3 {
+    return Array.from(this.getPendingEdit().previousExtents, ([id, previousExtent]) =>
+      mergeBounds3(previousExtent?.bounds ?? EMPTY_BOUNDS, this.indexes.elements.getBounds(id)),
+    ).reduce(mergeBounds3, EMPTY_BOUNDS);
+  }
+
   commitEdit(): void {
     const change = this.getPendingChange();
     this.cache.commit();
@@ -212,7 +231,8 @@ export class Model extends RecordReader implements ObservableModel {
     if (!previousExtents.has(id)) {
       previousExtents.set(id, previousExtent);
     }
-    for (const changedExtent of [previousExtent, extent]) {
+    const changedExtents = isEqual(previousExtent, extent) ? [extent] : [previousExtent, extent];
+    for (const changedExtent of changedExtents) {
       if (changedExtent) {
         this.cache.invalidateSpatialQueries(changedExtent.bounds, changedExtent.category);
       }

@@ -86,7 +86,7 @@ export class ElementChunks {
     for (const id of [...this.selectedIds, ...ids]) {
       const mesh = this.table.findMesh(id);
       if (mesh) {
-        this.staleHighlightKeys.push(this.table.getChunkKey(mesh));
+        this.staleHighlightKeys.push(mesh.cellKey);
       }
     }
     this.selectedIds = new Set(ids);

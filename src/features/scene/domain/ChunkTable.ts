@@ -3,20 +3,17 @@ import { MultiMap } from '#shared/domain/collections';
 import { EMPTY_BOUNDS, mergeBounds3, type Bounds3 } from '#shared/domain/geometry';
 import type { ElementMesh } from './mesh/buildElementMesh';
 
-const RECENT_CHUNK_KEY = 'recent';
-const MAXIMUM_RECENT_COUNT = 32;
 const MAXIMUM_BOX_COUNT = 300;
+const SIDES = ['minX', 'minY', 'minZ', 'maxX', 'maxY', 'maxZ'] as const;
 
-/**
- * Assigns element meshes to chunks. A changed mesh goes to one small chunk, so that further edits
- * rewrite only that one. When it is full, the cell of its oldest mesh gets all its meshes back.
- */
+/** Holds the element meshes, in one chunk for each `cellKey`. */
 export class ChunkTable {
   private readonly meshes = new Map<Id, ElementMesh>();
-  private readonly recentIds = new Set<Id>();
   private readonly chunks = new MultiMap<string, ElementMesh>();
-  /** Undefined for a chunk that has changed since `getBounds`. */
+  /** Undefined for a chunk that has changed since it was measured. */
   private readonly chunkBounds = new Map<string, Bounds3 | undefined>();
+  /** Undefined after the removal of a mesh that may have been the outermost. */
+  private bounds?: Bounds3 = EMPTY_BOUNDS;
 
   constructor(private readonly onChunkChange: (chunkKey: string) => void) {}
 
@@ -36,16 +33,12 @@ export class ChunkTable {
     return this.chunks.get(chunkKey);
   }
 
-  getChunkKey(mesh: ElementMesh): string {
-    return this.recentIds.has(mesh.id) ? RECENT_CHUNK_KEY : mesh.cellKey;
-  }
-
   getBounds(): Bounds3 {
-    let totalBounds = EMPTY_BOUNDS;
-    this.chunkBounds.forEach((bounds, chunkKey) => {
-      totalBounds = mergeBounds3(totalBounds, bounds ?? this.measureChunk(chunkKey));
-    });
-    return totalBounds;
+    this.bounds ??= Array.from(
+      this.chunkBounds,
+      ([chunkKey, bounds]) => bounds ?? this.measureChunk(chunkKey),
+    ).reduce(mergeBounds3, EMPTY_BOUNDS);
+    return this.bounds;
   }
 
   /** Returns a limited number of boxes that together contain every mesh. */
@@ -62,38 +55,27 @@ export class ChunkTable {
       return;
     }
     if (previousMesh) {
-      this.removeFromChunk(previousMesh);
       this.meshes.delete(id);
+      this.chunks.delete(previousMesh.cellKey, previousMesh);
+      this.invalidateChunk(previousMesh.cellKey);
     }
     if (mesh) {
-      if (this.recentIds.size >= MAXIMUM_RECENT_COUNT) {
-        this.releaseOldestCell();
-      }
       this.meshes.set(id, mesh);
-      this.recentIds.add(id);
-      this.addToChunk(mesh);
+      this.chunks.add(mesh.cellKey, mesh);
+      this.invalidateChunk(mesh.cellKey);
     }
+    this.replaceBounds(
+      previousMesh?.geometry.bounds ?? EMPTY_BOUNDS,
+      mesh?.geometry.bounds ?? EMPTY_BOUNDS,
+    );
   }
 
-  private releaseOldestCell(): void {
-    const recentMeshes = this.chunks.get(RECENT_CHUNK_KEY);
-    for (const mesh of recentMeshes.filter(({ cellKey }) => cellKey === recentMeshes[0].cellKey)) {
-      this.removeFromChunk(mesh);
-      this.addToChunk(mesh);
-    }
-  }
-
-  private addToChunk(mesh: ElementMesh): void {
-    const chunkKey = this.getChunkKey(mesh);
-    this.chunks.add(chunkKey, mesh);
-    this.invalidateChunk(chunkKey);
-  }
-
-  private removeFromChunk(mesh: ElementMesh): void {
-    const chunkKey = this.getChunkKey(mesh);
-    this.chunks.delete(chunkKey, mesh);
-    this.recentIds.delete(mesh.id);
-    this.invalidateChunk(chunkKey);
+  private replaceBounds(before: Bounds3, after: Bounds3): void {
+    const total = this.bounds && mergeBounds3(this.bounds, after);
+    const canShrink = SIDES.some(
+      side => before[side] === total?.[side] && after[side] !== total[side],
+    );
+    this.bounds = canShrink ? undefined : total;
   }
 
   private invalidateChunk(chunkKey: string): void {

@@ -75,21 +75,35 @@ describe('scene updates', () => {
       updateScene();
     }
 
-    // Ten cells, the recent edits, the selection and the ground.
-    expect(renderer.chunks.size).toBeLessThanOrEqual(10 + 3);
+    // Ten cells, the selection and the ground.
+    expect(renderer.chunks.size).toBeLessThanOrEqual(10 + 2);
   });
 
-  it('includes an edit that is made while the update is being built', () => {
-    const { editor, builder, renderer } = createTestScene();
-    const wallId = addWall(editor, [0, 0], [5000, 0]);
-    const job = builder.buildUpdate();
-    job.next();
-    job.next();
+  it.each([1, 2, 3, 4, 5])(
+    'includes an edit that is made after step %d of the update',
+    stepCount => {
+      const { editor, builder, renderer } = createTestScene();
+      const wallId = addWall(editor, [0, 0], [5000, 0]);
+      const job = builder.buildUpdate();
+      Array.from({ length: stepCount }).forEach(() => job.next());
 
-    setRecordFields(editor, 'elements', wallId, { baseLine: createBaseLine(0, 7000) });
-    renderer.applyUpdate(completeJob(job));
+      setRecordFields(editor, 'elements', wallId, { baseLine: createBaseLine(0, 7000) });
+      renderer.applyUpdate(completeJob(job));
 
-    expect(renderer.getShownBounds().maxX).toBe(7000);
+      expect(renderer.getShownBounds().maxX).toBe(7000);
+    },
+  );
+
+  it('shrinks the ground when the outermost element is deleted', () => {
+    const { editor, builder, updateScene } = createSceneWithWalls(2);
+    const { ground } = builder.summary;
+    addWall(editor, [0, 50_000], [5000, 50_000]);
+    updateScene();
+
+    editor.undo();
+    updateScene();
+
+    expect(builder.summary.ground).toEqual(ground);
   });
 
   it('releases every chunk when the last element is deleted', () => {

@@ -1,4 +1,3 @@
-import { getElementDefinition } from '#features/elements/domain';
 import type { ModelReader } from '#features/model/domain';
 import {
   calculateBounds3,
@@ -24,9 +23,8 @@ export function calculateModelBounds(model: ModelReader, frame: Frame3): Bounds3
 }
 
 function calculateWorldBounds(model: ModelReader): Bounds3 {
-  const elementBounds = model
+  const elements = model
     .searchElements(INFINITE_BOUNDS)
-    .filter(element => element.category !== 'propertyLine')
-    .map(element => getElementDefinition(element.category).getBounds(element, model));
-  return elementBounds.length === 0 ? EMPTY_MODEL_BOUNDS : elementBounds.reduce(mergeBounds3);
+    .filter(element => element.category !== 'propertyLine');
+  return elements.length === 0 ? EMPTY_MODEL_BOUNDS : model.measureElements(elements);
 }

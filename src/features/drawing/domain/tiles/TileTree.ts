@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { hasBoundsOverlap2, type Bounds2 } from '#shared/domain/geometry';
 import {
   collectLeaves,
@@ -41,6 +42,10 @@ export class TileTree<Item extends TileItem, Drawing> {
     if (item === previousItem) {
       return;
     }
+    if (item && previousItem && isEqual(item.bounds, previousItem.bounds)) {
+      this.swapItem(this.root, previousItem, item);
+      return;
+    }
     if (item) {
       this.addItem(this.root, item);
     }
@@ -56,6 +61,17 @@ export class TileTree<Item extends TileItem, Drawing> {
   /** Returns the tiles that have items. */
   listTiles(): Tile<Item, Drawing>[] {
     return collectLeaves(this.root, []);
+  }
+
+  /** Items with equal bounds are in the same tiles, and leave the division as it is. */
+  private swapItem(outerNode: TileNode<Item, Drawing>, previousItem: Item, item: Item): void {
+    const node = findEnclosingNode(outerNode, item.bounds);
+    if (node.halves) {
+      this.swapItem(node.halves.lower, previousItem, item);
+      this.swapItem(node.halves.upper, previousItem, item);
+    } else if (node.items.delete(previousItem)) {
+      node.items.add(item);
+    }
   }
 
   private addItem(outerNode: TileNode<Item, Drawing>, item: Item): void {

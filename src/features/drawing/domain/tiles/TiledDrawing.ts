@@ -1,10 +1,10 @@
-import isEqual from 'fast-deep-equal';
 import type { Id, Project, SunSettings } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
 import { createDisplayGroup, PAINT_ORDER, type DisplayGroup } from '#shared/domain/display-list';
 import { hasBoundsOverlap2, isPointInBounds2, type Bounds2 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import type { ElementSymbol } from '../elements/ElementSymbol';
+import { keepEqualParts } from '../elements/keepEqualParts';
 import type { ViewElement } from '../elements/ViewElement';
 import { createUnderlayGroup } from '../graphics/createUnderlayGroup';
 import type { ProjectedElement } from '../projection/projectElement';
@@ -40,11 +40,7 @@ export class TiledDrawing {
     if (newElement === previousElement) {
       return;
     }
-    // An edit of a long wall rebuilds the symbol of every door and room along it, mostly unchanged.
-    const element =
-      previousElement.symbol && isEqual(previousElement.symbol, newElement.symbol)
-        ? { ...newElement, symbol: previousElement.symbol }
-        : newElement;
+    const element = keepEqualParts(previousElement, newElement);
     this.bodyTiles.replaceItem(previousElement.body, element.body);
     this.symbolTiles.replaceItem(previousElement.symbol, element.symbol);
     this.elements.set(id, element);

@@ -15,7 +15,7 @@ export function validateRules(
       throw violation;
     }
   }
-  for (const id of listNeighbourIds(model, previous, affectedIds)) {
+  for (const id of listNeighbourIds(model)) {
     const violation = findNewViolation(model, previous, id);
     if (violation) {
       const { category } = model.getRecord('elements', id);

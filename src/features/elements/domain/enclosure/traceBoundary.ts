@@ -121,14 +121,17 @@ function findJunctionDistance(
   { point, direction }: Ray,
   minimumDistance: number,
 ): number {
+  const { x, y } = point;
+  const { x: directionX, y: directionY } = direction;
   let junctionDistance = Infinity;
+  // An arc has many edges, so most of them are rejected without a function call.
   for (const { edges } of boundaries) {
     for (const edge of edges) {
-      const startVector = subtract2(edge.start, point);
-      const startOffset = cross2(direction, startVector);
-      const sine = cross2(direction, edge.direction);
+      const startOffset = directionX * (edge.start.y - y) - directionY * (edge.start.x - x);
+      const sine = directionX * edge.direction.y - directionY * edge.direction.x;
       const isCrossing = startOffset < -JOIN_TOLERANCE_MM && startOffset + sine * edge.length > 0;
-      if (isCrossing || Math.abs(startOffset) <= JOIN_TOLERANCE_MM) {
+      if (isCrossing || (startOffset <= JOIN_TOLERANCE_MM && startOffset >= -JOIN_TOLERANCE_MM)) {
+        const startVector = subtract2(edge.start, point);
         const lengthToRay = isCrossing ? -startOffset / sine : 0;
         const distance = dot2(direction, addScaled2(startVector, edge.direction, lengthToRay));
         if (distance > minimumDistance && distance < junctionDistance) {
@@ -147,30 +150,30 @@ function findLeftmostEdge(
 ): BoundaryEdge | undefined {
   let leftmostEdge: BoundaryEdge | undefined;
   let largestAngle = -Infinity;
-  for (const { edges } of boundaries) {
-    for (const edge of edges) {
-      if (isLeavingPoint(edge, point)) {
-        const angle = Math.atan2(
-          cross2(direction, edge.direction),
-          dot2(direction, edge.direction),
-        );
-        const turnAngle = angle > MAXIMUM_TURN_ANGLE ? -Math.PI : angle;
-        if (turnAngle > largestAngle) {
-          leftmostEdge = edge;
-          largestAngle = turnAngle;
-        }
-      }
+  for (const edge of listLeavingEdges(boundaries, point)) {
+    const angle = Math.atan2(cross2(direction, edge.direction), dot2(direction, edge.direction));
+    const turnAngle = angle > MAXIMUM_TURN_ANGLE ? -Math.PI : angle;
+    if (turnAngle > largestAngle) {
+      leftmostEdge = edge;
+      largestAngle = turnAngle;
     }
   }
   return leftmostEdge;
 }
 
-function isLeavingPoint({ start, direction, length }: BoundaryEdge, point: Point2): boolean {
-  const vector = subtract2(point, start);
-  const distanceAlong = dot2(direction, vector);
-  return (
-    Math.abs(cross2(direction, vector)) <= JOIN_TOLERANCE_MM &&
-    distanceAlong >= -JOIN_TOLERANCE_MM &&
-    distanceAlong < length - JOIN_TOLERANCE_MM
-  );
+function listLeavingEdges(boundaries: readonly Boundary[], { x, y }: Point2): BoundaryEdge[] {
+  const leavingEdges: BoundaryEdge[] = [];
+  for (const { edges } of boundaries) {
+    for (const edge of edges) {
+      const { start, direction } = edge;
+      const offset = direction.x * (y - start.y) - direction.y * (x - start.x);
+      if (offset <= JOIN_TOLERANCE_MM && offset >= -JOIN_TOLERANCE_MM) {
+        const distance = direction.x * (x - start.x) + direction.y * (y - start.y);
+        if (distance >= -JOIN_TOLERANCE_MM && distance < edge.length - JOIN_TOLERANCE_MM) {
+          leavingEdges.push(edge);
+        }
+      }
+    }
+  }
+  return leavingEdges;
 }

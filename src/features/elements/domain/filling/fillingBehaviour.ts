@@ -4,7 +4,7 @@ import type { ElementDefinition } from '../ElementDefinition';
 import { followHost, HOSTED_BEHAVIOUR } from '../hosted/hostedBehaviour';
 import { HOSTED_PARAMETERS } from '../hosted/hostedParameters';
 import { validateHostedElement } from '../hosted/validateHostedElement';
-import { getNextNumber } from '../numbering/getNextNumber';
+import { takeCopyNumber } from '../numbering/takeCopyNumber';
 import {
   COMMENTS_PARAMETER,
   createBooleanFieldParameter,
@@ -56,8 +56,8 @@ export const FILLING_BEHAVIOUR: Omit<ElementDefinition<Filling>, 'labelKey' | 'g
     followTypeSize(filling, transaction);
     followHost(filling, transaction);
   },
-  initializeCopy: (draft, model) => {
-    draft.mark = getNextNumber(model, draft.category);
+  initializeCopy: (draft, transaction) => {
+    draft.mark = takeCopyNumber(transaction, draft.category);
   },
   applyType: (draft, model) => {
     const { width, height, sillHeight } = readFillingType(model, draft.typeId);

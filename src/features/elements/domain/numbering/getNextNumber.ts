@@ -6,7 +6,7 @@ import {
 } from '#features/model/domain';
 import { extrudeBounds } from '#shared/domain/geometry';
 
-type NumberedCategory = 'door' | 'window' | 'room';
+export type NumberedCategory = 'door' | 'window' | 'room';
 
 /** Windows in walls, roofs and dormers share one sequence. */
 const SEQUENCE_CATEGORIES = {

@@ -1,7 +1,7 @@
 import type { ModelReader, Room } from '#features/model/domain';
 import { TEXT_SIZES, type Primitive, type TextContext } from '#shared/domain/display-list';
-import type { Point2 } from '#shared/domain/geometry';
-import { layOutText, type TextLayout } from '#shared/domain/text';
+import { calculateBounds2, type Point2, type Region } from '#shared/domain/geometry';
+import { layOutText, measureText, wrapText, type TextLayout } from '#shared/domain/text';
 import type { PlanSymbolContext } from '../ElementDefinition';
 import { findDuplicateRoom, findRoomEnclosure } from './roomEnclosure';
 
@@ -28,18 +28,25 @@ export function buildRoomSymbol(room: Room, { model, view, text }: PlanSymbolCon
   if (view.levelId !== room.levelId) {
     return [];
   }
-  return layOutRoomLabel(listRoomLabelLines(room, model, text), room.point, view.scale);
+  const lines = listRoomLabelLines(room, model, text);
+  return layOutRoomLabel(lines, room.point, view.scale, findRoomEnclosure(model, room.id)?.region);
 }
 
+/** The name wraps at the width of `region`, so that it does not run into the next room's label. */
 export function layOutRoomLabel(
-  lines: readonly LabelLine[],
+  [name, ...otherLines]: readonly LabelLine[],
   point: Point2,
   scale: number,
+  region: Region | undefined,
 ): Primitive[] {
-  return lines.flatMap((line, index) =>
+  const bounds = region && calculateBounds2(region[0]);
+  const isWithinWidth = (line: string): boolean =>
+    !bounds || measureText(line.trim(), 'Inter-SemiBold') * TEXT_SIZES.normal * scale <= bounds.maxX - bounds.minX;
+  const nameLines = isWithinWidth(name.text) ? [name.text] : wrapText(name.text, isWithinWidth);
+  return [...nameLines.map(text => ({ ...name, text })), ...otherLines].flatMap((line, index) =>
     layOutText({
       ...line,
-      position: { x: point.x, y: point.y + (0.5 - index) * LINE_PITCH * scale },
+      position: { x: point.x, y: point.y + (nameLines.length / 2 - index) * LINE_PITCH * scale },
       size: TEXT_SIZES.normal,
       scale,
       alignment: 'centre',

@@ -11,7 +11,7 @@ import {
 } from '#shared/domain/geometry';
 import type { Bounds2, Point3 } from '#shared/domain/geometry';
 import type { ElementDefinition } from '../ElementDefinition';
-import { getNextNumber } from '../numbering/getNextNumber';
+import { takeCopyNumber } from '../numbering/takeCopyNumber';
 import {
   COMMENTS_PARAMETER,
   createTextFieldParameter,
@@ -98,7 +98,7 @@ export const roomDefinition: ElementDefinition<Room> = {
   transform: (draft, { plan }) => {
     draft.point = transformPoint(plan, draft.point);
   },
-  initializeCopy: (draft, model) => {
-    draft.number = getNextNumber(model, 'room');
+  initializeCopy: (draft, transaction) => {
+    draft.number = takeCopyNumber(transaction, 'room');
   },
 };

@@ -10,6 +10,7 @@ import { updateWallNeighbours } from './editing/updateWallNeighbours';
 import { completeWallSplit } from './editing/wallOpenings';
 import { WALL_PARAMETERS } from './editing/wallParameters';
 import { findWallAlteration } from './geometry/findWallAlteration';
+import { getWallFootprint } from './geometry/getWallFootprint';
 import { getWallSolids } from './geometry/getWallSolids';
 import { getWallLayout } from './getWallLayout';
 import { getWallReferences } from './getWallReferences';
@@ -27,6 +28,7 @@ export const wallDefinition: ElementDefinition<Wall> = {
       : [],
   getBounds: (wall, records) => calculateWallBounds(getWallLayout(wall, records)),
   buildSolids: (wall, { model }) => getWallSolids(model, wall.id),
+  getFootprint: (wall, model) => getWallFootprint(model, wall.id),
   findAlteration: findWallAlteration,
   getHandles: getWallHandles,
   getReferences: getWallReferences,

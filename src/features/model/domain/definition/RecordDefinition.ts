@@ -102,8 +102,8 @@ export interface RecordDefinition<Target> {
   completeSplit?(first: Target, second: Target, transaction: Transaction): void;
   /** Runs after a record that `record` refers to was split. */
   updateAfterSplit?(record: Target, split: RecordSplit, transaction: Transaction): void;
-  /** Gives a copy the values that must be unique, such as a mark. It is not in `model` yet. */
-  initializeCopy?(draft: Draft<Target>, model: ModelReader): void;
+  /** Gives a copy the values that must be unique, such as a mark. It is not in the model yet. */
+  initializeCopy?(draft: Draft<Target>, transaction: Transaction): void;
   /** Creates the records that a copy needs, after all copies of a command are written. */
   completeCopy?(copy: Target, transaction: Transaction): void;
   /** Copies the values that come from the type, such as a size, after `typeId` was changed. */

@@ -67,12 +67,11 @@ export class DerivationCache {
   }
 
   invalidateSpatialQueries(bounds: Bounds3, category: Category): void {
-    const isAffected = (query: SpatialQuery): boolean =>
-      hasBoundsOverlap3(query.bounds, bounds) && (query.categories?.includes(category) ?? true);
-    this.spatialReaders
-      .search(bounds)
-      .filter(entry => entry.spatialQueries.some(isAffected))
-      .forEach(entry => this.invalidateEntry(entry));
+    for (const entry of this.spatialReaders.search(bounds)) {
+      if (hasAffectedQuery(entry, bounds, category)) {
+        this.invalidateEntry(entry);
+      }
+    }
   }
 
   evict(derivation: AnyDerivation): void {
@@ -178,6 +177,15 @@ export class DerivationCache {
     }
     this.spatialReaders.delete(entry);
   }
+}
+
+function hasAffectedQuery(entry: CacheEntry, bounds: Bounds3, category: Category): boolean {
+  for (const query of entry.spatialQueries) {
+    if ((query.categories?.includes(category) ?? true) && hasBoundsOverlap3(query.bounds, bounds)) {
+      return true;
+    }
+  }
+  return false;
 }
 
 function captureOutcome(readValue: () => unknown): Outcome {

@@ -1,7 +1,7 @@
 import type { Bounds3 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import type { RecordChange, RecordReader } from '../document';
-import type { Category, ElementOf, Id, RecordEntry } from '../schema';
+import type { Category, Element, ElementOf, Id, RecordEntry } from '../schema';
 import type { Scope } from '../scope/Scope';
 
 /** The records of the open document, their indexes, and cached values derived from them. */
@@ -12,6 +12,8 @@ export interface ModelReader extends RecordReader {
   searchElements<C extends Category>(bounds: Bounds3, categories?: readonly C[]): ElementOf<C>[];
   /** Like `searchElements`, for the elements of every phase and design option. */
   searchAllScopes<C extends Category>(bounds: Bounds3, categories?: readonly C[]): ElementOf<C>[];
+  /** Returns the merged `getBounds` of `elements`, from the spatial index. */
+  measureElements(elements: readonly Element[]): Bounds3;
   /** Returns the reader of another phase or choice of design options. */
   selectScope(scope: Scope): ModelReader;
   /** Returns the cached value of `derivation` for `key` in `scope`, and computes it if necessary. */

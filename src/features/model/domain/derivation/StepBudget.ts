@@ -1,5 +1,5 @@
-/** A step also includes the derivation that exceeds this, so it is half of a job's slice. */
-const STEP_BUDGET_MS = 3;
+/** A step also includes the derivation that exceeds this, so it is less than a job's slice. */
+const STEP_BUDGET_MS = 2;
 
 /** Limits the time that one step of `readInSteps` spends on new cache entries. */
 export class StepBudget {

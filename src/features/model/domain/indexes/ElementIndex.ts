@@ -1,4 +1,4 @@
-import { BoundsIndex, type Bounds3 } from '#shared/domain/geometry';
+import { BoundsIndex, EMPTY_BOUNDS, type Bounds3 } from '#shared/domain/geometry';
 import { getSpatialDefinition, type DefinitionTable } from '../definition';
 import type { RecordReader } from '../document';
 import type { Category, Element, Id } from '../schema';
@@ -39,6 +39,11 @@ export class ElementIndex {
       this.extents.set(id, extent);
     }
     return previousExtent;
+  }
+
+  /** Empty if `id` is not indexed. */
+  getBounds(id: Id): Bounds3 {
+    return this.extents.get(id)?.bounds ?? EMPTY_BOUNDS;
   }
 
   /** Includes a category whose last element was deleted. */

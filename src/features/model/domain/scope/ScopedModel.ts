@@ -2,7 +2,7 @@ import type { Bounds3 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import type { AnyDerivation, ModelChange, ModelReader, ObservableModel } from '../derivation';
 import { createDocument, RecordReader } from '../document';
-import type { Category, ElementOf, Id, RecordEntry, RecordOf, TableName } from '../schema';
+import type { Category, Element, ElementOf, Id, RecordEntry, RecordOf, TableName } from '../schema';
 import type { Scope } from './Scope';
 import { isElementInScope } from './scopeQueries';
 
@@ -43,6 +43,10 @@ export class ScopedModel extends RecordReader implements ObservableModel {
 
   searchAllScopes<C extends Category>(bounds: Bounds3, categories?: readonly C[]): ElementOf<C>[] {
     return this.root.searchAllScopes(bounds, categories);
+  }
+
+  measureElements(elements: readonly Element[]): Bounds3 {
+    return this.root.measureElements(elements);
   }
 
   selectScope(scope: Scope): ObservableModel {

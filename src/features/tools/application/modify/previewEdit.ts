@@ -1,4 +1,4 @@
-import { getRecordOutline } from '#features/drawing/domain';
+import { findFootprintOutline, getRecordOutline } from '#features/drawing/domain';
 import type { Command, Id, ModelReader } from '#features/model/domain';
 import type { RecordOutline } from '#features/views/domain';
 import type { ColourRole, Primitive } from '#shared/domain/display-list';
@@ -41,13 +41,17 @@ export function previewEdit(
   const view = host.view.getView();
   const { text } = host.getEnvironment();
   const result = host.editor.previewTransaction(edit.command, ({ model, change }) => {
-    const changedIds = change.recordChanges.map(({ id }) => id);
+    const changedIds = new Set<Id | null | undefined>(change.recordChanges.map(({ id }) => id));
     // The openings of a stretched wall change their offsets only to stay where they are.
-    const drawnIds = changedIds.filter(
-      id => !changedIds.some(other => other === findHostId(host, id)),
-    );
+    const outlines = change.recordChanges
+      .filter(({ id }) => !changedIds.has(findHostId(host, id)))
+      .map(({ id, before }) => {
+        const isNeighbour = before !== undefined && !edit.ids.includes(id);
+        const footprint = isNeighbour ? findFootprintOutline(model, view, id) : undefined;
+        return footprint ?? getRecordOutline(model, view, id, text);
+      });
     return {
-      overlay: drawnIds.flatMap(id => drawOutline(getRecordOutline(model, view, id, text))),
+      overlay: outlines.flatMap(outline => drawOutline(outline)),
       values: listValues?.(model) ?? [],
     };
   });

@@ -60,7 +60,7 @@ export const viewDefinition: RecordDefinition<View> = {
       );
     }
   },
-  initializeCopy: (draft, model) => {
+  initializeCopy: (draft, { model }) => {
     const createName = isSectionView(draft) ? createSequentialName : createUniqueName;
     draft.name = createName(draft.name, model.listRecords('views'));
   },

@@ -7,6 +7,9 @@ const MAXIMUM_BANDS_PER_ENTRY = 4;
 /** The band of entries that span more than `MAXIMUM_BANDS_PER_ENTRY`. Every search includes it. */
 const TALL_BAND_INDEX = Infinity;
 
+/** On Hermes, scanning this many entries costs about as much as searching a tree of them. */
+const MAXIMUM_SCANNED_COUNT = 256;
+
 interface Entry<Item> extends Bounds3 {
   readonly item: Item;
   /** In ascending order. */
@@ -16,8 +19,8 @@ interface Entry<Item> extends Bounds3 {
 interface Band<Item> {
   readonly index: number;
   readonly tree: RBush<Entry<Item>>;
-  /** Entries that the next search of this band bulk-loads into `tree`. */
-  readonly pendingEntries: Set<Entry<Item>>;
+  /** Entries that are not in `tree`. A search scans a few, and bulk-loads many into `tree`. */
+  readonly pendingEntries: Entry<Item>[];
 }
 
 /**
@@ -39,7 +42,7 @@ export class BoundsIndex<Item> {
     );
     const entry = { minX, minY, minZ, maxX, maxY, maxZ, item, bands };
     this.entries.set(item, entry);
-    bands.forEach(band => band.pendingEntries.add(entry));
+    bands.forEach(band => band.pendingEntries.push(entry));
   }
 
   delete(item: Item): void {
@@ -49,7 +52,10 @@ export class BoundsIndex<Item> {
     }
     this.entries.delete(item);
     for (const band of entry.bands) {
-      if (!band.pendingEntries.delete(entry)) {
+      const pendingIndex = band.pendingEntries.lastIndexOf(entry);
+      if (pendingIndex >= 0) {
+        band.pendingEntries.splice(pendingIndex, 1);
+      } else {
         band.tree.remove(entry);
       }
     }
@@ -61,11 +67,7 @@ export class BoundsIndex<Item> {
     const firstIndex = getBandIndex(minZ);
     const items: Item[] = [];
     for (const band of this.listSearchedBands(minZ, maxZ)) {
-      if (band.pendingEntries.size > 0) {
-        band.tree.load(Array.from(band.pendingEntries));
-        band.pendingEntries.clear();
-      }
-      for (const entry of band.tree.search(bounds)) {
+      for (const entry of searchBand(band, bounds)) {
         const isLowestCommonBand = band.index === firstIndex || band === entry.bands[0];
         if (isLowestCommonBand && entry.minZ <= maxZ && minZ <= entry.maxZ) {
           items.push(entry.item);
@@ -90,11 +92,26 @@ export class BoundsIndex<Item> {
   private getBand(index: number): Band<Item> {
     let band = this.bands.get(index);
     if (!band) {
-      band = { index, tree: new RBush(), pendingEntries: new Set() };
+      band = { index, tree: new RBush(), pendingEntries: [] };
       this.bands.set(index, band);
     }
     return band;
   }
+}
+
+/** Ignores heights. */
+function searchBand<Item>({ tree, pendingEntries }: Band<Item>, bounds: Bounds3): Entry<Item>[] {
+  if (pendingEntries.length > MAXIMUM_SCANNED_COUNT) {
+    tree.load(pendingEntries.splice(0));
+  }
+  const { minX, minY, maxX, maxY } = bounds;
+  const entries = tree.search(bounds);
+  for (const entry of pendingEntries) {
+    if (entry.minX <= maxX && entry.maxX >= minX && entry.minY <= maxY && entry.maxY >= minY) {
+      entries.push(entry);
+    }
+  }
+  return entries;
 }
 
 /** Returns undefined if the range spans more than `MAXIMUM_BANDS_PER_ENTRY`. */

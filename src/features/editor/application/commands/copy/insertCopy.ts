@@ -13,7 +13,7 @@ export function insertCopy(transaction: Transaction, entry: RecordEntry, id: Id)
     if ('ifc' in draft && draft.ifc) {
       draft.ifc.guid = null;
     }
-    definition?.initializeCopy?.(draft, transaction.model);
+    definition?.initializeCopy?.(draft, transaction);
   });
   transaction.putRecord(entry.table, copy);
   return copy;

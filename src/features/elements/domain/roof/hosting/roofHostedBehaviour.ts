@@ -9,7 +9,7 @@ import {
   transformPoint,
 } from '#shared/domain/geometry';
 import type { ElementDefinition } from '../../ElementDefinition';
-import { getNextNumber } from '../../numbering/getNextNumber';
+import { takeCopyNumber } from '../../numbering/takeCopyNumber';
 import { createRoofError } from '../roofErrors';
 import { findRoofAt } from './findRoofAt';
 import { getRoofSite } from './getRoofSite';
@@ -58,8 +58,8 @@ export const ROOF_HOSTED_BEHAVIOUR: Omit<
   'labelKey' | 'parameters' | 'getHandles' | 'getBounds'
 > = {
   validate: validateRoofOpening,
-  initializeCopy: (draft, model) => {
-    draft.params.mark = getNextNumber(model, 'window');
+  initializeCopy: (draft, transaction) => {
+    draft.params.mark = takeCopyNumber(transaction, 'window');
   },
   getHostId: element => element.hostId,
   getPinnedPoints: element => [element.point],

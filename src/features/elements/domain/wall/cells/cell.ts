@@ -1,4 +1,4 @@
-import { calculateBounds2, POINT_TOLERANCE_MM } from '#shared/domain/geometry';
+import { calculateBounds2, expandBounds2, POINT_TOLERANCE_MM } from '#shared/domain/geometry';
 import type { Bounds2, Ring } from '#shared/domain/geometry';
 import { createHalfPlane, splitRing, type HalfPlane } from './halfPlane';
 import { hasSpanOverlap, subtractSpan, type Span } from './span';
@@ -45,28 +45,34 @@ export function subtractCell(
   cells: readonly Cell[],
   { ring, bounds, spans }: Cell,
 ): readonly Cell[] {
-  if (!cells.some(cell => hasInteriorOverlap(cell.bounds, bounds))) {
+  const indices = listOverlappingIndices(cells, bounds);
+  if (indices.length === 0) {
     return cells;
   }
   const halfPlanes = ring.map((point, index) =>
     createHalfPlane(point, ring[(index + 1) % ring.length]),
   );
-  return spans.reduce(
-    (remainingCells, span) =>
-      remainingCells.flatMap(cell =>
-        hasInteriorOverlap(cell.bounds, bounds) ? subtractPrism(cell, halfPlanes, span) : cell,
-      ),
+  const subtractFromParts = (parts: readonly Cell[], span: Span): readonly Cell[] =>
+    parts.flatMap(part => subtractPrism(part, halfPlanes, span));
+  return indices.reduceRight(
+    (remainingCells, index) =>
+      remainingCells
+        .slice(0, index)
+        .concat(spans.reduce(subtractFromParts, [cells[index]]), remainingCells.slice(index + 1)),
     cells,
   );
 }
 
 /** Bounds that only touch do not overlap. */
-function hasInteriorOverlap(a: Bounds2, b: Bounds2): boolean {
-  const tolerance = POINT_TOLERANCE_MM;
-  return (
-    a.minX + tolerance < b.maxX &&
-    b.minX + tolerance < a.maxX &&
-    a.minY + tolerance < b.maxY &&
-    b.minY + tolerance < a.maxY
-  );
+function listOverlappingIndices(cells: readonly Cell[], area: Bounds2): number[] {
+  const { minX, minY, maxX, maxY } = expandBounds2(area, -POINT_TOLERANCE_MM);
+  const indices: number[] = [];
+  const cellCount = cells.length;
+  for (let index = 0; index < cellCount; index++) {
+    const { bounds } = cells[index];
+    if (bounds.minX < maxX && minX < bounds.maxX && bounds.minY < maxY && minY < bounds.maxY) {
+      indices.push(index);
+    }
+  }
+  return indices;
 }

@@ -1,5 +1,5 @@
 import { getPhaseStatus, type ModelReader } from '#features/model/domain';
-import { calculateBounds2, expandBounds2, hasBoundsOverlap2 } from '#shared/domain/geometry';
+import { expandBounds2, isPointInBounds2 } from '#shared/domain/geometry';
 import type { Bounds2, Point2 } from '#shared/domain/geometry';
 import { subtractCell } from '../cells';
 import { getEndJoin, isInsideWall, listJoinableWalls } from '../joins';
@@ -19,6 +19,9 @@ interface OverlappingWall {
 /** How far a join is expected to extend a wall: the longest mitre of a wall 300 mm thick. */
 const JOIN_REACH_MM = 1500;
 
+/** Covers the tolerance of `isInsideWall`, and the part of an arc beyond its facets. */
+const BOUNDS_MARGIN_MM = 100;
+
 /**
  * Gives each volume that several walls cover to one of them: to the layer of the highest priority,
  * and among equal layers to the wall that has precedence. This makes room for the layers of a
@@ -35,10 +38,16 @@ export function removeOverlaps(
   }
   const reach = expandBounds2(area, JOIN_REACH_MM);
   const neighbours = listJoinableWalls(model, shape, reach);
+  const neighbourAreas = neighbours.map(({ bounds }) => expandBounds2(bounds, BOUNDS_MARGIN_MM));
   // The join of a distant end is not read, so that editing it does not rebuild this wall.
   const isRelevantEnd = (neighbour: WallShape, point: Point2): boolean =>
-    hasBoundsOverlap2(reach, calculateBounds2([point])) ||
-    neighbours.some(other => other !== neighbour && isInsideWall(other, point));
+    isPointInBounds2(point, reach) ||
+    neighbours.some(
+      (other, index) =>
+        isPointInBounds2(point, neighbourAreas[index]) &&
+        other !== neighbour &&
+        isInsideWall(other, point),
+    );
   const ownJoins = [getEndJoin(model, shape.wall.id, 0), getEndJoin(model, shape.wall.id, 1)];
 
   return neighbours
