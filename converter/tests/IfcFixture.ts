@@ -14,9 +14,9 @@ export class IfcFixture {
   private readonly unitFactor: number;
   private readonly context: string;
   private readonly placement: string;
-  private readonly storey: string;
+  readonly storey: string;
 
-  constructor({ unitFactor = 1, storeyOrigin = [0, 0, 0] } = {}) {
+  constructor({ unitFactor = 1, storeyOrigin = [0, 0, 0], otherUnits = [] } = {}) {
     this.unitFactor = unitFactor;
     const millimetre = this.addEntity('IFCSIUNIT(*,.LENGTHUNIT.,.MILLI.,.METRE.)');
     const measure = this.addEntity(
@@ -26,7 +26,9 @@ export class IfcFixture {
     const unit = this.addEntity(
       `IFCCONVERSIONBASEDUNIT(${exponents},.LENGTHUNIT.,'Unit',${measure})`,
     );
-    const units = this.addEntity(`IFCUNITASSIGNMENT((${unit}))`);
+    const units = this.addEntity(
+      `IFCUNITASSIGNMENT((${[unit, ...otherUnits.map(text => this.addEntity(text))]}))`,
+    );
     this.context = this.addEntity(
       `IFCGEOMETRICREPRESENTATIONCONTEXT($,'Model',3,1.E-5,${this.addAxes([0, 0, 0])},$)`,
     );
@@ -102,6 +104,37 @@ export class IfcFixture {
     const opening = this.addProduct('IFCOPENINGELEMENT', { items: [item] });
     this.addRooted('IFCRELVOIDSELEMENT', `$,$,${host},${opening}`);
     return opening;
+  }
+
+  /** Adds a wall of 5000 × 200 × 3000 along the x axis. */
+  addWall(): string {
+    return this.addProduct('IFCWALL', { items: [this.addBox([0, 0, 0], [5000, 200, 3000])] });
+  }
+
+  /** Adds a left-hand door whose only part is a leaf of 900 × 50 × 2100, from `minX`. */
+  addDoor(minX: number, wall?: string): string {
+    const door = this.addProduct('IFCDOOR', {
+      items: [this.addBox([minX, 0, 0], [minX + 900, 50, 2100])],
+      attributes: '$,$,$,$,.SINGLE_SWING_LEFT.,$',
+    });
+    if (wall) {
+      const opening = this.addOpening(wall, this.addBox([minX, -50, 0], [minX + 900, 250, 2100]));
+      this.addRooted('IFCRELFILLSELEMENT', `$,$,${opening},${door}`);
+    }
+    return door;
+  }
+
+  /** `values` has the STEP text of each value by its name. */
+  addPropertySet(owner: string, name: string, values: Record<string, string>): void {
+    const properties = Object.entries(values).map(([key, value]) =>
+      this.addEntity(`IFCPROPERTYSINGLEVALUE('${key}',$,${value},$)`),
+    );
+    const set = this.addRooted('IFCPROPERTYSET', `'${name}',$,(${properties})`);
+    this.addRooted('IFCRELDEFINESBYPROPERTIES', `$,$,(${owner}),${set}`);
+  }
+
+  getGlobalId(reference: string): string {
+    return this.lines[Number(reference.slice(1)) - 1].split("'")[1];
   }
 
   getBytes(): Uint8Array {

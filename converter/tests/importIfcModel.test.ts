@@ -1,69 +1,12 @@
-import type { IfcAPI } from 'web-ifc';
-import {
-  findRoomEnclosure,
-  getElementGeometry,
-  readPropertySets,
-  sumSolidVolumes,
-} from '#features/elements/domain';
-import { importIfcModel, importIfcReference } from '#features/ifc/domain';
-import { loadModel, type Category } from '#features/model/domain';
-import { createTemplateDocument, RECORD_DEFINITIONS } from '#features/projects/domain';
-import { completeJob } from '#shared/domain/job';
-import { createI18n } from '#shared/i18n';
-import { readIfcModel } from '../ifc/read/readIfcModel';
-import { loadIfcApi } from '../loadIfcApi';
+import { findRoomEnclosure, getElementGeometry, readPropertySets } from '#features/elements/domain';
+import { importIfcReference } from '#features/ifc/domain';
+import { createSequentialId } from '#test/builders/createTestEditor';
 import { IfcFixture } from './IfcFixture';
-
-let api: IfcAPI;
-let idCount = 0;
-const createId = () => `id${idCount++}`;
-const template = createTemplateDocument(
-  {
-    templateId: 'metric',
-    id: '00000000-0000-4000-8000-000000000000',
-    name: 'Import',
-    units: 'mm',
-    createdAt: '2026-01-01T00:00:00Z',
-  },
-  { createId, translate: createI18n('en').t },
-);
-
-beforeAll(async () => {
-  api = await loadIfcApi();
-});
-
-function importFixture(fixture: IfcFixture) {
-  const source = readIfcModel(api, fixture.getBytes());
-  const { document, report } = importIfcModel(source, {
-    template,
-    definitions: RECORD_DEFINITIONS,
-    createId,
-  });
-  const model = completeJob(loadModel(document, RECORD_DEFINITIONS));
-  const listElements = (category: Category) =>
-    model.listRecords('elements').filter(element => element.category === category);
-  const getCubicMetres = (category: Category) =>
-    sumSolidVolumes(
-      listElements(category).flatMap(({ id }) => getElementGeometry(model, id).solids),
-    ) / 1e9;
-  return { model, report, listElements, getCubicMetres };
-}
-
-function addWall(fixture: IfcFixture): string {
-  return fixture.addProduct('IFCWALL', { items: [fixture.addBox([0, 0, 0], [5000, 200, 3000])] });
-}
+import { importFixture, readSource } from './importFixture';
 
 test.each([1, 304.8, 1000])('rebuilds a wall and its door in a unit of %d mm', unitFactor => {
   const fixture = new IfcFixture({ unitFactor, storeyOrigin: [0, 0, 3000] });
-  const opening = fixture.addOpening(
-    addWall(fixture),
-    fixture.addBox([1000, -50, 0], [1900, 250, 2100]),
-  );
-  const door = fixture.addProduct('IFCDOOR', {
-    items: [fixture.addBox([1000, 0, 0], [1900, 50, 2100])],
-    attributes: '$,$,$,$,.SINGLE_SWING_LEFT.,$',
-  });
-  fixture.addRooted('IFCRELFILLSELEMENT', `$,$,${opening},${door}`);
+  fixture.addDoor(1000, fixture.addWall());
 
   const { listElements, getCubicMetres } = importFixture(fixture);
 
@@ -84,7 +27,7 @@ test('turns a storey into a level with a plan', () => {
 
 test('keeps a wall with a recess as an exact mesh, and reports why', () => {
   const fixture = new IfcFixture();
-  fixture.addOpening(addWall(fixture), fixture.addBox([1000, -50, 1000], [1100, 20, 1100]));
+  fixture.addOpening(fixture.addWall(), fixture.addBox([1000, -50, 1000], [1100, 20, 1100]));
 
   const { report, getCubicMetres } = importFixture(fixture);
 
@@ -99,7 +42,7 @@ test('keeps a wall with a recess as an exact mesh, and reports why', () => {
 
 test('keeps the full volume of walls that overlap in the file', () => {
   const fixture = new IfcFixture();
-  addWall(fixture);
+  fixture.addWall();
   fixture.addProduct('IFCWALL', { items: [fixture.addBox([0, 0, 0], [200, 4000, 3000])] });
 
   expect(importFixture(fixture).getCubicMetres('wall')).toBeCloseTo((5 + 4) * 3 * 0.2, 4);
@@ -127,7 +70,7 @@ test.each([
 
 test('encloses a room with separators where it has no wall', () => {
   const fixture = new IfcFixture();
-  addWall(fixture);
+  fixture.addWall();
   fixture.addProduct('IFCSPACE', {
     items: [fixture.addBox([0, 200, 0], [5000, 4200, 3000])],
     attributes: "'Hall',$,$,$",
@@ -137,6 +80,25 @@ test('encloses a room with separators where it has no wall', () => {
 
   expect(listElements('roomSeparator')).toHaveLength(3);
   expect(findRoomEnclosure(model, listElements('room')[0].id)?.area).toBeCloseTo(20e6, -2);
+});
+
+test('adds no separator around a column in a room', () => {
+  const fixture = new IfcFixture();
+  fixture.addProduct('IFCCOLUMN', { items: [fixture.addBox([0, 0, 0], [300, 300, 3000])] });
+  const outline = [
+    [300, 0],
+    [4000, 0],
+    [4000, 4000],
+    [0, 4000],
+    [0, 300],
+    [300, 300],
+  ];
+  fixture.addProduct('IFCSPACE', {
+    items: [fixture.addPrism(outline, 0, 3000)],
+    attributes: "'Hall',$,$,$",
+  });
+
+  expect(importFixture(fixture).listElements('roomSeparator')).toHaveLength(4);
 });
 
 test('omits the clearance of a product', () => {
@@ -163,13 +125,11 @@ test('reports a product without a shape', () => {
 
 test('keeps the values of a property set', () => {
   const fixture = new IfcFixture();
-  const properties = [
-    "'FireRating',$,IFCLABEL('60')",
-    "'IsExternal',$,IFCBOOLEAN(.F.)",
-    "'Ratio',$,IFCREAL(0.5)",
-  ].map(text => fixture.addEntity(`IFCPROPERTYSINGLEVALUE(${text},$)`));
-  const set = fixture.addRooted('IFCPROPERTYSET', `'Common',$,(${properties})`);
-  fixture.addRooted('IFCRELDEFINESBYPROPERTIES', `$,$,(${addWall(fixture)}),${set}`);
+  fixture.addPropertySet(fixture.addWall(), 'Common', {
+    FireRating: "IFCLABEL('60')",
+    IsExternal: 'IFCBOOLEAN(.F.)',
+    Ratio: 'IFCREAL(0.5)',
+  });
 
   const { model, listElements } = importFixture(fixture);
 
@@ -183,7 +143,7 @@ test('keeps the values of a property set', () => {
 
 test('moves a distant model to the origin', () => {
   const fixture = new IfcFixture({ storeyOrigin: [6e9, 0, 0] });
-  addWall(fixture);
+  fixture.addWall();
 
   const { model, listElements } = importFixture(fixture);
 
@@ -193,14 +153,14 @@ test('moves a distant model to the origin', () => {
 
 test('aligns a distant reference with the project of the same site', () => {
   const [first, second] = [6e9, 6e9 + 20_000].map(x => new IfcFixture({ storeyOrigin: [x, 0, 0] }));
-  [first, second].forEach(addWall);
+  [first, second].forEach(fixture => fixture.addWall());
   const { model, listElements } = importFixture(first);
   const { minX } = getElementGeometry(model, listElements('wall')[0].id).bounds;
 
-  const { entries } = importIfcReference(readIfcModel(api, second.getBytes()), {
+  const { entries } = importIfcReference(readSource(second), {
     records: model,
     fileName: 'second.ifc',
-    createId,
+    createId: createSequentialId,
   });
 
   expect(entries.filter(({ table }) => table === 'elements')).toMatchObject([

@@ -1,42 +1,23 @@
-import { buildIfcExportData, importIfcModel } from '#features/ifc/domain';
-import { RECORD_DEFINITIONS } from '#features/projects/domain';
-import { completeJob } from '#shared/domain/job';
-import {
-  commitCommand,
-  createSequentialId,
-  createTestEditor,
-} from '#test/builders/createTestEditor';
+import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addDoor, addRoom, addSlabInEnclosure, addWindow } from '#test/builders/elements';
 import { addMeshElement } from '#test/builders/meshes';
 import { addOptionSet, createRenovation, demolishElement } from '#test/builders/renovations';
+import { addCurtainWall } from '#test/builders/structure';
 import { addWall, addWallRectangle, createEditorWithWall, getVolumeM3 } from '#test/builders/walls';
-import { getElementGeometry } from '#features/elements/domain';
-import { createMetricEditor } from '../../dev/samples/createMetricEditor';
-import { readIfcModel } from '../ifc/read/readIfcModel';
-import { writeIfc } from '../ifc/writeIfc';
-import { loadIfcApi } from '../loadIfcApi';
-
-let api;
-let template;
-
-beforeAll(async () => {
-  api = await loadIfcApi();
-  template = createMetricEditor('Reopened').model.getDocument();
-});
-
-function exportText({ model }, scope = {}) {
-  const job = buildIfcExportData(model, { phaseId: null, designOptionIds: [], ...scope });
-  return writeIfc(api, JSON.parse(JSON.stringify(completeJob(job))));
-}
+import { getCurtainLayout, getElementGeometry } from '#features/elements/domain';
+import { getLatestPhaseId, getPhaseStatus } from '#features/model/domain';
+import { exportText, importFixture, listLines, readSource } from './importFixture';
 
 function reopenExport(editor) {
-  const source = readIfcModel(api, new TextEncoder().encode(exportText(editor)), () => {});
-  const options = { template, definitions: RECORD_DEFINITIONS, createId: createSequentialId };
-  return createTestEditor(importIfcModel(source, options).document);
+  return importFixture(exportText(editor)).editor;
 }
 
-function listLines(text, entityName) {
-  return text.split('\n').filter(line => line.includes(`=${entityName}(`));
+function listWallValues(editor, propertyName) {
+  return readSource(exportText(editor))
+    .products.flatMap(product => product.propertySets)
+    .filter(set => set.name === 'Pset_WallCommon')
+    .map(set => Object.fromEntries(set.properties)[propertyName])
+    .sort();
 }
 
 function listElements({ model }, category) {
@@ -99,14 +80,43 @@ describe('the IFC file', () => {
   });
 
   it('gives each wall of all phases its status', () => {
-    const bytes = new TextEncoder().encode(exportText(createExtension()));
+    const statuses = listWallValues(createExtension(), 'Status');
 
-    const statuses = readIfcModel(api, bytes, () => {})
-      .products.flatMap(product => product.propertySets)
-      .filter(set => set.name === 'Pset_WallCommon')
-      .map(set => set.properties.Status);
+    expect(statuses.join(' ')).toBe('DEMOLISH EXISTING EXISTING EXISTING NEW NEW NEW');
+  });
 
-    expect(statuses.sort().join(' ')).toBe('DEMOLISH EXISTING EXISTING EXISTING NEW NEW NEW');
+  it('marks a wall as external unless both of its sides are enclosed', () => {
+    const editor = createTestEditor();
+    addWallRectangle(editor, [0, 0], [8000, 4000]);
+    addWall(editor, [4000, 0], [4000, 4000]);
+
+    expect(listWallValues(editor, 'IsExternal')).toEqual([false, true, true, true, true]);
+  });
+
+  it('marks a wall with 200 mm of structure as load-bearing', () => {
+    expect(listWallValues(createEditorWithWall().editor, 'LoadBearing')).toEqual([true]);
+  });
+
+  it.each([
+    [{ isHandFlipped: false, isFacingFlipped: false }, 'SINGLE_SWING_LEFT'],
+    [{ isHandFlipped: true, isFacingFlipped: false }, 'SINGLE_SWING_RIGHT'],
+    [{ isHandFlipped: false, isFacingFlipped: true }, 'SINGLE_SWING_RIGHT'],
+  ])('gives a door with %j the operation %s', (flips, expected) => {
+    const { editor, wallId } = createEditorWithWall();
+    addDoor(editor, wallId, 2500, flips);
+
+    expect(listLines(exportText(editor), 'IFCDOORTYPE')[0]).toContain(`.${expected}.`);
+  });
+
+  it('has an IfcDoor for the door panel of a curtain wall', () => {
+    const editor = createTestEditor();
+    const id = addCurtainWall(editor, [0, 0], [3000, 0]);
+    const [{ position }] = getCurtainLayout(editor.model, id).cells;
+    updateRecord(editor, 'elements', editor.model.getRecord('elements', id), {
+      panelOverrides: [{ ...position, panelTypeId: 'panel-door' }],
+    });
+
+    expect(listLines(exportText(editor), 'IFCDOOR')).toHaveLength(1);
   });
 
   it('has only the chosen design option', () => {
@@ -194,6 +204,28 @@ describe('a reopened export', () => {
     const [wall] = listElements(reopenExport(editor), 'wall');
 
     expect(wall.bulge).toBeCloseTo(bulge);
+  });
+
+  it('has the phases of existing, demolished and new walls', () => {
+    const reopened = reopenExport(createExtension());
+
+    const { model } = reopened;
+    const statuses = listElements(reopened, 'wall').map(wall =>
+      getPhaseStatus(model, wall, getLatestPhaseId(model)),
+    );
+    expect(statuses.sort().join(' ')).toBe('demolished existing existing existing new new new');
+  });
+
+  it('has the grid lines of a grid with one direction', () => {
+    const editor = createTestEditor();
+    for (const [name, x] of Object.entries({ A: 0, B: 6000 })) {
+      const line = { start: { x, y: 0 }, end: { x, y: 9000 } };
+      updateRecord(editor, 'grids', { id: name, name, bubbles: 'both', pinned: false }, line);
+    }
+
+    const grids = reopenExport(editor).model.listRecords('grids');
+
+    expect(grids.map(({ name }) => name).sort()).toEqual(['A', 'B']);
   });
 
   it('has editable walls, doors, windows, floors and rooms', () => {

@@ -1,5 +1,6 @@
 import { IFCMATERIALDEFINITIONREPRESENTATION } from 'web-ifc';
 import type { SourceProduct } from '#features/ifc/domain';
+import { findMaximumBy } from '#shared/domain/collections';
 import { formatHexColour, type HexColour } from '#shared/domain/display-list';
 import { clamp } from '#shared/domain/geometry';
 import type { StepEntity, StepFile } from './StepFile';
@@ -8,9 +9,7 @@ type MaterialFields = Pick<SourceProduct, 'materialName' | 'layers' | 'isLayerSe
 
 /** The attributes that lead from a material association towards its first IfcMaterial. */
 const MATERIAL_PATH = [
-  'ForLayerSet',
   'ForProfileSet',
-  'MaterialLayers',
   'MaterialProfiles',
   'MaterialConstituents',
   'Materials',
@@ -65,7 +64,11 @@ export function readMaterialFields(
     association,
   );
   return {
-    materialName: firstMaterial?.getText('Name') ?? '',
+    // A mesh has one material, and its thickest layer gives the most telling cut pattern.
+    materialName:
+      findMaximumBy(layers, layer => layer.thickness)?.materialName ??
+      firstMaterial?.getText('Name') ??
+      '',
     layers,
     isLayerSenseNegative: association?.getText('DirectionSense') !== 'POSITIVE',
   };

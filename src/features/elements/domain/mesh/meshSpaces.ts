@@ -43,5 +43,6 @@ export function buildSpaceLabel(
     ],
     regions.map(findInteriorPoint).find(Boolean) ?? element.point,
     view.scale,
+    regions[0],
   );
 }

@@ -56,6 +56,20 @@ describe('the label of a room', () => {
     ]);
   });
 
+  it('wraps a name that is wider than its space', () => {
+    const { editor } = createTwoSpaces();
+
+    const roomId = addRoom(editor, [6000, 2000], {
+      name: 'Otorhinolaryngological electroencephalography',
+    });
+
+    expect(buildPlanSymbol(editor, roomId).map(({ text }) => text)).toEqual([
+      'Otorhinolaryngological',
+      'electroencephalography',
+      '20.00 m²',
+    ]);
+  });
+
   it('says "Not enclosed" outside the walls', () => {
     const { editor } = createTwoSpaces();
 

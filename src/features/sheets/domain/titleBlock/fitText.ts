@@ -1,11 +1,14 @@
 import type { TextPrimitive } from '#shared/domain/display-list';
 import type { Bounds2 } from '#shared/domain/geometry';
-import { layOutText, LINE_HEIGHT, measureText, type TextLayout } from '#shared/domain/text';
+import {
+  layOutText,
+  LINE_HEIGHT,
+  measureText,
+  wrapText,
+  type TextLayout,
+} from '#shared/domain/text';
 
 const SHRINK_FACTOR = 0.94;
-
-/** A line may break after a space or a Chinese character. */
-const WORD_PATTERN = /[\u2E80-\u9FFF]\s*|[^\s\u2E80-\u9FFF]+\s*/g;
 
 export type TextStyle = Pick<TextLayout, 'size' | 'weight' | 'colour'>;
 
@@ -27,16 +30,4 @@ export function fitText(text: string, bounds: Bounds2, style: TextStyle): TextPr
     scale: 1,
     verticalAlignment: 'top',
   });
-}
-
-function wrapText(text: string, isWithinWidth: (line: string) => boolean): string[] {
-  const lines: string[] = [];
-  for (const word of text.match(WORD_PATTERN) ?? []) {
-    if (lines.length > 0 && isWithinWidth(lines[lines.length - 1] + word)) {
-      lines[lines.length - 1] += word;
-    } else {
-      lines.push(word);
-    }
-  }
-  return lines.map(line => line.trim());
 }
