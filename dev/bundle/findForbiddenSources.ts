@@ -3,7 +3,7 @@ import { relative, sep } from 'node:path';
 const FORBIDDEN_PATH_PATTERNS = [
   /^(converter|dev|test)\//,
   /^src\/.*\/tests\//,
-  /node_modules\/(web-ifc|react-native-web)\//,
+  /node_modules\/(web-ifc|dxf-parser|@node-projects\/acad-ts|react-native-web)\//,
   // Metro does not remove unused exports, so this index brings in every icon.
   /\/lucide-react-native\.m?js$/,
 ];
