@@ -22,7 +22,6 @@ test('a DXF opens through the conversion worker, and a tap traces its line', asy
   await test.step('trace the line', async () => {
     await workspace.setZoom(10, [3000, 0]);
     await workspace.chooseTool('Wall');
-    await workspace.pressRadio('Trace');
     await workspace.tapPoints([2000, 0]);
     await workspace.selectAt([2000, 0]);
     await expect(workspace.getControl('textbox', 'Length')).toHaveValue('6000');

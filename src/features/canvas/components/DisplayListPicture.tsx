@@ -4,7 +4,7 @@ import Svg, { Path, Text } from 'react-native-svg';
 import { resolvePrintColour } from '#shared/domain/display-list';
 import type { ColourResolver, DisplayList } from '#shared/domain/display-list';
 import { convertToDegrees } from '#shared/domain/geometry';
-import { createFittedShapes, type FittedShape } from '../domain';
+import { createFittedShapes, isUnderlayGroup, type FittedShape } from '../domain';
 import { useLayoutSize } from '../hooks/useLayoutSize';
 import { useScreenColourResolver } from '../hooks/useScreenColourResolver';
 import { useTexturedPictureUri } from '../hooks/useTexturedPictureUri';
@@ -81,9 +81,10 @@ export const DisplayListPicture = memo(
         style={style}
         onLayout={hasFixedSize ? undefined : handleLayout}
       >
-        {uri ? (
+        {uri !== undefined && (
           <Image source={{ uri }} fadeDuration={0} style={[StyleSheet.absoluteFill, size]} />
-        ) : (
+        )}
+        {uri === undefined && !displayList.groups.some(isUnderlayGroup) && (
           <Svg {...size} style={StyleSheet.absoluteFill}>
             {createFittedShapes(displayList, size, padding).map((shape, index) => (
               <Shape key={index} shape={shape} resolveColour={resolveColour} />

@@ -13,15 +13,16 @@ const TEXT_COST = 10;
 
 const costsByGroup = new WeakMap<DisplayGroup, number>();
 
+export function isUnderlayGroup({ paintOrder }: DisplayGroup): boolean {
+  return paintOrder === PAINT_ORDER.underlayLine || paintOrder === PAINT_ORDER.underlayFill;
+}
+
 /** Returns the groups of a large underlay that are so dense at this zoom that an image is cheaper. */
 export function selectRasterGroups(
   groups: readonly DisplayGroup[],
   mmPerPoint: number,
 ): Set<DisplayGroup> {
-  const underlayGroups = groups.filter(
-    ({ paintOrder }) =>
-      paintOrder === PAINT_ORDER.underlayLine || paintOrder === PAINT_ORDER.underlayFill,
-  );
+  const underlayGroups = groups.filter(isUnderlayGroup);
   if (sumBy(underlayGroups, getVectorCost) <= MAXIMUM_VECTOR_COST) {
     return new Set();
   }

@@ -9,6 +9,7 @@ import { useErrorToast } from '#shared/ui';
 import {
   encodeBase64Chunks,
   fitPicture,
+  isUnderlayGroup,
   type Rasterizer,
   type Size,
   type Viewport,
@@ -39,7 +40,8 @@ function* rasterizePicture(
 
 /**
  * Returns the fitted picture as Skia draws it, because react-native-svg has no perspective
- * patterns. It is undefined without textures, and stays as it was while the next one is drawn.
+ * patterns and is too slow for an imported drawing. It is undefined without either, and stays as
+ * it was while the next one is drawn.
  */
 export function useTexturedPictureUri(
   displayList: DisplayList,
@@ -53,7 +55,8 @@ export function useTexturedPictureUri(
   useEffect(() => {
     const size = { width, height };
     const viewport = fitPicture(displayList.bounds, size, padding);
-    if (!viewport || listTextures(displayList.groups).length === 0) {
+    const { groups } = displayList;
+    if (!viewport || (!groups.some(isUnderlayGroup) && listTextures(groups).length === 0)) {
       setUri(undefined);
       return undefined;
     }

@@ -101,7 +101,7 @@ export class GroupPictureCache {
       bounds,
     );
     const picture = rasterMmPerPoint
-      ? rasterizePicture(skia, vectorPicture, bounds, rasterMmPerPoint)
+      ? rasterizePicture(this.resources, vectorPicture, bounds, rasterMmPerPoint)
       : vectorPicture;
     entry.recording?.picture.dispose();
     entry.recording = { ...options, picture };

@@ -8,13 +8,14 @@ import type {
   StrokeCap,
   StrokeJoin,
 } from '@shopify/react-native-skia';
-import type {
-  ColourResolver,
-  FontName,
-  PathPrimitive,
-  Primitive,
-  TextPrimitive,
-  TexturePaint,
+import {
+  parseHexColour,
+  type ColourResolver,
+  type FontName,
+  type PathPrimitive,
+  type Primitive,
+  type TextPrimitive,
+  type TexturePaint,
 } from '#shared/domain/display-list';
 import { convertToDegrees } from '#shared/domain/geometry';
 import { completeJob } from '#shared/domain/job';
@@ -37,6 +38,8 @@ export interface PaintResources {
   readonly getFont: (name: FontName) => SkFont | undefined;
   /** A fill has its plain colour while its image is undefined. */
   readonly getImage: (texture: TexturePaint) => SkImage | undefined;
+  /** Pixels per point, if the output is a screen. */
+  readonly pixelRatio?: number;
 }
 
 interface PaintOptions {
@@ -87,7 +90,8 @@ export class PrimitivePainter {
     const texture = fill?.texture;
     const image = texture && getImage(texture);
     if (image) {
-      paintTexture(skia, canvas, { path, texture, image, opacity: fill.opacity });
+      const isOnDarkPaper = Math.max(...parseHexColour(resolveColour('paper', 'fill'))) < 128;
+      paintTexture(skia, canvas, { path, texture, image, opacity: fill.opacity, isOnDarkPaper });
     } else if (fill) {
       this.setColour(this.fillPaint, resolveColour(fill.colour, 'fill'), fill.opacity);
       canvas.drawPath(path, this.fillPaint);

@@ -1,10 +1,12 @@
 import type { MipmapMode, SkPicture } from '@shopify/react-native-skia';
 import type { Bounds2 } from '#shared/domain/geometry';
+import type { PaintResources } from './PrimitivePainter';
 import { recordPicture } from './recordPicture';
-import type { SkiaApi } from './SkiaApi';
 import { LINEAR_FILTER } from './skiaImages';
 
-const PIXELS_PER_POINT = 2;
+const MAXIMUM_PIXELS_PER_POINT = 2;
+/** An image stays sharp up to the next zoom step. More would alias, as it has no mipmaps. */
+const OVERSAMPLING = 1.4;
 const NO_MIPMAP: MipmapMode.None = 0;
 
 /**
@@ -12,13 +14,13 @@ const NO_MIPMAP: MipmapMode.None = 0;
  * Without the memory for the image, it returns `picture` itself.
  */
 export function rasterizePicture(
-  skia: SkiaApi,
+  { skia, pixelRatio = 1 }: PaintResources,
   picture: SkPicture,
   bounds: Bounds2,
   mmPerPoint: number,
 ): SkPicture {
   const { minX, minY, maxX, maxY } = bounds;
-  const mmPerPixel = mmPerPoint / PIXELS_PER_POINT;
+  const mmPerPixel = mmPerPoint / Math.min(MAXIMUM_PIXELS_PER_POINT, OVERSAMPLING * pixelRatio);
   const surface = skia.Surface.Make(
     Math.ceil((maxX - minX) / mmPerPixel),
     Math.ceil((maxY - minY) / mmPerPixel),

@@ -34,6 +34,7 @@ describe('snapping to an underlay', () => {
 
   function drawWallStart(point) {
     driver.typeKeys('WA');
+    driver.session.setMode('line');
     driver.tapPoints(point, [9000, 9000]);
     return driver.listBaseLines()[0].slice(0, 2);
   }
@@ -125,7 +126,6 @@ describe('the Trace mode of the wall tool', () => {
   function startTracing(...paths) {
     addPaths(...paths);
     driver.typeKeys('WA');
-    driver.session.setMode('trace');
   }
 
   /** Returns the y values of the faces of the first wall, in its middle. */
@@ -148,6 +148,24 @@ describe('the Trace mode of the wall tool', () => {
     driver.typeKeys('WA');
 
     expect(driver.getState().modeIds).not.toContain('trace');
+  });
+
+  it('is no longer the default once the user has left it', () => {
+    startTracing(...ROOM_PATHS);
+    driver.session.setMode('arc');
+
+    driver.typeKeys('MDWA');
+
+    expect(driver.getState().modeId).toBe('line');
+  });
+
+  it('gives way to drawing lines when the import is undone', () => {
+    startTracing(...ROOM_PATHS);
+    driver.session.undo();
+
+    driver.tapPoints([0, 0], [2000, 0]);
+
+    expect(driver.listBaseLines()).toEqual([[0, 0, 2000, 0]]);
   });
 
   it('centres a wall on a single line', () => {

@@ -1,10 +1,10 @@
-import type { Command, Id, Underlay } from '#features/model/domain';
-import { getBoundsCentre2 } from '#shared/domain/geometry';
+import type { Command, Id, RecordReader, Underlay } from '#features/model/domain';
+import { calculateBounds2, getBoundsCentre2, type Point2 } from '#shared/domain/geometry';
 import { listUnderlays, placeDrawing, type CadDrawing } from '../domain';
 
 /** The longest side of a photo until it is calibrated. */
 const PHOTO_SIDE_MM = 20_000;
-const PHOTO_OPACITY = 0.6;
+const PHOTO_OPACITY = 0.7;
 
 /** An upright JPEG file. Its size is in pixels. */
 export interface PlanPhoto {
@@ -45,21 +45,30 @@ export function insertPhotoUnderlay(
   { fileName, levelId }: UnderlayTarget,
 ): Command<Id> {
   const extents = { minX: 0, minY: 0, maxX: width, maxY: height };
-  return insertUnderlay(
-    {
-      kind: 'image',
-      fileName,
-      levelId,
-      layers: [],
-      extents,
-      basePoint: getBoundsCentre2(extents),
-      origin: { x: 0, y: 0 },
-      rotation: 0,
-      mmPerUnit: PHOTO_SIDE_MM / Math.max(width, height),
-      opacity: PHOTO_OPACITY,
-    },
-    base64Chunks,
-  );
+  return transaction =>
+    insertUnderlay(
+      {
+        kind: 'image',
+        fileName,
+        levelId,
+        layers: [],
+        extents,
+        basePoint: getBoundsCentre2(extents),
+        origin: getWorkAreaCentre(transaction.model),
+        rotation: 0,
+        mmPerUnit: PHOTO_SIDE_MM / Math.max(width, height),
+        opacity: PHOTO_OPACITY,
+      },
+      base64Chunks,
+    )(transaction);
+}
+
+/** The elevations surround the building, or in a new project the area where it is drawn. */
+function getWorkAreaCentre(records: RecordReader): Point2 {
+  const points = records
+    .listRecords('views')
+    .flatMap(view => (view.kind === 'elevation' ? view.sectionLine : []));
+  return points.length > 0 ? getBoundsCentre2(calculateBounds2(points)) : { x: 0, y: 0 };
 }
 
 function insertUnderlay(

@@ -157,6 +157,7 @@ describe('the unit of a drawing', () => {
   it.each([
     [18, 'mm', 'metres'],
     [1800, 'mm', 'centimetres'],
+    [5000, 'mm', 'millimetres'],
     [18_000, 'mm', 'millimetres'],
     [1800, 'ft-in', 'inches'],
     [60, 'ft-in', 'feet'],

@@ -15,6 +15,8 @@ export interface TexturePaint {
   readonly matrix: Matrix3;
   /** `#RRGGBB`, which multiplies the image's colours. */
   readonly tint?: string;
+  /** True for a picture of dark lines on paper, which a dark canvas shows as light on dark. */
+  readonly isLineArt?: boolean;
 }
 
 /** Omits a white tint, which changes nothing and would cost outputs a filter. */

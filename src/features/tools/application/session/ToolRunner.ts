@@ -33,6 +33,8 @@ export class ToolRunner {
   clipboard?: ClipboardContent;
   private viewId?: Id;
   private modeId?: ToolModeId;
+  /** The modes with an `isAvailable` that the user has left. They are no longer the default. */
+  private readonly declinedModeIds = new Set<ToolModeId>();
   private startedTool?: StartedTool;
   private isCommitting = false;
   /** Works in the phase and design options of the open view. */
@@ -63,7 +65,10 @@ export class ToolRunner {
 
   getMode(): ToolMode | undefined {
     const modes = this.listModes();
-    return modes.find(mode => mode.id === this.modeId) ?? modes[0];
+    return (
+      modes.find(mode => mode.id === this.modeId) ??
+      modes.find(mode => !this.declinedModeIds.has(mode.id))
+    );
   }
 
   getPresentation(): ToolPresentation {
@@ -132,6 +137,11 @@ export class ToolRunner {
   }
 
   setMode(modeId: ToolModeId): void {
+    const previousMode = this.getMode();
+    if (previousMode?.isAvailable) {
+      this.declinedModeIds.add(previousMode.id);
+    }
+    this.declinedModeIds.delete(modeId);
     this.modeId = modeId;
     if (this.startedTool?.starter === this.getStarter()) {
       this.startedTool.modeId = modeId;
@@ -174,9 +184,15 @@ export class ToolRunner {
   }
 
   handleModelChange(): void {
-    if (!this.isCommitting && this.hasView()) {
+    if (this.isCommitting || !this.hasView()) {
+      return;
+    }
+    if (this.startedTool?.starter === this.getStarter()) {
       this.updateDraft();
       this.sendEvent({ type: 'modelChanged' });
+    } else {
+      // The edit changed which modes are available.
+      this.startTool(this.activeEntry);
     }
   }
 

@@ -21,7 +21,7 @@ import { TRACE_WALLS_MODE } from './underlay/traceWallsMode';
 
 export const WALL_TOOL: ToolBehaviour = {
   start: startWallFigures,
-  modes: [...SHAPE_MODES, { id: 'freehand', start: startFreehandWalls }, TRACE_WALLS_MODE],
+  modes: [TRACE_WALLS_MODE, ...SHAPE_MODES, { id: 'freehand', start: startFreehandWalls }],
   createDraft: createWallDraft,
 };
 

@@ -15,6 +15,7 @@ import type { CadColour, CadStyle } from '../cad';
 const MAXIMUM_LUMA = 120;
 const LUMA_WEIGHTS = [0.2126, 0.7152, 0.0722];
 const HALFTONE_OPACITY = 0.7;
+const PATTERN_OPACITY = 0.55;
 /** Lines, text and the model's floors stay legible under a solid fill. */
 const FILL_OPACITY = 0.4;
 /** In paper mm. A shorter pattern looks continuous, and costs a segment for each dash. */
@@ -47,7 +48,7 @@ export function getBatchPaint(
   const width = clamp(lineWeight, getLineWidth('fine', scale), getLineWidth('visible', scale));
   const dashes = convertDashes(style.dashes, appearance.mmPerUnit / scale);
   return {
-    stroke: { colour, width, dashes, opacity },
+    stroke: { colour, width, dashes, opacity: opacity * (style.isPattern ? PATTERN_OPACITY : 1) },
     fill: { colour, opacity: opacity * FILL_OPACITY },
   };
 }

@@ -13,7 +13,10 @@ import { drawBatches } from './drawBatches';
 
 /** The drawing is shown as 20 m at 1:150, whatever its unit, where line widths suit a dialog. */
 const PREVIEW_SIDE_MM = 20_000;
-const PREVIEW_SCALE = 150;
+const NORMAL_SCALE = 150;
+/** A large drawing gets lines thinner than a pixel, which Skia draws many times faster. */
+const HAIRLINE_SCALE = 55;
+const LARGE_CHUNK_COUNT = 40;
 
 export function* drawCadPreview({ mainBounds, layers, chunks }: CadDrawing): Job<DisplayList> {
   const underlay = {
@@ -26,18 +29,19 @@ export function* drawCadPreview({ mainBounds, layers, chunks }: CadDrawing): Job
     isHalftone: false,
     opacity: 1,
   };
+  const scale = chunks.length >= LARGE_CHUNK_COUNT ? HAIRLINE_SCALE : NORMAL_SCALE;
   const shownChunks = chunks.filter(({ bounds }) => hasBoundsOverlap2(bounds, mainBounds));
   const groups: DisplayGroup[] = [];
   for (const [index, chunk] of shownChunks.entries()) {
-    const job = drawBatches(readChunkBatches(chunk), { underlay, scale: PREVIEW_SCALE });
+    const job = drawBatches(readChunkBatches(chunk), { underlay, scale });
     const progress = index / shownChunks.length;
     const { fills, lines } = yield* scaleProgress(job, progress, progress);
     groups.push(
-      createDisplayGroup(PAINT_ORDER.underlayFill, fills, PREVIEW_SCALE),
-      createDisplayGroup(PAINT_ORDER.underlayLine, lines, PREVIEW_SCALE),
+      createDisplayGroup(PAINT_ORDER.underlayFill, fills, scale),
+      createDisplayGroup(PAINT_ORDER.underlayLine, lines, scale),
     );
     yield;
   }
   const bounds = calculateBounds2(getUnderlayCorners(underlay));
-  return { ...createDisplayList(groups, PREVIEW_SCALE), bounds };
+  return { ...createDisplayList(groups, scale), bounds };
 }

@@ -12,6 +12,6 @@ export function drawPhoto(
   const down = subtract2(bottomLeft, topLeft);
   const matrix = [across.x, down.x, topLeft.x, across.y, down.y, topLeft.y, 0, 0, 1];
   return createPolygon([corners], {
-    fill: { colour: 'paper', opacity, texture: { image, matrix } },
+    fill: { colour: 'paper', opacity, texture: { image, matrix, isLineArt: true } },
   });
 }

@@ -15,9 +15,9 @@ export const DRAWING_UNITS = [
 export type DrawingUnit = (typeof DRAWING_UNITS)[number];
 
 /** The longest side of a building's drawing, with its dimensions and notes. */
-const SIDE_MM = { minimum: 4000, typical: 30_000, maximum: 400_000 };
-/** A unit of the other system must be closer to the typical size by this factor. */
-const OTHER_SYSTEM_FACTOR = 3;
+const SIDE_MM = { minimum: 4000, typical: 20_000, maximum: 400_000 };
+/** A less common unit must be closer to the typical size by this factor. */
+const RARITY_FACTORS = { centimetres: 3, otherSystem: 5 };
 const DOOR_WIDTH_MM = { minimum: 600, maximum: 1200 };
 const MINIMUM_DOOR_COUNT = 3;
 
@@ -48,12 +48,18 @@ export function findLikelyUnit(
     units.filter(({ mmPerUnit }) => hasDoors(swingRadii, mmPerUnit)),
     ({ mmPerUnit }) => countDoors(swingRadii, mmPerUnit),
   );
-  const unitBySize = findMinimumBy(units, ({ mmPerUnit, isImperial }) => {
-    const ratio = (getLongestSide(extents) * mmPerUnit) / SIDE_MM.typical;
-    const isSameSystem = isImperial === (projectUnits === 'ft-in');
-    return Math.max(ratio, 1 / ratio) * (isSameSystem ? 1 : OTHER_SYSTEM_FACTOR);
+  const unitBySize = findMinimumBy(units, unit => {
+    const ratio = (getLongestSide(extents) * unit.mmPerUnit) / SIDE_MM.typical;
+    return Math.max(ratio, 1 / ratio) * getRarityFactor(unit, projectUnits);
   });
   return unitByDoors ?? unitBySize;
+}
+
+function getRarityFactor({ name, isImperial }: DrawingUnit, projectUnits: LengthUnit): number {
+  if (isImperial !== (projectUnits === 'ft-in')) {
+    return RARITY_FACTORS.otherSystem;
+  }
+  return name === 'centimetres' ? RARITY_FACTORS.centimetres : 1;
 }
 
 export function hasDoors(swingRadii: readonly number[], mmPerUnit: number): boolean {
