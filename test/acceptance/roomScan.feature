@@ -26,6 +26,7 @@ Feature: Scanning a room
     When I start a scan that detects 7 items
     And I press "Done"
     And I uncheck "Floor"
+    And I uncheck "Window"
     And I place the scan in the phase "New construction" at 1000, 2000
     Then the 3D view shows a model from 900, 1900, 0 to 5100, 5100, 2500
     When I press "Undo"

@@ -1,4 +1,4 @@
-/** Builds RoomPlan's JSON from plan coordinates in mm. The preview uses it too, so it has no imports. */
+/** Builds RoomPlan's JSON from plan coordinates in mm. */
 
 type Coordinates = readonly [x: number, y: number];
 type Fields = Record<string, unknown>;

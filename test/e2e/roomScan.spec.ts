@@ -22,7 +22,7 @@ test('a room is scanned, reviewed and placed by pen', async ({ page }) => {
 
   await test.step('drag it by a corner and turn it', async () => {
     await expect(page.getByText('Place scan')).toBeVisible();
-    await workspace.setZoom(20, [3000, 3000]);
+    await workspace.setZoom(20, [2000, 1500]);
     await workspace.dragBetween([0, 0], [5000, 1000]);
     await workspace.enterValue('Angle', 90);
     await workspace.pressButton('Done');

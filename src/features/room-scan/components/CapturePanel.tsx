@@ -66,14 +66,9 @@ export function CapturePanel({
       <ScanFooter actions={children}>
         {isCapturing && (
           <View className="gap-1.5">
-            <View className="flex-row justify-between gap-3">
+            <View className="flex-row flex-wrap justify-between gap-x-3">
               <AppText variant="captionStrong">{t('coverage')}</AppText>
-              <AppText
-                variant="caption"
-                tone="mutedForeground"
-                numberOfLines={1}
-                className="shrink"
-              >
+              <AppText variant="caption" tone="mutedForeground">
                 {groups.map(group => group.title).join(' · ')}
               </AppText>
             </View>

@@ -66,7 +66,11 @@ export function ReviewPanel({
           />
         </View>
         <View className={isStacked ? 'flex-1' : 'w-[360px]'}>
-          <ScrollView key={String(isChoosingItems)} contentContainerClassName="px-5">
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            key={String(isChoosingItems)}
+            contentContainerClassName="px-5"
+          >
             {isChoosingItems ? (
               <ItemChecklist
                 plan={plan}

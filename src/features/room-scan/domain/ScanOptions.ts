@@ -16,15 +16,21 @@ export interface ScanOptions {
   readonly shouldSquare: boolean;
 }
 
-/** A scan shows what already stands, so it belongs to the first phase. */
 export function createDefaultScanOptions(records: RecordReader, levelId: Id): ScanOptions {
   return {
     excludedIds: [],
     levelId,
-    phaseId: listPhases(records)[0].id,
+    phaseId: selectPhaseId(records),
     wallTypeId: findPlainWallTypeId(records) ?? createWallDraft(records, levelId).typeId,
     shouldSquare: true,
   };
+}
+
+/** A scan shows what already stands, but it can join only the walls that exist in its phase. */
+function selectPhaseId(records: RecordReader): Id {
+  const phases = listPhases(records);
+  const walls = records.listRecords('elements').filter(element => element.category === 'wall');
+  return (phases.find(({ id }) => walls.some(wall => wall.phaseCreatedId === id)) ?? phases[0]).id;
 }
 
 /** A scan shows nothing of a wall's construction, so a type of one layer assumes the least. */
@@ -39,9 +45,10 @@ function findPlainWallTypeId(records: RecordReader): Id | undefined {
 
 /** The type editor or an undo can delete a choice before the scan is placed. */
 export function replaceDeletedChoices(records: RecordReader, options: ScanOptions): ScanOptions {
-  const defaults = createDefaultScanOptions(records, options.levelId);
   const selectId = (key: 'phaseId' | 'wallTypeId'): Id =>
-    records.locateRecord(options[key]) ? options[key] : defaults[key];
+    records.locateRecord(options[key])
+      ? options[key]
+      : createDefaultScanOptions(records, options.levelId)[key];
   return { ...options, phaseId: selectId('phaseId'), wallTypeId: selectId('wallTypeId') };
 }
 

@@ -42,7 +42,9 @@ describe('parseRoomPlanJson', () => {
   it('refuses a truncated file', () => {
     const text = JSON.stringify(FIXED_ROOM).slice(0, 200);
 
-    expect(() => parseRoomPlanJson(text)).toThrow(createRefusal('invalidJson'));
+    expect(() => parseRoomPlanJson(text)).toThrow(
+      createRefusal('invalidJson', { detail: expect.stringContaining('SyntaxError') }),
+    );
   });
 
   it.each([[null], [[]], [{ name: 'lintel' }]])('refuses %j, which is not a scan', value => {

@@ -1,7 +1,7 @@
 import { setPinned } from '#features/editor/application';
 import { createWall } from '#features/elements/application';
 import { getWallLayout } from '#features/elements/domain';
-import { listElementTypes, listLevels, listPhases } from '#features/model/domain';
+import { listElementTypes, listLevels } from '#features/model/domain';
 import { commitCommand } from '#test/builders/createTestEditor';
 import { createScanItem, createScanWalls, FIXED_ROOM, listRoomCorners } from '#test/builders/scans';
 import {
@@ -139,10 +139,10 @@ describe('the two faces of a partition', () => {
       { x: -180, y: -2000 },
       { x: -180, y: 9000 },
     ];
-    const fields = { levelId: listLevels(model)[0].id, phaseCreatedId: listPhases(model)[0].id };
+    const levelId = listLevels(model)[0].id;
     const wall = model.getRecord(
       'elements',
-      commitCommand(editor, createWall({ ...fields, baseLine })),
+      commitCommand(editor, createWall({ levelId, baseLine })),
     );
 
     placeTestScan(FIXED_ROOM, { editor });

@@ -9,6 +9,9 @@ import { FloatingCard } from '../layout/FloatingCard';
 /** Clears the top bar of the workspace, and its tool bar when that has two rows. */
 const TOP_OFFSET = 164;
 
+const MINIMUM_DURATION_MS = 4000;
+const DURATION_PER_CHARACTER_MS = 50;
+
 type ToastType = 'info' | 'error';
 
 function ToastCard({ type, message }: { type: ToastType; message?: string }): React.JSX.Element {
@@ -43,7 +46,8 @@ export function ToastHost(): React.JSX.Element {
 }
 
 export function showToast(message: string, type: ToastType = 'info'): void {
-  Toast.show({ type, text1: message });
+  const visibilityTime = Math.max(MINIMUM_DURATION_MS, message.length * DURATION_PER_CHARACTER_MS);
+  Toast.show({ type, text1: message, visibilityTime });
   // VoiceOver and TalkBack do not announce a view because of its alert role.
   AccessibilityInfo.announceForAccessibility(message);
 }

@@ -1,3 +1,4 @@
+import type { Id } from '#features/model/domain';
 import { snapPointer, type ToolHost, type ToolPointer } from '#features/tools/application';
 import { findClosestPoint, getToleranceMm, type Snap } from '#features/tools/domain';
 import {
@@ -28,7 +29,7 @@ export type PoseDrag = (pointer: ToolPointer) => SnappedPose;
 export interface DragSubject {
   readonly host: ToolHost;
   readonly plan: ScanPlan;
-  readonly levelId: string;
+  readonly levelId: Id;
   /** The points by which the scan can be held, in its own coordinates. */
   readonly corners: readonly Point2[];
 }

@@ -1,15 +1,23 @@
-import { createCircle, type Primitive, type TextContext } from '#shared/domain/display-list';
+import {
+  createCircle,
+  createDisplayGroup,
+  PAINT_ORDER,
+  type Primitive,
+  type TextContext,
+} from '#shared/domain/display-list';
 import {
   getCurveLength,
   getCurveMidpoint,
   getCurvePoint,
   getVectorAngle,
+  hasBoundsOverlap2,
   subtract2,
+  type Bounds2,
   type Curve,
 } from '#shared/domain/geometry';
 import { layOutText } from '#shared/domain/text';
 import { getItemNameKey } from '../furnitureFamilies';
-import { listFaces, listFurniture, type ScanPlan } from '../plan/ScanPlan';
+import { listFaces, listFurniture, type PlanFurniture, type ScanPlan } from '../plan/ScanPlan';
 
 /** In screen points. */
 const TEXT_SIZE = 11;
@@ -30,23 +38,30 @@ interface LabelContext {
 
 /** Draws the number and length of each wall and the name of the furniture, where they fit. */
 export function drawScanLabels(plan: ScanPlan, context: LabelContext): Primitive[] {
-  const { text, mmPerPoint: scale } = context;
-  const names = listFurniture(plan).flatMap(item => {
-    const name = text.translate(getItemNameKey(item), { count: 1 });
-    const canFit =
-      item.bottom === 0 &&
-      item.depth > TEXT_SIZE * scale &&
-      measureLabel(name, context) < getCurveLength(item.curve);
-    const position = getCurveMidpoint(item.curve);
-    const rotation = getReadingAngle(item.curve);
-    return canFit
-      ? layOutText({ ...CENTRED_TEXT, text: name, position, rotation, scale, colour: 'muted' })
-      : [];
-  });
-  return [
-    ...names,
-    ...listFaces(plan).flatMap(({ curve }, index) => drawWallLabel(curve, index + 1, context)),
-  ];
+  const labels = listFaces(plan).map(({ curve }, index) =>
+    drawWallLabel(curve, index + 1, context),
+  );
+  const getLabelBounds = (label: readonly Primitive[]): Bounds2 =>
+    createDisplayGroup(PAINT_ORDER.symbol, label, context.mmPerPoint).bounds;
+  for (const item of listFurniture(plan)) {
+    const name = drawFurnitureName(item, context);
+    const bounds = getLabelBounds(name);
+    if (!labels.some(label => hasBoundsOverlap2(getLabelBounds(label), bounds))) {
+      labels.push(name);
+    }
+  }
+  return labels.flat();
+}
+
+function drawFurnitureName(item: PlanFurniture, context: LabelContext): Primitive[] {
+  const scale = context.mmPerPoint;
+  const text = context.text.translate(getItemNameKey(item), { count: 1 });
+  if (item.depth < TEXT_SIZE * scale || measureLabel(text, context) > getCurveLength(item.curve)) {
+    return [];
+  }
+  const position = getCurveMidpoint(item.curve);
+  const rotation = getReadingAngle(item.curve);
+  return layOutText({ ...CENTRED_TEXT, text, position, rotation, scale, colour: 'muted' });
 }
 
 function drawWallLabel(curve: Curve, wallNumber: number, context: LabelContext): Primitive[] {

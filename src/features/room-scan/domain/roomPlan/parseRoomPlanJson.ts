@@ -44,7 +44,8 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw createScanError('invalidJson', `text is not JSON: ${String(error)}`);
+    const detail = String(error);
+    throw createScanError('invalidJson', `text is not JSON: ${detail}`, { detail });
   }
 }
 
