@@ -20,8 +20,9 @@ export function getFamilyTransform(
   { angle, spacing, origin = { x: 0, y: 0 } }: LineFamily,
   { a, b, c, d, e, f }: Transform2,
 ): Transform2 {
-  const cosine = Math.cos(convertToRadians(angle));
-  const sine = Math.sin(convertToRadians(angle));
+  const radians = convertToRadians(angle);
+  const cosine = Math.cos(radians);
+  const sine = Math.sin(radians);
   return {
     a: a * cosine + c * sine,
     b: b * cosine + d * sine,

@@ -5,6 +5,11 @@ import { scanRings, type ScanEdge } from './scanRings';
 /** In line spacings. Assigns a line on a shared edge to one region, whatever the rounding error. */
 const LINE_INDEX_BIAS = 1e-4;
 
+/** Allows for rounding between edges that overlap, as those of a cropped ring can. */
+const MINIMUM_LENGTH = 1e-6;
+
+const CONTINUOUS_LINE = { length: Infinity, period: Infinity, shift: 0 };
+
 /** Appends the parts of `family` inside `rings` to `segments`, by scanline conversion. */
 export function clipLineFamily(
   family: LineFamily,
@@ -13,47 +18,47 @@ export function clipLineFamily(
   segments: Point2[][],
 ): void {
   const transform = getFamilyTransform(family, patternTransform);
-  const { a, b, c, d, e, f } = transform;
-  const { length = 0, period = 0, shift = 0 } = family.dash ?? {};
-
-  function addSegment(lineIndex: number, start: number, end: number): void {
-    const originX = c * lineIndex + e;
-    const originY = d * lineIndex + f;
-    segments[segments.length] = [
-      { x: originX + a * start, y: originY + b * start },
-      { x: originX + a * end, y: originY + b * end },
-    ];
-  }
+  const { dash } = family;
+  const { length, period, shift } = dash ?? CONTINUOUS_LINE;
+  let segmentCount = segments.length;
 
   function addLines(left: ScanEdge, right: ScanEdge, startY: number, endY: number): void {
+    const { a, b, c, d, e, f } = transform;
+    const { originX: leftX, slope: leftSlope } = left;
+    const { originX: rightX, slope: rightSlope } = right;
     for (let y = startY; y < endY; y++) {
-      addSegment(y, left.originX + left.slope * y, right.originX + right.slope * y);
-    }
-  }
-
-  function addDashes(left: ScanEdge, right: ScanEdge, startY: number, endY: number): void {
-    for (let y = startY; y < endY; y++) {
-      const spanStart = left.originX + left.slope * y;
-      const spanEnd = right.originX + right.slope * y;
+      const spanStart = leftX + leftSlope * y;
+      const spanEnd = rightX + rightSlope * y;
       const phase = shift * y;
-      const firstStart = phase + (Math.floor((spanStart - length - phase) / period) + 1) * period;
-      for (let start = firstStart; start < spanEnd; start += period) {
-        const end = start + length;
-        addSegment(y, start > spanStart ? start : spanStart, end < spanEnd ? end : spanEnd);
+      let dashStart = dash
+        ? phase + (Math.floor((spanStart - length - phase) / period) + 1) * period
+        : spanStart;
+      for (; dashStart < spanEnd; dashStart += period) {
+        const start = dashStart > spanStart ? dashStart : spanStart;
+        const end = dashStart + length < spanEnd ? dashStart + length : spanEnd;
+        if (end - start > MINIMUM_LENGTH) {
+          const originX = c * y + e;
+          const originY = d * y + f;
+          segments[segmentCount++] = [
+            { x: originX + a * start, y: originY + b * start },
+            { x: originX + a * end, y: originY + b * end },
+          ];
+        }
       }
     }
   }
 
-  scanRings(
-    rings.map(ring => convertToFamilyCoordinates(ring, transform)),
-    family.dash ? addDashes : addLines,
-  );
+  scanRings(rings, invertFamilyTransform(transform), addLines);
 }
 
-function convertToFamilyCoordinates(ring: Ring, { a, b, c, d, e, f }: Transform2): Ring {
+function invertFamilyTransform({ a, b, c, d, e, f }: Transform2): Transform2 {
   const determinant = a * d - b * c;
-  return ring.map(({ x, y }) => ({
-    x: (d * (x - e) - c * (y - f)) / determinant,
-    y: (a * (y - f) - b * (x - e)) / determinant - LINE_INDEX_BIAS,
-  }));
+  return {
+    a: d / determinant,
+    b: -b / determinant,
+    c: -c / determinant,
+    d: a / determinant,
+    e: (c * f - d * e) / determinant,
+    f: (b * e - a * f) / determinant - LINE_INDEX_BIAS,
+  };
 }

@@ -1,4 +1,4 @@
-import type { Ring } from '../geometry';
+import type { Ring, Transform2 } from '../geometry';
 
 /** Receives the lines from `startY` to before `endY`, each between the two edges. */
 type BandVisitor = (left: ScanEdge, right: ScanEdge, startY: number, endY: number) => void;
@@ -13,81 +13,95 @@ export interface ScanEdge {
 
 /**
  * Calls `visitBand` for the intervals of the lines of integer y that are inside `rings` by the
- * even-odd rule. The edges of `rings` must not cross each other.
+ * even-odd rule, after `transform`. The edges of `rings` must not cross each other.
  */
-export function scanRings(rings: readonly Ring[], visitBand: BandVisitor): void {
-  const edges = listScanEdges(rings).sort((a, b) => a.startY - b.startY);
-  const activeEdges: ScanEdge[] = [];
-  let nextIndex = 0;
-  let startY = edges[0]?.startY ?? Infinity;
+export function scanRings(
+  rings: readonly Ring[],
+  transform: Transform2,
+  visitBand: BandVisitor,
+): void {
+  const edges = listScanEdges(rings, transform).sort((a, b) => a.startY - b.startY);
+  const edgeCount = edges.length;
+  // The edges from `startIndex` to before `endIndex` cross the current band.
+  let startIndex = 0;
+  let endIndex = 0;
+  let startY = edges[0]?.startY;
   // Each iteration handles a band of lines that cross the same edges in the same order.
-  while (startY < Infinity) {
-    while (nextIndex < edges.length && edges[nextIndex].startY === startY) {
-      activeEdges.push(edges[nextIndex++]);
+  while (startIndex < edgeCount) {
+    while (endIndex < edgeCount && edges[endIndex].startY === startY) {
+      endIndex++;
     }
-    const endY = findBandEnd(
-      activeEdges,
-      nextIndex < edges.length ? edges[nextIndex].startY : Infinity,
-    );
-    scanBand(activeEdges, startY, endY, visitBand);
-    removeEndedEdges(activeEdges, endY);
+    let endY = endIndex < edgeCount ? edges[endIndex].startY : Infinity;
+    for (let index = startIndex; index < endIndex; index++) {
+      const edgeEndY = edges[index].endY;
+      endY = edgeEndY < endY ? edgeEndY : endY;
+    }
+    sortEdges(edges, startIndex, endIndex, (startY + endY - 1) / 2);
+    for (let index = startIndex + 1; index < endIndex; index += 2) {
+      visitBand(edges[index - 1], edges[index], startY, endY);
+    }
+    startIndex = removeEndedEdges(edges, startIndex, endIndex, endY);
     startY = endY;
   }
 }
 
-function listScanEdges(rings: readonly Ring[]): ScanEdge[] {
+function listScanEdges(rings: readonly Ring[], { a, b, c, d, e, f }: Transform2): ScanEdge[] {
   const edges: ScanEdge[] = [];
-  rings.forEach(ring => {
-    for (let index = 0; index < ring.length; index++) {
-      const a = ring[index];
-      const b = ring[(index + 1) % ring.length];
-      const startY = Math.ceil(a.y < b.y ? a.y : b.y);
-      const endY = Math.ceil(a.y < b.y ? b.y : a.y);
-      if (startY < endY) {
-        const slope = (b.x - a.x) / (b.y - a.y);
-        edges.push({ startY, endY, originX: a.x - slope * a.y, slope });
+  for (const ring of rings) {
+    const last = ring[ring.length - 1];
+    let previousX = a * last.x + c * last.y + e;
+    let previousY = b * last.x + d * last.y + f;
+    let previousLineY = Math.ceil(previousY);
+    for (const point of ring) {
+      const x = a * point.x + c * point.y + e;
+      const y = b * point.x + d * point.y + f;
+      const lineY = Math.ceil(y);
+      if (lineY > previousLineY || lineY < previousLineY) {
+        const slope = (x - previousX) / (y - previousY);
+        edges[edges.length] = {
+          startY: lineY < previousLineY ? lineY : previousLineY,
+          endY: lineY < previousLineY ? previousLineY : lineY,
+          originX: previousX - slope * previousY,
+          slope,
+        };
       }
+      previousX = x;
+      previousY = y;
+      previousLineY = lineY;
     }
-  });
+  }
   return edges;
 }
 
-function findBandEnd(edges: readonly ScanEdge[], maximumY: number): number {
-  let bandEndY = maximumY;
-  for (let index = 0; index < edges.length; index++) {
-    const { endY } = edges[index];
-    bandEndY = endY < bandEndY ? endY : bandEndY;
-  }
-  return bandEndY;
-}
-
-function removeEndedEdges(edges: ScanEdge[], y: number): void {
-  let keptCount = 0;
-  for (let index = 0; index < edges.length; index++) {
+/** Moves the edges that continue beyond `y` to the end of the range, and returns their start. */
+function removeEndedEdges(
+  edges: ScanEdge[],
+  startIndex: number,
+  endIndex: number,
+  y: number,
+): number {
+  let keptIndex = endIndex;
+  for (let index = endIndex - 1; index >= startIndex; index--) {
     const edge = edges[index];
     if (edge.endY > y) {
-      edges[keptCount++] = edge;
+      edges[--keptIndex] = edge;
     }
   }
-  edges.length = keptCount;
-}
-
-function scanBand(edges: ScanEdge[], startY: number, endY: number, visitBand: BandVisitor): void {
-  sortEdges(edges, (startY + endY - 1) / 2);
-  for (let index = 1; index < edges.length; index += 2) {
-    visitBand(edges[index - 1], edges[index], startY, endY);
-  }
+  return keptIndex;
 }
 
 /** An insertion sort by x at `y`, since the order changes little from one band to the next. */
-function sortEdges(edges: ScanEdge[], y: number): void {
-  for (let sortedCount = 1; sortedCount < edges.length; sortedCount++) {
-    const edge = edges[sortedCount];
+function sortEdges(edges: ScanEdge[], startIndex: number, endIndex: number, y: number): void {
+  for (let nextIndex = startIndex + 1; nextIndex < endIndex; nextIndex++) {
+    const edge = edges[nextIndex];
     const x = edge.originX + edge.slope * y;
-    let index = sortedCount;
-    for (; index > 0 && edges[index - 1].originX + edges[index - 1].slope * y > x; index--) {
-      edges[index] = edges[index - 1];
+    for (let index = nextIndex; index > startIndex; index--) {
+      const previous = edges[index - 1];
+      if (previous.originX + previous.slope * y <= x) {
+        break;
+      }
+      edges[index] = previous;
+      edges[index - 1] = edge;
     }
-    edges[index] = edge;
   }
 }

@@ -1,9 +1,9 @@
 import { isPlanView } from '#features/views/domain';
-import type { Point2 } from '#shared/domain/geometry';
-import { createCutPatternLines, findLayerBand, type PatternLayer } from '#shared/domain/patterns';
+import type { Point2, Region } from '#shared/domain/geometry';
+import { createCutPatternLines, findLayerBand } from '#shared/domain/patterns';
+import type { CutPattern, PatternLayer } from '#shared/domain/patterns';
 import type { ViewFace } from '../projection/ViewFace';
 import type { ViewSetup } from '../ViewSetup';
-import { getVisibleRegions, type VisibleFace } from '../visibility/VisibleFace';
 import { getCutWeight } from './getCutWeight';
 
 /** In paper mm. The outline of a thinner layer covers its pattern. */
@@ -13,23 +13,30 @@ const MINIMUM_PATTERN_THICKNESS = 0.4;
 const LARGEST_SHEET_SIZE = 1189;
 const FINEST_UNCROPPED_SCALE = 20;
 
-export function drawCutPattern(visibleFace: VisibleFace, setup: ViewSetup): Point2[][] {
-  const { face } = visibleFace;
-  const scale = getPatternScale(setup);
-  const { materialId, layer } = face.owner.part;
-  const pattern = setup.materials.get(materialId)?.cutPattern ?? 'none';
-  const isTooThin = layer
-    ? layer.thickness < MINIMUM_PATTERN_THICKNESS * scale
-    : getCutWeight(face, scale) !== 'cut';
-  if (pattern === 'none' || isTooThin) {
-    return [];
+export function hasCutPattern(face: ViewFace, setup: ViewSetup): boolean {
+  if (getPattern(face, setup) === 'none') {
+    return false;
   }
+  const scale = getPatternScale(setup);
+  const { layer } = face.owner.part;
+  return layer
+    ? layer.thickness >= MINIMUM_PATTERN_THICKNESS * scale
+    : getCutWeight(face, scale) === 'cut';
+}
+
+/** `regions` are the parts of `face` to cover. */
+export function drawCutPattern(face: ViewFace, regions: Region[], setup: ViewSetup): Point2[][] {
+  const pattern = getPattern(face, setup);
   return createCutPatternLines({
     pattern,
-    regions: getVisibleRegions(visibleFace),
-    scale,
+    regions,
+    scale: getPatternScale(setup),
     layer: pattern === 'insulation' ? findPatternLayer(face, setup) : undefined,
   });
+}
+
+function getPattern({ owner }: ViewFace, { materials }: ViewSetup): CutPattern {
+  return materials.get(owner.part.materialId)?.cutPattern ?? 'none';
 }
 
 /** Without a limit, a whole building at 1:1 would have millions of hatch lines. */

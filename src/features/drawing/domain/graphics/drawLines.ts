@@ -42,14 +42,15 @@ function* drawFaceLines(
 ): Job<PathPrimitive[]> {
   const { view } = context;
   const segments: Record<LineWeight, Segment[]> = { fine: [], visible: [], cut: [] };
-  yield* runInBatches(visibleFaces, visibleFace =>
-    visibleFace.borders.forEach(border => {
+  yield* runInBatches(visibleFaces, visibleFace => {
+    for (const border of visibleFace.borders) {
       const weight = selectLineWeight(visibleFace, border, context);
       if (weight) {
-        segments[weight].push(border);
+        const list = segments[weight];
+        list[list.length] = border;
       }
-    }),
-  );
+    }
+  });
 
   const paths: PathPrimitive[] = [];
   for (const weight of ASCENDING_WEIGHTS) {
@@ -76,6 +77,7 @@ export function drawOpenCuts(
         bounds.nearestDepth <= cutDepth && geometry.solids.some(part => part.isOpen),
     )
     .flatMap(element => element.getSolids())
+    .filter(({ part, bounds }) => part.isOpen && bounds.nearestDepth <= cutDepth)
     .flatMap(solid => solid.getProjection().cutPolylines);
   return createPolylines(polylines, createInkStroke('visible', view.scale));
 }

@@ -1,13 +1,19 @@
-import { createDisplayGroup, createPolylines, PAINT_ORDER } from '#shared/domain/display-list';
+import { createPolylines, PAINT_ORDER } from '#shared/domain/display-list';
 import type { DisplayGroup } from '#shared/domain/display-list';
-import { expandBounds2, isBoundsInside2, type Bounds2, type Point2 } from '#shared/domain/geometry';
+import {
+  calculateBounds2,
+  EMPTY_BOUNDS,
+  expandBounds2,
+  mergeBounds2,
+} from '#shared/domain/geometry';
+import type { Bounds2, Point2, Region } from '#shared/domain/geometry';
 import { runInBatches, type Job } from '#shared/domain/job';
 import type { ViewSetup } from '../ViewSetup';
-import type { VisibleFace } from '../visibility/VisibleFace';
-import { cropPolylines } from './cropPolylines';
-import { drawCutPattern } from './drawCutPattern';
+import { getVisibleRegions, type VisibleFace } from '../visibility/VisibleFace';
+import { cropRings } from './clipRings';
+import { drawCutPattern, hasCutPattern } from './drawCutPattern';
 import { createInkStroke } from './drawLines';
-import { drawSurfacePattern } from './drawSurfacePattern';
+import { drawSurfacePattern, hasSurfacePattern } from './drawSurfacePattern';
 
 const FACES_PER_STEP = 2;
 
@@ -15,8 +21,8 @@ const FACES_PER_STEP = 2;
 const CAP_LENGTH = Math.PI / 8;
 
 const PATTERN_KINDS = {
-  cutPattern: { drawPattern: drawCutPattern, opacity: 0.65 },
-  surfacePattern: { drawPattern: drawSurfacePattern, opacity: 0.3 },
+  cutPattern: { hasPattern: hasCutPattern, drawPattern: drawCutPattern, opacity: 0.65 },
+  surfacePattern: { hasPattern: hasSurfacePattern, drawPattern: drawSurfacePattern, opacity: 0.3 },
 };
 
 export function* drawPatternGroup(
@@ -25,29 +31,29 @@ export function* drawPatternGroup(
   tileBounds: Bounds2,
   setup: ViewSetup,
 ): Job<DisplayGroup> {
-  const { drawPattern, opacity } = PATTERN_KINDS[kind];
+  const { hasPattern, drawPattern, opacity } = PATTERN_KINDS[kind];
   const { scale } = setup.view;
   const stroke = { ...createInkStroke('fine', scale), opacity };
   // Translucent caps that overlapped those of the next tile would mark the border between them.
   const cropBounds = expandBounds2(tileBounds, -CAP_LENGTH * stroke.width * scale);
   const patternedFaces = visibleFaces.filter(
-    ({ face }) =>
-      !face.owner.part.override &&
-      setup.materials.get(face.owner.part.materialId)?.[kind] !== 'none',
+    ({ face }) => hasPattern(face, setup) && !face.owner.part.override,
   );
-  const lines: (readonly Point2[])[] = [];
+  const lineLists: Point2[][][] = [];
+  let bounds: Bounds2 = EMPTY_BOUNDS;
   const addLines = (visibleFace: VisibleFace): void => {
-    const faceLines = drawPattern(visibleFace, setup);
-    const isInTile = isBoundsInside2(visibleFace.face.bounds, cropBounds);
-    const croppedLines = isInTile ? faceLines : cropPolylines(faceLines, cropBounds);
-    for (let index = 0; index < croppedLines.length; index++) {
-      lines[lines.length] = croppedLines[index];
+    const regions = cropRegions(getVisibleRegions(visibleFace), cropBounds);
+    for (const region of regions) {
+      bounds = mergeBounds2(bounds, calculateBounds2(region[0]));
     }
+    lineLists.push(drawPattern(visibleFace.face, regions, setup));
   };
   yield* runInBatches(patternedFaces, addLines, FACES_PER_STEP);
-  return createDisplayGroup(
-    PAINT_ORDER[kind],
-    lines.length > 0 ? [createPolylines(lines, stroke)] : [],
-    scale,
-  );
+  const lines = ([] as Point2[][]).concat(...lineLists);
+  const primitives = lines.length > 0 ? [createPolylines(lines, stroke)] : [];
+  return { paintOrder: PAINT_ORDER[kind], bounds, primitives };
+}
+
+function cropRegions(regions: readonly Region[], bounds: Bounds2): Region[] {
+  return regions.map(region => cropRings(region, bounds)).filter(region => region.length > 0);
 }

@@ -5,29 +5,40 @@ import {
   createTranslation,
   dot3,
 } from '#shared/domain/geometry';
-import type { Frame3, Point2, Transform2 } from '#shared/domain/geometry';
-import { createSurfacePatternLines, type SurfacePatternInput } from '#shared/domain/patterns';
+import type { Frame3, Point2, Region, Transform2 } from '#shared/domain/geometry';
+import { createSurfacePatternLines } from '#shared/domain/patterns';
+import type { SurfacePattern, SurfacePatternInput } from '#shared/domain/patterns';
 import type { Projection } from '../projection/Projection';
 import { getPlaneDepth, projectPoint, unprojectPoint } from '../projection/viewCoordinates';
 import { isLayerEdge, type ViewFace } from '../projection/ViewFace';
 import type { ViewSetup } from '../ViewSetup';
-import { getVisibleRegions, type VisibleFace } from '../visibility/VisibleFace';
 
-export function drawSurfacePattern(visibleFace: VisibleFace, setup: ViewSetup): Point2[][] {
-  const { face } = visibleFace;
-  const { projection } = setup;
-  const pattern = setup.materials.get(face.owner.part.materialId)?.surfacePattern ?? 'none';
-  if (pattern === 'none' || !face.source || isLayerEdge(face)) {
+export function hasSurfacePattern(face: ViewFace, setup: ViewSetup): boolean {
+  return getPattern(face, setup) !== 'none' && !isLayerEdge(face);
+}
+
+/** `regions` are the parts of `face` to cover. */
+export function drawSurfacePattern(
+  face: ViewFace,
+  regions: Region[],
+  setup: ViewSetup,
+): Point2[][] {
+  if (!face.source) {
     return [];
   }
+  const { projection } = setup;
   const patternFrame = getPatternFrame(face.owner.part, face.source);
-  const input = { pattern, regions: getVisibleRegions(visibleFace), scale: setup.view.scale };
+  const input = { pattern: getPattern(face, setup), regions, scale: setup.view.scale };
   return projection.focalLength
     ? drawInPerspective(input, face, patternFrame, projection)
     : createSurfacePatternLines({
         ...input,
         transform: getPlaneTransform(patternFrame, projection.frame),
       });
+}
+
+function getPattern({ owner }: ViewFace, { materials }: ViewSetup): SurfacePattern {
+  return materials.get(owner.part.materialId)?.surfacePattern ?? 'none';
 }
 
 function getPlaneTransform(planeFrame: Frame3, viewFrame: Frame3): Transform2 {

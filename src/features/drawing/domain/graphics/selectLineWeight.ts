@@ -73,26 +73,27 @@ function selectSurfaceLineWeight(
 ): LineWeight | undefined {
   const { face } = visibleFace;
   const otherFace = neighbour.face;
-  const isInternalDetail =
-    face.owner.elementId === otherFace.owner.elementId &&
-    !face.owner.part.layer &&
-    face.owner !== otherFace.owner;
-  const edgeWeight = isInternalDetail ? 'fine' : getOutlineWeight(face);
-
   const depthGap = getDepthGap(face, otherFace, border);
   if (depthGap !== undefined) {
-    return depthGap < 0 ? edgeWeight : undefined;
+    return depthGap < 0 ? getEdgeWeight(face, otherFace) : undefined;
   }
   if (face.owner.part.override?.key !== otherFace.owner.part.override?.key) {
-    return isMoreProminent(visibleFace, neighbour) ? edgeWeight : undefined;
+    return isMoreProminent(visibleFace, neighbour) ? getEdgeWeight(face, otherFace) : undefined;
   }
   if (!isFirstOfPair(visibleFace, neighbour)) {
     return undefined;
   }
   if (!face.source || !otherFace.source || !isContinuousSurface(face.source, otherFace.source)) {
-    return edgeWeight;
+    return getEdgeWeight(face, otherFace);
   }
   return hasSameMaterial(face, otherFace) || isLayerJoint(face, otherFace) ? undefined : 'fine';
+}
+
+function getEdgeWeight(face: ViewFace, { owner: otherOwner }: ViewFace): LineWeight {
+  const { owner } = face;
+  const isInternalDetail =
+    owner !== otherOwner && owner.elementId === otherOwner.elementId && !owner.part.layer;
+  return isInternalDetail ? 'fine' : getOutlineWeight(face);
 }
 
 /** Layers are outlined only where they are cut, so a jamb or the top of a wall is one surface. */
@@ -111,7 +112,7 @@ function isMoreProminent(a: VisibleFace, b: VisibleFace): boolean {
 }
 
 function hasSameMaterial(a: ViewFace, b: ViewFace): boolean {
-  return a.owner.part.materialId === b.owner.part.materialId;
+  return a.owner === b.owner || a.owner.part.materialId === b.owner.part.materialId;
 }
 
 /** Ordering by material gives the pieces of one line the same direction, so that they are linked. */

@@ -13,8 +13,8 @@ export interface Projection {
   readonly farDistance: number;
   /** In view coordinates; infinite where nothing limits the picture. */
   readonly cropBounds: Bounds2;
-  /** The distance at which a perspective is true to size; absent for a parallel projection. */
-  readonly focalLength?: number;
+  /** The distance at which a perspective is true to size; undefined for a parallel projection. */
+  readonly focalLength: number | undefined;
 }
 
 export function createProjection(view: View, records: RecordReader): Projection {
@@ -23,6 +23,7 @@ export function createProjection(view: View, records: RecordReader): Projection 
     nearDistance: 0,
     farDistance: Infinity,
     cropBounds: view.cropBox ?? getDefaultCropBounds(view),
+    focalLength: undefined,
   };
   switch (view.kind) {
     case 'plan':
@@ -53,7 +54,13 @@ function createCameraProjection(frame: Frame3, view: CameraView): Projection {
   const screenBounds = { minX: -maxX, minY: -maxY, maxX, maxY };
   if (camera.projection === 'axonometric') {
     const cropBounds = cropBox ?? (view.isFramingAutomatic ? INFINITE_BOUNDS : screenBounds);
-    return { frame, nearDistance: -Infinity, farDistance: Infinity, cropBounds };
+    return {
+      frame,
+      nearDistance: -Infinity,
+      farDistance: Infinity,
+      cropBounds,
+      focalLength: undefined,
+    };
   }
   return {
     frame,

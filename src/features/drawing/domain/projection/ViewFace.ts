@@ -15,14 +15,17 @@ export interface FaceOwner extends ElementBody {
   readonly part: ElementSolid;
 }
 
-/** A planar polygon in view coordinates: a face beyond the cut, or the cut through a solid. */
-export interface ViewFace extends DepthPlane {
-  readonly owner: FaceOwner;
-  /** Absent for a cut. */
-  readonly source: Face | undefined;
+export interface Outline {
   /** Filled by the even-odd rule. */
   readonly rings: readonly Ring[];
   readonly bounds: Bounds2;
+}
+
+/** A planar polygon in view coordinates: a face beyond the cut, or the cut through a solid. */
+export interface ViewFace extends DepthPlane, Outline {
+  readonly owner: FaceOwner;
+  /** Absent for a cut. */
+  readonly source: Face | undefined;
   readonly nearestDepth: number;
 }
 

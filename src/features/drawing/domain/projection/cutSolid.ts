@@ -1,7 +1,8 @@
 import { calculateBounds2, convertToLocalPoint, dot3 } from '#shared/domain/geometry';
-import type { Point2, Point3, Solid } from '#shared/domain/geometry';
-import { chainSegments, type Chains, type Segment } from '../chainSegments';
+import type { Point3, Solid } from '#shared/domain/geometry';
+import { chainSegments, type Chains } from '../chainSegments';
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
+import { createVertex, type Vertex } from '../Vertex';
 import type { Projection } from './Projection';
 import { projectPoint } from './viewCoordinates';
 
@@ -12,11 +13,14 @@ import { projectPoint } from './viewCoordinates';
 export function cutSolid({ vertices, faces }: Solid, projection: Projection): Chains {
   const { origin, zAxis } = projection.frame;
   const planeDistance = dot3(zAxis, origin) - projection.nearDistance + DRAWING_TOLERANCE_MM;
-  const isInFront = vertices.map(vertex => dot3(zAxis, vertex) > planeDistance);
-  const crossingsByEdge = new Map<number, Point2>();
+  const { x, y, z } = zAxis;
+  const isInFront = vertices.map(
+    vertex => x * vertex.x + y * vertex.y + z * vertex.z > planeDistance,
+  );
+  const crossingsByEdge = new Map<number, Vertex>();
 
   // The two faces of an edge get the same object, by which `chainSegments` links them.
-  function getCrossing(frontIndex: number, backIndex: number): Point2 {
+  function getCrossing(frontIndex: number, backIndex: number): Vertex {
     const edgeKey = frontIndex * vertices.length + backIndex;
     let crossing = crossingsByEdge.get(edgeKey);
     if (!crossing) {
@@ -26,53 +30,52 @@ export function cutSolid({ vertices, faces }: Solid, projection: Projection): Ch
     return crossing;
   }
 
-  const segments: Segment[] = [];
-  const starts: Point2[] = [];
-  const ends: Point2[] = [];
-  faces.forEach(({ loops }) => {
-    for (let loopIndex = 0; loopIndex < loops.length; loopIndex++) {
-      const loop = loops[loopIndex];
+  const starts: Vertex[] = [];
+  const ends: Vertex[] = [];
+  let segmentCount = 0;
+  for (const { loops } of faces) {
+    const firstIndex = segmentCount;
+    for (const loop of loops) {
       let previous = loop[loop.length - 1];
-      for (let index = 0; index < loop.length; index++) {
-        const current = loop[index];
-        if (isInFront[previous] && !isInFront[current]) {
-          starts.push(getCrossing(previous, current));
-        } else if (isInFront[current] && !isInFront[previous]) {
-          ends.push(getCrossing(current, previous));
+      let isPreviousInFront = isInFront[previous];
+      for (const current of loop) {
+        if (isInFront[current] !== isPreviousInFront) {
+          if (isPreviousInFront) {
+            starts[segmentCount++] = getCrossing(previous, current);
+          } else {
+            ends[ends.length] = getCrossing(current, previous);
+          }
+          isPreviousInFront = !isPreviousInFront;
         }
         previous = current;
       }
     }
-    if (starts.length > 0) {
-      addFaceSegments(starts, ends, segments);
-      starts.length = 0;
-      ends.length = 0;
+    if (segmentCount - firstIndex > 1) {
+      sortFaceCrossings(starts, ends, firstIndex);
     }
-  });
-  return chainSegments(segments);
+  }
+  return chainSegments(starts.map((start, index) => ({ start, end: ends[index] })));
 }
 
-function intersectEdge(frontVertex: Point3, backVertex: Point3, projection: Projection): Point2 {
+function intersectEdge(frontVertex: Point3, backVertex: Point3, projection: Projection): Vertex {
   const front = convertToLocalPoint(projection.frame, frontVertex);
   const back = convertToLocalPoint(projection.frame, backVertex);
   const z = -projection.nearDistance;
   const ratio = back.z > z ? 1 : (front.z - z) / (front.z - back.z);
-  return projectPoint(projection, {
+  const { x, y } = projectPoint(projection, {
     x: front.x + (back.x - front.x) * ratio,
     y: front.y + (back.y - front.y) * ratio,
     z,
   });
+  return createVertex(x, y);
 }
 
 /** The crossings of one face are collinear, and starts alternate with ends along their line. */
-function addFaceSegments(starts: Point2[], ends: Point2[], segments: Segment[]): void {
-  if (starts.length > 1) {
-    const { minX, minY, maxX, maxY } = calculateBounds2(starts.concat(ends));
-    const axis = maxX - minX > maxY - minY ? 'x' : 'y';
-    starts.sort((a, b) => a[axis] - b[axis]);
-    ends.sort((a, b) => a[axis] - b[axis]);
-  }
-  for (let index = 0; index < starts.length; index++) {
-    segments.push({ start: starts[index], end: ends[index] });
-  }
+function sortFaceCrossings(starts: Vertex[], ends: Vertex[], firstIndex: number): void {
+  const faceStarts = starts.splice(firstIndex);
+  const faceEnds = ends.splice(firstIndex);
+  const { minX, minY, maxX, maxY } = calculateBounds2(faceStarts.concat(faceEnds));
+  const axis = maxX - minX > maxY - minY ? 'x' : 'y';
+  starts.push(...faceStarts.sort((a, b) => a[axis] - b[axis]));
+  ends.push(...faceEnds.sort((a, b) => a[axis] - b[axis]));
 }

@@ -1,3 +1,4 @@
+import type { ElementSolid } from '#features/elements/domain';
 import {
   calculateBounds2,
   convertToLocalPoint,
@@ -7,7 +8,7 @@ import {
 } from '#shared/domain/geometry';
 import type { Face, Frame3, Point3 } from '#shared/domain/geometry';
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
-import { clipLoop } from './clipLoop';
+import { clipLoop } from './clipRing';
 import type { Projection } from './Projection';
 import { convertToDepth, projectPlane, projectPoint } from './viewCoordinates';
 import type { FaceOwner, ViewFace } from './ViewFace';
@@ -15,26 +16,19 @@ import type { FaceOwner, ViewFace } from './ViewFace';
 /** A face at a smaller angle to the line of sight, in radians, has no area in the picture. */
 const EDGE_ON_ANGLE = 1e-4;
 
-/** Returns the faces that are turned to the viewer, and for an open mesh also those turned away. */
-export function listFrontFaces(
+/** A front face is turned to the viewer, or is a face of an open mesh that is turned away. */
+export function createFrontFaceTest(
   { frame, focalLength }: Projection,
-  { part }: FaceOwner,
-  faces: readonly Face[],
-): Face[] {
-  const { vertices } = part.solid;
+  { solid, isOpen = false }: ElementSolid,
+): (face: Face) => boolean {
   const { x, y, z } = frame.zAxis;
-  const frontFaces: Face[] = [];
-  for (let index = 0; index < faces.length; index++) {
-    const face = faces[index];
+  return face => {
     const { normal } = face;
     const sine = focalLength
-      ? getSineToEye(face, vertices, frame.origin)
+      ? getSineToEye(face, solid.vertices, frame.origin)
       : normal.x * x + normal.y * y + normal.z * z;
-    if (sine > EDGE_ON_ANGLE || (sine < -EDGE_ON_ANGLE && part.isOpen)) {
-      frontFaces.push(face);
-    }
-  }
-  return frontFaces;
+    return sine > EDGE_ON_ANGLE || (isOpen && sine < -EDGE_ON_ANGLE);
+  };
 }
 
 function getSineToEye({ normal, loops }: Face, vertices: readonly Point3[], eye: Point3): number {
@@ -69,8 +63,11 @@ export function projectFace(
     normal,
     distance: dot3(normal, loops[0][0]),
   });
-  if (minimum < nearDistance || maximum > farDistance) {
-    loops = loops.map(loop => clipLoop(clipLoop(loop, -nearDistance, 1), -farDistance, -1));
+  if (minimum < nearDistance) {
+    loops = loops.map(loop => clipLoop(loop, -nearDistance, 1));
+  }
+  if (maximum > farDistance) {
+    loops = loops.map(loop => clipLoop(loop, -farDistance, -1));
   }
   const rings = focalLength
     ? loops.map(loop => loop.map(point => projectPoint(projection, point)))
@@ -94,11 +91,13 @@ function getDistanceRange(
   vertices: readonly Point3[],
   loop: readonly number[],
 ): { minimum: number; maximum: number } {
+  const { x, y, z } = zAxis;
+  const originDistance = dot3(zAxis, origin);
   let minimum = Infinity;
   let maximum = -Infinity;
-  for (let index = 0; index < loop.length; index++) {
-    const { x, y, z } = vertices[loop[index]];
-    const distance = zAxis.x * (origin.x - x) + zAxis.y * (origin.y - y) + zAxis.z * (origin.z - z);
+  for (const index of loop) {
+    const vertex = vertices[index];
+    const distance = originDistance - (x * vertex.x + y * vertex.y + z * vertex.z);
     minimum = distance < minimum ? distance : minimum;
     maximum = distance > maximum ? distance : maximum;
   }

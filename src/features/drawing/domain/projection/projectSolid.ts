@@ -1,6 +1,6 @@
-import { groupRings, calculateBounds2, type Point2 } from '#shared/domain/geometry';
+import { groupRings, calculateBounds2, type Point2, type Region } from '#shared/domain/geometry';
 import { cutSolid } from './cutSolid';
-import { listFrontFaces, projectFace } from './projectFace';
+import { createFrontFaceTest, projectFace } from './projectFace';
 import type { Projection } from './Projection';
 import type { ViewBounds } from './viewBounds';
 import { getCutDepth } from './viewCoordinates';
@@ -22,25 +22,34 @@ export function projectSolid(
   bounds: ViewBounds,
   batchIndex: number,
 ): SolidProjection {
-  const startIndex = batchIndex * FACES_PER_BATCH;
-  const batch = owner.part.solid.faces.slice(startIndex, startIndex + FACES_PER_BATCH);
-  const faces = listFrontFaces(projection, owner, batch)
-    .map(source => projectFace(projection, owner, source))
-    .filter(face => face !== undefined);
+  const { solid } = owner.part;
   const cutDepth = getCutDepth(projection);
-  if (batchIndex > 0 || bounds.nearestDepth > cutDepth) {
-    return { faces, cutPolylines: [] };
+  const cut = batchIndex === 0 && bounds.nearestDepth <= cutDepth && cutSolid(solid, projection);
+  const faces = cut
+    ? groupRings(cut.rings).map(region => createCutFace(owner, region, cutDepth))
+    : [];
+
+  const sources = solid.faces;
+  const endIndex = Math.min((batchIndex + 1) * FACES_PER_BATCH, sources.length);
+  const isFrontFace = createFrontFaceTest(projection, owner.part);
+  for (let index = batchIndex * FACES_PER_BATCH; index < endIndex; index++) {
+    const face = isFrontFace(sources[index]) && projectFace(projection, owner, sources[index]);
+    if (face) {
+      faces[faces.length] = face;
+    }
   }
-  const { rings, polylines } = cutSolid(owner.part.solid, projection);
-  const cutFaces = groupRings(rings).map((region): ViewFace => ({
+  return { faces, cutPolylines: cut ? cut.polylines : [] };
+}
+
+function createCutFace(owner: FaceOwner, region: Region, depth: number): ViewFace {
+  return {
     owner,
     source: undefined,
     rings: region,
     bounds: calculateBounds2(region[0]),
     slopeX: 0,
     slopeY: 0,
-    offset: cutDepth,
-    nearestDepth: cutDepth,
-  }));
-  return { faces: cutFaces.concat(faces), cutPolylines: polylines };
+    offset: depth,
+    nearestDepth: depth,
+  };
 }

@@ -15,10 +15,9 @@ export function clipGeometry(geometry: ElementGeometry, plane: Plane): ElementGe
 }
 
 export function isBehindPlane(bounds: Bounds3, { normal, distance }: Plane): boolean {
-  const foremostCorner = {
-    x: normal.x > 0 ? bounds.maxX : bounds.minX,
-    y: normal.y > 0 ? bounds.maxY : bounds.minY,
-    z: normal.z > 0 ? bounds.maxZ : bounds.minZ,
-  };
-  return dot3(normal, foremostCorner) <= distance;
+  const { x, y, z } = normal;
+  const foremostX = x > 0 ? bounds.maxX : bounds.minX;
+  const foremostY = y > 0 ? bounds.maxY : bounds.minY;
+  const foremostZ = z > 0 ? bounds.maxZ : bounds.minZ;
+  return x * foremostX + y * foremostY + z * foremostZ <= distance;
 }

@@ -9,7 +9,7 @@ import {
 } from '#shared/domain/geometry';
 import type { Point2, Point3, Ring } from '#shared/domain/geometry';
 import type { Projection } from '../projection/Projection';
-import { clipRings } from './clipRings';
+import { clipRings } from '../graphics/clipRings';
 import type { Ground } from './sunlight/drawGroundShadow';
 import { getTextureMatrix } from './surfaces/getTextureMatrix';
 

@@ -7,6 +7,7 @@ import {
   hasBoundsOverlap2,
   intersectBounds2,
   isPointInBounds2,
+  isPointInRegion,
 } from '#shared/domain/geometry';
 import type { Bounds2, Point2 } from '#shared/domain/geometry';
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
@@ -14,7 +15,6 @@ import { findNearbyElements, getBoundsAround, listBodies } from '../picking/Elem
 import type { ElementSource } from '../picking/ElementSource';
 import type { ProjectedElement } from '../projection/projectElement';
 import { getPlaneDepth } from '../projection/viewCoordinates';
-import { isPointInFace } from '../visibility/insertFace';
 import { createSnapEntry, type SnapEntry } from './SnapEntry';
 
 const CELL_SIZE_MM = 8000;
@@ -102,6 +102,11 @@ function isCoveredAt(
         .getSolids()
         .filter(canCover)
         .flatMap(solid => solid.getProjection().faces)
-        .some(face => getPlaneDepth(face, point) <= depth && isPointInFace(point, face)),
+        .some(
+          face =>
+            getPlaneDepth(face, point) <= depth &&
+            isPointInBounds2(point, face.bounds) &&
+            isPointInRegion(point, face.rings),
+        ),
   );
 }

@@ -8,11 +8,11 @@ import {
   intersectBounds2,
   isSamePoint2,
 } from '#shared/domain/geometry';
-import type { Bounds2 } from '#shared/domain/geometry';
+import type { Bounds2, Ring } from '#shared/domain/geometry';
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
 import { createLineContext, selectLineWeight } from '../graphics/selectLineWeight';
 import { getBoundsAround, probeVisibleFaces, type ElementSource } from '../picking/ElementSource';
-import { listFaceEdges } from '../visibility/faceEdges';
+import { linkFaceEdges, type FaceEdge } from '../visibility/faceEdges';
 import type { Border, VisibleFace } from '../visibility/VisibleFace';
 import { createSnapEntry, type SnapEntry } from './SnapEntry';
 
@@ -53,7 +53,7 @@ function buildEntries(visibleFaces: readonly VisibleFace[], view: View): SnapEnt
     const drawnPoints = borders
       .filter(border => !isSamePoint2(border.start, border.end, 1) && isDrawn(visibleFace, border))
       .map(({ start, end }) => interpolate2(start, end, 0.5));
-    return listFaceEdges(face, expandBounds2(calculateBounds2(drawnPoints), 1))
+    return listEdges(face.rings, expandBounds2(calculateBounds2(drawnPoints), 1))
       .filter(({ start, end }) =>
         drawnPoints.some(
           point => getSegmentDistance(point, start, end) <= 2 * DRAWING_TOLERANCE_MM,
@@ -68,4 +68,12 @@ function buildEntries(visibleFaces: readonly VisibleFace[], view: View): SnapEnt
         }),
       );
   });
+}
+
+function listEdges(rings: readonly Ring[], bounds: Bounds2): FaceEdge[] {
+  const edges: FaceEdge[] = [];
+  for (let edge = linkFaceEdges(rings, bounds); edge; edge = edge.next) {
+    edges.push(edge);
+  }
+  return edges.reverse();
 }

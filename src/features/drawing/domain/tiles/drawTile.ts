@@ -12,7 +12,8 @@ import { getCutDepth } from '../projection/viewCoordinates';
 import { isCutFace } from '../projection/ViewFace';
 import type { TileSurfaces } from '../realistic/sunlight/drawTileShade';
 import { drawRealisticSurfaces } from '../realistic/surfaces/drawRealisticSurfaces';
-import type { ViewSetup } from '../ViewSetup';
+import { findRealisticFaces } from '../realistic/surfaces/findRealisticFaces';
+import { isSunlit, type ViewSetup } from '../ViewSetup';
 import { findVisibleFaces } from '../visibility/findVisibleFaces';
 import type { VisibleFace } from '../visibility/VisibleFace';
 import { findExaminedArea } from './findExaminedArea';
@@ -35,21 +36,29 @@ export function* drawTile(
 ): Job<TileDrawing> {
   const elements = listTileItems(tile);
   const area = findExaminedArea(elements, tile.outerBounds, setup.projection);
+  if (!area) {
+    return { visibleFaces: [], groups: [] };
+  }
   const maximumDepth = stage === 'cut' ? getCutDepth(setup.projection) : Infinity;
-  const visibleFaces = area ? yield* findVisibleFaces(elements, area, maximumDepth) : [];
+  const realisticFaces =
+    isSunlit(setup) && stage === 'complete'
+      ? yield* findRealisticFaces(elements, area, setup)
+      : undefined;
+  const visibleFaces =
+    realisticFaces?.visibleFaces ?? (yield* findVisibleFaces(elements, area, maximumDepth));
   const uncroppedLines = yield* drawLines(visibleFaces, setup);
   const lines = cropPrimitives([...uncroppedLines, drawOpenCuts(elements, setup)], tile.bounds);
   if (setup.isUnderlay) {
     return { visibleFaces, groups: [createUnderlayGroup(lines, setup.view.scale)] };
   }
   const lineGroup = createDisplayGroup(PAINT_ORDER.cutLine, lines, setup.view.scale);
+  yield;
   const areaGroups = yield* drawAreas(visibleFaces, tile.bounds, setup, stage);
   const groups = [...areaGroups, lineGroup];
-  if (setup.view.style !== 'realistic' || stage === 'cut' || !area) {
+  if (!realisticFaces) {
     return { visibleFaces, groups };
   }
-  const content = { elements, visibleFaces, area, tileBounds: tile.bounds };
-  const realistic = yield* drawRealisticSurfaces(content, setup);
+  const realistic = yield* drawRealisticSurfaces(realisticFaces, tile.bounds, setup);
   return { visibleFaces, groups: groups.concat(realistic.groups), surfaces: realistic.surfaces };
 }
 

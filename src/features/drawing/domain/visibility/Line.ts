@@ -7,16 +7,25 @@ export interface Line {
   readonly offset: number;
 }
 
+/** The line through an edge of a face. */
+export interface EdgeLine extends Line {
+  readonly edgeLength: number;
+}
+
 /** Returns the line `a x + b y + c = 0`, with the positive values on its left. */
 export function createLine(a: number, b: number, c: number): Line {
   const length = Math.sqrt(a * a + b * b);
   return { normalX: a / length, normalY: b / length, offset: c / length };
 }
 
-export function createLineThrough(start: Point2, end: Point2): Line {
-  const a = start.y - end.y;
-  const b = end.x - start.x;
-  return createLine(a, b, -a * start.x - b * start.y);
+export function createEdgeLine(start: Point2, end: Point2): EdgeLine {
+  const { x, y } = start;
+  const a = y - end.y;
+  const b = end.x - x;
+  const edgeLength = Math.sqrt(a * a + b * b);
+  const normalX = a / edgeLength;
+  const normalY = b / edgeLength;
+  return { normalX, normalY, offset: -normalX * x - normalY * y, edgeLength };
 }
 
 export function createPerpendicular({ normalX, normalY }: Line, point: Point2): Line {

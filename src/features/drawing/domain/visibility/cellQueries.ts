@@ -1,6 +1,5 @@
 import type { Bounds2 } from '#shared/domain/geometry';
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
-import type { ViewBounds } from '../projection/viewBounds';
 import type { Cell } from './Cell';
 
 /** Returns the smallest part of `outerCell` that contains all that `bounds` has in that cell. */
@@ -24,15 +23,17 @@ export function findEnclosingCell(outerCell: Cell, { minX, minY, maxX, maxY }: B
   return cell;
 }
 
-/** Tells whether everything within `bounds` is certainly hidden in `outerCell`. */
-export function isOccluded(outerCell: Cell, bounds: ViewBounds): boolean {
-  const depth = bounds.nearestDepth - DRAWING_TOLERANCE_MM;
+/** Tells whether all within `bounds` from `nearestDepth` on is certainly hidden in `outerCell`. */
+export function isOccluded(outerCell: Cell, bounds: Bounds2, nearestDepth: number): boolean {
+  const depth = nearestDepth - DRAWING_TOLERANCE_MM;
   if (depth > outerCell.farthestDepth) {
     return true;
   }
   const { split, farthestDepth } = findEnclosingCell(outerCell, bounds);
   return (
     depth > farthestDepth ||
-    (split !== undefined && isOccluded(split.left, bounds) && isOccluded(split.right, bounds))
+    (split !== undefined &&
+      isOccluded(split.left, bounds, nearestDepth) &&
+      isOccluded(split.right, bounds, nearestDepth))
   );
 }

@@ -1,37 +1,40 @@
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
 import { getPlaneDepth } from '../projection/viewCoordinates';
 import type { ViewFace } from '../projection/ViewFace';
-import { getCellCentre, setCellFace, type Cell } from './Cell';
+import { getCellCentre, setLeafFace, type Cell } from './Cell';
 import { hasPrecedence } from './hasPrecedence';
-import { isBehindCell } from './isBehindCell';
 import { createLine } from './Line';
-import { splitCell } from './splitCell';
+import { findChord, splitCell } from './splitCell';
 
-/** Compares the plane of `face` with the visible face of the leaf `cell`. */
-export function compareWithCell(cell: Cell, face: ViewFace): 'visible' | 'hidden' | 'crossing' {
-  const { points, face: cellFace } = cell;
-  if (!cellFace) {
+/** Compares the plane of `face` with the face that `leaf` shows. */
+export function compareWithLeaf(leaf: Cell, face: ViewFace): 'visible' | 'hidden' | 'crossing' {
+  const firstEdge = leaf.edge;
+  const leafFace = firstEdge.face;
+  if (!leafFace) {
     return 'visible';
   }
-  const slopeX = face.slopeX - cellFace.slopeX;
-  const slopeY = face.slopeY - cellFace.slopeY;
-  const offset = face.offset - cellFace.offset;
+  const slopeX = face.slopeX - leafFace.slopeX;
+  const slopeY = face.slopeY - leafFace.slopeY;
+  const offset = face.offset - leafFace.offset;
   let isNearer = false;
   let isFarther = false;
-  for (let index = 0; index < points.length; index++) {
-    const difference = slopeX * points[index].x + slopeY * points[index].y + offset;
+  let edge = firstEdge;
+  do {
+    const { x, y } = edge.start;
+    const difference = slopeX * x + slopeY * y + offset;
     isNearer ||= difference < -DRAWING_TOLERANCE_MM;
     isFarther ||= difference > DRAWING_TOLERANCE_MM;
-  }
+    edge = edge.next;
+  } while (edge !== firstEdge);
   if (isNearer) {
     return isFarther ? 'crossing' : 'visible';
   }
-  return !isFarther && hasPrecedence(face, cellFace) ? 'visible' : 'hidden';
+  return !isFarther && hasPrecedence(face, leafFace) ? 'visible' : 'hidden';
 }
 
 /** Inserts a face whose outline contains the whole of `cell`. */
 export function coverCell(cell: Cell, face: ViewFace): void {
-  if (isBehindCell(face, cell)) {
+  if (face.nearestDepth > cell.farthestDepth + DRAWING_TOLERANCE_MM) {
     return;
   }
   if (cell.split) {
@@ -39,27 +42,27 @@ export function coverCell(cell: Cell, face: ViewFace): void {
     coverCell(cell.split.right, face);
     return;
   }
-  const comparison = compareWithCell(cell, face);
+  const comparison = compareWithLeaf(cell, face);
   if (comparison === 'visible') {
-    setCellFace(cell, face);
-  } else if (comparison === 'crossing' && cell.face) {
-    splitAtPenetration(cell, cell.face, face);
+    setLeafFace(cell, face);
+  } else if (comparison === 'crossing' && cell.edge.face) {
+    splitAtPenetration(cell, cell.edge.face, face);
   }
 }
 
-function splitAtPenetration(cell: Cell, cellFace: ViewFace, face: ViewFace): void {
+function splitAtPenetration(leaf: Cell, leafFace: ViewFace, face: ViewFace): void {
   const line = createLine(
-    cellFace.slopeX - face.slopeX,
-    cellFace.slopeY - face.slopeY,
-    cellFace.offset - face.offset,
+    leafFace.slopeX - face.slopeX,
+    leafFace.slopeY - face.slopeY,
+    leafFace.offset - face.offset,
   );
-  cell.split = splitCell(cell, line);
-  if (cell.split) {
-    setCellFace(cell.split.left, face);
+  const chord = findChord(leaf, line);
+  if (chord) {
+    setLeafFace(splitCell(leaf, chord).left, face);
     return;
   }
-  const centre = getCellCentre(cell);
-  if (getPlaneDepth(face, centre) < getPlaneDepth(cellFace, centre)) {
-    setCellFace(cell, face);
+  const centre = getCellCentre(leaf);
+  if (getPlaneDepth(face, centre) < getPlaneDepth(leafFace, centre)) {
+    setLeafFace(leaf, face);
   }
 }

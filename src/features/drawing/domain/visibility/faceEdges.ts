@@ -1,39 +1,32 @@
-import { getDistance2, interpolate2, type Bounds2 } from '#shared/domain/geometry';
-import type { Segment } from '../chainSegments';
+import { interpolate2, type Bounds2, type Point2, type Ring } from '#shared/domain/geometry';
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
-import type { ViewFace } from '../projection/ViewFace';
-import { createLineThrough, type Line } from './Line';
+import { createEdgeLine, type EdgeLine, type Line } from './Line';
 
-/** An edge of a face, or a piece of one. */
-export interface FaceEdge extends Segment {
-  /** The length before the edge was divided. */
-  readonly fullLength: number;
-  readonly line: Line;
+/** An edge of a face or a piece of one, and the head of a linked list. */
+export interface FaceEdge {
+  readonly start: Point2;
+  readonly end: Point2;
+  readonly line: EdgeLine;
+  next: FaceEdge | undefined;
 }
 
-/** Returns the edges of `face` whose own bounds overlap `bounds`. */
-export function listFaceEdges(
-  { rings }: ViewFace,
+/** Returns the edges of `rings` whose own bounds overlap `bounds`. */
+export function linkFaceEdges(
+  rings: readonly Ring[],
   { minX, minY, maxX, maxY }: Bounds2,
-): FaceEdge[] {
-  const edges: FaceEdge[] = [];
-  for (let ringIndex = 0; ringIndex < rings.length; ringIndex++) {
-    const ring = rings[ringIndex];
+): FaceEdge | undefined {
+  let edges: FaceEdge | undefined;
+  for (const ring of rings) {
     let start = ring[ring.length - 1];
-    for (let index = 0; index < ring.length; index++) {
-      const end = ring[index];
+    for (const end of ring) {
+      const { x, y } = start;
       const isOutside =
-        (start.x < minX && end.x < minX) ||
-        (start.x > maxX && end.x > maxX) ||
-        (start.y < minY && end.y < minY) ||
-        (start.y > maxY && end.y > maxY);
-      if (!isOutside && (start.x !== end.x || start.y !== end.y)) {
-        edges.push({
-          start,
-          end,
-          fullLength: getDistance2(start, end),
-          line: createLineThrough(start, end),
-        });
+        (x < minX && end.x < minX) ||
+        (x > maxX && end.x > maxX) ||
+        (y < minY && end.y < minY) ||
+        (y > maxY && end.y > maxY);
+      if (!isOutside && (x !== end.x || y !== end.y)) {
+        edges = { start, end, line: createEdgeLine(start, end), next: edges };
       }
       start = end;
     }
@@ -41,30 +34,33 @@ export function listFaceEdges(
   return edges;
 }
 
-/** Divides `edges` between the sides of `line`. Edges on the line belong to neither. */
+/** Moves `edges` into a list for each side of `line`. Edges on the line belong to neither. */
 export function partitionEdges(
-  edges: readonly FaceEdge[],
+  edges: FaceEdge,
   { normalX, normalY, offset }: Line,
-): { left: FaceEdge[]; right: FaceEdge[] } {
-  const left: FaceEdge[] = [];
-  const right: FaceEdge[] = [];
-  for (let index = 0; index < edges.length; index++) {
-    const edge = edges[index];
-    const { start, end } = edge;
+): { leftEdges: FaceEdge | undefined; rightEdges: FaceEdge | undefined } {
+  let left: FaceEdge | undefined;
+  let right: FaceEdge | undefined;
+  let edge: FaceEdge | undefined = edges;
+  while (edge) {
+    const { start, end, next }: FaceEdge = edge;
     const startDistance = normalX * start.x + normalY * start.y + offset;
     const endDistance = normalX * end.x + normalY * end.y + offset;
     const isOnLeft = startDistance > DRAWING_TOLERANCE_MM || endDistance > DRAWING_TOLERANCE_MM;
     const isOnRight = startDistance < -DRAWING_TOLERANCE_MM || endDistance < -DRAWING_TOLERANCE_MM;
     if (isOnLeft && isOnRight) {
-      const { fullLength, line } = edge;
+      const { line } = edge;
       const crossing = interpolate2(start, end, startDistance / (startDistance - endDistance));
-      (startDistance > 0 ? left : right).push({ start, end: crossing, fullLength, line });
-      (startDistance > 0 ? right : left).push({ start: crossing, end, fullLength, line });
+      left = { start: startDistance > 0 ? start : end, end: crossing, line, next: left };
+      right = { start: startDistance > 0 ? end : start, end: crossing, line, next: right };
     } else if (isOnLeft) {
-      left[left.length] = edge;
+      edge.next = left;
+      left = edge;
     } else if (isOnRight) {
-      right[right.length] = edge;
+      edge.next = right;
+      right = edge;
     }
+    edge = next;
   }
-  return { left, right };
+  return { leftEdges: left, rightEdges: right };
 }

@@ -1,48 +1,94 @@
-import { isPointInRing, type Point2 } from '#shared/domain/geometry';
+import {
+  calculateBounds2,
+  hasBoundsOverlap2,
+  isPointInRing,
+  type Bounds2,
+  type Point2,
+} from '#shared/domain/geometry';
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
-import type { ViewFace } from '../projection/ViewFace';
+import type { Outline, ViewFace } from '../projection/ViewFace';
 import { getCellCentre, type Cell } from './Cell';
 import { findEnclosingCell } from './cellQueries';
-import { compareWithCell, coverCell } from './coverCell';
-import { partitionEdges, type FaceEdge } from './faceEdges';
-import { findEdgeSplit } from './findEdgeSplit';
-import { isBehindCell } from './isBehindCell';
+import { compareWithLeaf, coverCell } from './coverCell';
+import { linkFaceEdges, partitionEdges, type FaceEdge } from './faceEdges';
+import { findEdgeChord } from './findEdgeChord';
+import { insertRectangle, isAlignedRectangle } from './insertRectangle';
+import { splitCell } from './splitCell';
 
-/**
- * Makes `face` the visible face wherever it is the nearest in `cell`. `edges` are the pieces of
- * its edges that pass through the cell.
- */
-export function insertFace(outerCell: Cell, face: ViewFace, edges: readonly FaceEdge[]): void {
-  if (face.nearestDepth > outerCell.farthestDepth + DRAWING_TOLERANCE_MM) {
+interface Polygon extends Outline {
+  readonly face: ViewFace;
+  /** By index of the ring. */
+  readonly ringBounds: readonly Bounds2[];
+}
+
+/** Shows `face` within `outline`, wherever it is the nearest in `cell`. `area` contains `cell`. */
+export function insertFace(cell: Cell, face: ViewFace, outline: Outline, area: Bounds2): void {
+  if (face.nearestDepth > cell.farthestDepth + DRAWING_TOLERANCE_MM) {
     return;
   }
-  const cell = edges.length > 0 ? findEnclosingCell(outerCell, face.bounds) : outerCell;
-  if (isBehindCell(face, cell)) {
-    return;
-  }
-  if (!cell.split && edges.length > 0) {
-    if (compareWithCell(cell, face) === 'hidden') {
-      return;
-    }
-    cell.split = findEdgeSplit(cell, edges);
-  }
-  if (cell.split && edges.length > 0) {
-    const { left, right } = partitionEdges(edges, cell.split.line);
-    insertFace(cell.split.left, face, left);
-    insertFace(cell.split.right, face, right);
-  } else if (isPointInFace(getCellCentre(cell), face)) {
-    coverCell(cell, face);
+  if (isAlignedRectangle(outline.rings)) {
+    insertRectangle(cell, face, outline.bounds);
+  } else {
+    const polygon = createPolygon(face, outline, area);
+    insertPolygon(cell, polygon, linkFaceEdges(polygon.rings, area));
   }
 }
 
-export function isPointInFace(point: Point2, { rings, bounds }: ViewFace): boolean {
-  const { x, y } = point;
-  if (x < bounds.minX || x > bounds.maxX || y < bounds.minY || y > bounds.maxY) {
-    return false;
+/** Omits the rings outside `area`, such as most of the windows of a long wall. */
+function createPolygon(face: ViewFace, { rings, bounds }: Outline, area: Bounds2): Polygon {
+  if (rings.length === 1) {
+    return { face, bounds, rings, ringBounds: [bounds] };
   }
+  const ringBounds = rings.map(calculateBounds2);
+  const isInArea = (_item: unknown, index: number): boolean =>
+    hasBoundsOverlap2(ringBounds[index], area);
+  return { face, bounds, rings: rings.filter(isInArea), ringBounds: ringBounds.filter(isInArea) };
+}
+
+/** `edges` are the pieces of the edges of `polygon` that pass through `outerCell`. */
+function insertPolygon(outerCell: Cell, polygon: Polygon, edges: FaceEdge | undefined): void {
+  const { face } = polygon;
+  const depth = face.nearestDepth - DRAWING_TOLERANCE_MM;
+  if (depth > outerCell.farthestDepth) {
+    return;
+  }
+  if (!edges) {
+    coverIfInside(outerCell, polygon);
+    return;
+  }
+  const cell = outerCell.split ? findEnclosingCell(outerCell, polygon.bounds) : outerCell;
+  let { split } = cell;
+  if (depth > cell.farthestDepth || (!split && compareWithLeaf(cell, face) === 'hidden')) {
+    return;
+  }
+  if (!split) {
+    const chord = findEdgeChord(cell, edges);
+    split = chord && splitCell(cell, chord);
+  }
+  if (split) {
+    const { leftEdges, rightEdges } = partitionEdges(edges, split.line);
+    insertPolygon(split.left, polygon, leftEdges);
+    insertPolygon(split.right, polygon, rightEdges);
+  } else {
+    coverIfInside(cell, polygon);
+  }
+}
+
+/** No edge of `polygon` may pass through `cell`. */
+function coverIfInside(cell: Cell, polygon: Polygon): void {
+  if (isPointInPolygon(getCellCentre(cell), polygon)) {
+    coverCell(cell, polygon.face);
+  }
+}
+
+function isPointInPolygon(point: Point2, { rings, ringBounds }: Polygon): boolean {
+  const { x, y } = point;
   let isInside = false;
-  for (let index = 0; index < rings.length; index++) {
-    isInside = isInside !== isPointInRing(point, rings[index]);
+  for (let index = ringBounds.length - 1; index >= 0; index--) {
+    const bounds = ringBounds[index];
+    if (x >= bounds.minX && x <= bounds.maxX && y >= bounds.minY && y <= bounds.maxY) {
+      isInside = isInside !== isPointInRing(point, rings[index]);
+    }
   }
   return isInside;
 }

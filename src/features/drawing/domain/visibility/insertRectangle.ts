@@ -1,17 +1,17 @@
-import { calculateBounds2, type Bounds2 } from '#shared/domain/geometry';
+import type { Bounds2, Ring } from '#shared/domain/geometry';
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
 import type { ViewFace } from '../projection/ViewFace';
-import { setCellFace, type Cell } from './Cell';
+import { getLeafBounds, setLeafFace, type Cell } from './Cell';
 import { findEnclosingCell } from './cellQueries';
-import { compareWithCell, coverCell } from './coverCell';
+import { compareWithLeaf, coverCell } from './coverCell';
 import type { Line } from './Line';
-import { splitCell } from './splitCell';
+import { findChord, splitCell } from './splitCell';
 
 /** Allows only for rounding in the projection. */
 const ALIGNMENT_TOLERANCE_MM = 1e-6;
 
-/** Tells whether `face` fills its bounds, as most faces of walls and slabs do in a section. */
-export function isAlignedRectangle({ rings }: ViewFace): boolean {
+/** Tells whether `rings` fill their bounds, as most faces of walls and slabs do in a section. */
+export function isAlignedRectangle(rings: readonly Ring[]): boolean {
   const ring = rings[0];
   if (rings.length !== 1 || ring.length !== 4) {
     return false;
@@ -29,74 +29,65 @@ function isAligned(a: number, b: number): boolean {
   return a - b < ALIGNMENT_TOLERANCE_MM && b - a < ALIGNMENT_TOLERANCE_MM;
 }
 
-/** Like `insertFace`, for a face that fills its bounds and so needs no lists of edges. */
-export function insertRectangle(outerCell: Cell, face: ViewFace): void {
+/** Like `insertFace`, for an outline that fills `bounds` and so needs no lists of edges. */
+export function insertRectangle(outerCell: Cell, face: ViewFace, bounds: Bounds2): void {
   const depth = face.nearestDepth - DRAWING_TOLERANCE_MM;
   if (depth > outerCell.farthestDepth) {
     return;
   }
-  const cell = findEnclosingCell(outerCell, face.bounds);
+  const cell = outerCell.split ? findEnclosingCell(outerCell, bounds) : outerCell;
   if (cell.split) {
-    insertRectangle(cell.split.left, face);
-    insertRectangle(cell.split.right, face);
+    insertRectangle(cell.split.left, face, bounds);
+    insertRectangle(cell.split.right, face, bounds);
   } else if (depth <= cell.farthestDepth) {
-    insertIntoLeaf(cell, face);
+    insertIntoLeaf(cell, face, bounds);
   }
 }
 
-function insertIntoLeaf(leaf: Cell, face: ViewFace): void {
-  const comparison = compareWithCell(leaf, face);
-  const innerCell = comparison === 'hidden' ? undefined : isolateBounds(leaf, face.bounds);
-  if (innerCell && comparison === 'visible') {
-    setCellFace(innerCell, face);
-  } else if (innerCell) {
-    coverCell(innerCell, face);
+function insertIntoLeaf(leaf: Cell, face: ViewFace, bounds: Bounds2): void {
+  const comparison = compareWithLeaf(leaf, face);
+  const innerLeaf = comparison === 'hidden' ? undefined : isolateBounds(leaf, bounds);
+  if (innerLeaf && comparison === 'visible') {
+    setLeafFace(innerLeaf, face);
+  } else if (innerLeaf) {
+    coverCell(innerLeaf, face);
   }
 }
 
 /** Divides `leaf` along the sides of `bounds`, and returns the part within them, if any. */
 function isolateBounds(leaf: Cell, bounds: Bounds2): Cell | undefined {
-  const leafBounds = calculateBounds2(leaf.points);
-  if (
-    isOutsideRange(leafBounds.minX, leafBounds.maxX, bounds.minX, bounds.maxX) ||
-    isOutsideRange(leafBounds.minY, leafBounds.maxY, bounds.minY, bounds.maxY)
-  ) {
+  const { minX, minY, maxX, maxY } = getLeafBounds(leaf);
+  const leftExcess = bounds.minX - minX;
+  const rightExcess = maxX - bounds.maxX;
+  const bottomExcess = bounds.minY - minY;
+  const topExcess = maxY - bounds.maxY;
+  const excessX = leftExcess >= rightExcess ? leftExcess : rightExcess;
+  const excessY = bottomExcess >= topExcess ? bottomExcess : topExcess;
+  if (isWhollyOutside(excessX, maxX - minX) || isWhollyOutside(excessY, maxY - minY)) {
     return undefined;
   }
-  const line = findCrossingSide(bounds, leafBounds);
-  leaf.split = line && splitCell(leaf, line);
-  return leaf.split ? isolateBounds(leaf.split.left, bounds) : leaf;
+  if (excessX <= DRAWING_TOLERANCE_MM && excessY <= DRAWING_TOLERANCE_MM) {
+    return leaf;
+  }
+
+  // The side that the leaf exceeds most, with the inside on its left.
+  let line: Line;
+  if (excessX >= excessY) {
+    line =
+      excessX === leftExcess
+        ? { normalX: 1, normalY: 0, offset: -bounds.minX }
+        : { normalX: -1, normalY: 0, offset: bounds.maxX };
+  } else {
+    line =
+      excessY === bottomExcess
+        ? { normalX: 0, normalY: 1, offset: -bounds.minY }
+        : { normalX: 0, normalY: -1, offset: bounds.maxY };
+  }
+  const chord = findChord(leaf, line);
+  return chord ? isolateBounds(splitCell(leaf, chord).left, bounds) : leaf;
 }
 
 /** An interval that is too short to be divided belongs to the side that has its midpoint. */
-function isOutsideRange(start: number, end: number, minimum: number, maximum: number): boolean {
-  const midpoint = (start + end) / 2;
-  return midpoint < minimum
-    ? end - minimum <= DRAWING_TOLERANCE_MM
-    : midpoint > maximum && maximum - start <= DRAWING_TOLERANCE_MM;
-}
-
-/** Returns the side of `bounds` that `leafBounds` exceeds most, with the inside on its left. */
-function findCrossingSide(
-  { minX, minY, maxX, maxY }: Bounds2,
-  leafBounds: Bounds2,
-): Line | undefined {
-  const leftExcess = minX - leafBounds.minX;
-  const rightExcess = leafBounds.maxX - maxX;
-  const bottomExcess = minY - leafBounds.minY;
-  const topExcess = leafBounds.maxY - maxY;
-  const excess = Math.max(leftExcess, rightExcess, bottomExcess, topExcess);
-  if (excess <= DRAWING_TOLERANCE_MM) {
-    return undefined;
-  }
-  switch (excess) {
-    case leftExcess:
-      return { normalX: 1, normalY: 0, offset: -minX };
-    case rightExcess:
-      return { normalX: -1, normalY: 0, offset: maxX };
-    case bottomExcess:
-      return { normalX: 0, normalY: 1, offset: -minY };
-    default:
-      return { normalX: 0, normalY: -1, offset: maxY };
-  }
+function isWhollyOutside(excess: number, length: number): boolean {
+  return length - excess <= DRAWING_TOLERANCE_MM && excess > length / 2;
 }

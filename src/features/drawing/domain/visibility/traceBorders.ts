@@ -1,34 +1,39 @@
-import type { Point2 } from '#shared/domain/geometry';
 import { runInBatches, type Job } from '#shared/domain/job';
 import type { ViewFace } from '../projection/ViewFace';
-import type { Cell, Split } from './Cell';
-import type { VisibleFace } from './VisibleFace';
+import type { Vertex } from '../Vertex';
+import type { Cell, CellEdge, Partition, Split } from './Cell';
+import type { Border, VisibleFace } from './VisibleFace';
 
-const SPLITS_PER_STEP = 150;
+const SPLITS_PER_STEP = 200;
 
-/** Consecutive edges of leaves that have the same face on their left. */
+/** Allows only for rounding, where one line meets a split from both sides. */
+const COINCIDENCE_TOLERANCE_MM = 1e-6;
+
+/** Consecutive edges with the same face on the right of a split, in the split's direction. */
 interface EdgeRun {
-  readonly start: Point2;
-  end: Point2;
-  readonly face: ViewFace | undefined;
+  readonly end: Vertex;
+  readonly rightFace: ViewFace | undefined;
+  readonly nextRun: EdgeRun | undefined;
 }
 
 type VisibleFaces = Map<ViewFace, VisibleFace>;
 
-/** Joins the leaves of `root` that show the same face. */
-export function* traceBorders(root: Cell): Job<VisibleFace[]> {
+/** Joins the leaves of `partition` that show the same face. */
+export function* traceBorders({ root, sides }: Partition): Job<VisibleFace[]> {
   const visibleFaces: VisibleFaces = new Map();
-  addPerimeterBorders(root, visibleFaces);
+  sides.forEach((side, index) =>
+    addPerimeterBorders(side, sides[(index + 1) % sides.length].start, visibleFaces),
+  );
   const splits = collectSplits(root, []);
   yield* runInBatches(splits, split => addSplitBorders(split, visibleFaces), SPLITS_PER_STEP);
   return Array.from(visibleFaces.values());
 }
 
-function collectSplits({ split }: Cell, splits: Split[]): Split[] {
-  if (split) {
-    splits.push(split);
+/** A split precedes those that end on it, so their vertices are replaced before they are used. */
+function collectSplits(cell: Cell, splits: Split[]): Split[] {
+  for (let { split } = cell; split; split = split.right.split) {
+    splits[splits.length] = split;
     collectSplits(split.left, splits);
-    collectSplits(split.right, splits);
   }
   return splits;
 }
@@ -42,31 +47,37 @@ function getVisibleFace(visibleFaces: VisibleFaces, face: ViewFace): VisibleFace
   return visibleFace;
 }
 
-function addPerimeterBorders(root: Cell, visibleFaces: VisibleFaces): void {
-  const runs = root.points.flatMap((_point, index) => collectRuns(root, index, []));
-  runs.forEach(({ start, end, face }) => {
+function addPerimeterBorders(side: CellEdge, sideEnd: Vertex, visibleFaces: VisibleFaces): void {
+  let edge: CellEdge | undefined = side;
+  while (edge) {
+    const { start, face }: CellEdge = edge;
+    edge = findFaceChange(edge);
     if (face) {
+      const end = edge ? edge.start : sideEnd;
       const border = { start, end, neighbour: undefined, isOnPerimeter: true };
-      getVisibleFace(visibleFaces, face).borders.push(border);
+      addBorder(getVisibleFace(visibleFaces, face), border);
     }
-  });
+  }
 }
 
-/** Overlays the leaves on the two sides of a split. The edges on its right run backwards. */
+/** Overlays the leaves on the two sides of a split. */
 function addSplitBorders({ line, left, right }: Split, visibleFaces: VisibleFaces): void {
-  const leftRuns = collectRuns(left, left.points.length - 1, []);
-  const rightRuns = collectRuns(right, right.points.length - 1, []);
-  let leftIndex = 0;
-  let rightIndex = rightRuns.length - 1;
-  let { start } = leftRuns[0];
-  while (leftIndex < leftRuns.length) {
-    const { end: leftEnd, face: leftFace } = leftRuns[leftIndex];
-    const { start: rightEnd, face: rightFace } = rightRuns[rightIndex];
+  let leftEdge: CellEdge | undefined = left.edge;
+  let rightRun: EdgeRun | undefined = reverseEdges(right.edge);
+  const splitEnd = getStart(right.edge);
+  let start = getStart(leftEdge);
+  let nextLeftEdge = findFaceChange(leftEdge);
+  while (leftEdge && rightRun) {
+    const leftEnd = nextLeftEdge ? getStart(nextLeftEdge) : splitEnd;
+    const { end: rightEnd, rightFace, nextRun }: EdgeRun = rightRun;
     const rightExcess =
-      line.normalY * (rightEnd.x - leftEnd.x) - line.normalX * (rightEnd.y - leftEnd.y);
-    const isLeftEndingFirst =
-      rightIndex === 0 || (leftIndex < leftRuns.length - 1 && rightExcess > 0);
-    const end = isLeftEndingFirst ? leftEnd : rightEnd;
+      nextLeftEdge && nextRun
+        ? line.normalY * (rightEnd.x - leftEnd.x) - line.normalX * (rightEnd.y - leftEnd.y)
+        : (nextLeftEdge ? 1 : 0) - (nextRun ? 1 : 0);
+    const isLeftEnding = rightExcess > -COINCIDENCE_TOLERANCE_MM;
+    const isRightEnding = rightExcess < COINCIDENCE_TOLERANCE_MM;
+    const end = isLeftEnding ? leftEnd : rightEnd;
+    const leftFace = leftEdge.face;
     if (leftFace !== rightFace) {
       addBorderPair(
         start,
@@ -76,44 +87,47 @@ function addSplitBorders({ line, left, right }: Split, visibleFaces: VisibleFace
       );
     }
     start = end;
-    if (isLeftEndingFirst) {
-      leftIndex++;
-    } else {
-      rightIndex--;
+    if (isLeftEnding) {
+      leftEdge = nextLeftEdge;
+      nextLeftEdge = leftEdge && findFaceChange(leftEdge);
+    }
+    if (isRightEnding) {
+      rightEnd.replacement = end;
+      rightRun = nextRun;
     }
   }
 }
 
-function addBorderPair(start: Point2, end: Point2, left?: VisibleFace, right?: VisibleFace): void {
-  left?.borders.push({ start, end, neighbour: right, isOnPerimeter: false });
-  right?.borders.push({ start: end, end: start, neighbour: left, isOnPerimeter: false });
+function addBorderPair(start: Vertex, end: Vertex, left?: VisibleFace, right?: VisibleFace): void {
+  if (left) {
+    addBorder(left, { start, end, neighbour: right, isOnPerimeter: false });
+  }
+  if (right) {
+    addBorder(right, { start: end, end: start, neighbour: left, isOnPerimeter: false });
+  }
 }
 
-/** Collects, in counterclockwise order, what the leaves of `cell` show along one of its edges. */
-function collectRuns(cell: Cell, edgeIndex: number, runs: EdgeRun[]): EdgeRun[] {
-  const { points, split, face } = cell;
-  if (!split) {
-    const end = points[edgeIndex + 1 < points.length ? edgeIndex + 1 : 0];
-    const count = runs.length;
-    if (count > 0 && runs[count - 1].face === face) {
-      runs[count - 1].end = end;
-    } else {
-      runs[count] = { start: points[edgeIndex], end, face };
-    }
-    return runs;
+function addBorder({ borders }: VisibleFace, border: Border): void {
+  borders[borders.length] = border;
+}
+
+function getStart({ start }: CellEdge): Vertex {
+  return start.replacement ?? start;
+}
+
+/** Returns the first edge after `firstEdge` on its line that has another face. */
+function findFaceChange(firstEdge: CellEdge): CellEdge | undefined {
+  let edge = firstEdge.nextOnLine;
+  while (edge && edge.face === firstEdge.face) {
+    edge = edge.nextOnLine;
   }
-  const { left, right } = split;
-  const leftOffset = edgeIndex - left.parentEdgeIndex;
-  const rightOffset = edgeIndex - right.parentEdgeIndex;
-  const leftIndex = leftOffset < 0 ? leftOffset + points.length : leftOffset;
-  const rightIndex = rightOffset < 0 ? rightOffset + points.length : rightOffset;
-  if (leftIndex >= left.points.length - 1) {
-    return collectRuns(right, rightIndex, runs);
+  return edge;
+}
+
+function reverseEdges(firstEdge: CellEdge): EdgeRun | undefined {
+  let run: EdgeRun | undefined;
+  for (let edge: CellEdge | undefined = firstEdge; edge; edge = findFaceChange(edge)) {
+    run = { end: getStart(edge), rightFace: edge.face, nextRun: run };
   }
-  if (rightIndex >= right.points.length - 1) {
-    return collectRuns(left, leftIndex, runs);
-  }
-  return left.points[leftIndex] === points[edgeIndex]
-    ? collectRuns(right, rightIndex, collectRuns(left, leftIndex, runs))
-    : collectRuns(left, leftIndex, collectRuns(right, rightIndex, runs));
+  return run;
 }

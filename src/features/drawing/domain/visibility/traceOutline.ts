@@ -4,14 +4,20 @@ import type { Border, VisibleFace } from './VisibleFace';
 
 /** Returns the rings around the union of faces of one partition. Outer rings are counterclockwise. */
 export function traceOutline(visibleFaces: readonly VisibleFace[]): Ring[] {
+  const borders =
+    visibleFaces.length === 1 ? visibleFaces[0].borders : listOuterBorders(visibleFaces);
+  return chainSegments(borders).rings;
+}
+
+function listOuterBorders(visibleFaces: readonly VisibleFace[]): Border[] {
   const members = new Set<VisibleFace | undefined>(visibleFaces);
-  const outline: Border[] = [];
-  visibleFaces.forEach(({ borders }) =>
-    borders.forEach(border => {
+  const outerBorders: Border[] = [];
+  for (const { borders } of visibleFaces) {
+    for (const border of borders) {
       if (!members.has(border.neighbour)) {
-        outline.push(border);
+        outerBorders[outerBorders.length] = border;
       }
-    }),
-  );
-  return chainSegments(outline).rings;
+    }
+  }
+  return outerBorders;
 }

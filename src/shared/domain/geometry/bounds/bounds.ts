@@ -93,6 +93,17 @@ export function hasBoundsOverlap2(a: Bounds2, b: Bounds2): boolean {
   return a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY;
 }
 
+/** Like `hasBoundsOverlap2`, and several times faster on Hermes for many bounds in a row. */
+export function createOverlapTest({
+  minX,
+  minY,
+  maxX,
+  maxY,
+}: Bounds2): (other: Bounds2) => boolean {
+  return other =>
+    other.minX <= maxX && minX <= other.maxX && other.minY <= maxY && minY <= other.maxY;
+}
+
 export function hasBoundsOverlap3(a: Bounds3, b: Bounds3): boolean {
   return a.minZ <= b.maxZ && b.minZ <= a.maxZ && hasBoundsOverlap2(a, b);
 }

@@ -36,11 +36,15 @@ export function getRingPerimeter(ring: Ring): number {
 
 /** Returns a region whose rings have the orientations that `Region` requires. */
 export function createRegion(outerRing: Ring, holes: readonly Ring[] = []): Region {
-  return [orientRing(outerRing, 1), ...holes.map(hole => orientRing(hole, -1))];
+  const region = [orientRing(outerRing, 1)];
+  for (const hole of holes) {
+    region.push(orientRing(hole, -1));
+  }
+  return region;
 }
 
 function orientRing(ring: Ring, areaSign: 1 | -1): Ring {
-  return getSignedArea(ring) * areaSign < 0 ? [...ring].reverse() : ring;
+  return getSignedArea(ring) * areaSign < 0 ? ring.slice().reverse() : ring;
 }
 
 /** The result is unspecified for a point on the boundary. */

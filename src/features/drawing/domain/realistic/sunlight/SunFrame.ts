@@ -35,6 +35,7 @@ export function createSunFrame(sunDirection: Vector3, pictureFrame: Frame3): Sun
       nearDistance: -Infinity,
       farDistance: Infinity,
       cropBounds: INFINITE_BOUNDS,
+      focalLength: undefined,
     },
     basis: { origin, xAxis, yAxis, zAxis: ray },
   };

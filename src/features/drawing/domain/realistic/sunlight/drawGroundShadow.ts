@@ -7,11 +7,11 @@ import {
 } from '#shared/domain/geometry';
 import type { Bounds2, Point2, Point3, Ring } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
-import { clipLoop } from '../../projection/clipLoop';
+import { clipLoop } from '../../projection/clipRing';
 import type { Projection } from '../../projection/Projection';
 import { projectPoint } from '../../projection/viewCoordinates';
 import { findExaminedArea } from '../../tiles/findExaminedArea';
-import { cropRings } from '../clipRings';
+import { cropRings } from '../../graphics/clipRings';
 import type { CasterIndex } from './CasterIndex';
 import { getShadowFill, type Lighting } from './illumination';
 import { convertToSunPlane, intersectSunRay } from './SunFrame';

@@ -15,7 +15,7 @@ import type { ViewFace } from '../../projection/ViewFace';
 import type { ViewSetup } from '../../ViewSetup';
 import { traceOutline } from '../../visibility/traceOutline';
 import type { VisibleFace } from '../../visibility/VisibleFace';
-import { cropRings } from '../clipRings';
+import { cropRings } from '../../graphics/clipRings';
 import type { CasterIndex, CasterTile } from './CasterIndex';
 import { getShadingFill, getShadowFill, isFacingSun, type Lighting } from './illumination';
 import { convertToSunPlane, intersectSunRay, type SunFrame } from './SunFrame';

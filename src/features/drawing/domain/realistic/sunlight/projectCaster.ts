@@ -1,19 +1,22 @@
 import type { ElementGeometry } from '#features/elements/domain';
 import type { Id } from '#features/model/domain';
 import {
+  calculateBounds2,
   calculateBounds3,
   convertToLocalPoint,
   dot3,
   PARALLEL_TOLERANCE,
 } from '#shared/domain/geometry';
-import type { Bounds2, Bounds3, Face, Point3 } from '#shared/domain/geometry';
+import type { Bounds2, Bounds3, Plane, Point3 } from '#shared/domain/geometry';
+import { DRAWING_TOLERANCE_MM } from '../../drawingTolerance';
+import { clipRings } from '../../graphics/clipRings';
 import { projectBounds } from '../../projection/viewBounds';
-import type { FaceOwner } from '../../projection/ViewFace';
+import type { FaceOwner, Outline } from '../../projection/ViewFace';
+import { isBehindPlane } from '../clipGeometry';
 import type { SunFrame } from './SunFrame';
 
-export interface CasterFace {
-  readonly source: Face;
-  readonly loops: readonly (readonly Point3[])[];
+export interface CasterFace extends Outline {
+  readonly rings: readonly (readonly Point3[])[];
   readonly bounds: Bounds3;
 }
 
@@ -39,9 +42,11 @@ export function projectCaster(
   const bounds = projectBounds(sunFrame.projection, geometry.bounds);
   let solids: CasterSolid[] | undefined;
   const getSolids = (): CasterSolid[] =>
-    (solids ??= geometry.solids
-      .map(part => projectCasterSolid(sunFrame, { elementId, geometry, part }))
-      .filter(solid => solid !== undefined));
+    (solids ??= sortBySize(
+      geometry.solids
+        .map(part => projectCasterSolid(sunFrame, { elementId, geometry, part }))
+        .filter(solid => solid !== undefined),
+    ));
   return bounds && { id: elementId, geometry, bounds, getSolids };
 }
 
@@ -49,7 +54,11 @@ function projectCasterSolid(sunFrame: SunFrame, owner: FaceOwner): CasterSolid |
   const bounds = projectBounds(sunFrame.projection, owner.part.solid.bounds);
   let faces: CasterFace[] | undefined;
   return (
-    bounds && { owner, bounds, getFaces: () => (faces ??= projectUnlitFaces(sunFrame, owner)) }
+    bounds && {
+      owner,
+      bounds,
+      getFaces: () => (faces ??= sortBySize(projectUnlitFaces(sunFrame, owner))),
+    }
   );
 }
 
@@ -62,9 +71,37 @@ function projectUnlitFaces({ projection, basis }: SunFrame, { part }: FaceOwner)
       return cosine < -PARALLEL_TOLERANCE || (part.isOpen && cosine > PARALLEL_TOLERANCE);
     })
     .map(source => {
-      const loops = source.loops.map(loop =>
+      const rings = source.loops.map(loop =>
         loop.map(index => convertToLocalPoint(projection.frame, vertices[index])),
       );
-      return { source, loops, bounds: calculateBounds3(loops[0]) };
+      return { rings, bounds: calculateBounds3(rings[0]) };
     });
+}
+
+/** Returns the part of `face` on the sunny side of a plane in sun coordinates, if any. */
+export function clipCasterFace(face: CasterFace, plane: Plane): Outline | undefined {
+  if (isBehindPlane(face.bounds, plane)) {
+    return undefined;
+  }
+  const { normal, distance } = plane;
+  const getDepthBehind = (point: Point3): number => distance - dot3(normal, point);
+  const outerRing = face.rings[0];
+  let behindCount = 0;
+  for (const point of outerRing) {
+    behindCount += getDepthBehind(point) > DRAWING_TOLERANCE_MM ? 1 : 0;
+  }
+  if (behindCount === 0) {
+    return face;
+  }
+  const rings = behindCount < outerRing.length ? clipRings(face.rings, getDepthBehind) : [];
+  return rings.length > 0 ? { rings, bounds: calculateBounds2(rings[0]) } : undefined;
+}
+
+/** Large shadows come first, because they make smaller ones unnecessary. */
+export function sortBySize<Item extends { readonly bounds: Bounds2 }>(items: Item[]): Item[] {
+  return items.sort((a, b) => getSize(b.bounds) - getSize(a.bounds));
+}
+
+function getSize({ minX, minY, maxX, maxY }: Bounds2): number {
+  return maxX - minX + (maxY - minY);
 }

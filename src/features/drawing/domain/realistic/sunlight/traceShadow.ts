@@ -1,52 +1,46 @@
-import {
-  calculateBounds2,
-  expandBounds2,
-  getBoundsCorners,
-  hasBoundsOverlap2,
-  dot3,
-} from '#shared/domain/geometry';
-import type { Bounds2, Face, Plane, Ring } from '#shared/domain/geometry';
-import type { Job } from '#shared/domain/job';
-import { clipLoop } from '../../projection/clipLoop';
-import type { ProjectedElement } from '../../projection/projectElement';
-import type { ViewBounds } from '../../projection/viewBounds';
-import type { ViewFace } from '../../projection/ViewFace';
-import { findVisibleFaces } from '../../visibility/findVisibleFaces';
+import { createOverlapTest, expandBounds2, getBoundsCorners } from '#shared/domain/geometry';
+import type { Bounds2, Plane, Ring } from '#shared/domain/geometry';
+import { runInBatches, type Job } from '#shared/domain/job';
+import type { FaceOwner, Outline, ViewFace } from '../../projection/ViewFace';
+import { createPartition, type Cell, type Partition } from '../../visibility/Cell';
+import { findEnclosingCell, isOccluded } from '../../visibility/cellQueries';
+import { insertFace } from '../../visibility/insertFace';
+import { traceBorders } from '../../visibility/traceBorders';
 import { traceOutline } from '../../visibility/traceOutline';
 import { isBehindPlane } from '../clipGeometry';
 import type { CasterTile } from './CasterIndex';
-import type { Caster, CasterFace, CasterSolid } from './projectCaster';
+import { clipCasterFace, sortBySize, type Caster, type CasterSolid } from './projectCaster';
 import { convertToSunPlane, type SunFrame } from './SunFrame';
 
 /** What rises less than this above a plane casts no shadow on it. */
 const CLEARANCE_MM = 0.2;
 
-/** Greater than the depth of any face, so that one solid is finished before the next begins. */
-const SOLID_DEPTH = 1e8;
-const ELEMENT_DEPTH = 2e8;
+/** The mask and the shadow lie at depth 0 but are inserted at this one, so they fill only gaps. */
+const INSERTION_DEPTH = 1;
 
-/** An area of a plane that faces the sun. */
-export interface ShadowReceiver {
+const CASTERS_PER_STEP = 2;
+
+/** An area of a plane that faces the sun. Its outline is in sun coordinates. */
+export interface ShadowReceiver extends Outline {
   /** In model coordinates. */
   readonly plane: Plane;
-  /** In sun coordinates, like `bounds`. */
-  readonly rings: readonly Ring[];
-  readonly bounds: Bounds2;
 }
 
 interface ShadowSearch {
-  readonly rings: readonly Ring[];
-  readonly area: Bounds2;
+  readonly receiver: ShadowReceiver;
+  readonly partition: Partition;
+  readonly isInArea: (bounds: Bounds2) => boolean;
   /** The receiver's plane with its clearance, in model and in sun coordinates. */
   readonly plane: Plane;
   readonly sunPlane: Plane;
-  faceCount: number;
+  /** Undefined until a caster reaches the receiver's bounds. */
+  shadow: ViewFace | undefined;
 }
 
 /**
- * Returns the part of `receiver` that is in shadow, in sun coordinates. Hidden-surface removal
- * unites the shadows: a mask covers everything around the receiver, and each shadow lies behind
- * those before it, so a caster that can add nothing is rejected by its bounds.
+ * Returns the part of `receiver` that is in shadow, in sun coordinates. A partition unites the
+ * shadows. A mask covers everything around the receiver, so a caster that can add nothing is
+ * rejected by its bounds.
  */
 export function* traceShadow(
   receiver: ShadowReceiver,
@@ -54,92 +48,80 @@ export function* traceShadow(
   sunFrame: SunFrame,
 ): Job<Ring[]> {
   const plane = { normal: receiver.plane.normal, distance: receiver.plane.distance + CLEARANCE_MM };
-  const sunPlane = convertToSunPlane(sunFrame, plane);
   const area = expandBounds2(receiver.bounds, 1);
-  const search: ShadowSearch = { rings: receiver.rings, area, plane, sunPlane, faceCount: 0 };
-
-  const casters = new Set<Caster>();
-  for (const tile of tiles) {
-    tile.casters
-      .filter(
-        ({ bounds, geometry }) =>
-          hasBoundsOverlap2(bounds, area) && !isBehindPlane(geometry.bounds, plane),
-      )
-      .forEach(caster => casters.add(caster));
-    yield;
-  }
-  const elements = Array.from(casters, caster => createShadowElement(caster, search));
-  const visibleFaces = yield* findVisibleFaces(elements, area);
-  return traceOutline(visibleFaces.filter(({ face }) => face.nearestDepth > 0));
-}
-
-function createShadowElement(
-  { id, geometry, bounds, getSolids }: Caster,
-  search: ShadowSearch,
-): ProjectedElement {
-  return {
-    id,
-    geometry,
-    isContinuedAbove: undefined,
-    bounds: setDepth(bounds, ELEMENT_DEPTH),
-    getSolids: () =>
-      getSolids()
-        .filter(({ owner }) => !isBehindPlane(owner.part.solid.bounds, search.plane))
-        .map(solid => ({
-          part: solid.owner.part,
-          bounds: setDepth(solid.bounds, SOLID_DEPTH),
-          getProjection: () => ({ faces: listShadowFaces(solid, search), cutPolylines: [] }),
-        })),
+  const search: ShadowSearch = {
+    receiver,
+    partition: createPartition(area),
+    isInArea: createOverlapTest(area),
+    plane,
+    sunPlane: convertToSunPlane(sunFrame, plane),
+    shadow: undefined,
   };
-}
-
-function setDepth({ minX, minY, maxX, maxY }: Bounds2, nearestDepth: number): ViewBounds {
-  return { minX, minY, maxX, maxY, nearestDepth };
-}
-
-/** The mask, at depth 0, precedes the first shadow, so a receiver without any costs nothing. */
-function listShadowFaces({ owner, getFaces }: CasterSolid, search: ShadowSearch): ViewFace[] {
-  const { area, sunPlane } = search;
-  const faces: ViewFace[] = [];
-
-  function addFace(source: Face, rings: readonly Ring[], bounds: Bounds2): void {
-    const depth = search.faceCount++;
-    faces.push({
-      owner,
-      source,
-      rings,
-      bounds,
-      slopeX: 0,
-      slopeY: 0,
-      offset: depth,
-      nearestDepth: depth,
-    });
+  const casters = listCasters(tiles, search);
+  yield;
+  yield* runInBatches(casters, caster => addCaster(caster, search), CASTERS_PER_STEP);
+  if (!search.shadow) {
+    return [];
   }
-
-  getFaces().forEach(face => {
-    if (hasBoundsOverlap2(face.bounds, area) && !isBehindPlane(face.bounds, sunPlane)) {
-      const rings = clipFace(face, sunPlane);
-      if (rings.length === 0) {
-        return;
-      }
-      if (search.faceCount === 0) {
-        addFace(face.source, [getBoundsCorners(area), ...search.rings], area);
-      }
-      addFace(face.source, rings, calculateBounds2(rings[0]));
-    }
-  });
-  return faces;
+  const visibleFaces = yield* traceBorders(search.partition);
+  return traceOutline(visibleFaces.filter(({ face }) => face === search.shadow));
 }
 
-/** Keeps the part of `face` on the sunny side of the plane. */
-function clipFace({ loops }: CasterFace, { normal, distance }: Plane): Ring[] {
-  return loops
-    .map(loop =>
-      clipLoop(
-        loop.map(point => ({ x: point.x, y: point.y, z: dot3(normal, point) })),
-        distance,
-        -1,
-      ),
-    )
-    .filter(ring => ring.length > 2);
+function listCasters(tiles: readonly CasterTile[], { isInArea, plane }: ShadowSearch): Caster[] {
+  const casters = new Set<Caster>();
+  for (const tile of tiles.filter(({ bounds }) => isInArea(bounds))) {
+    for (const caster of tile.casters) {
+      if (isInArea(caster.bounds) && !isBehindPlane(caster.geometry.bounds, plane)) {
+        casters.add(caster);
+      }
+    }
+  }
+  return sortBySize(Array.from(casters));
+}
+
+function addCaster(caster: Caster, search: ShadowSearch): void {
+  const { partition, isInArea, plane } = search;
+  const cell = findEnclosingCell(partition.root, caster.bounds);
+  if (isOccluded(cell, caster.bounds, INSERTION_DEPTH)) {
+    return;
+  }
+  for (const solid of caster.getSolids()) {
+    const isInReach =
+      isInArea(solid.bounds) && !isBehindPlane(solid.owner.part.solid.bounds, plane);
+    if (isInReach && !isOccluded(cell, solid.bounds, INSERTION_DEPTH)) {
+      addSolid(solid, cell, search);
+    }
+  }
+}
+
+function addSolid({ owner, getFaces }: CasterSolid, cell: Cell, search: ShadowSearch): void {
+  const { partition, isInArea, sunPlane } = search;
+  for (const face of getFaces()) {
+    const outline = isInArea(face.bounds) && clipCasterFace(face, sunPlane);
+    if (outline && isInArea(outline.bounds)) {
+      search.shadow ??= maskReceiver(owner, search);
+      const faceCell = findEnclosingCell(cell, outline.bounds);
+      if (!isOccluded(faceCell, outline.bounds, INSERTION_DEPTH)) {
+        insertFace(faceCell, search.shadow, outline, partition.bounds);
+      }
+    }
+  }
+}
+
+/** Covers everything around the receiver. Returns the one face that all of its shadows share. */
+function maskReceiver(owner: FaceOwner, { partition, receiver }: ShadowSearch): ViewFace {
+  const { root, bounds } = partition;
+  const createFace = (rings: readonly Ring[]): ViewFace => ({
+    owner,
+    source: undefined,
+    rings,
+    bounds,
+    slopeX: 0,
+    slopeY: 0,
+    offset: 0,
+    nearestDepth: INSERTION_DEPTH,
+  });
+  const mask = createFace([getBoundsCorners(bounds), ...receiver.rings]);
+  insertFace(root, mask, mask, bounds);
+  return createFace(receiver.rings);
 }

@@ -1,23 +1,14 @@
 import { createDisplayGroup, PAINT_ORDER, type DisplayGroup } from '#shared/domain/display-list';
 import type { Bounds2 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
-import { projectElement, type ProjectedElement } from '../../projection/projectElement';
 import { isCutFace } from '../../projection/ViewFace';
 import type { ViewSetup } from '../../ViewSetup';
-import { findVisibleFaces } from '../../visibility/findVisibleFaces';
 import type { VisibleFace } from '../../visibility/VisibleFace';
-import { cropRings } from '../clipRings';
+import { cropRings } from '../../graphics/clipRings';
 import type { TileSurfaces } from '../sunlight/drawTileShade';
 import { drawMaterialFills } from './drawMaterialFills';
-import { drawGlass, drawReflection, hasClearGlass, isGlass, removeClearGlass } from './glass';
-
-interface TileContent {
-  readonly elements: readonly ProjectedElement[];
-  /** Found within `area`, with opaque glass. */
-  readonly visibleFaces: readonly VisibleFace[];
-  readonly area: Bounds2;
-  readonly tileBounds: Bounds2;
-}
+import type { RealisticFaces } from './findRealisticFaces';
+import { drawGlass, drawReflection, hasClearGlass, isGlass } from './glass';
 
 interface RealisticSurfaces {
   readonly groups: readonly DisplayGroup[];
@@ -26,7 +17,8 @@ interface RealisticSurfaces {
 
 /** Draws the part of the realistic style that does not depend on the sun. */
 export function* drawRealisticSurfaces(
-  { elements, visibleFaces, area, tileBounds }: TileContent,
+  { visibleFaces, facesWithoutClearGlass }: RealisticFaces,
+  tileBounds: Bounds2,
   setup: ViewSetup,
 ): Job<RealisticSurfaces> {
   const { scale } = setup.view;
@@ -34,14 +26,7 @@ export function* drawRealisticSurfaces(
   const clearPanes = listSurfaces(visibleFaces).filter(
     surface => isPane(surface) && hasClearGlass(surface.face.owner.geometry, setup),
   );
-  const shadowReceivers = listSurfaces(
-    clearPanes.length > 0
-      ? yield* findVisibleFaces(
-          elements.flatMap(element => removeGlass(element, setup) ?? []),
-          area,
-        )
-      : visibleFaces,
-  );
+  const shadowReceivers = listSurfaces(facesWithoutClearGlass);
   const fills = yield* drawMaterialFills(
     shadowReceivers.filter(surface => !isPane(surface)),
     setup,
@@ -64,11 +49,4 @@ export function* drawRealisticSurfaces(
 
 function listSurfaces(visibleFaces: readonly VisibleFace[]): VisibleFace[] {
   return visibleFaces.filter(({ face }) => !isCutFace(face));
-}
-
-function removeGlass(element: ProjectedElement, setup: ViewSetup): ProjectedElement | undefined {
-  const geometry = removeClearGlass(element.geometry, setup);
-  return geometry === element.geometry
-    ? element
-    : projectElement(setup.projection, { elementId: element.id, geometry });
 }

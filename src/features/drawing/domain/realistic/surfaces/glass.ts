@@ -6,7 +6,7 @@ import { runInBatches, type Job } from '#shared/domain/job';
 import type { ViewSetup } from '../../ViewSetup';
 import { traceOutline } from '../../visibility/traceOutline';
 import type { VisibleFace } from '../../visibility/VisibleFace';
-import { clipRings } from '../clipRings';
+import { clipRings } from '../../graphics/clipRings';
 import { drawMaterialFills } from './drawMaterialFills';
 
 /** A material of higher opacity hides what is behind it and casts shadows. */
