@@ -5,6 +5,7 @@ export const createAnnotationError = createRuleErrorFactory<
   | 'drawingRequired'
   | 'emptyText'
   | 'facadeRequired'
+  | 'figureFailed'
   | 'leaderCountOutOfRange'
   | 'lineTooShort'
   | 'nothingToMeasure'

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useTextContext } from '#features/canvas';
 import { useCommandRunner } from '#features/editor';
 import {
   createScopedEditor,
@@ -121,6 +122,7 @@ export function useRecordProperties(ids: readonly Id[]): PropertiesViewModel {
   const { t } = useTranslation('workspace');
   const { editor } = useWorkspace();
   const scope = useLiveModel().getRecord('views', useWorkspaceState(getActiveViewId));
+  const text = useTextContext();
   const scopedEditor = createScopedEditor(editor, () => scope);
   const { model } = scopedEditor;
   const { commitField, runCommand } = useCommandRunner(scopedEditor);
@@ -144,7 +146,7 @@ export function useRecordProperties(ids: readonly Id[]): PropertiesViewModel {
     underlay: count === 1 ? findUnderlay(model, ids[0]) : undefined,
     type: findTypeSelection(entries),
     annotationStyle: findStyleSelection(entries),
-    warnings: listWarnings(editor, entries),
+    warnings: listWarnings(editor, entries, text),
     listRows: () => listParameterRows(model, editor.definitions, entries),
     setType: typeId => runCommand(setElementType(ids, typeId)),
     setValue: (key, value) => commitField(setParameter(ids, key, value)),

@@ -1,6 +1,12 @@
-import { addScaled2, listRadialDirections, type Point2 } from '../geometry';
+import {
+  addScaled2,
+  getBoundsCorners,
+  listRadialDirections,
+  type Bounds2,
+  type Point2,
+} from '../geometry';
 import type { PathPrimitive } from './displayList';
-import type { Stroke } from './paint';
+import { DASH_PATTERNS, getLineWidth, type Stroke } from './paint';
 
 const CIRCLE_SEGMENT_COUNT = 48;
 
@@ -28,4 +34,12 @@ export function createCircle(centre: Point2, radius: number, paint: PathPaint): 
     addScaled2(centre, direction, radius),
   );
   return createPolygon([ring], paint);
+}
+
+/** Stands in for something that cannot be drawn. `scale` is view mm per paper mm. */
+export function createFailureMarker(bounds: Bounds2, scale: number): PathPrimitive {
+  const width = getLineWidth('visible', scale);
+  return createPolygon([getBoundsCorners(bounds)], {
+    stroke: { colour: 'error', width, dashes: DASH_PATTERNS.dashed },
+  });
 }

@@ -1,10 +1,10 @@
 import type { Annotation, ModelReader, View } from '#features/model/domain';
 import { isDrawingView, selectViewScope, type ViewGraphic } from '#features/views/domain';
 import { PAINT_ORDER, type TextContext } from '#shared/domain/display-list';
-import type { DrawingContext } from '../AnnotationContext';
-import type { AnnotationDefinition, AnnotationFigure } from '../AnnotationDefinition';
-import { ANNOTATION_DEFINITIONS } from '../annotationDefinitions';
+import type { RuleError } from '#shared/domain/errors';
+import { getAnnotationContext } from '../AnnotationContext';
 import { listViewReferences } from '../references/listViewReferences';
+import { drawFigureOrMarker } from './drawFigureOrMarker';
 
 interface GraphicsContext {
   readonly model: ModelReader;
@@ -21,14 +21,7 @@ export function buildAnnotationGraphics(
   if (!isDrawingView(view) || annotation.viewId !== view.id) {
     return [];
   }
-  const style = model.getRecord('annotationStyles', annotation.styleId);
-  const figure = findFigure(annotation, {
-    model: selectViewScope(model, view),
-    view,
-    text,
-    style,
-    scale: view.scale,
-  });
+  const { figure } = drawFigureOrMarker(annotation, { model, view }, text);
   if (!figure) {
     return [];
   }
@@ -66,14 +59,11 @@ export function buildAnnotationGraphics(
   return graphics.filter(graphic => graphic.primitives.length > 0);
 }
 
-function findFigure(annotation: Annotation, context: DrawingContext): AnnotationFigure | undefined {
-  const definition: Pick<AnnotationDefinition<Annotation>, 'drawFigure'> = ANNOTATION_DEFINITIONS[
-    annotation.kind
-  ];
-  try {
-    return definition.drawFigure(annotation, context);
-  } catch {
-    // The view marks an element whose geometry throws, and must still open so that it can be deleted.
-    return undefined;
-  }
+/** Returns why `annotation` is drawn as a marker, if it is. */
+export function findAnnotationError(
+  annotation: Annotation,
+  model: ModelReader,
+  text: TextContext,
+): RuleError | undefined {
+  return drawFigureOrMarker(annotation, getAnnotationContext(model, annotation), text).error;
 }

@@ -2,6 +2,7 @@ import type { ElementGeometry } from '#features/elements/domain';
 import type { Id } from '#features/model/domain';
 import {
   createDisplayGroup,
+  createFailureMarker,
   createPolygon,
   DASH_PATTERNS,
   PAINT_ORDER,
@@ -9,7 +10,6 @@ import {
 import type { Primitive } from '#shared/domain/display-list';
 import {
   calculateBounds2,
-  getBoundsCorners,
   mergeBounds2,
   type Bounds2,
   type Bounds3,
@@ -78,7 +78,5 @@ export function drawOverheadOutline(
 
 export function drawFailureMarker(bounds: Bounds3, { view, projection }: ViewSetup): Primitive[] {
   const viewBounds = projectBounds(projection, bounds);
-  const { width } = createInkStroke('visible', view.scale);
-  const stroke = { colour: 'error', width, dashes: DASH_PATTERNS.dashed } as const;
-  return viewBounds ? [createPolygon([getBoundsCorners(viewBounds)], { stroke })] : [];
+  return viewBounds ? [createFailureMarker(viewBounds, view.scale)] : [];
 }
