@@ -14,6 +14,8 @@ export interface ModelReader extends RecordReader {
   searchAllScopes<C extends Category>(bounds: Bounds3, categories?: readonly C[]): ElementOf<C>[];
   /** Returns the merged `getBounds` of `elements`, from the spatial index. */
   measureElements(elements: readonly Element[]): Bounds3;
+  /** Returns the ids of the results of `searchAllScopes`, in unspecified order. */
+  searchElementIds(bounds: Bounds3, categories?: readonly Category[]): Id[];
   /** Returns the reader of another phase or choice of design options. */
   selectScope(scope: Scope): ModelReader;
   /** Returns the cached value of `derivation` for `key` in `scope`, and computes it if necessary. */

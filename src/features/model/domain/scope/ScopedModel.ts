@@ -49,6 +49,10 @@ export class ScopedModel extends RecordReader implements ObservableModel {
     return this.root.measureElements(elements);
   }
 
+  searchElementIds(bounds: Bounds3, categories?: readonly Category[]): Id[] {
+    return this.root.searchElementIds(bounds, categories);
+  }
+
   selectScope(scope: Scope): ObservableModel {
     return this.root.selectScope(scope);
   }
