@@ -97,9 +97,13 @@ export class Model extends RecordReader implements ObservableModel {
   }
 
   searchAllScopes<C extends Category>(bounds: Bounds3, categories?: readonly C[]): ElementOf<C>[] {
-    this.cache.trackSpatialQuery({ bounds, categories });
-    const ids = this.indexes.elements.search(bounds, categories).sort();
+    const ids = this.searchElementIds(bounds, categories).sort();
     return ids.map(id => this.findUntrackedRecord('elements', id) as ElementOf<C>);
+  }
+
+  searchElementIds(bounds: Bounds3, categories?: readonly Category[]): Id[] {
+    this.cache.trackSpatialQuery({ bounds, categories });
+    return this.indexes.elements.search(bounds, categories);
   }
 
   measureElements(elements: readonly Element[]): Bounds3 {

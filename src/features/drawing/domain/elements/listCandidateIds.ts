@@ -20,7 +20,7 @@ export function* listCandidateIds(model: ModelReader, setup: ViewSetup): Job<Id[
   const ids = new Set<Id>();
   let { minZ } = bounds;
   for (const maxZ of [...stepElevations, bounds.maxZ]) {
-    model.searchAllScopes(extrudeBounds(bounds, minZ, maxZ)).forEach(({ id }) => ids.add(id));
+    model.searchElementIds(extrudeBounds(bounds, minZ, maxZ)).forEach(id => ids.add(id));
     minZ = maxZ;
     yield;
   }

@@ -1,5 +1,11 @@
 import isEqual from 'fast-deep-equal';
-import { hasBoundsOverlap2, type Bounds2 } from '#shared/domain/geometry';
+import {
+  EMPTY_BOUNDS,
+  hasBoundsOverlap2,
+  isBoundsInside2,
+  mergeBounds2,
+  type Bounds2,
+} from '#shared/domain/geometry';
 import {
   collectLeaves,
   createHalves,
@@ -34,6 +40,9 @@ export class TileTree<Item extends TileItem, Drawing> {
     ROOT_SIZE_MM,
     ROOT_SIZE_MM,
   );
+  private contentBounds: Bounds2 = EMPTY_BOUNDS;
+  /** Encloses `contentBounds`. Additions start here, which skips about 30 levels of the tree. */
+  private contentNode = this.root;
 
   constructor(private readonly options: TileOptions) {}
 
@@ -47,10 +56,11 @@ export class TileTree<Item extends TileItem, Drawing> {
       return;
     }
     if (item) {
-      this.addItem(this.root, item);
+      this.addItem(this.extendContent(item.bounds), item);
     }
     if (previousItem) {
       this.deleteItem(this.root, previousItem);
+      this.contentNode = this.root;
     }
   }
 
@@ -72,6 +82,15 @@ export class TileTree<Item extends TileItem, Drawing> {
     } else if (node.items.delete(previousItem)) {
       node.items.add(item);
     }
+  }
+
+  private extendContent(bounds: Bounds2): TileNode<Item, Drawing> {
+    if (!isBoundsInside2(bounds, this.contentBounds)) {
+      this.contentBounds = mergeBounds2(this.contentBounds, bounds);
+      this.contentNode = this.root;
+    }
+    this.contentNode = findEnclosingNode(this.contentNode, this.contentBounds);
+    return this.contentNode;
   }
 
   private addItem(outerNode: TileNode<Item, Drawing>, item: Item): void {
