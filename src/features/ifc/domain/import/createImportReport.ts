@@ -1,6 +1,6 @@
 import type { IfcImportReport } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
-import { getLength3, type Point3 } from '#shared/domain/geometry';
+import { getLength3 } from '#shared/domain/geometry';
 import type { SourceModel } from './SourceModel';
 
 /** What became of one entity of the file. */

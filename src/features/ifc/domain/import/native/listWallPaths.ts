@@ -18,7 +18,7 @@ export interface WallPath extends Pick<Wall, 'locationLine' | 'joinTypes' | 'sho
   readonly curve: Curve;
 }
 
-/** Returns the ways to lay out a wall: as exported, joined, with free ends, and overlapping. */
+/** Returns the ways to lay out a wall: as exported, joined, with free ends, notched and overlapping. */
 export function listWallPaths(wall: MeasuredWall, walls: BoundsIndex<MeasuredWall>): WallPath[] {
   const { centreLine: curve, isEndSquare } = wall;
   const { bounds } = wall.shape;
@@ -33,7 +33,17 @@ export function listWallPaths(wall: MeasuredWall, walls: BoundsIndex<MeasuredWal
   const measuredPaths = (isEqual(joined, unjoined) ? [joined] : [joined, unjoined]).map(
     ([start, end]): WallPath => ({ curve, locationLine: 'center', joinTypes: [start, end] }),
   );
-  measuredPaths.push({ ...measuredPaths[measuredPaths.length - 1], shouldKeepOverlaps: true });
+  const overlappingPath = { ...measuredPaths[measuredPaths.length - 1], shouldKeepOverlaps: true };
+  if (isEndSquare.includes(false)) {
+    // The neighbour that overlaps a free end cuts the notch into it.
+    const [start, end] = joined.map((joinType, index) => (isEndSquare[index] ? joinType : 'none'));
+    measuredPaths.push({
+      curve: wall.fullCentreLine,
+      locationLine: 'center',
+      joinTypes: [start, end],
+    });
+  }
+  measuredPaths.push(overlappingPath);
   const storedPath = findStoredPath(wall);
   return storedPath ? [storedPath, ...measuredPaths] : measuredPaths;
 }

@@ -5,6 +5,7 @@ import {
   calculateBounds3,
   findArc,
   isSamePoint2,
+  mergeBounds2,
   offsetCurve,
   projectOntoCurve,
   sliceCurve,
@@ -19,6 +20,8 @@ export interface MeasuredWall {
   readonly shape: SourceShape;
   /** Between the middles of the end faces, in the direction of the product's axis. */
   readonly centreLine: Curve;
+  /** `centreLine`, extended to the outermost corner of each end. */
+  readonly fullCentreLine: Curve;
   /** From the product's axis to `centreLine`, measured to the left. */
   readonly centreOffset: number;
   readonly thickness: number;
@@ -59,10 +62,12 @@ export function measureWall(product: SourceProduct): MeasuredWall | undefined {
   if (!(Math.min(thickness, endDistance - startDistance) > SHAPE_TOLERANCE_MM)) {
     return undefined;
   }
+  const extent = mergeBounds2(left, right);
   return {
     product,
     shape,
     centreLine: offsetCurve(sliceCurve(axis, startDistance, endDistance), centreOffset),
+    fullCentreLine: offsetCurve(sliceCurve(axis, extent.minX, extent.maxX), centreOffset),
     centreOffset,
     thickness,
     isEndSquare: [
