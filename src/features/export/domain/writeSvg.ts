@@ -9,9 +9,10 @@ import {
   type TextPrimitive,
 } from '#shared/domain/display-list';
 import { convertToDegrees, type Point2 } from '#shared/domain/geometry';
-import { runInBatches, type Job } from '#shared/domain/job';
+import type { Job } from '#shared/domain/job';
 import { measureText, replaceUnprintableCharacters } from '#shared/domain/text';
 import type { FontSubset } from './font/subsetFont';
+import { formatContours } from './formatContours';
 import { createPage } from './Page';
 import { SvgTextures } from './SvgTextures';
 
@@ -70,15 +71,16 @@ export function* writeSvg(
   if (!isTransparent) {
     lines.push(`<rect ${formatAttributes({ width, height, fill: resolvePrintColour('paper') })}/>`);
   }
-  yield* runInBatches(
-    displayList.groups.flatMap(group => group.primitives),
-    primitive =>
-      lines.push(
-        primitive.kind === 'path'
-          ? formatPath(primitive, projectPoint, textures)
-          : formatText(primitive, projectPoint),
-      ),
-  );
+  const primitives = displayList.groups.flatMap(group => group.primitives);
+  for (let index = 0; index < primitives.length; index++) {
+    const primitive = primitives[index];
+    lines.push(
+      primitive.kind === 'path'
+        ? yield* formatPath(primitive, projectPoint, textures)
+        : formatText(primitive, projectPoint),
+    );
+    yield (index + 1) / primitives.length;
+  }
   return header.concat('<defs>', textures.definitions, '</defs>', lines, '</svg>\n').join('\n');
 }
 
@@ -89,7 +91,11 @@ function* formatFontFace({ name, file }: FontSubset): Job<string> {
   return `<style>@font-face{font-family:${family};font-weight:${weight};src:url(${uri})}</style>`;
 }
 
-function formatPath(path: PathPrimitive, projectPoint: Projection, textures: SvgTextures): string {
+function* formatPath(
+  path: PathPrimitive,
+  projectPoint: Projection,
+  textures: SvgTextures,
+): Job<string> {
   const { fill, stroke } = path;
   const textureFill = fill?.texture && textures.getFill(fill.texture);
   const attributes = formatAttributes({
@@ -100,7 +106,10 @@ function formatPath(path: PathPrimitive, projectPoint: Projection, textures: Svg
     'stroke-opacity': stroke?.opacity,
     'stroke-dasharray': stroke?.dashes?.join(' '),
   });
-  return `<path ${attributes} d="${formatSvgPathData(path, projectPoint)}"/>`;
+  const data = yield* formatContours(path.contours, contours =>
+    formatSvgPathData({ contours, isClosed: path.isClosed }, projectPoint),
+  );
+  return `<path ${attributes} d="${data.join('')}"/>`;
 }
 
 function formatText(primitive: TextPrimitive, projectPoint: Projection): string {

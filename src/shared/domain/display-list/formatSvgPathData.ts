@@ -8,15 +8,16 @@ export function roundSvgNumber(value: number): number {
 
 /** Returns the `d` attribute of `path`. `projectPoint` maps view coordinates to SVG user units. */
 export function formatSvgPathData(
-  { contours, isClosed }: PathPrimitive,
+  { contours, isClosed }: Pick<PathPrimitive, 'contours' | 'isClosed'>,
   projectPoint: (point: Point2) => Point2,
 ): string {
-  function formatPoint(point: Point2): string {
-    const { x, y } = projectPoint(point);
-    return `${roundSvgNumber(x)} ${roundSvgNumber(y)}`;
+  function formatContour(points: readonly Point2[]): string {
+    let text = '';
+    for (const point of points) {
+      const { x, y } = projectPoint(point);
+      text += (text ? 'L' : 'M') + roundSvgNumber(x) + ' ' + roundSvgNumber(y);
+    }
+    return isClosed ? text + 'Z' : text;
   }
-  return contours
-    .filter(contour => contour.length > 1)
-    .map(contour => `M${contour.map(formatPoint).join('L')}${isClosed ? 'Z' : ''}`)
-    .join('');
+  return contours.map(points => (points.length > 1 ? formatContour(points) : '')).join('');
 }

@@ -1,13 +1,4 @@
-import {
-  Dxfier,
-  DxfWriter,
-  HatchBoundaryPaths,
-  HatchPolylineBoundary,
-  HatchPredefinedPatterns,
-  LWPolylineFlags,
-  Units,
-} from '@tarikjabiri/dxf';
-import { isHexColour } from '#shared/domain/display-list';
+import { Dxfier, DxfWriter, Units } from '@tarikjabiri/dxf';
 import type {
   DisplayList,
   PathPrimitive,
@@ -21,16 +12,26 @@ import {
   roundLength,
   type Point2,
 } from '#shared/domain/geometry';
-import { runInBatches, scaleProgress, type Job } from '#shared/domain/job';
+import { scaleProgress, type Job } from '#shared/domain/job';
 import { FONT_METRICS, replaceUnprintableCharacters } from '#shared/domain/text';
+import { formatContours } from '../formatContours';
 import { createPage } from '../Page';
+import {
+  formatHatchRing,
+  formatHatchStart,
+  formatPolylineShape,
+  formatPolylineStyle,
+  HATCH_END,
+} from './dxfEntities';
 import { getGroupLayer, getLayerColour } from './dxfLayers';
 
-const CONTOURS_PER_STEP = 100;
 const ENTITIES_HEADING = '\n2\nENTITIES\n';
 
 /** Hexadecimal. It must exceed the handle of every object. */
-const NEXT_HANDLE = '10000000';
+const NEXT_HANDLE = '70000000';
+
+/** Above the library's handles. Decimal digits are valid hexadecimal ones, and quicker to format. */
+const FIRST_PATH_HANDLE = 10_000_000;
 
 /** Writes a view at full size, or a sheet at paper size, in mm. */
 export function* writeDxf(displayList: DisplayList): Job<string> {
@@ -42,12 +43,15 @@ export function* writeDxf(displayList: DisplayList): Job<string> {
       yield* scaleProgress(job, index / groups.length, index / groups.length);
     }
   }
-  return yield* builder.formatDocument();
+  return builder.formatDocument();
 }
 
+/** Paths are formatted here, because the library has no line weights and is slow for so many. */
 class DxfBuilder {
   private readonly writer = new DxfWriter();
   private readonly lineTypeNames = new Map<string, string>();
+  private readonly entityTexts: string[] = [];
+  private nextHandle = FIRST_PATH_HANDLE;
   private readonly unitsPerViewMm: number;
   private readonly unitsPerPaperMm: number;
 
@@ -57,6 +61,7 @@ class DxfBuilder {
     this.unitsPerPaperMm = isWholePage ? 1 : scale;
     this.unitsPerViewMm = this.unitsPerPaperMm / scale;
     this.writer.setVariable('$HANDSEED', { 5: NEXT_HANDLE });
+    this.writer.setVariable('$LWDISPLAY', { 290: 1 });
     this.writer.setUnits(Units.Millimeters);
     this.writer.document.styleStandard.fontFileName = 'arial.ttf';
     this.writer.document.setViewCenter({ ...this.convertPoint(getBoundsCentre2(bounds)), z: 0 });
@@ -66,25 +71,17 @@ class DxfBuilder {
   *addPrimitive(primitive: Primitive, layer: string): Job<void> {
     if (primitive.kind === 'text') {
       this.addText(primitive, this.defineLayer(layer));
-    } else {
-      this.addFill(primitive, layer);
+      yield;
+    } else if (primitive.contours.length > 0) {
+      yield* this.addFill(primitive, layer);
       yield* this.addLines(primitive, layer);
     }
-    yield;
   }
 
-  /** The writer's own `stringify` would format all entities in one long step. */
-  *formatDocument(): Job<string> {
-    const entityTexts: string[] = [];
-    yield* scaleProgress(
-      runInBatches(this.writer.modelSpace.entities.splice(0), entity =>
-        entityTexts.push(formatTags(entity)),
-      ),
-      1,
-      1,
-    );
+  /** The library writes everything around the entities. */
+  formatDocument(): string {
     const [start, end] = formatTags(this.writer.document).split(ENTITIES_HEADING);
-    return start + ENTITIES_HEADING + entityTexts.join('') + end;
+    return [start, ENTITIES_HEADING].concat(this.entityTexts, end).join('');
   }
 
   private addText({ text, position, size, rotation }: TextPrimitive, layerName: string): void {
@@ -93,47 +90,42 @@ class DxfBuilder {
       layerName,
       rotation: convertToDegrees(rotation),
     });
+    this.entityTexts.push(...this.writer.modelSpace.entities.splice(0).map(formatTags));
   }
 
   /** Masks and translucent fills are omitted, because CAD programs would show them as solid. */
-  private addFill({ contours, fill }: PathPrimitive, layer: string): void {
-    if (!fill || fill.colour === 'paper' || (fill.opacity ?? 1) < 1 || contours.length === 0) {
+  private *addFill({ contours, fill }: PathPrimitive, layer: string): Job<void> {
+    if (!fill || fill.colour === 'paper' || (fill.opacity ?? 1) < 1) {
       return;
     }
-    const paths = new HatchBoundaryPaths();
-    contours.forEach(ring =>
-      paths.addPolylineBoundary(
-        new HatchPolylineBoundary(ring.map(point => this.convertPoint(point))),
-      ),
+    const ringTexts = yield* formatContours(contours, rings =>
+      rings.map(ring => formatHatchRing(ring, this.unitsPerViewMm)).join(''),
     );
-    this.writer.addHatch(
-      paths,
-      { name: HatchPredefinedPatterns.SOLID },
-      {
-        layerName: this.defineLayer(`${layer}-FILL`),
-        trueColor: isHexColour(fill.colour)
-          ? String(parseInt(fill.colour.slice(1), 16))
-          : undefined,
-      },
-    );
+    const start = this.formatIdentity('HATCH') + this.formatOwnership(`${layer}-FILL`);
+    this.entityTexts.push(start, formatHatchStart(fill, contours.length), ...ringTexts, HATCH_END);
   }
 
   private *addLines({ contours, isClosed, stroke }: PathPrimitive, layer: string): Job<void> {
-    if (!stroke || contours.length === 0) {
+    if (!stroke) {
       return;
     }
-    const options = {
-      layerName: this.defineLayer(layer),
-      lineType: this.defineLineType(stroke),
-      flags: isClosed ? LWPolylineFlags.Closed : LWPolylineFlags.None,
-    };
-    const addContour = (contour: readonly Point2[]): void => {
-      this.writer.addLWPolyline(
-        contour.map(point => ({ point: this.convertPoint(point) })),
-        options,
-      );
-    };
-    yield* runInBatches(contours, addContour, CONTOURS_PER_STEP);
+    const commonTags =
+      this.formatOwnership(layer) + formatPolylineStyle(stroke, this.defineLineType(stroke));
+    const formatPolyline = (points: readonly Point2[]): string =>
+      this.formatIdentity('LWPOLYLINE') +
+      commonTags +
+      formatPolylineShape(points, isClosed, this.unitsPerViewMm);
+    const texts = yield* formatContours(contours, batch => batch.map(formatPolyline).join(''));
+    this.entityTexts.push(...texts);
+  }
+
+  private formatIdentity(entityType: string): string {
+    return '0\n' + entityType + '\n5\n' + this.nextHandle++;
+  }
+
+  private formatOwnership(layer: string): string {
+    const { ownerObjectHandle } = this.writer.modelSpace;
+    return `\n330\n${ownerObjectHandle}\n100\nAcDbEntity\n8\n${this.defineLayer(layer)}\n`;
   }
 
   /** An underlay brings its own layer names, such as `xref|Walls`. */

@@ -2,8 +2,9 @@ import { strToU8, zlibSync } from 'fflate';
 import { PDFDocument, PDFName, type PDFContext, type PDFRef } from 'pdf-lib';
 import { sumBy } from '#shared/domain/collections';
 import type { DisplayList, Primitive } from '#shared/domain/display-list';
-import { runInBatches, scaleProgress, type Job } from '#shared/domain/job';
+import { scaleProgress, type Job } from '#shared/domain/job';
 import type { FontSubset } from '../font/subsetFont';
+import { formatContours } from '../formatContours';
 import type { JobRunner } from '../JobRunner';
 import { createPage } from '../Page';
 import { ContentWriter, POINTS_PER_MM } from './ContentWriter';
@@ -13,7 +14,7 @@ import { PageResources, type DocumentResources, type EmbeddedFont } from './Page
 
 /** A page's content is a list of streams of about this size, each written in one short step. */
 const CHARACTERS_PER_STREAM = 6000;
-const CONTOURS_PER_STEP = 50;
+const LINE_OPERATOR = ' l ';
 const OBJECTS_PER_TICK = 10;
 
 /** Compression takes 1.3 s per MB on Hermes. It is worth that only where the file would be large. */
@@ -99,13 +100,10 @@ function* formatPrimitives(primitives: readonly Primitive[], writer: ContentWrit
     } else if (primitive.contours.length > 0) {
       const { contours, isClosed } = primitive;
       const [before, after] = writer.formatPaint(primitive);
-      parts.push(before);
-      for (let index = 0; index < contours.length; index += CONTOURS_PER_STEP) {
-        const batch = contours.slice(index, index + CONTOURS_PER_STEP);
-        parts.push(batch.map(contour => writer.formatContour(contour, isClosed)).join(''));
-        yield;
-      }
-      parts.push(after);
+      const texts = yield* formatContours(contours, batch =>
+        batch.map(contour => writer.formatContour(contour, isClosed)).join(''),
+      );
+      parts.push(before, ...texts, after);
     }
     yield;
   }
@@ -115,22 +113,29 @@ function* formatPrimitives(primitives: readonly Primitive[], writer: ContentWrit
 function* writeStreams(context: PDFContext, parts: readonly string[]): Job<PDFRef[]> {
   const streams: PDFRef[] = [];
   const shouldCompress = sumBy(parts, part => part.length) > MAXIMUM_UNCOMPRESSED_PAGE_BYTES;
-  let text = '';
-  function writeStream(): void {
+  function writeStream(text: string): void {
     const bytes = strToU8(text, true);
     const stream = shouldCompress
       ? context.stream(zlibSync(bytes, { level: 1 }), { Filter: 'FlateDecode' })
       : context.stream(bytes);
     streams.push(context.register(stream));
-    text = '';
   }
-  function appendPart(part: string): void {
-    if (text.length >= CHARACTERS_PER_STREAM) {
-      writeStream();
+  let pendingText = '';
+  for (const part of parts) {
+    pendingText += part;
+    while (pendingText.length >= CHARACTERS_PER_STREAM) {
+      const endIndex = findStreamEnd(pendingText);
+      writeStream(pendingText.slice(0, endIndex));
+      pendingText = pendingText.slice(endIndex);
+      yield;
     }
-    text += part;
   }
-  yield* runInBatches(parts, appendPart, 1);
-  writeStream();
+  writeStream(pendingText);
   return streams;
+}
+
+/** One contour can be longer than many streams, so a stream can end after any of its points. */
+function findStreamEnd(text: string): number {
+  const index = text.indexOf(LINE_OPERATOR, CHARACTERS_PER_STREAM);
+  return index < 0 ? text.length : index + LINE_OPERATOR.length;
 }
