@@ -10,8 +10,9 @@ import {
   createTestText,
 } from '#test/builders/displayLists';
 import { createFakeServices } from '#test/fakes/createFakeServices';
-import { createRasterizer, loadFont } from '../infrastructure';
+import { createRasterizer, loadFont, recordPicture } from '../infrastructure';
 import { GroupPictureCache } from '../infrastructure/GroupPictureCache';
+import { rasterizePicture } from '../infrastructure/rasterizePicture';
 
 /** Returns one string per row of 1 m pixels, with `#` for a dark pixel. */
 async function rasterizeRows(primitives) {
@@ -102,5 +103,23 @@ describe('GroupPictureCache', () => {
     surface.getCanvas().drawPicture(picture);
 
     expect([...surface.makeImageSnapshot().readPixels()]).toEqual([0x22, 0x22, 0x22, 0xff]);
+  });
+});
+
+describe('rasterizePicture', () => {
+  it('keeps the content where it was, and the rest transparent', () => {
+    const rectangle = { x: 0, y: 0, width: 1000, height: 1000 };
+    const picture = recordPicture(Skia, canvas => canvas.drawRect(rectangle, Skia.Paint()));
+    const bounds = { minX: -500, minY: -300, maxX: 2000, maxY: 2000 };
+    const surface = Skia.Surface.Make(2, 2);
+
+    surface.getCanvas().scale(1 / 1000, 1 / 1000);
+    surface.getCanvas().drawPicture(rasterizePicture({ skia: Skia }, picture, bounds, 20));
+
+    const alphas = surface
+      .makeImageSnapshot()
+      .readPixels()
+      .filter((_, index) => index % 4 === 3);
+    expect([...alphas]).toEqual([255, 0, 0, 0]);
   });
 });

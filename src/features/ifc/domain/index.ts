@@ -9,4 +9,3 @@ export { UNSTYLED_COLOUR } from './import/ImportLibrary';
 export type * from './import/SourceModel';
 export * from './import/translatePart';
 export * from './mergePropertySets';
-export * from './import/frameView';

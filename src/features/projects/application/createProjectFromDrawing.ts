@@ -1,8 +1,8 @@
 import { createEditor, unwrapResult } from '#features/editor/application';
-import { frameView } from '#features/ifc/domain';
 import { listLevels, loadModel, type Transaction } from '#features/model/domain';
 import { insertCadUnderlay } from '#features/underlays/application';
 import { getUnderlayCorners, listUnderlays, type CadDrawing } from '#features/underlays/domain';
+import { frameView } from '#features/views/domain';
 import type { FilePath } from '#shared/application/ports';
 import { calculateBounds2, extrudeBounds } from '#shared/domain/geometry';
 import { RECORD_DEFINITIONS } from '../domain';

@@ -11,6 +11,8 @@ import { drawCadPreview, listSwingRadii, type CadDrawing } from '../domain';
 
 const PREVIEW_SIZE_PIXELS = { width: 1400, height: 600 };
 const PREVIEW_MARGIN_MM = 100;
+/** At the end of each stage. */
+const PROGRESS = { read: 0.7, drawn: 0.85, rasterized: 0.95 };
 
 /** A drawing that has been read, and waits for its unit. */
 export interface CadImport {
@@ -35,15 +37,19 @@ export async function prepareCadImport(
   const { signal, onProgress } = runner.getConversionOptions();
   const drawing = await readCadDrawing(fileConverter, bytes, {
     signal,
-    onProgress: progress => onProgress?.(0.7 * progress),
+    onProgress: progress => onProgress?.(PROGRESS.read * progress),
   });
-  const preview = await runner.run(scaleProgress(drawCadPreview(drawing), 0.7, 0.85));
+  const preview = await runner.run(
+    scaleProgress(drawCadPreview(drawing), PROGRESS.read, PROGRESS.drawn),
+  );
   const rasterizer = await createRasterizer(Skia, assetStore, preview);
   const bounds = expandBounds2(preview.bounds, PREVIEW_MARGIN_MM);
   const previewUri = await runner.run(
-    scaleProgress(createPreviewUri(rasterizer, bounds), 0.85, 0.95),
+    scaleProgress(createPreviewUri(rasterizer, bounds), PROGRESS.drawn, PROGRESS.rasterized),
   );
-  const swingRadii = await runner.run(scaleProgress(listSwingRadii(drawing.chunks), 0.95, 1));
+  const swingRadii = await runner.run(
+    scaleProgress(listSwingRadii(drawing.chunks), PROGRESS.rasterized, 1),
+  );
   return { fileName: file.name, drawing, previewUri, swingRadii };
 }
 

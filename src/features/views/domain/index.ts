@@ -29,3 +29,4 @@ export * from './sun/utcOffsets';
 export * from './formatElevation';
 export * from './filter/filterRules';
 export * from './sheetQueries';
+export * from './frameView';

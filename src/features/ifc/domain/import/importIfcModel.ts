@@ -19,10 +19,10 @@ import type {
   RecordEntry,
   View,
 } from '#features/model/domain';
+import { frameView } from '#features/views/domain';
 import { EMPTY_BOUNDS, getLength3, mergeBounds3 } from '#shared/domain/geometry';
 import { completeJob } from '#shared/domain/job';
 import { convertProducts } from './convertProducts';
-import { frameView } from './frameView';
 import { createImportReport } from './createImportReport';
 import { ImportContext } from './ImportContext';
 import {

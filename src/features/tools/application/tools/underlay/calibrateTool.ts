@@ -37,7 +37,12 @@ function createStartStage(host: ToolHost): Stage {
       const id = findUnderlayId(host, pointer);
       if (!id) {
         const error = createUnderlayError('noUnderlay', 'the view has no underlay at the pointer');
-        return { commit: () => void host.reportRefusal(error) };
+        return {
+          commit: () => {
+            host.reportRefusal(error);
+            return undefined;
+          },
+        };
       }
       return isStroke
         ? findEndTransition(host, id, start.point, pointer)

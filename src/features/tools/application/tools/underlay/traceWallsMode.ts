@@ -69,7 +69,10 @@ function findTraceTransition(host: ToolHost, pointer: ToolPointer): Transition |
         previewCommand: command,
       };
     },
-    commit: () => void host.commitCommand(command),
+    commit: () => {
+      host.commitCommand(command);
+      return undefined;
+    },
   };
 }
 

@@ -1,5 +1,4 @@
 import type { View } from '#features/model/domain';
-import { createGroundLine, isSectionView } from '#features/views/domain';
 import { getMaximumBy } from '#shared/domain/collections';
 import {
   add3,
@@ -14,6 +13,8 @@ import {
   subtract3,
 } from '#shared/domain/geometry';
 import type { Bounds3 } from '#shared/domain/geometry';
+import { createGroundLine } from './sectionLine';
+import { isSectionView } from './viewQueries';
 
 const ELEVATION_MARGIN_MM = 4000;
 const CAMERA_DISTANCE_RATIO = 2;
