@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { buildDatumGraphics } from '#features/datums/domain';
 import type { Derivation, Id, ObservableModel, View } from '#features/model/domain';
 import { isPlanView, type ViewGraphic } from '#features/views/domain';
-import { createDisplayList } from '#shared/domain/display-list';
+import { calculateGroupBounds } from '#shared/domain/display-list';
 import type { DisplayGroup, DisplayList, TextContext } from '#shared/domain/display-list';
 import { EMPTY_BOUNDS, type Bounds2 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
@@ -80,7 +80,7 @@ export class LiveView {
     for (const layer of layers) {
       groups.push(...(yield* layer.drawGroups(stage)));
     }
-    const { bounds } = createDisplayList(groups, view.scale);
+    const bounds = calculateGroupBounds(groups);
     if (!isPlanView(view) && !isEqual(bounds, this.contentBounds)) {
       this.contentBounds = bounds;
       this.model.evict(this.deriveDatums);

@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import {
   addScaled2,
   createUnitVector,
@@ -51,16 +52,24 @@ function calculateContourBounds(contours: PathPrimitive['contours']): Bounds2 {
   return { minX, minY, maxX, maxY };
 }
 
+/** Returns the bounds that a display list of `groups` has. */
+export function calculateGroupBounds(groups: readonly DisplayGroup[]): Bounds2 {
+  return groups.reduce<Bounds2>(
+    (bounds, group) => (group.primitives.length > 0 ? mergeBounds2(bounds, group.bounds) : bounds),
+    EMPTY_BOUNDS,
+  );
+}
+
 /** Drops empty groups. Groups with equal `paintOrder` keep their order. */
 export function createDisplayList(groups: readonly DisplayGroup[], scale: number): DisplayList {
   const filledGroups = groups.filter(group => group.primitives.length > 0);
-  const paintOrders = [...new Set(filledGroups.map(group => group.paintOrder))];
+  const groupsByOrder = groupBy(filledGroups, group => group.paintOrder);
   return {
     scale,
-    bounds: filledGroups.map(group => group.bounds).reduce(mergeBounds2, EMPTY_BOUNDS),
-    groups: paintOrders
+    bounds: calculateGroupBounds(filledGroups),
+    groups: Array.from(groupsByOrder.keys())
       .sort((a, b) => a - b)
-      .flatMap(paintOrder => filledGroups.filter(group => group.paintOrder === paintOrder)),
+      .flatMap(paintOrder => groupsByOrder.get(paintOrder) ?? []),
   };
 }
 

@@ -16,7 +16,8 @@ interface Contact {
 /** The sharp edges of one solid, and the solids that turn parts of them into seams. */
 export class SolidEdges implements SolidOutline {
   readonly bounds: Bounds3;
-  readonly edges: readonly SolidEdge[];
+  /** Kept only while `contacts` refer to them, because they take as much memory as the solid. */
+  private cachedEdges?: readonly SolidEdge[];
   private contacts: readonly Contact[] = [];
   private drawnPoints: readonly Point3[] = [];
   private isStale = true;
@@ -26,7 +27,11 @@ export class SolidEdges implements SolidOutline {
     readonly part: ElementSolid,
   ) {
     this.bounds = expandBounds3(part.solid.bounds, EDGE_TOLERANCE_MM);
-    this.edges = listSharpEdges(part.solid);
+  }
+
+  get edges(): readonly SolidEdge[] {
+    this.cachedEdges ??= listSharpEdges(this.part.solid);
+    return this.cachedEdges;
   }
 
   /** Adds a contact to both solids. Returns false if none of their edges coincide. */
@@ -57,6 +62,9 @@ export class SolidEdges implements SolidOutline {
       const points = this.calculateDrawnPoints();
       this.drawnPoints = isEqual(points, this.drawnPoints) ? this.drawnPoints : points;
       this.isStale = false;
+    }
+    if (this.contacts.length === 0) {
+      this.cachedEdges = undefined;
     }
     return this.drawnPoints;
   }

@@ -7,6 +7,7 @@ import {
 import { getDirection2, type Point2 } from '../coordinates/point2';
 import { scale3, type Point3 } from '../coordinates/point3';
 import type { Region } from '../regions/region';
+import { getPrismLoops } from './getPrismLoops';
 import { createSolid, type Face, type Solid } from './solid';
 
 export interface ExtrusionOptions {
@@ -23,37 +24,27 @@ export function extrudeRegion(
   region: Region,
   { minZ, maxZ, frame = WORLD_FRAME, isCurvedEdge }: ExtrusionOptions,
 ): Solid {
-  // Each point of the region has its bottom vertex at an even index and its top vertex after it.
+  const { sides, top, bottom } = getPrismLoops(region.map(ring => ring.length));
   const vertices: Point3[] = [];
   const faces: Face[] = [];
-  const bottomLoops = region.map(ring => {
-    const loop = ring.map((_point, index) => vertices.length + 2 * index);
+  region.forEach(ring =>
     ring.forEach((start, index) => {
-      const nextIndex = (index + 1) % ring.length;
-      const direction = getDirection2(start, ring[nextIndex]);
+      const end = ring[(index + 1) % ring.length];
+      const direction = getDirection2(start, end);
       vertices.push(
         convertToWorldPoint(frame, { x: start.x, y: start.y, z: minZ }),
         convertToWorldPoint(frame, { x: start.x, y: start.y, z: maxZ }),
       );
       faces.push({
-        loops: [[loop[index], loop[nextIndex], loop[nextIndex] + 1, loop[index] + 1]],
+        loops: sides[faces.length],
         normal: convertToWorldVector(frame, { x: direction.y, y: -direction.x, z: 0 }),
-        isCurved: isCurvedEdge?.(start, ring[nextIndex]) ?? false,
+        isCurved: isCurvedEdge?.(start, end) ?? false,
       });
-    });
-    return loop;
-  });
+    }),
+  );
   faces.push(
-    {
-      loops: bottomLoops.map(loop => loop.map(vertexIndex => vertexIndex + 1)),
-      normal: frame.zAxis,
-      isCurved: false,
-    },
-    {
-      loops: bottomLoops.map(loop => loop.slice().reverse()),
-      normal: scale3(frame.zAxis, -1),
-      isCurved: false,
-    },
+    { loops: top, normal: frame.zAxis, isCurved: false },
+    { loops: bottom, normal: scale3(frame.zAxis, -1), isCurved: false },
   );
   return createSolid(vertices, faces);
 }
