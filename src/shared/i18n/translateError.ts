@@ -1,6 +1,6 @@
 import type { Translate } from '#shared/domain/display-list';
 import { RuleError, type RuleErrorParameter } from '#shared/domain/errors';
-import { formatLengthWithSymbol, type UnitFormat } from '#shared/domain/units';
+import { formatGroupedNumber, formatLengthWithSymbol, type UnitFormat } from '#shared/domain/units';
 
 /** Returns the user's message for `error`. */
 export function translateError(error: unknown, translate: Translate, format: UnitFormat): string {
@@ -18,9 +18,12 @@ function formatParameter(
   value: RuleErrorParameter,
   translate: Translate,
   format: UnitFormat,
-): string | number {
-  if (typeof value !== 'object') {
+): string {
+  if (typeof value === 'string') {
     return value;
+  }
+  if (typeof value === 'number') {
+    return formatGroupedNumber(value, format);
   }
   return 'lengthMm' in value
     ? formatLengthWithSymbol(value.lengthMm, format)

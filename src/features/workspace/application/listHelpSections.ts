@@ -41,7 +41,7 @@ export function listHelpSections(query: string, translate: Translate): HelpSecti
       title: translate('workspace:help.general'),
       rows: KEY_BINDINGS.map(binding => ({
         label: translate(binding.labelKey),
-        input: formatKeys(binding),
+        input: formatKeys(binding, translate),
       })),
     },
     ...TOOL_GROUPS.map(group => ({
@@ -64,6 +64,14 @@ export function listHelpSections(query: string, translate: Translate): HelpSecti
     .filter(section => section.rows.length > 0);
 }
 
-function formatKeys({ key, hasCommandModifier, hasShiftModifier }: KeyBinding): string {
-  return [hasCommandModifier && 'Ctrl/⌘', hasShiftModifier && '⇧', key].filter(Boolean).join(' ');
+function formatKeys(
+  { key, hasCommandModifier, hasShiftModifier }: KeyBinding,
+  translate: Translate,
+): string {
+  const commandName = `${translate('workspace:help.keys.Control')}/⌘`;
+  // Letters and Tab have the same name in every language.
+  const keyName = translate(`workspace:help.keys.${key}`, { defaultValue: key });
+  return [hasCommandModifier && commandName, hasShiftModifier && '⇧', keyName]
+    .filter(Boolean)
+    .join(' ');
 }

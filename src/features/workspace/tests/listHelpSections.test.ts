@@ -7,4 +7,13 @@ describe('listHelpSections', () => {
 
     expect(rows).toEqual([{ label: 'Dveře', input: 'DR' }]);
   });
+
+  it.each([
+    ['Löschen', 'Entf'],
+    ['Rückgängig', 'Strg/⌘ Z'],
+  ])('names the keys for %s as a German keyboard does', (label, input) => {
+    const rows = listHelpSections(label, createI18n('de').t).flatMap(section => section.rows);
+
+    expect(rows).toContainEqual({ label, input });
+  });
 });

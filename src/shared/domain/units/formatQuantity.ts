@@ -1,6 +1,7 @@
 import { INCHES_PER_FOOT, MM_PER_FOOT, MM_PER_INCH, MM_PER_METRE } from './lengthUnit';
 import type { NumberSeparators, UnitFormat } from './lengthUnit';
 
+const NO_BREAK_SPACE = '\u00A0';
 const EIGHTH_FRACTIONS = ['', ' 1/8', ' 1/4', ' 3/8', ' 1/2', ' 5/8', ' 3/4', ' 7/8'];
 
 /** Makes a tie such as 12.985 round up, although its binary value is slightly below the tie. */
@@ -21,6 +22,12 @@ export function formatNumber(
 ): string {
   const text = formatFixed(value, maximumDecimalCount, format);
   return maximumDecimalCount === 0 ? text : text.replace(/[.,]?0+$/, '');
+}
+
+/** Formats `value` for running text: thousands are grouped, and a line cannot break between groups. */
+export function formatGroupedNumber(value: number, format: NumberSeparators): string {
+  const separator = format.groupSeparator.replace(' ', NO_BREAK_SPACE);
+  return formatNumber(value, 2, format).replace(/\B(?=(\d{3})+\b)/g, separator);
 }
 
 /** The result has no metric unit symbol, and `parseLength` accepts it. */

@@ -26,9 +26,10 @@ export function* buildSheets(house: SampleHouse): Job<void> {
   const { editor, groundFloor: storey, translate } = house;
   const translateFields = (...keys: string[]): Record<string, string> =>
     Object.fromEntries(keys.map(key => [key, translate(`sample:sheets.${key}`)]));
+  const [year, month, day] = editor.model.getProject().createdAt.split(/[-T]/);
   const titleFields = {
     revision: 'A',
-    date: editor.model.getProject().createdAt.split('T')[0],
+    date: translate('sample:sheets.date', { year, month, day }),
     ...translateFields('creator', 'approver', 'documentType', 'status'),
   };
   storey.runCommand(({ model, putRecord }) =>
