@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { autoBindSteps, loadFeature } from 'jest-cucumber';
 import { createFakeServices } from '#test/fakes/createFakeServices';
 import { FakeDepthScanner } from '#test/fakes/FakeDepthScanner';
@@ -22,7 +22,9 @@ function defineSteps({ given, when, then }) {
 
   when('I open the menu', () => pressByRole('button', 'More'));
   when('I open Room scan', openRoomScan);
-  when(/^I press "(.*)"$/, name => pressByRole('button', name));
+  when(/^I press "(.*)"$/, async name =>
+    fireEventAsync.press(await screen.findByRole('button', { name })),
+  );
   when(/^I uncheck "(.*)"$/, name => pressByRole('checkbox', name));
   when('the app goes to the background', () => changeAppState('background'));
   when('the scanner detects the rest', () => driveScanner(scanner => scanner.detectItems()));

@@ -51,6 +51,15 @@ function scanRooms(rooms, { angle, errors }) {
   };
 }
 
+function placeOneByOne(rooms, errors, shouldSquare) {
+  const editor = createScanEditor();
+  for (const corners of rooms) {
+    const room = scanRooms([corners], { angle: 0, errors });
+    placeTestScan(room, { editor, origin: corners[0], shouldSquare });
+  }
+  return editor;
+}
+
 /** An error of `NOISE_MM` in every face changes an area by the perimeter times that error. */
 function expectAreasOf(model, rooms, faceErrorMm = NOISE_MM) {
   const rings = rooms.map(corners => corners.map(toPoint));
@@ -124,12 +133,7 @@ describe('scans with measuring errors', () => {
   it('give the same flat when its rooms are placed one by one, with floors that do not overlap', () => {
     fc.assert(
       fc.property(flat, scanner, (rooms, { shouldSquare, errors }) => {
-        const editor = createScanEditor();
-
-        for (const corners of rooms) {
-          const room = scanRooms([corners], { angle: 0, errors });
-          placeTestScan(room, { editor, origin: corners[0], shouldSquare });
-        }
+        const editor = placeOneByOne(rooms, errors, shouldSquare);
 
         const floors = listElements(editor.model, 'floor');
         const regions = floors.flatMap(floor => getSketchRegions(floor.boundary));
@@ -139,5 +143,17 @@ describe('scans with measuring errors', () => {
         expect(getTotalArea(regions) / getTotalArea(uniteRegions(regions))).toBeCloseTo(1, 3);
       }),
     );
+  });
+
+  it('keep rooms enclosed where four walls that are nearly in line leave a sliver', () => {
+    const rooms = [
+      listRoomCorners([0, 0], [5988, 2605]),
+      listRoomCorners([6143, 0], [9000, 2641]),
+      listRoomCorners([0, 2781], [5988, 9000]),
+      listRoomCorners([6143, 2859], [9000, 9000]),
+    ];
+    const errors = [-17, -3, -18, 0, 20, 3, -9, -2, 5, 6, 8, -17, 7, 4, -1, 14];
+
+    expectAreasOf(placeOneByOne(rooms, errors, false).model, rooms, 2 * NOISE_MM);
   });
 });

@@ -152,7 +152,9 @@ function findLeftmostEdge(
   let largestAngle = -Infinity;
   for (const edge of listLeavingEdges(boundaries, point)) {
     const angle = Math.atan2(cross2(direction, edge.direction), dot2(direction, edge.direction));
-    const turnAngle = angle > MAXIMUM_TURN_ANGLE ? -Math.PI : angle;
+    // Walls that are nearly in line leave slivers, whose far side leads back within the tolerance.
+    const isSliverSide = angle > Math.PI / 2 && Math.sin(angle) * edge.length <= JOIN_TOLERANCE_MM;
+    const turnAngle = angle > MAXIMUM_TURN_ANGLE || isSliverSide ? -Math.PI : angle;
     if (turnAngle > largestAngle) {
       leftmostEdge = edge;
       largestAngle = turnAngle;
