@@ -1,4 +1,4 @@
-import { runInBatches, scaleProgress, type Job } from '#shared/domain/job';
+import { collectInBatches, runInBatches, scaleProgress, type Job } from '#shared/domain/job';
 import type { DefinitionTable } from './definition';
 import { RecordReader, visitReferences, type Document } from './document';
 import { calculateElementExtent, ElementIndex } from './indexes/ElementIndex';
@@ -29,7 +29,7 @@ function* indexReferences(document: Document): Job<ReferenceIndex> {
 function* indexElements(document: Document, definitions: DefinitionTable): Job<ElementIndex> {
   const records = new RecordReader(document);
   const elements = new ElementIndex();
-  yield* runInBatches(records.listRecords('elements'), element => {
+  yield* runInBatches(yield* collectInBatches(document.elements.values()), element => {
     elements.replaceExtent(element.id, calculateElementExtent(element, definitions, records));
   });
   return elements;

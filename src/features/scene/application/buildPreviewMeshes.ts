@@ -1,5 +1,5 @@
 import { runInScope, type Editor } from '#features/editor/application';
-import type { Command, Id } from '#features/model/domain';
+import type { Command, Id, RecordChange } from '#features/model/domain';
 import { completeJob } from '#shared/domain/job';
 import { buildElementMesh, findSeamInput, SeamTable } from '../domain';
 import type { ElementMesh, MeshContext } from '../domain';
@@ -13,17 +13,22 @@ export function buildPreviewMeshes(
   command: Command<unknown>,
   context: MeshContext,
 ): ElementMesh[] {
-  const result = editor.previewTransaction(
-    runInScope(context.view, command),
-    ({ model, change }) => {
-      const ids = change.recordChanges
-        .filter(({ table, after }) => table === 'elements' && after)
-        .slice(0, MAXIMUM_PREVIEW_COUNT)
-        .map(({ id }) => id);
-      return buildSeparateMeshes({ ...context, model }, ids);
-    },
+  const result = editor.previewTransaction(runInScope(context.view, command), ({ model, change }) =>
+    buildSeparateMeshes({ ...context, model }, listPreviewedIds(change.recordChanges)),
   );
   return result.isSuccess ? result.value : [];
+}
+
+/** The openings of a stretched wall change their offsets only to stay where they are. */
+function listPreviewedIds(changes: readonly RecordChange[]): Id[] {
+  const changedIds = new Set(changes.map(({ id }) => id));
+  return changes
+    .filter(({ table, after }) => table === 'elements' && after)
+    .filter(
+      ({ before }) => !(before && 'hostWallId' in before && changedIds.has(before.hostWallId)),
+    )
+    .slice(0, MAXIMUM_PREVIEW_COUNT)
+    .map(({ id }) => id);
 }
 
 /** Keeps the edges where `ids` meet other elements, so it builds the solids of no other element. */

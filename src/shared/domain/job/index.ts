@@ -1,3 +1,4 @@
+export * from './collectInBatches';
 export * from './Job';
 export * from './runInBatches';
 export * from './scaleProgress';

@@ -1,6 +1,6 @@
 import { listLevels, type Id, type ModelReader } from '#features/model/domain';
 import { extrudeBounds, INFINITE_BOUNDS } from '#shared/domain/geometry';
-import type { Job } from '#shared/domain/job';
+import { collectInBatches, type Job } from '#shared/domain/job';
 import { hasUnseenShadowCasters } from '../realistic/sunlight/getShadowCaster';
 import type { ViewSetup } from '../ViewSetup';
 import { getSearchBounds } from './getSearchBounds';
@@ -24,5 +24,5 @@ export function* listCandidateIds(model: ModelReader, setup: ViewSetup): Job<Id[
     minZ = maxZ;
     yield;
   }
-  return Array.from(ids);
+  return yield* collectInBatches(ids.values());
 }

@@ -1,4 +1,4 @@
-import { runInBatches, type Job } from '#shared/domain/job';
+import { collectInBatches, runInBatches, type Job } from '#shared/domain/job';
 import { RecordReader } from '../document';
 import { serializeHeader } from './fileHeader';
 import { validateFileSize } from './fileSize';
@@ -14,7 +14,7 @@ export function* serializeProjectFile({ document, revisionId }: ProjectRevision)
   const records = new RecordReader(document);
   const lines = [serializeHeader({ revisionId, project: records.getProject() })];
   for (const table of LINE_TABLE_NAMES) {
-    const ids = yield* sortIds(document[table].keySeq().toArray());
+    const ids = yield* sortIds(yield* collectInBatches(document[table].keys()));
     yield* runInBatches(
       ids,
       id => lines.push(serializeRecordLine(table, records.getRecord(table, id))),

@@ -1,4 +1,4 @@
-import { runInBatches, type Job } from '#shared/domain/job';
+import { collectInBatches, runInBatches, type Job } from '#shared/domain/job';
 import { getElement } from '../document';
 import type { Model } from '../Model';
 import type { Element, TableName } from '../schema';
@@ -25,7 +25,8 @@ export function* validateStructure(model: Model): Job<void> {
   yield* runInBatches(model.listRecords('annotations'), ({ viewId }) =>
     model.getRecord('views', viewId),
   );
-  yield* runInBatches(model.listRecords('elements'), element => validateCategories(model, element));
+  const elements = yield* collectInBatches(document.elements.values());
+  yield* runInBatches(elements, element => validateCategories(model, element));
 }
 
 function validateCategories(model: Model, element: Element): void {
