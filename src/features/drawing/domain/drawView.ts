@@ -48,11 +48,15 @@ export function* drawView(
   groups.push(...(yield* scaleProgress(sunlightJob, progress, 1)));
   groups.push(...(yield* new UnderlayDrawing(getLayer !== undefined).drawGroups(model, view)));
   groups.push(...(yield* drawAnnotations(model, view, text, getLayer)));
+  yield;
   const graphics = setGraphicLayers(
     buildDatumGraphics({ model, view, text, contentBounds, isPrinted }),
     getLayer,
   );
-  return createViewDisplayList([...groups, ...createDatumGroups(graphics, view.scale)], view);
+  yield;
+  groups.push(...createDatumGroups(graphics, view.scale));
+  yield;
+  return createViewDisplayList(groups, view);
 }
 
 function* drawElements(

@@ -2,7 +2,7 @@ import { strToU8, Zip, ZipPassThrough } from 'fflate';
 import { sumBy } from '#shared/domain/collections';
 import type { Job } from '#shared/domain/job';
 
-const BYTES_PER_STEP = 32_768;
+const BYTES_PER_STEP = 16_384;
 
 interface ZipEntry {
   readonly fileName: string;

@@ -53,7 +53,7 @@ interface FamilySize {
 export function measureLineFamily(
   family: LineFamily,
   patternTransform: Transform2,
-  { area, diagonal }: RegionSize,
+  regionSize: RegionSize,
 ): FamilySize {
   const { a, b, c, d } = getFamilyTransform(family, patternTransform);
   const lengthFactor = Math.hypot(a, b);
@@ -62,8 +62,17 @@ export function measureLineFamily(
   return {
     spacing,
     dashLength: length * lengthFactor,
-    estimatedSegmentCount: diagonal / spacing + area / (spacing * period * lengthFactor),
+    estimatedSegmentCount: estimateSegmentCount(regionSize, spacing, period * lengthFactor),
   };
+}
+
+/** `spacing` and `period` are in view mm. A continuous line has an infinite `period`. */
+export function estimateSegmentCount(
+  { area, diagonal }: RegionSize,
+  spacing: number,
+  period: number,
+): number {
+  return diagonal / spacing + area / (spacing * period);
 }
 
 /** Returns the least power of two that is at least `ratio` and at least 1. */

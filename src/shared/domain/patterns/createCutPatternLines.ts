@@ -4,8 +4,8 @@ import { createInsulationLines } from './createInsulationLines';
 import { CUT_PATTERN_FAMILIES } from './cutPatternFamilies';
 import { findLayerBand, type PatternLayer } from './findLayerBand';
 import {
+  estimateSegmentCount,
   MAXIMUM_SEGMENT_COUNT,
-  measureLineFamily,
   measureRegions,
   roundUpToPowerOfTwo,
 } from './LineFamily';
@@ -51,9 +51,8 @@ function createHatchLines(
   const families = CUT_PATTERN_FAMILIES[pattern];
   const origin = { x: 0, y: 0 };
   const regionSize = measureRegions(regions);
-  const paperTransform = createScaling(origin, scale);
-  const segmentCounts = families.map(
-    family => measureLineFamily(family, paperTransform, regionSize).estimatedSegmentCount,
+  const segmentCounts = families.map(({ spacing, dash }) =>
+    estimateSegmentCount(regionSize, spacing * scale, (dash?.period ?? Infinity) * scale),
   );
   const enlargement = roundUpToPowerOfTwo(Math.max(0, ...segmentCounts) / MAXIMUM_SEGMENT_COUNT);
   const transform = createScaling(origin, scale * enlargement);

@@ -1,5 +1,5 @@
 import type { Annotation, ModelReader, View } from '#features/model/domain';
-import { isDrawingView, selectViewScope, type ViewGraphic } from '#features/views/domain';
+import { isDrawingView, type ViewGraphic } from '#features/views/domain';
 import { PAINT_ORDER, type TextContext } from '#shared/domain/display-list';
 import type { RuleError } from '#shared/domain/errors';
 import { getAnnotationContext } from '../AnnotationContext';

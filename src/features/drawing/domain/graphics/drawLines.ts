@@ -76,6 +76,7 @@ export function drawOpenCuts(
       ({ bounds, geometry }) =>
         bounds.nearestDepth <= cutDepth && geometry.solids.some(part => part.isOpen),
     )
+    .sort((a, b) => (a.id < b.id ? -1 : 1))
     .flatMap(element => element.getSolids())
     .filter(({ part, bounds }) => part.isOpen && bounds.nearestDepth <= cutDepth)
     .flatMap(solid => solid.getProjection().cutPolylines);

@@ -64,11 +64,15 @@ export class SunlightLayer {
 
     const groups: DisplayGroup[] = [];
     for (const tile of drawing.tiles) {
-      groups.push(yield* this.drawShade(tile, lighting));
-      yield INDEXING_PROGRESS + ((1 - INDEXING_PROGRESS) * groups.length) / drawing.tiles.length;
+      const progress =
+        INDEXING_PROGRESS + ((1 - INDEXING_PROGRESS) * groups.length) / drawing.tiles.length;
+      groups.push(yield* scaleProgress(this.drawShade(tile, lighting), progress, progress));
+      yield progress;
     }
     const ground = findGround(this.setup, modelBounds, drawing.bounds);
-    return ground ? groups.concat(yield* this.drawSurroundings(ground, lighting)) : groups;
+    return ground
+      ? groups.concat(yield* scaleProgress(this.drawSurroundings(ground, lighting), 1, 1))
+      : groups;
   }
 
   private *drawShade(tile: TileSurfaces, lighting: Lighting): Job<DisplayGroup> {

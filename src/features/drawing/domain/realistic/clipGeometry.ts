@@ -1,5 +1,5 @@
 import { createElementGeometry, type ElementGeometry } from '#features/elements/domain';
-import { clipSolid, dot3, type Bounds3, type Plane } from '#shared/domain/geometry';
+import { clipSolid, type Bounds3, type Plane } from '#shared/domain/geometry';
 
 /** Removes the part of `geometry` that `plane.normal` points into. */
 export function clipGeometry(geometry: ElementGeometry, plane: Plane): ElementGeometry {

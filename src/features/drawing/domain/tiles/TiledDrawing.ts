@@ -2,7 +2,7 @@ import type { Id, Project, SunSettings } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
 import { createDisplayGroup, PAINT_ORDER, type DisplayGroup } from '#shared/domain/display-list';
 import { hasBoundsOverlap2, isPointInBounds2, type Bounds2 } from '#shared/domain/geometry';
-import type { Job } from '#shared/domain/job';
+import { scaleProgress, type Job } from '#shared/domain/job';
 import type { ElementSymbol } from '../elements/ElementSymbol';
 import { keepEqualParts } from '../elements/keepEqualParts';
 import type { ViewElement } from '../elements/ViewElement';
@@ -55,7 +55,10 @@ export class TiledDrawing {
     const tiles = this.bodyTiles.listTiles();
     const drawings: TileDrawing[] = [];
     for (const tile of tiles) {
-      const drawing = tile.drawing ?? (yield* drawTile(tile, this.setup, stage));
+      const progress = drawings.length / tiles.length;
+      const drawing =
+        tile.drawing ??
+        (yield* scaleProgress(drawTile(tile, this.setup, stage), progress, progress));
       drawings.push(drawing);
       if (stage === 'complete' && !tile.drawing) {
         tile.drawing = drawing;

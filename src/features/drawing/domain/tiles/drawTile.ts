@@ -17,7 +17,7 @@ import { isSunlit, type ViewSetup } from '../ViewSetup';
 import { findVisibleFaces } from '../visibility/findVisibleFaces';
 import type { VisibleFace } from '../visibility/VisibleFace';
 import { findExaminedArea } from './findExaminedArea';
-import { listTileItems, type Tile } from './Tile';
+import type { Tile } from './Tile';
 
 /** `cut` is a quick first picture, without patterns or anything beyond the cut. */
 export type DrawingStage = 'cut' | 'complete';
@@ -34,7 +34,7 @@ export function* drawTile(
   setup: ViewSetup,
   stage: DrawingStage,
 ): Job<TileDrawing> {
-  const elements = listTileItems(tile);
+  const elements = Array.from(tile.items);
   const area = findExaminedArea(elements, tile.outerBounds, setup.projection);
   if (!area) {
     return { visibleFaces: [], groups: [] };

@@ -16,6 +16,7 @@ export function compareWithLeaf(leaf: Cell, face: ViewFace): 'visible' | 'hidden
   const slopeX = face.slopeX - leafFace.slopeX;
   const slopeY = face.slopeY - leafFace.slopeY;
   const offset = face.offset - leafFace.offset;
+  const isParallel = slopeX === 0 && slopeY === 0;
   let isNearer = false;
   let isFarther = false;
   let edge = firstEdge;
@@ -25,7 +26,7 @@ export function compareWithLeaf(leaf: Cell, face: ViewFace): 'visible' | 'hidden
     isNearer ||= difference < -DRAWING_TOLERANCE_MM;
     isFarther ||= difference > DRAWING_TOLERANCE_MM;
     edge = edge.next;
-  } while (edge !== firstEdge);
+  } while (!isParallel && edge !== firstEdge);
   if (isNearer) {
     return isFarther ? 'crossing' : 'visible';
   }

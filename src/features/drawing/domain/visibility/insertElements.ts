@@ -1,30 +1,34 @@
 import FlatQueue from 'flatqueue';
 import { createOverlapTest, type Bounds2 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
+import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
 import type { ProjectedElement, ProjectedSolid } from '../projection/projectElement';
 import { isCutFace, type ViewFace } from '../projection/ViewFace';
 import type { Cell, Partition } from './Cell';
 import { findEnclosingCell, isOccluded } from './cellQueries';
 import { insertFace } from './insertFace';
 
-const ENTRIES_PER_STEP = 16;
+const ITEMS_PER_STEP = 12;
 const QUEUE_GROWTH_PER_STEP = 150;
+
+/** A solid with more front faces queues all of them, which keeps the step short. */
+const MAXIMUM_UNQUEUED_FACES = 3;
 
 /** At equal depths larger items come first, so that the lines of smaller ones divide few cells. */
 const SIZE_WEIGHT = 1e-5;
 
-type QueueItem = ProjectedElement | ProjectedSolid | ViewFace;
-
-interface QueueEntry {
-  readonly item: QueueItem;
-  /** A cell that encloses the item, so that its search need not start at the root. */
-  readonly cell: Cell;
-}
+/** `cell` encloses the item, so that its search need not start at the root. */
+type QueueEntry =
+  | { readonly cell: Cell; readonly solid: ProjectedSolid; readonly face: undefined }
+  | { readonly cell: Cell; readonly solid: undefined; readonly face: ViewFace };
 
 interface Search {
-  readonly area: Bounds2;
+  readonly partition: Partition;
   readonly isInArea: (bounds: Bounds2) => boolean;
   readonly maximumDepth: number;
+  /** From front to back. One sort is several times faster than passing them through `queue`. */
+  readonly elements: readonly { readonly element: ProjectedElement; readonly priority: number }[];
+  nextElementIndex: number;
   readonly queue: FlatQueue<QueueEntry>;
 }
 
@@ -33,58 +37,94 @@ interface Search {
  * by their bounds and are never projected.
  */
 export function* insertElements(
-  { root, bounds: area }: Partition,
+  partition: Partition,
   elements: readonly ProjectedElement[],
   maximumDepth = Infinity,
 ): Job<void> {
-  const queue = new FlatQueue<QueueEntry>();
-  const search: Search = { area, isInArea: createOverlapTest(area), maximumDepth, queue };
-  elements.forEach(element => enqueueItem(search, element, root, element.bounds.nearestDepth));
-  while (queue.length > 0) {
-    processEntries(search);
+  const isInArea = createOverlapTest(partition.bounds);
+  const search: Search = {
+    partition,
+    isInArea,
+    maximumDepth,
+    elements: elements
+      .filter(({ bounds }) => bounds.nearestDepth <= maximumDepth && isInArea(bounds))
+      .map(element => ({
+        element,
+        priority: getPriority(element.bounds, element.bounds.nearestDepth),
+      }))
+      .sort((a, b) => a.priority - b.priority || (a.element.id < b.element.id ? -1 : 1)),
+    nextElementIndex: 0,
+    queue: new FlatQueue(),
+  };
+  while (search.nextElementIndex < search.elements.length || search.queue.length > 0) {
+    processItems(search);
     yield;
   }
 }
 
-function enqueueItem(search: Search, item: QueueItem, cell: Cell, depth: number): void {
-  const { bounds } = item;
-  if (depth <= search.maximumDepth && search.isInArea(bounds)) {
-    const size = bounds.maxX - bounds.minX + (bounds.maxY - bounds.minY);
-    search.queue.push({ item, cell }, depth - size * SIZE_WEIGHT);
-  }
+function getPriority({ minX, minY, maxX, maxY }: Bounds2, depth: number): number {
+  return depth - (maxX - minX + (maxY - minY)) * SIZE_WEIGHT;
 }
 
-function processEntries(search: Search): void {
-  const { queue } = search;
+function processItems(search: Search): void {
+  const { elements, queue } = search;
   const maximumLength = queue.length + QUEUE_GROWTH_PER_STEP;
-  for (let count = 0; count < ENTRIES_PER_STEP && queue.length < maximumLength; count++) {
-    const entry = queue.pop();
-    if (!entry) {
-      return;
+  for (let count = 0; count < ITEMS_PER_STEP && queue.length < maximumLength; count++) {
+    const next = elements[search.nextElementIndex];
+    if (next && next.priority < (queue.peekValue() ?? Infinity)) {
+      search.nextElementIndex++;
+      addElement(search, next.element);
+      continue;
     }
-    const { item } = entry;
-    const cell = findEnclosingCell(entry.cell, item.bounds);
-    if ('rings' in item) {
-      insertFace(cell, item, item, search.area);
-    } else if (!isOccluded(cell, item.bounds, item.bounds.nearestDepth)) {
-      enqueueChildren(search, item, cell);
+    const entry = queue.pop();
+    if (entry?.solid) {
+      addSolid(search, entry.solid, entry.cell);
+    } else if (entry) {
+      addFace(search, entry.face, entry.cell);
     }
   }
 }
 
-function enqueueChildren(
-  search: Search,
-  parent: ProjectedElement | ProjectedSolid,
-  cell: Cell,
-): void {
-  if ('getSolids' in parent) {
-    for (const solid of parent.getSolids()) {
-      enqueueItem(search, solid, cell, solid.bounds.nearestDepth);
-    }
+function addElement(search: Search, element: ProjectedElement): void {
+  const { partition, queue, maximumDepth, isInArea } = search;
+  const cell = findEnclosingCell(partition.root, element.bounds);
+  if (isOccluded(cell, element.bounds, element.bounds.nearestDepth)) {
     return;
   }
-  for (const face of parent.getProjection().faces) {
-    // A cut is inserted next, since nothing can be in front of it.
-    enqueueItem(search, face, cell, isCutFace(face) ? -Infinity : face.nearestDepth);
+  for (const solid of element.getSolids()) {
+    const { bounds } = solid;
+    if (bounds.nearestDepth <= maximumDepth && isInArea(bounds)) {
+      queue.push({ cell, solid, face: undefined }, getPriority(bounds, bounds.nearestDepth));
+    }
   }
+}
+
+function addSolid(search: Search, solid: ProjectedSolid, outerCell: Cell): void {
+  const { queue, maximumDepth, isInArea } = search;
+  const solidDepth = solid.bounds.nearestDepth;
+  const cell = findEnclosingCell(outerCell, solid.bounds);
+  if (isOccluded(cell, solid.bounds, solidDepth)) {
+    return;
+  }
+  const { faces } = solid.getProjection();
+  for (const face of faces) {
+    const { bounds, nearestDepth } = face;
+    if (nearestDepth > maximumDepth || !isInArea(bounds)) {
+      continue;
+    }
+    // Nothing that is still waiting can be in front of a cut, or of this solid's nearest face.
+    if (
+      faces.length <= MAXIMUM_UNQUEUED_FACES &&
+      nearestDepth <= solidDepth + DRAWING_TOLERANCE_MM
+    ) {
+      addFace(search, face, cell);
+    } else {
+      const priority = isCutFace(face) ? -Infinity : getPriority(bounds, nearestDepth);
+      queue.push({ cell, solid: undefined, face }, priority);
+    }
+  }
+}
+
+function addFace({ partition }: Search, face: ViewFace, outerCell: Cell): void {
+  insertFace(findEnclosingCell(outerCell, face.bounds), face, face, partition.bounds);
 }

@@ -84,7 +84,16 @@ function isolateBounds(leaf: Cell, bounds: Bounds2): Cell | undefined {
         : { normalX: 0, normalY: -1, offset: bounds.maxY };
   }
   const chord = findChord(leaf, line);
-  return chord ? isolateBounds(splitCell(leaf, chord).left, bounds) : leaf;
+  if (!chord) {
+    return leaf;
+  }
+  const innerLeaf = splitCell(leaf, chord).left;
+  const exceededSideCount =
+    (leftExcess > DRAWING_TOLERANCE_MM ? 1 : 0) +
+    (rightExcess > DRAWING_TOLERANCE_MM ? 1 : 0) +
+    (bottomExcess > DRAWING_TOLERANCE_MM ? 1 : 0) +
+    (topExcess > DRAWING_TOLERANCE_MM ? 1 : 0);
+  return exceededSideCount > 1 ? isolateBounds(innerLeaf, bounds) : innerLeaf;
 }
 
 /** An interval that is too short to be divided belongs to the side that has its midpoint. */

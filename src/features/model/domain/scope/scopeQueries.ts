@@ -14,6 +14,9 @@ const STATUSES_BY_STAGE: Record<NonNullable<Scope['stage']> | 'end', readonly Ph
 /** Returns the options that `scope` names, at most one of each set. */
 export function listChosenOptionIds(records: RecordReader, scope: Scope): Id[] {
   const { editedOptionId, designOptionIds = [] } = scope;
+  if (!editedOptionId && designOptionIds.length === 0) {
+    return [];
+  }
   const options = (editedOptionId ? [editedOptionId, ...designOptionIds] : designOptionIds).flatMap(
     id => records.findRecord('designOptions', id) ?? [],
   );

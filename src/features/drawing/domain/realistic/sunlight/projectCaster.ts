@@ -1,13 +1,15 @@
-import type { ElementGeometry } from '#features/elements/domain';
+import type { ElementGeometry, ElementSolid } from '#features/elements/domain';
 import type { Id } from '#features/model/domain';
 import {
   calculateBounds2,
   calculateBounds3,
   convertToLocalPoint,
   dot3,
+  EMPTY_BOUNDS,
+  mergeBounds3,
   PARALLEL_TOLERANCE,
 } from '#shared/domain/geometry';
-import type { Bounds2, Bounds3, Plane, Point3 } from '#shared/domain/geometry';
+import type { Bounds2, Bounds3, Face, Plane, Point3 } from '#shared/domain/geometry';
 import { DRAWING_TOLERANCE_MM } from '../../drawingTolerance';
 import { clipRings } from '../../graphics/clipRings';
 import { projectBounds } from '../../projection/viewBounds';
@@ -15,15 +17,25 @@ import type { FaceOwner, Outline } from '../../projection/ViewFace';
 import { isBehindPlane } from '../clipGeometry';
 import type { SunFrame } from './SunFrame';
 
+/** Small, so that a step is short and most batches of a mesh are rejected by their bounds. */
+const FACES_PER_BATCH = 64;
+
 export interface CasterFace extends Outline {
   readonly rings: readonly (readonly Point3[])[];
   readonly bounds: Bounds3;
 }
 
+/** A solid, or one batch of the faces of a large one. */
 export interface CasterSolid {
   readonly owner: FaceOwner;
+  /** Those of the whole solid. */
   readonly bounds: Bounds2;
-  getFaces(): readonly CasterFace[];
+  getBatch(): CasterBatch;
+}
+
+interface CasterBatch {
+  readonly faces: readonly CasterFace[];
+  readonly bounds: Bounds3;
 }
 
 /** An element in sun coordinates. Its parts are projected on first use, since most shade nothing. */
@@ -43,28 +55,39 @@ export function projectCaster(
   let solids: CasterSolid[] | undefined;
   const getSolids = (): CasterSolid[] =>
     (solids ??= sortBySize(
-      geometry.solids
-        .map(part => projectCasterSolid(sunFrame, { elementId, geometry, part }))
-        .filter(solid => solid !== undefined),
+      geometry.solids.flatMap(part => listCasterSolids(sunFrame, { elementId, geometry, part })),
     ));
   return bounds && { id: elementId, geometry, bounds, getSolids };
 }
 
-function projectCasterSolid(sunFrame: SunFrame, owner: FaceOwner): CasterSolid | undefined {
-  const bounds = projectBounds(sunFrame.projection, owner.part.solid.bounds);
-  let faces: CasterFace[] | undefined;
-  return (
-    bounds && {
+function listCasterSolids(sunFrame: SunFrame, owner: FaceOwner): CasterSolid[] {
+  const { solid } = owner.part;
+  const bounds = projectBounds(sunFrame.projection, solid.bounds);
+  const solids: CasterSolid[] = [];
+  for (let index = 0; bounds && index < solid.faces.length; index += FACES_PER_BATCH) {
+    let batch: CasterBatch | undefined;
+    solids.push({
       owner,
       bounds,
-      getFaces: () => (faces ??= sortBySize(projectUnlitFaces(sunFrame, owner))),
-    }
-  );
+      getBatch: () => (batch ??= projectBatch(sunFrame, owner, index)),
+    });
+  }
+  return solids;
+}
+
+function projectBatch(sunFrame: SunFrame, { part }: FaceOwner, startIndex: number): CasterBatch {
+  const sources = part.solid.faces.slice(startIndex, startIndex + FACES_PER_BATCH);
+  const faces = sortBySize(projectUnlitFaces(sunFrame, part, sources));
+  return { faces, bounds: faces.map(face => face.bounds).reduce(mergeBounds3, EMPTY_BOUNDS) };
 }
 
 /** A ray from a surface to the sun enters a closed solid through a face that is turned from the sun. */
-function projectUnlitFaces({ projection, basis }: SunFrame, { part }: FaceOwner): CasterFace[] {
-  const { faces, vertices } = part.solid;
+function projectUnlitFaces(
+  { projection, basis }: SunFrame,
+  part: ElementSolid,
+  faces: readonly Face[],
+): CasterFace[] {
+  const { vertices } = part.solid;
   return faces
     .filter(({ normal }) => {
       const cosine = dot3(normal, basis.zAxis);

@@ -2,7 +2,7 @@ import { createOverlapTest, expandBounds2, getBoundsCorners } from '#shared/doma
 import type { Bounds2, Plane, Ring } from '#shared/domain/geometry';
 import { runInBatches, type Job } from '#shared/domain/job';
 import type { FaceOwner, Outline, ViewFace } from '../../projection/ViewFace';
-import { createPartition, type Cell, type Partition } from '../../visibility/Cell';
+import { createPartition, type Partition } from '../../visibility/Cell';
 import { findEnclosingCell, isOccluded } from '../../visibility/cellQueries';
 import { insertFace } from '../../visibility/insertFace';
 import { traceBorders } from '../../visibility/traceBorders';
@@ -18,7 +18,8 @@ const CLEARANCE_MM = 0.2;
 /** The mask and the shadow lie at depth 0 but are inserted at this one, so they fill only gaps. */
 const INSERTION_DEPTH = 1;
 
-const CASTERS_PER_STEP = 2;
+const CASTERS_PER_STEP = 50;
+const SOLIDS_PER_STEP = 6;
 
 /** An area of a plane that faces the sun. Its outline is in sun coordinates. */
 export interface ShadowReceiver extends Outline {
@@ -58,8 +59,16 @@ export function* traceShadow(
     shadow: undefined,
   };
   const casters = listCasters(tiles, search);
+  const addToShadow = (solid: CasterSolid): void => addSolid(solid, search);
+  for (let index = 0; index < casters.length; index++) {
+    const solids = listReachingSolids(casters[index], search);
+    if (solids.length > 0) {
+      yield* runInBatches(solids, addToShadow, SOLIDS_PER_STEP);
+    } else if (index % CASTERS_PER_STEP === 0) {
+      yield;
+    }
+  }
   yield;
-  yield* runInBatches(casters, caster => addCaster(caster, search), CASTERS_PER_STEP);
   if (!search.shadow) {
     return [];
   }
@@ -79,24 +88,26 @@ function listCasters(tiles: readonly CasterTile[], { isInArea, plane }: ShadowSe
   return sortBySize(Array.from(casters));
 }
 
-function addCaster(caster: Caster, search: ShadowSearch): void {
+function listReachingSolids(caster: Caster, search: ShadowSearch): CasterSolid[] {
   const { partition, isInArea, plane } = search;
-  const cell = findEnclosingCell(partition.root, caster.bounds);
-  if (isOccluded(cell, caster.bounds, INSERTION_DEPTH)) {
-    return;
+  if (isOccluded(partition.root, caster.bounds, INSERTION_DEPTH)) {
+    return [];
   }
-  for (const solid of caster.getSolids()) {
-    const isInReach =
-      isInArea(solid.bounds) && !isBehindPlane(solid.owner.part.solid.bounds, plane);
-    if (isInReach && !isOccluded(cell, solid.bounds, INSERTION_DEPTH)) {
-      addSolid(solid, cell, search);
-    }
-  }
+  return caster
+    .getSolids()
+    .filter(
+      ({ bounds, owner }) => isInArea(bounds) && !isBehindPlane(owner.part.solid.bounds, plane),
+    );
 }
 
-function addSolid({ owner, getFaces }: CasterSolid, cell: Cell, search: ShadowSearch): void {
+function addSolid({ owner, bounds, getBatch }: CasterSolid, search: ShadowSearch): void {
   const { partition, isInArea, sunPlane } = search;
-  for (const face of getFaces()) {
+  const cell = findEnclosingCell(partition.root, bounds);
+  const batch = !isOccluded(cell, bounds, INSERTION_DEPTH) && getBatch();
+  if (!batch || !isInArea(batch.bounds) || isBehindPlane(batch.bounds, sunPlane)) {
+    return;
+  }
+  for (const face of batch.faces) {
     const outline = isInArea(face.bounds) && clipCasterFace(face, sunPlane);
     if (outline && isInArea(outline.bounds)) {
       search.shadow ??= maskReceiver(owner, search);

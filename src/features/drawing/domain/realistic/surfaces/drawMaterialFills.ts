@@ -43,6 +43,7 @@ export function* drawMaterialFills(
     // Without a plain fill beneath them, the paper would show between textured facets.
     const plainFaces = viewTexture ? members.filter(({ face }) => face.source?.isCurved) : members;
     if (plainFaces.length > 0) {
+      yield;
       paths.push(createPolygon(traceOutline(plainFaces), { fill: { colour } }));
       yield;
     }

@@ -27,6 +27,7 @@ export function* drawRealisticSurfaces(
     surface => isPane(surface) && hasClearGlass(surface.face.owner.geometry, setup),
   );
   const shadowReceivers = listSurfaces(facesWithoutClearGlass);
+  yield;
   const fills = yield* drawMaterialFills(
     shadowReceivers.filter(surface => !isPane(surface)),
     setup,
