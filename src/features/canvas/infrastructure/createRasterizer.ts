@@ -9,7 +9,8 @@ import { readImageFiles } from './readImageFile';
 import type { SkiaApi } from './SkiaApi';
 import { convertImageToFile, createSurface, type ImageEncoding } from './skiaImages';
 
-const PRIMITIVE_BATCH_SIZE = 5;
+/** One primitive can be the pattern of a whole tile. */
+const PRIMITIVE_BATCH_SIZE = 1;
 
 /** Loads the fonts and images that `displayList` uses, and returns its rasterizer. */
 export async function createRasterizer(

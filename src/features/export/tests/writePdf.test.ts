@@ -22,13 +22,14 @@ const MINIMUM_INK_OVERLAP = 0.8;
 const STRIPES_PNG =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAACCAIAAAAW4yFwAAAAEElEQVQI12P4//8/AwMDAwAR9gL+Fmdk3AAAAABJRU5ErkJggg==';
 
-function writeTestPdf(primitives) {
+function writeTestPdf(primitives, emptyPageCount = 0) {
   const displayList = {
     ...createTestDisplayList(primitives),
     bounds: PAGE_BOUNDS,
     isWholePage: true,
   };
-  return writePagesAsPdf([{ displayList }], 'Test', VECTOR_EXPORT_CONTEXT);
+  const emptyPages = Array(emptyPageCount).fill({ displayList: { ...displayList, groups: [] } });
+  return writePagesAsPdf([{ displayList }, ...emptyPages], 'Test', VECTOR_EXPORT_CONTEXT);
 }
 
 async function renderPixels(primitives) {
@@ -141,12 +142,13 @@ describe('PDF export', () => {
     expect(pdf.length).toBeLessThan(20_000);
   });
 
-  it('compresses a page that has megabytes of lines', async () => {
+  it('compresses one of six pages that has megabytes of lines', async () => {
     const rectangle = createTestRectangle(5000, 500);
 
-    const pdf = await writeTestPdf([
-      { ...rectangle, contours: Array(50_000).fill(rectangle.contours[0]) },
-    ]);
+    const pdf = await writeTestPdf(
+      [{ ...rectangle, contours: Array(50_000).fill(rectangle.contours[0]) }],
+      5,
+    );
 
     expect(pdf.length).toBeLessThan(200_000);
     expect(await listContourWidths(pdf)).toHaveLength(50_000);

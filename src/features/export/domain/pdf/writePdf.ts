@@ -18,7 +18,10 @@ const LINE_OPERATOR = ' l ';
 const OBJECTS_PER_TICK = 10;
 
 /** Compression takes 1.3 s per MB on Hermes. It is worth that only where the file would be large. */
-const MAXIMUM_UNCOMPRESSED_PAGE_BYTES = 1_000_000;
+const MAXIMUM_UNCOMPRESSED_BYTES = 6_000_000;
+
+/** The share of a page's progress that formatting its content takes. */
+const FORMATTING_PROGRESS = 0.5;
 
 interface PdfContent {
   readonly title: string;
@@ -63,7 +66,7 @@ function* addPages(
   const { length } = displayLists;
   for (const [index, displayList] of displayLists.entries()) {
     yield* scaleProgress(
-      addPage(pdf, displayList, resources),
+      addPage(pdf, displayList, resources, MAXIMUM_UNCOMPRESSED_BYTES / length),
       index / length,
       (index + 1) / length,
     );
@@ -74,6 +77,7 @@ function* addPage(
   pdf: PDFDocument,
   displayList: DisplayList,
   documentResources: DocumentResources,
+  maximumUncompressedBytes: number,
 ): Job<void> {
   const { width, height, bounds } = createPage(displayList);
   const resources = new PageResources(documentResources);
@@ -82,11 +86,10 @@ function* addPage(
     { x: bounds.minX, y: bounds.minY },
     displayList.scale,
   );
-  const parts = yield* formatPrimitives(
-    displayList.groups.flatMap(group => group.primitives),
-    writer,
-  );
-  const streams = yield* writeStreams(pdf.context, parts);
+  const primitives = displayList.groups.flatMap(group => group.primitives);
+  const parts = yield* scaleProgress(formatPrimitives(primitives, writer), 0, FORMATTING_PROGRESS);
+  const writingJob = writeStreams(pdf.context, parts, maximumUncompressedBytes);
+  const streams = yield* scaleProgress(writingJob, FORMATTING_PROGRESS, 1);
   const { node } = pdf.addPage([width * POINTS_PER_MM, height * POINTS_PER_MM]);
   node.set(PDFName.Contents, pdf.context.obj(streams));
   node.set(PDFName.Resources, resources.createDictionary());
@@ -94,7 +97,7 @@ function* addPage(
 
 function* formatPrimitives(primitives: readonly Primitive[], writer: ContentWriter): Job<string[]> {
   const parts = [writer.prologue];
-  for (const primitive of primitives) {
+  for (const [index, primitive] of primitives.entries()) {
     if (primitive.kind === 'text') {
       parts.push(writer.formatText(primitive));
     } else if (primitive.contours.length > 0) {
@@ -105,14 +108,19 @@ function* formatPrimitives(primitives: readonly Primitive[], writer: ContentWrit
       );
       parts.push(before, ...texts, after);
     }
-    yield;
+    yield (index + 1) / primitives.length;
   }
   return parts;
 }
 
-function* writeStreams(context: PDFContext, parts: readonly string[]): Job<PDFRef[]> {
+function* writeStreams(
+  context: PDFContext,
+  parts: readonly string[],
+  maximumUncompressedBytes: number,
+): Job<PDFRef[]> {
   const streams: PDFRef[] = [];
-  const shouldCompress = sumBy(parts, part => part.length) > MAXIMUM_UNCOMPRESSED_PAGE_BYTES;
+  const byteCount = sumBy(parts, part => part.length);
+  const shouldCompress = byteCount > maximumUncompressedBytes;
   function writeStream(text: string): void {
     const bytes = strToU8(text, true);
     const stream = shouldCompress
@@ -121,13 +129,15 @@ function* writeStreams(context: PDFContext, parts: readonly string[]): Job<PDFRe
     streams.push(context.register(stream));
   }
   let pendingText = '';
+  let writtenByteCount = 0;
   for (const part of parts) {
     pendingText += part;
     while (pendingText.length >= CHARACTERS_PER_STREAM) {
       const endIndex = findStreamEnd(pendingText);
       writeStream(pendingText.slice(0, endIndex));
       pendingText = pendingText.slice(endIndex);
-      yield;
+      writtenByteCount += endIndex;
+      yield writtenByteCount / byteCount;
     }
   }
   writeStream(pendingText);
