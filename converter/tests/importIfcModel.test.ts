@@ -101,6 +101,21 @@ test('adds no separator around a column in a room', () => {
   expect(importFixture(fixture).listElements('roomSeparator')).toHaveLength(4);
 });
 
+test('gives the round side of a room one arc as its separator', () => {
+  const fixture = new IfcFixture();
+  const angles = Array.from({ length: 31 }, (_, index) => (index * Math.PI) / 60);
+  const outline = [
+    [0, 0],
+    ...angles.map(angle => [4000 * Math.cos(angle), 4000 * Math.sin(angle)]),
+  ];
+  fixture.addProduct('IFCSPACE', {
+    items: [fixture.addPrism(outline, 0, 3000)],
+    attributes: "'Hall',$,$,$",
+  });
+
+  expect(importFixture(fixture).listElements('roomSeparator')).toHaveLength(3);
+});
+
 test('omits the clearance of a product', () => {
   const fixture = new IfcFixture();
   const clearance = fixture.addRepresentation('Clearance', [

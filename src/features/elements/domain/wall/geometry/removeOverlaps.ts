@@ -9,7 +9,8 @@ import { hasPrecedence } from './hasPrecedence';
 
 interface OverlappingWall {
   readonly shape: WallShape;
-  readonly layers: LayerCells;
+  /** Not called if every layer of this wall yields. */
+  readonly getLayers: () => LayerCells;
   /** True if it wins where layers of equal priority overlap. */
   readonly isPreferred: boolean;
   /** Undefined within one phase. Otherwise the older wall wins, whatever the layers. */
@@ -53,11 +54,16 @@ export function removeOverlaps(
   return neighbours
     .filter(neighbour => !isDividedByCorner(shape, ownJoins, neighbour))
     .reduce((layers, neighbour) => {
-      const joinedEnds = neighbour.wall.baseLine.map(point => isRelevantEnd(neighbour, point));
+      const { id, baseLine } = neighbour.wall;
       const status = getPhaseStatus(model, neighbour.wall, shape.wall.phaseCreatedId);
       return subtractWall(shape, layers, {
         shape: neighbour,
-        layers: getJoinedLayers(model, neighbour.wall.id, joinedEnds),
+        getLayers: () =>
+          getJoinedLayers(
+            model,
+            id,
+            baseLine.map(point => isRelevantEnd(neighbour, point)),
+          ),
         isPreferred: hasPrecedence(neighbour, shape, neighbours),
         isOlder: status === 'new' || status === 'temporary' ? undefined : status !== 'future',
       });
@@ -74,6 +80,7 @@ function isDividedByCorner(shape: WallShape, joins: EndJoins, neighbour: WallSha
 }
 
 function subtractWall(shape: WallShape, layers: LayerCells, other: OverlappingWall): LayerCells {
+  let otherLayers: LayerCells | undefined;
   return other.shape.shieldedPriorities.reduce((remainingLayers, otherPriority, otherIndex) => {
     const hasLowerPrecedence = (priority: number): boolean =>
       other.isOlder ??
@@ -81,9 +88,11 @@ function subtractWall(shape: WallShape, layers: LayerCells, other: OverlappingWa
     if (!shape.shieldedPriorities.some(hasLowerPrecedence)) {
       return remainingLayers;
     }
+    otherLayers ??= other.getLayers();
+    const otherCells = otherLayers[otherIndex];
     return remainingLayers.map((cells, layerIndex) =>
       hasLowerPrecedence(shape.shieldedPriorities[layerIndex])
-        ? other.layers[otherIndex].reduce(subtractCell, cells)
+        ? otherCells.reduce(subtractCell, cells)
         : cells,
     );
   }, layers);

@@ -7,12 +7,14 @@ import {
   type Enclosure,
 } from '#features/elements/domain';
 import type { Level, ModelReader, Room, RoomSeparator } from '#features/model/domain';
+import { getMaximumBy } from '#shared/domain/collections';
 import {
   calculateBounds2,
   expandBounds2,
   extrudeBounds,
   findInteriorPoint,
   getCurveLength,
+  getCurveMidpoint,
   getCurvePoint,
   getLoopCurves,
   getTotalArea,
@@ -20,10 +22,11 @@ import {
   intersectRegions,
   hasBoundsOverlap2,
 } from '#shared/domain/geometry';
-import type { Curve, Region } from '#shared/domain/geometry';
+import type { Curve, Region, Ring } from '#shared/domain/geometry';
 import { getRoomLabels, type ImportContext } from '../ImportContext';
 import type { SourceProduct } from '../SourceModel';
 import { memoizeLast, type Candidate } from './Candidate';
+import { mergeIntoArcs } from './mergeIntoArcs';
 import { buildSourceShape, getFootprint } from './sourceShape';
 
 /** The part of a space's area by which its outline and the room's may differ. */
@@ -44,13 +47,16 @@ export function proposeRooms(
   const separatorsByKey = new Map<string, RoomSeparator>();
 
   /** Two spaces share the separator between them. */
-  function getSeparator({ start, end }: Curve, level: Level): RoomSeparator {
-    const ends = [start, end].map(({ x, y }) => `${Math.round(x)},${Math.round(y)}`);
+  function getSeparator({ start, end, bulge }: Curve, level: Level): RoomSeparator {
+    const ends = [start, end, getCurveMidpoint({ start, end, bulge })].map(
+      ({ x, y }) => `${Math.round(x)},${Math.round(y)}`,
+    );
     const key = `${level.id} ${ends.sort().join(' ')}`;
     const separator = separatorsByKey.get(key) ?? {
       ...createElementBase(model, context.createId(), level.id),
       category: 'roomSeparator',
       baseLine: [start, end],
+      ...(bulge ? { bulge } : {}),
     };
     separatorsByKey.set(key, separator);
     return separator;
@@ -70,10 +76,16 @@ export function proposeRooms(
       point,
       ...getRoomLabels(product),
     };
-    const separators = listOpenEdges(region, level, model).map(edge => getSeparator(edge, level));
+    const edges = listOpenEdges(region, level, model);
+    const curves = mergeIntoArcs(edges);
+    // An arc lies outside its chords, where it can miss the end of another separator.
+    const outlines = curves.length < edges.length ? [curves, edges] : [edges];
     return {
       products: [product],
-      variants: [[room, ...separators]],
+      variants: outlines.map(outline => [
+        room,
+        ...outline.map(curve => getSeparator(curve, level)),
+      ]),
       isMatch: createOutlineTest(room, region),
     } satisfies Candidate;
   });
@@ -115,6 +127,13 @@ function listOpenEdges(region: Region, level: Level, model: ModelReader): Curve[
     ).every(point => nearFootprints.some(footprint => isPointInRegion(point, footprint)));
   };
   return region
-    .flatMap(getLoopCurves)
+    .flatMap(listEdgesFromLongest)
     .filter(edge => getCurveLength(edge) >= MINIMUM_SEPARATOR_LENGTH_MM && !isOnWalls(edge));
+}
+
+/** A list that started among the chords of an arc would divide it. */
+function listEdgesFromLongest(ring: Ring): Curve[] {
+  const edges = getLoopCurves(ring);
+  const index = edges.indexOf(getMaximumBy(edges, getCurveLength));
+  return [...edges.slice(index), ...edges.slice(0, index)];
 }
