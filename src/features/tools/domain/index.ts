@@ -6,6 +6,7 @@ export * from './overlay/overlayGraphics';
 export * from './screenTolerances';
 export * from './shapes/arcShape';
 export * from './shapes/connectCurves';
+export * from './shapes/createDatumLineShape';
 export * from './shapes/lineShape';
 export * from './shapes/rectangleShape';
 export * from './shapes/Shape';

@@ -1,6 +1,7 @@
 import { produce, type Draft } from 'immer';
 import { findDefinition } from '#features/model/domain';
 import type { Command, Id, ModelRecord, RecordDefinition } from '#features/model/domain';
+import { groupBy } from '#shared/domain/collections';
 
 type RecordRecipe = (
   draft: Draft<ModelRecord>,
@@ -29,5 +30,12 @@ export function editRecords(ids: readonly Id[], recipe: RecordRecipe): Command {
     edits.forEach(edit => transaction.putRecord(edit.table, edit.after));
     const editedIds = new Set(ids);
     edits.forEach(edit => edit.definition?.updateNeighbours?.(edit.before, transaction, editedIds));
+    groupBy(edits, edit => edit.definition).forEach((group, definition) =>
+      definition?.updateSharedNeighbours?.(
+        group.map(edit => edit.before),
+        transaction,
+        editedIds,
+      ),
+    );
   };
 }

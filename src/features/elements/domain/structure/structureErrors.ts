@@ -11,6 +11,7 @@ export const createStructureError = createRuleErrorFactory<
   | 'heightTooSmall'
   | 'hostNotConcrete'
   | 'matNeedsPlate'
+  | 'noFreeSpans'
   | 'noGridIntersections'
   | 'perimeterCountInvalid'
   | 'profileTooThick'

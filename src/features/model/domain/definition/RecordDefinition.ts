@@ -78,6 +78,12 @@ export interface RecordDefinition<Target> {
   updateFromDependencies?(record: Target, transaction: Transaction): void;
   /** Drags joined records along after the user moved `before`. Skips those in `editedIds`. */
   updateNeighbours?(before: Target, transaction: Transaction, editedIds: ReadonlySet<Id>): void;
+  /** Like `updateNeighbours`, but runs once for all edited records of this kind. */
+  updateSharedNeighbours?(
+    originals: readonly Target[],
+    transaction: Transaction,
+    editedIds: ReadonlySet<Id>,
+  ): void;
   /** The record that this one is moved, copied and deleted with. */
   getHostId?(record: Target): Id | null;
   /** The points that no edit may move while the record is pinned. */

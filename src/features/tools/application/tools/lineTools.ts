@@ -3,7 +3,12 @@ import { createLineElement } from '#features/elements/application';
 import type { Command } from '#features/model/domain';
 import { createSection } from '#features/views/application';
 import type { Curve } from '#shared/domain/geometry';
-import { createWallLineShape, SINGLE_LINE_SHAPE, type Shape } from '../../domain';
+import {
+  createDatumLineShape,
+  createWallLineShape,
+  SINGLE_LINE_SHAPE,
+  type Shape,
+} from '../../domain';
 import { getWorkLevelId } from '../getWorkLevelId';
 import { commitFigure, repeatForCurves } from '../machines/figure/commitFigure';
 import { getModeShape, SHAPE_MODES } from '../machines/figure/shapeModes';
@@ -51,9 +56,15 @@ export const PROPERTY_LINE_TOOL: ToolBehaviour = {
   start: createStarter(createElementFactory('propertyLine'), getModeShape),
 };
 
-export const GRID_TOOL: ToolBehaviour = { start: createStarter(createGrid) };
+function getDatumShape(host: ToolHost): Shape {
+  return createDatumLineShape(host.editor.model);
+}
 
-export const REFERENCE_PLANE_TOOL: ToolBehaviour = { start: createStarter(createReferencePlane) };
+export const GRID_TOOL: ToolBehaviour = { start: createStarter(createGrid, getDatumShape) };
+
+export const REFERENCE_PLANE_TOOL: ToolBehaviour = {
+  start: createStarter(createReferencePlane, getDatumShape),
+};
 
 export const SECTION_TOOL: ToolBehaviour = {
   start: createStarter(({ start, end }, host) =>

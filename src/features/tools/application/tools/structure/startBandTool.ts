@@ -1,4 +1,5 @@
 import type { Command, Id } from '#features/model/domain';
+import type { Primitive } from '#shared/domain/display-list';
 import { createBandRegion, type Curve } from '#shared/domain/geometry';
 import { drawRegions } from '../../../domain';
 import { commitFigure, repeatForCurves } from '../../machines/figure/commitFigure';
@@ -20,7 +21,10 @@ export function startBandTool(host: ToolHost, { createCommand, getWidth }: BandT
     getSnapOptions: () => ({ isBaseLinePreferred: true }),
     placeFigure: figure => commitFigure(host, figure, createFigureCommand),
     createPreviewCommand: createFigureCommand,
-    drawPreview: curves =>
-      drawRegions(curves.map(curve => createBandRegion(curve, getWidth() / 2, -getWidth() / 2))),
+    drawPreview: curves => drawBands(curves, getWidth()),
   });
+}
+
+export function drawBands(curves: readonly Curve[], width: number): Primitive[] {
+  return drawRegions(curves.map(curve => createBandRegion(curve, width / 2, -width / 2)));
 }
