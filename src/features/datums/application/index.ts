@@ -2,3 +2,4 @@ export * from './copyLevel';
 export * from './createLevel';
 export * from './createReferencePlane';
 export * from './gridCommands';
+export * from './spacingCommands';

@@ -1,9 +1,7 @@
 import Pin from 'lucide-react-native/icons/pin';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatLengthWithSymbol } from '#shared/domain/units';
 import {
-  AppText,
   BufferedTextField,
   Icon,
   LengthField,
@@ -11,7 +9,6 @@ import {
   RowMenu,
   SectionLabel,
   useIsPhoneWidth,
-  useUnitFormat,
 } from '#shared/ui';
 import type { DatumRowModel } from '../hooks/useDatumRowFactory';
 
@@ -39,7 +36,7 @@ export function DatumTable({
           <SectionLabel>{coordinateLabel}</SectionLabel>
         </View>
         {hasSpacingColumn && (
-          <View className="w-36 items-end">
+          <View className="w-36">
             <SectionLabel>{spacingLabel}</SectionLabel>
           </View>
         )}
@@ -49,6 +46,7 @@ export function DatumTable({
           key={row.id}
           row={row}
           coordinateLabel={coordinateLabel}
+          spacingLabel={spacingLabel}
           hasSpacingColumn={hasSpacingColumn}
         />
       ))}
@@ -59,12 +57,17 @@ export function DatumTable({
 interface DatumRowProps {
   row: DatumRowModel;
   coordinateLabel: string;
+  spacingLabel: string;
   hasSpacingColumn: boolean;
 }
 
-function DatumRow({ row, coordinateLabel, hasSpacingColumn }: DatumRowProps): React.JSX.Element {
+function DatumRow({
+  row,
+  coordinateLabel,
+  spacingLabel,
+  hasSpacingColumn,
+}: DatumRowProps): React.JSX.Element {
   const { t } = useTranslation();
-  const format = useUnitFormat();
   return (
     <View className="flex-row items-start gap-2">
       <View className="flex-1">
@@ -93,9 +96,15 @@ function DatumRow({ row, coordinateLabel, hasSpacingColumn }: DatumRowProps): Re
         />
       </View>
       {hasSpacingColumn && (
-        <AppText tone="mutedForeground" className="w-36 py-[13px] text-right">
-          {row.spacing === undefined ? '–' : formatLengthWithSymbol(row.spacing, format)}
-        </AppText>
+        <View className="w-36">
+          {row.spacing !== undefined && (
+            <LengthField
+              label={`${row.name}: ${spacingLabel}`}
+              value={row.spacing}
+              onCommit={row.commitSpacing}
+            />
+          )}
+        </View>
       )}
       <RowMenu rowName={row.name} items={row.actions} />
     </View>

@@ -6,16 +6,14 @@ import type {
   RecordDefinition,
   ReferencePlane,
 } from '#features/model/domain';
-import { createRuleErrorFactory } from '#shared/domain/errors';
 import { getDirection2, getDistance2, isPlanFrame, transformCurve } from '#shared/domain/geometry';
 import type { Curve, Frame3 } from '#shared/domain/geometry';
+import { createDatumError } from './datumErrors';
 
 /** A vertical plane, which a plan shows as a line. */
 type DatumLine = Grid | ReferencePlane;
 
 const MINIMUM_LENGTH_MM = 10;
-
-const createDatumError = createRuleErrorFactory<'lineTooShort'>('datums');
 
 export function getDatumCurve({ start, end }: DatumLine): Curve {
   return { start: { x: start.x, y: start.y }, end: { x: end.x, y: end.y } };

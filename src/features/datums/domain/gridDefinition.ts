@@ -1,4 +1,4 @@
-import { PINNED_PARAMETER } from '#features/elements/domain';
+import { moveColumnsWithGrids, PINNED_PARAMETER } from '#features/elements/domain';
 import { gridSchema, type Grid, type RecordDefinition } from '#features/model/domain';
 import { NAME_PARAMETER, validateUniqueName } from '#features/views/domain';
 import { add2, scale2 } from '#shared/domain/geometry';
@@ -43,6 +43,7 @@ export const gridDefinition: RecordDefinition<Grid> = {
     validateDatumLength(grid);
     validateUniqueName(grid, model.listRecords('grids'));
   },
+  updateSharedNeighbours: moveColumnsWithGrids,
   initializeCopy: (draft, { model }) => {
     draft.name = createGridName(model, draft);
   },

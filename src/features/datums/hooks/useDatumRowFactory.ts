@@ -19,9 +19,13 @@ export interface DatumRowModel {
   readonly actions: readonly MenuItem[];
   commitName(name: string): string | undefined;
   commitCoordinate(coordinate: number): string | undefined;
+  commitSpacing(spacing: number): string | undefined;
 }
 
-interface DatumRowInput extends Pick<DatumRowModel, 'coordinate' | 'spacing' | 'actions'> {
+interface DatumRowInput extends Pick<
+  DatumRowModel,
+  'coordinate' | 'spacing' | 'actions' | 'commitSpacing'
+> {
   readonly datum: Level | Grid;
   readonly onDelete: () => void;
 }

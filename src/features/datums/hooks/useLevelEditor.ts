@@ -7,7 +7,7 @@ import { useCommandRunner } from '#features/editor';
 import { deleteRecords, type Editor } from '#features/editor/application';
 import { findLevelAbove, type Level } from '#features/model/domain';
 import { showToast, type MenuItem } from '#shared/ui';
-import { createLevel } from '../application';
+import { createLevel, setStoreyHeight } from '../application';
 import { listLevelsByOrder, reorderLevel } from '../domain';
 import { useDatumRowFactory, type DatumRowModel } from './useDatumRowFactory';
 import { useLevelCopyActions } from './useLevelCopyActions';
@@ -25,7 +25,7 @@ interface LevelEditorModel {
 export function useLevelEditor(editor: Editor): LevelEditorModel {
   const { t } = useTranslation('datums');
   const listCopyActions = useLevelCopyActions(editor);
-  const { findRefusal, runCommand } = useCommandRunner(editor);
+  const { commitField, findRefusal, runCommand } = useCommandRunner(editor);
   const createRow = useDatumRowFactory(editor, 'elevation');
   const [levelToDelete, setLevelToDelete] = useState<Level>();
   useStore(editor.store, state => state.document.levels);
@@ -59,6 +59,7 @@ export function useLevelEditor(editor: Editor): LevelEditorModel {
       datum: level,
       coordinate: level.elevation,
       spacing: levelAbove && levelAbove.elevation - level.elevation,
+      commitSpacing: height => commitField(setStoreyHeight({ levelId: level.id, height })),
       actions: listActions(level, index),
       onDelete: () => requestDeletion(level),
     });

@@ -21,7 +21,16 @@ describe('DatumEditorDialog', () => {
     fireEvent.changeText(screen.getByLabelText('Level 2: Elevation'), '3.2m');
     fireEvent(screen.getByLabelText('Level 2: Elevation'), 'blur');
 
-    expect(screen.getByText('3200 mm')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Level 1: Storey height')).toHaveDisplayValue('3200');
+  });
+
+  it('moves the level above after a storey height is typed', async () => {
+    await renderDialog();
+
+    fireEvent.changeText(screen.getByLabelText('Level 1: Storey height'), '3600');
+    fireEvent(screen.getByLabelText('Level 1: Storey height'), 'blur');
+
+    expect(screen.getByLabelText('Level 2: Elevation')).toHaveDisplayValue('3600');
   });
 
   it('shows the refusal of a duplicate name', async () => {

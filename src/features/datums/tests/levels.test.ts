@@ -1,5 +1,5 @@
 import { copyLevel, createLevel } from '#features/datums/application';
-import { listLevelsByOrder, reorderLevel } from '#features/datums/domain';
+import { listLevelElements, listLevelsByOrder, reorderLevel } from '#features/datums/domain';
 import { copyRecords, deleteRecords, setParameter, setPinned } from '#features/editor/application';
 import { createRoom, insertHostedElement } from '#features/elements/application';
 import { getElementGeometry } from '#features/elements/domain';
@@ -86,7 +86,11 @@ describe('new levels', () => {
       copyLevel({ levelId: 'level-1', shouldCopyElements, translate }),
     );
 
-    expect(listDependentValues(editor, id, 'category')).toEqual(expectedCategories);
+    expect(
+      listLevelElements(editor.model, id)
+        .map(element => element.category)
+        .sort(),
+    ).toEqual(expectedCategories);
   });
 });
 

@@ -35,15 +35,17 @@ export function createExtrusionRoof(
 /** The walls under a new roof attach their tops to it. */
 function insertRoof(draft: Roof): Command<Id> {
   return transaction => {
-    const { model } = transaction;
     const id = transaction.createId();
     transaction.putRecord('elements', { ...draft, id });
-    for (const wall of listWallsUnderRoof(model, getElement(model, 'roof', id))) {
-      transaction.putRecord('elements', {
-        ...wall,
-        attachedTopIds: [...(wall.attachedTopIds ?? []), id],
-      });
-    }
+    attachWallsToRoof(id)(transaction);
     return id;
+  };
+}
+
+export function attachWallsToRoof(roofId: Id): Command {
+  return ({ model, putRecord }) => {
+    for (const wall of listWallsUnderRoof(model, getElement(model, 'roof', roofId))) {
+      putRecord('elements', { ...wall, attachedTopIds: [...(wall.attachedTopIds ?? []), roofId] });
+    }
   };
 }

@@ -1,0 +1,5 @@
+import { createRuleErrorFactory } from '#shared/domain/errors';
+
+export const createDatumError = createRuleErrorFactory<'lineTooShort' | 'spacingNotPositive'>(
+  'datums',
+);
