@@ -1,5 +1,5 @@
 import { createGrid } from '#features/datums/application';
-import { getCurtainGrid } from '#features/elements/domain';
+import { getCurtainGrid, listCurtainDoors } from '#features/elements/domain';
 import { createTestDriver, openSouthElevation } from '#test/builders/createTestDriver';
 import { commitCommand } from '#test/builders/createTestEditor';
 import { addBeam, addColumn, addFooting } from '#test/builders/structure';
@@ -14,15 +14,32 @@ function startTool({ session }, toolId, modeId) {
   session.setMode(modeId);
 }
 
-describe('column tool', () => {
-  function addGrids(editor) {
-    const lines = [
-      ...[0, 6000, 12_000].map(x => ({ start: { x, y: -2000 }, end: { x, y: 8000 } })),
-      ...[0, 6000].map(y => ({ start: { x: -2000, y }, end: { x: 14_000, y } })),
-    ];
-    return lines.map(line => commitCommand(editor, createGrid(line)));
-  }
+function addGrids(editor) {
+  const lines = [
+    ...[0, 6000, 12_000].map(x => ({ start: { x, y: -2000 }, end: { x, y: 8000 } })),
+    ...[0, 6000].map(y => ({ start: { x: -2000, y }, end: { x: 14_000, y } })),
+  ];
+  return lines.map(line => commitCommand(editor, createGrid(line)));
+}
 
+describe('grid tool', () => {
+  it('moves the last grid to a typed distance from its neighbour', () => {
+    const driver = createDriver();
+    driver.typeKeys('GR');
+    driver.tapPoints([0, 0], [0, 8000], [5900, 0], [5900, 8000]);
+
+    driver.enterValue('last.spacing', 6000);
+
+    expect(
+      driver.editor.model
+        .listRecords('grids')
+        .map(grid => grid.end.x)
+        .sort(),
+    ).toEqual([0, 6000]);
+  });
+});
+
+describe('column tool', () => {
   it('rotates the last column by a typed angle', () => {
     const driver = createDriver();
     driver.typeKeys('CL');
@@ -60,6 +77,38 @@ describe('column tool', () => {
 });
 
 describe('beam tool', () => {
+  function placeAtGrids(driver) {
+    driver.editor.setSelection(addGrids(driver.editor));
+    startTool(driver, 'beam', 'atGrids');
+    driver.session.finish();
+  }
+
+  it('spans between neighbouring columns on the selected grids', () => {
+    const driver = createDriver();
+    [0, 6000, 12_000].forEach(x => addColumn(driver.editor, [x, 0]));
+    addColumn(driver.editor, [0, 6000]);
+
+    placeAtGrids(driver);
+
+    expect(new Set(driver.listBaseLines('beam'))).toEqual(
+      new Set([
+        [0, 0, 0, 6000],
+        [0, 0, 6000, 0],
+        [6000, 0, 12_000, 0],
+      ]),
+    );
+  });
+
+  it('skips a span that has a beam', () => {
+    const driver = createDriver();
+    [0, 6000, 12_000].forEach(x => addColumn(driver.editor, [x, 0]));
+    addBeam(driver.editor, [0, 0], [6000, 0]);
+
+    placeAtGrids(driver);
+
+    expect(driver.listElements('beam')).toHaveLength(2);
+  });
+
   it('chains beams through the centres of columns', () => {
     const driver = createDriver();
     [
@@ -151,6 +200,16 @@ describe('curtain wall tools', () => {
     driver.tapPoints([2000, 2110]);
 
     expect(getGrid().v).toEqual([0, 2100, 3000]);
+  });
+
+  it('include the door tool, which turns a cell into a door', () => {
+    driver.session.activateTool('door');
+
+    driver.tapPoints([2000, 20]);
+
+    expect(
+      listCurtainDoors(driver.listElements('curtainWall')[0], driver.editor.model),
+    ).toHaveLength(1);
   });
 
   it('remove a tapped line', () => {

@@ -8,8 +8,10 @@ import {
   createPanelLookup,
   getCellKey,
   getCurtainGrid,
+  getNextNumber,
   getPanelKind,
   listCells,
+  raiseTransomForDoor,
   removeGridLine,
 } from '../../domain';
 import type { GridAxis, GridPosition, PanelKind } from '../../domain';
@@ -49,12 +51,19 @@ interface PanelInput {
 }
 
 /** Gives cells a panel of `kind`: the next type of that kind if the first cell has one already. */
-export function setCurtainPanel({
-  wallId,
-  position,
-  endPosition = position,
-  kind,
-}: PanelInput): Command {
+export function setCurtainPanel(input: PanelInput): Command {
+  return transaction => {
+    const { model } = transaction;
+    const { wallId, position, kind } = input;
+    const [, lowestRowHeight] = getCurtainGrid(getElement(model, 'curtainWall', wallId), model).v;
+    if (kind === 'doorPanel' && position.v <= lowestRowHeight) {
+      updateCurtainWall(wallId, raiseTransomForDoor)(transaction);
+    }
+    overridePanels(input)(transaction);
+  };
+}
+
+function overridePanels({ wallId, position, endPosition = position, kind }: PanelInput): Command {
   return updateCurtainWall(wallId, (draft, model) => {
     const wall = getElement(model, 'curtainWall', wallId);
     const grid = getCurtainGrid(wall, model);
@@ -66,10 +75,14 @@ export function setCurtainPanel({
     const paramsByCell = new Map(
       wall.panelOverrides.map(override => [getCellKey(grid, override), override.params]),
     );
+    let nextMark = Number(getNextNumber(model, 'door'));
     const overrides = cells.map(({ minX, minY, maxX, maxY }) => {
       const centre = { u: (minX + maxX) / 2, v: (minY + maxY) / 2 };
       // A door keeps its mark and fire rating when it gets another door type.
-      const params = kind === 'doorPanel' ? paramsByCell.get(getCellKey(grid, centre)) : undefined;
+      const params =
+        kind === 'doorPanel'
+          ? (paramsByCell.get(getCellKey(grid, centre)) ?? { mark: String(nextMark++) })
+          : undefined;
       return { ...centre, panelTypeId, ...(params && { params }) };
     });
     const cellKeys = new Set(overrides.map(override => getCellKey(grid, override)));

@@ -26,6 +26,7 @@ import {
   readMullionProfiles,
   validateCellCount,
 } from './getCurtainGrid';
+import { renumberCopiedDoors, restoreDoorMarks } from './panels/doorMarks';
 import { drawDoorSwings } from './panels/drawDoorSwings';
 
 function validateCurtainWall(wall: CurtainWall, records: RecordReader): void {
@@ -60,6 +61,8 @@ export const curtainWallDefinition: ElementDefinition<CurtainWall> = {
   setCurve: setCurtainCurve,
   transform: transformCurtainWall,
   updateNeighbours: moveJoinedEnds,
+  initializeCopy: renumberCopiedDoors,
+  completeSplit: restoreDoorMarks,
   getBounds: (wall, records) => {
     const { baseElevation, topElevation } = getVerticalExtent(wall, records);
     const area = calculateBounds2(tessellateCurve(getBaseLineCurve(wall)));

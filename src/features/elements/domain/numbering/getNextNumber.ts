@@ -8,9 +8,9 @@ import { extrudeBounds } from '#shared/domain/geometry';
 
 export type NumberedCategory = 'door' | 'window' | 'room';
 
-/** Windows in walls, roofs and dormers share one sequence. */
+/** Doors share one sequence with door panels, and windows with those in roofs and dormers. */
 const SEQUENCE_CATEGORIES = {
-  door: ['door'],
+  door: ['door', 'curtainWall'],
   window: ['window', 'roofWindow', 'dormer'],
   room: ['room'],
 } as const;
@@ -39,14 +39,25 @@ function findHighestNumber(model: ModelReader, key: string): number {
   const [category, minZ, maxZ]: [NumberedCategory, number, number] = JSON.parse(key);
   return model
     .searchAllScopes(extrudeBounds(PLAN_LIMITS, minZ, maxZ), SEQUENCE_CATEGORIES[category])
-    .map(getNumberText)
+    .flatMap(listNumberTexts)
     .filter(text => NUMBER_PATTERN.test(text))
     .reduce((highestNumber, text) => Math.max(highestNumber, Number(text)), 0);
 }
 
-function getNumberText(element: Element): string {
-  if (element.category === 'room') {
-    return element.number;
+/** Returns the marks or the room number of `element`, if it takes part in a sequence. */
+export function listNumberTexts(element: Element): string[] {
+  switch (element.category) {
+    case 'room':
+      return [element.number];
+    case 'door':
+    case 'window':
+      return [element.mark];
+    case 'roofWindow':
+    case 'dormer':
+      return [String(element.params.mark ?? '')];
+    case 'curtainWall':
+      return element.panelOverrides.map(override => String(override.params?.mark ?? ''));
+    default:
+      return [];
   }
-  return 'mark' in element ? element.mark : String(element.params.mark ?? '');
 }

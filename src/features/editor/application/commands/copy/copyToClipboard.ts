@@ -1,10 +1,12 @@
+import { listNumberTexts } from '#features/elements/domain';
 import { findDefinition } from '#features/model/domain';
 import type { Id, RecordEntry, Transaction } from '#features/model/domain';
+import { compareSequentialNames } from '#shared/domain/naming';
 import { listHostedIds } from '../listHostedIds';
 
 /** Records as they were when they were copied. Later edits and deletions do not change it. */
 export interface Clipboard {
-  /** A host comes before what it hosts. */
+  /** A host comes before what it hosts. Marks and room numbers ascend, and so do those of copies. */
   readonly entries: readonly RecordEntry[];
 }
 
@@ -16,8 +18,13 @@ export function copyToClipboard(
   const { model, definitions } = source;
   const entries = Array.from(new Set(ids.concat(listHostedIds(source, ids))))
     .flatMap(id => model.locateRecord(id) ?? [])
-    .filter(entry => findDefinition(definitions, entry)?.transform);
+    .filter(entry => findDefinition(definitions, entry)?.transform)
+    .sort((a, b) => compareSequentialNames(getNumberText(a), getNumberText(b)));
   const isHosted = (entry: RecordEntry): boolean =>
     Boolean(findDefinition(definitions, entry)?.getHostId?.(entry.record));
   return { entries: entries.filter(entry => !isHosted(entry)).concat(entries.filter(isHosted)) };
+}
+
+function getNumberText({ table, record }: RecordEntry): string {
+  return table === 'elements' ? listNumberTexts(record).join('') : '';
 }

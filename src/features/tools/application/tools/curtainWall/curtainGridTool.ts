@@ -1,5 +1,10 @@
 import { addCurtainGridLine, removeCurtainGridLine } from '#features/elements/application';
-import { findCellIndex, getCurtainWallSize, type GridAxis } from '#features/elements/domain';
+import {
+  DOOR_TRANSOM_HEIGHT_MM,
+  findCellIndex,
+  getCurtainWallSize,
+  type GridAxis,
+} from '#features/elements/domain';
 import { findMinimumBy } from '#shared/domain/collections';
 import type { ColourRole, Primitive } from '#shared/domain/display-list';
 import { calculateBounds2, expandBounds2, isPlanFrame } from '#shared/domain/geometry';
@@ -12,9 +17,6 @@ import type { RunningTool, ToolBehaviour, ToolPointer, ToolStarter } from '../..
 import type { ToolHost } from '../../ToolHost';
 import { convertGridToViewPoint, drawGridArea, locateOnCurtainWall } from './locateOnCurtainWall';
 import type { CurtainLocation } from './locateOnCurtainWall';
-
-/** The height of a horizontal line that is added in plan: the head of a door. */
-const DEFAULT_TRANSOM_HEIGHT_MM = 2200;
 
 /** Half the width of the preview of a line, in screen points. */
 const LINE_HALF_WIDTH = 2;
@@ -75,7 +77,7 @@ function snapOffset(
   pointer: ToolPointer,
 ): number {
   if (axis === 'v' && isPlanFrame(host.view.getFrame())) {
-    return DEFAULT_TRANSOM_HEIGHT_MM;
+    return DOOR_TRANSOM_HEIGHT_MM;
   }
   const [before, after] = grid[axis].slice(findCellIndex(grid[axis], position[axis]));
   const middle = (before + after) / 2;
