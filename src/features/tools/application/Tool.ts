@@ -100,6 +100,8 @@ export interface ToolBehaviour {
   readonly shouldKeepSelection?: boolean;
   /** The kind of annotation that the tool creates, whose options it offers. */
   readonly annotationKind?: AnnotationKind;
+  /** The level of the draft in `view`. The default is `getWorkLevelId`. */
+  getLevelId?(view: View, model: ModelReader): Id;
   createDraft?(model: ModelReader, levelId: Id, translate: Translate): Element;
 }
 

@@ -1,5 +1,10 @@
 import { createRuleErrorFactory } from '#shared/domain/errors';
 
 export const createToolError = createRuleErrorFactory<
-  'factorNotPositive' | 'lengthIsZero' | 'nameNotFound' | 'radiusTooSmall' | 'sketchNotClosed'
+  | 'buildingNotFound'
+  | 'factorNotPositive'
+  | 'lengthIsZero'
+  | 'nameNotFound'
+  | 'radiusTooSmall'
+  | 'sketchNotClosed'
 >('tools');

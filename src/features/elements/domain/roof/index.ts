@@ -12,3 +12,4 @@ export * from './walls/buildingOutlines';
 export * from './walls/listWallsUnderRoof';
 export { mergeRegions } from './RoofFace';
 export { removeCollinearPoints } from './skeleton/sweepWavefront';
+export * from './walls/getFacadeLayout';

@@ -242,7 +242,8 @@ export class ToolRunner {
     const { model } = this.scopedEditor;
     const { tool } = this.activeEntry;
     try {
-      const levelId = this.view && getWorkLevelId(this.view.getView(), model);
+      const { getLevelId = getWorkLevelId } = tool;
+      const levelId = this.view && getLevelId(this.view.getView(), model);
       const defaultDraft =
         levelId && tool.createDraft?.(model, levelId, this.environment.text.translate);
       this.draft = defaultDraft ? this.drafts.applyEdits(defaultDraft) : null;

@@ -1,20 +1,20 @@
 import { getLevelElevation, listLevels } from '#features/model/domain';
-import type { Id, ModelReader, Wall } from '#features/model/domain';
+import type { CurtainWall, Id, ModelReader, Wall } from '#features/model/domain';
 import {
   extrudeBounds,
   findArc,
   fitLoopToRing,
+  getCurveLength,
   getCurveMidpoint,
   getRegionArea,
   INFINITE_BOUNDS,
   isPointInRing,
   offsetCurve,
   offsetRegions,
-  uniteRegions,
-  weldRegions,
 } from '#shared/domain/geometry';
 import type { PathVertex, Ring } from '#shared/domain/geometry';
-import { getWallFootprint, getWallLayout, type WallLayout } from '../../wall';
+import { getFacadeLayout, SIDE_PROBE_DISTANCE_MM, type FacadeLayout } from './getFacadeLayout';
+import { listBuildingRegions } from './listBuildingRegions';
 
 interface BuildingOutline {
   /** The outer faces of the walls. */
@@ -30,25 +30,24 @@ const PROJECTION_HALF_WIDTH_MM = 350;
 /** The walls of a level start no higher above it than this. */
 const BASE_SEARCH_HEIGHT_MM = 1500;
 
-function listLevelWalls(model: ModelReader, levelId: Id): Wall[] {
+function listLevelWalls(model: ModelReader, levelId: Id): (Wall | CurtainWall)[] {
   const elevation = getLevelElevation(model, levelId);
+  const bounds = extrudeBounds(INFINITE_BOUNDS, elevation, elevation + BASE_SEARCH_HEIGHT_MM);
   return model
-    .searchElements(extrudeBounds(INFINITE_BOUNDS, elevation, elevation + BASE_SEARCH_HEIGHT_MM), [
-      'wall',
-    ])
+    .searchElements(bounds, ['wall', 'curtainWall'])
     .filter(wall => wall.levelId === levelId);
 }
 
 function buildLevelOutlines(model: ModelReader, levelId: Id): BuildingOutline[] {
   const walls = listLevelWalls(model, levelId);
-  const layouts = walls.map(wall => getWallLayout(wall, model)).sort((a, b) => b.length - a.length);
+  const layouts = walls
+    .map(wall => getFacadeLayout(wall, model))
+    .sort((a, b) => getCurveLength(b.curve) - getCurveLength(a.curve));
   const circles = layouts.flatMap(({ curve, leftOffset, rightOffset }) =>
     [leftOffset, rightOffset].flatMap(offset => findArc(offsetCurve(curve, offset)) ?? []),
   );
-  const footprints = weldRegions(walls.flatMap(wall => getWallFootprint(model, wall.id)));
-  const buildings = uniteRegions(footprints.map(([outerRing]) => [outerRing]));
   return offsetRegions(
-    offsetRegions(buildings, -PROJECTION_HALF_WIDTH_MM),
+    offsetRegions(listBuildingRegions(model, walls), -PROJECTION_HALF_WIDTH_MM),
     PROJECTION_HALF_WIDTH_MM,
   )
     .sort((a, b) => getRegionArea(b) - getRegionArea(a))
@@ -60,8 +59,11 @@ function buildLevelOutlines(model: ModelReader, levelId: Id): BuildingOutline[] 
     }));
 }
 
-function isWithin({ curve, centreOffset }: WallLayout, ring: Ring): boolean {
-  return isPointInRing(getCurveMidpoint(offsetCurve(curve, centreOffset)), ring);
+/** Tests both sides of the centre line, because that of a curtain wall lies on `ring`. */
+function isWithin({ curve, centreOffset }: FacadeLayout, ring: Ring): boolean {
+  return [-SIDE_PROBE_DISTANCE_MM, SIDE_PROBE_DISTANCE_MM].some(offset =>
+    isPointInRing(getCurveMidpoint(offsetCurve(curve, centreOffset + offset)), ring),
+  );
 }
 
 /** Returns the largest accepted outline of the level, or else of the nearest level below with one. */

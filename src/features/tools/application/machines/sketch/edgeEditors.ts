@@ -1,5 +1,5 @@
-import { findEnclosure, getWallLayout } from '#features/elements/domain';
-import type { ModelReader, Wall } from '#features/model/domain';
+import { findEnclosure, getFacadeLayout, SIDE_PROBE_DISTANCE_MM } from '#features/elements/domain';
+import type { CurtainWall, ModelReader, Wall } from '#features/model/domain';
 import {
   getCurveMidpoint,
   getCurvePoint,
@@ -43,7 +43,7 @@ export function createEdgeEditors(
     pickWalls: {
       promptKey: 'tools:prompts.pickWalls',
       applyPointer: (edges, pointer) => {
-        const wall = pickElement(host, pointer, ['wall']);
+        const wall = pickElement(host, pointer, ['wall', 'curtainWall']);
         const edge =
           wall && getWallEdge(host.editor.model, wall, pointer.point, isExteriorPreferred);
         return edge && !findClosestEdge(edges, getCurveMidpoint(edge), JOIN_TOLERANCE_MM)
@@ -89,18 +89,23 @@ function dragEdges(
 
 function getWallEdge(
   model: ModelReader,
-  wall: Wall,
+  wall: Wall | CurtainWall,
   point: Point2,
   isExteriorPreferred: boolean,
 ): SketchEdge {
-  const { curve, centreOffset, thickness, unattachedTopElevation } = getWallLayout(wall, model);
-  const { distanceAlong, leftOffset } = projectOntoCurve(curve, point);
+  const layout = getFacadeLayout(wall, model);
+  const { distanceAlong, leftOffset } = projectOntoCurve(layout.curve, point);
+  const getFaceOffset = (sideSign: number): number =>
+    sideSign > 0 ? layout.leftOffset : layout.rightOffset;
   const isIndoors = (sideSign: number): boolean => {
-    const probe = getCurvePoint(curve, distanceAlong, centreOffset + sideSign * thickness);
+    const probeOffset = getFaceOffset(sideSign) + sideSign * SIDE_PROBE_DISTANCE_MM;
+    const probe = getCurvePoint(layout.curve, distanceAlong, probeOffset);
     return findEnclosure(model, wall.levelId, probe) !== undefined;
   };
-  const tappedSign = leftOffset < centreOffset ? -1 : 1;
+  const tappedSign = leftOffset < layout.centreOffset ? -1 : 1;
   const isReversed = isExteriorPreferred && isIndoors(tappedSign) && !isIndoors(-tappedSign);
-  const faceOffset = centreOffset + ((isReversed ? -tappedSign : tappedSign) * thickness) / 2;
-  return { ...offsetCurve(curve, faceOffset), wallTopElevation: unattachedTopElevation };
+  return {
+    ...offsetCurve(layout.curve, getFaceOffset(isReversed ? -tappedSign : tappedSign)),
+    wallTopElevation: layout.unattachedTopElevation,
+  };
 }

@@ -4,21 +4,26 @@ import {
   getLoopCurves,
   isPointInRing,
   JOIN_TOLERANCE_MM,
-  type Point2,
 } from '#shared/domain/geometry';
-import { findClosestEdge, type SketchEdges } from '../../../domain';
-import { getWorkLevelId } from '../../getWorkLevelId';
+import { createToolError, findClosestEdge, type SketchEdges } from '../../../domain';
+import { getRoofLevelId } from '../../getWorkLevelId';
+import type { ToolPointer } from '../../Tool';
 import type { ToolHost } from '../../ToolHost';
 
 /** Adds the outer faces of the building around `point`, unless the sketch already has one of them. */
 export function addBuildingOutline(
-  { editor: { model }, view }: ToolHost,
+  { editor: { model }, view, reportRefusal }: ToolHost,
   edges: SketchEdges,
-  point: Point2,
+  { point, phase }: ToolPointer,
 ): SketchEdges | undefined {
-  const levelId = getWorkLevelId(view.getView(), model);
+  const levelId = getRoofLevelId(view.getView(), model);
   const outline = findBuildingOutline(model, levelId, ({ ring }) => isPointInRing(point, ring));
   if (!outline) {
+    if (phase === 'up' && edges.length === 0) {
+      reportRefusal(
+        createToolError('buildingNotFound', `no walls enclose point (${point.x}, ${point.y})`),
+      );
+    }
     return undefined;
   }
   const curves = getLoopCurves(outline.loop);

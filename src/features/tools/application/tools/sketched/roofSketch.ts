@@ -50,7 +50,7 @@ export function createRoofSketch(
     promptKey: slope.promptKey,
     emptyPromptKey: 'tools:prompts.buildingOutline',
     applyPointer: (edges, pointer) =>
-      slope.applyPointer(edges, pointer) ?? addBuildingOutline(host, edges, pointer.point),
+      slope.applyPointer(edges, pointer) ?? addBuildingOutline(host, edges, pointer),
   };
   return {
     editors: { ...createEdgeEditors(host, true), slope, overhang, buildingOutline },

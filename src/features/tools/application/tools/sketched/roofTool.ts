@@ -3,6 +3,7 @@ import { createFootprintRoofDraft } from '#features/elements/domain';
 import { getLevelElevation } from '#features/model/domain';
 import type { FootprintRoof, ModelReader } from '#features/model/domain';
 import type { SketchEdges } from '../../../domain';
+import { getRoofLevelId } from '../../getWorkLevelId';
 import { SKETCH_MODES } from '../../machines/sketch/edgeEditors';
 import { startSketchTool } from '../../machines/sketch/startSketchTool';
 import type { ToolBehaviour } from '../../Tool';
@@ -10,6 +11,7 @@ import { createRoofSketch } from './roofSketch';
 
 export const ROOF_TOOL: ToolBehaviour = {
   createDraft: createFootprintRoofDraft,
+  getLevelId: getRoofLevelId,
   modes: [
     { id: 'buildingOutline' },
     ...SKETCH_MODES.filter(mode => mode.id !== 'moveEdge'),
