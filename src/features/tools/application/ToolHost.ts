@@ -35,6 +35,7 @@ export type WorkspaceRequest =
   | { readonly type: 'editSectionBox' }
   | { readonly type: 'showSun' }
   | { readonly type: 'reportSketchKept' }
+  | { readonly type: 'reportCeilingPlaced' }
   | { readonly type: 'zoomToFit' }
   | { readonly type: 'save' }
   | { readonly type: 'showShortcuts' }

@@ -9,3 +9,4 @@ export * from './fitSectionBox';
 export * from './designOptionCommands';
 export * from './phaseCommands';
 export * from './viewSettingCommands';
+export * from './moveElevationOutside';

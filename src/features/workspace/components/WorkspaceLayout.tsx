@@ -12,6 +12,7 @@ import { ViewPanels } from './scene/ViewPanels';
 import { BottomDock } from './tool-bar/BottomDock';
 import { CompactToolOverlay } from './tool-bar/CompactToolOverlay';
 import { DrawingHint } from './tool-bar/DrawingHint';
+import { ElevationNotice } from './tool-bar/ElevationNotice';
 import { FloatingToolBar } from './tool-bar/FloatingToolBar';
 import { TopBar } from './top-bar/TopBar';
 import { Keypad } from './values/Keypad';
@@ -38,6 +39,7 @@ export function WorkspaceLayout(): React.JSX.Element {
           <View className="flex-1">
             <Viewports />
             <DrawingHint />
+            <ElevationNotice />
             {hasCompactControls && <CompactToolOverlay />}
             {hasWideControls && (
               <>

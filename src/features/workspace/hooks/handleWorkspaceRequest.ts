@@ -52,6 +52,9 @@ export function handleWorkspaceRequest(request: WorkspaceRequest, context: Reque
     case 'reportSketchKept':
       showToast(context.translate('tools:sketchKept'));
       break;
+    case 'reportCeilingPlaced':
+      showToast(context.translate('tools:ceilingPlaced'));
+      break;
     case 'save':
       void context.session.save();
       break;

@@ -18,6 +18,19 @@ describe('BrowserPanel', () => {
     expect(await findViewSwitcher('South')).toBeOnTheScreen();
   });
 
+  it('does not open a view when a swipe ends on its row', async () => {
+    await openNewProject();
+    await pressByRole('button', 'Project browser');
+
+    await fireEventAsync(
+      await screen.findByRole('button', { name: 'South' }),
+      'swipeableOpenStartDrag',
+    );
+    await pressByRole('button', 'South');
+
+    expect(screen.getByRole('button', { name: 'South' })).not.toBeSelected();
+  });
+
   it('returns to the lowest plan after the open view is swiped away', async () => {
     await openSouthElevation();
     await pressByRole('button', 'Project browser');

@@ -21,8 +21,12 @@ export const ROOM_TOOL: ToolBehaviour = {
 };
 
 export function createSlabTool(category: SlabCategory): ToolBehaviour {
+  const wrapHost = (host: ToolHost): ToolHost =>
+    category === 'ceiling' && host.view.getView().kind === 'plan'
+      ? reportCeilingCommits(host)
+      : host;
   const startInEnclosure = (host: ToolHost): RunningTool =>
-    startEnclosureTool(host, category, point =>
+    startEnclosureTool(wrapHost(host), category, point =>
       createSlabInEnclosure({ ...host.getDraft(category), point }),
     );
   return {
@@ -30,9 +34,23 @@ export function createSlabTool(category: SlabCategory): ToolBehaviour {
     modes: [{ id: 'enclosure', start: startInEnclosure }, ...SKETCH_MODES],
     start: host =>
       startSketchTool(
-        host,
+        wrapHost(host),
         createSlabSketch(host, () => host.getDraft(category), createSlab),
       ),
+  };
+}
+
+/** A floor plan does not show ceilings, so a commit would otherwise have no visible effect. */
+function reportCeilingCommits(host: ToolHost): ToolHost {
+  return {
+    ...host,
+    commitCommand: (command, replacedCommit) => {
+      const commit = host.commitCommand(command, replacedCommit);
+      if (commit) {
+        host.sendRequest({ type: 'reportCeilingPlaced' });
+      }
+      return commit;
+    },
   };
 }
 

@@ -31,6 +31,8 @@ export function BrowserRow({
 }: BrowserRowProps): React.JSX.Element {
   const { t } = useTranslation('workspace');
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // The row follows the pointer, so a swipe ends on it and can also count as a press.
+  const isSwipingRef = useRef(false);
   const tone = isActive ? 'accentForeground' : 'foreground';
   const detailTone = isActive ? 'accentForeground' : 'mutedForeground';
   return (
@@ -38,6 +40,12 @@ export function BrowserRow({
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteAction}
+      onSwipeableOpenStartDrag={() => {
+        isSwipingRef.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwipingRef.current = false;
+      }}
       onSwipeableOpen={() => {
         swipeableRef.current?.close();
         onDelete();
@@ -48,7 +56,11 @@ export function BrowserRow({
           role="button"
           aria-label={name}
           aria-selected={isActive}
-          onPress={onOpen}
+          onPress={() => {
+            if (!isSwipingRef.current) {
+              onOpen();
+            }
+          }}
           className="min-h-11 flex-1 flex-row items-center gap-3 pl-3 active:opacity-60"
         >
           <Icon icon={icon} tone={detailTone} size={18} />

@@ -6,7 +6,7 @@ import { copyToLevels } from '#features/editor/application';
 import { listLevels, type Id } from '#features/model/domain';
 import { toggleIds } from '#features/tools/domain';
 import { formatLength } from '#shared/domain/units';
-import { AppText, Button, Dialog, SwitchRow, useUnitFormat } from '#shared/ui';
+import { AppText, Button, Dialog, showToast, SwitchRow, useUnitFormat } from '#shared/ui';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
 
 interface CopyToLevelsDialogProps {
@@ -28,10 +28,17 @@ export function CopyToLevelsDialog({ ids, onClose }: CopyToLevelsDialogProps): R
   const targetLevels = levels.filter(level => level !== sourceLevel).reverse();
 
   function copyElements(): void {
-    const message = commitField(copyToLevels(ids, levelIds));
+    const chosenLevels = levels.filter(level => levelIds.includes(level.id));
+    const message = commitField(
+      copyToLevels(
+        ids,
+        chosenLevels.map(level => level.id),
+      ),
+    );
     setErrorMessage(message);
     if (message === undefined) {
       onClose();
+      showToast(t('selectionBar.copiedToLevels', { count: chosenLevels.length }));
     }
   }
 
