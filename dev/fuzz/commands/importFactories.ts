@@ -43,6 +43,7 @@ function createCadDrawing(): CadDrawing {
       denseHatchCount: 0,
       outlierCount: 0,
       paperSpaceEntityCount: 0,
+      isPaperSpace: false,
     },
   };
 }

@@ -26,7 +26,11 @@ export * from './familyBehaviours';
 export * from './filling/drawFillingElevation';
 export * from './filling/fillingFamilies';
 export { resizeImportedPart, type ImportedFillingFamily } from './filling/importedFillings';
-export { readFillingType, resolveFillingType } from './filling/readFillingType';
+export {
+  MAXIMUM_GLAZING_BAR_COUNT,
+  readFillingType,
+  resolveFillingType,
+} from './filling/readFillingType';
 export * from './getEmbeddingHostId';
 export * from './hosted/createHostedDraft';
 export { getOpeningPlacement, getOpeningRing } from './hosted/getOpeningPlacement';

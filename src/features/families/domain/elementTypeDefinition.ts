@@ -1,4 +1,8 @@
-import { FAMILY_BEHAVIOURS, validateLengthRange } from '#features/elements/domain';
+import {
+  MAXIMUM_GLAZING_BAR_COUNT,
+  FAMILY_BEHAVIOURS,
+  validateLengthRange,
+} from '#features/elements/domain';
 import { getTotalThickness } from '#features/model/domain';
 import type {
   ElementType,
@@ -20,8 +24,6 @@ const LENGTH_RANGES = {
   frameWidth: { minimum: 10, maximum: 300 },
   frameDepth: { minimum: 10, maximum: 1000 },
 };
-
-const MAXIMUM_BAR_COUNT = 8;
 
 export const elementTypeDefinition: RecordDefinition<ElementType> = {
   labelKey: 'families:type',
@@ -70,11 +72,11 @@ function validateFillingType({ params }: FamilyType): void {
   }
   for (const name of ['verticalBarCount', 'horizontalBarCount']) {
     const count = Number(params[name] ?? 0);
-    if (!Number.isInteger(count) || count < 0 || count > MAXIMUM_BAR_COUNT) {
+    if (!Number.isInteger(count) || count < 0 || count > MAXIMUM_GLAZING_BAR_COUNT) {
       throw createFamilyError(
         'countOutOfRange',
-        `${name} must be an integer from 0 to ${MAXIMUM_BAR_COUNT}, received ${count}`,
-        { maximum: MAXIMUM_BAR_COUNT },
+        `${name} must be an integer from 0 to ${MAXIMUM_GLAZING_BAR_COUNT}, received ${count}`,
+        { maximum: MAXIMUM_GLAZING_BAR_COUNT },
       );
     }
   }

@@ -1,4 +1,7 @@
-import { isRuleSatisfied } from '../domain';
+import { deleteRecords } from '#features/editor/application';
+import { commitCommand } from '#test/builders/createTestEditor';
+import { openVersion1Project } from '#test/builders/releasedFiles';
+import { isRuleSatisfied, listFilterFields } from '../domain';
 
 describe('isRuleSatisfied', () => {
   it.each([
@@ -14,4 +17,14 @@ describe('isRuleSatisfied', () => {
   ])('evaluates the %s %p %s %p as %p', (kind, value, op, ruleValue, expected) => {
     expect(isRuleSatisfied({ param: 'key', op, value: ruleValue }, kind, value)).toBe(expected);
   });
+});
+
+it('lists the filter fields of roofs if the only roof is an extrusion', () => {
+  const editor = openVersion1Project();
+  const roof = editor.model.listRecords('elements').find(({ shape }) => shape === 'footprint');
+  commitCommand(editor, deleteRecords([roof.id]));
+
+  const fields = listFilterFields(editor.model, ['roof'], key => key);
+
+  expect(fields).toContainEqual(expect.objectContaining({ key: 'form', choices: [] }));
 });

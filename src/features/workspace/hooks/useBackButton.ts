@@ -6,11 +6,14 @@ import { useWorkspace, type Workspace } from './WorkspaceContext';
 /** Returns false if nothing is open but the project itself. */
 function closeTopmostLayer({ tools, store }: Workspace): boolean {
   const { isBrowserOpen, pageId } = store.getState();
-  const { toolId, entry } = tools.store.getState();
+  const { toolId, entry, hasUnfinishedSketch } = tools.store.getState();
   if (isBrowserOpen) {
     store.setState({ isBrowserOpen: false });
   } else if (pageId !== undefined) {
     store.setState({ pageId: undefined });
+  } else if (!entry && toolId !== 'select' && hasUnfinishedSketch) {
+    // A change of tool keeps the sketch, which `cancel` would discard.
+    tools.activateTool('select');
   } else if (entry || toolId !== 'select') {
     tools.cancel();
   } else {

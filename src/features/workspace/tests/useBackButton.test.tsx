@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { pressByRole } from '#test/ui/pressByRole';
-import { chooseTool, openNewProject } from '#test/ui/workspaceSteps';
+import { chooseTool, openNewProject, tapCanvas } from '#test/ui/workspaceSteps';
 
 let services;
 
@@ -26,4 +26,13 @@ it('ends the active tool before it leaves a press to the navigator', async () =>
   await chooseTool('Model', 'Wall');
 
   expect([await pressBackButton(), await pressBackButton()]).toEqual([true, false]);
+});
+
+it('keeps an unfinished sketch', async () => {
+  await chooseTool('Model', 'Stair');
+  await tapCanvas([0, 0], [1000, 0]);
+
+  await pressBackButton();
+
+  expect(await screen.findByText(/unfinished sketch is kept/)).toBeOnTheScreen();
 });

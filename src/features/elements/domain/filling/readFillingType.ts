@@ -14,6 +14,8 @@ export interface FillingTypeValues {
   readonly horizontalBarCount: number;
 }
 
+export const MAXIMUM_GLAZING_BAR_COUNT = 8;
+
 export function readFillingType(records: RecordReader, typeId: Id): FillingTypeValues {
   return resolveFillingType(getFamilyType(records, typeId), records);
 }
@@ -22,6 +24,8 @@ export function readFillingType(records: RecordReader, typeId: Id): FillingTypeV
 export function resolveFillingType(type: FamilyType, records: RecordReader): FillingTypeValues {
   const family = records.getRecord('families', type.familyId);
   const getValue = (name: string): number => getTypeNumber(type, records, name);
+  // Only a damaged file has more bars.
+  const getBarCount = (name: string): number => Math.min(getValue(name), MAXIMUM_GLAZING_BAR_COUNT);
   return {
     style: getFillingStyle(family),
     width: getValue('width'),
@@ -29,7 +33,7 @@ export function resolveFillingType(type: FamilyType, records: RecordReader): Fil
     sillHeight: getValue('sillHeight'),
     frameWidth: getValue('frameWidth'),
     frameDepth: getValue('frameDepth'),
-    verticalBarCount: getValue('verticalBarCount'),
-    horizontalBarCount: getValue('horizontalBarCount'),
+    verticalBarCount: getBarCount('verticalBarCount'),
+    horizontalBarCount: getBarCount('horizontalBarCount'),
   };
 }

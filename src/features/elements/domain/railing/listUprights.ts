@@ -19,6 +19,9 @@ export interface Upright {
 /** The short spans at a landing would otherwise have a cluster of posts. */
 const MINIMUM_POST_DISTANCE_MM = 350;
 
+/** More than any valid railing has. Only a damaged file exceeds it. */
+const MAXIMUM_GAP_COUNT = 20_000;
+
 /** Divides each span into equal bays, and each bay equally. The spacings are maxima in plan. */
 export function listUprights(
   spans: readonly RailingSpan[],
@@ -34,6 +37,9 @@ export function listUprights(
     const bayCount = Math.ceil(length / postSpacing);
     const gapsPerBay = Math.ceil(length / bayCount / balusterSpacing);
     const gapCount = bayCount * gapsPerBay;
+    if (gapCount > MAXIMUM_GAP_COUNT) {
+      throw new RangeError(`gapCount must be at most ${MAXIMUM_GAP_COUNT}, received ${gapCount}`);
+    }
     for (let index = gapCount - 1; index >= 0; index--) {
       const upright = createUpright(span, index / gapCount);
       const isStart = span === spans[0] && index === 0;
