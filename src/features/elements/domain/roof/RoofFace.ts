@@ -27,6 +27,8 @@ export interface RoofFace {
   readonly plane: SlopedPlane;
   /** True for a facet of a cone or a vault. */
   readonly isCurved?: boolean;
+  /** For a result of `overlayFaces`: the plane that its top is offset from. Such parts meet plumb. */
+  readonly topPlane?: SlopedPlane;
 }
 
 /** The part of an edge along which `neighbour` adjoins in plan. */
@@ -55,8 +57,13 @@ export function getPlaneSlope({ gradient }: SlopedPlane): number {
 
 /** Unites `regions`, without leaving vertices where they met. */
 export function mergeRegions(regions: readonly Region[]): Region[] {
-  return weldRegions(regions)
-    .map(region => region.map(ring => removeCollinearPoints(ring, 2 * POINT_TOLERANCE_MM)))
+  return simplifyRegions(weldRegions(regions), 2 * POINT_TOLERANCE_MM);
+}
+
+/** Removes the vertices, spikes and rings that are within `tolerance` of a straight line. */
+export function simplifyRegions(regions: readonly Region[], tolerance: number): Region[] {
+  return regions
+    .map(region => region.map(ring => removeCollinearPoints(ring, tolerance)))
     .filter(([outerRing]) => outerRing.length > 2)
     .map(region => region.filter(ring => ring.length > 2));
 }

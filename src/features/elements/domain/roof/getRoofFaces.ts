@@ -27,6 +27,15 @@ function buildLocalFaces(roof: Roof): RoofFace[] {
 export function getRoofFaces(roof: Roof, records: RecordReader): RoofFace[] {
   const localFaces = localFacesByRoof.get(roof) ?? buildLocalFaces(roof);
   localFacesByRoof.set(roof, localFaces);
+  return raiseLocalFaces(localFaces, roof, records);
+}
+
+/** Moves faces that were built at a z of 0 to the height of `roof`. */
+export function raiseLocalFaces(
+  localFaces: readonly RoofFace[],
+  roof: Roof,
+  records: RecordReader,
+): RoofFace[] {
   const baseZ =
     getLevelElevation(records, roof.levelId) + (roof.shape === 'footprint' ? roof.heightOffset : 0);
   return localFaces.map(({ region, plane, isCurved }) => ({

@@ -12,6 +12,7 @@ import { createTestEditor } from '#test/builders/createTestEditor';
 import { createRectangleLoop } from '#test/builders/elements';
 import { addRoof, listRoofFaces } from '#test/builders/roofs';
 import { isClosedSolid } from '#test/builders/isClosedSolid';
+import { listTopSteps } from './listTopSteps';
 
 const RUN_COUNT = Number(process.env.FOOTPRINT_COUNT ?? 50);
 const GRID_STEP_MM = 1500;
@@ -69,9 +70,14 @@ const footprints = fc
   })
   .filter(Boolean);
 
-function checkRoofs(overhang, check) {
+const hippedFootprints = footprints.map(({ boundary, slopes }) => ({
+  boundary,
+  slopes: slopes.map(loop => loop.map(slope => slope ?? 55)),
+}));
+
+function checkRoofs(overhang, check, arbitrary = footprints) {
   fc.assert(
-    fc.property(footprints, ({ boundary, slopes }) => {
+    fc.property(arbitrary, ({ boundary, slopes }) => {
       const editor = createTestEditor(createTestDocument({ elementTypes: [LAYERED_TYPE] }));
       check(editor.model, addRoof(editor, boundary, { slopes, overhang, typeId: LAYERED_TYPE.id }));
     }),
@@ -91,6 +97,17 @@ describe('a roof on a random footprint', () => {
       );
     });
   });
+
+  it.each([0, 400])(
+    'has a top without steps if it has no gable and an overhang of %d',
+    overhang => {
+      checkRoofs(
+        overhang,
+        (model, roofId) => expect(listTopSteps(model, roofId)).toEqual([]),
+        hippedFootprints,
+      );
+    },
+  );
 
   it.each([0, 400])('consists of closed solids with an overhang of %d', overhang => {
     checkRoofs(overhang, (model, roofId) => {

@@ -30,25 +30,38 @@ const SWEEP_TOLERANCES_MM = [0.01, 0.07, 0.002, 0.4];
  */
 export function buildFootprintFaces(footprint: Footprint): RoofFace[] {
   const outline = getEaveOutline(footprint);
+  const faces = findOutlineFaces(outline, getEaveZ(outline));
+  if (!faces) {
+    throw createRoofError(
+      'slopesDoNotMeet',
+      `slopes ${JSON.stringify(footprint.slopes)} give no faces that cover the boundary`,
+    );
+  }
+  return faces;
+}
+
+export function findOutlineFaces(outline: EaveOutline, eaveZ: number): RoofFace[] | undefined {
   const area = getTotalArea(outline.regions);
   const perimeter = getTotalLoopLength(outline.regions.flat());
   for (const tolerance of SWEEP_TOLERANCES_MM) {
-    const faces = sweepOutline(outline, tolerance);
+    const faces = sweepOutline(outline, eaveZ, tolerance);
     if (Math.abs(getTotalArea(faces.map(face => face.region)) - area) < tolerance * perimeter) {
       return faces;
     }
   }
-  throw createRoofError(
-    'slopesDoNotMeet',
-    `slopes ${JSON.stringify(footprint.slopes)} give no faces that cover the boundary`,
-  );
+  return undefined;
 }
 
-function getRiseRatio({ slope }: EaveEdge): number {
+export function getEaveZ({ loops }: EaveOutline): number {
+  const slopedEaves = loops.flat().filter(eave => eave.slope !== null);
+  return -Math.min(...slopedEaves.map(eave => eave.overhang * getRiseRatio(eave)));
+}
+
+export function getRiseRatio({ slope }: EaveEdge): number {
   return slope === null ? 0 : Math.tan(convertToRadians(slope));
 }
 
-function sweepOutline({ loops }: EaveOutline, tolerance: number): RoofFace[] {
+function sweepOutline({ loops }: EaveOutline, eaveZ: number, tolerance: number): RoofFace[] {
   const segments = loops.flatMap(loop =>
     loop.map((eave, index) => ({
       eave,
@@ -65,7 +78,6 @@ function sweepOutline({ loops }: EaveOutline, tolerance: number): RoofFace[] {
     return [];
   }
   const slopedSegments = segments.filter(({ eave }) => eave.slope !== null);
-  const eaveZ = -Math.min(...slopedSegments.map(({ eave }) => eave.overhang * getRiseRatio(eave)));
   const faces = slopedSegments.flatMap(({ eave, source }) => {
     const gradient = scale2(getLeftNormal(source.direction), getRiseRatio(eave));
     const plane = createSlopedPlane(eave.start, eaveZ, gradient);

@@ -1,6 +1,7 @@
 import { getElement } from '#features/model/domain';
 import type { Id, ModelReader, RecordReader, RoofHostedElement } from '#features/model/domain';
-import { isPointInRegion, type Ring } from '#shared/domain/geometry';
+import { createRegion, isPointInRegion, subtractRegions } from '#shared/domain/geometry';
+import type { Region, Ring } from '#shared/domain/geometry';
 import { getDormerLayout } from '../../dormer/getDormerLayout';
 import { getRoofWindowLayout } from '../../roofWindow/getRoofWindowLayout';
 import { getRoofFaces } from '../getRoofFaces';
@@ -40,14 +41,20 @@ export function listRoofOpenings(model: ModelReader, roofId: Id): readonly RoofO
   return model.derive(buildRoofOpenings, roofId);
 }
 
-/** Each opening must lie within one face. */
+/** An opening that lies within one face becomes a hole of it that is identical to its `ring`. */
 export function cutRoofFaces(
   faces: readonly RoofFace[],
   openings: readonly RoofOpening[],
 ): RoofFace[] {
-  const holes = openings.map(opening => opening.ring);
-  return faces.map(face => ({
-    ...face,
-    region: [...face.region, ...holes.filter(hole => isPointInRegion(hole[0], face.region))],
-  }));
+  const rings = openings.map(opening => opening.ring);
+  const isWithin = (ring: Ring, region: Region): boolean =>
+    ring.every(point => isPointInRegion(point, region));
+  const notches = rings
+    .filter(ring => !faces.some(face => isWithin(ring, face.region)))
+    .map(ring => createRegion(ring));
+  return faces.flatMap(face => {
+    const region = [...face.region, ...rings.filter(ring => isWithin(ring, face.region))];
+    const regions = notches.length > 0 ? subtractRegions([region], notches) : [region];
+    return regions.map(cutRegion => ({ ...face, region: cutRegion }));
+  });
 }

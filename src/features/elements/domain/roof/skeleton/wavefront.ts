@@ -94,16 +94,17 @@ function extendFasterSources(segments: readonly FrontSegment[]): FrontSegment[] 
 
 /**
  * Nearly collinear segments of different speeds have no stable corner. A gable without length
- * between them grows into a vertical step.
+ * between them grows into a vertical step. Above the eaves, two slopes always form a joint instead.
  */
 function insertSteps(loop: readonly FrontSegment[], isAtEaves: boolean): FrontSegment[] {
   return loop.flatMap((segment, index) => {
     const { source, end } = segment;
     const next = loop[(index + 1) % loop.length].source;
+    const hasGable = source.speed === 0 || next.speed === 0;
     const isUnstable =
       source.speed !== next.speed &&
       isAligned(source, next, NEARLY_PARALLEL_SINE) &&
-      (isAtEaves || cross2(source.direction, next.direction) < 0);
+      (isAtEaves || (hasGable && cross2(source.direction, next.direction) < 0));
     if (!isUnstable) {
       return [segment];
     }

@@ -12,7 +12,7 @@ import {
   offsetPlane,
   orientPlane,
 } from '#shared/domain/geometry';
-import type { Face, Point3, Solid, Vector3 } from '#shared/domain/geometry';
+import type { Face, Point3, SlopedPlane, Solid, Vector3 } from '#shared/domain/geometry';
 import type { ElementSolid } from '../../ElementDefinition';
 import type { MitredCorner, MitredFace } from './mitreFaces';
 
@@ -26,8 +26,9 @@ export function buildLayers(
 ): ElementSolid[] {
   return type.layers.flatMap(({ materialId, thickness, function: layerFunction }, index) => {
     const minOffset = getTotalThickness({ layers: type.layers.slice(index + 1) });
+    const maxOffset = getTotalThickness({ layers: type.layers.slice(index) });
     const layer = { thickness, function: layerFunction };
-    return buildSolids(minOffset, minOffset + thickness).map(solid => ({
+    return buildSolids(minOffset, maxOffset).map(solid => ({
       solid,
       materialId,
       layer,
@@ -42,12 +43,16 @@ export function buildFaceLayers(faces: readonly MitredFace[], type: LayeredType)
 }
 
 export function buildLayerSolid(face: MitredFace, minOffset: number, maxOffset: number): Solid {
-  const { plane, loops, isCurved = false } = face;
+  const { plane, topPlane = plane, loops, isCurved = false } = face;
   const vertices: Point3[] = [];
 
   /** Returns a vertex index for each corner. The ends of an edge without length share one. */
-  function addLoop(loop: readonly MitredCorner[], offset: number): number[] {
-    const layerPlane = offsetPlane(plane, offset);
+  function addLoop(
+    loop: readonly MitredCorner[],
+    basePlane: SlopedPlane,
+    offset: number,
+  ): number[] {
+    const layerPlane = offsetPlane(basePlane, offset);
     const points = loop.map(({ point, drift }) => addScaled2(point, drift, offset));
     const firstIndex = vertices.length;
     const indices = points.map((point, index) => {
@@ -65,8 +70,8 @@ export function buildLayerSolid(face: MitredFace, minOffset: number, maxOffset: 
     normal,
     isCurved,
   });
-  const bottomLoops = loops.map(loop => addLoop(loop, minOffset));
-  const topLoops = loops.map(loop => addLoop(loop, maxOffset));
+  const bottomLoops = loops.map(loop => addLoop(loop, plane, minOffset));
+  const topLoops = loops.map(loop => addLoop(loop, topPlane, maxOffset));
   const sides = loops.flatMap((loop, loopIndex) =>
     loop.map((corner, index) => {
       const nextIndex = (index + 1) % loop.length;
@@ -84,7 +89,7 @@ export function buildLayerSolid(face: MitredFace, minOffset: number, maxOffset: 
   );
   const faces = [
     ...sides,
-    createFace(topLoops, orientPlane(plane, 1).normal),
+    createFace(topLoops, orientPlane(topPlane, 1).normal),
     createFace(
       bottomLoops.map(loop => loop.slice().reverse()),
       orientPlane(plane, -1).normal,

@@ -32,7 +32,7 @@ export interface MitredFace extends RoofFace {
   readonly loops: readonly (readonly MitredCorner[])[];
 }
 
-interface MitreOptions {
+export interface MitreOptions {
   readonly thickness: number;
   /** The faces of other elements that the faces join. */
   readonly otherFaces: readonly RoofFace[];
@@ -73,7 +73,7 @@ export function mitreFaces(faces: readonly RoofFace[], options: MitreOptions): M
 }
 
 function createSideEdge(
-  { plane }: RoofFace,
+  { plane, topPlane }: RoofFace,
   { start, end }: Curve,
   sharedEdges: readonly SharedEdge[],
   isSquareCut: boolean,
@@ -89,9 +89,10 @@ function createSideEdge(
     const insetRatio = isSquareCut ? -cross2(direction, plane.gradient) / getSlopeFactor(plane) : 0;
     return { start, end, direction, insetRatio };
   }
+  const isOverlaid = topPlane !== undefined && neighbour.topPlane !== undefined;
   const kink = cross2(direction, subtract2(neighbour.plane.gradient, plane.gradient));
   const excess = getSlopeFactor(plane) - getSlopeFactor(neighbour.plane);
-  const insetRatio = Math.abs(kink) > EPSILON ? excess / kink : 0;
+  const insetRatio = !isOverlaid && Math.abs(kink) > EPSILON ? excess / kink : 0;
   return { start, end, direction, insetRatio, neighbour };
 }
 
