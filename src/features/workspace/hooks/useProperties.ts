@@ -1,20 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { useTextContext } from '#features/canvas';
 import { useCommandRunner } from '#features/editor';
-import {
-  createScopedEditor,
-  setElementType,
-  setParameter,
-  type Editor,
-} from '#features/editor/application';
+import { createScopedEditor, setElementType, setParameter } from '#features/editor/application';
 import { getElementDefinition } from '#features/elements/domain';
-import { findDefinition, type Underlay } from '#features/model/domain';
+import { findDefinition } from '#features/model/domain';
 import type {
   AnnotationKind,
   Category,
   Id,
   ParameterValue,
   RecordEntry,
+  Underlay,
 } from '#features/model/domain';
 import type { ToolState } from '#features/tools/application';
 import { findUnderlay } from '#features/underlays/domain';
