@@ -13,9 +13,9 @@ import {
   serializeProjectFile,
   type Document,
 } from '#features/model/domain';
-import { createRecordId as createId } from '#features/projects/application';
 import { RECORD_DEFINITIONS } from '#features/projects/domain';
 import type { CadDrawing } from '#features/underlays/domain/cad';
+import { createRecordId as createId } from '#shared/application/ids';
 import type { ConversionRequest } from '#shared/application/ports';
 import { RuleError } from '#shared/domain/errors';
 import { completeJob } from '#shared/domain/job';

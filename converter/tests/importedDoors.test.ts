@@ -65,6 +65,20 @@ describe('an imported door', () => {
     expect(first.typeId).toBe(second.typeId);
   });
 
+  it('has a swing at each jamb if it is a mesh of two separate leaves', () => {
+    const fixture = new IfcFixture();
+    fixture.addProduct('IFCDOOR', {
+      items: [0, 900].map(x => fixture.addBox([x, 0, 0], [x + 900, 50, 2100])),
+      attributes: '$,$,$,$,.DOUBLE_DOOR_SINGLE_SWING.,$',
+    });
+
+    const { model, listElements } = importFixture(fixture);
+
+    expect(listWorldSwings(listElements('mesh')[0], model).map(({ hinge }) => hinge.x)).toEqual([
+      0, 1800,
+    ]);
+  });
+
   it('is a mesh with a swing if it has no wall', () => {
     const fixture = new IfcFixture();
     fixture.addDoor(1000);

@@ -206,6 +206,14 @@ describe('a reopened export', () => {
     expect(wall.bulge).toBeCloseTo(bulge);
   });
 
+  it('has the fire rating and comments of a door', () => {
+    const editor = createWallWithDoor();
+    const params = { fireRating: 'EI 30', comments: 'Self-closing' };
+    updateRecord(editor, 'elements', listElements(editor, 'door')[0], { params });
+
+    expect(listElements(reopenExport(editor), 'door')[0].params).toEqual(params);
+  });
+
   it('has the phases of existing, demolished and new walls', () => {
     const reopened = reopenExport(createExtension());
 

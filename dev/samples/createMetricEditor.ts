@@ -1,12 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 import { createEditor, type Editor } from '#features/editor/application';
 import { loadModel } from '#features/model/domain';
-import { createRecordId } from '#features/projects/application';
 import {
   createTemplateDocument,
   RECORD_DEFINITIONS,
   type TemplateId,
 } from '#features/projects/domain';
+import { createRecordId } from '#shared/application/ids';
 import { completeJob } from '#shared/domain/job';
 import { createI18n } from '#shared/i18n';
 

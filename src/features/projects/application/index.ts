@@ -13,4 +13,3 @@ export * from './RecentProjectStore';
 export { buildSampleHouse } from './sample/buildSampleHouse';
 export { createPoint, StoreyBuilder, type Coordinates } from './sample/StoreyBuilder';
 export { furnishStorey, importComponentFamilies, type FurnitureItem } from './sample/furnishStorey';
-export * from './createRecordId';

@@ -1,13 +1,9 @@
 import { useMemo, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
+import { createRecordId } from '#shared/application/ids';
 import { useServices } from '#shared/services';
-import {
-  createRecordId,
-  RecentProjectStore,
-  type ProjectServices,
-  type ProjectSession,
-} from '../application';
+import { RecentProjectStore, type ProjectServices, type ProjectSession } from '../application';
 import { ProjectsContext } from '../hooks/ProjectsContext';
 
 export function ProjectsProvider({ children }: PropsWithChildren): React.JSX.Element {

@@ -17,7 +17,7 @@ import { ImportLibrary } from './ImportLibrary';
 import { listDoorSwings } from './listDoorSwings';
 import { FillingFamilies } from './native/FillingFamilies';
 import { ProductIndex } from './ProductIndex';
-import { PARAMETER_SET_PREFIX } from './productProperties';
+import { getMark, PARAMETER_SET_PREFIX, readTextParameters } from './productProperties';
 import type { SourceModel, SourceProduct } from './SourceModel';
 
 interface ImportTarget {
@@ -69,6 +69,7 @@ export class ImportContext {
     return {
       ...createElementBase(this.records, this.createId(), this.getLevel(product).id),
       ...getLifetime(product, this.index, this.phases),
+      params: readTextParameters(product),
       ifc: {
         guid: globalId,
         className: ifcClass,
@@ -102,9 +103,12 @@ export class ImportContext {
     }
     const representedCategory = this.index.getCategory(product);
     const params =
-      representedCategory === 'room' ? getRoomLabels(product) : { ...product.overallSize };
+      representedCategory === 'room'
+        ? getRoomLabels(product)
+        : { ...product.overallSize, mark: getMark(product) };
+    const base = this.createBase(product, { typeGuid: product.typeGlobalId });
     const element = createMeshElement({
-      base: { ...this.createBase(product, { typeGuid: product.typeGlobalId }), params },
+      base: { ...base, params: { ...base.params, ...params } },
       levelElevation: this.getLevel(product).elevation,
       representedCategory,
       meshes,

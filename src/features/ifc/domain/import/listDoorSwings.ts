@@ -4,6 +4,7 @@ import {
   calculateBounds3,
   convertToLocalPoint,
   convertToWorldPoint,
+  mergeBounds3,
   subtract2,
 } from '#shared/domain/geometry';
 import type { Point2 } from '#shared/domain/geometry';
@@ -32,10 +33,13 @@ export function listDoorSwings(
   if (leafCount === 0 || placement.zAxis.z < UPRIGHT_MINIMUM_AXIS_Z) {
     return undefined;
   }
-  const { minX, maxX, minY, maxY } = getMaximumBy(
-    parts.map(part =>
-      calculateBounds3(listPartVertices(part).map(point => convertToLocalPoint(placement, point))),
-    ),
+  const partBounds = parts.map(part =>
+    calculateBounds3(listPartVertices(part).map(point => convertToLocalPoint(placement, point))),
+  );
+  const { minX, maxX } = partBounds.reduce(mergeBounds3);
+  // The largest part gives the face, from which the handles project.
+  const { minY, maxY } = getMaximumBy(
+    partBounds,
     bounds => (bounds.maxX - bounds.minX) * (bounds.maxZ - bounds.minZ),
   );
   if (maxX - minX < maxY - minY) {

@@ -4,10 +4,34 @@ import type { SourceProduct } from './SourceModel';
 /** Our export stores element parameters in such sets. They are read, and not kept as properties. */
 export const PARAMETER_SET_PREFIX = 'Lintel_';
 
+/** The key in `params` for each property name. */
+const TEXT_PARAMETER_KEYS = new Map([
+  ['FireRating', 'fireRating'],
+  ['Comments', 'comments'],
+  ['FloorCovering', 'floorFinish'],
+  ['WallCovering', 'wallFinish'],
+  ['CeilingCovering', 'ceilingFinish'],
+]);
+
+/** Returns the texts that the properties panel and schedules show and edit. */
+export function readTextParameters({ propertySets }: SourceProduct): Record<string, string> {
+  const params: Record<string, string> = {};
+  for (const { properties } of propertySets) {
+    for (const [name, value] of properties) {
+      const key = TEXT_PARAMETER_KEYS.get(name);
+      // Some exporters fill an unset property with its own name.
+      if (key && value && String(value).replace(' ', '') !== name) {
+        params[key] = String(value);
+      }
+    }
+  }
+  return params;
+}
+
 /** Undefined for a product from another application. */
 export function findStoredParameters(
   { propertySets }: SourceProduct,
-  kind: 'Wall' | 'Filling',
+  kind: 'Element' | 'Wall' | 'Filling',
 ): Partial<Record<string, ParameterValue>> | undefined {
   const setName = PARAMETER_SET_PREFIX + kind;
   const set = propertySets.find(({ name }) => name === setName);
@@ -27,4 +51,11 @@ export function findPropertyValue(
     }
   }
   return undefined;
+}
+
+/** Our export has the mark in `Tag`, where other applications put an internal id. */
+export function getMark(product: SourceProduct): string {
+  return findStoredParameters(product, 'Element')
+    ? product.tag
+    : String(findPropertyValue(product, 'Mark') ?? '');
 }

@@ -15,7 +15,7 @@ import {
 import type { Bounds2, Curve, Frame3 } from '#shared/domain/geometry';
 import type { ImportContext } from '../ImportContext';
 import { countHingedLeaves } from '../listDoorSwings';
-import { findPropertyValue, findStoredParameters } from '../productProperties';
+import { findStoredParameters, getMark } from '../productProperties';
 import type { SourceProduct } from '../SourceModel';
 import { roundMeasuredSize } from './addLayeredType';
 import { addParametricFillingType } from './addParametricFillingType';
@@ -94,11 +94,4 @@ function getFillingFrame(centreLine: Curve, opening: Bounds2, flips: Flips): Fra
     yAxis: WORLD_FRAME.zAxis,
     zAxis: { ...scale2(getLeftNormal(direction), flips.isFacingFlipped ? -1 : 1), z: 0 },
   };
-}
-
-/** Other applications put an internal id into `Tag`. */
-function getMark(product: SourceProduct): string {
-  return findStoredParameters(product, 'Filling')
-    ? product.tag
-    : String(findPropertyValue(product, 'Mark') ?? '');
 }
