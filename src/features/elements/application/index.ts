@@ -17,3 +17,5 @@ export * from './circulation/createWalkway';
 export * from './loadTextureBytes';
 export * from './component/createComponent';
 export * from './wall/createVisibleWalls';
+export * from './wall/provideWallType';
+export * from './hosted/provideFillingType';

@@ -207,7 +207,7 @@ describe('the Trace mode of the wall tool', () => {
     expect(listFaceYValues()).toEqual([-3000, -2800]);
   });
 
-  it('bridges the gap of a partition, but not that of a door', () => {
+  it('bridges the gap of a partition, but not a wider one without jambs', () => {
     startTracing(
       createLinePath(0, 0, 2000, 0),
       createLinePath(2120, 0, 4000, 0),
@@ -269,20 +269,17 @@ describe('the Trace mode of the wall tool', () => {
   it.each([
     ['after', [1000, 0], [3000, 2000]],
     ['before', [3000, 2000], [1000, 0]],
-  ])(
-    'joins a partition that is traced %s a thinner wall than the drawn one',
-    (_name, ...points) => {
-      startTracing(
-        createLinePath(0, 0, 6000, 0),
-        createLinePath(0, 365, 6000, 365),
-        createLinePath(3000, 365, 3000, 4000),
-      );
+  ])('joins a partition that is traced %s the wall that it meets', (_name, ...points) => {
+    startTracing(
+      createLinePath(0, 0, 6000, 0),
+      createLinePath(0, 365, 6000, 365),
+      createLinePath(3000, 365, 3000, 4000),
+    );
 
-      driver.tapPoints(...points);
+    driver.tapPoints(...points);
 
-      expect(getFootprintM2()).toBeCloseTo((6 + 3.8) * 0.2);
-    },
-  );
+    expect(getFootprintM2()).toBeCloseTo(6 * 0.365 + 3.635 * 0.2);
+  });
 
   it('leaves a pinned neighbour as it is', () => {
     const wallId = addWall(driver.editor, [0, 0], [2800, 0]);

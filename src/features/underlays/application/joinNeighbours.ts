@@ -12,6 +12,7 @@ import {
   getCurveLength,
   getCurveTangent,
   getDistance2,
+  isSamePoint2,
   JOIN_TOLERANCE_MM,
   offsetCurve,
   projectOntoCurve,
@@ -84,7 +85,9 @@ function listCrossings(model: ModelReader, traced: WallLayout): Crossing[] {
     const points = CURVE_ENDS.map(end =>
       findNearestIntersection(traced.curve, layout.curve, traced.curve[end]),
     ).filter(point => point !== undefined);
+    // Only an arc can cross twice.
     return points
+      .filter((point, index) => index === 0 || !isSamePoint2(point, points[0], JOIN_TOLERANCE_MM))
       .filter(point => isSteepCrossing(traced.curve, layout.curve, point))
       .map(point => {
         const reach = Math.max(MAXIMUM_BRIDGED_GAP_MM, traced.thickness + layout.thickness);

@@ -1,9 +1,6 @@
-import { createWall } from '#features/elements/application';
-import { getLayeredType, getTotalThickness, listElementTypes } from '#features/model/domain';
-import { getElement, type Id } from '#features/model/domain';
-import { getMaximumBy } from '#shared/domain/collections';
+import { createWall, provideWallType } from '#features/elements/application';
+import { getElement, getLayeredType, getTotalThickness, type Id } from '#features/model/domain';
 import { findArc, type Curve } from '#shared/domain/geometry';
-import { createUniqueName } from '#shared/domain/naming';
 import {
   fitToModelWalls,
   getPlanBounds,
@@ -27,7 +24,7 @@ export function placeWalls(context: StoreyContext): PlacedWalls {
   const listNearWalls = (): ModelWall[] => listModelWalls(model, levelId, getPlanBounds(plan));
   const fit = fitToModelWalls(listScannedWalls(plan), listNearWalls());
   fit.thicknessesById.forEach((thickness, id) => {
-    const typeId = provideWallType(context, thickness);
+    const typeId = provideScannedType(context, thickness);
     transaction.updateRecord('elements', getElement(model, 'wall', id), draft => {
       draft.typeId = typeId;
       delete draft.assumedThickness;
@@ -52,7 +49,7 @@ function addWall(context: StoreyContext, { curve, thickness, bottom, top }: Scan
     height: top - bottom,
     ...(thickness === undefined
       ? { typeId: wallTypeId, assumedThickness }
-      : { typeId: provideWallType(context, thickness) }),
+      : { typeId: provideScannedType(context, thickness) }),
   })(transaction);
 }
 
@@ -62,26 +59,12 @@ function canThicken(curve: Curve, thickness: number): boolean {
   return !arc || arc.radius >= MINIMUM_FACE_LENGTH_MM + (arc.sweepAngle > 0 ? thickness : 0);
 }
 
-/** Returns the chosen type if it has `thickness`, or else one of a single layer of its main material. */
-function provideWallType({ transaction, wallTypeId, text }: StoreyContext, thickness: number): Id {
-  const { model } = transaction;
-  const chosenType = getLayeredType(model, wallTypeId);
-  const { materialId } = getMaximumBy(chosenType.layers, layer => layer.thickness);
-  const types = listElementTypes(model, 'wall').map(({ id }) => getLayeredType(model, id));
-  const plainTypes = types.filter(
-    ({ layers }) => layers.length === 1 && layers[0].materialId === materialId,
-  );
-  const type = [chosenType, ...plainTypes].find(other => getTotalThickness(other) === thickness);
-  if (type) {
-    return type.id;
-  }
-  const id = transaction.createId();
-  const name = text.translate('roomScan:wallTypeName', { thickness: text.formatLength(thickness) });
-  transaction.putRecord('elementTypes', {
-    ...chosenType,
-    id,
-    name: createUniqueName(name, types),
-    layers: [{ materialId, thickness, function: 'structure' }],
+function provideScannedType(
+  { transaction, wallTypeId, text }: StoreyContext,
+  thickness: number,
+): Id {
+  const newTypeName = text.translate('roomScan:wallTypeName', {
+    thickness: text.formatLength(thickness),
   });
-  return id;
+  return provideWallType({ chosenTypeId: wallTypeId, thickness, newTypeName })(transaction);
 }

@@ -26,6 +26,7 @@ const SHAPES = {
 
 const MARKERS: Record<SnapName, Marker> = {
   endpoint: SHAPES.square,
+  drawnOpening: SHAPES.square,
   midpoint: SHAPES.triangle,
   intersection: SHAPES.cross,
   perpendicular: SHAPES.rightAngle,

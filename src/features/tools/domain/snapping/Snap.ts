@@ -3,7 +3,7 @@ import type { SnapCandidate } from '#features/views/domain';
 import type { Bounds2, Curve, Point2, Vector2 } from '#shared/domain/geometry';
 
 /** The label of each is `tools:snaps.<name>`. */
-export type SnapName = SnapKind | 'rightAngle' | 'origin';
+export type SnapName = SnapKind | 'rightAngle' | 'origin' | 'drawnOpening';
 
 /** One reason why the pointer moved to the snapped point. */
 export interface SnapCause {

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { isUnderlay } from '#features/model/domain';
 import { useSettings, useUpdateSettings } from '#features/settings';
 import { AppText, FloatingCard, IconButton, useIsCompactLayout } from '#shared/ui';
 import {
@@ -24,6 +25,11 @@ export function DrawingHint(): React.JSX.Element | null {
     useWorkspace().editor.store,
     ({ document }) => document.elements.size > 0,
   );
+  const hintKey = useStore(useWorkspace().editor.store, ({ document }) =>
+    document.imports.some(record => isUnderlay(record) && record.kind !== 'image')
+      ? 'traceHint'
+      : 'hint',
+  );
   const isDrawingAlone = useWorkspaceState(
     state => state.layoutMode === 'drawing' && state.pageId === undefined,
   );
@@ -43,9 +49,9 @@ export function DrawingHint(): React.JSX.Element | null {
       className={`absolute w-[360px] flex-row items-start ${isCompact ? 'left-2 top-2 max-w-[58%]' : 'top-3 self-center'}`}
     >
       <View pointerEvents="none" className="flex-1 gap-0.5 py-2.5 pl-3">
-        <AppText variant="label">{t('hint.title')}</AppText>
+        <AppText variant="label">{t(`${hintKey}.title`)}</AppText>
         <AppText variant="caption" tone="mutedForeground">
-          {t('hint.description')}
+          {t(`${hintKey}.description`)}
         </AppText>
       </View>
       <IconButton

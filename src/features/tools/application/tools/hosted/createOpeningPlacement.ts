@@ -1,4 +1,4 @@
-import { insertHostedElement } from '#features/elements/application';
+import { insertHostedElement, provideFillingType } from '#features/elements/application';
 import { getLevelElevation, type HostedElement } from '#features/model/domain';
 import { isPlanView } from '#features/views/domain';
 import { dot2, getCurveTangent } from '#shared/domain/geometry';
@@ -20,20 +20,30 @@ export function createOpeningPlacement(
   location: OpeningLocation,
 ): Placement {
   const { model } = host.editor;
-  const { wall, distanceAlong, side, floorElevation, sillHeight } = location;
+  const { wall, distanceAlong, side, floorElevation, sillHeight, drawnWidth } = location;
   const { before, after } = findAdjacentCorners(model, location);
   // The hinge is at the nearer corner, so that the leaf opens against the adjacent wall.
   const isNearerEnd = distanceAlong > (before + after) / 2;
-  const isHandFlipped = draft.category !== 'opening' && draft.isHandFlipped !== isNearerEnd;
+  const isHandFlipped =
+    draft.category !== 'opening' && (location.isHingeAtEnd ?? draft.isHandFlipped !== isNearerEnd);
+  const element = {
+    ...draft,
+    width: drawnWidth ?? draft.width,
+    ...(draft.category !== 'opening' && { isHandFlipped, isFacingFlipped: side === -1 }),
+    hostWallId: wall.id,
+    offsetAlong: distanceAlong,
+    sillHeight: floorElevation + sillHeight - getLevelElevation(model, wall.levelId),
+  };
   return {
-    command: insertHostedElement({
-      ...draft,
-      ...(draft.category !== 'opening' && { isHandFlipped, isFacingFlipped: side === -1 }),
-      hostWallId: wall.id,
-      offsetAlong: distanceAlong,
-      sillHeight: floorElevation + sillHeight - getLevelElevation(model, wall.levelId),
-    }),
-    drawPreview: () => drawOpening(host, draft, location, isHandFlipped),
+    command: transaction => {
+      const { text } = host.getEnvironment();
+      const typeId =
+        draft.typeId && drawnWidth
+          ? provideFillingType(draft.typeId, drawnWidth, text)(transaction)
+          : draft.typeId;
+      return insertHostedElement({ ...element, typeId })(transaction);
+    },
+    drawPreview: () => drawOpening(host, element, location, isHandFlipped),
     listValues: () =>
       listOpeningValues(host, location, changes =>
         createOpeningPlacement(host, draft, { ...location, ...changes, snapName: undefined }),

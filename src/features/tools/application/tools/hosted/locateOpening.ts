@@ -15,6 +15,7 @@ import type { SnapName, WallPosition } from '../../../domain';
 import { getEnabledLengthStep, listEnabledSnapKinds } from '../../snapPointer';
 import type { ToolPointer } from '../../Tool';
 import type { ToolHost } from '../../ToolHost';
+import { fitToDrawnOpening } from './fitToDrawnOpening';
 
 /** A wall that is turned further than this from the view plane shows too little of its face. */
 const MINIMUM_FACING_COSINE = 0.2;
@@ -25,6 +26,9 @@ export interface OpeningLocation extends WallPosition {
   readonly floorElevation: number;
   readonly sillHeight: number;
   readonly snapName?: SnapName;
+  /** The width and the hinge that an underlay shows, which replace those of the draft. */
+  readonly drawnWidth?: number;
+  readonly isHingeAtEnd?: boolean;
 }
 
 export function locateOpening(
@@ -36,7 +40,12 @@ export function locateOpening(
   const location = isPlanView(view)
     ? locateInPlan(host.editor.model, view, draft, pointer)
     : locateOnVisibleFace(host, draft, pointer);
-  return location && { ...location, ...snapAlongWall(host, location, draft.width, pointer) };
+  return (
+    location && {
+      ...location,
+      ...(fitToDrawnOpening(host, location) ?? snapAlongWall(host, location, draft.width, pointer)),
+    }
+  );
 }
 
 function locateInPlan(

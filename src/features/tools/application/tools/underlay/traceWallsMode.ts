@@ -1,13 +1,17 @@
+import { provideWallType } from '#features/elements/application';
 import { getWallLayout } from '#features/elements/domain';
-import type { Wall } from '#features/model/domain';
+import type { Command, Wall } from '#features/model/domain';
 import { createTracedWall } from '#features/underlays/application';
 import {
   chooseWallLine,
   extendAlongLayer,
-  findOtherFaceOffset,
+  findOtherFace,
   listCollinearDistances,
   listShownUnderlays,
+  roundDrawnLength,
   searchViewLines,
+  THICKNESS_TOLERANCE_MM,
+  traceBetweenFaces,
   type UnderlayLine,
 } from '#features/underlays/domain';
 import type { Primitive } from '#shared/domain/display-list';
@@ -50,21 +54,35 @@ function findTraceTransition(host: ToolHost, pointer: ToolPointer): Transition |
     return undefined;
   }
   const { model } = host.editor;
-  const curve = extendAlongLayer(model, { ...line, curve: extendToPointer(host, line, pointer) });
+  const draggedLine = { ...line, curve: extendToPointer(host, line, pointer) };
+  const face = { ...line, curve: extendAlongLayer(model, draggedLine) };
   const draft = host.getDraft('wall');
   const { thickness } = getWallLayout(draft, model);
-  const faceOffset = findOtherFaceOffset(model, { ...line, curve }, pointer.downPoint, thickness);
-  const wall = locateWall(draft, curve, faceOffset, pointer);
-  const command = createTracedWall(wall);
+  // A drag to one side asks for the chosen type, whatever is drawn there.
+  const draggedOffset = findDraggedOffset(face.curve, pointer);
+  const otherFace =
+    draggedOffset === undefined
+      ? findOtherFace(model, face, pointer.downPoint, thickness)
+      : undefined;
+  const faceOffset = otherFace?.offset;
+  const curve = otherFace ? traceBetweenFaces(model, face, otherFace) : face.curve;
+  const wall = locateWall(draft, curve, draggedOffset ?? faceOffset, pointer);
+  const drawnThickness =
+    faceOffset && roundDrawnLength(Math.abs(faceOffset), host.getEnvironment().format);
+  const command = drawnThickness
+    ? createWallOfThickness(host, wall, drawnThickness)
+    : createTracedWall(wall);
   return {
     getPreview: () => {
       const { leftOffset, rightOffset } = getWallLayout(wall, model);
-      const band = createBandRegion(curve, leftOffset, rightOffset);
+      const band = faceOffset
+        ? createBandRegion(curve, Math.max(0, faceOffset), Math.min(0, faceOffset))
+        : createBandRegion(curve, leftOffset, rightOffset);
       return {
         overlay: [
           ...drawRegions([band]),
           ...drawCurves([curve], 'snap'),
-          ...(faceOffset ? drawThicknessLabel(host, pointer.point, Math.abs(faceOffset)) : []),
+          ...(drawnThickness ? drawThicknessLabel(host, pointer.point, drawnThickness) : []),
         ],
         previewCommand: command,
       };
@@ -73,6 +91,21 @@ function findTraceTransition(host: ToolHost, pointer: ToolPointer): Transition |
       host.commitCommand(command);
       return undefined;
     },
+  };
+}
+
+function createWallOfThickness(host: ToolHost, wall: Wall, thickness: number): Command {
+  const { text } = host.getEnvironment();
+  return transaction => {
+    const typeId = provideWallType({
+      chosenTypeId: wall.typeId,
+      thickness,
+      tolerance: THICKNESS_TOLERANCE_MM,
+      newTypeName: text.translate('underlays:wallTypeName', {
+        thickness: text.formatLength(thickness),
+      }),
+    })(transaction);
+    createTracedWall({ ...wall, typeId })(transaction);
   };
 }
 
@@ -99,18 +132,14 @@ function extendToPointer(host: ToolHost, line: UnderlayLine, pointer: ToolPointe
   );
 }
 
-/**
- * The line is a face if the drawing has the wall's other face, or if the user drags to one side.
- * A single line takes the draft's location line.
- */
+/** `curve` is a face if `bodyOffset` tells on which side the wall lies, or else the location line. */
 function locateWall(
   draft: Wall,
   curve: Curve,
-  otherFaceOffset: number | undefined,
+  bodyOffset: number | undefined,
   pointer: ToolPointer,
 ): Wall {
   const wall: Wall = { ...draft, baseLine: [curve.start, curve.end], bulge: curve.bulge };
-  const bodyOffset = findDraggedOffset(curve, pointer) ?? otherFaceOffset;
   if (bodyOffset === undefined && wall.locationLine === 'center') {
     return wall;
   }
@@ -129,12 +158,11 @@ function findDraggedOffset(curve: Curve, pointer: ToolPointer): number | undefin
   return pointer.isDrag && isAcross ? leftOffset : undefined;
 }
 
-/** Tells the user which type to choose. */
 function drawThicknessLabel(host: ToolHost, point: Point2, thickness: number): Primitive[] {
   const { mmPerPoint, text } = host.getEnvironment();
   return layOutText({
     text: text.translate('underlays:drawnThickness', {
-      thickness: text.formatLength(Math.round(thickness)),
+      thickness: text.formatLength(thickness),
     }),
     position: addScaled2(point, LABEL_OFFSET, mmPerPoint),
     size: LABEL_SIZE,
