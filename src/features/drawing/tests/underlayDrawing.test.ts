@@ -161,4 +161,17 @@ describe('an underlay', () => {
 
     expect(content).toMatch(expectedPattern);
   });
+
+  it.each(['LWPOLYLINE', 'TEXT'])('keeps the colour of a %s in DXF', async entityType => {
+    const style = { colour: '#FF0000' };
+    addUnderlay(editor, [
+      { ...WALLS, style },
+      { ...NOTES, style },
+    ]);
+
+    const { content } = await exportTestFile(editor, ['plan-1'], 'dxf');
+
+    const [commonTags] = content.split(`\n0\n${entityType}\n`)[1].split(/AcDb(Polyline|Text)/);
+    expect(commonTags).toContain(`\n420\n${0xff0000}\n`);
+  });
 });

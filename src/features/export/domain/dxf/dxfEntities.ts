@@ -1,5 +1,5 @@
 import { getMinimumBy } from '#shared/domain/collections';
-import { isHexColour, type Fill, type Stroke } from '#shared/domain/display-list';
+import { isHexColour, type Colour, type Fill, type Stroke } from '#shared/domain/display-list';
 import { roundLength, type Point2 } from '#shared/domain/geometry';
 
 /** In hundredths of a paper mm. DXF allows no other values. */
@@ -16,9 +16,12 @@ const SOLID_HATCH_START =
 export const HATCH_END = '75\n0\n76\n1\n98\n0\n';
 
 /** Returns the tags of a polyline that follow its layer and are the same for a whole path. */
-export function formatPolylineStyle({ width }: Stroke, lineType: string | undefined): string {
+export function formatPolylineStyle(
+  { colour, width }: Stroke,
+  lineType: string | undefined,
+): string {
   const weight = getMinimumBy(LINE_WEIGHTS, candidate => Math.abs(candidate - width * 100));
-  return `${lineType ? `6\n${lineType}\n` : ''}370\n${weight}\n100\nAcDbPolyline\n`;
+  return `${lineType ? `6\n${lineType}\n` : ''}${formatTrueColour(colour)}370\n${weight}\n100\nAcDbPolyline\n`;
 }
 
 export function formatPolylineShape(
@@ -33,8 +36,17 @@ export function formatPolylineShape(
 
 /** Returns the tags of a hatch between its layer and its rings. */
 export function formatHatchStart({ colour }: Fill, ringCount: number): string {
-  const trueColour = isHexColour(colour) ? `420\n${parseInt(colour.slice(1), 16)}\n` : '';
-  return `${trueColour}${SOLID_HATCH_START}91\n${ringCount}\n`;
+  return `${formatTrueColour(colour)}${SOLID_HATCH_START}91\n${ringCount}\n`;
+}
+
+/** Returns undefined for a theme colour, so that the entity takes the colour of its layer. */
+export function findTrueColour(colour: Colour): string | undefined {
+  return isHexColour(colour) ? String(parseInt(colour.slice(1), 16)) : undefined;
+}
+
+function formatTrueColour(colour: Colour): string {
+  const trueColour = findTrueColour(colour);
+  return trueColour ? `420\n${trueColour}\n` : '';
 }
 
 /** A closed polyline boundary without bulges or source objects. */

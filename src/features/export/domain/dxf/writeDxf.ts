@@ -17,6 +17,7 @@ import { FONT_METRICS, replaceUnprintableCharacters } from '#shared/domain/text'
 import { formatContours } from '../formatContours';
 import { createPage } from '../Page';
 import {
+  findTrueColour,
   formatHatchRing,
   formatHatchStart,
   formatPolylineShape,
@@ -84,10 +85,14 @@ class DxfBuilder {
     return [start, ENTITIES_HEADING].concat(this.entityTexts, end).join('');
   }
 
-  private addText({ text, position, size, rotation }: TextPrimitive, layerName: string): void {
+  private addText(
+    { text, position, size, rotation, colour }: TextPrimitive,
+    layerName: string,
+  ): void {
     const capHeight = roundLength(size * FONT_METRICS.capHeight * this.unitsPerPaperMm);
     this.writer.addText({ ...this.convertPoint(position), z: 0 }, capHeight, escapeText(text), {
       layerName,
+      trueColor: findTrueColour(colour),
       rotation: convertToDegrees(rotation),
     });
     this.entityTexts.push(...this.writer.modelSpace.entities.splice(0).map(formatTags));
