@@ -1,9 +1,20 @@
 import type { AnnotationOf, Command, Id } from '#features/model/domain';
-import { createAnnotationError, getAnnotationContext, isTagged, placeTag } from '../domain';
+import type { TextContext } from '#shared/domain/display-list';
+import {
+  arrangeTags,
+  createAnnotationError,
+  getAnnotationContext,
+  isTagged,
+  placeTag,
+} from '../domain';
 import { createAnnotations } from './createAnnotations';
 
 /** Gives a tag like `draft` to each element that can have one and has none in the draft's view. */
-export function tagElements(draft: AnnotationOf<'tag'>, elementIds: readonly Id[]): Command<Id[]> {
+export function tagElements(
+  draft: AnnotationOf<'tag'>,
+  elementIds: readonly Id[],
+  text: TextContext,
+): Command<Id[]> {
   return transaction => {
     const { model } = transaction;
     const context = getAnnotationContext(model, draft);
@@ -16,6 +27,6 @@ export function tagElements(draft: AnnotationOf<'tag'>, elementIds: readonly Id[
         `none of ${elementIds.length} elementIds needs a tag in view "${draft.viewId}"`,
       );
     }
-    return createAnnotations(tags)(transaction);
+    return createAnnotations(arrangeTags(context, tags, text))(transaction);
   };
 }

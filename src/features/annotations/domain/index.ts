@@ -15,6 +15,7 @@ export { isSameReference } from './references/wallLines';
 export { listSpotReferences } from './spot/spotPosition';
 export * from './styles/annotationStyleDefinition';
 export * from './styles/drawStyleSample';
+export * from './tag/arrangeTags';
 export * from './tag/placeTag';
 export * from './styles/styleFields';
 export * from './tag/findRoomAt';

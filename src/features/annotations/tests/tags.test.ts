@@ -5,6 +5,7 @@ import {
   setParameter,
   splitRecord,
 } from '#features/editor/application';
+import { calculateBounds2, hasBoundsOverlap2 } from '#shared/domain/geometry';
 import { completeJob } from '#shared/domain/job';
 import {
   addSection,
@@ -15,10 +16,10 @@ import {
 import { moveRecords } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { createTestTextContext } from '#test/builders/createTestTextContext';
-import { addDoor, addRoom } from '#test/builders/elements';
+import { addDoor, addRoom, addWindow } from '#test/builders/elements';
 import { addWall, addWallLoop } from '#test/builders/walls';
 import { tagElements } from '../application';
-import { createAnnotationDraft } from '../domain';
+import { buildAnnotationGraphics, createAnnotationDraft } from '../domain';
 
 let editor;
 let wallIds;
@@ -39,7 +40,7 @@ beforeEach(() => {
 
 function addTag(elementId, fields = {}) {
   const draft = { ...createAnnotationDraft(editor.model, 'tag', 'plan-1'), ...fields };
-  return commitCommand(editor, tagElements(draft, [elementId]))[0];
+  return commitCommand(editor, tagElements(draft, [elementId], createTestTextContext()))[0];
 }
 
 function getTextPosition(tagId) {
@@ -121,4 +122,47 @@ it('does not tag an element twice', () => {
   addTag(doorId);
 
   expect(() => addTag(doorId)).toThrow(expect.objectContaining({ code: 'nothingToTag' }));
+});
+
+describe('the position of a new tag', () => {
+  function getTagBounds(tagId) {
+    const { model } = editor;
+    const context = {
+      model,
+      view: model.getRecord('views', 'plan-1'),
+      text: createTestTextContext(),
+    };
+    const graphics = buildAnnotationGraphics(model.getRecord('annotations', tagId), context);
+    return calculateBounds2(graphics.flatMap(({ outline }) => outline.regions.flat(2)));
+  }
+
+  it('is clear of the tag of a door that swings into the same corner', () => {
+    const doorIds = [
+      addDoor(editor, wallIds[0], 3640, { isFacingFlipped: false }),
+      addDoor(editor, wallIds[1], 560, { isFacingFlipped: false }),
+    ];
+
+    const [first, second] = doorIds.map(id => getTagBounds(addTag(id)));
+
+    expect(hasBoundsOverlap2(first, second)).toBe(false);
+  });
+
+  it('is inside the walls of a room whose point is next to one', () => {
+    commitCommand(editor, moveRecords([roomId], [1900, 0]));
+
+    expect(getTagBounds(addTag(roomId)).maxX).toBeLessThan(4100);
+  });
+
+  it('is clear of a door swing that covers the point of the room', () => {
+    addDoor(editor, wallIds[0], 2500, { isFacingFlipped: false });
+    commitCommand(editor, moveRecords([roomId], [200, -1200]));
+
+    expect(getTagBounds(addTag(roomId)).minY).toBeGreaterThan(100 + 900);
+  });
+
+  it("is outdoors for a window whose wall's exterior faces the room", () => {
+    const windowId = addWindow(editor, wallIds[0], 3000);
+
+    expect(getTagBounds(addTag(windowId)).maxY).toBeLessThan(-100);
+  });
 });

@@ -18,7 +18,7 @@ describe('the tag of a wall that cannot be drawn', () => {
     const project = createEditorWithWall({ length: 5000 });
     editor = project.editor;
     const draft = createAnnotationDraft(editor.model, 'tag', 'plan-1');
-    [tagId] = commitCommand(editor, tagElements(draft, [project.wallId]));
+    [tagId] = commitCommand(editor, tagElements(draft, [project.wallId], createTestTextContext()));
     drawing = createViewDrawing({ model: editor.model, viewId: 'plan-1', text });
     jest.spyOn(ANNOTATION_DEFINITIONS.tag, 'drawFigure').mockImplementation(() => {
       throw new TypeError('injected failure');

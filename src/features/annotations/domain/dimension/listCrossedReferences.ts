@@ -28,14 +28,31 @@ interface CrossingInput {
   readonly wallLine: WallLine;
 }
 
-/** The line that is most nearly square to the stroke is first, so that it straightens the chain. */
+/** Returns the crossed lines of elements, or else the crossed grids. */
 export function listCrossedReferences(
   context: AnnotationContext,
   { stroke, visibleIds, wallLine }: CrossingInput,
 ): ResolvedReference[] {
+  const crossedLines = filterCrossedLines(
+    stroke,
+    visibleIds.flatMap(id => listMeasuredLines(context, id, wallLine)),
+  );
+  if (crossedLines.length > 0) {
+    return crossedLines;
+  }
+  const gridLines = visibleIds
+    .filter(id => context.model.findRecord('grids', id))
+    .flatMap(id => listPickableReferences(context, id, wallLine));
+  return filterCrossedLines(stroke, gridLines);
+}
+
+/** The line that is most nearly square to the stroke is first, so that it straightens the chain. */
+function filterCrossedLines(
+  stroke: Curve,
+  lines: readonly ResolvedReference[],
+): ResolvedReference[] {
   const direction = getDirection2(stroke.start, stroke.end);
-  return visibleIds
-    .flatMap(id => listMeasuredLines(context, id, wallLine))
+  return lines
     .flatMap(reference => {
       const { curve } = reference;
       const [crossing] = isPointCurve(curve) ? [] : intersectCurves(stroke, curve);

@@ -4,10 +4,12 @@ import { isPlanView } from '#features/views/domain';
 import type { Point2, Vector2 } from '#shared/domain/geometry';
 import type { AnnotationContext, PaperStyle } from '../AnnotationContext';
 import { getFrameExtent, MARK_SHAPES } from './createFramedLabel';
+import { findRoomAt } from './findRoomAt';
 import {
   findTagAnchor,
   findTaggedElement,
   getTagOffset,
+  getTagPosition,
   type TagAnchor,
   type TaggedElement,
 } from './tagAnchor';
@@ -16,7 +18,7 @@ import {
 const CLEARANCE = 0.9;
 
 /** A wider door has two leaves, whose swings meet where the tag would be. */
-const MAXIMUM_LEAF_WIDTH_MM = 1300;
+export const MAXIMUM_LEAF_WIDTH_MM = 1300;
 
 /** Moves a tag towards the hinge, where the swing is deepest, as a fraction of the door's width. */
 const HINGE_SHIFT = 0.08;
@@ -51,11 +53,13 @@ export function placeTag(
 
 /** A door's tag is in its swing, where nothing else stands. Other tags are on the exterior side. */
 function getDefaultOffset(
-  { model, view }: AnnotationContext,
+  context: AnnotationContext,
   element: TaggedElement,
-  { direction }: TagAnchor,
+  anchor: TagAnchor,
   paper: PaperStyle,
 ): Vector2 {
+  const { model, view } = context;
+  const { direction } = anchor;
   if (element.category === 'room' || !isPlanView(view)) {
     return { x: 0, y: 0 };
   }
@@ -70,7 +74,11 @@ function getDefaultOffset(
   const extent = getFrameExtent(element.mark, MARK_SHAPES[element.category], paper);
   const distance = faceDistance + Math.hypot(extent.x * direction.y, extent.y * direction.x);
   if (element.category === 'window') {
-    return { x: 0, y: exteriorSign * distance };
+    // A wall of one layer looks the same either way round, so its exterior may face the room.
+    const hasRoomAt = (y: number): boolean =>
+      findRoomAt(context, getTagPosition(anchor, { geometry: [{ x: 0, y }] })) !== undefined;
+    const y = exteriorSign * distance;
+    return { x: 0, y: hasRoomAt(y) && !hasRoomAt(-y) ? -y : y };
   }
   const swingSign = element.isFacingFlipped ? -1 : 1;
   return element.width > MAXIMUM_LEAF_WIDTH_MM

@@ -1,5 +1,6 @@
 import { tagElements } from '#features/annotations/application';
 import {
+  arrangeTags,
   createAnnotationError,
   findRoomAt,
   isTagged,
@@ -32,6 +33,7 @@ export function tagAll(host: ToolHost): void {
     tagElements(
       host.getAnnotationDraft('tag'),
       selectedIds.length > 0 ? selectedIds : listShownIds(host),
+      host.getEnvironment().text,
     ),
   );
 }
@@ -68,7 +70,7 @@ function findTagTransition(host: ToolHost, pointer: ToolPointer): Transition | u
   }
   return createAnnotationTransition(
     host,
-    [tag],
+    pointer.isDrag ? [tag] : arrangeTags(getHostContext(host), [tag], host.getEnvironment().text),
     drawOutline(host.view.getRecordOutline(elementId)),
   );
 }
