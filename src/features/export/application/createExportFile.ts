@@ -18,11 +18,16 @@ export interface ExportRequest {
   readonly settings: ExportSettings;
 }
 
-/** Several sheets in a format other than PDF become a ZIP file. */
+export interface ExportResult extends ExportedFile {
+  /** For a PDF: the view, schedule or sheet on each page. */
+  readonly pageRecordIds?: readonly Id[];
+}
+
+/** Several pages in a format other than PDF become a ZIP file. */
 export async function createExportFile(
   { drawer, ids, settings }: ExportRequest,
   context: ExportContext,
-): Promise<ExportedFile> {
+): Promise<ExportResult> {
   const {
     editor: { model },
     text,
@@ -40,7 +45,8 @@ export async function createExportFile(
   const pages = await scaleRunner(context.runJob, 0, DRAWING_PROGRESS)(drawingJob);
   const writingContext = { ...context, runJob: scaleRunner(context.runJob, DRAWING_PROGRESS, 1) };
   if (format === 'pdf') {
-    return createFile(title, format, await writePagesAsPdf(pages, title, writingContext));
+    const file = createFile(title, format, await writePagesAsPdf(pages, title, writingContext));
+    return { ...file, pageRecordIds: pages.map(page => page.recordId) };
   }
   return pages.length === 1
     ? createFile(title, format, await writePage(pages[0], settings, writingContext))

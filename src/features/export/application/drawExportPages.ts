@@ -1,15 +1,17 @@
-import type { Id, RecordReader } from '#features/model/domain';
+import type { Id, RecordReader, Sheet } from '#features/model/domain';
 import { createPlacement, type SheetDrawer } from '#features/sheets/application';
-import { formatSheetName, getContentName } from '#features/sheets/domain';
+import { formatPartName, formatSheetName, getContentName } from '#features/sheets/domain';
 import { formatScale, isDrawingView } from '#features/views/domain';
 import type { DisplayList } from '#shared/domain/display-list';
-import { scaleProgress, type Job } from '#shared/domain/job';
+import { mapJobs, type Job } from '#shared/domain/job';
 import { createPage, type Page } from '../domain';
 
 export interface ExportPage extends Page {
+  /** The view, schedule or sheet. */
+  readonly recordId: Id;
   readonly name: string;
   /** Present for a view that is drawn to scale. */
-  readonly scaleLabel: string | undefined;
+  readonly scaleLabel?: string;
   readonly displayList: DisplayList;
 }
 
@@ -19,28 +21,32 @@ export function getPageName(records: RecordReader, id: Id): string {
   return sheet ? formatSheetName(sheet) : getContentName(records, id);
 }
 
-export function* drawExportPage(drawer: SheetDrawer, id: Id): Job<ExportPage> {
+/** Returns the sheet, followed by its continuation pages. */
+function* drawPagesOfSheet(drawer: SheetDrawer, sheet: Sheet): Job<ExportPage[]> {
+  const drawing = yield* drawer.drawSheet(sheet);
+  const displayLists = [drawing.displayList, ...drawing.continuationPages];
+  const count = displayLists.length;
+  return displayLists.map((displayList, index) => {
+    const number = formatPartName(sheet.number, { index, count }, drawer.text.translate);
+    const name = formatSheetName({ ...sheet, number });
+    return { ...createPage(displayList), recordId: sheet.id, name, displayList };
+  });
+}
+
+function* drawPagesOfContent(drawer: SheetDrawer, recordId: Id): Job<ExportPage[]> {
   const { model } = drawer.editor;
-  const sheet = model.findRecord('sheets', id);
-  const displayList = sheet
-    ? (yield* drawer.drawSheet(sheet)).displayList
-    : yield* drawer.drawContent(createPlacement(model, id));
-  const view = model.findRecord('views', id);
+  const displayList = yield* drawer.drawContent(createPlacement(model, recordId));
+  const view = model.findRecord('views', recordId);
   const scaleLabel =
     view && isDrawingView(view) ? formatScale(view.scale, model.getProject().units) : undefined;
-  return { ...createPage(displayList), name: getPageName(model, id), scaleLabel, displayList };
+  const name = getContentName(model, recordId);
+  return [{ ...createPage(displayList), recordId, name, scaleLabel, displayList }];
 }
 
 export function* drawExportPages(drawer: SheetDrawer, ids: readonly Id[]): Job<ExportPage[]> {
-  const pages: ExportPage[] = [];
-  for (const [index, id] of ids.entries()) {
-    pages.push(
-      yield* scaleProgress(
-        drawExportPage(drawer, id),
-        index / ids.length,
-        (index + 1) / ids.length,
-      ),
-    );
-  }
-  return pages;
+  const pageLists = yield* mapJobs(ids, id => {
+    const sheet = drawer.editor.model.findRecord('sheets', id);
+    return sheet ? drawPagesOfSheet(drawer, sheet) : drawPagesOfContent(drawer, id);
+  });
+  return pageLists.flat();
 }

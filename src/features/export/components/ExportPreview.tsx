@@ -1,10 +1,10 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DisplayListPicture } from '#features/canvas';
-import { AppText, Icon, IconButton, ProgressBar, useErrorTranslator } from '#shared/ui';
+import { Pager } from '#features/sheets';
+import { AppText, Icon, ProgressBar, useErrorTranslator } from '#shared/ui';
 import type { ExportPage } from '../application';
 import type { ExportDialogModel } from '../hooks/useExportDialog';
 
@@ -17,7 +17,9 @@ export function ExportPreview({ model }: { model: ExportDialogModel }): React.JS
   const emptyMessage = t(scope.sheets.length > 0 ? 'noSheetChosen' : 'noSheets');
   return (
     <View className="h-80 overflow-hidden rounded-card border border-border">
-      {preview.status === 'ready' && <PagePreview page={preview.page} model={model} />}
+      {preview.status === 'ready' && (
+        <PagePreview key={preview.pages[0].recordId} pages={preview.pages} model={model} />
+      )}
       {preview.status === 'drawing' && (
         <View className="flex-1 justify-center gap-3 px-10">
           <AppText tone="mutedForeground" className="text-center">
@@ -38,20 +40,34 @@ export function ExportPreview({ model }: { model: ExportDialogModel }): React.JS
   );
 }
 
+/** Steps through the pages of one sheet, and then to the next sheet. */
 function PagePreview({
-  page,
+  pages,
   model,
 }: {
-  page: ExportPage;
+  pages: readonly ExportPage[];
   model: ExportDialogModel;
 }): React.JSX.Element {
   const { t } = useTranslation('fileExport');
   const { previewIndex, setPreviewIndex } = model;
-  const pageCount = model.scope.ids.length;
+  const [pageIndex, setPageIndex] = useState(0);
+  const page = pages[pageIndex];
+  const sheetCount = model.scope.ids.length;
+  const hasPrevious = pageIndex > 0 || previewIndex > 0;
+  const hasNext = pageIndex < pages.length - 1 || previewIndex < sheetCount - 1;
   const pageSize = t('pageSize', {
     width: Math.round(page.width),
     height: Math.round(page.height),
   });
+
+  function turnPage(step: number): void {
+    if (pages[pageIndex + step]) {
+      setPageIndex(pageIndex + step);
+    } else {
+      setPreviewIndex(previewIndex + step);
+    }
+  }
+
   return (
     <>
       <View className="flex-1">
@@ -71,22 +87,13 @@ function PagePreview({
             {page.scaleLabel ? `${page.scaleLabel} · ${pageSize}` : pageSize}
           </AppText>
         </View>
-        {pageCount > 1 && (
-          <>
-            <IconButton
-              label={t('previousPage')}
-              icon={ChevronLeft}
-              isDisabled={previewIndex === 0}
-              onPress={() => setPreviewIndex(previewIndex - 1)}
-            />
-            <AppText variant="captionStrong">{`${previewIndex + 1} / ${pageCount}`}</AppText>
-            <IconButton
-              label={t('nextPage')}
-              icon={ChevronRight}
-              isDisabled={previewIndex === pageCount - 1}
-              onPress={() => setPreviewIndex(previewIndex + 1)}
-            />
-          </>
+        {(hasPrevious || hasNext) && (
+          <Pager
+            label={`${previewIndex + 1} / ${sheetCount}`}
+            hasPrevious={hasPrevious}
+            hasNext={hasNext}
+            onStep={turnPage}
+          />
         )}
       </View>
     </>

@@ -70,17 +70,19 @@ export function useExportDialog(
     : DEFAULT_EXPORT_SETTINGS;
   const pixelSize =
     preview.status === 'ready' && settings.format === 'png'
-      ? getPixelSize(preview.page, settings.dotsPerInch)
+      ? getPixelSize(preview.pages[0], settings.dotsPerInch)
       : undefined;
   const sizeError = pixelSize && findPixelSizeError(pixelSize);
 
-  const { progress, startExport, cancelExport } = useFileExport(({ fileName, content }) => {
-    if (table === 'sheets' && settings.format === 'pdf' && typeof content !== 'string') {
-      saveSheetThumbnails({ sheetIds: ids, pdf: content });
-    }
-    onClose();
-    runAfterOverlayCloses(() => showToast(t('exported', { fileName })));
-  });
+  const { progress, startExport, cancelExport } = useFileExport(
+    ({ fileName, content, pageRecordIds }) => {
+      if (table === 'sheets' && pageRecordIds && typeof content !== 'string') {
+        saveSheetThumbnails({ sheetIds: pageRecordIds, pdf: content });
+      }
+      onClose();
+      runAfterOverlayCloses(() => showToast(t('exported', { fileName })));
+    },
+  );
 
   return {
     scope,

@@ -2,13 +2,13 @@ import { useEffect, useState } from 'react';
 import type { Id } from '#features/model/domain';
 import type { SheetDrawer } from '#features/sheets/application';
 import { startJob } from '#shared/application/jobs';
-import { drawExportPage, type ExportPage } from '../application';
+import { drawExportPages, type ExportPage } from '../application';
 
 export type PreviewState =
   | { readonly status: 'empty' }
   | { readonly status: 'drawing'; readonly progress: number }
   | { readonly status: 'failed'; readonly error: unknown }
-  | { readonly status: 'ready'; readonly page: ExportPage };
+  | { readonly status: 'ready'; readonly pages: readonly ExportPage[] };
 
 /** Draws a view, schedule or sheet in a job. Unmounting cancels the job. */
 export function useExportPreview(drawer: SheetDrawer, id: Id | undefined): PreviewState {
@@ -19,11 +19,11 @@ export function useExportPreview(drawer: SheetDrawer, id: Id | undefined): Previ
       setState({ status: 'empty' });
       return undefined;
     }
-    const job = startJob(drawExportPage(drawer, id), {
+    const job = startJob(drawExportPages(drawer, [id]), {
       onProgress: progress => setState({ status: 'drawing', progress }),
     });
     job.outcome.then(
-      outcome => !outcome.isCancelled && setState({ status: 'ready', page: outcome.value }),
+      outcome => !outcome.isCancelled && setState({ status: 'ready', pages: outcome.value }),
       (error: unknown) => setState({ status: 'failed', error }),
     );
     return job.cancel;

@@ -2,13 +2,14 @@ import { Skia } from '@shopify/react-native-skia';
 import { useEffect, useRef, useState } from 'react';
 import { createRasterizer, createTextureEmbeddingJob } from '#features/canvas';
 import { startJob } from '#shared/application/jobs';
-import type { ExportedFile, ShareSheet } from '#shared/application/ports';
+import type { ShareSheet } from '#shared/application/ports';
 import { useServices } from '#shared/services';
 import { useErrorToast } from '#shared/ui';
 import {
   createExportFile,
   createIfcFile,
   type ExportRequest,
+  type ExportResult,
   type IfcExportRequest,
 } from '../application';
 import type { JobRunner } from '../domain';
@@ -41,7 +42,7 @@ function createJobRunner(signal: AbortSignal, onProgress: (progress: number) => 
 }
 
 /** `onExported` is called once the user has shared or saved the file. */
-export function useFileExport(onExported: (file: ExportedFile) => void): FileExport {
+export function useFileExport(onExported: (file: ExportResult) => void): FileExport {
   const { assetStore, fileConverter, shareSheet } = useServices();
   const showError = useErrorToast();
   const [progress, setProgress] = useState<number>();
@@ -49,7 +50,7 @@ export function useFileExport(onExported: (file: ExportedFile) => void): FileExp
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function createFile(request: FileRequest, signal: AbortSignal): Promise<ExportedFile> {
+  function createFile(request: FileRequest, signal: AbortSignal): Promise<ExportResult> {
     const runJob = createJobRunner(signal, value =>
       setProgress(Math.round(value * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT),
     );

@@ -1,5 +1,6 @@
 import { unzipSync } from 'fflate';
 import { exportTestFile } from '#test/builders/exports';
+import { createEditorWithLongSchedule } from '#test/builders/schedules';
 import { addSheet } from '#test/builders/sheets';
 import { createEditorWithWall } from '#test/builders/walls';
 
@@ -12,6 +13,23 @@ describe('createExportFile', () => {
 
     expect(fileName).toBe('Test project - Sheets.zip');
     expect(Object.keys(unzipSync(content))).toEqual(['A-101 Plans.svg', 'A-201 Řezy.svg']);
+  });
+
+  it('follows a sheet with its continuation page', async () => {
+    const { editor, scheduleId } = createEditorWithLongSchedule();
+    const placements = [{ viewId: scheduleId, origin: { x: 30, y: 190 } }];
+    const ids = [
+      addSheet(editor, { size: 'A4', placements }),
+      addSheet(editor, { number: 'A-201' }),
+    ];
+
+    const { content } = await exportTestFile(editor, ids, 'dxf');
+
+    expect(Object.keys(unzipSync(content))).toEqual([
+      'A-101 (1 2) Plans.dxf',
+      'A-101 (2 2) Plans.dxf',
+      'A-201 Plans.dxf',
+    ]);
   });
 
   it('embeds the fonts of an SVG file', async () => {

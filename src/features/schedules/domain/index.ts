@@ -1,5 +1,6 @@
 export * from './createDefaultSchedule';
 export * from './output/drawSchedule';
+export * from './output/layOutSchedule';
 export { writeScheduleCsv } from './output/writeScheduleCsv';
 export * from './scheduleDefinition';
 export * from './table/buildScheduleTable';

@@ -117,9 +117,14 @@ export class PlacementTool {
   }
 }
 
-function drawSelection({ bounds }: PlacementLayout, { offset, guides }: Alignment): Primitive[] {
+function drawSelection(
+  { partBounds }: PlacementLayout,
+  { offset, guides }: Alignment,
+): Primitive[] {
   const convertPoint = (point: Point2): Point2 => scale2(point, SHEET_SCALE);
-  const corners = getBoundsCorners(bounds).map(corner => convertPoint(add2(corner, offset)));
+  const rings = partBounds.map(bounds =>
+    getBoundsCorners(bounds).map(corner => convertPoint(add2(corner, offset))),
+  );
   const guideLines = guides.map(guide => guide.map(convertPoint));
-  return [createPolygon([corners], SELECTION_PAINT), createPolylines(guideLines, GUIDE_STROKE)];
+  return [createPolygon(rings, SELECTION_PAINT), createPolylines(guideLines, GUIDE_STROKE)];
 }

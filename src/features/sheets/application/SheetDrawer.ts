@@ -1,26 +1,21 @@
 import { drawView } from '#features/drawing/domain';
 import type { Editor } from '#features/editor/application';
 import type { Id, Sheet, SheetPlacement, View } from '#features/model/domain';
-import { drawSchedule } from '#features/schedules/domain';
-import { hasSameItems } from '#shared/domain/collections';
-import { transformGroup } from '#shared/domain/display-list';
-import type { DisplayGroup, DisplayList, TextContext } from '#shared/domain/display-list';
-import { scale2 } from '#shared/domain/geometry';
-import { runInBatches, scaleProgress, type Job } from '#shared/domain/job';
+import { drawSchedule, layOutSchedule, type ScheduleLayout } from '#features/schedules/domain';
+import type { DisplayList, TextContext } from '#shared/domain/display-list';
+import { mapJobs, scaleProgress, type Job } from '#shared/domain/job';
 import {
-  convertPaperGroup,
-  createSheetDisplayList,
-  drawTitleBlock,
+  drawSheetPages,
+  flowSchedules,
   getSheetFormat,
-  getTitleValues,
   layOutPlacement,
-  SHEET_SCALE,
+  layOutScheduleParts,
+  placeGroups,
+  placeScheduleParts,
 } from '../domain';
-import type { PlacementLayout, SheetDrawing } from '../domain';
+import type { PageGroups, PlacedContent, PlacementLayout, SheetDrawing } from '../domain';
+import { DependencyCache } from './DependencyCache';
 import { listContentDependencies } from './listContentDependencies';
-
-/** The number of cached views and schedules beyond those of the sheet that was drawn last. */
-const MAXIMUM_UNUSED_CONTENT_COUNT = 8;
 
 interface ViewOptions {
   /** Replaces the style of every view. */
@@ -28,16 +23,13 @@ interface ViewOptions {
   readonly getLayer?: (recordId: Id) => string;
 }
 
-interface CachedContent {
-  readonly dependencies: readonly unknown[];
-  readonly displayList: DisplayList;
-  /** The groups as they were last placed. Their identity lets the canvas keep its pictures. */
-  placed?: { readonly originKey: string; readonly groups: readonly DisplayGroup[] };
-}
-
 /** Draws sheets, and views and schedules as they print. It redraws only those that are out of date. */
 export class SheetDrawer {
-  private readonly contents = new Map<Id, CachedContent>();
+  private readonly displayLists = new DependencyCache<DisplayList>();
+  private readonly scheduleLayouts = new DependencyCache<ScheduleLayout>();
+  // The identity of placed groups lets the canvas keep its pictures.
+  private readonly viewGroups = new DependencyCache<PageGroups>();
+  private readonly scheduleGroups = new DependencyCache<PageGroups[]>();
 
   constructor(
     readonly editor: Editor,
@@ -48,29 +40,24 @@ export class SheetDrawer {
   /** The job must be abandoned if the model changes. */
   *drawSheet(sheet: Sheet): Job<SheetDrawing> {
     const { model } = this.editor;
-    const { translate } = this.text;
     const { placements } = sheet;
-    this.evictContents(sheet);
-    const layouts: PlacementLayout[] = [];
-    const groups: DisplayGroup[] = [];
-    for (const [index, placement] of placements.entries()) {
-      const end = (index + 1) / placements.length;
-      layouts.push(
-        yield* scaleProgress(
-          this.layOutPlacement(sheet, placement),
-          index / placements.length,
-          end,
-        ),
-      );
-      groups.push(...(yield* scaleProgress(this.placeContent(placement), end, end)));
-    }
-    const format = getSheetFormat(model, sheet);
-    const titleBlock = drawTitleBlock(format, getTitleValues(model, sheet, translate), translate);
-    const paperGroups = [...layouts.flatMap(layout => layout.caption ?? []), titleBlock];
-    groups.push(...paperGroups.map(convertPaperGroup));
-    return { sheet, format, layouts, displayList: createSheetDisplayList(sheet, groups) };
+    const ids = placements.map(({ viewId }) => viewId);
+    [this.displayLists, this.scheduleLayouts, this.viewGroups, this.scheduleGroups].forEach(cache =>
+      cache.evictUnused(ids),
+    );
+    const viewPlacements = placements.filter(({ viewId }) => model.findRecord('views', viewId));
+    const viewProgress = viewPlacements.length / Math.max(1, placements.length);
+    const viewJob = mapJobs(viewPlacements, placement => this.placeView(sheet, placement));
+    const views = yield* scaleProgress(viewJob, 0, viewProgress);
+    const schedules = yield* scaleProgress(this.placeSchedules(sheet, views), viewProgress, 1);
+    return drawSheetPages([...views, ...schedules], {
+      records: model,
+      sheet,
+      translate: this.text.translate,
+    });
   }
 
+  /** Measures a view, or a schedule in one piece. */
   *layOutPlacement(sheet: Sheet, placement: SheetPlacement): Job<PlacementLayout> {
     const { bounds } = yield* this.drawContent(placement);
     return layOutPlacement(placement, bounds, {
@@ -81,27 +68,11 @@ export class SheetDrawer {
   }
 
   /** Returns the view or schedule in its own coordinates. */
-  *drawContent(placement: SheetPlacement): Job<DisplayList> {
-    return (yield* this.getContent(placement)).displayList;
-  }
-
-  /** Removes the oldest first. */
-  private evictContents({ placements }: Sheet): void {
-    Array.from(this.contents.keys())
-      .filter(id => !placements.some(({ viewId }) => viewId === id))
-      .slice(0, -MAXIMUM_UNUSED_CONTENT_COUNT)
-      .forEach(id => this.contents.delete(id));
-  }
-
-  private *getContent({ viewId, scale }: SheetPlacement): Job<CachedContent> {
+  drawContent({ viewId, scale }: SheetPlacement): Job<DisplayList> {
     const dependencies = [scale, ...listContentDependencies(this.editor, viewId)];
-    const cachedContent = this.contents.get(viewId);
-    if (cachedContent && hasSameItems(cachedContent.dependencies, dependencies)) {
-      return cachedContent;
-    }
-    const content = { dependencies, displayList: yield* this.redrawContent(viewId, scale) };
-    this.contents.set(viewId, content);
-    return content;
+    return this.displayLists.getValue(viewId, dependencies, () =>
+      this.redrawContent(viewId, scale),
+    );
   }
 
   private redrawContent(viewId: Id, scale: number): Job<DisplayList> {
@@ -114,20 +85,43 @@ export class SheetDrawer {
     return drawView(model, { ...view, scale, style }, this.text, { isPrinted: true, getLayer });
   }
 
-  private *placeContent(placement: SheetPlacement): Job<readonly DisplayGroup[]> {
-    const content = yield* this.getContent(placement);
-    const { origin, scale } = placement;
-    const originKey = `${origin.x} ${origin.y}`;
-    if (content.placed?.originKey !== originKey) {
-      const transform = { factor: SHEET_SCALE / scale, offset: scale2(origin, SHEET_SCALE) };
-      const groups: DisplayGroup[] = [];
-      yield* runInBatches(
-        content.displayList.groups,
-        group => groups.push(transformGroup(group, transform)),
-        1,
-      );
-      content.placed = { originKey, groups };
-    }
-    return content.placed.groups;
+  private *placeView(sheet: Sheet, placement: SheetPlacement): Job<PlacedContent> {
+    const { viewId, origin } = placement;
+    const layout = yield* this.layOutPlacement(sheet, placement);
+    const { groups } = yield* this.drawContent(placement);
+    const groupJob = this.viewGroups.getValue(viewId, [groups, origin.x, origin.y], () =>
+      placeGroups(groups, placement),
+    );
+    return { layout, parts: [yield* scaleProgress(groupJob, 1, 1)] };
+  }
+
+  private *placeSchedules(sheet: Sheet, views: readonly PlacedContent[]): Job<PlacedContent[]> {
+    const { model } = this.editor;
+    const placements = sheet.placements.filter(({ viewId }) =>
+      model.findRecord('schedules', viewId),
+    );
+    const tableJob = mapJobs(placements, ({ viewId }) => this.getScheduleLayout(viewId));
+    const tables = yield* scaleProgress(tableJob, 0, 0.5);
+    const flows = flowSchedules(
+      tables.map((table, index) => ({ ...table, origin: placements[index].origin })),
+      getSheetFormat(model, sheet),
+      views.map(({ layout }) => layout.bounds),
+    );
+    const groupJob = mapJobs(placements, ({ viewId }, index) =>
+      this.scheduleGroups.getValue(viewId, [tables[index], JSON.stringify(flows[index])], () =>
+        placeScheduleParts(tables[index], flows[index], this.text),
+      ),
+    );
+    return (yield* scaleProgress(groupJob, 0.5, 1)).map((parts, index) => ({
+      layout: layOutScheduleParts(placements[index], flows[index]),
+      parts,
+    }));
+  }
+
+  private getScheduleLayout(id: Id): Job<ScheduleLayout> {
+    const { model } = this.editor;
+    return this.scheduleLayouts.getValue(id, listContentDependencies(this.editor, id), () =>
+      layOutSchedule(model, model.getRecord('schedules', id), this.text),
+    );
   }
 }

@@ -6,6 +6,9 @@ import { clampCentre, findFreeCentre, getDrawingArea, getTitleBlockBounds } from
 import { createPlacement } from './placementCommands';
 import type { SheetDrawer } from './SheetDrawer';
 
+/** In paper mm. A schedule that is higher than the sheet starts where this much is free. */
+const FIRST_PART_HEIGHT = 60;
+
 interface PlacementRequest {
   readonly sheet: Sheet;
   readonly viewId: Id;
@@ -24,13 +27,16 @@ export function* preparePlacement(
   const placement = createPlacement(model, viewId);
   const naturalLayout = yield* drawer.layOutPlacement(sheet, placement);
   const minimumScale = placement.scale * Math.max(1, getSizeRatio(naturalLayout.bounds, area));
-  const scale = model.findRecord('views', viewId)
+  const isView = model.findRecord('views', viewId) !== undefined;
+  const scale = isView
     ? (listScales(model.getProject().units, placement.scale).find(value => value >= minimumScale) ??
       Math.ceil(minimumScale))
     : placement.scale;
 
-  const { bounds } = yield* drawer.layOutPlacement(sheet, { ...placement, scale });
-  const obstacles = [getTitleBlockBounds(format), ...layouts.map(layout => layout.bounds)];
+  const { bounds: wholeBounds } = yield* drawer.layOutPlacement(sheet, { ...placement, scale });
+  const isSplit = !isView && wholeBounds.maxY - wholeBounds.minY > area.maxY - area.minY;
+  const bounds = isSplit ? { ...wholeBounds, minY: -FIRST_PART_HEIGHT } : wholeBounds;
+  const obstacles = [getTitleBlockBounds(format), ...layouts.flatMap(layout => layout.partBounds)];
   const target = centre
     ? clampCentre(centre, bounds, area)
     : findFreeCentre(bounds, area, obstacles);

@@ -12,6 +12,7 @@ import { useContentDrag } from '../hooks/useContentDrag';
 import { useSheetEditor } from '../hooks/useSheetEditor';
 import type { SheetContent } from './ContentRow';
 import { DraggedContent } from './DraggedContent';
+import { Pager } from './Pager';
 import { PlacementBar } from './PlacementBar';
 import { SheetPanel } from './SheetPanel';
 
@@ -37,18 +38,28 @@ export function SheetEditor({
   const { width, height } = useWindowDimensions();
   const { stylusOnly } = useSettings();
   const colours = useThemeColours();
-  const { drawing, isBusy, tool, selectedLayout, overflowingLayout, placeContent } = useSheetEditor(
-    editor,
-    sheet,
-  );
+  const {
+    drawing,
+    pages,
+    pageIndex,
+    isBusy,
+    tool,
+    selectedLayout,
+    overflowingLayout,
+    placeContent,
+    showPage,
+  } = useSheetEditor(editor, sheet);
   const { areaRef, canvasRef, dragStore, handlers } = useContentDrag(sheet, placeContent);
+  const editingHintKey = sheet.placements.length === 0 ? 'hints.empty' : 'hints.select';
   const isLandscape = width > height;
 
   function handlePointerInput(input: PointerInput): void {
     if (input.phase === 'down') {
       Keyboard.dismiss();
     }
-    tool.handlePointer(input);
+    if (pageIndex === 0) {
+      tool.handlePointer(input);
+    }
   }
 
   return (
@@ -57,7 +68,7 @@ export function SheetEditor({
         <DrawingCanvas
           ref={canvasRef}
           viewKey={`${drawing.format.size} ${drawing.format.orientation}`}
-          displayList={drawing.displayList}
+          displayList={pages[pageIndex]}
           overlayStore={tool.store}
           isStylusOnly={stylusOnly}
           insets={CANVAS_INSETS}
@@ -77,14 +88,14 @@ export function SheetEditor({
           ) : (
             <FloatingCard className="px-4 py-3">
               <AppText tone="mutedForeground" className="text-center">
-                {t(sheet.placements.length === 0 ? 'hints.empty' : 'hints.select')}
+                {t(pageIndex > 0 ? 'hints.continuation' : editingHintKey)}
               </AppText>
             </FloatingCard>
           )}
         </View>
         <View
           pointerEvents="box-none"
-          className="absolute inset-x-3 bottom-3 flex-row items-center gap-3"
+          className="absolute inset-x-3 bottom-3 flex-row flex-wrap-reverse items-center gap-3"
         >
           <FloatingCard className="p-0.5">
             <IconButton
@@ -93,6 +104,16 @@ export function SheetEditor({
               onPress={() => canvasRef.current?.zoomToFit()}
             />
           </FloatingCard>
+          {pages.length > 1 && (
+            <FloatingCard className="p-0.5">
+              <Pager
+                label={`${pageIndex + 1} / ${pages.length}`}
+                hasPrevious={pageIndex > 0}
+                hasNext={pageIndex < pages.length - 1}
+                onStep={step => showPage(pageIndex + step)}
+              />
+            </FloatingCard>
+          )}
           {overflowingLayout && (
             <FloatingCard className="shrink px-4 py-3">
               <AppText role="alert" variant="captionStrong" tone="error">

@@ -12,6 +12,8 @@ export interface SheetDrawing {
   readonly sheet: Sheet;
   readonly format: SheetFormat;
   readonly displayList: DisplayList;
+  /** The pages that follow `displayList`, with the rows of schedules that it has no room for. */
+  readonly continuationPages: readonly DisplayList[];
   readonly layouts: readonly PlacementLayout[];
 }
 

@@ -3,7 +3,7 @@ import type { Id } from '#features/model/domain';
 import { useServices } from '#shared/services';
 
 interface ExportedSheets {
-  /** In the order of the pages. */
+  /** One for each page. A sheet repeats for its continuation pages. */
   readonly sheetIds: readonly Id[];
   readonly pdf: Uint8Array;
 }
@@ -26,9 +26,11 @@ export function useSaveSheetThumbnails(): (sheets: ExportedSheets) => void {
   return useMutation({
     mutationFn: async ({ sheetIds, pdf }: ExportedSheets) => {
       const uris = await pdfThumbnailer.createThumbnails(pdf);
-      for (const [index, key] of sheetIds.map(getStorageKey).entries()) {
-        await keyValueStore.setItem(key, uris[index]);
-        queryClient.setQueryData([key], uris[index]);
+      for (const sheetId of new Set(sheetIds)) {
+        const key = getStorageKey(sheetId);
+        const uri = uris[sheetIds.indexOf(sheetId)];
+        await keyValueStore.setItem(key, uri);
+        queryClient.setQueryData([key], uri);
       }
     },
   }).mutate;

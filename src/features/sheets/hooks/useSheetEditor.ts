@@ -4,6 +4,7 @@ import { useCommandRunner } from '#features/editor';
 import type { Editor } from '#features/editor/application';
 import type { Id, Sheet } from '#features/model/domain';
 import { createTaskQueue, startJob } from '#shared/application/jobs';
+import type { DisplayList } from '#shared/domain/display-list';
 import { isBoundsInside2, type Point2 } from '#shared/domain/geometry';
 import { useServices } from '#shared/services';
 import { hasOpenOverlay, useErrorToast } from '#shared/ui';
@@ -14,12 +15,16 @@ import { useSheetDrawing } from './useSheetDrawing';
 
 interface SheetEditorModel {
   readonly drawing: SheetDrawing;
+  readonly pages: readonly DisplayList[];
+  /** 0 for the sheet itself. Its continuation pages cannot be edited. */
+  readonly pageIndex: number;
   readonly isBusy: boolean;
   readonly tool: PlacementTool;
   readonly selectedLayout: PlacementLayout | undefined;
   readonly overflowingLayout: PlacementLayout | undefined;
   /** Places and selects a view or schedule. `centre` is in paper mm. */
   placeContent(viewId: Id, centre?: Point2): void;
+  showPage(pageIndex: number): void;
 }
 
 export function useSheetEditor(editor: Editor, sheet: Sheet): SheetEditorModel {
@@ -31,6 +36,8 @@ export function useSheetEditor(editor: Editor, sheet: Sheet): SheetEditorModel {
   // Each placement must know the space that the previous one took.
   const [enqueueTask] = useState(createTaskQueue);
   const [pendingCount, setPendingCount] = useState(0);
+  const pages = [drawing.displayList, ...drawing.continuationPages];
+  const [chosenPageIndex, setChosenPageIndex] = useState(0);
   const selectedViewId = useStore(tool.store, state => state.selectedViewId);
   const layouts = drawing.layouts.filter(({ placement }) => isPlaced(sheet, placement.viewId));
 
@@ -51,13 +58,20 @@ export function useSheetEditor(editor: Editor, sheet: Sheet): SheetEditorModel {
 
   return {
     drawing,
+    pages,
+    pageIndex: Math.min(chosenPageIndex, pages.length - 1),
     isBusy: isDrawing || pendingCount > 0,
     tool,
     selectedLayout: layouts.find(({ placement }) => placement.viewId === selectedViewId),
     overflowingLayout: layouts.find(
       ({ bounds }) => !isBoundsInside2(bounds, getDrawingArea(drawing.format)),
     ),
+    showPage: pageIndex => {
+      tool.selectPlacement(undefined);
+      setChosenPageIndex(pageIndex);
+    },
     placeContent: (viewId, centre) => {
+      setChosenPageIndex(0);
       setPendingCount(count => count + 1);
       enqueueTask(() => addContent(viewId, centre))
         .finally(() => setPendingCount(count => count - 1))

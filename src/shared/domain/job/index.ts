@@ -1,5 +1,6 @@
 export * from './collectInBatches';
 export * from './Job';
+export * from './mapJobs';
 export * from './runInBatches';
 export * from './scaleProgress';
 export * from './sortInBatches';

@@ -17,33 +17,17 @@ import type {
 import { getBoundsCorners, type Point2 } from '#shared/domain/geometry';
 import { runInBatches, scaleProgress, type Job } from '#shared/domain/job';
 import { layOutText } from '#shared/domain/text';
-import { buildScheduleTable } from '../table/buildScheduleTable';
-import type { ScheduleColumn } from '../table/ScheduleTable';
+import { layOutSchedule, SCHEDULE_SIZES, type ScheduleLayout } from './layOutSchedule';
 
-const TITLE_HEIGHT_MM = 9;
-const ROW_HEIGHT_MM = 6;
-const CELL_PADDING_MM = 2;
+const { titleHeight, rowHeight, cellPadding } = SCHEDULE_SIZES;
 const GRID_STROKE: Stroke = { colour: 'ink', width: 0.13 };
 const FRAME_STROKE: Stroke = { colour: 'ink', width: 0.35 };
 const BATCH_SIZE = 10;
 
-interface ColumnLayout {
-  readonly columns: readonly ScheduleColumn[];
-  /** The x of each column's left side, followed by `width`. */
-  readonly edges: readonly number[];
-  readonly width: number;
-}
-
-/** The columns share the extra width that a long title needs. */
-function layOutColumns(columns: readonly ScheduleColumn[], titleWidth: number): ColumnLayout {
-  const edges = [0];
-  columns.forEach(({ textWidth }, index) =>
-    edges.push(edges[index] + textWidth * TEXT_SIZES.normal + 2 * CELL_PADDING_MM),
-  );
-  const contentWidth = edges[columns.length];
-  const width = Math.max(contentWidth, titleWidth + 2 * CELL_PADDING_MM);
-  const extraWidth = (width - contentWidth) / Math.max(1, columns.length);
-  return { columns, width, edges: edges.map((x, index) => x + index * extraWidth) };
+export interface RowRange {
+  readonly startIndex: number;
+  /** Exclusive. */
+  readonly endIndex: number;
 }
 
 function drawFrame(width: number, minY: number, maxY: number): Primitive {
@@ -53,18 +37,18 @@ function drawFrame(width: number, minY: number, maxY: number): Primitive {
 }
 
 function getRowTop(rowIndex: number): number {
-  return -TITLE_HEIGHT_MM - rowIndex * ROW_HEIGHT_MM;
+  return -titleHeight - rowIndex * rowHeight;
 }
 
 /** Row 0 has the headings. */
 function drawRow(
-  { columns, edges, width }: ColumnLayout,
+  { columns, edges, width }: ScheduleLayout,
   rowIndex: number,
   texts: readonly string[],
-  isEmphasized = false,
+  isEmphasized: boolean,
 ): DisplayGroup {
   const top = getRowTop(rowIndex);
-  const bottom = top - ROW_HEIGHT_MM;
+  const bottom = top - rowHeight;
   const lines: Point2[][] = edges.map(x => [
     { x, y: top },
     { x, y: bottom },
@@ -77,7 +61,7 @@ function drawRow(
     layOutText({
       text: texts[index],
       position: {
-        x: isNumeric ? edges[index + 1] - CELL_PADDING_MM : edges[index] + CELL_PADDING_MM,
+        x: isNumeric ? edges[index + 1] - cellPadding : edges[index] + cellPadding,
         y: (top + bottom) / 2,
       },
       size: TEXT_SIZES.normal,
@@ -95,59 +79,59 @@ function drawRow(
   );
 }
 
-/** Draws the table in paper mm, with its top left corner at the origin. */
+/** A title that is wider than the table gets a smaller size. */
+function drawTitle({ title, width }: ScheduleLayout, text: TextContext): Primitive[] {
+  const fittingSize = (width - 2 * cellPadding) / text.measureText(title, 'Inter-SemiBold');
+  return layOutText({
+    text: title,
+    position: { x: cellPadding, y: -titleHeight / 2 },
+    size: Math.min(TEXT_SIZES.large, fittingSize),
+    scale: 1,
+    verticalAlignment: 'middle',
+    weight: 'semiBold',
+  });
+}
+
+/** Draws the title, the headings and some rows in paper mm, with the top left corner at the origin. */
+export function* drawScheduleRows(
+  layout: ScheduleLayout,
+  { startIndex, endIndex }: RowRange,
+  text: TextContext,
+): Job<DisplayGroup[]> {
+  const { columns, rows, width } = layout;
+  const groups: DisplayGroup[] = [];
+  const addRow = (texts: readonly string[], isEmphasized: boolean): void => {
+    groups.push(drawRow(layout, groups.length, texts, isEmphasized));
+  };
+  const headings = columns.map(column => column.heading);
+  const totals = columns.map(column => column.totalText);
+  addRow(headings, true);
+  yield* runInBatches(
+    rows.slice(startIndex, endIndex),
+    ({ cells }) =>
+      addRow(
+        columns.map(({ key }) => cells[key].text),
+        false,
+      ),
+    BATCH_SIZE,
+  );
+  if (endIndex > rows.length) {
+    addRow(totals, true);
+  }
+  const frame = drawFrame(width, getRowTop(groups.length), 0);
+  return [
+    createDisplayGroup(PAINT_ORDER.symbol, [frame, ...drawTitle(layout, text)], 1),
+    ...groups,
+  ];
+}
+
+/** Draws the whole table in one piece. */
 export function* drawSchedule(
   model: ModelReader,
   schedule: Schedule,
   text: TextContext,
 ): Job<DisplayList> {
-  const { columns, rows } = yield* scaleProgress(buildScheduleTable(model, schedule, text), 0, 0.5);
-  const layout = layOutColumns(
-    columns,
-    text.measureText(schedule.name, 'Inter-SemiBold') * TEXT_SIZES.large,
-  );
-  const groups = [
-    drawRow(
-      layout,
-      0,
-      columns.map(column => column.heading),
-      true,
-    ),
-  ];
-  const rowJob = runInBatches(
-    rows,
-    ({ cells }) =>
-      groups.push(
-        drawRow(
-          layout,
-          groups.length,
-          columns.map(({ key }) => cells[key].text),
-        ),
-      ),
-    BATCH_SIZE,
-  );
-  yield* scaleProgress(rowJob, 0.5, 1);
-  if (schedule.hasTotals) {
-    groups.push(
-      drawRow(
-        layout,
-        groups.length,
-        columns.map(column => column.totalText),
-        true,
-      ),
-    );
-  }
-  const title = layOutText({
-    text: schedule.name,
-    position: { x: CELL_PADDING_MM, y: -TITLE_HEIGHT_MM / 2 },
-    size: TEXT_SIZES.large,
-    scale: 1,
-    verticalAlignment: 'middle',
-    weight: 'semiBold',
-  });
-  const frame = drawFrame(layout.width, getRowTop(groups.length), 0);
-  return createDisplayList(
-    [createDisplayGroup(PAINT_ORDER.symbol, [frame, ...title], 1), ...groups],
-    1,
-  );
+  const layout = yield* scaleProgress(layOutSchedule(model, schedule, text), 0, 0.5);
+  const rowJob = drawScheduleRows(layout, { startIndex: 0, endIndex: layout.rowCount }, text);
+  return createDisplayList(yield* scaleProgress(rowJob, 0.5, 1), 1);
 }

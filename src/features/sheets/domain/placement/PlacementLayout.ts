@@ -10,6 +10,7 @@ import {
 } from '#shared/domain/geometry';
 import type { Bounds2, Point2 } from '#shared/domain/geometry';
 import { drawCaption, type CaptionContext } from './drawCaption';
+import type { SchedulePart } from './flowSchedules';
 
 /** In paper mm. */
 const CAPTION_OFFSET = 11;
@@ -22,6 +23,8 @@ export interface PlacementLayout {
   readonly caption: DisplayGroup | undefined;
   /** Covers the content and the caption. */
   readonly bounds: Bounds2;
+  /** `bounds`, followed by those of the further columns of a schedule. */
+  readonly partBounds: readonly Bounds2[];
 }
 
 /** `viewBounds` is the extent of the placed drawing in its own coordinates. */
@@ -37,7 +40,16 @@ export function layOutPlacement(
   const captionAtOrigin = drawCaption(placement, context);
   const caption = captionAtOrigin && transformGroup(captionAtOrigin, { factor: 1, offset });
   const bounds = caption ? mergeBounds2(contentBounds, caption.bounds) : contentBounds;
-  return { placement, contentBounds, caption, bounds };
+  return { placement, contentBounds, caption, bounds, partBounds: [bounds] };
+}
+
+export function layOutScheduleParts(
+  placement: SheetPlacement,
+  parts: readonly SchedulePart[],
+): PlacementLayout {
+  const partBounds = parts.filter(part => part.pageIndex === 0).map(part => part.bounds);
+  const [bounds] = partBounds;
+  return { placement, contentBounds: bounds, caption: undefined, bounds, partBounds };
 }
 
 /** Of overlapping placements, picks the one whose centre is nearest to `point`. */
@@ -47,6 +59,8 @@ export function pickPlacement(
 ): PlacementLayout | undefined {
   const getCentreDistance = ({ bounds }: PlacementLayout): number =>
     getDistance2(getBoundsCentre2(bounds), point);
-  const containingLayouts = layouts.filter(({ bounds }) => isPointInBounds2(point, bounds));
+  const containingLayouts = layouts.filter(({ partBounds }) =>
+    partBounds.some(bounds => isPointInBounds2(point, bounds)),
+  );
   return findMinimumBy(containingLayouts, getCentreDistance);
 }
