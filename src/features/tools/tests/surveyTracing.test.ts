@@ -113,6 +113,25 @@ describe('a traced wall', () => {
     expect(driver.listBaseLines()).toEqual([[0, -100, 7000, -100]]);
   });
 
+  it('has a plain opening wherever one is drawn', () => {
+    tracePaths(PIER_PATHS, [3400, -100]);
+
+    expect(driver.listElements('opening')).toMatchObject([
+      { offsetAlong: 2380, width: 760 },
+      { offsetAlong: 4755, width: 1510 },
+    ]);
+  });
+
+  it('exchanges a plain opening for the door that is placed in it', () => {
+    tracePaths(PIER_PATHS, [3400, -100]);
+
+    driver.typeKeys('DR');
+    driver.tapPoints([2200, 0]);
+
+    expect(driver.listElements('door')).toMatchObject([{ offsetAlong: 2380 }]);
+    expect(driver.listElements('opening')).toMatchObject([{ offsetAlong: 4755 }]);
+  });
+
   it('does not run on to the tick of a dimension', () => {
     tracePaths([PIER_PATHS[0], createLinePath(3000, -100, 3000, 100)], [1000, -100]);
 
@@ -152,6 +171,14 @@ describe('a door or window in a traced wall', () => {
     addTracedWall();
 
     expect(placeElement('door', 2200)).toMatchObject({ offsetAlong: 2380, width: 760 });
+  });
+
+  it('leaves no distance labels over the next opening', () => {
+    addTracedWall();
+
+    placeElement('door', 2200);
+
+    expect(driver.getState().values).toEqual([]);
   });
 
   it('gets a type that is named for its size', () => {

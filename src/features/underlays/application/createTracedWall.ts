@@ -1,7 +1,7 @@
 import { getCurveRecord } from '#features/editor/application';
 import { createVisibleWalls } from '#features/elements/application';
 import { createWallError, getWallLayout, type WallLayout } from '#features/elements/domain';
-import type { Command, ModelReader, Wall } from '#features/model/domain';
+import type { Command, Id, ModelReader, Wall } from '#features/model/domain';
 import {
   calculateBounds2,
   expandBounds2,
@@ -25,15 +25,15 @@ interface Overlap {
 }
 
 /** Creates `wall` joined to its neighbours. If it runs on from a wall of its type, that is extended. */
-export function createTracedWall(wall: Wall): Command {
+export function createTracedWall(wall: Wall): Command<Id> {
   return transaction => {
     const [overlap] = wall.bulge ? [] : listOverlaps(transaction.model, wall);
     if (overlap) {
       extendWall(overlap)(transaction);
-    } else {
-      const { start, end, bulge } = joinNeighbours(transaction, wall);
-      createVisibleWalls([{ ...wall, baseLine: [start, end], bulge }])(transaction);
+      return overlap.existingWall.id;
     }
+    const { start, end, bulge } = joinNeighbours(transaction, wall);
+    return createVisibleWalls([{ ...wall, baseLine: [start, end], bulge }])(transaction)[0];
   };
 }
 

@@ -3,3 +3,4 @@ export * from './readCadDrawing';
 export * from './insertUnderlay';
 export * from './underlayCommands';
 export * from './createTracedWall';
+export * from './cutDrawnOpenings';

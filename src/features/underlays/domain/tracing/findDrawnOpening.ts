@@ -1,6 +1,7 @@
 import type { RecordReader, Underlay } from '#features/model/domain';
 import {
   findArc,
+  getCurveLength,
   getCurveMidpoint,
   getCurvePoint,
   projectOntoCurve,
@@ -54,16 +55,33 @@ interface LineExtent {
 export function findDrawnOpening(wall: DrawnWall, distanceAlong: number): DrawnOpening | undefined {
   const start = findJamb(wall, distanceAlong, -1);
   const end = start === undefined ? undefined : findJamb(wall, distanceAlong, 1);
-  if (start === undefined || end === undefined) {
-    return undefined;
-  }
+  return start !== undefined && end !== undefined && isOpening(wall, { start, end })
+    ? { start, end }
+    : undefined;
+}
+
+export function listDrawnOpenings(wall: DrawnWall): DrawnOpening[] {
+  const searchCount = Math.ceil(getCurveLength(wall.centreLine) / (2 * SEARCH_REACH_MM)) + 1;
+  const jambs = Array.from({ length: searchCount }, (_value, index) =>
+    listJambs(wall, index * 2 * SEARCH_REACH_MM),
+  )
+    .flat()
+    .sort((a, b) => a - b);
+  return jambs
+    .slice(1)
+    .map((end, index) => ({ start: jambs[index], end }))
+    .filter(interval => isOpening(wall, interval))
+    .flatMap(({ start, end }) => findDrawnOpening(wall, (start + end) / 2) ?? []);
+}
+
+function isOpening(wall: DrawnWall, { start, end }: DrawnOpening): boolean {
   const width = end - start;
-  const isOpening =
+  return (
     width >= OPENING_WIDTH_MM.minimum &&
     width <= OPENING_WIDTH_MM.maximum &&
     (findDrawnSwing(wall, { start, end }) !== undefined ||
-      SAMPLE_RATIOS.every(ratio => !isSolidAt(wall, start + ratio * width)));
-  return isOpening ? { start, end } : undefined;
+      SAMPLE_RATIOS.every(ratio => !isSolidAt(wall, start + ratio * width)))
+  );
 }
 
 export function hasJambAt(wall: DrawnWall, distanceAlong: number): boolean {

@@ -1,4 +1,4 @@
-import { insertHostedElement, provideFillingType } from '#features/elements/application';
+import { insertHostedElement } from '#features/elements/application';
 import { getLevelElevation, type HostedElement } from '#features/model/domain';
 import { isPlanView } from '#features/views/domain';
 import { dot2, getCurveTangent } from '#shared/domain/geometry';
@@ -12,6 +12,7 @@ import {
 import type { Placement } from '../../machines/placement/placementMachine';
 import type { ToolHost } from '../../ToolHost';
 import { drawOpening, getFacePoint } from './drawOpening';
+import { fillDrawnOpening } from './fitToDrawnOpening';
 import type { OpeningLocation } from './locateOpening';
 
 export function createOpeningPlacement(
@@ -35,14 +36,7 @@ export function createOpeningPlacement(
     sillHeight: floorElevation + sillHeight - getLevelElevation(model, wall.levelId),
   };
   return {
-    command: transaction => {
-      const { text } = host.getEnvironment();
-      const typeId =
-        draft.typeId && drawnWidth
-          ? provideFillingType(draft.typeId, drawnWidth, text)(transaction)
-          : draft.typeId;
-      return insertHostedElement({ ...element, typeId })(transaction);
-    },
+    command: drawnWidth ? fillDrawnOpening(host, element) : insertHostedElement(element),
     drawPreview: () => drawOpening(host, element, location, isHandFlipped),
     listValues: () =>
       listOpeningValues(host, location, changes =>
@@ -77,5 +71,7 @@ function listOpeningValues(
     value: sillHeight,
     applyValue: height => moveOpening({ sillHeight: height }),
   };
-  return sillHeight === 0 ? cornerValues : [...cornerValues, sillValue];
+  const sillValues = sillHeight === 0 ? [] : [sillValue];
+  // A drawn position needs no correction, and its labels would cover the next opening to tap.
+  return location.drawnWidth ? sillValues : [...cornerValues, ...sillValues];
 }

@@ -1,3 +1,5 @@
+import { insertHostedElement, provideFillingType } from '#features/elements/application';
+import type { Command, HostedElement } from '#features/model/domain';
 import {
   findDrawnOpening,
   findDrawnSwing,
@@ -41,4 +43,23 @@ export function fitToDrawnOpening(
     }
   }
   return undefined;
+}
+
+/** Inserts `element` with a type of its width, in place of the plain opening that tracing has cut. */
+export function fillDrawnOpening(host: ToolHost, element: HostedElement): Command {
+  const { text } = host.getEnvironment();
+  return transaction => {
+    for (const { table, record } of transaction.model.listDependents(element.hostWallId)) {
+      const isReplaced =
+        table === 'elements' &&
+        record.category === 'opening' &&
+        Math.abs(record.offsetAlong - element.offsetAlong) < record.width / 2;
+      if (isReplaced) {
+        transaction.deleteRecord(record.id);
+      }
+    }
+    const typeId =
+      element.typeId && provideFillingType(element.typeId, element.width, text)(transaction);
+    insertHostedElement({ ...element, typeId })(transaction);
+  };
 }

@@ -1,7 +1,7 @@
 import { provideWallType } from '#features/elements/application';
 import { getWallLayout } from '#features/elements/domain';
-import type { Command, Wall } from '#features/model/domain';
-import { createTracedWall } from '#features/underlays/application';
+import type { Command, Underlay, Wall } from '#features/model/domain';
+import { createTracedWall, cutDrawnOpenings } from '#features/underlays/application';
 import {
   chooseWallLine,
   extendAlongLayer,
@@ -70,7 +70,7 @@ function findTraceTransition(host: ToolHost, pointer: ToolPointer): Transition |
   const drawnThickness =
     faceOffset && roundDrawnLength(Math.abs(faceOffset), host.getEnvironment().format);
   const command = drawnThickness
-    ? createWallOfThickness(host, wall, drawnThickness)
+    ? createWallAsDrawn(host, wall, drawnThickness, line.underlay)
     : createTracedWall(wall);
   return {
     getPreview: () => {
@@ -94,7 +94,12 @@ function findTraceTransition(host: ToolHost, pointer: ToolPointer): Transition |
   };
 }
 
-function createWallOfThickness(host: ToolHost, wall: Wall, thickness: number): Command {
+function createWallAsDrawn(
+  host: ToolHost,
+  wall: Wall,
+  thickness: number,
+  underlay: Underlay,
+): Command {
   const { text } = host.getEnvironment();
   return transaction => {
     const typeId = provideWallType({
@@ -105,7 +110,8 @@ function createWallOfThickness(host: ToolHost, wall: Wall, thickness: number): C
         thickness: text.formatLength(thickness),
       }),
     })(transaction);
-    createTracedWall({ ...wall, typeId })(transaction);
+    const wallId = createTracedWall({ ...wall, typeId })(transaction);
+    cutDrawnOpenings(wallId, underlay)(transaction);
   };
 }
 
