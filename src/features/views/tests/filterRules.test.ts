@@ -26,5 +26,5 @@ it('lists the filter fields of roofs if the only roof is an extrusion', () => {
 
   const fields = listFilterFields(editor.model, ['roof'], key => key);
 
-  expect(fields).toContainEqual(expect.objectContaining({ key: 'form', choices: [] }));
+  expect(fields).toContainEqual(expect.objectContaining({ key: 'roofForm', choices: [] }));
 });
