@@ -1,4 +1,4 @@
-import { copyToLevels } from '#features/editor/application';
+import { copyToLevels, listHostedIds } from '#features/editor/application';
 import { attachWallsToRoof } from '#features/elements/application';
 import { listLevels, type Command, type Id } from '#features/model/domain';
 import { JOIN_TOLERANCE_MM } from '#shared/domain/geometry';
@@ -25,24 +25,36 @@ export function copyLevel(input: LevelCopyInput): Command<Id> {
       return createLevel({ elevation, translate })(transaction);
     }
 
-    const elementIds = listLevelElements(model, levelId).map(element => element.id);
-    const roofLevel = input.elevation === undefined ? findRoofLevel(model) : undefined;
-    if (!roofLevel || roofLevel.id === levelId) {
+    const roofLevel = input.elevation === undefined ? findRoofLevel(model, levelId) : undefined;
+    if (!roofLevel) {
       const existingLevel = listLevels(model).find(
         level => level.id !== levelId && Math.abs(level.elevation - elevation) < JOIN_TOLERANCE_MM,
       );
       const targetId = existingLevel?.id ?? createLevel({ elevation, translate })(transaction);
-      copyToLevels(elementIds, [targetId])(transaction);
+      copyStorey(levelId, targetId)(transaction);
       return targetId;
     }
 
     const { storeyLevelId, roofLevelId } = insertStorey({ roofLevel, elevation, translate })(
       transaction,
     );
-    copyToLevels(elementIds, [storeyLevelId])(transaction);
+    copyStorey(levelId, storeyLevelId)(transaction);
     listLevelElements(model, roofLevelId)
       .filter(element => element.category === 'roof')
       .forEach(roof => attachWallsToRoof(roof.id)(transaction));
     return storeyLevelId;
+  };
+}
+
+/** Footings and their reinforcement stay in the ground. */
+function copyStorey(levelId: Id, targetLevelId: Id): Command {
+  return transaction => {
+    const elements = listLevelElements(transaction.model, levelId);
+    const footingIds = elements
+      .filter(({ category }) => category === 'footing')
+      .map(({ id }) => id);
+    const excludedIds = new Set(footingIds.concat(listHostedIds(transaction, footingIds)));
+    const elementIds = elements.map(({ id }) => id);
+    copyToLevels(elementIds, [targetLevelId], excludedIds)(transaction);
   };
 }

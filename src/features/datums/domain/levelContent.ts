@@ -1,5 +1,5 @@
 import { getRepresentedCategory } from '#features/elements/domain';
-import { listLevels } from '#features/model/domain';
+import { findLevelAbove, listLevels } from '#features/model/domain';
 import type { Category, Element, Id, Level, ModelReader } from '#features/model/domain';
 
 const STOREY_CATEGORIES: readonly Category[] = ['wall', 'curtainWall', 'column'];
@@ -15,14 +15,31 @@ export function listLevelElements(model: ModelReader, levelId: Id): Element[] {
   return listDependentElements(model, levelId).filter(element => element.levelId === levelId);
 }
 
-/** Returns the highest level if no storey stands on it: it is empty, or has a roof and parapets. */
-export function findRoofLevel(model: ModelReader): Level | undefined {
-  const [level] = listLevels(model).slice(-1);
-  const hasStorey = listLevelElements(model, level.id)
-    .filter(element => STOREY_CATEGORIES.includes(getRepresentedCategory(element)))
-    .some(
-      element =>
-        model.measureElements([element]).maxZ > level.elevation + MAXIMUM_PARAPET_HEIGHT_MM,
+/**
+ * Returns the level at which the top storey ends, counting `storeyLevelId` as a storey. It is empty
+ * or has a roof and parapets. Returns undefined if a storey stands on the highest level.
+ */
+export function findRoofLevel(model: ModelReader, storeyLevelId: Id): Level | undefined {
+  for (const level of listLevels(model).reverse()) {
+    const elements = listDependentElements(model, level.id).filter(element =>
+      STOREY_CATEGORIES.includes(getRepresentedCategory(element)),
     );
-  return hasStorey ? undefined : level;
+    if (
+      level.id === storeyLevelId ||
+      elements.some(element => isStoreyHigh(model, element, level))
+    ) {
+      return findLevelAbove(model, level.id);
+    }
+    if (elements.some(element => element.levelId !== level.id)) {
+      return level;
+    }
+  }
+  return undefined;
+}
+
+function isStoreyHigh(model: ModelReader, element: Element, level: Level): boolean {
+  return (
+    element.levelId === level.id &&
+    model.measureElements([element]).maxZ > level.elevation + MAXIMUM_PARAPET_HEIGHT_MM
+  );
 }

@@ -66,6 +66,15 @@ describe('new levels', () => {
     expect(listDependentValues(editor, id, 'name')).toEqual(['Level 3', 'Level 3 RCP']);
   });
 
+  it('gives the new plans the scale of the existing ones', () => {
+    const editor = createTestEditor();
+    commitCommand(editor, setParameter(['plan-1', 'plan-2'], 'scale', '50'));
+
+    const id = commitCommand(editor, createLevel({ translate }));
+
+    expect(listDependentValues(editor, id, 'scale')).toEqual([50, 50]);
+  });
+
   it('gives a level that is copied in a section its plan and ceiling plan', () => {
     const editor = createTestEditor();
     const transform = { plan: createTranslation({ x: 0, y: 0 }), offsetZ: 2800 };

@@ -1,4 +1,4 @@
-import { copyLevel, setStoreyHeight } from '#features/datums/application';
+import { copyLevel, createLevel, setStoreyHeight } from '#features/datums/application';
 import { setParameter } from '#features/editor/application';
 import { listLevels } from '#features/model/domain';
 import { findRefusalCode } from '#test/builders/commands';
@@ -6,7 +6,7 @@ import { commitCommand, createTestEditor } from '#test/builders/createTestEditor
 import { createTestTextContext } from '#test/builders/createTestTextContext';
 import { createRectangleLoop } from '#test/builders/elements';
 import { addRoof } from '#test/builders/roofs';
-import { getSolidBounds } from '#test/builders/structure';
+import { addColumn, addFooting, addRebar, getSolidBounds } from '#test/builders/structure';
 import { addWall } from '#test/builders/walls';
 
 const { translate } = createTestTextContext();
@@ -27,9 +27,9 @@ function copyFirstStorey(input = {}) {
   );
 }
 
-function addFlatRoof() {
+function addFlatRoof(fields = {}) {
   const boundary = [createRectangleLoop([-500, -500], [6500, 4000])];
-  addRoof(editor, boundary, { levelId: 'level-2', heightOffset: 0, form: 'flat' });
+  addRoof(editor, boundary, { levelId: 'level-2', heightOffset: 0, form: 'flat', ...fields });
 }
 
 /** Returns `base-top` of each element, from the lowest. */
@@ -76,6 +76,33 @@ describe('copying a level with its elements', () => {
 
     expect(listExtents('roof')).toEqual(['6000-6200']);
     expect(listExtents('wall')).toEqual(['0-3000', '3000-6000']);
+  });
+
+  it('raises a roof that was drawn on the copied level, instead of repeating it', () => {
+    addFlatRoof({ levelId: 'level-1', heightOffset: 3000 });
+
+    copyFirstStorey();
+
+    expect(listExtents('roof')).toEqual(['6000-6200']);
+  });
+
+  it('fills the lowest of two empty levels', () => {
+    commitCommand(editor, createLevel({ translate }));
+    addFlatRoof();
+
+    copyFirstStorey();
+
+    expect(listExtents('wall')).toEqual(['0-3000', '3000-6000']);
+    expect(listExtents('roof')).toEqual(['6000-6200']);
+  });
+
+  it('leaves out reinforced footings', () => {
+    addRebar(editor, addFooting(editor, addColumn(editor, [3000, 3000])), { shape: 'mat' });
+
+    copyFirstStorey();
+
+    expect(listExtents('footing')).toEqual(['-400-0']);
+    expect(listExtents('rebar')).toHaveLength(1);
   });
 
   it('raises a parapet like a roof', () => {

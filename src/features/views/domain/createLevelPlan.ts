@@ -4,8 +4,9 @@ import { createUniqueName } from '#shared/domain/naming';
 import { createViewBase } from './createViewBase';
 import { createPlanView, getDefaultViewRange } from './viewFactories';
 import { findPlanNameSuffix, isPlanView } from './viewQueries';
+import { getDefaultScale } from './viewScales';
 
-/** Creates a plan or ceiling plan that is named after its level. */
+/** Creates a plan or ceiling plan that is named after its level, at the scale of the others. */
 export function createLevelPlan({
   levelId,
   kind,
@@ -21,10 +22,18 @@ export function createLevelPlan({
       name,
       levelId,
       viewRange,
+      scale: findStoreyPlan(model)?.scale ?? getDefaultScale(model),
     });
     putRecord('views', view);
     return view.id;
   };
+}
+
+function findStoreyPlan(records: RecordReader): PlanView | undefined {
+  return records
+    .listRecords('views')
+    .filter(isPlanView)
+    .find(view => view.name === records.getRecord('levels', view.levelId).name);
 }
 
 /** Returns the " ceiling" of "Level 1 ceiling", so that a new name is in the project's language. */
