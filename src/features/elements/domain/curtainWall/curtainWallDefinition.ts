@@ -19,6 +19,7 @@ import { CURTAIN_WALL_PARAMETERS } from './editing/curtainWallParameters';
 import { getCurtainHandles } from './editing/getCurtainHandles';
 import { setCurtainCurve, transformCurtainWall } from './editing/gridEdits';
 import { moveJoinedEnds } from './editing/moveJoinedEnds';
+import { moveAbuttingEnds } from './editing/wallAbutments';
 import {
   getCurtainGrid,
   getCurtainWallSize,
@@ -60,7 +61,10 @@ export const curtainWallDefinition: ElementDefinition<CurtainWall> = {
   getCurve: getBaseLineCurve,
   setCurve: setCurtainCurve,
   transform: transformCurtainWall,
-  updateNeighbours: moveJoinedEnds,
+  updateNeighbours: (before, transaction, editedIds) => {
+    moveJoinedEnds(before, transaction, editedIds);
+    moveAbuttingEnds(before, transaction, editedIds);
+  },
   initializeCopy: renumberCopiedDoors,
   completeSplit: restoreDoorMarks,
   getBounds: (wall, records) => {

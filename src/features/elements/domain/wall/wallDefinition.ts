@@ -1,6 +1,7 @@
 import type { Wall } from '#features/model/domain';
 import { getCurveMidpoint } from '#shared/domain/geometry';
 import { getBaseLineCurve, setBaseLineCurve } from '../baseLine';
+import { moveAbuttingEnds } from '../curtainWall/editing/wallAbutments';
 import type { ElementDefinition } from '../ElementDefinition';
 import { copyHostedParts } from '../structure/hostedParts';
 import { detachFromDeletedTops } from './attachment/wallAttachment';
@@ -36,7 +37,10 @@ export const wallDefinition: ElementDefinition<Wall> = {
   setCurve: setBaseLineCurve,
   transform: transformWall,
   updateFromDependencies: detachFromDeletedTops,
-  updateNeighbours: updateWallNeighbours,
+  updateNeighbours: (before, transaction, editedIds) => {
+    updateWallNeighbours(before, transaction, editedIds);
+    moveAbuttingEnds(before, transaction, editedIds);
+  },
   completeSplit: (first, second, transaction) => {
     completeWallSplit(first, second, transaction);
     copyHostedParts(transaction, first.id, second.id);

@@ -211,3 +211,31 @@ describe('curtain wall and its neighbours', () => {
     expect(getBaseLineEnds(editor, otherId)[0]).toEqual([3000, -500]);
   });
 });
+
+describe('the corner of a wall and a curtain wall', () => {
+  let wallId;
+  let curtainWallId;
+
+  beforeEach(() => {
+    wallId = addWall(editor, [6000, 4000], [6000, 0]);
+    curtainWallId = addCurtainWall(editor, [0, 0], [6000, 0]);
+  });
+
+  it('stays closed when the wall moves', () => {
+    commitCommand(editor, moveRecords([wallId], [1200, 0]));
+
+    expect(getBaseLineEnds(editor, curtainWallId)[1]).toEqual([7200, 0]);
+  });
+
+  it('stays closed when the curtain wall moves', () => {
+    commitCommand(editor, moveRecords([curtainWallId], [0, -800]));
+
+    expect(getBaseLineEnds(editor, wallId)[1]).toEqual([6000, -800]);
+  });
+
+  it('opens when the wall leaves the line of the curtain wall', () => {
+    commitCommand(editor, moveRecords([wallId], [1200, 2000]));
+
+    expect(getBaseLineEnds(editor, curtainWallId)[1]).toEqual([6000, 0]);
+  });
+});

@@ -12,7 +12,7 @@ import { getBaseLineCurve } from '../../baseLine';
 import { canFollowEdit } from '../../phasing/canFollowEdit';
 import { findEndIndex } from '../../structure/findEndIndex';
 import { getVerticalExtent } from '../../verticalExtent';
-import { setCurtainCurve } from './gridEdits';
+import { moveCurtainEnd } from './wallAbutments';
 
 /** Keeps the corners of an edited curtain wall: both walls extend to their new intersection. */
 export function moveJoinedEnds(
@@ -22,13 +22,6 @@ export function moveJoinedEnds(
 ): void {
   const { model } = transaction;
   const { baseElevation, topElevation } = getVerticalExtent(before, model);
-  const moveEnd = (wall: CurtainWall, endIndex: number, point: Point2): void =>
-    transaction.updateRecord('elements', wall, draft =>
-      setCurtainCurve(draft, {
-        ...getBaseLineCurve(draft),
-        [endIndex === 0 ? 'start' : 'end']: point,
-      }),
-    );
   const wall = getElement(model, 'curtainWall', before.id);
   const curve = getBaseLineCurve(wall);
   before.baseLine.forEach((point, endIndex) => {
@@ -55,8 +48,8 @@ export function moveJoinedEnds(
       isMovedSideways &&
       getDistance2(corner, wall.baseLine[endIndex]) <= 2 * distance
     ) {
-      moveEnd(other, findEndIndex(other, point), corner);
-      moveEnd(wall, endIndex, corner);
+      moveCurtainEnd(transaction, other, findEndIndex(other, point), corner);
+      moveCurtainEnd(transaction, wall, endIndex, corner);
     }
   });
 }
