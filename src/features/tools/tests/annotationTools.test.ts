@@ -137,6 +137,19 @@ describe('a stroke', () => {
     expect(listAnnotationTexts(editor)).toEqual([['200', '3350', '100', '2350', '200']]);
   });
 
+  it('dimensions the grids if it crosses no wall', () => {
+    [0, 6000, 10_500].forEach(x =>
+      commitCommand(editor, createGrid({ start: { x, y: -3000 }, end: { x, y: 6000 } })),
+    );
+
+    driver.dragThrough([
+      [-800, -2000],
+      [11_000, -2100],
+    ]);
+
+    expect(listAnnotationTexts(editor)).toEqual([['6000', '4500']]);
+  });
+
   it('dimensions the floors that a section cuts', () => {
     addSlab(editor, [createRectangleLoop([0, 0], [6000, 4000])], { levelId: 'level-2' });
     driver.openView(addSection(editor, 2000));

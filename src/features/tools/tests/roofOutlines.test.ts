@@ -78,6 +78,16 @@ describe('the outline of a roof', () => {
     expect(roof).toMatchObject({ levelId: 'level-2', heightOffset: 3000 });
   });
 
+  it('shows a slope of 0° on a flat roof', () => {
+    addGlazedBuilding();
+    driver.session.activateTool('roof');
+    driver.session.setDraftParameter('roofForm', 'flat');
+
+    driver.tapPoints([5000, 3000]);
+
+    expect(driver.getValue('slope:0')).toBe(0);
+  });
+
   it('is refused where no walls enclose the tap', () => {
     expect(() => sketchRoof('buildingOutline', [2000, 2000])).toThrow(
       expect.objectContaining({ code: 'buildingNotFound' }),

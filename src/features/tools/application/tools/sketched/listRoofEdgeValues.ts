@@ -17,6 +17,7 @@ export function listRoofEdgeValues(
   roofEdges: readonly RoofSketchEdge[],
 ): EditableValue<SketchEdges>[] {
   const inset = LABEL_INSET * host.getEnvironment().mmPerPoint;
+  const isFlat = roofEdges.every(({ slope }) => slope === null);
   return roofEdges.map(({ edge, curve, slope, overhang }): EditableValue<SketchEdges> => {
     const position = getCurvePoint(curve, getCurveLength(curve) / 2, inset);
     if (host.getModeId() === 'overhang') {
@@ -36,7 +37,7 @@ export function listRoofEdgeValues(
       key: `slope:${edges.indexOf(edge)}`,
       kind: 'angle',
       labelKey: 'roofs:parameters.slope',
-      value: slope ?? GABLE_SLOPE,
+      value: isFlat ? 0 : (slope ?? GABLE_SLOPE),
       position,
       applyValue: value => updateEdge(edges, edge, { slope: parseSlope(value) }),
     };
