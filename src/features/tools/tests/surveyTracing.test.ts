@@ -1,9 +1,10 @@
 import { getWallLayout } from '#features/elements/domain';
 import { listElementTypes } from '#features/model/domain';
+import { calculateBounds2 } from '#shared/domain/geometry';
 import { createTestDriver } from '#test/builders/createTestDriver';
 import { createRenovation } from '#test/builders/renovations';
 import { addUnderlay, createLinePath, createRectanglePath } from '#test/builders/underlays';
-import { addWall } from '#test/builders/walls';
+import { addWall, addWallLoop } from '#test/builders/walls';
 
 /** A wall that is 200 thick, with openings from 2000 to 2760 and from 4000 to 5510. */
 const PIER_PATHS = [
@@ -228,5 +229,56 @@ describe('a door or window in a traced wall', () => {
     addTracedWall({ phaseCreatedId: 'phase-existing' });
 
     expect(placeElement('door', 4700).width).toBe(900);
+  });
+});
+
+describe('a room in a traced plan', () => {
+  /** The first line is at the tapped point, and the others follow below it. */
+  function placeRoomOnLines(lines, point = [3100, 2050]) {
+    const texts = lines.map((text, index) => ({
+      text,
+      position: { x: 3000, y: 2000 - 300 * index },
+      size: 200,
+      rotation: 0,
+    }));
+    addUnderlay(driver.editor, [{ paths: [createRectanglePath([0, 0], [6000, 4000])], texts }]);
+    driver.typeKeys('RM');
+    driver.tapPoints(point);
+    return driver.listElements('room')[0].name;
+  }
+
+  it.each([
+    [['Kuchyně'], 'Kuchyně'],
+    [['Master', 'bedroom'], 'Master bedroom'],
+    [['W.C.', '2.4 m²'], 'W.C.'],
+    [['Provide a', 'fire door', 'with closer'], 'Room'],
+  ])('is named from the tapped lines %j as "%s"', (lines, expectedName) => {
+    expect(placeRoomOnLines(lines)).toBe(expectedName);
+  });
+
+  it('keeps its own name away from a drawn one', () => {
+    expect(placeRoomOnLines(['Kitchen'], [1000, 1000])).toBe('Room');
+  });
+});
+
+it('lays one floor under all rooms of a building', () => {
+  addWallLoop(driver.editor, [
+    [0, 0],
+    [6000, 0],
+    [6000, 4000],
+    [0, 4000],
+  ]);
+  addWall(driver.editor, [3000, 0], [3000, 4000]);
+  driver.typeKeys('SB');
+  driver.session.setMode('buildingOutline');
+
+  driver.tapPoints([1000, 1000]);
+  driver.pressKey('Enter');
+
+  expect(calculateBounds2(driver.listElements('floor')[0].boundary[0])).toEqual({
+    minX: -100,
+    minY: -100,
+    maxX: 6100,
+    maxY: 4100,
   });
 });

@@ -4,6 +4,7 @@ export { convertToPaperColour } from './graphics/batchPaint';
 export * from './graphics/drawBatches';
 export * from './graphics/drawCadPreview';
 export * from './graphics/drawPhoto';
+export * from './tracing/findDrawnName';
 export * from './tracing/findDrawnOpening';
 export * from './tracing/otherFace';
 export * from './tracing/pickUnderlays';

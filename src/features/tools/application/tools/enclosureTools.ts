@@ -2,12 +2,13 @@ import type { Editor } from '#features/editor/application';
 import { createRoom, createSlab, createSlabInEnclosure } from '#features/elements/application';
 import { createRoomDraft, createSlabDraft, findEnclosure } from '#features/elements/domain';
 import type { Command, Document, Id } from '#features/model/domain';
+import { findDrawnName } from '#features/underlays/domain';
 import { isPointInRegion, type Point2, type Region } from '#shared/domain/geometry';
-import { drawPoint, drawRegions } from '../../domain';
+import { drawPoint, drawRegions, getToleranceMm } from '../../domain';
 import { startPlacementTool } from '../machines/placement/startPlacementTool';
 import { SKETCH_MODES } from '../machines/sketch/edgeEditors';
 import { startSketchTool } from '../machines/sketch/startSketchTool';
-import type { RunningTool, ToolBehaviour } from '../Tool';
+import type { RunningTool, ToolBehaviour, ToolPointer } from '../Tool';
 import type { ToolHost } from '../ToolHost';
 import { createSlabSketch } from './sketched/slabSketch';
 
@@ -16,9 +17,17 @@ type SlabCategory = 'floor' | 'ceiling';
 export const ROOM_TOOL: ToolBehaviour = {
   createDraft: (model, levelId, translate) =>
     createRoomDraft(model, levelId, translate('elements:categories.room', { count: 1 })),
-  start: host =>
-    startEnclosureTool(host, 'room', point => createRoom({ ...host.getDraft('room'), point })),
+  start: host => startEnclosureTool(host, 'room', pointer => createRoomAt(host, pointer)),
 };
+
+/** A room that is placed on a name in an underlay takes that name. */
+function createRoomAt(host: ToolHost, pointer: ToolPointer): Command<unknown> {
+  const { point } = pointer;
+  const draft = host.getDraft('room');
+  const radius = getToleranceMm('pick', pointer);
+  const name = findDrawnName(host.editor.model, host.view.getView(), point, radius) ?? draft.name;
+  return createRoom({ ...draft, name, point });
+}
 
 export function createSlabTool(category: SlabCategory): ToolBehaviour {
   const wrapHost = (host: ToolHost): ToolHost =>
@@ -26,12 +35,16 @@ export function createSlabTool(category: SlabCategory): ToolBehaviour {
       ? reportCeilingCommits(host)
       : host;
   const startInEnclosure = (host: ToolHost): RunningTool =>
-    startEnclosureTool(wrapHost(host), category, point =>
+    startEnclosureTool(wrapHost(host), category, ({ point }) =>
       createSlabInEnclosure({ ...host.getDraft(category), point }),
     );
   return {
     createDraft: (model, levelId) => createSlabDraft(model, category, levelId),
-    modes: [{ id: 'enclosure', start: startInEnclosure }, ...SKETCH_MODES],
+    modes: [
+      { id: 'enclosure', start: startInEnclosure },
+      ...(category === 'floor' ? [{ id: 'buildingOutline' } as const] : []),
+      ...SKETCH_MODES,
+    ],
     start: host =>
       startSketchTool(
         wrapHost(host),
@@ -57,16 +70,17 @@ function reportCeilingCommits(host: ToolHost): ToolHost {
 function startEnclosureTool(
   host: ToolHost,
   category: SlabCategory | 'room',
-  createCommand: (point: Point2) => Command<unknown>,
+  createCommand: (pointer: ToolPointer) => Command<unknown>,
 ): RunningTool {
   const findRegion = createRegionFinder(host.editor);
   return startPlacementTool(host, {
     promptKey: 'tools:prompts.enclosure',
     hasSolids: category !== 'room',
-    findPlacement: ({ point }) => {
+    findPlacement: pointer => {
+      const { point } = pointer;
       const region = findRegion(host.getDraft(category).levelId, point);
       return {
-        command: createCommand(point),
+        command: createCommand(pointer),
         drawPreview: () => [
           ...drawRegions(region ? [region] : []),
           drawPoint(point, host.getEnvironment().mmPerPoint),
