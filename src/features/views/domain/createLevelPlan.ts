@@ -4,7 +4,7 @@ import { createUniqueName } from '#shared/domain/naming';
 import { createViewBase } from './createViewBase';
 import { createPlanView, getDefaultViewRange } from './viewFactories';
 import { findPlanNameSuffix, isPlanView } from './viewQueries';
-import { getDefaultScale } from './viewScales';
+import { getDefaultScale, listScales } from './viewScales';
 
 /** Creates a plan or ceiling plan that is named after its level, at the scale of the others. */
 export function createLevelPlan({
@@ -22,18 +22,22 @@ export function createLevelPlan({
       name,
       levelId,
       viewRange,
-      scale: findStoreyPlan(model)?.scale ?? getDefaultScale(model),
+      scale: getStoreyPlanScale(model),
     });
     putRecord('views', view);
     return view.id;
   };
 }
 
-function findStoreyPlan(records: RecordReader): PlanView | undefined {
-  return records
+/** A plan keeps its scale when the project's units change, and a new plan must not inherit that one. */
+function getStoreyPlanScale(records: RecordReader): number {
+  const defaultScale = getDefaultScale(records);
+  const scales = listScales(records.getProject().units, defaultScale);
+  const plan = records
     .listRecords('views')
     .filter(isPlanView)
     .find(view => view.name === records.getRecord('levels', view.levelId).name);
+  return plan && scales.includes(plan.scale) ? plan.scale : defaultScale;
 }
 
 /** Returns the " ceiling" of "Level 1 ceiling", so that a new name is in the project's language. */

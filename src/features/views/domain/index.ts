@@ -30,4 +30,4 @@ export * from './formatElevation';
 export * from './filter/filterRules';
 export * from './sheetQueries';
 export * from './frameView';
-export * from './isBuildingBehindElevation';
+export * from './isBuildingBeyondElevation';

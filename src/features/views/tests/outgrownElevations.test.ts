@@ -1,7 +1,7 @@
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addWall } from '#test/builders/walls';
 import { moveElevationOutside } from '../application';
-import { createSectionView, isBuildingBehindElevation } from '../domain';
+import { createSectionView, isBuildingBeyondElevation } from '../domain';
 
 /** The elevation looks north from y = -4000. */
 function createEditorWithElevation({ wallStartY, ...fields }) {
@@ -19,15 +19,20 @@ function createEditorWithElevation({ wallStartY, ...fields }) {
   return { editor, getView: () => editor.model.getRecord('views', view.id) };
 }
 
-describe('isBuildingBehindElevation', () => {
+describe('isBuildingBeyondElevation', () => {
   it.each([
     ['a wall that passes the marker', { wallStartY: -6000 }, true],
     ['a wall in front of the marker', { wallStartY: -3000 }, false],
+    [
+      'a wall beside the elevation',
+      { wallStartY: 0, sectionLine: [2000, 9000].map(x => ({ x, y: -4000 })) },
+      true,
+    ],
     ['an elevation with a far clip', { wallStartY: -6000, farClip: 3000 }, false],
   ])('handles %s', (_name, input, expected) => {
     const { editor, getView } = createEditorWithElevation(input);
 
-    expect(isBuildingBehindElevation(editor.model, getView())).toBe(expected);
+    expect(isBuildingBeyondElevation(editor.model, getView())).toBe(expected);
   });
 });
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCommandRunner } from '#features/editor';
@@ -21,6 +21,17 @@ export function CopyToLevelsDialog({ ids, onClose }: CopyToLevelsDialogProps): R
   const format = useUnitFormat();
   const [levelIds, setLevelIds] = useState<readonly Id[]>([]);
   const [errorMessage, setErrorMessage] = useState<string>();
+  const confirmationRef = useRef<string>(undefined);
+
+  // An earlier toast would go to the dialog's own host, and disappear with it.
+  useEffect(
+    () => () => {
+      if (confirmationRef.current) {
+        showToast(confirmationRef.current);
+      }
+    },
+    [],
+  );
 
   const levels = listLevels(editor.model);
   const elementLevelIds = new Set(ids.map(id => editor.model.findRecord('elements', id)?.levelId));
@@ -37,8 +48,8 @@ export function CopyToLevelsDialog({ ids, onClose }: CopyToLevelsDialogProps): R
     );
     setErrorMessage(message);
     if (message === undefined) {
+      confirmationRef.current = t('selectionBar.copiedToLevels', { count: chosenLevels.length });
       onClose();
-      showToast(t('selectionBar.copiedToLevels', { count: chosenLevels.length }));
     }
   }
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useCommandRunner } from '#features/editor';
 import type { Id } from '#features/model/domain';
 import { moveElevationOutside } from '#features/views/application';
-import { isBuildingBehindElevation } from '#features/views/domain';
+import { isBuildingBeyondElevation } from '#features/views/domain';
 import { AppText, Button, FloatingCard, IconButton, useIsCompactLayout } from '#shared/ui';
 import { getActiveViewId } from '../../application';
 import {
@@ -16,7 +16,7 @@ import {
   useWorkspaceState,
 } from '../../hooks/WorkspaceContext';
 
-/** Offers to move an elevation that the building has outgrown, and that shows a section instead. */
+/** Offers to move an elevation that cuts the building, or whose ground line ends under it. */
 export function ElevationNotice(): React.JSX.Element | null {
   const { t } = useTranslation('workspace');
   const { runCommand } = useCommandRunner(useWorkspace().editor);
@@ -29,7 +29,7 @@ export function ElevationNotice(): React.JSX.Element | null {
   const isPageOpen = useWorkspaceState(state => state.pageId !== undefined);
 
   const isHidden = isToolActive || hasSelection || isPageOpen || dismissedViewIds.includes(view.id);
-  if (isHidden || !isBuildingBehindElevation(model, view)) {
+  if (isHidden || !isBuildingBeyondElevation(model, view)) {
     return null;
   }
   return (
