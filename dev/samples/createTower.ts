@@ -174,7 +174,7 @@ function buildFlats(
     ]);
     storey.addRoom('Bedroom', getPosition(left + 1600, 2000));
     storey.addRoom('Living', getPosition(right - 2100, 2000));
-    storey.addRoom('Bath', getPosition(left + 1300, 6600), 'Gypsum board ceiling');
+    storey.addRoom('Bath', getPosition(left + 1300, 6600), 'Plasterboard ceiling');
     storey.addRoom('Hall', getPosition(right - 2600, 7000));
   }
 }
