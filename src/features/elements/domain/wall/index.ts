@@ -1,3 +1,4 @@
+export type { Prism } from './cells';
 export * from './createWallDraft';
 export * from './geometry/getWallFootprint';
 export * from './getWallLayout';

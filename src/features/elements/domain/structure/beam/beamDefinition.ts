@@ -40,6 +40,7 @@ import {
 import { getBandReferences } from '../getBandReferences';
 import { copyHostedParts } from '../hostedParts';
 import { getMemberVolume } from '../profile/readProfile';
+import { buildBeamSolids } from './buildBeamSolids';
 import { getBeamBand, getBeamExtent, getBeamLayout } from './getBeamLayout';
 import { getBeamShape } from './getBeamShape';
 
@@ -107,14 +108,13 @@ export const beamDefinition: ElementDefinition<Beam> = {
         spans.reduce((sum, { start, end }) => sum + end - start, 0) * getSlopeFactor(layout.top)
       );
     }),
-    createQuantityParameter('volume', 'volume', (beam: Beam, model) => {
-      const { layout, solids } = getBeamShape(model, beam.id);
-      return getMemberVolume(layout.profile, solids);
-    }),
+    createQuantityParameter('volume', 'volume', (beam: Beam, model) =>
+      getMemberVolume(getBeamLayout(beam, model).profile, buildBeamSolids(beam, model)),
+    ),
     COMMENTS_PARAMETER,
   ],
   validate: beam => validateChordLength(beam, MINIMUM_LENGTH_MM),
-  buildSolids: (beam, { model }) => getBeamShape(model, beam.id).solids,
+  buildSolids: (beam, { model }) => buildBeamSolids(beam, model),
   buildPlanSymbol: buildOverheadSymbol,
   getPlanRegions: (beam, model) => getBeamShape(model, beam.id).planRegions,
   getHandles: getBeamHandles,

@@ -9,6 +9,7 @@ import {
   getPlaneZ,
   normalize3,
   offsetPlane,
+  roundLength,
   scale2,
   sliceCurve,
 } from '#shared/domain/geometry';
@@ -69,8 +70,8 @@ export function getBeamExtent(
   points: readonly Point2[],
 ): VerticalExtent {
   return {
-    baseElevation: Math.min(...points.map(point => getPlaneZ(bottom, point))),
-    topElevation: Math.max(...points.map(point => getPlaneZ(top, point))),
+    baseElevation: roundLength(Math.min(...points.map(point => getPlaneZ(bottom, point)))),
+    topElevation: roundLength(Math.max(...points.map(point => getPlaneZ(top, point)))),
   };
 }
 

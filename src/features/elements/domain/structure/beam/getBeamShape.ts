@@ -1,16 +1,8 @@
 import { getElement, type Id, type ModelReader } from '#features/model/domain';
 import {
   clipRegionsToPositiveZ,
-  clipSolid,
-  clipSolidsBetween,
   createBandRegion,
   createSlopedPlane,
-  dot2,
-  extrudeRegion,
-  getDirection2,
-  getLeftNormal,
-  getLoopCurves,
-  getSlopeFactor,
   intersectRegions,
   JOIN_TOLERANCE_MM,
   projectOntoCurve,
@@ -18,12 +10,10 @@ import {
   sliceCurve,
   subtractRegions,
 } from '#shared/domain/geometry';
-import type { Curve, Point2, Region, Ring } from '#shared/domain/geometry';
-import type { ElementSolid } from '../../ElementDefinition';
+import type { Curve, Region, Ring } from '#shared/domain/geometry';
 import { isSliver } from '../../enclosure/isSliver';
-import { extrudeProfile } from '../profile/readProfile';
 import { getBeamJoins } from './getBeamJoins';
-import { getBeamBand, getBeamExtent, getBeamLayout, type BeamLayout } from './getBeamLayout';
+import { getBeamBand, getBeamLayout, type BeamLayout } from './getBeamLayout';
 
 /** A part of a beam between its supports, as distances in plan from the start of the base line. */
 export interface BeamSpan {
@@ -35,7 +25,10 @@ interface BeamShape {
   readonly layout: BeamLayout;
   readonly spans: readonly BeamSpan[];
   readonly planRegions: readonly Region[];
-  readonly solids: ElementSolid[];
+  /** The convex outline with its mitres, before it is cut back at supports. */
+  readonly band: readonly Region[];
+  /** True for a solid rectangular section. */
+  readonly isCast: boolean;
 }
 
 /** The longest mitre, in widths of the beam. */
@@ -78,16 +71,15 @@ function buildBeamShape(model: ModelReader, beamId: Id): BeamShape {
   return {
     layout,
     planRegions,
+    band,
+    isCast,
     spans: segments
       .map(({ start, end }) => ({ start: Math.max(0, start), end: Math.min(length, end) }))
       .filter(({ start, end }) => start < end),
-    solids: planRegions.flatMap(region =>
-      isCast ? buildCastSolids(layout, region) : buildRolledSolids(layout, region[0]),
-    ),
   };
 }
 
-function getRingSpan(curve: Curve, ring: Ring): BeamSpan {
+export function getRingSpan(curve: Curve, ring: Ring): BeamSpan {
   const distances = ring.map(point => projectOntoCurve(curve, point).distanceAlong);
   return { start: Math.min(...distances), end: Math.max(...distances) };
 }
@@ -99,39 +91,6 @@ function subtractBeamSpan(spans: BeamSpan[], removed: BeamSpan): BeamSpan[] {
       { start: Math.max(start, removed.end), end },
     ])
     .filter(({ start, end }) => end - start > JOIN_TOLERANCE_MM);
-}
-
-function buildCastSolids(layout: BeamLayout, region: Region): ElementSolid[] {
-  const { baseElevation, topElevation } = getBeamExtent(layout, region[0]);
-  const prism = extrudeRegion(region, { minZ: baseElevation, maxZ: topElevation });
-  return clipSolidsBetween([prism], [layout.bottom], [layout.top]).map(solid => ({
-    solid,
-    materialId: layout.profile.materialId,
-  }));
-}
-
-/** Cuts an overlong extrusion at the edges of the convex `ring` that cross the beam. */
-function buildRolledSolids({ curve, profile, frame, top }: BeamLayout, ring: Ring): ElementSolid[] {
-  const span = getRingSpan(curve, ring);
-  const slopeFactor = getSlopeFactor(top);
-  const { solid, materialId } = extrudeProfile(profile, {
-    frame,
-    minZ: (span.start - profile.depth) * slopeFactor,
-    maxZ: (span.end + profile.depth) * slopeFactor,
-  });
-  const getOffset = (point: Point2): number => projectOntoCurve(curve, point).leftOffset;
-  return getLoopCurves(ring)
-    .filter(({ start, end }) => Math.abs(getOffset(end) - getOffset(start)) > JOIN_TOLERANCE_MM)
-    .reduce(
-      (solids, { start, end }) => {
-        const normal = { ...getLeftNormal(getDirection2(end, start)), z: 0 };
-        return solids.flatMap(
-          part => clipSolid(part, { normal, distance: dot2(normal, start) }) ?? [],
-        );
-      },
-      [solid],
-    )
-    .map(part => ({ solid: part, materialId }));
 }
 
 /** Cached. The beam, cut back at its supports and mitred with its neighbours. */

@@ -25,7 +25,8 @@ import { convertToPlanRing } from '../planFrame';
 import { createRectangularShape } from '../profile/profileShapes';
 import { getMemberVolume } from '../profile/readProfile';
 import { validateExtentHeight } from '../validateSize';
-import { buildColumnSolids, getColumnLayout, type ColumnLayout } from './getColumnLayout';
+import { buildColumnSolids } from './buildColumnSolids';
+import { getColumnLayout, type ColumnLayout } from './getColumnLayout';
 import { moveSupportedBeams } from './moveSupportedBeams';
 
 const MINIMUM_HEIGHT_MM = 10;

@@ -1,10 +1,9 @@
 import { getFamilyType, type Column, type RecordReader } from '#features/model/domain';
 import { convertToRadians, createUnitVector } from '#shared/domain/geometry';
 import type { Frame3, Ring } from '#shared/domain/geometry';
-import type { ElementSolid } from '../../ElementDefinition';
 import { getVerticalExtent, type VerticalExtent } from '../../verticalExtent';
 import { convertToPlanRing, createPlanFrame } from '../planFrame';
-import { extrudeProfile, readProfile, type Profile } from '../profile/readProfile';
+import { readProfile, type Profile } from '../profile/readProfile';
 
 export interface ColumnLayout extends VerticalExtent {
   readonly profile: Profile;
@@ -23,9 +22,4 @@ export function getColumnLayout(column: Column, records: RecordReader): ColumnLa
     frame,
     outline: convertToPlanRing(frame, profile.region[0]),
   };
-}
-
-export function buildColumnSolids(column: Column, records: RecordReader): ElementSolid[] {
-  const { profile, frame, baseElevation, topElevation } = getColumnLayout(column, records);
-  return [extrudeProfile(profile, { frame, minZ: baseElevation, maxZ: topElevation })];
 }

@@ -36,6 +36,7 @@ import { getWallLayout } from '../../wall/getWallLayout';
 import { getBeamShape, type BeamSpan } from '../beam/getBeamShape';
 import { getColumnLayout } from '../column/getColumnLayout';
 import { getFootingLayout } from '../footing/getFootingLayout';
+import { isConcrete } from '../isConcrete';
 import { createPlanFrame } from '../planFrame';
 import type { Profile } from '../profile/readProfile';
 import type { ConcreteBody } from './ConcreteBody';
@@ -59,10 +60,6 @@ export function findConcreteBody(model: ModelReader, hostId: Id): ConcreteBody |
 function buildConcreteBody(model: ModelReader, hostId: Id): ConcreteBody | undefined {
   const body = findBody(model, model.getRecord('elements', hostId));
   return body && isConcrete(model, body) ? body : undefined;
-}
-
-function isConcrete(records: RecordReader, { materialId }: { materialId: Id }): boolean {
-  return records.getRecord('materials', materialId).cutPattern === 'concrete';
 }
 
 function findBody(model: ModelReader, host: Element): ConcreteBody | undefined {

@@ -1,7 +1,13 @@
+import type { Region } from '#shared/domain/geometry';
+
 /** A range of elevations. They are rounded to the length precision, so they compare exactly. */
 export interface Span {
   readonly minZ: number;
   readonly maxZ: number;
+}
+
+export interface Prism extends Span {
+  readonly region: Region;
 }
 
 /** Spans that only touch do not overlap. */

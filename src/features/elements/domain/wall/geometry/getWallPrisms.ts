@@ -7,18 +7,14 @@ import {
   subtractCell,
   uniteCells,
   type Cell,
-  type Span,
+  type Prism,
 } from '../cells';
 import { getWallShape } from '../joins';
 import { buildEmbeddedVoid } from './listEmbeddedCells';
 import { listPartInputs } from './getWallSolids';
 
-export interface Prism extends Span {
-  readonly region: Region;
-}
-
 interface WallPrisms {
-  /** All layers together, joined and cut by columns, but not by openings or an attached top. */
+  /** All layers, joined and cut by columns and beams, but not by openings or an attached top. */
   readonly body: Prism[];
   /** What each curtain wall that stands in the wall removes from `body`. */
   readonly voids: { readonly curtainWallId: Id; readonly prisms: Prism[] }[];
@@ -27,11 +23,11 @@ interface WallPrisms {
 export function getWallPrisms(model: ModelReader, wallId: Id): WallPrisms {
   const shape = getWallShape(model, wallId);
   const cells = listPartInputs(model, shape).flatMap(part => part.cells);
-  const columnCells = model
-    .searchElements(shape.bounds, ['column'])
-    .flatMap(column => buildEmbeddedVoid(model, shape, column));
+  const memberCells = model
+    .searchElements(shape.bounds, ['column', 'beam'])
+    .flatMap(member => buildEmbeddedVoid(model, shape, member));
   return {
-    body: stackCells(columnCells.reduce<readonly Cell[]>(subtractCell, cells)),
+    body: stackCells(memberCells.reduce<readonly Cell[]>(subtractCell, cells)),
     voids: model
       .searchElements(shape.bounds, ['curtainWall'])
       .map(curtainWall => ({

@@ -46,7 +46,7 @@ export function proposeMember(
   }
   return {
     products: [product],
-    variants: elements.map(element => [element]),
+    variants: elements.flatMap(element => [[element], [{ ...element, shouldKeepOverlaps: true }]]),
     isMatch: createShapeTest(member.base.id, member.shape),
   };
 }

@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { angleSchema, idSchema, lengthSchema, lineSchema, point2Schema } from '../values';
 import { topConstraintSchema, typedElementSchema, verticalExtentFields } from './elementBase';
 
-export const columnSchema = typedElementSchema.extend({
+const memberSchema = typedElementSchema.extend({
+  /** True for an imported member that overlaps a floor in its file, which takes no volume from it. */
+  shouldKeepOverlaps: z.boolean().optional(),
+});
+
+export const columnSchema = memberSchema.extend({
   category: z.literal('column'),
   point: point2Schema,
   rotation: angleSchema,
@@ -12,7 +17,7 @@ export const columnSchema = typedElementSchema.extend({
 export type Column = z.infer<typeof columnSchema>;
 
 /** A beam belongs to the storey that it spans overhead. */
-export const beamSchema = typedElementSchema.extend({
+export const beamSchema = memberSchema.extend({
   category: z.literal('beam'),
   baseLine: lineSchema,
   height: verticalExtentFields.height,
