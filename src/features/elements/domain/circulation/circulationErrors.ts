@@ -4,6 +4,7 @@ export const createCirculationError = createRuleErrorFactory<
   | 'arcTooLong'
   | 'curveTooTight'
   | 'legsNotTrimmable'
+  | 'headroomOutOfRange'
   | 'heightOutOfRange'
   | 'legTooShort'
   | 'pathLengthOutOfRange'
@@ -21,6 +22,7 @@ export const createCirculationError = createRuleErrorFactory<
 
 /** In mm. They keep the geometry valid and its size bounded, and are not building regulations. */
 const LENGTH_RANGES = {
+  headroom: { minimum: 1000, maximum: 10_000 },
   height: { minimum: 300, maximum: 3000 },
   pathLength: { minimum: 50, maximum: 500_000 },
   rise: { minimum: 10, maximum: 50_000 },

@@ -12,6 +12,7 @@ import {
   transformPath,
   type Bounds3,
 } from '#shared/domain/geometry';
+import { validateLength } from '../circulation/circulationErrors';
 import type { ElementDefinition } from '../ElementDefinition';
 import { getBoundsIfValid } from '../roof/getBoundsIfValid';
 import { getVerticalExtent, raiseBase, raiseTop } from '../verticalExtent';
@@ -29,7 +30,12 @@ export function createWalkwayBehaviour<Target extends Walkway>(): Omit<
   'labelKey' | 'parameters'
 > {
   return {
-    validate: getWalkwayLayout,
+    validate: (walkway, records) => {
+      getWalkwayLayout(walkway, records);
+      if (walkway.headroom !== undefined) {
+        validateLength('headroom', walkway.headroom);
+      }
+    },
     getBounds: (walkway, records) =>
       getBoundsIfValid(() => getLayoutBounds(getWalkwayLayout(walkway, records))),
     getReferences: (walkway, model) => listReferences(getWalkwayLayout(walkway, model)),

@@ -1,7 +1,10 @@
 import type { Id, ModelReader, RecordReader, Walkway } from '#features/model/domain';
 import { JOIN_TOLERANCE_MM, weldRegions, type Bounds3, type Region } from '#shared/domain/geometry';
+import { readCirculationType } from '../circulation/circulationFamilies';
 import { getVerticalExtent } from '../verticalExtent';
 import { getWalkwayLayout } from './getWalkwayLayout';
+import { selectPartsAbove } from './selectPartsAbove';
+import type { WalkwayLayout } from './WalkwayLayout';
 import { getFootprint } from './walkwayOutline';
 
 /** A slab whose top is no higher above the base, such as a finish, is the floor that it stands on. */
@@ -31,12 +34,24 @@ export function listWalkwayOpenings(model: ModelReader, slabBounds: Bounds3): Re
   return model
     .searchElements(slabBounds, ['stair', 'ramp'])
     .filter(walkway => walkway.hasOpening && isPassingThrough(walkway, slabBounds, model))
-    .flatMap(walkway => model.derive(buildOpening, walkway.id));
+    .flatMap(walkway => {
+      if (walkway.headroom === undefined) {
+        return model.derive(buildWholeOpening, walkway.id);
+      }
+      const { nosing = 0 } = readCirculationType(model, walkway.typeId).lengths;
+      const highestClearElevation = slabBounds.minZ - walkway.headroom;
+      return buildOpening(
+        selectPartsAbove(getWalkwayLayout(walkway, model), highestClearElevation, nosing),
+      );
+    });
+}
+
+function buildWholeOpening(model: ModelReader, id: Id): Region[] {
+  return buildOpening(getWalkwayLayout(getWalkway(model, id), model));
 }
 
 /** The opening includes the eye of a spiral, and a well that is narrower than a flight. */
-function buildOpening(model: ModelReader, id: Id): Region[] {
-  const layout = getWalkwayLayout(getWalkway(model, id), model);
+function buildOpening(layout: WalkwayLayout): Region[] {
   const footprint = getFootprint(layout);
   return weldRegions([...footprint, ...weldRegions(footprint, layout.width / 2)]).map(
     ([outerRing]) => [outerRing],

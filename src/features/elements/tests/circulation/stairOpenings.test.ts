@@ -1,6 +1,7 @@
 import { deleteRecords, setParameter } from '#features/editor/application';
 import { getBoundsCorners } from '#shared/domain/geometry';
 import { addStair, L_PATH, STRAIGHT_PATH, U_PATH } from '#test/builders/circulation';
+import { findRefusalCode } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addSlab, getMaterialVolume, getParameterValue } from '#test/builders/elements';
 import { getElementGeometry } from '../../domain';
@@ -18,6 +19,43 @@ beforeEach(() => {
 function getOpeningArea(id = floorId) {
   return SLAB_AREA - getMaterialVolume(editor, id, 'concrete') / 200;
 }
+
+describe('stair opening that starts where the headroom ends', () => {
+  const RISER = 3000 / 17;
+
+  /** The pitch line starts one riser above the base, and the underside of the floor is at 2800. */
+  const getCoveredLength = headroom => ((2800 - headroom - RISER) / RISER) * 260;
+
+  it.each([
+    ['a straight stair', STRAIGHT_PATH, 4160],
+    ['an L', L_PATH, 4900],
+  ])('leaves 2100 above the pitch line of %s', (_name, path, length) => {
+    const id = addStair(editor, path);
+
+    commitCommand(editor, setParameter([id], 'isOpeningShortened', true));
+
+    expect(getOpeningArea() / 1000).toBeCloseTo(length - getCoveredLength(2100), 2);
+  });
+
+  it('covers a landing that has enough headroom', () => {
+    addStair(editor, L_PATH, { headroom: 1000 });
+
+    const upperFlightLength = ((3000 - 1800) / RISER) * 260;
+    expect(getOpeningArea() / 1000).toBeCloseTo(upperFlightLength, 2);
+  });
+
+  it('has the whole outline if the first step lacks the headroom', () => {
+    addStair(editor, STRAIGHT_PATH, { headroom: 2700 });
+
+    expect(getOpeningArea()).toBeCloseTo(4160 * 1000, 0);
+  });
+
+  it('refuses a headroom of 0', () => {
+    const id = addStair(editor, STRAIGHT_PATH, { headroom: 2100 });
+
+    expect(findRefusalCode(editor, setParameter([id], 'headroom', 0))).toBe('headroomOutOfRange');
+  });
+});
 
 describe('stair opening', () => {
   it.each([

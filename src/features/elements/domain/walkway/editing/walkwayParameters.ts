@@ -1,12 +1,8 @@
 import { WALKWAY_LOCATION_LINES } from '#features/model/domain';
 import type { ParameterDescriptor, Walkway } from '#features/model/domain';
-import {
-  COMMENTS_PARAMETER,
-  createBooleanFieldParameter,
-  createLengthFieldParameter,
-  PINNED_PARAMETER,
-} from '../../parameters';
+import { COMMENTS_PARAMETER, createLengthFieldParameter, PINNED_PARAMETER } from '../../parameters';
 import { EXTENT_PARAMETERS } from '../../verticalExtent';
+import { OPENING_PARAMETERS } from './openingParameters';
 import { RAILINGS_OPTION } from './railingsOption';
 
 export const WALKWAY_PARAMETERS: readonly ParameterDescriptor<Walkway>[] = [
@@ -25,7 +21,7 @@ export const WALKWAY_PARAMETERS: readonly ParameterDescriptor<Walkway>[] = [
     },
   },
   RAILINGS_OPTION,
-  { ...createBooleanFieldParameter('hasOpening'), isToolOption: true },
+  ...OPENING_PARAMETERS,
   PINNED_PARAMETER,
   createLengthFieldParameter('width', 'dimensions'),
   COMMENTS_PARAMETER,

@@ -11,8 +11,7 @@ import {
 } from '#shared/domain/geometry';
 import { clipPolyline } from '#shared/domain/patterns';
 import type { PlanSymbolContext } from '../../ElementDefinition';
-import { getSketchRegions } from '../../sketch/sketchGeometry';
-import { getSlabExtent } from '../../slab/slabGeometry';
+import { getSlabExtent, getSlabRegions } from '../../slab/slabGeometry';
 import { getVerticalExtent } from '../../verticalExtent';
 import { getWalkwayLayout } from '../getWalkwayLayout';
 import { isPassingThrough } from '../walkwayOpenings';
@@ -27,7 +26,7 @@ export function isNearCut(topElevation: number, cutElevation: number): boolean {
   return topElevation > cutElevation - MAXIMUM_SYMBOL_DEPTH_MM;
 }
 
-/** Removes the parts of `lines` that lie under a floor which `walkway` does not cut, or under the next stair. */
+/** Removes the parts of `lines` that lie under a floor or under the next stair. */
 export function removeCoveredLines(
   lines: readonly Polyline[],
   walkway: Walkway,
@@ -36,9 +35,10 @@ export function removeCoveredLines(
   const { baseElevation, topElevation } = getVerticalExtent(walkway, model);
   const bounds = expandBounds2(calculateBounds2(lines.flat()), JOIN_TOLERANCE_MM);
   const searchBounds = extrudeBounds(bounds, baseElevation, cutElevation);
-  const floorRegions = (walkway.hasOpening ? [] : model.searchElements(searchBounds, ['floor']))
+  const isWhollyOpen = walkway.hasOpening && walkway.headroom === undefined;
+  const floorRegions = (isWhollyOpen ? [] : model.searchElements(searchBounds, ['floor']))
     .filter(floor => isPassingThrough(walkway, getSlabExtent(floor, model), model))
-    .flatMap(floor => getSketchRegions(floor.boundary));
+    .flatMap(floor => getSlabRegions(floor, model));
   const walkwayRegions = model
     .searchElements(searchBounds, ['stair', 'ramp'])
     .filter(other => getVerticalExtent(other, model).baseElevation >= topElevation)

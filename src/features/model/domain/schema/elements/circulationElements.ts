@@ -17,6 +17,8 @@ const walkwaySchema = typedElementSchema.extend({
   width: lengthSchema,
   /** True if it cuts the floors and ceilings that it passes through. */
   hasOpening: z.boolean(),
+  /** The opening starts where the clear height would be less. Without it, it has the whole outline. */
+  headroom: lengthSchema.optional(),
 });
 
 export const stairSchema = walkwaySchema.extend({
