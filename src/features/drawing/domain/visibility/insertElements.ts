@@ -14,8 +14,8 @@ const QUEUE_GROWTH_PER_STEP = 150;
 /** A solid with more front faces queues all of them, which keeps the step short. */
 const MAXIMUM_UNQUEUED_FACES = 3;
 
-/** At equal depths larger items come first, so that the lines of smaller ones divide few cells. */
-const SIZE_WEIGHT = 1e-5;
+/** At similar depths larger items come first, so that the lines of smaller ones divide few cells. */
+const SIZE_WEIGHT = 0.02;
 
 /** `cell` encloses the item, so that its search need not start at the root. */
 type QueueEntry =
@@ -112,7 +112,7 @@ function addSolid(search: Search, solid: ProjectedSolid, outerCell: Cell): void 
     if (nearestDepth > maximumDepth || !isInArea(bounds)) {
       continue;
     }
-    // Nothing that is still waiting can be in front of a cut, or of this solid's nearest face.
+    // A cut, or the nearest face of the nearest solid, would leave the queue at once.
     if (
       faces.length <= MAXIMUM_UNQUEUED_FACES &&
       nearestDepth <= solidDepth + DRAWING_TOLERANCE_MM

@@ -70,9 +70,12 @@ function isolateBounds(leaf: Cell, bounds: Bounds2): Cell | undefined {
     return leaf;
   }
 
-  // The side that the leaf exceeds most, with the inside on its left.
+  // The shorter split divides fewer of the later faces. `line` has the inside on its left.
+  const isSplitVertical =
+    excessX > DRAWING_TOLERANCE_MM &&
+    (excessY <= DRAWING_TOLERANCE_MM || maxY - minY <= maxX - minX);
   let line: Line;
-  if (excessX >= excessY) {
+  if (isSplitVertical) {
     line =
       excessX === leftExcess
         ? { normalX: 1, normalY: 0, offset: -bounds.minX }
