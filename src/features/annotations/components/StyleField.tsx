@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { AnnotationStyle } from '#features/model/domain';
 import { formatNumber } from '#shared/domain/units';
-import { AppText, Select, SwitchRow, useUnitFormat } from '#shared/ui';
+import { FieldRow, Select, SwitchRow, useUnitFormat } from '#shared/ui';
 import { STYLE_CHOICES, type StyleGraphics } from '../domain';
 import { StylePicture } from './StylePicture';
 
@@ -33,22 +32,17 @@ export function StyleField({
     );
   }
   return (
-    <View className="flex-row items-center gap-2">
-      <AppText tone="mutedForeground" className="flex-1">
-        {label}
-      </AppText>
-      <View className="w-[62%]">
-        <Select<unknown>
-          label={label}
-          choices={choices.map(({ value, labelKey }) => ({
-            value,
-            label: labelKey ? t(labelKey) : `${formatNumber(Number(value), 2, format)} mm`,
-            preview: <StylePicture annotationStyle={{ ...annotationStyle, [field]: value }} />,
-          }))}
-          value={annotationStyle[field]}
-          onChange={value => onChange({ [field]: value })}
-        />
-      </View>
-    </View>
+    <FieldRow label={label}>
+      <Select<unknown>
+        label={label}
+        choices={choices.map(({ value, labelKey }) => ({
+          value,
+          label: labelKey ? t(labelKey) : `${formatNumber(Number(value), 2, format)} mm`,
+          preview: <StylePicture annotationStyle={{ ...annotationStyle, [field]: value }} />,
+        }))}
+        value={annotationStyle[field]}
+        onChange={value => onChange({ [field]: value })}
+      />
+    </FieldRow>
   );
 }

@@ -1,8 +1,8 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { AppText, Icon } from '#shared/ui';
+import { View } from 'react-native';
+import { AppText, Icon, RadioItem } from '#shared/ui';
 import type { TemplateChoice } from '../domain';
 import { BuildingPicture } from './BuildingPicture';
 // Written by dev/samples/generateTemplatePictures.ts.
@@ -21,13 +21,12 @@ export function TemplateCard({
 }: TemplateCardProps): React.JSX.Element {
   const { t } = useTranslation('projects', { keyPrefix: `templates.${templateId}` });
   return (
-    <Pressable
-      role="radio"
-      aria-label={t('name')}
-      aria-checked={isSelected}
-      accessibilityHint={t('description')}
+    <RadioItem
+      label={t('name')}
+      isSelected={isSelected}
+      hint={t('description')}
       onPress={onPress}
-      className="flex-row overflow-hidden rounded-card bg-card active:opacity-60 sm:flex-1 sm:flex-col"
+      className="flex-row overflow-hidden rounded-card bg-card sm:flex-1 sm:flex-col"
     >
       <View className="w-32 sm:aspect-[3/2] sm:w-full">
         <BuildingPicture svg={templatePictures[templateId]} />
@@ -50,6 +49,6 @@ export function TemplateCard({
         pointerEvents="none"
         className={`absolute inset-0 rounded-card ${isSelected ? 'border-2 border-primary' : 'border border-border'}`}
       />
-    </Pressable>
+    </RadioItem>
   );
 }

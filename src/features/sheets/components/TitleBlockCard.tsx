@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { DisplayListPicture } from '#features/canvas';
-import { AppText } from '#shared/ui';
+import { AppText, RadioItem } from '#shared/ui';
 import {
   convertPaperGroup,
   createSheetDisplayList,
@@ -29,13 +29,7 @@ export function TitleBlockCard({
     return createSheetDisplayList(format, [convertPaperGroup(drawTitleBlock(format, {}, t))]);
   }, [layout, t]);
   return (
-    <Pressable
-      role="radio"
-      aria-label={label}
-      aria-checked={isSelected}
-      onPress={onPress}
-      className="flex-1 gap-1 active:opacity-60"
-    >
+    <RadioItem label={label} isSelected={isSelected} onPress={onPress} className="flex-1 gap-1">
       <View
         className={`aspect-[7/5] overflow-hidden rounded-md border-2 ${isSelected ? 'border-primary' : 'border-border'}`}
       >
@@ -48,6 +42,6 @@ export function TitleBlockCard({
       >
         {label}
       </AppText>
-    </Pressable>
+    </RadioItem>
   );
 }

@@ -11,6 +11,7 @@ export * from './appearance/findAppearance';
 export * from './appearance/graphicOverrides';
 export * from './definition/settingDefinitions';
 export * from './definition/viewTemplates';
+export * from './filter/filterColours';
 export * from './filter/filterQueries';
 export * from './layOutElevation';
 export * from './recordNames';

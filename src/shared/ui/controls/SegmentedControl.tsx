@@ -1,6 +1,7 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText, Icon } from '../content';
 import type { Choice } from './Choice';
+import { RadioItem } from './RadioItem';
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -29,13 +30,12 @@ export function SegmentedControl<Value extends string | number>({
         const isSelected = choice.value === value;
         const tone = isSelected ? 'foreground' : 'mutedForeground';
         return (
-          <Pressable
+          <RadioItem
             key={choice.value}
-            role="radio"
-            aria-label={choice.label}
-            aria-checked={isSelected}
+            label={choice.label}
+            isSelected={isSelected}
             onPress={() => onChange(choice.value)}
-            className={`min-h-11 min-w-11 p-[3px] active:opacity-60 ${isGrid ? 'w-1/2' : 'shrink grow'}`}
+            className={`min-h-11 min-w-11 p-[3px] ${isGrid ? 'w-1/2' : 'shrink grow'}`}
           >
             <View
               className={`grow items-center justify-center rounded-inner ${isGrid ? '' : 'px-[9px]'} ${isSelected ? 'bg-card' : ''}`}
@@ -48,7 +48,7 @@ export function SegmentedControl<Value extends string | number>({
                 </AppText>
               )}
             </View>
-          </Pressable>
+          </RadioItem>
         );
       })}
     </View>

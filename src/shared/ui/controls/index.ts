@@ -2,6 +2,7 @@ export * from './BufferedTextField';
 export * from './Button';
 export * from './Choice';
 export * from './IconButton';
+export * from './RadioItem';
 export * from './SegmentedControl';
 export * from './SwitchRow';
 export * from './TextField';

@@ -4,7 +4,7 @@ import { AppText } from '../content';
 import { useIsPhoneWidth } from '../theme/layoutBreakpoints';
 
 const LAYOUT_CLASS_NAMES = {
-  panel: { row: 'flex-row items-center gap-2', label: 'flex-1', control: 'w-[58%]' },
+  panel: { row: 'flex-row items-center gap-2', label: 'flex-1', control: 'w-[54%]' },
   dialog: { row: 'flex-row items-center gap-3', label: 'w-36', control: 'flex-1' },
   stacked: { row: 'gap-1', label: '', control: '' },
 };

@@ -1,9 +1,13 @@
 import type { ViewProps } from 'react-native';
+import { parseHexColour } from '#shared/domain/display-list';
+import { useThemeColours } from '../theme';
 import { Card } from './Card';
 
-const SHADOW_STYLE = { boxShadow: '0 4px 16px rgba(2, 6, 23, 0.12)' };
+const SHADOW_OPACITY = 0.12;
 
 /** A card over the canvas or a screen. Only these have a shadow. */
 export function FloatingCard({ style, ...props }: ViewProps): React.JSX.Element {
-  return <Card style={[SHADOW_STYLE, style]} {...props} />;
+  const channels = parseHexColour(useThemeColours().scrim).join(', ');
+  const boxShadow = `0 4px 16px rgba(${channels}, ${SHADOW_OPACITY})`;
+  return <Card style={[{ boxShadow }, style]} {...props} />;
 }

@@ -1,23 +1,11 @@
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCommandRunner } from '#features/editor';
 import type { Editor } from '#features/editor/application';
 import type { FamilyType } from '#features/model/domain';
-import { AppText, LengthField, NumberField, SectionLabel, Select } from '#shared/ui';
+import { FieldRow, LengthField, NumberField, SectionLabel, Select } from '#shared/ui';
 import { setTypeMaterial, setTypeParameter } from '../../application';
 import { listMaterialChoices } from './listMaterialChoices';
-
-function FormRow({ label, children }: PropsWithChildren<{ label: string }>): React.JSX.Element {
-  return (
-    <View className="flex-row items-start gap-3">
-      <AppText tone="mutedForeground" className="flex-[2] py-[13px]">
-        {label}
-      </AppText>
-      <View className="flex-[3]">{children}</View>
-    </View>
-  );
-}
 
 /** Edits the parameters and materials of a type. */
 export function FamilyTypeFields({
@@ -37,13 +25,13 @@ export function FamilyTypeFields({
       {family.parameters.map(({ name, kind, default: defaultValue }) => {
         const Field = kind === 'length' ? LengthField : NumberField;
         return (
-          <FormRow key={name} label={t(`parameters.${name}`)}>
+          <FieldRow key={name} label={t(`parameters.${name}`)}>
             <Field
               label={t(`parameters.${name}`)}
               value={Number(type.params[name] ?? defaultValue)}
               onCommit={value => commitField(setTypeParameter({ typeId: type.id, name, value }))}
             />
-          </FormRow>
+          </FieldRow>
         );
       })}
       {type.materials.length > 0 && (
@@ -52,14 +40,14 @@ export function FamilyTypeFields({
         </View>
       )}
       {type.materials.map(({ slot, materialId }) => (
-        <FormRow key={slot} label={t(`materialSlots.${slot}`)}>
+        <FieldRow key={slot} label={t(`materialSlots.${slot}`)}>
           <Select
             label={t(`materialSlots.${slot}`)}
             choices={materialChoices}
             value={materialId}
             onChange={id => runCommand(setTypeMaterial({ typeId: type.id, slot, materialId: id }))}
           />
-        </FormRow>
+        </FieldRow>
       ))}
     </View>
   );

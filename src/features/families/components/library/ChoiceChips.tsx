@@ -1,5 +1,5 @@
-import { Pressable, View } from 'react-native';
-import { AppText, type Choice } from '#shared/ui';
+import { View } from 'react-native';
+import { AppText, RadioItem, type Choice } from '#shared/ui';
 
 interface ChoiceChipsProps<Value> {
   label: string;
@@ -20,13 +20,12 @@ export function ChoiceChips<Value extends string>({
       {choices.map(choice => {
         const isSelected = choice.value === value;
         return (
-          <Pressable
+          <RadioItem
             key={choice.value}
-            role="radio"
-            aria-label={choice.label}
-            aria-checked={isSelected}
+            label={choice.label}
+            isSelected={isSelected}
             onPress={() => onChange(choice.value)}
-            className="min-h-11 min-w-11 max-w-full justify-center active:opacity-60"
+            className="min-h-11 min-w-11 max-w-full justify-center"
           >
             <View
               className={`items-center rounded-full px-3 py-2 ${isSelected ? 'bg-accent' : 'bg-muted'}`}
@@ -39,7 +38,7 @@ export function ChoiceChips<Value extends string>({
                 {choice.label}
               </AppText>
             </View>
-          </Pressable>
+          </RadioItem>
         );
       })}
     </View>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { HexColour } from '#shared/domain/display-list';
-import { AppText, BufferedTextField, Dialog, Icon } from '#shared/ui';
+import { AppText, BufferedTextField, Dialog, Icon, RadioItem } from '#shared/ui';
 import { PALETTE_ROWS, parseColourText } from '../../domain';
 import { FormSection } from '../FormSection';
 
@@ -36,22 +36,21 @@ function ColourDialog({
         {PALETTE_ROWS.map(row => (
           <View key={row[0]} className="flex-row">
             {row.map(colour => (
-              <Pressable
+              <RadioItem
                 key={colour}
-                role="radio"
-                aria-label={colour}
-                aria-checked={colour === value}
+                label={colour}
+                isSelected={colour === value}
                 onPress={() => {
                   onChange(colour);
                   onClose();
                 }}
-                className={`h-12 flex-1 rounded-control border-2 p-0.5 active:opacity-60 ${colour === value ? 'border-primary' : 'border-transparent'}`}
+                className={`h-12 flex-1 rounded-control border-2 p-0.5 ${colour === value ? 'border-primary' : 'border-transparent'}`}
               >
                 <View
                   className="flex-1 rounded-inner border border-border"
                   style={{ backgroundColor: colour }}
                 />
-              </Pressable>
+              </RadioItem>
             ))}
           </View>
         ))}

@@ -1,6 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { DisplayList } from '#shared/domain/display-list';
-import { AppText } from '#shared/ui';
+import { AppText, RadioItem } from '#shared/ui';
 import { Swatch } from '../Swatch';
 
 export const GRID_SWATCH_SIZE = 72;
@@ -23,13 +23,12 @@ export function SwatchGrid<Value extends string>({
       {choices.map(choice => {
         const isSelected = choice.value === value;
         return (
-          <Pressable
+          <RadioItem
             key={choice.value}
-            role="radio"
-            aria-label={choice.label}
-            aria-checked={isSelected}
+            label={choice.label}
+            isSelected={isSelected}
             onPress={() => onChange(choice.value)}
-            className={`w-[87px] items-center gap-1 rounded-control border py-[5px] active:opacity-60 ${isSelected ? 'border-primary bg-accent' : 'border-transparent'}`}
+            className={`w-[87px] items-center gap-1 rounded-control border py-[5px] ${isSelected ? 'border-primary bg-accent' : 'border-transparent'}`}
           >
             <Swatch displayList={choice.displayList} size={GRID_SWATCH_SIZE} />
             <AppText
@@ -40,7 +39,7 @@ export function SwatchGrid<Value extends string>({
             >
               {choice.label}
             </AppText>
-          </Pressable>
+          </RadioItem>
         );
       })}
     </View>

@@ -9,8 +9,8 @@ import type { Editor } from '#features/editor/application';
 import type { Command, Id } from '#features/model/domain';
 import { AppText, Button, Icon, IconButton, Menu } from '#shared/ui';
 import { createFilter } from '../../application';
+import { FILTER_COLOURS } from '../../domain';
 import { OrderButtons } from '../fields/OrderButtons';
-import { FILTER_COLOURS } from './ColourChoices';
 import { MatchCount } from './MatchCount';
 import { ViewFilterDialog } from './ViewFilterDialog';
 

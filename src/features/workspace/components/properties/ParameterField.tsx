@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { translateChoices, type ParameterValue } from '#features/model/domain';
 import { ParameterInput } from '#features/views';
-import { AppText, BufferedTextField, showCommitError, SwitchRow } from '#shared/ui';
+import { BufferedTextField, FieldRow, showCommitError, SwitchRow } from '#shared/ui';
 import type { ParameterRow } from '../../domain';
 import { ComputedValue } from './ComputedValue';
 import { TypeField } from './TypeField';
@@ -57,24 +56,19 @@ export function ParameterField({ row, onCommit }: ParameterFieldProps): React.JS
     );
   }
   return (
-    <View className="flex-row items-center gap-2">
-      <AppText tone="mutedForeground" className="flex-1">
-        {isTotal ? t('properties.total', { label }) : label}
-      </AppText>
-      <View className="w-[54%]">
-        {parameter.setValue && !row.controllerName ? (
-          <ParameterInput
-            kind={parameter.kind}
-            label={label}
-            placeholder={placeholder}
-            value={value}
-            choices={translateChoices(row.choices, t)}
-            onCommit={onCommit}
-          />
-        ) : (
-          <ComputedValue row={row} label={label} />
-        )}
-      </View>
-    </View>
+    <FieldRow label={isTotal ? t('properties.total', { label }) : label}>
+      {parameter.setValue && !row.controllerName ? (
+        <ParameterInput
+          kind={parameter.kind}
+          label={label}
+          placeholder={placeholder}
+          value={value}
+          choices={translateChoices(row.choices, t)}
+          onCommit={onCommit}
+        />
+      ) : (
+        <ComputedValue row={row} label={label} />
+      )}
+    </FieldRow>
   );
 }
