@@ -14,6 +14,7 @@ import { extendUnderWalls } from '../floor/extendUnderWalls';
 import { separateTouchingCorners } from '../sketch/separateTouchingCorners';
 import { getSketchRegions } from '../sketch/sketchGeometry';
 import { getSlabExtent, type Slab } from './slabGeometry';
+import { trimAtOlderSlabs } from './trimAtOlderSlabs';
 
 /**
  * Returns the boundary that `slab` takes in the space around `point`. A ceiling ends at the finish
@@ -32,9 +33,9 @@ export function getEnclosedSlabBoundary(
   if (isCovered(model, slab, point)) {
     throw createElementError('slabAlreadyPlaced', `another ${slab.category} covers ${location}`);
   }
-  return separateTouchingCorners(
-    slab.category === 'floor' ? extendUnderWalls(model, slab.levelId, enclosure) : enclosure.loops,
-  );
+  const boundary =
+    slab.category === 'floor' ? extendUnderWalls(model, slab.levelId, enclosure) : enclosure.loops;
+  return separateTouchingCorners(trimAtOlderSlabs(model, slab, boundary, point));
 }
 
 /** A slab continues through columns, unless they close a gap between the walls of its space. */

@@ -3,6 +3,7 @@ import { sumValues } from '#shared/domain/collections';
 import { createFzkHaus } from '#test/builders/createFzkHaus';
 import { createTestEditor } from '#test/builders/createTestEditor';
 import { addSlabInEnclosure, getParameterValue } from '#test/builders/elements';
+import { createRenovation, demolishElement } from '#test/builders/renovations';
 import { addWall, addWallRectangle } from '#test/builders/walls';
 
 /** The centre lines are on the rectangle from (0, 0) to (6000, 4000), with the exterior outside. */
@@ -35,6 +36,16 @@ describe('createSlabInEnclosure', () => {
     });
 
     expect(bounds).toMatchObject({ minX: 0, maxX: 6000 });
+  });
+
+  it('ends the floor of an extension at that of the room into which it opens', () => {
+    const { editor, existing } = createRenovation();
+    addWallRectangle(existing, [0, 0], [9000, 4000]);
+    const removedWallId = addWall(existing, [6000, 0], [6000, 4000]);
+    addSlabInEnclosure(existing, [1000, 1000]);
+    demolishElement(editor, removedWallId);
+
+    expect(getSlabBounds(editor, [8000, 1000]).minX).toBe(6000);
   });
 
   it('lets the floors of two rooms meet under the wall between them', () => {
