@@ -5,10 +5,12 @@ import {
   ChunkTable,
   convertToHighlight,
   findSeamInput,
+  listEdgeParts,
   listMeshParts,
+  listSurfaceParts,
   SeamTable,
 } from '../domain';
-import type { MeshContext } from '../domain';
+import type { ElementMesh, MeshContext, MeshPart } from '../domain';
 import type { PendingUpdate } from './PendingUpdate';
 
 /** A stack that holds each key at most once. */
@@ -49,16 +51,14 @@ interface ElementTask {
 export class ElementChunks {
   private readonly staleElementIds = new KeyStack();
   private readonly staleMeshIds = new KeyStack();
-  private readonly staleChunkKeys = new KeyStack();
+  private readonly staleSurfaceKeys = new KeyStack();
+  private readonly staleEdgeKeys = new KeyStack();
   private readonly staleHighlightKeys = new KeyStack();
   private readonly seams = new SeamTable();
   private selectedIds = new Set<Id>();
   private task?: ElementTask;
 
-  readonly table = new ChunkTable(chunkKey => {
-    this.staleChunkKeys.push(chunkKey);
-    this.staleHighlightKeys.push(chunkKey);
-  });
+  readonly table = new ChunkTable();
 
   constructor(private readonly update: PendingUpdate) {}
 
@@ -77,7 +77,7 @@ export class ElementChunks {
   /** Discards the meshes, so that none is reused. */
   discardMeshes(): void {
     for (const { id } of this.table.listMeshes()) {
-      this.table.replaceMesh(id, undefined);
+      this.replaceMesh(id, undefined);
       this.invalidateElement(id);
     }
   }
@@ -98,25 +98,34 @@ export class ElementChunks {
     return task !== undefined;
   }
 
-  rebuildNextChunk(): boolean {
-    const key = this.staleChunkKeys.pop();
-    if (key === undefined) {
-      return false;
-    }
-    this.update.setChunk(key, listMeshParts(this.table.listChunkMeshes(key)));
-    return true;
+  rebuildNextSurfaceChunk(): boolean {
+    return this.rebuildNextCell(this.staleSurfaceKeys, 'surfaces', listSurfaceParts);
+  }
+
+  /** Edges have their own chunks, because an edit changes only the edges of most neighbours. */
+  rebuildNextEdgeChunk(): boolean {
+    return this.rebuildNextCell(this.staleEdgeKeys, 'edges', listEdgeParts);
   }
 
   rebuildNextHighlight(): boolean {
-    const key = this.staleHighlightKeys.pop();
-    if (key === undefined) {
+    return this.rebuildNextCell(this.staleHighlightKeys, 'selection', meshes =>
+      convertToHighlight(
+        listMeshParts(meshes.filter(({ id }) => this.selectedIds.has(id))),
+        'selection',
+      ),
+    );
+  }
+
+  private rebuildNextCell(
+    staleKeys: KeyStack,
+    chunkName: string,
+    listParts: (meshes: readonly ElementMesh[]) => MeshPart[],
+  ): boolean {
+    const cellKey = staleKeys.pop();
+    if (cellKey === undefined) {
       return false;
     }
-    const meshes = this.table.listChunkMeshes(key).filter(({ id }) => this.selectedIds.has(id));
-    this.update.setChunk(
-      `${key}/selection`,
-      convertToHighlight(listMeshParts(meshes), 'selection'),
-    );
+    this.update.setChunk(`${cellKey}/${chunkName}`, listParts(this.table.listChunkMeshes(cellKey)));
     return true;
   }
 
@@ -139,6 +148,21 @@ export class ElementChunks {
 
   private *rebuildMesh(context: MeshContext, id: Id): Job<void> {
     const mesh = yield* buildElementMesh(context, this.seams, id, this.table.findMesh(id));
+    this.replaceMesh(id, mesh);
+  }
+
+  private replaceMesh(id: Id, mesh: ElementMesh | undefined): void {
+    const previousMesh = this.table.findMesh(id);
+    if (previousMesh === mesh) {
+      return;
+    }
     this.table.replaceMesh(id, mesh);
+    for (const cellKey of [previousMesh, mesh].flatMap(version => version?.cellKey ?? [])) {
+      if (previousMesh?.surfaces !== mesh?.surfaces || previousMesh?.cellKey !== mesh?.cellKey) {
+        this.staleSurfaceKeys.push(cellKey);
+      }
+      this.staleEdgeKeys.push(cellKey);
+      this.staleHighlightKeys.push(cellKey);
+    }
   }
 }

@@ -195,7 +195,8 @@ export class SceneBuilder {
     }
     return (
       this.elements.rebuildNextElement(this.getMeshContext()) ||
-      this.elements.rebuildNextChunk() ||
+      this.elements.rebuildNextSurfaceChunk() ||
+      this.elements.rebuildNextEdgeChunk() ||
       this.elements.rebuildNextHighlight()
     );
   }

@@ -6,7 +6,7 @@ import type { ElementMesh } from './mesh/buildElementMesh';
 const MAXIMUM_BOX_COUNT = 300;
 const SIDES = ['minX', 'minY', 'minZ', 'maxX', 'maxY', 'maxZ'] as const;
 
-/** Holds the element meshes, in one chunk for each `cellKey`. */
+/** Holds the element meshes, grouped by `cellKey`. */
 export class ChunkTable {
   private readonly meshes = new Map<Id, ElementMesh>();
   private readonly chunks = new MultiMap<string, ElementMesh>();
@@ -14,8 +14,6 @@ export class ChunkTable {
   private readonly chunkBounds = new Map<string, Bounds3 | undefined>();
   /** Undefined after the removal of a mesh that may have been the outermost. */
   private bounds?: Bounds3 = EMPTY_BOUNDS;
-
-  constructor(private readonly onChunkChange: (chunkKey: string) => void) {}
 
   get meshCount(): number {
     return this.meshes.size;
@@ -51,18 +49,15 @@ export class ChunkTable {
   /** Removes the element if `mesh` is undefined. */
   replaceMesh(id: Id, mesh: ElementMesh | undefined): void {
     const previousMesh = this.meshes.get(id);
-    if (previousMesh === mesh) {
-      return;
-    }
     if (previousMesh) {
       this.meshes.delete(id);
       this.chunks.delete(previousMesh.cellKey, previousMesh);
-      this.invalidateChunk(previousMesh.cellKey);
+      this.chunkBounds.set(previousMesh.cellKey, undefined);
     }
     if (mesh) {
       this.meshes.set(id, mesh);
       this.chunks.add(mesh.cellKey, mesh);
-      this.invalidateChunk(mesh.cellKey);
+      this.chunkBounds.set(mesh.cellKey, undefined);
     }
     this.replaceBounds(
       previousMesh?.geometry.bounds ?? EMPTY_BOUNDS,
@@ -76,11 +71,6 @@ export class ChunkTable {
       side => before[side] === total?.[side] && after[side] !== total[side],
     );
     this.bounds = canShrink ? undefined : total;
-  }
-
-  private invalidateChunk(chunkKey: string): void {
-    this.chunkBounds.set(chunkKey, undefined);
-    this.onChunkChange(chunkKey);
   }
 
   private measureChunk(chunkKey: string): Bounds3 {

@@ -54,14 +54,23 @@ describe('scene updates', () => {
     );
   });
 
-  it('rewrites one chunk when the same wall is edited again', () => {
+  it('rewrites only the two chunks of its cell when a wall is edited', () => {
     const { editor, wallIds, updateScene } = createSceneWithWalls(100);
-    setRecordFields(editor, 'elements', wallIds[5], { baseLine: createBaseLine(5100) });
-    updateScene();
 
     setRecordFields(editor, 'elements', wallIds[5], { baseLine: createBaseLine(5200) });
 
-    expect(updateScene().chunks).toHaveLength(1);
+    expect(updateScene().chunks).toHaveLength(2);
+  });
+
+  it('rewrites only the edges of a wall whose seam with the wall above changes', () => {
+    const { editor, updateScene } = createSceneWithWalls(1);
+    const upperId = addWall(editor, [0, 0], [5000, 0], { levelId: 'level-2', height: 3000 });
+    updateScene();
+
+    setRecordFields(editor, 'elements', upperId, { baseLine: createBaseLine(0, 4000) });
+
+    const lowerChunks = updateScene().chunks.filter(({ key }) => key.startsWith('level-1'));
+    expect(lowerChunks.flatMap(chunk => chunk.nodeNames)).toEqual(['edges']);
   });
 
   it('keeps the number of loaded chunks flat over 500 edits', () => {
@@ -75,8 +84,8 @@ describe('scene updates', () => {
       updateScene();
     }
 
-    // Ten cells, the selection and the ground.
-    expect(renderer.chunks.size).toBeLessThanOrEqual(10 + 2);
+    // The surfaces and edges of ten cells, the selection and the ground.
+    expect(renderer.chunks.size).toBeLessThanOrEqual(2 * 10 + 2);
   });
 
   it.each([1, 2, 3, 4, 5])(

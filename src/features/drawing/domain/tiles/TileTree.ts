@@ -123,7 +123,12 @@ export class TileTree<Item extends TileItem, Drawing> {
     if (lower.halves || upper.halves) {
       return;
     }
-    const items = Array.from(new Set([...lower.items, ...upper.items]));
+    const items = Array.from(lower.items);
+    upper.items.forEach(other => {
+      if (!lower.items.has(other)) {
+        items.push(other);
+      }
+    });
     if (items.filter(other => isSmallItem(other, node)).length <= this.options.capacity) {
       node.halves = undefined;
       items.forEach(other => addLeafItem(node, other));

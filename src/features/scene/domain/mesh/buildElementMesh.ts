@@ -98,6 +98,14 @@ export function* buildElementMesh(
   };
 }
 
+export function listSurfaceParts(meshes: readonly ElementMesh[]): MeshPart[] {
+  return meshes.flatMap(mesh => mesh.surfaces).flatMap(surface => surface.parts);
+}
+
+export function listEdgeParts(meshes: readonly ElementMesh[]): MeshPart[] {
+  return meshes.flatMap(mesh => mesh.edges);
+}
+
 export function listMeshParts(meshes: readonly ElementMesh[]): MeshPart[] {
-  return meshes.flatMap(mesh => mesh.surfaces.flatMap(({ parts }) => parts).concat(mesh.edges));
+  return listSurfaceParts(meshes).concat(listEdgeParts(meshes));
 }
