@@ -1,4 +1,11 @@
 import type { Column, ModelReader } from '#features/model/domain';
+import {
+  ARC_TOLERANCE_MM,
+  extrudeRegion,
+  getCurveMidpoint,
+  getDistance2,
+  type Point2,
+} from '#shared/domain/geometry';
 import type { ElementSolid } from '../../ElementDefinition';
 import { extrudeProfile } from '../profile/readProfile';
 import { isJoinedWithFloors, subtractFloors } from '../subtractFloors';
@@ -10,7 +17,13 @@ export function buildColumnSolids(column: Column, model: ModelReader): ElementSo
   if (!isJoinedWithFloors(column, profile, model)) {
     return [extrudeProfile(profile, { frame, ...span })];
   }
-  return subtractFloors(model, { region: [outline], ...span }).map(({ region, minZ, maxZ }) =>
-    extrudeProfile({ ...profile, region }, { minZ, maxZ }),
-  );
+  // The edge of a floor leaves a flat face within a round outline.
+  const isCurvedEdge = (start: Point2, end: Point2): boolean =>
+    profile.isRound &&
+    getDistance2(getCurveMidpoint({ start, end }), column.point) >=
+      profile.width / 2 - ARC_TOLERANCE_MM;
+  return subtractFloors(model, { region: [outline], ...span }).map(({ region, minZ, maxZ }) => ({
+    solid: extrudeRegion(region, { minZ, maxZ, isCurvedEdge }),
+    materialId: profile.materialId,
+  }));
 }

@@ -6,6 +6,7 @@ import {
   convertToDegrees,
   dot2,
   getBoundsCentre2,
+  getBoundsCorners,
   getLeftNormal,
   getVectorAngle,
   scale2,
@@ -14,6 +15,7 @@ import type { Point2, Vector2 } from '#shared/domain/geometry';
 import type { ImportContext } from '../ImportContext';
 import type { SourceProduct } from '../SourceModel';
 import { createShapeTest, type Candidate } from './Candidate';
+import { SHAPE_TOLERANCE_MM } from './isSameShape';
 import { listProfileFits } from './listProfileFits';
 import { buildSourceShape, getMainDirection, type SourceShape } from './sourceShape';
 
@@ -52,8 +54,11 @@ export function proposeMember(
 }
 
 function listColumns({ base, shape, levelElevation, addTypes }: Member, xAxis: Vector2): Column[] {
-  const section = shape.vertices.map(point => convertToAxes(xAxis, point));
   const { minZ, maxZ } = shape.bounds;
+  // The edge of a floor can notch the top, so the profile is read from the base.
+  const section = shape.vertices
+    .filter(({ z }) => z < minZ + SHAPE_TOLERANCE_MM)
+    .map(point => convertToAxes(xAxis, point));
   return addTypes(section).map(typeId => ({
     ...base,
     category: 'column',
@@ -74,7 +79,10 @@ function listBeams({ base, shape, levelElevation, addTypes }: Member, direction:
     convertFromAxes(direction, { x, y: (minY + maxY) / 2 }),
   );
   const section = shape.vertices.map(({ z }, index) => ({ x: planPoints[index].y, y: z }));
-  return addTypes(section).map(typeId => ({
+  // A rectangular beam that the edge of a floor notches consists of several solids.
+  const sections =
+    shape.solids.length > 1 ? [section, getBoundsCorners(calculateBounds2(section))] : [section];
+  return Array.from(new Set(sections.flatMap(addTypes))).map(typeId => ({
     ...base,
     category: 'beam',
     typeId,
