@@ -1,7 +1,7 @@
 import { deleteRecords, moveHandle, setParameter } from '#features/editor/application';
 import { getElementGeometry } from '#features/elements/domain';
 import { createReflection, createTranslation, WORLD_FRAME } from '#shared/domain/geometry';
-import { transformInPlan } from '#test/builders/commands';
+import { moveRecords, transformInPlan } from '#test/builders/commands';
 import { createTestDriver, openSouthElevation } from '#test/builders/createTestDriver';
 import { commitCommand } from '#test/builders/createTestEditor';
 import { createRectangleLoop } from '#test/builders/elements';
@@ -40,6 +40,17 @@ function getBounds(driver, category) {
 }
 
 describe('the roof tool', () => {
+  it('makes a roof that follows its walls', () => {
+    const driver = createRoofedDriver();
+    const eastWall = driver
+      .listElements('wall')
+      .find(wall => wall.baseLine.every(({ x }) => x === 11_900));
+
+    commitCommand(driver.editor, moveRecords([eastWall.id], [1000, 0]));
+
+    expect(driver.listElements('roof')[0].boundary[0]).toContainEqual({ x: 13_000, y: 8000 });
+  });
+
   it('takes the outline of the walls from one tap, without a garden wall', () => {
     const driver = createHouseDriver();
     addWall(driver.editor, [11_900, 4000], [15_000, 4000]);

@@ -6,6 +6,7 @@ import {
   COMMENTS_PARAMETER,
   createBooleanFieldParameter,
   createLengthFieldParameter,
+  FOLLOW_WALLS_PARAMETER,
   LEVEL_PARAMETER,
   PINNED_PARAMETER,
 } from '../parameters';
@@ -57,6 +58,7 @@ export const componentDefinition: ElementDefinition<Component> = {
     createLengthFieldParameter('heightOffset', 'constraints'),
     ROTATION_PARAMETER,
     { ...createBooleanFieldParameter('isMirrored'), isToolOption: true },
+    FOLLOW_WALLS_PARAMETER,
     PINNED_PARAMETER,
     ...SIZE_PARAMETERS,
     COMMENTS_PARAMETER,

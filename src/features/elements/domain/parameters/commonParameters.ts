@@ -3,6 +3,7 @@ import type {
   BooleanParameter,
   ChoiceParameter,
   ElementBase,
+  Floor,
   ParameterChoice,
   RecordReader,
   TextParameter,
@@ -32,6 +33,17 @@ export const PINNED_PARAMETER: BooleanParameter<Pick<ElementBase, 'pinned'>> = {
   getValue: record => record.pinned,
   setValue: (draft, isPinned) => {
     draft.pinned = isPinned;
+  },
+};
+
+export const FOLLOW_WALLS_PARAMETER: BooleanParameter<Pick<Floor, 'id' | 'shouldFollowWalls'>> = {
+  key: 'shouldFollowWalls',
+  labelKey: 'elements:parameters.shouldFollowWalls',
+  group: 'constraints',
+  kind: 'boolean',
+  getValue: element => element.shouldFollowWalls ?? false,
+  setValue: (draft, shouldFollow) => {
+    draft.shouldFollowWalls = shouldFollow;
   },
 };
 

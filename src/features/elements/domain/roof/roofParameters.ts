@@ -5,6 +5,7 @@ import { getRegionArea, getSlopeFactor } from '#shared/domain/geometry';
 import {
   COMMENTS_PARAMETER,
   createQuantityParameter,
+  FOLLOW_WALLS_PARAMETER,
   LEVEL_PARAMETER,
   PINNED_PARAMETER,
 } from '../parameters';
@@ -38,7 +39,7 @@ function getArea(roof: Roof, model: ModelReader): number {
 
 export const ROOF_PARAMETERS: readonly ParameterDescriptor<Roof>[] = [
   LEVEL_PARAMETER,
-  ...restrictToShape('footprint', FOOTPRINT_PARAMETERS),
+  ...restrictToShape('footprint', [...FOOTPRINT_PARAMETERS, FOLLOW_WALLS_PARAMETER]),
   ...restrictToShape('extrusion', EXTRUSION_PARAMETERS),
   PINNED_PARAMETER,
   createQuantityParameter('thickness', 'length', getThickness),

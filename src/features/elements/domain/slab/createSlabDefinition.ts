@@ -10,6 +10,7 @@ import {
   COMMENTS_PARAMETER,
   createLengthFieldParameter,
   createQuantityParameter,
+  FOLLOW_WALLS_PARAMETER,
   LEVEL_PARAMETER,
   PINNED_PARAMETER,
 } from '../parameters';
@@ -29,6 +30,7 @@ import {
 const SLAB_PARAMETERS: readonly ParameterDescriptor<Slab>[] = [
   LEVEL_PARAMETER,
   createLengthFieldParameter('heightOffset', 'constraints'),
+  FOLLOW_WALLS_PARAMETER,
   PINNED_PARAMETER,
   createQuantityParameter('thickness', 'length', getSlabThickness),
   createQuantityParameter('area', 'area', getSlabArea),

@@ -4,6 +4,7 @@ import { getBaseLineCurve, setBaseLineCurve } from '../baseLine';
 import { moveAbuttingEnds } from '../curtainWall/editing/wallAbutments';
 import type { ElementDefinition } from '../ElementDefinition';
 import { copyHostedParts } from '../structure/hostedParts';
+import { moveWallFollowers } from '../wallFollowers/moveWallFollowers';
 import { detachFromDeletedTops } from './attachment/wallAttachment';
 import { getWallHandles } from './editing/getWallHandles';
 import { transformWall } from './editing/transformWall';
@@ -41,6 +42,7 @@ export const wallDefinition: ElementDefinition<Wall> = {
     updateWallNeighbours(before, transaction, editedIds);
     moveAbuttingEnds(before, transaction, editedIds);
   },
+  updateSharedNeighbours: moveWallFollowers,
   completeSplit: (first, second, transaction) => {
     completeWallSplit(first, second, transaction);
     copyHostedParts(transaction, first.id, second.id);

@@ -39,7 +39,10 @@ export function createSlabTool(category: SlabCategory): ToolBehaviour {
       createSlabInEnclosure({ ...host.getDraft(category), point }),
     );
   return {
-    createDraft: (model, levelId) => createSlabDraft(model, category, levelId),
+    createDraft: (model, levelId) => ({
+      ...createSlabDraft(model, category, levelId),
+      shouldFollowWalls: true,
+    }),
     modes: [
       { id: 'enclosure', start: startInEnclosure },
       ...(category === 'floor' ? [{ id: 'buildingOutline' } as const] : []),

@@ -1,4 +1,4 @@
-import type { Component, ModelReader, Wall } from '#features/model/domain';
+import type { Component, ModelReader } from '#features/model/domain';
 import { findMinimumBy } from '#shared/domain/collections';
 import {
   calculateBounds2,
@@ -8,13 +8,14 @@ import {
   getCurvePoint,
   getCurveTangent,
   getDistance2,
+  isSamePoint2,
   JOIN_TOLERANCE_MM,
   projectOntoCurve,
   scale2,
 } from '#shared/domain/geometry';
 import type { Curve, Point2 } from '#shared/domain/geometry';
-import { getAxisRotation } from '../../placement/pointPlacement';
-import { getWallLayout } from '../../wall';
+import { getAxisRotation, getPlacementAxis } from '../../placement/pointPlacement';
+import { getWallLayout, type WallLayout } from '../../wall';
 import { getComponentBounds } from '../componentGeometry';
 import { getComponentBuilder } from '../readComponentType';
 import { closeSideGap } from './sideGaps';
@@ -51,7 +52,7 @@ export function findWallPlacement(
     .searchElements(extrudeBounds(area, minZ + JOIN_TOLERANCE_MM, maxZ - JOIN_TOLERANCE_MM), [
       'wall',
     ])
-    .flatMap(wall => findFacingSide(model, wall, point) ?? [])
+    .flatMap(wall => findFacingSide(getWallLayout(wall, model), point) ?? [])
     .filter(({ distance }) => distance <= reach);
   const side = findMinimumBy(sides, candidate => candidate.distance);
   if (!side) {
@@ -61,8 +62,32 @@ export function findWallPlacement(
   return side.curve.bulge ? aligned : closeSideGap(model, aligned, toleranceMm);
 }
 
-function findFacingSide(model: ModelReader, wall: Wall, point: Point2): FacingSide | undefined {
-  const layout = getWallLayout(wall, model);
+/**
+ * Returns `component` against the same side of a wall that has moved from `before` to `after`.
+ * Returns undefined if its back did not touch the wall, or if the wall no longer passes it.
+ */
+export function moveComponentWithWall(
+  component: Component,
+  before: WallLayout,
+  after: WallLayout,
+): Component | undefined {
+  const [oldSide, newSide] = [before, after].map(layout => findFacingSide(layout, component.point));
+  if (!oldSide || !newSide || !isSamePlacement(component, alignBack(component, oldSide))) {
+    return undefined;
+  }
+  const { sign } = oldSide;
+  const faceOffset = sign > 0 ? after.leftOffset : after.rightOffset;
+  return alignBack(component, { ...newSide, sign, faceOffset });
+}
+
+function isSamePlacement(a: Component, b: Component): boolean {
+  return (
+    isSamePoint2(a.point, b.point, JOIN_TOLERANCE_MM) &&
+    isSamePoint2(getPlacementAxis(a), getPlacementAxis(b))
+  );
+}
+
+function findFacingSide(layout: WallLayout, point: Point2): FacingSide | undefined {
   const { curve } = layout;
   const { distanceAlong, leftOffset } = projectOntoCurve(curve, point);
   const sign = leftOffset >= layout.centreOffset ? 1 : -1;

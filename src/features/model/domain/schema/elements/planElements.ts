@@ -33,5 +33,7 @@ export const componentSchema = typedElementSchema.extend({
   width: lengthSchema,
   depth: lengthSchema,
   height: lengthSchema,
+  /** True if it moves with a wall that its back touches. */
+  shouldFollowWalls: z.boolean().optional(),
 });
 export type Component = z.infer<typeof componentSchema>;

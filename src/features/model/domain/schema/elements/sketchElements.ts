@@ -8,6 +8,8 @@ const sketchElementSchema = typedElementSchema.extend({
   boundary: z.array(pathSchema),
   /** From the level to the top of a floor, or to the underside of a ceiling or roof. */
   heightOffset: lengthSchema,
+  /** True if the edges that lie along walls move with them. */
+  shouldFollowWalls: z.boolean().optional(),
 });
 
 export const floorSchema = sketchElementSchema.extend({ category: z.literal('floor') });

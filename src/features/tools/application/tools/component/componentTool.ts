@@ -19,7 +19,10 @@ import { createComponentPlacement, resizeGap } from './createComponentPlacement'
 const MAXIMUM_MEASURED_GAP_MM = 5000;
 
 export const COMPONENT_TOOL: ToolBehaviour = {
-  createDraft: (model, levelId) => createComponentDraft(model, levelId),
+  createDraft: (model, levelId) => ({
+    ...createComponentDraft(model, levelId),
+    shouldFollowWalls: true,
+  }),
   modes: [{ id: 'againstWalls' }, { id: 'dragToRotate' }],
   start: startComponentTool,
 };

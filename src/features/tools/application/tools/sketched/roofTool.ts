@@ -10,7 +10,10 @@ import type { ToolBehaviour } from '../../Tool';
 import { createRoofSketch } from './roofSketch';
 
 export const ROOF_TOOL: ToolBehaviour = {
-  createDraft: createFootprintRoofDraft,
+  createDraft: (model, levelId) => ({
+    ...createFootprintRoofDraft(model, levelId),
+    shouldFollowWalls: true,
+  }),
   getLevelId: getRoofLevelId,
   modes: [
     { id: 'buildingOutline' },
