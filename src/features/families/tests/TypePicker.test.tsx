@@ -1,10 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TypePicker } from '#features/families';
-import { createTestEditor } from '#test/builders/createTestEditor';
+import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { renderWithProviders } from '#test/ui/renderWithProviders';
 
-async function renderPicker(typeId, category = 'wall') {
-  const editor = createTestEditor();
+async function renderPicker(typeId, category = 'wall', editor = createTestEditor()) {
   const onChange = jest.fn();
   await renderWithProviders(
     <TypePicker editor={editor} category={category} typeId={typeId} onChange={onChange} />,
@@ -25,6 +24,23 @@ describe('TypePicker', () => {
     pressControl('menuitem', 'wall-cavity');
 
     await waitFor(() => expect(onChange).toHaveBeenCalledWith('wall-cavity'));
+  });
+
+  it('lists sizes in numeric order', async () => {
+    const editor = createTestEditor();
+    const type = editor.model.getRecord('elementTypes', 'door-900');
+    commitCommand(editor, ({ putRecord }) =>
+      ['Door 1000', 'Door 760'].forEach(name =>
+        putRecord('elementTypes', { ...type, id: name, name }),
+      ),
+    );
+    await renderPicker('door-900', 'door', editor);
+
+    pressControl('combobox', 'Type');
+
+    expect(screen.getAllByRole('menuitem', { name: /^Door \d/ })[0]).toHaveAccessibleName(
+      'Door 760',
+    );
   });
 
   it('cannot edit a mixed selection', async () => {

@@ -40,7 +40,9 @@ export function TypePicker({
   const describeType = useTypeDescriber(editor.model);
   const [editedTypeId, setEditedTypeId] = useState<Id | null>(null);
   useStore(editor.store, state => state.document.elementTypes);
-  const types = listElementTypes(editor.model, category);
+  const types = listElementTypes(editor.model, category).sort((a, b) =>
+    a.name.localeCompare(b.name, undefined, { numeric: true }),
+  );
   const currentType = types.find(({ id }) => id === typeId);
   const editedType = types.find(({ id }) => id === editedTypeId);
   const title = currentType?.name ?? t('mixedTypes');
