@@ -1,6 +1,19 @@
-import { appendGrid, copyGrid, copyLevel, createLevel } from '#features/datums/application';
+import {
+  appendGrid,
+  copyGrid,
+  copyLevel,
+  createLevel,
+  setGridSpacing,
+  setStoreyHeight,
+} from '#features/datums/application';
 import * as modify from '#features/editor/application';
-import { createFooting, createRebar, toggleTopAttachment } from '#features/elements/application';
+import {
+  createBeamsAtGrids,
+  createFooting,
+  createRebar,
+  toggleTopAttachment,
+} from '#features/elements/application';
+import { createBeamDraft } from '#features/elements/domain';
 import { findDefinition } from '#features/model/domain';
 import type { Command, ModelTransform, RecordEntry } from '#features/model/domain';
 import { getViewFrame } from '#features/views/domain';
@@ -109,12 +122,19 @@ export const MODELLING_FACTORIES: Record<string, CommandFactory> = {
     ]),
   editDatums: (_entry, sampler) => {
     const grid = sampler.pickRecord('grids');
+    const levelId = sampler.pickId('levels');
     const level = { elevation: sampler.pickNumber(), translate };
     return sampler.random.pickItem<OfferedCommand>([
       createLevel(level),
-      copyLevel({ ...level, levelId: sampler.pickId('levels'), shouldCopyElements: true }),
+      copyLevel({ ...level, levelId, shouldCopyElements: true }),
+      copyLevel({ levelId, shouldCopyElements: true, translate }),
+      setStoreyHeight({ levelId, height: sampler.pickNumber() }),
       appendGrid({ isVertical: sampler.random.getBoolean() }),
       grid && copyGrid(grid.id),
+      grid && setGridSpacing({ gridId: grid.id, spacing: sampler.pickNumber() }),
+      grid &&
+        (transaction =>
+          createBeamsAtGrids(createBeamDraft(transaction.model, levelId), [grid.id])(transaction)),
     ]);
   },
 };

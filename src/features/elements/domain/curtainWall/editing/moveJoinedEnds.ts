@@ -7,7 +7,6 @@ import {
   JOIN_TOLERANCE_MM,
   projectOntoCurve,
 } from '#shared/domain/geometry';
-import type { Point2 } from '#shared/domain/geometry';
 import { getBaseLineCurve } from '../../baseLine';
 import { canFollowEdit } from '../../phasing/canFollowEdit';
 import { findEndIndex } from '../../structure/findEndIndex';
