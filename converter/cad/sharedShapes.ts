@@ -5,7 +5,7 @@ import {
   calculateBounds2,
   getBoundsCorners,
   getVectorAngle,
-  transformPoint,
+  transformPoints,
   WORLD_FRAME,
 } from '#shared/domain/geometry';
 import type { Point2, Point3, Ring, Transform2, Vector3 } from '#shared/domain/geometry';
@@ -50,7 +50,7 @@ export function createClipBoundary(
   toBlock: Transform2,
 ): Ring | undefined {
   const ring = points.length === 2 ? getBoundsCorners(calculateBounds2(points)) : points;
-  return ring.length > 2 ? ring.map(point => transformPoint(toBlock, point)) : undefined;
+  return ring.length > 2 ? transformPoints(toBlock, ring) : undefined;
 }
 
 /** A layer has no layer or block to inherit from. */

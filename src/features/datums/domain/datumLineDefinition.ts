@@ -6,7 +6,13 @@ import type {
   RecordDefinition,
   ReferencePlane,
 } from '#features/model/domain';
-import { getDirection2, getDistance2, isPlanFrame, transformCurve } from '#shared/domain/geometry';
+import {
+  CURVE_END_NAMES,
+  getDirection2,
+  getDistance2,
+  isPlanFrame,
+  transformCurve,
+} from '#shared/domain/geometry';
 import type { Curve, Frame3 } from '#shared/domain/geometry';
 import { createDatumError } from './datumErrors';
 
@@ -45,7 +51,7 @@ function getEndHandles<Datum extends DatumLine>(
     return [];
   }
   const curve = getDatumCurve(datum);
-  return (['start', 'end'] as const).map(key => ({
+  return CURVE_END_NAMES.map(key => ({
     key,
     kind: 'point',
     position: { ...curve[key], z: frame.origin.z },

@@ -3,7 +3,6 @@ import type { Id, RecordReader, Underlay, View } from '#features/model/domain';
 import {
   drawBatches,
   drawPhoto,
-  getLongestSide,
   getSegmentTables,
   getUnderlayCorners,
   listShownUnderlays,
@@ -19,6 +18,7 @@ import {
 import {
   calculateBounds2,
   expandBounds2,
+  getLongestSide,
   INFINITE_BOUNDS,
   intersectBounds2,
   isBoundsInside2,

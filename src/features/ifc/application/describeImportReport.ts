@@ -1,4 +1,4 @@
-import { groupBy } from '#shared/domain/collections';
+import { groupBy, sumBy } from '#shared/domain/collections';
 import type { Translate } from '#shared/domain/display-list';
 import { formatLengthWithSymbol, type UnitFormat } from '#shared/domain/units';
 import type { IfcImportReport } from '#features/model/domain';
@@ -53,7 +53,7 @@ function describeOutcome(
   return {
     outcome,
     title: translate(`ifcFiles:report.outcomes.${outcome}`),
-    count: rows.reduce((total, { count }) => total + count, 0),
+    count: sumBy(rows, row => row.count),
     groups: Array.from(rowsByReason, ([reason, group]) => ({
       reason: reason ? translate(`ifcFiles:report.reasons.${reason}`) : undefined,
       classCounts: group.map(({ ifcClass, count }) => `${ifcClass} (${count})`).join(', '),

@@ -1,5 +1,5 @@
 import { getMaximumBy } from '#shared/domain/collections';
-import { clamp, type Bounds2 } from '#shared/domain/geometry';
+import { clamp, intersectBounds2, type Bounds2 } from '#shared/domain/geometry';
 
 const MINIMUM_OPENING_SIZE_MM = 200;
 
@@ -13,18 +13,12 @@ function getArea({ minX, minY, maxX, maxY }: WallRectangle): number {
   return Math.max(maxX - minX, 0) * Math.max(maxY - minY, 0);
 }
 
-function intersectRectangles(a: WallRectangle, b: WallRectangle): WallRectangle {
-  return {
-    minX: Math.max(a.minX, b.minX),
-    minY: Math.max(a.minY, b.minY),
-    maxX: Math.min(a.maxX, b.maxX),
-    maxY: Math.min(a.maxY, b.maxY),
-  };
-}
-
 export function isSameOpening(a: WallRectangle, b: WallRectangle): boolean {
-  const sharedArea = getArea(intersectRectangles(a, b));
-  return sharedArea > DUPLICATE_AREA_FRACTION * Math.min(getArea(a), getArea(b));
+  const overlap = intersectBounds2(a, b);
+  return (
+    overlap !== undefined &&
+    getArea(overlap) > DUPLICATE_AREA_FRACTION * Math.min(getArea(a), getArea(b))
+  );
 }
 
 /**
@@ -38,7 +32,10 @@ export function fitOpening(
 ): WallRectangle | undefined {
   const width = Math.min(opening.maxX - opening.minX, wall.maxX - wall.minX);
   const minX = clamp(opening.minX, wall.minX, wall.maxX - width);
-  const insideWall = intersectRectangles({ ...opening, minX, maxX: minX + width }, wall);
+  const insideWall = intersectBounds2({ ...opening, minX, maxX: minX + width }, wall);
+  if (!insideWall) {
+    return undefined;
+  }
   const fitted = neighbours.reduce(trimRectangle, insideWall);
   const smallerSize = Math.min(fitted.maxX - fitted.minX, fitted.maxY - fitted.minY);
   return smallerSize >= MINIMUM_OPENING_SIZE_MM ? fitted : undefined;
@@ -46,7 +43,7 @@ export function fitOpening(
 
 /** Returns the largest part of `rectangle` on one side of `obstacle`. */
 function trimRectangle(rectangle: WallRectangle, obstacle: WallRectangle): WallRectangle {
-  if (getArea(intersectRectangles(rectangle, obstacle)) === 0) {
+  if (!intersectBounds2(rectangle, obstacle)) {
     return rectangle;
   }
   return getMaximumBy(

@@ -14,5 +14,5 @@ export * from './walls/fitToModelWalls';
 export * from './walls/joinWalls';
 export * from './walls/listOpenEdges';
 export * from './walls/listScannedWalls';
-export { getNearestTangent, projectInterval } from './walls/parallelOverlap';
+export { projectInterval } from './walls/parallelOverlap';
 export { getBandDistance, type ScannedWall, type WallBand } from './walls/ScannedWall';

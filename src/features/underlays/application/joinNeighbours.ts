@@ -1,17 +1,19 @@
 import { getCurveRecord } from '#features/editor/application';
 import { getWallLayout, type WallLayout } from '#features/elements/domain';
 import type { ModelReader, Transaction, Wall } from '#features/model/domain';
-import { findMinimumBy, getMinimumBy } from '#shared/domain/collections';
+import { findMinimumBy } from '#shared/domain/collections';
 import {
   calculateBounds2,
   cross2,
+  CURVE_END_NAMES,
   expandBounds2,
   extrudeBounds,
   findNearestIntersection,
   getCurveDistance,
   getCurveLength,
-  getCurveTangent,
   getDistance2,
+  getNearestEndName,
+  getNearestTangent,
   isSamePoint2,
   JOIN_TOLERANCE_MM,
   offsetCurve,
@@ -19,15 +21,13 @@ import {
   sliceCurve,
   tessellateCurve,
   type Curve,
+  type CurveEndName,
   type Point2,
 } from '#shared/domain/geometry';
 import { MAXIMUM_BRIDGED_GAP_MM } from '../domain';
 
-const CURVE_ENDS = ['start', 'end'] as const;
 /** The sine of 10°. Walls at a flatter angle meet too far from where they were drawn. */
 const MINIMUM_JOIN_SINE = 0.17;
-
-type CurveEnd = (typeof CURVE_ENDS)[number];
 
 interface Crossing {
   readonly neighbour: Wall;
@@ -37,7 +37,7 @@ interface Crossing {
   /** The farthest that an end of either wall is moved. */
   readonly reach: number;
   /** The end of `neighbour` that is within reach and joins no wall yet. */
-  readonly freeEnd: CurveEnd | undefined;
+  readonly freeEnd: CurveEndName | undefined;
 }
 
 /**
@@ -50,7 +50,7 @@ export function joinNeighbours(transaction: Transaction, wall: Wall): Curve {
   const cornerCrossings: Crossing[] = [];
   let { curve } = layout;
 
-  for (const end of CURVE_ENDS) {
+  for (const end of CURVE_END_NAMES) {
     const crossing = findEndCrossing(crossings, layout.curve, end);
     if (crossing?.freeEnd) {
       cornerCrossings.push(crossing);
@@ -82,7 +82,7 @@ function listCrossings(model: ModelReader, traced: WallLayout): Crossing[] {
     .map(neighbour => ({ neighbour, layout: getWallLayout(neighbour, model) }));
 
   return walls.flatMap(({ neighbour, layout }) => {
-    const points = CURVE_ENDS.map(end =>
+    const points = CURVE_END_NAMES.map(end =>
       findNearestIntersection(traced.curve, layout.curve, traced.curve[end]),
     ).filter(point => point !== undefined);
     // Only an arc can cross twice.
@@ -91,7 +91,7 @@ function listCrossings(model: ModelReader, traced: WallLayout): Crossing[] {
       .filter(point => isSteepCrossing(traced.curve, layout.curve, point))
       .map(point => {
         const reach = Math.max(MAXIMUM_BRIDGED_GAP_MM, traced.thickness + layout.thickness);
-        const end = getCloserEnd(layout.curve, point);
+        const end = getNearestEndName(layout.curve, point);
         const isFree =
           !neighbour.pinned &&
           getDistance2(layout.curve[end], point) <= reach &&
@@ -106,12 +106,12 @@ function listCrossings(model: ModelReader, traced: WallLayout): Crossing[] {
 function findEndCrossing(
   crossings: readonly Crossing[],
   curve: Curve,
-  end: CurveEnd,
+  end: CurveEndName,
 ): Crossing | undefined {
   return findMinimumBy(
     crossings.filter(
       ({ point, reach, freeEnd, layout }) =>
-        getCloserEnd(curve, point) === end &&
+        getNearestEndName(curve, point) === end &&
         getDistance2(curve[end], point) <= reach &&
         (freeEnd !== undefined || getCurveDistance(layout.curve, point) <= JOIN_TOLERANCE_MM),
     ),
@@ -127,15 +127,11 @@ function moveFreeEnd(transaction: Transaction, crossing: Crossing, point: Point2
   }
 }
 
-function moveEnd(curve: Curve, end: CurveEnd, point: Point2): Curve {
+function moveEnd(curve: Curve, end: CurveEndName, point: Point2): Curve {
   const { distanceAlong } = projectOntoCurve(curve, point);
   return end === 'start'
     ? sliceCurve(curve, distanceAlong, getCurveLength(curve))
     : sliceCurve(curve, 0, distanceAlong);
-}
-
-function getCloserEnd(curve: Curve, point: Point2): CurveEnd {
-  return getMinimumBy(CURVE_ENDS, end => getDistance2(curve[end], point));
 }
 
 /** Returns where `branch` meets the centre line of `host` near `point`. */
@@ -151,8 +147,6 @@ function isInWall(point: Point2, { curve, centreOffset, thickness }: WallLayout)
 }
 
 function isSteepCrossing(a: Curve, b: Curve, point: Point2): boolean {
-  const [tangentA, tangentB] = [a, b].map(curve =>
-    getCurveTangent(curve, projectOntoCurve(curve, point).distanceAlong),
-  );
-  return Math.abs(cross2(tangentA, tangentB)) >= MINIMUM_JOIN_SINE;
+  const sine = cross2(getNearestTangent(a, point), getNearestTangent(b, point));
+  return Math.abs(sine) >= MINIMUM_JOIN_SINE;
 }

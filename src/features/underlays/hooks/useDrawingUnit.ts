@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { roundToStep, type Bounds2 } from '#shared/domain/geometry';
+import { getLongestSide, roundToStep, type Bounds2 } from '#shared/domain/geometry';
 import {
   formatLengthWithSymbol,
   formatNumber,
@@ -9,13 +9,7 @@ import {
   type UnitFormat,
 } from '#shared/domain/units';
 import { useUnitFormat, type Choice } from '#shared/ui';
-import {
-  classifyDrawingSize,
-  DRAWING_UNITS,
-  findLikelyUnit,
-  getLongestSide,
-  hasDoors,
-} from '../domain';
+import { classifyDrawingSize, DRAWING_UNITS, findLikelyUnit, hasDoors } from '../domain';
 import type { CadImport } from '../infrastructure/prepareCadImport';
 
 export interface DrawingUnitViewModel {

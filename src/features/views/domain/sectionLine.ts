@@ -10,6 +10,7 @@ import {
   getLeftNormal,
   isReflection,
   transformPoint,
+  transformPoints,
 } from '#shared/domain/geometry';
 import type { Point2, Transform2, Vector2 } from '#shared/domain/geometry';
 import { getSectionFrame } from './getViewFrame';
@@ -35,7 +36,7 @@ export function createGroundLine(sectionLine: SectionLine): Point2[] {
 /** Transforms the section line together with the crop box and the ground line. */
 export function transformSection(draft: Draft<SectionView>, plan: Transform2, offsetZ = 0): void {
   const previousFrame = getSectionFrame(draft);
-  const [start, end] = draft.sectionLine.map(point => transformPoint(plan, point));
+  const [start, end] = transformPoints(plan, draft.sectionLine);
   draft.sectionLine = isReflection(plan) ? [end, start] : [start, end];
   const frame = getSectionFrame(draft);
 

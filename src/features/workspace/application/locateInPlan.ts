@@ -5,6 +5,7 @@ import {
   calculateBounds2,
   expandBounds2,
   getBoundsCorners,
+  getLongestSide,
   type Bounds2,
 } from '#shared/domain/geometry';
 import { listSortedViews } from '../domain';
@@ -34,7 +35,7 @@ export function locateInPlan(model: ModelReader, elementId: Id): { viewId: Id; b
 
   const regionPoints = (definition.getPlanRegions?.(element, model) ?? []).flat(2);
   const bounds = calculateBounds2([...getBoundsCorners(elementBounds), ...regionPoints]);
-  const size = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
+  const size = getLongestSide(bounds);
   return {
     viewId: view.id,
     bounds: expandBounds2(bounds, Math.max(MINIMUM_MARGIN_MM, size * MARGIN_RATIO)),

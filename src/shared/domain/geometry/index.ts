@@ -9,6 +9,7 @@ export * from './coordinates/point2';
 export * from './coordinates/point3';
 export * from './coordinates/transform2';
 export * from './curves/curve';
+export * from './curves/curveEnds';
 export * from './curves/curveIntersection';
 export * from './curves/findNearestIntersection';
 export * from './curves/getSegmentDistance';

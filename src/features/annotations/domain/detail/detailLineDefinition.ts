@@ -5,6 +5,7 @@ import { createPolyline } from '#shared/domain/display-list';
 import {
   calculateBulge,
   convertCurvesToPath,
+  CURVE_END_NAMES,
   getCurveLength,
   getDistance2,
   getPathCurves,
@@ -49,7 +50,7 @@ function validateLength({ id, geometry: [start, end] }: DetailLine): void {
 
 function listHandles(line: DetailLine): AnnotationHandle<DetailLine>[] {
   const curve = getCurve(line);
-  const endHandles = (['start', 'end'] as const).map((key): AnnotationHandle<DetailLine> => ({
+  const endHandles = CURVE_END_NAMES.map((key): AnnotationHandle<DetailLine> => ({
     key,
     kind: 'point',
     point: curve[key],

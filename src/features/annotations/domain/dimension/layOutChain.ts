@@ -8,8 +8,8 @@ import {
   getCurveTangent,
   getDirection2,
   getLeftNormal,
+  getNearestTangent,
   isSamePoint2,
-  projectOntoCurve,
   subtract2,
 } from '#shared/domain/geometry';
 import type { Point2, Vector2 } from '#shared/domain/geometry';
@@ -76,7 +76,7 @@ function findChainDirection(
   const curves = references.map(({ curve }) => curve);
   const line = curves.find(curve => !isPointCurve(curve));
   if (line) {
-    const tangent = getCurveTangent(line, projectOntoCurve(line, origin).distanceAlong);
+    const tangent = getNearestTangent(line, origin);
     return getReadingDirection(getLeftNormal(tangent));
   }
   const second = curves.find(({ start }) => !isSamePoint2(start, curves[0].start));

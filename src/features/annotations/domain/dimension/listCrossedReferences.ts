@@ -4,10 +4,9 @@ import { getViewFrame } from '#features/views/domain';
 import {
   convertToLocalPoint,
   dot2,
-  getCurveTangent,
   getDirection2,
+  getNearestTangent,
   intersectCurves,
-  projectOntoCurve,
   type Curve,
 } from '#shared/domain/geometry';
 import type { AnnotationContext } from '../AnnotationContext';
@@ -56,8 +55,7 @@ function filterCrossedLines(
     .flatMap(reference => {
       const { curve } = reference;
       const [crossing] = isPointCurve(curve) ? [] : intersectCurves(stroke, curve);
-      const tangent =
-        crossing && getCurveTangent(curve, projectOntoCurve(curve, crossing).distanceAlong);
+      const tangent = crossing && getNearestTangent(curve, crossing);
       return tangent ? { reference, skew: Math.abs(dot2(tangent, direction)) } : [];
     })
     .sort((a, b) => a.skew - b.skew)

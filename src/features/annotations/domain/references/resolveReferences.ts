@@ -1,5 +1,6 @@
 import type { AnnotationReference, Reference } from '#features/model/domain';
 import {
+  CURVE_END_NAMES,
   getClosestCurvePoint,
   isSamePoint2,
   type Curve,
@@ -32,7 +33,7 @@ export function resolveReferences(
 }
 
 export function listEndReferences(line: ResolvedReference): ResolvedReference[] {
-  return (['start', 'end'] as const).map(end => ({
+  return CURVE_END_NAMES.map(end => ({
     ...line,
     feature: line.feature + END_SEPARATOR + end,
     curve: { start: line.curve[end], end: line.curve[end] },

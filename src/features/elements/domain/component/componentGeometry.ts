@@ -7,7 +7,7 @@ import {
   extrudeBounds,
   getLeftNormal,
   scale2,
-  transformPoint,
+  transformPoints,
   transformSolid,
   uniteRegions,
 } from '#shared/domain/geometry';
@@ -59,7 +59,7 @@ export function buildComponentRings(component: Component, records: RecordReader)
   const builder = getComponentBuilder(records, component.typeId);
   const size = getBuildSize(builder, component);
   const { plan } = getFamilyTransform(component, size, records);
-  return builder.buildSymbol(size).map(ring => ring.map(point => transformPoint(plan, point)));
+  return builder.buildSymbol(size).map(ring => transformPoints(plan, ring));
 }
 
 export function getComponentSilhouette(component: Component, records: RecordReader): Region[] {

@@ -1,5 +1,5 @@
 import type { ComponentFamily, RecordReader } from '#features/model/domain';
-import { getBoundsCorners, transformPoint, transformSolid } from '#shared/domain/geometry';
+import { getBoundsCorners, transformPoints, transformSolid } from '#shared/domain/geometry';
 import type { Ring, SolidTransform } from '#shared/domain/geometry';
 import type { ElementSolid } from '../ElementDefinition';
 import { getSilhouette } from '../mesh/meshGeometry';
@@ -47,7 +47,7 @@ function createImportedBuilder(records: RecordReader, family: ComponentFamily): 
     buildSymbol: size => {
       const { plan } = getTransform(size);
       rings ??= listOutlines(parts);
-      return rings.map(ring => ring.map(point => transformPoint(plan, point)));
+      return rings.map(ring => transformPoints(plan, ring));
     },
   };
 }

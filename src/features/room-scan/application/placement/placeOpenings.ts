@@ -9,11 +9,16 @@ import {
 } from '#features/model/domain';
 import type { HostedElement, Id, ModelReader, RecordReader } from '#features/model/domain';
 import { findMinimumBy } from '#shared/domain/collections';
-import { convertToRadians, dot2, getCurveMidpoint, type Curve } from '#shared/domain/geometry';
+import {
+  convertToRadians,
+  dot2,
+  getCurveMidpoint,
+  getNearestTangent,
+  type Curve,
+} from '#shared/domain/geometry';
 import {
   fitOpening,
   getBandDistance,
-  getNearestTangent,
   getPlanBounds,
   isSameOpening,
   listOpenings,

@@ -13,7 +13,7 @@ import {
   convertToDegrees,
   convertToRadians,
   normalizeAngle,
-  transformPoint,
+  transformPoints,
 } from '#shared/domain/geometry';
 import {
   applyScanOptions,
@@ -131,9 +131,7 @@ class PlacementTool implements RunningTool {
     return [
       ...this.graphics.map(path => ({
         ...path,
-        contours: path.contours.map(contour =>
-          contour.map(point => transformPoint(transform, point)),
-        ),
+        contours: path.contours.map(contour => transformPoints(transform, contour)),
       })),
       ...drawCurves([{ start: pose.origin, end: handle }], 'snap'),
       drawPoint(pose.origin, mmPerPoint),

@@ -8,7 +8,7 @@ import {
   getVectorAngle,
   isSamePoint2,
   subtract2,
-  transformPoint,
+  transformPoints,
   type Point2,
 } from '#shared/domain/geometry';
 import { getPoseTransform, transformPlan } from '../../domain';
@@ -48,7 +48,7 @@ export function startPoseDrag(subject: DragSubject, pose: ScanPose, down: ToolPo
     return pointer => (pointer.isDrag ? rotatePose(subject.host, pose, pointer) : { pose });
   }
   const transform = getPoseTransform(pose);
-  const positions = subject.corners.map(corner => transformPoint(transform, corner));
+  const positions = transformPoints(transform, subject.corners);
   const origin = findClosestPoint(positions, down.point, toleranceMm);
   const heldPose = origin
     ? { ...pose, origin, anchor: subject.corners[positions.indexOf(origin)] }

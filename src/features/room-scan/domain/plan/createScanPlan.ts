@@ -7,9 +7,10 @@ import {
   getSignedArea,
   scale2,
 } from '#shared/domain/geometry';
+import { MM_PER_METRE } from '#shared/domain/units';
 import type { ScanContent } from '../roomPlan/parseRoomPlanJson';
 import { MINIMUM_FACE_LENGTH_MM } from '../scanTolerances';
-import { getFloorOutline, getItemCurve, MM_PER_METRE, projectWorldPoint } from './itemGeometry';
+import { getFloorOutline, getItemCurve, projectWorldPoint } from './itemGeometry';
 import { listFaces, listItemPoints, transformPlan, type PlanItem, type ScanPlan } from './ScanPlan';
 import { findMainAngle } from './squaring';
 

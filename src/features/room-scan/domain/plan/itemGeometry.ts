@@ -1,9 +1,8 @@
 import type { ScanArc, ScanItem } from '#shared/application/ports';
 import { calculateBulge, clamp, convertToRadians, createRegion } from '#shared/domain/geometry';
 import type { Curve, Point2, Ring } from '#shared/domain/geometry';
+import { MM_PER_METRE } from '#shared/domain/units';
 import { SAME_FACE_TOLERANCE_MM } from '../scanTolerances';
-
-export const MM_PER_METRE = 1000;
 
 /** A wall cannot be a full circle. */
 const MAXIMUM_SWEEP_ANGLE = convertToRadians(350);

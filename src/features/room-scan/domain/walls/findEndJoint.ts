@@ -1,4 +1,3 @@
-import { getMinimumBy } from '#shared/domain/collections';
 import {
   convertToRadians,
   cross2,
@@ -6,13 +5,15 @@ import {
   findNearestIntersection,
   getCurveDistance,
   getDistance2,
+  getNearestEndName,
+  getNearestTangent,
   interpolate2,
   offsetCurve,
   scale2,
+  type CurveEndName,
 } from '#shared/domain/geometry';
 import type { Curve, Point2, Vector2 } from '#shared/domain/geometry';
 import { MAXIMUM_PARTITION_THICKNESS_MM, SCAN_JOIN_TOLERANCE_MM } from '../scanTolerances';
-import { getNearestTangent } from './parallelOverlap';
 import { getBandDistance, type WallBand } from './ScannedWall';
 
 /** Noise moves the intersection of walls at a smaller angle too far along them. */
@@ -20,9 +21,6 @@ const MINIMUM_CORNER_SINE = Math.sin(convertToRadians(12));
 
 /** The base line of a neighbour can be on its far side. */
 const MAXIMUM_STRETCH_MM = SCAN_JOIN_TOLERANCE_MM + MAXIMUM_PARTITION_THICKNESS_MM;
-
-const END_NAMES = ['start', 'end'] as const;
-type EndName = (typeof END_NAMES)[number];
 
 interface EndJoint {
   /** The end moves to the projection of this point onto its own base line. */
@@ -34,7 +32,7 @@ interface EndJoint {
 /** Prefers the nearest wall that crosses, then the nearest that continues in line. */
 export function findEndJoint(
   band: WallBand,
-  endName: EndName,
+  endName: CurveEndName,
   movableBands: readonly WallBand[],
   fixedBands: readonly WallBand[],
 ): EndJoint {
@@ -57,7 +55,11 @@ export function findEndJoint(
 }
 
 /** Sorted from the nearest. */
-function listNeighbours(band: WallBand, endName: EndName, bands: readonly WallBand[]): WallBand[] {
+function listNeighbours(
+  band: WallBand,
+  endName: CurveEndName,
+  bands: readonly WallBand[],
+): WallBand[] {
   const corners = [band.curve[endName], offsetCurve(band.curve, band.leftOffset)[endName]];
   const getGap = (other: WallBand): number =>
     Math.min(...corners.map(corner => getBandDistance(other, corner)));
@@ -66,22 +68,18 @@ function listNeighbours(band: WallBand, endName: EndName, bands: readonly WallBa
     .sort((a, b) => getGap(a) - getGap(b));
 }
 
-function getNearestEndName(curve: Curve, point: Point2): EndName {
-  return getMinimumBy(END_NAMES, name => getDistance2(curve[name], point));
-}
-
-function getOutwardDirection(curve: Curve, endName: EndName): Vector2 {
+function getOutwardDirection(curve: Curve, endName: CurveEndName): Vector2 {
   return scale2(getNearestTangent(curve, curve[endName]), endName === 'end' ? 1 : -1);
 }
 
-function isWithinReach(curve: Curve, endName: EndName, point: Point2): boolean {
+function isWithinReach(curve: Curve, endName: CurveEndName, point: Point2): boolean {
   return (
     getNearestEndName(curve, point) === endName &&
     getDistance2(curve[endName], point) <= MAXIMUM_STRETCH_MM
   );
 }
 
-function findCorner(curve: Curve, endName: EndName, other: Curve): Point2 | undefined {
+function findCorner(curve: Curve, endName: CurveEndName, other: Curve): Point2 | undefined {
   const point = curve[endName];
   const sine = cross2(getNearestTangent(curve, point), getNearestTangent(other, point));
   const corner = findNearestIntersection(curve, other, point);
@@ -93,7 +91,7 @@ function findCorner(curve: Curve, endName: EndName, other: Curve): Point2 | unde
   return isCorner ? corner : undefined;
 }
 
-function findFacingEnd(curve: Curve, endName: EndName, other: Curve): Point2 | undefined {
+function findFacingEnd(curve: Curve, endName: CurveEndName, other: Curve): Point2 | undefined {
   const otherName = getNearestEndName(other, curve[endName]);
   const isFacing =
     dot2(getOutwardDirection(curve, endName), getOutwardDirection(other, otherName)) < 0;

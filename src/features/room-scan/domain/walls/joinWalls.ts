@@ -1,5 +1,11 @@
 import { findMinimumBy } from '#shared/domain/collections';
-import { getDistance2, isSamePoint2, projectOntoCurve, sliceCurve } from '#shared/domain/geometry';
+import {
+  CURVE_END_NAMES,
+  getDistance2,
+  isSamePoint2,
+  projectOntoCurve,
+  sliceCurve,
+} from '#shared/domain/geometry';
 import type { Curve, Point2 } from '#shared/domain/geometry';
 import { MINIMUM_FACE_LENGTH_MM } from '../scanTolerances';
 import { findEndJoint } from './findEndJoint';
@@ -15,7 +21,7 @@ export function joinWalls(
 ): ScannedWall[] {
   const bands = walls.map(getMeasuredBand);
   const jointPairs = bands.map(band =>
-    (['start', 'end'] as const).map(endName => findEndJoint(band, endName, bands, fixedBands)),
+    CURVE_END_NAMES.map(endName => findEndJoint(band, endName, bands, fixedBands)),
   );
   const nodes = fixedBands.flatMap(({ curve }) => [curve.start, curve.end]);
 

@@ -4,10 +4,10 @@ import {
   getClosestCurvePoint,
   getCurveLength,
   getCurvePoint,
-  getCurveTangent,
+  getNearestTangent,
   projectOntoCurve,
 } from '#shared/domain/geometry';
-import type { Curve, Point2, Vector2 } from '#shared/domain/geometry';
+import type { Curve } from '#shared/domain/geometry';
 import { MINIMUM_FACE_LENGTH_MM, SAME_FACE_TOLERANCE_MM } from '../scanTolerances';
 
 const MINIMUM_PARALLEL_COSINE = Math.cos(convertToRadians(8));
@@ -22,10 +22,6 @@ export interface ParallelOverlap extends Interval {
   /** Of the other curve, in the middle of the interval. */
   readonly leftOffset: number;
   readonly isOpposite: boolean;
-}
-
-export function getNearestTangent(curve: Curve, point: Point2): Vector2 {
-  return getCurveTangent(curve, projectOntoCurve(curve, point).distanceAlong);
 }
 
 /** The result can reach beyond the ends of `base`. */

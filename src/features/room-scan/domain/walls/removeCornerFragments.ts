@@ -1,8 +1,12 @@
 import { findMinimumBy } from '#shared/domain/collections';
-import { cross2, getCurveDistance, getCurveLength } from '#shared/domain/geometry';
+import {
+  cross2,
+  getCurveDistance,
+  getCurveLength,
+  getNearestTangent,
+} from '#shared/domain/geometry';
 import type { Point2, Vector2 } from '#shared/domain/geometry';
 import { SAME_FACE_TOLERANCE_MM, SCAN_JOIN_TOLERANCE_MM } from '../scanTolerances';
-import { getNearestTangent } from './parallelOverlap';
 import type { ScannedWall } from './ScannedWall';
 
 /** The gap that a fragment leaves must be one that joining closes. */

@@ -1,5 +1,6 @@
 import { findMinimumBy } from '#shared/domain/collections';
 import {
+  CURVE_END_NAMES,
   getCurveDistance,
   getCurveLength,
   getDistance2,
@@ -39,7 +40,7 @@ function moveUnconnectedEnd(
   edge: SketchEdge,
   corner: Point2,
 ): SketchEdge | undefined {
-  const freeEndNames = (['start', 'end'] as const).filter(
+  const freeEndNames = CURVE_END_NAMES.filter(
     name => !edges.some(other => other !== edge && findEndAt(other, edge[name])),
   );
   const endName = findMinimumBy(freeEndNames, name => getDistance2(corner, edge[name]));

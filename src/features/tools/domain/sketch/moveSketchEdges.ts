@@ -1,11 +1,13 @@
 import {
+  calculateBulge,
+  CURVE_END_NAMES,
   findArc,
   intersectExtendedCurves,
   isSamePoint2,
   JOIN_TOLERANCE_MM,
   offsetCurve,
   projectOntoCurve,
-  calculateBulge,
+  type CurveEndName,
 } from '#shared/domain/geometry';
 import type { Point2 } from '#shared/domain/geometry';
 import { updateEdge, type SketchEdge, type SketchEdges } from './SketchEdge';
@@ -23,7 +25,7 @@ export function moveSketchEdge(edges: SketchEdges, edge: SketchEdge, target: Poi
     return updateEdge(edges, edge, { bulge: calculateBulge(edge.start, target, edge.end) });
   }
   const line = offsetCurve(edge, projectOntoCurve(edge, target).leftOffset);
-  return (['start', 'end'] as const).reduce((movedEdges, endName) => {
+  return CURVE_END_NAMES.reduce((movedEdges, endName) => {
     const neighbour = edges.find(
       other => other !== edge && !findArc(other) && findEndAt(other, edge[endName]),
     );
@@ -32,8 +34,6 @@ export function moveSketchEdge(edges: SketchEdges, edge: SketchEdge, target: Poi
   }, edges);
 }
 
-export function findEndAt(edge: SketchEdge, point: Point2): 'start' | 'end' | undefined {
-  return (['start', 'end'] as const).find(name =>
-    isSamePoint2(edge[name], point, JOIN_TOLERANCE_MM),
-  );
+export function findEndAt(edge: SketchEdge, point: Point2): CurveEndName | undefined {
+  return CURVE_END_NAMES.find(name => isSamePoint2(edge[name], point, JOIN_TOLERANCE_MM));
 }

@@ -3,11 +3,10 @@ import {
   add2,
   convertToRadians,
   createUnitVector,
-  getCurveTangent,
   getDistance2,
+  getNearestTangent,
   getVectorAngle,
   JOIN_TOLERANCE_MM,
-  projectOntoCurve,
   roundToStep,
   subtract2,
   type Point2,
@@ -74,7 +73,5 @@ export function findAngleGuide(query: SnapQuery): SnapGuide | undefined {
 function listLineAngles(query: SnapQuery, anchor: Point2): number[] {
   return listClosestLines(query, anchor, JOIN_TOLERANCE_MM)
     .filter(line => line.kind !== 'end')
-    .map(({ curve }) =>
-      getVectorAngle(getCurveTangent(curve, projectOntoCurve(curve, anchor).distanceAlong)),
-    );
+    .map(({ curve }) => getVectorAngle(getNearestTangent(curve, anchor)));
 }

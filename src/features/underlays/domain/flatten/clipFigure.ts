@@ -4,6 +4,7 @@ import {
   createRegion,
   getCurveLength,
   getCurveMidpoint,
+  getLongestSide,
   getLoopCurves,
   getPathCurves,
   hasBoundsOverlap2,
@@ -16,7 +17,7 @@ import {
 import type { Curve, Ring } from '#shared/domain/geometry';
 import { projectVertices } from './curves/arcs';
 import type { Figure } from './Figure';
-import { calculateFigureBounds, getBoundsSize } from './output/calculateFigureBounds';
+import { calculateFigureBounds } from './output/calculateFigureBounds';
 
 /** The shared geometry has tolerances in mm, so clipping scales the boundary to a building's size. */
 const WORKING_SIZE_MM = 100_000;
@@ -27,7 +28,7 @@ export function clipFigure(figure: Figure, boundary: Ring): Figure[] {
     return isPointInRing(figure.line.position, boundary) ? [figure] : [];
   }
   const bounds = calculateBounds2(boundary);
-  const scale = WORKING_SIZE_MM / getBoundsSize(bounds);
+  const scale = WORKING_SIZE_MM / getLongestSide(bounds);
   if (!Number.isFinite(scale) || !hasBoundsOverlap2(calculateFigureBounds(figure), bounds)) {
     return [];
   }

@@ -5,10 +5,15 @@ import {
   type DisplayGroup,
   type DisplayList,
 } from '#shared/domain/display-list';
-import { calculateBounds2, getBoundsCentre2, hasBoundsOverlap2 } from '#shared/domain/geometry';
+import {
+  calculateBounds2,
+  getBoundsCentre2,
+  getLongestSide,
+  hasBoundsOverlap2,
+} from '#shared/domain/geometry';
 import { scaleProgress, type Job } from '#shared/domain/job';
 import type { CadDrawing } from '../cad';
-import { getLongestSide, getUnderlayCorners, readChunkBatches } from '../record';
+import { getUnderlayCorners, readChunkBatches } from '../record';
 import { drawBatches } from './drawBatches';
 
 /** The drawing is shown as 20 m at 1:150, whatever its unit, where line widths suit a dialog. */

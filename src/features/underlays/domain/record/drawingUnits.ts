@@ -1,7 +1,6 @@
 import { findMaximumBy, findMinimumBy } from '#shared/domain/collections';
-import type { Bounds2 } from '#shared/domain/geometry';
+import { getLongestSide, type Bounds2 } from '#shared/domain/geometry';
 import { MM_PER_FOOT, MM_PER_INCH, MM_PER_METRE, type LengthUnit } from '#shared/domain/units';
-import { getLongestSide } from './underlayPlacement';
 
 /** The label of each is `underlays:units.<name>`. */
 export const DRAWING_UNITS = [

@@ -8,11 +8,12 @@ import type {
 import {
   convertToRadians,
   createUnitVector,
+  getLongestSide,
   isReflection,
   transformPoint,
 } from '#shared/domain/geometry';
 import { createUnderlayError } from './underlayErrors';
-import { getLongestSide, getUnderlayCorners } from './underlayPlacement';
+import { getUnderlayCorners } from './underlayPlacement';
 
 const MAXIMUM_SIDE_KM = 50;
 const MM_PER_KM = 1e6;

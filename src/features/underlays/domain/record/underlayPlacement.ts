@@ -7,8 +7,7 @@ import {
   getBoundsCorners,
   scale2,
   subtract2,
-  transformPoint,
-  type Bounds2,
+  transformPoints,
   type Point2,
   type Transform2,
 } from '#shared/domain/geometry';
@@ -46,9 +45,5 @@ export function convertToDrawingPoint(underlay: UnderlayPlacement, point: Point2
 /** Returns the corners of `extents` in plan, counterclockwise from the drawing's bottom left. */
 export function getUnderlayCorners(underlay: UnderlayPlacement): Point2[] {
   const transform = getUnderlayTransform(underlay);
-  return getBoundsCorners(underlay.extents).map(corner => transformPoint(transform, corner));
-}
-
-export function getLongestSide({ minX, minY, maxX, maxY }: Bounds2): number {
-  return Math.max(maxX - minX, maxY - minY);
+  return transformPoints(transform, getBoundsCorners(underlay.extents));
 }

@@ -3,6 +3,7 @@ import { findMinimumBy } from '#shared/domain/collections';
 import {
   addScaled2,
   calculateBounds2,
+  createUnitVector,
   expandBounds2,
   getLeftNormal,
   getSegmentDistance,
@@ -93,7 +94,7 @@ function getTextDistance(text: CadText, point: Point2): number {
 }
 
 function getMidline({ text, position, size, rotation }: CadText): [Point2, Point2] {
-  const direction = { x: Math.cos(rotation), y: Math.sin(rotation) };
+  const direction = createUnitVector(rotation);
   const start = addScaled2(position, getLeftNormal(direction), (FONT_METRICS.capHeight * size) / 2);
   return [start, addScaled2(start, direction, measureText(text, 'Inter-Regular') * size)];
 }

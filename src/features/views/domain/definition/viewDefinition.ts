@@ -9,7 +9,7 @@ import {
   calculateBounds2,
   getBoundsCorners,
   isPlanFrame,
-  transformPoint,
+  transformPoints,
   type Frame3,
 } from '#shared/domain/geometry';
 import { createSequentialName, createUniqueName } from '#shared/domain/naming';
@@ -55,9 +55,7 @@ export const viewDefinition: RecordDefinition<View> = {
     } else if (isCameraView(draft)) {
       transformCamera(draft.camera, { plan, offsetZ });
     } else if (draft.cropBox) {
-      draft.cropBox = calculateBounds2(
-        getBoundsCorners(draft.cropBox).map(corner => transformPoint(plan, corner)),
-      );
+      draft.cropBox = calculateBounds2(transformPoints(plan, getBoundsCorners(draft.cropBox)));
     }
   },
   initializeCopy: (draft, { model }) => {

@@ -121,3 +121,7 @@ export function getBoundsCorners({ minX, minY, maxX, maxY }: Bounds2): Point2[] 
 export function getBoundsCentre2({ minX, minY, maxX, maxY }: Bounds2): Point2 {
   return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
 }
+
+export function getLongestSide({ minX, minY, maxX, maxY }: Bounds2): number {
+  return Math.max(maxX - minX, maxY - minY);
+}

@@ -47,6 +47,10 @@ export function transformPoint({ a, b, c, d, e, f }: Transform2, { x, y }: Point
   return { x: a * x + c * y + e, y: b * x + d * y + f };
 }
 
+export function transformPoints(transform: Transform2, points: readonly Point2[]): Point2[] {
+  return points.map(point => transformPoint(transform, point));
+}
+
 /** `transform` must preserve angles, so that an arc stays an arc. */
 export function transformCurve(transform: Transform2, { start, end, bulge }: Curve): Curve {
   return {

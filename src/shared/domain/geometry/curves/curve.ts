@@ -105,6 +105,10 @@ export function projectOntoCurve(curve: Curve, point: Point2): CurveCoordinates 
   };
 }
 
+export function getNearestTangent(curve: Curve, point: Point2): Vector2 {
+  return getCurveTangent(curve, projectOntoCurve(curve, point).distanceAlong);
+}
+
 export function getClosestCurvePoint(curve: Curve, point: Point2): Point2 {
   const { distanceAlong } = projectOntoCurve(curve, point);
   return getCurvePoint(curve, clamp(distanceAlong, 0, getCurveLength(curve)));

@@ -1,6 +1,7 @@
 import type { Handle, RecordReader, Wall } from '#features/model/domain';
 import {
   cross2,
+  CURVE_END_NAMES,
   getCurveMidpoint,
   getCurvePoint,
   getCurveTangent,
@@ -55,7 +56,7 @@ function getLengthHandles(
   if (curve.bulge || Math.abs(cross2(direction, viewFrame.zAxis)) < MINIMUM_VIEW_SINE) {
     return [];
   }
-  return (['start', 'end'] as const).map((key, endIndex) => ({
+  return CURVE_END_NAMES.map((key, endIndex) => ({
     key,
     kind: 'edge',
     position: { ...curve[key], z: (baseElevation + topElevation) / 2 },

@@ -7,6 +7,7 @@ import {
   normalizeAngle,
   tessellateCurve,
   transformPoint,
+  transformPoints,
 } from '#shared/domain/geometry';
 import type { Curve, PathVertex, Point2, Transform2 } from '#shared/domain/geometry';
 import { isConformal } from '../transforms';
@@ -49,7 +50,7 @@ export function projectVertices(
   vertices: readonly PathVertex[],
 ): PathVertex[] {
   if (!isConformal(transform)) {
-    return tessellateVertices(vertices).map(point => transformPoint(transform, point));
+    return transformPoints(transform, tessellateVertices(vertices));
   }
   const bulgeSign = isReflection(transform) ? -1 : 1;
   return vertices.map(vertex => {

@@ -6,7 +6,7 @@ import {
   getDistance2,
   getLeftNormal,
   scale2,
-  transformPoint,
+  transformPoints,
 } from '#shared/domain/geometry';
 import type { Point2, Ring, Vector2 } from '#shared/domain/geometry';
 import { createPathFigure, type Figure } from '../Figure';
@@ -32,7 +32,7 @@ export function flattenPolyline(polyline: PolylineShape, transform: Transform3):
   const outlines = vertices.some(hasWidth) ? listOutlines(vertices, polyline.isClosed) : [];
   const fills = outlines.map((ring): Figure => ({
     kind: 'fill',
-    rings: [ring.map(point => transformPoint(plane, point))],
+    rings: [transformPoints(plane, ring)],
   }));
   return [createPathFigure(projectVertices(plane, vertices)), ...fills];
 }

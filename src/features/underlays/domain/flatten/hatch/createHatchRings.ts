@@ -3,7 +3,7 @@ import {
   getDistance2,
   isBoundsInside2,
   isPointInRing,
-  transformPoint,
+  transformPoints,
   WORLD_FRAME,
 } from '#shared/domain/geometry';
 import type { Point2, Ring } from '#shared/domain/geometry';
@@ -52,7 +52,7 @@ function tessellateArcEdge(edge: HatchArcEdge): Point2[] {
   const ratio = edge.isClockwise ? -edge.axisRatio : edge.axisRatio;
   const transform = { a: x, b: y, c: -y * ratio, d: x * ratio, e: edge.centre.x, f: edge.centre.y };
   const unitArc = tessellateVertices(createUnitArc(edge.startParameter, edge.endParameter));
-  return unitArc.map(point => transformPoint(transform, point));
+  return transformPoints(transform, unitArc);
 }
 
 /** The edges of a loop are in order, but some writers leave each in its original direction. */

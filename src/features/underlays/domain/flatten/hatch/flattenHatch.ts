@@ -1,4 +1,4 @@
-import { transformPoint, type Point2 } from '#shared/domain/geometry';
+import { transformPoints, type Point2 } from '#shared/domain/geometry';
 import type { Figure } from '../Figure';
 import type { HatchShape } from '../SourceShape';
 import { projectObjectPlane, type Transform3 } from '../transforms';
@@ -10,8 +10,7 @@ const MAXIMUM_PATTERN_SEGMENT_COUNT = 20_000;
 /** A pattern that is too dense, or that the file does not define, becomes one pattern fill. */
 export function flattenHatch(hatch: HatchShape, transform: Transform3): Figure[] {
   const plane = projectObjectPlane(transform, hatch.normal, hatch.elevation);
-  const projectPolyline = (points: readonly Point2[]): Point2[] =>
-    points.map(point => transformPoint(plane, point));
+  const projectPolyline = (points: readonly Point2[]): Point2[] => transformPoints(plane, points);
   const rings = createHatchRings(hatch);
   const hasPattern = !hatch.isSolid && hatch.patternLines.length > 0 && rings.length > 0;
   const segments = hasPattern

@@ -19,11 +19,6 @@ export function calculateFigureBounds(figure: Figure): Bounds2 {
   return calculateBounds2(listExtremePoints(figure));
 }
 
-/** Returns the longer side of `bounds`. */
-export function getBoundsSize({ minX, minY, maxX, maxY }: Bounds2): number {
-  return Math.max(maxX - minX, maxY - minY);
-}
-
 /** Returns the points at which `figure` can touch its bounds. */
 export function listExtremePoints(figure: Figure): readonly Point2[] {
   switch (figure.kind) {

@@ -1,5 +1,9 @@
-import { expandBounds2, hasBoundsOverlap2, type Bounds2 } from '#shared/domain/geometry';
-import { getBoundsSize } from './calculateFigureBounds';
+import {
+  expandBounds2,
+  getLongestSide,
+  hasBoundsOverlap2,
+  type Bounds2,
+} from '#shared/domain/geometry';
 import { mergePrimitiveBounds, type FlatPrimitive } from './FlatPrimitive';
 
 /** The share of the primitives, on each side, that can be outliers. */
@@ -20,7 +24,7 @@ export function findMainBounds(primitives: readonly FlatPrimitive[]): MainBounds
   let mainBounds = findCoreBounds(primitives) ?? mergePrimitiveBounds(primitives);
   let includedCount = 0;
   for (;;) {
-    const searchBounds = expandBounds2(mainBounds, getBoundsSize(mainBounds) * OUTLIER_GAP_RATIO);
+    const searchBounds = expandBounds2(mainBounds, getLongestSide(mainBounds) * OUTLIER_GAP_RATIO);
     const included = primitives.filter(({ bounds }) => hasBoundsOverlap2(bounds, searchBounds));
     if (included.length <= includedCount) {
       return { mainBounds, outlierCount: primitives.length - includedCount };
@@ -46,5 +50,5 @@ function findCoreBounds(primitives: readonly FlatPrimitive[]): Bounds2 | undefin
     maxX: getRankedValue('maxX', highRank),
     maxY: getRankedValue('maxY', highRank),
   };
-  return getBoundsSize(coreBounds) > 0 ? coreBounds : undefined;
+  return getLongestSide(coreBounds) > 0 ? coreBounds : undefined;
 }

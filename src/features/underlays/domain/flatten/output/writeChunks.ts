@@ -1,9 +1,13 @@
 import { MAXIMUM_CHUNK_LENGTH } from '#features/model/domain';
 import { groupBy, sumBy } from '#shared/domain/collections';
-import { calculateBounds2, getBoundsCentre2, type Bounds2 } from '#shared/domain/geometry';
+import {
+  calculateBounds2,
+  getBoundsCentre2,
+  getLongestSide,
+  type Bounds2,
+} from '#shared/domain/geometry';
 import { encodeCadChunk, type CadBatch, type CadChunk } from '../../cad';
 import { countVertices } from '../Figure';
-import { getBoundsSize } from './calculateFigureBounds';
 import { createPrimitive, mergePrimitiveBounds, type FlatPrimitive } from './FlatPrimitive';
 import { CHUNK_VERTEX_COUNT, splitFigure } from './splitFigure';
 
@@ -21,7 +25,9 @@ const MAXIMUM_HALF_SHARE = 0.9;
 
 /** Encodes `primitives` in chunks of neighbours. The size of `mainBounds` sets the precision. */
 export function writeChunks(primitives: readonly FlatPrimitive[], mainBounds: Bounds2): CadChunk[] {
-  const decimalCount = Math.ceil(Math.log10(MINIMUM_STEPS_PER_DRAWING / getBoundsSize(mainBounds)));
+  const decimalCount = Math.ceil(
+    Math.log10(MINIMUM_STEPS_PER_DRAWING / getLongestSide(mainBounds)),
+  );
   const parts = primitives.flatMap(primitive =>
     countVertices(primitive.figure) > CHUNK_VERTEX_COUNT
       ? splitFigure(primitive.figure).map(figure => createPrimitive(figure, primitive.style))

@@ -1,6 +1,6 @@
 import {
   createTranslation,
-  transformPoint,
+  transformPoints,
   transformSolid,
   type Transform2,
 } from '#shared/domain/geometry';
@@ -41,7 +41,7 @@ export const diningSet: ComponentBuilder = {
     const chairRings = chair.buildSymbol({ ...size, ...CHAIR_SIZE });
     return [
       ...listChairTransforms(size).flatMap(plan =>
-        chairRings.map(ring => ring.map(point => transformPoint(plan, point))),
+        chairRings.map(ring => transformPoints(plan, ring)),
       ),
       createRectangle([0, size.width], insetInterval(size.depth, CHAIR_PROJECTION_MM)),
     ];
