@@ -27,6 +27,7 @@ export * from './regions/findInteriorPoint';
 export * from './regions/groupRings';
 export * from './regions/region';
 export * from './regions/regionOperations';
+export * from './regions/removeCollinearPoints';
 export * from './roundToStep';
 export * from './solids/clipSolid';
 export * from './solids/extrudeRegion';

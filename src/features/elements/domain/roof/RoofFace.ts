@@ -14,11 +14,11 @@ import {
   getSegmentDistance,
   hasBoundsOverlap2,
   POINT_TOLERANCE_MM,
+  removeCollinearPoints,
   subtract2,
   weldRegions,
 } from '#shared/domain/geometry';
 import type { Bounds3, Curve, Point3, Region, SlopedPlane } from '#shared/domain/geometry';
-import { removeCollinearPoints } from './skeleton/sweepWavefront';
 
 /** A planar part of the underside of a roof. */
 export interface RoofFace {

@@ -11,5 +11,4 @@ export * from './roofDrafts';
 export * from './walls/buildingOutlines';
 export * from './walls/listWallsUnderRoof';
 export { mergeRegions } from './RoofFace';
-export { removeCollinearPoints } from './skeleton/sweepWavefront';
 export * from './walls/getFacadeLayout';

@@ -1,16 +1,14 @@
 import type { RecordOutline } from '#features/views/domain';
-import { calculateBounds2, getBoundsCentre2, transformPoint } from '#shared/domain/geometry';
+import { calculateBounds2, getBoundsCentre2, transformPoints } from '#shared/domain/geometry';
 import type { Point2, Transform2 } from '#shared/domain/geometry';
 
 export function transformOutline(
   { regions, polylines }: RecordOutline,
   transform: Transform2,
 ): RecordOutline {
-  const transformPoints = (points: readonly Point2[]): Point2[] =>
-    points.map(point => transformPoint(transform, point));
   return {
-    regions: regions.map(region => region.map(transformPoints)),
-    polylines: polylines.map(transformPoints),
+    regions: regions.map(region => region.map(ring => transformPoints(transform, ring))),
+    polylines: polylines.map(polyline => transformPoints(transform, polyline)),
   };
 }
 

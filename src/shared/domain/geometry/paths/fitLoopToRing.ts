@@ -1,4 +1,5 @@
 import type { Arc } from '../curves/curve';
+import { isCollinear, removeRingPoints } from '../regions/removeCollinearPoints';
 import type { PathVertex } from './path';
 import {
   cross2,
@@ -21,7 +22,7 @@ const MAXIMUM_SWEEP_ANGLE = 1.01 * Math.PI;
 
 /** The inverse of `tessellateLoop`: merges collinear edges, and chords of `circles` into arcs. */
 export function fitLoopToRing(ring: Ring, circles: readonly Circle[]): PathVertex[] {
-  const corners = removeRedundantPoints(ring);
+  const corners = removeRingPoints(ring, isRedundantPoint);
   const edges = corners.map((start, index) => {
     const end = corners[(index + 1) % corners.length];
     return { start, end, circle: circles.find(circle => isChord(circle, start, end)) };
@@ -50,18 +51,11 @@ export function fitLoopToRing(ring: Ring, circles: readonly Circle[]): PathVerte
   );
 }
 
-function removeRedundantPoints(ring: Ring): Point2[] {
-  const points = ring.slice();
-  for (let index = points.length - 1; index >= 0 && points.length > 2; index--) {
-    const previous = points[(index + points.length - 1) % points.length];
-    const next = points[(index + 1) % points.length];
-    const doubleArea = cross2(subtract2(points[index], previous), subtract2(next, previous));
-    const isCollinear = Math.abs(doubleArea) <= POINT_TOLERANCE_MM * getDistance2(previous, next);
-    if (isCollinear || getDistance2(points[index], next) <= JOIN_TOLERANCE_MM) {
-      points.splice(index, 1);
-    }
-  }
-  return points;
+function isRedundantPoint(previous: Point2, point: Point2, next: Point2): boolean {
+  return (
+    isCollinear(previous, point, next, POINT_TOLERANCE_MM) ||
+    getDistance2(point, next) <= JOIN_TOLERANCE_MM
+  );
 }
 
 function isChord({ centre, radius }: Circle, start: Point2, end: Point2): boolean {

@@ -6,9 +6,10 @@ import {
   getSegmentDistance,
   isSamePoint2,
   linkEdges,
+  removeCollinearPoints,
   uniteRegions,
 } from '#shared/domain/geometry';
-import type { Point2, Region, Ring } from '#shared/domain/geometry';
+import type { Point2, Region } from '#shared/domain/geometry';
 import { findNextEventRise } from './findNextEventRise';
 import { linkWavefront } from './wavefront';
 import type { FrontSegment, MovingSegment, SourceEdge } from './wavefront';
@@ -91,23 +92,4 @@ function createSegments(path: readonly Point2[], source: SourceEdge): FrontSegme
 function traceRegions(edges: readonly FrontSegment[], tolerance: number): Region[] {
   const rings = linkEdges(cancelOppositeEdges(edges)).map(loop => loop.map(edge => edge.start));
   return uniteRegions([rings.map(ring => removeCollinearPoints(ring, tolerance))]);
-}
-
-/** Also removes the tips of spikes without width. */
-export function removeCollinearPoints(ring: Ring, tolerance: number): Point2[] {
-  const points = ring.slice();
-  for (let index = points.length - 1; index >= 0 && points.length > 2; index--) {
-    const point = points[index];
-    const previous = points[(index + points.length - 1) % points.length];
-    const next = points[(index + 1) % points.length];
-    const deviation = Math.min(
-      getSegmentDistance(point, previous, next),
-      getSegmentDistance(previous, point, next),
-      getSegmentDistance(next, previous, point),
-    );
-    if (deviation < tolerance) {
-      points.splice(index, 1);
-    }
-  }
-  return points.length < ring.length ? removeCollinearPoints(points, tolerance) : points;
 }

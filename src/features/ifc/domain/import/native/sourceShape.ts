@@ -1,13 +1,14 @@
-import { getMeshSolid, mergeRegions, removeCollinearPoints } from '#features/elements/domain';
+import { getMeshSolid, mergeRegions } from '#features/elements/domain';
 import { findMaximumBy } from '#shared/domain/collections';
 import {
   applyMatrixToPoints,
   applyMatrixToSolid,
   calculateBounds3,
-  POINT_TOLERANCE_MM,
   createRegion,
   getDirection2,
   getDistance2,
+  POINT_TOLERANCE_MM,
+  removeCollinearPoints,
 } from '#shared/domain/geometry';
 import type { Bounds3, Point3, Region, Solid, Vector2 } from '#shared/domain/geometry';
 import type { SourcePart, SourceProduct } from '../SourceModel';
