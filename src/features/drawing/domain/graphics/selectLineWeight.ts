@@ -1,14 +1,12 @@
 import type { View } from '#features/model/domain';
 import type { LineWeight } from '#shared/domain/display-list';
-import { dot3, isSmoothEdge, type Face } from '#shared/domain/geometry';
+import { COPLANAR_MINIMUM_COSINE, dot3, isSmoothEdge, type Face } from '#shared/domain/geometry';
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
 import { isCutFace, isLayerEdge, type ViewFace } from '../projection/ViewFace';
 import type { Border, VisibleFace } from '../visibility/VisibleFace';
 import { getCutWeight } from './getCutWeight';
 import { isHalftone } from './overrideGraphics';
 
-/** The cosine of 0.25°. */
-const COPLANAR_MINIMUM_COSINE = 0.99999;
 /** The cosine of 8°. The last facet of an arc differs from its tangent by at most 7.5°. */
 const TANGENT_MINIMUM_COSINE = 0.99;
 
@@ -83,7 +81,7 @@ function selectSurfaceLineWeight(
   if (!isFirstOfPair(visibleFace, neighbour)) {
     return undefined;
   }
-  if (!face.source || !otherFace.source || !isContinuousSurface(face.source, otherFace.source)) {
+  if (!face.source || !otherFace.source || !isFlushJoint(face.source, otherFace.source)) {
     return getEdgeWeight(face, otherFace);
   }
   return hasSameMaterial(face, otherFace) || isLayerJoint(face, otherFace) ? undefined : 'fine';
@@ -136,7 +134,8 @@ function getDepthGap(a: ViewFace, b: ViewFace, { start, end }: Border): number |
   return abs(startGap) <= limit && abs(endGap) <= limit ? undefined : (startGap + endGap) / 2;
 }
 
-function isContinuousSurface(a: Face, b: Face): boolean {
+/** Across two solids, an arc can continue a plane, and the normals can be opposite. */
+function isFlushJoint(a: Face, b: Face): boolean {
   const minimumCosine = a.isCurved || b.isCurved ? TANGENT_MINIMUM_COSINE : COPLANAR_MINIMUM_COSINE;
   return Math.abs(dot3(a.normal, b.normal)) > minimumCosine || isSmoothEdge(a, b);
 }

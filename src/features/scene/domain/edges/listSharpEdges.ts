@@ -1,8 +1,12 @@
-import { cross3, dot3, getLength3, isSmoothEdge, subtract3 } from '#shared/domain/geometry';
+import {
+  COPLANAR_MINIMUM_COSINE,
+  cross3,
+  dot3,
+  getLength3,
+  isSmoothEdge,
+  subtract3,
+} from '#shared/domain/geometry';
 import type { Face, Point3, Solid } from '#shared/domain/geometry';
-
-/** The cosine of 0.25°. */
-const COPLANAR_MINIMUM_COSINE = 0.99999;
 
 export interface SolidEdge {
   readonly start: Point3;

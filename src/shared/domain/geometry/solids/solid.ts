@@ -22,6 +22,9 @@ export interface Solid {
 /** The cosine of 20°. Arcs are tessellated in steps of at most 15°. */
 export const SMOOTH_EDGE_MINIMUM_COSINE = 0.94;
 
+/** The cosine of 0.25°. */
+export const COPLANAR_MINIMUM_COSINE = 0.99999;
+
 export function createSolid(vertices: readonly Point3[], faces: readonly Face[]): Solid {
   return { vertices, faces, bounds: calculateBounds3(vertices) };
 }
