@@ -7,7 +7,6 @@ export const createAnnotationError = createRuleErrorFactory<
   | 'facadeRequired'
   | 'figureFailed'
   | 'leaderCountOutOfRange'
-  | 'lineTooShort'
   | 'nothingToMeasure'
   | 'nothingToTag'
   | 'styleRequired'

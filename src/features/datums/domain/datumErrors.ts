@@ -1,5 +1,3 @@
 import { createRuleErrorFactory } from '#shared/domain/errors';
 
-export const createDatumError = createRuleErrorFactory<'lineTooShort' | 'spacingNotPositive'>(
-  'datums',
-);
+export const createDatumError = createRuleErrorFactory<'spacingNotPositive'>('datums');

@@ -1,4 +1,5 @@
 import type { Draft } from 'immer';
+import { validateChordLength } from '#features/elements/domain';
 import type {
   Grid,
   Handle,
@@ -9,12 +10,10 @@ import type {
 import {
   CURVE_END_NAMES,
   getDirection2,
-  getDistance2,
   isPlanFrame,
   transformCurve,
 } from '#shared/domain/geometry';
 import type { Curve, Frame3 } from '#shared/domain/geometry';
-import { createDatumError } from './datumErrors';
 
 /** A vertical plane, which a plan shows as a line. */
 type DatumLine = Grid | ReferencePlane;
@@ -30,15 +29,8 @@ function setDatumCurve(draft: Draft<DatumLine>, { start, end }: Curve): void {
   draft.end = { ...draft.end, x: end.x, y: end.y };
 }
 
-export function validateDatumLength({ id, start, end }: DatumLine): void {
-  const length = getDistance2(start, end);
-  if (length < MINIMUM_LENGTH_MM) {
-    throw createDatumError(
-      'lineTooShort',
-      `length of datum "${id}" must be at least ${MINIMUM_LENGTH_MM}, received ${length}`,
-      { minimum: { lengthMm: MINIMUM_LENGTH_MM } },
-    );
-  }
+export function validateDatumLength({ start, end }: DatumLine): void {
+  validateChordLength([start, end], MINIMUM_LENGTH_MM);
 }
 
 /** The ends slide along the line, so that a drag cannot skew a datum. */

@@ -46,6 +46,7 @@ export * from './roofWindow/createRoofWindowDraft';
 export { listRoomLabelLines } from './room/buildRoomSymbol';
 export * from './room/createRoomDraft';
 export { findDuplicateRoom, findRoomEnclosure, validateRoomPlacement } from './room/roomEnclosure';
+export { validateChordLength } from './sizeRules';
 export { getSketchHandles } from './sketch/getSketchHandles';
 export { getSketchArea, getSketchRegions, transformSketch } from './sketch/sketchGeometry';
 export * from './sketch/validateSketch';

@@ -1,11 +1,7 @@
-import { getDistance2 } from '#shared/domain/geometry';
-import type { BaseLineRecord } from './baseLine';
+import { getDistance2, type Point2 } from '#shared/domain/geometry';
 import { createElementError } from './elementErrors';
 
-export function validateChordLength(
-  { baseLine: [start, end] }: BaseLineRecord,
-  minimum: number,
-): void {
+export function validateChordLength([start, end]: readonly Point2[], minimum: number): void {
   const length = getDistance2(start, end);
   if (length < minimum) {
     throw createElementError(

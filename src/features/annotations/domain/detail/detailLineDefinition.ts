@@ -1,5 +1,5 @@
 import type { Draft } from 'immer';
-import { getBulgeHandlePoint } from '#features/elements/domain';
+import { getBulgeHandlePoint, validateChordLength } from '#features/elements/domain';
 import type { AnnotationOf } from '#features/model/domain';
 import { createPolyline } from '#shared/domain/display-list';
 import {
@@ -7,7 +7,6 @@ import {
   convertCurvesToPath,
   CURVE_END_NAMES,
   getCurveLength,
-  getDistance2,
   getPathCurves,
   tessellateCurve,
   type Curve,
@@ -18,7 +17,6 @@ import {
   type AnnotationHandle,
 } from '../annotationBehaviour';
 import type { AnnotationDefinition } from '../AnnotationDefinition';
-import { createAnnotationError } from '../annotationErrors';
 import { COMMON_PARAMETERS } from '../annotationParameters';
 import { getStyleStroke } from '../graphics/strokes';
 
@@ -35,17 +33,6 @@ function getCurve({ geometry }: DetailLine): Curve {
 
 function setCurve(draft: Draft<DetailLine>, curve: Curve): void {
   draft.geometry = convertCurvesToPath([curve]);
-}
-
-function validateLength({ id, geometry: [start, end] }: DetailLine): void {
-  const length = getDistance2(start, end);
-  if (length < MINIMUM_LENGTH_MM) {
-    throw createAnnotationError(
-      'lineTooShort',
-      `length of detail line "${id}" must be at least ${MINIMUM_LENGTH_MM}, received ${length}`,
-      { minimum: { lengthMm: MINIMUM_LENGTH_MM } },
-    );
-  }
 }
 
 function listHandles(line: DetailLine): AnnotationHandle<DetailLine>[] {
@@ -78,7 +65,7 @@ export const detailLineDefinition: AnnotationDefinition<DetailLine> = {
       getValue: line => getCurveLength(getCurve(line)),
     },
   ],
-  validate: validateLength,
+  validate: line => validateChordLength(line.geometry, MINIMUM_LENGTH_MM),
   getCurve,
   setCurve,
   getHandles: createHandleGetter(listHandles),

@@ -32,7 +32,7 @@ import { drawDoorSwings } from './panels/drawDoorSwings';
 
 function validateCurtainWall(wall: CurtainWall, records: RecordReader): void {
   const minimum = getMinimumCellSize(wall, records);
-  validateChordLength(wall, minimum);
+  validateChordLength(wall.baseLine, minimum);
   validateExtentHeight(wall, records, minimum);
   // Equal cells can be as small as half the maximum spacing.
   const minimumSpacing = 2 * minimum;

@@ -38,7 +38,7 @@ export function createLineDefinition<Target extends LineElement>(
       ANGLE_PARAMETER,
       COMMENTS_PARAMETER,
     ],
-    validate: line => validateChordLength(line, MINIMUM_LENGTH_MM),
+    validate: line => validateChordLength(line.baseLine, MINIMUM_LENGTH_MM),
     getCurve: getBaseLineCurve,
     setCurve: setBaseLineCurve,
     transform: (draft, { plan }) =>

@@ -113,7 +113,7 @@ export const beamDefinition: ElementDefinition<Beam> = {
     ),
     COMMENTS_PARAMETER,
   ],
-  validate: beam => validateChordLength(beam, MINIMUM_LENGTH_MM),
+  validate: beam => validateChordLength(beam.baseLine, MINIMUM_LENGTH_MM),
   buildSolids: (beam, { model }) => buildBeamSolids(beam, model),
   buildPlanSymbol: buildOverheadSymbol,
   getPlanRegions: (beam, model) => getBeamShape(model, beam.id).planRegions,
