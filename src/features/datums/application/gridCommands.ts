@@ -1,6 +1,7 @@
 import type { Command, Grid, Id, ModelReader } from '#features/model/domain';
 import { calculateModelBounds } from '#features/views/domain';
 import { addScaled2, expandBounds2, WORLD_FRAME, type Curve } from '#shared/domain/geometry';
+import { getUnitSystem } from '#shared/domain/units';
 import {
   createGridName,
   getGridNormal,
@@ -64,8 +65,7 @@ function createFirstLine(model: ModelReader, isVertical: boolean): Curve {
 function calculateNextPosition(model: ModelReader, grid: Grid): number {
   const positions = listGridSequence(model, grid).map(getGridPosition).reverse();
   const [lastPosition, previousPosition = lastPosition] = positions;
-  const defaultSpacing =
-    DEFAULT_SPACING_MM[model.getProject().units === 'ft-in' ? 'imperial' : 'metric'];
+  const defaultSpacing = DEFAULT_SPACING_MM[getUnitSystem(model.getProject().units)];
   const spacing = lastPosition - previousPosition || defaultSpacing;
   return (spacing > 0 ? Math.max(...positions) : Math.min(...positions)) + spacing;
 }

@@ -34,6 +34,7 @@ export {
 export * from './getEmbeddingHostId';
 export * from './hosted/createHostedDraft';
 export { getOpeningPlacement, getOpeningRing } from './hosted/getOpeningPlacement';
+export * from './hosted/listHostedElements';
 export type { LineElement } from './line/createLineDefinition';
 export * from './listCountedCategories';
 export * from './mesh';

@@ -1,4 +1,5 @@
 import type { Command, Id, Layer } from '#features/model/domain';
+import { getUnitSystem } from '#shared/domain/units';
 import { updateType } from './typeCommands';
 
 const NEW_LAYER_THICKNESS_MM = { metric: 15, imperial: 12.7 };
@@ -19,8 +20,8 @@ function updateLayers(typeId: Id, recipe: (layers: Layer[]) => void): Command {
 /** Appends a thin finish on the interior or bottom side. */
 export function addLayer({ typeId, materialId }: { typeId: Id; materialId: Id }): Command {
   return transaction => {
-    const isImperial = transaction.model.getProject().units === 'ft-in';
-    const thickness = NEW_LAYER_THICKNESS_MM[isImperial ? 'imperial' : 'metric'];
+    const { units } = transaction.model.getProject();
+    const thickness = NEW_LAYER_THICKNESS_MM[getUnitSystem(units)];
     updateLayers(typeId, layers => layers.push({ materialId, thickness, function: 'finish' }))(
       transaction,
     );

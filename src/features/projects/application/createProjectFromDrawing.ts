@@ -5,6 +5,7 @@ import { getUnderlayCorners, listUnderlays, type CadDrawing } from '#features/un
 import { frameView } from '#features/views/domain';
 import type { FilePath } from '#shared/application/ports';
 import { calculateBounds2, extrudeBounds } from '#shared/domain/geometry';
+import { getUnitSystem } from '#shared/domain/units';
 import { RECORD_DEFINITIONS } from '../domain';
 import { createProjectFromDocument } from './createProject';
 import { createStartingDocument, type StartingPoint } from './createStartingDocument';
@@ -24,7 +25,7 @@ export async function createProjectFromDrawing(
   context: ProjectTaskContext,
 ): Promise<ProjectSession> {
   const { jobRunner, createId } = context;
-  const templateId = project.units === 'ft-in' ? 'imperial' : 'metric';
+  const templateId = getUnitSystem(project.units);
   const template = await jobRunner.run(createStartingDocument({ ...project, templateId }, context));
   const editor = createEditor(
     await jobRunner.run(loadModel(template, RECORD_DEFINITIONS)),

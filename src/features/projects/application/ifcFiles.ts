@@ -13,6 +13,7 @@ import {
 } from '#features/model/domain';
 import type { ConversionOptions, FileConverter, FileEntry } from '#shared/application/ports';
 import { scaleProgress } from '#shared/domain/job';
+import { getUnitSystem } from '#shared/domain/units';
 import { createStartingDocument, type StartingPoint } from './createStartingDocument';
 import type { JobRunner } from './JobRunner';
 import type { ProjectTaskContext } from './ProjectServices';
@@ -42,7 +43,7 @@ export async function readIfcAsProject(
 ): Promise<IfcProjectDraft> {
   const { fileStore, jobRunner, createId } = context;
   const name = file.name.replace(IFC_EXTENSION_PATTERN, '').trim() || file.name;
-  const templateId = units === 'ft-in' ? 'imperial' : 'metric';
+  const templateId = getUnitSystem(units);
   const bytes = await fileStore.readBytes(file.path);
   const template = await jobRunner.run(
     scaleProgress(createStartingDocument({ templateId, name, units, translate }, context), 0, 0),

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '#features/settings';
 import type { FileEntry } from '#shared/application/ports';
-import type { LengthUnit } from '#shared/domain/units';
+import { getUnitSystem, type LengthUnit } from '#shared/domain/units';
 import { useServices } from '#shared/services';
 import { createProject } from '../application';
 import { selectTemplateUnits, type TemplateChoice } from '../domain';
@@ -33,9 +33,7 @@ export function useTemplatePicker(): TemplatePicker {
   const { setSession } = useProjectsContext();
   const { taskProgress, runTask } = useProjectTask();
   const preferredUnits = useSettings().units;
-  const [templateId, selectTemplate] = useState<TemplateChoice>(
-    preferredUnits === 'ft-in' ? 'imperial' : 'metric',
-  );
+  const [templateId, selectTemplate] = useState<TemplateChoice>(getUnitSystem(preferredUnits));
   const [name, setName] = useState('');
   const [chosenUnits, setUnits] = useState<LengthUnit>();
   const [directory, setDirectory] = useState<FileEntry>();

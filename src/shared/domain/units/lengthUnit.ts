@@ -15,3 +15,7 @@ export interface NumberSeparators {
 export interface UnitFormat extends NumberSeparators {
   readonly units: LengthUnit;
 }
+
+export function getUnitSystem(units: LengthUnit): 'metric' | 'imperial' {
+  return units === 'ft-in' ? 'imperial' : 'metric';
+}

@@ -1,4 +1,4 @@
-import { getElementDefinition } from '#features/elements/domain';
+import { getElementDefinition, listHostedElements } from '#features/elements/domain';
 import type { CurtainWall, Id, Wall } from '#features/model/domain';
 import { getViewFrame } from '#features/views/domain';
 import {
@@ -67,8 +67,8 @@ export function listFacadeChains(
   }
   const overall = [corners[0], corners[corners.length - 1]];
   const jambs = wallIds
-    .flatMap(id => model.listDependents(id))
-    .flatMap(({ record }) => ('hostWallId' in record ? listLines(record.id) : []))
+    .flatMap(id => listHostedElements(model, id))
+    .flatMap(({ id }) => listLines(id))
     .filter(
       line => line.kind === 'jamb' && isSquare(line) && isExposed(getExtent(line), wallExtents),
     );

@@ -1,22 +1,18 @@
-import { createModelError, findDefinition } from '#features/model/domain';
-import type { Id, ModelRecord, RecordEntry, Transaction } from '#features/model/domain';
+import { createModelError, findDefinition, isEntryPinned } from '#features/model/domain';
+import type { Id, RecordEntry, Transaction } from '#features/model/domain';
 import { getLength3, POINT_TOLERANCE_MM, subtract3 } from '#shared/domain/geometry';
-
-export function isPinned(record: ModelRecord): boolean {
-  return 'pinned' in record && record.pinned;
-}
 
 /** Throws if the transaction deletes or moves the pinned record `id`, directly or through a host. */
 export function validatePinning(transaction: Transaction, id: Id): void {
   const before = transaction.previous.locateRecord(id);
-  if (!before || !isPinned(before.record)) {
+  if (!before || !isEntryPinned(before)) {
     return;
   }
   if (findDefinition(transaction.definitions, before)?.isPinIgnored?.(before.record, transaction)) {
     return;
   }
   const after = transaction.model.locateRecord(id);
-  if (!after || (isPinned(after.record) && hasMoved(transaction, before, after))) {
+  if (!after || (isEntryPinned(after) && hasMoved(transaction, before, after))) {
     throw createModelError('recordPinned', `record "${id}" is pinned`);
   }
 }

@@ -1,4 +1,5 @@
 import type { CurtainWall, Id, RecordReader } from '#features/model/domain';
+import { getUnitSystem } from '#shared/domain/units';
 import { createElementBase } from '../createElementBase';
 import { getDefaultTypeId } from '../getDefaultTypeId';
 import { createStoreyTop } from '../verticalExtent';
@@ -14,7 +15,7 @@ export function createCurtainWallDraft(records: RecordReader, levelId: Id): Curt
   return {
     ...createElementBase(records, 'draft', levelId),
     ...createStoreyTop(records, levelId),
-    ...DEFAULT_SPACINGS_MM[records.getProject().units === 'ft-in' ? 'imperial' : 'metric'],
+    ...DEFAULT_SPACINGS_MM[getUnitSystem(records.getProject().units)],
     category: 'curtainWall',
     baseLine: [
       { x: 0, y: 0 },

@@ -8,6 +8,7 @@ import { getWallBand } from '../wall/attachment/getWallBand';
 import { getWallTop } from '../wall/attachment/getWallTop';
 import { isTopAttached, type WallLayout } from '../wall/getWallLayout';
 import { getHostLayout } from './getOpeningPlacement';
+import { listHostedElements } from './listHostedElements';
 
 const MINIMUM_OPENING_SIZE_MM = 10;
 const MINIMUM_FILLING_SIZE_MM = 200;
@@ -61,9 +62,7 @@ function getLowestTop(element: HostedElement, host: WallLayout, model: ModelRead
 
 /** Returns the first two openings of the wall that overlap. Openings may touch. */
 function findOverlappingIds(model: ModelReader, wallId: Id): Id[] | undefined {
-  const openings = model
-    .listDependents(wallId)
-    .flatMap(({ record }) => ('hostWallId' in record ? [record] : []));
+  const openings = listHostedElements(model, wallId);
   for (const opening of openings) {
     const other = openings.find(
       candidate =>

@@ -1,6 +1,6 @@
 import { getLevelElevation } from '#features/model/domain';
 import type { ExtrusionRoof, FootprintRoof, Id, ModelReader } from '#features/model/domain';
-import { MM_PER_INCH } from '#shared/domain/units';
+import { getUnitSystem, MM_PER_INCH } from '#shared/domain/units';
 import { createElementBase } from '../createElementBase';
 import { getDefaultTypeId } from '../getDefaultTypeId';
 import { findBuildingOutline } from './walls/buildingOutlines';
@@ -21,7 +21,7 @@ export function createFootprintRoofDraft(model: ModelReader, levelId: Id): Footp
     overhangs: [],
     form: 'hip',
     slope: 35,
-    overhang: DEFAULT_OVERHANG_MM[model.getProject().units === 'ft-in' ? 'imperial' : 'metric'],
+    overhang: DEFAULT_OVERHANG_MM[getUnitSystem(model.getProject().units)],
   };
 }
 

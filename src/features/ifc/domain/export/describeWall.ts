@@ -4,6 +4,7 @@ import {
   getOpeningRing,
   getWallLayout,
   getWallPrisms,
+  listHostedElements,
   sumSolidVolumes,
   type Prism,
 } from '#features/elements/domain';
@@ -32,8 +33,8 @@ const OPENING_PROJECTION_MM = 10;
 const RELATIVE_VOLUME_TOLERANCE = 2e-4;
 
 function listHostedOpenings(model: ModelReader, wall: Wall): WallOpening[] {
-  return model.listDependents(wall.id).flatMap(({ table, record }) => {
-    if (table !== 'elements' || !('hostWallId' in record) || !isElementInScope(model, record)) {
+  return listHostedElements(model, wall.id).flatMap(record => {
+    if (!isElementInScope(model, record)) {
       return [];
     }
     const opening = getOpeningPlacement(record, model);

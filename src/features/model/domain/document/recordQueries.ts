@@ -9,6 +9,7 @@ import type {
   LayeredType,
   Level,
   Phase,
+  RecordEntry,
 } from '../schema';
 import type { RecordReader } from './RecordReader';
 
@@ -97,4 +98,8 @@ export function listDesignOptions(records: RecordReader): DesignOption[] {
   return records
     .listRecords('designOptions')
     .sort((a, b) => a.set.localeCompare(b.set) || a.name.localeCompare(b.name));
+}
+
+export function isEntryPinned({ record }: RecordEntry): boolean {
+  return 'pinned' in record && record.pinned;
 }

@@ -1,5 +1,5 @@
 import { insertHostedElement } from '#features/elements/application';
-import { getWallLayout, readFillingType } from '#features/elements/domain';
+import { getWallLayout, listHostedElements, readFillingType } from '#features/elements/domain';
 import {
   findViolation,
   getElement,
@@ -7,7 +7,7 @@ import {
   getLevelElevation,
   listElementTypes,
 } from '#features/model/domain';
-import type { HostedElement, Id, ModelReader, RecordReader } from '#features/model/domain';
+import type { HostedElement, Id, RecordReader } from '#features/model/domain';
 import { findMinimumBy } from '#shared/domain/collections';
 import {
   convertToRadians,
@@ -44,12 +44,6 @@ export function placeOpenings(context: StoreyContext): number {
     unhostedCount += isHosted ? 0 : 1;
   }
   return unhostedCount;
-}
-
-export function listHostedElements(model: ModelReader, wallId: Id): HostedElement[] {
-  return model
-    .listDependents(wallId)
-    .flatMap(({ record }) => ('hostWallId' in record ? record : []));
 }
 
 function getDirectionCosine(curve: Curve, wall: ModelWall): number {

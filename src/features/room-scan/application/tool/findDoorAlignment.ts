@@ -1,4 +1,4 @@
-import { getOpeningPlacement } from '#features/elements/domain';
+import { getOpeningPlacement, listHostedElements } from '#features/elements/domain';
 import type { Id, ModelReader } from '#features/model/domain';
 import { findMinimumBy } from '#shared/domain/collections';
 import {
@@ -12,7 +12,6 @@ import {
 } from '#shared/domain/geometry';
 import type { Point2 } from '#shared/domain/geometry';
 import { getPlanBounds, listOpenings, type ScanPlan } from '../../domain';
-import { listHostedElements } from '../placement/placeOpenings';
 import { listModelWalls } from '../placement/StoreyContext';
 
 const MINIMUM_PARALLEL_COSINE = Math.cos(convertToRadians(5));

@@ -1,3 +1,4 @@
+import { isEntryPinned } from '#features/model/domain';
 import type { Primitive } from '#shared/domain/display-list';
 import { getCurveMidpoint, isPlanFrame, type Point2 } from '#shared/domain/geometry';
 import {
@@ -6,7 +7,6 @@ import {
   drawBadge,
   drawHandle,
   findOutlineCentre,
-  isEntryPinned,
 } from '../../domain';
 import type { DimensionContext, TemporaryDimension } from '../../domain';
 import type { ToolHost } from '../ToolHost';

@@ -1,8 +1,8 @@
-import { findDefinition, type Id, type RecordEntry } from '#features/model/domain';
+import { findDefinition, isEntryPinned, type Id, type RecordEntry } from '#features/model/domain';
 import { isPlanView } from '#features/views/domain';
 import type { Curve, Point2 } from '#shared/domain/geometry';
 import { ignoreRuleError } from '#shared/domain/errors';
-import { isEntryPinned, listEditableEntries, projectHandles, type ViewHandle } from '../../domain';
+import { listEditableEntries, projectHandles, type ViewHandle } from '../../domain';
 import type { ToolHost } from '../ToolHost';
 
 export function getSelectedIds({ editor }: ToolHost): readonly Id[] {

@@ -1,4 +1,10 @@
-import type { Category, Id, RecordEntry, RecordReader } from '#features/model/domain';
+import {
+  isEntryPinned,
+  type Category,
+  type Id,
+  type RecordEntry,
+  type RecordReader,
+} from '#features/model/domain';
 import { findSketchedElement } from '../sketch';
 import type { ActionId, ToolId } from '../toolIds';
 
@@ -101,10 +107,6 @@ export function listEditableEntries(
     .filter(id => id !== openViewId)
     .flatMap(id => records.locateRecord(id) ?? [])
     .filter(entry => entry.table !== 'annotations' || entry.record.viewId === openViewId);
-}
-
-export function isEntryPinned({ record }: RecordEntry): boolean {
-  return 'pinned' in record && record.pinned;
 }
 
 /** Returns the tool that creates records like the only one in `entries`. */

@@ -1,4 +1,5 @@
 import type { Id, Rebar, RecordReader } from '#features/model/domain';
+import { getUnitSystem } from '#shared/domain/units';
 import { createElementBase } from '../../createElementBase';
 import { getDefaultTypeId } from '../../getDefaultTypeId';
 
@@ -11,7 +12,7 @@ const DEFAULT_LENGTHS_MM = {
 export function createRebarDraft(records: RecordReader, levelId: Id): Rebar {
   return {
     ...createElementBase(records, 'draft', levelId),
-    ...DEFAULT_LENGTHS_MM[records.getProject().units === 'ft-in' ? 'imperial' : 'metric'],
+    ...DEFAULT_LENGTHS_MM[getUnitSystem(records.getProject().units)],
     category: 'rebar',
     typeId: getDefaultTypeId(records, 'rebar'),
     hostId: 'draft',

@@ -1,6 +1,7 @@
 import { getLevelElevation } from '#features/model/domain';
 import type { Id, ModelReader, Transaction, Wall } from '#features/model/domain';
 import { calculateBounds2, extrudeBounds, JOIN_TOLERANCE_MM } from '#shared/domain/geometry';
+import { listHostedElements } from '../../hosted/listHostedElements';
 import { createRoofError } from '../../roof/roofErrors';
 import { getFaceBounds } from '../../roof/RoofFace';
 import { getWallLayout } from '../getWallLayout';
@@ -47,9 +48,9 @@ export function detachFromDeletedTops(wall: Wall, transaction: Transaction): voi
   }
   const detachedWall = { ...wall, attachedTopIds: remainingIds };
   const { baseElevation, topElevation } = getWallLayout(detachedWall, model);
-  const headHeights = model
-    .listDependents(wall.id)
-    .flatMap(({ record }) => ('hostWallId' in record ? record.sillHeight + record.height : []));
+  const headHeights = listHostedElements(model, wall.id).map(
+    ({ sillHeight, height }) => sillHeight + height,
+  );
   const headElevation = getLevelElevation(model, wall.levelId) + Math.max(...headHeights);
   transaction.putRecord(
     'elements',

@@ -1,5 +1,5 @@
 import { getElement } from '#features/model/domain';
-import type { HostedElement, Id, ModelReader, Transaction, Wall } from '#features/model/domain';
+import type { Id, Transaction, Wall } from '#features/model/domain';
 import {
   getCurveLength,
   getCurvePoint,
@@ -9,13 +9,8 @@ import {
   type Curve,
 } from '#shared/domain/geometry';
 import { getBaseLineCurve } from '../../baseLine';
+import { listHostedElements } from '../../hosted/listHostedElements';
 import { createWallError } from '../wallErrors';
-
-function listWallOpenings(model: ModelReader, wallId: Id): HostedElement[] {
-  return model
-    .listDependents(wallId)
-    .flatMap(({ record }) => ('hostWallId' in record ? record : []));
-}
 
 /** Keeps the openings of a wall where they were before its base line changed. */
 export function preserveOpeningPositions(
@@ -25,7 +20,7 @@ export function preserveOpeningPositions(
 ): void {
   const previousCurve = getBaseLineCurve(before);
   const curve = getBaseLineCurve(getElement(transaction.model, 'wall', before.id));
-  listWallOpenings(transaction.model, before.id)
+  listHostedElements(transaction.model, before.id)
     .filter(opening => !skippedIds?.has(opening.id))
     .forEach(opening =>
       transaction.updateRecord('elements', opening, draft => {
@@ -48,7 +43,7 @@ function convertDistanceAlong(distanceAlong: number, previousCurve: Curve, curve
 /** Moves the openings beyond the split to the second part, and joins the two parts. */
 export function completeWallSplit(first: Wall, second: Wall, transaction: Transaction): void {
   const splitDistance = getCurveLength(getBaseLineCurve(first));
-  for (const opening of listWallOpenings(transaction.model, first.id)) {
+  for (const opening of listHostedElements(transaction.model, first.id)) {
     if (Math.abs(opening.offsetAlong - splitDistance) < opening.width / 2 - POINT_TOLERANCE_MM) {
       throw createWallError(
         'splitAtOpening',
