@@ -11,5 +11,5 @@ export {
   createRasterizer,
   createTextureEmbeddingJob,
   decodeImage,
-  resizeImage,
+  limitImageSize,
 } from './infrastructure';

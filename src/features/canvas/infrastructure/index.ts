@@ -5,4 +5,4 @@ export { loadFont } from './loadFont';
 export type { PaintResources } from './PrimitivePainter';
 export { readImageFile } from './readImageFile';
 export * from './recordPicture';
-export { convertImageToFile, decodeImage, resizeImage } from './skiaImages';
+export { convertImageToFile, decodeImage, limitImageSize } from './skiaImages';

@@ -22,6 +22,9 @@ const createCanvasError = createRuleErrorFactory<'outOfMemory'>('canvas');
 
 /** Returns undefined if `bytes` are not an image file. The caller disposes of the result. */
 export function decodeImage(skia: SkiaApi, bytes: Uint8Array): SkImage | undefined {
+  if (bytes.length === 0) {
+    return undefined;
+  }
   const data = skia.Data.fromBytes(bytes);
   const image = skia.Image.MakeImageFromEncoded(data);
   data.dispose();
@@ -49,6 +52,12 @@ export function resizeImage(skia: SkiaApi, image: SkImage, factor: number): SkIm
   const resizedImage = surface.makeImageSnapshot();
   surface.dispose();
   return resizedImage;
+}
+
+/** Like `resizeImage`, but never enlarges. */
+export function limitImageSize(skia: SkiaApi, image: SkImage, maximumSidePixels: number): SkImage {
+  const longestSide = Math.max(image.width(), image.height());
+  return resizeImage(skia, image, Math.min(1, maximumSidePixels / longestSide));
 }
 
 /** Disposes of `image`. */

@@ -1,5 +1,5 @@
 import { AlphaType, ColorType, Skia, type SkImage } from '@shopify/react-native-skia';
-import { convertImageToFile, decodeImage, resizeImage } from '#features/canvas';
+import { convertImageToFile, decodeImage, limitImageSize } from '#features/canvas';
 import { encodeBase64Chunks } from '#features/canvas/domain';
 import { formatHexColour, type HexColour } from '#shared/domain/display-list';
 import type { Job } from '#shared/domain/job';
@@ -12,7 +12,7 @@ const BYTES_PER_PIXEL = 4;
 
 /** Converts the user's image file to a JPEG of at most `MAXIMUM_SIDE_PIXELS` a side. */
 export function* createTextureImage(fileBytes: Uint8Array): Job<TextureImage> {
-  const original = fileBytes.length > 0 ? decodeImage(Skia, fileBytes) : undefined;
+  const original = decodeImage(Skia, fileBytes);
   if (!original) {
     throw createMaterialError(
       'notAnImage',
@@ -20,7 +20,7 @@ export function* createTextureImage(fileBytes: Uint8Array): Job<TextureImage> {
     );
   }
   const aspectRatio = original.width() / original.height();
-  const image = limitImageSize(original, MAXIMUM_SIDE_PIXELS);
+  const image = limitImageSize(Skia, original, MAXIMUM_SIDE_PIXELS);
   original.dispose();
   yield;
   const averageColour = calculateAverageColour(image);
@@ -28,16 +28,8 @@ export function* createTextureImage(fileBytes: Uint8Array): Job<TextureImage> {
   return { base64Chunks, aspectRatio, averageColour };
 }
 
-function limitImageSize(image: SkImage, sidePixels: number): SkImage {
-  return resizeImage(
-    Skia,
-    image,
-    Math.min(1, sidePixels / Math.max(image.width(), image.height())),
-  );
-}
-
 function calculateAverageColour(image: SkImage): HexColour {
-  const sample = limitImageSize(image, SAMPLE_SIDE_PIXELS);
+  const sample = limitImageSize(Skia, image, SAMPLE_SIDE_PIXELS);
   const size = { width: sample.width(), height: sample.height() };
   const pixels = sample.readPixels(0, 0, {
     ...size,

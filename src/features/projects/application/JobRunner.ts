@@ -26,9 +26,12 @@ export class JobRunner {
     return completeJob(job);
   }
 
-  /** Gives a conversion the progress callback and the cancellation of the jobs. */
-  getConversionOptions(): ConversionOptions {
-    return { signal: this.abortController.signal, onProgress: this.options.onProgress };
+  /** Lets a conversion be cancelled with the jobs, and report progress from 0 to `endProgress`. */
+  getConversionOptions(endProgress: number): ConversionOptions {
+    return {
+      signal: this.abortController.signal,
+      onProgress: progress => this.options.onProgress?.(progress * endProgress),
+    };
   }
 
   cancel(): void {

@@ -11,11 +11,10 @@ import {
   type Document,
   type IfcImportReport,
 } from '#features/model/domain';
-import type { ConversionOptions, FileConverter, FileEntry } from '#shared/application/ports';
+import type { FileConverter, FileEntry } from '#shared/application/ports';
 import { scaleProgress } from '#shared/domain/job';
 import { getUnitSystem } from '#shared/domain/units';
 import { createStartingDocument, type StartingPoint } from './createStartingDocument';
-import type { JobRunner } from './JobRunner';
 import type { ProjectTaskContext } from './ProjectServices';
 
 const IFC_EXTENSION_PATTERN = /\.ifc(zip)?$/i;
@@ -55,7 +54,7 @@ export async function readIfcAsProject(
     fileConverter,
     bytes,
     { templateText },
-    getWorkerOptions(jobRunner),
+    jobRunner.getConversionOptions(CONVERSION_PROGRESS),
   );
   const { document } = await jobRunner.run(
     scaleProgress(parseProjectFile(projectText), CONVERSION_PROGRESS, 1),
@@ -86,7 +85,7 @@ export async function addIfcReference(
     fileConverter,
     bytes,
     parameters,
-    getWorkerOptions(jobRunner),
+    jobRunner.getConversionOptions(CONVERSION_PROGRESS),
   );
   try {
     await jobRunner.run(scaleProgress(addReference(editor, entries), CONVERSION_PROGRESS, 1));
@@ -95,9 +94,4 @@ export async function addIfcReference(
     removePartialReference(editor, entries);
     throw error;
   }
-}
-
-function getWorkerOptions(jobRunner: JobRunner): ConversionOptions {
-  const { signal, onProgress } = jobRunner.getConversionOptions();
-  return { signal, onProgress: progress => onProgress?.(progress * CONVERSION_PROGRESS) };
 }

@@ -1,5 +1,5 @@
 import { Skia } from '@shopify/react-native-skia';
-import { convertImageToFile, decodeImage, resizeImage } from '#features/canvas';
+import { convertImageToFile, decodeImage, limitImageSize } from '#features/canvas';
 import { encodeBase64Chunks } from '#features/canvas/domain';
 import type { Job } from '#shared/domain/job';
 import type { PlanPhoto } from '../application';
@@ -10,15 +10,14 @@ export const MAXIMUM_PHOTO_SIDE_PIXELS = 3072;
 
 /** Skia applies the EXIF orientation as it decodes, so the result needs none. PDF would ignore it. */
 export function* createPlanPhoto(fileBytes: Uint8Array): Job<PlanPhoto> {
-  const original = fileBytes.length > 0 ? decodeImage(Skia, fileBytes) : undefined;
+  const original = decodeImage(Skia, fileBytes);
   if (!original) {
     throw createUnderlayError(
       'notAnImage',
       `fileBytes of length ${fileBytes.length} are not an image`,
     );
   }
-  const side = Math.max(original.width(), original.height());
-  const image = resizeImage(Skia, original, Math.min(1, MAXIMUM_PHOTO_SIDE_PIXELS / side));
+  const image = limitImageSize(Skia, original, MAXIMUM_PHOTO_SIDE_PIXELS);
   original.dispose();
   const size = { width: image.width(), height: image.height() };
   yield 0.5;

@@ -25,7 +25,7 @@ export interface CadImport {
 
 interface ImportRunner {
   run<Result>(job: Job<Result>): Promise<Result>;
-  getConversionOptions(): ConversionOptions;
+  getConversionOptions(endProgress: number): ConversionOptions;
 }
 
 export async function prepareCadImport(
@@ -34,11 +34,11 @@ export async function prepareCadImport(
   runner: ImportRunner,
 ): Promise<CadImport> {
   const bytes = await fileStore.readBytes(file.path);
-  const { signal, onProgress } = runner.getConversionOptions();
-  const drawing = await readCadDrawing(fileConverter, bytes, {
-    signal,
-    onProgress: progress => onProgress?.(PROGRESS.read * progress),
-  });
+  const drawing = await readCadDrawing(
+    fileConverter,
+    bytes,
+    runner.getConversionOptions(PROGRESS.read),
+  );
   const preview = await runner.run(
     scaleProgress(drawCadPreview(drawing), PROGRESS.read, PROGRESS.drawn),
   );
