@@ -52,7 +52,7 @@ export function RecentProjectGrid({
         <NameDialog
           title={t('browser.renameTitle')}
           initialName={renamedProject.name}
-          onSubmit={name => actions.rename(renamedProject, name)}
+          onSubmit={name => actions.renameProject(renamedProject, name)}
           onClose={() => setRenamedProject(undefined)}
         />
       )}

@@ -24,13 +24,17 @@ export function RecentProjectItem({
   const isMissing = useIsFileMissing(project);
   const fileItems: MenuItem[] = [
     { label: t('common:actions.rename'), icon: Pencil, onPress: onRenameRequest },
-    { label: t('common:actions.duplicate'), icon: Copy, onPress: () => actions.duplicate(project) },
+    {
+      label: t('common:actions.duplicate'),
+      icon: Copy,
+      onPress: () => actions.duplicateProject(project),
+    },
   ];
   const removeItem: MenuItem = {
     label: t('browser.remove'),
     description: isMissing ? undefined : t('browser.removeDescription'),
     icon: ListX,
-    onPress: () => actions.remove(project),
+    onPress: () => actions.removeProject(project),
   };
 
   return (
@@ -40,7 +44,7 @@ export function RecentProjectItem({
         <ProjectCard
           project={project}
           isMissing={isMissing}
-          onPress={() => actions.open(project)}
+          onPress={() => actions.openProject(project)}
           onMenuRequest={openMenu}
         />
       )}

@@ -12,7 +12,7 @@ export interface TaskProgress {
   cancel(): void;
 }
 
-interface ProjectTask {
+export interface ProjectTask {
   readonly taskProgress: TaskProgress | undefined;
   /** Resolves to undefined if `task` fails or is cancelled, or if another one is running. */
   runTask<Result>(
