@@ -1,8 +1,8 @@
 import { createCadFileError } from '../cad';
 
-export const MAXIMUM_PRIMITIVE_COUNT = 1_000_000;
+const MAXIMUM_PRIMITIVE_COUNT = 1_000_000;
 export const MAXIMUM_VERTEX_COUNT = 5_000_000;
-export const MAXIMUM_NESTING_DEPTH = 64;
+const MAXIMUM_NESTING_DEPTH = 64;
 
 /** A larger coordinate is a placeholder such as 1e20, or the result of damage. */
 export const MAXIMUM_COORDINATE = 1e12;

@@ -7,18 +7,12 @@ import {
   expandBounds2,
   getLeftNormal,
   getSegmentDistance,
-  hasBoundsOverlap2,
   type Point2,
 } from '#shared/domain/geometry';
 import { FONT_METRICS, measureText } from '#shared/domain/text';
 import type { CadText } from '../cad';
-import {
-  convertToDrawingPoint,
-  getChunkBounds,
-  listShownUnderlays,
-  readChunkBatches,
-  type Chunk,
-} from '../record';
+import { convertToDrawingPoint, listShownUnderlays, readChunkBatches, type Chunk } from '../record';
+import { searchChunks } from './searchChunks';
 
 /** Two letters, as in "WC" or "W.C.", or a Chinese character. Sizes and areas have neither. */
 const NAME_PATTERN =
@@ -38,7 +32,6 @@ export function findDrawnName(
   radius: number,
 ): string | undefined {
   return listShownUnderlays(records, view)
-    .filter(({ kind }) => kind !== 'image')
     .map(underlay => listLabelLines(records, underlay, point, radius))
     .find(lines => lines.length === 1 || lines.length === 2)
     ?.map(({ text }) => text.trim())
@@ -54,9 +47,7 @@ function listLabelLines(
   const point = convertToDrawingPoint(underlay, planPoint);
   const reach = radius / underlay.mmPerUnit;
   const bounds = expandBounds2(calculateBounds2([point]), reach);
-  const texts = underlay.geometry.chunkIds
-    .map(id => records.getRecord('chunks', id))
-    .filter(chunk => hasBoundsOverlap2(getChunkBounds(chunk), bounds))
+  const texts = searchChunks(records, underlay, bounds)
     .flatMap(listNameTexts)
     .filter(({ layerIndex }) => underlay.layers[layerIndex]?.visible);
   const nearestText = findMinimumBy(texts, text => getTextDistance(text, point));

@@ -4,7 +4,6 @@ import {
   expandBounds2,
   getCurveDistance,
   getSegmentDistance,
-  hasBoundsOverlap2,
   transformCurve,
   type Bounds2,
   type Curve,
@@ -12,11 +11,11 @@ import {
 } from '#shared/domain/geometry';
 import {
   convertToDrawingPoint,
-  getChunkBounds,
   getUnderlayTransform,
   listShownUnderlays,
   type Chunk,
 } from '../record';
+import { searchChunks } from './searchChunks';
 import { getSegmentTables, searchSegmentTable } from './segmentTables';
 
 /** These bound the work of one search, however dense the drawing is at the current zoom. */
@@ -40,9 +39,6 @@ interface LineQuery {
 }
 
 type Candidate = Pick<UnderlayLine, 'layerIndex' | 'curve'>;
-type BoundedChunk = Bounds2 & { readonly chunk: Chunk };
-
-const chunksByUnderlay = new WeakMap<Underlay, readonly BoundedChunk[]>();
 
 /** Like `searchUnderlayLines`, for all underlays that `view` shows. */
 export function searchViewLines(
@@ -64,7 +60,6 @@ export function searchUnderlayLines(
   underlay: Underlay,
   { point, radius, layerIndex }: LineQuery,
 ): UnderlayLine[] {
-  const chunks = underlay.kind === 'image' ? [] : listBoundedChunks(records, underlay);
   const pointBounds = calculateBounds2([convertToDrawingPoint(underlay, point)]);
   const isSearched = (index: number): boolean =>
     underlay.layers[index]?.visible && (layerIndex ?? index) === index;
@@ -72,7 +67,11 @@ export function searchUnderlayLines(
   let candidates: Candidate[] = [];
   for (const factor of RADIUS_FACTORS) {
     const bounds = expandBounds2(pointBounds, (radius * factor) / underlay.mmPerUnit);
-    const closerCandidates = listCandidates(chunks, bounds, isSearched);
+    const closerCandidates = listCandidates(
+      searchChunks(records, underlay, bounds),
+      bounds,
+      isSearched,
+    );
     candidates = closerCandidates.length > 0 ? closerCandidates : candidates;
     if (closerCandidates.length < MAXIMUM_CANDIDATE_COUNT) {
       break;
@@ -92,23 +91,13 @@ export function searchUnderlayLines(
     .sort((a, b) => a.distance - b.distance);
 }
 
-function listBoundedChunks(records: RecordReader, underlay: Underlay): readonly BoundedChunk[] {
-  const chunks =
-    chunksByUnderlay.get(underlay) ??
-    underlay.geometry.chunkIds
-      .map(id => records.getRecord('chunks', id))
-      .map(chunk => ({ ...getChunkBounds(chunk), chunk }));
-  chunksByUnderlay.set(underlay, chunks);
-  return chunks;
-}
-
 function listCandidates(
-  chunks: readonly BoundedChunk[],
+  chunks: readonly Chunk[],
   bounds: Bounds2,
   isSearched: (layerIndex: number) => boolean,
 ): Candidate[] {
   const candidates: Candidate[] = [];
-  for (const { chunk } of chunks.filter(chunkBounds => hasBoundsOverlap2(chunkBounds, bounds))) {
+  for (const chunk of chunks) {
     for (const table of getSegmentTables(chunk).filter(({ layerIndex }) =>
       isSearched(layerIndex),
     )) {

@@ -7,7 +7,7 @@ import { createStructureError } from '../structureErrors';
 /** The smallest clear distance through which concrete can be poured, as in EN 1992-1-1. */
 const MINIMUM_CLEAR_DISTANCE_MM = 20;
 
-export const MAXIMUM_BAR_COUNT = 3000;
+const MAXIMUM_BAR_COUNT = 3000;
 
 /** A set of bars with the values that come from its type and from the other sets of its host. */
 export interface BarSet extends Rebar {
