@@ -4,7 +4,6 @@ import {
   convertToLocalPoint,
   getBoundsCorners,
   INFINITE_BOUNDS,
-  mergeBounds3,
 } from '#shared/domain/geometry';
 import type { Bounds3, Frame3 } from '#shared/domain/geometry';
 
