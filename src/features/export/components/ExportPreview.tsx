@@ -89,7 +89,11 @@ function PagePreview({
         </View>
         {(hasPrevious || hasNext) && (
           <Pager
-            label={`${previewIndex + 1} / ${sheetCount}`}
+            label={
+              sheetCount > 1
+                ? `${previewIndex + 1} / ${sheetCount}`
+                : `${pageIndex + 1} / ${pages.length}`
+            }
             hasPrevious={hasPrevious}
             hasNext={hasNext}
             onStep={turnPage}
