@@ -25,7 +25,7 @@ export function createRequestHandler(
     }
   }
 
-  async function answerRequest(operation: string): Promise<void> {
+  async function processRequest(operation: string): Promise<void> {
     const bytes = toByteArray(base64Chunks.splice(0).join(''));
     const parameters = JSON.parse(parameterChunks.splice(0).join(''));
     const result = await runRequest({ operation, parameters, bytes }, postProgress);
@@ -46,7 +46,7 @@ export function createRequestHandler(
         postMessage({ type: 'ready' });
         break;
       case 'start':
-        await answerRequest(message.operation).catch(error => postMessage(serializeError(error)));
+        await processRequest(message.operation).catch(error => postMessage(serializeError(error)));
         break;
     }
   };

@@ -15,7 +15,7 @@ import type { TextContext } from '#shared/domain/display-list';
 import { interpolate2, type Point2, type Point3 } from '#shared/domain/geometry';
 import type { Random } from './Random';
 
-const USUAL_NUMBERS = [1, 2, 4, 10, 25, 45, 89, 90, 180, 200, 600, 900, 1500, 3000, 8000];
+const TYPICAL_NUMBERS = [1, 2, 4, 10, 25, 45, 89, 90, 180, 200, 600, 900, 1500, 3000, 8000];
 const EXTREME_NUMBERS = [0, 0.001, 0.5, -1, -90, -700, 360, 100_000, 1e12];
 const SCALES = [5, 20, 50, 100, 500, 5000];
 const TEXTS = [
@@ -63,7 +63,7 @@ export class ModelSampler {
   }
 
   pickNumber(): number {
-    return this.random.pickItem(this.random.getBoolean(0.8) ? USUAL_NUMBERS : EXTREME_NUMBERS);
+    return this.random.pickItem(this.random.getBoolean(0.8) ? TYPICAL_NUMBERS : EXTREME_NUMBERS);
   }
 
   pickText(): string {

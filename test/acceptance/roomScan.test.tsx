@@ -13,7 +13,7 @@ async function openRoomScan() {
 
 function defineSteps({ given, when, then }) {
   let services;
-  const driveScanner = action => act(async () => action(services.depthScanner));
+  const runScannerAction = action => act(async () => action(services.depthScanner));
 
   given(/^a project on a device whose scanner is (\w+)$/, async status => {
     services = createFakeServices({ depthScanner: new FakeDepthScanner(status) });
@@ -27,20 +27,22 @@ function defineSteps({ given, when, then }) {
   );
   when(/^I uncheck "(.*)"$/, name => pressByRole('checkbox', name));
   when('the app goes to the background', () => changeAppState('background'));
-  when('the scanner detects the rest', () => driveScanner(scanner => scanner.detectItems()));
+  when('the scanner detects the rest', () => runScannerAction(scanner => scanner.detectItems()));
 
   when(/^I start a scan that detects (\d+) items$/, async count => {
     await openRoomScan();
     await pressByRole('button', 'Start scan');
-    await driveScanner(scanner => scanner.detectItems(Number(count)));
+    await runScannerAction(scanner => scanner.detectItems(Number(count)));
   });
 
   when('the scanner asks for more light', () =>
-    driveScanner(scanner => scanner.sendEvent({ type: 'instruction', instruction: 'turnOnLight' })),
+    runScannerAction(scanner =>
+      scanner.sendEvent({ type: 'instruction', instruction: 'turnOnLight' }),
+    ),
   );
 
   when('the scanner loses its position', () =>
-    driveScanner(scanner => scanner.sendEvent({ type: 'failure', failure: 'trackingLost' })),
+    runScannerAction(scanner => scanner.sendEvent({ type: 'failure', failure: 'trackingLost' })),
   );
 
   when('refining is going to fail', () => {

@@ -19,10 +19,10 @@ export function createWallEditor() {
   return createTestEditor(createTestDocument({ elementTypes: ELEMENT_TYPES }));
 }
 
-/** Returns `usualValue` three times out of four. */
-function createBiasedArbitrary(usualValue, ...otherValues) {
+/** Returns `defaultValue` three times out of four. */
+function createBiasedArbitrary(defaultValue, ...otherValues) {
   return fc.oneof(
-    { arbitrary: fc.constant(usualValue), weight: 3 },
+    { arbitrary: fc.constant(defaultValue), weight: 3 },
     fc.constantFrom(...otherValues),
   );
 }

@@ -8,7 +8,7 @@ import {
 } from '#features/schedules/domain';
 import * as sheets from '#features/sheets/application';
 import { completeJob } from '#shared/domain/job';
-import type { CommandFactory, OfferedCommand } from './CommandFactory';
+import type { CommandFactory, OptionalCommand } from './CommandFactory';
 
 const editSchedule: CommandFactory = (_entry, sampler) => {
   const { editor, random, text } = sampler;
@@ -57,7 +57,7 @@ const editSheet: CommandFactory = (_entry, sampler) => {
     layout: random.pickItem(titleBlockSchema.shape.layout.options),
   };
   const names = { number: sampler.pickText(), name: sampler.pickText() };
-  return random.pickItem<OfferedCommand>([
+  return random.pickItem<OptionalCommand>([
     sheets.createSheet({ ...format, ...names, titleFields: { status: sampler.pickText() } }),
     sheet && sheets.duplicateSheet(sheet.id),
     sheet && sheets.setSheetFormat(sheet.id, format),
@@ -89,7 +89,7 @@ const editPlacement: CommandFactory = (_entry, sampler) => {
 
 const editAnnotationStyle: CommandFactory = (_entry, sampler) => {
   const styleId = sampler.pickId('annotationStyles');
-  return sampler.random.pickItem<OfferedCommand>([
+  return sampler.random.pickItem<OptionalCommand>([
     duplicateStyle(styleId),
     updateStyle(styleId, { name: sampler.pickText() }),
     updateStyle(styleId, { textSize: sampler.pickNumber() }),

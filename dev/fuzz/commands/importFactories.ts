@@ -9,7 +9,7 @@ import * as underlays from '#features/underlays/application';
 import { encodeCadChunk, type CadDrawing } from '#features/underlays/domain';
 import { expandBounds2, getBoundsCorners } from '#shared/domain/geometry';
 import { FIXED_ROOM } from '#test/builders/scans';
-import type { CommandFactory, OfferedCommand } from './CommandFactory';
+import type { CommandFactory, OptionalCommand } from './CommandFactory';
 import { createLibrary } from './libraryFactories';
 
 const STEPS_PER_UNIT = 1000;
@@ -58,7 +58,7 @@ const editUnderlay: CommandFactory = (_entry, sampler) => {
       ? underlays.insertCadUnderlay(createCadDrawing(), { ...target, mmPerUnit })
       : underlays.insertPhotoUnderlay(PHOTO, target);
   }
-  return random.pickItem<OfferedCommand>([
+  return random.pickItem<OptionalCommand>([
     underlay.layers.length > 0 &&
       underlays.setLayerVisibility(underlay.id, [0], random.getBoolean()),
     underlays.setUnderlayAppearance(underlay.id, { opacity: random.getNumber(0, 1) }),

@@ -6,7 +6,7 @@ import { listElementTypes, RecordReader } from '#features/model/domain';
 import type { Command, Transaction } from '#features/model/domain';
 import { createLibraryDocument } from '#features/projects/domain';
 import { translate } from '../../samples/createMetricEditor';
-import type { CommandFactory, OfferedCommand } from './CommandFactory';
+import type { CommandFactory, OptionalCommand } from './CommandFactory';
 
 const IMAGE = { base64Chunks: ['/9j/'], aspectRatio: 1.5, averageColour: '#808080' } as const;
 
@@ -60,7 +60,7 @@ const editMaterial: CommandFactory = (_entry, sampler) => {
   const { random } = sampler;
   const id = sampler.pickId('materials');
   const texture = createBundledTextureRecord(random.pickItem(BUNDLED_TEXTURES).name);
-  return random.pickItem<OfferedCommand>([
+  return random.pickItem<OptionalCommand>([
     materials.createMaterial(sampler.pickText()),
     materials.duplicateMaterial(id),
     materials.renameMaterial(id, sampler.pickText()),

@@ -20,7 +20,7 @@ import { getViewFrame } from '#features/views/domain';
 import * as geometry from '#shared/domain/geometry';
 import { translate } from '../../samples/createMetricEditor';
 import type { ModelSampler } from '../ModelSampler';
-import type { CommandFactory, OfferedCommand } from './CommandFactory';
+import type { CommandFactory, OptionalCommand } from './CommandFactory';
 
 function pickTransform(entry: RecordEntry, sampler: ModelSampler): ModelTransform {
   const { random } = sampler;
@@ -124,7 +124,7 @@ export const MODELLING_FACTORIES: Record<string, CommandFactory> = {
     const grid = sampler.pickRecord('grids');
     const levelId = sampler.pickId('levels');
     const level = { elevation: sampler.pickNumber(), translate };
-    return sampler.random.pickItem<OfferedCommand>([
+    return sampler.random.pickItem<OptionalCommand>([
       createLevel(level),
       copyLevel({ ...level, levelId, shouldCopyElements: true }),
       copyLevel({ levelId, shouldCopyElements: true, translate }),

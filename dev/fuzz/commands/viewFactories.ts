@@ -3,7 +3,7 @@ import * as views from '#features/views/application';
 import { listFilterFields } from '#features/views/domain';
 import { translate } from '../../samples/createMetricEditor';
 import type { ModelSampler } from '../ModelSampler';
-import type { CommandFactory, OfferedCommand } from './CommandFactory';
+import type { CommandFactory, OptionalCommand } from './CommandFactory';
 
 function pickViewSettings(sampler: ModelSampler): Partial<views.ViewSettings> {
   const { random } = sampler;
@@ -20,7 +20,7 @@ function pickViewSettings(sampler: ModelSampler): Partial<views.ViewSettings> {
 const editView: CommandFactory = ({ record }, sampler) => {
   const { random } = sampler;
   const viewId = sampler.pickId('views');
-  return random.pickItem<OfferedCommand>([
+  return random.pickItem<OptionalCommand>([
     views.duplicateView({ viewId }),
     views.renameView({ viewId, name: sampler.pickText() }),
     views.hideElements({ viewId, elementIds: [record.id] }),
@@ -38,7 +38,7 @@ const editCamera: CommandFactory = ({ record }, sampler) => {
   const view = random.pickItem(editor.model.listRecords('views').filter(item => 'camera' in item));
   return (
     view &&
-    random.pickItem<OfferedCommand>([
+    random.pickItem<OptionalCommand>([
       views.saveAsCamera(view.id, translate),
       views.fitSectionBox(view.id, random.getBoolean() ? [record.id] : []),
       views.updateCameraView(view.id, { camera: { ...view.camera, eye: sampler.pickPoint() } }),
@@ -49,7 +49,7 @@ const editCamera: CommandFactory = ({ record }, sampler) => {
 const editViewTemplate: CommandFactory = (_entry, sampler) => {
   const viewId = sampler.pickId('views');
   const template = sampler.pickRecord('viewTemplates');
-  return sampler.random.pickItem<OfferedCommand>([
+  return sampler.random.pickItem<OptionalCommand>([
     views.createViewTemplate({ viewId, name: sampler.pickText() }),
     views.assignViewTemplate({ viewId, templateId: template?.id ?? null }),
     template && views.updateViewTemplate(template.id, pickViewSettings(sampler)),
@@ -64,7 +64,7 @@ const editFilter: CommandFactory = (_entry, sampler) => {
   }
   const categories = [sampler.pickCategory()];
   const rule = sampler.pickRule(listFilterFields(editor.model, categories, translate));
-  return random.pickItem<OfferedCommand>([
+  return random.pickItem<OptionalCommand>([
     rule && views.updateFilter(filter.id, { categories, rule }),
     views.updateFilter(filter.id, { overrides: { colour: null, hidden: random.getBoolean() } }),
     views.updateView(sampler.pickId('views'), { filterIds: [filter.id] }),
@@ -73,7 +73,7 @@ const editFilter: CommandFactory = (_entry, sampler) => {
 
 const editPhases: CommandFactory = ({ table, record }, sampler) => {
   const [phaseId, targetId] = [sampler.pickId('phases'), sampler.pickId('phases')];
-  return sampler.random.pickItem<OfferedCommand>([
+  return sampler.random.pickItem<OptionalCommand>([
     views.createPhase(sampler.pickText()),
     views.swapPhases(phaseId, targetId),
     phaseId !== targetId && views.mergePhase({ phaseId, targetId }),
@@ -88,7 +88,7 @@ const editDesignOptions: CommandFactory = ({ record }, sampler) => {
     return views.createOptionSet({ set: sampler.pickText(), name });
   }
   const { id, set } = option;
-  return sampler.random.pickItem<OfferedCommand>([
+  return sampler.random.pickItem<OptionalCommand>([
     views.createDesignOption({ set, name }),
     views.renameOptionSet({ set, name }),
     views.setPrimaryOption(id),

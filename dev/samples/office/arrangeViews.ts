@@ -16,11 +16,12 @@ import {
 import { translate } from '../createMetricEditor';
 import { ENTRANCE_X, FACADE, GRID_EXTENSION, REINFORCED_X } from './officeLayout';
 
-const BURIED_CATEGORIES: Category[] = ['footing', 'rebar'];
+const CONCEALED_CATEGORIES: Category[] = ['footing', 'rebar'];
 
 const NON_STRUCTURAL_CATEGORIES = categorySchema.options.filter(
   category =>
-    category in ELEMENT_DEFINITIONS && !['column', 'beam', ...BURIED_CATEGORIES].includes(category),
+    category in ELEMENT_DEFINITIONS &&
+    !['column', 'beam', ...CONCEALED_CATEGORIES].includes(category),
 );
 
 /** Adds sections and a 3D view of the frame, and moves the elevations clear of the building. */
@@ -48,7 +49,7 @@ export function arrangeViews(editor: Editor, storey: StoreyBuilder): void {
           y: 0,
         })),
         style: 'shaded',
-        hiddenCategories: BURIED_CATEGORIES,
+        hiddenCategories: CONCEALED_CATEGORIES,
       });
     } else if (isPlanView(view)) {
       updateView(view.id, { hiddenCategories: [...view.hiddenCategories, 'rebar'] });
@@ -61,7 +62,7 @@ export function arrangeViews(editor: Editor, storey: StoreyBuilder): void {
       storey.runCommand(({ createId, putRecord }) =>
         putRecord('views', { ...structureView, id: createId() }),
       );
-      updateView(view.id, { hiddenCategories: BURIED_CATEGORIES });
+      updateView(view.id, { hiddenCategories: CONCEALED_CATEGORIES });
     }
   }
 

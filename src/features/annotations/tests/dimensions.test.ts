@@ -202,7 +202,7 @@ describe('a chain', () => {
 
   it('never overlaps its values', () => {
     // The line box of a text includes space above and below its digits.
-    const LINE_BOX_SLACK_MM = 30;
+    const LINE_BOX_TOLERANCE_MM = 30;
     fc.assert(
       fc.property(
         fc.array(fc.integer({ min: 10, max: 1200 }), { minLength: 2, maxLength: 10 }),
@@ -213,7 +213,7 @@ describe('a chain', () => {
           );
 
           const boxes = listAnnotationRuns(editor, chainId).map(run =>
-            expandBounds2(calculateBounds2(getTextCorners(run, 100)), -LINE_BOX_SLACK_MM),
+            expandBounds2(calculateBounds2(getTextCorners(run, 100)), -LINE_BOX_TOLERANCE_MM),
           );
 
           expect(

@@ -73,7 +73,7 @@ export class LiveElements implements ElementSource {
 
   dispose(): void {
     this.unsubscribe();
-    this.referenceGrid.evictFrom(this.model);
+    this.referenceGrid.evictCells(this.model);
     this.model.evict(this.deriveElement);
   }
 

@@ -50,10 +50,10 @@ export function isSunlit({ view, isUnderlay }: ViewSetup): boolean {
 
 /** Tells whether elements look the same with both setups, before sunlight is added. */
 export function isSameSetup(a: ViewSetup, b: ViewSetup): boolean {
-  return isEqual(listDecisiveValues(a), listDecisiveValues(b));
+  return isEqual(listComparedValues(a), listComparedValues(b));
 }
 
-function listDecisiveValues({
+function listComparedValues({
   view,
   projection,
   materials,

@@ -66,7 +66,7 @@ describe('readInSteps', () => {
 
   it('discards the result of a derivation that catches the interruption', () => {
     const { listXs, startRead } = createSlowDerivations();
-    const listXsOrNothing = model => {
+    const listXsOrEmpty = model => {
       try {
         return listXs(model);
       } catch {
@@ -74,7 +74,7 @@ describe('readInSteps', () => {
       }
     };
 
-    expect(completeJob(startRead(listXsOrNothing))).toEqual([1, 2, 3]);
+    expect(completeJob(startRead(listXsOrEmpty))).toEqual([1, 2, 3]);
   });
 
   it('throws the error of a derivation that fails', () => {

@@ -3,7 +3,7 @@ import { buildIfcExportData, type IfcExportScope } from '#features/ifc/domain';
 import type { ModelReader } from '#features/model/domain';
 import type { ConversionOptions, ExportedFile, FileConverter } from '#shared/application/ports';
 import { createFileBaseName } from '#shared/domain/files';
-import { MIME_TYPES, scaleRunner, type JobRunner } from '../domain';
+import { MIME_TYPES, scaleRunner, type StageRunner } from '../domain';
 
 /** The share of the progress that reading the model takes. The worker then writes the file. */
 const READING_PROGRESS = 0.8;
@@ -15,7 +15,7 @@ export interface IfcExportRequest {
 
 interface IfcExportContext extends Pick<ConversionOptions, 'signal'> {
   readonly fileConverter: FileConverter;
-  readonly runJob: JobRunner;
+  readonly runJob: StageRunner;
 }
 
 export async function createIfcFile(

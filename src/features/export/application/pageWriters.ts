@@ -3,7 +3,7 @@ import type { AssetStore } from '#shared/application/ports';
 import type { DisplayList } from '#shared/domain/display-list';
 import type { Job } from '#shared/domain/job';
 import { listUsedCharacters, scaleRunner, subsetFont, writePng, writeSvg } from '../domain';
-import type { ExportSettings, FontSubset, JobRunner } from '../domain';
+import type { ExportSettings, FontSubset, StageRunner } from '../domain';
 // The domain's index omits these two, so that Metro's inline requires load their libraries on first use.
 import { writeDxf } from '../domain/dxf/writeDxf';
 import { writePdf } from '../domain/pdf/writePdf';
@@ -14,7 +14,7 @@ const EMBEDDING_PROGRESS = 0.4;
 
 export interface ExportContext {
   readonly assetStore: AssetStore;
-  readonly runJob: JobRunner;
+  readonly runJob: StageRunner;
   createRasterizer(displayList: DisplayList): Promise<Rasterizer>;
   createTextureEmbeddingJob(displayList: DisplayList): Promise<Job<DisplayList>>;
 }

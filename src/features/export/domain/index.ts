@@ -5,4 +5,4 @@ export * from './writeSvg';
 export { getRecordLayer } from './dxf/dxfLayers';
 export * from './font/listUsedCharacters';
 export * from './font/subsetFont';
-export * from './JobRunner';
+export * from './StageRunner';

@@ -12,7 +12,7 @@ import {
   type ExportResult,
   type IfcExportRequest,
 } from '../application';
-import type { JobRunner } from '../domain';
+import type { StageRunner } from '../domain';
 
 /** Each change of the progress renders the dialog, so it advances in steps. */
 const PROGRESS_STEP_COUNT = 50;
@@ -26,7 +26,7 @@ interface FileExport {
   readonly cancelExport: () => void;
 }
 
-function createJobRunner(signal: AbortSignal, onProgress: (progress: number) => void): JobRunner {
+function createJobRunner(signal: AbortSignal, onProgress: (progress: number) => void): StageRunner {
   return async job => {
     const runningJob = startJob(job, { onProgress });
     signal.addEventListener('abort', runningJob.cancel);

@@ -2,7 +2,7 @@ export * from './fitOpening';
 export * from './furnitureFamilies';
 export * from './graphics/drawScanItems';
 export * from './graphics/scanPictures';
-export * from './plan/assessCoverage';
+export * from './plan/calculateCoverage';
 export * from './plan/createScanPlan';
 export * from './plan/ScanPlan';
 export * from './roomPlan/parseRoomPlanJson';

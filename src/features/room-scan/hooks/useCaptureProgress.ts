@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { CaptureStep } from '../application';
-import { assessCoverage, createScanPlan, type ScanCoverage, type ScanPlan } from '../domain';
+import { calculateCoverage, createScanPlan, type ScanCoverage, type ScanPlan } from '../domain';
 
 interface Guidance {
   /** The text is `roomScan:guidance.<name>`. */
@@ -17,7 +17,7 @@ export interface CaptureProgress {
 export function useCaptureProgress(step: CaptureStep): CaptureProgress {
   const result = 'result' in step ? step.result : undefined;
   const plan = useMemo(() => createScanPlan(result ?? { items: [], sections: [] }), [result]);
-  const coverage = useMemo(() => assessCoverage(plan), [plan]);
+  const coverage = useMemo(() => calculateCoverage(plan), [plan]);
   return { plan, coverage, guidance: selectGuidance(step, coverage) };
 }
 

@@ -37,10 +37,10 @@ export function useItemGroups(plan: ScanPlan): ItemGroup[] {
     const items = plan.items.filter(item => item.type === type);
     const rows = items.map(item => {
       const name = t(getItemNameKey(item), { count: 1 });
-      const namesakes = items.filter(other => getItemNameKey(other) === getItemNameKey(item));
+      const sameNameItems = items.filter(other => getItemNameKey(other) === getItemNameKey(item));
       return {
         id: item.id,
-        name: namesakes.length > 1 ? `${name} ${namesakes.indexOf(item) + 1}` : name,
+        name: sameNameItems.length > 1 ? `${name} ${sameNameItems.indexOf(item) + 1}` : name,
         size: formatSize(item, text),
         confidence: item.confidence,
       };

@@ -27,27 +27,32 @@ const scanner = fc.record({
   shouldSquare: fc.boolean(),
 });
 
-const toPoint = ([x, y]) => ({ x, y });
+const createPoint = ([x, y]) => ({ x, y });
 
 /** Each room gets a door in the middle of its third wall. Every end is measured with an error. */
 function scanRooms(rooms, { angle, errors }) {
   let errorIndex = 0;
   const addError = value => value + errors[errorIndex++ % errors.length];
   const rotation = createRotation({ x: 700, y: -300 }, angle);
-  const measure = corner => Object.values(transformPoint(rotation, toPoint(corner.map(addError))));
-  const interpolate = (a, b, ratio) => a.map((value, axis) => value + (b[axis] - value) * ratio);
+  const measureCorner = corner =>
+    Object.values(transformPoint(rotation, createPoint(corner.map(addError))));
+  const interpolateCoordinates = (a, b, ratio) =>
+    a.map((value, axis) => value + (b[axis] - value) * ratio);
   return {
     walls: rooms.flatMap(corners =>
       corners.map((corner, index) =>
-        createScanItem(measure(corner), measure(corners[(index + 1) % corners.length])),
+        createScanItem(measureCorner(corner), measureCorner(corners[(index + 1) % corners.length])),
       ),
     ),
     doors: rooms.map(([, , start, end]) =>
-      createScanItem(...[0.35, 0.65].map(ratio => measure(interpolate(start, end, ratio))), {
-        top: 2000,
-      }),
+      createScanItem(
+        ...[0.35, 0.65].map(ratio => measureCorner(interpolateCoordinates(start, end, ratio))),
+        {
+          top: 2000,
+        },
+      ),
     ),
-    floors: rooms.map(corners => createScanFloor(corners.map(measure))),
+    floors: rooms.map(corners => createScanFloor(corners.map(measureCorner))),
   };
 }
 
@@ -62,7 +67,7 @@ function placeOneByOne(rooms, errors, shouldSquare) {
 
 /** An error of `NOISE_MM` in every face changes an area by the perimeter times that error. */
 function expectAreasOf(model, rooms, faceErrorMm = NOISE_MM) {
-  const rings = rooms.map(corners => corners.map(toPoint));
+  const rings = rooms.map(corners => corners.map(createPoint));
   const expectedAreas = rings.map(ring => -getSignedArea(ring) / 1e6).sort((a, b) => a - b);
   const tolerance = (Math.max(...rings.map(getRingPerimeter)) * faceErrorMm) / 1e6;
   const areas = listRoomAreas(model);

@@ -80,9 +80,9 @@ describe('the walls of one room', () => {
   });
 
   it('include an arc for a curved surface', () => {
-    const toMeasurement = value => ({ value, unit: { converter: { coefficient: 1 } } });
+    const createMeasurement = value => ({ value, unit: { converter: { coefficient: 1 } } });
     const radius = 2 * Math.SQRT2;
-    const [startAngle, endAngle] = [225, 315].map(toMeasurement);
+    const [startAngle, endAngle] = [225, 315].map(createMeasurement);
     const [west, north, ...others] = FIXED_ROOM.walls;
     const bay = { ...north, curve: { center: [0, 2], radius, startAngle, endAngle } };
 

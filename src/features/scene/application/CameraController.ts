@@ -11,7 +11,7 @@ import {
   orbitCamera,
   panCamera,
   swivelCamera,
-  turnCamera,
+  orientCamera,
   zoomCamera,
 } from '../domain';
 import type { Ray, StandardDirection } from '../domain';
@@ -83,11 +83,11 @@ export class CameraController {
   }
 
   /** The default `pivot` is the camera's target. */
-  orbit(translation: Vector2, pivot?: Point3): void {
+  orbitView(translation: Vector2, pivot?: Point3): void {
     this.navigateTo(orbitCamera(this.camera, translation, pivot));
   }
 
-  swivel(translation: Vector2): void {
+  swivelView(translation: Vector2): void {
     this.navigateTo(swivelCamera(this.camera, this.size, translation));
   }
 
@@ -104,7 +104,7 @@ export class CameraController {
 
   /** A 3D view then keeps the model in frame. A saved camera stays where this leaves it. */
   zoomToFit(direction?: StandardDirection): void {
-    this.camera = direction ? turnCamera(this.camera, direction) : this.camera;
+    this.camera = direction ? orientCamera(this.camera, direction) : this.camera;
     this.isFramingAutomatic = true;
     this.publishCamera();
     this.isFramingAutomatic = this.view.kind === 'threeD';

@@ -58,9 +58,9 @@ export class SceneNavigator {
     const touchedPoint = this.builder.pickPoint(camera.getRay(start));
     switch (mode) {
       case 'orbit':
-        return ({ translation }) => camera.orbit(translation, touchedPoint);
+        return ({ translation }) => camera.orbitView(translation, touchedPoint);
       case 'look':
-        return ({ translation }) => camera.swivel(translation);
+        return ({ translation }) => camera.swivelView(translation);
       case 'pan':
         return step => camera.panAndZoom(step, touchedPoint);
       case 'zoom':

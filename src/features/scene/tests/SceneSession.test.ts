@@ -22,7 +22,7 @@ describe('SceneSession', () => {
 
   it('keeps the camera after the user has navigated', async () => {
     const { editor, session } = await startSession();
-    session.camera.orbit({ x: 40, y: 10 });
+    session.camera.orbitView({ x: 40, y: 10 });
     const navigatedCamera = session.camera.getCamera();
 
     addWall(editor, [10000, 0], [20000, 0]);

@@ -38,7 +38,7 @@ export function useDrawingUnit(
   const otherUnits =
     statedMmPerUnit && !isStatedUnitListed ? [{ name: 'stated', mmPerUnit: statedMmPerUnit }] : [];
 
-  function findDoubt(): 'tooSmall' | 'tooLarge' | 'wrongDoors' | 'noUnit' | undefined {
+  function findWarningName(): 'tooSmall' | 'tooLarge' | 'wrongDoors' | 'noUnit' | undefined {
     const sizeClass = classifyDrawingSize(mainBounds, mmPerUnit);
     if (sizeClass !== 'plausible') {
       return sizeClass;
@@ -53,10 +53,10 @@ export function useDrawingUnit(
     return statedMmPerUnit === null ? 'noUnit' : undefined;
   }
 
-  const doubt = findDoubt();
-  const suggestedUnit = doubt && doubt !== 'noUnit' ? likelyUnit : undefined;
+  const warningName = findWarningName();
+  const suggestedUnit = warningName && warningName !== 'noUnit' ? likelyUnit : undefined;
   const sentences = [
-    doubt && t(`import.${doubt}`),
+    warningName && t(`import.${warningName}`),
     suggestedUnit &&
       t('import.suggestion', {
         unit: t(`units.${suggestedUnit.name}`),

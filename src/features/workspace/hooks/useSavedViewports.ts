@@ -15,7 +15,7 @@ export function useSavedViewports(): Map<string, Viewport> {
         if (
           viewport &&
           !viewports.has(viewId) &&
-          arePlansOfEqualScale(editor.model, [viewId, previousViewId])
+          canShareViewport(editor.model, [viewId, previousViewId])
         ) {
           viewports.set(viewId, viewport);
         }
@@ -25,7 +25,7 @@ export function useSavedViewports(): Map<string, Viewport> {
   return viewports;
 }
 
-function arePlansOfEqualScale(records: RecordReader, viewIds: readonly Id[]): boolean {
+function canShareViewport(records: RecordReader, viewIds: readonly Id[]): boolean {
   const views = viewIds.map(id => records.findRecord('views', id));
   return views.every(view => view && isPlanView(view) && view.scale === views[0]?.scale);
 }

@@ -12,9 +12,9 @@ export interface PaletteItem {
   readonly label: string;
   readonly isActive: boolean;
   readonly isDisabled: boolean;
-  /** True if it works only in another kind of view, which `activate` then names. */
+  /** True if it works only in another kind of view, which `activateItem` then names. */
   readonly isInOtherView?: boolean;
-  activate(): void;
+  activateItem(): void;
 }
 
 interface ToolPaletteViewModel {
@@ -53,14 +53,14 @@ export function useToolPalette(): ToolPaletteViewModel {
     label: t(entry.labelKey),
     isActive: entry.id === activeToolId,
     isDisabled: isEntryDisabled(entry),
-    activate: () => tools.activateTool(entry.id),
+    activateItem: () => tools.activateTool(entry.id),
   }));
 
   const otherViewItems = TOOL_TABLE.filter(entry => !entry.viewKinds.includes(view.kind)).map(
     ({ id, group, labelKey, viewKinds }) => {
       const label = t(labelKey);
       const viewKind = viewKinds.includes('plan') ? 'plan' : 'section';
-      const activate = (): void =>
+      const activateItem = (): void =>
         showToast(t(`workspace:requiredView.${viewKind}`, { tool: label }));
       return {
         id,
@@ -69,7 +69,7 @@ export function useToolPalette(): ToolPaletteViewModel {
         isActive: false,
         isDisabled: false,
         isInOtherView: true,
-        activate,
+        activateItem,
       };
     },
   );

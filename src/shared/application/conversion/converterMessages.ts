@@ -26,8 +26,8 @@ export type ResponseMessage =
 export function splitIntoChunks(text: string): string[] {
   const chunks: string[] = [];
   for (let start = 0; start < text.length;) {
-    const endsInsidePair = (text.codePointAt(start + CHUNK_LENGTH - 1) ?? 0) > 0xffff;
-    const end = start + CHUNK_LENGTH - (endsInsidePair ? 1 : 0);
+    const isInsideSurrogatePair = (text.codePointAt(start + CHUNK_LENGTH - 1) ?? 0) > 0xffff;
+    const end = start + CHUNK_LENGTH - (isInsideSurrogatePair ? 1 : 0);
     chunks.push(text.slice(start, end));
     start = end;
   }

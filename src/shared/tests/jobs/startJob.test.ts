@@ -32,7 +32,7 @@ describe('startJob', () => {
 
   it('runs the cleanup of a job that is cancelled between slices', async () => {
     const releaseResources = jest.fn();
-    function* runForever() {
+    function* runInfiniteJob() {
       try {
         for (;;) {
           yield 0;
@@ -42,7 +42,7 @@ describe('startJob', () => {
       }
     }
 
-    const job = startJob(runForever(), { onProgress: () => job.cancel() });
+    const job = startJob(runInfiniteJob(), { onProgress: () => job.cancel() });
 
     expect(await job.outcome).toEqual({ isCancelled: true });
     expect(releaseResources).toHaveBeenCalledTimes(1);

@@ -1,7 +1,7 @@
 import { listLevels, type Id, type ModelReader } from '#features/model/domain';
 import { extrudeBounds, INFINITE_BOUNDS } from '#shared/domain/geometry';
 import { collectInBatches, type Job } from '#shared/domain/job';
-import { hasUnseenShadowCasters } from '../realistic/sunlight/getShadowCaster';
+import { hasOffscreenShadowCasters } from '../realistic/sunlight/getShadowCaster';
 import type { ViewSetup } from '../ViewSetup';
 import { getSearchBounds } from './getSearchBounds';
 
@@ -9,7 +9,7 @@ const LEVELS_PER_STEP = 2;
 
 /** Returns the elements that can appear in a view. No step searches the whole of a tall building. */
 export function* listCandidateIds(model: ModelReader, setup: ViewSetup): Job<Id[]> {
-  const bounds = hasUnseenShadowCasters(setup.view)
+  const bounds = hasOffscreenShadowCasters(setup.view)
     ? INFINITE_BOUNDS
     : getSearchBounds(setup, setup.projection.cropBounds);
   const stepElevations = listLevels(model)

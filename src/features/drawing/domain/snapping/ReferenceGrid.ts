@@ -37,7 +37,7 @@ export class ReferenceGrid {
     return entryLists;
   }
 
-  evictFrom(model: ObservableModel): void {
+  evictCells(model: ObservableModel): void {
     model.evict(this.deriveCell);
   }
 

@@ -33,11 +33,11 @@ function findNewViolation(model: Model, previous: RecordReader, id: Id): RuleErr
   const isOldViolation =
     violation &&
     previous.locateRecord(id)?.record === model.locateRecord(id)?.record &&
-    hadViolationBeforeEdit(model, id);
+    hasPreviousViolation(model, id);
   return isOldViolation ? undefined : violation;
 }
 
-function hadViolationBeforeEdit(model: Model, id: Id): boolean {
+function hasPreviousViolation(model: Model, id: Id): boolean {
   const { recordChanges } = model.getPendingChange();
   model.rollBackEdit();
   try {

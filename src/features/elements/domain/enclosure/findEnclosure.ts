@@ -53,7 +53,10 @@ export function traceEnclosure(
   searchBoundaries: BoundarySearch,
   startPoint: Point2,
 ): Enclosure | undefined {
-  const outline = findOutline(searchBoundaries, leaveColumn(model, searchBoundaries, startPoint));
+  const outline = findOutline(
+    searchBoundaries,
+    movePointOutsideColumn(model, searchBoundaries, startPoint),
+  );
   return outline && createEnclosure([outline, ...traceIslands(searchBoundaries, outline)]);
 }
 
@@ -75,7 +78,11 @@ function findOutline(searchBoundaries: BoundarySearch, point: Point2): TraceStep
 }
 
 /** A room keeps its space when a column is placed on its point. */
-function leaveColumn(model: ModelReader, searchBoundaries: BoundarySearch, point: Point2): Point2 {
+function movePointOutsideColumn(
+  model: ModelReader,
+  searchBoundaries: BoundarySearch,
+  point: Point2,
+): Point2 {
   const column = listTouchingBoundaries(searchBoundaries, [point]).find(
     ({ id }) => model.getRecord('elements', id).category === 'column',
   );

@@ -47,14 +47,14 @@ export function castRay(searchBoundaries: BoundarySearch, ray: Ray): Point2 | un
 }
 
 /**
- * Follows the boundaries from `arrival.point` with the free space on the left, until the path
+ * Follows the boundaries from `incomingRay.point` with the free space on the left, until the path
  * closes: counterclockwise around a space, clockwise around an island. Empty at a dead end.
  */
-export function traceBoundary(searchBoundaries: BoundarySearch, arrival: Ray): TraceStep[] {
+export function traceBoundary(searchBoundaries: BoundarySearch, incomingRay: Ray): TraceStep[] {
   const steps: TraceStep[] = [];
-  let point = arrival.point;
+  let point = incomingRay.point;
   let boundaries = listTouchingBoundaries(searchBoundaries, [point]);
-  let edge = findLeftmostEdge(boundaries, arrival);
+  let edge = findLeftmostEdge(boundaries, incomingRay);
   while (edge) {
     const firstIndex = findRepeatedStepIndex(steps, { point, edge });
     if (firstIndex >= 0) {

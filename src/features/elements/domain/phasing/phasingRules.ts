@@ -10,7 +10,7 @@ const createPhasingError = createRuleErrorFactory<'demolishedBeforeCreated' | 'e
 );
 
 /** Tells whether `field` lets `element` exist in a phase or option that does not have `host`. */
-function exceedsHost(
+function isOutsideHostScope(
   records: RecordReader,
   element: Element,
   host: Element,
@@ -41,7 +41,8 @@ export function validatePhasing(
       `phaseDemolishedId of element "${id}" precedes its phaseCreatedId`,
     );
   }
-  const field = host && PHASING_FIELDS.find(name => exceedsHost(records, element, host, name));
+  const field =
+    host && PHASING_FIELDS.find(name => isOutsideHostScope(records, element, host, name));
   if (field) {
     throw createPhasingError(
       'existsWithoutHost',
@@ -60,7 +61,7 @@ export function followHostPhasing(transaction: Transaction, element: Element, ho
   for (const field of PHASING_FIELDS) {
     if (
       element[field] !== host[field] &&
-      (isInheritedFromHost(field) || exceedsHost(model, element, host, field))
+      (isInheritedFromHost(field) || isOutsideHostScope(model, element, host, field))
     ) {
       transaction.updateRecord('elements', element, draft =>
         Object.assign(draft, { [field]: host[field] }),

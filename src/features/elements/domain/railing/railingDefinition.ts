@@ -98,7 +98,7 @@ function validateRailing({ id, path, hostId, side, height }: Railing, model: Mod
     validatePath(isClosedPath(path) ? [...curves, curves[0]] : curves, MAXIMUM_TURN_DEGREES);
     return;
   }
-  const isSideTaken = model
+  const isSideOccupied = model
     .listDependents(getWalkway(model, hostId).id)
     .some(
       ({ table, record }) =>
@@ -107,7 +107,7 @@ function validateRailing({ id, path, hostId, side, height }: Railing, model: Mod
         record.id !== id &&
         record.side === side,
     );
-  if (isSideTaken) {
+  if (isSideOccupied) {
     throw createCirculationError(
       'railingAlreadyPlaced',
       `side "${side}" of host "${hostId}" already has a railing`,

@@ -29,8 +29,8 @@ function getPlanExcess({ minX, minY, maxX, maxY }, [width, depth]) {
 }
 
 describe.each(Object.entries(COMPONENT_BUILDERS))('the %s family', (builderName, { types }) => {
-  const [usualSize] = Object.values(types);
-  const [widths, depths, heights] = usualSize.map(length => [minimum, length, maximum]);
+  const [defaultSize] = Object.values(types);
+  const [widths, depths, heights] = defaultSize.map(length => [minimum, length, maximum]);
   const sizes = widths.flatMap(width =>
     depths.flatMap(depth => heights.map(height => [width, depth, height])),
   );

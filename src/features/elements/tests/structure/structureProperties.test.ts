@@ -13,7 +13,7 @@ const cornerPoint = fc.tuple(
   fc.integer({ min: 3000, max: 6000 }),
 );
 
-function areSolidsClosed(editor, ids) {
+function hasOnlyClosedSolids(editor, ids) {
   return ids
     .flatMap(id => getElementGeometry(editor.model, id).solids)
     .every(({ solid }) => isClosedSolid(solid) && getSolidVolume(solid) > 0);
@@ -32,7 +32,7 @@ it('keeps walls and footings closed around a column near their corner', () => {
 
       const footingIds = hostIds.map(id => addFooting(editor, id, { stemHeight: 400 }));
 
-      return areSolidsClosed(editor, [...wallIds, ...footingIds]);
+      return hasOnlyClosedSolids(editor, [...wallIds, ...footingIds]);
     }),
     { numRuns: RUN_COUNT },
   );
@@ -48,7 +48,7 @@ it('keeps curtain walls closed at a corner of any angle and curvature', () => {
         addCurtainWall(editor, [6000, 0], end, { borderMullionTypeId: 'mullion-80' }),
       ];
 
-      return areSolidsClosed(editor, ids);
+      return hasOnlyClosedSolids(editor, ids);
     }),
     { numRuns: RUN_COUNT },
   );

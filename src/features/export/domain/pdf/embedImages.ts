@@ -7,13 +7,13 @@ import {
   type ImageSource,
 } from '#shared/domain/display-list';
 import type { Job } from '#shared/domain/job';
-import type { JobRunner } from '../JobRunner';
+import type { StageRunner } from '../StageRunner';
 
 /** Embeds each image of the pages once. A key is unique only within its page, so content decides. */
 export async function embedImages(
   pdf: PDFDocument,
   displayLists: readonly DisplayList[],
-  runJob: JobRunner,
+  runJob: StageRunner,
 ): Promise<Map<ImageSource, PDFRef>> {
   const refsByImage = new Map<ImageSource, PDFRef>();
   const refsByContent = new Map<string, PDFRef>();
@@ -31,7 +31,7 @@ export async function embedImages(
   return refsByImage;
 }
 
-async function embedImage(pdf: PDFDocument, base64: string, runJob: JobRunner): Promise<PDFRef> {
+async function embedImage(pdf: PDFDocument, base64: string, runJob: StageRunner): Promise<PDFRef> {
   const bytes = await runJob(decodeBase64(base64));
   return (await (isPngBase64(base64) ? pdf.embedPng(bytes) : pdf.embedJpg(bytes))).ref;
 }

@@ -5,7 +5,7 @@ import type { DisplayList, Primitive } from '#shared/domain/display-list';
 import { scaleProgress, type Job } from '#shared/domain/job';
 import type { FontSubset } from '../font/subsetFont';
 import { formatContours } from '../formatContours';
-import type { JobRunner } from '../JobRunner';
+import type { StageRunner } from '../StageRunner';
 import { createPage } from '../Page';
 import { ContentWriter, POINTS_PER_MM } from './ContentWriter';
 import { embedFont, formatCode } from './embedFont';
@@ -32,7 +32,7 @@ interface PdfContent {
 
 export async function writePdf(
   { title, displayLists, fonts }: PdfContent,
-  runJob: JobRunner,
+  runJob: StageRunner,
 ): Promise<Uint8Array> {
   const pdf = await PDFDocument.create();
   const { context } = pdf;

@@ -50,15 +50,15 @@ export function startPoseDrag(subject: DragSubject, pose: ScanPose, down: ToolPo
   const transform = getPoseTransform(pose);
   const positions = transformPoints(transform, subject.corners);
   const origin = findClosestPoint(positions, down.point, toleranceMm);
-  const heldPose = origin
+  const anchoredPose = origin
     ? { ...pose, origin, anchor: subject.corners[positions.indexOf(origin)] }
     : pose;
   return pointer => {
     if (pointer.isDrag) {
-      const point = add2(heldPose.origin, subtract2(pointer.point, down.point));
-      return movePose(subject, heldPose, { ...pointer, point });
+      const point = add2(anchoredPose.origin, subtract2(pointer.point, down.point));
+      return movePose(subject, anchoredPose, { ...pointer, point });
     }
-    return origin ? { pose: heldPose } : movePose(subject, pose, pointer);
+    return origin ? { pose: anchoredPose } : movePose(subject, pose, pointer);
   };
 }
 

@@ -47,10 +47,10 @@ function rotateCamera(camera: Camera, angles: Vector2, pivot: Point3): Camera {
     ...scale2(createUnitVector(azimuth), Math.cos(altitude)),
     z: Math.sin(altitude),
   };
-  const turnedFrame = getCameraFrame({ eye: pivot, target: subtract3(pivot, direction) });
-  const turnPoint = (point: Point3): Point3 =>
-    convertToWorldPoint(turnedFrame, convertToLocalPoint(frame, point));
-  return { ...camera, eye: turnPoint(camera.eye), target: turnPoint(camera.target) };
+  const rotatedFrame = getCameraFrame({ eye: pivot, target: subtract3(pivot, direction) });
+  const rotatePoint = (point: Point3): Point3 =>
+    convertToWorldPoint(rotatedFrame, convertToLocalPoint(frame, point));
+  return { ...camera, eye: rotatePoint(camera.eye), target: rotatePoint(camera.target) };
 }
 
 /** Moves the target along the line of sight to the depth of `point`. The picture stays the same. */

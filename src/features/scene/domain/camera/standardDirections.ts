@@ -19,7 +19,7 @@ export type StandardDirection = keyof typeof DIRECTION_VECTORS;
 
 export const STANDARD_DIRECTIONS = Object.keys(DIRECTION_VECTORS) as StandardDirection[];
 
-export function turnCamera(camera: Camera, direction: StandardDirection): Camera {
+export function orientCamera(camera: Camera, direction: StandardDirection): Camera {
   const offset = scale3(normalize3(DIRECTION_VECTORS[direction]), getTargetDistance(camera));
   return { ...camera, eye: add3(camera.target, offset) };
 }

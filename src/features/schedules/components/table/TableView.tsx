@@ -24,7 +24,7 @@ interface TableViewProps {
 }
 
 /** Returns the scroll offset nearest to `offset` at which `start` to `start + size` is visible. */
-function getRevealingOffset(
+function getScrollIntoViewOffset(
   offset: number,
   start: number,
   size: number,
@@ -56,10 +56,10 @@ export function TableView({
   useEffect(() => {
     if (rowIndex !== undefined) {
       scrollViewRef.current?.scrollTo({
-        x: getRevealingOffset(offsetRef.current.x, x, cellWidth, width),
+        x: getScrollIntoViewOffset(offsetRef.current.x, x, cellWidth, width),
       });
       listRef.current?.scrollToOffset({
-        offset: getRevealingOffset(
+        offset: getScrollIntoViewOffset(
           offsetRef.current.y,
           rowIndex * ROW_HEIGHT,
           ROW_HEIGHT,

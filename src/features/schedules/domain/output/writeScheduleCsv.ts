@@ -16,7 +16,7 @@ const PLAIN_INTEGER_PATTERN = /^(0|[1-9]\d{0,10})$/;
 const NUMBER_LIKE_PATTERN = /^\d[\d.,:/e-]*$/i;
 
 /** Papa's own `escapeFormulae` is unsuitable: it would also turn a number such as -0,5 into text. */
-function protectText(text: string): string {
+function escapeCellText(text: string): string {
   if (FORMULA_PATTERN.test(text)) {
     return `'${text}`;
   }
@@ -35,7 +35,7 @@ function formatField(
 ): string {
   return typeof value === 'number'
     ? formatNumber(value / getDecimalUnit(kind, format.units).size, DECIMAL_COUNT, format)
-    : protectText(text);
+    : escapeCellText(text);
 }
 
 /** Writes the headings, which name the units, and the rows. Totals are left to the spreadsheet. */

@@ -123,10 +123,10 @@ export class EditorDriver {
     }
   }
 
-  private sendInput(send: () => void): void {
+  private sendInput(sendEvent: () => void): void {
     const requestCount = this.requests.length;
     const previousEntry = this.session.store.getState().entry;
-    send();
+    sendEvent();
     this.requests.slice(requestCount).forEach(request => this.performRequest(request));
     const { entry } = this.session.store.getState();
     const refusal = this.refusals.pop() ?? (entry !== previousEntry && entry?.refusal);

@@ -22,7 +22,7 @@ import type { Drag } from './Drag';
 import { findRecordCurve } from './selectionQueries';
 
 /** A move this long reveals the neighbours that follow, and is too short to be refused. */
-const TRIAL_DISTANCE_MM = 5;
+const PROBE_DISTANCE_MM = 5;
 
 export function createSelectionDrag(
   host: ToolHost,
@@ -34,7 +34,7 @@ export function createSelectionDrag(
   const direction = axis ?? getDirection2(pointer.downPoint, pointer.point);
   const stretchedIds = listChangedIds(
     host,
-    createMoveEdit(host, ids, scale2(direction, TRIAL_DISTANCE_MM)),
+    createMoveEdit(host, ids, scale2(direction, PROBE_DISTANCE_MM)),
   );
   const ignoredIds = [...ids, ...listHostedIds(host.editor, ids), ...stretchedIds];
   return {

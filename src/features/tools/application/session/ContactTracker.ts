@@ -27,7 +27,7 @@ export class ContactTracker {
     return pointer;
   }
 
-  dropContact(): void {
+  discardContact(): void {
     this.contact = undefined;
   }
 }

@@ -179,8 +179,8 @@ export class ToolRunner {
     }
   }
 
-  dropContact(): void {
-    this.contacts.dropContact();
+  discardContact(): void {
+    this.contacts.discardContact();
   }
 
   handleModelChange(): void {
@@ -210,7 +210,7 @@ export class ToolRunner {
       this.sketches.addTool(leftSketch);
     }
     this.activeEntry = entry;
-    this.contacts.dropContact();
+    this.contacts.discardContact();
     const target = this.getTarget(entry);
     const starter = this.getStarter();
     const resumedSketch = this.sketches.takeTool(target, starter);

@@ -71,7 +71,7 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
   }
 
   function cancelStep(): void {
-    runner.dropContact();
+    runner.discardContact();
     runner.sendEvent({ type: 'cancel' });
   }
 
@@ -95,7 +95,7 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
     } else if (input.phase === 'down') {
       keypad.dismissEntry();
     } else if (input.phase === 'up' || input.phase === 'interrupt') {
-      runner.dropContact();
+      runner.discardContact();
     }
   }
 

@@ -9,11 +9,12 @@ const MEASURE_SHAPE: Shape = { ...SINGLE_LINE_SHAPE, listValues: listMeasuredVal
 
 /** Shows a distance until the next one is measured. It adds nothing to the model. */
 export const MEASURE_TOOL: ToolBehaviour = {
-  start: host => startFigureTool(host, { getShape: () => MEASURE_SHAPE, placeFigure: keepFigure }),
+  start: host =>
+    startFigureTool(host, { getShape: () => MEASURE_SHAPE, placeFigure: createPlacedFigure }),
 };
 
-function keepFigure(figure: Figure): PlacedFigure {
-  return { ...figure, isCurrent: () => true, replaceWith: keepFigure };
+function createPlacedFigure(figure: Figure): PlacedFigure {
+  return { ...figure, isCurrent: () => true, replaceWith: createPlacedFigure };
 }
 
 /** A diagonal also shows its horizontal and vertical components. */

@@ -47,13 +47,13 @@ export function segmentStroke(
   const cornerSampleCount = Math.round(
     (samples.length * getStrokeToleranceMm('cornerRadius', length, mmPerPoint)) / length,
   );
-  const isLongEnough = (segment: StrokeSegment): boolean =>
+  const hasMinimumLength = (segment: StrokeSegment): boolean =>
     getPolylineLength(segment.samples) >=
     getStrokeToleranceMm(segment.isArc ? 'arcLength' : 'lineLength', length, mmPerPoint);
   const segments = splitAtCorners(samples, cornerSampleCount).flatMap(part =>
     partitionSamples(part, lineCost),
   );
-  return mergeCollinearLines(segments.filter(isLongEnough));
+  return mergeCollinearLines(segments.filter(hasMinimumLength));
 }
 
 /** Minimises the squared error plus a cost per segment, by dynamic programming. */

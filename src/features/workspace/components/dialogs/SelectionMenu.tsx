@@ -8,6 +8,6 @@ export function SelectionMenu(props: { position: Point2; onClose: () => void }):
   return <ContextMenu {...props} items={useSelectionActions().map(createMenuItem)} />;
 }
 
-export function createMenuItem({ id, label, activate }: PaletteItem): MenuItem {
-  return { label, icon: TOOL_ICONS[id], isDestructive: id === 'delete', onPress: activate };
+export function createMenuItem({ id, label, activateItem }: PaletteItem): MenuItem {
+  return { label, icon: TOOL_ICONS[id], isDestructive: id === 'delete', onPress: activateItem };
 }

@@ -17,7 +17,7 @@ export function ToolButton({ item, className }: ToolButtonProps): React.JSX.Elem
       aria-label={item.label}
       aria-selected={item.isActive}
       disabled={item.isDisabled}
-      onPress={item.activate}
+      onPress={item.activateItem}
       className={`items-center gap-1.5 rounded-control active:opacity-60 ${className} ${item.isActive ? 'bg-accent' : ''} ${item.isDisabled || item.isInOtherView ? 'opacity-30' : ''}`}
     >
       <Icon icon={TOOL_ICONS[item.id]} tone={tone} size={22} />

@@ -30,7 +30,7 @@ export function DrawingHint(): React.JSX.Element | null {
       ? 'traceHint'
       : 'hint',
   );
-  const isDrawingAlone = useWorkspaceState(
+  const isDrawingOnlyLayout = useWorkspaceState(
     state => state.layoutMode === 'drawing' && state.pageId === undefined,
   );
 
@@ -40,7 +40,13 @@ export function DrawingHint(): React.JSX.Element | null {
     }
   }, [isToolActive, isDrawingHintDismissed, updateSettings]);
 
-  if (isDrawingHintDismissed || hasElements || isToolActive || hasSelection || !isDrawingAlone) {
+  if (
+    isDrawingHintDismissed ||
+    hasElements ||
+    isToolActive ||
+    hasSelection ||
+    !isDrawingOnlyLayout
+  ) {
     return null;
   }
   return (

@@ -49,8 +49,8 @@ export function SelectionControls(): React.JSX.Element {
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         {actions
           .filter(({ id }) => buttonIds.includes(id))
-          .map(({ id, label, activate }) => (
-            <IconButton key={id} label={label} icon={TOOL_ICONS[id]} onPress={activate} />
+          .map(({ id, label, activateItem }) => (
+            <IconButton key={id} label={label} icon={TOOL_ICONS[id]} onPress={activateItem} />
           ))}
       </ScrollView>
       <Menu

@@ -11,7 +11,7 @@ import { removeClearGlass } from '../surfaces/glass';
 const RANGE_CLEARANCE_MM = 2;
 
 /** Tells whether elements outside the picture of `view` can cast shadows into it. */
-export function hasUnseenShadowCasters(view: View): boolean {
+export function hasOffscreenShadowCasters(view: View): boolean {
   return view.style === 'realistic' && !isPlanView(view);
 }
 
@@ -25,7 +25,7 @@ export function getShadowCaster(
   element: Element,
   shownGeometry: ElementGeometry | undefined,
 ): ElementGeometry | undefined {
-  const geometry = shownGeometry ?? findUnseenGeometry(appearance, setup, element);
+  const geometry = shownGeometry ?? findOffscreenGeometry(appearance, setup, element);
   if (!geometry) {
     return undefined;
   }
@@ -33,12 +33,12 @@ export function getShadowCaster(
   return caster.solids.length > 0 ? caster : undefined;
 }
 
-function findUnseenGeometry(
+function findOffscreenGeometry(
   appearance: Appearance,
   setup: ViewSetup,
   element: Element,
 ): ElementGeometry | undefined {
-  return hasUnseenShadowCasters(setup.view) &&
+  return hasOffscreenShadowCasters(setup.view) &&
     !getElementDefinition(element.category).isEmbeddedInHost
     ? getShownGeometry(appearance, setup, element)
     : undefined;

@@ -90,9 +90,10 @@ function createSideEdge(
     return { start, end, direction, insetRatio };
   }
   const isOverlaid = topPlane !== undefined && neighbour.topPlane !== undefined;
-  const kink = cross2(direction, subtract2(neighbour.plane.gradient, plane.gradient));
+  const gradientChange = cross2(direction, subtract2(neighbour.plane.gradient, plane.gradient));
   const excess = getSlopeFactor(plane) - getSlopeFactor(neighbour.plane);
-  const insetRatio = !isOverlaid && Math.abs(kink) > EPSILON ? excess / kink : 0;
+  const insetRatio =
+    !isOverlaid && Math.abs(gradientChange) > EPSILON ? excess / gradientChange : 0;
   return { start, end, direction, insetRatio, neighbour };
 }
 

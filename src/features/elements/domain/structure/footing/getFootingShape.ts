@@ -51,11 +51,11 @@ function buildFootingShape(model: ModelReader, footingId: Id): FootingShape {
   const adjacentFootings = neighbours.filter(other => hasSpanOverlap(other.base, layout.base));
   const adjacentRegions = adjacentFootings.flatMap(other => getRegions(other, 'base'));
   // Only one footing draws a shared corner, since two dashed lines would look solid.
-  const cededRegions = adjacentFootings
+  const excludedRegions = adjacentFootings
     .filter(other => hasFootingPrecedence(other, layout))
     .flatMap(other => getRegions(other, 'base'));
   const ownAreas = offsetRegions(
-    subtractRegions(planRegions, cededRegions).filter(([ring]) => !isSliver(ring)),
+    subtractRegions(planRegions, excludedRegions).filter(([ring]) => !isSliver(ring)),
     JOIN_TOLERANCE_MM,
   );
   const outline = weldRegions([...planRegions, ...adjacentRegions])

@@ -30,10 +30,10 @@ export const COMPONENT_TOOL: ToolBehaviour = {
 function startComponentTool(host: ToolHost): RunningTool {
   return startPlacementTool(host, {
     get promptKey() {
-      const isUnseen =
+      const isHiddenInPlan =
         host.view.getView().kind === 'plan' &&
         isCeilingMounted(host.getDraft('component'), host.editor.model);
-      return `components:prompts.${isUnseen ? 'ceiling' : host.getModeId()}`;
+      return `components:prompts.${isHiddenInPlan ? 'ceiling' : host.getModeId()}`;
     },
     hasSolids: true,
     findPlacement: pointer =>

@@ -17,7 +17,7 @@ export interface ScanCoverage {
 }
 
 /** RoomPlan reports no coverage of its own, so this compares the gaps with the walls. */
-export function assessCoverage(plan: ScanPlan): ScanCoverage {
+export function calculateCoverage(plan: ScanPlan): ScanCoverage {
   const curves = listFaces(plan).map(face => face.curve);
   const openEnds = curves.flatMap(curve =>
     [curve.start, curve.end].filter(end =>

@@ -1,9 +1,9 @@
 import { scaleProgress, type Job } from '#shared/domain/job';
 
 /** Runs one stage of an export. It rejects if the export is cancelled. */
-export type JobRunner = <Result>(job: Job<Result>) => Promise<Result>;
+export type StageRunner = <Result>(job: Job<Result>) => Promise<Result>;
 
 /** Returns a runner whose jobs report progress between `start` and `end`. */
-export function scaleRunner(runJob: JobRunner, start: number, end: number): JobRunner {
+export function scaleRunner(runJob: StageRunner, start: number, end: number): StageRunner {
   return job => runJob(scaleProgress(job, start, end));
 }
