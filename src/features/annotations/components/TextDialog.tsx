@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCommandRunner } from '#features/editor';
 import type { Editor } from '#features/editor/application';
 import type { AnnotationOf } from '#features/model/domain';
-import { Button, Dialog, TextField } from '#shared/ui';
+import { Dialog, DialogActions, TextField } from '#shared/ui';
 import { createAnnotations } from '../application';
 
 interface TextDialogProps {
@@ -30,15 +30,12 @@ export function TextDialog({ editor, draft, onClose }: TextDialogProps): React.J
       title={t('new.text')}
       onClose={placeText}
       actions={
-        <>
-          <Button label={t('common:actions.cancel')} onPress={onClose} />
-          <Button
-            variant="primary"
-            label={t('textDialog.place')}
-            isDisabled={isEmpty}
-            onPress={placeText}
-          />
-        </>
+        <DialogActions
+          label={t('textDialog.place')}
+          isDisabled={isEmpty}
+          onPress={placeText}
+          onCancel={onClose}
+        />
       }
     >
       <TextField

@@ -5,7 +5,7 @@ import { useCommandRunner } from '#features/editor';
 import type { Editor } from '#features/editor/application';
 import type { Id } from '#features/model/domain';
 import { useLocale } from '#features/settings';
-import { Button, Dialog, TextField, FieldRow } from '#shared/ui';
+import { Dialog, DialogActions, FieldRow, TextField } from '#shared/ui';
 import { createSheet, createSheetInput, type SheetInput } from '../application';
 import { SheetFormatFields } from './SheetFormatFields';
 
@@ -50,12 +50,7 @@ export function NewSheetDialog({
     <Dialog
       title={t('add')}
       onClose={onClose}
-      actions={
-        <>
-          <Button label={t('common:actions.cancel')} onPress={onClose} />
-          <Button variant="primary" label={t('create')} onPress={submitInput} />
-        </>
-      }
+      actions={<DialogActions label={t('create')} onPress={submitInput} onCancel={onClose} />}
     >
       <View className="gap-2">
         <FieldRow label={t('fields.number')}>

@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-exclamation-point'
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Badge, Button, Icon, SectionLabel, Select } from '#shared/ui';
+import { AppText, Badge, Button, Icon, SectionLabel, Select, StackedField } from '#shared/ui';
 import { describeCadReport } from '../application';
 import { isFarFromOrigin } from '../domain';
 import type { DrawingUnitViewModel } from '../hooks/useDrawingUnit';
@@ -30,24 +30,22 @@ export function CadImportFields({
     <>
       <ImportPreview uri={previewUri} />
       <View className="gap-4 sm:flex-row">
-        <View className="gap-1.5 sm:flex-1">
-          <AppText variant="label">{t('import.size')}</AppText>
+        <StackedField label={t('import.size')} className="sm:flex-1">
           <View className="flex-row flex-wrap content-center items-center gap-x-3 sm:min-h-[46px]">
             <AppText variant="heading">{unit.sizeText}</AppText>
             <View>
               <Badge label={t('import.layerCount', { count: drawing.layers.length })} />
             </View>
           </View>
-        </View>
-        <View className="gap-1.5 sm:flex-1">
-          <AppText variant="label">{t('import.unit')}</AppText>
+        </StackedField>
+        <StackedField label={t('import.unit')} className="sm:flex-1">
           <Select
             label={t('import.unit')}
             choices={unit.choices}
             value={unit.mmPerUnit}
             onChange={unit.setMmPerUnit}
           />
-        </View>
+        </StackedField>
       </View>
       {unit.warning !== undefined && <UnitWarning {...unit} />}
       {children}

@@ -6,3 +6,4 @@ export * from './Screen';
 export * from './useSafeAreaPadding';
 export * from './useKeyboardHeight';
 export * from './FieldRow';
+export * from './StackedField';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../content';
-import { Button } from '../controls';
 import { Dialog } from './Dialog';
+import { DialogActions } from './DialogActions';
 import { runAfterOverlayCloses } from './overlayQueue';
 
 interface ConfirmDialogProps {
@@ -21,8 +20,6 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
 }: ConfirmDialogProps): React.JSX.Element {
-  const { t } = useTranslation();
-
   function confirmAction(): void {
     onClose();
     runAfterOverlayCloses(onConfirm);
@@ -33,10 +30,12 @@ export function ConfirmDialog({
       title={title}
       onClose={onClose}
       actions={
-        <>
-          <Button label={t('actions.cancel')} onPress={onClose} />
-          <Button variant="destructive" label={confirmLabel} onPress={confirmAction} />
-        </>
+        <DialogActions
+          variant="destructive"
+          label={confirmLabel}
+          onPress={confirmAction}
+          onCancel={onClose}
+        />
       }
     >
       <AppText tone="mutedForeground">{message}</AppText>

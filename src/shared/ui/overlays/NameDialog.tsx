@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, TextField } from '../controls';
+import { TextField } from '../controls';
 import { Dialog } from './Dialog';
+import { DialogActions } from './DialogActions';
 import { runAfterOverlayCloses } from './overlayQueue';
 
 export const MAXIMUM_NAME_LENGTH = 120;
@@ -36,15 +37,12 @@ export function NameDialog({
       title={title}
       onClose={onClose}
       actions={
-        <>
-          <Button label={t('actions.cancel')} onPress={onClose} />
-          <Button
-            variant="primary"
-            label={t('actions.save')}
-            isDisabled={name === ''}
-            onPress={submitName}
-          />
-        </>
+        <DialogActions
+          label={t('actions.save')}
+          isDisabled={name === ''}
+          onPress={submitName}
+          onCancel={onClose}
+        />
       }
     >
       <TextField

@@ -1,5 +1,6 @@
 export * from './ConfirmDialog';
 export * from './Dialog';
+export * from './DialogActions';
 export * from './errorMessages';
 export * from './Menu';
 export * from './NameDialog';

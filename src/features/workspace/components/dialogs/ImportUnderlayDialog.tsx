@@ -17,7 +17,16 @@ import {
   type PlanPhoto,
 } from '#features/underlays/application';
 import { formatImageUri } from '#shared/domain/display-list';
-import { AppText, Button, Dialog, EmptyState, Select, useUnitFormat } from '#shared/ui';
+import {
+  AppText,
+  Button,
+  Dialog,
+  DialogActions,
+  EmptyState,
+  Select,
+  StackedField,
+  useUnitFormat,
+} from '#shared/ui';
 import { useUnderlayPlacement, type UnderlayPlacement } from '../../hooks/useUnderlayPlacement';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
 
@@ -112,12 +121,7 @@ function ConfirmationDialog({
       isWide
       title={title}
       onClose={onClose}
-      actions={
-        <>
-          <Button label={t('common:actions.cancel')} onPress={onClose} />
-          <Button variant="primary" label={t('import.submit')} onPress={onSubmit} />
-        </>
-      }
+      actions={<DialogActions label={t('import.submit')} onPress={onSubmit} onCancel={onClose} />}
     >
       {children}
     </Dialog>
@@ -128,9 +132,8 @@ function LevelField({ levelId, levelChoices, setLevelId }: UnderlayPlacement): R
   const { t } = useTranslation('elements');
   const label = t('parameters.level');
   return (
-    <View className="gap-1.5">
-      <AppText variant="label">{label}</AppText>
+    <StackedField label={label}>
       <Select label={label} choices={levelChoices} value={levelId} onChange={setLevelId} />
-    </View>
+    </StackedField>
   );
 }
