@@ -32,9 +32,7 @@ export class ToolRunner {
   annotationDraft: Annotation | null = null;
   clipboard?: ClipboardContent;
   private viewId?: Id;
-  private modeId?: ToolModeId;
-  /** The modes with an `isAvailable` that the user has left. They are no longer the default. */
-  private readonly declinedModeIds = new Set<ToolModeId>();
+  private readonly modeSelection = new ModeSelection();
   private startedTool?: StartedTool;
   private isCommitting = false;
   /** Works in the phase and design options of the open view. */
@@ -64,11 +62,7 @@ export class ToolRunner {
   }
 
   getMode(): ToolMode | undefined {
-    const modes = this.listModes();
-    return (
-      modes.find(mode => mode.id === this.modeId) ??
-      modes.find(mode => !this.declinedModeIds.has(mode.id))
-    );
+    return this.modeSelection.findMode(this.listModes());
   }
 
   getPresentation(): ToolPresentation {
@@ -132,17 +126,12 @@ export class ToolRunner {
     if (!entry.tool.shouldKeepSelection) {
       this.options.editor.setSelection([]);
     }
-    this.modeId = this.sketches.findTool(this.getTarget(entry))?.modeId;
+    this.modeSelection.modeId = this.sketches.findTool(this.getTarget(entry))?.modeId;
     this.startTool(entry);
   }
 
   setMode(modeId: ToolModeId): void {
-    const previousMode = this.getMode();
-    if (previousMode?.isAvailable) {
-      this.declinedModeIds.add(previousMode.id);
-    }
-    this.declinedModeIds.delete(modeId);
-    this.modeId = modeId;
+    this.modeSelection.selectMode(modeId, this.getMode());
     if (this.startedTool?.starter === this.getStarter()) {
       this.startedTool.modeId = modeId;
       this.sendEvent({ type: 'modeChanged' });
@@ -215,7 +204,7 @@ export class ToolRunner {
     const starter = this.getStarter();
     const resumedSketch = this.sketches.takeTool(target, starter);
     const tool = resumedSketch?.tool ?? (this.view && starter(this.createHost(this.view)));
-    this.startedTool = tool && { target, starter, tool, modeId: this.modeId };
+    this.startedTool = tool && { target, starter, tool, modeId: this.modeSelection.modeId };
     this.updateDraft();
     if (resumedSketch) {
       this.sendEvent({ type: 'modeChanged' });
