@@ -6,8 +6,8 @@ import {
 } from '#features/elements/domain';
 import { createDocument } from '#features/model/domain';
 import { createPlanView } from '#features/views/domain';
-import { CIRCULATION_TEST_FAMILIES, CIRCULATION_TEST_TYPES } from './circulationRecords';
-import { STRUCTURE_TEST_FAMILIES, STRUCTURE_TEST_TYPES } from './structureRecords';
+import { CIRCULATION_TEST_FAMILIES, CIRCULATION_TEST_TYPES } from './library/circulationRecords';
+import { STRUCTURE_TEST_FAMILIES, STRUCTURE_TEST_TYPES } from './library/structureRecords';
 
 export function createMaterial(id, fields = {}) {
   return {

@@ -86,3 +86,7 @@ export function listMaterialSolids({ model }, id, materialId) {
 export function getMaterialVolume(editor, id, materialId) {
   return sumBy(listMaterialSolids(editor, id, materialId), getSolidVolume);
 }
+
+export function listElements(model, ...categories) {
+  return model.listRecords('elements').filter(element => categories.includes(element.category));
+}

@@ -2,7 +2,6 @@ const NO_MODIFIERS = { hasCommandModifier: false, hasShiftModifier: false, hasAl
 
 export class FakeHardwareInput {
   private readonly keyListeners = new Set();
-  private readonly mouseListeners = new Set();
   private readonly backListeners = new Set();
 
   subscribeToKeys(listener) {
@@ -12,11 +11,8 @@ export class FakeHardwareInput {
     };
   }
 
-  subscribeToMouse(listener) {
-    this.mouseListeners.add(listener);
-    return () => {
-      this.mouseListeners.delete(listener);
-    };
+  subscribeToMouse() {
+    return () => {};
   }
 
   subscribeToBackButton(listener) {
@@ -37,9 +33,5 @@ export class FakeHardwareInput {
         listener({ phase, key, ...NO_MODIFIERS, ...modifiers }),
       );
     }
-  }
-
-  emitMouseInput(input) {
-    [...this.mouseListeners].forEach(listener => listener(input));
   }
 }

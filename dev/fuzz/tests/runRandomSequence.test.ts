@@ -1,4 +1,4 @@
-import { createFzkHaus } from '#test/builders/createFzkHaus';
+import { createFzkHaus } from '#test/builders/buildings/createFzkHaus';
 import { openVersion1Project } from '#test/builders/releasedFiles';
 import { runRandomSequence } from '../runRandomSequence';
 

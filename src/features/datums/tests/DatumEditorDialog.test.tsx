@@ -58,6 +58,7 @@ describe('DatumEditorDialog', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
 
     await waitForElementToBeRemoved(() => screen.queryByLabelText('Level 3: Name'));
+    expect(screen.getByLabelText('Level 2: Name')).toBeOnTheScreen();
   });
 
   it('adds a grid', async () => {

@@ -4,7 +4,7 @@ import { createWall } from '#features/elements/application';
 import { renameView } from '#features/views/application';
 import { completeJob } from '#shared/domain/job';
 import { moveRecords } from '#test/builders/commands';
-import { createRoomRow } from '#test/builders/createRoomRow';
+import { createRoomRow } from '#test/builders/buildings/createRoomRow';
 import { createTestDocument } from '#test/builders/createTestDocument';
 import { commitCommand, createColdModel, createTestEditor } from '#test/builders/createTestEditor';
 import { addWall, addWallRectangle } from '#test/builders/walls';

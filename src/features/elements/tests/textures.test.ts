@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { matchPoint } from '#test/assertions/matchPoint';
 import { createMaterial } from '#test/builders/createTestDocument';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { loadTextureBytes } from '../application';
@@ -18,8 +19,6 @@ function mapPoint(normal, [x, y, z], materialFields = {}) {
   const mapping = getTextureMapping(part, face, createMaterial('brick', materialFields), TEXTURE);
   return getTextureCoordinates(mapping, { x, y, z });
 }
-
-const matchPoint = (x, y) => ({ x: expect.closeTo(x), y: expect.closeTo(y) });
 
 describe('getTextureMapping', () => {
   it('repeats an image upright at its true size', () => {

@@ -14,7 +14,7 @@ import {
   createWallNetwork,
   rigidTransformArbitrary,
   wallNetworkArbitrary,
-} from '#test/builders/wallNetworks';
+} from '#test/builders/buildings/wallNetworks';
 import { addWall, createEditorWithWall } from '#test/builders/walls';
 
 function parseDocument(text) {

@@ -6,6 +6,7 @@ import { findViolation } from '#features/model/domain';
 import { openProject } from '#features/projects/application';
 import { completeJob } from '#shared/domain/job';
 import { createTestTextContext } from '#test/builders/createTestTextContext';
+import { listElements } from '#test/builders/elements';
 import { createProjectTaskContext, serializeDocument } from '#test/builders/projects';
 import { readReleasedFile } from '#test/builders/releasedFiles';
 
@@ -33,9 +34,6 @@ describe('a file of format version 1', () => {
     model = (await openProject(FILE, createContext())).editor.model;
   });
 
-  const listElements = category =>
-    model.listRecords('elements').filter(element => element.category === category);
-
   it('keeps every field of every record when they are written again', () => {
     // A copy of a record has no cached line.
     const tables = Object.entries(model.getDocument()).map(([name, table]) => [
@@ -50,7 +48,9 @@ describe('a file of format version 1', () => {
   });
 
   it('has rooms of 3 × 6 m and 5 × 6 m', () => {
-    const areas = listElements('room').map(({ id }) => findRoomEnclosure(model, id).area / 1e6);
+    const areas = listElements(model, 'room').map(
+      ({ id }) => findRoomEnclosure(model, id).area / 1e6,
+    );
 
     expect(areas.sort()).toEqual([18, 30]);
   });
@@ -66,7 +66,9 @@ describe('a file of format version 1', () => {
     ['floor', 8 * 6 * 0.2],
     ['mesh', 4 * 3 * 0.3],
   ])('has the known %s volume', (category, expectedVolumeM3) => {
-    const solids = listElements(category).flatMap(({ id }) => getElementGeometry(model, id).solids);
+    const solids = listElements(model, category).flatMap(
+      ({ id }) => getElementGeometry(model, id).solids,
+    );
 
     expect(sumSolidVolumes(solids) / 1e9).toBeCloseTo(expectedVolumeM3, 4);
   });

@@ -3,7 +3,8 @@ import { INFINITE_BOUNDS } from '#shared/domain/geometry';
 import { completeJob } from '#shared/domain/job';
 import { createI18n } from '#shared/i18n';
 import { createSequentialId, createTestEditor } from '#test/builders/createTestEditor';
-import { isClosedSolid } from '#test/builders/isClosedSolid';
+import { isClosedSolid } from '#test/assertions/isClosedSolid';
+import { listElements } from '#test/builders/elements';
 import { createStartingDocument } from '../application/createStartingDocument';
 
 function createSampleModel(language) {
@@ -23,11 +24,11 @@ function createSampleModel(language) {
 
 describe('the sample house', () => {
   const model = createSampleModel('en');
-  const listElements = (...categories) =>
-    model.listRecords('elements').filter(element => categories.includes(element.category));
 
   it('encloses every room', () => {
-    expect(listElements('room').filter(room => !findRoomEnclosure(model, room.id))).toEqual([]);
+    expect(listElements(model, 'room').filter(room => !findRoomEnclosure(model, room.id))).toEqual(
+      [],
+    );
   });
 
   it('measures the brick garden room between its walls of 360', () => {
@@ -40,14 +41,14 @@ describe('the sample house', () => {
 
   it('attaches every wall of the main model to the floor or roof above it', () => {
     expect(
-      listElements('wall')
+      listElements(model, 'wall')
         .filter(wall => !wall.designOptionId)
         .every(isTopAttached),
     ).toBe(true);
   });
 
   it('has walls, roofs and dormers of closed solids', () => {
-    const parts = listElements('wall', 'roof', 'dormer').flatMap(
+    const parts = listElements(model, 'wall', 'roof', 'dormer').flatMap(
       ({ id }) => getElementGeometry(model, id).solids,
     );
 

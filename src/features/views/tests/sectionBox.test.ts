@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { getElementGeometry, sumSolidVolumes } from '#features/elements/domain';
-import { createFzkHaus } from '#test/builders/createFzkHaus';
+import { createFzkHaus } from '#test/builders/buildings/createFzkHaus';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addOpening, addRoom } from '#test/builders/elements';
 import { addWall, addWallRectangle } from '#test/builders/walls';

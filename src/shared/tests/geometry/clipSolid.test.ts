@@ -9,7 +9,7 @@ import {
   scale3,
 } from '#shared/domain/geometry';
 import { createLoop, createRectangleLoop } from '#test/builders/elements';
-import { isClosedSolid } from '#test/builders/isClosedSolid';
+import { isClosedSolid } from '#test/assertions/isClosedSolid';
 
 const U_SHAPE = createLoop([
   [0, 0],

@@ -1,5 +1,5 @@
 import { applyMatrixToSolid, convertMeshToSolid, getSolidVolume } from '#shared/domain/geometry';
-import { isClosedSolid } from '#test/builders/isClosedSolid';
+import { isClosedSolid } from '#test/assertions/isClosedSolid';
 import { listPrismPolygons, triangulatePolygons } from '#test/builders/meshes';
 
 const SQUARE = [

@@ -7,10 +7,9 @@ import {
   intersectCurves,
   projectOntoCurve,
 } from '#shared/domain/geometry';
+import { matchPoint } from '#test/assertions/matchPoint';
 
 const SEMICIRCLE = { start: { x: 5000, y: 0 }, end: { x: -5000, y: 0 }, bulge: 1 };
-
-const matchPoint = (x, y) => ({ x: expect.closeTo(x), y: expect.closeTo(y) });
 
 describe('arcs', () => {
   it('runs counterclockwise for a positive bulge', () => {

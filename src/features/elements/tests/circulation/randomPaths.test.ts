@@ -9,7 +9,7 @@ import {
 } from '#test/builders/circulation';
 import { createTestEditor } from '#test/builders/createTestEditor';
 import { getMaterialVolume, listMaterialSolids } from '#test/builders/elements';
-import { isClosedSolid } from '#test/builders/isClosedSolid';
+import { isClosedSolid } from '#test/assertions/isClosedSolid';
 import { getElementGeometry } from '../../domain';
 
 const RUN_COUNT = 150;

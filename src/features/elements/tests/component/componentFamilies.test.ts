@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { calculateBounds2, getSolidVolume } from '#shared/domain/geometry';
 import { addComponent } from '#test/builders/components';
 import { createTestEditor } from '#test/builders/createTestEditor';
-import { isClosedSolid } from '#test/builders/isClosedSolid';
+import { isClosedSolid } from '#test/assertions/isClosedSolid';
 import { getVolumeM3 } from '#test/builders/walls';
 import {
   buildComponentRings,

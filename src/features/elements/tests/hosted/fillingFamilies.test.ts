@@ -4,7 +4,7 @@ import { findRefusalCode } from '#test/builders/commands';
 import { addLibraryFamily } from '#test/builders/components';
 import { commitCommand } from '#test/builders/createTestEditor';
 import { addDoor, addWindow } from '#test/builders/elements';
-import { isClosedSolid } from '#test/builders/isClosedSolid';
+import { isClosedSolid } from '#test/assertions/isClosedSolid';
 import { createEditorWithWall, getVolumeM3 } from '#test/builders/walls';
 import { getElementGeometry } from '../../domain';
 import { buildPlanSymbol } from '../buildPlanSymbol';

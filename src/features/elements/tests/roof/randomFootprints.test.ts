@@ -11,7 +11,7 @@ import { createLayeredType, createTestDocument } from '#test/builders/createTest
 import { createTestEditor } from '#test/builders/createTestEditor';
 import { createRectangleLoop } from '#test/builders/elements';
 import { addRoof, listRoofFaces } from '#test/builders/roofs';
-import { isClosedSolid } from '#test/builders/isClosedSolid';
+import { isClosedSolid } from '#test/assertions/isClosedSolid';
 import { listTopSteps } from './listTopSteps';
 
 const RUN_COUNT = Number(process.env.FOOTPRINT_COUNT ?? 50);

@@ -4,7 +4,7 @@ import { createRotation, createTranslation } from '#shared/domain/geometry';
 import { transformInPlan } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { createRectangleLoop, getParameterValue } from '#test/builders/elements';
-import { isClosedSolid } from '#test/builders/isClosedSolid';
+import { isClosedSolid } from '#test/assertions/isClosedSolid';
 import { addRoof, addRoofElement } from '#test/builders/roofs';
 import { getVolumeM3 } from '#test/builders/walls';
 

@@ -8,7 +8,7 @@ import {
   createRectangleLoop,
   getParameterValue,
 } from '#test/builders/elements';
-import { isClosedSolid } from '#test/builders/isClosedSolid';
+import { isClosedSolid } from '#test/assertions/isClosedSolid';
 import { addRoof } from '#test/builders/roofs';
 import { addWall, createEditorWithWall, getVolumeM3 } from '#test/builders/walls';
 

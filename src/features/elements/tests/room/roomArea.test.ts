@@ -1,7 +1,7 @@
 import { deleteRecords, setParameter } from '#features/editor/application';
 import { findEnclosure, findRoomEnclosure } from '#features/elements/domain';
 import { convertToRadians, createRotation, transformPoint } from '#shared/domain/geometry';
-import { createFzkHaus } from '#test/builders/createFzkHaus';
+import { createFzkHaus } from '#test/builders/buildings/createFzkHaus';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addRoom, addRoomSeparator, getParameterValue } from '#test/builders/elements';
 import { addWall, addWallChain, addWallLoop, addWallRectangle } from '#test/builders/walls';

@@ -1,6 +1,6 @@
 import { getElementGeometry } from '#features/elements/domain';
 import { sumValues } from '#shared/domain/collections';
-import { createFzkHaus } from '#test/builders/createFzkHaus';
+import { createFzkHaus } from '#test/builders/buildings/createFzkHaus';
 import { createTestEditor } from '#test/builders/createTestEditor';
 import { addSlabInEnclosure, getParameterValue } from '#test/builders/elements';
 import { createRenovation, demolishElement } from '#test/builders/renovations';

@@ -2,7 +2,7 @@ import { copyToLevels, splitRecord } from '#features/editor/application';
 import { moveRecords } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { getParameterValue } from '#test/builders/elements';
-import { isClosedSolid } from '#test/builders/isClosedSolid';
+import { isClosedSolid } from '#test/assertions/isClosedSolid';
 import { addBeam, addColumn, getSolidBounds } from '#test/builders/structure';
 import { getBaseLineEnds, getVolumeM3 } from '#test/builders/walls';
 import { getElementGeometry } from '../../domain';

@@ -3,7 +3,7 @@ import { createTranslation, getBoundsCorners, getSolidVolume } from '#shared/dom
 import { findRefusalCode } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addSlab, addWindow, getParameterValue } from '#test/builders/elements';
-import { isClosedSolid } from '#test/builders/isClosedSolid';
+import { isClosedSolid } from '#test/assertions/isClosedSolid';
 import { addBeam, addColumn, addFooting, addRebar, getSolidBounds } from '#test/builders/structure';
 import { addWall } from '#test/builders/walls';
 import { createRebar } from '../../application';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { getSolidVolume } from '#shared/domain/geometry';
 import { createTestEditor } from '#test/builders/createTestEditor';
-import { isClosedSolid } from '#test/builders/isClosedSolid';
+import { isClosedSolid } from '#test/assertions/isClosedSolid';
 import { addColumn, addCurtainWall, addFooting } from '#test/builders/structure';
 import { addWallChain } from '#test/builders/walls';
 import { getElementGeometry } from '../../domain';

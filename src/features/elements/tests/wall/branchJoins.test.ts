@@ -1,5 +1,5 @@
 import { weldRegions } from '#shared/domain/geometry';
-import { createWallEditor } from '#test/builders/wallNetworks';
+import { createWallEditor } from '#test/builders/buildings/wallNetworks';
 import { addWall, getVolumeM3 } from '#test/builders/walls';
 import { getElementGeometry, getWallFootprint } from '../../domain';
 import { listMaterialsAt, listPlanCorners, listSolids, listTopRegions } from './measureWalls';

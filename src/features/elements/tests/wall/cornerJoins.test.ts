@@ -1,7 +1,7 @@
 import { getTotalArea, weldRegions } from '#shared/domain/geometry';
 import { createLayeredType, createTestDocument } from '#test/builders/createTestDocument';
 import { createTestEditor } from '#test/builders/createTestEditor';
-import { createWallEditor } from '#test/builders/wallNetworks';
+import { createWallEditor } from '#test/builders/buildings/wallNetworks';
 import { addWall, addWallChain, getVolumeM3 } from '#test/builders/walls';
 import { listMaterialsAt, listPlanCorners, listSolids, listTopRegions } from './measureWalls';
 

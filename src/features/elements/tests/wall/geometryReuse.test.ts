@@ -1,5 +1,5 @@
 import { findRoomEnclosure, getElementGeometry } from '#features/elements/domain';
-import { createRoomRow } from '#test/builders/createRoomRow';
+import { createRoomRow } from '#test/builders/buildings/createRoomRow';
 import { createColdModel } from '#test/builders/createTestEditor';
 import { addWall } from '#test/builders/walls';
 

@@ -16,7 +16,7 @@ import {
   createWallNetwork,
   rigidTransformArbitrary,
   wallNetworkArbitrary,
-} from '#test/builders/wallNetworks';
+} from '#test/builders/buildings/wallNetworks';
 import { getVolumeM3 } from '#test/builders/walls';
 import { getElementGeometry, getWallFootprint, getWallLayout } from '../../domain';
 import { countSolidsAt, listOpenEdges, listSolids, listTopRegions } from './measureWalls';

@@ -1,4 +1,4 @@
-import { createFzkHaus } from '#test/builders/createFzkHaus';
+import { createFzkHaus } from '#test/builders/buildings/createFzkHaus';
 import { createTestDocument } from '#test/builders/createTestDocument';
 import { createTestEditor } from '#test/builders/createTestEditor';
 import { addDoor, addOpening, addWindow } from '#test/builders/elements';

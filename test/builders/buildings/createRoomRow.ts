@@ -1,8 +1,8 @@
-import { moveRecords } from './commands';
-import { commitCommand } from './createTestEditor';
-import { addRoom } from './elements';
+import { moveRecords } from '../commands';
+import { commitCommand } from '../createTestEditor';
+import { addRoom } from '../elements';
 import { createWallEditor } from './wallNetworks';
-import { addWall, addWallLoop } from './walls';
+import { addWall, addWallLoop } from '../walls';
 
 const STUD_WALL = { typeId: 'wall-stud' };
 

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { insertHostedElement } from '#features/elements/application';
 import { getWallLayout } from '#features/elements/domain';
 import { createRotation, transformPoint } from '#shared/domain/geometry';
-import { createLayeredType, createTestDocument } from './createTestDocument';
-import { createTestEditor } from './createTestEditor';
-import { addWall } from './walls';
+import { createLayeredType, createTestDocument } from '../createTestDocument';
+import { createTestEditor } from '../createTestEditor';
+import { addWall } from '../walls';
 
 const ELEMENT_TYPES = [
   createLayeredType('wall-stud', 'wall', [

@@ -1,7 +1,7 @@
-import { createLayeredType, createTestDocument } from './createTestDocument';
-import { createTestEditor } from './createTestEditor';
-import { addDoor, addRoom, addWindow } from './elements';
-import { addWallChain, addWallLoop } from './walls';
+import { createLayeredType, createTestDocument } from '../createTestDocument';
+import { createTestEditor } from '../createTestEditor';
+import { addDoor, addRoom, addWindow } from '../elements';
+import { addWallChain, addWallLoop } from '../walls';
 
 const EXTERIOR_WALL = { typeId: 'wall-300', height: 2700, locationLine: 'finishExt', flip: true };
 const INTERIOR_WALL = { typeId: 'wall-240', height: 2500 };
