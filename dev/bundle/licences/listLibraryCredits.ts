@@ -22,7 +22,8 @@ function readText(...pathSegments: string[]): string {
 }
 
 function createStandardText(licence: string, copyrightHolder: string): string {
-  return `Copyright © ${copyrightHolder}\n\n${readText(__dirname, 'texts', `${licence}.txt`)}`;
+  const text = readText(__dirname, 'texts', `${licence}.txt`);
+  return copyrightHolder ? `Copyright © ${copyrightHolder}\n\n${text}` : text;
 }
 
 function readPackageCredit(directory: string): LibraryCredit {
