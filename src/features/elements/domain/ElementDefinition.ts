@@ -31,6 +31,8 @@ export interface ElementSolid {
   readonly isReplacedByPlanSymbol?: boolean;
   /** True for a part as narrow as a baluster, whose outline would fill it unless it is fine. */
   readonly isSlender?: boolean;
+  /** True in a railing. Its glass encloses no room, so a realistic elevation keeps it clear. */
+  readonly isFreestanding?: boolean;
   /** Present for a layer of a wall or slab, so that its cut pattern can follow the layer. */
   readonly layer?: {
     readonly thickness: number;

@@ -87,6 +87,7 @@ export function buildMeshSolids(element: MeshElement, records: RecordReader): El
   return listWorldInstances(element, records).map(instance => ({
     ...buildInstanceSolid(records, instance),
     isSlender,
+    isFreestanding: element.representedCategory === 'railing',
   }));
 }
 

@@ -49,7 +49,7 @@ export function buildRailingSolids(
     })),
     ...uprights.map(solid => ({ solid, materialId: materialIds.posts })),
     ...panels.map(solid => ({ solid, materialId: materialIds.glass })),
-  ].map(part => ({ ...part, isSlender: true }));
+  ].map(part => ({ ...part, isSlender: true, isFreestanding: true }));
 }
 
 /** A vertical piece joins each run to the next. */

@@ -26,11 +26,11 @@ export function isGlass({ materialId }: ElementSolid, { materials }: ViewSetup):
 }
 
 /**
- * By convention, the glass of an elevation mirrors the sky and hides the rooms. Glass between
- * slender posts encloses no room, so it stays clear.
+ * By convention, the glass of an elevation mirrors the sky and hides the rooms. The glass of a
+ * railing encloses no room, so it stays clear.
  */
 export function hasClearGlass({ solids }: ElementGeometry, { view }: ViewSetup): boolean {
-  return view.kind !== 'elevation' || solids.some(part => part.isSlender);
+  return view.kind !== 'elevation' || solids.some(part => part.isFreestanding);
 }
 
 /** Returns `geometry` itself if it has no clear glass. */
