@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { selectRecordSchema } from '../document';
-import { TABLE_NAMES, TABLE_SCHEMAS } from '../schema';
+import { TABLE_NAMES } from '../schema';
 import type { ModelRecord, RecordEntry, TableName } from '../schema';
 import { createProjectFileError } from './fileErrors';
 import { parseJsonLine } from './jsonLines';
@@ -18,8 +18,7 @@ const linesByRecord = new WeakMap<ModelRecord, string>();
 export function serializeRecordLine(table: TableName, record: ModelRecord): string {
   let line = linesByRecord.get(record);
   if (line === undefined) {
-    const schema: z.ZodType<ModelRecord> = TABLE_SCHEMAS[table];
-    line = JSON.stringify({ table, record: z.encode(schema, record) });
+    line = JSON.stringify({ table, record: z.encode(selectRecordSchema(table, record), record) });
     linesByRecord.set(record, line);
   }
   return line;
