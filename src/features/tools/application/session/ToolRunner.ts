@@ -19,6 +19,7 @@ import { listToolEntries, SELECT_ENTRY } from '../toolTable';
 import { AnnotationDrafts } from './AnnotationDrafts';
 import { runCommit } from './commits';
 import { ContactTracker } from './ContactTracker';
+import { ModeSelection } from './ModeSelection';
 import { ToolDrafts } from './ToolDrafts';
 import type { ToolSessionOptions } from './ToolSession';
 import { UnfinishedSketches, type StartedTool, type ToolTarget } from './UnfinishedSketches';
