@@ -1,5 +1,11 @@
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
-import { addDoor, addRoom, addSlabInEnclosure, addWindow } from '#test/builders/elements';
+import {
+  addDoor,
+  addRoom,
+  addSlabInEnclosure,
+  addWindow,
+  listElements,
+} from '#test/builders/elements';
 import { addMeshElement } from '#test/builders/meshes';
 import { addOptionSet, createRenovation, demolishElement } from '#test/builders/renovations';
 import { addCurtainWall } from '#test/builders/structure';
@@ -18,10 +24,6 @@ function listWallValues(editor, propertyName) {
     .filter(set => set.name === 'Pset_WallCommon')
     .map(set => Object.fromEntries(set.properties)[propertyName])
     .sort();
-}
-
-function listElements({ model }, category) {
-  return model.listRecords('elements').filter(element => element.category === category);
 }
 
 function updateRecord(editor, table, record, changes) {
@@ -174,7 +176,7 @@ describe('the IFC file', () => {
 describe('a reopened export', () => {
   it('has the volume and elevation of a wall with a door', () => {
     const reopened = reopenExport(createWallWithDoor());
-    const [{ id }] = listElements(reopened, 'wall');
+    const [{ id }] = listElements(reopened.model, 'wall');
 
     expect(getVolumeM3(reopened.model, [id])).toBeCloseTo(0.2 * (5 * 3 - 0.9 * 2.1), 4);
     expect(getElementGeometry(reopened.model, id).bounds).toMatchObject({
@@ -191,7 +193,7 @@ describe('a reopened export', () => {
         name,
       });
 
-      const [wall] = listElements(reopenExport(reopenExport(editor)), 'wall');
+      const [wall] = listElements(reopenExport(reopenExport(editor)).model, 'wall');
 
       expect(wall.ifc.name).toBe(name);
     },
@@ -201,7 +203,7 @@ describe('a reopened export', () => {
     const { editor, wallId } = createEditorWithWall({ bulge });
     addWindow(editor, wallId, 2500);
 
-    const [wall] = listElements(reopenExport(editor), 'wall');
+    const [wall] = listElements(reopenExport(editor).model, 'wall');
 
     expect(wall.bulge).toBeCloseTo(bulge);
   });
@@ -209,16 +211,16 @@ describe('a reopened export', () => {
   it('has the fire rating and comments of a door', () => {
     const editor = createWallWithDoor();
     const params = { fireRating: 'EI 30', comments: 'Self-closing' };
-    updateRecord(editor, 'elements', listElements(editor, 'door')[0], { params });
+    updateRecord(editor, 'elements', listElements(editor.model, 'door')[0], { params });
 
-    expect(listElements(reopenExport(editor), 'door')[0].params).toEqual(params);
+    expect(listElements(reopenExport(editor).model, 'door')[0].params).toEqual(params);
   });
 
   it('has the phases of existing, demolished and new walls', () => {
     const reopened = reopenExport(createExtension());
 
     const { model } = reopened;
-    const statuses = listElements(reopened, 'wall').map(wall =>
+    const statuses = listElements(reopened.model, 'wall').map(wall =>
       getPhaseStatus(model, wall, getLatestPhaseId(model)),
     );
     expect(statuses.sort().join(' ')).toBe('demolished existing existing existing new new new');

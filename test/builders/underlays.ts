@@ -67,3 +67,9 @@ export function createLinesDxf(lines, insertionUnits = 4) {
     0, 'ENDSEC', 0, 'EOF', '',
   ].join('\n');
 }
+
+/** The faces of walls that are 200 thick. */
+export const ROOM_PATHS = [
+  createRectanglePath([0, 0], [6000, 4000]),
+  createRectanglePath([200, 200], [5800, 3800]),
+];

@@ -60,7 +60,7 @@ function PagePreview({
     height: Math.round(page.height),
   });
 
-  function turnPage(step: number): void {
+  function changePage(step: number): void {
     if (pages[pageIndex + step]) {
       setPageIndex(pageIndex + step);
     } else {
@@ -96,7 +96,7 @@ function PagePreview({
             }
             hasPrevious={hasPrevious}
             hasNext={hasNext}
-            onStep={turnPage}
+            onStep={changePage}
           />
         )}
       </View>

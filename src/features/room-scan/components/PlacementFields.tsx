@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Editor } from '#features/editor/application';
-import { listPhaseChoices } from '#features/elements/domain';
+import { listLevelChoices, listPhaseChoices } from '#features/elements/domain';
 import { TypePicker } from '#features/families';
-import { listLevels } from '#features/model/domain';
 import { AppText, FieldRow, SectionLabel, Select, SwitchRow } from '#shared/ui';
 import type { ScanOptions } from '../domain';
 
@@ -26,7 +25,7 @@ export function PlacementFields({
       <FieldRow label={levelLabel}>
         <Select
           label={levelLabel}
-          choices={listLevels(editor.model).map(({ id, name }) => ({ value: id, label: name }))}
+          choices={listLevelChoices(editor.model)}
           value={options.levelId}
           onChange={levelId => onChange({ levelId })}
         />

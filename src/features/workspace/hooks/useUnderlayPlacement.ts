@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useCommandRunner } from '#features/editor';
-import { listLevels, type Command, type Id } from '#features/model/domain';
+import { listLevelChoices } from '#features/elements/domain';
+import type { Command, Id } from '#features/model/domain';
 import { getWorkLevelId } from '#features/tools/application';
 import { createLevelPlan, isPlanView } from '#features/views/domain';
 import type { Choice } from '#shared/ui';
@@ -41,7 +42,7 @@ export function useUnderlayPlacement(): UnderlayPlacement {
 
   return {
     levelId,
-    levelChoices: listLevels(editor.model).map(({ id, name }) => ({ value: id, label: name })),
+    levelChoices: listLevelChoices(editor.model),
     setLevelId,
     placeUnderlay,
   };

@@ -4,12 +4,11 @@ import type {
   ChoiceParameter,
   ElementBase,
   Floor,
-  ParameterChoice,
   RecordReader,
   TextParameter,
 } from '#features/model/domain';
 
-export function listLevelChoices(records: RecordReader): ParameterChoice[] {
+export function listLevelChoices(records: RecordReader): { value: string; label: string }[] {
   return listLevels(records).map(createRecordChoice);
 }
 

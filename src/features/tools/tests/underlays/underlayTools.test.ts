@@ -8,15 +8,9 @@ import {
   addPhotoUnderlay,
   addUnderlay,
   createLinePath,
-  createRectanglePath,
+  ROOM_PATHS,
 } from '#test/builders/underlays';
 import { addWall } from '#test/builders/walls';
-
-/** The faces of walls that are 200 thick. */
-const ROOM_PATHS = [
-  createRectanglePath([0, 0], [6000, 4000]),
-  createRectanglePath([200, 200], [5800, 3800]),
-];
 
 let driver;
 
