@@ -4,6 +4,7 @@ import type { RuleError } from '#shared/domain/errors';
 import type { Job } from '#shared/domain/job';
 import { MM_PER_INCH } from '#shared/domain/units';
 import { createExportError } from './exportErrors';
+import { DEFAULT_EXPORT_SETTINGS, PNG_RESOLUTIONS } from './ExportSettings';
 import { createPage, type Page } from './Page';
 import { setPngResolution } from './setPngResolution';
 
@@ -25,6 +26,14 @@ export function findPixelSizeError({ width, height }: Size): RuleError | undefin
         megapixels: MAXIMUM_MEGAPIXELS,
         sidePixels: MAXIMUM_SIDE_PIXELS,
       });
+}
+
+/** Returns the default resolution, or the highest lower one at which `page` is within the limits. */
+export function selectDefaultResolution(page: Page | undefined): number {
+  const isUsable = (dotsPerInch: number): boolean =>
+    dotsPerInch <= DEFAULT_EXPORT_SETTINGS.dotsPerInch &&
+    (!page || !findPixelSizeError(getPixelSize(page, dotsPerInch)));
+  return Math.max(PNG_RESOLUTIONS[0], ...PNG_RESOLUTIONS.filter(isUsable));
 }
 
 /** `rasterizeBounds` must be the rasterizer of `displayList`. */

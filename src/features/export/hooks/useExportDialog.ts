@@ -11,6 +11,7 @@ import {
   EXPORT_FORMATS,
   findPixelSizeError,
   getPixelSize,
+  selectDefaultResolution,
 } from '../domain';
 import type { ExportFormat, ExportSettings } from '../domain';
 import { useExportPreview, type PreviewState } from './useExportPreview';
@@ -64,14 +65,15 @@ export function useExportDialog(
   const preview = useExportPreview(drawer, isIfc ? undefined : ids[previewIndex]);
 
   const formats = EXPORT_FORMATS.filter(format => format !== 'csv' || table === 'schedules');
-  const [chosenSettings, setSettings] = useState(DEFAULT_EXPORT_SETTINGS);
-  const settings = formats.includes(chosenSettings.format)
-    ? chosenSettings
-    : DEFAULT_EXPORT_SETTINGS;
+  const [chosenSettings, setSettings] = useState<Partial<ExportSettings>>({});
+  const page = preview.status === 'ready' ? preview.pages[0] : undefined;
+  const settings: ExportSettings = {
+    format:
+      formats.find(format => format === chosenSettings.format) ?? DEFAULT_EXPORT_SETTINGS.format,
+    dotsPerInch: chosenSettings.dotsPerInch ?? selectDefaultResolution(page),
+  };
   const pixelSize =
-    preview.status === 'ready' && settings.format === 'png'
-      ? getPixelSize(preview.pages[0], settings.dotsPerInch)
-      : undefined;
+    page && settings.format === 'png' ? getPixelSize(page, settings.dotsPerInch) : undefined;
   const sizeError = pixelSize && findPixelSizeError(pixelSize);
 
   const { progress, startExport, cancelExport } = useFileExport(
@@ -102,10 +104,10 @@ export function useExportDialog(
     setFormat: format => {
       setIsIfc(format === 'ifc');
       if (format !== 'ifc') {
-        setSettings({ ...settings, format });
+        setSettings({ ...chosenSettings, format });
       }
     },
-    updateSettings: changes => setSettings({ ...settings, ...changes }),
+    updateSettings: changes => setSettings({ ...chosenSettings, ...changes }),
     exportFile: delivery =>
       startExport(
         isIfc ? { model: editor.model, scope: ifc.scope } : { drawer, ids, settings },

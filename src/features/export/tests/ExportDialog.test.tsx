@@ -56,6 +56,14 @@ describe('ExportDialog', () => {
     expect(screen.getByText('413 × 130 pixels')).toBeOnTheScreen();
   });
 
+  it('starts at 150 dpi for a 1520 × 22 mm page, which is too wide at 300', async () => {
+    await renderDialog({ length: 150_000 });
+
+    pressControl('PNG');
+
+    expect(screen.getByText('8976 × 130 pixels')).toBeOnTheScreen();
+  });
+
   it('refuses a resolution that exceeds the size limit', async () => {
     await renderDialog({ length: 80_000 });
 
