@@ -1,7 +1,9 @@
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
+import { setWindow } from '../ui/setWindow';
 
 setUpTests();
+beforeEach(() => setWindow());
 
 jest.mock(
   'react-native-safe-area-context',

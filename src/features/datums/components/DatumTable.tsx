@@ -8,9 +8,12 @@ import {
   MAXIMUM_NAME_LENGTH,
   RowMenu,
   SectionLabel,
+  useFontScale,
   useIsPhoneWidth,
 } from '#shared/ui';
 import type { DatumRowModel } from '../hooks/useDatumRowFactory';
+
+const COLUMN_WIDTH = 116;
 
 interface DatumTableProps {
   rows: readonly DatumRowModel[];
@@ -26,17 +29,18 @@ export function DatumTable({
   spacingLabel,
 }: DatumTableProps): React.JSX.Element {
   const hasSpacingColumn = !useIsPhoneWidth();
+  const columnStyle = { width: COLUMN_WIDTH * useFontScale() };
   return (
     <View className="gap-2">
       <View className="flex-row items-end gap-2 pr-[52px]">
         <View className="flex-1">
           <SectionLabel>{nameLabel}</SectionLabel>
         </View>
-        <View className="w-32">
+        <View style={columnStyle}>
           <SectionLabel>{coordinateLabel}</SectionLabel>
         </View>
         {hasSpacingColumn && (
-          <View className="w-36">
+          <View style={columnStyle}>
             <SectionLabel>{spacingLabel}</SectionLabel>
           </View>
         )}
@@ -68,6 +72,7 @@ function DatumRow({
   hasSpacingColumn,
 }: DatumRowProps): React.JSX.Element {
   const { t } = useTranslation();
+  const columnStyle = { width: COLUMN_WIDTH * useFontScale() };
   return (
     <View className="flex-row items-start gap-2">
       <View className="flex-1">
@@ -88,7 +93,7 @@ function DatumRow({
           <Icon icon={Pin} tone="mutedForeground" size={16} />
         </View>
       )}
-      <View className="w-32">
+      <View style={columnStyle}>
         <LengthField
           label={`${row.name}: ${coordinateLabel}`}
           value={row.coordinate}
@@ -96,7 +101,7 @@ function DatumRow({
         />
       </View>
       {hasSpacingColumn && (
-        <View className="w-36">
+        <View style={columnStyle}>
           {row.spacing !== undefined && (
             <LengthField
               label={`${row.name}: ${spacingLabel}`}

@@ -35,7 +35,7 @@ export function ExportScopeFields({ scope }: { scope: ExportScope }): React.JSX.
                   icon={isChosen ? SquareCheck : Square}
                   tone={isChosen ? 'link' : 'mutedForeground'}
                 />
-                <AppText variant="label" numberOfLines={1} className="flex-1">
+                <AppText variant="label" numberOfLines={2} className="flex-1 py-1">
                   {formatSheetName(sheet)}
                 </AppText>
                 <SheetThumbnail sheetId={sheet.id} />

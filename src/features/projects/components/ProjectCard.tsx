@@ -42,7 +42,7 @@ export function ProjectCard({
           )}
         </View>
         <View className="min-h-[70px] justify-center gap-0.5 border-t border-border py-2 pl-4 pr-12">
-          <AppText variant="strong" numberOfLines={1}>
+          <AppText variant="strong" numberOfLines={1} ellipsizeMode="middle">
             {project.name}
           </AppText>
           {isMissing ? (

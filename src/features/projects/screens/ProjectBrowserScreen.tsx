@@ -5,7 +5,14 @@ import Settings from 'lucide-react-native/icons/settings';
 import TriangleAlert from 'lucide-react-native/icons/triangle-exclamation-point';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, IconButton, Screen, useIsPhoneWidth } from '#shared/ui';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Screen,
+  useIsPhoneWidth,
+  useIsSingleColumn,
+} from '#shared/ui';
 import { CadProjectDialog } from '../components/CadProjectDialog';
 import { IfcProjectDialog } from '../components/IfcProjectDialog';
 import { LintelMark } from '../components/LintelMark';
@@ -20,6 +27,7 @@ export function ProjectBrowserScreen(): React.JSX.Element {
   const { ifcDraft, cadImport } = projectImport;
   const progressDialog = taskProgress && <TaskProgressDialog {...taskProgress} />;
   const isEmpty = recentProjects?.length === 0;
+  const hasMark = !useIsSingleColumn();
   const HeaderOpenButton = useIsPhoneWidth() ? IconButton : Button;
   const openProps = { label: t('browser.open'), icon: FolderOpen, onPress: browser.openPickedFile };
   const newButton = (
@@ -34,7 +42,7 @@ export function ProjectBrowserScreen(): React.JSX.Element {
   return (
     <Screen
       title="Lintel"
-      leading={<LintelMark />}
+      leading={hasMark && <LintelMark />}
       actions={
         <View className="flex-row gap-1 sm:gap-3">
           {!isEmpty && <HeaderOpenButton {...openProps} />}

@@ -87,7 +87,7 @@ export function ContentRow({
           className="min-h-11 flex-1 flex-row items-center gap-3 pl-2 active:opacity-60"
         >
           <Icon icon={content.icon} tone="mutedForeground" size={18} />
-          <AppText variant="label" numberOfLines={1} className="flex-1">
+          <AppText variant="label" numberOfLines={2} className="flex-1 py-1">
             {content.name}
           </AppText>
           <AppText variant="caption" tone="mutedForeground">

@@ -4,11 +4,12 @@ import { ScrollView, View } from 'react-native';
 import type { Editor } from '#features/editor/application';
 import type { Sheet } from '#features/model/domain';
 import { findSheetReference } from '#features/views/domain';
-import { SegmentedControl, useKeyboardHeight } from '#shared/ui';
+import { SegmentedControl, useFontScale, useKeyboardHeight } from '#shared/ui';
 import { isPlaced } from '../domain';
 import { ContentRow, type ContentHandlers, type SheetContent } from './ContentRow';
 import { SheetSettings } from './SheetSettings';
 
+const WIDTH = 312;
 const TABS = ['contents', 'settings'];
 
 interface SheetPanelProps {
@@ -29,6 +30,7 @@ export function SheetPanel({
 }: SheetPanelProps): React.JSX.Element {
   const { t } = useTranslation('sheets');
   const [tab, setTab] = useState(TABS[0]);
+  const width = WIDTH * useFontScale();
   return (
     <View
       role="region"
@@ -36,7 +38,7 @@ export function SheetPanel({
       className={`border-border bg-card ${isBeside ? 'border-l' : 'border-t'}`}
       style={{ paddingBottom: useKeyboardHeight() }}
     >
-      <View className={isBeside ? 'w-[304px] flex-1' : 'h-64'}>
+      <View className={isBeside ? 'flex-1' : 'h-64'} style={isBeside && { width }}>
         <View className="px-4 pb-1 pt-3">
           <SegmentedControl
             label={t('panel')}

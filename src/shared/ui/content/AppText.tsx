@@ -1,4 +1,5 @@
 import { Text, type TextProps } from 'react-native';
+import { MAXIMUM_FONT_SCALE } from '../theme/useFontScale';
 
 const VARIANT_CLASSES = {
   title: 'font-bold text-2xl',
@@ -27,9 +28,6 @@ interface AppTextProps extends TextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   tone?: TextTone;
 }
-
-/** Above this multiple of the system text size, the toolbars would leave no room for the canvas. */
-export const MAXIMUM_FONT_SCALE = 1.6;
 
 export function AppText({
   variant = 'body',

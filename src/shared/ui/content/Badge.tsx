@@ -15,7 +15,7 @@ interface BadgeProps {
 export function Badge({ label, variant = 'neutral' }: BadgeProps): React.JSX.Element {
   const { className, tone } = VARIANTS[variant];
   return (
-    <View className={`self-start rounded-control px-2.5 py-0.5 ${className}`}>
+    <View className={`max-w-full self-start rounded-control px-2.5 py-0.5 ${className}`}>
       <AppText variant="captionStrong" tone={tone}>
         {label}
       </AppText>

@@ -34,10 +34,10 @@ export function Button({
       disabled={isDisabled}
       onPressIn={commitPendingEdits}
       onPress={() => onPress()}
-      className={`min-h-11 flex-row items-center justify-center gap-2 rounded-control px-4 active:opacity-60 ${className} ${isDisabled ? 'opacity-40' : ''}`}
+      className={`min-h-11 max-w-full flex-row items-center justify-center gap-2 rounded-control px-4 py-1 active:opacity-60 ${className} ${isDisabled ? 'opacity-40' : ''}`}
     >
       {icon && <Icon icon={icon} tone={tone} size={18} />}
-      <AppText variant="label" tone={tone}>
+      <AppText variant="label" tone={tone} className="shrink text-center">
         {label}
       </AppText>
     </Pressable>

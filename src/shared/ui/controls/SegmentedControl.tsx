@@ -13,6 +13,7 @@ interface SegmentedControlProps<Value> {
   isGrid?: boolean;
 }
 
+/** Choices that do not fit in one row continue in the next. */
 export function SegmentedControl<Value extends string | number>({
   label,
   choices,
@@ -24,7 +25,7 @@ export function SegmentedControl<Value extends string | number>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row rounded-control bg-muted ${isGrid ? 'flex-wrap' : ''}`}
+      className="flex-row flex-wrap rounded-control bg-muted"
     >
       {choices.map(choice => {
         const isSelected = choice.value === value;
@@ -35,7 +36,7 @@ export function SegmentedControl<Value extends string | number>({
             label={choice.label}
             isSelected={isSelected}
             onPress={() => onChange(choice.value)}
-            className={`min-h-11 min-w-11 p-[3px] ${isGrid ? 'w-1/2' : 'shrink grow'}`}
+            className={`min-h-11 min-w-11 p-[3px] ${isGrid ? 'w-1/2' : 'max-w-full grow'}`}
           >
             <View
               className={`grow items-center justify-center rounded-inner ${isGrid ? '' : 'px-[9px]'} ${isSelected ? 'bg-card' : ''}`}

@@ -52,7 +52,9 @@ export function Slider({
   return (
     <View className="select-none">
       <View aria-hidden className="flex-row justify-between gap-3">
-        <AppText tone="mutedForeground">{label}</AppText>
+        <AppText tone="mutedForeground" className="shrink">
+          {label}
+        </AppText>
         <AppText variant="label">{valueText}</AppText>
       </View>
       <View

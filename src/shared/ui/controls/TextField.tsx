@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { AppText, MAXIMUM_FONT_SCALE } from '../content';
+import { AppText } from '../content';
 import { useThemeColours, useThemeName } from '../theme';
+import { MAXIMUM_FONT_SCALE } from '../theme/useFontScale';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   /** The accessibility label. The caller shows it beside or above the field. */

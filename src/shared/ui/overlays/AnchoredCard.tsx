@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clamp } from '#shared/domain/geometry';
 import { FloatingCard } from '../layout';
+import { useFontScale } from '../theme';
 import { Overlay } from './Overlay';
 
 const MARGIN = 6;
@@ -26,7 +27,7 @@ export function AnchoredCard({
   onClose,
   children,
 }: AnchoredCardProps): React.JSX.Element {
-  const positionStyle = usePositionStyle(anchor, width);
+  const positionStyle = usePositionStyle(anchor, width * useFontScale());
   return (
     <Overlay onClose={onClose}>
       <FloatingCard className="absolute" style={positionStyle}>

@@ -2,16 +2,23 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../content';
 import { IconButton } from '../controls';
 import { FloatingCard, useSafeAreaPadding } from '../layout';
-import { useIsPhoneWidth } from '../theme';
+import { useFontScale, useIsPhoneWidth, useIsShortWindow } from '../theme';
+import { DialogBody } from './DialogBody';
 import { Overlay } from './Overlay';
+
+const MAXIMUM_WIDTHS = {
+  fitted: { normal: 448, wide: 768 },
+  fullSize: { normal: 768, wide: 1152 },
+};
 
 interface DialogProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
+  /** The buttons below the content. A full-size dialog lays out its own. */
   actions?: ReactNode;
   isWide?: boolean;
   /** Gives the dialog a large size that its content fills, pads and scrolls by itself. */
@@ -32,21 +39,20 @@ export function Dialog({
   const { t } = useTranslation();
   const { paddingBottom, ...topAndSidePadding } = useSafeAreaPadding();
   const isSheet = useIsPhoneWidth();
-  const [normalWidthClass, wideClass] = isFullSize
-    ? ['max-w-3xl', 'max-w-6xl']
-    : ['max-w-md', 'max-w-3xl'];
-  const widthClass = isWide ? wideClass : normalWidthClass;
-  const heightClass = isFullSize ? 'max-h-[820px] flex-1' : 'shrink';
+  const maxWidth =
+    MAXIMUM_WIDTHS[isFullSize ? 'fullSize' : 'fitted'][isWide ? 'wide' : 'normal'] * useFontScale();
+  const marginClass = useIsShortWindow() ? 'my-2' : 'mb-6 mt-4';
+  const fullHeightClass = isSheet ? 'flex-1' : 'max-h-[820px] flex-1';
   return (
     <Overlay isDimmed onClose={onClose}>
       <View
         pointerEvents="box-none"
-        className={`flex-1 items-center ${isSheet ? 'mt-4 justify-end' : 'mx-6 mb-6 mt-4 justify-center'}`}
+        className={`flex-1 items-center ${isSheet ? 'mt-4 justify-end' : `mx-6 justify-center ${marginClass}`}`}
         style={[topAndSidePadding, !isSheet && { paddingBottom }]}
       >
         <FloatingCard
-          className={`w-full ${heightClass} ${isSheet ? 'rounded-b-none' : widthClass}`}
-          style={isSheet && { paddingBottom }}
+          className={`w-full ${isFullSize ? fullHeightClass : 'shrink'} ${isSheet ? 'rounded-b-none' : ''}`}
+          style={isSheet ? { paddingBottom } : { maxWidth }}
         >
           <View className={`flex-row items-center py-2 pr-2 ${onBack ? 'pl-2' : 'pl-5'}`}>
             {onBack && <IconButton label={t('actions.back')} icon={ChevronLeft} onPress={onBack} />}
@@ -60,19 +66,7 @@ export function Dialog({
               onPress={onClose}
             />
           </View>
-          {isFullSize ? (
-            children
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-4 px-5 pb-5"
-            >
-              {children}
-            </ScrollView>
-          )}
-          {actions !== undefined && (
-            <View className="flex-row flex-wrap justify-end gap-2 px-5 pb-5 pt-1">{actions}</View>
-          )}
+          {isFullSize ? children : <DialogBody actions={actions}>{children}</DialogBody>}
         </FloatingCard>
       </View>
     </Overlay>

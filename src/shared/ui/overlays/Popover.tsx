@@ -25,7 +25,7 @@ export function Popover({ renderTrigger, renderContent, width }: PopoverProps): 
   }
 
   return (
-    <View ref={triggerRef} collapsable={false} className="shrink">
+    <View ref={triggerRef} collapsable={false} className="min-w-11 shrink">
       {renderTrigger(openPopover)}
       {isOpen && (
         <AnchoredCard anchor={anchor} width={width} onClose={closePopover}>

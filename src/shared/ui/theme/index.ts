@@ -1,3 +1,4 @@
 export * from './layoutBreakpoints';
 export * from './themeColours';
 export * from './ThemeProvider';
+export { useFontScale } from './useFontScale';

@@ -2,12 +2,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Editor } from '#features/editor/application';
 import type { LayeredType } from '#features/model/domain';
-import { AppText, LengthField, RowMenu, SectionLabel, Select, useIsPhoneWidth } from '#shared/ui';
+import {
+  AppText,
+  LengthField,
+  RowMenu,
+  SectionLabel,
+  Select,
+  useFontScale,
+  useIsPhoneWidth,
+} from '#shared/ui';
 import { useLayerEditor } from '../../hooks/useLayerEditor';
 import type { MaterialChoice } from './listMaterialChoices';
 
+const THICKNESS_WIDTH = 108;
+const FUNCTION_WIDTH = 152;
+
 export function LayerHeader(): React.JSX.Element {
   const { t } = useTranslation('families');
+  const fontScale = useFontScale();
   const [material, thickness, layerFunction] = [
     t('layers.material'),
     t('elements:parameters.thickness'),
@@ -22,10 +34,10 @@ export function LayerHeader(): React.JSX.Element {
       <View className="flex-1">
         <SectionLabel>{material}</SectionLabel>
       </View>
-      <View className="w-28">
+      <View style={{ width: THICKNESS_WIDTH * fontScale }}>
         <SectionLabel>{thickness}</SectionLabel>
       </View>
-      <View className="w-40">
+      <View style={{ width: FUNCTION_WIDTH * fontScale }}>
         <SectionLabel>{layerFunction}</SectionLabel>
       </View>
     </View>
@@ -46,6 +58,7 @@ export function LayerRow({
   materialChoices,
 }: LayerRowProps): React.JSX.Element {
   const { t } = useTranslation('families');
+  const fontScale = useFontScale();
   const isStacked = useIsPhoneWidth();
   const { functionChoices, actions, commitThickness, setLayerFields } = useLayerEditor(
     editor,
@@ -68,15 +81,15 @@ export function LayerRow({
             onChange={materialId => setLayerFields({ materialId })}
           />
         </View>
-        <View className="flex-row gap-2">
-          <View className="w-28">
+        <View className="flex-row flex-wrap gap-x-2 gap-y-1.5">
+          <View className="grow" style={{ width: THICKNESS_WIDTH * fontScale }}>
             <LengthField
               label={`${rowName}: ${t('elements:parameters.thickness')}`}
               value={layer.thickness}
               onCommit={commitThickness}
             />
           </View>
-          <View className={isStacked ? 'flex-1' : 'w-40'}>
+          <View className="grow" style={{ width: FUNCTION_WIDTH * fontScale }}>
             <Select
               label={`${rowName}: ${t('layers.function')}`}
               choices={functionChoices}

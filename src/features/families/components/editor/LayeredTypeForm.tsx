@@ -56,15 +56,19 @@ function SectionPreview({ editor, type }: LayeredTypeFormProps): React.JSX.Eleme
     <View className="items-center rounded-card border border-border bg-background px-2 pb-3 pt-2">
       <View className="w-full max-w-sm">
         <TypePicture editor={editor} type={type} variant="editor" className="h-36" />
-        <View className="flex-row items-center gap-2 px-2.5">
-          <AppText variant="caption" tone="mutedForeground" className="flex-1">
-            {isWall && t('layers.exterior')}
-          </AppText>
-          <AppText variant="label">{describeType(type)}</AppText>
-          <AppText variant="caption" tone="mutedForeground" className="flex-1 text-right">
-            {isWall && t('layers.interior')}
-          </AppText>
-        </View>
+        {isWall && (
+          <View className="flex-row justify-between px-2.5">
+            <AppText variant="caption" tone="mutedForeground">
+              {t('layers.exterior')}
+            </AppText>
+            <AppText variant="caption" tone="mutedForeground">
+              {t('layers.interior')}
+            </AppText>
+          </View>
+        )}
+        <AppText variant="label" className="text-center">
+          {describeType(type)}
+        </AppText>
       </View>
     </View>
   );

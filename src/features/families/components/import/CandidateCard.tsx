@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { Editor } from '#features/editor/application';
 import type { FamilyType } from '#features/model/domain';
 import type { TaskQueue } from '#shared/application/jobs';
-import { AppText, Icon } from '#shared/ui';
+import { AppText, Icon, useIsShortWindow } from '#shared/ui';
 import { useTypeDescriber } from '../../hooks/useTypeDescriber';
 import { TypeAxonometric } from '../library/TypeAxonometric';
 
@@ -23,6 +23,7 @@ export function CandidateCard({
   isChecked,
   onChange,
 }: CandidateCardProps): React.JSX.Element {
+  const pictureClass = useIsShortWindow() ? 'h-28' : 'aspect-[3/2] w-full';
   const describeType = useTypeDescriber(editor.model);
   return (
     <Pressable
@@ -32,12 +33,7 @@ export function CandidateCard({
       onPress={() => onChange(!isChecked)}
       className={`grow gap-1 rounded-card border bg-background p-2.5 active:opacity-60 ${isChecked ? 'border-primary' : 'border-border'}`}
     >
-      <TypeAxonometric
-        editor={editor}
-        type={type}
-        taskQueue={taskQueue}
-        className="aspect-[3/2] w-full"
-      />
+      <TypeAxonometric editor={editor} type={type} taskQueue={taskQueue} className={pictureClass} />
       <AppText variant="captionStrong" numberOfLines={2} className="text-center">
         {type.name}
       </AppText>

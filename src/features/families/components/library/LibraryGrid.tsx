@@ -5,12 +5,11 @@ import { ScrollView, View } from 'react-native';
 import { useLayoutSize } from '#features/canvas';
 import { createTaskQueue } from '#shared/application/jobs';
 import { groupBy } from '#shared/domain/collections';
-import { Button, EmptyState, SectionLabel } from '#shared/ui';
+import { Button, EmptyState, SectionLabel, useFontScale } from '#shared/ui';
 import type { ComponentLibraryModel } from '../../hooks/useComponentLibrary';
 import { LibraryCard } from './LibraryCard';
 
 const MINIMUM_CARD_WIDTH = 140;
-const MINIMUM_COLUMN_COUNT = 2;
 
 interface LibraryGridProps {
   library: ComponentLibraryModel;
@@ -26,7 +25,7 @@ export function LibraryGrid({
   const { t } = useTranslation('components');
   const [{ width }, handleLayout] = useLayoutSize();
   const [taskQueue] = useState(createTaskQueue);
-  const columnCount = Math.max(MINIMUM_COLUMN_COUNT, Math.floor(width / MINIMUM_CARD_WIDTH));
+  const columnCount = Math.max(1, Math.floor(width / (MINIMUM_CARD_WIDTH * useFontScale())));
   // Rounded down, so that a rounding error in the layout cannot wrap the last card of a row.
   const cardWidth = `${Math.floor(1000 / columnCount) / 10}%` as const;
   return (

@@ -68,7 +68,11 @@ export function TypePicker({
   }
 
   return (
-    <View className={isCompact ? 'shrink' : 'rounded-card border border-border bg-background'}>
+    <View
+      className={
+        isCompact ? 'max-w-full shrink' : 'rounded-card border border-border bg-background'
+      }
+    >
       <Menu
         width={MENU_WIDTH}
         items={[

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 import type { DisplayList } from '#shared/domain/display-list';
-import { AppText, RadioItem } from '#shared/ui';
+import { AppText, RadioItem, useFontScale } from '#shared/ui';
 import { Swatch } from '../Swatch';
 
 export const GRID_SWATCH_SIZE = 72;
+const LABEL_WIDTH = 85;
 
 interface SwatchGridProps<Value> {
   label: string;
@@ -18,6 +19,7 @@ export function SwatchGrid<Value extends string>({
   value,
   onChange,
 }: SwatchGridProps<Value>): React.JSX.Element {
+  const labelWidth = LABEL_WIDTH * useFontScale();
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-y-1">
       {choices.map(choice => {
@@ -28,7 +30,7 @@ export function SwatchGrid<Value extends string>({
             label={choice.label}
             isSelected={isSelected}
             onPress={() => onChange(choice.value)}
-            className={`w-[87px] items-center gap-1 rounded-control border py-[5px] ${isSelected ? 'border-primary bg-accent' : 'border-transparent'}`}
+            className={`items-center gap-1 rounded-control border py-[5px] ${isSelected ? 'border-primary bg-accent' : 'border-transparent'}`}
           >
             <Swatch displayList={choice.displayList} size={GRID_SWATCH_SIZE} />
             <AppText
@@ -36,6 +38,7 @@ export function SwatchGrid<Value extends string>({
               tone={isSelected ? 'accentForeground' : 'mutedForeground'}
               numberOfLines={3}
               className="text-center"
+              style={{ width: labelWidth }}
             >
               {choice.label}
             </AppText>

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
 import type { Id, Schedule } from '#features/model/domain';
-import { MAXIMUM_FONT_SCALE, useIsShortWindow } from '#shared/ui';
+import { useFontScale, useIsShortWindow } from '#shared/ui';
 import type { ScheduleRow, ScheduleTable } from '../../domain';
 import type { ActiveCell, CellAddress } from '../../hooks/useScheduleEditor';
 import { layOutTable, ROW_HEIGHT } from './layOutTable';
@@ -40,13 +40,13 @@ export function TableView({
   onToggleSort,
   ...rowProps
 }: TableViewProps): React.JSX.Element {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
   const [width, setWidth] = useState(windowWidth);
   const [listHeight, setListHeight] = useState(0);
   const scrollViewRef = useRef<ScrollView>(null);
   const listRef = useRef<FlatList<ScheduleRow>>(null);
   const offsetRef = useRef({ x: 0, y: 0 });
-  const layout = layOutTable(table.columns, width, Math.min(fontScale, MAXIMUM_FONT_SCALE));
+  const layout = layOutTable(table.columns, width, useFontScale());
   // Above the keyboard of a phone in landscape there is room for one row.
   const hasOnlyRows = useIsShortWindow() && activeCell !== undefined;
   const rowIndex = activeCell?.rowIndex;

@@ -1,7 +1,8 @@
 import type { ScheduleColumn } from '../../domain';
 
 /** In points. */
-export const ROW_HEIGHT = 44;
+/** A touch target of 44 pt and its border. */
+export const ROW_HEIGHT = 45;
 const ACTION_WIDTH = 44;
 const FONT_SIZE = 14;
 /** The padding, the border and the sort arrow. */

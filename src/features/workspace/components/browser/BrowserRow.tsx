@@ -64,7 +64,7 @@ export function BrowserRow({
           className="min-h-11 flex-1 flex-row items-center gap-3 pl-3 active:opacity-60"
         >
           <Icon icon={icon} tone={detailTone} size={18} />
-          <AppText variant="label" tone={tone} numberOfLines={1} className="flex-1">
+          <AppText variant="label" tone={tone} numberOfLines={2} className="flex-1 py-1">
             {name}
           </AppText>
           {thumbnail}

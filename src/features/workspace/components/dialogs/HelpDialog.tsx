@@ -29,11 +29,12 @@ export function HelpDialog({ onClose }: { onClose: () => void }): React.JSX.Elem
         <View key={title} className="gap-1">
           <SectionLabel>{title}</SectionLabel>
           {rows.map(({ label, input }) => (
-            <View key={input} className="flex-row items-center gap-4 py-1.5">
-              <AppText className="flex-1">{label}</AppText>
-              <View className="max-w-[50%]">
-                <Badge label={input} />
-              </View>
+            <View
+              key={input}
+              className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-1 py-1.5"
+            >
+              <AppText className="max-w-full">{label}</AppText>
+              <Badge label={input} />
             </View>
           ))}
         </View>

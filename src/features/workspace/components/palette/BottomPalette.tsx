@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { SegmentedControl, Select, useIsShortWindow } from '#shared/ui';
+import { SegmentedControl, Select, useIsShortWindow, useLayoutWidth } from '#shared/ui';
 import { useToolPalette } from '../../hooks/useToolPalette';
 import { ToolButton } from './ToolButton';
 
-/** A phone in landscape has no height for the row of groups, so it lists them in a menu. */
+const GROUP_ROW_MINIMUM_WIDTH = 350;
+
+/** A phone in landscape or with large text has no room for the row of groups, so it has a menu. */
 export function BottomPalette(): React.JSX.Element {
   const { t } = useTranslation('workspace');
   const { selectItem, items, groups, activeGroup, setActiveGroup } = useToolPalette();
   const isShort = useIsShortWindow();
+  const hasGroupRow = useLayoutWidth() >= GROUP_ROW_MINIMUM_WIDTH;
   const sizeClass = isShort ? 'h-11 flex-row px-3' : 'h-[60px] min-w-16 justify-center px-2';
   const groupProps = {
     label: t('toolGroups'),
@@ -21,7 +24,7 @@ export function BottomPalette(): React.JSX.Element {
       <View className="flex-row gap-1">
         <ToolButton item={selectItem} className={sizeClass} />
         {isShort ? (
-          <View className="w-36">
+          <View className="min-w-36">
             <Select {...groupProps} />
           </View>
         ) : (
@@ -35,7 +38,8 @@ export function BottomPalette(): React.JSX.Element {
             ))}
         </ScrollView>
       </View>
-      {!isShort && <SegmentedControl {...groupProps} />}
+      {!isShort &&
+        (hasGroupRow ? <SegmentedControl {...groupProps} /> : <Select {...groupProps} />)}
     </View>
   );
 }

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { SegmentedControl } from '#shared/ui';
+import { SegmentedControl, useFontScale } from '#shared/ui';
 import { useToolPalette } from '../../hooks/useToolPalette';
 import { ToolButton } from './ToolButton';
+
+const WIDTH = 196;
 
 export function SidePalette(): React.JSX.Element {
   const { t } = useTranslation('workspace');
@@ -11,7 +13,8 @@ export function SidePalette(): React.JSX.Element {
     <View
       role="toolbar"
       aria-label={t('tools')}
-      className="w-[196px] gap-2 border-r border-border bg-card px-2 pt-2"
+      style={{ width: WIDTH * useFontScale() }}
+      className="gap-2 border-r border-border bg-card px-2 pt-2"
     >
       <SegmentedControl
         isGrid

@@ -10,7 +10,8 @@ interface ToolButtonProps {
 }
 
 export function ToolButton({ item, className }: ToolButtonProps): React.JSX.Element {
-  const tone = item.isActive ? 'accentForeground' : 'foreground';
+  const inactiveTone = item.isInOtherView ? 'mutedForeground' : 'foreground';
+  const tone = item.isActive ? 'accentForeground' : inactiveTone;
   return (
     <Pressable
       role="button"
@@ -18,7 +19,7 @@ export function ToolButton({ item, className }: ToolButtonProps): React.JSX.Elem
       aria-selected={item.isActive}
       disabled={item.isDisabled}
       onPress={item.activateItem}
-      className={`items-center gap-1.5 rounded-control active:opacity-60 ${className} ${item.isActive ? 'bg-accent' : ''} ${item.isDisabled || item.isInOtherView ? 'opacity-30' : ''}`}
+      className={`items-center gap-1.5 rounded-control active:opacity-60 ${className} ${item.isActive ? 'bg-accent' : ''} ${item.isDisabled ? 'opacity-30' : ''}`}
     >
       <Icon icon={TOOL_ICONS[item.id]} tone={tone} size={22} />
       <AppText

@@ -2,10 +2,12 @@ import PanelRightClose from 'lucide-react-native/icons/panel-right-close';
 import PanelRightOpen from 'lucide-react-native/icons/panel-right-open';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { AppText, IconButton, useKeyboardHeight } from '#shared/ui';
+import { AppText, IconButton, useFontScale, useKeyboardHeight } from '#shared/ui';
 import { useProperties } from '../../hooks/useProperties';
 import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
 import { PropertiesForm } from './PropertiesForm';
+
+const WIDTH = 312;
 
 export function PropertiesPanel(): React.JSX.Element {
   const { t } = useTranslation('workspace');
@@ -36,7 +38,10 @@ function PanelContent({ onCollapse }: { onCollapse: () => void }): React.JSX.Ele
   const { t } = useTranslation('workspace');
   const properties = useProperties();
   return (
-    <View className="w-[304px] flex-1" style={{ paddingBottom: useKeyboardHeight() }}>
+    <View
+      className="flex-1"
+      style={{ width: WIDTH * useFontScale(), paddingBottom: useKeyboardHeight() }}
+    >
       <View className="flex-row items-center pl-4 pr-1">
         <AppText role="heading" variant="heading" numberOfLines={1} className="flex-1">
           {properties.title}

@@ -9,17 +9,20 @@ import {
   isDrawingView,
   replaceDayIndex,
 } from '#features/views/domain';
-import { Button, IconButton, Select, Slider, SwitchRow } from '#shared/ui';
+import { Button, IconButton, Select, Slider, SwitchRow, useFontScale } from '#shared/ui';
 import { useSunPanel } from '../../hooks/useSunPanel';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
 import { ViewPanelCard } from './ViewPanelCard';
 
+const SLIDER_WIDTH = 150;
+const OPTIONS_WIDTH = 270;
 const TIME_STEP_MINUTES = 5;
 const MINUTES_PER_DAY = 1440;
 
 export function SunPanel({ view }: { view: ModelView }): React.JSX.Element {
   const { t } = useTranslation('presentation');
   const { editor, store } = useWorkspace();
+  const fontScale = useFontScale();
   const panel = useSunPanel(view);
   const { date, minuteOfDay, hasShadows } = view.sun;
   return (
@@ -44,7 +47,7 @@ export function SunPanel({ view }: { view: ModelView }): React.JSX.Element {
         </View>
       )}
       <View className="flex-row flex-wrap items-center gap-x-5">
-        <View className="grow basis-[150px]">
+        <View className="grow" style={{ flexBasis: SLIDER_WIDTH * fontScale }}>
           <Slider
             label={t('sun.date')}
             value={getDayIndex(date)}
@@ -56,7 +59,7 @@ export function SunPanel({ view }: { view: ModelView }): React.JSX.Element {
             onChange={dayIndex => panel.slideSun({ date: replaceDayIndex(date, dayIndex) })}
           />
         </View>
-        <View className="grow basis-[150px]">
+        <View className="grow" style={{ flexBasis: SLIDER_WIDTH * fontScale }}>
           <Slider
             label={t('sun.time')}
             value={minuteOfDay}
@@ -68,7 +71,10 @@ export function SunPanel({ view }: { view: ModelView }): React.JSX.Element {
             onChange={minutes => panel.slideSun({ minuteOfDay: minutes })}
           />
         </View>
-        <View className="grow basis-[270px] flex-row items-center gap-4">
+        <View
+          className="shrink grow flex-row items-center gap-4"
+          style={{ flexBasis: OPTIONS_WIDTH * fontScale }}
+        >
           <View className="flex-1">
             <Select
               label={t('sun.utcOffset')}

@@ -4,17 +4,17 @@ import Clock from 'lucide-react-native/icons/clock';
 import GitFork from 'lucide-react-native/icons/git-fork';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useCommandRunner } from '#features/editor';
 import { listPhaseChoices } from '#features/elements/domain';
 import { useEditedOption } from '#features/views';
 import { updateView } from '#features/views/application';
-import { AppText, Icon, Menu, type Choice, type MenuItem } from '#shared/ui';
+import { AppText, Icon, Menu, useLayoutWidth, type Choice, type MenuItem } from '#shared/ui';
 import { getActiveViewId } from '../../application';
 import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
 
-const MINIMUM_WINDOW_WIDTH = 1180;
+const MINIMUM_LAYOUT_WIDTH = 1180;
 
 /** In a narrower window, phases and design options are reached through the overflow menu. */
 export function ScopeControls(): React.JSX.Element | null {
@@ -26,7 +26,7 @@ export function ScopeControls(): React.JSX.Element | null {
   const editedOption = useEditedOption(editor, viewId);
   const phaseId = useStore(editor.store, state => state.document.views.get(viewId)?.phaseId);
   useStore(editor.store, state => state.document.phases);
-  if (useWindowDimensions().width < MINIMUM_WINDOW_WIDTH || isPageOpen) {
+  if (useLayoutWidth() < MINIMUM_LAYOUT_WIDTH || isPageOpen) {
     return null;
   }
   return (

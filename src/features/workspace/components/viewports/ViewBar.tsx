@@ -9,12 +9,13 @@ import { setParameter } from '#features/editor/application';
 import type { Id } from '#features/model/domain';
 import { translateChoices } from '#features/model/domain';
 import { useSettings, useUpdateSettings } from '#features/settings';
-import { AppText, FloatingCard, Icon, IconButton, Menu } from '#shared/ui';
+import { AppText, FloatingCard, Icon, IconButton, Menu, useLayoutWidth } from '#shared/ui';
 import { getActiveViewId } from '../../application';
 import { listParameterRows, type ParameterRow } from '../../domain';
 import { useLiveModel, useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
 import { HiddenElementsButton } from './HiddenElementsButton';
 
+const PARAMETER_MENUS_MINIMUM_WIDTH = 1280;
 const PARAMETER_KEYS = ['scale', 'detailLevel', 'style', 'projection'];
 
 /** The view's most used settings, floating beside the 3D inset in the wide layout. */
@@ -23,6 +24,7 @@ export function ViewBar(): React.JSX.Element {
   const { editor, tools } = useWorkspace();
   const model = useLiveModel();
   const view = model.getRecord('views', useWorkspaceState(getActiveViewId));
+  const hasParameterMenus = useLayoutWidth() >= PARAMETER_MENUS_MINIMUM_WIDTH;
   const rows = listParameterRows(
     model,
     editor.definitions,
@@ -35,11 +37,13 @@ export function ViewBar(): React.JSX.Element {
       aria-label={t('groups.view')}
       className="absolute bottom-3 left-3 max-w-[64%] flex-row p-0.5"
     >
-      <View className="hidden shrink flex-row pl-1 xl:flex">
-        {rows.map(row => (
-          <ParameterMenu key={row.parameter.key} row={row} viewId={view.id} />
-        ))}
-      </View>
+      {hasParameterMenus && (
+        <View className="shrink flex-row pl-1">
+          {rows.map(row => (
+            <ParameterMenu key={row.parameter.key} row={row} viewId={view.id} />
+          ))}
+        </View>
+      )}
       <ViewButtons />
       <IconButton
         label={t('names.viewSettings')}
