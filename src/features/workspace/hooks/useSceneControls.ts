@@ -39,14 +39,16 @@ export function useSceneControls(viewId: Id): SceneControlsViewModel {
     [{ table: 'views', record: view }],
     ({ key }) => DISPLAY_PARAMETER_KEYS.includes(key),
   ).flatMap(row =>
-    translateChoices(row.choices, t).map(({ value, label }) => ({
+    translateChoices(row.choices, t).map(({ value, label }, index) => ({
       label,
+      isGroupStart: index === 0,
       isChecked: value === row.value,
       onPress: () => runCommand(setParameter([viewId], row.parameter.key, value)),
     })),
   );
   const levelsItem = {
     label: t('parameters.shouldShowLevels'),
+    isGroupStart: true,
     isChecked: view.shouldShowLevels,
     onPress: () =>
       runCommand(updateCameraView(viewId, { shouldShowLevels: !view.shouldShowLevels })),

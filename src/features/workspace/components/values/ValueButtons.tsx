@@ -37,7 +37,7 @@ function ValueButton({ label }: { label: ValueLabel }): React.JSX.Element {
   const fullText = `${t(label.labelKey)} ${valueText}`;
   // Before the second point there is no length to show, so the button says what it is for.
   const isUnset = label.kind === 'length' && label.value === 0;
-  const shownText = label.position ? valueText : fullText;
+  const canvasText = isUnset ? t(label.labelKey) : valueText;
   const isPrimary = label.kind !== 'angle';
   return (
     <Pressable
@@ -52,7 +52,7 @@ function ValueButton({ label }: { label: ValueLabel }): React.JSX.Element {
           tone={isPrimary ? 'primaryForeground' : 'accentForeground'}
           numberOfLines={1}
         >
-          {isUnset ? t(label.labelKey) : shownText}
+          {label.position ? canvasText : fullText}
         </AppText>
       </View>
     </Pressable>
