@@ -1,3 +1,4 @@
 export { drawView } from './drawView';
+export { findOverrideFill, overrideStroke } from './graphics/overrideGraphics';
 export { findFootprintOutline } from './picking/findFootprintOutline';
 export { getRecordOutline } from './picking/getRecordOutline';

@@ -1,5 +1,5 @@
 import type { Command, Id, RecordReader, SheetPlacement } from '#features/model/domain';
-import { isDrawingView, isPlanView } from '#features/views/domain';
+import { isDrawingView, isPlanView, listPhaseLegend } from '#features/views/domain';
 import { getBoundsCentre2, interpolate2 } from '#shared/domain/geometry';
 import type { PlacementLayout } from '../domain';
 
@@ -13,6 +13,9 @@ export function createPlacement(records: RecordReader, viewId: Id): SheetPlaceme
     hasTitle: view !== undefined,
     hasScaleBar: view !== undefined && isDrawingView(view),
     hasNorthArrow: view !== undefined && isPlanView(view),
+    hasPhaseLegend:
+      (view?.kind === 'plan' || view?.kind === 'section') &&
+      listPhaseLegend(records, view).length > 0,
   };
 }
 

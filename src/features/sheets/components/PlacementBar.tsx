@@ -1,5 +1,6 @@
 import Captions from 'lucide-react-native/icons/captions';
 import Compass from 'lucide-react-native/icons/compass';
+import LayoutList from 'lucide-react-native/icons/layout-list';
 import Ruler from 'lucide-react-native/icons/ruler';
 import SquareArrowOutUpRight from 'lucide-react-native/icons/square-arrow-out-up-right';
 import Trash from 'lucide-react-native/icons/trash';
@@ -24,6 +25,7 @@ const CAPTION_OPTIONS = [
   { field: 'hasTitle', icon: Captions },
   { field: 'hasScaleBar', icon: Ruler },
   { field: 'hasNorthArrow', icon: Compass },
+  { field: 'hasPhaseLegend', icon: LayoutList },
 ] as const;
 
 /** A 3D view has no standard scales. Each step changes its size by about this fraction. */

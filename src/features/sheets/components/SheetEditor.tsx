@@ -7,7 +7,7 @@ import type { Editor } from '#features/editor/application';
 import type { Id, Sheet } from '#features/model/domain';
 import { useSettings } from '#features/settings';
 import { AppText, FloatingCard, IconButton, useThemeColours } from '#shared/ui';
-import { getContentName } from '../domain';
+import { getContentName, hasPlacementOverlap } from '../domain';
 import { useContentDrag } from '../hooks/useContentDrag';
 import { useSheetEditor } from '../hooks/useSheetEditor';
 import type { SheetContent } from './ContentRow';
@@ -51,6 +51,9 @@ export function SheetEditor({
   } = useSheetEditor(editor, sheet);
   const { areaRef, canvasRef, dragStore, handlers } = useContentDrag(sheet, placeContent);
   const editingHintKey = sheet.placements.length === 0 ? 'hints.empty' : 'hints.select';
+  const overlappingLayout =
+    selectedLayout && hasPlacementOverlap(drawing, selectedLayout) ? selectedLayout : undefined;
+  const misplacedLayout = overflowingLayout ?? overlappingLayout;
   const isLandscape = width > height;
 
   function handlePointerInput(input: PointerInput): void {
@@ -114,11 +117,11 @@ export function SheetEditor({
               />
             </FloatingCard>
           )}
-          {overflowingLayout && (
+          {misplacedLayout && (
             <FloatingCard className="shrink px-4 py-3">
               <AppText role="alert" variant="captionStrong" tone="error">
-                {t('placement.overflow', {
-                  name: getContentName(editor.model, overflowingLayout.placement.viewId),
+                {t(overflowingLayout ? 'placement.overflow' : 'placement.overlap', {
+                  name: getContentName(editor.model, misplacedLayout.placement.viewId),
                 })}
               </AppText>
             </FloatingCard>

@@ -1,9 +1,10 @@
 import type { RecordReader, Sheet } from '#features/model/domain';
 import { createDisplayList, transformGroup } from '#shared/domain/display-list';
 import type { DisplayGroup, DisplayList } from '#shared/domain/display-list';
+import { hasBoundsOverlap2 } from '#shared/domain/geometry';
 import { getPaperBounds, type Paper } from './paperSizes';
 import type { PlacementLayout } from './placement/PlacementLayout';
-import type { SheetFormat } from './titleBlock/titleBlockLayouts';
+import { getTitleBlockBounds, type SheetFormat } from './titleBlock/titleBlockLayouts';
 
 /** View mm per paper mm in a sheet's display list. It suits the zoom range of the canvas. */
 export const SHEET_SCALE = 100;
@@ -22,6 +23,17 @@ export function getSheetFormat(
   { size, orientation, titleBlockId }: Sheet,
 ): SheetFormat {
   return { size, orientation, layout: records.getRecord('titleBlocks', titleBlockId).layout };
+}
+
+/** Tells whether `layout` overlaps another placement or the title block. */
+export function hasPlacementOverlap(
+  { format, layouts }: SheetDrawing,
+  layout: PlacementLayout,
+): boolean {
+  return layouts
+    .flatMap(other => (other === layout ? [] : other.partBounds))
+    .concat(getTitleBlockBounds(format))
+    .some(bounds => hasBoundsOverlap2(bounds, layout.bounds));
 }
 
 /** Converts `group` from paper mm to the coordinates of a sheet's display list. */

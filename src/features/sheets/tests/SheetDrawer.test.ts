@@ -3,9 +3,10 @@ import { createSection } from '#features/views/application';
 import { createDisplayGroup, PAINT_ORDER } from '#shared/domain/display-list';
 import { isBoundsInside2 } from '#shared/domain/geometry';
 import { createTestTextContext } from '#test/builders/createTestTextContext';
+import { createRenovation, demolishElement } from '#test/builders/renovations';
 import { addSheet, createTestDrawer, drawTestSheet } from '#test/builders/sheets';
-import { createEditorWithWall } from '#test/builders/walls';
-import { getFrameBounds, listTitleCells, PAPER_SIDES } from '../domain';
+import { addWall, createEditorWithWall } from '#test/builders/walls';
+import { getFrameBounds, hasPlacementOverlap, listTitleCells, PAPER_SIDES } from '../domain';
 import { drawNorthArrow } from '../domain/placement/drawNorthArrow';
 import { drawScaleBar } from '../domain/placement/drawScaleBar';
 import { fitText } from '../domain/titleBlock/fitText';
@@ -28,6 +29,48 @@ function listTexts({ displayList }) {
 function findCutLines({ displayList }) {
   return displayList.groups.find(group => group.paintOrder === PAINT_ORDER.cutLine);
 }
+
+describe('the phase legend', () => {
+  const listLegendTexts = drawing =>
+    listTexts(drawing).filter(text => /^(Existing|To be demolished|Temporary|New)$/.test(text));
+
+  it('names the statuses that a renovation has', () => {
+    const { editor, existing } = createRenovation();
+    addWall(existing, [0, 0], [5000, 0]);
+    demolishElement(editor, addWall(existing, [0, 2000], [5000, 2000]));
+
+    const sheetId = addSheet(editor, { placements: [{ viewId: 'plan-1' }] });
+
+    expect(listLegendTexts(drawTestSheet(editor, sheetId))).toEqual([
+      'Existing',
+      'To be demolished',
+    ]);
+  });
+
+  it('is absent for a new building', () => {
+    const { editor, sheetId } = createSheetWithPlan();
+
+    expect(listLegendTexts(drawTestSheet(editor, sheetId))).toEqual([]);
+  });
+});
+
+describe('hasPlacementOverlap', () => {
+  it.each([
+    ['another view', { x: 60, y: 200 }, true],
+    ['the title block', { x: 300, y: 30 }, true],
+    ['free paper', { x: 60, y: 100 }, false],
+  ])('handles a plan on %s', (_name, origin, expected) => {
+    const { editor } = createEditorWithWall({ length: 5000 });
+    const placements = [
+      { viewId: 'plan-1', origin },
+      { viewId: 'plan-2', origin: { x: 50, y: 200 } },
+    ];
+
+    const drawing = drawTestSheet(editor, addSheet(editor, { placements }));
+
+    expect(hasPlacementOverlap(drawing, drawing.layouts[0])).toBe(expected);
+  });
+});
 
 describe('SheetDrawer', () => {
   it('follows an edit of the model', () => {

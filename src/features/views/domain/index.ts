@@ -9,6 +9,7 @@ export * from './graphics/createBubble';
 export * from './graphics/ViewGraphic';
 export * from './appearance/findAppearance';
 export * from './appearance/graphicOverrides';
+export * from './appearance/listPhaseLegend';
 export * from './definition/settingDefinitions';
 export * from './definition/viewTemplates';
 export * from './filter/filterColours';

@@ -17,6 +17,7 @@ const placementSchema = z.object({
   hasTitle: z.boolean(),
   hasScaleBar: z.boolean(),
   hasNorthArrow: z.boolean(),
+  hasPhaseLegend: z.boolean().optional(),
 });
 export type SheetPlacement = z.infer<typeof placementSchema>;
 

@@ -1,5 +1,5 @@
 import type { RecordReader, Sheet, SheetPlacement } from '#features/model/domain';
-import { formatScale, getViewNumber, isDrawingView } from '#features/views/domain';
+import { formatScale, getViewNumber, isDrawingView, listPhaseLegend } from '#features/views/domain';
 import {
   createCircle,
   createDisplayGroup,
@@ -10,6 +10,7 @@ import {
 import type { DisplayGroup, Primitive, Translate } from '#shared/domain/display-list';
 import { layOutText } from '#shared/domain/text';
 import { drawNorthArrow } from './drawNorthArrow';
+import { drawPhaseLegend } from './drawPhaseLegend';
 import { drawScaleBar } from './drawScaleBar';
 
 /** In paper mm. */
@@ -19,6 +20,7 @@ const NAME_SIZE = 4.2;
 const RULE_CLEARANCE = 1.6;
 const SCALE_BAR_GAP = 5;
 const NORTH_ARROW_OFFSET = 11;
+const LEGEND_GAP = 6;
 const STROKE = { colour: 'ink', width: 0.35 } as const;
 
 export interface CaptionContext {
@@ -27,9 +29,9 @@ export interface CaptionContext {
   readonly translate: Translate;
 }
 
-/** Draws a view's title, scale bar and north arrow in paper mm, to the right of the origin. */
+/** Draws a view's title, scale bar, north arrow and legend in paper mm, to the right of the origin. */
 export function drawCaption(
-  { viewId, scale, hasTitle, hasScaleBar, hasNorthArrow }: SheetPlacement,
+  { viewId, scale, hasTitle, hasScaleBar, hasNorthArrow, hasPhaseLegend }: SheetPlacement,
   { records, sheet, translate }: CaptionContext,
 ): DisplayGroup | undefined {
   const view = records.findRecord('views', viewId);
@@ -55,6 +57,10 @@ export function drawCaption(
   if (hasNorthArrow) {
     const centre = { x: getEndX() + NORTH_ARROW_OFFSET, y: 0 };
     primitives.push(...drawNorthArrow(centre, northAngle, translate('sheets:northLetter')));
+  }
+  if (view && hasPhaseLegend) {
+    const entries = listPhaseLegend(records, view);
+    primitives.push(...drawPhaseLegend(getEndX() + LEGEND_GAP, entries, translate));
   }
   return primitives.length > 0 ? createGroup() : undefined;
 }
