@@ -4,6 +4,7 @@ import { listAnnotationRecords, listAnnotationTexts } from '#test/builders/annot
 import { transformInPlan } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { addDoor, addWindow } from '#test/builders/elements';
+import { addRoof } from '#test/builders/roofs';
 import { addWall, addWallLoop } from '#test/builders/walls';
 import { createAnnotations } from '../application';
 import { createAnnotationDraft, getAnnotationContext, placeFacadeChains } from '../domain';
@@ -53,6 +54,26 @@ it('places the chains on the side that has no room', () => {
   dimensionFacade(addWallLoop(editor, RECTANGLE)[0]);
 
   expect(listAnnotationRecords(editor)[0].geometry[0].y).toBeLessThan(-1000);
+});
+
+it('finds that side although a partition meets the middle of the wall', () => {
+  const [southId] = addWallLoop(editor, RECTANGLE);
+  addWall(editor, [4000, 0], [4000, 5000]);
+
+  dimensionFacade(southId);
+
+  expect(listAnnotationRecords(editor)[0].geometry[0].y).toBeLessThan(-1000);
+});
+
+it('leaves out a wall under the roof of a lower wing', () => {
+  const [southId] = addWallLoop(editor, RECTANGLE);
+  const outline = RECTANGLE.map(([x, y]) => ({ x: x + 8000, y: y - 100 }));
+  const roofId = addRoof(editor, [outline], { heightOffset: 500, slope: 45 });
+  addWall(editor, [8000, 2400], [16_000, 2400], { height: 500, attachedTopIds: [roofId] });
+
+  dimensionFacade(southId);
+
+  expect(listAnnotationTexts(editor)).toEqual([['8200']]);
 });
 
 it('leaves out the openings of walls behind the facade', () => {

@@ -1,5 +1,5 @@
-import { getElementDefinition, listHostedElements } from '#features/elements/domain';
-import type { CurtainWall, Id, Wall } from '#features/model/domain';
+import { getElementDefinition, getWallLayout, listHostedElements } from '#features/elements/domain';
+import type { CurtainWall, Id, ModelReader, Wall } from '#features/model/domain';
 import { getViewFrame } from '#features/views/domain';
 import {
   calculateBounds2,
@@ -94,9 +94,25 @@ function listConnectedWallIds({ model, view }: AnnotationContext, first: Wall | 
     );
     model
       .searchElements(extrudeBounds(bounds, z, z), ['wall', 'curtainWall'])
+      .filter(neighbour => !isUnderOtherRoof(model, neighbour, first, z))
       .forEach(neighbour => walls.add(neighbour));
   });
   return Array.from(walls, ({ id }) => id);
+}
+
+/** True for a wall of a lower wing, which reaches `z` only by following that wing's roof. */
+function isUnderOtherRoof(
+  model: ModelReader,
+  wall: Wall | CurtainWall,
+  first: Wall | CurtainWall,
+  z: number,
+): boolean {
+  const firstRoofIds = (first.category === 'wall' && first.attachedTopIds) || [];
+  return (
+    wall.category === 'wall' &&
+    getWallLayout(wall, model).unattachedTopElevation < z &&
+    !wall.attachedTopIds?.some(id => firstRoofIds.includes(id))
+  );
 }
 
 function getFrontDepth(x: number, wallExtents: readonly Bounds2[]): number {

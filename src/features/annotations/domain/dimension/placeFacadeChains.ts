@@ -4,7 +4,9 @@ import {
   addScaled2,
   dot2,
   findArc,
+  getCurveLength,
   getCurveMidpoint,
+  getCurvePoint,
   getCurveTangent,
   getLeftNormal,
   projectOntoCurve,
@@ -22,6 +24,8 @@ const FIRST_CHAIN_OFFSET = 13;
 
 /** How far from a wall's base line its two sides are tested for a room. */
 const ROOM_PROBE_OFFSET_MM = 700;
+/** Along the wall. A single probe may fall into a partition. */
+const ROOM_PROBE_RATIOS = [0.5, 0.3];
 
 /**
  * Returns copies of `draft` that dimension the facade of which `wall` is a part. The first passes
@@ -61,11 +65,12 @@ export function placeFacadeChains(
 /** The exterior is the side without a room. Otherwise it is the side of the wall's first layer. */
 function isExteriorOnLeft({ model }: AnnotationContext, wall: Wall | CurtainWall): boolean {
   const curve = getBaseLineCurve(wall);
-  const normal = getLeftNormal(getCurveTangent(curve, 0));
+  const length = getCurveLength(curve);
   const [isLeftEnclosed, isRightEnclosed] = [ROOM_PROBE_OFFSET_MM, -ROOM_PROBE_OFFSET_MM].map(
     offset =>
-      findEnclosure(model, wall.levelId, addScaled2(getCurveMidpoint(curve), normal, offset)) !==
-      undefined,
+      ROOM_PROBE_RATIOS.some(ratio =>
+        findEnclosure(model, wall.levelId, getCurvePoint(curve, ratio * length, offset)),
+      ),
   );
   return isLeftEnclosed === isRightEnclosed ? !wall.flip : isRightEnclosed;
 }
