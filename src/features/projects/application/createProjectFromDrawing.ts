@@ -1,10 +1,15 @@
 import { createEditor, unwrapResult } from '#features/editor/application';
 import { listLevels, loadModel, type Transaction } from '#features/model/domain';
 import { insertCadUnderlay } from '#features/underlays/application';
-import { getUnderlayCorners, listUnderlays, type CadDrawing } from '#features/underlays/domain';
+import {
+  getUnderlayCorners,
+  listUnderlays,
+  measureWallLayers,
+  type CadDrawing,
+} from '#features/underlays/domain';
 import { frameView } from '#features/views/domain';
 import type { FilePath } from '#shared/application/ports';
-import { calculateBounds2, extrudeBounds } from '#shared/domain/geometry';
+import { calculateBounds2, extrudeBounds, type Bounds2 } from '#shared/domain/geometry';
 import { getUnitSystem } from '#shared/domain/units';
 import { RECORD_DEFINITIONS } from '../domain';
 import { createProjectFromDocument } from './createProject';
@@ -32,19 +37,22 @@ export async function createProjectFromDrawing(
     createId,
   );
   const levelId = listLevels(editor.model)[0].id;
+  const wallExtents = await jobRunner.run(measureWallLayers(drawing));
   unwrapResult(
     editor.runTransaction(transaction => {
       insertCadUnderlay(drawing, { fileName, levelId, mmPerUnit })(transaction);
-      frameViews(transaction);
+      frameViews(transaction, wallExtents);
     }),
   );
   return createProjectFromDocument(editor.store.getState().document, project, context);
 }
 
 /** The template's elevations would otherwise stand inside the drawing, and cut what is traced. */
-function frameViews({ model, putRecord }: Transaction): void {
+function frameViews({ model, putRecord }: Transaction, extents: Bounds2): void {
   const elevations = listLevels(model).map(level => level.elevation);
-  const area = calculateBounds2(listUnderlays(model).flatMap(getUnderlayCorners));
+  const area = calculateBounds2(
+    listUnderlays(model).flatMap(underlay => getUnderlayCorners({ ...underlay, extents })),
+  );
   const bounds = extrudeBounds(area, elevations[0], Math.max(...elevations));
   model
     .listRecords('views')

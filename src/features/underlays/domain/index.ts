@@ -6,6 +6,8 @@ export * from './graphics/drawCadPreview';
 export * from './graphics/drawPhoto';
 export * from './tracing/findDrawnName';
 export * from './tracing/findDrawnOpening';
+export * from './tracing/findOutdoorSide';
+export * from './tracing/measureWallLayers';
 export * from './tracing/otherFace';
 export * from './tracing/pickUnderlays';
 export * from './tracing/roundDrawnLength';

@@ -6,6 +6,7 @@ import {
   chooseWallLine,
   extendAlongLayer,
   findOtherFace,
+  findOutdoorSide,
   listCollinearDistances,
   listShownUnderlays,
   roundDrawnLength,
@@ -66,7 +67,8 @@ function findTraceTransition(host: ToolHost, pointer: ToolPointer): Transition |
       : undefined;
   const faceOffset = otherFace?.offset;
   const curve = otherFace ? traceBetweenFaces(model, face, otherFace) : face.curve;
-  const wall = locateWall(draft, curve, draggedOffset ?? faceOffset, pointer);
+  const locationLine = findFaceName(host, { ...line, curve }, faceOffset) ?? draft.locationLine;
+  const wall = locateWall({ ...draft, locationLine }, curve, draggedOffset ?? faceOffset, pointer);
   const drawnThickness =
     faceOffset && roundDrawnLength(Math.abs(faceOffset), host.getEnvironment().format);
   const command = drawnThickness
@@ -113,6 +115,19 @@ function createWallAsDrawn(
     const wallId = createTracedWall({ ...wall, typeId })(transaction);
     cutDrawnOpenings(wallId, underlay)(transaction);
   };
+}
+
+/** A finger cannot choose between the faces, so the drawing tells which one is the exterior. */
+function findFaceName(
+  host: ToolHost,
+  face: UnderlayLine,
+  otherFaceOffset: number | undefined,
+): Wall['locationLine'] | undefined {
+  const outdoorSide = otherFaceOffset && findOutdoorSide(host.editor.model, face);
+  if (!outdoorSide) {
+    return undefined;
+  }
+  return outdoorSide === Math.sign(otherFaceOffset) ? 'finishInt' : 'finishExt';
 }
 
 function listLinesAt(host: ToolHost, pointer: ToolPointer, point: Point2): UnderlayLine[] {

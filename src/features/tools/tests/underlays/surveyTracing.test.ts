@@ -139,6 +139,16 @@ describe('a traced wall', () => {
     expect(driver.listBaseLines()).toEqual([[0, -100, 2000, -100]]);
   });
 
+  it('has its exterior outdoors after a tap on its inner face', () => {
+    tracePaths(
+      [createRectanglePath([0, 0], [6000, 4000]), createRectanglePath([200, 200], [5800, 3800])],
+      [3000, 200],
+    );
+
+    expect(driver.listBaseLines()).toEqual([[200, 200, 5800, 200]]);
+    expect(driver.listElements('wall')).toMatchObject([{ locationLine: 'finishInt', flip: true }]);
+  });
+
   it('shares its endpoint with the wall that it meets at a corner', () => {
     tracePaths(
       [createRectanglePath([0, 0], [6000, 4000]), createRectanglePath([200, 200], [5800, 3800])],
