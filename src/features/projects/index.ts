@@ -1,3 +1,4 @@
+export * from './components/LintelMark';
 export * from './components/ProjectSessionGuard';
 export * from './components/ProjectsProvider';
 export * from './components/SaveStatus';

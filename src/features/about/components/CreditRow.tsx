@@ -10,8 +10,8 @@ interface CreditRowProps {
 export function CreditRow({ title, detail, licence }: CreditRowProps): React.JSX.Element {
   return (
     <View className="gap-1 border-b border-border pb-3 pt-1">
-      <View className="flex-row gap-3">
-        <AppText variant="label" className="flex-1">
+      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1">
+        <AppText variant="label" className="max-w-full">
           {title}
         </AppText>
         <Badge label={licence} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '#shared/ui';
+import { DisclosureRow } from '#shared/ui';
 import { LIBRARY_CREDITS_ASSET_PATH } from '../domain';
 import { useAssetText } from '../hooks/useAssetText';
 import { LibrariesDialog } from './LibrariesDialog';
@@ -9,7 +9,7 @@ export function LibrariesButton(): React.JSX.Element {
   const { text, loadText, clearText } = useAssetText(LIBRARY_CREDITS_ASSET_PATH);
   return (
     <>
-      <Button variant="link" label={t('libraries')} onPress={loadText} />
+      <DisclosureRow label={t('libraries')} onPress={loadText} />
       {text !== undefined && <LibrariesDialog credits={JSON.parse(text)} onClose={clearText} />}
     </>
   );

@@ -1,4 +1,4 @@
-import { Button, Dialog } from '#shared/ui';
+import { Dialog, DisclosureRow } from '#shared/ui';
 import { useAssetText } from '../hooks/useAssetText';
 import { LicenceText } from './LicenceText';
 
@@ -11,7 +11,7 @@ export function LicenceButton({ label, assetPath }: LicenceButtonProps): React.J
   const { text, loadText, clearText } = useAssetText(assetPath);
   return (
     <>
-      <Button variant="link" label={label} onPress={loadText} />
+      <DisclosureRow label={label} onPress={loadText} />
       {text !== undefined && (
         <Dialog isFullSize title={label} onClose={clearText}>
           <LicenceText text={text} />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { BUNDLED_TEXTURES } from '#features/elements/domain';
+import { LintelMark } from '#features/projects';
 import { SettingsSection } from '#features/settings';
 import { groupBy } from '#shared/domain/collections';
 import { useServices } from '#shared/services';
@@ -33,7 +34,10 @@ export function AboutScreen(): React.JSX.Element {
     <Screen title={t('title')} onBack={navigation.goBack}>
       <ScrollView contentContainerClassName="w-full max-w-3xl gap-7 self-center px-4 pb-10">
         <View className="items-center gap-1 py-2">
-          <AppText variant="title">Lintel</AppText>
+          <LintelMark />
+          <AppText variant="heading" className="pt-1">
+            Lintel
+          </AppText>
           <AppText tone="mutedForeground">
             {t('version', { version: deviceInfo.getAppVersion() })}
           </AppText>

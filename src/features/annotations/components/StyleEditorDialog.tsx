@@ -1,9 +1,19 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Trash2 from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCommandRunner } from '#features/editor';
 import { deleteRecords, type Editor } from '#features/editor/application';
 import type { AnnotationStyle, Id } from '#features/model/domain';
-import { AppText, BufferedTextField, Button, Dialog, MAXIMUM_NAME_LENGTH } from '#shared/ui';
+import {
+  AppText,
+  BufferedTextField,
+  Button,
+  Dialog,
+  FieldRow,
+  IconButton,
+  MAXIMUM_NAME_LENGTH,
+} from '#shared/ui';
 import { duplicateStyle, updateStyle } from '../application';
 import { STYLE_FIELDS_BY_KIND } from '../domain';
 import { StyleField } from './StyleField';
@@ -47,8 +57,15 @@ export function StyleEditorDialog({
       onClose={onClose}
       actions={
         <>
-          <Button label={t('actions.delete')} onPress={deleteStyle} />
-          <Button label={t('actions.duplicate')} onPress={createDuplicate} />
+          <View className="grow flex-row gap-2">
+            <Button label={t('actions.duplicate')} icon={Copy} onPress={createDuplicate} />
+            <IconButton
+              label={t('actions.delete')}
+              icon={Trash2}
+              tone="error"
+              onPress={deleteStyle}
+            />
+          </View>
           <Button variant="primary" label={t('actions.done')} onPress={onClose} />
         </>
       }
@@ -56,14 +73,16 @@ export function StyleEditorDialog({
       <View className="items-center rounded-card border border-border bg-background p-3">
         <StylePicture annotationStyle={annotationStyle} variant="preview" />
       </View>
-      <BufferedTextField
-        key={id}
-        label={t('name')}
-        maxLength={MAXIMUM_NAME_LENGTH}
-        value={name}
-        onCommit={text => commitField(updateStyle(id, { name: text.trim() }))}
-      />
-      <View className="gap-1">
+      <View className="gap-2">
+        <FieldRow variant="dialog" label={t('name')}>
+          <BufferedTextField
+            key={id}
+            label={t('name')}
+            maxLength={MAXIMUM_NAME_LENGTH}
+            value={name}
+            onCommit={text => commitField(updateStyle(id, { name: text.trim() }))}
+          />
+        </FieldRow>
         {STYLE_FIELDS_BY_KIND[kind].map(field => (
           <StyleField
             key={field}

@@ -32,7 +32,7 @@ export function StyleField({
     );
   }
   return (
-    <FieldRow label={label}>
+    <FieldRow variant="dialog" label={label}>
       <Select<unknown>
         label={label}
         choices={choices.map(({ value, labelKey }) => ({

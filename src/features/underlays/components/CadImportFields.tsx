@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-exclamation-point'
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Badge, Button, Icon, SectionLabel, Select, StackedField } from '#shared/ui';
+import { AppText, Badge, Button, FieldRow, Icon, SectionLabel, Select } from '#shared/ui';
 import { describeCadReport } from '../application';
 import { isFarFromOrigin } from '../domain';
 import type { DrawingUnitViewModel } from '../hooks/useDrawingUnit';
@@ -30,22 +30,22 @@ export function CadImportFields({
     <>
       <ImportPreview uri={previewUri} />
       <View className="gap-4 sm:flex-row">
-        <StackedField label={t('import.size')} className="sm:flex-1">
+        <FieldRow variant="stacked" label={t('import.size')} className="sm:flex-1">
           <View className="flex-row flex-wrap content-center items-center gap-x-3 sm:min-h-[46px]">
             <AppText variant="heading">{unit.sizeText}</AppText>
             <View>
               <Badge label={t('import.layerCount', { count: drawing.layers.length })} />
             </View>
           </View>
-        </StackedField>
-        <StackedField label={t('import.unit')} className="sm:flex-1">
+        </FieldRow>
+        <FieldRow variant="stacked" label={t('import.unit')} className="sm:flex-1">
           <Select
             label={t('import.unit')}
             choices={unit.choices}
             value={unit.mmPerUnit}
             onChange={unit.setMmPerUnit}
           />
-        </StackedField>
+        </FieldRow>
       </View>
       {unit.warning !== undefined && <UnitWarning {...unit} />}
       {children}

@@ -1,6 +1,7 @@
 export * from './BufferedTextField';
 export * from './Button';
 export * from './Choice';
+export * from './DisclosureRow';
 export * from './IconButton';
 export * from './RadioItem';
 export * from './SegmentedControl';

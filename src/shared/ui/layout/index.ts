@@ -6,4 +6,3 @@ export * from './Screen';
 export * from './useSafeAreaPadding';
 export * from './useKeyboardHeight';
 export * from './FieldRow';
-export * from './StackedField';

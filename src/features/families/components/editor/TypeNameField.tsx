@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useCommandRunner } from '#features/editor';
 import { setParameter, type Editor } from '#features/editor/application';
 import type { ElementType } from '#features/model/domain';
-import { AppText, BufferedTextField, MAXIMUM_NAME_LENGTH, SectionLabel } from '#shared/ui';
+import { AppText, BufferedTextField, FieldRow, MAXIMUM_NAME_LENGTH } from '#shared/ui';
 
 /** The name of a type, above the number of elements that an edit of it changes. */
 export function TypeNameField({
@@ -20,13 +20,14 @@ export function TypeNameField({
     .filter(({ table }) => table === 'elements').length;
   return (
     <View className="gap-2">
-      <SectionLabel>{t('common:name')}</SectionLabel>
-      <BufferedTextField
-        label={t('common:name')}
-        maxLength={MAXIMUM_NAME_LENGTH}
-        value={type.name}
-        onCommit={name => commitField(setParameter([type.id], 'name', name))}
-      />
+      <FieldRow variant="stacked" label={t('common:name')}>
+        <BufferedTextField
+          label={t('common:name')}
+          maxLength={MAXIMUM_NAME_LENGTH}
+          value={type.name}
+          onCommit={name => commitField(setParameter([type.id], 'name', name))}
+        />
+      </FieldRow>
       {elementCount > 0 && (
         <AppText variant="caption" tone="mutedForeground">
           {t('editor.usage', { count: elementCount })}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { HexColour } from '#shared/domain/display-list';
-import { AppText, BufferedTextField, Dialog, Icon, RadioItem } from '#shared/ui';
+import { AppText, BufferedTextField, Dialog, FieldRow, Icon, RadioItem } from '#shared/ui';
 import { PALETTE_ROWS, parseColourText } from '../../domain';
 import { FormSection } from '../FormSection';
 
@@ -71,16 +71,13 @@ export function ColourField(props: ColourFieldProps): React.JSX.Element {
   const { label, value } = props;
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <View className="flex-row items-center gap-3">
-      <AppText tone="mutedForeground" className="flex-1">
-        {label}
-      </AppText>
+    <FieldRow label={label}>
       <Pressable
         role="combobox"
         aria-label={label}
         aria-valuetext={value}
         onPress={() => setIsOpen(true)}
-        className="min-h-[46px] min-w-40 flex-row items-center gap-2 rounded-control border border-border bg-card px-2 active:opacity-60"
+        className="min-h-[46px] flex-row items-center gap-2 rounded-control border border-border bg-card px-2 active:opacity-60"
       >
         <View
           className="h-7 w-10 rounded-md border border-border"
@@ -92,6 +89,6 @@ export function ColourField(props: ColourFieldProps): React.JSX.Element {
         <Icon icon={ChevronDown} tone="mutedForeground" size={16} />
       </Pressable>
       {isOpen && <ColourDialog {...props} onClose={() => setIsOpen(false)} />}
-    </View>
+    </FieldRow>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTextContext } from '#features/canvas';
 import type { Material, RecordReader } from '#features/model/domain';
-import { AppText, LengthField, Slider } from '#shared/ui';
+import { FieldRow, LengthField, Slider } from '#shared/ui';
 import { findMaterialTexture } from '../../domain';
 import type { MaterialForm } from '../../hooks/useMaterialForm';
 import { ColourField } from '../pickers/ColourField';
@@ -27,18 +27,13 @@ export function AppearanceTab({ material, records, form }: AppearanceTabProps): 
     <>
       <TextureSection texture={texture} records={records} form={form} />
       {texture && (
-        <View className="flex-row items-center gap-3">
-          <AppText tone="mutedForeground" className="flex-1">
-            {t('imageWidth')}
-          </AppText>
-          <View className="w-40">
-            <LengthField
-              label={t('imageWidth')}
-              value={texture.widthMm * material.textureScale}
-              onCommit={form.commitTextureWidth}
-            />
-          </View>
-        </View>
+        <FieldRow label={t('imageWidth')}>
+          <LengthField
+            label={t('imageWidth')}
+            value={texture.widthMm * material.textureScale}
+            onCommit={form.commitTextureWidth}
+          />
+        </FieldRow>
       )}
       <ColourField
         label={t('tint')}

@@ -5,7 +5,7 @@ import { useCommandRunner } from '#features/editor';
 import { copyToLevels } from '#features/editor/application';
 import { listLevels, type Id } from '#features/model/domain';
 import { toggleIds } from '#features/tools/domain';
-import { formatLength } from '#shared/domain/units';
+import { formatLengthWithSymbol } from '#shared/domain/units';
 import { AppText, Button, Dialog, showToast, SwitchRow, useUnitFormat } from '#shared/ui';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
 
@@ -85,7 +85,7 @@ export function CopyToLevelsDialog({ ids, onClose }: CopyToLevelsDialogProps): R
           <SwitchRow
             key={id}
             label={name}
-            description={formatLength(elevation, format)}
+            description={formatLengthWithSymbol(elevation, format)}
             isOn={levelIds.includes(id)}
             onChange={() => setLevelIds(toggleIds(levelIds, [id]))}
           />

@@ -23,8 +23,8 @@ import {
   Dialog,
   DialogActions,
   EmptyState,
+  FieldRow,
   Select,
-  StackedField,
   useUnitFormat,
 } from '#shared/ui';
 import { useUnderlayPlacement, type UnderlayPlacement } from '../../hooks/useUnderlayPlacement';
@@ -132,8 +132,8 @@ function LevelField({ levelId, levelChoices, setLevelId }: UnderlayPlacement): R
   const { t } = useTranslation('elements');
   const label = t('parameters.level');
   return (
-    <StackedField label={label}>
+    <FieldRow variant="stacked" label={label}>
       <Select label={label} choices={levelChoices} value={levelId} onChange={setLevelId} />
-    </StackedField>
+    </FieldRow>
   );
 }

@@ -8,7 +8,7 @@ import {
   formatVolume,
   type UnitFormat,
 } from '#shared/domain/units';
-import { AppText, useUnitFormat } from '#shared/ui';
+import { AppText, useIsSingleColumn, useUnitFormat } from '#shared/ui';
 import type { ParameterRow } from '../../domain';
 
 const FORMATTERS: Partial<
@@ -28,6 +28,7 @@ export function ComputedValue({
   label: string;
 }): React.JSX.Element {
   const { t } = useTranslation('workspace');
+  const isSingleColumn = useIsSingleColumn();
   const format = useUnitFormat();
   const emptyLabelKey = isMixed ? 'properties.mixed' : (parameter.emptyLabelKey ?? 'common:none');
   const choice = translateChoices(choices, t).find(candidate => candidate.value === value);
@@ -39,7 +40,10 @@ export function ComputedValue({
     return <ControlledValue text={text} controllerName={controllerName} />;
   }
   return (
-    <AppText aria-label={`${label} ${text}`} className="py-2 text-right">
+    <AppText
+      aria-label={`${label} ${text}`}
+      className={isSingleColumn ? 'pb-2' : 'py-2 text-right'}
+    >
       {text}
     </AppText>
   );
