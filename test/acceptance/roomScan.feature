@@ -32,6 +32,14 @@ Feature: Scanning a room
     When I press "Undo"
     Then "Undo" is disabled
 
+  Scenario: An origin of zero is shown as a value
+    Given a project on a device whose scanner is available
+    When I start a scan that detects 7 items
+    And I press "Done"
+    And I press "Next"
+    And I press "Place in plan"
+    Then I see "Origin Y 0"
+
   Scenario: Unchecking a wall unchecks its door
     Given a project on a device whose scanner is available
     When I start a scan that detects 7 items
