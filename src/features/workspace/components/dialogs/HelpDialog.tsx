@@ -2,12 +2,21 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Badge, Dialog, EmptyState, SectionLabel, TextField } from '#shared/ui';
+import {
+  AppText,
+  Badge,
+  Dialog,
+  EmptyState,
+  SectionLabel,
+  TextField,
+  useIsSingleColumn,
+} from '#shared/ui';
 import { listHelpSections } from '../../application';
 
 export function HelpDialog({ onClose }: { onClose: () => void }): React.JSX.Element {
   const { t } = useTranslation('workspace');
   const [query, setQuery] = useState('');
+  const isStacked = useIsSingleColumn();
   const sections = listHelpSections(query, t);
   return (
     <Dialog title={t('help.title')} onClose={onClose}>
@@ -31,10 +40,12 @@ export function HelpDialog({ onClose }: { onClose: () => void }): React.JSX.Elem
           {rows.map(({ label, input }) => (
             <View
               key={input}
-              className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-1 py-1.5"
+              className={`py-1.5 ${isStacked ? 'gap-1' : 'flex-row items-center gap-4'}`}
             >
-              <AppText className="max-w-full">{label}</AppText>
-              <Badge label={input} />
+              <AppText className={isStacked ? '' : 'flex-1'}>{label}</AppText>
+              <View className={isStacked ? '' : 'max-w-[50%]'}>
+                <Badge label={input} />
+              </View>
             </View>
           ))}
         </View>
