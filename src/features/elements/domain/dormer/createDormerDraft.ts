@@ -1,8 +1,14 @@
 import { getTotalThickness, listElementTypes } from '#features/model/domain';
 import type { Dormer, Id, RecordReader } from '#features/model/domain';
 import { findMinimumBy } from '#shared/domain/collections';
+import { getUnitSystem, MM_PER_INCH } from '#shared/domain/units';
 import { createElementBase } from '../createElementBase';
 import { getDefaultTypeId } from '../getDefaultTypeId';
+
+const DEFAULT_SIZES_MM = {
+  metric: { width: 1600, height: 1200, overhang: 150 },
+  imperial: { width: 64 * MM_PER_INCH, height: 48 * MM_PER_INCH, overhang: 6 * MM_PER_INCH },
+};
 
 /** In degrees. */
 export const DEFAULT_DORMER_SLOPES: Record<Dormer['shape'], number> = {
@@ -23,10 +29,8 @@ export function createDormerDraft(
     hostId: 'draft',
     shape,
     point: { x: 0, y: 0 },
-    width: 1600,
-    height: 1200,
+    ...DEFAULT_SIZES_MM[getUnitSystem(records.getProject().units)],
     slope: DEFAULT_DORMER_SLOPES[shape],
-    overhang: 150,
     wallTypeId: findThinnestInsulatedWallTypeId(records) ?? getDefaultTypeId(records, 'wall'),
     windowTypeId: getDefaultTypeId(records, 'window'),
   };

@@ -1,9 +1,13 @@
 import type { HostedElement, Id, RecordReader } from '#features/model/domain';
+import { getUnitSystem, MM_PER_INCH } from '#shared/domain/units';
 import { createElementBase } from '../createElementBase';
 import { readFillingType } from '../filling/readFillingType';
 import { getDefaultTypeId } from '../getDefaultTypeId';
 
-const DEFAULT_OPENING_SIZE = { width: 1000, height: 2100, sillHeight: 0 };
+const DEFAULT_OPENING_SIZES_MM = {
+  metric: { width: 1000, height: 2100 },
+  imperial: { width: 36 * MM_PER_INCH, height: 80 * MM_PER_INCH },
+};
 
 /** Returns an element with default values, which has neither its final id nor its host yet. */
 export function createHostedDraft(
@@ -18,7 +22,8 @@ export function createHostedDraft(
     offsetAlong: 0,
   };
   if (category === 'opening') {
-    return { ...fields, ...DEFAULT_OPENING_SIZE, category };
+    const size = DEFAULT_OPENING_SIZES_MM[getUnitSystem(records.getProject().units)];
+    return { ...fields, ...size, sillHeight: 0, category };
   }
   const typeId = requestedTypeId ?? getDefaultTypeId(records, category);
   const { width, height, sillHeight } = readFillingType(records, typeId);

@@ -1,8 +1,9 @@
 import { findLevelAbove, getLevelElevation } from '#features/model/domain';
 import type { Handle, Id, RecordReader, Wall } from '#features/model/domain';
 import { roundLength, WORLD_FRAME, type Point2 } from '#shared/domain/geometry';
+import { getUnitSystem, MM_PER_INCH } from '#shared/domain/units';
 
-const DEFAULT_HEIGHT_MM = 3000;
+const DEFAULT_HEIGHT_MM = { metric: 3000, imperial: 120 * MM_PER_INCH };
 
 /** An element whose top is at a height above its base, or at an offset from a level. */
 export type TopRecord = Pick<Wall, 'levelId' | 'height' | 'topConstraint'> & {
@@ -27,7 +28,10 @@ export function createStoreyTop(
         height: levelAbove.elevation - getLevelElevation(records, levelId),
         topConstraint: { kind: 'level', levelId: levelAbove.id, offset: 0 },
       }
-    : { height: DEFAULT_HEIGHT_MM, topConstraint: { kind: 'height' } };
+    : {
+        height: DEFAULT_HEIGHT_MM[getUnitSystem(records.getProject().units)],
+        topConstraint: { kind: 'height' },
+      };
 }
 
 export function getVerticalExtent(

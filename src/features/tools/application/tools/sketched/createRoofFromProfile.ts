@@ -18,8 +18,9 @@ import {
   projectOntoCurve,
 } from '#shared/domain/geometry';
 import type { Bounds2, Curve, Frame3, PathVertex } from '#shared/domain/geometry';
+import { getUnitSystem, MM_PER_INCH } from '#shared/domain/units';
 
-const VERGE_OVERHANG_MM = 300;
+const VERGE_OVERHANG_MM = { metric: 300, imperial: 12 * MM_PER_INCH };
 
 /** Walls that end farther below the profile do not decide the length of the roof. */
 const MAXIMUM_WALL_GAP_MM = 1500;
@@ -74,10 +75,11 @@ function findWallSpan(
     .map(point => projectOntoCurve(axis, point))
     .filter(({ distanceAlong }) => minX <= distanceAlong && distanceAlong <= maxX)
     .map(({ leftOffset }) => leftOffset);
+  const overhang = VERGE_OVERHANG_MM[getUnitSystem(model.getProject().units)];
   return depths.length > 0
     ? {
-        start: Math.min(...depths) - VERGE_OVERHANG_MM,
-        end: Math.max(...depths) + VERGE_OVERHANG_MM,
+        start: Math.min(...depths) - overhang,
+        end: Math.max(...depths) + overhang,
       }
     : undefined;
 }
