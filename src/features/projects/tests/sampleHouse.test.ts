@@ -1,4 +1,5 @@
 import { findRoomEnclosure, getElementGeometry, isTopAttached } from '#features/elements/domain';
+import { isBuildingBeyondElevation } from '#features/views/domain';
 import { INFINITE_BOUNDS } from '#shared/domain/geometry';
 import { completeJob } from '#shared/domain/job';
 import { createI18n } from '#shared/i18n';
@@ -29,6 +30,12 @@ describe('the sample house', () => {
     expect(listElements(model, 'room').filter(room => !findRoomEnclosure(model, room.id))).toEqual(
       [],
     );
+  });
+
+  it('lies within all its elevations', () => {
+    const views = model.listRecords('views').filter(view => isBuildingBeyondElevation(model, view));
+
+    expect(views.map(({ name }) => name)).toEqual([]);
   });
 
   it('measures the brick garden room between its walls of 360', () => {

@@ -24,8 +24,8 @@ describe('isBuildingBeyondElevation', () => {
     ['a wall that passes the marker', { wallStartY: -6000 }, true],
     ['a wall in front of the marker', { wallStartY: -3000 }, false],
     [
-      'a wall beside the elevation',
-      { wallStartY: 0, sectionLine: [2000, 9000].map(x => ({ x, y: -4000 })) },
+      'a wall beside the ground line',
+      { wallStartY: 0, groundLine: [2000, 9000].map(x => ({ x, y: 0 })) },
       true,
     ],
     ['an elevation with a far clip', { wallStartY: -6000, farClip: 3000 }, false],
