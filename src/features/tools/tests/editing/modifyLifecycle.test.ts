@@ -110,10 +110,11 @@ describe.each(CASES)(
   },
 );
 
-it('has a case for every modify tool that is not a sketch', () => {
-  const sketchToolIds = ['editSketch', 'roofEdges'];
+it('has a case for every modify tool that commits when a contact lifts', () => {
+  // Sketches commit at Done, and Calibrate at a typed distance. They have their own tests.
+  const otherToolIds = ['editSketch', 'roofEdges', 'calibrate'];
   const entries = TOOL_TABLE.filter(
-    entry => 'tool' in entry && entry.group === 'modify' && !sketchToolIds.includes(entry.id),
+    entry => 'tool' in entry && entry.group === 'modify' && !otherToolIds.includes(entry.id),
   );
 
   expect(new Set(CASES.map(({ toolId }) => toolId))).toEqual(new Set(entries.map(({ id }) => id)));

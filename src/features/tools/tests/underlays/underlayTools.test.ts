@@ -162,3 +162,51 @@ describe('the Calibrate tool', () => {
     expect(() => driver.tapPoints([0, 0])).toThrow('no underlay');
   });
 });
+
+describe('the second contact of the Calibrate tool', () => {
+  let id, initialUnderlay, idleOverlay;
+
+  beforeEach(() => {
+    id = addPhotoUnderlay(driver.editor);
+    initialUnderlay = getUnderlay(id);
+    driver.session.activateTool('calibrate');
+    driver.tapPoints([0, 0]);
+    idleOverlay = driver.getState().overlay;
+    driver.sendPointer('down', [2000, 0]);
+  });
+
+  it('shows a preview', () => {
+    expect(driver.getState().overlay).not.toEqual(idleOverlay);
+  });
+
+  it('leads to one undo step', () => {
+    driver.sendPointer('up', [2000, 0]);
+    driver.typeValues(4000);
+
+    driver.session.undo();
+
+    expect(getUnderlay(id)).toEqual(initialUnderlay);
+  });
+
+  it('returns to the first point when it is cancelled', () => {
+    driver.pressKey('Escape');
+    driver.sendPointer('up', [2000, 0]);
+
+    expect(driver.getState().promptKey).toBe('underlays:prompts.calibrateStart');
+  });
+
+  it('loses its preview when a pinch interrupts it', () => {
+    driver.sendPointer('interrupt', [2000, 0]);
+
+    expect(driver.getState().overlay).toEqual(idleOverlay);
+  });
+
+  it('can be repeated after a pinch', () => {
+    driver.sendPointer('interrupt', [2000, 0]);
+
+    driver.tapPoints([2000, 0]);
+    driver.typeValues(4000);
+
+    expect(getUnderlay(id).mmPerUnit).toBe(2 * initialUnderlay.mmPerUnit);
+  });
+});
