@@ -1,8 +1,7 @@
 import { findLevelAbove, listLevels } from '#features/model/domain';
 import type { Command, Id, Level, RecordReader } from '#features/model/domain';
 import type { Translate } from '#shared/domain/display-list';
-import { createSequentialName } from '#shared/domain/naming';
-import { completeNewLevel } from '../domain';
+import { completeNewLevel, createLevelName } from '../domain';
 
 const DEFAULT_STOREY_HEIGHT_MM = 3000;
 
@@ -17,13 +16,11 @@ export function createLevel({ elevation, translate }: LevelInput): Command<Id> {
   return transaction => {
     const { model } = transaction;
     const levels = listLevels(model);
+    const newElevation = elevation ?? calculateStackedElevation(model, levels[levels.length - 1]);
     const level = {
       id: transaction.createId(),
-      name: createSequentialName(
-        translate('datums:levelName', { number: levels.length + 1 }),
-        levels,
-      ),
-      elevation: elevation ?? calculateStackedElevation(model, levels[levels.length - 1]),
+      name: createLevelName(levels, newElevation, translate),
+      elevation: newElevation,
       order: levels.length,
       pinned: false,
     };

@@ -7,3 +7,4 @@ export * from './levelContent';
 export * from './levelDefinition';
 export * from './levelOrder';
 export * from './referencePlaneDefinition';
+export * from './createLevelName';

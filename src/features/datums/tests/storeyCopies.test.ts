@@ -68,6 +68,19 @@ describe('copying a level with its elements', () => {
     expect(listLevelNames()[2]).toBe('Roof');
   });
 
+  it.each([
+    ['Level 1', 'Level 2'],
+    ['First floor', 'Second floor'],
+    ['Workshop', 'Level 3'],
+  ])('names the storey between "%s" and the roof "%s"', (lowerName, expectedName) => {
+    commitCommand(editor, setParameter(['level-1'], 'name', lowerName));
+    commitCommand(editor, setParameter(['level-2'], 'name', 'Roof'));
+
+    copyFirstStorey();
+
+    expect(listLevelNames()).toEqual([lowerName, expectedName, 'Roof']);
+  });
+
   it.each(['Level 2', 'Roof'])('raises the roof of "%s" onto the new storey', name => {
     commitCommand(editor, setParameter(['level-2'], 'name', name));
     addFlatRoof();
