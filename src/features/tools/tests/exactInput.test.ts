@@ -24,6 +24,26 @@ describe('a typed length', () => {
     expect(driver.listBaseLines()).toEqual([[0, 0, -3000, 4000]]);
   });
 
+  it('continues the last segment after a stylus hovered to its label', () => {
+    const driver = startWall();
+    driver.tapPoints([0, 2000]);
+    driver.sendPointer('hover', [900, 2600]);
+    driver.sendPointer('leave', [900, 2600]);
+
+    expect(driver.getValue('angle')).toBeCloseTo(90);
+  });
+
+  it('keeps its label in the bar while a stylus hovers', () => {
+    const driver = startWall();
+    driver.tapPoints([0, 2000]);
+
+    driver.sendPointer('hover', [900, 2600]);
+
+    expect(driver.getState().values).toContainEqual(
+      expect.objectContaining({ key: 'length', isRepeatedInBar: true }),
+    );
+  });
+
   it('takes the angle that is typed after Tab', () => {
     const driver = startWall();
 

@@ -13,6 +13,8 @@ export interface ValueLabel {
   readonly value: number;
   /** The centre of the label in view coordinates; null to show it in the tool's bar. */
   readonly position: Point2 | null;
+  /** True to show it in the tool's bar as well as at `position`. */
+  readonly isRepeatedInBar?: boolean;
 }
 
 /** A dimension line parallel to the measured segment from `start` to `end`. */

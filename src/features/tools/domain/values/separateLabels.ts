@@ -14,7 +14,7 @@ export function separateLabels(labels: readonly ValueLabel[], mmPerPoint: number
         Math.abs(other.x - x) < LABEL_WIDTH * mmPerPoint &&
         Math.abs(other.y - y) < (LABEL_HEIGHT - 1) * mmPerPoint,
     );
-  return labels.map(({ key, kind, labelKey, value, position }) => {
+  return labels.map(({ key, kind, labelKey, value, position, isRepeatedInBar }) => {
     let freePosition = position;
     while (freePosition && isOccupied(freePosition)) {
       freePosition = { x: freePosition.x, y: freePosition.y - LABEL_HEIGHT * mmPerPoint };
@@ -22,6 +22,6 @@ export function separateLabels(labels: readonly ValueLabel[], mmPerPoint: number
     if (freePosition) {
       positions.push(freePosition);
     }
-    return { key, kind, labelKey, value, position: freePosition };
+    return { key, kind, labelKey, value, position: freePosition, isRepeatedInBar };
   });
 }

@@ -18,13 +18,15 @@ export function CanvasValues(): React.ReactNode {
   );
 }
 
-/** The values that have no position, such as an array's count. */
+/** The values under the tool's bar, such as an array's count. */
 export function BarValues(): React.JSX.Element {
-  const labels = useToolState(useShallow(state => state.values.filter(label => !label.position)));
+  const labels = useToolState(
+    useShallow(state => state.values.filter(label => !label.position || label.isRepeatedInBar)),
+  );
   return (
     <View pointerEvents="box-none" className="flex-row flex-wrap gap-x-2">
       {labels.map(label => (
-        <ValueButton key={label.key} label={label} />
+        <ValueButton key={label.key} label={{ ...label, position: null }} />
       ))}
     </View>
   );

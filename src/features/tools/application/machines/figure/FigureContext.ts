@@ -28,6 +28,7 @@ export interface FigureCursor {
   readonly dragStart?: Point2;
   /** True if the pointer is on the previous point, so that it gives no length. */
   readonly isOnPreviousPoint: boolean;
+  readonly isStylusHovering?: boolean;
 }
 
 export interface FigureProgress {

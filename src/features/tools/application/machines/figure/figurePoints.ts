@@ -27,9 +27,11 @@ export function trackPointer(
     snap.point,
     getToleranceMm('drag', pointer),
   );
-  const hasDirection = pointer.phase === 'hover' && !isOnPreviousPoint;
+  // A stylus also hovers on its way to a label, so its direction must not outlast the hover.
+  const isStylusHovering = pointer.phase === 'hover' && pointer.kind === 'stylus';
+  const hasDirection = pointer.phase === 'hover' && !isStylusHovering && !isOnPreviousPoint;
   return {
-    cursor: { snap, dragStart, isOnPreviousPoint },
+    cursor: { snap, dragStart, isOnPreviousPoint, isStylusHovering },
     direction: hasDirection ? getDirection2(previousPoint, snap.point) : context.direction,
   };
 }

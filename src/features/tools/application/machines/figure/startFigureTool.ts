@@ -32,7 +32,7 @@ function presentFigure(context: FigureContext, hasContact: boolean): ToolPresent
     ],
     values: hasContact
       ? previewValues
-      : combineValues(previewValues, listLastValues(context), curves !== undefined),
+      : combineValues(context, previewValues, curves !== undefined),
     missingValueKey: Object.keys(typedValues).length > 0 ? missingValue?.key : undefined,
     previewCommand: curves && tool.createPreviewCommand?.(curves),
     canCancel: points.length > 0 || hasContact,
@@ -43,14 +43,21 @@ function presentFigure(context: FigureContext, hasContact: boolean): ToolPresent
 
 /** Until the next figure has a size, the last one has the canvas and the next is typed in the bar. */
 function combineValues(
+  context: FigureContext,
   previewValues: ToolValue[],
-  lastValues: ToolValue[],
   hasPreview: boolean,
 ): ToolValue[] {
-  return hasPreview || lastValues.length === 0
-    ? [...previewValues, ...lastValues]
-    : [
-        ...lastValues,
-        ...previewValues.map(value => ({ ...value, position: null, dimension: undefined })),
-      ];
+  const lastValues = listLastValues(context);
+  if (lastValues.length === 0) {
+    return previewValues;
+  }
+  if (hasPreview) {
+    // The labels of a preview move with a hovering stylus, which therefore cannot tap them.
+    const isRepeatedInBar = context.cursor?.isStylusHovering;
+    return [...previewValues.map(value => ({ ...value, isRepeatedInBar })), ...lastValues];
+  }
+  return [
+    ...lastValues,
+    ...previewValues.map(value => ({ ...value, position: null, dimension: undefined })),
+  ];
 }
