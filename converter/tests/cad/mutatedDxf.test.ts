@@ -72,7 +72,7 @@ const mutationArbitrary = fc.record({
 });
 
 /** A `damaged` refusal that wraps a TypeError or RangeError would hide a defect in a handler. */
-function readUnlessRefused(text: string): CadDrawing | undefined {
+function readDrawingOrUndefined(text: string): CadDrawing | undefined {
   try {
     return readCadFile(Buffer.from(text));
   } catch (error) {
@@ -102,7 +102,7 @@ describe('a DXF with mutated groups', () => {
           groups[index] = `${parseInt(GROUPS[index], 10)}\n${value}\n`.repeat(copyCount);
         }
 
-        const drawing = readUnlessRefused(groups.join(''));
+        const drawing = readDrawingOrUndefined(groups.join(''));
 
         const numbers = drawing ? listNumbers(drawing) : [];
         expect(numbers.filter(number => !Number.isFinite(number))).toEqual([]);

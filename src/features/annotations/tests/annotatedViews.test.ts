@@ -128,11 +128,11 @@ it('redraws only the annotations that an edit affects', () => {
     viewId: 'plan-1',
     text: createTestTextContext(),
   });
-  const previousGroups = completeJob(drawing.update()).groups;
+  const previousGroups = completeJob(drawing.updateDisplayList()).groups;
 
   commitCommand(editor, setElementType([wallId], 'wall-300'));
 
-  const redrawnTexts = completeJob(drawing.update())
+  const redrawnTexts = completeJob(drawing.updateDisplayList())
     .groups.filter(
       group => group.paintOrder === PAINT_ORDER.annotationLabel && !previousGroups.includes(group),
     )

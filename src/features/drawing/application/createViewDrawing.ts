@@ -13,14 +13,14 @@ export interface ViewDrawingOptions {
 
 /** An open view. It does no work and holds no subscription until it is first used. */
 export interface ViewDrawing {
-  /** Always reflects the latest commit, whether or not `update` has run since. */
+  /** Always reflects the latest commit, whether or not `updateDisplayList` has run since. */
   readonly context: ViewContext;
   /**
    * Redraws what has changed. Unchanged groups keep their identity. If `onCutDrawn` is given, it
    * first receives the cut alone, if there is one. The job may be abandoned at any step, and must be before the next
    * one starts.
    */
-  update(onCutDrawn?: (displayList: DisplayList) => void): Job<DisplayList>;
+  updateDisplayList(onCutDrawn?: (displayList: DisplayList) => void): Job<DisplayList>;
   dispose(): void;
 }
 
@@ -28,7 +28,7 @@ export function createViewDrawing({ model, viewId, text }: ViewDrawingOptions): 
   const liveView = new LiveView(model, viewId, text);
   return {
     context: createViewContext(liveView),
-    *update(onCutDrawn) {
+    *updateDisplayList(onCutDrawn) {
       if (onCutDrawn) {
         const cutDrawing = yield* liveView.drawStage('cut');
         if (cutDrawing.groups.some(group => group.paintOrder === PAINT_ORDER.cutFill)) {

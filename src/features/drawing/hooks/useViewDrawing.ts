@@ -44,7 +44,7 @@ export function useViewDrawing({ model, viewId, text }: ViewDrawingOptions): Vie
         () => setResult(previous => previous && { ...previous, isDrawing: true }),
         BUSY_DELAY_MS,
       );
-      job = startJob(drawing.update(onCutDrawn));
+      job = startJob(drawing.updateDisplayList(onCutDrawn));
       job.outcome.then(
         outcome => {
           if (!outcome.isCancelled) {

@@ -62,18 +62,21 @@ describe('an updated drawing', () => {
       fc.property(fc.array(editArbitrary, { minLength: 1, maxLength: 4 }), edits => {
         const editor = copyHouse();
         const drawing = openView(editor.model, viewId);
-        completeJob(drawing.update());
+        completeJob(drawing.updateDisplayList());
 
         for (const { command, isUndone, stepCount } of edits) {
           editor.runTransaction(command);
-          runSteps(drawing.update(), stepCount);
+          runSteps(drawing.updateDisplayList(), stepCount);
           if (isUndone) {
             editor.undo();
           }
         }
 
         const coldDrawing = openView(createColdModel(editor), viewId);
-        expectSamePicture(completeJob(drawing.update()), completeJob(coldDrawing.update()));
+        expectSamePicture(
+          completeJob(drawing.updateDisplayList()),
+          completeJob(coldDrawing.updateDisplayList()),
+        );
       }),
       { numRuns: 10 },
     );
@@ -87,13 +90,16 @@ describe('an updated drawing', () => {
       fc.property(fc.constantFrom(0, 0.3, 2), movesArbitrary, (angle, moves) => {
         const { editor, outerWallIds, partitionIds, moveWall } = createRoomRow(angle);
         const drawing = openView(editor.model);
-        completeJob(drawing.update());
+        completeJob(drawing.updateDisplayList());
 
         for (const [wallIndex, ...distances] of moves) {
           moveWall([...outerWallIds, ...partitionIds][wallIndex], ...distances);
 
           const coldDrawing = openView(createColdModel(editor));
-          expectSamePicture(completeJob(drawing.update()), completeJob(coldDrawing.update()));
+          expectSamePicture(
+            completeJob(drawing.updateDisplayList()),
+            completeJob(coldDrawing.updateDisplayList()),
+          );
         }
       }),
       { numRuns: 10 },
@@ -107,34 +113,34 @@ describe('an updated drawing', () => {
     );
     addWall(editor, [0, 0], [5000, 0], { levelId: 'level-2' });
     const drawing = openView(editor.model, 'view');
-    completeJob(drawing.update());
+    completeJob(drawing.updateDisplayList());
 
     commitCommand(editor, setParameter(['level-2'], 'elevation', 1500));
 
-    expect(getLineLength(completeJob(drawing.update()))).toBeCloseTo(5000 + 2 * 500);
+    expect(getLineLength(completeJob(drawing.updateDisplayList()))).toBeCloseTo(5000 + 2 * 500);
   });
 
   it('keeps its groups when the view is renamed', () => {
     const editor = copyHouse();
     const drawing = openView(editor.model);
-    const [group] = listGroups(completeJob(drawing.update()), 'cutFill');
+    const [group] = listGroups(completeJob(drawing.updateDisplayList()), 'cutFill');
 
     commitCommand(editor, renameView({ viewId: 'plan-1', name: 'Ground floor' }));
 
-    expect(completeJob(drawing.update()).groups).toContain(group);
+    expect(completeJob(drawing.updateDisplayList()).groups).toContain(group);
   });
 
   it('keeps the groups that are far from an edit', () => {
     const editor = copyHouse();
     const [shedWallId] = addWallRectangle(editor, [50_000, 0], [54_000, 3000]);
     const drawing = openView(editor.model);
-    const houseGroups = completeJob(drawing.update()).groups.filter(
+    const houseGroups = completeJob(drawing.updateDisplayList()).groups.filter(
       group => group.bounds.maxX < 15_000,
     );
 
     commitCommand(editor, moveRecords([shedWallId], [0, -500]));
 
-    const { groups } = completeJob(drawing.update());
+    const { groups } = completeJob(drawing.updateDisplayList());
     expect(houseGroups).not.toEqual([]);
     expect(houseGroups.every(group => groups.includes(group))).toBe(true);
   });
@@ -145,7 +151,7 @@ describe('a live drawing', () => {
     const { model } = HOUSE.editor;
     const exportedDrawing = drawModel({ model }, model.getRecord('views', 'plan-2'));
 
-    const drawing = completeJob(openView(model, 'plan-2').update());
+    const drawing = completeJob(openView(model, 'plan-2').updateDisplayList());
 
     expect(drawing.groups.length).toBeGreaterThan(exportedDrawing.groups.length);
     expect(getLineLength(drawing)).toBeCloseTo(getLineLength(exportedDrawing), -2);
@@ -157,13 +163,15 @@ describe('a live drawing', () => {
 
     commitCommand(editor, deleteRecords(['level-2', 'plan-2']));
 
-    expect(completeJob(drawing.update()).groups).toEqual([]);
+    expect(completeJob(drawing.updateDisplayList()).groups).toEqual([]);
   });
 
   it('reports the whole cut before it draws patterns', () => {
     const onCutDrawn = jest.fn();
 
-    const drawing = completeJob(openView(HOUSE.editor.model, 'section').update(onCutDrawn));
+    const drawing = completeJob(
+      openView(HOUSE.editor.model, 'section').updateDisplayList(onCutDrawn),
+    );
 
     const [[cutDrawing]] = onCutDrawn.mock.calls;
     expect(getLineLength(cutDrawing, 'cut')).toBeCloseTo(getLineLength(drawing, 'cut'), 0);

@@ -11,11 +11,11 @@ describe('an open realistic plan', () => {
       putRecord('views', { ...model.getRecord('views', 'plan-1'), style: 'realistic' }),
     );
     const drawing = openView(editor.model);
-    const { groups: previousGroups } = completeJob(drawing.update());
+    const { groups: previousGroups } = completeJob(drawing.updateDisplayList());
 
     editor.runTransaction(setSun('plan-1', { minuteOfDay: 10 * 60 }));
 
-    const changedOrders = completeJob(drawing.update())
+    const changedOrders = completeJob(drawing.updateDisplayList())
       .groups.filter(
         group => group.paintOrder < PAINT_ORDER.datum && !previousGroups.includes(group),
       )

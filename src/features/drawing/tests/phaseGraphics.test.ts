@@ -15,7 +15,7 @@ function createPlanOfExistingWall() {
   const { editor, existing } = createRenovation();
   const wallId = addWall(existing, [0, 0], [5000, 0]);
   const drawing = createViewDrawing({ model: editor.model, viewId: 'plan-1', text });
-  completeJob(drawing.update());
+  completeJob(drawing.updateDisplayList());
   return { editor, wallId, drawing };
 }
 
@@ -27,23 +27,23 @@ function listStrokes(job) {
 
 describe('a plan of a renovation', () => {
   it('draws an existing wall in grey', () => {
-    const strokes = listStrokes(createPlanOfExistingWall().drawing.update());
+    const strokes = listStrokes(createPlanOfExistingWall().drawing.updateDisplayList());
     expect(new Set(strokes.map(stroke => stroke.colour))).toEqual(new Set(['muted']));
   });
 
   it('dashes a wall once it is demolished, and still picks it', () => {
     const { editor, wallId, drawing } = createPlanOfExistingWall();
     demolishElement(editor, wallId);
-    expect(listStrokes(drawing.update())[0].dashes).toBeDefined();
+    expect(listStrokes(drawing.updateDisplayList())[0].dashes).toBeDefined();
     expect(drawing.context.pickRecords(WALL_POINT, 10)).toEqual([wallId]);
   });
 
   it('dashes the cut for a new door that it does not show', () => {
     const { editor, wallId, drawing } = createPlanOfExistingWall();
     commitCommand(editor, updateView('plan-1', { phaseFilter: 'previousAndDemolished' }));
-    completeJob(drawing.update());
+    completeJob(drawing.updateDisplayList());
     addDoor(editor, wallId, 2500);
-    expect(listStrokes(drawing.update()).some(stroke => stroke.dashes)).toBe(true);
+    expect(listStrokes(drawing.updateDisplayList()).some(stroke => stroke.dashes)).toBe(true);
   });
 
   it('neither picks nor snaps to what its phase filter hides', () => {

@@ -31,7 +31,9 @@ beforeEach(() => {
 });
 
 function listGroups(paintOrder = PAINT_ORDER.underlayLine) {
-  return completeJob(drawing.update()).groups.filter(group => group.paintOrder === paintOrder);
+  return completeJob(drawing.updateDisplayList()).groups.filter(
+    group => group.paintOrder === paintOrder,
+  );
 }
 
 const listPrimitives = paintOrder => listGroups(paintOrder).flatMap(group => group.primitives);
@@ -46,7 +48,12 @@ describe('a plan', () => {
   it('fits the underlay of its level', () => {
     addUnderlay(editor, [WALLS]);
 
-    expect(completeJob(drawing.update()).bounds).toEqual({ minX: 0, minY: 0, maxX: 6000, maxY: 0 });
+    expect(completeJob(drawing.updateDisplayList()).bounds).toEqual({
+      minX: 0,
+      minY: 0,
+      maxX: 6000,
+      maxY: 0,
+    });
   });
 
   it('omits the underlay of another level', () => {

@@ -129,7 +129,7 @@ describe('the context of a plan', () => {
 
 describe.each([
   ['before it is drawn', () => {}],
-  ['after it is drawn', drawing => completeJob(drawing.update())],
+  ['after it is drawn', drawing => completeJob(drawing.updateDisplayList())],
 ])('the context of an elevation %s', (_name, prepareDrawing) => {
   function openElevation() {
     const room = openRoom('view');

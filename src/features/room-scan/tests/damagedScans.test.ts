@@ -33,7 +33,7 @@ function replaceValues(mutations) {
   return room;
 }
 
-const mutation = fc.tuple(
+const mutationArbitrary = fc.tuple(
   fc.constantFrom(...listPaths(SAMPLE)),
   fc.oneof(
     fc.integer({ min: -5000, max: 5000 }).map(lengthMm => lengthMm / 1000),
@@ -42,17 +42,17 @@ const mutation = fc.tuple(
   ),
 );
 
-const coordinate = fc.integer({ min: 0, max: 3000 });
-const point = fc.tuple(coordinate, coordinate);
-const item = fc
-  .tuple(point, point)
+const coordinateArbitrary = fc.integer({ min: 0, max: 3000 });
+const pointArbitrary = fc.tuple(coordinateArbitrary, coordinateArbitrary);
+const itemArbitrary = fc
+  .tuple(pointArbitrary, pointArbitrary)
   .filter(([start, end]) => Math.hypot(end[0] - start[0], end[1] - start[1]) > 100)
   .map(([start, end]) => createScanItem(start, end));
 
 describe('damaged scans', () => {
   it('are refused by the parser or else placed without an error', () => {
     fc.assert(
-      fc.property(fc.array(mutation, { minLength: 1, maxLength: 3 }), mutations => {
+      fc.property(fc.array(mutationArbitrary, { minLength: 1, maxLength: 3 }), mutations => {
         const room = replaceValues(mutations);
         const plan = ignoreRuleError(() => readPlan(room));
         fc.pre(plan?.items.length > 0);
@@ -63,18 +63,23 @@ describe('damaged scans', () => {
   });
 
   it('are placed even if walls, doors and the floor cross at random', () => {
-    const items = fc.array(item, { minLength: 1, maxLength: 8 });
+    const itemsArbitrary = fc.array(itemArbitrary, { minLength: 1, maxLength: 8 });
     fc.assert(
-      fc.property(items, items, fc.array(point, { minLength: 3 }), (walls, doors, corners) => {
-        const { model, report } = placeTestScan({
-          walls,
-          doors,
-          floors: [createScanFloor(corners)],
-        });
+      fc.property(
+        itemsArbitrary,
+        itemsArbitrary,
+        fc.array(pointArbitrary, { minLength: 3 }),
+        (walls, doors, corners) => {
+          const { model, report } = placeTestScan({
+            walls,
+            doors,
+            floors: [createScanFloor(corners)],
+          });
 
-        const doorCount = listElements(model, 'door').length;
-        expect(doorCount + report.unhostedOpenings).toBeLessThanOrEqual(doors.length);
-      }),
+          const doorCount = listElements(model, 'door').length;
+          expect(doorCount + report.unhostedOpenings).toBeLessThanOrEqual(doors.length);
+        },
+      ),
     );
   });
 });

@@ -19,9 +19,9 @@ import {
 
 const NOISE_MM = 20;
 
-const roomSize = fc.integer({ min: 1800, max: 6000 });
-const partitionThickness = fc.integer({ min: 80, max: 380 });
-const scanner = fc.record({
+const sizeArbitrary = fc.integer({ min: 1800, max: 6000 });
+const thicknessArbitrary = fc.integer({ min: 80, max: 380 });
+const noiseArbitrary = fc.record({
   angle: fc.integer({ min: 0, max: 359 }).map(degrees => (degrees * Math.PI) / 180),
   errors: fc.array(fc.integer({ min: -NOISE_MM, max: NOISE_MM }), { minLength: 37, maxLength: 37 }),
   shouldSquare: fc.boolean(),
@@ -56,7 +56,7 @@ function scanRooms(rooms, { angle, errors }) {
   };
 }
 
-function placeOneByOne(rooms, errors, shouldSquare) {
+function placeRoomsSequentially(rooms, errors, shouldSquare) {
   const editor = createScanEditor();
   for (const corners of rooms) {
     const room = scanRooms([corners], { angle: 0, errors });
@@ -66,7 +66,7 @@ function placeOneByOne(rooms, errors, shouldSquare) {
 }
 
 /** An error of `NOISE_MM` in every face changes an area by the perimeter times that error. */
-function expectAreasOf(model, rooms, faceErrorMm = NOISE_MM) {
+function expectRoomAreas(model, rooms, faceErrorMm = NOISE_MM) {
   const rings = rooms.map(corners => corners.map(createPoint));
   const expectedAreas = rings.map(ring => -getSignedArea(ring) / 1e6).sort((a, b) => a - b);
   const tolerance = (Math.max(...rings.map(getRingPerimeter)) * faceErrorMm) / 1e6;
@@ -77,8 +77,8 @@ function expectAreasOf(model, rooms, faceErrorMm = NOISE_MM) {
   );
 }
 
-const singleRoom = fc
-  .tuple(roomSize, roomSize, fc.integer({ min: 300, max: 3000 }), fc.boolean())
+const roomArbitrary = fc
+  .tuple(sizeArbitrary, sizeArbitrary, fc.integer({ min: 300, max: 3000 }), fc.boolean())
   .map(([width, depth, wing, isChamfered]) => [
     [0, 0],
     [0, depth + wing],
@@ -89,8 +89,15 @@ const singleRoom = fc
   ]);
 
 /** Two rooms of different depths side by side, with a corridor along both. */
-const corridorFlat = fc
-  .tuple(roomSize, roomSize, roomSize, roomSize, partitionThickness, partitionThickness)
+const corridorLayoutArbitrary = fc
+  .tuple(
+    sizeArbitrary,
+    sizeArbitrary,
+    sizeArbitrary,
+    sizeArbitrary,
+    thicknessArbitrary,
+    thicknessArbitrary,
+  )
   .map(([width, depth, otherWidth, otherDepth, gap, corridorGap]) => [
     listRoomCorners([0, 0], [width, depth]),
     listRoomCorners([width + gap, 0], [width + gap + otherWidth, otherDepth]),
@@ -98,8 +105,15 @@ const corridorFlat = fc
   ]);
 
 /** Four rooms, whose cross walls have different thicknesses and need not be in line. */
-const gridFlat = fc
-  .tuple(roomSize, roomSize, roomSize, partitionThickness, partitionThickness, partitionThickness)
+const gridLayoutArbitrary = fc
+  .tuple(
+    sizeArbitrary,
+    sizeArbitrary,
+    sizeArbitrary,
+    thicknessArbitrary,
+    thicknessArbitrary,
+    thicknessArbitrary,
+  )
   .map(([x, leftY, rightY, gap, leftGap, rightGap]) => [
     listRoomCorners([0, 0], [x, leftY]),
     listRoomCorners([x + gap, 0], [9000, rightY]),
@@ -107,28 +121,28 @@ const gridFlat = fc
     listRoomCorners([x + gap, rightY + rightGap], [9000, 9000]),
   ]);
 
-const flat = fc.oneof(corridorFlat, gridFlat);
+const layoutArbitrary = fc.oneof(corridorLayoutArbitrary, gridLayoutArbitrary);
 
 describe('scans with measuring errors', () => {
   it('give an L-shaped or chamfered room joined walls, its door and its area', () => {
     fc.assert(
-      fc.property(singleRoom, scanner, (corners, { shouldSquare, ...errors }) => {
+      fc.property(roomArbitrary, noiseArbitrary, (corners, { shouldSquare, ...errors }) => {
         const { model } = placeTestScan(scanRooms([corners], errors), { shouldSquare });
 
         expect(listElements(model, 'wall')).toHaveLength(corners.length);
         expect(listUnjoinedEnds(model)).toEqual([]);
         expect(listElements(model, 'door')).toHaveLength(1);
-        expectAreasOf(model, [corners]);
+        expectRoomAreas(model, [corners]);
       }),
     );
   });
 
   it('give the rooms of a flat their areas and doors, without separators', () => {
     fc.assert(
-      fc.property(flat, scanner, (rooms, { shouldSquare, ...errors }) => {
+      fc.property(layoutArbitrary, noiseArbitrary, (rooms, { shouldSquare, ...errors }) => {
         const { model } = placeTestScan(scanRooms(rooms, errors), { shouldSquare });
 
-        expectAreasOf(model, rooms);
+        expectRoomAreas(model, rooms);
         expect(listElements(model, 'door')).toHaveLength(rooms.length);
         expect(listElements(model, 'roomSeparator')).toEqual([]);
       }),
@@ -137,12 +151,12 @@ describe('scans with measuring errors', () => {
 
   it('give the same flat when its rooms are placed one by one, with floors that do not overlap', () => {
     fc.assert(
-      fc.property(flat, scanner, (rooms, { shouldSquare, errors }) => {
-        const editor = placeOneByOne(rooms, errors, shouldSquare);
+      fc.property(layoutArbitrary, noiseArbitrary, (rooms, { shouldSquare, errors }) => {
+        const editor = placeRoomsSequentially(rooms, errors, shouldSquare);
 
         const floors = listElements(editor.model, 'floor');
         const regions = floors.flatMap(floor => getSketchRegions(floor.boundary));
-        expectAreasOf(editor.model, rooms, 2 * NOISE_MM);
+        expectRoomAreas(editor.model, rooms, 2 * NOISE_MM);
         expect(listElements(editor.model, 'roomSeparator')).toEqual([]);
         expect(floors).toHaveLength(rooms.length);
         expect(getTotalArea(regions) / getTotalArea(uniteRegions(regions))).toBeCloseTo(1, 3);
@@ -159,6 +173,6 @@ describe('scans with measuring errors', () => {
     ];
     const errors = [-17, -3, -18, 0, 20, 3, -9, -2, 5, 6, 8, -17, 7, 4, -1, 14];
 
-    expectAreasOf(placeOneByOne(rooms, errors, false).model, rooms, 2 * NOISE_MM);
+    expectRoomAreas(placeRoomsSequentially(rooms, errors, false).model, rooms, 2 * NOISE_MM);
   });
 });

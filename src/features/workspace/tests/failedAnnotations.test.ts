@@ -28,7 +28,9 @@ describe('the tag of a wall that cannot be drawn', () => {
   afterEach(() => jest.restoreAllMocks());
 
   it('is drawn as one marker', () => {
-    const primitives = completeJob(drawing.update()).groups.flatMap(group => group.primitives);
+    const primitives = completeJob(drawing.updateDisplayList()).groups.flatMap(
+      group => group.primitives,
+    );
 
     expect(primitives.filter(({ stroke }) => stroke?.colour === 'error')).toHaveLength(1);
   });

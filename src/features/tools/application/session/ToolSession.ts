@@ -66,7 +66,7 @@ export interface ToolSession {
   /** Applies the entry and opens the next value. */
   advanceEntry(): void;
   /** Closes the entry; otherwise cancels the step; otherwise returns to the select tool. */
-  cancel(): void;
+  cancelStep(): void;
   finish(): void;
   undo(): void;
   redo(): void;

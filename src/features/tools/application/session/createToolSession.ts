@@ -117,7 +117,7 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
     }
   }
 
-  function cancel(): void {
+  function cancelStep(): void {
     if (keypad.entry) {
       keypad.closeEntry();
     } else if (runner.getPresentation().canCancel) {
@@ -155,7 +155,7 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
     setEntryText: publishAfter(text => keypad.setText(text)),
     confirmEntry: publishAfter(() => keypad.confirmEntry()),
     advanceEntry: publishAfter(() => keypad.advanceEntry()),
-    cancel: publishAfter(cancel),
+    cancelStep: publishAfter(cancelStep),
     finish: publishAfter(() => {
       keypad.dismissEntry();
       if (!keypad.entry && runner.getPresentation().canFinish) {
