@@ -8,11 +8,7 @@ import { nanoid } from 'nanoid';
 import { createRasterizer, createTextureEmbeddingJob } from '#features/canvas/infrastructure';
 import { createEditor } from '#features/editor/application';
 import { createExportFile, type ExportContext } from '#features/export/application';
-import {
-  DEFAULT_EXPORT_SETTINGS,
-  EXPORT_FORMATS,
-  type ExportFormat,
-} from '#features/export/domain';
+import { EXPORT_FORMATS, type ExportFormat } from '#features/export/domain';
 import type { Id, Model } from '#features/model/domain';
 import { listSchedules } from '#features/schedules/domain';
 import { SheetDrawer } from '#features/sheets/application';
@@ -55,7 +51,7 @@ export async function convertModel(
   const request = {
     drawer: new SheetDrawer(createEditor(model, nanoid), text),
     ids: selectExportedIds(model, format, options.view),
-    settings: { ...DEFAULT_EXPORT_SETTINGS, format },
+    settings: { format },
   };
   return (await createExportFile(request, await createExportContext())).content;
 }

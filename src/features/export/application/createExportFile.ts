@@ -3,7 +3,7 @@ import { writeScheduleCsv } from '#features/schedules/domain';
 import { SheetDrawer } from '#features/sheets/application';
 import type { ExportedFile } from '#shared/application/ports';
 import { createFileBaseName } from '#shared/domain/files';
-import { getRecordLayer, MIME_TYPES, scaleRunner, type ExportSettings } from '../domain';
+import { getRecordLayer, MIME_TYPES, scaleRunner, type RequestedSettings } from '../domain';
 import { writeZip } from '../domain/writeZip';
 import { drawExportPages, getPageName, type ExportPage } from './drawExportPages';
 import { writePage, writePagesAsPdf, type ExportContext } from './pageWriters';
@@ -15,7 +15,7 @@ export interface ExportRequest {
   readonly drawer: SheetDrawer;
   /** One view or schedule, or any number of sheets. */
   readonly ids: readonly Id[];
-  readonly settings: ExportSettings;
+  readonly settings: RequestedSettings;
 }
 
 export interface ExportResult extends ExportedFile {
@@ -63,7 +63,7 @@ function createCadDrawer({ editor, text }: SheetDrawer): SheetDrawer {
 
 async function writeArchive(
   pages: readonly ExportPage[],
-  settings: ExportSettings,
+  settings: RequestedSettings,
   context: ExportContext,
 ): Promise<Uint8Array> {
   const files: ExportedFile[] = [];

@@ -3,7 +3,7 @@ import type { AssetStore } from '#shared/application/ports';
 import type { DisplayList } from '#shared/domain/display-list';
 import type { Job } from '#shared/domain/job';
 import { listUsedCharacters, scaleRunner, subsetFont, writePng, writeSvg } from '../domain';
-import type { ExportSettings, FontSubset, StageRunner } from '../domain';
+import type { RequestedSettings, FontSubset, StageRunner } from '../domain';
 // The domain's index omits these two, so that Metro's inline requires load their libraries on first use.
 import { writeDxf } from '../domain/dxf/writeDxf';
 import { writePdf } from '../domain/pdf/writePdf';
@@ -31,7 +31,7 @@ export async function writePagesAsPdf(
 /** Writes a format that holds one page. */
 export async function writePage(
   page: ExportPage,
-  { format, dotsPerInch }: ExportSettings,
+  { format, dotsPerInch }: RequestedSettings,
   context: ExportContext,
 ): Promise<string | Uint8Array> {
   const { displayList } = page;

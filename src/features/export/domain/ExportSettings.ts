@@ -19,4 +19,7 @@ export interface ExportSettings {
   readonly dotsPerInch: number;
 }
 
+/** Without `dotsPerInch`, each page gets the default resolution for its size. */
+export type RequestedSettings = Pick<ExportSettings, 'format'> & Partial<ExportSettings>;
+
 export const DEFAULT_EXPORT_SETTINGS: ExportSettings = { format: 'pdf', dotsPerInch: 300 };

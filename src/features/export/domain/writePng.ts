@@ -39,10 +39,11 @@ export function selectDefaultResolution(page: Page | undefined): number {
 /** `rasterizeBounds` must be the rasterizer of `displayList`. */
 export function* writePng(
   displayList: DisplayList,
-  dotsPerInch: number,
+  requestedDotsPerInch: number | undefined,
   rasterizeBounds: Rasterizer,
 ): Job<Uint8Array> {
   const page = createPage(displayList);
+  const dotsPerInch = requestedDotsPerInch ?? selectDefaultResolution(page);
   const pixelSize = getPixelSize(page, dotsPerInch);
   const error = findPixelSizeError(pixelSize);
   if (error) {

@@ -110,7 +110,9 @@ export function useExportDialog(
     updateSettings: changes => setSettings({ ...chosenSettings, ...changes }),
     exportFile: delivery =>
       startExport(
-        isIfc ? { model: editor.model, scope: ifc.scope } : { drawer, ids, settings },
+        isIfc
+          ? { model: editor.model, scope: ifc.scope }
+          : { drawer, ids, settings: { ...chosenSettings, format: settings.format } },
         delivery,
       ),
     cancelExport,

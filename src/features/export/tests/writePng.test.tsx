@@ -32,6 +32,14 @@ describe('writePng', () => {
     expect(chunk.readUInt32BE(13)).toBe(crc32(chunk.subarray(0, 13)));
   });
 
+  it('defaults to 150 dpi for a page that is too wide at 300 dpi', async () => {
+    const png = new Uint8Array(await writePage(60, 1, undefined));
+
+    const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(png));
+
+    expect(image.width()).toBe(60 * 150);
+  });
+
   it.each([
     [12, 12],
     [30, 1],
