@@ -117,7 +117,7 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
     }
   }
 
-  function cancelStep(): void {
+  function cancelInput(): void {
     if (keypad.entry) {
       keypad.closeEntry();
     } else if (runner.getPresentation().canCancel) {
