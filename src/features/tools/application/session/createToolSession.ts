@@ -155,7 +155,7 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
     setEntryText: publishAfter(text => keypad.setText(text)),
     confirmEntry: publishAfter(() => keypad.confirmEntry()),
     advanceEntry: publishAfter(() => keypad.advanceEntry()),
-    cancelStep: publishAfter(cancelStep),
+    cancelStep: publishAfter(cancelInput),
     finish: publishAfter(() => {
       keypad.dismissEntry();
       if (!keypad.entry && runner.getPresentation().canFinish) {
