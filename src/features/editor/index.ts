@@ -1,1 +1,2 @@
+export * from './components/LargeEditProgress';
 export * from './hooks/useCommandRunner';

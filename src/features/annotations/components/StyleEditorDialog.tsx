@@ -39,16 +39,11 @@ export function StyleEditorDialog({
   const { id, name, kind } = annotationStyle;
 
   function createDuplicate(): void {
-    const result = runCommand(duplicateStyle(id));
-    if (result.isSuccess) {
-      onSelectStyle(result.value);
-    }
+    runCommand(duplicateStyle(id), onSelectStyle);
   }
 
   function deleteStyle(): void {
-    if (runCommand(deleteRecords([id])).isSuccess) {
-      onClose();
-    }
+    runCommand(deleteRecords([id]), onClose);
   }
 
   return (

@@ -20,8 +20,10 @@ export function TextDialog({ editor, draft, onClose }: TextDialogProps): React.J
   const isEmpty = text.trim() === '';
 
   function placeText(): void {
-    if (isEmpty || runCommand(createAnnotations([{ ...draft, text: text.trimEnd() }])).isSuccess) {
+    if (isEmpty) {
       onClose();
+    } else {
+      runCommand(createAnnotations([{ ...draft, text: text.trimEnd() }]), onClose);
     }
   }
 

@@ -1,5 +1,12 @@
 import { transformRecords } from '#features/editor/application';
-import { getLevelElevation, listLevels, type Command, type Id } from '#features/model/domain';
+import {
+  createBulkCommand,
+  getLevelElevation,
+  listLevels,
+  runCommandInSteps,
+  type Command,
+  type Id,
+} from '#features/model/domain';
 import { createTranslation, scale2 } from '#shared/domain/geometry';
 import {
   createDatumError,
@@ -11,26 +18,27 @@ import {
 
 /** Moves all higher levels, so that their storeys keep their heights. */
 export function setStoreyHeight({ levelId, height }: { levelId: Id; height: number }): Command {
-  return transaction => {
+  return createBulkCommand(function* (transaction) {
     validateSpacing(height);
     const elevation = getLevelElevation(transaction.model, levelId);
     const higherLevels = listLevels(transaction.model).filter(level => level.elevation > elevation);
     if (higherLevels.length === 0) {
       return;
     }
-    transformRecords(
+    const command = transformRecords(
       higherLevels.map(level => level.id),
       {
         plan: createTranslation({ x: 0, y: 0 }),
         offsetZ: elevation + height - higherLevels[0].elevation,
       },
-    )(transaction);
-  };
+    );
+    yield* runCommandInSteps(command, transaction);
+  });
 }
 
 /** Sets the distance from the previous grid. The following grids move too, and keep their bays. */
 export function setGridSpacing({ gridId, spacing }: { gridId: Id; spacing: number }): Command {
-  return transaction => {
+  return createBulkCommand(function* (transaction) {
     validateSpacing(spacing);
     const grid = transaction.model.getRecord('grids', gridId);
     const grids = listGrids(transaction.model).filter(
@@ -42,11 +50,12 @@ export function setGridSpacing({ gridId, spacing }: { gridId: Id; spacing: numbe
     }
     const signedSpacing = getGridPosition(grid) - getGridPosition(grids[index - 1]);
     const distance = (signedSpacing < 0 ? -spacing : spacing) - signedSpacing;
-    transformRecords(
+    const command = transformRecords(
       grids.slice(index).map(other => other.id),
       { plan: createTranslation(scale2(getGridNormal(grid), distance)), offsetZ: 0 },
-    )(transaction);
-  };
+    );
+    yield* runCommandInSteps(command, transaction);
+  });
 }
 
 function validateSpacing(spacing: number): void {

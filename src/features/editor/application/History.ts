@@ -5,7 +5,7 @@ const MAXIMUM_UNDO_STEP_COUNT = 200;
 
 type Step = readonly RecordChange[];
 
-/** The undo and redo stacks. `undo` and `redo` return the changes that the caller must apply. */
+/** The undo and redo stacks. */
 export class History {
   private undoSteps: Step[] = [];
   private redoSteps: Step[] = [];
@@ -34,19 +34,26 @@ export class History {
     this.redoSteps = this.redoSteps.map(rebaseStep);
   }
 
-  undo(): Step {
-    return invertRecordChanges(moveLastStep(this.undoSteps, this.redoSteps));
+  listUndoChanges(): Step {
+    return invertRecordChanges(this.undoSteps[this.undoSteps.length - 1] ?? []);
   }
 
-  redo(): Step {
-    return moveLastStep(this.redoSteps, this.undoSteps);
+  listRedoChanges(): Step {
+    return this.redoSteps[this.redoSteps.length - 1] ?? [];
+  }
+
+  recordUndo(): void {
+    moveLastStep(this.undoSteps, this.redoSteps);
+  }
+
+  recordRedo(): void {
+    moveLastStep(this.redoSteps, this.undoSteps);
   }
 }
 
-function moveLastStep(source: Step[], target: Step[]): Step {
+function moveLastStep(source: Step[], target: Step[]): void {
   const step = source.pop();
   if (step) {
     target.push(step);
   }
-  return step ?? [];
 }

@@ -1,16 +1,26 @@
 import { createStore } from 'zustand/vanilla';
 import type { Command, Id, Model, RecordChange } from '#features/model/domain';
 import { RuleError } from '#shared/domain/errors';
-import type { Editor, EditorState } from './Editor';
+import { completeJob } from '#shared/domain/job';
+import type { Editor, EditorState, TransactionOptions } from './Editor';
 import { History } from './History';
-import { createTransaction } from './transaction/createTransaction';
-import { deleteUnusedChunks } from './transaction/deleteUnusedChunks';
+import { LargeEditQueue, type Edit } from './LargeEditQueue';
+import { applyChanges } from './transaction/applyChanges';
+import { applyCommand } from './transaction/applyCommand';
 import type { TransactionResult } from './transaction/TransactionResult';
-import { updateDependents } from './transaction/updateDependents';
-import { validateTransaction } from './transaction/validateTransaction';
 
-export function createEditor(model: Model, createId: () => Id): Editor {
+interface EditorOptions {
+  /** For an editor on screen. Otherwise every edit, undo and redo is complete when its call returns. */
+  readonly shouldSliceLargeEdits?: boolean;
+}
+
+export function createEditor(
+  model: Model,
+  createId: () => Id,
+  { shouldSliceLargeEdits = false }: EditorOptions = {},
+): Editor {
   const history = new History();
+  const largeEdits = new LargeEditQueue(model);
   const store = createStore<EditorState>(() => ({
     document: model.getDocument(),
     selectedIds: [],
@@ -19,15 +29,10 @@ export function createEditor(model: Model, createId: () => Id): Editor {
   }));
 
   /** Leaves a pending edit on success, and none on failure. */
-  function applyCommand<Value>(command: Command<Value>): TransactionResult<Value> {
+  function attemptEdit<Value>(applyEdit: () => Value): TransactionResult<Value> {
     model.beginEdit();
     try {
-      const transaction = createTransaction(model, createId);
-      const value = command(transaction);
-      updateDependents(model, transaction);
-      deleteUnusedChunks(model, transaction);
-      validateTransaction(model, transaction);
-      return { isSuccess: true, value };
+      return { isSuccess: true, value: applyEdit() };
     } catch (error) {
       model.rollBackEdit();
       if (error instanceof RuleError) {
@@ -35,6 +40,53 @@ export function createEditor(model: Model, createId: () => Id): Editor {
       }
       throw error;
     }
+  }
+
+  function attemptCommand<Value>(command: Command<Value>): TransactionResult<Value> {
+    return attemptEdit(() => completeJob(applyCommand(model, command, createId)));
+  }
+
+  /** An edit that does not end in its first step is large, and starts again in the queue. */
+  function startEdit<Value>(edit: Edit<Value>): RuleError | undefined {
+    if (largeEdits.isRunning) {
+      largeEdits.addEdit(edit);
+      return undefined;
+    }
+    const result = attemptEdit<IteratorResult<unknown, Value>>(() => {
+      const job = edit.applyTo(model);
+      return shouldSliceLargeEdits ? job.next() : { done: true, value: completeJob(job) };
+    });
+    if (!result.isSuccess) {
+      return result.error;
+    }
+    const firstStep = result.value;
+    if (firstStep.done) {
+      edit.commitResult(firstStep.value);
+    } else {
+      model.rollBackEdit();
+      largeEdits.addEdit(edit);
+    }
+    return undefined;
+  }
+
+  function commitTransaction({
+    shouldExtendLastStep = false,
+    isUndoable = true,
+  }: TransactionOptions = {}): readonly RecordChange[] {
+    const { recordChanges } = model.getPendingChange();
+    if (recordChanges.length === 0) {
+      model.rollBackEdit();
+      return recordChanges;
+    }
+    if (!isUndoable) {
+      recordChanges.forEach(change => history.rebaseSteps(change));
+    } else if (shouldExtendLastStep) {
+      history.extendLastStep(recordChanges);
+    } else {
+      history.addStep(recordChanges);
+    }
+    commitEdit();
+    return recordChanges;
   }
 
   function commitEdit(): void {
@@ -49,40 +101,47 @@ export function createEditor(model: Model, createId: () => Id): Editor {
     });
   }
 
-  function replayChanges(changes: readonly RecordChange[]): void {
-    if (changes.length > 0) {
-      model.beginEdit();
-      changes.forEach(change => model.applyChange(change));
-      commitEdit();
-    }
+  /** `listChanges` is called when the replay starts, which can be after a large edit has ended. */
+  function startReplay(listChanges: () => readonly RecordChange[], recordReplay: () => void): void {
+    startEdit({
+      *applyTo(target) {
+        const changes = listChanges();
+        yield* applyChanges(target, changes);
+        return changes.length > 0;
+      },
+      commitResult: hasChanges => {
+        if (hasChanges) {
+          recordReplay();
+          commitEdit();
+        } else {
+          model.rollBackEdit();
+        }
+      },
+    });
   }
 
   return {
     model,
     definitions: model.definitions,
     store,
-    runTransaction: (command, { shouldExtendLastStep = false, isUndoable = true } = {}) => {
-      const result = applyCommand(command);
-      if (!result.isSuccess) {
-        return result;
+    largeEdits,
+    runTransaction: (command, options) => {
+      const result = attemptCommand(command);
+      if (result.isSuccess) {
+        commitTransaction(options);
       }
-      const { recordChanges } = model.getPendingChange();
-      if (recordChanges.length === 0) {
-        model.rollBackEdit();
-        return result;
-      }
-      if (!isUndoable) {
-        recordChanges.forEach(change => history.rebaseSteps(change));
-      } else if (shouldExtendLastStep) {
-        history.extendLastStep(recordChanges);
-      } else {
-        history.addStep(recordChanges);
-      }
-      commitEdit();
       return result;
     },
+    startTransaction: (command, options) =>
+      startEdit({
+        applyTo: target => applyCommand(target, command, createId),
+        commitResult: value => {
+          const recordChanges = commitTransaction(options);
+          options?.onCommit?.(value, recordChanges);
+        },
+      }),
     previewTransaction: (command, readPreview) => {
-      const result = applyCommand(command);
+      const result = attemptCommand(command);
       if (!result.isSuccess) {
         return result;
       }
@@ -93,8 +152,16 @@ export function createEditor(model: Model, createId: () => Id): Editor {
         model.rollBackEdit();
       }
     },
-    undo: () => replayChanges(history.undo()),
-    redo: () => replayChanges(history.redo()),
+    undo: () =>
+      startReplay(
+        () => history.listUndoChanges(),
+        () => history.recordUndo(),
+      ),
+    redo: () =>
+      startReplay(
+        () => history.listRedoChanges(),
+        () => history.recordRedo(),
+      ),
     setSelection: selectedIds => store.setState({ selectedIds }),
   };
 }

@@ -1,9 +1,12 @@
+import { createBulkCommand, runCommandInSteps } from '#features/model/domain';
 import type { Command, Scope } from '#features/model/domain';
 import type { Editor } from './Editor';
 
 /** Lets `command` find only the elements in `scope`, and create its own there. */
 export function runInScope<Value>(scope: Scope, command: Command<Value>): Command<Value> {
-  return transaction => command({ ...transaction, model: transaction.model.selectScope(scope) });
+  return createBulkCommand(transaction =>
+    runCommandInSteps(command, { ...transaction, model: transaction.model.selectScope(scope) }),
+  );
 }
 
 /** Returns a facade of `editor` whose model and commands have the scope that is current at each use. */
@@ -12,6 +15,8 @@ export function createScopedEditor(editor: Editor, getScope: () => Scope): Edito
     ...editor,
     runTransaction: (command, options) =>
       editor.runTransaction(runInScope(getScope(), command), options),
+    startTransaction: (command, options) =>
+      editor.startTransaction(runInScope(getScope(), command), options),
     previewTransaction: (command, readPreview) =>
       editor.previewTransaction(runInScope(getScope(), command), readPreview),
   };

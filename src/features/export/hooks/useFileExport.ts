@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { createRasterizer, createTextureEmbeddingJob } from '#features/canvas';
 import { startJob } from '#shared/application/jobs';
 import type { ShareSheet } from '#shared/application/ports';
+import { roundProgress } from '#shared/domain/job';
 import { useServices } from '#shared/services';
 import { useErrorToast } from '#shared/ui';
 import {
@@ -13,9 +14,6 @@ import {
   type IfcExportRequest,
 } from '../application';
 import type { StageRunner } from '../domain';
-
-/** Each change of the progress renders the dialog, so it advances in steps. */
-const PROGRESS_STEP_COUNT = 50;
 
 type FileRequest = ExportRequest | IfcExportRequest;
 
@@ -51,9 +49,7 @@ export function useFileExport(onExported: (file: ExportResult) => void): FileExp
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   function createFile(request: FileRequest, signal: AbortSignal): Promise<ExportResult> {
-    const runJob = createJobRunner(signal, value =>
-      setProgress(Math.round(value * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT),
-    );
+    const runJob = createJobRunner(signal, value => setProgress(roundProgress(value)));
     if ('scope' in request) {
       return createIfcFile(request, { fileConverter, runJob, signal });
     }

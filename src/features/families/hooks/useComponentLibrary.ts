@@ -78,21 +78,18 @@ export function useComponentLibrary({
       editor: getEditor(entry),
       selectType,
       addType: () => {
-        const result = runCommand(transaction => {
+        runCommand(transaction => {
           importEntry(transaction);
           return duplicateType(type.id)(transaction);
-        });
-        if (result.isSuccess) {
-          selectType(result.value);
-        }
+        }, selectType);
       },
       placeType: () => {
         // Closing first commits the text of a focused field.
         onClose();
         runAfterOverlayCloses(() => {
-          if (runCommand(importEntry).isSuccess) {
+          runCommand(importEntry, () => {
             onPlace(entry.category, type.id);
-          }
+          });
         });
       },
     };

@@ -26,10 +26,7 @@ export function useTypeEditor({
   const { findRefusal, runCommand } = useCommandRunner(editor);
   return {
     duplicateEditedType: () => {
-      const result = runCommand(duplicateType(type.id));
-      if (result.isSuccess) {
-        onSelectType(result.value);
-      }
+      runCommand(duplicateType(type.id), onSelectType);
     },
     deleteEditedType: () => {
       const refusal = findRefusal(deleteType(type.id));

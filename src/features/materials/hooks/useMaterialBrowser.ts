@@ -47,10 +47,7 @@ export function useMaterialBrowser(editor: Editor): MaterialBrowserModel {
   }
 
   function selectCreatedMaterial(command: Command<Id>): void {
-    const result = runCommand(command);
-    if (result.isSuccess) {
-      selectMaterial(result.value);
-    }
+    runCommand(command, selectMaterial);
   }
 
   function removeMaterial({ id, name }: Material): void {
@@ -61,9 +58,11 @@ export function useMaterialBrowser(editor: Editor): MaterialBrowserModel {
           ? [...users.slice(0, MAXIMUM_NAMED_USER_COUNT), '…']
           : users;
       showToast(t('model:errors.recordInUse', { dependents: namedUsers.join(', ') }), 'error');
-    } else if (runCommand(deleteMaterial(id)).isSuccess) {
-      selectMaterial(findDefaultId());
-      showToast(t('deleted', { name }));
+    } else {
+      runCommand(deleteMaterial(id), () => {
+        selectMaterial(findDefaultId());
+        showToast(t('deleted', { name }));
+      });
     }
   }
 

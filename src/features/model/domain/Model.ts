@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { EMPTY_BOUNDS, mergeBounds3, type Bounds3 } from '#shared/domain/geometry';
-import type { Job } from '#shared/domain/job';
-import type { DefinitionTable } from './definition';
+import { scaleProgress, type Job } from '#shared/domain/job';
+import { processEditItems, type DefinitionTable } from './definition';
 import { DerivationCache } from './derivation';
 import type { AnyDerivation, Derivation, ModelChange, ObservableModel } from './derivation';
 import {
@@ -17,6 +17,7 @@ import {
   type ElementIndex,
 } from './indexes/ElementIndex';
 import type { ReferenceIndex } from './indexes/ReferenceIndex';
+import { PendingEdit } from './PendingEdit';
 import type {
   Category,
   Element,
@@ -30,13 +31,6 @@ import type {
 import { isElementInScope, type Scope } from './scope';
 import { ScopeTable } from './scope/ScopeTable';
 
-interface PendingEdit {
-  readonly previousDocument: Document;
-  /** The net change of each record. */
-  readonly changes: Map<Id, RecordChange>;
-  readonly previousExtents: Map<Id, ElementExtent | undefined>;
-}
-
 interface ModelIndexes {
   readonly references: ReferenceIndex;
   readonly elements: ElementIndex;
@@ -49,12 +43,14 @@ export class Model extends RecordReader implements ObservableModel {
   private readonly listeners = new Set<(change: ModelChange) => void>();
   /** The records that have been read. On Hermes a `Map` is 15 times faster than a table. */
   private readonly foundEntries = new Map<Id, { table: TableName; record: ModelRecord }>();
+  /** Changed records whose elements are indexed again before the next search or derivation. */
+  private readonly unindexedIds = new Set<Id>();
   private pendingEdit?: PendingEdit;
 
   constructor(
     document: Document,
     readonly definitions: DefinitionTable,
-    readonly indexes: ModelIndexes,
+    public indexes: ModelIndexes,
   ) {
     super(document);
   }
@@ -102,11 +98,13 @@ export class Model extends RecordReader implements ObservableModel {
   }
 
   searchElementIds(bounds: Bounds3, categories?: readonly Category[]): Id[] {
+    this.updateIndex();
     this.cache.trackSpatialQuery({ bounds, categories });
     return this.indexes.elements.search(bounds, categories);
   }
 
   measureElements(elements: readonly Element[]): Bounds3 {
+    this.updateIndex();
     const bounds = elements
       .map(({ id }) => this.indexes.elements.getBounds(id))
       .reduce(mergeBounds3, EMPTY_BOUNDS);
@@ -117,6 +115,7 @@ export class Model extends RecordReader implements ObservableModel {
   }
 
   derive<Value>(derivation: Derivation<Value>, key: string): Value {
+    this.updateIndex();
     return this.cache.getValue(this, derivation, key);
   }
 
@@ -137,37 +136,30 @@ export class Model extends RecordReader implements ObservableModel {
     if (this.pendingEdit) {
       throw new Error('beginEdit was called while another edit is pending');
     }
-    this.pendingEdit = {
-      previousDocument: this.document,
-      changes: new Map(),
-      previousExtents: new Map(),
-    };
+    this.pendingEdit = new PendingEdit(this.document);
     this.cache.begin();
   }
 
   applyChange(change: RecordChange): void {
-    const { changes } = this.getPendingEdit();
     const { table, id } = change;
-    const before = changes.has(id) ? changes.get(id)?.before : change.before;
-    if (before === change.after) {
-      changes.delete(id);
-    } else {
-      changes.set(id, { ...change, before });
-    }
-
+    this.getPendingEdit().addChange(change);
     this.document = applyRecordChange(this.document, change);
     this.foundEntries.delete(id);
-    this.cache.invalidateReaders(id);
-    this.cache.invalidateReaders(`table:${table}`);
+    this.unindexedIds.add(id);
+    this.invalidateReaders(id);
+    this.invalidateReaders(`table:${table}`);
     for (const referencedId of this.indexes.references.applyChange(change)) {
-      this.cache.invalidateReaders(`dependents:${referencedId}`);
+      this.invalidateReaders(`dependents:${referencedId}`);
     }
-    this.indexes.references
-      .collectAffectedIds([id])
-      .forEach(affectedId => this.reindexElement(affectedId));
+  }
+
+  /** Indexes the changes so far, which the next search or derivation would do in one step. */
+  updateIndexInSteps(): Job<void> {
+    return processEditItems(this.takeUnindexedIds(), id => this.reindexElement(id));
   }
 
   getPendingChange(): ModelChange {
+    this.updateIndex();
     const invalidatedEntries = this.cache.listInvalidatedEntries();
     return {
       recordChanges: Array.from(this.getPendingEdit().changes.values()),
@@ -182,9 +174,9 @@ export class Model extends RecordReader implements ObservableModel {
 
   /** Returns the bounds of the elements that the pending edit affects, before and after it. */
   getPendingBounds(): Bounds3 {
-    return Array.from(this.getPendingEdit().previousExtents, ([id, previousExtent]) =>
-      mergeBounds3(previousExtent?.bounds ?? EMPTY_BOUNDS, this.indexes.elements.getBounds(id)),
-    ).reduce(mergeBounds3, EMPTY_BOUNDS);
+    this.updateIndex();
+    const extents = Array.from(this.getPendingEdit().mergedExtents.values());
+    return extents.map(extent => extent.bounds).reduce(mergeBounds3, EMPTY_BOUNDS);
   }
 
   commitEdit(): void {
@@ -201,9 +193,35 @@ export class Model extends RecordReader implements ObservableModel {
       this.indexes.references.applyChange(change);
     }
     previousExtents.forEach((extent, id) => this.indexes.elements.replaceExtent(id, extent));
+    this.unindexedIds.clear();
     this.document = previousDocument;
     this.cache.rollBack();
     this.pendingEdit = undefined;
+  }
+
+  /** Returns a model with its own indexes and an empty cache, whose edits no reader of this one sees. */
+  *createWorkingCopy(): Job<Model> {
+    const references = yield* scaleProgress(this.indexes.references.createCopy(), 0, 0.3);
+    const elements = yield* scaleProgress(this.indexes.elements.createCopy(), 0.3, 1);
+    return new Model(this.document, this.definitions, { references, elements });
+  }
+
+  /** Makes the pending edit of `workingCopy` that of this model. The copy must not be used again. */
+  adoptEdit(workingCopy: Model): void {
+    const edit = workingCopy.getPendingEdit();
+    if (edit.previousDocument !== this.document) {
+      throw new Error('workingCopy was created from another version of the document');
+    }
+    this.beginEdit();
+    this.pendingEdit = edit;
+    this.document = workingCopy.document;
+    this.indexes = workingCopy.indexes;
+    workingCopy.unindexedIds.forEach(id => this.unindexedIds.add(id));
+    edit.changes.forEach(({ id }) => this.foundEntries.delete(id));
+    edit.invalidatedKeys.forEach(key => this.cache.invalidateReaders(key));
+    edit.mergedExtents.forEach(({ bounds, category }) =>
+      this.cache.invalidateSpatialQueries(bounds, category),
+    );
   }
 
   private findUntrackedRecord<Table extends TableName>(
@@ -228,8 +246,27 @@ export class Model extends RecordReader implements ObservableModel {
     return this.pendingEdit;
   }
 
+  private invalidateReaders(key: string): void {
+    this.getPendingEdit().invalidatedKeys.add(key);
+    this.cache.invalidateReaders(key);
+  }
+
+  private updateIndex(): void {
+    if (this.unindexedIds.size > 0) {
+      this.takeUnindexedIds().forEach(id => this.reindexElement(id));
+    }
+  }
+
+  /** Includes their direct and indirect dependents. */
+  private takeUnindexedIds(): Id[] {
+    const ids = Array.from(this.indexes.references.collectAffectedIds(this.unindexedIds));
+    this.unindexedIds.clear();
+    return ids;
+  }
+
   private reindexElement(id: Id): void {
-    const { previousExtents } = this.getPendingEdit();
+    const edit = this.getPendingEdit();
+    const { previousExtents } = edit;
     const extent = this.calculateExtent(id);
     const previousExtent = this.indexes.elements.replaceExtent(id, extent);
     if (!previousExtents.has(id)) {
@@ -238,6 +275,7 @@ export class Model extends RecordReader implements ObservableModel {
     const changedExtents = isEqual(previousExtent, extent) ? [extent] : [previousExtent, extent];
     for (const changedExtent of changedExtents) {
       if (changedExtent) {
+        edit.addExtent(changedExtent);
         this.cache.invalidateSpatialQueries(changedExtent.bounds, changedExtent.category);
       }
     }

@@ -18,7 +18,7 @@ export function createProjectSession(
   services: ProjectServices,
   recovery?: Recovery,
 ): ProjectSession {
-  const editor = createEditor(model, services.createId);
+  const editor = createEditor(model, services.createId, { shouldSliceLargeEdits: true });
   const store = createStore<SaveState>(() => ({
     status: recovery?.entries ? 'unsaved' : 'saved',
     savedAt: initialRevision.modifiedAt,

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { roundProgress } from '#shared/domain/job';
 import { runAfterOverlayCloses, useErrorToast } from '#shared/ui';
 import { JobRunner, type ProjectTaskContext } from '../application';
 import { useProjectsContext } from './ProjectsContext';
@@ -66,9 +67,4 @@ export function useProjectTask(): ProjectTask {
       visibleTitle === undefined ? undefined : { title: visibleTitle, progress, cancel: endTask },
     runTask,
   };
-}
-
-/** Steps of 5% limit a job to 20 renders. */
-function roundProgress(progress: number): number {
-  return Math.round(progress * 20) / 20;
 }

@@ -19,6 +19,8 @@ export function useSaveBeforeLeaving(
 ): BlockedNavigation | undefined {
   const navigation = useNavigation();
   const isSaved = useStore(session.store, ({ status }) => status === 'saved');
+  const { largeEdits } = session.editor;
+  const isEditing = useStore(largeEdits.store, ({ progress }) => progress !== undefined);
   const [blocked, setBlocked] = useState<{ action: NavigationAction; cause: BlockingCause }>();
   const isClosing = useRef(false);
 
@@ -36,9 +38,17 @@ export function useSaveBeforeLeaving(
     }
   }
 
-  usePreventRemove(!isSaved || hasUnfinishedSketch, ({ data: { action } }) =>
-    hasUnfinishedSketch ? setBlocked({ action, cause: 'unfinishedSketch' }) : closeSession(action),
-  );
+  usePreventRemove(!isSaved || hasUnfinishedSketch || isEditing, ({ data: { action } }) => {
+    // Pressing Back commits the focused field. If that edit is large, leaving would cancel it.
+    if (largeEdits.isRunning) {
+      return;
+    }
+    if (hasUnfinishedSketch) {
+      setBlocked({ action, cause: 'unfinishedSketch' });
+    } else {
+      void closeSession(action);
+    }
+  });
 
   return (
     blocked && {

@@ -39,10 +39,9 @@ export function NewSheetDialog({
   function submitInput(): void {
     const command = createSheet({ ...input, name: input.name.trim() || t('defaultName') });
     const refusal = findRefusal(command);
-    const result = refusal === undefined ? runCommand(command) : undefined;
     setNumberError(refusal);
-    if (result?.isSuccess) {
-      onCreated(result.value);
+    if (refusal === undefined) {
+      runCommand(command, onCreated);
     }
   }
 

@@ -51,10 +51,10 @@ export interface ToolEnvironment {
   readonly activeViewId?: Id;
 }
 
-/** A committed command, which a later command can replace within the same undo step. */
+/** An accepted command, which a later command can replace within the same undo step. */
 export interface Commit<Value = unknown> {
-  readonly value: Value;
-  readonly recordChanges: readonly RecordChange[];
+  /** Missing while a large edit runs, and for good if that is cancelled or refused. */
+  result?: { readonly value: Value; readonly recordChanges: readonly RecordChange[] };
 }
 
 export interface ClipboardContent {
@@ -74,7 +74,11 @@ export interface ToolHost {
   getDraft<C extends Category>(category: C): ElementOf<C>;
   getAnnotationDraft<Kind extends AnnotationKind>(kind: Kind): AnnotationOf<Kind>;
   /** Returns undefined after reporting a refusal. `replacedCommit` is reverted first. */
-  commitCommand<Value>(command: Command<Value>, replacedCommit?: Commit): Commit<Value> | undefined;
+  commitCommand<Value>(
+    command: Command<Value>,
+    replacedCommit?: Commit,
+    onCommit?: (value: Value) => void,
+  ): Commit<Value> | undefined;
   getClipboard(): ClipboardContent | undefined;
   setClipboard(content: ClipboardContent): void;
   reportRefusal(error: RuleError): void;

@@ -13,6 +13,7 @@ import type {
   RecordReader,
 } from '#features/model/domain';
 import { createTranslation } from '#shared/domain/geometry';
+import { completeJob } from '#shared/domain/job';
 import { createSequentialName } from '#shared/domain/naming';
 import { validateUniqueName } from '../domain';
 
@@ -128,10 +129,8 @@ function insertCopies(ids: readonly Id[], designOptionId: Id): Command {
     const entries = copyToClipboard(transaction, ids).entries.flatMap((entry): RecordEntry[] =>
       entry.table === 'elements' ? [{ ...entry, record: { ...entry.record, designOptionId } }] : [],
     );
-    insertTransformedCopies(transaction, entries, () => ({
-      plan: createTranslation({ x: 0, y: 0 }),
-      offsetZ: 0,
-    }));
+    const identity = { plan: createTranslation({ x: 0, y: 0 }), offsetZ: 0 };
+    completeJob(insertTransformedCopies(transaction, entries, () => identity));
   };
 }
 

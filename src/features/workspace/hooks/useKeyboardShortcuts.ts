@@ -10,12 +10,18 @@ const PAGE_COMMAND_KEYS = ['Z', 'S'];
 /** Sends keys to the tools, unless another screen, a dialog or a menu covers the workspace. */
 export function useKeyboardShortcuts(): void {
   const { hardwareInput } = useServices();
-  const { tools, store } = useWorkspace();
+  const { editor, tools, store } = useWorkspace();
   const isFocused = useIsFocused();
 
   useEffect(
     () =>
       hardwareInput.subscribeToKeys(input => {
+        if (editor.largeEdits.isRunning) {
+          if (input.key === 'Escape') {
+            editor.largeEdits.cancelEdits();
+          }
+          return;
+        }
         const isAvailable =
           store.getState().pageId === undefined ||
           (input.hasCommandModifier && PAGE_COMMAND_KEYS.includes(input.key.toUpperCase()));
@@ -23,6 +29,6 @@ export function useKeyboardShortcuts(): void {
           tools.handleKey(input);
         }
       }),
-    [hardwareInput, tools, store, isFocused],
+    [hardwareInput, editor, tools, store, isFocused],
   );
 }

@@ -56,10 +56,9 @@ export function useSceneControls(viewId: Id): SceneControlsViewModel {
 
   function saveCamera(): void {
     sceneRef.current?.storeCamera();
-    const result = runCommand(saveAsCamera(viewId, t));
-    if (result.isSuccess) {
-      showToast(t('cameraSaved', { name: model.getRecord('views', result.value).name }));
-    }
+    runCommand(saveAsCamera(viewId, t), cameraId =>
+      showToast(t('cameraSaved', { name: model.getRecord('views', cameraId).name })),
+    );
   }
 
   return {

@@ -12,8 +12,8 @@ export interface UnderlayPlacement {
   readonly levelId: Id;
   readonly levelChoices: readonly Choice<Id>[];
   setLevelId(levelId: Id): void;
-  /** Runs `insertUnderlay`, closes the dialog and shows the result. False after a refusal. */
-  placeUnderlay(insertUnderlay: Command<Id>): boolean;
+  /** Runs `insertUnderlay`, closes the dialog and shows the result. */
+  placeUnderlay(insertUnderlay: Command<Id>, onPlaced?: () => void): void;
 }
 
 export function useUnderlayPlacement(): UnderlayPlacement {
@@ -25,19 +25,19 @@ export function useUnderlayPlacement(): UnderlayPlacement {
     getWorkLevelId(editor.model.getRecord('views', viewId), editor.model),
   );
 
-  function placeUnderlay(insertUnderlay: Command<Id>): boolean {
-    const result = runCommand(transaction => {
+  function placeUnderlay(insertUnderlay: Command<Id>, onPlaced?: () => void): void {
+    const command: Command<Id> = transaction => {
       const plans = transaction.model.listRecords('views').filter(isPlanView);
       if (!plans.some(plan => plan.levelId === levelId)) {
         createLevelPlan({ levelId, kind: 'plan' })(transaction);
       }
       return insertUnderlay(transaction);
-    });
-    if (result.isSuccess) {
+    };
+    runCommand(command, underlayId => {
       store.setState({ dialog: undefined });
-      showUnderlay(workspace, result.value);
-    }
-    return result.isSuccess;
+      showUnderlay(workspace, underlayId);
+      onPlaced?.();
+    });
   }
 
   return {

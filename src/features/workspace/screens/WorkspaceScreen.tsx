@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { LargeEditProgress } from '#features/editor';
 import { ProjectSessionGuard, useProjectSession } from '#features/projects';
 import { ErrorBoundary, LengthUnitContext } from '#shared/ui';
 import { WorkspaceLayout } from '../components/WorkspaceLayout';
@@ -41,7 +42,9 @@ const WorkspaceRoot = memo(({ onSketchChange }: WorkspaceRootProps) => {
 
   return (
     <WorkspaceContext value={workspace}>
-      <WorkspaceLayout />
+      <LargeEditProgress editor={workspace.editor}>
+        <WorkspaceLayout />
+      </LargeEditProgress>
     </WorkspaceContext>
   );
 });

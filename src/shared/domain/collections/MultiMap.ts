@@ -1,3 +1,5 @@
+import { collectInBatches, runInBatches, type Job } from '../job';
+
 /** A map from each key to a set of values. */
 export class MultiMap<Key, Value> {
   private readonly sets = new Map<Key, Set<Value>>();
@@ -17,6 +19,14 @@ export class MultiMap<Key, Value> {
     }
     const previousSize = values.size;
     return values.add(value).size > previousSize;
+  }
+
+  *createCopy(): Job<MultiMap<Key, Value>> {
+    const copy = new MultiMap<Key, Value>();
+    yield* runInBatches(yield* collectInBatches(this.sets.keys()), key =>
+      copy.sets.set(key, new Set(this.sets.get(key))),
+    );
+    return copy;
   }
 
   delete(key: Key, value: Value): void {

@@ -1,6 +1,7 @@
 export * from './collectInBatches';
 export * from './Job';
 export * from './mapJobs';
+export * from './roundProgress';
 export * from './runInBatches';
 export * from './scaleProgress';
 export * from './sortInBatches';

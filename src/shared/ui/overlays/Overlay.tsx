@@ -3,6 +3,7 @@ import { Modal, Pressable, View, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useKeyboardHeight } from '../layout';
 import { ThemeProvider, useThemeName } from '../theme';
+import { BlockingTaskHost } from './BlockingTask';
 import { createOverlayQueue, OverlayQueueContext, useCanPresentOverlay } from './overlayQueue';
 import { ToastHost } from './toasts';
 
@@ -52,7 +53,10 @@ export function Overlay({
             className="flex-1"
             style={{ paddingBottom: keyboardHeight }}
           >
-            <OverlayQueueContext value={childQueue}>{children}</OverlayQueueContext>
+            <OverlayQueueContext value={childQueue}>
+              {children}
+              <BlockingTaskHost />
+            </OverlayQueueContext>
           </View>
           {isDimmed && <ToastHost />}
         </ThemeProvider>

@@ -1,3 +1,4 @@
+export { BlockingTaskProvider, type BlockingTask } from './BlockingTask';
 export * from './ConfirmDialog';
 export * from './Dialog';
 export * from './DialogActions';

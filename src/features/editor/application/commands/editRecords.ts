@@ -1,7 +1,13 @@
 import { produce, type Draft } from 'immer';
-import { findDefinition } from '#features/model/domain';
+import {
+  createBulkCommand,
+  findDefinition,
+  mapEditItems,
+  processEditItems,
+} from '#features/model/domain';
 import type { Command, Id, ModelRecord, RecordDefinition } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
+import { scaleProgress } from '#shared/domain/job';
 
 type RecordRecipe = (
   draft: Draft<ModelRecord>,
@@ -14,22 +20,29 @@ type RecordRecipe = (
  * first record is written, so each of them reads the same model.
  */
 export function editRecords(ids: readonly Id[], recipe: RecordRecipe): Command {
-  return transaction => {
-    const edits = ids
-      .flatMap(id => transaction.model.locateRecord(id) ?? [])
-      .map(entry => {
-        const definition = findDefinition(transaction.definitions, entry);
-        const before: ModelRecord = entry.record;
-        const after = produce(before, draft => {
-          recipe(draft, before, definition);
-        });
-        return { table: entry.table, definition, before, after };
-      })
-      .filter(edit => edit.after !== edit.before);
+  return createBulkCommand(function* (transaction) {
+    const entries = ids.flatMap(id => transaction.model.locateRecord(id) ?? []);
+    const recipes = mapEditItems(entries, entry => {
+      const definition = findDefinition(transaction.definitions, entry);
+      const before: ModelRecord = entry.record;
+      const after = produce(before, draft => {
+        recipe(draft, before, definition);
+      });
+      return { table: entry.table, definition, before, after };
+    });
+    const edits = (yield* scaleProgress(recipes, 0, 0.3)).filter(
+      edit => edit.after !== edit.before,
+    );
 
-    edits.forEach(edit => transaction.putRecord(edit.table, edit.after));
+    const writes = processEditItems(edits, edit => transaction.putRecord(edit.table, edit.after));
+    yield* scaleProgress(writes, 0.3, 0.6);
+    yield* scaleProgress(transaction.updateIndexInSteps(), 0.6, 0.8);
+
     const editedIds = new Set(ids);
-    edits.forEach(edit => edit.definition?.updateNeighbours?.(edit.before, transaction, editedIds));
+    const neighbourUpdates = processEditItems(edits, edit =>
+      edit.definition?.updateNeighbours?.(edit.before, transaction, editedIds),
+    );
+    yield* scaleProgress(neighbourUpdates, 0.8, 1);
     groupBy(edits, edit => edit.definition).forEach((group, definition) =>
       definition?.updateSharedNeighbours?.(
         group.map(edit => edit.before),
@@ -37,5 +50,5 @@ export function editRecords(ids: readonly Id[], recipe: RecordRecipe): Command {
         editedIds,
       ),
     );
-  };
+  });
 }

@@ -1,11 +1,11 @@
 import type { Command, Id, ParameterValue } from '#features/model/domain';
-import { applyParameterValue } from '#features/model/domain';
+import { applyParameterValue, createBulkCommand, runCommandInSteps } from '#features/model/domain';
 import { editRecords } from './editRecords';
 
 /** Sets the parameter `key` on each of the records that has it. */
 export function setParameter(ids: readonly Id[], key: string, value: ParameterValue): Command {
-  return transaction =>
-    editRecords(ids, (draft, record, definition) => {
+  return createBulkCommand(transaction => {
+    const command = editRecords(ids, (draft, record, definition) => {
       const parameter = definition?.parameters.find(
         candidate =>
           candidate.key === key && (candidate.isAvailable?.(record, transaction.model) ?? true),
@@ -13,5 +13,7 @@ export function setParameter(ids: readonly Id[], key: string, value: ParameterVa
       if (parameter) {
         applyParameterValue(parameter, draft, value, transaction.model);
       }
-    })(transaction);
+    });
+    return runCommandInSteps(command, transaction);
+  });
 }

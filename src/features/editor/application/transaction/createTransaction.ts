@@ -23,6 +23,7 @@ export function createTransaction(model: Model, createId: () => Id): Transaction
     definitions: model.definitions,
     createId,
     putRecord,
+    updateIndexInSteps: () => model.updateIndexInSteps(),
     updateRecord: (table, record, recipe) => {
       const currentRecord = model.getRecord(table, record.id) as typeof record;
       putRecord(

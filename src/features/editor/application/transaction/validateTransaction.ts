@@ -2,30 +2,36 @@ import {
   createModelError,
   findDefinition,
   listReferencedIds,
+  processEditItems,
   validateDocumentSize,
   validateElementCount,
 } from '#features/model/domain';
 import type { Id, Model, RecordChange, Transaction } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
 import type { RuleError } from '#shared/domain/errors';
+import { scaleProgress, type Job } from '#shared/domain/job';
 import { validatePinning } from './validatePinning';
 import { validateRules } from './validateRules';
 
 /** Throws a `RuleError` if the pending edit breaks a rule of a changed or dependent record. */
-export function validateTransaction(model: Model, transaction: Transaction): void {
+export function* validateTransaction(model: Model, transaction: Transaction): Job<void> {
   const { recordChanges } = model.getPendingChange();
   validateElementCount(model.getDocument().elements.size);
   if (recordChanges.some(({ table, after }) => table === 'chunks' && after)) {
     validateDocumentSize(model.getDocument());
   }
-  recordChanges.forEach(change => validateReferences(model, change));
-  recordChanges.forEach(change => validateDeletion(transaction, change));
-
-  const affectedIds = model.indexes.references.collectAffectedIds(
-    recordChanges.map(change => change.id),
+  const affectedIds = Array.from(
+    model.indexes.references.collectAffectedIds(recordChanges.map(change => change.id)),
   );
-  affectedIds.forEach(id => validatePinning(transaction, id));
-  validateRules(model, transaction.previous, Array.from(affectedIds));
+  const references = processEditItems(recordChanges, change => validateReferences(model, change));
+  const deletions = processEditItems(recordChanges, change =>
+    validateDeletion(transaction, change),
+  );
+  const pins = processEditItems(affectedIds, id => validatePinning(transaction, id));
+  yield* scaleProgress(references, 0, 0.1);
+  yield* scaleProgress(deletions, 0.1, 0.15);
+  yield* scaleProgress(pins, 0.15, 0.2);
+  yield* scaleProgress(validateRules(model, transaction.previous, affectedIds), 0.2, 1);
 }
 
 function validateDeletion(

@@ -30,10 +30,10 @@ export function ComponentImportDialog({
   const { progress, preview, error } = useComponentImport(editor, file);
 
   function addFamilies(families: readonly ImportedFamily[]): void {
-    if (runCommand(addImportedFamilies(families)).isSuccess) {
+    runCommand(addImportedFamilies(families), () => {
       onImport(families[0].family);
       onClose();
-    }
+    });
   }
 
   function renderContent(): React.JSX.Element {

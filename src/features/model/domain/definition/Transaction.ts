@@ -1,4 +1,5 @@
 import type { Draft } from 'immer';
+import type { Job } from '#shared/domain/job';
 import type { ModelReader } from '../derivation';
 import type { RecordReader } from '../document';
 import type { Id, RecordOf, TableName } from '../schema';
@@ -22,7 +23,13 @@ export interface Transaction {
   ): void;
   /** Does nothing if `id` is already deleted. */
   deleteRecord(id: Id): void;
+  /** For a bulk command: indexes its writes, which the next search would do in one step. */
+  updateIndexInSteps(): Job<void>;
 }
 
 /** A command refuses by throwing a `RuleError`. */
-export type Command<Result = void> = (transaction: Transaction) => Result;
+export interface Command<Result = void> {
+  (transaction: Transaction): Result;
+  /** The same edit in steps. See `createBulkCommand`. */
+  readonly createJob?: (transaction: Transaction) => Job<Result>;
+}

@@ -1,3 +1,4 @@
+export * from './bulkCommands';
 export * from './DefinitionTable';
 export * from './ParameterDescriptor';
 export * from './RecordDefinition';

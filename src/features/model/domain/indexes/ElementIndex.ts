@@ -1,4 +1,5 @@
 import { BoundsIndex, EMPTY_BOUNDS, type Bounds3 } from '#shared/domain/geometry';
+import { collectInBatches, runInBatches, type Job } from '#shared/domain/job';
 import { getSpatialDefinition, type DefinitionTable } from '../definition';
 import type { RecordReader } from '../document';
 import type { Category, Element, Id } from '../schema';
@@ -24,6 +25,14 @@ export function calculateElementExtent(
 export class ElementIndex {
   private readonly indexes = new Map<Category, BoundsIndex<Id>>();
   private readonly extents = new Map<Id, ElementExtent>();
+
+  *createCopy(): Job<ElementIndex> {
+    const copy = new ElementIndex();
+    yield* runInBatches(yield* collectInBatches(this.extents.keys()), id =>
+      copy.replaceExtent(id, this.extents.get(id)),
+    );
+    return copy;
+  }
 
   /** Sets or removes the extent of `id`, and returns its previous extent. */
   replaceExtent(id: Id, extent: ElementExtent | undefined): ElementExtent | undefined {

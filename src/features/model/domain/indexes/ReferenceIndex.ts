@@ -1,10 +1,15 @@
 import { MultiMap } from '#shared/domain/collections';
+import type { Job } from '#shared/domain/job';
 import { listReferencedIds, type RecordChange } from '../document';
 import type { Id } from '../schema';
 
 /** Maps each record to its dependents: the records that refer to it. */
 export class ReferenceIndex {
-  private readonly dependentIds = new MultiMap<Id, Id>();
+  constructor(private readonly dependentIds = new MultiMap<Id, Id>()) {}
+
+  *createCopy(): Job<ReferenceIndex> {
+    return new ReferenceIndex(yield* this.dependentIds.createCopy());
+  }
 
   addReference(dependentId: Id, referencedId: Id): void {
     this.dependentIds.add(referencedId, dependentId);

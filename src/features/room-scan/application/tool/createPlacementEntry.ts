@@ -142,10 +142,9 @@ class PlacementTool implements RunningTool {
   private commitScan(): void {
     const { host, request } = this;
     const scan = { ...request.scan, options: this.getOptions() };
-    const commit = host.commitCommand(placeScan(scan, this.pose, host.getEnvironment().text));
-    if (commit) {
+    const command = placeScan(scan, this.pose, host.getEnvironment().text);
+    if (host.commitCommand(command, undefined, request.onPlaced)) {
       host.activateTool('select');
-      request.onPlaced(commit.value);
     }
   }
 }

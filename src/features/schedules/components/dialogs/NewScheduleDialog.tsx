@@ -23,10 +23,7 @@ export function NewScheduleDialog({
   const [category, setCategory] = useState(SCHEDULE_CATEGORIES[0]);
 
   function addSchedule(): void {
-    const result = runCommand(createSchedule(category, t));
-    if (result.isSuccess) {
-      onCreated(result.value);
-    }
+    runCommand(createSchedule(category, t), onCreated);
   }
 
   return (

@@ -261,10 +261,11 @@ export class ToolRunner {
   private commitCommand<Value>(
     command: Command<Value>,
     replacedCommit?: Commit,
+    onCommit?: (value: Value) => void,
   ): Commit<Value> | undefined {
     this.isCommitting = true;
     try {
-      const result = runCommit(this.scopedEditor, command, replacedCommit);
+      const result = runCommit(this.scopedEditor, command, replacedCommit, onCommit);
       if (result.isSuccess) {
         return result.value;
       }
@@ -287,7 +288,7 @@ export class ToolRunner {
       getModeId: () => this.getMode()?.id ?? null,
       getDraft: category => this.getDraft(category),
       getAnnotationDraft: kind => this.annotationDrafts.createDraft(kind, view.getView().id),
-      commitCommand: (command, replacedCommit) => this.commitCommand(command, replacedCommit),
+      commitCommand: (...args) => this.commitCommand(...args),
       getClipboard: () => this.clipboard,
       setClipboard: content => {
         this.clipboard = content;

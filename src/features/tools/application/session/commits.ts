@@ -1,5 +1,7 @@
 import type { Editor, TransactionResult } from '#features/editor/application';
+import { createBulkCommand, processEditItems, runCommandInSteps } from '#features/model/domain';
 import type { Command, RecordChange, RecordReader, Transaction } from '#features/model/domain';
+import { scaleProgress, type Job } from '#shared/domain/job';
 import type { Commit } from '../ToolHost';
 
 /** Commits `command`. With `replacedCommit`, it takes that commit's place in the last undo step. */
@@ -7,43 +9,40 @@ export function runCommit<Value>(
   editor: Editor,
   command: Command<Value>,
   replacedCommit?: Commit,
+  onCommit?: (value: Value) => void,
 ): TransactionResult<Commit<Value>> {
-  const replacedChanges = replacedCommit?.recordChanges ?? [];
-  let recordChanges = replacedChanges;
-  const unsubscribe = editor.model.subscribe(change => {
-    recordChanges = mergeChanges(replacedChanges, change.recordChanges);
+  const replacedChanges = replacedCommit?.result?.recordChanges ?? [];
+  const replacement = createBulkCommand(function* (transaction) {
+    yield* scaleProgress(revertChanges(transaction, replacedChanges), 0, 0.2);
+    return yield* scaleProgress(runCommandInSteps(command, transaction), 0.2, 1);
   });
-  try {
-    const result = editor.runTransaction(
-      transaction => {
-        revertChanges(transaction, replacedChanges);
-        return command(transaction);
-      },
-      { shouldExtendLastStep: replacedChanges.length > 0 },
-    );
-    return result.isSuccess
-      ? { isSuccess: true, value: { value: result.value, recordChanges } }
-      : result;
-  } finally {
-    unsubscribe();
-  }
+  const commit: Commit<Value> = {};
+  const error = editor.startTransaction(replacement, {
+    shouldExtendLastStep: replacedChanges.length > 0,
+    onCommit: (value, changes) => {
+      commit.result = { value, recordChanges: mergeChanges(replacedChanges, changes) };
+      onCommit?.(value);
+    },
+  });
+  return error ? { isSuccess: false, error } : { isSuccess: true, value: commit };
 }
 
-/** False once `commit` is undone, or one of its records is edited. */
-export function isCommitCurrent(records: RecordReader, commit: Commit): boolean {
-  return commit.recordChanges.every(
-    ({ table, id, after }) => records.findRecord(table, id) === after,
+/** False until `commit` has a result, and once it is undone or one of its records is edited. */
+export function isCommitCurrent(records: RecordReader, { result }: Commit): boolean {
+  return (
+    result !== undefined &&
+    result.recordChanges.every(({ table, id, after }) => records.findRecord(table, id) === after)
   );
 }
 
-function revertChanges(transaction: Transaction, changes: readonly RecordChange[]): void {
-  for (const { table, id, before } of changes) {
+function revertChanges(transaction: Transaction, changes: readonly RecordChange[]): Job<void> {
+  return processEditItems(changes, ({ table, id, before }) => {
     if (before) {
       transaction.putRecord(table, before);
     } else {
       transaction.deleteRecord(id);
     }
-  }
+  });
 }
 
 function mergeChanges(

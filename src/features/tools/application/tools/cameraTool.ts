@@ -34,10 +34,10 @@ function placeCamera(
     createCamera({ levelId, eye, target, translate }),
     replacedCommit,
   );
-  if (!commit) {
+  if (!commit?.result) {
     return undefined;
   }
-  host.sendRequest({ type: 'showCamera', viewId: commit.value });
+  host.sendRequest({ type: 'showCamera', viewId: commit.result.value });
   return {
     ...figure,
     isCurrent: () => isCommitCurrent(model, commit),

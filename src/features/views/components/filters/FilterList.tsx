@@ -38,12 +38,11 @@ export function FilterList({
   function addNewFilter(): void {
     const colours = Object.values(FILTER_COLOURS);
     const colour = colours[filterIds.length % colours.length];
-    const result = runCommand(transaction => {
+    runCommand(transaction => {
       const id = createFilter({ name: t('filters.new'), colour })(transaction);
       createUpdate([...filterIds, id])(transaction);
       return id;
-    });
-    setEditedId(result.isSuccess ? result.value : undefined);
+    }, setEditedId);
   }
 
   function swapFilters(index: number, otherIndex: number): void {

@@ -57,7 +57,7 @@ export function TemplateCard({
           variant="link"
           label={t('templates.create')}
           onPress={() =>
-            setIsEditing(runCommand(createViewTemplate({ viewId, name: view.name })).isSuccess)
+            runCommand(createViewTemplate({ viewId, name: view.name }), () => setIsEditing(true))
           }
         />
       </View>

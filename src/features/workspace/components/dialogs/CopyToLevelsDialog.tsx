@@ -39,18 +39,12 @@ export function CopyToLevelsDialog({ ids, onClose }: CopyToLevelsDialogProps): R
   const targetLevels = levels.filter(level => level !== sourceLevel).reverse();
 
   function copyElements(): void {
-    const chosenLevels = levels.filter(level => levelIds.includes(level.id));
-    const message = commitField(
-      copyToLevels(
-        ids,
-        chosenLevels.map(level => level.id),
-      ),
-    );
-    setErrorMessage(message);
-    if (message === undefined) {
-      confirmationRef.current = t('selectionBar.copiedToLevels', { count: chosenLevels.length });
+    const chosenIds = levels.map(level => level.id).filter(id => levelIds.includes(id));
+    const message = commitField(copyToLevels(ids, chosenIds), () => {
+      confirmationRef.current = t('selectionBar.copiedToLevels', { count: chosenIds.length });
       onClose();
-    }
+    });
+    setErrorMessage(message);
   }
 
   return (

@@ -95,9 +95,9 @@ function PhotoStep({ photo, onClose }: StepProps & { photo: PlanPhoto }): React.
   const target = { fileName: t('import.photoName'), levelId: placement.levelId };
 
   function placePhoto(): void {
-    if (placement.placeUnderlay(insertPhotoUnderlay(photo, target))) {
+    placement.placeUnderlay(insertPhotoUnderlay(photo, target), () => {
       tools.activateTool('calibrate');
-    }
+    });
   }
 
   return (

@@ -1,7 +1,8 @@
+import { createBulkCommand, runCommandInSteps } from '#features/model/domain';
 import type { Command, Id } from '#features/model/domain';
 import { copyToClipboard } from './copyToClipboard';
 import { pasteClipboard } from './pasteClipboard';
-import { validateCopyCount } from './validateCopyCount';
+import { repeatCopy } from './repeatCopy';
 
 /**
  * Copies the elements and what they host, except for `excludedIds`, to the same place on each level.
@@ -12,13 +13,15 @@ export function copyToLevels(
   levelIds: readonly Id[],
   excludedIds: ReadonlySet<Id> = new Set(),
 ): Command<Id[]> {
-  return transaction => {
+  return createBulkCommand(transaction => {
     const elementIds = ids.filter(id => transaction.model.findRecord('elements', id));
     const { entries } = copyToClipboard(transaction, elementIds);
     const clipboard = { entries: entries.filter(({ record }) => !excludedIds.has(record.id)) };
-    validateCopyCount(transaction, clipboard.entries, levelIds.length);
-    return levelIds.flatMap(levelId =>
-      pasteClipboard({ clipboard, levelId, offset: { x: 0, y: 0 } })(transaction),
+    return repeatCopy(transaction, clipboard.entries, levelIds, levelId =>
+      runCommandInSteps(
+        pasteClipboard({ clipboard, levelId, offset: { x: 0, y: 0 } }),
+        transaction,
+      ),
     );
-  };
+  });
 }

@@ -1,4 +1,9 @@
-import type { Command, Id, ModelTransform } from '#features/model/domain';
+import {
+  createBulkCommand,
+  type Command,
+  type Id,
+  type ModelTransform,
+} from '#features/model/domain';
 import {
   convertToRadians,
   createRotation,
@@ -11,7 +16,7 @@ import type { Point2, Vector2, Vector3 } from '#shared/domain/geometry';
 import { createModifyError } from '../modifyErrors';
 import { insertTransformedCopies } from './copyRecords';
 import { copyToClipboard } from './copyToClipboard';
-import { validateCopyCount } from './validateCopyCount';
+import { repeatCopy } from './repeatCopy';
 
 const MINIMUM_ARRAY_COUNT = 2;
 const MAXIMUM_ARRAY_COUNT = 500;
@@ -55,15 +60,17 @@ function createArray(
   { ids, count }: ArrayInput,
   getTransform: (index: number) => ModelTransform,
 ): Command<Id[]> {
-  return transaction => {
+  return createBulkCommand(transaction => {
     validateArrayCount(count);
     validateStep(getTransform(1));
     const { entries } = copyToClipboard(transaction, ids);
-    validateCopyCount(transaction, entries, count - 1);
-    return Array.from({ length: count - 1 }, (_value, index) => getTransform(index + 1)).flatMap(
-      transform => insertTransformedCopies(transaction, entries, () => transform),
+    const transforms = Array.from({ length: count - 1 }, (_value, index) =>
+      getTransform(index + 1),
     );
-  };
+    return repeatCopy(transaction, entries, transforms, transform =>
+      insertTransformedCopies(transaction, entries, () => transform),
+    );
+  });
 }
 
 function validateStep({ plan, offsetZ }: ModelTransform): void {

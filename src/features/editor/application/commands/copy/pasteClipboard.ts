@@ -1,4 +1,9 @@
-import { findDefinition, listLevels, listReferencedIds } from '#features/model/domain';
+import {
+  createBulkCommand,
+  findDefinition,
+  listLevels,
+  listReferencedIds,
+} from '#features/model/domain';
 import type { Command, Id, ModelReader, RecordEntry } from '#features/model/domain';
 import { createTranslation, type Vector2 } from '#shared/domain/geometry';
 import { createModifyError } from '../modifyErrors';
@@ -22,7 +27,7 @@ export function pasteClipboard({
   viewId,
   offset,
 }: PasteInput): Command<Id[]> {
-  return transaction => {
+  return createBulkCommand(transaction => {
     const { model, definitions } = transaction;
     const copiedIds = new Set(entries.map(({ record }) => record.id));
     entries.forEach(entry => validateReferences(model, entry, copiedIds));
@@ -52,7 +57,7 @@ export function pasteClipboard({
       plan: createTranslation(offset),
       offsetZ: isHostMissing(entry) ? target.elevation - source.elevation : 0,
     }));
-  };
+  });
 }
 
 function validateReferences(

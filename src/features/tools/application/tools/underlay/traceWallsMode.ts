@@ -90,7 +90,7 @@ function findTraceTransition(host: ToolHost, pointer: ToolPointer): Transition |
       };
     },
     commit: () => {
-      host.commitCommand(command);
+      host.commitCommand<unknown>(command);
       return undefined;
     },
   };
