@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { sheetSchema, titleBlockSchema, type Sheet } from '#features/model/domain';
 import { MM_PER_INCH } from '#shared/domain/units';
-import { SectionLabel, SegmentedControl, Select, FieldRow } from '#shared/ui';
+import { FieldRow, SectionLabel, SegmentedControl, Select } from '#shared/ui';
 import { PAPER_SIDES, type SheetFormat } from '../domain';
 import { TitleBlockCard } from './TitleBlockCard';
 
@@ -48,7 +48,11 @@ export function SheetFormatFields({ format, onChange }: SheetFormatFieldsProps):
       </View>
       <View className="gap-2">
         <SectionLabel>{t('titleBlock')}</SectionLabel>
-        <View role="radiogroup" aria-label={t('titleBlock')} className="max-w-md flex-row gap-2">
+        <View
+          role="radiogroup"
+          aria-label={t('titleBlock')}
+          className="max-w-lg flex-row flex-wrap gap-2"
+        >
           {titleBlockSchema.shape.layout.options.map(layout => (
             <TitleBlockCard
               key={layout}

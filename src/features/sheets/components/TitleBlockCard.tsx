@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DisplayListPicture } from '#features/canvas';
-import { AppText, RadioItem } from '#shared/ui';
+import { AppText, RadioItem, useIsSingleColumn } from '#shared/ui';
 import {
   convertPaperGroup,
   createSheetDisplayList,
@@ -22,6 +22,7 @@ export function TitleBlockCard({
   onPress,
 }: TitleBlockCardProps): React.JSX.Element {
   const { t } = useTranslation('sheets');
+  const widthClass = useIsSingleColumn() ? 'w-[48%]' : 'flex-1';
   const label = t(`layouts.${layout}`);
   const displayList = useMemo(() => {
     // The smallest paper shows the block largest.
@@ -29,7 +30,12 @@ export function TitleBlockCard({
     return createSheetDisplayList(format, [convertPaperGroup(drawTitleBlock(format, {}, t))]);
   }, [layout, t]);
   return (
-    <RadioItem label={label} isSelected={isSelected} onPress={onPress} className="flex-1 gap-1">
+    <RadioItem
+      label={label}
+      isSelected={isSelected}
+      onPress={onPress}
+      className={`gap-1 ${widthClass}`}
+    >
       <View
         className={`aspect-[7/5] overflow-hidden rounded-md border-2 ${isSelected ? 'border-primary' : 'border-border'}`}
       >

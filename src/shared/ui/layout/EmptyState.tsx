@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Icon } from '../content';
+import { useIsShortWindow } from '../theme';
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -16,11 +17,14 @@ export function EmptyState({
   description,
   actions,
 }: EmptyStateProps): React.JSX.Element {
+  const hasIcon = !useIsShortWindow();
   return (
     <View className="grow items-center justify-center gap-2 p-6">
-      <View className="mb-3 h-16 w-16 items-center justify-center rounded-card bg-accent">
-        <Icon icon={icon} tone="accentForeground" size={30} />
-      </View>
+      {hasIcon && (
+        <View className="mb-3 h-16 w-16 items-center justify-center rounded-card bg-accent">
+          <Icon icon={icon} tone="accentForeground" size={30} />
+        </View>
+      )}
       <AppText role="heading" variant="heading" className="text-center">
         {title}
       </AppText>

@@ -4,7 +4,7 @@ import { AppText } from '../content';
 import { useFontScale, useIsPhoneWidth, useIsSingleColumn } from '../theme';
 
 const LAYOUT_CLASS_NAMES = {
-  panel: { row: 'flex-row items-center gap-2', label: 'flex-1', control: 'w-[54%]' },
+  panel: { row: 'flex-row items-center gap-2', label: 'flex-1', control: 'w-[53%]' },
   dialog: { row: 'flex-row items-center gap-3', label: '', control: 'flex-1' },
   stacked: { row: 'gap-1', label: '', control: '' },
 };

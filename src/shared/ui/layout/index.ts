@@ -4,5 +4,6 @@ export * from './ErrorBoundary';
 export * from './FloatingCard';
 export * from './Screen';
 export * from './useSafeAreaPadding';
+export * from './useIsTypingInShortWindow';
 export * from './useKeyboardHeight';
 export * from './FieldRow';

@@ -7,7 +7,7 @@ import { AppText } from '../content';
 import { IconButton } from '../controls';
 import { FloatingCard, useSafeAreaPadding } from '../layout';
 import { useFontScale, useIsPhoneWidth, useIsShortWindow } from '../theme';
-import { DialogBody } from './DialogBody';
+import { DialogBody, type DialogRows } from './DialogBody';
 import { Overlay } from './Overlay';
 
 const MAXIMUM_WIDTHS = {
@@ -20,6 +20,7 @@ interface DialogProps extends PropsWithChildren {
   onClose: () => void;
   /** The buttons below the content. A full-size dialog lays out its own. */
   actions?: ReactNode;
+  rows?: DialogRows;
   isWide?: boolean;
   /** Gives the dialog a large size that its content fills, pads and scrolls by itself. */
   isFullSize?: boolean;
@@ -31,6 +32,7 @@ export function Dialog({
   title,
   onClose,
   actions,
+  rows,
   isWide = false,
   isFullSize = false,
   onBack,
@@ -56,7 +58,7 @@ export function Dialog({
         >
           <View className={`flex-row items-center py-2 pr-2 ${onBack ? 'pl-2' : 'pl-5'}`}>
             {onBack && <IconButton label={t('actions.back')} icon={ChevronLeft} onPress={onBack} />}
-            <AppText role="heading" variant="heading" className="flex-1">
+            <AppText role="heading" variant="heading" className="flex-1 py-2">
               {title}
             </AppText>
             <IconButton
@@ -66,7 +68,13 @@ export function Dialog({
               onPress={onClose}
             />
           </View>
-          {isFullSize ? children : <DialogBody actions={actions}>{children}</DialogBody>}
+          {isFullSize ? (
+            children
+          ) : (
+            <DialogBody actions={actions} rows={rows}>
+              {children}
+            </DialogBody>
+          )}
         </FloatingCard>
       </View>
     </Overlay>

@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { useCommandRunner } from '#features/editor';
 import { createRecordChoice } from '#features/model/domain';
 import { createTaskQueue } from '#shared/application/jobs';
-import { Button, IconButton } from '#shared/ui';
+import { Button, IconButton, useIsTypingInShortWindow } from '#shared/ui';
 import { deleteType } from '../../application';
 import type { LibrarySelection } from '../../hooks/useComponentLibrary';
 import { FamilyTypeFields } from '../editor/FamilyTypeFields';
@@ -25,6 +25,7 @@ export function LibraryDetails({ selection, isInProject }: LibraryDetailsProps):
   const { entry, type, editor } = selection;
   const { t } = useTranslation('components');
   const { runCommand } = useCommandRunner(editor);
+  const shouldHideActions = useIsTypingInShortWindow();
   const [taskQueue] = useState(createTaskQueue);
   return (
     <>
@@ -52,7 +53,9 @@ export function LibraryDetails({ selection, isInProject }: LibraryDetailsProps):
           <FamilyTypeFields editor={editor} type={type} />
         </View>
       </ScrollView>
-      <View className="flex-row flex-wrap gap-2 border-t border-border px-5 py-3">
+      <View
+        className={`flex-row flex-wrap gap-2 border-t border-border px-5 py-3 ${shouldHideActions ? 'hidden' : ''}`}
+      >
         <Button label={t('library.newType')} icon={Plus} onPress={selection.addType} />
         {isInProject && (
           <IconButton
