@@ -118,6 +118,15 @@ describe('the context of a plan', () => {
     expect(listSnapRecordIds(context, 12_000, 4000)).toEqual([]);
   });
 
+  it('picks a low object before the room that it stands in', () => {
+    const { editor, context, roomId } = openRoom('plan-1');
+    const platformId = addSlab(editor, [createRectangleLoop([7000, 3000], [9000, 5000])], {
+      heightOffset: 400,
+    });
+
+    expect(context.pickRecords({ x: 8000, y: 4000 }, 50)).toEqual([platformId, roomId]);
+  });
+
   it('converts a point to the level', () => {
     expect(openRoom('plan-2').context.convertToModelPoint({ x: 1, y: 2 })).toEqual({
       x: 1,

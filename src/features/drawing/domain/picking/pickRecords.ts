@@ -15,7 +15,10 @@ import { getPolylineDistance, isPointInOutline } from './outlineQueries';
 const MINIMUM_PROBE_RADIUS_MM = 10 * DRAWING_TOLERANCE_MM;
 
 /** Cuts, symbols and datums are narrow targets, so they come before the areas around them. */
-const TARGET_RANKS = { narrow: 0, filledRegion: 1, room: 2, surface: 3 };
+const TARGET_RANKS = { narrow: 0, filledRegion: 1, surface: 2 };
+
+/** Ranks a room after the furniture and stairs in it, but before a floor of its own size. */
+const ROOM_SIZE_RATIO = 0.9;
 
 interface Hit {
   readonly recordId: Id;
@@ -105,11 +108,10 @@ function listRoomHits(source: ElementSource, point: Point2): Hit[] {
   const rooms = isPlanView(setup.view)
     ? model.searchAllScopes(getSearchBounds(setup, setup.projection.cropBounds), ['room'])
     : [];
-  return rooms
-    .filter(({ id }) =>
-      source.getViewElement(id).symbol?.regions.some(region => isPointInRegion(point, region)),
-    )
-    .map(({ id }) => ({ recordId: id, target: 'room', distance: 0, size: 0 }));
+  return rooms.flatMap(element => {
+    const hit = findRegionHit({ ...source.getViewElement(element.id), element }, point);
+    return hit ? { ...hit, size: hit.size * ROOM_SIZE_RATIO } : [];
+  });
 }
 
 function getGraphicHit({ recordId, outline, paintOrder }: ViewGraphic, point: Point2): Hit {
