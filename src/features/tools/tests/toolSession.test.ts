@@ -1,4 +1,4 @@
-import { deleteRecords } from '#features/editor/application';
+import { deleteRecords, setParameter } from '#features/editor/application';
 import { driverStepsSchema, TOOL_TABLE } from '#features/tools/application';
 import { createI18n } from '#shared/i18n';
 import { createTestDriver, openSouthElevation } from '#test/builders/createTestDriver';
@@ -114,7 +114,7 @@ describe('the session', () => {
   it('highlights the selection', () => {
     const { driver } = selectWall();
 
-    expect(driver.getState().overlay[0].contours[0]).toContainEqual({ x: 5000, y: 100 });
+    expect(driver.getState().highlight[0].contours[0]).toContainEqual({ x: 5000, y: 100 });
   });
 
   it('asks before it deletes a wall with a door', () => {
@@ -124,6 +124,15 @@ describe('the session', () => {
     driver.pressKey('Delete');
 
     expect(driver.requests).toEqual([{ type: 'confirmDelete', ids: [wallId], hostedCount: 1 }]);
+  });
+
+  it('refuses to delete a pinned wall with a door without asking', () => {
+    const { driver, wallId } = selectWall();
+    addDoor(driver.editor, wallId, 1000);
+    commitCommand(driver.editor, setParameter([wallId], 'pinned', true));
+
+    expect(() => driver.pressKey('Delete')).toThrow(/pinned/);
+    expect(driver.requests).toEqual([]);
   });
 
   it.each([

@@ -7,7 +7,9 @@ export function deleteSelection(host: ToolHost): void {
   const { editor, commitCommand, sendRequest } = host;
   const ids = listEditableIds(host);
   const hostedCount = listHostedIds(editor, ids).length;
-  if (hostedCount > 0 || ids.some(id => editor.model.findRecord('views', id))) {
+  const hasHiddenLoss = hostedCount > 0 || ids.some(id => editor.model.findRecord('views', id));
+  // A refusal, such as that of a pinned wall, is reported without asking first.
+  if (hasHiddenLoss && editor.previewTransaction(deleteRecords(ids), () => undefined).isSuccess) {
     sendRequest({ type: 'confirmDelete', ids, hostedCount });
   } else {
     commitCommand(deleteRecords(ids));
