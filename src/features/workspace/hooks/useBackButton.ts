@@ -12,10 +12,10 @@ function closeTopmostLayer({ tools, store }: Workspace): boolean {
   } else if (pageId !== undefined) {
     store.setState({ pageId: undefined });
   } else if (!entry && toolId !== 'select' && hasUnfinishedSketch) {
-    // A change of tool keeps the sketch, which `cancelStep` would discard.
+    // A change of tool keeps the sketch, which `cancelInput` would discard.
     tools.activateTool('select');
   } else if (entry || toolId !== 'select') {
-    tools.cancelStep();
+    tools.cancelInput();
   } else {
     return false;
   }

@@ -10,9 +10,11 @@ import {
   interpolate2,
   offsetCurve,
   scale2,
+  type Curve,
   type CurveEndName,
+  type Point2,
+  type Vector2,
 } from '#shared/domain/geometry';
-import type { Curve, Point2, Vector2 } from '#shared/domain/geometry';
 import { MAXIMUM_PARTITION_THICKNESS_MM, SCAN_JOIN_TOLERANCE_MM } from '../scanTolerances';
 import { getBandDistance, type WallBand } from './ScannedWall';
 

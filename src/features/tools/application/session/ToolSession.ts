@@ -29,6 +29,8 @@ export interface ToolState {
   readonly annotationDraft: Annotation | null;
   /** In view coordinates, with stroke widths, dashes and text sizes in screen points. */
   readonly overlay: readonly Primitive[];
+  /** The outlines of the selection, under `overlay`. Pointer movements do not change them. */
+  readonly highlight: readonly Primitive[];
   readonly values: readonly ValueLabel[];
   readonly entry: ValueEntry | null;
   /** The edit that a commit would make now, for the 3D view. */
@@ -66,7 +68,7 @@ export interface ToolSession {
   /** Applies the entry and opens the next value. */
   advanceEntry(): void;
   /** Closes the entry; otherwise cancels the step; otherwise returns to the select tool. */
-  cancelStep(): void;
+  cancelInput(): void;
   finish(): void;
   undo(): void;
   redo(): void;

@@ -1,10 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import type { PointerInput } from '#features/canvas/domain';
-import type { Primitive } from '#shared/domain/display-list';
-import { drawOutline } from '../../domain';
 import { buildToolState } from './buildToolState';
 import { createKeyHandler } from './createKeyHandler';
 import { EntryController } from './EntryController';
+import { SelectionHighlight } from './SelectionHighlight';
 import { ToolRunner } from './ToolRunner';
 import type { ToolSession, ToolSessionOptions, ToolState } from './ToolSession';
 
@@ -15,18 +14,18 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
     onRefusal: error => (keypad.entry ? keypad.showRefusal(error) : options.onRefusal(error)),
   });
   const keypad = new EntryController(runner);
-  let selectionHighlight: readonly Primitive[] | undefined;
+  const highlight = new SelectionHighlight({
+    onChange: () => reportErrors(publishState),
+    onError: options.onError,
+  });
   let updateDepth = 0;
   let isFrameRequested = false;
   const store = createStore<ToolState>(() => buildState());
 
   function buildState(previous?: ToolState): ToolState {
     const editorState = editor.store.getState();
-    const { view } = runner;
-    selectionHighlight ??=
-      view && runner.hasView()
-        ? editorState.selectedIds.flatMap(id => drawOutline(view.getRecordOutline(id)))
-        : [];
+    const view = runner.hasView() ? runner.view : undefined;
+    const selectionHighlight = highlight.getPrimitives(view, editorState.selectedIds);
     return buildToolState(
       { runner, editorState, entry: keypad.entry, selectionHighlight },
       previous,
@@ -127,11 +126,9 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
     }
   }
 
-  const refreshOverlay = publishAfter(() => {
-    selectionHighlight = undefined;
-  });
+  const refreshOverlay = publishAfter(() => highlight.invalidateOutlines());
 
-  const dispose = editor.store.subscribe(
+  const unsubscribe = editor.store.subscribe(
     publishAfter((state, previous) => {
       refreshOverlay();
       if (state.document !== previous.document) {
@@ -155,7 +152,7 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
     setEntryText: publishAfter(text => keypad.setText(text)),
     confirmEntry: publishAfter(() => keypad.confirmEntry()),
     advanceEntry: publishAfter(() => keypad.advanceEntry()),
-    cancelStep: publishAfter(cancelInput),
+    cancelInput: publishAfter(cancelInput),
     finish: publishAfter(() => {
       keypad.dismissEntry();
       if (!keypad.entry && runner.getPresentation().canFinish) {
@@ -176,7 +173,10 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
       runner.environment = { ...runner.environment, ...changes };
     }),
     refreshOverlay,
-    dispose,
+    dispose: () => {
+      unsubscribe();
+      highlight.invalidateOutlines();
+    },
   };
   const requestSave = (): void => options.onRequest({ type: 'save' });
   return { ...session, handleKey: createKeyHandler({ ...session, requestSave }) };

@@ -16,7 +16,7 @@ export interface KeyBinding {
 }
 
 export const KEY_BINDINGS: readonly KeyBinding[] = [
-  { labelKey: 'tools:keys.cancel', key: 'Escape', run: session => session.cancelStep() },
+  { labelKey: 'tools:keys.cancel', key: 'Escape', run: session => session.cancelInput() },
   {
     labelKey: 'tools:keys.confirm',
     key: 'Enter',

@@ -8,8 +8,8 @@ import {
   offsetCurve,
   projectOntoCurve,
   type CurveEndName,
+  type Point2,
 } from '#shared/domain/geometry';
-import type { Point2 } from '#shared/domain/geometry';
 import { updateEdge, type SketchEdge, type SketchEdges } from './SketchEdge';
 
 export function moveSketchVertex(edges: SketchEdges, vertex: Point2, target: Point2): SketchEdges {

@@ -18,7 +18,7 @@ export function ToolControls(): React.JSX.Element {
       <View className="shrink grow flex-row">
         {modeId && <ToolModeControl key={toolId} modeId={modeId} />}
       </View>
-      <Button variant="ghost" label={t('actions.cancel')} onPress={tools.cancelStep} />
+      <Button variant="ghost" label={t('actions.cancel')} onPress={tools.cancelInput} />
       <Button
         variant="primary"
         label={t('actions.done')}

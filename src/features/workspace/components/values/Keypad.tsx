@@ -35,7 +35,7 @@ export function Keypad(): React.JSX.Element | null {
       aria-label={t('keypad.title')}
       className={`absolute gap-1 p-2 ${isPhone ? 'inset-x-1 bottom-1' : 'bottom-3 right-3 w-[352px]'}`}
     >
-      <KeypadDisplay entry={entry} onClose={tools.cancelStep} />
+      <KeypadDisplay entry={entry} onClose={tools.cancelInput} />
       {fractionKeys.length > 0 && (
         <View className="flex-row gap-1">{fractionKeys.map(renderKey)}</View>
       )}
