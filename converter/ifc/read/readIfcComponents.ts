@@ -1,4 +1,4 @@
-import { IFCTYPEPRODUCT, type IfcAPI } from 'web-ifc';
+import { IFCRELDEFINESBYTYPE, IFCTYPEPRODUCT, type IfcAPI } from 'web-ifc';
 import type { ImportedComponent } from '#features/elements/domain';
 import { UNSTYLED_COLOUR, type SourceProduct } from '#features/ifc/domain';
 import { WORLD_FRAME } from '#shared/domain/geometry';
@@ -8,6 +8,7 @@ import { PartReader } from './PartReader';
 import { readStepFile } from './readStepFile';
 import { isBodyRepresentation } from './representations';
 import { readIfcModel } from './readIfcModel';
+import type { StepEntity, StepFile } from './StepFile';
 
 const NON_COMPONENT_CLASSES = ['IfcOpeningElement', 'IfcSpace', 'IfcSite'];
 
@@ -15,7 +16,8 @@ const NON_COMPONENT_CLASSES = ['IfcOpeningElement', 'IfcSpace', 'IfcSite'];
 export function readIfcComponents(api: IfcAPI, bytes: Uint8Array): ImportedComponent[] {
   const types = readTypes(api, bytes).filter(isComponent);
   const products = types.length > 0 ? types : readIfcModel(api, bytes).products.filter(isComponent);
-  return products.map(({ name, typeName, ifcClass, parts }) => ({
+  const distinctProducts = new Map(products.map(product => [getProductKey(product), product]));
+  return Array.from(distinctProducts.values(), ({ name, typeName, ifcClass, parts }) => ({
     name: name || typeName || ifcClass,
     className: ifcClass.replace(/(Type|Style)$/, ''),
     parts: parts.map(part => ({ ...part, colour: part.colour ?? UNSTYLED_COLOUR })),
@@ -26,10 +28,45 @@ function isComponent({ parts, ifcClass }: SourceProduct): boolean {
   return parts.length > 0 && !NON_COMPONENT_CLASSES.includes(ifcClass);
 }
 
+/** Equal for the copies of a type that Revit writes for each mirrored or edited occurrence. */
+function getProductKey({ name, ifcClass, parts }: SourceProduct): string {
+  const partKeys = parts.map(({ colour, triangles: { indices, positions } }) => {
+    const sizes = [0, 1, 2].map(axis => Math.round(measureAxis(positions, axis)));
+    return [colour, indices.length, ...sizes].join();
+  });
+  return [name, ifcClass, ...partKeys.sort()].join(';');
+}
+
+function measureAxis(positions: ArrayLike<number>, axis: number): number {
+  let minimum = Infinity;
+  let maximum = -Infinity;
+  for (let index = axis; index < positions.length; index += 3) {
+    minimum = Math.min(minimum, positions[index]);
+    maximum = Math.max(maximum, positions[index]);
+  }
+  return maximum - minimum;
+}
+
+/** Revit names a type "800 mm", and only its occurrences "Cabinet:800 mm:157200". */
+function readQualifiedNames(file: StepFile): Map<StepEntity, string> {
+  const names = new Map<StepEntity, string>();
+  for (const relationship of file.listEntities(IFCRELDEFINESBYTYPE)) {
+    const occurrenceName = relationship.listEntities('RelatedObjects')[0]?.getText('Name') ?? '';
+    const [familyName, typeName] = occurrenceName.split(':');
+    for (const type of relationship.listEntities('RelatingType')) {
+      if (typeName === type.getText('Name') && typeName !== familyName) {
+        names.set(type, `${familyName} ${typeName}`);
+      }
+    }
+  }
+  return names;
+}
+
 function readTypes(api: IfcAPI, bytes: Uint8Array): SourceProduct[] {
   return readStepFile(api, bytes, file => {
     const unitFactor = new FileUnits(file).lengthFactor;
     const partReader = new PartReader(file, unitFactor);
+    const qualifiedNames = readQualifiedNames(file);
     const readProduct = createProductReader(file, { unitFactor, origin: WORLD_FRAME.origin });
     return file.listEntities(IFCTYPEPRODUCT).map(type => {
       const bodyMaps = type
@@ -37,7 +74,8 @@ function readTypes(api: IfcAPI, bytes: Uint8Array): SourceProduct[] {
         .filter(map => map.listEntities('MappedRepresentation').some(isBodyRepresentation));
       // A type can have a body for each view, and one for each way that it is mirrored.
       const bodies = Array.from(partReader.readParts(bodyMaps).values());
-      return readProduct(type, bodies.find(parts => parts.length > 0) ?? []);
+      const product = readProduct(type, bodies.find(parts => parts.length > 0) ?? []);
+      return { ...product, name: qualifiedNames.get(type) ?? product.name };
     });
   });
 }
