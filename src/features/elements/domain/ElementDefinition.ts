@@ -6,7 +6,7 @@ import type {
   SpatialDefinition,
 } from '#features/model/domain';
 import type { HexColour, Primitive, TextContext } from '#shared/domain/display-list';
-import type { Bounds3, Curve, Frame3, Region, Solid } from '#shared/domain/geometry';
+import type { Bounds3, Curve, Frame3, Region, Solid, Vector3 } from '#shared/domain/geometry';
 
 /** How a view draws a solid in place of the normal graphics of its material. */
 export interface GraphicOverride {
@@ -49,6 +49,12 @@ export interface ElementGeometry {
   readonly bounds: Bounds3;
 }
 
+/** Geometry that equal elements share, and the translation that moves it to one of them. */
+export interface ElementInstance {
+  readonly prototype: ElementGeometry;
+  readonly offset: Vector3;
+}
+
 export interface GeometryContext {
   readonly model: ModelReader;
   /** Returns the geometry of another element. */
@@ -76,6 +82,8 @@ export interface CutSymbolContext {
 export interface ElementDefinition<Target> extends SpatialDefinition<Target> {
   /** Closed solids in model coordinates, which 3D, every drawing and quantities share. */
   buildSolids?(element: Target, context: GeometryContext): ElementSolid[];
+  /** The result of `buildSolids` as an instance, so that 3D meshes equal elements only once. */
+  findInstance?(element: Target, model: ModelReader): ElementInstance | undefined;
   /** Returns undefined if `phaseId` neither cuts a new opening in the element nor fills an old one. */
   findAlteration?(element: Target, model: ModelReader, phaseId: Id): Alteration | undefined;
   /** Conventional graphics in plans and ceiling plans, in model coordinates. */

@@ -8,8 +8,8 @@ import {
   type ModelReader,
 } from '#features/model/domain';
 import { ignoreRuleError, RuleError } from '#shared/domain/errors';
-import { EMPTY_BOUNDS, mergeBounds3 } from '#shared/domain/geometry';
-import type { ElementGeometry } from './ElementDefinition';
+import { createElementGeometry } from './createElementGeometry';
+import type { ElementGeometry, ElementInstance } from './ElementDefinition';
 import { getElementDefinition } from './elementDefinitions';
 
 function buildElementGeometry(
@@ -41,11 +41,18 @@ function buildSolids(model: ModelReader, element: Element): ElementGeometry['sol
   }
 }
 
-export function createElementGeometry(solids: ElementGeometry['solids']): ElementGeometry {
-  return {
-    solids,
-    bounds: solids.map(({ solid }) => solid.bounds).reduce(mergeBounds3, EMPTY_BOUNDS),
-  };
+function buildElementInstance(model: ModelReader, elementId: Id): ElementInstance | undefined {
+  const element = model.getRecord('elements', elementId);
+  const { findInstance } = getElementDefinition(element.category);
+  return findInstance?.(element, selectElementScope(model, element));
+}
+
+/** Cached, and much smaller than the geometry. Undefined if the element cannot share its solids. */
+export function findElementInstance(
+  model: ModelReader,
+  { id, category }: Element,
+): ElementInstance | undefined {
+  return getElementDefinition(category).findInstance && model.derive(buildElementInstance, id);
 }
 
 /** Cached: the result keeps its identity through an edit that leaves its solids as they were. */
@@ -63,5 +70,8 @@ export function listChangedElementIds(change: ModelChange): Id[] {
   const editedIds = change.recordChanges
     .filter(({ table }) => table === 'elements')
     .map(({ id }) => id);
-  return Array.from(new Set([...editedIds, ...change.getInvalidatedKeys(buildElementGeometry)]));
+  const discardedIds = [buildElementGeometry, buildElementInstance].flatMap(derivation =>
+    change.getInvalidatedKeys(derivation),
+  );
+  return Array.from(new Set(editedIds.concat(discardedIds)));
 }

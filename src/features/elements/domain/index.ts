@@ -3,6 +3,7 @@ export * from './baseLine';
 export * from './circulation';
 export * from './component';
 export * from './createElementBase';
+export * from './createElementGeometry';
 export * from './createTypeParameter';
 export { buildPanelSolids, buildMullionSolids } from './curtainWall/buildCurtainSolids';
 export * from './curtainWall/createCurtainWallDraft';

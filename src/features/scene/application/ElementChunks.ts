@@ -49,12 +49,12 @@ interface ElementTask {
  * Each `rebuildNext…` method returns false if nothing of its kind is stale.
  */
 export class ElementChunks {
-  private readonly staleElementIds = new KeyStack();
-  private readonly staleMeshIds = new KeyStack();
+  private staleElementIds = new KeyStack();
+  private staleMeshIds = new KeyStack();
   private readonly staleSurfaceKeys = new KeyStack();
   private readonly staleEdgeKeys = new KeyStack();
   private readonly staleHighlightKeys = new KeyStack();
-  private readonly seams = new SeamTable();
+  private seams = new SeamTable();
   private selectedIds = new Set<Id>();
   private task?: ElementTask;
 
@@ -80,6 +80,15 @@ export class ElementChunks {
       this.replaceMesh(id, undefined);
       this.invalidateElement(id);
     }
+  }
+
+  /** Removes every element from the scene, and abandons the work on those that are stale. */
+  removeElements(): void {
+    this.discardMeshes();
+    this.staleElementIds = new KeyStack();
+    this.staleMeshIds = new KeyStack();
+    this.seams = new SeamTable();
+    this.task = undefined;
   }
 
   setSelection(ids: readonly Id[]): void {

@@ -41,6 +41,7 @@ import type {
 import { buildPreviewMeshes } from './buildPreviewMeshes';
 import { ElementChunks } from './ElementChunks';
 import { PendingUpdate } from './PendingUpdate';
+import { SceneBudget } from './SceneBudget';
 
 const NEUTRAL_APPEARANCE: SceneAppearance = {
   highlightColour: '#808080',
@@ -64,6 +65,7 @@ export interface SceneSummary {
 export class SceneBuilder {
   private readonly update = new PendingUpdate();
   private readonly elements = new ElementChunks(this.update);
+  private readonly budget: SceneBudget;
   private readonly unsubscribeCallbacks: (() => void)[];
   private appearance = NEUTRAL_APPEARANCE;
   private origin = WORLD_FRAME.origin;
@@ -82,7 +84,9 @@ export class SceneBuilder {
     private readonly editor: Editor,
     viewId: Id,
     private readonly onChange?: () => void,
+    budgetBytes = Infinity,
   ) {
+    this.budget = new SceneBudget(editor, budgetBytes);
     this.view = getCameraView(editor.model, viewId);
     this.unvisitedIds = this.iterateElementIds();
     this.elements.setSelection(editor.store.getState().selectedIds);
@@ -97,6 +101,11 @@ export class SceneBuilder {
     ];
   }
 
+  /** True if the scene is empty because the view's elements would need more than `budgetBytes`. */
+  get isHeldBack(): boolean {
+    return this.budget.isExceeded;
+  }
+
   setView(viewId: Id): void {
     const record = getCameraView(this.editor.model, viewId);
     const isDowngraded = this.isMemoryLow && record.style === 'realistic';
@@ -105,7 +114,7 @@ export class SceneBuilder {
       this.elements.discardMeshes();
     }
     if (!hasSameMeshSettings(view, this.view)) {
-      this.unvisitedIds = this.iterateElementIds();
+      this.revisitElements();
     }
     this.elements.restartTask();
     this.view = view;
@@ -159,6 +168,11 @@ export class SceneBuilder {
     this.unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
   }
 
+  private revisitElements(): void {
+    this.unvisitedIds = this.iterateElementIds();
+    this.budget.reset();
+  }
+
   private iterateElementIds(): Iterator<Id> {
     return this.editor.store.getState().document.elements.keys();
   }
@@ -169,6 +183,7 @@ export class SceneBuilder {
 
   private handleModelChange(change: ModelChange): void {
     this.elements.restartTask();
+    this.budget.restartCount();
     for (const id of [...listChangedElementIds(change), ...listChangedHostIds(change)]) {
       this.elements.invalidateElement(id);
     }
@@ -176,7 +191,7 @@ export class SceneBuilder {
       this.elements.discardMeshes();
     }
     if (change.recordChanges.some(({ table }) => isAppearanceTable(table, this.view))) {
-      this.unvisitedIds = this.iterateElementIds();
+      this.revisitElements();
     }
     for (const { id, after } of change.recordChanges) {
       if (id === this.view.id && after) {
@@ -189,16 +204,27 @@ export class SceneBuilder {
   }
 
   private rebuildNextItem(): boolean {
-    const unvisited = this.unvisitedIds.next();
-    if (!unvisited.done) {
-      this.elements.invalidateElement(unvisited.value);
-    }
     return (
-      this.elements.rebuildNextElement(this.getMeshContext()) ||
+      this.budget.countNextElements(this.view) ||
+      this.rebuildNextElement() ||
       this.elements.rebuildNextSurfaceChunk() ||
       this.elements.rebuildNextEdgeChunk() ||
       this.elements.rebuildNextHighlight()
     );
+  }
+
+  private rebuildNextElement(): boolean {
+    this.budget.measureMeshes(this.elements.table);
+    if (this.budget.isExceeded) {
+      this.elements.removeElements();
+      this.unvisitedIds = this.iterateElementIds();
+      return false;
+    }
+    const unvisited = this.unvisitedIds.next();
+    if (!unvisited.done) {
+      this.elements.invalidateElement(unvisited.value);
+    }
+    return this.elements.rebuildNextElement(this.getMeshContext());
   }
 
   private updatePalette(): void {
@@ -224,11 +250,12 @@ export class SceneBuilder {
 
   /** Returns the bounds of each previewed element. */
   private rebuildPreview(): Bounds3[] {
-    const meshes = this.previewCommand
-      ? buildPreviewMeshes(this.editor, this.previewCommand, this.getMeshContext())
-      : [];
+    const meshes =
+      this.previewCommand && !this.isHeldBack
+        ? buildPreviewMeshes(this.editor, this.previewCommand, this.getMeshContext())
+        : [];
     this.update.setChunk('preview', convertToHighlight(listMeshParts(meshes), 'preview'));
-    return meshes.map(mesh => mesh.geometry.bounds);
+    return meshes.map(mesh => mesh.bounds);
   }
 
   private finishUpdate(modelBounds: Bounds3, previewBoxes: readonly Bounds3[]): SceneUpdate {

@@ -27,6 +27,7 @@ interface SceneSessionOptions {
   readonly surface: SceneSurface;
   readonly assetStore: AssetStore;
   readonly store: SceneStore;
+  readonly budgetBytes: number;
   readonly onElementCountChange: (elementCount: number) => void;
   readonly onError: (error: unknown) => void;
 }
@@ -48,13 +49,14 @@ export class SceneSession {
 
   /** The session starts paused. */
   constructor(private readonly options: SceneSessionOptions) {
-    const { editor, viewId, surface } = options;
-    this.builder = new SceneBuilder(editor, viewId, () => {
+    const { editor, viewId, surface, budgetBytes } = options;
+    const handleChange = (): void => {
       this.camera.setView(this.builder.view);
       this.updateSun();
       this.publishPicture();
       this.requestUpdate();
-    });
+    };
+    this.builder = new SceneBuilder(editor, viewId, handleChange, budgetBytes);
     this.camera = new CameraController(this.builder.view, camera => {
       surface.setCamera(camera);
       this.publishPicture();
@@ -148,7 +150,7 @@ export class SceneSession {
     if (outcome.isCancelled) {
       return;
     }
-    const { summary, paletteSource } = this.builder;
+    const { summary, paletteSource, isHeldBack } = this.builder;
     if (!isEmptyUpdate(outcome.value)) {
       const update = await this.addImages(outcome.value);
       if (this.isDisposed) {
@@ -159,6 +161,7 @@ export class SceneSession {
     this.shownStyle = paletteSource?.style;
     this.camera.setSummary(summary);
     this.publishPicture();
+    this.options.store.setState({ isHeldBack });
     this.options.onElementCountChange(summary.elementCount);
   }
 

@@ -15,8 +15,12 @@ interface ScenePicture {
   readonly levelOutlines: readonly LevelOutline[];
 }
 
-/** `picture` is absent while the scene is empty. It changes on every step of a gesture. */
-export type SceneStore = StoreApi<{ readonly picture?: ScenePicture }>;
+export type SceneStore = StoreApi<{
+  /** Absent while the scene is empty. It changes on every step of a gesture. */
+  readonly picture?: ScenePicture;
+  /** See `SceneBuilder.isHeldBack`. */
+  readonly isHeldBack?: boolean;
+}>;
 
 export function createSceneStore(): SceneStore {
   return createStore(() => ({}));

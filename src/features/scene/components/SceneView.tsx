@@ -12,11 +12,14 @@ import type { StandardDirection } from '../domain';
 import { useMemoryLimit } from '../hooks/useMemoryLimit';
 import { useSceneGestures } from '../hooks/useSceneGestures';
 import { useSceneSession } from '../hooks/useSceneSession';
+import { HeldBackNotice } from './HeldBackNotice';
 import { LevelLabels } from './LevelLabels';
 import { MemoryNotice } from './MemoryNotice';
 import { SceneStatus } from './SceneStatus';
 import { SectionBoxOverlay } from './SectionBoxOverlay';
 import { SkyBackground } from './SkyBackground';
+
+const MINIMUM_NOTICE_HEIGHT_POINTS = 160;
 
 export interface SceneViewHandle {
   /** Frames the model. A 3D view then keeps it in frame until the user navigates. */
@@ -40,6 +43,8 @@ interface SceneViewProps {
   readonly hasBoxHandles?: boolean;
   readonly isTogglingSelection?: boolean;
   readonly renderLevelLabel?: (level: Level) => ReactNode;
+  /** Limits the view to one level. It is offered when the whole model does not fit in memory. */
+  readonly onShowLevel?: () => void;
   readonly ref?: Ref<SceneViewHandle>;
 }
 
@@ -53,6 +58,7 @@ export function SceneView({
   hasBoxHandles = false,
   isTogglingSelection = false,
   renderLevelLabel,
+  onShowLevel,
   ref,
 }: SceneViewProps): React.JSX.Element {
   const { t } = useTranslation('scene');
@@ -71,6 +77,7 @@ export function SceneView({
     isHidden,
     isMemoryLow,
   });
+  const isHeldBack = useStore(store, state => state.isHeldBack);
   const gesture = useSceneGestures(editor, session, isTogglingSelection);
 
   useEffect(
@@ -103,12 +110,19 @@ export function SceneView({
       {hasBoxHandles && <SectionBoxOverlay store={store} />}
       {!isInset && renderLevelLabel && <LevelLabels store={store} renderLabel={renderLevelLabel} />}
       {!isInset && isMemoryLow && isRealistic && <MemoryNotice {...memoryLimit} />}
-      <SceneStatus
-        store={store}
-        elementCount={elementCount}
-        hasFailed={hasFailed}
-        onRetry={clearFailure}
-      />
+      {isHeldBack && !hasFailed ? (
+        <HeldBackNotice
+          isBrief={isInset && size.height < MINIMUM_NOTICE_HEIGHT_POINTS}
+          onShowLevel={onShowLevel}
+        />
+      ) : (
+        <SceneStatus
+          store={store}
+          elementCount={elementCount}
+          hasFailed={hasFailed}
+          onRetry={clearFailure}
+        />
+      )}
     </View>
   );
 }

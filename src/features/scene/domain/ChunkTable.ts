@@ -14,6 +14,7 @@ export class ChunkTable {
   private readonly chunkBounds = new Map<string, Bounds3 | undefined>();
   /** Undefined after the removal of a mesh that may have been the outermost. */
   private bounds?: Bounds3 = EMPTY_BOUNDS;
+  vertexByteCount = 0;
 
   get meshCount(): number {
     return this.meshes.size;
@@ -43,7 +44,7 @@ export class ChunkTable {
   listCoveringBoxes(): Bounds3[] {
     return this.meshCount > MAXIMUM_BOX_COUNT
       ? [this.getBounds()]
-      : this.listMeshes().map(mesh => mesh.geometry.bounds);
+      : this.listMeshes().map(mesh => mesh.bounds);
   }
 
   /** Removes the element if `mesh` is undefined. */
@@ -59,10 +60,8 @@ export class ChunkTable {
       this.chunks.add(mesh.cellKey, mesh);
       this.chunkBounds.set(mesh.cellKey, undefined);
     }
-    this.replaceBounds(
-      previousMesh?.geometry.bounds ?? EMPTY_BOUNDS,
-      mesh?.geometry.bounds ?? EMPTY_BOUNDS,
-    );
+    this.vertexByteCount += (mesh?.vertexByteCount ?? 0) - (previousMesh?.vertexByteCount ?? 0);
+    this.replaceBounds(previousMesh?.bounds ?? EMPTY_BOUNDS, mesh?.bounds ?? EMPTY_BOUNDS);
   }
 
   private replaceBounds(before: Bounds3, after: Bounds3): void {
@@ -76,7 +75,7 @@ export class ChunkTable {
   private measureChunk(chunkKey: string): Bounds3 {
     const bounds = this.chunks
       .get(chunkKey)
-      .map(mesh => mesh.geometry.bounds)
+      .map(mesh => mesh.bounds)
       .reduce(mergeBounds3, EMPTY_BOUNDS);
     this.chunkBounds.set(chunkKey, bounds);
     return bounds;

@@ -7,7 +7,7 @@ import type { SceneSurface } from '#shared/application/ports';
 import { useServices, type SceneViewportProps } from '#shared/services';
 import { useThemeColours } from '#shared/ui';
 import { createSceneStore, SceneSession, type SceneStore } from '../application';
-import { createSkyLight } from '../domain';
+import { createSkyLight, getSceneBudgetBytes } from '../domain';
 
 const SKY_LIGHT = createSkyLight();
 
@@ -44,7 +44,7 @@ export function useSceneSession({
   const { primary, muted } = useThemeColours();
   const isSmall = Math.min(size.width, size.height) < SMALL_VIEW_SIZE_POINTS;
   const edgeOpacity = isSmall ? SMALL_VIEW_EDGE_OPACITY : 1;
-  const { assetStore } = useServices();
+  const { assetStore, deviceInfo } = useServices();
   const [store] = useState(createSceneStore);
   const [session, setSession] = useState<SceneSession>();
   const [elementCount, setElementCount] = useState<number>();
@@ -67,6 +67,7 @@ export function useSceneSession({
         surface,
         assetStore,
         store,
+        budgetBytes: getSceneBudgetBytes(deviceInfo.getTotalMemoryBytes()),
         onElementCountChange: setElementCount,
         onError,
       }),

@@ -42,13 +42,22 @@ describe('SceneView', () => {
   });
 
   it('loads no textures for a model that is too large for the device', async () => {
-    const deviceInfo = Object.assign(new FakeDeviceInfo(), { totalMemoryBytes: 1000 });
+    const deviceInfo = Object.assign(new FakeDeviceInfo(), { totalMemoryBytes: 300_000 });
     const { editor, sceneRenderer } = await renderScene(createFakeServices({ deviceInfo }));
 
     await showRealisticWall(editor);
 
     expect(screen.getByText(/too large for textures/)).toBeOnTheScreen();
     expect(readGltf(sceneRenderer.palette.glb).images).toBeUndefined();
+  });
+
+  it('says what to do when the model does not fit in memory', async () => {
+    const deviceInfo = Object.assign(new FakeDeviceInfo(), { totalMemoryBytes: 1000 });
+    const { editor } = await renderScene(createFakeServices({ deviceInfo }));
+
+    act(() => void addWall(editor, [0, 0], [5000, 0]));
+
+    expect(await screen.findByText(/Show one level, or select elements/)).toBeOnTheScreen();
   });
 
   it('can be restarted after the renderer fails', async () => {

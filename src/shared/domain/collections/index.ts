@@ -1,3 +1,4 @@
+export * from './BoundedCache';
 export * from './extrema';
 export * from './groupBy';
 export * from './hasSameItems';

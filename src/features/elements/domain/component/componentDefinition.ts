@@ -15,10 +15,11 @@ import {
   ROTATION_PARAMETER,
   transformPlacement,
 } from '../placement/pointPlacement';
+import { placeInstance } from '../prototypes';
 import {
-  buildComponentSolids,
   getComponentBounds,
   getComponentFootprint,
+  getComponentInstance,
   getComponentPoint,
   getComponentSilhouette,
 } from './componentGeometry';
@@ -76,7 +77,8 @@ export const componentDefinition: ElementDefinition<Component> = {
     getComponentReferences(component).filter(
       ({ kind }) => kind === 'axis' || !isCentred(component, model),
     ),
-  buildSolids: (component, { model }) => buildComponentSolids(component, model),
+  buildSolids: (component, { model }) => placeInstance(getComponentInstance(component, model)),
+  findInstance: getComponentInstance,
   buildPlanSymbol: buildComponentSymbol,
   isSymbolBelowCut: (component, context) => getPlanAppearance(component, context) === 'opaque',
   buildPlanSolids: (component, context) =>

@@ -12,9 +12,10 @@ import {
   uniteRegions,
 } from '#shared/domain/geometry';
 import type { Bounds3, Point2, Region, Ring, SolidTransform } from '#shared/domain/geometry';
-import type { ElementSolid } from '../ElementDefinition';
+import type { ElementInstance } from '../ElementDefinition';
 import { getSlotMaterialId } from '../family';
 import { getPlacementAxis } from '../placement/pointPlacement';
+import { getPrototype } from '../prototypes';
 import type { ComponentBuilder, ComponentSize } from './ComponentBuilder';
 import { getComponentBuilder } from './readComponentType';
 import { centreInterval, createRectangle } from './shapes';
@@ -43,15 +44,23 @@ export function getComponentBounds(component: Component, records: RecordReader):
   return extrudeBounds(area, base, base + component.height);
 }
 
-export function buildComponentSolids(component: Component, records: RecordReader): ElementSolid[] {
+export function getComponentInstance(component: Component, records: RecordReader): ElementInstance {
   const type = getFamilyType(records, component.typeId);
   const builder = getComponentBuilder(records, component.typeId);
   const size = getBuildSize(builder, component);
-  const transform = getFamilyTransform(component, size, records);
-  return builder.buildParts(size).map(({ slot, solid, mesh }) => ({
-    solid: transformSolid(solid, transform),
-    ...(mesh ?? { materialId: getSlotMaterialId(type, slot) }),
-  }));
+  const { plan, scaleZ, offsetZ } = getFamilyTransform(component, size, records);
+  const transform = { plan: { ...plan, e: 0, f: 0 }, scaleZ, offsetZ: 0 };
+  const family = records.getRecord('families', type.familyId);
+  const prototype = getPrototype(
+    family,
+    { size, transform, materials: type.materials },
+    parameters =>
+      builder.buildParts(parameters.size).map(({ slot, solid, mesh }) => ({
+        solid: transformSolid(solid, parameters.transform),
+        ...(mesh ?? { materialId: getSlotMaterialId(type, slot) }),
+      })),
+  );
+  return { prototype, offset: { x: plan.e, y: plan.f, z: offsetZ } };
 }
 
 /** Returns the rings of the plan symbol in model coordinates. */

@@ -4,7 +4,13 @@ import type { ElementDefinition } from '../ElementDefinition';
 import { transformPlacement } from '../placement/pointPlacement';
 import { drawMeshSwings } from './drawMeshSwings';
 import { createMeshError } from './meshErrors';
-import { buildMeshSolids, getMeshBounds, getMeshReferences, listMeshCorners } from './meshGeometry';
+import {
+  buildMeshSolids,
+  findMeshInstance,
+  getMeshBounds,
+  getMeshReferences,
+  listMeshCorners,
+} from './meshGeometry';
 import { MESH_PARAMETERS } from './meshParameters';
 import { buildSpaceLabel, getSpaceRegions, isSpace } from './meshSpaces';
 import { followImport, hasImportChanged } from './referenceImport';
@@ -32,6 +38,8 @@ export const meshDefinition: ElementDefinition<MeshElement> = {
   getPinnedPoints: listMeshCorners,
   getReferences: getMeshReferences,
   buildSolids: (element, { model }) => (isSpace(element) ? [] : buildMeshSolids(element, model)),
+  findInstance: (element, model) =>
+    isSpace(element) ? undefined : findMeshInstance(element, model),
   buildPlanSymbol: (element, context) => {
     if (isSpace(element)) {
       return buildSpaceLabel(element, context);

@@ -21,8 +21,9 @@ import {
   WORLD_FRAME,
 } from '#shared/domain/geometry';
 import type { Bounds3, Frame3, Point2, Point3, Region } from '#shared/domain/geometry';
-import type { ElementSolid } from '../ElementDefinition';
+import type { ElementInstance, ElementSolid } from '../ElementDefinition';
 import { getPlacementAxis } from '../placement/pointPlacement';
+import { getPrototype, placeInstance } from '../prototypes';
 import { buildInstanceSolid } from './meshInstances';
 
 /** Their parts are frames, panes and boards, which a heavy cut line would fill. */
@@ -65,7 +66,11 @@ export function getMeshBounds(element: MeshElement, records: RecordReader): Boun
 
 /** Returns the element's instances with matrices that map to model coordinates. */
 export function listWorldInstances(element: MeshElement, records: RecordReader): MeshInstance[] {
-  const placement = convertFrameToMatrix(getMeshFrame(element, records));
+  return placeMeshes(element, getMeshFrame(element, records));
+}
+
+function placeMeshes(element: MeshElement, frame: Frame3): MeshInstance[] {
+  const placement = convertFrameToMatrix(frame);
   return element.instances.map(instance => ({
     ...instance,
     matrix: multiplyMatrices(placement, instance.matrix),
@@ -82,13 +87,30 @@ export function listWorldSwings(element: MeshElement, records: RecordReader): Le
   }));
 }
 
+/** Undefined for an element without meshes. */
+export function findMeshInstance(
+  element: MeshElement,
+  records: RecordReader,
+): ElementInstance | undefined {
+  if (element.instances.length === 0) {
+    return undefined;
+  }
+  const frame = getMeshFrame(element, records);
+  const parameters = {
+    instances: placeMeshes(element, { ...frame, origin: WORLD_FRAME.origin }),
+    isSlender: SLENDER_CATEGORIES.includes(element.representedCategory),
+  };
+  // Chunks are immutable, so their ids in `parameters` identify the other meshes.
+  const firstChunk = records.getRecord('chunks', element.instances[0].chunkIds[0]);
+  const prototype = getPrototype(firstChunk, parameters, ({ instances, isSlender }) =>
+    instances.map(instance => ({ ...buildInstanceSolid(records, instance), isSlender })),
+  );
+  return { prototype, offset: frame.origin };
+}
+
 export function buildMeshSolids(element: MeshElement, records: RecordReader): ElementSolid[] {
-  const isSlender = SLENDER_CATEGORIES.includes(element.representedCategory);
-  return listWorldInstances(element, records).map(instance => ({
-    ...buildInstanceSolid(records, instance),
-    isSlender,
-    isFreestanding: element.representedCategory === 'railing',
-  }));
+  const instance = findMeshInstance(element, records);
+  return instance ? placeInstance(instance) : [];
 }
 
 /** Returns the plan lines of the flat vertical faces. Small parts would only clutter the snaps. */

@@ -36,9 +36,10 @@ export function pickPoint(meshes: readonly ElementMesh[], ray: Ray): Point3 | un
 
 function findNearestHit(meshes: readonly ElementMesh[], ray: Ray): Hit | undefined {
   let nearestHit: Hit | undefined;
-  for (const { id, geometry } of meshes.filter(mesh => isNearRay(mesh.geometry.bounds, ray))) {
+  for (const { id, geometry, offset } of meshes.filter(mesh => isNearRay(mesh.bounds, ray))) {
+    const localRay = { ...ray, origin: subtract3(ray.origin, offset) };
     for (const { solid } of geometry.solids) {
-      const distance = intersectSolid(solid, ray);
+      const distance = intersectSolid(solid, localRay);
       if (distance < (nearestHit?.distance ?? Infinity)) {
         nearestHit = { id, distance };
       }

@@ -1,14 +1,9 @@
-import type { ElementGeometry } from '#features/elements/domain';
 import type { Id } from '#features/model/domain';
 import { BoundsIndex, hasBoundsOverlap3, mergeBounds3, type Point3 } from '#shared/domain/geometry';
 import { createCandidateSearch } from './createCandidateSearch';
+import { InstanceSeams } from './InstanceSeams';
+import type { SeamInput } from './SeamInput';
 import { SolidEdges } from './SolidEdges';
-
-export interface SeamInput {
-  /** Seams form only between solids of one group and one material. */
-  readonly groupKey: string;
-  readonly geometry: ElementGeometry;
-}
 
 interface SeamEntry extends SeamInput {
   readonly solids: readonly SolidEdges[];
@@ -18,9 +13,22 @@ interface SeamEntry extends SeamInput {
 export class SeamTable {
   private readonly entries = new Map<Id, SeamEntry>();
   private readonly indexesByGroup = new Map<string, BoundsIndex<Id>>();
+  private readonly instances = new InstanceSeams();
 
   /** Removes the element if `input` is undefined. Returns the elements whose contacts changed. */
   replaceElement(id: Id, input: SeamInput | undefined): Id[] {
+    return this.instances
+      .replaceElement(id, input)
+      .concat(this.replaceSolids(id, input?.offset ? undefined : input));
+  }
+
+  /** Returns the ends, in pairs, of each solid's edges, in the coordinates of the element's input. */
+  listDrawnPoints(id: Id): readonly (readonly Point3[])[] {
+    const points = this.entries.get(id)?.solids.map(solid => solid.listDrawnPoints());
+    return points ?? this.instances.findDrawnPoints(id) ?? [];
+  }
+
+  private replaceSolids(id: Id, input: SeamInput | undefined): Id[] {
     const previous = this.entries.get(id);
     const isSameGroup = previous?.groupKey === input?.groupKey;
     if (isSameGroup && previous?.geometry === input?.geometry) {
@@ -44,11 +52,6 @@ export class SeamTable {
       .flatMap(solid => solid.unlinkSolids())
       .concat(entry ? this.linkSolids(entry.groupKey, addedSolids) : [])
       .map(solid => solid.elementId);
-  }
-
-  /** Returns `SolidEdges.listDrawnPoints` of each solid of the element. */
-  listDrawnPoints(id: Id): (readonly Point3[])[] {
-    return this.entries.get(id)?.solids.map(solid => solid.listDrawnPoints()) ?? [];
   }
 
   private replaceEntry(id: Id, entry: SeamEntry | undefined): void {

@@ -1,12 +1,11 @@
 import isEqual from 'fast-deep-equal';
 import type { ElementSolid } from '#features/elements/domain';
 import type { Id } from '#features/model/domain';
-import { groupBy } from '#shared/domain/collections';
 import { expandBounds3, type Bounds3, type Point3 } from '#shared/domain/geometry';
 import { EDGE_TOLERANCE_MM, findEdgeOverlaps } from './findEdgeOverlaps';
 import type { EdgeOverlap, SolidOutline } from './findEdgeOverlaps';
 import { listSharpEdges, type SolidEdge } from './listSharpEdges';
-import { removeSeams } from './removeSeams';
+import { listPointsWithoutSeams } from './removeSeams';
 
 interface Contact {
   readonly other: SolidEdges;
@@ -59,7 +58,8 @@ export class SolidEdges implements SolidOutline {
   /** Returns the ends, in pairs, of the edges without seams. Equal results keep their identity. */
   listDrawnPoints(): readonly Point3[] {
     if (this.isStale) {
-      const points = this.calculateDrawnPoints();
+      const overlaps = this.contacts.flatMap(contact => contact.overlaps);
+      const points = listPointsWithoutSeams(this.edges, overlaps);
       this.drawnPoints = isEqual(points, this.drawnPoints) ? this.drawnPoints : points;
       this.isStale = false;
     }
@@ -72,22 +72,5 @@ export class SolidEdges implements SolidOutline {
   private setContacts(contacts: readonly Contact[]): void {
     this.contacts = contacts;
     this.isStale = true;
-  }
-
-  private calculateDrawnPoints(): Point3[] {
-    const overlapsByEdge = groupBy(
-      this.contacts.flatMap(contact => contact.overlaps),
-      ({ edge }) => edge,
-    );
-    const points: Point3[] = [];
-    for (const edge of this.edges) {
-      const overlaps = overlapsByEdge.get(edge);
-      if (overlaps) {
-        points.push(...removeSeams(edge, overlaps));
-      } else {
-        points.push(edge.start, edge.end);
-      }
-    }
-    return points;
   }
 }

@@ -88,7 +88,7 @@ function hasContinuousFace(edge: SolidEdge, other: SolidEdge, isSameDirection: b
   );
 }
 
-function selectEdgesInBounds(edges: readonly SolidEdge[], bounds: Bounds3): SolidEdge[] {
+export function selectEdgesInBounds(edges: readonly SolidEdge[], bounds: Bounds3): SolidEdge[] {
   const { minX, minY, minZ, maxX, maxY, maxZ } = bounds;
   const selectedEdges: SolidEdge[] = [];
   const edgeCount = edges.length;

@@ -1,3 +1,4 @@
+import { groupBy } from '#shared/domain/collections';
 import {
   add3,
   convertToRadians,
@@ -12,8 +13,25 @@ import { getInteriorAngle, type SolidEdge } from './listSharpEdges';
 /** The facets of a curved surface deviate from a flat angle by less than this. */
 const FLAT_ANGLE_MAXIMUM_SINE = Math.sin(convertToRadians(20));
 
-/** Returns the end points, in pairs, of the parts of `edge` that are not seams. */
-export function removeSeams(edge: SolidEdge, overlaps: readonly EdgeOverlap[]): Point3[] {
+/** Returns the end points, in pairs, of the parts of `edges` that are not seams. */
+export function listPointsWithoutSeams(
+  edges: readonly SolidEdge[],
+  allOverlaps: readonly EdgeOverlap[],
+): Point3[] {
+  const overlapsByEdge = groupBy(allOverlaps, ({ edge }) => edge);
+  const points: Point3[] = [];
+  for (const edge of edges) {
+    const overlaps = overlapsByEdge.get(edge);
+    if (overlaps) {
+      points.push(...removeSeams(edge, overlaps));
+    } else {
+      points.push(edge.start, edge.end);
+    }
+  }
+  return points;
+}
+
+function removeSeams(edge: SolidEdge, overlaps: readonly EdgeOverlap[]): Point3[] {
   // Most edges of stacked walls are covered by exactly one other edge.
   const first = overlaps[0];
   if (overlaps.length === 1 && first.from === 0 && first.to === 1) {

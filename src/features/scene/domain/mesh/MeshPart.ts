@@ -1,5 +1,6 @@
 import type { SceneVector } from '#shared/application/ports';
 import type { Id } from '#features/model/domain';
+import { sumBy } from '#shared/domain/collections';
 import { calculateBounds3, type Point3, type Vector3 } from '#shared/domain/geometry';
 import { convertToScenePoint, METRES_PER_MM } from '../sceneCoordinates';
 
@@ -65,6 +66,32 @@ export function createMeshPart(
   };
 }
 
+/** The result shares the normals of `part`. */
+export function translateMeshPart(part: MeshPart, [x, y, z]: SceneVector): MeshPart {
+  const { nodeName, normals, minimum, maximum } = part;
+  const source = part.positions;
+  const valueCount = source.length;
+  const positions = new Float32Array(valueCount);
+  for (let index = 0; index < valueCount; index += 3) {
+    positions[index] = source[index] + x;
+    positions[index + 1] = source[index + 1] + y;
+    positions[index + 2] = source[index + 2] + z;
+  }
+  // glTF requires the range to equal that of `positions`, whose source is rounded to float32.
+  const translateCorner = (corner: SceneVector): SceneVector => [
+    Math.fround(corner[0]) + x,
+    Math.fround(corner[1]) + y,
+    Math.fround(corner[2]) + z,
+  ];
+  return {
+    nodeName,
+    positions,
+    normals,
+    minimum: translateCorner(minimum),
+    maximum: translateCorner(maximum),
+  };
+}
+
 /** `convertToScenePoint` for many points, without an allocation for each. */
 function packVectors(
   vectors: readonly Vector3[],
@@ -80,6 +107,14 @@ function packVectors(
     values[3 * index + 2] = (y - vector.y) * scale;
   }
   return values;
+}
+
+export function countVertexBytes(parts: readonly MeshPart[]): number {
+  return sumBy(
+    parts,
+    ({ positions, normals, textureCoordinates }) =>
+      positions.byteLength + (normals?.byteLength ?? 0) + (textureCoordinates?.byteLength ?? 0),
+  );
 }
 
 export function convertToHighlight(

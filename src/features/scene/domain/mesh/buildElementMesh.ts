@@ -2,24 +2,20 @@ import isEqual from 'fast-deep-equal';
 import { getEmbeddingHostId } from '#features/elements/domain';
 import type { ElementGeometry } from '#features/elements/domain';
 import type { Id } from '#features/model/domain';
-import {
-  clipToSectionBox,
-  findAppearance,
-  getStyledGeometry,
-  listCuttingPlanes,
-} from '#features/views/domain';
-import { hasSameItems } from '#shared/domain/collections';
-import type { Plane, Point3 } from '#shared/domain/geometry';
+import { clipToBox, listCuttingPlanes, styleGeometry } from '#features/views/domain';
+import { hasSameItems, sumBy } from '#shared/domain/collections';
+import { scale3, subtract3, translateBounds3, WORLD_FRAME } from '#shared/domain/geometry';
+import type { Bounds3, Plane, Point3, Vector3 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
-import { canBuildGeometry } from '../canBuildGeometry';
 import { listStyledEdgePoints } from '../edges/listStyledEdgePoints';
 import type { SeamTable } from '../edges/SeamTable';
+import { findShownElement } from '../findShownElement';
 import { getBoundsCentre } from '../sceneCoordinates';
 import { buildSurfaces, type Surface } from './buildSurfaces';
 import { clipEdges, listCapEdgePoints } from './clipEdges';
 import { isHostTranslucent } from './embeddedElements';
 import type { MeshContext } from './MeshContext';
-import { createMeshPart, NODE_NAMES, type MeshPart } from './MeshPart';
+import { countVertexBytes, createMeshPart, NODE_NAMES, type MeshPart } from './MeshPart';
 
 const CELL_SIZE_MM = 10_000;
 
@@ -27,6 +23,10 @@ export interface ElementMesh {
   readonly id: Id;
   /** Identifies the element's level and its square of the plan. */
   readonly cellKey: string;
+  /** Of `geometry`, in model coordinates. */
+  readonly bounds: Bounds3;
+  /** Moves the geometries, planes and points below to model coordinates. Zero but for an instance. */
+  readonly offset: Vector3;
   readonly wholeGeometry: ElementGeometry;
   /** The sides of the section box that cut `wholeGeometry` down to `geometry`. */
   readonly cuttingPlanes: readonly Plane[];
@@ -37,6 +37,7 @@ export interface ElementMesh {
   readonly drawnPoints: readonly (readonly Point3[])[];
   readonly surfaces: readonly Surface[];
   readonly edges: readonly MeshPart[];
+  readonly vertexByteCount: number;
 }
 
 /**
@@ -50,38 +51,51 @@ export function* buildElementMesh(
   id: Id,
   previousMesh?: ElementMesh,
 ): Job<ElementMesh | undefined> {
-  const { view, origin } = context;
-  const element = context.model.findRecord('elements', id);
-  const appearance = element && findAppearance(context.model, view, element);
-  if (!appearance || !canBuildGeometry(appearance.model, id)) {
+  const { view } = context;
+  const shownElement = findShownElement(context.model, view, id);
+  if (!shownElement) {
     return undefined;
   }
-  const { model } = appearance;
-  const wholeGeometry = getStyledGeometry(appearance, element);
-  const cuttingPlanes = listCuttingPlanes(view.sectionBox, wholeGeometry.bounds);
-  const isTranslucent = isHostTranslucent(model, view, id);
+  const { element, appearance, instance } = shownElement;
+  const offset = instance?.offset ?? WORLD_FRAME.origin;
+  const unmovedMesh = isEqual(previousMesh?.offset, offset) ? previousMesh : undefined;
+  const wholeGeometry = styleGeometry(appearance, shownElement.geometry);
+  const sectionBox = view.sectionBox && translateBounds3(view.sectionBox, scale3(offset, -1));
+  const cuttingPlanes = listCuttingPlanes(sectionBox, wholeGeometry.bounds);
+  const isTranslucent = isHostTranslucent(appearance.model, view, id);
   const hasSameGeometry =
-    previousMesh?.isTranslucent === isTranslucent &&
-    isEqual(previousMesh.cuttingPlanes, cuttingPlanes) &&
-    isEqual(previousMesh.wholeGeometry, wholeGeometry);
-  const geometry = hasSameGeometry ? previousMesh.geometry : clipToSectionBox(wholeGeometry, view);
+    unmovedMesh?.isTranslucent === isTranslucent &&
+    isEqual(unmovedMesh.cuttingPlanes, cuttingPlanes) &&
+    isEqual(unmovedMesh.wholeGeometry, wholeGeometry);
+  const geometry = hasSameGeometry ? unmovedMesh.geometry : clipToBox(wholeGeometry, sectionBox);
   if (geometry.solids.length === 0) {
     return undefined;
   }
   const drawnPoints = seams.listDrawnPoints(id);
-  if (hasSameGeometry && hasSameItems(previousMesh.drawnPoints, drawnPoints)) {
-    return previousMesh;
+  if (hasSameGeometry && hasSameItems(unmovedMesh.drawnPoints, drawnPoints)) {
+    return unmovedMesh;
   }
   const isCut = cuttingPlanes.length > 0;
-  const previousSurfaces = previousMesh?.surfaces ?? [];
+  const previousSurfaces = unmovedMesh?.surfaces ?? [];
+  const options = { isTranslucent, isCut, instance, previousSurfaces };
   const surfaces = hasSameGeometry
     ? previousSurfaces
-    : yield* buildSurfaces(geometry.solids, context, { isTranslucent, isCut, previousSurfaces });
+    : yield* buildSurfaces(geometry.solids, context, options);
   const edgePoints = cuttingPlanes.reduce(clipEdges, listStyledEdgePoints(appearance, id, seams));
-  const { x, y } = getBoundsCentre(geometry.bounds);
+  const origin = subtract3(context.origin, offset);
+  const edges = [createMeshPart(NODE_NAMES.edges, { points: edgePoints }, origin)];
+  if (isCut) {
+    edges.push(
+      createMeshPart(NODE_NAMES.capEdges, { points: listCapEdgePoints(geometry) }, origin),
+    );
+  }
+  const bounds = translateBounds3(geometry.bounds, offset);
+  const { x, y } = getBoundsCentre(bounds);
   return {
     id,
     cellKey: `${element.levelId}/${Math.floor(x / CELL_SIZE_MM)}/${Math.floor(y / CELL_SIZE_MM)}`,
+    bounds,
+    offset,
     wholeGeometry,
     cuttingPlanes,
     geometry,
@@ -89,12 +103,9 @@ export function* buildElementMesh(
     isTranslucent,
     drawnPoints,
     surfaces,
-    edges: [
-      createMeshPart(NODE_NAMES.edges, { points: edgePoints }, origin),
-      ...(isCut
-        ? [createMeshPart(NODE_NAMES.capEdges, { points: listCapEdgePoints(geometry) }, origin)]
-        : []),
-    ],
+    edges,
+    vertexByteCount:
+      sumBy(surfaces, surface => countVertexBytes(surface.parts)) + countVertexBytes(edges),
   };
 }
 

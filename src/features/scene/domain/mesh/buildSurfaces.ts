@@ -2,13 +2,17 @@ import isEqual from 'fast-deep-equal';
 import {
   getTextureCoordinates,
   getTextureMapping,
+  type ElementInstance,
   type ElementSolid,
   type GraphicOverride,
 } from '#features/elements/domain';
 import type { Id, Material, Texture } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
-import { reverseFace, type Point2, type Point3 } from '#shared/domain/geometry';
+import { reverseFace, subtract3, translateSolid, WORLD_FRAME } from '#shared/domain/geometry';
+import type { Point2, Point3 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
+import { convertToScenePoint } from '../sceneCoordinates';
+import { getPrototypePart } from './getPrototypePart';
 import type { MeshContext } from './MeshContext';
 import {
   createMeshPart,
@@ -16,6 +20,7 @@ import {
   getColourNodeName,
   getMaterialNodeName,
   NODE_NAMES,
+  translateMeshPart,
 } from './MeshPart';
 import type { MeshPart } from './MeshPart';
 import { triangulateFace, triangulateSolids } from './triangulateSolids';
@@ -38,7 +43,9 @@ export interface Surface {
 interface SurfaceOptions {
   readonly isTranslucent: boolean;
   readonly isCut: boolean;
-  /** They must have the same origin and texture mapping. */
+  /** Present if the solids are in the coordinates of its prototype. */
+  readonly instance: ElementInstance | undefined;
+  /** They must have the same origin, offset and texture mapping. */
   readonly previousSurfaces: readonly Surface[];
 }
 
@@ -46,8 +53,9 @@ interface SurfaceOptions {
 export function* buildSurfaces(
   elementSolids: readonly ElementSolid[],
   context: MeshContext,
-  { isTranslucent, isCut, previousSurfaces }: SurfaceOptions,
+  options: SurfaceOptions,
 ): Job<Surface[]> {
+  const { isTranslucent, previousSurfaces } = options;
   const groups = groupBy(elementSolids, part =>
     isTranslucent
       ? NODE_NAMES.translucent
@@ -59,7 +67,7 @@ export function* buildSurfaces(
     if (previous && isEqual(previous.solids, solids)) {
       surfaces.push(previous);
     } else {
-      const parts = buildParts(nodeName, solids.map(addBackFaces), context, isCut);
+      const parts = buildParts(nodeName, solids, context, options);
       surfaces.push({ nodeName, solids, parts });
       yield;
     }
@@ -96,19 +104,24 @@ function buildParts(
   nodeName: string,
   solids: readonly ElementSolid[],
   context: MeshContext,
-  isCut: boolean,
+  options: SurfaceOptions,
 ): MeshPart[] {
   const { origin } = context;
   const { materialId } = solids[0];
   if (nodeName !== getMaterialNodeName(materialId)) {
-    return [buildPlainPart(nodeName, solids, origin)];
+    return [buildPlainPart(nodeName, solids, origin, options)];
   }
-  return isCut
+  return options.isCut
     ? [
-        buildMaterialPart(materialId, selectFaces(solids, { isCut: false }), context),
-        buildPlainPart(getCapNodeName(materialId), selectFaces(solids, { isCut: true }), origin),
+        buildMaterialPart(materialId, selectFaces(solids, { isCut: false }), context, options),
+        buildPlainPart(
+          getCapNodeName(materialId),
+          selectFaces(solids, { isCut: true }),
+          origin,
+          options,
+        ),
       ]
-    : [buildMaterialPart(materialId, solids, context)];
+    : [buildMaterialPart(materialId, solids, context, options)];
 }
 
 function selectFaces(
@@ -125,22 +138,42 @@ function buildPlainPart(
   nodeName: string,
   parts: readonly ElementSolid[],
   origin: Point3,
+  { instance, isCut }: SurfaceOptions,
 ): MeshPart {
-  return createMeshPart(nodeName, triangulateSolids(parts.map(part => part.solid)), origin);
+  const buildPart = (localOrigin: Point3): MeshPart => {
+    const triangles = triangulateSolids(parts.map(part => addBackFaces(part).solid));
+    return createMeshPart(nodeName, triangles, localOrigin);
+  };
+  if (!instance) {
+    return buildPart(origin);
+  }
+  const { prototype, offset } = instance;
+  if (isCut) {
+    return buildPart(subtract3(origin, offset));
+  }
+  const part = getPrototypePart(prototype, nodeName, parts, () => buildPart(WORLD_FRAME.origin));
+  return translateMeshPart(part, convertToScenePoint(offset, origin));
 }
 
 function buildMaterialPart(
   materialId: Id,
   parts: readonly ElementSolid[],
   { model, view, origin }: MeshContext,
+  options: SurfaceOptions,
 ): MeshPart {
-  const meshPart = buildPlainPart(getMaterialNodeName(materialId), parts, origin);
+  const meshPart = buildPlainPart(getMaterialNodeName(materialId), parts, origin, options);
   const material = model.getRecord('materials', materialId);
   if (view.style !== 'realistic' || !material.textureId) {
     return meshPart;
   }
   const texture = model.getRecord('textures', material.textureId);
-  const coordinates = parts.flatMap(part => listTextureCoordinates(part, material, texture));
+  // Textures are anchored to the model's origin, so each instance has its own coordinates.
+  const offset = options.instance?.offset;
+  const coordinates = parts
+    .map(part =>
+      addBackFaces(offset ? { ...part, solid: translateSolid(part.solid, offset) } : part),
+    )
+    .flatMap(part => listTextureCoordinates(part, material, texture));
   return {
     ...meshPart,
     textureCoordinates: Float32Array.from(coordinates.flatMap(({ x, y }) => [x, y])),

@@ -93,14 +93,17 @@ export function isElementDimmed({ editedOptionId }: View, element: Element): boo
 }
 
 /** Returns the solids that the view shows of the element, each with its override. */
-export function getStyledGeometry(
-  { model, override, alteredSolids }: Appearance,
-  element: Element,
+export function getStyledGeometry(appearance: Appearance, element: Element): ElementGeometry {
+  return styleGeometry(appearance, getElementGeometry(appearance.model, element.id));
+}
+
+export function styleGeometry(
+  { override, alteredSolids }: Appearance,
+  geometry: ElementGeometry,
 ): ElementGeometry {
   if (alteredSolids) {
     return createElementGeometry(alteredSolids);
   }
-  const geometry = getElementGeometry(model, element.id);
   return override ? { ...geometry, solids: overrideSolids(geometry.solids, override) } : geometry;
 }
 

@@ -1,13 +1,16 @@
 import { createElementGeometry } from '#features/elements/domain';
 import type { ElementGeometry, ElementSolid } from '#features/elements/domain';
 import type { View } from '#features/model/domain';
-import { clipSolid, hasBoundsOverlap3, type Plane } from '#shared/domain/geometry';
+import { clipSolid, hasBoundsOverlap3, type Bounds3, type Plane } from '#shared/domain/geometry';
 import { isCameraView } from '../viewQueries';
 import { listCuttingPlanes } from './boxSides';
 
 /** Returns the part of `geometry` inside the view's section box. Each cap is a face with `isCut`. */
 export function clipToSectionBox(geometry: ElementGeometry, view: View): ElementGeometry {
-  const box = isCameraView(view) ? view.sectionBox : null;
+  return clipToBox(geometry, isCameraView(view) ? view.sectionBox : null);
+}
+
+export function clipToBox(geometry: ElementGeometry, box: Bounds3 | null): ElementGeometry {
   const planes = listCuttingPlanes(box, geometry.bounds);
   if (!box || planes.length === 0) {
     return geometry;

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { Id } from '#features/model/domain';
 import { SceneView } from '#features/scene';
 import { IconButton, useIsCompactLayout, useIsPhoneWidth, useIsShortWindow } from '#shared/ui';
+import { fitSectionBoxToLevel } from '../../application';
 import { useToolState, useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
 import { SceneControls } from '../scene/SceneControls';
 import { SceneLevelLabel } from '../scene/SceneLevelLabel';
@@ -56,6 +57,7 @@ export function SceneViewport({ viewId }: { viewId: Id }): React.JSX.Element {
         hasBoxHandles={hasBoxHandles}
         isTogglingSelection={isTogglingSelection}
         renderLevelLabel={level => <SceneLevelLabel level={level} />}
+        onShowLevel={() => fitSectionBoxToLevel(store, editor, viewId)}
       />
       {!isInset && !isKeypadOpen && <SceneControls viewId={viewId} />}
       {isInset && !isHidden && (

@@ -75,6 +75,17 @@ export function expandBounds3(bounds: Bounds3, margin: number): Bounds3 {
   return extrudeBounds(expandBounds2(bounds, margin), bounds.minZ - margin, bounds.maxZ + margin);
 }
 
+export function translateBounds3(bounds: Bounds3, { x, y, z }: Point3): Bounds3 {
+  return {
+    minX: bounds.minX + x,
+    minY: bounds.minY + y,
+    minZ: bounds.minZ + z,
+    maxX: bounds.maxX + x,
+    maxY: bounds.maxY + y,
+    maxZ: bounds.maxZ + z,
+  };
+}
+
 export function mergeBounds2(a: Bounds2, b: Bounds2): Bounds2 {
   return {
     minX: Math.min(a.minX, b.minX),

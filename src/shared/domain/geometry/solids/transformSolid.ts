@@ -1,4 +1,5 @@
-import { normalize3 } from '../coordinates/point3';
+import { translateBounds3 } from '../bounds/bounds';
+import { add3, normalize3, type Vector3 } from '../coordinates/point3';
 import { createSolid, type Solid } from './solid';
 import type { Transform2 } from '../coordinates/transform2';
 
@@ -7,6 +8,15 @@ export interface SolidTransform {
   readonly plan: Transform2;
   readonly scaleZ: number;
   readonly offsetZ: number;
+}
+
+/** The result shares the faces of `solid`. */
+export function translateSolid({ vertices, faces, bounds }: Solid, offset: Vector3): Solid {
+  return {
+    vertices: vertices.map(vertex => add3(vertex, offset)),
+    faces,
+    bounds: translateBounds3(bounds, offset),
+  };
 }
 
 export function transformSolid(solid: Solid, { plan, scaleZ, offsetZ }: SolidTransform): Solid {
