@@ -1,5 +1,6 @@
 export * from './content';
 export * from './controls';
+export * from './jobs';
 export * from './layout';
 export * from './overlays';
 export * from './quantities';

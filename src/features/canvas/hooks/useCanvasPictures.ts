@@ -9,9 +9,9 @@ import { usePaintResources } from './usePaintResources';
 import { useSharedPicture } from './useSharedPicture';
 import { useStableCallback } from './useStableCallback';
 
-/** The stroke widths, dashes and text sizes of `overlay` are in screen points. */
+/** The stroke widths, dashes and text sizes of both lists are in screen points. */
 export interface OverlayStore {
-  getState(): { readonly overlay: readonly Primitive[] };
+  getState(): { readonly overlay: readonly Primitive[]; readonly highlight?: readonly Primitive[] };
   subscribe(listener: () => void): () => void;
 }
 
@@ -44,6 +44,7 @@ export function useCanvasPictures(
       recorderRef.current?.setContent({
         displayList,
         overlay: overlayStore.getState().overlay,
+        highlight: overlayStore.getState().highlight,
         mmPerPoint: zoomStore.getState(),
       });
     }

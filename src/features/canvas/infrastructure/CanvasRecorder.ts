@@ -12,6 +12,8 @@ interface CanvasContent {
   readonly displayList: DisplayList | undefined;
   /** Its stroke widths, dashes and text sizes are in screen points. */
   readonly overlay: readonly Primitive[];
+  /** Like `overlay`, and under it. It can be large, but changes less often. */
+  readonly highlight?: readonly Primitive[];
   readonly mmPerPoint: number;
 }
 
@@ -27,6 +29,7 @@ export class CanvasRecorder {
   private readonly cache: GroupPictureCache;
   private readonly overlayPainter: PrimitivePainter;
   private content: CanvasContent | undefined;
+  private highlightPicture: SkPicture | undefined;
   private drawingJob: RunningJob<SkPicture> | undefined;
 
   constructor(
@@ -40,8 +43,16 @@ export class CanvasRecorder {
   setContent(content: CanvasContent): void {
     const previous = this.content;
     this.content = content;
-    if (previous?.overlay !== content.overlay || previous.mmPerPoint !== content.mmPerPoint) {
-      this.recordOverlay(content);
+    const isHighlightStale =
+      previous?.mmPerPoint !== content.mmPerPoint || previous.highlight !== content.highlight;
+    if (isHighlightStale) {
+      this.highlightPicture?.dispose();
+      this.highlightPicture = this.recordPrimitives(content.highlight ?? [], content.mmPerPoint);
+    }
+    if (isHighlightStale || previous?.overlay !== content.overlay) {
+      this.listener.onOverlayPicture(
+        this.recordPrimitives(content.overlay, content.mmPerPoint, this.highlightPicture),
+      );
     }
     if (
       !previous ||
@@ -55,16 +66,22 @@ export class CanvasRecorder {
   dispose(): void {
     this.drawingJob?.cancel();
     this.cache.dispose();
+    this.highlightPicture?.dispose();
     this.overlayPainter.dispose();
   }
 
-  private recordOverlay({ overlay, mmPerPoint }: CanvasContent): void {
+  private recordPrimitives(
+    primitives: readonly Primitive[],
+    mmPerPoint: number,
+    background?: SkPicture,
+  ): SkPicture {
     const options = { scale: mmPerPoint, lineScale: mmPerPoint, hasTextHalo: true };
-    this.listener.onOverlayPicture(
-      recordPicture(this.resources.skia, canvas =>
-        this.overlayPainter.paintPrimitives(canvas, overlay, options),
-      ),
-    );
+    return recordPicture(this.resources.skia, canvas => {
+      if (background) {
+        canvas.drawPicture(background);
+      }
+      this.overlayPainter.paintPrimitives(canvas, primitives, options);
+    });
   }
 
   private async recordDrawing({ displayList, mmPerPoint }: CanvasContent): Promise<void> {

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Editor } from '#features/editor/application';
 import { Button, Dialog, SegmentedControl } from '#shared/ui';
+import { useLevelEditor } from '../hooks/useLevelEditor';
 import { GridEditor } from './GridEditor';
-import { LevelEditor } from './LevelEditor';
+import { LevelEditor, LevelEditorRow } from './LevelEditor';
 
 interface DatumEditorDialogProps {
   editor: Editor;
@@ -14,11 +15,16 @@ interface DatumEditorDialogProps {
 export function DatumEditorDialog({ editor, onClose }: DatumEditorDialogProps): React.JSX.Element {
   const { t } = useTranslation('datums');
   const [tab, setTab] = useState<'levels' | 'grids'>('levels');
+  const levelModel = useLevelEditor(editor);
   return (
     <Dialog
       isWide
       title={t('editor.title')}
       onClose={onClose}
+      rows={{
+        keys: tab === 'levels' ? levelModel.levelIds : [],
+        renderRow: levelId => <LevelEditorRow row={levelModel.createLevelRow(levelId)} />,
+      }}
       actions={<Button variant="primary" label={t('common:actions.done')} onPress={onClose} />}
     >
       <SegmentedControl
@@ -31,7 +37,7 @@ export function DatumEditorDialog({ editor, onClose }: DatumEditorDialogProps): 
         onChange={setTab}
       />
       {tab === 'levels' ? (
-        <LevelEditor editor={editor} />
+        <LevelEditor model={levelModel} />
       ) : (
         <>
           <GridEditor editor={editor} direction="vertical" />

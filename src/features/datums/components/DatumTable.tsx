@@ -15,8 +15,7 @@ import type { DatumRowModel } from '../hooks/useDatumRowFactory';
 
 const COLUMN_WIDTH = 116;
 
-interface DatumTableProps {
-  rows: readonly DatumRowModel[];
+interface DatumHeaderProps {
   nameLabel: string;
   coordinateLabel: string;
   spacingLabel: string;
@@ -24,36 +23,38 @@ interface DatumTableProps {
 
 export function DatumTable({
   rows,
+  ...labels
+}: DatumHeaderProps & { rows: readonly DatumRowModel[] }): React.JSX.Element {
+  return (
+    <View className="gap-2">
+      <DatumHeader {...labels} />
+      {rows.map(row => (
+        <DatumRow key={row.id} row={row} {...labels} />
+      ))}
+    </View>
+  );
+}
+
+export function DatumHeader({
   nameLabel,
   coordinateLabel,
   spacingLabel,
-}: DatumTableProps): React.JSX.Element {
+}: DatumHeaderProps): React.JSX.Element {
   const hasSpacingColumn = !useIsPhoneWidth();
   const columnStyle = { width: COLUMN_WIDTH * useFontScale() };
   return (
-    <View className="gap-2">
-      <View className="flex-row items-end gap-2 pr-[52px]">
-        <View className="flex-1">
-          <SectionLabel>{nameLabel}</SectionLabel>
-        </View>
-        <View style={columnStyle}>
-          <SectionLabel>{coordinateLabel}</SectionLabel>
-        </View>
-        {hasSpacingColumn && (
-          <View style={columnStyle}>
-            <SectionLabel>{spacingLabel}</SectionLabel>
-          </View>
-        )}
+    <View className="flex-row items-end gap-2 pr-[52px]">
+      <View className="flex-1">
+        <SectionLabel>{nameLabel}</SectionLabel>
       </View>
-      {rows.map(row => (
-        <DatumRow
-          key={row.id}
-          row={row}
-          coordinateLabel={coordinateLabel}
-          spacingLabel={spacingLabel}
-          hasSpacingColumn={hasSpacingColumn}
-        />
-      ))}
+      <View style={columnStyle}>
+        <SectionLabel>{coordinateLabel}</SectionLabel>
+      </View>
+      {hasSpacingColumn && (
+        <View style={columnStyle}>
+          <SectionLabel>{spacingLabel}</SectionLabel>
+        </View>
+      )}
     </View>
   );
 }
@@ -62,16 +63,11 @@ interface DatumRowProps {
   row: DatumRowModel;
   coordinateLabel: string;
   spacingLabel: string;
-  hasSpacingColumn: boolean;
 }
 
-function DatumRow({
-  row,
-  coordinateLabel,
-  spacingLabel,
-  hasSpacingColumn,
-}: DatumRowProps): React.JSX.Element {
+export function DatumRow({ row, coordinateLabel, spacingLabel }: DatumRowProps): React.JSX.Element {
   const { t } = useTranslation();
+  const hasSpacingColumn = !useIsPhoneWidth();
   const columnStyle = { width: COLUMN_WIDTH * useFontScale() };
   return (
     <View className="flex-row items-start gap-2">

@@ -1,18 +1,19 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import type { Editor } from '#features/editor/application';
+import { View } from 'react-native';
 import { Button, ConfirmDialog } from '#shared/ui';
-import { useLevelEditor } from '../hooks/useLevelEditor';
-import { DatumTable } from './DatumTable';
+import type { DatumRowModel } from '../hooks/useDatumRowFactory';
+import type { LevelEditorModel } from '../hooks/useLevelEditor';
+import { DatumHeader, DatumRow } from './DatumTable';
 
-export function LevelEditor({ editor }: { editor: Editor }): React.JSX.Element {
+/** The part above the rows. The dialog renders those as they scroll into view. */
+export function LevelEditor({ model }: { model: LevelEditorModel }): React.JSX.Element {
   const { t } = useTranslation('datums');
-  const { rows, levelToDelete, addLevel, deleteLevel, closeConfirmation } = useLevelEditor(editor);
+  const { levelToDelete, addLevel, deleteLevel, closeConfirmation } = model;
   return (
     <>
       <Button label={t('editor.addLevel')} icon={Plus} onPress={addLevel} />
-      <DatumTable
-        rows={rows}
+      <DatumHeader
         nameLabel={t('common:name')}
         coordinateLabel={t('parameters.elevation')}
         spacingLabel={t('editor.storeyHeight')}
@@ -27,5 +28,18 @@ export function LevelEditor({ editor }: { editor: Editor }): React.JSX.Element {
         />
       )}
     </>
+  );
+}
+
+export function LevelEditorRow({ row }: { row: DatumRowModel }): React.JSX.Element {
+  const { t } = useTranslation('datums');
+  return (
+    <View className="pt-2">
+      <DatumRow
+        row={row}
+        coordinateLabel={t('parameters.elevation')}
+        spacingLabel={t('editor.storeyHeight')}
+      />
+    </View>
   );
 }

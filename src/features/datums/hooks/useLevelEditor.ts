@@ -5,18 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useCommandRunner } from '#features/editor';
 import { deleteRecords, type Editor } from '#features/editor/application';
-import { findLevelAbove, type Level } from '#features/model/domain';
+import { listLevels, type Id, type Level } from '#features/model/domain';
 import { showToast, type MenuItem } from '#shared/ui';
 import { createLevel, setStoreyHeight } from '../application';
 import { listLevelsByOrder, reorderLevel } from '../domain';
 import { useDatumRowFactory, type DatumRowModel } from './useDatumRowFactory';
 import { useLevelCopyActions } from './useLevelCopyActions';
 
-interface LevelEditorModel {
+export interface LevelEditorModel {
   /** From the top of the building to its bottom, unless the user has reordered them. */
-  readonly rows: readonly DatumRowModel[];
+  readonly levelIds: readonly Id[];
   /** The level whose deletion awaits confirmation. */
   readonly levelToDelete: Level | undefined;
+  createLevelRow(levelId: Id): DatumRowModel;
   addLevel(): void;
   deleteLevel(level: Level): void;
   closeConfirmation(): void;
@@ -30,6 +31,7 @@ export function useLevelEditor(editor: Editor): LevelEditorModel {
   const [levelToDelete, setLevelToDelete] = useState<Level>();
   useStore(editor.store, state => state.document.levels);
   const levels = listLevelsByOrder(editor.model);
+  const levelsByElevation = listLevels(editor.model);
 
   function requestDeletion(level: Level): void {
     const refusal = findRefusal(deleteRecords([level.id]));
@@ -53,8 +55,10 @@ export function useLevelEditor(editor: Editor): LevelEditorModel {
     return [...listCopyActions(levelId), ...reorderActions];
   }
 
-  const rows = levels.map((level, index) => {
-    const levelAbove = findLevelAbove(editor.model, level.id);
+  function createLevelRow(levelId: Id): DatumRowModel {
+    const index = levels.findIndex(({ id }) => id === levelId);
+    const level = levels[index];
+    const levelAbove = levelsByElevation.find(({ elevation }) => elevation > level.elevation);
     return createRow({
       datum: level,
       coordinate: level.elevation,
@@ -63,10 +67,11 @@ export function useLevelEditor(editor: Editor): LevelEditorModel {
       actions: listActions(level, index),
       onDelete: () => requestDeletion(level),
     });
-  });
+  }
 
   return {
-    rows: rows.reverse(),
+    levelIds: levels.map(({ id }) => id).reverse(),
+    createLevelRow,
     levelToDelete,
     addLevel: () => runCommand(createLevel({ translate: t })),
     deleteLevel: level => runCommand(deleteRecords([level.id])),

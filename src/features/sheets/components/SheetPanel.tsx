@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 import type { Editor } from '#features/editor/application';
 import type { Sheet } from '#features/model/domain';
 import { findSheetReference } from '#features/views/domain';
@@ -10,6 +10,7 @@ import { ContentRow, type ContentHandlers, type SheetContent } from './ContentRo
 import { SheetSettings } from './SheetSettings';
 
 const WIDTH = 312;
+const INITIAL_ROW_COUNT = 24;
 const TABS = ['contents', 'settings'];
 
 interface SheetPanelProps {
@@ -47,25 +48,27 @@ export function SheetPanel({
             onChange={setTab}
           />
         </View>
-        <ScrollView
-          key={tab}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="px-2 pb-6"
-        >
-          {tab === 'settings' ? (
+        {tab === 'settings' ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-2 pb-6">
             <SheetSettings editor={editor} sheet={sheet} />
-          ) : (
-            contents.map(content => (
+          </ScrollView>
+        ) : (
+          <FlatList
+            data={contents}
+            initialNumToRender={INITIAL_ROW_COUNT}
+            windowSize={3}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="px-2 pb-6"
+            renderItem={({ item }) => (
               <ContentRow
-                key={content.id}
-                content={content}
-                isPlaced={isPlaced(sheet, content.id)}
-                sheetNumber={findSheetReference(editor.model, content.id)?.sheetNumber}
+                content={item}
+                isPlaced={isPlaced(sheet, item.id)}
+                sheetNumber={findSheetReference(editor.model, item.id)?.sheetNumber}
                 handlers={handlers}
               />
-            ))
-          )}
-        </ScrollView>
+            )}
+          />
+        )}
       </View>
     </View>
   );

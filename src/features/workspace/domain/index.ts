@@ -3,4 +3,4 @@ export * from './listParameterRows';
 export * from './listViewGroups';
 export * from './groupRecordsByKind';
 export * from './getPlanContentBounds';
-export * from './listWarnings';
+export * from './readWarnings';

@@ -9,6 +9,7 @@ import type {
   RecordEntry,
 } from '#features/model/domain';
 import { ignoreRuleError } from '#shared/domain/errors';
+import { completeJob, mapInBatches, type Job } from '#shared/domain/job';
 
 export interface ParameterRow {
   readonly parameter: ParameterDescriptor<ModelRecord>;
@@ -22,36 +23,62 @@ export interface ParameterRow {
   readonly controllerName?: string;
 }
 
+/** One computed value can need the solids of an element. */
+const ENTRIES_PER_STEP = 10;
+
+type Parameter = ParameterDescriptor<ModelRecord>;
+
 /** Returns the parameters that all of `entries` have, in the order of the first. */
-export function listParameterRows(
+export function* readParameterRows(
   model: ModelReader,
   definitions: DefinitionTable,
   entries: readonly RecordEntry[],
-  isIncluded: (parameter: ParameterDescriptor<ModelRecord>) => boolean = () => true,
-): ParameterRow[] {
-  const parameterLists = entries.map(entry =>
-    (findDefinition(definitions, entry)?.parameters ?? []).filter(
-      parameter => isIncluded(parameter) && (parameter.isAvailable?.(entry.record, model) ?? true),
-    ),
+  isIncluded: (parameter: Parameter) => boolean = () => true,
+): Job<ParameterRow[]> {
+  const parameterLists = yield* mapInBatches(
+    entries,
+    entry =>
+      (findDefinition(definitions, entry)?.parameters ?? []).filter(
+        parameter =>
+          isIncluded(parameter) && (parameter.isAvailable?.(entry.record, model) ?? true),
+      ),
+    ENTRIES_PER_STEP,
   );
-  return (parameterLists[0] ?? []).flatMap(parameter => {
-    const matches = parameterLists.flatMap(
-      list => list.find(({ key, kind }) => key === parameter.key && kind === parameter.kind) ?? [],
-    );
-    if (matches.length < entries.length) {
-      return [];
+  const rows: ParameterRow[] = [];
+  for (const parameter of parameterLists[0] ?? []) {
+    const isMatch = ({ key, kind }: Parameter): boolean =>
+      key === parameter.key && kind === parameter.kind;
+    if (parameterLists.every(list => list.some(isMatch))) {
+      const matches = parameterLists.flatMap(list => list.find(isMatch) ?? []);
+      rows.push(yield* readRow(model, entries, matches));
     }
-    const values = matches.map(
-      (match, index) => ignoreRuleError(() => match.getValue(entries[index].record, model)) ?? null,
-    );
-    return {
-      // The row is read-only if any of the records computes the value.
-      parameter: matches.find(match => !match.setValue) ?? parameter,
-      choices: parameter.kind === 'choice' ? parameter.listChoices(entries[0].record, model) : [],
-      controllerName: parameter.findControllerName?.(entries[0].record, model),
-      ...combineValues(parameter, values),
-    };
-  });
+  }
+  return rows;
+}
+
+export function listParameterRows(...args: Parameters<typeof readParameterRows>): ParameterRow[] {
+  return completeJob(readParameterRows(...args));
+}
+
+/** `parameters` has the same parameter of each entry. */
+function* readRow(
+  model: ModelReader,
+  entries: readonly RecordEntry[],
+  parameters: readonly Parameter[],
+): Job<ParameterRow> {
+  const [parameter] = parameters;
+  const values = yield* mapInBatches(
+    entries,
+    ({ record }, index) => ignoreRuleError(() => parameters[index].getValue(record, model)) ?? null,
+    ENTRIES_PER_STEP,
+  );
+  return {
+    // The row is read-only if any of the records computes the value.
+    parameter: parameters.find(({ setValue }) => !setValue) ?? parameter,
+    choices: parameter.kind === 'choice' ? parameter.listChoices(entries[0].record, model) : [],
+    controllerName: parameter.findControllerName?.(entries[0].record, model),
+    ...combineValues(parameter, values),
+  };
 }
 
 function combineValues(

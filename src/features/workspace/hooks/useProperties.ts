@@ -1,29 +1,23 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTextContext } from '#features/canvas';
+import { useStore } from 'zustand';
 import { useCommandRunner } from '#features/editor';
 import { createScopedEditor, setElementType, setParameter } from '#features/editor/application';
 import { getElementDefinition } from '#features/elements/domain';
-import { findDefinition } from '#features/model/domain';
+import { findDefinition, RecordReader } from '#features/model/domain';
 import type {
   AnnotationKind,
   Category,
   Id,
+  ModelReader,
   ParameterValue,
   RecordEntry,
   Underlay,
 } from '#features/model/domain';
 import type { ToolState } from '#features/tools/application';
 import { findUnderlay } from '#features/underlays/domain';
-import type { RuleError } from '#shared/domain/errors';
 import { getActiveViewId } from '../application';
-import { listParameterRows, listWarnings, type ParameterRow } from '../domain';
-import {
-  useLiveModel,
-  useSelectedIds,
-  useToolState,
-  useWorkspace,
-  useWorkspaceState,
-} from './WorkspaceContext';
+import { useSelectedIds, useToolState, useWorkspace, useWorkspaceState } from './WorkspaceContext';
 
 interface TypeSelection {
   readonly category: Category;
@@ -37,18 +31,25 @@ interface StyleSelection {
   readonly styleId: Id | null;
 }
 
+/** The edited records. Those of a selection keep their identity until it or the document changes. */
+export interface PropertiesSubject {
+  readonly model: ModelReader;
+  readonly entries: readonly RecordEntry[];
+  /** True for the next record of a tool. */
+  readonly isDraft: boolean;
+}
+
 export interface PropertiesViewModel {
+  readonly subject: PropertiesSubject;
   /** Changes with the edited records, so that text typed for one is never applied to another. */
   readonly subjectKey: string;
   readonly title: string;
   readonly type: TypeSelection | undefined;
   readonly annotationStyle: StyleSelection | undefined;
-  readonly warnings: readonly RuleError[];
   /** Present if the subject is one record of the document. */
   readonly singleEntry?: RecordEntry;
   /** Present if the subject is one underlay. */
   readonly underlay?: Underlay;
-  listRows(): ParameterRow[];
   setType(typeId: Id): void;
   /** Returns the user's message if the value is refused. */
   setValue(key: string, value: ParameterValue): string | undefined;
@@ -73,18 +74,11 @@ function useDraftProperties(): PropertiesViewModel | undefined {
   }
   const entries = [subject.entry];
   return {
+    subject: { model: editor.model, entries, isDraft: true },
     subjectKey: subject.titleKey,
     title: t(subject.titleKey),
     type: findTypeSelection(entries),
     annotationStyle: findStyleSelection(entries),
-    warnings: listWarnings(editor, entries),
-    listRows: () =>
-      listParameterRows(
-        editor.model,
-        editor.definitions,
-        entries,
-        parameter => parameter.isToolOption === true,
-      ),
     setType: tools.setDraftType,
     setValue: (key, value) => {
       // A field commits when it is removed, which can be after another tool has started.
@@ -117,13 +111,17 @@ function findDraftSubject({
 export function useRecordProperties(ids: readonly Id[]): PropertiesViewModel {
   const { t } = useTranslation('workspace');
   const { editor } = useWorkspace();
-  const scope = useLiveModel().getRecord('views', useWorkspaceState(getActiveViewId));
-  const text = useTextContext();
+  const document = useStore(editor.store, state => state.document);
+  const scope = editor.model.getRecord('views', useWorkspaceState(getActiveViewId));
   const scopedEditor = createScopedEditor(editor, () => scope);
-  const { model } = scopedEditor;
   const { commitField, runCommand } = useCommandRunner(scopedEditor);
+  const subject = useMemo(() => {
+    const records = new RecordReader(document);
+    const entries = ids.flatMap(id => records.locateRecord(id) ?? []);
+    return { model: editor.model.selectScope(scope), entries, isDraft: false };
+  }, [editor, document, scope, ids]);
 
-  const entries = ids.flatMap(id => model.locateRecord(id) ?? []);
+  const { model, entries } = subject;
   const labelKeys = entries.map(entry => findDefinition(editor.definitions, entry)?.labelKey);
   const elements = entries.map(entry => (entry.table === 'elements' ? entry.record : undefined));
   const meshCategory = findCommonValue(
@@ -136,14 +134,13 @@ export function useRecordProperties(ids: readonly Id[]): PropertiesViewModel {
     ? t('meshes:title', { category: t(getElementDefinition(meshCategory).labelKey, { count }) })
     : t(findCommonValue(labelKeys) ?? 'selection', { count });
   return {
+    subject,
     subjectKey: ids.join(),
     title: count > 1 ? `${name} (${count})` : name,
     singleEntry: count === 1 ? entries[0] : undefined,
     underlay: count === 1 ? findUnderlay(model, ids[0]) : undefined,
     type: findTypeSelection(entries),
     annotationStyle: findStyleSelection(entries),
-    warnings: listWarnings(editor, entries, text),
-    listRows: () => listParameterRows(model, editor.definitions, entries),
     setType: typeId => runCommand(setElementType(ids, typeId)),
     setValue: (key, value) => commitField(setParameter(ids, key, value)),
   };

@@ -1,7 +1,7 @@
 import { tagElements } from '#features/annotations/application';
 import { ANNOTATION_DEFINITIONS, createAnnotationDraft } from '#features/annotations/domain';
 import { createViewDrawing } from '#features/drawing/application';
-import { listWarnings } from '#features/workspace/domain';
+import { readWarnings } from '#features/workspace/domain';
 import { completeJob } from '#shared/domain/job';
 import { commitCommand } from '#test/builders/createTestEditor';
 import { createTestTextContext } from '#test/builders/createTestTextContext';
@@ -40,7 +40,7 @@ describe('the tag of a wall that cannot be drawn', () => {
   });
 
   it('reports the failure when it is selected', () => {
-    const warnings = listWarnings(editor, [editor.model.locateRecord(tagId)], text);
+    const warnings = completeJob(readWarnings(editor, [editor.model.locateRecord(tagId)], text));
 
     expect(warnings).toMatchObject([{ code: 'figureFailed' }]);
   });

@@ -1,14 +1,14 @@
 import { drawView } from '#features/drawing/domain';
 import { deleteRecords } from '#features/editor/application';
-import { getElementDefinition } from '#features/elements/domain';
 import { SceneBuilder } from '#features/scene/application';
 import { updateFilter } from '#features/views/application';
-import { listParameterRows, listWarnings } from '#features/workspace/domain';
+import { listParameterRows, readWarnings } from '#features/workspace/domain';
 import { completeJob } from '#shared/domain/job';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { createTestTextContext } from '#test/builders/createTestTextContext';
 import { openVersion1Project } from '#test/builders/releasedFiles';
 import { drawTestSheet } from '#test/builders/sheets';
+import { injectGeometryFailure } from '#test/fakes/injectGeometryFailure';
 
 function createDocumentWithVolumeFilter() {
   const editor = openVersion1Project();
@@ -26,14 +26,7 @@ describe.each(['wall', 'floor', 'roof', 'stair', 'column', 'component', 'mesh'])
     let editor;
 
     beforeEach(() => {
-      const definition = getElementDefinition(category);
-      const { buildSolids } = definition;
-      jest.spyOn(definition, 'buildSolids').mockImplementation((element, context) => {
-        if (element.id === id) {
-          throw new TypeError('injected failure');
-        }
-        return buildSolids(element, context);
-      });
+      injectGeometryFailure(category, id);
       editor = createTestEditor(document);
     });
 
@@ -62,7 +55,7 @@ describe.each(['wall', 'floor', 'roof', 'stair', 'column', 'component', 'mesh'])
     });
 
     it('reports the failure when the element is selected', () => {
-      const warnings = listWarnings(editor, [editor.model.locateRecord(id)]);
+      const warnings = completeJob(readWarnings(editor, [editor.model.locateRecord(id)]));
 
       expect(warnings).toMatchObject([{ code: 'geometryFailed' }]);
     });

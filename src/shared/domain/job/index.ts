@@ -1,5 +1,6 @@
 export * from './collectInBatches';
 export * from './Job';
+export * from './mapInBatches';
 export * from './mapJobs';
 export * from './roundProgress';
 export * from './runInBatches';

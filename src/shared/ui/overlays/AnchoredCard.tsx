@@ -1,10 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import {
-  ScrollView,
-  useWindowDimensions,
-  type LayoutRectangle,
-  type ViewStyle,
-} from 'react-native';
+import { useWindowDimensions, type LayoutRectangle, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clamp } from '#shared/domain/geometry';
 import { FloatingCard } from '../layout';
@@ -20,7 +15,7 @@ interface AnchoredCardProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** A scrolling card below or above `anchor`, wherever there is more space. */
+/** A card below or above `anchor`, wherever there is more space. */
 export function AnchoredCard({
   anchor,
   width = 264,
@@ -31,9 +26,7 @@ export function AnchoredCard({
   return (
     <Overlay onClose={onClose}>
       <FloatingCard className="absolute" style={positionStyle}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="p-1.5">
-          {children}
-        </ScrollView>
+        {children}
       </FloatingCard>
     </Overlay>
   );

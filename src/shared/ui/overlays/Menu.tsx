@@ -1,12 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import { Fragment, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { FlatList, Pressable, ScrollView, View } from 'react-native';
 import type { Point2 } from '#shared/domain/geometry';
 import { AppText, Icon } from '../content';
 import { AnchoredCard } from './AnchoredCard';
 import { runAfterOverlayCloses } from './overlayQueue';
 import { Popover } from './Popover';
+
+/** A longer menu, such as the views of a tall building, renders only the rows near the visible ones. */
+const MAXIMUM_UNVIRTUALIZED_COUNT = 80;
+const INITIAL_ROW_COUNT = 30;
 
 export interface MenuItem {
   readonly label: string;
@@ -47,12 +51,26 @@ export function ContextMenu({ items, position, onClose }: ContextMenuProps): Rea
 }
 
 function renderRows(items: readonly MenuItem[], onClose: () => void): ReactNode {
-  return items.map((item, index) => (
+  const renderItem = ({ item, index }: { item: MenuItem; index: number }): React.JSX.Element => (
     <Fragment key={index}>
       {item.isGroupStart && index > 0 && <View className="mx-3 my-1 h-px bg-border" />}
       <MenuRow item={item} onClose={onClose} />
     </Fragment>
-  ));
+  );
+  return items.length > MAXIMUM_UNVIRTUALIZED_COUNT ? (
+    <FlatList
+      data={items}
+      renderItem={renderItem}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="p-1.5"
+    />
+  ) : (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="p-1.5">
+      {items.map((item, index) => renderItem({ item, index }))}
+    </ScrollView>
+  );
 }
 
 function MenuRow({ item, onClose }: { item: MenuItem; onClose: () => void }): React.JSX.Element {

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, SectionList, View } from 'react-native';
+import { Pressable, SectionList, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { listLevelsByOrder } from '#features/datums/domain';
 import {
@@ -27,10 +27,12 @@ type BrowserItem = ViewRecord | Page | Level | RecordOf<'imports'>;
 
 /** The count that selects the plural form of a heading in each of the app's languages. */
 const PLURAL_COUNT = 2;
+const MINIMUM_ROW_HEIGHT = 44;
 
 export function BrowserTree(): React.JSX.Element {
   const { t } = useTranslation('workspace');
   const { editor, store } = useWorkspace();
+  const { height } = useWindowDimensions();
   const [isCollapsedByKey, setIsCollapsedByKey] = useState<Record<string, boolean>>({});
   const imports = Array.from(useStore(editor.store, state => state.document.imports).values());
   const groups = [
@@ -50,7 +52,8 @@ export function BrowserTree(): React.JSX.Element {
   return (
     <SectionList<BrowserItem, { key: string; pageKind?: PageKind }>
       sections={groups.map(group => (isCollapsedByKey[group.key] ? { ...group, data: [] } : group))}
-      initialNumToRender={50}
+      initialNumToRender={Math.ceil(height / MINIMUM_ROW_HEIGHT)}
+      windowSize={5}
       stickySectionHeadersEnabled={false}
       renderItem={renderRow}
       renderSectionHeader={({ section: { key, pageKind } }) => (

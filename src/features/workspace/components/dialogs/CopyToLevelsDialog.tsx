@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useCommandRunner } from '#features/editor';
 import { copyToLevels } from '#features/editor/application';
 import { listLevels, type Id } from '#features/model/domain';
@@ -47,10 +46,23 @@ export function CopyToLevelsDialog({ ids, onClose }: CopyToLevelsDialogProps): R
     setErrorMessage(message);
   }
 
+  function renderRow(id: Id): React.JSX.Element {
+    const { name, elevation } = editor.model.getRecord('levels', id);
+    return (
+      <SwitchRow
+        label={name}
+        description={formatLengthWithSymbol(elevation, format)}
+        isOn={levelIds.includes(id)}
+        onChange={() => setLevelIds(toggleIds(levelIds, [id]))}
+      />
+    );
+  }
+
   return (
     <Dialog
       title={t('tools:names.copyToLevels')}
       onClose={onClose}
+      rows={{ keys: targetLevels.map(level => level.id), renderRow }}
       actions={
         <>
           {errorMessage !== undefined && (
@@ -71,20 +83,9 @@ export function CopyToLevelsDialog({ ids, onClose }: CopyToLevelsDialogProps): R
         </>
       }
     >
-      <View>
-        {targetLevels.length === 0 && (
-          <AppText tone="mutedForeground">{t('selectionBar.noOtherLevels')}</AppText>
-        )}
-        {targetLevels.map(({ id, name, elevation }) => (
-          <SwitchRow
-            key={id}
-            label={name}
-            description={formatLengthWithSymbol(elevation, format)}
-            isOn={levelIds.includes(id)}
-            onChange={() => setLevelIds(toggleIds(levelIds, [id]))}
-          />
-        ))}
-      </View>
+      {targetLevels.length === 0 && (
+        <AppText tone="mutedForeground">{t('selectionBar.noOtherLevels')}</AppText>
+      )}
     </Dialog>
   );
 }

@@ -1,18 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StylePicker } from '#features/annotations';
 import { ANNOTATION_STYLE_PARAMETER } from '#features/annotations/domain';
 import { TypePicker } from '#features/families';
-import { PARAMETER_GROUPS } from '#features/model/domain';
 import { UnderlayGraphics } from '#features/underlays';
 import { isUnderlayShown } from '#features/underlays/domain';
-import { groupBy } from '#shared/domain/collections';
-import { SectionLabel } from '#shared/ui';
 import { getActiveViewId, openLibrary } from '../../application';
 import type { PropertiesViewModel } from '../../hooks/useProperties';
 import { useWorkspace, useWorkspaceState } from '../../hooks/WorkspaceContext';
 import { IfcProperties } from './IfcProperties';
-import { ParameterField } from './ParameterField';
+import { ParameterGroups } from './ParameterGroups';
 import { UnderlayActions } from './UnderlayActions';
 import { ViewUnderlays } from './ViewUnderlays';
 import { WarningList } from './WarningList';
@@ -22,14 +18,9 @@ export function PropertiesForm({
 }: {
   properties: PropertiesViewModel;
 }): React.JSX.Element {
-  const { t } = useTranslation('model');
   const { editor, store } = useWorkspace();
   const view = editor.model.getRecord('views', useWorkspaceState(getActiveViewId));
   const { underlay } = properties;
-  const rows = properties
-    .listRows()
-    .filter(row => row.parameter.key !== ANNOTATION_STYLE_PARAMETER.key);
-  const rowsByGroup = groupBy(rows, row => row.parameter.group);
   return (
     <View key={properties.subjectKey} className="gap-5">
       {properties.type && (
@@ -49,21 +40,8 @@ export function PropertiesForm({
       )}
       {underlay && isUnderlayShown(underlay, view) && <UnderlayActions underlay={underlay} />}
       {properties.subjectKey === view.id && <ViewUnderlays view={view} />}
-      <WarningList warnings={properties.warnings} />
-      {PARAMETER_GROUPS.filter(group => rowsByGroup.has(group)).map(group => (
-        <View key={group} className="gap-1">
-          <View className="pb-1">
-            <SectionLabel>{t(`parameterGroups.${group}`)}</SectionLabel>
-          </View>
-          {rowsByGroup.get(group)?.map(row => (
-            <ParameterField
-              key={row.parameter.key}
-              row={row}
-              onCommit={value => properties.setValue(row.parameter.key, value)}
-            />
-          ))}
-        </View>
-      ))}
+      <WarningList subject={properties.subject} />
+      <ParameterGroups properties={properties} />
       {underlay && <UnderlayGraphics editor={editor} underlay={underlay} view={view} />}
       {properties.singleEntry && <IfcProperties entry={properties.singleEntry} />}
     </View>

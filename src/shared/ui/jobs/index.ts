@@ -1,0 +1,3 @@
+export * from './JobIndicator';
+export * from './useJobResult';
+export * from './useProgressStore';
