@@ -8,7 +8,7 @@ import type {
 import { isPlanView } from '#features/views/domain';
 import type { DisplayGroup } from '#shared/domain/display-list';
 import type { Bounds2 } from '#shared/domain/geometry';
-import type { Job } from '#shared/domain/job';
+import { scaleProgress, type Job } from '#shared/domain/job';
 import { listCandidateIds } from '../domain/elements/listCandidateIds';
 import { buildViewElement, type ViewElement } from '../domain/elements/ViewElement';
 import type { ElementSource } from '../domain/picking/ElementSource';
@@ -20,6 +20,8 @@ import { getTileOptions } from '../domain/tiles/getTileOptions';
 import { TiledDrawing } from '../domain/tiles/TiledDrawing';
 import type { ViewSetup } from '../domain/ViewSetup';
 import type { VisibleFace } from '../domain/visibility/VisibleFace';
+
+const ELEMENT_PROGRESS = 0.5;
 
 /** Keeps the elements of one view setup, and their drawing, in step with the model. */
 export class LiveElements implements ElementSource {
@@ -55,16 +57,18 @@ export class LiveElements implements ElementSource {
 
   *drawGroups(stage: DrawingStage): Job<DisplayGroup[]> {
     if (!this.hasListedElements) {
-      const ids = yield* listCandidateIds(this.model, this.setup);
+      const ids = yield* scaleProgress(listCandidateIds(this.model, this.setup), 0, 0);
       ids.forEach(id => this.staleIds.add(id));
       this.hasListedElements = true;
     }
     while (this.staleIds.size > 0) {
-      for (const id of Array.from(this.staleIds)) {
-        yield* this.refreshElement(id);
+      const ids = Array.from(this.staleIds);
+      for (let index = 0; index < ids.length; index++) {
+        yield* this.refreshElement(ids[index]);
+        yield (ELEMENT_PROGRESS * index) / ids.length;
       }
     }
-    return yield* this.drawing.drawGroups(stage);
+    return yield* scaleProgress(this.drawing.drawGroups(stage), ELEMENT_PROGRESS, 1);
   }
 
   drawSunlight(contentBounds: Bounds2, sun: SunSettings): Job<DisplayGroup[]> {
@@ -96,6 +100,5 @@ export class LiveElements implements ElementSource {
   private *refreshElement(id: Id): Job<void> {
     this.drawing.setElement(id, yield* this.model.readInSteps(() => this.getViewElement(id)));
     this.staleIds.delete(id);
-    yield;
   }
 }

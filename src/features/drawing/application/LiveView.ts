@@ -5,7 +5,7 @@ import { isPlanView, type ViewGraphic } from '#features/views/domain';
 import { calculateGroupBounds } from '#shared/domain/display-list';
 import type { DisplayGroup, DisplayList, TextContext } from '#shared/domain/display-list';
 import { EMPTY_BOUNDS, type Bounds2 } from '#shared/domain/geometry';
-import type { Job } from '#shared/domain/job';
+import { mapJobs, scaleProgress, type Job } from '#shared/domain/job';
 import { createDatumGroups } from '../domain/createDatumGroups';
 import { createViewDisplayList } from '../domain/createViewDisplayList';
 import { createSnapEntry, type SnapEntry } from '../domain/snapping/SnapEntry';
@@ -14,6 +14,8 @@ import { UnderlayDrawing } from '../domain/UnderlayDrawing';
 import { isSameSetup, listViewSetups, type ViewSetup } from '../domain/ViewSetup';
 import { LiveAnnotations } from './LiveAnnotations';
 import { LiveElements } from './LiveElements';
+
+const LAYER_PROGRESS = 0.8;
 
 interface Datums {
   readonly graphics: readonly ViewGraphic[];
@@ -75,20 +77,19 @@ export class LiveView {
 
   *drawStage(stage: DrawingStage): Job<DisplayList> {
     const view = this.getView();
-    const groups: DisplayGroup[] = [];
     const layers = this.getLayers();
-    for (const layer of layers) {
-      groups.push(...(yield* layer.drawGroups(stage)));
-    }
+    const layerJob = mapJobs(layers, layer => layer.drawGroups(stage));
+    const groups = (yield* scaleProgress(layerJob, 0, LAYER_PROGRESS)).flat();
     const bounds = calculateGroupBounds(groups);
     if (!isPlanView(view) && !isEqual(bounds, this.contentBounds)) {
       this.contentBounds = bounds;
       this.model.evict(this.deriveDatums);
     }
     if (stage === 'complete') {
-      groups.push(...(yield* layers[0].drawSunlight(bounds, view.sun)));
-      groups.push(...(yield* this.getAnnotations().drawGroups(view.scale)));
-      groups.push(...(yield* this.underlays.drawGroups(this.model, view)));
+      const sunlightJob = layers[0].drawSunlight(bounds, view.sun);
+      groups.push(...(yield* scaleProgress(sunlightJob, LAYER_PROGRESS, 1)));
+      groups.push(...(yield* scaleProgress(this.getAnnotations().drawGroups(view.scale), 1, 1)));
+      groups.push(...(yield* scaleProgress(this.underlays.drawGroups(this.model, view), 1, 1)));
     }
     yield;
     return createViewDisplayList([...groups, ...this.getDatums().groups], view);

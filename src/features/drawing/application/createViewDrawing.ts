@@ -1,9 +1,12 @@
 import type { Id, ObservableModel } from '#features/model/domain';
 import type { ViewContext } from '#features/views/domain';
 import { PAINT_ORDER, type DisplayList, type TextContext } from '#shared/domain/display-list';
-import type { Job } from '#shared/domain/job';
+import { scaleProgress, type Job } from '#shared/domain/job';
 import { createViewContext } from './createViewContext';
 import { LiveView } from './LiveView';
+
+/** The cut stage also builds the elements, which takes about half of a drawing's time. */
+const CUT_PROGRESS = 0.6;
 
 export interface ViewDrawingOptions {
   readonly model: ObservableModel;
@@ -30,12 +33,12 @@ export function createViewDrawing({ model, viewId, text }: ViewDrawingOptions): 
     context: createViewContext(liveView),
     *updateDisplayList(onCutDrawn) {
       if (onCutDrawn) {
-        const cutDrawing = yield* liveView.drawStage('cut');
+        const cutDrawing = yield* scaleProgress(liveView.drawStage('cut'), 0, CUT_PROGRESS);
         if (cutDrawing.groups.some(group => group.paintOrder === PAINT_ORDER.cutFill)) {
           onCutDrawn(cutDrawing);
         }
       }
-      return yield* liveView.drawStage('complete');
+      return yield* scaleProgress(liveView.drawStage('complete'), onCutDrawn ? CUT_PROGRESS : 0, 1);
     },
     dispose: () => liveView.dispose(),
   };

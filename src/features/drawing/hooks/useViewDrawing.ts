@@ -1,15 +1,21 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import type { ViewContext } from '#features/views/domain';
 import { startJob, type RunningJob } from '#shared/application/jobs';
 import type { DisplayList } from '#shared/domain/display-list';
+import { useProgressStore, type ProgressStore } from '#shared/ui';
 import { createViewDrawing, type ViewDrawingOptions } from '../application';
 
-interface ViewDrawingState {
+export interface ViewDrawingState {
   readonly context: ViewContext;
   /** The latest drawing of this view. It stays while the next one is generated. */
   readonly displayList: DisplayList | undefined;
   /** True until the first complete drawing, and while a redraw is taking noticeably long. */
   readonly isDrawing: boolean;
+  readonly progressStore: ProgressStore;
+  /** True from `cancelDrawing` until `resumeDrawing`, the next edit or another view. */
+  readonly isCancelled: boolean;
+  cancelDrawing(): void;
+  resumeDrawing(): void;
 }
 
 interface DrawingResult extends Pick<ViewDrawingOptions, 'model' | 'viewId'> {
@@ -25,6 +31,9 @@ export function useViewDrawing({ model, viewId, text }: ViewDrawingOptions): Vie
   const drawing = useMemo(() => createViewDrawing({ model, viewId, text }), [model, viewId, text]);
   const [result, setResult] = useState<DrawingResult>();
   const [failure, setFailure] = useState<{ error: unknown }>();
+  const [isCancelled, setIsCancelled] = useState(false);
+  const progressStore = useProgressStore();
+  const updaterRef = useRef<{ startUpdate(): void; stopUpdate(): void }>(undefined);
 
   useEffect(() => {
     let job: RunningJob<DisplayList> | undefined;
@@ -40,11 +49,13 @@ export function useViewDrawing({ model, viewId, text }: ViewDrawingOptions): Vie
 
     function startUpdate(onCutDrawn?: typeof showCut): void {
       stopUpdate();
+      setIsCancelled(false);
+      progressStore.setState(0);
       busyTimer = setTimeout(
         () => setResult(previous => previous && { ...previous, isDrawing: true }),
         BUSY_DELAY_MS,
       );
-      job = startJob(drawing.updateDisplayList(onCutDrawn));
+      job = startJob(drawing.updateDisplayList(onCutDrawn), { onProgress: progressStore.setState });
       job.outcome.then(
         outcome => {
           if (!outcome.isCancelled) {
@@ -61,6 +72,7 @@ export function useViewDrawing({ model, viewId, text }: ViewDrawingOptions): Vie
       clearTimeout(busyTimer);
     }
 
+    updaterRef.current = { startUpdate, stopUpdate };
     startUpdate(showCut);
     const unsubscribe = model.subscribe(() => startUpdate());
     return () => {
@@ -78,5 +90,12 @@ export function useViewDrawing({ model, viewId, text }: ViewDrawingOptions): Vie
     context: drawing.context,
     displayList: ownResult?.displayList,
     isDrawing: ownResult?.isDrawing ?? true,
+    progressStore,
+    isCancelled,
+    cancelDrawing: () => {
+      updaterRef.current?.stopUpdate();
+      setIsCancelled(true);
+    },
+    resumeDrawing: () => updaterRef.current?.startUpdate(),
   };
 }

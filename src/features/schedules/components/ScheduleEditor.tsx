@@ -1,10 +1,10 @@
 import Funnel from 'lucide-react-native/icons/funnel';
 import Table2 from 'lucide-react-native/icons/table-2';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import type { Editor } from '#features/editor/application';
 import type { Id, Schedule } from '#features/model/domain';
-import { Button, EmptyState, useKeyboardHeight, useThemeColours } from '#shared/ui';
+import { Button, EmptyState, JobIndicator, useKeyboardHeight } from '#shared/ui';
 import { useScheduleEditor } from '../hooks/useScheduleEditor';
 import { CellEditBar, type TypePickerComponent } from './CellEditBar';
 import { ScheduleToolbar } from './ScheduleToolbar';
@@ -17,6 +17,8 @@ interface ScheduleEditorProps {
   TypePicker: TypePickerComponent;
   /** Must be stable, or every visible row renders again after each edit. */
   onShowElement: (elementId: Id) => void;
+  /** Cancels a schedule that takes long to open. */
+  onClose: () => void;
 }
 
 export function ScheduleEditor({
@@ -24,19 +26,19 @@ export function ScheduleEditor({
   schedule,
   TypePicker,
   onShowElement,
+  onClose,
 }: ScheduleEditorProps): React.JSX.Element {
   const { t } = useTranslation('schedules');
-  const colours = useThemeColours();
   const keyboardHeight = useKeyboardHeight();
-  const { table, activeCell, activateCell, changeSchedule, toggleSort } = useScheduleEditor(
-    editor,
-    schedule,
-  );
+  const { table, progressStore, activeCell, activateCell, changeSchedule, toggleSort } =
+    useScheduleEditor(editor, schedule);
 
   function renderContent(): React.JSX.Element {
     if (!table) {
       return (
-        <ActivityIndicator aria-label={schedule.name} color={colours.primary} className="flex-1" />
+        <View className="flex-1 items-center justify-center p-4">
+          <JobIndicator label={schedule.name} progressStore={progressStore} onCancel={onClose} />
+        </View>
       );
     }
     if (table.rows.length > 0) {

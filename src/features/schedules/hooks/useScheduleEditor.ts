@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useCommandRunner } from '#features/editor';
 import type { Editor } from '#features/editor/application';
 import type { Schedule } from '#features/model/domain';
+import { useProgressStore, type ProgressStore } from '#shared/ui';
 import { updateSchedule, type ScheduleChanges } from '../application';
 import type { ScheduleColumn, ScheduleRow, ScheduleTable } from '../domain';
 import { useScheduleTable } from './useScheduleTable';
@@ -23,6 +24,7 @@ export interface ActiveCell {
 
 interface ScheduleViewModel {
   readonly table: ScheduleTable | undefined;
+  readonly progressStore: ProgressStore;
   /** The cell that is being edited. */
   readonly activeCell: ActiveCell | undefined;
   readonly activateCell: (address: CellAddress | undefined) => void;
@@ -53,7 +55,8 @@ function findActiveCell(
 
 export function useScheduleEditor(editor: Editor, schedule: Schedule): ScheduleViewModel {
   const { runCommand } = useCommandRunner(editor);
-  const table = useScheduleTable(editor, schedule);
+  const progressStore = useProgressStore();
+  const table = useScheduleTable(editor, schedule, progressStore.setState);
   const [address, activateCell] = useState<CellAddress>();
 
   function changeSchedule(changes: ScheduleChanges): void {
@@ -68,6 +71,7 @@ export function useScheduleEditor(editor: Editor, schedule: Schedule): ScheduleV
 
   return {
     table,
+    progressStore,
     activeCell: table && address && findActiveCell(table, address),
     activateCell,
     changeSchedule,

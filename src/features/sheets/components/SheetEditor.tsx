@@ -1,12 +1,12 @@
 import Scan from 'lucide-react-native/icons/scan';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { DrawingCanvas } from '#features/canvas';
 import type { PointerInput } from '#features/canvas/domain';
 import type { Editor } from '#features/editor/application';
 import type { Id, Sheet } from '#features/model/domain';
 import { useSettings } from '#features/settings';
-import { AppText, FloatingCard, IconButton, useThemeColours } from '#shared/ui';
+import { AppText, FloatingCard, IconButton, JobIndicator } from '#shared/ui';
 import { getContentName, hasPlacementOverlap } from '../domain';
 import { useContentDrag } from '../hooks/useContentDrag';
 import { useSheetEditor } from '../hooks/useSheetEditor';
@@ -25,6 +25,8 @@ interface SheetEditorProps {
   contents: readonly SheetContent[];
   onOpenContent: (id: Id) => void;
   onStylusContact: () => void;
+  /** Cancels a sheet that takes long to draw. */
+  onClose: () => void;
 }
 
 export function SheetEditor({
@@ -33,16 +35,17 @@ export function SheetEditor({
   contents,
   onOpenContent,
   onStylusContact,
+  onClose,
 }: SheetEditorProps): React.JSX.Element {
   const { t } = useTranslation('sheets');
   const { width, height } = useWindowDimensions();
   const { stylusOnly } = useSettings();
-  const colours = useThemeColours();
   const {
     drawing,
     pages,
     pageIndex,
     isBusy,
+    progressStore,
     tool,
     selectedLayout,
     overflowingLayout,
@@ -127,7 +130,7 @@ export function SheetEditor({
             </FloatingCard>
           )}
           {isBusy && (
-            <ActivityIndicator aria-label={t('updating')} color={colours.mutedForeground} />
+            <JobIndicator label={t('updating')} progressStore={progressStore} onCancel={onClose} />
           )}
         </View>
       </View>

@@ -12,7 +12,11 @@ interface SheetDrawingState {
 }
 
 /** Keeps the drawing of a sheet up to date, in time slices, while the component is mounted. */
-export function useSheetDrawing(drawer: SheetDrawer, sheetId: Id): SheetDrawingState {
+export function useSheetDrawing(
+  drawer: SheetDrawer,
+  sheetId: Id,
+  onProgress?: (progress: number) => void,
+): SheetDrawingState {
   const { model } = drawer.editor;
   const [drawing, setDrawing] = useState(() =>
     completeJob(drawer.drawSheet({ ...model.getRecord('sheets', sheetId), placements: [] })),
@@ -25,7 +29,7 @@ export function useSheetDrawing(drawer: SheetDrawer, sheetId: Id): SheetDrawingS
     function startUpdate(): void {
       const sheet = model.findRecord('sheets', sheetId);
       job?.cancel();
-      job = sheet && startJob(drawer.drawSheet(sheet));
+      job = sheet && startJob(drawer.drawSheet(sheet), { onProgress });
       setIsDrawing(true);
       job?.outcome.then(
         outcome => {
@@ -44,7 +48,7 @@ export function useSheetDrawing(drawer: SheetDrawer, sheetId: Id): SheetDrawingS
       unsubscribe();
       job?.cancel();
     };
-  }, [drawer, model, sheetId]);
+  }, [drawer, model, sheetId, onProgress]);
 
   if (failure) {
     throw failure.error;

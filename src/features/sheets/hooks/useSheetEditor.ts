@@ -1,13 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useCommandRunner } from '#features/editor';
 import type { Editor } from '#features/editor/application';
 import type { Id, Sheet } from '#features/model/domain';
-import { createTaskQueue, startJob } from '#shared/application/jobs';
+import { createTaskQueue, startJob, type RunningJob } from '#shared/application/jobs';
 import type { DisplayList } from '#shared/domain/display-list';
 import { isBoundsInside2, type Point2 } from '#shared/domain/geometry';
 import { useServices } from '#shared/services';
-import { hasOpenOverlay, useErrorToast } from '#shared/ui';
+import { hasOpenOverlay, useErrorToast, useProgressStore, type ProgressStore } from '#shared/ui';
 import { addPlacement, PlacementTool, preparePlacement, removePlacement } from '../application';
 import { getDrawingArea, isPlaced, type PlacementLayout, type SheetDrawing } from '../domain';
 import { useSheetDrawer } from './useSheetDrawer';
@@ -19,6 +19,7 @@ interface SheetEditorModel {
   /** 0 for the sheet itself. Its continuation pages cannot be edited. */
   readonly pageIndex: number;
   readonly isBusy: boolean;
+  readonly progressStore: ProgressStore;
   readonly tool: PlacementTool;
   readonly selectedLayout: PlacementLayout | undefined;
   readonly overflowingLayout: PlacementLayout | undefined;
@@ -29,26 +30,40 @@ interface SheetEditorModel {
 
 export function useSheetEditor(editor: Editor, sheet: Sheet): SheetEditorModel {
   const drawer = useSheetDrawer(editor);
-  const { drawing, isDrawing } = useSheetDrawing(drawer, sheet.id);
+  const progressStore = useProgressStore();
+  const onProgress = progressStore.setState;
+  const { drawing, isDrawing } = useSheetDrawing(drawer, sheet.id, onProgress);
   const { runCommand } = useCommandRunner(editor);
   const showError = useErrorToast();
   const [tool] = useState(() => new PlacementTool(editor));
   // Each placement must know the space that the previous one took.
   const [enqueueTask] = useState(createTaskQueue);
   const [pendingCount, setPendingCount] = useState(0);
+  const placementJobRef = useRef<RunningJob<unknown>>(undefined);
+  const isMountedRef = useRef(false);
   const pages = [drawing.displayList, ...drawing.continuationPages];
   const [chosenPageIndex, setChosenPageIndex] = useState(0);
   const selectedViewId = useStore(tool.store, state => state.selectedViewId);
   const layouts = drawing.layouts.filter(({ placement }) => isPlaced(sheet, placement.viewId));
 
   useEffect(() => tool.setDrawing(drawing), [tool, drawing]);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      placementJobRef.current?.cancel();
+    };
+  }, []);
   useDeleteKey(() => selectedViewId && runCommand(removePlacement(sheet.id, selectedViewId)));
 
   async function addContent(viewId: Id, centre: Point2 | undefined): Promise<void> {
     const currentSheet = editor.model.findRecord('sheets', sheet.id);
-    if (currentSheet && !isPlaced(currentSheet, viewId)) {
-      const job = preparePlacement(drawer, { sheet: currentSheet, viewId, centre });
-      const outcome = await startJob(job).outcome;
+    if (isMountedRef.current && currentSheet && !isPlaced(currentSheet, viewId)) {
+      const job = startJob(preparePlacement(drawer, { sheet: currentSheet, viewId, centre }), {
+        onProgress,
+      });
+      placementJobRef.current = job;
+      const outcome = await job.outcome;
       if (!outcome.isCancelled) {
         runCommand(addPlacement(sheet.id, outcome.value));
       }
@@ -61,6 +76,7 @@ export function useSheetEditor(editor: Editor, sheet: Sheet): SheetEditorModel {
     pages,
     pageIndex: Math.min(chosenPageIndex, pages.length - 1),
     isBusy: isDrawing || pendingCount > 0,
+    progressStore,
     tool,
     selectedLayout: layouts.find(({ placement }) => placement.viewId === selectedViewId),
     overflowingLayout: layouts.find(

@@ -1,9 +1,8 @@
-import { useState, useEffect, useEffectEvent } from 'react';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import type { Editor } from '#features/editor/application';
 import type { Id, Filter } from '#features/model/domain';
-import { startJob } from '#shared/application/jobs';
-import { useErrorToast } from '#shared/ui';
+import { useJobResult } from '#shared/ui';
 import { countFilterMatches } from '../domain';
 
 /** Undefined until the first count is ready. After an edit, the last count stays until the next is. */
@@ -13,16 +12,9 @@ export function useMatchCount(
   filter: Filter,
 ): number | undefined {
   const document = useStore(store, state => state.document);
-  const showError = useEffectEvent(useErrorToast());
-  const [matchCount, setMatchCount] = useState<number>();
-
-  useEffect(() => {
-    const job = startJob(countFilterMatches(model, model.getRecord('views', viewId), filter));
-    job.outcome
-      .then(outcome => !outcome.isCancelled && setMatchCount(outcome.value))
-      .catch(error => showError(error));
-    return job.cancel;
-  }, [model, document, viewId, filter]);
-
-  return matchCount;
+  const createJob = useCallback(
+    () => countFilterMatches(model, model.getRecord('views', viewId), filter),
+    [model, viewId, filter],
+  );
+  return useJobResult(createJob, { version: document });
 }

@@ -30,6 +30,7 @@ function SchedulePage({ pageId }: { pageId: Id }): React.ReactNode {
         schedule={schedule}
         TypePicker={TypePicker}
         onShowElement={showElement}
+        onClose={() => store.setState({ pageId: undefined })}
       />
     )
   );

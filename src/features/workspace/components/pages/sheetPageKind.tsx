@@ -31,6 +31,7 @@ function SheetPage({ pageId }: { pageId: Id }): React.ReactNode {
           model.findRecord('views', id) ? openView(store, model, id) : openPage(store, id)
         }
         onStylusContact={handleStylusContact}
+        onClose={() => store.setState({ pageId: undefined })}
       />
     )
   );

@@ -23,11 +23,12 @@ const SHORT_INSETS = { right: 56 };
 export function DrawingViewport(): React.JSX.Element {
   const { editor, tools, store, canvasRef } = useWorkspace();
   const viewId = useWorkspaceState(state => state.drawingViewId);
-  const { context, displayList, isDrawing } = useViewDrawing({
+  const drawing = useViewDrawing({
     model: editor.model,
     viewId,
     text: useTextContext(),
   });
+  const { context, displayList } = drawing;
   const { stylusOnly } = useSettings();
   const isCompact = useIsCompactLayout();
   const compactInsets = useIsShortWindow() ? SHORT_INSETS : COMPACT_INSETS;
@@ -89,7 +90,7 @@ export function DrawingViewport(): React.JSX.Element {
       onSecondaryClick={openSelectionMenu}
     >
       <CanvasValues />
-      {isDrawing && <DrawingIndicator />}
+      {drawing.isDrawing && <DrawingIndicator key={viewId} drawing={drawing} />}
     </DrawingCanvas>
   );
 }
