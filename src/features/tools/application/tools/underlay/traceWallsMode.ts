@@ -1,18 +1,13 @@
-import { provideWallType } from '#features/elements/application';
 import { getWallLayout } from '#features/elements/domain';
-import type { Command, Underlay, Wall } from '#features/model/domain';
-import { createTracedWall, cutDrawnOpenings } from '#features/underlays/application';
+import type { Command, Wall } from '#features/model/domain';
+import { createTracedWall } from '#features/underlays/application';
 import {
   chooseWallLine,
   extendAlongLayer,
   findOtherFace,
-  findOutdoorSide,
   listCollinearDistances,
   listShownUnderlays,
-  roundDrawnLength,
   searchViewLines,
-  THICKNESS_TOLERANCE_MM,
-  traceBetweenFaces,
   type UnderlayLine,
 } from '#features/underlays/domain';
 import type { Primitive } from '#shared/domain/display-list';
@@ -32,9 +27,10 @@ import type { Transition } from '../../machines/stage/Stage';
 import { startStageTool } from '../../machines/stage/startStageTool';
 import type { ToolMode, ToolPointer } from '../../Tool';
 import type { ToolHost } from '../../ToolHost';
+import { createDrawnWallReader, createWallAsDrawn, type DrawnWallReader } from './drawnWalls';
 
-/** In screen points. */
-const LABEL_OFFSET = { x: 20, y: 24 };
+/** In screen points. The label is beside the finger, because the magnifier is above it. */
+const LABEL_OFFSET = { x: 36, y: 0 };
 const LABEL_SIZE = 13;
 
 /** The mode of the wall tool in which each contact on a line of an underlay makes a wall. */
@@ -42,14 +38,20 @@ export const TRACE_WALLS_MODE: ToolMode = {
   id: 'trace',
   isAvailable: ({ editor, view }) =>
     listShownUnderlays(editor.model, view.getView()).some(({ kind }) => kind !== 'image'),
-  start: host =>
-    startStageTool({
+  start: host => {
+    const readDrawnWall = createDrawnWallReader(host);
+    return startStageTool({
       getPresentation: () => ({ promptKey: 'underlays:prompts.trace' }),
-      findTransition: pointer => findTraceTransition(host, pointer),
-    }),
+      findTransition: pointer => findTraceTransition(host, pointer, readDrawnWall),
+    });
+  },
 };
 
-function findTraceTransition(host: ToolHost, pointer: ToolPointer): Transition | undefined {
+function findTraceTransition(
+  host: ToolHost,
+  pointer: ToolPointer,
+  readDrawnWall: DrawnWallReader,
+): Transition | undefined {
   const line = chooseWallLine(listLinesAt(host, pointer, pointer.downPoint));
   if (!line) {
     return undefined;
@@ -58,76 +60,50 @@ function findTraceTransition(host: ToolHost, pointer: ToolPointer): Transition |
   const draggedLine = { ...line, curve: extendToPointer(host, line, pointer) };
   const face = { ...line, curve: extendAlongLayer(model, draggedLine) };
   const draft = host.getDraft('wall');
-  const { thickness } = getWallLayout(draft, model);
   // A drag to one side asks for the chosen type, whatever is drawn there.
   const draggedOffset = findDraggedOffset(face.curve, pointer);
   const otherFace =
-    draggedOffset === undefined
-      ? findOtherFace(model, face, pointer.downPoint, thickness)
-      : undefined;
-  const faceOffset = otherFace?.offset;
-  const curve = otherFace ? traceBetweenFaces(model, face, otherFace) : face.curve;
-  const locationLine = findFaceName(host, { ...line, curve }, faceOffset) ?? draft.locationLine;
-  const wall = locateWall({ ...draft, locationLine }, curve, draggedOffset ?? faceOffset, pointer);
-  const drawnThickness =
-    faceOffset && roundDrawnLength(Math.abs(faceOffset), host.getEnvironment().format);
-  const command = drawnThickness
-    ? createWallAsDrawn(host, wall, drawnThickness, line.underlay)
-    : createTracedWall(wall);
+    draggedOffset === undefined &&
+    findOtherFace(model, face, pointer.downPoint, getWallLayout(draft, model).thickness);
+
+  if (!otherFace) {
+    const wall = locateWall(draft, face.curve, draggedOffset, pointer);
+    const { leftOffset, rightOffset } = getWallLayout(wall, model);
+    return createTransition(
+      host,
+      createTracedWall(wall),
+      drawBand(face.curve, leftOffset, rightOffset),
+    );
+  }
+
+  const { offset } = otherFace;
+  const { curve, thickness, locationLine = draft.locationLine } = readDrawnWall(face, otherFace);
+  const wall = locateWall({ ...draft, locationLine }, curve, offset, pointer);
+  return createTransition(host, createWallAsDrawn(host, wall, thickness, line.underlay), [
+    ...drawBand(curve, Math.max(0, offset), Math.min(0, offset)),
+    ...drawThicknessLabel(host, pointer.point, thickness),
+  ]);
+}
+
+function createTransition(
+  host: ToolHost,
+  command: Command<unknown>,
+  overlay: Primitive[],
+): Transition {
   return {
-    getPreview: () => {
-      const { leftOffset, rightOffset } = getWallLayout(wall, model);
-      const band = faceOffset
-        ? createBandRegion(curve, Math.max(0, faceOffset), Math.min(0, faceOffset))
-        : createBandRegion(curve, leftOffset, rightOffset);
-      return {
-        overlay: [
-          ...drawRegions([band]),
-          ...drawCurves([curve], 'snap'),
-          ...(drawnThickness ? drawThicknessLabel(host, pointer.point, drawnThickness) : []),
-        ],
-        previewCommand: command,
-      };
-    },
+    getPreview: () => ({ overlay, previewCommand: command }),
     commit: () => {
-      host.commitCommand<unknown>(command);
+      host.commitCommand(command);
       return undefined;
     },
   };
 }
 
-function createWallAsDrawn(
-  host: ToolHost,
-  wall: Wall,
-  thickness: number,
-  underlay: Underlay,
-): Command {
-  const { text } = host.getEnvironment();
-  return transaction => {
-    const typeId = provideWallType({
-      chosenTypeId: wall.typeId,
-      thickness,
-      tolerance: THICKNESS_TOLERANCE_MM,
-      newTypeName: text.translate('underlays:wallTypeName', {
-        thickness: text.formatLength(thickness),
-      }),
-    })(transaction);
-    const wallId = createTracedWall({ ...wall, typeId })(transaction);
-    cutDrawnOpenings(wallId, underlay)(transaction);
-  };
-}
-
-/** A finger cannot choose between the faces, so the drawing tells which one is the exterior. */
-function findFaceName(
-  host: ToolHost,
-  face: UnderlayLine,
-  otherFaceOffset: number | undefined,
-): Wall['locationLine'] | undefined {
-  const outdoorSide = otherFaceOffset && findOutdoorSide(host.editor.model, face);
-  if (!outdoorSide) {
-    return undefined;
-  }
-  return outdoorSide === Math.sign(otherFaceOffset) ? 'finishInt' : 'finishExt';
+function drawBand(curve: Curve, leftOffset: number, rightOffset: number): Primitive[] {
+  return [
+    ...drawRegions([createBandRegion(curve, leftOffset, rightOffset)]),
+    ...drawCurves([curve], 'snap'),
+  ];
 }
 
 function listLinesAt(host: ToolHost, pointer: ToolPointer, point: Point2): UnderlayLine[] {
