@@ -1,5 +1,11 @@
 import { createEditor, unwrapResult } from '#features/editor/application';
-import { listLevels, loadModel, type Transaction } from '#features/model/domain';
+import {
+  listLevels,
+  listPhases,
+  loadModel,
+  type Id,
+  type Transaction,
+} from '#features/model/domain';
 import { insertCadUnderlay } from '#features/underlays/application';
 import {
   getUnderlayCorners,
@@ -7,7 +13,7 @@ import {
   measureWallLayers,
   type CadDrawing,
 } from '#features/underlays/domain';
-import { frameView } from '#features/views/domain';
+import { frameView, listViewsOfKind } from '#features/views/domain';
 import type { FilePath } from '#shared/application/ports';
 import { calculateBounds2, extrudeBounds, type Bounds2 } from '#shared/domain/geometry';
 import { getUnitSystem } from '#shared/domain/units';
@@ -17,16 +23,22 @@ import { createStartingDocument, type StartingPoint } from './createStartingDocu
 import type { ProjectTaskContext } from './ProjectServices';
 import type { ProjectSession } from './ProjectSession';
 
-interface DrawingProject extends Omit<StartingPoint, 'templateId'> {
-  readonly drawing: CadDrawing;
-  readonly fileName: string;
+/** What the user chooses for the project. */
+export interface DrawingProjectOptions extends Pick<StartingPoint, 'name'> {
   readonly mmPerUnit: number;
   readonly directory: FilePath;
+  /** True if the plan starts in the first phase, so that what is traced counts as existing. */
+  readonly isSurvey: boolean;
+}
+
+interface DrawingProject extends DrawingProjectOptions, Omit<StartingPoint, 'templateId'> {
+  readonly drawing: CadDrawing;
+  readonly fileName: string;
 }
 
 /** Creates a project from the empty template, with the drawing as an underlay of its lowest level. */
 export async function createProjectFromDrawing(
-  { drawing, fileName, mmPerUnit, ...project }: DrawingProject,
+  { drawing, fileName, mmPerUnit, isSurvey, ...project }: DrawingProject,
   context: ProjectTaskContext,
 ): Promise<ProjectSession> {
   const { jobRunner, createId } = context;
@@ -42,9 +54,20 @@ export async function createProjectFromDrawing(
     editor.runTransaction(transaction => {
       insertCadUnderlay(drawing, { fileName, levelId, mmPerUnit })(transaction);
       frameViews(transaction, wallExtents);
+      if (isSurvey) {
+        showFirstPhase(transaction, levelId);
+      }
     }),
   );
   return createProjectFromDocument(editor.store.getState().document, project, context);
+}
+
+function showFirstPhase({ model, putRecord }: Transaction, levelId: Id): void {
+  const levelName = model.getRecord('levels', levelId).name;
+  const plan = listViewsOfKind(model, 'plan').find(view => view.name === levelName);
+  if (plan) {
+    putRecord('views', { ...plan, phaseId: listPhases(model)[0].id });
+  }
 }
 
 /** The template's elevations would otherwise stand inside the drawing, and cut what is traced. */

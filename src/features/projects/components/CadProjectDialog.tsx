@@ -1,15 +1,15 @@
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '#features/settings';
 import { CadImportFields, useDrawingUnit, type CadImport } from '#features/underlays';
-import type { FilePath } from '#shared/application/ports';
-import { Dialog, DialogActions } from '#shared/ui';
+import { Dialog, DialogActions, SwitchRow } from '#shared/ui';
+import type { DrawingProjectOptions } from '../application';
 import { useProjectDestination } from '../hooks/useProjectDestination';
 import { DestinationFields } from './DestinationFields';
 
 interface CadProjectDialogProps extends PropsWithChildren {
   cadImport: CadImport;
-  onSubmit: (cadImport: CadImport, mmPerUnit: number, name: string, directory: FilePath) => void;
+  onSubmit: (cadImport: CadImport, options: DrawingProjectOptions) => void;
   onClose: () => void;
 }
 
@@ -24,7 +24,8 @@ export function CadProjectDialog({
   const { fileName } = cadImport;
   const unit = useDrawingUnit(cadImport, useSettings().units);
   const destination = useProjectDestination(fileName.replace(/\.\w+$/, '').trim() || fileName);
-  const { name, directoryPath } = destination;
+  const [isSurvey, setIsSurvey] = useState(false);
+  const { name, directoryPath: directory } = destination;
   return (
     <Dialog
       isWide
@@ -33,12 +34,15 @@ export function CadProjectDialog({
       actions={
         <DialogActions
           label={t('picker.create')}
-          onPress={() => onSubmit(cadImport, unit.mmPerUnit, name, directoryPath)}
+          onPress={() =>
+            onSubmit(cadImport, { mmPerUnit: unit.mmPerUnit, name, directory, isSurvey })
+          }
           onCancel={onClose}
         />
       }
     >
       <CadImportFields cadImport={cadImport} unit={unit}>
+        <SwitchRow label={t('underlays:import.isSurvey')} isOn={isSurvey} onChange={setIsSurvey} />
         <DestinationFields destination={destination} />
       </CadImportFields>
       {children}

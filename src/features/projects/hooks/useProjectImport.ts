@@ -9,6 +9,7 @@ import {
   createProjectFromDocument,
   createProjectFromDrawing,
   readIfcAsProject,
+  type DrawingProjectOptions,
   type IfcProjectDraft,
   type ProjectSession,
 } from '../application';
@@ -23,7 +24,7 @@ export interface ProjectImport {
   readIfcFile(file: FileEntry): Promise<void>;
   readCadFile(file: FileEntry): Promise<void>;
   saveIfcDraft(draft: IfcProjectDraft, name: string, directory: FilePath): void;
-  saveCadImport(cadImport: CadImport, mmPerUnit: number, name: string, directory: FilePath): void;
+  saveCadImport(cadImport: CadImport, options: DrawingProjectOptions): void;
   discardImport(): void;
 }
 
@@ -66,12 +67,9 @@ export function useProjectImport(
       runTask(t('tasks.saving', { name }), context =>
         createProjectFromDocument(document, { name, directory }, context),
       ).then(onSaveEnd),
-    saveCadImport: ({ drawing, fileName }, mmPerUnit, name, directory) =>
-      runTask(t('tasks.saving', { name }), context =>
-        createProjectFromDrawing(
-          { drawing, fileName, mmPerUnit, name, directory, units, translate: t },
-          context,
-        ),
+    saveCadImport: ({ drawing, fileName }, options) =>
+      runTask(t('tasks.saving', { name: options.name }), context =>
+        createProjectFromDrawing({ ...options, drawing, fileName, units, translate: t }, context),
       ).then(onSaveEnd),
     discardImport: () => {
       setIfcDraft(undefined);
