@@ -1,11 +1,21 @@
-import { getDistance2, type Point2 } from '../coordinates/point2';
+import type { Point2 } from '../coordinates/point2';
 import type { Ring } from './region';
 
 /** True if one of the points is within `tolerance` of the segment between the other two. */
 export function isCollinear(a: Point2, b: Point2, c: Point2, tolerance: number): boolean {
-  const doubleArea = (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x);
-  const longestSide = Math.max(getDistance2(a, b), getDistance2(b, c), getDistance2(c, a));
-  return Math.abs(doubleArea) <= tolerance * longestSide;
+  const abX = b.x - a.x;
+  const abY = b.y - a.y;
+  const bcX = c.x - b.x;
+  const bcY = c.y - b.y;
+  const acX = abX + bcX;
+  const acY = abY + bcY;
+  const doubleArea = abX * bcY - abY * bcX;
+  const longestSideSquared = Math.max(
+    abX * abX + abY * abY,
+    bcX * bcX + bcY * bcY,
+    acX * acX + acY * acY,
+  );
+  return doubleArea * doubleArea <= tolerance * tolerance * longestSideSquared;
 }
 
 /** Tests each point once, against its remaining neighbours. Keeps at least two points. */
