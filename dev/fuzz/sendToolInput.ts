@@ -46,7 +46,7 @@ export function sendToolInput(driver: EditorDriver, view: View, sampler: ModelSa
   const inputs = [
     () => driver.dragThrough([pickPoint(), pickPoint(), pickPoint()]),
     () => driver.sendPointer('hover', pickPoint()),
-    () => session[random.pickItem(['undo', 'redo', 'cancelInput', 'finish'] as const)](),
+    () => session[random.pickItem(['undo', 'redo', 'cancelInput', 'finishTool'] as const)](),
     changeMode,
     changeOption,
     typeValue,

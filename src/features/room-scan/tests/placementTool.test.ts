@@ -31,7 +31,7 @@ function startPlacing(editor = createScanEditor()) {
 
 /** Presses Done, and returns the bounds of the base lines of all walls. */
 function finishPlacing({ driver, editor }) {
-  driver.session.finish();
+  driver.session.finishTool();
   const walls = listElements(editor.model, 'wall');
   const { minX, minY, maxX, maxY } = calculateBounds2(walls.flatMap(wall => wall.baseLine));
   return [minX, minY, maxX, maxY].map(value => Math.round(value) + 0);

@@ -52,7 +52,7 @@ describe('stair tool', () => {
     driver.session.setMode('arc');
     driver.tapPoints([0, 0], [1400, 0], [700, -700]);
 
-    driver.session.finish();
+    driver.session.finishTool();
 
     expect(driver.listElements('stair')[0].path[0].bulge).toBeCloseTo(1, 6);
   });
@@ -61,7 +61,7 @@ describe('stair tool', () => {
     const driver = createTestDriver({ shortcut: 'TS' });
     driver.tapPoints([0, 0], [1000, 0]);
 
-    driver.session.finish();
+    driver.session.finishTool();
 
     expect(
       getWalkwayLayoutById(driver.editor, driver.listElements('stair')[0].id).flights[0].riserCount,

@@ -103,7 +103,7 @@ describe('a typed length', () => {
     const driver = startWall();
     driver.typeKeys('5000');
 
-    driver.session.finish();
+    driver.session.finishTool();
 
     expect(driver.listBaseLines()).toEqual([[0, 0, 5000, 0]]);
   });

@@ -23,7 +23,7 @@ const input = fc.oneof(
     }),
   },
   { weight: 3, arbitrary: fc.record({ key: fc.constantFrom('Enter', 'Tab') }) },
-  fc.record({ method: fc.constantFrom('undo', 'redo', 'finish') }),
+  fc.record({ method: fc.constantFrom('undo', 'redo', 'finishTool') }),
   fc.record({
     method: fc.constant('setMode'),
     argument: fc.constantFrom('line', 'rectangle', 'arc', 'freehand'),

@@ -73,7 +73,7 @@ describe('a floor sketch', () => {
   it('marks both ends of an open outline', () => {
     const driver = createSketchDriver([0, 0], [4000, 0], [4000, 3000]);
 
-    driver.session.finish();
+    driver.session.finishTool();
 
     expect(countFaultMarkers(driver)).toBe(2);
   });
@@ -81,7 +81,7 @@ describe('a floor sketch', () => {
   it('marks where the outline crosses itself', () => {
     const driver = createSketchDriver([0, 0], [4000, 3000], [4000, 0], [0, 3000], [0, 0]);
 
-    driver.session.finish();
+    driver.session.finishTool();
 
     expect(countFaultMarkers(driver)).toBe(1);
   });

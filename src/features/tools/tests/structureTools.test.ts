@@ -60,7 +60,7 @@ describe('column tool', () => {
       [-1000, -1000],
       [7000, 7000],
     ]);
-    driver.session.finish();
+    driver.session.finishTool();
 
     expect(driver.listElements('column')).toHaveLength(4);
   });
@@ -70,7 +70,7 @@ describe('column tool', () => {
     driver.editor.setSelection(addGrids(driver.editor));
     startTool(driver, 'column', 'atGrids');
 
-    driver.session.finish();
+    driver.session.finishTool();
 
     expect(driver.listElements('column')).toHaveLength(6);
   });
@@ -80,7 +80,7 @@ describe('beam tool', () => {
   function placeAtGrids(driver) {
     driver.editor.setSelection(addGrids(driver.editor));
     startTool(driver, 'beam', 'atGrids');
-    driver.session.finish();
+    driver.session.finishTool();
   }
 
   it('spans between neighbouring columns on the selected grids', () => {
@@ -138,7 +138,7 @@ describe('footing tool', () => {
       [-1000, -1000],
       [6000, 4000],
     ]);
-    driver.session.finish();
+    driver.session.finishTool();
 
     expect(
       driver

@@ -69,7 +69,7 @@ export interface ToolSession {
   advanceEntry(): void;
   /** Closes the entry; otherwise cancels the step; otherwise returns to the select tool. */
   cancelInput(): void;
-  finish(): void;
+  finishTool(): void;
   undo(): void;
   redo(): void;
   setView(view: ViewContext): void;

@@ -153,7 +153,7 @@ export function createToolSession(options: ToolSessionOptions): ToolSession {
     confirmEntry: publishAfter(() => keypad.confirmEntry()),
     advanceEntry: publishAfter(() => keypad.advanceEntry()),
     cancelInput: publishAfter(cancelInput),
-    finish: publishAfter(() => {
+    finishTool: publishAfter(() => {
       keypad.dismissEntry();
       if (!keypad.entry && runner.getPresentation().canFinish) {
         runner.sendEvent({ type: 'complete' });

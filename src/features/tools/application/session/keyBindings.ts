@@ -20,7 +20,8 @@ export const KEY_BINDINGS: readonly KeyBinding[] = [
   {
     labelKey: 'tools:keys.confirm',
     key: 'Enter',
-    run: session => (session.store.getState().entry ? session.confirmEntry() : session.finish()),
+    run: session =>
+      session.store.getState().entry ? session.confirmEntry() : session.finishTool(),
   },
   { labelKey: 'tools:keys.nextValue', key: 'Tab', run: session => session.advanceEntry() },
   { labelKey: 'tools:names.delete', key: 'Delete', run: session => session.activateTool('delete') },

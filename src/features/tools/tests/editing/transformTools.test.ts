@@ -21,7 +21,7 @@ describe('move', () => {
     driver.typeKeys('MV');
 
     driver.tapPoints([2000, 0]);
-    driver.session.finish();
+    driver.session.finishTool();
     driver.tapPoints([0, 0], [0, 2000]);
 
     expect(driver.listBaseLines()).toEqual([[0, 2000, 5000, 2000]]);
@@ -214,6 +214,22 @@ describe('array', () => {
 
   it.each([1, 2.5, 501])('refuses a count of %d', count => {
     expect(() => driver.enterValue('count', count)).toThrow(matchErrorCode('arrayCountOutOfRange'));
+  });
+
+  it('fills the circle around a placed centre when the tool is finished', () => {
+    driver.session.setMode('radial');
+    driver.dragThrough([
+      [2500, 0],
+      [-1000, 0],
+    ]);
+    driver.enterValue('count', 2);
+
+    driver.session.finishTool();
+
+    expect(driver.listBaseLines().map(([x, y]) => [x, y])).toEqual([
+      [0, 0],
+      [-2000, 0],
+    ]);
   });
 
   it('keeps a full circle full when its count changes', () => {

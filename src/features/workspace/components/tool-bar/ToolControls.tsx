@@ -23,7 +23,7 @@ export function ToolControls(): React.JSX.Element {
         variant="primary"
         label={t('actions.done')}
         icon={isPhone ? undefined : Check}
-        onPress={canFinish ? tools.finish : () => tools.activateTool('select')}
+        onPress={canFinish ? tools.finishTool : () => tools.activateTool('select')}
       />
     </>
   );
