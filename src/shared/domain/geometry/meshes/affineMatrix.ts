@@ -6,17 +6,19 @@ import { createSolid, type Solid } from '../solids/solid';
 export type AffineMatrix = readonly number[];
 
 function getColumns(matrix: AffineMatrix): Record<'xAxis' | 'yAxis' | 'zAxis' | 'origin', Point3> {
-  const [xAxis, yAxis, zAxis, origin] = [0, 3, 6, 9].map(offset => ({
+  const getColumn = (offset: number): Point3 => ({
     x: matrix[offset],
     y: matrix[offset + 1],
     z: matrix[offset + 2],
-  }));
-  return { xAxis, yAxis, zAxis, origin };
+  });
+  return { xAxis: getColumn(0), yAxis: getColumn(3), zAxis: getColumn(6), origin: getColumn(9) };
 }
 
 /** The axes of `frame` may be scaled or left-handed. */
 export function convertFrameToMatrix({ xAxis, yAxis, zAxis, origin }: Frame3): number[] {
-  return [xAxis, yAxis, zAxis, origin].flatMap(({ x, y, z }) => [x, y, z]);
+  const matrix: number[] = [];
+  [xAxis, yAxis, zAxis, origin].forEach(({ x, y, z }) => matrix.push(x, y, z));
+  return matrix;
 }
 
 /** Returns the map that applies `inner` and then `outer`. */

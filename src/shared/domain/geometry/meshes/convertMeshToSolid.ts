@@ -34,14 +34,15 @@ export function convertMeshToSolid({ positions, indices }: TriangleMesh): MeshSo
     const b = vertexIndices[indices[offset + 1]];
     const c = vertexIndices[indices[offset + 2]];
     if (a !== b && b !== c && c !== a) {
-      facets.push(createFacet([a, b, c], vertices));
+      facets.push(createFacet(facets.length, [a, b, c], vertices));
     }
   }
   let edges = indexEdges(facets, vertices.length);
   let unpairedEdges = edges.listUnpairedEdges();
   if (unpairedEdges.length > 0) {
-    facets = splitTJunctions(facets, unpairedEdges, vertices);
-    facets = orientFacets(facets, indexEdges(facets, vertices.length), vertices);
+    const splitFacets = splitTJunctions(facets, unpairedEdges, vertices);
+    const splitEdges = splitFacets === facets ? edges : indexEdges(splitFacets, vertices.length);
+    facets = orientFacets(splitFacets, splitEdges, vertices);
     edges = indexEdges(facets, vertices.length);
     unpairedEdges = edges.listUnpairedEdges();
   }

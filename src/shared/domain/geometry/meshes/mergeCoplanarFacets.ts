@@ -1,11 +1,18 @@
 import { cross3, dot3, subtract3, type Point3, type Vector3 } from '../coordinates/point3';
 import type { Face } from '../solids/solid';
-import { EdgeTable } from './EdgeTable';
+import type { EdgeTable } from './EdgeTable';
 import { forEachEdge, type Facet } from './Facet';
 import { MESH_TOLERANCE_MM } from './weldVertices';
 
 export interface MergedFace extends Pick<Face, 'loops' | 'normal'> {
   readonly area: number;
+}
+
+interface GroupedMesh {
+  readonly edges: EdgeTable<Facet>;
+  readonly vertices: readonly Point3[];
+  /** The first facet of the group that each facet has joined. */
+  readonly seedsByFacetId: (Facet | undefined)[];
 }
 
 /** Unites each group of edge-connected facets that lie in one plane into a face with holes. */
@@ -14,33 +21,32 @@ export function mergeCoplanarFacets(
   edges: EdgeTable<Facet>,
   vertices: readonly Point3[],
 ): MergedFace[] {
-  const visited = new Set<Facet>();
+  const mesh: GroupedMesh = { edges, vertices, seedsByFacetId: facets.map(() => undefined) };
   // The largest facet has the most accurate plane.
   const seeds = facets.filter(({ area }) => area > 0).sort((a, b) => b.area - a.area);
-  return seeds.flatMap(seed =>
-    visited.has(seed) ? [] : createFaces(collectGroup(seed, edges, vertices, visited), vertices),
-  );
+  const faces: MergedFace[] = [];
+  for (const seed of seeds) {
+    if (!mesh.seedsByFacetId[seed.id]) {
+      createFaces(collectGroup(seed, mesh), mesh).forEach(face => faces.push(face));
+    }
+  }
+  return faces;
 }
 
-function collectGroup(
-  seed: Facet,
-  edges: EdgeTable<Facet>,
-  vertices: readonly Point3[],
-  visited: Set<Facet>,
-): Facet[] {
+function collectGroup(seed: Facet, { edges, vertices, seedsByFacetId }: GroupedMesh): Facet[] {
   const distance = dot3(seed.normal, vertices[seed.loop[0]]);
   const isInPlane = (index: number): boolean =>
     Math.abs(dot3(seed.normal, vertices[index]) - distance) <= MESH_TOLERANCE_MM;
   const group = [seed];
-  visited.add(seed);
+  seedsByFacetId[seed.id] = seed;
   function addNeighbours(start: number, end: number): void {
     for (const facet of edges.listOwners(end, start)) {
       if (
-        !visited.has(facet) &&
+        !seedsByFacetId[facet.id] &&
         dot3(facet.normal, seed.normal) >= 0 &&
         facet.loop.every(isInPlane)
       ) {
-        visited.add(facet);
+        seedsByFacetId[facet.id] = seed;
         group.push(facet);
       }
     }
@@ -52,10 +58,10 @@ function collectGroup(
 }
 
 /** Facets that overlap have no single outline, and stay separate faces. */
-function createFaces(group: readonly Facet[], vertices: readonly Point3[]): MergedFace[] {
+function createFaces(group: readonly Facet[], mesh: GroupedMesh): MergedFace[] {
   const { normal } = group[0];
-  const loops = (group.length > 1 ? traceOutline(group, vertices.length) : [])
-    .map(loop => ({ loop, area: getSignedArea(loop, normal, vertices) }))
+  const loops = (group.length > 1 ? traceOutline(group, mesh) : [])
+    .map(loop => ({ loop, area: getSignedArea(loop, normal, mesh.vertices) }))
     .sort((a, b) => b.area - a.area);
   if (loops.filter(({ area }) => area > 0).length !== 1) {
     return group.map(({ loop, area }) => ({ loops: [loop], normal, area }));
@@ -63,14 +69,33 @@ function createFaces(group: readonly Facet[], vertices: readonly Point3[]): Merg
   return [{ loops: loops.map(({ loop }) => loop), normal, area: loops[0].area }];
 }
 
-/** Returns simple loops: a path that returns to one of its vertices is closed there. */
-function traceOutline(group: readonly Facet[], vertexCount: number): number[][] {
-  const edges = new EdgeTable<Facet>(vertexCount);
-  group.forEach(facet => edges.addLoop(facet.loop, facet));
+/** Returns the ends, by start, of the edges that `group` has more often than their opposites. */
+function collectOutlineEdges(
+  group: readonly Facet[],
+  { edges, seedsByFacetId }: GroupedMesh,
+): Map<number, number[]> {
+  const addIfMember = (count: number, { id }: Facet): number =>
+    seedsByFacetId[id] === group[0] ? count + 1 : count;
+  const countEdges = (start: number, end: number): number =>
+    edges.listOwners(start, end).reduce(addIfMember, 0);
   const endsByStart = new Map<number, number[]>();
-  for (const [start, end] of edges.listUnpairedEdges()) {
-    endsByStart.set(start, endsByStart.get(start)?.concat(end) ?? [end]);
+  function addIfOnOutline(start: number, end: number): void {
+    if (countEdges(start, end) > countEdges(end, start)) {
+      const ends = endsByStart.get(start);
+      if (!ends) {
+        endsByStart.set(start, [end]);
+      } else if (!ends.includes(end)) {
+        ends.push(end);
+      }
+    }
   }
+  group.forEach(({ loop }) => forEachEdge(loop, addIfOnOutline));
+  return endsByStart;
+}
+
+/** Returns simple loops: a path that returns to one of its vertices is closed there. */
+function traceOutline(group: readonly Facet[], mesh: GroupedMesh): number[][] {
+  const endsByStart = collectOutlineEdges(group, mesh);
   const loops: number[][] = [];
   endsByStart.forEach((ends, start) => {
     const path = [start];

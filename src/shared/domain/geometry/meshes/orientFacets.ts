@@ -11,12 +11,13 @@ export function orientFacets(
   edges: EdgeTable<Facet>,
   vertices: readonly Point3[],
 ): Facet[] {
-  const visited = new Set<Facet>();
-  return facets.flatMap(seed => {
-    if (visited.has(seed)) {
-      return [];
+  const isVisitedById = facets.map(() => false);
+  const orientedFacets: Facet[] = [];
+  for (const seed of facets) {
+    if (isVisitedById[seed.id]) {
+      continue;
     }
-    const shell = collectShell(seed, edges, visited);
+    const shell = collectShell(seed, edges, isVisitedById);
     const origin = vertices[seed.loop[0]];
     const tripleVolume = shell.reduce(
       (sum, { facet: { loop, normal, area }, sign }) =>
@@ -24,27 +25,30 @@ export function orientFacets(
       0,
     );
     const outwardSign = tripleVolume < 0 && shell.some(({ sign }) => sign < 0) ? -1 : 1;
-    return shell.map(({ facet, sign }) => (sign === outwardSign ? facet : reverseFacet(facet)));
-  });
+    for (const { facet, sign } of shell) {
+      orientedFacets.push(sign === outwardSign ? facet : reverseFacet(facet));
+    }
+  }
+  return orientedFacets;
 }
 
 /** `sign` is -1 for a facet that is wound against `seed`. */
 export function collectShell(
   seed: Facet,
   edges: EdgeTable<Facet>,
-  visited: Set<Facet>,
+  isVisitedById: boolean[],
 ): { facet: Facet; sign: number }[] {
   const shell = [{ facet: seed, sign: 1 }];
-  visited.add(seed);
+  isVisitedById[seed.id] = true;
   for (let index = 0; index < shell.length; index++) {
     const { facet, sign } = shell[index];
     forEachEdge(facet.loop, (start, end) => {
       const opposites = edges.listOwners(end, start);
-      const owners = edges.listOwners(start, end).concat(opposites);
+      const owners = edges.listOwners(start, end);
+      const neighbour = opposites.length > 0 ? opposites[0] : owners.find(owner => owner !== facet);
       // Where bodies touch, an edge has more than two facets and says nothing about their winding.
-      const neighbour = owners.length === 2 && owners.find(owner => !visited.has(owner));
-      if (neighbour) {
-        visited.add(neighbour);
+      if (neighbour && owners.length + opposites.length === 2 && !isVisitedById[neighbour.id]) {
+        isVisitedById[neighbour.id] = true;
         shell.push({ facet: neighbour, sign: opposites.length > 0 ? sign : -sign });
       }
     });
@@ -52,6 +56,6 @@ export function collectShell(
   return shell;
 }
 
-function reverseFacet({ loop, normal, area }: Facet): Facet {
-  return { loop: loop.slice().reverse(), normal: scale3(normal, -1), area };
+function reverseFacet({ id, loop, normal, area }: Facet): Facet {
+  return { id, loop: loop.slice().reverse(), normal: scale3(normal, -1), area };
 }

@@ -8,10 +8,14 @@ type Loop = readonly number[];
 
 /** Turns the faces of one closed shell outwards. A loop that needs no change keeps its identity. */
 export function orientLoops(loops: readonly Loop[], vertices: readonly Point3[]): Loop[] {
-  const facets = loops.map(loop => createFacet(loop, vertices));
+  const facets = loops.map((loop, index) => createFacet(index, loop, vertices));
   const edges = new EdgeTable<Facet>(vertices.length);
   facets.forEach(facet => edges.addLoop(facet.loop, facet));
-  const shell = collectShell(facets[0], edges, new Set());
+  const shell = collectShell(
+    facets[0],
+    edges,
+    facets.map(() => false),
+  );
   const faces = shell.map(({ facet: { loop, normal }, sign }) => ({
     loops: [sign > 0 ? loop : loop.slice().reverse()],
     normal,

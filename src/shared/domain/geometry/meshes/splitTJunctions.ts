@@ -1,28 +1,38 @@
 import { cross3, dot3, getLength3, subtract3, type Point3 } from '../coordinates/point3';
+import type { Edge } from './EdgeTable';
 import { forEachEdge, type Facet } from './Facet';
 import { MESH_TOLERANCE_MM } from './weldVertices';
 
 /** A unit vector oblique to the axes, so that few vertices of a building share a distance on it. */
 const SORT_AXIS = { x: 0.48, y: 0.6, z: 0.64 };
 
-/** Inserts into each unpaired edge the vertices of other unpaired edges that lie on it. */
+/**
+ * Inserts into each unpaired edge the vertices of other unpaired edges that lie on it. Returns
+ * `facets` itself if there are none.
+ */
 export function splitTJunctions(
   facets: readonly Facet[],
-  unpairedEdges: readonly (readonly [number, number])[],
+  unpairedEdges: readonly Edge[],
   vertices: readonly Point3[],
-): Facet[] {
+): readonly Facet[] {
   const distances = vertices.map(vertex => dot3(vertex, SORT_AXIS));
-  const candidates = Array.from(new Set(unpairedEdges.flat()));
-  candidates.sort((a, b) => distances[a] - distances[b]);
+  const edgeEnds = new Set<number>();
+  unpairedEdges.forEach(({ start, end }) => edgeEnds.add(start).add(end));
+  const candidates = Array.from(edgeEnds).sort((a, b) => distances[a] - distances[b]);
   const sortedDistances = candidates.map(index => distances[index]);
   const insertionsByEdge = new Map<number, number[]>();
-  for (const [start, end] of unpairedEdges) {
+  for (const { start, end } of unpairedEdges) {
     const range = candidates.slice(
       countBelow(sortedDistances, Math.min(distances[start], distances[end]) - MESH_TOLERANCE_MM),
       countBelow(sortedDistances, Math.max(distances[start], distances[end]) + MESH_TOLERANCE_MM),
     );
     const insertions = listVerticesOnEdge(vertices[start], vertices[end], range, vertices);
-    insertionsByEdge.set(start * vertices.length + end, insertions);
+    if (insertions.length > 0) {
+      insertionsByEdge.set(start * vertices.length + end, insertions);
+    }
+  }
+  if (insertionsByEdge.size === 0) {
+    return facets;
   }
   return facets.map(facet => {
     const loop: number[] = [];

@@ -1,4 +1,5 @@
 import type { Point3 } from '../coordinates/point3';
+import { clamp } from '../clamp';
 
 /** Absorbs the error of single-precision coordinates within 100 m of a mesh's origin. */
 export const MESH_TOLERANCE_MM = 0.05;
@@ -7,6 +8,11 @@ const CELL_SIZE_MM = 4;
 
 /** Keeps round coordinates away from the cell borders, where a search reads several cells. */
 const CELL_OFFSET = 0.34;
+
+/** Keeps a loop over cells finite for any coordinate. */
+const MAXIMUM_CELL = 2 ** 50;
+
+const HASH_MULTIPLIER = 73_856_093;
 
 interface WeldedVertices {
   readonly vertices: Point3[];
@@ -60,11 +66,11 @@ function findVertexIndex(
   return undefined;
 }
 
-/** The remainder keeps a loop over cells finite for any coordinate. */
 function getCell(coordinate: number): number {
-  return Math.floor(coordinate / CELL_SIZE_MM + CELL_OFFSET) % 2 ** 26;
+  return Math.floor(clamp(coordinate / CELL_SIZE_MM + CELL_OFFSET, -MAXIMUM_CELL, MAXIMUM_CELL));
 }
 
 function hashCell(x: number, y: number, z: number): number {
-  return (x * 73_856_093 + y * 19_349_663 + z * 8_349_279) % 1_000_000_007;
+  const hashXY = Math.imul(Math.imul(x, HASH_MULTIPLIER) + y, HASH_MULTIPLIER);
+  return Math.imul(hashXY + z, HASH_MULTIPLIER);
 }

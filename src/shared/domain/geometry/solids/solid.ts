@@ -38,10 +38,12 @@ export function isSmoothEdge(a: Face, b: Face): boolean {
 export function getSolidVolume({ vertices, faces }: Solid): number {
   const vectors = vertices.map(vertex => subtract3(vertex, vertices[0]));
   let determinantSum = 0;
-  for (const loop of faces.flatMap(face => face.loops)) {
-    for (let index = 2; index < loop.length; index++) {
-      const areaVector = cross3(vectors[loop[index - 1]], vectors[loop[index]]);
-      determinantSum += dot3(vectors[loop[0]], areaVector);
+  for (const { loops } of faces) {
+    for (const loop of loops) {
+      for (let index = 2; index < loop.length; index++) {
+        const areaVector = cross3(vectors[loop[index - 1]], vectors[loop[index]]);
+        determinantSum += dot3(vectors[loop[0]], areaVector);
+      }
     }
   }
   return determinantSum / 6;
