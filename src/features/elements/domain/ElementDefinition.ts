@@ -65,7 +65,7 @@ export interface PlanSymbolContext {
   readonly model: ModelReader;
   readonly view: Pick<
     PlanView,
-    'kind' | 'levelId' | 'scale' | 'detailLevel' | 'hiddenCategories' | 'hiddenElementIds'
+    'kind' | 'levelId' | 'scale' | 'style' | 'detailLevel' | 'hiddenCategories' | 'hiddenElementIds'
   >;
   readonly cutElevation: number;
   readonly text: TextContext;

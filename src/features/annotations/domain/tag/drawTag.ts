@@ -117,7 +117,7 @@ function createLabels(
 /** The name is above the framed number and the area. */
 function createRoomLabels(room: Room, centre: Point2, context: DrawingContext): Label[] {
   const emSize = context.style.textSize * context.scale;
-  const lines = listRoomLabelLines(room, context.model, context.text);
+  const lines = listRoomLabelLines(room, context.model, context.text, context.view.style);
   const getPosition = (lineIndex: number, offsetX = 0): Point2 => ({
     x: centre.x + offsetX,
     y: centre.y + (0.5 - lineIndex) * LINE_PITCH * emSize,

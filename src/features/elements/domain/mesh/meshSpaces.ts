@@ -7,7 +7,7 @@ import {
   type Region,
 } from '#shared/domain/geometry';
 import type { PlanSymbolContext } from '../ElementDefinition';
-import { layOutRoomLabel } from '../room/buildRoomSymbol';
+import { getAreaColour, layOutRoomLabel } from '../room/buildRoomSymbol';
 import { buildMeshSolids, getSilhouette } from './meshGeometry';
 
 /** The mesh of a room encloses air, so it is measured and labelled but has no visible solids. */
@@ -39,7 +39,7 @@ export function buildSpaceLabel(
   return layOutRoomLabel(
     [
       { text: getSpaceName(element), weight: 'semiBold' },
-      { text: area, colour: 'muted' },
+      { text: area, colour: getAreaColour(view.style) },
     ],
     regions.map(findInteriorPoint).find(Boolean) ?? element.point,
     view.scale,

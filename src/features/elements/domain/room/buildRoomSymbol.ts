@@ -1,4 +1,4 @@
-import type { ModelReader, Room } from '#features/model/domain';
+import type { ModelReader, Room, View } from '#features/model/domain';
 import { TEXT_SIZES, type Primitive, type TextContext } from '#shared/domain/display-list';
 import { calculateBounds2, type Point2, type Region } from '#shared/domain/geometry';
 import { layOutText, measureText, wrapText, type TextLayout } from '#shared/domain/text';
@@ -10,12 +10,22 @@ const LINE_PITCH = 3.6;
 
 type LabelLine = Pick<TextLayout, 'text' | 'weight' | 'colour'>;
 
-export function listRoomLabelLines(room: Room, model: ModelReader, text: TextContext): LabelLine[] {
+/** Grey text is illegible on a shaded or textured floor. */
+export function getAreaColour(style: View['style']): LabelLine['colour'] {
+  return style === 'hidden' ? 'muted' : 'ink';
+}
+
+export function listRoomLabelLines(
+  room: Room,
+  model: ModelReader,
+  text: TextContext,
+  style: View['style'],
+): LabelLine[] {
   const enclosure = findRoomEnclosure(model, room.id);
   const lines: LabelLine[] = [
     { text: room.name, weight: 'semiBold' },
     enclosure
-      ? { text: text.formatArea(enclosure.area), colour: 'muted' }
+      ? { text: text.formatArea(enclosure.area), colour: getAreaColour(style) }
       : { text: text.translate('elements:rooms.notEnclosed'), colour: 'error' },
   ];
   if (findDuplicateRoom(model, room)) {
@@ -28,7 +38,7 @@ export function buildRoomSymbol(room: Room, { model, view, text }: PlanSymbolCon
   if (view.levelId !== room.levelId) {
     return [];
   }
-  const lines = listRoomLabelLines(room, model, text);
+  const lines = listRoomLabelLines(room, model, text, view.style);
   return layOutRoomLabel(lines, room.point, view.scale, findRoomEnclosure(model, room.id)?.region);
 }
 
@@ -41,7 +51,9 @@ export function layOutRoomLabel(
 ): Primitive[] {
   const bounds = region && calculateBounds2(region[0]);
   const isWithinWidth = (line: string): boolean =>
-    !bounds || measureText(line.trim(), 'Inter-SemiBold') * TEXT_SIZES.normal * scale <= bounds.maxX - bounds.minX;
+    !bounds ||
+    measureText(line.trim(), 'Inter-SemiBold') * TEXT_SIZES.normal * scale <=
+      bounds.maxX - bounds.minX;
   const nameLines = isWithinWidth(name.text) ? [name.text] : wrapText(name.text, isWithinWidth);
   return [...nameLines.map(text => ({ ...name, text })), ...otherLines].flatMap((line, index) =>
     layOutText({

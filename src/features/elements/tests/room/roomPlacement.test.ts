@@ -56,6 +56,12 @@ describe('the label of a room', () => {
     ]);
   });
 
+  it('has the area in ink on the textured floor of a realistic plan', () => {
+    const { editor, roomId } = createTwoSpaces();
+
+    expect(buildPlanSymbol(editor, roomId, { style: 'realistic' })[1].colour).toBe('ink');
+  });
+
   it('wraps a name that is wider than its space', () => {
     const { editor } = createTwoSpaces();
 
