@@ -16,6 +16,8 @@ export type PivotValue = Omit<EditableValue<PivotInput>, 'position'>;
 export interface PivotTool {
   readonly startPromptKey: string;
   readonly endPromptKey: string;
+  /** If present, placing the centre previews the default amount, and Done applies it. */
+  readonly defaultPromptKey?: string;
   getDefaultAmount(): number;
   measureAmount(centre: Point2, start: Point2, end: Point2): number;
   /** Applies unless both points snapped to something that the user can have aimed at. */

@@ -93,6 +93,7 @@ function startRadialArray(host: ToolHost, ids: readonly Id[]): RunningTool {
   let count = DEFAULT_COUNT;
   const context = createPivotContext(host, {
     ...ANGLE_PIVOT,
+    defaultPromptKey: 'tools:prompts.fullCircle',
     getDefaultAmount: () => FULL_TURN_DEGREES / count,
     createEdit: ({ centre, amount }) => ({
       command: createRadialArray({ ids, count, centre, stepAngle: amount }),

@@ -73,6 +73,29 @@ function createPivotStage(context: PivotContext, centre: Point2, start?: Snap): 
   };
 }
 
+function createPlacedCentreStage(context: PivotContext, centre: Point2): Stage {
+  const { host, tool, lastEdit } = context;
+  const stage = createPivotStage(context, centre);
+  const promptKey = tool.defaultPromptKey;
+  if (!promptKey) {
+    return stage;
+  }
+  const getInput = (): PivotInput => ({ centre, amount: tool.getDefaultAmount() });
+  return {
+    ...stage,
+    getPresentation: () => ({
+      ...stage.getPresentation(),
+      promptKey,
+      overlay: [
+        ...previewEdit(host, tool.createEdit(getInput())).overlay,
+        ...drawPivot(host, centre, []),
+      ],
+      canFinish: true,
+    }),
+    complete: () => (lastEdit.commitInput(getInput()) ? stage : undefined),
+  };
+}
+
 function createCentreStage(context: PivotContext, previousCentre?: Point2): Stage {
   return {
     getPresentation: () => ({
@@ -113,7 +136,7 @@ function createCentreTransition(context: PivotContext, pointer: ToolPointer): Tr
     getPreview: () => ({
       overlay: [...drawPivot(host, snap.point, []), ...drawPointerSnap(host, snap)],
     }),
-    commit: () => createPivotStage(context, snap.point),
+    commit: () => createPlacedCentreStage(context, snap.point),
   };
 }
 
