@@ -39,17 +39,10 @@ export class PartReader {
   }
 
   private readPart(geometry: PlacedGeometry): SourcePart {
-    const { flatTransformation: matrix, color } = geometry;
-    // web-ifc turns the model so that y is up.
-    const getColumn = (offset: number): number[] => [
-      matrix[offset],
-      -matrix[offset + 2],
-      matrix[offset + 1],
-    ];
-    const origin = getColumn(12).map(coordinate => coordinate * this.unitFactor);
+    const { flatTransformation, color } = geometry;
     return {
       triangles: this.readMesh(geometry.geometryExpressID),
-      matrix: [0, 4, 8].flatMap(getColumn).concat(origin),
+      matrix: convertMatrix(flatTransformation, this.unitFactor),
       colour: geometry.hasColor ? formatColour([color.x, color.y, color.z]) : undefined,
       opacity: color.w,
     };
@@ -79,6 +72,20 @@ export class PartReader {
     }
     return mesh;
   }
+}
+
+/** `matrix` is 4 × 4, and web-ifc has turned it so that y is up. */
+function convertMatrix(matrix: readonly number[], unitFactor: number): number[] {
+  const columns: number[] = [];
+  [1, 1, 1, unitFactor].forEach((factor, columnIndex) => {
+    const offset = 4 * columnIndex;
+    columns.push(
+      matrix[offset] * factor,
+      -matrix[offset + 2] * factor,
+      matrix[offset + 1] * factor,
+    );
+  });
+  return columns;
 }
 
 function calculateChecksum(values: Float64Array): number {

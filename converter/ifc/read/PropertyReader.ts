@@ -1,7 +1,7 @@
 import type { PropertySet } from '#features/elements/domain';
 import { findMeasureName, mergePropertySets } from '#features/ifc/domain';
 import type { FileUnits } from './FileUnits';
-import type { StepEntity, StepValue } from './StepFile';
+import { StepEntity, type StepValue } from './StepFile';
 
 type Property = PropertySet['properties'][number];
 
@@ -30,7 +30,7 @@ const SIGNIFICANT_DIGIT_COUNT = 12;
 export class PropertyReader {
   private readonly setsByDefinition = new Map<StepEntity, PropertySet>();
   private readonly setsByContent = new Map<string, PropertySet>();
-  private readonly propertiesByEntity = new Map<StepEntity, Property[]>();
+  private readonly propertiesById = new Map<number, Property[]>();
 
   constructor(private readonly units: FileUnits) {}
 
@@ -48,21 +48,27 @@ export class PropertyReader {
   /** Exporters repeat a set for each product, with the same property entities. */
   private readSetContent(definition: StepEntity): PropertySet {
     const name = definition.getText('Name');
-    const members = listMembers(definition);
+    const key = `${listMemberIds(definition).join()} ${name}`;
+    let set = this.setsByContent.get(key);
+    if (!set) {
+      set = { name, properties: this.readMembers(definition) };
+      this.setsByContent.set(key, set);
+    }
     definition.releaseAttributes();
-    const key = `${members.map(({ id }) => id).join()} ${name}`;
-    const set = this.setsByContent.get(key) ?? { name, properties: this.readProperties(members) };
-    this.setsByContent.set(key, set);
     return set;
   }
 
-  private readProperties(entities: readonly StepEntity[]): Property[] {
-    return entities.flatMap(entity => {
-      const properties = this.propertiesByEntity.get(entity) ?? this.readProperty(entity);
-      this.propertiesByEntity.set(entity, properties);
-      entity.releaseAttributes();
-      return properties;
-    });
+  private readMembers(group: StepEntity): Property[] {
+    const properties: Property[] = [];
+    for (const id of listMemberIds(group)) {
+      let memberProperties = this.propertiesById.get(id);
+      if (!memberProperties) {
+        memberProperties = this.readProperty(new StepEntity(group.file, id));
+        this.propertiesById.set(id, memberProperties);
+      }
+      properties.push(...memberProperties);
+    }
+    return properties;
   }
 
   /** A complex property gives one entry for each of its members. */
@@ -71,7 +77,7 @@ export class PropertyReader {
     const className = property.getClassName();
     const attributes = VALUE_ATTRIBUTES[className];
     if (!attributes) {
-      return this.readProperties(listMembers(property)).map(([member, ...rest]) => [
+      return this.readMembers(property).map(([member, ...rest]) => [
         `${name} / ${member}`,
         ...rest,
       ]);
@@ -107,8 +113,9 @@ export class PropertyReader {
   }
 }
 
-function listMembers(group: StepEntity): StepEntity[] {
-  return group
-    .listEntities('HasProperties')
-    .concat(group.listEntities('Quantities'), group.listEntities('HasQuantities'));
+function listMemberIds(group: StepEntity): number[] {
+  const propertyIds = group.listIds('HasProperties');
+  return propertyIds.length > 0
+    ? propertyIds
+    : group.listIds('Quantities').concat(group.listIds('HasQuantities'));
 }

@@ -14,6 +14,9 @@ interface Token {
 
 type Attribute = Token | StepValue | null | undefined | Attribute[];
 
+/** Returns undefined to omit `token`. */
+type TokenSelector<Item> = (token: Token) => Item | undefined;
+
 /** An open web-ifc model. */
 export class StepFile {
   private readonly entities = new Map<number, StepEntity>();
@@ -62,13 +65,11 @@ export class StepEntity {
 
   /** Nested lists are flattened, and an unset attribute is empty. */
   listValues(name: string): StepValue[] {
-    return this.listTokens(name)
-      .map(({ type, value }) => (type === REFERENCE_TYPE ? undefined : value))
-      .filter(value => value !== undefined && value !== null);
+    return this.collectTokens(name, findTokenValue);
   }
 
   findValueType(name: string): string | undefined {
-    return this.listTokens(name)[0]?.name;
+    return this.collectTokens(name, token => token)[0]?.name;
   }
 
   listNumbers(name: string): number[] {
@@ -83,10 +84,12 @@ export class StepEntity {
     return String(this.listValues(name)[0] ?? '');
   }
 
+  listIds(name: string): number[] {
+    return this.collectTokens(name, findReferencedId);
+  }
+
   listEntities(name: string): StepEntity[] {
-    return this.listTokens(name)
-      .filter(({ type, value }) => type === REFERENCE_TYPE && value)
-      .map(({ value }) => this.file.getEntity(Number(value)));
+    return this.listIds(name).map(id => this.file.getEntity(id));
   }
 
   findEntity(name: string): StepEntity | undefined {
@@ -98,17 +101,34 @@ export class StepEntity {
     this.attributes = undefined;
   }
 
-  private listTokens(name: string): Token[] {
+  private collectTokens<Item>(name: string, selectItem: TokenSelector<Item>): Item[] {
     this.attributes ??= this.file.api.GetLine(this.file.modelId, this.id);
-    return flattenAttribute(this.attributes?.[name]);
+    return flattenAttribute(this.attributes?.[name], selectItem);
   }
 }
 
-function flattenAttribute(attribute: Attribute, tokens: Token[] = []): Token[] {
+function findTokenValue(token: Token): StepValue | undefined {
+  return token.type === REFERENCE_TYPE ? undefined : (token.value ?? undefined);
+}
+
+function findReferencedId(token: Token): number | undefined {
+  return token.type === REFERENCE_TYPE && token.value ? Number(token.value) : undefined;
+}
+
+function flattenAttribute<Item>(
+  attribute: Attribute,
+  selectItem: TokenSelector<Item>,
+  items: Item[] = [],
+): Item[] {
   if (Array.isArray(attribute)) {
-    attribute.forEach(item => flattenAttribute(item, tokens));
+    for (const member of attribute) {
+      flattenAttribute(member, selectItem, items);
+    }
   } else if (attribute !== null && attribute !== undefined) {
-    tokens.push(typeof attribute === 'object' ? attribute : { value: attribute });
+    const item = selectItem(typeof attribute === 'object' ? attribute : { value: attribute });
+    if (item !== undefined) {
+      items.push(item);
+    }
   }
-  return tokens;
+  return items;
 }

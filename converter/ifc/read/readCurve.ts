@@ -1,4 +1,5 @@
 import {
+  addZ,
   addScaled2,
   calculateBulge,
   convertToRadians,
@@ -20,7 +21,7 @@ export function readCurve(
   unitFactor: number,
 ): Curve | undefined {
   const points = (entity ? listDefiningPoints(entity) : [])
-    .map(point => convertToWorldPoint(placement, { ...scale2(point, unitFactor), z: 0 }))
+    .map(point => convertToWorldPoint(placement, addZ(scale2(point, unitFactor), 0)))
     .map(({ x, y }) => ({ x, y }));
   if (points.length === 3) {
     const [start, through, end] = points;

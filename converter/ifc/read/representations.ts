@@ -12,6 +12,10 @@ export function isBodyRepresentation(representation: StepEntity): boolean {
   return ['Body', 'Facetation'].includes(getIdentifier(representation));
 }
 
+function hasFaces(representation: StepEntity): boolean {
+  return !FACELESS_IDENTIFIERS.includes(getIdentifier(representation));
+}
+
 export function listRepresentations(product: StepEntity): StepEntity[] {
   return product.findEntity('Representation')?.listEntities('Representations') ?? [];
 }
@@ -22,12 +26,11 @@ export function listRepresentations(product: StepEntity): StepEntity[] {
  */
 export function discardAlternativeRepresentations(product: StepEntity): void {
   const shape = product.findEntity('Representation');
-  if (!shape || listRepresentations(product).length < 2) {
+  // Alternatives need two representations with faces, so the last one is mostly not parsed.
+  if (!shape || !listRepresentations(product).slice(0, -1).some(hasFaces)) {
     return;
   }
-  const representations = listRepresentations(product).filter(
-    representation => !FACELESS_IDENTIFIERS.includes(getIdentifier(representation)),
-  );
+  const representations = listRepresentations(product).filter(hasFaces);
   const modelBodies = representations
     .filter(isBodyRepresentation)
     .filter(body => body.findEntity('ContextOfItems')?.getText('ContextType') !== 'Plan');

@@ -1,5 +1,5 @@
 import type { ElementBase, Id, MeshElement, RepresentedCategory } from '#features/model/domain';
-import { roundLength } from '#shared/domain/geometry';
+import { addZ, roundLength } from '#shared/domain/geometry';
 import { calculatePlacedBounds, createMeshInstance, type PlacedMesh } from './meshInstances';
 
 interface MeshElementInput {
@@ -27,7 +27,7 @@ export function createMeshElement(input: MeshElementInput): MeshElement {
     rotation: 0,
     heightOffset: roundLength(minZ - levelElevation),
     isMirrored: false,
-    instances: meshes.map(mesh => createMeshInstance(mesh, { ...point, z: minZ })),
+    instances: meshes.map(mesh => createMeshInstance(mesh, addZ(point, minZ))),
     localBounds: {
       minX: roundLength(minX - point.x),
       minY: roundLength(minY - point.y),

@@ -7,6 +7,7 @@ import type {
   Reference,
 } from '#features/model/domain';
 import {
+  addZ,
   calculateBounds3,
   convertFrameToMatrix,
   convertToWorldPoint,
@@ -44,9 +45,9 @@ function getMeshFrame(element: MeshElement, records: RecordReader): Frame3 {
   const axis = getPlacementAxis(element);
   const z = getLevelElevation(records, element.levelId) + element.heightOffset;
   return {
-    origin: { ...element.point, z },
-    xAxis: { ...axis, z: 0 },
-    yAxis: { ...scale2(getLeftNormal(axis), element.isMirrored ? -1 : 1), z: 0 },
+    origin: addZ(element.point, z),
+    xAxis: addZ(axis, 0),
+    yAxis: addZ(scale2(getLeftNormal(axis), element.isMirrored ? -1 : 1), 0),
     zAxis: WORLD_FRAME.zAxis,
   };
 }
@@ -79,7 +80,7 @@ function placeMeshes(element: MeshElement, frame: Frame3): MeshInstance[] {
 
 export function listWorldSwings(element: MeshElement, records: RecordReader): LeafSwing[] {
   const convertPoint = (point: Point2): Point2 =>
-    convertToWorldPoint(getMeshFrame(element, records), { ...point, z: 0 });
+    convertToWorldPoint(getMeshFrame(element, records), addZ(point, 0));
   return (element.swings ?? []).map(({ hinge, closedLatch, openLatch }) => ({
     hinge: convertPoint(hinge),
     closedLatch: convertPoint(closedLatch),

@@ -32,8 +32,8 @@ export class ImportContext {
   readonly index: ProductIndex;
   readonly library: ImportLibrary;
   readonly fillingFamilies: FillingFamilies;
+  readonly levels: readonly Level[];
   private readonly chunks: ChunkWriter;
-  private readonly levels: readonly Level[];
   private readonly phases: readonly Phase[];
 
   constructor(
@@ -67,9 +67,6 @@ export class ImportContext {
       this.listPropertySets(product).filter(set => !set.name.startsWith(PARAMETER_SET_PREFIX)),
     );
     return {
-      ...createElementBase(this.records, this.createId(), this.getLevel(product).id),
-      ...getLifetime(product, this.index, this.phases),
-      params: readTextParameters(product),
       ifc: {
         guid: globalId,
         className: ifcClass,
@@ -80,6 +77,9 @@ export class ImportContext {
         ...(operationType && { operationType }),
         ...ifcFields,
       },
+      ...createElementBase(this.records, this.createId(), this.getLevel(product).id),
+      ...getLifetime(product, this.index, this.phases),
+      params: readTextParameters(product),
     };
   }
 

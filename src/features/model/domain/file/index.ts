@@ -5,3 +5,4 @@ export * from './ProjectRevision';
 export * from './serializeProjectFile';
 export * from './journalLines';
 export { validateDocumentSize } from './fileSize';
+export { normalizeRecordForFile } from './recordLines';

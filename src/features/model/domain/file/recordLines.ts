@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { selectRecordSchema } from '../document';
+import { encodeRecord, selectRecordSchema } from '../document';
 import { TABLE_NAMES } from '../schema';
 import type { ModelRecord, RecordEntry, TableName } from '../schema';
 import { createProjectFileError } from './fileErrors';
@@ -22,6 +22,14 @@ export function serializeRecordLine(table: TableName, record: ModelRecord): stri
     linesByRecord.set(record, line);
   }
   return line;
+}
+
+/** Like `normalizeRecord`, for a record that is about to be saved: it is encoded only once. */
+export function normalizeRecordForFile(table: TableName, record: ModelRecord): ModelRecord {
+  const fields = encodeRecord(table, record);
+  const normalizedRecord = selectRecordSchema(table, record).parse(fields);
+  linesByRecord.set(normalizedRecord, JSON.stringify({ table, record: fields }));
+  return normalizedRecord;
 }
 
 export function parseRecordLine(line: string): RecordEntry {

@@ -61,6 +61,8 @@ export class ElementIndex {
   }
 
   search(bounds: Bounds3, categories: readonly Category[] = this.listCategories()): Id[] {
-    return categories.flatMap(category => this.indexes.get(category)?.search(bounds) ?? []);
+    const ids: Id[] = [];
+    categories.forEach(category => this.indexes.get(category)?.search(bounds, ids));
+    return ids;
   }
 }

@@ -10,7 +10,8 @@ export type Id = string;
 
 /** Millimetres: a decimal string in the file and a number in memory. */
 export const lengthSchema = z.codec(
-  z.string().regex(/^-?\d+(\.\d+)?$/),
+  // zod encodes a schema with checks twice, and a template literal has none.
+  z.templateLiteral([z.string().regex(/^-?\d+(\.\d+)?$/)]),
   z.number().min(-MAXIMUM_LENGTH_MM).max(MAXIMUM_LENGTH_MM),
   { decode: text => Number(text), encode: length => String(roundLength(length)) },
 );

@@ -61,11 +61,10 @@ export class BoundsIndex<Item> {
     }
   }
 
-  /** Returns the items whose bounds overlap or touch `bounds`, in unspecified order. */
-  search(bounds: Bounds3): Item[] {
+  /** Appends to `items` those whose bounds overlap or touch `bounds`, in unspecified order. */
+  search(bounds: Bounds3, items: Item[] = []): Item[] {
     const { minZ, maxZ } = bounds;
     const firstIndex = getBandIndex(minZ);
-    const items: Item[] = [];
     for (const band of this.listSearchedBands(minZ, maxZ)) {
       for (const entry of searchBand(band, bounds)) {
         const isLowestCommonBand = band.index === firstIndex || band === entry.bands[0];

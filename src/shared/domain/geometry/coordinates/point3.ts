@@ -1,3 +1,5 @@
+import type { Point2 } from './point2';
+
 export interface Point3 {
   readonly x: number;
   readonly y: number;
@@ -10,6 +12,11 @@ export type Vector3 = Point3;
 export interface Plane {
   readonly normal: Vector3;
   readonly distance: number;
+}
+
+/** V8 gives each `{ ...point, z }` its own hidden class, which slows every function that reads it. */
+export function addZ({ x, y }: Point2, z: number): Point3 {
+  return { x, y, z };
 }
 
 export function add3(a: Point3, b: Vector3): Point3 {

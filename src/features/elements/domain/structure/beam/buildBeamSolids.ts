@@ -1,5 +1,6 @@
 import type { Beam, ModelReader } from '#features/model/domain';
 import {
+  addZ,
   clipSolid,
   clipSolidsBetween,
   dot2,
@@ -50,7 +51,7 @@ function buildRolledSolids({ curve, profile, frame, top }: BeamLayout, ring: Rin
     .filter(({ start, end }) => Math.abs(getOffset(end) - getOffset(start)) > JOIN_TOLERANCE_MM)
     .reduce(
       (solids, { start, end }) => {
-        const normal = { ...getLeftNormal(getDirection2(end, start)), z: 0 };
+        const normal = addZ(getLeftNormal(getDirection2(end, start)), 0);
         return solids.flatMap(
           part => clipSolid(part, { normal, distance: dot2(normal, start) }) ?? [],
         );

@@ -1,5 +1,6 @@
 import { getFamilyType, type Beam, type RecordReader } from '#features/model/domain';
 import {
+  addZ,
   createBandRegion,
   createSlopedPlane,
   cross3,
@@ -39,8 +40,8 @@ export function getBeamLayout(beam: Beam, records: RecordReader): BeamLayout {
   const startElevation = getVerticalExtent(beam, records).topElevation + beam.startOffset;
   const slope = (beam.endOffset - beam.startOffset) / (length || 1);
   const top = createSlopedPlane(curve.start, startElevation, scale2(direction, slope));
-  const xAxis = { ...getLeftNormal(direction), z: 0 };
-  const zAxis = normalize3({ ...direction, z: slope });
+  const xAxis = addZ(getLeftNormal(direction), 0);
+  const zAxis = normalize3(addZ(direction, slope));
   const origin = {
     ...curve.start,
     z: getPlaneZ(offsetPlane(top, -profile.depth / 2), curve.start),

@@ -14,17 +14,20 @@ export interface Candidate {
   readonly isMatch: (model: ModelReader) => boolean;
 }
 
-/** A candidate is tested in every round, mostly with the cached geometry of the round before. */
-export function memoizeLast<Input>(test: (input: Input) => boolean): (input: Input) => boolean {
-  let last: { input: Input; result: boolean } | undefined;
+/** Repeats the previous result while `input` is the same object. */
+export function memoizeLast<Input, Result>(
+  calculate: (input: Input) => Result,
+): (input: Input) => Result {
+  let last: { input: Input; result: Result } | undefined;
   return input => {
     if (!last || last.input !== input) {
-      last = { input, result: test(input) };
+      last = { input, result: calculate(input) };
     }
     return last.result;
   };
 }
 
+/** A candidate is tested in every round, mostly with the cached geometry of the round before. */
 export function createShapeTest(elementId: Id, shape: SourceShape): Candidate['isMatch'] {
   const hasSourceShape = memoizeLast(({ solids }: ElementGeometry) =>
     isSameShape(

@@ -1,4 +1,4 @@
-import { findViolation, normalizeRecord } from '#features/model/domain';
+import { findViolation, normalizeRecordForFile } from '#features/model/domain';
 import type { Element, Model, RecordEntry } from '#features/model/domain';
 import { ignoreRuleError } from '#shared/domain/errors';
 import type { Candidate } from './Candidate';
@@ -105,7 +105,7 @@ export class CandidateVerifier {
     for (const element of elements) {
       if (!this.insertedElements.has(element)) {
         const { id } = element;
-        const after = ignoreRuleError(() => normalizeRecord('elements', element));
+        const after = ignoreRuleError(() => normalizeRecordForFile('elements', element));
         model.applyChange({
           table: 'elements',
           id,

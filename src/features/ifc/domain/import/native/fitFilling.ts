@@ -1,5 +1,6 @@
 import type { Door, Id } from '#features/model/domain';
 import {
+  addZ,
   cross2,
   dot2,
   getCurvePoint,
@@ -89,9 +90,9 @@ function getFillingFrame(centreLine: Curve, opening: Bounds2, flips: Flips): Fra
   const [start, end] = [opening.minX, opening.maxX].map(x => getCurvePoint(centreLine, x));
   const direction = getDirection2(start, end);
   return {
-    origin: { ...interpolate2(start, end, 0.5), z: opening.minY },
-    xAxis: { ...scale2(direction, flips.isHandFlipped ? -1 : 1), z: 0 },
+    origin: addZ(interpolate2(start, end, 0.5), opening.minY),
+    xAxis: addZ(scale2(direction, flips.isHandFlipped ? -1 : 1), 0),
     yAxis: WORLD_FRAME.zAxis,
-    zAxis: { ...scale2(getLeftNormal(direction), flips.isFacingFlipped ? -1 : 1), z: 0 },
+    zAxis: addZ(scale2(getLeftNormal(direction), flips.isFacingFlipped ? -1 : 1), 0),
   };
 }

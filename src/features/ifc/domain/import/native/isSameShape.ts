@@ -41,28 +41,42 @@ interface FaceMeasure {
 export function isSameShape(rebuilt: readonly Solid[], source: readonly Solid[]): boolean {
   const isCurved = rebuilt.some(solid => solid.faces.some(face => face.isCurved));
   const tolerance = isCurved ? CURVED_SHAPE_TOLERANCE_MM : SHAPE_TOLERANCE_MM;
-  const [a, b] = [rebuilt, source].map(solids =>
-    solids.map(solid => solid.bounds).reduce(mergeBounds3, EMPTY_BOUNDS),
-  );
-  if (!BOUNDS_KEYS.every(key => Math.abs(a[key] - b[key]) <= tolerance)) {
+  if (!hasSameBounds(rebuilt, source, tolerance)) {
     return false;
   }
   if (isCurved && !hasSimilarVolume(rebuilt, source)) {
     return false;
   }
-  const measureFaces = (solids: readonly Solid[], sign: number): FaceMeasure[] =>
-    solids.flatMap(({ faces, vertices }) =>
-      faces
-        .filter(face => !(isCurved && face.isCurved))
-        .map(face => measureFace(face, vertices, sign)),
-    );
-  const measures = [...measureFaces(rebuilt, 1), ...measureFaces(source, -1)];
+  const measures = measureFaces(rebuilt, 1, isCurved).concat(measureFaces(source, -1, isCurved));
   return groupByPlane(measures, tolerance).every(group => isBalanced(group, tolerance));
+}
+
+function hasSameBounds(a: readonly Solid[], b: readonly Solid[], tolerance: number): boolean {
+  const [boundsA, boundsB] = [a, b].map(solids =>
+    solids.map(solid => solid.bounds).reduce(mergeBounds3, EMPTY_BOUNDS),
+  );
+  return BOUNDS_KEYS.every(key => Math.abs(boundsA[key] - boundsB[key]) <= tolerance);
 }
 
 function hasSimilarVolume(a: readonly Solid[], b: readonly Solid[]): boolean {
   const ratio = sumBy(a, getSolidVolume) / sumBy(b, getSolidVolume);
   return Math.abs(ratio - 1) <= CURVED_VOLUME_TOLERANCE_RATIO;
+}
+
+function measureFaces(
+  solids: readonly Solid[],
+  sign: number,
+  shouldOmitCurved: boolean,
+): FaceMeasure[] {
+  const measures: FaceMeasure[] = [];
+  for (const { faces, vertices } of solids) {
+    for (const face of faces) {
+      if (!(shouldOmitCurved && face.isCurved)) {
+        measures.push(measureFace(face, vertices, sign));
+      }
+    }
+  }
+  return measures;
 }
 
 function measureFace(
@@ -72,31 +86,40 @@ function measureFace(
 ): FaceMeasure {
   const origin = vertices[loops[0][0]];
   let area = 0;
-  const moment = { x: 0, y: 0, z: 0 };
+  let momentX = 0;
+  let momentY = 0;
+  let momentZ = 0;
   for (const loop of loops) {
-    let start = subtract3(vertices[loop[loop.length - 1]], origin);
-    for (const index of loop) {
-      const end = subtract3(vertices[index], origin);
+    for (let index = 0; index < loop.length; index++) {
+      const start = subtract3(vertices[loop[index]], origin);
+      const end = subtract3(vertices[loop[(index + 1) % loop.length]], origin);
       const triangleArea = dot3(cross3(start, end), normal) / 2;
       area += triangleArea;
-      moment.x += ((start.x + end.x) * triangleArea) / 3;
-      moment.y += ((start.y + end.y) * triangleArea) / 3;
-      moment.z += ((start.z + end.z) * triangleArea) / 3;
-      start = end;
+      momentX += ((start.x + end.x) * triangleArea) / 3;
+      momentY += ((start.y + end.y) * triangleArea) / 3;
+      momentZ += ((start.z + end.z) * triangleArea) / 3;
     }
   }
+  const moment = { x: momentX, y: momentY, z: momentZ };
   return { normal, centroid: add3(origin, scale3(moment, 1 / (area || 1))), area: sign * area };
+}
+
+function isInPlane(
+  { normal, centroid }: FaceMeasure,
+  face: FaceMeasure,
+  tolerance: number,
+): boolean {
+  return (
+    Math.abs(dot3(normal, face.normal)) > COPLANAR_MINIMUM_COSINE &&
+    Math.abs(dot3(normal, face.centroid) - dot3(normal, centroid)) <= tolerance
+  );
 }
 
 /** The first face of each group is its largest. */
 function groupByPlane(faces: FaceMeasure[], tolerance: number): FaceMeasure[][] {
   const groups: FaceMeasure[][] = [];
   for (const face of faces.sort((a, b) => Math.abs(b.area) - Math.abs(a.area))) {
-    const group = groups.find(
-      ([{ normal, centroid }]) =>
-        Math.abs(dot3(normal, face.normal)) > COPLANAR_MINIMUM_COSINE &&
-        Math.abs(dot3(normal, subtract3(face.centroid, centroid))) <= tolerance,
-    );
+    const group = groups.find(members => isInPlane(members[0], face, tolerance));
     if (group) {
       group.push(face);
     } else {
@@ -108,7 +131,7 @@ function groupByPlane(faces: FaceMeasure[], tolerance: number): FaceMeasure[][] 
 
 /** Allows the differences that moving an edge or a whole face by `tolerance` would cause. */
 function isBalanced(faces: readonly FaceMeasure[], tolerance: number): boolean {
-  const [{ normal, centroid }] = faces;
+  const { normal, centroid } = faces[0];
   const getOrientedArea = (face: FaceMeasure): number =>
     face.area * Math.sign(dot3(normal, face.normal));
   const grossArea = sumBy(faces, face => Math.abs(face.area));

@@ -18,6 +18,8 @@ import {
   getCurvePoint,
   getLoopCurves,
   getTotalArea,
+  interpolate2,
+  isPointInBounds2,
   isPointInRegion,
   intersectRegions,
   hasBoundsOverlap2,
@@ -105,26 +107,35 @@ function createOutlineTest(room: Room, region: Region): Candidate['isMatch'] {
 
 function listOpenEdges(region: Region, level: Level, model: ModelReader): Curve[] {
   const z = level.elevation + WALL_PROBE_HEIGHT_MM;
-  const bounds = expandBounds2(calculateBounds2(region[0]), WALL_PROBE_SPACING_MM);
+  const area = expandBounds2(calculateBounds2(region[0]), WALL_PROBE_SPACING_MM);
   const footprints = model
-    .searchElements(extrudeBounds(bounds, z, z), ['wall', 'column'])
+    .searchElements(extrudeBounds(area, z, z), ['wall', 'column'])
     .filter(element => element.isRoomBounding)
     .flatMap(element =>
       element.category === 'wall'
         ? getWallFootprint(model, element.id)
         : [[getColumnLayout(element, model).outline]],
-    );
-  const footprintBounds = footprints.map(([outline]) => calculateBounds2(outline));
+    )
+    .map(footprint => ({ footprint, bounds: calculateBounds2(footprint[0]) }));
   const isOnWalls = (edge: Curve): boolean => {
     const reach = expandBounds2(calculateBounds2([edge.start, edge.end]), WALL_PROBE_DEPTH_MM);
-    const nearFootprints = footprints.filter((_, index) =>
-      hasBoundsOverlap2(footprintBounds[index], reach),
-    );
+    const nearFootprints = footprints.filter(({ bounds }) => hasBoundsOverlap2(bounds, reach));
     const length = getCurveLength(edge);
     const count = Math.ceil(length / WALL_PROBE_SPACING_MM);
-    return Array.from({ length: count }, (_, index) =>
-      getCurvePoint(edge, ((index + 0.5) * length) / count, -WALL_PROBE_DEPTH_MM),
-    ).every(point => nearFootprints.some(footprint => isPointInRegion(point, footprint)));
+    const start = getCurvePoint(edge, 0, -WALL_PROBE_DEPTH_MM);
+    const end = getCurvePoint(edge, length, -WALL_PROBE_DEPTH_MM);
+    for (let index = 0; index < count; index++) {
+      const point = interpolate2(start, end, (index + 0.5) / count);
+      if (
+        !nearFootprints.some(
+          ({ footprint, bounds }) =>
+            isPointInBounds2(point, bounds) && isPointInRegion(point, footprint),
+        )
+      ) {
+        return false;
+      }
+    }
+    return true;
   };
   return region
     .flatMap(listEdgesFromLongest)

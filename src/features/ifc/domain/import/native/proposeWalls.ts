@@ -1,5 +1,4 @@
 import { getElementGeometry, getRepresentedCategory } from '#features/elements/domain';
-import { listLevels } from '#features/model/domain';
 import type { Element, Id, ModelReader, Wall } from '#features/model/domain';
 import {
   BoundsIndex,
@@ -7,12 +6,13 @@ import {
   extrudeBounds,
   POINT_TOLERANCE_MM,
   projectOntoCurve,
+  type Curve,
 } from '#shared/domain/geometry';
 import type { ImportContext } from '../ImportContext';
 import { findStoredParameters } from '../productProperties';
 import type { SourceProduct } from '../SourceModel';
 import { addLayeredType } from './addLayeredType';
-import { createShapeTest, type Candidate } from './Candidate';
+import { createShapeTest, memoizeLast, type Candidate } from './Candidate';
 import { SHAPE_TOLERANCE_MM } from './isSameShape';
 import { listWallOpenings } from './listWallOpenings';
 import { listWallPaths, type WallPath } from './listWallPaths';
@@ -43,13 +43,13 @@ function proposeWall(
   const { product, shape, thickness } = measuredWall;
   const { minZ, maxZ } = shape.bounds;
   const level = context.getLevel(product);
-  const topLevel = listLevels(model).find(
+  const topLevel = context.levels.find(
     ({ elevation }) =>
       elevation > level.elevation && Math.abs(elevation - maxZ) < POINT_TOLERANCE_MM,
   );
   const fields = {
-    ...context.createBase(product),
     category: 'wall',
+    ...context.createBase(product),
     typeId: addLayeredType(context.library, product, { category: 'wall', thickness }),
     baseOffset: minZ - level.elevation,
     height: maxZ - minZ,
@@ -61,14 +61,19 @@ function proposeWall(
   } satisfies Partial<Wall>;
   const openings = listWallOpenings(measuredWall, fields, context);
 
+  // Most paths have the same curve, and their variants share the openings.
+  const placeOpenings = memoizeLast((curve: Curve) =>
+    openings.map(({ element, centre }) => ({
+      ...element,
+      offsetAlong: projectOntoCurve(curve, centre).distanceAlong,
+    })),
+  );
+
   function createVariant({ curve, ...path }: WallPath, attachedTopIds: Id[]): Element[] {
     const { start, end, bulge } = curve;
     return [
-      { ...fields, ...path, baseLine: [start, end], ...(bulge ? { bulge } : {}), attachedTopIds },
-      ...openings.map(({ element, centre }) => ({
-        ...element,
-        offsetAlong: projectOntoCurve(curve, centre).distanceAlong,
-      })),
+      { baseLine: [start, end], attachedTopIds, ...fields, ...path, ...(bulge ? { bulge } : {}) },
+      ...placeOpenings(curve),
     ];
   }
 
