@@ -232,6 +232,19 @@ describe('array', () => {
     ]);
   });
 
+  it('keeps the preview of the circle while the pointer hovers', () => {
+    driver.session.setMode('radial');
+    driver.dragThrough([
+      [2500, 0],
+      [-1000, 0],
+    ]);
+    const { overlay } = driver.getState();
+
+    driver.sendPointer('hover', [7000, 3000]);
+
+    expect(driver.getState().overlay).toEqual(overlay);
+  });
+
   it('keeps a full circle full when its count changes', () => {
     driver.session.setMode('radial');
     driver.dragThrough([

@@ -92,6 +92,9 @@ function createPlacedCentreStage(context: PivotContext, centre: Point2): Stage {
       ],
       canFinish: true,
     }),
+    // A hovering pointer would replace the preview.
+    findTransition: pointer =>
+      pointer.phase === 'hover' ? undefined : stage.findTransition(pointer),
     complete: () => (lastEdit.commitInput(getInput()) ? stage : undefined),
   };
 }
