@@ -16,8 +16,7 @@ const NON_COMPONENT_CLASSES = ['IfcOpeningElement', 'IfcSpace', 'IfcSite'];
 export function readIfcComponents(api: IfcAPI, bytes: Uint8Array): ImportedComponent[] {
   const types = readTypes(api, bytes).filter(isComponent);
   const products = types.length > 0 ? types : readIfcModel(api, bytes).products.filter(isComponent);
-  const distinctProducts = new Map(products.map(product => [getProductKey(product), product]));
-  return Array.from(distinctProducts.values(), ({ name, typeName, ifcClass, parts }) => ({
+  return removeDuplicates(products).map(({ name, typeName, ifcClass, parts }) => ({
     name: name || typeName || ifcClass,
     className: ifcClass.replace(/(Type|Style)$/, ''),
     parts: parts.map(part => ({ ...part, colour: part.colour ?? UNSTYLED_COLOUR })),
@@ -26,6 +25,17 @@ export function readIfcComponents(api: IfcAPI, bytes: Uint8Array): ImportedCompo
 
 function isComponent({ parts, ifcClass }: SourceProduct): boolean {
   return parts.length > 0 && !NON_COMPONENT_CLASSES.includes(ifcClass);
+}
+
+function removeDuplicates(products: readonly SourceProduct[]): SourceProduct[] {
+  const productsByKey = new Map<string, SourceProduct>();
+  for (const product of products) {
+    const key = getProductKey(product);
+    if (!productsByKey.has(key)) {
+      productsByKey.set(key, product);
+    }
+  }
+  return Array.from(productsByKey.values());
 }
 
 /** Equal for the copies of a type that Revit writes for each mirrored or edited occurrence. */
