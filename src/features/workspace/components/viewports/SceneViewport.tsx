@@ -65,20 +65,28 @@ export function SceneViewport({ viewId }: { viewId: Id }): React.JSX.Element {
           pointerEvents="box-none"
           className="absolute inset-x-0 top-0 flex-row justify-between"
         >
-          <IconButton
+          <InsetButton
             label={t('inset.hide')}
             icon={X}
-            tone="mutedForeground"
             onPress={() => store.setState({ isInsetVisible: false })}
           />
-          <IconButton
+          <InsetButton
             label={t('inset.enlarge')}
             icon={Maximize2}
-            tone="mutedForeground"
             onPress={() => store.setState({ layoutMode: 'scene' })}
           />
         </View>
       )}
+    </View>
+  );
+}
+
+/** Its background keeps the icon legible over a camera's picture. */
+function InsetButton(props: React.ComponentProps<typeof IconButton>): React.JSX.Element {
+  return (
+    <View>
+      <View className="absolute inset-1.5 rounded-full bg-card opacity-80" />
+      <IconButton {...props} />
     </View>
   );
 }
