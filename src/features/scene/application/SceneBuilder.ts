@@ -49,6 +49,9 @@ const NEUTRAL_APPEARANCE: SceneAppearance = {
   edgeOpacity: 1,
 };
 
+/** Elements take about this part of a complete build, and chunks the rest. */
+const ELEMENT_PROGRESS = 0.7;
+
 /** What the last update shows. */
 export interface SceneSummary {
   readonly elementCount: number;
@@ -73,6 +76,7 @@ export class SceneBuilder {
   private levelParts: readonly MeshPart[] = [];
   /** The remainder of a pass over all elements. */
   private unvisitedIds: Iterator<Id>;
+  private visitedCount = 0;
   private previewCommand?: Command<unknown>;
   view: CameraView;
   /** The source of the last palette, which `buildUpdate` writes without its images. */
@@ -151,7 +155,7 @@ export class SceneBuilder {
   *buildUpdate(): Job<SceneUpdate> {
     for (;;) {
       while (this.rebuildNextItem()) {
-        yield;
+        yield this.getProgress();
       }
       const previewBoxes = this.rebuildPreview();
       const bounds = previewBoxes.reduce(mergeBounds3, this.elements.table.getBounds());
@@ -170,7 +174,13 @@ export class SceneBuilder {
 
   private revisitElements(): void {
     this.unvisitedIds = this.iterateElementIds();
+    this.visitedCount = 0;
     this.budget.reset();
+  }
+
+  private getProgress(): number {
+    const elementCount = this.editor.store.getState().document.elements.size;
+    return ELEMENT_PROGRESS * Math.min(1, this.visitedCount / Math.max(1, elementCount));
   }
 
   private iterateElementIds(): Iterator<Id> {
@@ -222,6 +232,7 @@ export class SceneBuilder {
     }
     const unvisited = this.unvisitedIds.next();
     if (!unvisited.done) {
+      this.visitedCount++;
       this.elements.invalidateElement(unvisited.value);
     }
     return this.elements.rebuildNextElement(this.getMeshContext());

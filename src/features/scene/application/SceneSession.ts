@@ -145,7 +145,9 @@ export class SceneSession {
   }
 
   private async runUpdate(): Promise<void> {
-    this.job = startJob(this.builder.buildUpdate());
+    this.job = startJob(this.builder.buildUpdate(), {
+      onProgress: progress => this.options.store.setState({ progress }),
+    });
     const outcome = await this.job.outcome;
     if (outcome.isCancelled) {
       return;

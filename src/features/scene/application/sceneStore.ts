@@ -20,6 +20,8 @@ export type SceneStore = StoreApi<{
   readonly picture?: ScenePicture;
   /** See `SceneBuilder.isHeldBack`. */
   readonly isHeldBack?: boolean;
+  /** Of the running update, from 0 to 1. */
+  readonly progress?: number;
 }>;
 
 export function createSceneStore(): SceneStore {

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText, Button, useThemeColours } from '#shared/ui';
+import { roundProgress } from '#shared/domain/job';
+import { AppText, Button, ProgressBar } from '#shared/ui';
 import type { SceneStore } from '../application';
 
 interface SceneStatusProps {
@@ -19,7 +20,6 @@ export function SceneStatus({
   onRetry,
 }: SceneStatusProps): React.JSX.Element | null {
   const { t } = useTranslation('scene');
-  const { mutedForeground } = useThemeColours();
   const emptyKey = useStore(store, ({ picture }) =>
     picture?.view.sectionBox ? 'emptyBox' : 'empty',
   );
@@ -34,13 +34,23 @@ export function SceneStatus({
       className="absolute inset-0 items-center justify-center gap-2 p-3"
     >
       {isLoading ? (
-        <ActivityIndicator color={mutedForeground} aria-label={t('loading')} />
+        <LoadingProgress store={store} />
       ) : (
         <AppText variant="caption" tone="mutedForeground" className="pt-7 text-center">
           {hasFailed ? t('failure') : t(emptyKey)}
         </AppText>
       )}
       {hasFailed && <Button label={t('retry')} onPress={onRetry} />}
+    </View>
+  );
+}
+
+function LoadingProgress({ store }: { store: SceneStore }): React.JSX.Element {
+  const { t } = useTranslation('scene');
+  const progress = useStore(store, state => roundProgress(state.progress ?? 0));
+  return (
+    <View className="w-1/2 max-w-56">
+      <ProgressBar label={t('loading')} progress={progress} />
     </View>
   );
 }
