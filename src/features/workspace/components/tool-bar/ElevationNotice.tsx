@@ -1,12 +1,19 @@
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCommandRunner } from '#features/editor';
 import type { Id } from '#features/model/domain';
 import { moveElevationOutside } from '#features/views/application';
 import { isBuildingBeyondElevation } from '#features/views/domain';
-import { AppText, Button, FloatingCard, IconButton, useIsCompactLayout } from '#shared/ui';
+import {
+  AppText,
+  Button,
+  FloatingCard,
+  IconButton,
+  useIsCompactLayout,
+  useJobResult,
+} from '#shared/ui';
 import { getActiveViewId } from '../../application';
 import {
   useLiveModel,
@@ -19,7 +26,8 @@ import {
 /** Offers to move an elevation that cuts the building, or whose ground line ends under it. */
 export function ElevationNotice(): React.JSX.Element | null {
   const { t } = useTranslation('workspace');
-  const { runCommand } = useCommandRunner(useWorkspace().editor);
+  const { editor } = useWorkspace();
+  const { runCommand } = useCommandRunner(editor);
   const [dismissedViewIds, setDismissedViewIds] = useState<readonly Id[]>([]);
   const isCompact = useIsCompactLayout();
   const model = useLiveModel();
@@ -29,7 +37,14 @@ export function ElevationNotice(): React.JSX.Element | null {
   const isPageOpen = useWorkspaceState(state => state.pageId !== undefined);
 
   const isHidden = isToolActive || hasSelection || isPageOpen || dismissedViewIds.includes(view.id);
-  if (isHidden || !isBuildingBeyondElevation(model, view)) {
+  const createJob = useCallback(
+    () => model.readInSteps(() => (isBuildingBeyondElevation(model, view) ? view : undefined)),
+    [model, view],
+  );
+  const exceededView = useJobResult(isHidden || view.kind !== 'elevation' ? undefined : createJob, {
+    version: editor.store.getState().document,
+  });
+  if (isHidden || exceededView !== view) {
     return null;
   }
   return (
