@@ -1,6 +1,12 @@
 import { copyToLevels, listHostedIds } from '#features/editor/application';
 import { attachWallsToRoof } from '#features/elements/application';
-import { listLevels, type Command, type Id } from '#features/model/domain';
+import {
+  createBulkCommand,
+  listLevels,
+  runCommandInSteps,
+  type Command,
+  type Id,
+} from '#features/model/domain';
 import { JOIN_TOLERANCE_MM } from '#shared/domain/geometry';
 import { findRoofLevel, listLevelElements } from '../domain';
 import { calculateStackedElevation, createLevel, type LevelInput } from './createLevel';
@@ -16,7 +22,7 @@ interface LevelCopyInput extends LevelInput {
  * the roof rises above them.
  */
 export function copyLevel(input: LevelCopyInput): Command<Id> {
-  return transaction => {
+  return createBulkCommand(function* (transaction) {
     const { model } = transaction;
     const { levelId, translate } = input;
     const elevation =
@@ -31,30 +37,30 @@ export function copyLevel(input: LevelCopyInput): Command<Id> {
         level => level.id !== levelId && Math.abs(level.elevation - elevation) < JOIN_TOLERANCE_MM,
       );
       const targetId = existingLevel?.id ?? createLevel({ elevation, translate })(transaction);
-      copyStorey(levelId, targetId)(transaction);
+      yield* runCommandInSteps(copyStorey(levelId, targetId), transaction);
       return targetId;
     }
 
     const { storeyLevelId, roofLevelId } = insertStorey({ roofLevel, elevation, translate })(
       transaction,
     );
-    copyStorey(levelId, storeyLevelId)(transaction);
+    yield* runCommandInSteps(copyStorey(levelId, storeyLevelId), transaction);
     listLevelElements(model, roofLevelId)
       .filter(element => element.category === 'roof')
       .forEach(roof => attachWallsToRoof(roof.id)(transaction));
     return storeyLevelId;
-  };
+  });
 }
 
 /** Footings and their reinforcement stay in the ground. */
-function copyStorey(levelId: Id, targetLevelId: Id): Command {
-  return transaction => {
+function copyStorey(levelId: Id, targetLevelId: Id): Command<Id[]> {
+  return createBulkCommand(transaction => {
     const elements = listLevelElements(transaction.model, levelId);
     const footingIds = elements
       .filter(({ category }) => category === 'footing')
       .map(({ id }) => id);
     const excludedIds = new Set(footingIds.concat(listHostedIds(transaction, footingIds)));
     const elementIds = elements.map(({ id }) => id);
-    copyToLevels(elementIds, [targetLevelId], excludedIds)(transaction);
-  };
+    return runCommandInSteps(copyToLevels(elementIds, [targetLevelId], excludedIds), transaction);
+  });
 }

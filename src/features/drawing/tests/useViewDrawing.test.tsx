@@ -43,6 +43,27 @@ describe('useViewDrawing', () => {
     expect(result.current).toMatchObject({ displayList: undefined, isDrawing: true });
   });
 
+  it('keeps the old drawing after a redraw is cancelled', async () => {
+    const { editor, result } = await renderPlan();
+    addWall(editor, [0, 2000], [5000, 2000]);
+
+    act(() => result.current.cancelDrawing());
+    await finishJobs();
+
+    expect(listContours(result.current.displayList, 'cutFill')).toHaveLength(1);
+  });
+
+  it('completes a cancelled redraw when it is resumed', async () => {
+    const { editor, result } = await renderPlan();
+    addWall(editor, [0, 2000], [5000, 2000]);
+    act(() => result.current.cancelDrawing());
+
+    act(() => result.current.resumeDrawing());
+    await finishJobs();
+
+    expect(listContours(result.current.displayList, 'cutFill')).toHaveLength(2);
+  });
+
   it('does no work after it is unmounted', async () => {
     const { editor, unmount } = await renderPlan();
     unmount();

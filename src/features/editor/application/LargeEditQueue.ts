@@ -1,9 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import type { Model } from '#features/model/domain';
+import { prepareJournalEntry, type Model } from '#features/model/domain';
 import { startJob, type RunningJob } from '#shared/application/jobs';
 import { scaleProgress, type Job } from '#shared/domain/job';
-
-const WORKING_COPY_PROGRESS = 0.15;
 
 export interface Edit<Value> {
   /** Writes to the pending edit of `model`. It can be called again, and yields only if it is large. */
@@ -64,9 +62,10 @@ export class LargeEditQueue {
 
   private *runEdit(edit: Edit<unknown>): Job<void> {
     const { model } = this;
-    const workingCopy = yield* scaleProgress(model.createWorkingCopy(), 0, WORKING_COPY_PROGRESS);
+    const workingCopy = yield* scaleProgress(model.createWorkingCopy(), 0, 0.1);
     workingCopy.beginEdit();
-    const value = yield* scaleProgress(edit.applyTo(workingCopy), WORKING_COPY_PROGRESS, 1);
+    const value = yield* scaleProgress(edit.applyTo(workingCopy), 0.1, 0.9);
+    yield* scaleProgress(prepareJournalEntry(workingCopy.getPendingChange().recordChanges), 0.9, 1);
     this.runningJob = undefined;
     this.edits.shift();
     model.adoptEdit(workingCopy);

@@ -3,7 +3,7 @@ import {
   deleteRecords,
   insertTransformedCopies,
 } from '#features/editor/application';
-import { listDesignOptions } from '#features/model/domain';
+import { createBulkCommand, listDesignOptions, processEditItems } from '#features/model/domain';
 import type {
   Command,
   DesignOption,
@@ -97,11 +97,12 @@ export function acceptPrimaryOption(set: string): Command {
 
 /** Null is the main model. Hosted elements follow, and ids of other records are ignored. */
 export function moveToOption(ids: readonly Id[], designOptionId: Id | null): Command {
-  return ({ model, putRecord }) => {
-    for (const element of ids.flatMap(id => model.findRecord('elements', id) ?? [])) {
-      putRecord('elements', { ...element, designOptionId });
-    }
-  };
+  return createBulkCommand(({ model, putRecord }) =>
+    processEditItems(
+      ids.flatMap(id => model.findRecord('elements', id) ?? []),
+      element => putRecord('elements', { ...element, designOptionId }),
+    ),
+  );
 }
 
 /**

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Job } from '#shared/domain/job';
+import { runInBatches, type Job } from '#shared/domain/job';
 import type { RecordChange } from '../document';
 import { TABLE_NAMES, TABLE_SCHEMAS } from '../schema';
 import { parseJsonLine, splitLines } from './jsonLines';
@@ -37,6 +37,11 @@ export function serializeJournalEntries(entries: readonly JournalEntry[]): strin
     )
     .map(line => `${line}\n`)
     .join('');
+}
+
+/** Serialises the records of a large edit in advance, so that its journal entry only joins them. */
+export function prepareJournalEntry(changes: readonly RecordChange[]): Job<void> {
+  return runInBatches(changes, ({ table, after }) => after && serializeRecordLine(table, after));
 }
 
 function serializeChange({ table, id, after }: RecordChange): string {
