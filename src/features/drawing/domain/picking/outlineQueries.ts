@@ -1,5 +1,5 @@
 import type { RecordOutline } from '#features/views/domain';
-import { getSegmentDistance, isPointInBounds2, isPointInRegion } from '#shared/domain/geometry';
+import { getSegmentDistance, isPointInBounds2, isPointInRegions } from '#shared/domain/geometry';
 import type { Bounds2, Point2 } from '#shared/domain/geometry';
 import { cropPolylines } from '../graphics/cropPolylines';
 
@@ -19,7 +19,7 @@ export function getPolylineDistance(point: Point2, polylines: RecordOutline['pol
 }
 
 export function isPointInOutline(point: Point2, { regions }: RecordOutline): boolean {
-  return regions.some(region => isPointInRegion(point, region));
+  return isPointInRegions(point, regions);
 }
 
 export function isOutlineSelected(

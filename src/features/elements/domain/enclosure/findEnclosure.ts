@@ -7,6 +7,7 @@ import {
   getSignedLoopArea,
   getTotalLoopLength,
   isPointInRegion,
+  isPointInRegions,
   isPointInRing,
   isSamePoint2,
   JOIN_TOLERANCE_MM,
@@ -68,7 +69,7 @@ export function isPointEnclosed(model: ModelReader, levelId: Id, point: Point2):
 
 function findOutline(searchBoundaries: BoundarySearch, point: Point2): TraceStep[] | undefined {
   const isInsideWall = listTouchingBoundaries(searchBoundaries, [point]).some(({ regions }) =>
-    regions.some(region => isPointInRegion(point, region)),
+    isPointInRegions(point, regions),
   );
   // A free ray proves that the space is open, which saves a trace around the whole building.
   if (isInsideWall || !castRay(searchBoundaries, { point, direction: WEST })) {

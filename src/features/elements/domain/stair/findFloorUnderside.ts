@@ -3,7 +3,7 @@ import {
   calculateBounds2,
   extrudeBounds,
   getCurvePoint,
-  isPointInRegion,
+  isPointInRegions,
   JOIN_TOLERANCE_MM,
 } from '#shared/domain/geometry';
 import { getSketchRegions } from '../sketch/sketchGeometry';
@@ -22,9 +22,7 @@ export function findFloorUnderside(
       extrudeBounds(calculateBounds2([point]), topElevation - riserHeight, topElevation),
       ['floor'],
     )
-    .filter(floor =>
-      getSketchRegions(floor.boundary).some(region => isPointInRegion(point, region)),
-    )
+    .filter(floor => isPointInRegions(point, getSketchRegions(floor.boundary)))
     .map(floor => getSlabExtent(floor, model).minZ);
   return elevations.length > 0 ? Math.min(...elevations) : undefined;
 }

@@ -16,7 +16,7 @@ import {
   extrudeBounds,
   getDistance2,
   getTotalArea,
-  isPointInRegion,
+  isPointInRegions,
   WORLD_FRAME,
 } from '#shared/domain/geometry';
 import { convertPrisms, convertSolids, type ProductShape, type Quantity } from './convertBody';
@@ -61,9 +61,7 @@ function getRoomTop(model: ModelReader, room: Room, baseElevation: number): numb
       'floor',
       'ceiling',
     ])
-    .filter(slab =>
-      getSketchRegions(slab.boundary).some(region => isPointInRegion(room.point, region)),
-    )
+    .filter(slab => isPointInRegions(room.point, getSketchRegions(slab.boundary)))
     .map(slab => getSlabExtent(slab, model).minZ)
     .filter(elevation => elevation >= baseElevation + MINIMUM_ROOM_HEIGHT_MM);
   return Math.min(limit, ...undersides);

@@ -11,6 +11,7 @@ import {
   getRegionArea,
   isBoundsInside2,
   isPointInRegion,
+  isPointInRegions,
 } from '#shared/domain/geometry';
 import type { Region, Ring } from '#shared/domain/geometry';
 import { getPlanBounds, listFaces, listOpenEdges, type WallBand } from '../../domain';
@@ -49,7 +50,7 @@ export function listScannedSpaces({ transaction, plan, levelId }: StoreyContext)
   const spaces: Region[] = [];
   for (const { curve } of listFaces(plan)) {
     const probe = getCurvePoint(curve, getCurveLength(curve) / 2, -PROBE_DISTANCE_MM);
-    const isKnown = spaces.some(space => isPointInRegion(probe, space));
+    const isKnown = isPointInRegions(probe, spaces);
     const enclosure = isKnown ? undefined : findEnclosure(transaction.model, levelId, probe);
     if (enclosure) {
       spaces.push(enclosure.region);

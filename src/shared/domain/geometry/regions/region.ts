@@ -68,3 +68,7 @@ export function isPointInRing({ x, y }: Point2, ring: Ring): boolean {
 export function isPointInRegion(point: Point2, region: Region): boolean {
   return region.every((ring, index) => isPointInRing(point, ring) === (index === 0));
 }
+
+export function isPointInRegions(point: Point2, regions: readonly Region[]): boolean {
+  return regions.some(region => isPointInRegion(point, region));
+}

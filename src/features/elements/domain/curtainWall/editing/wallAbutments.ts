@@ -5,14 +5,14 @@ import {
   expandBounds2,
   extrudeBounds,
   findNearestIntersection,
-  getClosestCurvePoint,
+  getCurveDistance,
   isSamePoint2,
   JOIN_TOLERANCE_MM,
   offsetCurve,
   projectOntoCurve,
   tessellateCurve,
 } from '#shared/domain/geometry';
-import type { Curve, Point2 } from '#shared/domain/geometry';
+import type { Point2 } from '#shared/domain/geometry';
 import { getBaseLineCurve } from '../../baseLine';
 import { canFollowEdit } from '../../phasing/canFollowEdit';
 import { getVerticalExtent } from '../../verticalExtent';
@@ -41,8 +41,8 @@ export function moveAbuttingEnds(
       const isMoved = target && !isSamePoint2(point, target, JOIN_TOLERANCE_MM);
       if (
         isMoved &&
-        isNearCurve(point, previousCurve, reach) &&
-        isNearCurve(target, curve, reach)
+        getCurveDistance(previousCurve, point) <= reach &&
+        getCurveDistance(curve, target) <= reach
       ) {
         moveEnd(transaction, other, endIndex, target);
       }
@@ -73,10 +73,6 @@ function getReach(model: ModelReader, wall: AnyWall): number {
   }
   const { leftOffset, rightOffset } = getWallLayout(wall, model);
   return Math.max(leftOffset, -rightOffset) + JOIN_TOLERANCE_MM;
-}
-
-function isNearCurve(point: Point2, curve: Curve, distance: number): boolean {
-  return isSamePoint2(point, getClosestCurvePoint(curve, point), distance);
 }
 
 function moveEnd(transaction: Transaction, wall: AnyWall, endIndex: number, point: Point2): void {

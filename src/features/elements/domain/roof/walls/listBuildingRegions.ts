@@ -2,7 +2,7 @@ import type { CurtainWall, ModelReader, Wall } from '#features/model/domain';
 import {
   createBandRegion,
   getCurveMidpoint,
-  isPointInRegion,
+  isPointInRegions,
   offsetCurve,
   subtractRegions,
   uniteRegions,
@@ -42,7 +42,7 @@ function fillRegions(regions: readonly Region[]): Region[] {
 function listOuterHalfBands(curve: Curve, buildings: readonly Region[]): Region[] {
   const isOutdoors = (sideSign: number): boolean => {
     const probe = getCurveMidpoint(offsetCurve(curve, sideSign * SIDE_PROBE_DISTANCE_MM));
-    return !buildings.some(building => isPointInRegion(probe, building));
+    return !isPointInRegions(probe, buildings);
   };
   return [
     ...(isOutdoors(1) ? [createBandRegion(curve, BAND_HALF_WIDTH_MM, 0)] : []),

@@ -5,10 +5,11 @@ import {
   getCurvePoint,
   getPlaneZ,
   isPointInRegion,
+  isPointInRegions,
   JOIN_TOLERANCE_MM,
   offsetRegions,
 } from '#shared/domain/geometry';
-import type { Point2, Region } from '#shared/domain/geometry';
+import type { Region } from '#shared/domain/geometry';
 import { getSketchRegions } from '../../sketch/sketchGeometry';
 import { getSlabExtent } from '../../slab/slabGeometry';
 import { getWallLayout } from '../../wall';
@@ -38,7 +39,7 @@ export function listWallsUnderRoof(model: ModelReader, roof: Roof): Wall[] {
 function isWithinOutline(model: ModelReader, wall: Wall, outline: readonly Region[]): boolean {
   const { curve, length, centreOffset } = getWallLayout(wall, model);
   return SAMPLE_RATIOS.map(ratio => getCurvePoint(curve, ratio * length, centreOffset)).every(
-    point => isInRegions(point, outline),
+    point => isPointInRegions(point, outline),
   );
 }
 
@@ -70,12 +71,8 @@ function isDirectlyBelow(model: ModelReader, wall: Wall, roof: Roof): boolean {
       return other.category === 'floor'
         ? getSlabExtent(other, model).minZ > minZ &&
             offsetRegions([middle], JOIN_TOLERANCE_MM)[0][0].every(corner =>
-              isInRegions(corner, getSketchRegions(other.boundary)),
+              isPointInRegions(corner, getSketchRegions(other.boundary)),
             )
         : wall.attachedTopIds?.includes(other.id);
     });
-}
-
-function isInRegions(point: Point2, regions: readonly Region[]): boolean {
-  return regions.some(region => isPointInRegion(point, region));
 }

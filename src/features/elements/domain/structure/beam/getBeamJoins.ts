@@ -6,6 +6,7 @@ import {
   getDirection2,
   getVectorAngle,
   isPointInRegion,
+  isPointInRegions,
   isSamePoint2,
   JOIN_TOLERANCE_MM,
   normalizeAngle,
@@ -43,9 +44,7 @@ export function getBeamJoins(beam: Beam, layout: BeamLayout, model: ModelReader)
     .map(column => [column.outline]);
   const otherBeams = model.searchElements(bounds, ['beam']).filter(other => other.id !== beam.id);
   const ends = beam.baseLine.map((point, endIndex) =>
-    columnOutlines.some(outline => isPointInRegion(point, outline))
-      ? {}
-      : joinEnd(layout, endIndex, otherBeams, model),
+    isPointInRegions(point, columnOutlines) ? {} : joinEnd(layout, endIndex, otherBeams, model),
   );
   return {
     supports: [...columnOutlines, ...ends.flatMap(({ support }) => (support ? [support] : []))],
