@@ -8,12 +8,13 @@ import {
   MAXIMUM_NAME_LENGTH,
   RowMenu,
   SectionLabel,
-  useFontScale,
   useIsPhoneWidth,
 } from '#shared/ui';
 import type { DatumRowModel } from '../hooks/useDatumRowFactory';
 
-const COLUMN_WIDTH = 116;
+const COLUMN_WIDTH = 128;
+/** A wider column would leave the name too little of a phone's width. */
+const MAXIMUM_PHONE_COLUMN_WIDTH = 140;
 
 interface DatumHeaderProps {
   nameLabel: string;
@@ -41,7 +42,7 @@ export function DatumHeader({
   spacingLabel,
 }: DatumHeaderProps): React.JSX.Element {
   const hasSpacingColumn = !useIsPhoneWidth();
-  const columnStyle = { width: COLUMN_WIDTH * useFontScale() };
+  const columnStyle = { width: useColumnWidth() };
   return (
     <View className="flex-row items-end gap-2 pr-[52px]">
       <View className="flex-1">
@@ -68,7 +69,7 @@ interface DatumRowProps {
 export function DatumRow({ row, coordinateLabel, spacingLabel }: DatumRowProps): React.JSX.Element {
   const { t } = useTranslation();
   const hasSpacingColumn = !useIsPhoneWidth();
-  const columnStyle = { width: COLUMN_WIDTH * useFontScale() };
+  const columnStyle = { width: useColumnWidth() };
   return (
     <View className="flex-row items-start gap-2">
       <View className="flex-1">
@@ -110,4 +111,9 @@ export function DatumRow({ row, coordinateLabel, spacingLabel }: DatumRowProps):
       <RowMenu rowName={row.name} items={row.actions} />
     </View>
   );
+}
+
+function useColumnWidth(): number {
+  const width = COLUMN_WIDTH * useFontScale();
+  return useIsPhoneWidth() ? Math.min(width, MAXIMUM_PHONE_COLUMN_WIDTH) : width;
 }
