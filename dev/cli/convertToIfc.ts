@@ -22,6 +22,9 @@ export async function convertToIfc(
     { model, scope },
     { fileConverter: inProcessFileConverter, runJob: async job => completeJob(job) },
   );
+  file.omittedIds?.forEach(id =>
+    process.stderr.write(`omitted element "${id}": its shape cannot be built\n`),
+  );
   return file.content;
 }
 

@@ -21,6 +21,8 @@ export interface ExportRequest {
 export interface ExportResult extends ExportedFile {
   /** For a PDF: the view, schedule or sheet on each page. */
   readonly pageRecordIds?: readonly Id[];
+  /** For IFC: the elements that are left out because their shape cannot be built. */
+  readonly omittedIds?: readonly Id[];
 }
 
 /** Several pages in a format other than PDF become a ZIP file. */

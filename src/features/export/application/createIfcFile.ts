@@ -1,9 +1,10 @@
 import { writeIfc } from '#features/ifc/application';
 import { buildIfcExportData, type IfcExportScope } from '#features/ifc/domain';
 import type { ModelReader } from '#features/model/domain';
-import type { ConversionOptions, ExportedFile, FileConverter } from '#shared/application/ports';
+import type { ConversionOptions, FileConverter } from '#shared/application/ports';
 import { createFileBaseName } from '#shared/domain/files';
 import { MIME_TYPES, scaleRunner, type StageRunner } from '../domain';
+import type { ExportResult } from './createExportFile';
 
 /** The share of the progress that reading the model takes. The worker then writes the file. */
 const READING_PROGRESS = 0.8;
@@ -21,11 +22,12 @@ interface IfcExportContext extends Pick<ConversionOptions, 'signal'> {
 export async function createIfcFile(
   { model, scope }: IfcExportRequest,
   { fileConverter, runJob, signal }: IfcExportContext,
-): Promise<ExportedFile> {
+): Promise<ExportResult> {
   const data = await scaleRunner(runJob, 0, READING_PROGRESS)(buildIfcExportData(model, scope));
   return {
     fileName: `${createFileBaseName(data.project.name)}.ifc`,
     mimeType: MIME_TYPES.ifc,
     content: await writeIfc(fileConverter, data, { signal }),
+    omittedIds: data.omittedIds,
   };
 }

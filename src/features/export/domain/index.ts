@@ -6,3 +6,4 @@ export { getRecordLayer } from './dxf/dxfLayers';
 export * from './font/listUsedCharacters';
 export * from './font/subsetFont';
 export * from './StageRunner';
+export * from './formatElementList';

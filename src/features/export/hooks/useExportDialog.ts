@@ -10,6 +10,7 @@ import {
   DEFAULT_EXPORT_SETTINGS,
   EXPORT_FORMATS,
   findPixelSizeError,
+  formatElementList,
   getPixelSize,
   selectDefaultResolution,
 } from '../domain';
@@ -76,13 +77,23 @@ export function useExportDialog(
     page && settings.format === 'png' ? getPixelSize(page, settings.dotsPerInch) : undefined;
   const sizeError = pixelSize && findPixelSizeError(pixelSize);
 
+  function reportExport(fileName: string, omittedIds: readonly Id[]): void {
+    if (omittedIds.length === 0) {
+      showToast(t('exported', { fileName }));
+      return;
+    }
+    const elements = formatElementList(editor.model, omittedIds, t);
+    editor.setSelection(omittedIds);
+    showToast(t('exportedWithout', { fileName, elements, count: omittedIds.length }), 'error');
+  }
+
   const { progress, startExport, cancelExport } = useFileExport(
-    ({ fileName, content, pageRecordIds }) => {
+    ({ fileName, content, pageRecordIds, omittedIds = [] }) => {
       if (table === 'sheets' && pageRecordIds && typeof content !== 'string') {
         saveSheetThumbnails({ sheetIds: pageRecordIds, pdf: content });
       }
       onClose();
-      runAfterOverlayCloses(() => showToast(t('exported', { fileName })));
+      runAfterOverlayCloses(() => reportExport(fileName, omittedIds));
     },
   );
 

@@ -86,4 +86,6 @@ export interface IfcExportData {
   readonly bodies: readonly (readonly ExportedItem[])[];
   readonly products: readonly ExportedProduct[];
   readonly connections: readonly ExportedConnection[];
+  /** The elements that are missing from `products` because their shape cannot be built. */
+  readonly omittedIds: readonly Id[];
 }

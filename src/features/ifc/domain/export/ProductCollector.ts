@@ -1,4 +1,8 @@
-import { listWallConnections, type PropertySet } from '#features/elements/domain';
+import {
+  getElementGeometry,
+  listWallConnections,
+  type PropertySet,
+} from '#features/elements/domain';
 import { selectElementScope } from '#features/model/domain';
 import type {
   CurtainWall,
@@ -8,6 +12,7 @@ import type {
   ModelReader,
   Wall,
 } from '#features/model/domain';
+import { ignoreRuleError, RuleError } from '#shared/domain/errors';
 import { classifyElement } from './classifyElement';
 import { convertPrisms, type ProductShape, type Quantity } from './convertBody';
 import { describeCurtainWall } from './describeCurtainWall';
@@ -69,10 +74,11 @@ function getAttributes(element: Element): ExportedProduct['attributes'] {
 
 /** Converts elements one at a time, and stores each distinct type and body once. */
 export class ProductCollector {
-  readonly products: ExportedProduct[] = [];
+  private readonly products: ExportedProduct[] = [];
   readonly bodies: (readonly ExportedItem[])[] = [];
   readonly types = new Map<string, ExportedType>();
-  readonly connections = new Map<string, ExportedConnection>();
+  readonly omittedIds = new Set<Id>();
+  private readonly connections = new Map<string, ExportedConnection>();
   private readonly bodyIndices = new Map<string, number>();
 
   constructor(
@@ -80,11 +86,41 @@ export class ProductCollector {
     private readonly statusPhaseId: Id,
   ) {}
 
+  /** Omits an element whose shape cannot be built. */
   addElement(element: Element): void {
+    try {
+      this.addProducts(element);
+    } catch (error) {
+      const isDefect =
+        !(error instanceof RuleError) &&
+        ignoreRuleError(() => getElementGeometry(this.model, element.id));
+      if (isDefect) {
+        throw error;
+      }
+      this.omittedIds.add(element.id);
+    }
+  }
+
+  /** The opening of an omitted door or window stays, without a filling. */
+  listProducts(): ExportedProduct[] {
+    return this.products.map(product =>
+      product.fillingKey && this.omittedIds.has(product.fillingKey)
+        ? { ...product, fillingKey: undefined }
+        : product,
+    );
+  }
+
+  listConnections(): ExportedConnection[] {
+    return Array.from(this.connections.values()).filter(
+      ({ keys }) => !keys.some(key => this.omittedIds.has(key)),
+    );
+  }
+
+  private addProducts(element: Element): void {
     const model = selectElementScope(this.model, element);
     if (element.category === 'wall') {
-      this.addWall(model, element);
       this.addConnections(model, element.id);
+      this.addWall(model, element);
     } else if (element.category === 'curtainWall') {
       this.addCurtainWall(model, element);
     } else {

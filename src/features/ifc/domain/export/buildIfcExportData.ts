@@ -44,7 +44,8 @@ export function* buildIfcExportData(
     materials: model.listRecords('materials'),
     types: Array.from(collector.types.values()),
     bodies: collector.bodies,
-    products: collector.products,
-    connections: Array.from(collector.connections.values()),
+    products: collector.listProducts(),
+    connections: collector.listConnections(),
+    omittedIds: Array.from(collector.omittedIds),
   };
 }
