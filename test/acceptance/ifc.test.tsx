@@ -4,7 +4,11 @@ import { parseProjectFile } from '#features/model/domain';
 import { completeJob } from '#shared/domain/job';
 import { pressByRole } from '#test/ui/pressByRole';
 import { renderApp } from '#test/ui/renderApp';
+import { setWindow } from '#test/ui/setWindow';
 import { chooseTool, drawWalls, openNewProject, tapCanvas } from '#test/ui/workspaceSteps';
+
+// The project browser renders one window of rows, and lists references last.
+beforeEach(() => setWindow({ height: 2200 }));
 
 function defineSteps({ given, when, then }) {
   let services;
