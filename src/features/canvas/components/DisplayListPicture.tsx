@@ -1,13 +1,17 @@
 import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
+import { sumBy } from '#shared/domain/collections';
 import { resolvePrintColour } from '#shared/domain/display-list';
 import type { ColourResolver, DisplayList } from '#shared/domain/display-list';
 import { convertToDegrees } from '#shared/domain/geometry';
 import { createFittedShapes, isUnderlayGroup, type FittedShape } from '../domain';
 import { useLayoutSize } from '../hooks/useLayoutSize';
+import { useRasterPictureUri } from '../hooks/useRasterPictureUri';
 import { useScreenColourResolver } from '../hooks/useScreenColourResolver';
-import { useTexturedPictureUri } from '../hooks/useTexturedPictureUri';
+
+/** Each SVG shape is a native view, and all of them are created in one render. */
+const MAXIMUM_SVG_PRIMITIVE_COUNT = 300;
 
 interface ShapeProps {
   shape: FittedShape;
@@ -64,7 +68,11 @@ export const DisplayListPicture = memo(
     const resolveColour = isPrint ? resolvePrintColour : resolveScreenColour;
     const [layoutSize, handleLayout] = useLayoutSize();
     const size = { width: width ?? layoutSize.width, height: height ?? layoutSize.height };
-    const uri = useTexturedPictureUri(displayList, size, padding);
+    const primitiveCount = sumBy(displayList.groups, group => group.primitives.length);
+    const isDense =
+      displayList.groups.some(isUnderlayGroup) ||
+      (isPrint === true && primitiveCount > MAXIMUM_SVG_PRIMITIVE_COUNT);
+    const uri = useRasterPictureUri(displayList, size, padding, isDense);
     const hasFixedSize = width !== undefined && height !== undefined;
     const style = {
       width: width ?? '100%',
@@ -84,7 +92,7 @@ export const DisplayListPicture = memo(
         {uri !== undefined && (
           <Image source={{ uri }} fadeDuration={0} style={[StyleSheet.absoluteFill, size]} />
         )}
-        {uri === undefined && !displayList.groups.some(isUnderlayGroup) && (
+        {uri === undefined && !isDense && (
           <Svg {...size} style={StyleSheet.absoluteFill}>
             {createFittedShapes(displayList, size, padding).map((shape, index) => (
               <Shape key={index} shape={shape} resolveColour={resolveColour} />

@@ -1,7 +1,7 @@
 import { Skia } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
 import { PixelRatio } from 'react-native';
-import { startJob } from '#shared/application/jobs';
+import { startJob, type RunningJob } from '#shared/application/jobs';
 import { formatImageUri, listTextures, type DisplayList } from '#shared/domain/display-list';
 import type { Job } from '#shared/domain/job';
 import { useServices } from '#shared/services';
@@ -9,7 +9,6 @@ import { useErrorToast } from '#shared/ui';
 import {
   encodeBase64Chunks,
   fitPicture,
-  isUnderlayGroup,
   type Rasterizer,
   type Size,
   type Viewport,
@@ -39,14 +38,15 @@ function* rasterizePicture(
 }
 
 /**
- * Returns the fitted picture as Skia draws it, because react-native-svg has no perspective
- * patterns and is too slow for an imported drawing. It is undefined without either, and stays as
- * it was while the next one is drawn.
+ * Returns the fitted picture as Skia draws it, dark on white, because react-native-svg has no
+ * perspective patterns and is too slow for a dense drawing. It is undefined without either, and
+ * stays as it was while the next one is drawn.
  */
-export function useTexturedPictureUri(
+export function useRasterPictureUri(
   displayList: DisplayList,
   { width, height }: Size,
   padding: number,
+  isDense: boolean,
 ): string | undefined {
   const { assetStore } = useServices();
   const showError = useStableCallback(useErrorToast());
@@ -55,24 +55,26 @@ export function useTexturedPictureUri(
   useEffect(() => {
     const size = { width, height };
     const viewport = fitPicture(displayList.bounds, size, padding);
-    const { groups } = displayList;
-    if (!viewport || (!groups.some(isUnderlayGroup) && listTextures(groups).length === 0)) {
+    if (!viewport || (!isDense && listTextures(displayList.groups).length === 0)) {
       setUri(undefined);
       return undefined;
     }
     let isCurrent = true;
+    let job: RunningJob<string> | undefined;
     const drawPicture = async (): Promise<void> => {
       const rasterizer = await createRasterizer(Skia, assetStore, displayList, 'jpeg');
-      const outcome = await startJob(rasterizePicture(rasterizer, viewport, size)).outcome;
-      if (isCurrent && !outcome.isCancelled) {
+      job = isCurrent ? startJob(rasterizePicture(rasterizer, viewport, size)) : undefined;
+      const outcome = await job?.outcome;
+      if (outcome && !outcome.isCancelled) {
         setUri(outcome.value);
       }
     };
     lastPicture = lastPicture.then(() => (isCurrent ? drawPicture() : undefined)).catch(showError);
     return () => {
       isCurrent = false;
+      job?.cancel();
     };
-  }, [assetStore, displayList, width, height, padding, showError]);
+  }, [assetStore, displayList, width, height, padding, isDense, showError]);
 
   return uri;
 }
