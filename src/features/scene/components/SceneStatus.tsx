@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
 import { roundProgress } from '#shared/domain/job';
-import { AppText, Button, ProgressBar } from '#shared/ui';
+import { AppText, Button, ProgressBar, useThemeColours } from '#shared/ui';
 import type { SceneStore } from '../application';
 
 interface SceneStatusProps {
@@ -47,9 +47,11 @@ export function SceneStatus({
 
 function LoadingProgress({ store }: { store: SceneStore }): React.JSX.Element {
   const { t } = useTranslation('scene');
+  const { mutedForeground } = useThemeColours();
   const progress = useStore(store, state => roundProgress(state.progress ?? 0));
   return (
-    <View className="w-1/2 max-w-56">
+    <View className="w-1/2 max-w-56 gap-3">
+      <ActivityIndicator aria-hidden color={mutedForeground} />
       <ProgressBar label={t('loading')} progress={progress} />
     </View>
   );

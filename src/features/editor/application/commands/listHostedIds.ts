@@ -9,6 +9,10 @@ export function listHostedIds(
   const hostCount = visitedIds.size;
   // `forEach` also visits the values that are added during the iteration.
   visitedIds.forEach(hostId => {
+    // A level hosts nothing, and has every element of its storey as a dependent.
+    if (model.findRecord('levels', hostId)) {
+      return;
+    }
     for (const entry of model.listDependents(hostId)) {
       if (findDefinition(definitions, entry)?.getHostId?.(entry.record) === hostId) {
         visitedIds.add(entry.record.id);
