@@ -30,7 +30,7 @@ export class FakeFileStore {
     if (!this.files.has(path)) {
       throw createFileError('fileMissing', `cannot replace "${path}"`);
     }
-    this.storeFile(path, text);
+    this.storeFile(path, [text].flat().join(''));
   }
 
   async appendText(path, text) {
@@ -56,7 +56,7 @@ export class FakeFileStore {
     if (this.files.has(path)) {
       throw createFileError('writeFailed', `"${path}" already exists`);
     }
-    this.storeFile(path, text);
+    this.storeFile(path, [text].flat().join(''));
     return { path, name };
   }
 

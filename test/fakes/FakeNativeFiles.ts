@@ -24,6 +24,7 @@ export class FakeNativeFiles implements NativeFiles {
   /** At 0 every change fails, as if the process had ended. */
   remainingChangeCount = Infinity;
   private documentCount = 0;
+  private readonly buffers = new Map<string, string>();
 
   addFile(directoryUri: string, name: string, text: string): FakeFile {
     const file = { uri: this.createUri(directoryUri, name), name, directoryUri, text };
@@ -63,6 +64,19 @@ export class FakeNativeFiles implements NativeFiles {
     const name = decodeURIComponent(uri.slice(separatorIndex + 1));
     const file = this.findFile(uri) ?? this.addFile(uri.slice(0, separatorIndex), name, '');
     file.text = text;
+  }
+
+  async appendToBuffer(bufferId: string, text: string): Promise<void> {
+    this.buffers.set(bufferId, (this.buffers.get(bufferId) ?? '') + text);
+  }
+
+  async writeBuffer(uri: string, bufferId: string): Promise<void> {
+    const text = this.buffers.get(bufferId);
+    if (text === undefined) {
+      throw createNativeError('ioFailure');
+    }
+    this.buffers.delete(bufferId);
+    await this.writeText(uri, text);
   }
 
   async createFile(directoryUri: string, name: string): Promise<string> {

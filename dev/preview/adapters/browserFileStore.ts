@@ -1,5 +1,11 @@
 import { createFileError, MAXIMUM_FILE_SIZE_BYTES } from '#shared/application/ports';
-import type { FileEntry, FileErrorCode, FilePath, FileStore } from '#shared/application/ports';
+import type {
+  FileEntry,
+  FileErrorCode,
+  FilePath,
+  FileStore,
+  FileText,
+} from '#shared/application/ports';
 
 const ERROR_CODES: Record<string, FileErrorCode> = {
   NotFoundError: 'fileMissing',
@@ -51,6 +57,10 @@ export async function writeFile(path: FilePath, content: string | Blob): Promise
   }
 }
 
+function writeText(path: FilePath, text: FileText): Promise<void> {
+  return writeFile(path, new Blob([text].flat()));
+}
+
 async function appendText(path: FilePath, text: string): Promise<void> {
   const { size } = await getFile(path);
   try {
@@ -76,7 +86,7 @@ export const browserFileStore: FileStore = {
   read: async path => (await getFileWithinLimit(path)).text(),
   readBytes: async path => new Uint8Array(await (await getFileWithinLimit(path)).arrayBuffer()),
   readPrefix: async (path, byteCount) => (await getFile(path)).slice(0, byteCount).text(),
-  write: writeFile,
+  write: writeText,
   appendText,
   exists: hasFile,
   createFile: async (directory, name, text) => {
@@ -84,7 +94,7 @@ export const browserFileStore: FileStore = {
     if (await hasFile(path)) {
       throw createFileError('writeFailed', `"${path}" already exists`);
     }
-    await writeFile(path, text);
+    await writeText(path, text);
     return { path, name };
   },
   list: async directory => {

@@ -2,7 +2,7 @@ import {
   createDocument,
   findRevisionId,
   RecordReader,
-  serializeProjectFile,
+  serializeProjectSegments,
 } from '#features/model/domain';
 import type { Document, Project } from '#features/model/domain';
 import { createFileError, type FileEntry, type FilePath } from '#shared/application/ports';
@@ -20,7 +20,7 @@ export interface FileRevision {
 }
 
 interface SerializedRevision {
-  readonly text: string;
+  readonly segments: readonly string[];
   readonly project: Project;
 }
 
@@ -39,10 +39,10 @@ export async function createProjectFile(
   context: ProjectTaskContext,
   revisionId = context.createId(),
 ): Promise<FileRevision> {
-  const { text, project } = await serializeRevision(document, revisionId, context);
+  const { segments, project } = await serializeRevision(document, revisionId, context);
   const existingFileNames = (await context.fileStore.list(directory)).map(({ name }) => name);
   const fileName = createProjectFileName(project.name, existingFileNames);
-  const file = await context.fileStore.createFile(directory, fileName, text);
+  const file = await context.fileStore.createFile(directory, fileName, segments);
   await context.recentProjects.recordUse(file, project, directory);
   return { file, revisionId, modifiedAt: project.modifiedAt };
 }
@@ -70,9 +70,9 @@ export async function replaceProjectFile(
   revisionId = context.createId(),
 ): Promise<FileRevision> {
   const { file } = expected;
-  const { text, project } = await serializeRevision(document, revisionId, context);
+  const { segments, project } = await serializeRevision(document, revisionId, context);
   await validateStoredRevision(expected, context);
-  await context.fileStore.write(file.path, text);
+  await context.fileStore.write(file.path, segments);
   await context.recentProjects.recordUse(file, project);
   return { file, revisionId, modifiedAt: project.modifiedAt };
 }
@@ -97,6 +97,6 @@ async function serializeRevision(
   context: ProjectTaskContext,
 ): Promise<SerializedRevision> {
   const document = updateProjectRecord(source, { modifiedAt: context.getCurrentTime() });
-  const text = await context.jobRunner.run(serializeProjectFile({ document, revisionId }));
-  return { text, project: new RecordReader(document).getProject() };
+  const segments = await context.jobRunner.run(serializeProjectSegments({ document, revisionId }));
+  return { segments, project: new RecordReader(document).getProject() };
 }

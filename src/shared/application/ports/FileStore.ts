@@ -6,6 +6,9 @@ import { createRuleErrorFactory } from '#shared/domain/errors';
  */
 export type FilePath = string;
 
+/** The text of a file, whole or as consecutive segments. An adapter never joins the segments. */
+export type FileText = string | readonly string[];
+
 export interface FileEntry {
   readonly path: FilePath;
   /** The name that the user sees, with its extension. */
@@ -41,11 +44,11 @@ export interface FileStore {
    * Replaces an existing file through a temporary file, so a failure leaves the old content intact.
    * It also runs while the app moves to the background, so it must not wait for a timer.
    */
-  write(path: FilePath, text: string): Promise<void>;
+  write(path: FilePath, text: FileText): Promise<void>;
   /** Extends an existing file in `privateDirectory`. A failure can leave a prefix of `text` in it. */
   appendText(path: FilePath, text: string): Promise<void>;
   /** Writes a new file in `directory`. It never replaces an existing file. */
-  createFile(directory: FilePath, fileName: string, text: string): Promise<FileEntry>;
+  createFile(directory: FilePath, fileName: string, text: FileText): Promise<FileEntry>;
   list(directory: FilePath): Promise<FileEntry[]>;
   exists(path: FilePath): Promise<boolean>;
   /** Deletes a file of a directory that can be listed. A missing file is not an error. */

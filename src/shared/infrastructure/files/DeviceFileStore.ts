@@ -6,6 +6,7 @@ import {
   type FileErrorCode,
   type FilePath,
   type FileStore,
+  type FileText,
 } from '#shared/application/ports';
 import { createSingleDocumentAccess } from './createSingleDocumentAccess';
 import { createTreeDocumentAccess } from './createTreeDocumentAccess';
@@ -13,6 +14,7 @@ import type { FileAccess } from './FileAccess';
 import { mapFileErrors } from './fileErrors';
 import { createChildPath, type AppDirectory, type FileLocator } from './FileLocator';
 import { appendFileName, isContentUri } from './uris';
+import { writeFileText } from './writeFileText';
 
 export class DeviceFileStore implements FileStore {
   readonly documentsDirectory: AppDirectory = 'documents';
@@ -44,7 +46,7 @@ export class DeviceFileStore implements FileStore {
     );
   }
 
-  write(path: FilePath, text: string): Promise<void> {
+  write(path: FilePath, text: FileText): Promise<void> {
     return this.accessFile(path, 'writeFailed', async (uri, access) => {
       await this.validateExistence(uri);
       await access.replaceText(uri, text);
@@ -58,12 +60,12 @@ export class DeviceFileStore implements FileStore {
     });
   }
 
-  createFile(directory: FilePath, fileName: string, text: string): Promise<FileEntry> {
+  createFile(directory: FilePath, fileName: string, text: FileText): Promise<FileEntry> {
     return mapFileErrors('writeFailed', async () => {
       const directoryUri = await this.locator.resolveRoot(directory);
       const uri = await this.nativeFiles.createFile(directoryUri, fileName);
       try {
-        await this.nativeFiles.writeText(uri, text);
+        await writeFileText(this.nativeFiles, uri, text);
       } catch (error) {
         await Promise.allSettled([this.nativeFiles.deleteFile(uri)]);
         throw error;
@@ -121,7 +123,7 @@ export class DeviceFileStore implements FileStore {
     if (!isContentUri(rootUri)) {
       return {
         recoverUri: async () => (fileName ? appendFileName(rootUri, fileName) : rootUri),
-        replaceText: (uri, text) => nativeFiles.writeText(uri, text),
+        replaceText: (uri, text) => writeFileText(nativeFiles, uri, text),
       };
     }
     const privateDirectoryUri = await locator.resolveRoot(this.privateDirectory);

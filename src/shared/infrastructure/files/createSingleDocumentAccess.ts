@@ -1,8 +1,9 @@
 import type { NativeFiles } from 'lintel-native';
 import { v5 as createNameUuid } from 'uuid';
-import { MAXIMUM_FILE_SIZE_BYTES } from '#shared/application/ports';
+import { MAXIMUM_FILE_SIZE_BYTES, type FileText } from '#shared/application/ports';
 import type { FileAccess } from './FileAccess';
 import { appendFileName, getLocationKey } from './uris';
+import { writeFileText } from './writeFileText';
 
 /**
  * For an Android document that can only be overwritten in place. A private backup holds the old
@@ -31,10 +32,10 @@ export function createSingleDocumentAccess(
     return documentUri;
   }
 
-  async function replaceText(uri: string, text: string): Promise<void> {
+  async function replaceText(uri: string, text: FileText): Promise<void> {
     await nativeFiles.writeText(backupUri, await readText(uri));
     try {
-      await nativeFiles.writeText(uri, text);
+      await writeFileText(nativeFiles, uri, text);
     } catch (error) {
       await Promise.allSettled([recoverUri()]);
       throw error;

@@ -1,7 +1,8 @@
 import type { NativeFiles } from 'lintel-native';
-import { createFileError } from '#shared/application/ports';
+import { createFileError, type FileText } from '#shared/application/ports';
 import type { FileAccess } from './FileAccess';
 import { hasErrorCode } from './fileErrors';
+import { writeFileText } from './writeFileText';
 
 /**
  * For a document in a picked Android directory. A provider cannot rename onto an existing document,
@@ -44,12 +45,12 @@ export function createTreeDocumentAccess(
     return createInPlaceAccess(uri).recoverUri();
   }
 
-  async function swapDocument(uri: string, text: string): Promise<void> {
+  async function swapDocument(uri: string, text: FileText): Promise<void> {
     await deleteIfPresent(temporaryName);
     await deleteIfPresent(backupName);
     const temporaryUri = await nativeFiles.createFile(treeUri, temporaryName);
     try {
-      await nativeFiles.writeText(temporaryUri, text);
+      await writeFileText(nativeFiles, temporaryUri, text);
       await nativeFiles.renameDocument(uri, backupName);
       await nativeFiles.renameDocument(temporaryUri, fileName);
     } catch (error) {
@@ -60,7 +61,7 @@ export function createTreeDocumentAccess(
     await Promise.allSettled([deleteIfPresent(backupName)]);
   }
 
-  async function replaceText(uri: string, text: string): Promise<void> {
+  async function replaceText(uri: string, text: FileText): Promise<void> {
     try {
       await swapDocument(uri, text);
     } catch (error) {

@@ -44,6 +44,23 @@ describe.each([
     expect(nativeFiles.files).toMatchObject([{ name: 'A.lintel', text: 'third' }]);
   });
 
+  it('stores segments in their order', async () => {
+    const { fileStore, path } = await createFile();
+
+    await fileStore.write(path, ['a', 'b', 'c']);
+
+    expect(await fileStore.read(path)).toBe('abc');
+  });
+
+  it('keeps the old content if the segments do not fit on the disk', async () => {
+    const { fileStore, nativeFiles, path } = await createFile();
+    nativeFiles.maximumTextLength = 3;
+
+    await expect(fileStore.write(path, ['ab', 'cd'])).rejects.toMatchObject({ code: 'diskFull' });
+
+    expect(nativeFiles.files).toMatchObject([{ name: 'A.lintel', text: 'old' }]);
+  });
+
   it('reports a full disk and keeps the old content', async () => {
     const { fileStore, nativeFiles, path } = await createFile();
     nativeFiles.maximumTextLength = 3;
