@@ -1,11 +1,11 @@
 import isEqual from 'fast-deep-equal';
-import { buildDatumGraphics } from '#features/datums/domain';
+import { createDatumGraphicsJob } from '#features/datums/domain';
 import type { Derivation, Id, ObservableModel, View } from '#features/model/domain';
 import { isPlanView, type ViewGraphic } from '#features/views/domain';
 import { calculateGroupBounds } from '#shared/domain/display-list';
 import type { DisplayGroup, DisplayList, TextContext } from '#shared/domain/display-list';
 import { EMPTY_BOUNDS, type Bounds2 } from '#shared/domain/geometry';
-import { mapJobs, scaleProgress, type Job } from '#shared/domain/job';
+import { completeJob, mapJobs, scaleProgress, SharedJob, type Job } from '#shared/domain/job';
 import { createDatumGroups } from '../domain/createDatumGroups';
 import { createViewDisplayList } from '../domain/createViewDisplayList';
 import { createSnapEntry, type SnapEntry } from '../domain/snapping/SnapEntry';
@@ -67,7 +67,7 @@ export class LiveView {
   }
 
   getDatums(): Datums {
-    return this.model.derive(this.deriveDatums, '');
+    return completeJob(this.model.derive(this.deriveDatums, '').resume());
   }
 
   getAnnotations(): LiveAnnotations {
@@ -92,7 +92,8 @@ export class LiveView {
       groups.push(...(yield* scaleProgress(this.underlays.drawGroups(this.model, view), 1, 1)));
     }
     yield;
-    return createViewDisplayList([...groups, ...this.getDatums().groups], view);
+    const datums = yield* this.model.derive(this.deriveDatums, '').resume();
+    return createViewDisplayList([...groups, ...datums.groups], view);
   }
 
   /** Frees all caches and subscriptions. Any later call creates them again. */
@@ -113,16 +114,21 @@ export class LiveView {
   private readonly deriveSetups: Derivation<readonly ViewSetup[]> = model =>
     this.isDeleted() ? this.setups : listViewSetups(model, this.getView(), this.text);
 
-  private readonly deriveDatums: Derivation<Datums> = model => {
+  private readonly deriveDatums: Derivation<SharedJob<Datums>> = model => {
     const view = this.getView();
     const { text, contentBounds } = this;
-    const graphics = this.isDeleted()
-      ? []
-      : buildDatumGraphics({ model, view, text, contentBounds });
-    return {
-      graphics,
-      groups: createDatumGroups(graphics, view.scale),
-      snapEntries: graphics.flatMap(graphic => graphic.snapCandidates.map(createSnapEntry)),
-    };
+    const graphicsJob = this.isDeleted()
+      ? undefined
+      : createDatumGraphicsJob({ model, view, text, contentBounds });
+    return new SharedJob(buildDatums(graphicsJob, view.scale));
   };
+}
+
+function* buildDatums(graphicsJob: Job<ViewGraphic[]> | undefined, scale: number): Job<Datums> {
+  const graphics = graphicsJob ? yield* graphicsJob : [];
+  yield;
+  const groups = createDatumGroups(graphics, scale);
+  yield;
+  const snapEntries = graphics.flatMap(graphic => graphic.snapCandidates.map(createSnapEntry));
+  return { graphics, groups, snapEntries };
 }

@@ -1,4 +1,4 @@
-import { buildDatumGraphics } from '#features/datums/domain';
+import { createDatumGraphicsJob } from '#features/datums/domain';
 import type { Id, ModelReader, View } from '#features/model/domain';
 import { createDisplayList } from '#shared/domain/display-list';
 import type { DisplayGroup, DisplayList, TextContext } from '#shared/domain/display-list';
@@ -49,10 +49,9 @@ export function* drawView(
   groups.push(...(yield* new UnderlayDrawing(getLayer !== undefined).drawGroups(model, view)));
   groups.push(...(yield* drawAnnotations(model, view, text, getLayer)));
   yield;
-  const graphics = setGraphicLayers(
-    buildDatumGraphics({ model, view, text, contentBounds, isPrinted }),
-    getLayer,
-  );
+  const datumJob = createDatumGraphicsJob({ model, view, text, contentBounds, isPrinted });
+  yield;
+  const graphics = setGraphicLayers(yield* scaleProgress(datumJob, 1, 1), getLayer);
   yield;
   groups.push(...createDatumGroups(graphics, view.scale));
   yield;

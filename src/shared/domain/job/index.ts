@@ -5,4 +5,5 @@ export * from './mapJobs';
 export * from './roundProgress';
 export * from './runInBatches';
 export * from './scaleProgress';
+export * from './SharedJob';
 export * from './sortInBatches';

@@ -1,3 +1,4 @@
+import { listLevels } from '#features/model/domain';
 import {
   buildViewGraphics,
   clipToCropBox,
@@ -6,6 +7,7 @@ import {
 } from '#features/views/domain';
 import type { ViewGraphic, ViewGraphicContext } from '#features/views/domain';
 import type { Curve } from '#shared/domain/geometry';
+import { completeJob, type Job } from '#shared/domain/job';
 import { getDatumCurve } from '../datumLineDefinition';
 import { buildLevelGraphics } from './buildLevelGraphics';
 import { buildGridGraphic, buildReferencePlaneGraphic } from './datumLineGraphics';
@@ -17,17 +19,30 @@ import { projectDatumLine } from './projectDatumLine';
  * planes, levels, the markers of other views, and its own crop box and ground line.
  */
 export function buildDatumGraphics(context: ViewGraphicContext): ViewGraphic[] {
-  const { view } = context;
+  return completeJob(createDatumGraphicsJob(context));
+}
+
+/** `buildDatumGraphics` in steps. This call makes every read of the model, and the job makes none. */
+export function createDatumGraphicsJob(context: ViewGraphicContext): Job<ViewGraphic[]> {
+  const { model, view } = context;
   const graphics = buildViewGraphics(context);
   if (isPlanView(view)) {
     graphics.push(...buildLineGraphics(context, line => clipToCropBox(line, view)));
   }
-  if (isSectionView(view)) {
-    const extent = getDatumExtent({ ...context, view });
-    graphics.push(...buildLineGraphics(context, line => projectDatumLine(line, view, extent)));
-    graphics.push(...buildLevelGraphics(context, extent));
+  if (!isSectionView(view)) {
+    return mergeGraphics(graphics);
   }
-  return graphics.sort((a, b) => (a.recordId < b.recordId ? -1 : 1));
+  const extent = getDatumExtent({ ...context, view });
+  graphics.push(...buildLineGraphics(context, line => projectDatumLine(line, view, extent)));
+  return mergeGraphics(graphics, buildLevelGraphics(listLevels(model), context, extent));
+}
+
+function* mergeGraphics(
+  graphics: readonly ViewGraphic[],
+  levelJob?: Job<ViewGraphic[]>,
+): Job<ViewGraphic[]> {
+  const levelGraphics = levelJob ? yield* levelJob : [];
+  return graphics.concat(levelGraphics).sort((a, b) => (a.recordId < b.recordId ? -1 : 1));
 }
 
 function buildLineGraphics(

@@ -1,4 +1,4 @@
-import { listLevels, type Level } from '#features/model/domain';
+import type { Level } from '#features/model/domain';
 import {
   DATUM_OVERHANG,
   formatElevation,
@@ -14,6 +14,7 @@ import {
 import type { Primitive, TextContext } from '#shared/domain/display-list';
 import { getBoundsCorners } from '#shared/domain/geometry';
 import type { Bounds2, Point2 } from '#shared/domain/geometry';
+import { runInBatches, type Job } from '#shared/domain/job';
 import { layOutText } from '#shared/domain/text';
 import { createLineGraphic, getAxisStroke } from './createLineGraphic';
 
@@ -24,37 +25,46 @@ const HEAD_HEIGHT = 3.4;
 const TEXT_GAP = 1.5;
 const BASELINE_OFFSET = 0.8;
 
+const LEVELS_PER_STEP = 10;
+
 interface LevelHead {
   readonly primitives: readonly Primitive[];
   readonly bounds: Bounds2;
 }
 
 /** Returns the level lines across `extent`. A head moves right where it would cover a higher one. */
-export function buildLevelGraphics(
-  { model, view: { scale }, text }: ViewGraphicContext,
+export function* buildLevelGraphics(
+  levels: readonly Level[],
+  { view: { scale }, text }: ViewGraphicContext,
   extent: Bounds2,
-): ViewGraphic[] {
+): Job<ViewGraphic[]> {
   const overhang = DATUM_OVERHANG * scale;
-  const higherHeads: Bounds2[] = [];
-  return listLevels(model)
-    .reverse()
-    .filter(({ elevation }) => extent.minY <= elevation && elevation <= extent.maxY)
-    .map(level => {
-      const y = level.elevation;
-      const occupiedXs = higherHeads
-        .filter(({ minY }) => minY < y + HEAD_HEIGHT * scale)
-        .map(({ maxX }) => maxX + TEXT_GAP * scale);
-      const end = { x: Math.max(extent.maxX + overhang, ...occupiedXs), y };
-      const head = createLevelHead(level, end, scale, text);
-      higherHeads.push(head.bounds);
-      return createLineGraphic({
+  const graphics: ViewGraphic[] = [];
+  let nearHeads: Bounds2[] = [];
+
+  function addLevel(level: Level): void {
+    const y = level.elevation;
+    nearHeads = nearHeads.filter(({ minY }) => minY < y + HEAD_HEIGHT * scale);
+    const occupiedXs = nearHeads.map(({ maxX }) => maxX + TEXT_GAP * scale);
+    const end = { x: Math.max(extent.maxX + overhang, ...occupiedXs), y };
+    const head = createLevelHead(level, end, scale, text);
+    nearHeads.push(head.bounds);
+    graphics.push(
+      createLineGraphic({
         recordId: level.id,
         line: { start: { x: extent.minX - overhang, y }, end },
         stroke: getAxisStroke(scale),
         headPrimitives: head.primitives,
         headRegions: [[getBoundsCorners(head.bounds)]],
-      });
-    });
+      }),
+    );
+  }
+
+  const shownLevels = levels.filter(
+    ({ elevation }) => extent.minY <= elevation && elevation <= extent.maxY,
+  );
+  yield* runInBatches(shownLevels.reverse(), addLevel, LEVELS_PER_STEP);
+  return graphics;
 }
 
 /** A half-filled triangle, the elevation and the name, on a line that starts at `origin`. */
