@@ -8,6 +8,7 @@ import {
   MAXIMUM_NAME_LENGTH,
   RowMenu,
   SectionLabel,
+  useFontScale,
   useIsPhoneWidth,
 } from '#shared/ui';
 import type { DatumRowModel } from '../hooks/useDatumRowFactory';

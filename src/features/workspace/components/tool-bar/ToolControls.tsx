@@ -1,7 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, useIsPhoneWidth } from '#shared/ui';
+import { Button, IconButton, useIsPhoneWidth, useIsSingleColumn } from '#shared/ui';
 import { useToolState, useWorkspace } from '../../hooks/WorkspaceContext';
 import { ToolModeControl } from './ToolModeControl';
 
@@ -13,12 +14,18 @@ export function ToolControls(): React.JSX.Element {
   const modeId = useToolState(state => state.modeId);
   const canFinish = useToolState(state => state.canFinish);
   const isPhone = useIsPhoneWidth();
+  const isSingleColumn = useIsSingleColumn();
+  const cancelProps = { label: t('actions.cancel'), onPress: tools.cancelInput };
   return (
     <>
       <View className="shrink grow flex-row">
         {modeId && <ToolModeControl key={toolId} modeId={modeId} />}
       </View>
-      <Button variant="ghost" label={t('actions.cancel')} onPress={tools.cancelInput} />
+      {isSingleColumn ? (
+        <IconButton {...cancelProps} icon={X} />
+      ) : (
+        <Button {...cancelProps} variant="ghost" />
+      )}
       <Button
         variant="primary"
         label={t('actions.done')}
