@@ -1,5 +1,5 @@
 import { Socket } from 'node:net';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { autoBindSteps, loadFeature } from 'jest-cucumber';
 import { parseProjectFile } from '#features/model/domain';
 import { completeJob } from '#shared/domain/job';
@@ -38,7 +38,7 @@ function defineSteps({ given, when, then }) {
     await pressByRole('menuitem', 'Export');
     await screen.findByLabelText(/^Preview of /);
     await pressByRole('radio', format);
-    fireEvent.press(await screen.findByRole('button', { name: 'Share', disabled: false }));
+    await pressByRole('button', 'Share');
     await screen.findByText(/^Exported /);
   });
 
