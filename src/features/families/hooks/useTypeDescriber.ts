@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { FAMILY_BEHAVIOURS } from '#features/elements/domain';
 import { getTotalThickness, type ElementType, type RecordReader } from '#features/model/domain';
-import { formatLength, formatLengthWithSymbol, getLengthSymbol } from '#shared/domain/units';
+import {
+  formatLength,
+  formatLengthWithSymbol,
+  formatUnbrokenLength,
+  getLengthSymbol,
+} from '#shared/domain/units';
 import { useUnitFormat } from '#shared/ui';
 
 /**
@@ -22,6 +27,7 @@ export function useTypeDescriber(records: RecordReader): (type: ElementType) => 
     if (type.name.includes(size)) {
       return firstMaterial ? records.getRecord('materials', firstMaterial.materialId).name : '';
     }
-    return `${size} ${getLengthSymbol(format)}`.trim();
+    const unbrokenSize = sizes.map(length => formatUnbrokenLength(length, format)).join(' × ');
+    return `${unbrokenSize} ${getLengthSymbol(format)}`.trim();
   };
 }

@@ -47,6 +47,11 @@ export function getLengthSymbol({ units }: Pick<UnitFormat, 'units'>): string {
   return units === 'ft-in' ? '' : units;
 }
 
+/** Keeps a fraction on the line of its inches in text that wraps. */
+export function formatUnbrokenLength(lengthMm: number, format: UnitFormat): string {
+  return formatLength(lengthMm, format).replace(' ', '\u00A0');
+}
+
 export function formatLengthWithSymbol(lengthMm: number, format: UnitFormat): string {
   return `${formatLength(lengthMm, format)} ${getLengthSymbol(format)}`.trim();
 }

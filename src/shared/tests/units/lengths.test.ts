@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatArea, formatLength, parseLength } from '#shared/domain/units';
+import { formatArea, formatLength, formatUnbrokenLength, parseLength } from '#shared/domain/units';
 import { LANGUAGES, NUMBER_SEPARATORS } from '#shared/i18n';
 
 const createFormat = (units, language = 'en') => ({ units, ...NUMBER_SEPARATORS[language] });
@@ -119,4 +119,10 @@ it('parses any sequence of digits, separators and units to a finite length or to
   );
 
   fc.assert(property, { numRuns: 5000 });
+});
+
+describe('formatUnbrokenLength', () => {
+  it('joins inches and their fraction with a no-break space', () => {
+    expect(formatUnbrokenLength(6.75 * 25.4, createFormat('ft-in'))).toBe(`0'-6\u00A03/4"`);
+  });
 });

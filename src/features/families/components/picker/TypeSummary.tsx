@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { View } from 'react-native';
 import type { Editor } from '#features/editor/application';
 import type { ElementType, LayeredType } from '#features/model/domain';
-import { formatLength } from '#shared/domain/units';
+import { formatUnbrokenLength } from '#shared/domain/units';
 import { AppText, Icon, useUnitFormat } from '#shared/ui';
 import { useTypeDescriber } from '../../hooks/useTypeDescriber';
 import { TypePicture } from '../pictures/TypePicture';
@@ -56,7 +56,7 @@ function LayerSummary({ editor, type }: { editor: Editor; type: LayeredType }): 
   const format = useUnitFormat();
   const labels = type.layers.map(({ materialId, thickness }) => {
     const { name } = editor.model.getRecord('materials', materialId);
-    return `${name}\u00A0${formatLength(thickness, format)}`;
+    return `${name}\u00A0${formatUnbrokenLength(thickness, format)}`;
   });
   const isAligned = type.category === 'wall' && labels.join('').length <= SINGLE_LINE_LABEL_LENGTH;
   return (
