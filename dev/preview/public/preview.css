@@ -54,7 +54,8 @@ body,
   display: flex;
 }
 
-input {
+input,
+textarea {
   outline: none;
 }
 

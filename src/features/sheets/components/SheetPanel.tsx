@@ -50,7 +50,7 @@ export function SheetPanel({
         </View>
         {tab === 'settings' ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-2 pb-6">
-            <SheetSettings editor={editor} sheet={sheet} />
+            <SheetSettings editor={editor} sheet={sheet} isNarrow={isBeside} />
           </ScrollView>
         ) : (
           <FlatList

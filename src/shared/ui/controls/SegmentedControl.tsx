@@ -44,7 +44,7 @@ export function SegmentedControl<Value extends string | number>({
               {choice.icon ? (
                 <Icon icon={choice.icon} tone={tone} />
               ) : (
-                <AppText variant="label" tone={tone} numberOfLines={1}>
+                <AppText variant="label" tone={tone} numberOfLines={2} className="text-center">
                   {choice.label}
                 </AppText>
               )}

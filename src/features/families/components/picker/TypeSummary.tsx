@@ -44,7 +44,7 @@ export function CompactTypeSummary({ editor, title, type }: TypeSummaryProps): R
   return (
     <View className="min-h-11 flex-row items-center gap-2 rounded-control border border-border bg-card px-2">
       {type && <TypePicture editor={editor} type={type} variant="card" className="h-7 w-7" />}
-      <AppText variant="label" numberOfLines={1} className="shrink grow">
+      <AppText variant="label" numberOfLines={2} className="shrink grow">
         {title}
       </AppText>
       <Icon icon={ChevronDown} tone="mutedForeground" size={16} />
