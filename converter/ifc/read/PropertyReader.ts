@@ -1,7 +1,7 @@
 import type { PropertySet } from '#features/elements/domain';
 import { findMeasureName, mergePropertySets } from '#features/ifc/domain';
 import type { FileUnits } from './FileUnits';
-import { StepEntity, type StepValue } from './StepFile';
+import type { StepEntity, StepFile, StepValue } from './StepFile';
 
 type Property = PropertySet['properties'][number];
 
@@ -28,25 +28,35 @@ const SIGNIFICANT_DIGIT_COUNT = 12;
 
 /** Reads each property set once, however many products share it. */
 export class PropertyReader {
-  private readonly setsByDefinition = new Map<StepEntity, PropertySet>();
+  private readonly setsById = new Map<number, PropertySet>();
   private readonly setsByContent = new Map<string, PropertySet>();
   private readonly propertiesById = new Map<number, Property[]>();
 
-  constructor(private readonly units: FileUnits) {}
+  constructor(
+    private readonly file: StepFile,
+    private readonly units: FileUnits,
+  ) {}
 
   /** Sets of one name are merged, and later values win. */
-  readSets(definitions: readonly StepEntity[]): PropertySet[] {
-    return mergePropertySets(definitions.map(definition => this.readSet(definition)));
+  readSets(definitionIds: readonly number[]): PropertySet[] {
+    return mergePropertySets(
+      this.readEntities(definitionIds, this.setsById, definition => this.readSet(definition)),
+    );
   }
 
-  private readSet(definition: StepEntity): PropertySet {
-    const set = this.setsByDefinition.get(definition) ?? this.readSetContent(definition);
-    this.setsByDefinition.set(definition, set);
-    return set;
+  /** Calls `read` only for the `ids` that `resultsById` lacks. */
+  private readEntities<Result>(
+    ids: readonly number[],
+    resultsById: Map<number, Result>,
+    read: (entity: StepEntity) => Result,
+  ): Result[] {
+    const unreadIds = ids.filter(id => !resultsById.has(id));
+    this.file.visitEntities(unreadIds, entity => resultsById.set(entity.id, read(entity)));
+    return ids.map(id => resultsById.get(id)).filter(result => result !== undefined);
   }
 
   /** Exporters repeat a set for each product, with the same property entities. */
-  private readSetContent(definition: StepEntity): PropertySet {
+  private readSet(definition: StepEntity): PropertySet {
     const name = definition.getText('Name');
     const key = `${listMemberIds(definition).join()} ${name}`;
     let set = this.setsByContent.get(key);
@@ -54,21 +64,13 @@ export class PropertyReader {
       set = { name, properties: this.readMembers(definition) };
       this.setsByContent.set(key, set);
     }
-    definition.releaseAttributes();
     return set;
   }
 
   private readMembers(group: StepEntity): Property[] {
-    const properties: Property[] = [];
-    for (const id of listMemberIds(group)) {
-      let memberProperties = this.propertiesById.get(id);
-      if (!memberProperties) {
-        memberProperties = this.readProperty(new StepEntity(group.file, id));
-        this.propertiesById.set(id, memberProperties);
-      }
-      properties.push(...memberProperties);
-    }
-    return properties;
+    return this.readEntities(listMemberIds(group), this.propertiesById, member =>
+      this.readProperty(member),
+    ).flat();
   }
 
   /** A complex property gives one entry for each of its members. */

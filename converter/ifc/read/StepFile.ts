@@ -3,6 +3,8 @@ import type { IfcAPI } from 'web-ifc';
 /** The token type of a reference to another entity. */
 const REFERENCE_TYPE = 5;
 
+const LINES_PER_BATCH = 100;
+
 export type StepValue = string | number | boolean;
 
 interface Token {
@@ -42,20 +44,32 @@ export class StepFile {
   }
 
   /** Includes the subtypes of `typeCode`. */
-  listEntities(typeCode: number): StepEntity[] {
+  listIds(typeCode: number): number[] {
     const ids = this.api.GetLineIDsWithType(this.modelId, typeCode, true);
-    return Array.from({ length: ids.size() }, (_, index) => this.getEntity(ids.get(index)));
+    return Array.from({ length: ids.size() }, (_, index) => ids.get(index));
+  }
+
+  listEntities(typeCode: number): StepEntity[] {
+    return this.listIds(typeCode).map(id => this.getEntity(id));
+  }
+
+  /** For entities that are read once: parses them in batches and keeps none. Omits dangling `ids`. */
+  visitEntities(ids: readonly number[], visit: (entity: StepEntity) => void): void {
+    for (let start = 0; start < ids.length; start += LINES_PER_BATCH) {
+      const lines = this.api.GetLines(this.modelId, ids.slice(start, start + LINES_PER_BATCH));
+      lines.forEach(line => visit(new StepEntity(this, line.expressID, line)));
+    }
   }
 }
 
 /** Typed access to the attributes of an entity, which are parsed on first use. */
 export class StepEntity {
-  private attributes?: Record<string, Attribute>;
   private className?: string;
 
   constructor(
     readonly file: StepFile,
     readonly id: number,
+    private attributes?: Record<string, Attribute>,
   ) {}
 
   getClassName(): string {
@@ -94,11 +108,6 @@ export class StepEntity {
 
   findEntity(name: string): StepEntity | undefined {
     return this.listEntities(name)[0];
-  }
-
-  /** Frees the parsed attributes of an entity that is read only once. */
-  releaseAttributes(): void {
-    this.attributes = undefined;
   }
 
   private collectTokens<Item>(name: string, selectItem: TokenSelector<Item>): Item[] {

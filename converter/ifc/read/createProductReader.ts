@@ -6,7 +6,7 @@ import { PropertyReader } from './PropertyReader';
 import { readCurve } from './readCurve';
 import { readMaterialColours, readMaterialFields } from './readMaterials';
 import { readPlacement, type CoordinateSystem } from './readPlacement';
-import { readRelations } from './readRelations';
+import { readRelations, type RelationRole } from './readRelations';
 import { getIdentifier, isBodyRepresentation, listRepresentations } from './representations';
 import type { StepEntity, StepFile } from './StepFile';
 
@@ -15,10 +15,18 @@ type ProductReader = (product: StepEntity, parts: readonly SourcePart[]) => Sour
 const OWNER_ROLES = ['container', 'parent', 'filledOpening', 'voidedElement'] as const;
 
 export function createProductReader(file: StepFile, system: CoordinateSystem): ProductReader {
-  const listRelating = readRelations(file);
-  const propertyReader = new PropertyReader(new FileUnits(file));
+  const listRelatingIds = readRelations(file);
+  const propertyReader = new PropertyReader(file, new FileUnits(file));
   const materialColours = readMaterialColours(file);
   const storeys = new Set(file.listEntities(IFCBUILDINGSTOREY));
+
+  function findRelating(
+    entity: StepEntity | undefined,
+    role: RelationRole,
+  ): StepEntity | undefined {
+    const ids = listRelatingIds(entity, role);
+    return ids.length > 0 ? file.getEntity(ids[0]) : undefined;
+  }
 
   function findStorey(product: StepEntity): StepEntity | undefined {
     // A set visits the entities that are added during iteration, and each only once.
@@ -27,16 +35,17 @@ export function createProductReader(file: StepFile, system: CoordinateSystem): P
       if (storeys.has(owner)) {
         return owner;
       }
-      OWNER_ROLES.flatMap(role => listRelating(owner, role)).forEach(next => owners.add(next));
+      for (const role of OWNER_ROLES) {
+        listRelatingIds(owner, role).forEach(id => owners.add(file.getEntity(id)));
+      }
     }
     return undefined;
   }
 
   return (product, parts) => {
-    const type: StepEntity | undefined = listRelating(product, 'type')[0];
-    const host =
-      listRelating(product, 'voidedElement')[0] ?? listRelating(product, 'filledOpening')[0];
-    const material = listRelating(product, 'material')[0] ?? listRelating(type, 'material')[0];
+    const type = findRelating(product, 'type');
+    const host = findRelating(product, 'voidedElement') ?? findRelating(product, 'filledOpening');
+    const material = findRelating(product, 'material') ?? findRelating(type, 'material');
     const getTypedText = (name: string): string =>
       [product.getText(name), type?.getText(name)].find(text => text && text !== 'NOTDEFINED') ??
       '';
@@ -58,16 +67,17 @@ export function createProductReader(file: StepFile, system: CoordinateSystem): P
       typeName: type?.getText('Name') || product.getText('ObjectType'),
       typeGlobalId: type?.getText('GlobalId'),
       storeyId: findStorey(product)?.id,
-      parentId: listRelating(product, 'parent')[0]?.id,
+      parentId: findRelating(product, 'parent')?.id,
       hostId: host?.id,
       placement,
       overallSize: width && height ? { width, height } : undefined,
       axis: readCurve(axis, placement, system.unitFactor),
       ...readMaterialFields(material, materialColours, system.unitFactor),
-      propertySets: propertyReader.readSets([
-        ...(type ?? product).listEntities('HasPropertySets'),
-        ...listRelating(product, 'propertySet'),
-      ]),
+      propertySets: propertyReader.readSets(
+        (type ?? product)
+          .listIds('HasPropertySets')
+          .concat(listRelatingIds(product, 'propertySet')),
+      ),
       hasBody: parts.length > 0 || listRepresentations(product).some(isBodyRepresentation),
       parts,
     };

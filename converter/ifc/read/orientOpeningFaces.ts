@@ -1,10 +1,13 @@
-import { IFCOPENINGELEMENT } from 'web-ifc';
+import { IFCOPENINGELEMENT, IFCPOLYGONALFACESET } from 'web-ifc';
 import { orientLoops } from '#shared/domain/geometry';
 import { listRepresentations } from './representations';
 import type { StepEntity, StepFile } from './StepFile';
 
 /** web-ifc does not cut an opening whose faces point inwards, so they are corrected in its copy. */
 export function orientOpeningFaces(file: StepFile): void {
+  if (file.listIds(IFCPOLYGONALFACESET).length === 0) {
+    return;
+  }
   const faceSets = file
     .listEntities(IFCOPENINGELEMENT)
     .flatMap(listRepresentations)

@@ -10,7 +10,7 @@ import {
 } from 'web-ifc';
 import { translatePart } from '#features/ifc/domain';
 import type { SourceGridAxis, SourceModel, SourcePart, SourceStorey } from '#features/ifc/domain';
-import { roundToStep, scale3, type Point3 } from '#shared/domain/geometry';
+import { getLength3, roundToStep, scale3, type Point3 } from '#shared/domain/geometry';
 import { createProductReader } from './createProductReader';
 import { FileUnits } from './FileUnits';
 import { orientOpeningFaces } from './orientOpeningFaces';
@@ -46,6 +46,10 @@ export function readIfcModel(
     );
     const origin = selectOrigin(Array.from(partsById.values()).flat());
     const offset = scale3(origin, -1);
+    const listParts = ({ id }: StepEntity): SourcePart[] => {
+      const parts = partsById.get(id) ?? [];
+      return getLength3(offset) > 0 ? parts.map(part => translatePart(part, offset)) : parts;
+    };
     const system = { unitFactor, origin };
     const readProduct = createProductReader(file, system);
     return {
@@ -56,12 +60,7 @@ export function readIfcModel(
         .flatMap(typeCode => file.listEntities(typeCode))
         .map(container => readProduct(container, [])),
       gridAxes: grids.flatMap(grid => readGridAxes(grid, system)),
-      products: products.map(product =>
-        readProduct(
-          product,
-          partsById.get(product.id)?.map(part => translatePart(part, offset)) ?? [],
-        ),
-      ),
+      products: products.map(product => readProduct(product, listParts(product))),
     };
   });
 }

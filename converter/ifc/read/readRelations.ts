@@ -20,24 +20,27 @@ const RELATIONSHIPS = {
   filledOpening: [IFCRELFILLSELEMENT, 'RelatedBuildingElement', 'RelatingOpeningElement'],
 } as const;
 
-/** Returns the entities that have `role` for `entity`. */
+export type RelationRole = keyof typeof RELATIONSHIPS;
+
+/** Returns the ids of the entities that have `role` for `entity`. */
 export type RelationLookup = (
   entity: StepEntity | undefined,
-  role: keyof typeof RELATIONSHIPS,
-) => readonly StepEntity[];
+  role: RelationRole,
+) => readonly number[];
 
 export function readRelations(file: StepFile): RelationLookup {
-  const relatingByRole: Record<string, Map<StepEntity | undefined, StepEntity[]>> = {};
+  const idsByRole: Record<string, Map<number | undefined, number[]>> = {};
   for (const [role, [typeCode, relatedName, relatingName]] of Object.entries(RELATIONSHIPS)) {
-    const relatingEntities = new Map<StepEntity | undefined, StepEntity[]>();
-    for (const relationship of file.listEntities(typeCode)) {
-      const entities = relationship.listEntities(relatingName);
-      for (const related of relationship.listEntities(relatedName)) {
-        relatingEntities.set(related, relatingEntities.get(related)?.concat(entities) ?? entities);
+    const idsByRelatedId = new Map<number | undefined, number[]>();
+    file.visitEntities(file.listIds(typeCode), relationship => {
+      const relatingIds = relationship.listIds(relatingName);
+      for (const relatedId of relationship.listIds(relatedName)) {
+        const ids = idsByRelatedId.get(relatedId) ?? [];
+        ids.push(...relatingIds);
+        idsByRelatedId.set(relatedId, ids);
       }
-      relationship.releaseAttributes();
-    }
-    relatingByRole[role] = relatingEntities;
+    });
+    idsByRole[role] = idsByRelatedId;
   }
-  return (entity, role) => relatingByRole[role].get(entity) ?? [];
+  return (entity, role) => idsByRole[role].get(entity?.id) ?? [];
 }

@@ -44,7 +44,7 @@ export class ChunkWriter {
 
   addPropertySets(sets: readonly PropertySet[]): IfcData['propertySets'] {
     const references: IfcData['propertySets'] = [];
-    for (const { chunkId, lineIndex } of sets.flatMap(set => this.addPropertySet(set))) {
+    function addReference({ chunkId, lineIndex }: LineLocation): void {
       const reference = references.find(candidate => candidate.chunkId === chunkId);
       if (reference) {
         reference.lineIndices.push(lineIndex);
@@ -52,6 +52,7 @@ export class ChunkWriter {
         references.push({ chunkId, lineIndices: [lineIndex] });
       }
     }
+    sets.forEach(set => this.addPropertySet(set).forEach(addReference));
     return references;
   }
 

@@ -80,7 +80,9 @@ export class ImportLibrary {
   /** Ignores the id of `draft`. A different type of the same name gets a numbered name. */
   addType(draft: ElementType, globalId: string | undefined): Id {
     const typeId = this.addOnce(JSON.stringify(draft), () => {
-      const equalType = this.types.find(type => isEqual(type, { ...draft, id: type.id }));
+      const equalType = this.types.find(
+        type => type.name === draft.name && isEqual(type, { ...draft, id: type.id }),
+      );
       if (equalType) {
         return equalType.id;
       }

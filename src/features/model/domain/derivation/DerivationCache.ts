@@ -8,6 +8,9 @@ import type { CacheEntry, Outcome, Source, SpatialQuery } from './EntryTable';
 import type { AnyDerivation, Derivation, ModelReader } from './ModelReader';
 import { StepBudget } from './StepBudget';
 
+/** Hermes rehashes a growing `Map` all at once, which takes 30 ms at 100,000 keys. */
+const READER_SHARD_COUNT = 16;
+
 interface Journal {
   readonly createdEntries: Set<CacheEntry>;
   /** Entries from before the edit. They stay linked to their sources until `commit`. */
@@ -17,7 +20,10 @@ interface Journal {
 /** Memoises derivations and tracks what each value was computed from. */
 export class DerivationCache {
   private readonly entries = new EntryTable();
-  private readonly readersByKey = new MultiMap<string, CacheEntry>();
+  private readonly readerShards = Array.from(
+    { length: READER_SHARD_COUNT },
+    () => new MultiMap<string, CacheEntry>(),
+  );
   /** Each entry that has searched, by the bounds of all its queries. */
   private readonly spatialReaders = new BoundsIndex<CacheEntry>();
   /** The source of `previousValue`. Each commit replaces it, which frees the deleted elements. */
@@ -63,7 +69,9 @@ export class DerivationCache {
   }
 
   invalidateReaders(key: string): void {
-    this.readersByKey.get(key).forEach(entry => this.invalidateEntry(entry));
+    this.getReaderShard(key)
+      .get(key)
+      .forEach(entry => this.invalidateEntry(entry));
   }
 
   invalidateSpatialQueries(bounds: Bounds3, category: Category): void {
@@ -138,15 +146,19 @@ export class DerivationCache {
     return entry;
   }
 
+  private getReaderShard(key: string): MultiMap<string, CacheEntry> {
+    const lastCharacterCode = key.charCodeAt(key.length - 1) || 0;
+    return this.readerShards[lastCharacterCode % READER_SHARD_COUNT];
+  }
+
   /** Returns false if `reader` has already read `source`. */
   private addReader(source: Source, reader: CacheEntry): boolean {
     if (typeof source === 'string') {
-      return this.readersByKey.add(source, reader);
+      return this.getReaderShard(source).add(source, reader);
     }
     const readers = (source.readers ??= new Set());
-    const isNewReader = !readers.has(reader);
-    readers.add(reader);
-    return isNewReader;
+    const previousSize = readers.size;
+    return readers.add(reader).size > previousSize;
   }
 
   private findPreviousValue<Value>(derivation: Derivation<Value>, key: string): Value | undefined {
@@ -170,7 +182,7 @@ export class DerivationCache {
   private unlinkEntry(entry: CacheEntry): void {
     for (const source of entry.sources) {
       if (typeof source === 'string') {
-        this.readersByKey.delete(source, entry);
+        this.getReaderShard(source).delete(source, entry);
       } else {
         source.readers?.delete(entry);
       }

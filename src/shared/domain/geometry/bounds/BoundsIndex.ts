@@ -85,7 +85,14 @@ export class BoundsIndex<Item> {
       );
     }
     indices.push(TALL_BAND_INDEX);
-    return indices.map(index => this.bands.get(index)).filter(band => band !== undefined);
+    const bands: Band<Item>[] = [];
+    for (const index of indices) {
+      const band = this.bands.get(index);
+      if (band) {
+        bands.push(band);
+      }
+    }
+    return bands;
   }
 
   private getBand(index: number): Band<Item> {

@@ -60,11 +60,16 @@ function collectGroup(seed: Facet, { edges, vertices, seedsByFacetId }: GroupedM
 /** Facets that overlap have no single outline, and stay separate faces. */
 function createFaces(group: readonly Facet[], mesh: GroupedMesh): MergedFace[] {
   const { normal } = group[0];
-  const loops = (group.length > 1 ? traceOutline(group, mesh) : [])
+  const listSeparateFaces = (): MergedFace[] =>
+    group.map(({ loop, area }) => ({ loops: [loop], normal, area }));
+  if (group.length === 1) {
+    return listSeparateFaces();
+  }
+  const loops = traceOutline(group, mesh)
     .map(loop => ({ loop, area: getSignedArea(loop, normal, mesh.vertices) }))
     .sort((a, b) => b.area - a.area);
   if (loops.filter(({ area }) => area > 0).length !== 1) {
-    return group.map(({ loop, area }) => ({ loops: [loop], normal, area }));
+    return listSeparateFaces();
   }
   return [{ loops: loops.map(({ loop }) => loop), normal, area: loops[0].area }];
 }

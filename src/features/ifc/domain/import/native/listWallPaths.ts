@@ -33,7 +33,7 @@ export function listWallPaths(wall: MeasuredWall, walls: BoundsIndex<MeasuredWal
   const measuredPaths = (isEqual(joined, unjoined) ? [joined] : [joined, unjoined]).map(
     ([start, end]): WallPath => ({ curve, locationLine: 'center', joinTypes: [start, end] }),
   );
-  const overlappingPath = { ...measuredPaths[measuredPaths.length - 1], shouldKeepOverlaps: true };
+  const overlappingPath = { shouldKeepOverlaps: true, ...measuredPaths[measuredPaths.length - 1] };
   if (isEndSquare.includes(false)) {
     // The neighbour that overlaps a free end cuts the notch into it.
     const [start, end] = joined.map((joinType, index) => (isEndSquare[index] ? joinType : 'none'));

@@ -48,7 +48,7 @@ export function proposeMember(
   }
   return {
     products: [product],
-    variants: elements.flatMap(element => [[element], [{ ...element, shouldKeepOverlaps: true }]]),
+    variants: elements.flatMap(element => [[element], [{ shouldKeepOverlaps: true, ...element }]]),
     isMatch: createShapeTest(member.base.id, member.shape),
   };
 }
@@ -60,8 +60,8 @@ function listColumns({ base, shape, levelElevation, addTypes }: Member, xAxis: V
     .filter(({ z }) => z < minZ + SHAPE_TOLERANCE_MM)
     .map(point => convertToAxes(xAxis, point));
   return addTypes(section).map(typeId => ({
-    ...base,
     category: 'column',
+    ...base,
     typeId,
     point: convertFromAxes(xAxis, getBoundsCentre2(calculateBounds2(section))),
     rotation: convertToDegrees(getVectorAngle(xAxis)),
@@ -83,8 +83,8 @@ function listBeams({ base, shape, levelElevation, addTypes }: Member, direction:
   const sections =
     shape.solids.length > 1 ? [section, getBoundsCorners(calculateBounds2(section))] : [section];
   return Array.from(new Set(sections.flatMap(addTypes))).map(typeId => ({
-    ...base,
     category: 'beam',
+    ...base,
     typeId,
     baseLine: [start, end],
     height: shape.bounds.maxZ - levelElevation,

@@ -21,6 +21,7 @@ import {
   interpolate2,
   isPointInBounds2,
   isPointInRegion,
+  isSamePoint2,
   intersectRegions,
   hasBoundsOverlap2,
 } from '#shared/domain/geometry';
@@ -95,6 +96,9 @@ export function proposeRooms(
 
 function createOutlineTest(room: Room, region: Region): Candidate['isMatch'] {
   const isSameOutline = memoizeLast((enclosure: Enclosure) => {
+    if (isSamePolygon(region, enclosure.region)) {
+      return true;
+    }
     const commonArea = getTotalArea(intersectRegions([region], [enclosure.region]));
     const differenceArea = getTotalArea([region, enclosure.region]) - 2 * commonArea;
     return differenceArea <= OUTLINE_TOLERANCE_RATIO * enclosure.area;
@@ -103,6 +107,18 @@ function createOutlineTest(room: Room, region: Region): Candidate['isMatch'] {
     const enclosure = findRoomEnclosure(model, room.id);
     return enclosure !== undefined && isSameOutline(enclosure) && !findDuplicateRoom(model, room);
   };
+}
+
+/** Saves the polygon clipping for most rooms. False for regions with holes. */
+function isSamePolygon(a: Region, b: Region): boolean {
+  if (a.length !== 1 || b.length !== 1 || a[0].length !== b[0].length) {
+    return false;
+  }
+  const offset = b[0].findIndex(point => isSamePoint2(point, a[0][0]));
+  return (
+    offset >= 0 &&
+    a[0].every((point, index) => isSamePoint2(point, b[0][(index + offset) % b[0].length]))
+  );
 }
 
 function listOpenEdges(region: Region, level: Level, model: ModelReader): Curve[] {

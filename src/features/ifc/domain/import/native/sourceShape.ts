@@ -1,5 +1,4 @@
 import { getMeshSolid, mergeRegions } from '#features/elements/domain';
-import { findMaximumBy } from '#shared/domain/collections';
 import {
   applyMatrixToPoints,
   applyMatrixToSolid,
@@ -26,7 +25,8 @@ export function buildSourceShape({ parts }: SourceProduct): SourceShape {
   const solids = parts.map(({ triangles, matrix }) =>
     applyMatrixToSolid(matrix, getMeshSolid(triangles).solid),
   );
-  const vertices = solids.flatMap(solid => solid.vertices);
+  const vertices =
+    solids.length === 1 ? solids[0].vertices : solids.flatMap(solid => solid.vertices);
   return { solids, vertices, bounds: calculateBounds3(vertices) };
 }
 
@@ -53,16 +53,16 @@ export function getFootprint({ solids }: SourceShape): Region[] {
 
 /** Returns the direction of the edge that is longest in plan. */
 export function getMainDirection({ solids }: SourceShape): Vector2 {
-  const edges = solids.flatMap(({ vertices, faces }) =>
-    faces
-      .flatMap(face => face.loops)
-      .flatMap(loop =>
-        loop.map((start, index) => ({
-          start: vertices[start],
-          end: vertices[loop[(index + 1) % loop.length]],
-        })),
-      ),
-  );
-  const edge = findMaximumBy(edges, ({ start, end }) => getDistance2(start, end));
-  return edge ? getDirection2(edge.start, edge.end) : { x: 1, y: 0 };
+  let longestEdge = { length: 0, direction: { x: 1, y: 0 } };
+  for (const { vertices, faces } of solids) {
+    const measureEdge = (start: number, index: number, loop: readonly number[]): void => {
+      const end = loop[(index + 1) % loop.length];
+      const length = getDistance2(vertices[start], vertices[end]);
+      if (length > longestEdge.length) {
+        longestEdge = { length, direction: getDirection2(vertices[start], vertices[end]) };
+      }
+    };
+    faces.forEach(({ loops }) => loops.forEach(loop => loop.forEach(measureEdge)));
+  }
+  return longestEdge.direction;
 }
