@@ -31,5 +31,5 @@ export function isModelTooLargeForTextures(
   elementCount: number,
   totalMemoryBytes: number,
 ): boolean {
-  return elementCount * TEXTURED_BYTES_PER_ELEMENT > totalMemoryBytes * USABLE_MEMORY_FRACTION;
+  return elementCount * TEXTURED_BYTES_PER_ELEMENT > getSceneBudgetBytes(totalMemoryBytes);
 }

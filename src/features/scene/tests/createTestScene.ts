@@ -22,8 +22,8 @@ export function createSceneEditor() {
 }
 
 /** `updateScene` shows the editor's changes on `renderer`, and returns the update. */
-export function createTestScene(editor = createSceneEditor()) {
-  const builder = new SceneBuilder(editor, VIEW_ID);
+export function createTestScene(editor = createSceneEditor(), budgetBytes = Infinity) {
+  const builder = new SceneBuilder(editor, VIEW_ID, undefined, budgetBytes);
   const renderer = new FakeSceneRenderer();
   function updateScene() {
     const update = completeJob(builder.buildUpdate());

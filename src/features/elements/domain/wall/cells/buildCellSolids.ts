@@ -1,3 +1,4 @@
+import { BoundedCache } from '#shared/domain/collections';
 import { createSolid, extrudeRegion } from '#shared/domain/geometry';
 import type { Face, Point3, Solid } from '#shared/domain/geometry';
 import { buildComponentFaces, type CurvedEdgeTest } from './buildComponentFaces';
@@ -5,6 +6,10 @@ import type { Cell } from './cell';
 import { findCellComponents } from './findCellComponents';
 import { listElevations } from './span';
 import { VertexGrid } from './VertexGrid';
+
+const MAXIMUM_FACE_LIST_COUNT = 256;
+
+const sharedFaceLists = new BoundedCache<readonly Face[]>(MAXIMUM_FACE_LIST_COUNT);
 
 /** Returns one closed solid for each connected part of `cells`, with coplanar faces merged. */
 export function buildCellSolids(cells: readonly Cell[], isCurvedEdge: CurvedEdgeTest): Solid[] {
@@ -41,8 +46,11 @@ function createMinimalSolid(grid: VertexGrid, faces: readonly Face[]): Solid {
     normal,
     isCurved,
   }));
-  return createSolid(
-    vertices,
-    minimalFaces.filter(face => face.loops.length > 0),
-  );
+  return createSolid(vertices, internFaces(minimalFaces.filter(face => face.loops.length > 0)));
+}
+
+/** Faces take most of a solid's memory, and are equal in parallel layers and in similar walls. */
+function internFaces(faces: readonly Face[]): readonly Face[] {
+  const key = JSON.stringify(faces);
+  return sharedFaceLists.getValue(key, () => JSON.parse(key));
 }
