@@ -1,4 +1,3 @@
-export * from './components/LintelMark';
 export * from './components/ProjectSessionGuard';
 export * from './components/ProjectsProvider';
 export * from './components/SaveStatus';

@@ -13,7 +13,7 @@ import {
 } from '#shared/ui';
 import type { DatumRowModel } from '../hooks/useDatumRowFactory';
 
-const COLUMN_WIDTH = 128;
+const COLUMN_WIDTH = 144;
 /** A wider column would leave the name too little of a phone's width. */
 const MAXIMUM_PHONE_COLUMN_WIDTH = 140;
 

@@ -9,13 +9,13 @@ import {
   Button,
   EmptyState,
   IconButton,
+  LintelMark,
   Screen,
   useIsPhoneWidth,
   useIsSingleColumn,
 } from '#shared/ui';
 import { CadProjectDialog } from '../components/CadProjectDialog';
 import { IfcProjectDialog } from '../components/IfcProjectDialog';
-import { LintelMark } from '../components/LintelMark';
 import { RecentProjectGrid } from '../components/RecentProjectGrid';
 import { TaskProgressDialog } from '../components/TaskProgressDialog';
 import { useProjectBrowser } from '../hooks/useProjectBrowser';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useThemeColours } from '#shared/ui';
+import { useThemeColours } from '../theme';
 
 export function LintelMark(): React.JSX.Element {
   return (
