@@ -80,7 +80,7 @@ export function useViewDrawing({ model, viewId, text }: ViewDrawingOptions): Vie
       stopUpdate();
       drawing.dispose();
     };
-  }, [drawing, model, viewId]);
+  }, [drawing, model, viewId, progressStore]);
 
   if (failure) {
     throw failure.error;

@@ -63,6 +63,19 @@ describe('startTransaction', () => {
     expect(countWalls(editor)).toBe(1);
   });
 
+  it('commits an edit of a material at once, however many walls use it', () => {
+    const { editor, wallIds, arrayCommand } = createEditorWithArray();
+    commitCommand(editor, arrayCommand);
+    const geometry = getElementGeometry(editor.model, wallIds[0]);
+    const material = editor.model.getRecord('materials', geometry.solids[0].materialId);
+
+    editor.startTransaction(({ putRecord }) =>
+      putRecord('materials', { ...material, name: 'Adobe' }),
+    );
+
+    expect(editor.model.getRecord('materials', material.id).name).toBe('Adobe');
+  });
+
   it('shows no part of a large edit while it runs', async () => {
     const { editor, arrayCommand } = createEditorWithArray();
 

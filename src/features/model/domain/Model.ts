@@ -6,6 +6,7 @@ import { DerivationCache } from './derivation';
 import type { AnyDerivation, Derivation, ModelChange, ObservableModel } from './derivation';
 import {
   applyRecordChange,
+  canReshapeDependents,
   invertRecordChanges,
   MissingRecordError,
   RecordReader,
@@ -145,7 +146,9 @@ export class Model extends RecordReader implements ObservableModel {
     this.getPendingEdit().addChange(change);
     this.document = applyRecordChange(this.document, change);
     this.foundEntries.delete(id);
-    this.unindexedIds.add(id);
+    if (canReshapeDependents(change)) {
+      this.unindexedIds.add(id);
+    }
     this.invalidateReaders(id);
     this.invalidateReaders(`table:${table}`);
     for (const referencedId of this.indexes.references.applyChange(change)) {

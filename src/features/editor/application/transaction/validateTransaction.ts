@@ -1,4 +1,5 @@
 import {
+  canReshapeDependents,
   createModelError,
   findDefinition,
   listReferencedIds,
@@ -20,9 +21,7 @@ export function* validateTransaction(model: Model, transaction: Transaction): Jo
   if (recordChanges.some(({ table, after }) => table === 'chunks' && after)) {
     validateDocumentSize(model.getDocument());
   }
-  const affectedIds = Array.from(
-    model.indexes.references.collectAffectedIds(recordChanges.map(change => change.id)),
-  );
+  const affectedIds = listAffectedIds(model, recordChanges);
   const references = processEditItems(recordChanges, change => validateReferences(model, change));
   const deletions = processEditItems(recordChanges, change =>
     validateDeletion(transaction, change),
@@ -32,6 +31,14 @@ export function* validateTransaction(model: Model, transaction: Transaction): Jo
   yield* scaleProgress(deletions, 0.1, 0.15);
   yield* scaleProgress(pins, 0.15, 0.2);
   yield* scaleProgress(validateRules(model, transaction.previous, affectedIds), 0.2, 1);
+}
+
+function listAffectedIds(model: Model, changes: readonly RecordChange[]): Id[] {
+  const ids = model.indexes.references.collectAffectedIds(
+    changes.filter(canReshapeDependents).map(change => change.id),
+  );
+  changes.forEach(change => ids.add(change.id));
+  return Array.from(ids);
 }
 
 function validateDeletion(

@@ -1,3 +1,4 @@
+export * from './canReshapeDependents';
 export * from './Document';
 export * from './listReferencedIds';
 export * from './normalizeRecord';
