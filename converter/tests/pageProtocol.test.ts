@@ -103,3 +103,59 @@ test('the end of the process fails one conversion, and the next gets a new page'
   await expect(converter.runConversion(REQUEST)).rejects.toMatchObject({ code: 'processEnded' });
   expect(await converter.runConversion(REQUEST)).toBe('converted');
 });
+
+describe('a preloaded page', () => {
+  async function preloadEchoWorker() {
+    jest.useFakeTimers();
+    const { converter, pages } = connectConverter(request => request.parameters);
+    const stopUnusedWorker = converter.preloadWorker();
+    await jest.advanceTimersByTimeAsync(0);
+    return { converter, pages, stopUnusedWorker };
+  }
+
+  const parameters = { width: 900 };
+
+  it('runs the next conversion', async () => {
+    const { converter, pages } = await preloadEchoWorker();
+    expect(await converter.runConversion({ ...REQUEST, parameters })).toEqual(parameters);
+    expect(pages).toHaveLength(1);
+  });
+
+  it('runs a conversion that is requested before it has loaded', async () => {
+    const page = { postMessage: jest.fn(), close: jest.fn() };
+    const openPage = jest.fn(_listener => page);
+    const converter = createPageConverter(openPage);
+    jest.useFakeTimers();
+    converter.preloadWorker();
+    converter.runConversion({ ...REQUEST, parameters });
+    await jest.advanceTimersByTimeAsync(0);
+
+    const [[listener]] = openPage.mock.calls;
+    listener.onLoad();
+    listener.onMessage('{"type":"ready"}');
+
+    const texts = page.postMessage.mock.calls.map(([json]) => JSON.parse(json).text);
+    expect(texts).toEqual(['', '{"width":900}']);
+  });
+
+  it('is not reused by a second conversion', async () => {
+    const { converter, pages } = await preloadEchoWorker();
+    await converter.runConversion(REQUEST);
+    await converter.runConversion(REQUEST);
+    expect(pages).toHaveLength(2);
+  });
+
+  it('is replaced if its process has ended', async () => {
+    const { converter, pages } = await preloadEchoWorker();
+    pages[0].listener.onFailure('terminated');
+    expect(await converter.runConversion({ ...REQUEST, parameters })).toEqual(parameters);
+    expect(pages).toHaveLength(2);
+  });
+
+  it('is closed if no conversion needs it', async () => {
+    const { pages, stopUnusedWorker } = await preloadEchoWorker();
+    stopUnusedWorker();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(pages[0].close).toHaveBeenCalled();
+  });
+});

@@ -13,25 +13,13 @@ import {
   type RequestMessage,
   type ResponseMessage,
 } from './converterMessages';
+import type { OpenConverterPage } from './ConverterPage';
+import { PreloadedPage } from './PreloadedPage';
 
 /** The longest time without a message from the page. */
 export const IDLE_TIMEOUT_SECONDS = 180;
 
 const BYTES_PER_CHUNK = (CHUNK_LENGTH * 3) / 4;
-
-export interface ConverterPageListener {
-  onLoad(): void;
-  onMessage(json: string): void;
-  /** The page did not load, or its process ended. */
-  onFailure(reason: string): void;
-}
-
-export interface ConverterPage {
-  postMessage(json: string): void;
-  close(): void;
-}
-
-type OpenConverterPage = (listener: ConverterPageListener) => ConverterPage;
 
 /**
  * Runs conversions one at a time, each in a new page. Closing the page stops a worker that hangs,
@@ -39,9 +27,31 @@ type OpenConverterPage = (listener: ConverterPageListener) => ConverterPage;
  */
 export function createPageConverter(openPage: OpenConverterPage): FileConverter {
   const enqueueTask = createTaskQueue();
+  let preloadedPage: PreloadedPage | undefined;
+
+  const acquirePage: OpenConverterPage = listener => {
+    const page = preloadedPage?.claimPage(listener) ?? openPage(listener);
+    preloadedPage = undefined;
+    return page;
+  };
+
+  function closePreloadedPage(): void {
+    enqueueTask(async () => {
+      preloadedPage?.closePage();
+      preloadedPage = undefined;
+    });
+  }
+
   return {
+    preloadWorker: () => {
+      // The queue ensures that only one page is open.
+      enqueueTask(async () => {
+        preloadedPage ??= new PreloadedPage(openPage);
+      });
+      return closePreloadedPage;
+    },
     runConversion: (request, options = {}) =>
-      enqueueTask(() => runInPage(openPage, request, options)),
+      enqueueTask(() => runInPage(acquirePage, request, options)),
   };
 }
 

@@ -1,2 +1,3 @@
 export * from './converterMessages';
+export * from './ConverterPage';
 export * from './createPageConverter';

@@ -21,6 +21,8 @@ export const createConversionError = createRuleErrorFactory<
 
 /** Runs the file libraries that need WebAssembly, which Hermes lacks. */
 export interface FileConverter {
+  /** Starts the worker of the next conversion. Returns the function that stops it if it is unused. */
+  preloadWorker?(): () => void;
   /** Rejects with the operation's error, or with one from `createConversionError`. */
   runConversion(request: ConversionRequest, options?: ConversionOptions): Promise<unknown>;
 }
