@@ -55,7 +55,9 @@ describe('SceneView', () => {
     const deviceInfo = Object.assign(new FakeDeviceInfo(), { totalMemoryBytes: 1000 });
     const { editor } = await renderScene(createFakeServices({ deviceInfo }));
 
-    act(() => void addWall(editor, [0, 0], [5000, 0]));
+    act(() => {
+      addWall(editor, [0, 0], [5000, 0]);
+    });
 
     expect(await screen.findByText(/Show one level, or select elements/)).toBeOnTheScreen();
   });
