@@ -30,7 +30,7 @@ export class FakeFileStore {
     if (!this.files.has(path)) {
       throw createFileError('fileMissing', `cannot replace "${path}"`);
     }
-    this.storeFile(path, [text].flat().join(''));
+    this.storeFile(path, text);
   }
 
   async appendText(path, text) {
@@ -40,7 +40,8 @@ export class FakeFileStore {
     this.storeFile(path, this.files.get(path) + text);
   }
 
-  storeFile(path, text) {
+  storeFile(path, fileText) {
+    const text = [fileText].flat().join('');
     if (this.writeErrorCode) {
       throw createFileError(this.writeErrorCode, `cannot write "${path}"`);
     }
@@ -56,7 +57,7 @@ export class FakeFileStore {
     if (this.files.has(path)) {
       throw createFileError('writeFailed', `"${path}" already exists`);
     }
-    this.storeFile(path, [text].flat().join(''));
+    this.storeFile(path, text);
     return { path, name };
   }
 
