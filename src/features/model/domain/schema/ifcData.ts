@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { blobSchema, idSchema, parameterValueSchema } from './values';
+import { blobSchema, idSchema } from './values';
 
 /** What an element keeps of the IFC entity that it was imported from. */
 export const ifcDataSchema = z.object({
