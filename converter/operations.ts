@@ -70,7 +70,7 @@ const OPERATIONS: OperationTable = {
       onProgress: progress => reportMappingProgress(context, progress),
     });
   },
-  writeIfc: (data, { api }) => writeIfc(api, data),
+  writeIfc: (data, { api, onProgress }) => writeIfc(api, data, onProgress),
 };
 
 /** The features' application functions give each operation its matching parameters. */

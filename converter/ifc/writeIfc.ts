@@ -5,7 +5,11 @@ import { EntityWriter } from './write/EntityWriter';
 import { writeBuilding } from './write/writeBuilding';
 
 /** Returns the text of an IFC4 file. */
-export function writeIfc(api: IfcAPI, data: IfcExportData): string {
+export function writeIfc(
+  api: IfcAPI,
+  data: IfcExportData,
+  onProgress: (progress: number) => void = () => {},
+): string {
   // web-ifc writes an omitted header field as `$`, which the header schema does not allow.
   const modelId = api.CreateModel({
     schema: Schemas.IFC4,
@@ -16,9 +20,17 @@ export function writeIfc(api: IfcAPI, data: IfcExportData): string {
     authorization: 'None',
   });
   try {
-    writeBuilding(new EntityWriter(api, modelId, data.project.id), data);
-    return correctStepText(new TextDecoder().decode(api.SaveModel(modelId)));
+    writeBuilding(new EntityWriter(api, modelId, data.project.id), data, onProgress);
+    return serializeModel(api, modelId);
   } finally {
     api.CloseModel(modelId);
   }
+}
+
+/** Each chunk consists of whole entities. `SaveModel` copies all earlier chunks again for each one. */
+function serializeModel(api: IfcAPI, modelId: number): string {
+  const decoder = new TextDecoder();
+  const chunks: string[] = [];
+  api.SaveModelToCallback(modelId, bytes => chunks.push(correctStepText(decoder.decode(bytes))));
+  return chunks.join('');
 }

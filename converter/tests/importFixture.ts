@@ -39,9 +39,9 @@ export function importFixture(file: IfcFixture | string) {
   return { editor, model, report, listElements, getCubicMetres };
 }
 
-export function exportText({ model }, scope = {}) {
+export function exportText({ model }, scope = {}, onProgress?: (progress: number) => void) {
   const job = buildIfcExportData(model, { phaseId: null, designOptionIds: [], ...scope });
-  return writeIfc(api, JSON.parse(JSON.stringify(completeJob(job))));
+  return writeIfc(api, JSON.parse(JSON.stringify(completeJob(job))), onProgress);
 }
 
 export function listLines(text: string, entityName: string): string[] {

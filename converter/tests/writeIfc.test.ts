@@ -50,6 +50,16 @@ function createExtension() {
   return editor;
 }
 
+describe('writeIfc', () => {
+  it('reports progress after the wall, its opening and its door', () => {
+    const onProgress = jest.fn();
+
+    exportText(createWallWithDoor(), {}, onProgress);
+
+    expect(onProgress.mock.calls.flat()).toEqual([1 / 3, 2 / 3, 1]);
+  });
+});
+
 describe('the IFC file', () => {
   it.each(['IFCOPENINGELEMENT', 'IFCRELVOIDSELEMENT', 'IFCRELFILLSELEMENT'])(
     'has one %s for a door',

@@ -1,4 +1,4 @@
-import type { ExportedProduct, IfcExportData } from '#features/ifc/domain';
+import type { ExportedProduct, ExportedType, IfcExportData } from '#features/ifc/domain';
 import { groupBy } from '#shared/domain/collections';
 import { subtract3 } from '#shared/domain/geometry';
 import type { Attributes, EntityWriter, Reference } from './EntityWriter';
@@ -24,13 +24,31 @@ interface BuildingContext {
   readonly shapes: ShapeWriter;
   /** The products that have been written, by key. */
   readonly references: Record<string, Reference>;
+  readonly productsByStorey: ReadonlyMap<string, readonly ExportedProduct[]>;
+  readonly typesByKey: ReadonlyMap<string | undefined, ExportedType>;
+  readonly onProductWritten: () => void;
 }
 
-export function writeBuilding(writer: EntityWriter, data: IfcExportData): void {
+/** Reports progress after each product, because the app stops a worker that sends no messages. */
+export function writeBuilding(
+  writer: EntityWriter,
+  data: IfcExportData,
+  onProgress: (progress: number) => void,
+): void {
   const { project, contexts } = writeProject(writer, data);
   const materials = new MaterialWriter(writer, contexts.Body, data.materials);
   const shapes = new ShapeWriter(writer, contexts, materials);
-  const context: BuildingContext = { data, writer, materials, shapes, references: {} };
+  let writtenCount = 0;
+  const context: BuildingContext = {
+    data,
+    writer,
+    materials,
+    shapes,
+    references: {},
+    productsByStorey: groupBy(data.products, product => product.storeyKey),
+    typesByKey: new Map(data.types.map(type => [type.key, type])),
+    onProductWritten: () => onProgress(++writtenCount / data.products.length),
+  };
   writeSpatialStructure(writer, data, project).forEach((storey, index) => {
     const grid = index === 0 ? writeGrid(writer, shapes, data.grids, storey.placement) : undefined;
     writeStoreyContent(context, storey, grid);
@@ -44,11 +62,12 @@ function writeStoreyContent(
   storey: WrittenStorey,
   grid?: Reference,
 ): void {
-  const { data, writer, references } = context;
+  const { writer, references, productsByStorey, onProductWritten } = context;
   const spaces: Reference[] = [];
   const elements = grid ? [grid] : [];
-  for (const product of data.products.filter(({ storeyKey }) => storeyKey === storey.key)) {
+  for (const product of productsByStorey.get(storey.key) ?? []) {
     references[product.key] = writeProduct(context, product, storey);
+    onProductWritten();
     // An opening is in the spatial structure only through the element that it voids.
     if (!product.voidedKey) {
       (product.ifcClass === 'IfcSpace' ? spaces : elements).push(references[product.key]);
@@ -74,13 +93,13 @@ function createAttributes({ attributes = {} }: ExportedProduct): Attributes {
 }
 
 function writeProduct(
-  { data, writer, materials, shapes }: BuildingContext,
+  { data, writer, materials, shapes, typesByKey }: BuildingContext,
   product: ExportedProduct,
   storey: WrittenStorey,
 ): Reference {
   const { productClass, productAttributes } = resolveClasses(product);
   const body = data.bodies[product.bodyIndex];
-  const type = data.types.find(({ key }) => key === product.typeKey);
+  const type = typesByKey.get(product.typeKey);
   const origin = subtract3(product.placement.origin, { x: 0, y: 0, z: storey.elevation });
   const reference = writer.writeRoot(productClass, product, {
     ...productAttributes,

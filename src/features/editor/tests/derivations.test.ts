@@ -8,6 +8,27 @@ const SEARCH_BOUNDS = { minX: 0, minY: -1, minZ: -1, maxX: 100, maxY: 1, maxZ: 1
 const listNearRooms = model => model.searchElements(SEARCH_BOUNDS);
 const summarizeModel = model => [model.derive(listNearRooms, ''), model.listDependents('level-1')];
 
+describe('createTemporaryReader', () => {
+  it('finds the elements of its model', () => {
+    const editor = createRoomEditor();
+    editor.runTransaction(putRoom('a', 50));
+
+    const rooms = editor.model.createTemporaryReader().derive(listNearRooms, '');
+
+    expect(rooms).toMatchObject([{ id: 'a' }]);
+  });
+
+  it("adds nothing to its model's cache", () => {
+    const { model } = createRoomEditor();
+    const derivation = jest.fn();
+
+    model.createTemporaryReader().derive(derivation, '');
+    model.derive(derivation, '');
+
+    expect(derivation).toHaveBeenCalledTimes(2);
+  });
+});
+
 describe('derive', () => {
   it('keeps a value when an edit is outside the bounds that it searched', () => {
     const editor = createRoomEditor();

@@ -7,27 +7,31 @@ import { MIME_TYPES, scaleRunner, type StageRunner } from '../domain';
 import type { ExportResult } from './createExportFile';
 
 /** The share of the progress that reading the model takes. The worker then writes the file. */
-const READING_PROGRESS = 0.8;
+const READING_PROGRESS = 0.7;
 
 export interface IfcExportRequest {
   readonly model: ModelReader;
   readonly scope: IfcExportScope;
 }
 
-interface IfcExportContext extends Pick<ConversionOptions, 'signal'> {
+interface IfcExportContext extends Pick<ConversionOptions, 'signal' | 'onProgress'> {
   readonly fileConverter: FileConverter;
   readonly runJob: StageRunner;
 }
 
 export async function createIfcFile(
   { model, scope }: IfcExportRequest,
-  { fileConverter, runJob, signal }: IfcExportContext,
+  { fileConverter, runJob, signal, onProgress }: IfcExportContext,
 ): Promise<ExportResult> {
   const data = await scaleRunner(runJob, 0, READING_PROGRESS)(buildIfcExportData(model, scope));
+  const content = await writeIfc(fileConverter, data, {
+    signal,
+    onProgress: progress => onProgress?.(READING_PROGRESS + progress * (1 - READING_PROGRESS)),
+  });
   return {
     fileName: `${createFileBaseName(data.project.name)}.ifc`,
     mimeType: MIME_TYPES.ifc,
-    content: await writeIfc(fileConverter, data, { signal }),
+    content,
     omittedIds: data.omittedIds,
   };
 }

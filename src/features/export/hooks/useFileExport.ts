@@ -49,9 +49,10 @@ export function useFileExport(onExported: (file: ExportResult) => void): FileExp
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   function createFile(request: FileRequest, signal: AbortSignal): Promise<ExportResult> {
-    const runJob = createJobRunner(signal, value => setProgress(roundProgress(value)));
+    const onProgress = (value: number): void => setProgress(roundProgress(value));
+    const runJob = createJobRunner(signal, onProgress);
     if ('scope' in request) {
-      return createIfcFile(request, { fileConverter, runJob, signal });
+      return createIfcFile(request, { fileConverter, runJob, signal, onProgress });
     }
     return createExportFile(request, {
       assetStore,

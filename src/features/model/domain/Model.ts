@@ -93,6 +93,11 @@ export class Model extends RecordReader implements ObservableModel {
     return this.scopes.selectScope(scope);
   }
 
+  createTemporaryReader(): Model {
+    this.updateIndex();
+    return new Model(this.document, this.definitions, this.indexes);
+  }
+
   searchAllScopes<C extends Category>(bounds: Bounds3, categories?: readonly C[]): ElementOf<C>[] {
     const ids = this.searchElementIds(bounds, categories).sort();
     return ids.map(id => this.findUntrackedRecord('elements', id) as ElementOf<C>);

@@ -1,8 +1,4 @@
-import {
-  getElementGeometry,
-  listWallConnections,
-  type PropertySet,
-} from '#features/elements/domain';
+import { getElementGeometry, type PropertySet } from '#features/elements/domain';
 import { selectElementScope } from '#features/model/domain';
 import type {
   CurtainWall,
@@ -13,21 +9,27 @@ import type {
   Wall,
 } from '#features/model/domain';
 import { ignoreRuleError, RuleError } from '#shared/domain/errors';
+import { runInBatches, type Job } from '#shared/domain/job';
 import { classifyElement } from './classifyElement';
 import { convertPrisms, type ProductShape, type Quantity } from './convertBody';
 import { describeCurtainWall } from './describeCurtainWall';
 import { describeShape } from './describeShape';
 import { describeWall } from './describeWall';
+import { getConnectionKey, listConnections } from './exportedConnections';
 import type {
   ExportedClass,
   ExportedConnection,
   ExportedItem,
   ExportedProduct,
   ExportedType,
+  IfcExportData,
 } from './IfcExportData';
 import { listPropertySets } from './listPropertySets';
 
-const END_POSITIONS = ['ATSTART', 'ATEND'] as const;
+export type ExportedContent = Pick<
+  IfcExportData,
+  'types' | 'bodies' | 'products' | 'connections' | 'omittedIds'
+>;
 
 /** Property sets have lengths in mm, areas in m² and volumes in m³. */
 const QUANTITY_DIVISORS = { Length: 1, Area: 1e6, Volume: 1e9 };
@@ -74,26 +76,24 @@ function getAttributes(element: Element): ExportedProduct['attributes'] {
 
 /** Converts elements one at a time, and stores each distinct type and body once. */
 export class ProductCollector {
-  private readonly products: ExportedProduct[] = [];
-  readonly bodies: (readonly ExportedItem[])[] = [];
-  readonly types = new Map<string, ExportedType>();
-  readonly omittedIds = new Set<Id>();
-  private readonly connections = new Map<string, ExportedConnection>();
+  private readonly productsByElement = new Map<Id, ExportedProduct[]>();
+  private readonly connectionsByWall = new Map<Id, ExportedConnection[]>();
+  private readonly bodies: (readonly ExportedItem[])[] = [];
+  private readonly types = new Map<string, ExportedType>();
+  private readonly omittedIds = new Set<Id>();
   private readonly bodyIndices = new Map<string, number>();
 
-  constructor(
-    private readonly model: ModelReader,
-    private readonly statusPhaseId: Id,
-  ) {}
+  constructor(private readonly statusPhaseId: Id) {}
 
   /** Omits an element whose shape cannot be built. */
-  addElement(element: Element): void {
+  addElement(model: ModelReader, element: Element): void {
     try {
-      this.addProducts(element);
+      const products = this.createProducts(selectElementScope(model, element), element);
+      this.productsByElement.set(element.id, products);
     } catch (error) {
       const isDefect =
         !(error instanceof RuleError) &&
-        ignoreRuleError(() => getElementGeometry(this.model, element.id));
+        ignoreRuleError(() => getElementGeometry(model, element.id));
       if (isDefect) {
         throw error;
       }
@@ -101,38 +101,56 @@ export class ProductCollector {
     }
   }
 
-  /** The opening of an omitted door or window stays, without a filling. */
-  listProducts(): ExportedProduct[] {
-    return this.products.map(product =>
-      product.fillingKey && this.omittedIds.has(product.fillingKey)
-        ? { ...product, fillingKey: undefined }
-        : product,
-    );
+  /** Every list follows the order of `elements`, whatever the order in which they were added. */
+  *assembleContent(elements: readonly Element[]): Job<ExportedContent> {
+    const products: ExportedProduct[] = [];
+    const bodies: (readonly ExportedItem[])[] = [];
+    const newBodyIndices: number[] = [];
+    const connections = new Map<string, ExportedConnection>();
+    yield* runInBatches(elements, ({ id }) => {
+      for (const product of this.productsByElement.get(id) ?? []) {
+        const { bodyIndex, fillingKey } = product;
+        newBodyIndices[bodyIndex] ??= bodies.push(this.bodies[bodyIndex]) - 1;
+        products.push({
+          ...product,
+          bodyIndex: newBodyIndices[bodyIndex],
+          // The opening of an omitted door or window stays, without a filling.
+          fillingKey: fillingKey && this.omittedIds.has(fillingKey) ? undefined : fillingKey,
+        });
+      }
+      for (const connection of this.connectionsByWall.get(id) ?? []) {
+        if (!connection.keys.some(key => this.omittedIds.has(key))) {
+          connections.set(getConnectionKey(connection), connection);
+        }
+      }
+    });
+    const typeKeys = new Set(products.flatMap(product => product.typeKey ?? []));
+    return {
+      types: Array.from(typeKeys).flatMap(key => this.types.get(key) ?? []),
+      bodies,
+      products,
+      connections: Array.from(connections.values()),
+      omittedIds: elements.map(({ id }) => id).filter(id => this.omittedIds.has(id)),
+    };
   }
 
-  listConnections(): ExportedConnection[] {
-    return Array.from(this.connections.values()).filter(
-      ({ keys }) => !keys.some(key => this.omittedIds.has(key)),
-    );
-  }
-
-  private addProducts(element: Element): void {
-    const model = selectElementScope(this.model, element);
-    if (element.category === 'wall') {
-      this.addConnections(model, element.id);
-      this.addWall(model, element);
-    } else if (element.category === 'curtainWall') {
-      this.addCurtainWall(model, element);
-    } else {
-      this.addProduct(element, describeShape(model, element));
+  private createProducts(model: ModelReader, element: Element): ExportedProduct[] {
+    switch (element.category) {
+      case 'wall':
+        this.connectionsByWall.set(element.id, listConnections(model, element.id));
+        return this.createWallProducts(model, element);
+      case 'curtainWall':
+        return this.createCurtainWallProducts(model, element);
+      default:
+        return [this.createProduct(model, element, describeShape(model, element))];
     }
   }
 
-  private addWall(model: ModelReader, wall: Wall): void {
+  private createWallProducts(model: ModelReader, wall: Wall): ExportedProduct[] {
     const { shape, openings } = describeWall(model, wall);
-    this.addProduct(wall, shape);
-    for (const { prisms, ...opening } of openings) {
-      this.products.push({
+    return [
+      this.createProduct(model, wall, shape),
+      ...openings.map(({ prisms, ...opening }) => ({
         ...opening,
         name: 'Opening',
         ifcClass: 'IfcOpeningElement',
@@ -141,47 +159,36 @@ export class ProductCollector {
         voidedKey: wall.id,
         bodyIndex: this.addBody(convertPrisms(prisms, opening.placement)),
         propertySets: [],
-      });
-    }
+      })),
+    ];
   }
 
   /** A door has the level and phases of its wall, and the type and texts of its panel. */
-  private addCurtainWall(model: ModelReader, wall: CurtainWall): void {
+  private createCurtainWallProducts(model: ModelReader, wall: CurtainWall): ExportedProduct[] {
     const { shape, doors } = describeCurtainWall(model, wall);
-    this.addProduct(wall, shape);
+    const products = [this.createProduct(model, wall, shape)];
     for (const { key, type, params, operationType, width, height, shape: doorShape } of doors) {
       const classification = { ifcClass: 'IfcDoor', predefinedType: 'DOOR', operationType };
-      this.products.push({
-        ...this.createProduct({ ...wall, typeId: type.id, params }, doorShape, classification),
+      products.push({
+        ...this.createProduct(
+          model,
+          { ...wall, typeId: type.id, params },
+          doorShape,
+          classification,
+        ),
         key,
         attributes: { Tag: String(params.mark ?? ''), OverallWidth: width, OverallHeight: height },
       });
     }
-  }
-
-  private addConnections(model: ModelReader, wallId: Id): void {
-    for (const { endIndex, otherWallId, otherEndIndex } of listWallConnections(model, wallId)) {
-      const position = END_POSITIONS[endIndex];
-      const otherPosition = otherEndIndex === undefined ? 'ATPATH' : END_POSITIONS[otherEndIndex];
-      // Both walls of a corner list it.
-      const key = [wallId + position, otherWallId + otherPosition].sort().join();
-      this.connections.set(key, {
-        keys: [otherWallId, wallId],
-        positions: [otherPosition, position],
-      });
-    }
-  }
-
-  private addProduct(element: Element, shape: ProductShape): void {
-    this.products.push(this.createProduct(element, shape, classifyElement(this.model, element)));
+    return products;
   }
 
   private createProduct(
+    model: ModelReader,
     element: Element,
     { body, quantities, ...shape }: ProductShape,
-    classification: ExportedClass,
+    classification: ExportedClass = classifyElement(model, element),
   ): ExportedProduct {
-    const model = selectElementScope(this.model, element);
     const type = element.typeId ? model.getRecord('elementTypes', element.typeId) : undefined;
     const name = element.ifc?.name ?? type?.name ?? classification.ifcClass.replace(/^Ifc/, '');
     const propertySets = listPropertySets(
@@ -197,7 +204,7 @@ export class ProductCollector {
       globalId: element.ifc?.guid ?? undefined,
       name: element.category === 'room' ? element.number : name,
       storeyKey: element.levelId,
-      typeKey: this.addType(element, type, classification),
+      typeKey: this.addType(model, element, type, classification),
       bodyIndex: this.addBody(body),
       attributes: getAttributes(element),
       propertySets: addQuantities(propertySets, classification.ifcClass, quantities),
@@ -206,6 +213,7 @@ export class ProductCollector {
 
   /** One type of the model can serve several of IFC, such as left-hand and right-hand doors. */
   private addType(
+    model: ModelReader,
     element: Element,
     type: ElementType | undefined,
     classification: ExportedClass,
@@ -216,7 +224,7 @@ export class ProductCollector {
     }
     const { ifcClass, predefinedType, operationType } = classification;
     const globalId = type
-      ? this.model.getProject().ifcSource?.typeGuids[type.id]
+      ? model.getProject().ifcSource?.typeGuids[type.id]
       : element.ifc?.typeGuid;
     const key = [type?.id ?? globalId ?? name, ifcClass, predefinedType]
       .concat(operationType ?? [])

@@ -18,6 +18,8 @@ export interface ModelReader extends RecordReader {
   searchElementIds(bounds: Bounds3, categories?: readonly Category[]): Id[];
   /** Returns the reader of another phase or choice of design options. */
   selectScope(scope: Scope): ModelReader;
+  /** Returns a reader with an empty cache of its own. It is valid until the next commit. */
+  createTemporaryReader(): ModelReader;
   /** Returns the cached value of `derivation` for `key` in `scope`, and computes it if necessary. */
   derive<Value>(derivation: Derivation<Value>, key: string): Value;
   /**

@@ -57,6 +57,10 @@ export class ScopedModel extends RecordReader implements ObservableModel {
     return this.root.selectScope(scope);
   }
 
+  createTemporaryReader(): ModelReader {
+    return this.root.createTemporaryReader().selectScope(this.scope);
+  }
+
   readInSteps<Value>(readValue: () => Value): Job<Value> {
     return this.root.readInSteps(readValue);
   }
