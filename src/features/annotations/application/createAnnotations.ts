@@ -1,14 +1,16 @@
+import { createBulkCommand, mapEditItems } from '#features/model/domain';
 import type { Annotation, Command, Id } from '#features/model/domain';
 import { createAnnotationError, getAnnotationContext, measureDimension } from '../domain';
 
 /** Inserts `drafts` with new ids, and returns those. */
 export function createAnnotations(drafts: readonly Annotation[]): Command<Id[]> {
-  return transaction =>
-    drafts.map(draft => {
+  return createBulkCommand(transaction =>
+    mapEditItems(drafts, draft => {
       const id = transaction.createId();
       putAnnotation({ ...draft, id })(transaction);
       return id;
-    });
+    }),
+  );
 }
 
 /** Refuses a dimension that would be invisible. */

@@ -1,11 +1,14 @@
+import { createBulkCommand, mapEditItems, runCommandInSteps } from '#features/model/domain';
 import type { AnnotationOf, Command, Id } from '#features/model/domain';
 import type { TextContext } from '#shared/domain/display-list';
+import { scaleProgress } from '#shared/domain/job';
 import {
   arrangeTags,
   createAnnotationError,
   getAnnotationContext,
   isTagged,
   placeTag,
+  RECORDS_PER_TAG,
 } from '../domain';
 import { createAnnotations } from './createAnnotations';
 
@@ -15,18 +18,23 @@ export function tagElements(
   elementIds: readonly Id[],
   text: TextContext,
 ): Command<Id[]> {
-  return transaction => {
+  return createBulkCommand(function* (transaction) {
     const { model } = transaction;
     const context = getAnnotationContext(model, draft);
-    const tags = elementIds
-      .filter(id => !isTagged(model, id, draft.viewId))
-      .flatMap(id => placeTag(context, draft, id) ?? []);
+    const placementJob = mapEditItems(
+      elementIds,
+      id => (isTagged(model, id, draft.viewId) ? undefined : placeTag(context, draft, id)),
+      RECORDS_PER_TAG,
+    );
+    const tags = (yield* scaleProgress(placementJob, 0, 0.2)).flatMap(tag => tag ?? []);
     if (tags.length === 0) {
       throw createAnnotationError(
         'nothingToTag',
         `none of ${elementIds.length} elementIds needs a tag in view "${draft.viewId}"`,
       );
     }
-    return createAnnotations(arrangeTags(context, tags, text))(transaction);
-  };
+    const arrangedTags = yield* scaleProgress(arrangeTags(context, tags, text), 0.2, 0.9);
+    const insertionJob = runCommandInSteps(createAnnotations(arrangedTags), transaction);
+    return yield* scaleProgress(insertionJob, 0.9, 1);
+  });
 }

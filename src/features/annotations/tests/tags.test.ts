@@ -147,6 +147,18 @@ describe('the position of a new tag', () => {
     expect(hasBoundsOverlap2(first, second)).toBe(false);
   });
 
+  it('is clear of a tag that the same command creates', () => {
+    const doorIds = [
+      addDoor(editor, wallIds[0], 3640, { isFacingFlipped: false }),
+      addDoor(editor, wallIds[1], 560, { isFacingFlipped: false }),
+    ];
+    const draft = createAnnotationDraft(editor.model, 'tag', 'plan-1');
+
+    const tagIds = commitCommand(editor, tagElements(draft, doorIds, createTestTextContext()));
+
+    expect(hasBoundsOverlap2(getTagBounds(tagIds[0]), getTagBounds(tagIds[1]))).toBe(false);
+  });
+
   it('is inside the walls of a room whose point is next to one', () => {
     commitCommand(editor, moveRecords([roomId], [1900, 0]));
 

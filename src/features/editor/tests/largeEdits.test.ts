@@ -2,6 +2,7 @@ import {
   createEditor,
   createLinearArray,
   deleteRecords,
+  findDeletionRefusal,
   setParameter,
   setPinned,
 } from '#features/editor/application';
@@ -160,6 +161,23 @@ describe('startTransaction', () => {
     await jest.runAllTimersAsync();
 
     expect(countWalls(editor)).toBe(1 + 2 * (ARRAY_COUNT - 1));
+  });
+});
+
+describe('findDeletionRefusal', () => {
+  it('returns the refusal of a small deletion', () => {
+    const { editor, wallIds } = createEditorWithArray();
+    commitCommand(editor, setPinned(wallIds, true));
+
+    expect(findDeletionRefusal(editor, wallIds)).toMatchObject({ code: 'recordPinned' });
+  });
+
+  it('does not preview a large deletion', () => {
+    const { editor, wallIds, arrayCommand } = createEditorWithArray();
+    commitCommand(editor, arrayCommand);
+    commitCommand(editor, setPinned(wallIds, true));
+
+    expect(findDeletionRefusal(editor, listIndexedIds(editor.model))).toBeUndefined();
   });
 });
 

@@ -3,7 +3,12 @@ import {
   deleteRecords,
   insertTransformedCopies,
 } from '#features/editor/application';
-import { createBulkCommand, listDesignOptions, processEditItems } from '#features/model/domain';
+import {
+  createBulkCommand,
+  listDesignOptions,
+  processEditItems,
+  runCommandInSteps,
+} from '#features/model/domain';
 import type {
   Command,
   DesignOption,
@@ -13,7 +18,7 @@ import type {
   RecordReader,
 } from '#features/model/domain';
 import { createTranslation } from '#shared/domain/geometry';
-import { completeJob } from '#shared/domain/job';
+import { completeJob, mapJobs } from '#shared/domain/job';
 import { createSequentialName } from '#shared/domain/naming';
 import { validateUniqueName } from '../domain';
 
@@ -71,28 +76,29 @@ export function setPrimaryOption(optionId: Id): Command {
 
 /** Deletes the option with its elements. The first remaining option replaces a deleted primary. */
 export function deleteDesignOption(optionId: Id): Command {
-  return transaction => {
+  return createBulkCommand(function* (transaction) {
     const { model } = transaction;
     const { set, primary } = model.getRecord('designOptions', optionId);
-    deleteRecords([...listOptionElementIds(model, optionId), optionId])(transaction);
+    const ids = [...listOptionElementIds(model, optionId), optionId];
+    yield* runCommandInSteps(deleteRecords(ids), transaction);
     const [successor] = listSetOptions(model, set);
     if (primary && successor) {
       setPrimaryOption(successor.id)(transaction);
     }
-  };
+  });
 }
 
 /** Moves the elements of the primary option into the main model, and deletes the rest of the set. */
 export function acceptPrimaryOption(set: string): Command {
-  return transaction => {
+  return createBulkCommand(function* (transaction) {
     const { model } = transaction;
-    for (const { id, primary } of listSetOptions(model, set)) {
+    yield* mapJobs(listSetOptions(model, set), function* ({ id, primary }) {
       if (primary) {
-        moveToOption(listOptionElementIds(model, id), null)(transaction);
+        yield* runCommandInSteps(moveToOption(listOptionElementIds(model, id), null), transaction);
       }
-      deleteDesignOption(id)(transaction);
-    }
-  };
+      yield* runCommandInSteps(deleteDesignOption(id), transaction);
+    });
+  });
 }
 
 /** Null is the main model. Hosted elements follow, and ids of other records are ignored. */

@@ -1,4 +1,4 @@
-import { deleteRecords } from '#features/editor/application';
+import { findDeletionRefusal } from '#features/editor/application';
 import type { Id } from '#features/model/domain';
 import { useErrorToast } from '#shared/ui';
 import { useWorkspace } from './WorkspaceContext';
@@ -8,11 +8,11 @@ export function useDeletionRequest(): (id: Id) => void {
   const { editor, store } = useWorkspace();
   const showError = useErrorToast();
   return id => {
-    const preview = editor.previewTransaction(deleteRecords([id]), () => undefined);
-    if (preview.isSuccess) {
-      store.setState({ dialog: { type: 'confirmDelete', ids: [id], hostedCount: 0 } });
+    const refusal = findDeletionRefusal(editor, [id]);
+    if (refusal) {
+      showError(refusal);
     } else {
-      showError(preview.error);
+      store.setState({ dialog: { type: 'confirmDelete', ids: [id], hostedCount: 0 } });
     }
   };
 }

@@ -21,14 +21,14 @@ export function* validateTransaction(model: Model, transaction: Transaction): Jo
   if (recordChanges.some(({ table, after }) => table === 'chunks' && after)) {
     validateDocumentSize(model.getDocument());
   }
-  const affectedIds = listAffectedIds(model, recordChanges);
   const references = processEditItems(recordChanges, change => validateReferences(model, change));
   const deletions = processEditItems(recordChanges, change =>
     validateDeletion(transaction, change),
   );
-  const pins = processEditItems(affectedIds, id => validatePinning(transaction, id));
   yield* scaleProgress(references, 0, 0.1);
   yield* scaleProgress(deletions, 0.1, 0.15);
+  const affectedIds = listAffectedIds(model, recordChanges);
+  const pins = processEditItems(affectedIds, id => validatePinning(transaction, id));
   yield* scaleProgress(pins, 0.15, 0.2);
   yield* scaleProgress(validateRules(model, transaction.previous, affectedIds), 0.2, 1);
 }

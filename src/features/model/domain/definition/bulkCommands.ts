@@ -21,14 +21,18 @@ export function* runCommandInSteps<Result>(
   return command.createJob ? yield* command.createJob(transaction) : command(transaction);
 }
 
-/** Processes the records of a small edit at once. For a large edit it yields before the first. */
+/**
+ * Processes the records of a small edit at once. For a large edit it yields before the first.
+ * An item takes about as long as `recordsPerItem` records.
+ */
 export function* processEditItems<Item>(
   items: readonly Item[],
   processItem: (item: Item) => void,
+  recordsPerItem = 1,
 ): Job<void> {
-  if (items.length > MAXIMUM_SMALL_EDIT_SIZE) {
+  if (items.length * recordsPerItem > MAXIMUM_SMALL_EDIT_SIZE) {
     yield 0;
-    yield* runInBatches(items, processItem, RECORDS_PER_STEP);
+    yield* runInBatches(items, processItem, Math.ceil(RECORDS_PER_STEP / recordsPerItem));
   } else {
     items.forEach(item => processItem(item));
   }
@@ -38,8 +42,13 @@ export function* processEditItems<Item>(
 export function* mapEditItems<Item, Result>(
   items: readonly Item[],
   convertItem: (item: Item, index: number) => Result,
+  recordsPerItem?: number,
 ): Job<Result[]> {
   const results: Result[] = [];
-  yield* processEditItems(items, item => results.push(convertItem(item, results.length)));
+  yield* processEditItems(
+    items,
+    item => results.push(convertItem(item, results.length)),
+    recordsPerItem,
+  );
   return results;
 }

@@ -1,4 +1,4 @@
-import { deleteRecords, listHostedIds } from '#features/editor/application';
+import { deleteRecords, findDeletionRefusal, listHostedIds } from '#features/editor/application';
 import { listEditableIds } from '../select/selectionQueries';
 import type { ToolHost } from '../ToolHost';
 
@@ -9,7 +9,7 @@ export function deleteSelection(host: ToolHost): void {
   const hostedCount = listHostedIds(editor, ids).length;
   const hasHiddenLoss = hostedCount > 0 || ids.some(id => editor.model.findRecord('views', id));
   // A refusal, such as that of a pinned wall, is reported without asking first.
-  if (hasHiddenLoss && editor.previewTransaction(deleteRecords(ids), () => undefined).isSuccess) {
+  if (hasHiddenLoss && !findDeletionRefusal(editor, ids)) {
     sendRequest({ type: 'confirmDelete', ids, hostedCount });
   } else {
     commitCommand(deleteRecords(ids));

@@ -9,6 +9,7 @@ import {
 import type { Id } from '#features/model/domain';
 import { calculateModelBounds } from '#features/views/domain';
 import { INFINITE_BOUNDS } from '#shared/domain/geometry';
+import { completeJob } from '#shared/domain/job';
 import { drawOutline } from '../../../domain';
 import type { Transition } from '../../machines/stage/Stage';
 import { pickAtContact } from '../../select/picking';
@@ -70,7 +71,9 @@ function findTagTransition(host: ToolHost, pointer: ToolPointer): Transition | u
   }
   return createAnnotationTransition(
     host,
-    pointer.isDrag ? [tag] : arrangeTags(getHostContext(host), [tag], host.getEnvironment().text),
+    pointer.isDrag
+      ? [tag]
+      : completeJob(arrangeTags(getHostContext(host), [tag], host.getEnvironment().text)),
     drawOutline(host.view.getRecordOutline(elementId)),
   );
 }
