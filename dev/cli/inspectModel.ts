@@ -5,7 +5,12 @@ import {
   listCountedCategories,
   sumSolidVolumes,
 } from '#features/elements/domain';
-import { listLevels, type Element, type ModelReader } from '#features/model/domain';
+import {
+  isElementInScope,
+  listLevels,
+  type Element,
+  type ModelReader,
+} from '#features/model/domain';
 import { listUnderlays } from '#features/underlays/domain';
 import { listSortedViews } from '#features/workspace/domain';
 import { groupBy } from '#shared/domain/collections';
@@ -16,7 +21,10 @@ import { inspectUnderlay } from './inspectUnderlay';
 /** Returns the summary that `cli inspect` prints. */
 export function inspectModel(model: ModelReader, importReport: readonly string[] = []): object {
   const elements = model.listRecords('elements');
-  const walls = elements.filter(element => getRepresentedCategory(element) === 'wall');
+  // Demolished walls and those of other design options are not part of the finished building.
+  const walls = elements.filter(
+    element => getRepresentedCategory(element) === 'wall' && isElementInScope(model, element),
+  );
   return {
     levels: listLevels(model).map(({ name, elevation }) => ({ name, elevationMm: elevation })),
     elementCounts: countByCategory(model, elements),
