@@ -67,7 +67,7 @@ function getFaceHit(source: ElementSource, visibleFace: VisibleFace, point: Poin
     distance: isInside
       ? 0
       : Math.min(...borders.map(({ start, end }) => getSegmentDistance(point, start, end))),
-    size: getLongestSide(source.getViewElement(recordId).body?.bounds ?? face.bounds),
+    size: getHalfPerimeter(source.getViewElement(recordId).body?.bounds ?? face.bounds),
   };
 }
 
@@ -91,14 +91,19 @@ function findSymbolHit(
     recordId: element.id,
     target: 'narrow',
     distance: isInside ? 0 : getPolylineDistance(point, outline.polylines),
-    size: getLongestSide(symbol.bounds),
+    size: getHalfPerimeter(symbol.bounds),
   };
 }
 
 /** The area within an outline, such as that of an overhead beam, ranks as a surface. */
 function findRegionHit({ element, symbol }: NearbyElement, point: Point2): Hit | undefined {
   return symbol?.regions.some(region => isPointInRegion(point, region))
-    ? { recordId: element.id, target: 'surface', distance: 0, size: getLongestSide(symbol.bounds) }
+    ? {
+        recordId: element.id,
+        target: 'surface',
+        distance: 0,
+        size: getHalfPerimeter(symbol.bounds),
+      }
     : undefined;
 }
 
@@ -123,6 +128,6 @@ function getGraphicHit({ recordId, outline, paintOrder }: ViewGraphic, point: Po
   return { recordId, target, distance, size };
 }
 
-function getLongestSide({ minX, minY, maxX, maxY }: Bounds2): number {
+function getHalfPerimeter({ minX, minY, maxX, maxY }: Bounds2): number {
   return maxX - minX + (maxY - minY);
 }

@@ -1,5 +1,6 @@
 import {
   addScaled2,
+  addZ,
   createUnitVector,
   dot2,
   getDirection2,
@@ -40,7 +41,7 @@ export function flattenLinearDimension(
   const axis = createUnitVector(dimension.angle);
   const direction = axis.x < 0 ? scale2(axis, -1) : axis;
   const [lineStart, lineEnd] = [start, end].map(point =>
-    addZ(addScaled2(linePoint, direction, dot2(subtract2(point, linePoint), direction))),
+    addZ(addScaled2(linePoint, direction, dot2(subtract2(point, linePoint), direction)), 0),
   );
   const length = Number(getDistance2(lineStart, lineEnd).toFixed(MEASUREMENT_DECIMAL_COUNT));
   const midpoint = interpolate2(lineStart, lineEnd, 0.5);
@@ -48,8 +49,8 @@ export function flattenLinearDimension(
     {
       kind: 'mtext',
       text: (dimension.text || '<>').replace('<>', String(length)),
-      position: addZ(addScaled2(midpoint, getLeftNormal(direction), textHeight / 2)),
-      direction: addZ(direction),
+      position: addZ(addScaled2(midpoint, getLeftNormal(direction), textHeight / 2), 0),
+      direction: addZ(direction, 0),
       normal: WORLD_FRAME.zAxis,
       height: textHeight,
       widthFactor: 1,
@@ -60,7 +61,7 @@ export function flattenLinearDimension(
     transform,
   );
   return [
-    createPathFigure(projectPoints(transform, [addZ(start), lineStart, lineEnd, addZ(end)])),
+    createPathFigure(projectPoints(transform, [addZ(start, 0), lineStart, lineEnd, addZ(end, 0)])),
     createArrow(lineStart, lineEnd, arrowSize, transform),
     createArrow(lineEnd, lineStart, arrowSize, transform),
     ...label,
@@ -75,8 +76,4 @@ function createArrow(tip: Point3, tail: Point2, size: number, transform: Transfo
     z: tip.z,
   }));
   return { kind: 'fill', rings: [projectPoints(transform, [tip, ...corners])] };
-}
-
-function addZ({ x, y }: Point2): Point3 {
-  return { x, y, z: 0 };
 }
