@@ -1,5 +1,6 @@
 import { ChunkWriter, createElementBase, createMeshElement } from '#features/elements/domain';
 import { createMaterial } from '#features/materials/application';
+import { convertMeshToSolid } from '#shared/domain/geometry';
 import { commitCommand } from './createTestEditor';
 
 export const IDENTITY_MATRIX = [1, 0, 0, 0, 1, 0, 0, 0, 1, 0, 0, 0];
@@ -31,20 +32,22 @@ export function listPrismPolygons(ring, height) {
 }
 
 /** A prism 2000 high over a right triangle with legs of 4000 and 1000. */
-export const WEDGE_TRIANGLES = triangulatePolygons(
-  listPrismPolygons(
-    [
-      [0, 0],
-      [4000, 0],
-      [0, 1000],
-    ],
-    2000,
+export const WEDGE_MESH = convertMeshToSolid(
+  triangulatePolygons(
+    listPrismPolygons(
+      [
+        [0, 0],
+        [4000, 0],
+        [0, 1000],
+      ],
+      2000,
+    ),
   ),
 );
 
 export function addMeshElement(
   editor,
-  { triangles = WEDGE_TRIANGLES, matrix = IDENTITY_MATRIX, propertySets = [], ...fields } = {},
+  { mesh = WEDGE_MESH, matrix = IDENTITY_MATRIX, propertySets = [], ...fields } = {},
 ) {
   return commitCommand(editor, transaction => {
     const { model, createId, putRecord } = transaction;
@@ -60,7 +63,7 @@ export function addMeshElement(
       base: { ...createElementBase(model, createId(), 'level-1'), ifc },
       levelElevation: 0,
       representedCategory: 'wall',
-      meshes: [{ mesh: writer.addMesh(triangles), materialId, matrix }],
+      meshes: [{ mesh: writer.addMesh(mesh), materialId, matrix }],
       ...fields,
     });
     writer.listChunks().forEach(chunk => putRecord('chunks', chunk));

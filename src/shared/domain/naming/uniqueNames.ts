@@ -5,13 +5,18 @@ type NamedItems = readonly { readonly name: string }[];
 
 /** Returns `name` if it is free, and otherwise the first free one of `name (2)`, `name (3)`, …. */
 export function createUniqueName(name: string, items: NamedItems): string {
-  const baseName = name.replace(/ \(\d+\)$/, '');
+  const baseName = removeCopyNumber(name);
   const usedNames = new Set(items.map(item => item.name));
   let candidate = name;
   for (let copyNumber = 2; usedNames.has(candidate); copyNumber++) {
     candidate = `${baseName} (${copyNumber})`;
   }
   return candidate;
+}
+
+/** Undoes `createUniqueName`. */
+export function removeCopyNumber(name: string): string {
+  return name.replace(/ \(\d+\)$/, '');
 }
 
 /** Returns the first free name of the sequence that starts with `name`: 1, 2, 3 or A, B, C. */

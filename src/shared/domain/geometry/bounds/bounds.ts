@@ -129,6 +129,11 @@ export function getBoundsCorners({ minX, minY, maxX, maxY }: Bounds2): Point2[] 
   ];
 }
 
+/** 0 for empty bounds. */
+export function getBoundsArea({ minX, minY, maxX, maxY }: Bounds2): number {
+  return Math.max(maxX - minX, 0) * Math.max(maxY - minY, 0);
+}
+
 export function getBoundsCentre2({ minX, minY, maxX, maxY }: Bounds2): Point2 {
   return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
 }

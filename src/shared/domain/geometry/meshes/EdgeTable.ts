@@ -1,21 +1,32 @@
-import { forEachEdge } from './Facet';
+/** A directed edge. */
+export interface Edge<Owner> {
+  readonly start: number;
+  readonly end: number;
+  /** An edge where bodies touch has several, and the opposite of a border has none. */
+  owners: readonly Owner[];
+  /** The edge from `end` to `start`. */
+  readonly opposite: Edge<Owner>;
+}
 
 const NO_OWNERS: readonly never[] = [];
 
-export interface Edge {
-  readonly start: number;
-  readonly end: number;
-}
-
-interface EdgeNode<Owner> extends Edge {
-  readonly owners: Owner[];
+class EdgeNode<Owner> implements Edge<Owner> {
+  owners: readonly Owner[] = NO_OWNERS;
+  readonly opposite: EdgeNode<Owner>;
   /** Another edge with the same `start`. */
-  readonly next: EdgeNode<Owner> | undefined;
+  next: EdgeNode<Owner> | undefined = undefined;
+
+  constructor(
+    readonly start: number,
+    readonly end: number,
+    opposite?: EdgeNode<Owner>,
+  ) {
+    this.opposite = opposite ?? new EdgeNode(end, start, this);
+  }
 }
 
-/** Finds the owners of a directed edge. An edge where bodies touch has several. */
+/** Links the loops of a mesh through their common edges. */
 export class EdgeTable<Owner> {
-  private readonly nodes: EdgeNode<Owner>[] = [];
   /** A vertex has few edges, so a linked list for each is faster than one hash table. */
   private readonly nodesByStart: (EdgeNode<Owner> | undefined)[];
 
@@ -23,34 +34,28 @@ export class EdgeTable<Owner> {
     this.nodesByStart = new Array(vertexCount).fill(undefined);
   }
 
-  addLoop(loop: readonly number[], owner: Owner): void {
-    forEachEdge(loop, (start, end) => {
-      const node = this.findNode(start, end);
-      if (node) {
-        node.owners.push(owner);
-      } else {
-        const newNode = { start, end, owners: [owner], next: this.nodesByStart[start] };
-        this.nodesByStart[start] = newNode;
-        this.nodes.push(newNode);
-      }
+  /** Returns the edges of `loop`. */
+  addLoop(loop: readonly number[], owner: Owner): Edge<Owner>[] {
+    const owners = [owner];
+    return loop.map((start, index) => {
+      const edge = this.getNode(start, loop[(index + 1) % loop.length]);
+      edge.owners = edge.owners.length === 0 ? owners : edge.owners.concat(owners);
+      return edge;
     });
   }
 
-  listOwners(start: number, end: number): readonly Owner[] {
-    return this.findNode(start, end)?.owners ?? NO_OWNERS;
-  }
-
-  /** Returns the edges that occur more often than their opposites. A closed mesh has none. */
-  listUnpairedEdges(): Edge[] {
-    return this.nodes.filter(
-      ({ start, end, owners }) => owners.length > this.listOwners(end, start).length,
-    );
-  }
-
-  private findNode(start: number, end: number): EdgeNode<Owner> | undefined {
-    let node = this.nodesByStart[start];
+  private getNode(start: number, end: number): EdgeNode<Owner> {
+    const { nodesByStart } = this;
+    let node = nodesByStart[start];
     while (node && node.end !== end) {
       node = node.next;
+    }
+    if (!node) {
+      node = new EdgeNode(start, end);
+      node.next = nodesByStart[start];
+      nodesByStart[start] = node;
+      node.opposite.next = nodesByStart[end];
+      nodesByStart[end] = node.opposite;
     }
     return node;
   }

@@ -1,15 +1,19 @@
 import { cross3, getLength3, scale3, subtract3 } from '../coordinates/point3';
 import type { Point3, Vector3 } from '../coordinates/point3';
+import { EdgeTable, type Edge } from './EdgeTable';
 
 /** A triangle of a mesh. Its `loop` also has the vertices that lie on its edges. */
 export interface Facet {
-  /** Unique within the mesh, and less than its facet count. */
+  /** Its index among the facets of the mesh. */
   readonly id: number;
   readonly loop: readonly number[];
   /** The zero vector if the vertices are collinear. */
   readonly normal: Vector3;
   readonly area: number;
 }
+
+/** The edges of each facet's loop. */
+export type EdgesByFacetId = readonly (readonly Edge<Facet>[])[];
 
 export function createFacet(
   id: number,
@@ -22,11 +26,19 @@ export function createFacet(
   return { id, loop, normal: length > 0 ? scale3(cross, 1 / length) : cross, area: length / 2 };
 }
 
-export function forEachEdge(
-  loop: readonly number[],
-  visit: (start: number, end: number) => void,
-): void {
-  for (let index = 0; index < loop.length; index++) {
-    visit(loop[index], loop[(index + 1) % loop.length]);
-  }
+export function linkFacets(facets: readonly Facet[], vertexCount: number): EdgesByFacetId {
+  const table = new EdgeTable<Facet>(vertexCount);
+  return facets.map(facet => table.addLoop(facet.loop, facet));
+}
+
+/** Returns the edges that occur more often than their opposites. A closed mesh has none. */
+export function listUnpairedEdges(edgesByFacetId: EdgesByFacetId): Edge<Facet>[] {
+  const unpairedEdges: Edge<Facet>[] = [];
+  const addIfUnpaired = (edge: Edge<Facet>): void => {
+    if (edge.owners.length > edge.opposite.owners.length) {
+      unpairedEdges.push(edge);
+    }
+  };
+  edgesByFacetId.forEach(edges => edges.forEach(addIfUnpaired));
+  return unpairedEdges;
 }

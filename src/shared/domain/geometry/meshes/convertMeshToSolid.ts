@@ -1,8 +1,8 @@
 import { dot3, getLength3, scale3, subtract3, type Point3 } from '../coordinates/point3';
 import { createSolid, getSolidVolume, SMOOTH_EDGE_MINIMUM_COSINE } from '../solids/solid';
 import type { Face, Solid } from '../solids/solid';
-import { EdgeTable } from './EdgeTable';
-import { createFacet, type Facet } from './Facet';
+import { EdgeTable, type Edge } from './EdgeTable';
+import { createFacet, linkFacets, listUnpairedEdges, type Facet } from './Facet';
 import { mergeCoplanarFacets, type MergedFace } from './mergeCoplanarFacets';
 import { orientFacets } from './orientFacets';
 import { splitTJunctions } from './splitTJunctions';
@@ -28,23 +28,21 @@ const CREASE_MAXIMUM_COSINE = 0.9994;
 /** Welds the vertices, closes T-junctions, merges coplanar triangles and turns the faces outwards. */
 export function convertMeshToSolid({ positions, indices }: TriangleMesh): MeshSolid {
   const { vertices, vertexIndices } = weldVertices(positions);
-  let facets: Facet[] = [];
-  for (let offset = 0; offset + 2 < indices.length; offset += 3) {
-    const a = vertexIndices[indices[offset]];
-    const b = vertexIndices[indices[offset + 1]];
-    const c = vertexIndices[indices[offset + 2]];
-    if (a !== b && b !== c && c !== a) {
-      facets.push(createFacet(facets.length, [a, b, c], vertices));
+  let facets = createFacets(indices, vertexIndices, vertices);
+  let edges = linkFacets(facets, vertices.length);
+  let unpairedEdges = listUnpairedEdges(edges);
+
+  function replaceFacets(newFacets: readonly Facet[]): void {
+    if (newFacets.some(facet => facet !== facets[facet.id])) {
+      facets = newFacets;
+      edges = linkFacets(facets, vertices.length);
+      unpairedEdges = listUnpairedEdges(edges);
     }
   }
-  let edges = indexEdges(facets, vertices.length);
-  let unpairedEdges = edges.listUnpairedEdges();
+
   if (unpairedEdges.length > 0) {
-    const splitFacets = splitTJunctions(facets, unpairedEdges, vertices);
-    const splitEdges = splitFacets === facets ? edges : indexEdges(splitFacets, vertices.length);
-    facets = orientFacets(splitFacets, splitEdges, vertices);
-    edges = indexEdges(facets, vertices.length);
-    unpairedEdges = edges.listUnpairedEdges();
+    replaceFacets(splitTJunctions(facets, unpairedEdges, vertices));
+    replaceFacets(orientFacets(facets, edges, vertices));
   }
   const faces = markCurvedFaces(mergeCoplanarFacets(facets, edges, vertices), vertices);
   const solid = createSolid(vertices, faces);
@@ -53,18 +51,33 @@ export function convertMeshToSolid({ positions, indices }: TriangleMesh): MeshSo
   return { solid: isInsideOut ? { ...solid, faces: faces.map(reverseFace) } : solid, isOpen };
 }
 
-function indexEdges(facets: readonly Facet[], vertexCount: number): EdgeTable<Facet> {
-  const edges = new EdgeTable<Facet>(vertexCount);
-  facets.forEach(facet => edges.addLoop(facet.loop, facet));
-  return edges;
+/** Omits the triangles that welding has collapsed. */
+function createFacets(
+  indices: ArrayLike<number>,
+  vertexIndices: readonly number[],
+  vertices: readonly Point3[],
+): readonly Facet[] {
+  const facets: Facet[] = [];
+  for (let offset = 0; offset + 2 < indices.length; offset += 3) {
+    const a = vertexIndices[indices[offset]];
+    const b = vertexIndices[indices[offset + 1]];
+    const c = vertexIndices[indices[offset + 2]];
+    if (a !== b && b !== c && c !== a) {
+      facets.push(createFacet(facets.length, [a, b, c], vertices));
+    }
+  }
+  return facets;
 }
 
 function markCurvedFaces(faces: readonly MergedFace[], vertices: readonly Point3[]): Face[] {
-  const edges = new EdgeTable<MergedFace>(vertices.length);
-  faces.forEach(face => face.loops.forEach(loop => edges.addLoop(loop, face)));
+  const table = new EdgeTable<MergedFace>(vertices.length);
+  const edgeLoopsByFace = faces.map(face => face.loops.map(loop => table.addLoop(loop, face)));
 
-  function hasSmoothNeighbour(face: MergedFace, start: number, end: number): boolean {
-    return edges.listOwners(end, start).some(neighbour => {
+  function hasSmoothNeighbour(
+    face: MergedFace,
+    { start, end, opposite }: Edge<MergedFace>,
+  ): boolean {
+    return opposite.owners.some(neighbour => {
       const cosine = dot3(face.normal, neighbour.normal);
       if (cosine <= SMOOTH_EDGE_MINIMUM_COSINE) {
         return false;
@@ -75,11 +88,11 @@ function markCurvedFaces(faces: readonly MergedFace[], vertices: readonly Point3
     });
   }
 
-  return faces.map(face => ({
+  return faces.map((face, index) => ({
     loops: face.loops,
     normal: face.normal,
-    isCurved: face.loops.some(loop =>
-      loop.some((start, index) => hasSmoothNeighbour(face, start, loop[(index + 1) % loop.length])),
+    isCurved: edgeLoopsByFace[index].some(edges =>
+      edges.some(edge => hasSmoothNeighbour(face, edge)),
     ),
   }));
 }

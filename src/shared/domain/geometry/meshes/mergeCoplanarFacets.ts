@@ -1,7 +1,7 @@
 import { cross3, dot3, subtract3, type Point3, type Vector3 } from '../coordinates/point3';
 import type { Face } from '../solids/solid';
-import type { EdgeTable } from './EdgeTable';
-import { forEachEdge, type Facet } from './Facet';
+import type { Edge } from './EdgeTable';
+import type { EdgesByFacetId, Facet } from './Facet';
 import { MESH_TOLERANCE_MM } from './weldVertices';
 
 export interface MergedFace extends Pick<Face, 'loops' | 'normal'> {
@@ -9,7 +9,7 @@ export interface MergedFace extends Pick<Face, 'loops' | 'normal'> {
 }
 
 interface GroupedMesh {
-  readonly edges: EdgeTable<Facet>;
+  readonly edges: EdgesByFacetId;
   readonly vertices: readonly Point3[];
   /** The first facet of the group that each facet has joined. */
   readonly seedsByFacetId: (Facet | undefined)[];
@@ -18,7 +18,7 @@ interface GroupedMesh {
 /** Unites each group of edge-connected facets that lie in one plane into a face with holes. */
 export function mergeCoplanarFacets(
   facets: readonly Facet[],
-  edges: EdgeTable<Facet>,
+  edges: EdgesByFacetId,
   vertices: readonly Point3[],
 ): MergedFace[] {
   const mesh: GroupedMesh = { edges, vertices, seedsByFacetId: facets.map(() => undefined) };
@@ -39,20 +39,19 @@ function collectGroup(seed: Facet, { edges, vertices, seedsByFacetId }: GroupedM
     Math.abs(dot3(seed.normal, vertices[index]) - distance) <= MESH_TOLERANCE_MM;
   const group = [seed];
   seedsByFacetId[seed.id] = seed;
-  function addNeighbours(start: number, end: number): void {
-    for (const facet of edges.listOwners(end, start)) {
-      if (
-        !seedsByFacetId[facet.id] &&
-        dot3(facet.normal, seed.normal) >= 0 &&
-        facet.loop.every(isInPlane)
-      ) {
-        seedsByFacetId[facet.id] = seed;
-        group.push(facet);
-      }
+  function addIfCoplanar(facet: Facet): void {
+    if (
+      !seedsByFacetId[facet.id] &&
+      dot3(facet.normal, seed.normal) >= 0 &&
+      facet.loop.every(isInPlane)
+    ) {
+      seedsByFacetId[facet.id] = seed;
+      group.push(facet);
     }
   }
+  const addNeighbours = ({ opposite }: Edge<Facet>): void => opposite.owners.forEach(addIfCoplanar);
   for (let index = 0; index < group.length; index++) {
-    forEachEdge(group[index].loop, addNeighbours);
+    edges[group[index].id].forEach(addNeighbours);
   }
   return group;
 }
@@ -81,11 +80,9 @@ function collectOutlineEdges(
 ): Map<number, number[]> {
   const addIfMember = (count: number, { id }: Facet): number =>
     seedsByFacetId[id] === group[0] ? count + 1 : count;
-  const countEdges = (start: number, end: number): number =>
-    edges.listOwners(start, end).reduce(addIfMember, 0);
   const endsByStart = new Map<number, number[]>();
-  function addIfOnOutline(start: number, end: number): void {
-    if (countEdges(start, end) > countEdges(end, start)) {
+  function addIfOnOutline({ start, end, owners, opposite }: Edge<Facet>): void {
+    if (owners.reduce(addIfMember, 0) > opposite.owners.reduce(addIfMember, 0)) {
       const ends = endsByStart.get(start);
       if (!ends) {
         endsByStart.set(start, [end]);
@@ -94,7 +91,7 @@ function collectOutlineEdges(
       }
     }
   }
-  group.forEach(({ loop }) => forEachEdge(loop, addIfOnOutline));
+  group.forEach(({ id }) => edges[id].forEach(addIfOnOutline));
   return endsByStart;
 }
 
@@ -122,9 +119,9 @@ function getSignedArea(
 ): number {
   const origin = vertices[loop[0]];
   let doubleArea = 0;
-  forEachEdge(loop, (start, end) => {
-    const cross = cross3(subtract3(vertices[start], origin), subtract3(vertices[end], origin));
-    doubleArea += dot3(normal, cross);
-  });
+  for (let index = 2; index < loop.length; index++) {
+    const start = subtract3(vertices[loop[index - 1]], origin);
+    doubleArea += dot3(normal, cross3(start, subtract3(vertices[loop[index]], origin)));
+  }
   return doubleArea / 2;
 }

@@ -1,7 +1,6 @@
 import type { Point3 } from '../coordinates/point3';
 import { createSolid, getSolidVolume } from '../solids/solid';
-import { EdgeTable } from './EdgeTable';
-import { createFacet, type Facet } from './Facet';
+import { createFacet, linkFacets } from './Facet';
 import { collectShell } from './orientFacets';
 
 type Loop = readonly number[];
@@ -9,11 +8,9 @@ type Loop = readonly number[];
 /** Turns the faces of one closed shell outwards. A loop that needs no change keeps its identity. */
 export function orientLoops(loops: readonly Loop[], vertices: readonly Point3[]): Loop[] {
   const facets = loops.map((loop, index) => createFacet(index, loop, vertices));
-  const edges = new EdgeTable<Facet>(vertices.length);
-  facets.forEach(facet => edges.addLoop(facet.loop, facet));
   const shell = collectShell(
     facets[0],
-    edges,
+    linkFacets(facets, vertices.length),
     facets.map(() => false),
   );
   const faces = shell.map(({ facet: { loop, normal }, sign }) => ({

@@ -1,6 +1,6 @@
 import { cross3, dot3, getLength3, subtract3, type Point3 } from '../coordinates/point3';
 import type { Edge } from './EdgeTable';
-import { forEachEdge, type Facet } from './Facet';
+import type { Facet } from './Facet';
 import { MESH_TOLERANCE_MM } from './weldVertices';
 
 /** A unit vector oblique to the axes, so that few vertices of a building share a distance on it. */
@@ -12,7 +12,7 @@ const SORT_AXIS = { x: 0.48, y: 0.6, z: 0.64 };
  */
 export function splitTJunctions(
   facets: readonly Facet[],
-  unpairedEdges: readonly Edge[],
+  unpairedEdges: readonly Edge<Facet>[],
   vertices: readonly Point3[],
 ): readonly Facet[] {
   const distances = vertices.map(vertex => dot3(vertex, SORT_AXIS));
@@ -36,10 +36,11 @@ export function splitTJunctions(
   }
   return facets.map(facet => {
     const loop: number[] = [];
-    forEachEdge(facet.loop, (start, end) =>
-      loop.push(start, ...(insertionsByEdge.get(start * vertices.length + end) ?? [])),
-    );
-    return { ...facet, loop };
+    facet.loop.forEach((start, index) => {
+      const end = facet.loop[(index + 1) % facet.loop.length];
+      loop.push(start, ...(insertionsByEdge.get(start * vertices.length + end) ?? []));
+    });
+    return loop.length > facet.loop.length ? { ...facet, loop } : facet;
   });
 }
 

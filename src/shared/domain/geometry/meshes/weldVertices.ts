@@ -53,6 +53,11 @@ function findVertexIndex(
     Math.abs(vertices[index].x - x) <= tolerance &&
     Math.abs(vertices[index].y - y) <= tolerance &&
     Math.abs(vertices[index].z - z) <= tolerance;
+  // Most positions repeat an earlier one exactly.
+  const sameCellIndex = cells.get(hashCell(getCell(x), getCell(y), getCell(z)))?.find(isNear);
+  if (sameCellIndex !== undefined) {
+    return sameCellIndex;
+  }
   for (let cellX = getCell(x - tolerance); cellX <= getCell(x + tolerance); cellX++) {
     for (let cellY = getCell(y - tolerance); cellY <= getCell(y + tolerance); cellY++) {
       for (let cellZ = getCell(z - tolerance); cellZ <= getCell(z + tolerance); cellZ++) {
