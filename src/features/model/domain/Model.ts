@@ -1,22 +1,22 @@
-import isEqual from 'fast-deep-equal';
 import { EMPTY_BOUNDS, mergeBounds3, type Bounds3 } from '#shared/domain/geometry';
 import { scaleProgress, type Job } from '#shared/domain/job';
 import { processEditItems, type DefinitionTable } from './definition';
 import { DerivationCache } from './derivation';
-import type { AnyDerivation, Derivation, ModelChange, ObservableModel } from './derivation';
+import type {
+  AnyDerivation,
+  Derivation,
+  ModelChange,
+  ObservableModel,
+  ReadSet,
+} from './derivation';
 import {
   applyRecordChange,
   canReshapeDependents,
   invertRecordChanges,
-  MissingRecordError,
   RecordReader,
 } from './document';
 import type { Document, RecordChange } from './document';
-import {
-  calculateElementExtent,
-  type ElementExtent,
-  type ElementIndex,
-} from './indexes/ElementIndex';
+import { findPendingExtent, type ElementIndex } from './indexes/ElementIndex';
 import type { ReferenceIndex } from './indexes/ReferenceIndex';
 import { PendingEdit } from './PendingEdit';
 import type {
@@ -93,9 +93,17 @@ export class Model extends RecordReader implements ObservableModel {
     return this.scopes.selectScope(scope);
   }
 
+  isCacheFull(): boolean {
+    return this.cache.isFull();
+  }
+
   createTemporaryReader(): Model {
     this.updateIndex();
     return new Model(this.document, this.definitions, this.indexes);
+  }
+
+  collectReads(): Job<ReadSet> {
+    return this.cache.collectReads();
   }
 
   searchAllScopes<C extends Category>(bounds: Bounds3, categories?: readonly C[]): ElementOf<C>[] {
@@ -169,8 +177,10 @@ export class Model extends RecordReader implements ObservableModel {
   getPendingChange(): ModelChange {
     this.updateIndex();
     const invalidatedEntries = this.cache.listInvalidatedEntries();
+    const edit = this.getPendingEdit();
     return {
-      recordChanges: Array.from(this.getPendingEdit().changes.values()),
+      recordChanges: Array.from(edit.changes.values()),
+      hasAffectedReads: reads => reads.isAffectedBy(edit),
       getInvalidatedKeys: derivation => {
         const variants = this.scopes.listVariants(derivation);
         return invalidatedEntries
@@ -273,33 +283,11 @@ export class Model extends RecordReader implements ObservableModel {
   }
 
   private reindexElement(id: Id): void {
-    const edit = this.getPendingEdit();
-    const { previousExtents } = edit;
-    const extent = this.calculateExtent(id);
-    const previousExtent = this.indexes.elements.replaceExtent(id, extent);
-    if (!previousExtents.has(id)) {
-      previousExtents.set(id, previousExtent);
-    }
-    const changedExtents = isEqual(previousExtent, extent) ? [extent] : [previousExtent, extent];
-    for (const changedExtent of changedExtents) {
-      if (changedExtent) {
-        edit.addExtent(changedExtent);
-        this.cache.invalidateSpatialQueries(changedExtent.bounds, changedExtent.category);
-      }
-    }
-  }
-
-  private calculateExtent(id: Id): ElementExtent | undefined {
     const element = this.document.elements.get(id);
-    try {
-      return element && calculateElementExtent(element, this.definitions, this);
-    } catch (error) {
-      // In the middle of an edit an element can refer to a record that is deleted or not yet
-      // restored. It is indexed again when that reference is resolved.
-      if (error instanceof MissingRecordError) {
-        return undefined;
-      }
-      throw error;
-    }
+    const extent = element && findPendingExtent(element, this.definitions, this);
+    const previousExtent = this.indexes.elements.replaceExtent(id, extent);
+    this.getPendingEdit()
+      .addExtentChange(id, previousExtent, extent)
+      .forEach(({ bounds, category }) => this.cache.invalidateSpatialQueries(bounds, category));
   }
 }

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { mergeBounds3 } from '#shared/domain/geometry';
 import type { Document, RecordChange } from './document';
 import type { ElementExtent } from './indexes/ElementIndex';
@@ -24,7 +25,23 @@ export class PendingEdit {
     }
   }
 
-  addExtent({ category, bounds }: ElementExtent): void {
+  /** Returns the distinct extents of the element, before and after the change. */
+  addExtentChange(
+    id: Id,
+    before: ElementExtent | undefined,
+    after: ElementExtent | undefined,
+  ): ElementExtent[] {
+    if (!this.previousExtents.has(id)) {
+      this.previousExtents.set(id, before);
+    }
+    const extents = (isEqual(before, after) ? [after] : [before, after]).filter(
+      extent => extent !== undefined,
+    );
+    extents.forEach(extent => this.mergeExtent(extent));
+    return extents;
+  }
+
+  private mergeExtent({ category, bounds }: ElementExtent): void {
     const key = `${category}:${Math.round(bounds.minZ)}`;
     const otherBounds = this.mergedExtents.get(key)?.bounds ?? bounds;
     this.mergedExtents.set(key, { category, bounds: mergeBounds3(otherBounds, bounds) });

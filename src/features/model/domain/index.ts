@@ -1,5 +1,6 @@
 export * from './definition';
 export * from './derivation/ModelReader';
+export type { ReadSet } from './derivation/ReadSet';
 export * from './document';
 export * from './file';
 export * from './loadModel';

@@ -1,15 +1,19 @@
 import { MultiMap } from '#shared/domain/collections';
-import { BoundsIndex, hasBoundsOverlap3, mergeBounds3 } from '#shared/domain/geometry';
+import { BoundsIndex, mergeBounds3 } from '#shared/domain/geometry';
 import type { Bounds3 } from '#shared/domain/geometry';
-import type { Job } from '#shared/domain/job';
+import { runInBatches, type Job } from '#shared/domain/job';
 import type { Category } from '../schema';
 import { EntryTable } from './EntryTable';
 import type { CacheEntry, Outcome, Source, SpatialQuery } from './EntryTable';
 import type { AnyDerivation, Derivation, ModelReader } from './ModelReader';
+import { hasAffectedQuery, ReadSet } from './ReadSet';
 import { StepBudget } from './StepBudget';
 
 /** Hermes rehashes a growing `Map` all at once, which takes 30 ms at 100,000 keys. */
 const READER_SHARD_COUNT = 16;
+
+/** About 120 MB on Hermes, or the solids of 10,000 elements. */
+const ENTRY_BUDGET = 40_000;
 
 interface Journal {
   readonly createdEntries: Set<CacheEntry>;
@@ -38,7 +42,11 @@ export class DerivationCache {
     if (!entry.outcome) {
       throw new Error(`derivation "${derivation.name}" depends on itself for key "${key}"`);
     }
-    this.trackRead(entry);
+    if (this.runningEntry) {
+      this.trackRead(entry);
+    } else {
+      entry.isPinned = true;
+    }
     return unwrapOutcome(entry.outcome);
   }
 
@@ -55,6 +63,14 @@ export class DerivationCache {
       }
       yield;
     }
+  }
+
+  *collectReads(): Job<ReadSet> {
+    const reads = new ReadSet();
+    for (const derivation of this.entries.listDerivations()) {
+      yield* runInBatches(this.entries.listEntries(derivation), entry => reads.addEntry(entry));
+    }
+    return reads;
   }
 
   trackRead(source: Source): void {
@@ -76,16 +92,24 @@ export class DerivationCache {
 
   invalidateSpatialQueries(bounds: Bounds3, category: Category): void {
     for (const entry of this.spatialReaders.search(bounds)) {
-      if (hasAffectedQuery(entry, bounds, category)) {
+      if (hasAffectedQuery(entry.spatialQueries, bounds, category)) {
         this.invalidateEntry(entry);
       }
     }
   }
 
+  isFull(): boolean {
+    return this.entries.countEntries() > ENTRY_BUDGET;
+  }
+
   evict(derivation: AnyDerivation): void {
-    this.entries.listEntries(derivation).forEach(entry => this.invalidateEntry(entry));
+    const entries = this.entries.listEntries(derivation);
+    entries.forEach(entry => this.invalidateEntry(entry));
     this.entries.deleteDerivation(derivation);
     this.discardedEntries.deleteDerivation(derivation);
+    if (!this.journal && this.isFull()) {
+      entries.forEach(entry => this.evictUnusedSources(entry));
+    }
   }
 
   /** Starts to record changes to the cache, until `commit` or `rollBack`. */
@@ -125,6 +149,7 @@ export class DerivationCache {
       spatialQueries: [],
       outcome: undefined,
       readers: undefined,
+      isPinned: false,
     };
     this.entries.addEntry(entry);
     this.journal?.createdEntries.add(entry);
@@ -179,6 +204,16 @@ export class DerivationCache {
     entry.readers?.forEach(reader => this.invalidateEntry(reader));
   }
 
+  private evictUnusedSources({ sources }: CacheEntry): void {
+    for (const source of sources) {
+      const isUnused = typeof source !== 'string' && !source.isPinned && !source.readers?.size;
+      if (isUnused && this.entries.deleteEntry(source)) {
+        this.unlinkEntry(source);
+        this.evictUnusedSources(source);
+      }
+    }
+  }
+
   private unlinkEntry(entry: CacheEntry): void {
     for (const source of entry.sources) {
       if (typeof source === 'string') {
@@ -189,15 +224,6 @@ export class DerivationCache {
     }
     this.spatialReaders.delete(entry);
   }
-}
-
-function hasAffectedQuery(entry: CacheEntry, bounds: Bounds3, category: Category): boolean {
-  for (const query of entry.spatialQueries) {
-    if ((query.categories?.includes(category) ?? true) && hasBoundsOverlap3(query.bounds, bounds)) {
-      return true;
-    }
-  }
-  return false;
 }
 
 function captureOutcome(readValue: () => unknown): Outcome {

@@ -1,3 +1,4 @@
+import { sumBy } from '#shared/domain/collections';
 import type { Bounds3 } from '#shared/domain/geometry';
 import type { Category } from '../schema';
 import type { AnyDerivation } from './ModelReader';
@@ -21,6 +22,8 @@ export interface CacheEntry {
   outcome: Outcome | undefined;
   /** The entries that have read this one. */
   readers: Set<CacheEntry> | undefined;
+  /** True once it is read outside a derivation, by a caller that may await its invalidation. */
+  isPinned: boolean;
 }
 
 /** Holds at most one entry for each derivation and key. */
@@ -29,6 +32,14 @@ export class EntryTable {
 
   findEntry(derivation: AnyDerivation, key: string): CacheEntry | undefined {
     return this.entries.get(derivation)?.get(key);
+  }
+
+  countEntries(): number {
+    return sumBy(Array.from(this.entries.values()), entries => entries.size);
+  }
+
+  listDerivations(): AnyDerivation[] {
+    return Array.from(this.entries.keys());
   }
 
   listEntries(derivation: AnyDerivation): CacheEntry[] {

@@ -3,6 +3,7 @@ import type { Job } from '#shared/domain/job';
 import type { RecordChange, RecordReader } from '../document';
 import type { Category, Element, ElementOf, Id, RecordEntry } from '../schema';
 import type { Scope } from '../scope/Scope';
+import type { ReadSet } from './ReadSet';
 
 /** The records of the open document, their indexes, and cached values derived from them. */
 export interface ModelReader extends RecordReader {
@@ -18,8 +19,12 @@ export interface ModelReader extends RecordReader {
   searchElementIds(bounds: Bounds3, categories?: readonly Category[]): Id[];
   /** Returns the reader of another phase or choice of design options. */
   selectScope(scope: Scope): ModelReader;
+  /** True if the cache exceeds its budget, so that further work should use a temporary reader. */
+  isCacheFull(): boolean;
   /** Returns a reader with an empty cache of its own. It is valid until the next commit. */
   createTemporaryReader(): ModelReader;
+  /** Returns what all cached derivations have read, which can outlive a temporary reader. */
+  collectReads(): Job<ReadSet>;
   /** Returns the cached value of `derivation` for `key` in `scope`, and computes it if necessary. */
   derive<Value>(derivation: Derivation<Value>, key: string): Value;
   /**
@@ -44,12 +49,17 @@ export interface ModelChange {
   readonly recordChanges: readonly RecordChange[];
   /** Returns the keys whose cached values of `derivation` this change discarded, in any scope. */
   getInvalidatedKeys(derivation: AnyDerivation): string[];
+  /** Tells whether any of `reads` may have another result after this change. */
+  hasAffectedReads(reads: ReadSet): boolean;
 }
 
 export interface ObservableModel extends ModelReader {
   selectScope(scope: Scope): ObservableModel;
   /** Calls `listener` after each commit, undo and redo. Returns the function that unsubscribes. */
   subscribe(listener: (change: ModelChange) => void): () => void;
-  /** Frees the cached values of a derivation that is no longer used. */
+  /**
+   * Frees the cached values of a derivation that is no longer used. A full cache also frees the
+   * values that only those have read.
+   */
   evict(derivation: AnyDerivation): void;
 }

@@ -1,2 +1,3 @@
 export * from './DerivationCache';
 export * from './ModelReader';
+export type { ReadSet } from './ReadSet';

@@ -8,7 +8,7 @@ import { parseJsonLine } from './jsonLines';
  * Version 2 adds only optional fields, so the records of version 1 need no conversion. The number
  * keeps an older app, which would drop those fields when it saves, from opening the file.
  */
-const SCHEMA_VERSION = 2;
+const SCHEMA_VERSION = 3;
 
 const FORMAT_PATTERN = /^\{.*"format"\s*:\s*"lintel"/;
 const REVISION_ID_PATTERN = /"revisionId"\s*:\s*"([\w-]+)"/;

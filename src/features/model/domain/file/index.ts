@@ -5,4 +5,3 @@ export * from './ProjectRevision';
 export * from './serializeProjectFile';
 export * from './journalLines';
 export { validateDocumentSize } from './fileSize';
-export { normalizeRecordForFile } from './recordLines';

@@ -18,18 +18,10 @@ const linesByRecord = new WeakMap<ModelRecord, string>();
 export function serializeRecordLine(table: TableName, record: ModelRecord): string {
   let line = linesByRecord.get(record);
   if (line === undefined) {
-    line = JSON.stringify({ table, record: z.encode(selectRecordSchema(table, record), record) });
+    line = JSON.stringify({ table, record: encodeRecord(table, record) });
     linesByRecord.set(record, line);
   }
   return line;
-}
-
-/** Like `normalizeRecord`, for a record that is about to be saved: it is encoded only once. */
-export function normalizeRecordForFile(table: TableName, record: ModelRecord): ModelRecord {
-  const fields = encodeRecord(table, record);
-  const normalizedRecord = selectRecordSchema(table, record).parse(fields);
-  linesByRecord.set(normalizedRecord, JSON.stringify({ table, record: fields }));
-  return normalizedRecord;
 }
 
 export function parseRecordLine(line: string): RecordEntry {

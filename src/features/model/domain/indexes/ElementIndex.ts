@@ -1,7 +1,7 @@
 import { BoundsIndex, EMPTY_BOUNDS, type Bounds3 } from '#shared/domain/geometry';
 import { collectInBatches, runInBatches, type Job } from '#shared/domain/job';
 import { getSpatialDefinition, type DefinitionTable } from '../definition';
-import type { RecordReader } from '../document';
+import { MissingRecordError, type RecordReader } from '../document';
 import type { Category, Element, Id } from '../schema';
 
 export interface ElementExtent {
@@ -19,6 +19,25 @@ export function calculateElementExtent(
     category,
     bounds: getSpatialDefinition(definitions, category).getBounds(element, records),
   };
+}
+
+/**
+ * In the middle of an edit an element can refer to a record that is deleted or not yet restored.
+ * It then has no extent, and is indexed again when that reference is resolved.
+ */
+export function findPendingExtent(
+  element: Element,
+  definitions: DefinitionTable,
+  records: RecordReader,
+): ElementExtent | undefined {
+  try {
+    return calculateElementExtent(element, definitions, records);
+  } catch (error) {
+    if (error instanceof MissingRecordError) {
+      return undefined;
+    }
+    throw error;
+  }
 }
 
 /** The spatial index of elements, with one tree for each category. */

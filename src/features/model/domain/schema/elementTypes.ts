@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { categorySchema } from './category';
-import { meshInstanceSchema } from './ifcData';
+import { ifcEntitySchema, meshInstanceSchema } from './ifcData';
 import {
   blobSchema,
   bounds3Schema,
@@ -73,5 +73,7 @@ export const componentFamilySchema = z.object({
   hostFit: z.object({ wallThickness: lengthSchema, bounds: bounds3Schema }).optional(),
   /** The class that the components of an imported family are exported as, such as `IfcFurniture`. */
   ifcClassName: z.string().optional(),
+  /** The product or type that a component family was imported from. */
+  ifc: ifcEntitySchema.optional(),
 });
 export type ComponentFamily = z.infer<typeof componentFamilySchema>;

@@ -1,22 +1,46 @@
 import { z } from 'zod';
-import { blobSchema, idSchema } from './values';
+import { categorySchema } from './category';
+import { blobSchema, idSchema, lengthSchema } from './values';
 
-/** What an element keeps of the IFC entity that it was imported from. */
-export const ifcDataSchema = z.object({
+export const ifcEntitySchema = z.object({
   /** The GlobalId; null for a copy. A field named `globalId` would be taken as a reference. */
   guid: z.string().nullable(),
   /** As the IFC schema spells it, such as `IfcWallStandardCase`. */
   className: z.string(),
+  /** The class that IFC4 has for a generic one of IFC2X3, such as `IfcSanitaryTerminal`. */
+  specificClassName: z.string().optional(),
   name: z.string(),
   typeName: z.string().optional(),
-  /** Of a mesh, which has no type record. */
   typeGuid: z.string().optional(),
-  /** Of the opening that a door or window fills. */
-  openingGuid: z.string().optional(),
+  description: z.string().optional(),
+  objectType: z.string().optional(),
+  /** Mostly the id in the source's application. Absent if it is the element's mark. */
+  tag: z.string().optional(),
   predefinedType: z.string().optional(),
   operationType: z.string().optional(),
   /** Each line of such a chunk is one property set, which any number of elements can share. */
   propertySets: z.array(z.object({ chunkId: idSchema, lineIndices: z.array(z.int()) })),
+});
+export type IfcEntity = z.infer<typeof ifcEntitySchema>;
+
+const ifcProductSchema = ifcEntitySchema.extend({
+  /** Of the assembly or element that aggregates this one. */
+  parentGuid: z.string().optional(),
+  /** The openings that void it. */
+  openings: z.array(ifcEntitySchema).optional(),
+});
+export type IfcProduct = z.infer<typeof ifcProductSchema>;
+
+/** What an element keeps of the IFC entity that it was imported from. A copy has no relations. */
+export const ifcDataSchema = ifcProductSchema.extend({
+  /** Of the opening that a door or window fills. */
+  openingGuid: z.string().optional(),
+  /** Of the imported boundary of a floor or ceiling, which includes its `openings`. */
+  boundaryVertexCount: z.int().optional(),
+  /** The layer set of a mesh. */
+  layers: z.array(z.object({ materialName: z.string(), thickness: lengthSchema })).optional(),
+  /** Innermost first. An assembly has no shape and no record, so each of its parts describes it. */
+  assemblies: z.array(ifcProductSchema).optional(),
 });
 export type IfcData = z.infer<typeof ifcDataSchema>;
 
@@ -47,6 +71,7 @@ export const ifcImportReportSchema = z.object({
   rows: z.array(
     z.object({
       ifcClass: z.string(),
+      category: categorySchema.optional(),
       outcome: z.enum(['editable', 'mesh', 'unread']),
       reason: z
         .enum([
@@ -55,7 +80,10 @@ export const ifcImportReportSchema = z.object({
           'shapeDiffers',
           'hostNotEditable',
           'assembly',
+          'partOfShape',
           'noGeometry',
+          'tooDistant',
+          'incompleteShape',
         ])
         .nullable(),
       count: z.int(),

@@ -42,6 +42,8 @@ export const importSchema = z.object({
   rotation: angleSchema,
   mmPerUnit: z.number().positive(),
   pinned: z.boolean(),
+  /** Of a reference model. */
+  heightOffset: lengthSchema.optional(),
   ifcReport: ifcImportReportSchema.optional(),
   ...underlayFieldsSchema.partial().shape,
 });

@@ -5,6 +5,8 @@ import { angleSchema, blobSchema, colourSchema, idSchema, lengthSchema } from '.
 export const materialSchema = z.object({
   id: idSchema,
   name: z.string(),
+  /** The name in its IFC file, if `name` is that with a number added to make it unique. */
+  ifcName: z.string().optional(),
   class: z.string(),
   description: z.string(),
   cutPattern: z.enum(CUT_PATTERNS),

@@ -8,12 +8,16 @@ export const MAXIMUM_LENGTH_MM = 1e9;
 export const idSchema = z.string().min(1);
 export type Id = string;
 
-/** Millimetres: a decimal string in the file and a number in memory. */
+export function encodeLength(length: number): string {
+  return String(roundLength(length));
+}
+
+/** Millimetres: a decimal string in the file and a number in memory. The only codec; see `encodeLengths`. */
 export const lengthSchema = z.codec(
   // zod encodes a schema with checks twice, and a template literal has none.
   z.templateLiteral([z.string().regex(/^-?\d+(\.\d+)?$/)]),
   z.number().min(-MAXIMUM_LENGTH_MM).max(MAXIMUM_LENGTH_MM),
-  { decode: text => Number(text), encode: length => String(roundLength(length)) },
+  { decode: text => Number(text), encode: encodeLength },
 );
 
 /** Degrees, counterclockwise unless a field states otherwise. */

@@ -1,6 +1,12 @@
 import type { Bounds3 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
-import type { AnyDerivation, ModelChange, ModelReader, ObservableModel } from '../derivation';
+import type {
+  AnyDerivation,
+  ModelChange,
+  ModelReader,
+  ObservableModel,
+  ReadSet,
+} from '../derivation';
 import { createDocument, RecordReader } from '../document';
 import type { Category, Element, ElementOf, Id, RecordEntry, RecordOf, TableName } from '../schema';
 import type { Scope } from './Scope';
@@ -57,8 +63,16 @@ export class ScopedModel extends RecordReader implements ObservableModel {
     return this.root.selectScope(scope);
   }
 
+  isCacheFull(): boolean {
+    return this.root.isCacheFull();
+  }
+
   createTemporaryReader(): ModelReader {
     return this.root.createTemporaryReader().selectScope(this.scope);
+  }
+
+  collectReads(): Job<ReadSet> {
+    return this.root.collectReads();
   }
 
   readInSteps<Value>(readValue: () => Value): Job<Value> {

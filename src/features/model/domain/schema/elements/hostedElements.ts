@@ -28,9 +28,18 @@ export type Door = z.infer<typeof doorSchema>;
 export const windowSchema = fillingSchema.extend({ category: z.literal('window') });
 export type Window = z.infer<typeof windowSchema>;
 
+const recessSchema = z.object({
+  /** The face of the host that is cut, seen along its base line. */
+  side: z.enum(['left', 'right']),
+  depth: lengthSchema,
+});
+export type Recess = z.infer<typeof recessSchema>;
+
 export const openingSchema = elementBaseSchema.extend({
   category: z.literal('opening'),
   ...hostedFields,
+  /** Absent for an opening through the whole thickness. */
+  recess: recessSchema.optional(),
 });
 export type Opening = z.infer<typeof openingSchema>;
 

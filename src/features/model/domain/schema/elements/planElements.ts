@@ -7,6 +7,8 @@ export const roomSchema = elementBaseSchema.extend({
   point: point2Schema,
   name: z.string(),
   number: z.string(),
+  /** Of the IFC space that the room was imported from. Without it, an export ends at the next slab. */
+  sourceExtent: z.object({ baseOffset: lengthSchema, height: lengthSchema }).optional(),
 });
 export type Room = z.infer<typeof roomSchema>;
 

@@ -27,6 +27,8 @@ const footprintRoofSchema = sketchElementSchema.extend({
   slopes: z.array(z.array(angleSchema.nullable())),
   /** One distance in plan for each edge of `boundary`. */
   overhangs: z.array(z.array(lengthSchema)),
+  /** True if a shorter overhang cuts its face back. Otherwise the face drops to the other eaves. */
+  shouldTrimEaves: z.boolean().optional(),
   /** `form`, `slope` and `overhang` give the values of a new edge. */
   form: roofFormSchema,
   slope: angleSchema,
