@@ -14,7 +14,7 @@ import {
   toggleTopAttachment,
 } from '#features/elements/application';
 import { createBeamDraft } from '#features/elements/domain';
-import { findDefinition } from '#features/model/domain';
+import { findDefinition, getPhaseStatus, listPhases } from '#features/model/domain';
 import type { Command, ModelTransform, RecordEntry } from '#features/model/domain';
 import { getViewFrame } from '#features/views/domain';
 import * as geometry from '#shared/domain/geometry';
@@ -120,6 +120,21 @@ export const MODELLING_FACTORIES: Record<string, CommandFactory> = {
       ['wall', 'column'].includes(record.category) && createFooting({ hostId: record.id }),
       createRebar({ hostId: record.id }),
     ]),
+  replaceExisting: () => transaction => {
+    const { model, previous } = transaction;
+    const phaseId = listPhases(model).slice(-1)[0].id;
+    const elementIds = model
+      .searchElements(geometry.INFINITE_BOUNDS, ['roof', 'floor', 'ceiling'])
+      .filter(element => getPhaseStatus(model, element, phaseId) === 'existing')
+      .map(({ id }) => id);
+    modify.setParameter(elementIds, 'overhang', 100)(transaction);
+    const recordChanges = elementIds.map(id => ({
+      table: 'elements' as const,
+      id,
+      before: previous.getRecord('elements', id),
+    }));
+    return modify.replaceExistingElements({ phaseId, elementIds, recordChanges })(transaction);
+  },
   editDatums: (_entry, sampler) => {
     const grid = sampler.pickRecord('grids');
     const levelId = sampler.pickId('levels');

@@ -36,6 +36,7 @@ export * from './getEmbeddingHostId';
 export * from './hosted/createHostedDraft';
 export { getOpeningPlacement, getOpeningRing } from './hosted/getOpeningPlacement';
 export * from './hosted/listHostedElements';
+export { findRecess } from './hosted/recess';
 export type { LineElement } from './line/createLineDefinition';
 export * from './listCountedCategories';
 export * from './mesh';
@@ -46,7 +47,9 @@ export { getAxisRotation, getDraggedRotation } from './placement/pointPlacement'
 export * from './roof';
 export * from './roofWindow/createRoofWindowDraft';
 export { listRoomLabelLines } from './room/buildRoomSymbol';
+export * from './room/cutUnderRoofs';
 export * from './room/createRoomDraft';
+export * from './room/fitRoomLabel';
 export { findDuplicateRoom, findRoomEnclosure, validateRoomPlacement } from './room/roomEnclosure';
 export { validateChordLength } from './sizeRules';
 export { getSketchHandles } from './sketch/getSketchHandles';

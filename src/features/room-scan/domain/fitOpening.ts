@@ -1,5 +1,5 @@
 import { getMaximumBy } from '#shared/domain/collections';
-import { clamp, intersectBounds2, type Bounds2 } from '#shared/domain/geometry';
+import { clamp, getBoundsArea, intersectBounds2, type Bounds2 } from '#shared/domain/geometry';
 
 const MINIMUM_OPENING_SIZE_MM = 200;
 
@@ -9,15 +9,11 @@ const DUPLICATE_AREA_FRACTION = 0.5;
 /** A rectangle in the elevation of a wall: x along its base line, and y above its level. */
 export type WallRectangle = Bounds2;
 
-function getArea({ minX, minY, maxX, maxY }: WallRectangle): number {
-  return Math.max(maxX - minX, 0) * Math.max(maxY - minY, 0);
-}
-
 export function isSameOpening(a: WallRectangle, b: WallRectangle): boolean {
   const overlap = intersectBounds2(a, b);
   return (
     overlap !== undefined &&
-    getArea(overlap) > DUPLICATE_AREA_FRACTION * Math.min(getArea(a), getArea(b))
+    getBoundsArea(overlap) > DUPLICATE_AREA_FRACTION * Math.min(getBoundsArea(a), getBoundsArea(b))
   );
 }
 
@@ -53,6 +49,6 @@ function trimRectangle(rectangle: WallRectangle, obstacle: WallRectangle): WallR
       { ...rectangle, maxY: obstacle.minY },
       { ...rectangle, minY: obstacle.maxY },
     ],
-    getArea,
+    getBoundsArea,
   );
 }

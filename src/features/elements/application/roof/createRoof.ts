@@ -4,6 +4,7 @@ import {
   createExtrusionRoofDraft,
   createFootprintRoofDraft,
   getFormSlopes,
+  isTopRaised,
   listWallsUnderRoof,
   validateSketch,
 } from '../../domain';
@@ -42,10 +43,21 @@ function insertRoof(draft: Roof): Command<Id> {
   };
 }
 
+/** Exterior walls rise to the roof, while partitions are only cut by it. */
 export function attachWallsToRoof(roofId: Id): Command {
-  return ({ model, putRecord }) => {
-    for (const wall of listWallsUnderRoof(model, getElement(model, 'roof', roofId))) {
-      putRecord('elements', { ...wall, attachedTopIds: [...(wall.attachedTopIds ?? []), roofId] });
+  return ({ model, updateRecord }) => {
+    for (const { wall, isPartition } of listWallsUnderRoof(
+      model,
+      getElement(model, 'roof', roofId),
+    )) {
+      updateRecord('elements', wall, draft => {
+        draft.attachedTopIds = [...(wall.attachedTopIds ?? []), roofId];
+        if (isPartition && !isTopRaised(wall)) {
+          draft.isHeightLimited = true;
+        } else {
+          delete draft.isHeightLimited;
+        }
+      });
     }
   };
 }

@@ -1,11 +1,13 @@
 import { getElement, type Command, type Id } from '#features/model/domain';
-import { getIdsAboveWall, isTopAttached } from '../../domain';
+import { getIdsAboveWall, isTopRaised } from '../../domain';
 
-/** Attaches the top of the wall to the roof or floor above it, or detaches it if it is attached. */
+/** Raises the wall to the roof or floor above it, or detaches it if it is raised already. */
 export function toggleTopAttachment(wallId: Id): Command {
-  return ({ model, putRecord }) => {
+  return ({ model, updateRecord }) => {
     const wall = getElement(model, 'wall', wallId);
-    const attachedTopIds = isTopAttached(wall) ? [] : getIdsAboveWall(model, wall);
-    putRecord('elements', { ...wall, attachedTopIds });
+    updateRecord('elements', wall, draft => {
+      draft.attachedTopIds = isTopRaised(wall) ? [] : getIdsAboveWall(model, wall);
+      delete draft.isHeightLimited;
+    });
   };
 }

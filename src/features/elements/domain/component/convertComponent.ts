@@ -13,16 +13,17 @@ export interface ImportedFamily {
   readonly materials: readonly Pick<Material, 'id' | 'colour' | 'opacity'>[];
 }
 
-/** Returns undefined if `component` has no surface, or exceeds the size of a component. */
+/** Returns undefined if `component` has no part, or exceeds the size of a component. */
 export function convertComponent(
-  { name, className, parts }: ImportedComponent,
+  { name, className, attributes, propertySets = [], parts }: ImportedComponent,
   createId: () => Id,
 ): ImportedFamily | undefined {
   const writer = new ChunkWriter(createId);
-  const meshes = parts.flatMap(({ triangles, ...fields }) => {
-    const mesh = writer.addMesh(triangles);
-    return mesh ? { ...fields, mesh, materialId: createId() } : [];
-  });
+  const meshes = parts.map(part => ({
+    ...part,
+    mesh: writer.addMesh(part.mesh),
+    materialId: createId(),
+  }));
   const { minX, minY, minZ, maxX, maxY, maxZ } = calculatePlacedBounds(meshes);
   // A size below the minimum, such as the height of a rug, is raised without scaling the meshes.
   const [width, depth, height] = [maxX - minX, maxY - minY, maxZ - minZ].map(size =>
@@ -42,6 +43,13 @@ export function convertComponent(
       builderName: null,
       ifcBlob: null,
       ifcClassName: className,
+      ifc: {
+        ...attributes,
+        guid: null,
+        className,
+        name,
+        propertySets: writer.addPropertySets(propertySets),
+      },
       instances: meshes.map(mesh => createMeshInstance(mesh, { x: minX, y: minY, z: minZ })),
     },
     chunks: writer.listChunks(),

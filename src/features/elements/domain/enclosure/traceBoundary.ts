@@ -16,6 +16,9 @@ import type { Boundary, BoundaryEdge, BoundarySearch } from './createBoundarySea
 /** Limits each search, so that a trace along a long wall reads only the walls that it passes. */
 const MAXIMUM_STEP_MM = 3000;
 
+/** A mistyped length can make a wall many kilometres long, so the limit doubles in a long trace. */
+const STEPS_PER_DOUBLING = 50;
+
 const RAY_GROWTH_FACTOR = 3;
 
 /** A larger turn is a reversal, which is taken only at the free end of a separator. */
@@ -65,7 +68,8 @@ export function traceBoundary(searchBoundaries: BoundarySearch, incomingRay: Ray
     const { start, direction } = edge;
     const distanceAlong = dot2(direction, subtract2(point, start));
     const origin = addScaled2(start, direction, distanceAlong);
-    const length = Math.min(MAXIMUM_STEP_MM, edge.length - distanceAlong);
+    const limit = MAXIMUM_STEP_MM * 2 ** Math.floor(steps.length / STEPS_PER_DOUBLING);
+    const length = Math.min(limit, edge.length - distanceAlong);
     const segment = [origin, addScaled2(origin, direction, length)];
     boundaries = listNearbyBoundaries(searchBoundaries, segment, boundaries);
     const distance = findJunctionDistance(

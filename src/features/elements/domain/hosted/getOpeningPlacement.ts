@@ -1,8 +1,9 @@
 import { getElement, getLevelElevation } from '#features/model/domain';
-import type { HostedElement, RecordReader } from '#features/model/domain';
+import type { HostedElement, Recess, RecordReader } from '#features/model/domain';
 import { findArc, getCurvePoint, offsetCurve, tessellateCurve } from '#shared/domain/geometry';
 import type { Curve, Ring } from '#shared/domain/geometry';
 import { getWallLayout, type WallLayout } from '../wall/getWallLayout';
+import { findRecess, getCutStrip } from './recess';
 
 /** The position of the rough opening of a door, a window or a wall opening. */
 export interface OpeningPlacement {
@@ -11,6 +12,7 @@ export interface OpeningPlacement {
   readonly centreLine: Curve;
   readonly sillElevation: number;
   readonly headElevation: number;
+  readonly recess?: Recess;
 }
 
 export function getHostLayout(
@@ -37,13 +39,21 @@ export function getOpeningPlacement(
     },
     sillElevation,
     headElevation: sillElevation + element.height,
+    recess: findRecess(element),
   };
 }
 
-/** Returns the opening in plan, counterclockwise, extended by `projection` beyond both faces. */
-export function getOpeningRing({ host, centreLine }: OpeningPlacement, projection = 0): Ring {
+/** Returns the opening in plan, counterclockwise, extended by `projection` beyond each cut face. */
+export function getOpeningRing(
+  { host, centreLine, recess }: OpeningPlacement,
+  projection = 0,
+): Ring {
   const offset = host.thickness / 2 + projection;
-  return tessellateCurve(offsetCurve(centreLine, -offset)).concat(
-    tessellateCurve(offsetCurve(centreLine, offset)).reverse(),
+  const { leftOffset, rightOffset } = getCutStrip(
+    { leftOffset: offset, rightOffset: -offset },
+    recess && { ...recess, depth: recess.depth + projection },
+  );
+  return tessellateCurve(offsetCurve(centreLine, rightOffset)).concat(
+    tessellateCurve(offsetCurve(centreLine, leftOffset)).reverse(),
   );
 }

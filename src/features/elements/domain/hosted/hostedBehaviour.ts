@@ -7,6 +7,7 @@ import {
 } from '#shared/domain/geometry';
 import type { ElementDefinition } from '../ElementDefinition';
 import { getHostLayout, getOpeningPlacement, getOpeningRing } from './getOpeningPlacement';
+import { findRecess, getCutStrip } from './recess';
 import { transformHostedElement } from './transformHostedElement';
 import { validateHostedElement } from './validateHostedElement';
 
@@ -25,7 +26,8 @@ export function followHost(element: HostedElement, transaction: Transaction): vo
 }
 
 function getHostedReferences(element: HostedElement, model: ModelReader): Reference[] {
-  const { curve, leftOffset, rightOffset } = getHostLayout(element, model);
+  const host = getHostLayout(element, model);
+  const { leftOffset, rightOffset } = getCutStrip(host, findRecess(element));
   const createReference = (
     feature: string,
     kind: Reference['kind'],
@@ -34,8 +36,8 @@ function getHostedReferences(element: HostedElement, model: ModelReader): Refere
     feature,
     kind,
     curve: {
-      start: getCurvePoint(curve, element.offsetAlong + offset, rightOffset),
-      end: getCurvePoint(curve, element.offsetAlong + offset, leftOffset),
+      start: getCurvePoint(host.curve, element.offsetAlong + offset, rightOffset),
+      end: getCurvePoint(host.curve, element.offsetAlong + offset, leftOffset),
     },
   });
   return [

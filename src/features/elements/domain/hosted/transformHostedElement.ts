@@ -20,6 +20,7 @@ import {
 } from '#shared/domain/geometry';
 import { getWallLayout } from '../wall/getWallLayout';
 import { getOpeningPlacement } from './getOpeningPlacement';
+import { OPPOSITE_SIDES } from './recess';
 
 export function transformHostedElement(
   draft: Draft<HostedElement>,
@@ -37,8 +38,16 @@ export function transformHostedElement(
 function transformWithHost(draft: Draft<HostedElement>, { plan, offsetZ }: ModelTransform): void {
   draft.offsetAlong *= Math.hypot(plan.a, plan.b);
   draft.sillHeight += offsetZ;
-  if (draft.category !== 'opening' && isReflection(plan)) {
+  if (isReflection(plan)) {
+    flipSide(draft);
+  }
+}
+
+function flipSide(draft: Draft<HostedElement>): void {
+  if (draft.category !== 'opening') {
     draft.isFacingFlipped = !draft.isFacingFlipped;
+  } else if (draft.recess) {
+    draft.recess.side = OPPOSITE_SIDES[draft.recess.side];
   }
 }
 
@@ -61,12 +70,13 @@ function transformWithoutHost(
   draft.levelId = host.levelId;
   draft.sillHeight = sillElevation - getLevelElevation(model, host.levelId);
   draft.offsetAlong = projectOntoCurve(curve, centre).distanceAlong;
+  const tangent = getCurveTangent(curve, draft.offsetAlong);
+  const isReversed = dot2(tangent, subtract2(centreLine.end, centreLine.start)) < 0;
   if (draft.category !== 'opening') {
-    const tangent = getCurveTangent(curve, draft.offsetAlong);
-    const isReversed = dot2(tangent, subtract2(centreLine.end, centreLine.start)) < 0;
-    const hasChangedSide = isReversed !== isReflection(plan);
     draft.isHandFlipped = draft.isHandFlipped !== isReversed;
-    draft.isFacingFlipped = draft.isFacingFlipped !== hasChangedSide;
+  }
+  if (isReversed !== isReflection(plan)) {
+    flipSide(draft);
   }
 }
 

@@ -1,7 +1,6 @@
 import { MAXIMUM_CHUNK_LENGTH } from '#features/model/domain';
 import type { Id, IfcData, RecordOf } from '#features/model/domain';
-import type { MeshSolid, TriangleMesh } from '#shared/domain/geometry';
-import { getMeshSolid } from './getMeshSolid';
+import type { MeshSolid } from '#shared/domain/geometry';
 import { encodeMesh } from './meshText';
 import { encodePropertySet, type PropertySet } from './propertySets';
 
@@ -24,21 +23,16 @@ interface LineLocation {
 export class ChunkWriter {
   private readonly meshChunks: RecordOf<'chunks'>[] = [];
   private readonly meshesByText = new Map<string, StoredMesh>();
-  private readonly meshesByTriangles = new Map<TriangleMesh, StoredMesh>();
+  private readonly meshesBySource = new Map<MeshSolid, StoredMesh>();
   private readonly propertyChunks: PropertyChunk[] = [];
   private readonly locationsByLine = new Map<string, LineLocation>();
   private readonly locationsBySet = new Map<PropertySet, LineLocation[]>();
 
   constructor(private readonly createId: () => Id) {}
 
-  /** Returns undefined if no triangle has an area. */
-  addMesh(triangles: TriangleMesh): StoredMesh | undefined {
-    const mesh = getMeshSolid(triangles);
-    if (mesh.solid.faces.length === 0) {
-      return undefined;
-    }
-    const storedMesh = this.meshesByTriangles.get(triangles) ?? this.addSolid(mesh);
-    this.meshesByTriangles.set(triangles, storedMesh);
+  addMesh(mesh: MeshSolid): StoredMesh {
+    const storedMesh = this.meshesBySource.get(mesh) ?? this.addSolid(mesh);
+    this.meshesBySource.set(mesh, storedMesh);
     return storedMesh;
   }
 

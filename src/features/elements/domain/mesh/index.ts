@@ -1,6 +1,5 @@
 export * from './ChunkWriter';
 export * from './createMeshElement';
-export * from './getMeshSolid';
 export * from './getRepresentedCategory';
 export * from './ImportedComponent';
 export { listWorldInstances, listWorldSwings } from './meshGeometry';

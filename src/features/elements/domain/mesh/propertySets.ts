@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAXIMUM_CHUNK_LENGTH, parameterValueSchema } from '#features/model/domain';
-import type { Id, IfcData, ModelReader } from '#features/model/domain';
+import type { Id, IfcEntity, ModelReader } from '#features/model/domain';
 
 export interface PropertySet {
   readonly name: string;
@@ -42,7 +42,7 @@ function truncateText(_key: string, value: unknown): unknown {
 }
 
 /** Omits a set whose line is damaged. */
-export function readPropertySets(model: ModelReader, { propertySets }: IfcData): PropertySet[] {
+export function readPropertySets(model: ModelReader, { propertySets }: IfcEntity): PropertySet[] {
   return propertySets.flatMap(({ chunkId, lineIndices }) => {
     const lines = model.derive(splitChunkLines, chunkId);
     return lineIndices.flatMap(index => decodePropertySet(lines[index]) ?? []);

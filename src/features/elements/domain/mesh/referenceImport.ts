@@ -9,6 +9,7 @@ import type {
 } from '#features/model/domain';
 import {
   addScaled2,
+  addZ,
   convertToRadians,
   createRotation,
   createTranslation,
@@ -35,12 +36,24 @@ const OFFSET_PARAMETERS = (['x', 'y'] as const).map((axis): NumberParameter<Impo
   },
 }));
 
+const HEIGHT_OFFSET_PARAMETER: NumberParameter<ImportRecord> = {
+  key: 'offset.z',
+  labelKey: 'meshes:reference.offset.z',
+  group: 'constraints',
+  kind: 'length',
+  isAvailable: ({ kind }) => kind === 'ifc',
+  getValue: ({ heightOffset = 0 }) => heightOffset,
+  setValue: (draft, value) => {
+    draft.heightOffset = value;
+  },
+};
+
 /** The mesh elements of a reference are always pinned, and move or go only with this record. */
 export const importDefinition: RecordDefinition<ImportRecord> = {
   labelKey: 'meshes:reference.name',
-  parameters: [PINNED_PARAMETER, ...OFFSET_PARAMETERS, ROTATION_PARAMETER],
-  getPinnedPoints: ({ origin, rotation }) => [
-    origin,
+  parameters: [PINNED_PARAMETER, ...OFFSET_PARAMETERS, HEIGHT_OFFSET_PARAMETER, ROTATION_PARAMETER],
+  getPinnedPoints: ({ origin, rotation, heightOffset = 0 }) => [
+    addZ(origin, heightOffset),
     addScaled2(origin, getPlacementAxis({ point: origin, rotation }), ROTATION_HANDLE_DISTANCE_MM),
   ],
   isPinIgnored: ({ id }, { model }) => !model.findRecord('imports', id),
@@ -72,6 +85,7 @@ export function followImport(element: MeshElement, transaction: Transaction): vo
   const level = model.findRecord('levels', levelId);
   transaction.updateRecord('elements', element, draft => {
     draft.heightOffset -= level ? level.elevation - getLevelElevation(previous, levelId) : 0;
+    draft.heightOffset += (after.heightOffset ?? 0) - (before.heightOffset ?? 0);
     if (after.rotation !== before.rotation) {
       const angle = convertToRadians(after.rotation - before.rotation);
       transformPlacement(draft, createRotation(before.origin, angle));

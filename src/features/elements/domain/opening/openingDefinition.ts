@@ -1,4 +1,4 @@
-import type { Opening } from '#features/model/domain';
+import { isElementInScope, type Opening } from '#features/model/domain';
 import { createPolylines, DASH_PATTERNS, type Primitive } from '#shared/domain/display-list';
 import { offsetCurve, POINT_TOLERANCE_MM, tessellateCurve } from '#shared/domain/geometry';
 import { createSymbolStroke } from '../createSymbolStroke';
@@ -8,29 +8,48 @@ import { getHostedHandles } from '../hosted/getHostedHandles';
 import { getOpeningPlacement } from '../hosted/getOpeningPlacement';
 import { HOSTED_BEHAVIOUR } from '../hosted/hostedBehaviour';
 import { HOSTED_PARAMETERS } from '../hosted/hostedParameters';
+import { listHostedElements } from '../hosted/listHostedElements';
 import { COMMENTS_PARAMETER } from '../parameters';
+import { RECESS_PARAMETERS } from './recessParameters';
+
+/** Tells whether the plan cuts a door or window within the width of `opening`. */
+function hasCutFilling(opening: Opening, { model, cutElevation }: PlanSymbolContext): boolean {
+  return listHostedElements(model, opening.hostWallId).some(
+    other =>
+      other.category !== 'opening' &&
+      Math.abs(other.offsetAlong - opening.offsetAlong) < opening.width / 2 &&
+      isElementInScope(model, other) &&
+      isOpeningCut(getOpeningPlacement(other, model), cutElevation),
+  );
+}
 
 /** Dashes the wall above the opening. A ceiling plan shows that wall itself. */
 function buildOpeningSymbol(opening: Opening, context: PlanSymbolContext): Primitive[] {
   const { model, view, cutElevation } = context;
   const placement = getOpeningPlacement(opening, model);
-  if (!isOpeningCut(placement, cutElevation)) {
-    return buildUncutSymbol(placement, context);
-  }
-  const { host, centreLine, headElevation } = placement;
-  if (view.kind === 'ceilingPlan' || headElevation > host.topElevation - POINT_TOLERANCE_MM) {
+  const { host, centreLine, sillElevation, headElevation, recess } = placement;
+  if (recess && hasCutFilling(opening, context)) {
     return [];
   }
-  const faceLines = [-host.thickness / 2, host.thickness / 2].map(offset =>
-    tessellateCurve(offsetCurve(centreLine, offset)),
-  );
+  const isAtTop = headElevation > host.topElevation - POINT_TOLERANCE_MM;
+  if (!isOpeningCut(placement, cutElevation)) {
+    const isAtBase = sillElevation < host.baseElevation + POINT_TOLERANCE_MM;
+    const isSlabRebate = recess && (isAtTop || isAtBase) && opening.width > host.length / 2;
+    return isSlabRebate ? [] : buildUncutSymbol(placement, context);
+  }
+  if (view.kind === 'ceilingPlan' || isAtTop) {
+    return [];
+  }
+  const faceOffsets = { right: -host.thickness / 2, left: host.thickness / 2 };
+  const cutOffsets = recess ? [faceOffsets[recess.side]] : Object.values(faceOffsets);
+  const faceLines = cutOffsets.map(offset => tessellateCurve(offsetCurve(centreLine, offset)));
   return [createPolylines(faceLines, createSymbolStroke(view, 'fine', DASH_PATTERNS.dashed))];
 }
 
 export const openingDefinition: ElementDefinition<Opening> = {
   ...HOSTED_BEHAVIOUR,
   labelKey: 'elements:categories.opening',
-  parameters: [...HOSTED_PARAMETERS, COMMENTS_PARAMETER],
+  parameters: [...HOSTED_PARAMETERS, ...RECESS_PARAMETERS, COMMENTS_PARAMETER],
   getHandles: getHostedHandles,
   buildPlanSymbol: buildOpeningSymbol,
 };

@@ -1,6 +1,14 @@
-import { canElementsCoexist, type ElementBase, type RecordReader } from '#features/model/domain';
+import {
+  canElementsCoexist,
+  getPhaseOrder,
+  type ElementBase,
+  type RecordReader,
+} from '#features/model/domain';
 
-/** Tells whether an edit may drag `neighbour` along. Editing an option never changes the main model. */
+/**
+ * Tells whether an edit may drag `neighbour` along. Editing an option never changes the main model,
+ * and editing new work never changes an earlier phase.
+ */
 export function canFollowEdit(
   records: RecordReader,
   neighbour: ElementBase,
@@ -8,6 +16,8 @@ export function canFollowEdit(
 ): boolean {
   return (
     (edited.designOptionId === null || edited.designOptionId === neighbour.designOptionId) &&
+    getPhaseOrder(records, neighbour.phaseCreatedId) >=
+      getPhaseOrder(records, edited.phaseCreatedId) &&
     canElementsCoexist(records, neighbour, edited)
   );
 }

@@ -1,6 +1,6 @@
 export { findProfileFault, getProfileAxis } from './extrusion/extrusionGeometry';
 export { getWorkPlaneFields, listWorkPlanes } from './extrusion/workPlane';
-export { getFootprintEdges, getOrientedEdges } from './footprint/footprintEdges';
+export { getFootprintEdges, getOrientedEdges, listEaveOverhangs } from './footprint/footprintEdges';
 export * from './footprint/getFormSlopes';
 export { validateOverhang, validateRoofSlope } from './footprint/validateFootprintRoof';
 export { getRoofFaces } from './getRoofFaces';

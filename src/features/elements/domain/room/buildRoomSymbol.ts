@@ -1,17 +1,13 @@
 import type { ModelReader, Room, View } from '#features/model/domain';
 import { TEXT_SIZES, type Primitive, type TextContext } from '#shared/domain/display-list';
-import { calculateBounds2, type Point2, type Region } from '#shared/domain/geometry';
-import { layOutText, measureText, wrapText, type TextLayout } from '#shared/domain/text';
+import { INFINITE_BOUNDS, type Point2, type Region } from '#shared/domain/geometry';
+import { layOutText } from '#shared/domain/text';
 import type { PlanSymbolContext } from '../ElementDefinition';
+import { findClearBounds, fitRoomLabel, type RoomLabelLine } from './fitRoomLabel';
 import { findDuplicateRoom, findRoomEnclosure } from './roomEnclosure';
 
-/** In paper mm. */
-const LINE_PITCH = 3.6;
-
-type LabelLine = Pick<TextLayout, 'text' | 'weight' | 'colour'>;
-
 /** Grey text is illegible on a shaded or textured floor. */
-export function getAreaColour(style: View['style']): LabelLine['colour'] {
+export function getAreaColour(style: View['style']): RoomLabelLine['colour'] {
   return style === 'hidden' ? 'muted' : 'ink';
 }
 
@@ -20,9 +16,9 @@ export function listRoomLabelLines(
   model: ModelReader,
   text: TextContext,
   style: View['style'],
-): LabelLine[] {
+): RoomLabelLine[] {
   const enclosure = findRoomEnclosure(model, room.id);
-  const lines: LabelLine[] = [
+  const lines: RoomLabelLine[] = [
     { text: room.name, weight: 'semiBold' },
     enclosure
       ? { text: text.formatArea(enclosure.area), colour: getAreaColour(style) }
@@ -39,30 +35,22 @@ export function buildRoomSymbol(room: Room, { model, view, text }: PlanSymbolCon
     return [];
   }
   const lines = listRoomLabelLines(room, model, text, view.style);
-  return layOutRoomLabel(lines, room.point, view.scale, findRoomEnclosure(model, room.id)?.region);
+  const region = findRoomEnclosure(model, room.id)?.region;
+  return layOutRoomLabel(lines, room.point, view.scale, region, room.number);
 }
 
-/** The name wraps at the width of `region`, so that it does not run into the next room's label. */
+/** The label stays within `region`. Where its lines cannot, it shows only `number`, or else the name. */
 export function layOutRoomLabel(
-  [name, ...otherLines]: readonly LabelLine[],
+  lines: readonly RoomLabelLine[],
   point: Point2,
   scale: number,
   region: Region | undefined,
+  number = '',
 ): Primitive[] {
-  const bounds = region && calculateBounds2(region[0]);
-  const isWithinWidth = (line: string): boolean =>
-    !bounds ||
-    measureText(line.trim(), 'Inter-SemiBold') * TEXT_SIZES.normal * scale <=
-      bounds.maxX - bounds.minX;
-  const nameLines = isWithinWidth(name.text) ? [name.text] : wrapText(name.text, isWithinWidth);
-  return [...nameLines.map(text => ({ ...name, text })), ...otherLines].flatMap((line, index) =>
-    layOutText({
-      ...line,
-      position: { x: point.x, y: point.y + (nameLines.length / 2 - index) * LINE_PITCH * scale },
-      size: TEXT_SIZES.normal,
-      scale,
-      alignment: 'centre',
-      verticalAlignment: 'middle',
-    }),
+  const shortLine = { ...lines[0], text: number || lines[0].text };
+  const bounds = (region && findClearBounds(region, point)) ?? INFINITE_BOUNDS;
+  const label = { lines, shortLine, centre: point, size: TEXT_SIZES.normal, scale };
+  return fitRoomLabel(label, bounds).flatMap(line =>
+    layOutText({ ...line, scale, alignment: 'centre', verticalAlignment: 'middle' }),
   );
 }

@@ -43,9 +43,14 @@ export function isTopAttached({ attachedTopIds = [] }: Wall): boolean {
   return attachedTopIds.length > 0;
 }
 
+/** False if the wall's own top applies, even if an attached roof cuts it. */
+export function isTopRaised(wall: Wall): boolean {
+  return isTopAttached(wall) && !wall.isHeightLimited;
+}
+
 export function getWallLayout(wall: Wall, records: RecordReader): WallLayout {
   const layout = getUnattachedLayout(wall, records);
-  return isTopAttached(wall)
+  return isTopRaised(wall)
     ? { ...layout, topElevation: getAttachedTopElevation(wall, layout, records) }
     : layout;
 }

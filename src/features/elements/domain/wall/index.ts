@@ -1,8 +1,10 @@
-export type { Prism } from './cells';
+export { subtractPrisms, type Prism } from './cells';
 export * from './createWallDraft';
+export * from './geometry/findUnmergedWallSolids';
 export * from './geometry/getWallFootprint';
 export * from './getWallLayout';
 export { MINIMUM_WALL_SIZE_MM, validateWall } from './validateWall';
+export { getUnderside } from './attachment/topFaces';
 export { getIdsAboveWall } from './attachment/wallAttachment';
 export * from './geometry/isWallCovered';
 export * from './wallErrors';

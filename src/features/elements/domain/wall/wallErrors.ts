@@ -2,6 +2,7 @@ import { createRuleErrorFactory } from '#shared/domain/errors';
 
 export const createWallError = createRuleErrorFactory<
   | 'arcRadiusTooSmall'
+  | 'recessDepthOutOfRange'
   | 'splitAtOpening'
   | 'wallAlreadyPlaced'
   | 'wallHidden'

@@ -3,7 +3,7 @@ import { MAXIMUM_CHUNK_LENGTH } from '#features/model/domain';
 import { isElementVisible } from '#features/views/domain';
 import { createTranslation } from '#shared/domain/geometry';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
-import { addMeshElement, WEDGE_TRIANGLES } from '#test/builders/meshes';
+import { addMeshElement, WEDGE_MESH } from '#test/builders/meshes';
 import { ChunkWriter, getElementGeometry, readPropertySets, sumSolidVolumes } from '../../domain';
 
 const COMMON_SET = {
@@ -70,7 +70,7 @@ describe('ChunkWriter', () => {
     let idCount = 0;
     const writer = new ChunkWriter(() => `chunk-${++idCount}`);
     const addContent = () => [
-      writer.addMesh(WEDGE_TRIANGLES).chunkIds,
+      writer.addMesh(WEDGE_MESH).chunkIds,
       writer.addPropertySets([COMMON_SET]),
     ];
 

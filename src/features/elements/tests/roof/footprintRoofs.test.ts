@@ -118,6 +118,23 @@ describe('a footprint roof', () => {
     expect(getPlanAreaM2(model, roofId)).toBeCloseTo(10.5 * 6.5, 6);
   });
 
+  it.each([
+    { shouldTrimEaves: true, ridgeEnd: [3000, 3000, 3000] },
+    { shouldTrimEaves: false, ridgeEnd: [2750, 3250, 3250] },
+  ])(
+    'has its ridge at $ridgeEnd if one eave has no overhang and shouldTrimEaves is $shouldTrimEaves',
+    ({ shouldTrimEaves, ridgeEnd }) => {
+      const overhangs = [[0, 500, 500, 500]];
+      const { model, roofId } = createRoofModel([RECTANGLE], {
+        slope: 45,
+        overhangs,
+        shouldTrimEaves,
+      });
+
+      expect(listRoofVertices(model, roofId)).toContainEqual(ridgeEnd);
+    },
+  );
+
   it('is flat if every edge is a gable', () => {
     const { model, roofId } = createRoofModel([L_SHAPE], { form: 'flat' });
 

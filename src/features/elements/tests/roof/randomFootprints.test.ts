@@ -75,11 +75,26 @@ const hippedFootprints = footprints.map(({ boundary, slopes }) => ({
   slopes: slopes.map(loop => loop.map(slope => slope ?? 55)),
 }));
 
+const trimmedFootprints = footprints.map(footprint => ({
+  ...footprint,
+  overhangs: footprint.slopes.map(loop => loop.map((_, index) => (index % 3 === 0 ? 0 : 400))),
+  shouldTrimEaves: true,
+}));
+
+function expectClosedSolids(model, roofId) {
+  const solids = getElementGeometry(model, roofId).solids.map(({ solid }) => solid);
+
+  expect(solids.every(solid => isClosedSolid(solid) && getSolidVolume(solid) > 0)).toBe(true);
+}
+
 function checkRoofs(overhang, check, arbitrary = footprints) {
   fc.assert(
-    fc.property(arbitrary, ({ boundary, slopes }) => {
+    fc.property(arbitrary, ({ boundary, ...fields }) => {
       const editor = createTestEditor(createTestDocument({ elementTypes: [LAYERED_TYPE] }));
-      check(editor.model, addRoof(editor, boundary, { slopes, overhang, typeId: LAYERED_TYPE.id }));
+      check(
+        editor.model,
+        addRoof(editor, boundary, { ...fields, overhang, typeId: LAYERED_TYPE.id }),
+      );
     }),
     { numRuns: RUN_COUNT, endOnFailure: true },
   );
@@ -110,10 +125,10 @@ describe('a roof on a random footprint', () => {
   );
 
   it.each([0, 400])('consists of closed solids with an overhang of %d', overhang => {
-    checkRoofs(overhang, (model, roofId) => {
-      const solids = getElementGeometry(model, roofId).solids.map(({ solid }) => solid);
+    checkRoofs(overhang, expectClosedSolids);
+  });
 
-      expect(solids.every(solid => isClosedSolid(solid) && getSolidVolume(solid) > 0)).toBe(true);
-    });
+  it('consists of closed solids if some eaves are trimmed', () => {
+    checkRoofs(400, expectClosedSolids, trimmedFootprints);
   });
 });

@@ -28,6 +28,15 @@ function createEnclosedEditor() {
   return { editor, wallIds: addWallRectangle(editor, [-100, -100], [4100, 5100]) };
 }
 
+describe('a room whose walls are 100 km long', () => {
+  it('has the area between their interior faces', () => {
+    const editor = createTestEditor();
+    addWallRectangle(editor, [-100, -100], [1e8 + 100, 5100]);
+
+    expect(getAreaM2(editor, [1000, 1000])).toBeCloseTo(100_000 * 5);
+  });
+});
+
 describe.each([
   ['at the origin', createPlacement(0, 0)],
   ['rotated by 17°', createPlacement(17, 0)],

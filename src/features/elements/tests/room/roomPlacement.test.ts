@@ -76,6 +76,24 @@ describe('the label of a room', () => {
     ]);
   });
 
+  it('runs along a room that is too narrow for its name', () => {
+    const { editor } = createTwoSpaces();
+    addWallRectangle(editor, [20_000, 0], [21_000, 4000]);
+
+    const roomId = addRoom(editor, [20_500, 2000], { name: 'Passageway' });
+
+    expect(buildPlanSymbol(editor, roomId)[0].rotation).toBeCloseTo(Math.PI / 2);
+  });
+
+  it('moves off the wall that its point is next to', () => {
+    const { editor } = createTwoSpaces();
+    addWallRectangle(editor, [20_000, 0], [24_000, 4000]);
+
+    const roomId = addRoom(editor, [20_150, 2000]);
+
+    expect(buildPlanSymbol(editor, roomId)[1].position.x).toBeGreaterThan(20_100);
+  });
+
   it('says "Not enclosed" outside the walls', () => {
     const { editor } = createTwoSpaces();
 

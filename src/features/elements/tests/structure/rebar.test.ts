@@ -2,7 +2,7 @@ import { copyRecords, setElementType, setParameter } from '#features/editor/appl
 import { createTranslation, getBoundsCorners, getSolidVolume } from '#shared/domain/geometry';
 import { findRefusalCode } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
-import { addSlab, addWindow, getParameterValue } from '#test/builders/elements';
+import { addOpening, addSlab, addWindow, getParameterValue } from '#test/builders/elements';
 import { isClosedSolid } from '#test/assertions/isClosedSolid';
 import { addBeam, addColumn, addFooting, addRebar, getSolidBounds } from '#test/builders/structure';
 import { addWall } from '#test/builders/walls';
@@ -110,6 +110,16 @@ describe('reinforcement', () => {
     addWindow(editor, wallId, 2500);
 
     expect(getValue(id, 'totalLength')).toBeCloseTo(3 * 4940 - 1260, 0);
+  });
+
+  it('keeps its cover around a niche', () => {
+    const wallId = HOSTS.wall();
+    const id = addRebar(editor, wallId, { count: 3, faces: 'top' });
+    const recess = { side: 'right', depth: 50 };
+
+    addOpening(editor, wallId, 2500, { width: 1000, height: 1000, sillHeight: 1000, recess });
+
+    expect(getValue(id, 'totalLength')).toBeCloseTo(3 * 4940 - 1060, 0);
   });
 
   it.each([

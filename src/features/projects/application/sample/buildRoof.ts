@@ -1,4 +1,10 @@
-import { createFootprintRoof, insertRoofElement } from '#features/elements/application';
+import {
+  createFootprintRoof,
+  insertRoofElement,
+  toggleTopAttachment,
+} from '#features/elements/application';
+import { isTopRaised } from '#features/elements/domain';
+import { INFINITE_BOUNDS } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import {
   EAST_BAY_X,
@@ -33,7 +39,7 @@ const ROOF_ELEMENTS = [
   ...[1280, 3600, MIDDLE_BAY_X].map(x => ({ ...ROOF_WINDOW, point: { x, y: 7400 } })),
 ];
 
-export function* buildRoof({ upperFloor: storey }: SampleHouse): Job<void> {
+export function* buildRoof({ editor, upperFloor: storey }: SampleHouse): Job<void> {
   const hostId = storey.runCommand(
     createFootprintRoof({
       levelId: storey.levelId,
@@ -43,6 +49,13 @@ export function* buildRoof({ upperFloor: storey }: SampleHouse): Job<void> {
       slope: ROOF_SLOPE,
     }),
   );
+  // The bedrooms have no ceilings, so their partitions rise to the roof.
+  for (const wall of editor.model.searchElements(INFINITE_BOUNDS, ['wall'])) {
+    if (wall.levelId === storey.levelId && !isTopRaised(wall)) {
+      yield;
+      storey.runCommand(toggleTopAttachment(wall.id));
+    }
+  }
   for (const element of ROOF_ELEMENTS) {
     yield;
     storey.runCommand(insertRoofElement({ ...element, hostId }));

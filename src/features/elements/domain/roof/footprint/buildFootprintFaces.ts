@@ -10,26 +10,39 @@ import {
   getPlaneZ,
   getTotalArea,
   getTotalLoopLength,
+  intersectRegions,
   POINT_TOLERANCE_MM,
   scale2,
   subtractPlanes,
 } from '#shared/domain/geometry';
 import type { Region } from '#shared/domain/geometry';
 import { createRoofError } from '../roofErrors';
-import { createSharedEdgeFinder, mergeRegions, type RoofFace } from '../RoofFace';
+import {
+  createSharedEdgeFinder,
+  FACE_TOLERANCE_MM,
+  mergeRegions,
+  simplifyRegions,
+  type RoofFace,
+} from '../RoofFace';
 import { sweepWavefront } from '../skeleton/sweepWavefront';
 import type { Footprint } from './footprintEdges';
-import { getEaveOutline, type EaveEdge, type EaveOutline } from './getEaveOutline';
+import {
+  findUntrimmedOutline,
+  getEaveOutline,
+  type EaveEdge,
+  type EaveOutline,
+} from './getEaveOutline';
 
 /** Events that are about one tolerance apart can be misjudged. Another tolerance separates them. */
 const SWEEP_TOLERANCES_MM = [0.01, 0.07, 0.002, 0.4];
 
 /**
- * Returns faces that cover the outline once. All eaves are level, as a continuous gutter needs, and
- * the lowest face is at a z of 0 where it crosses the boundary.
+ * Returns faces that cover the outline once. Untrimmed eaves are level, as a continuous gutter needs,
+ * and the lowest face is at a z of 0 where it crosses the boundary.
  */
 export function buildFootprintFaces(footprint: Footprint): RoofFace[] {
-  const outline = getEaveOutline(footprint);
+  const untrimmedOutline = findUntrimmedOutline(footprint);
+  const outline = untrimmedOutline ?? getEaveOutline(footprint);
   const faces = findOutlineFaces(outline, getEaveZ(outline));
   if (!faces) {
     throw createRoofError(
@@ -37,7 +50,16 @@ export function buildFootprintFaces(footprint: Footprint): RoofFace[] {
       `slopes ${JSON.stringify(footprint.slopes)} give no faces that cover the boundary`,
     );
   }
-  return faces;
+  return untrimmedOutline ? trimFaces(faces, getEaveOutline(footprint).regions) : faces;
+}
+
+function trimFaces(faces: readonly RoofFace[], regions: readonly Region[]): RoofFace[] {
+  return faces.flatMap(face =>
+    simplifyRegions(intersectRegions([face.region], regions), FACE_TOLERANCE_MM).map(region => ({
+      ...face,
+      region,
+    })),
+  );
 }
 
 export function findOutlineFaces(outline: EaveOutline, eaveZ: number): RoofFace[] | undefined {

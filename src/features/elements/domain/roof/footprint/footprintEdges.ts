@@ -9,7 +9,10 @@ import {
 import type { Curve } from '#shared/domain/geometry';
 import type { Sketch } from '../../sketch/validateSketch';
 
-export type Footprint = Pick<FootprintRoof, 'boundary' | 'slopes' | 'overhangs'>;
+export type Footprint = Pick<
+  FootprintRoof,
+  'boundary' | 'slopes' | 'overhangs' | 'shouldTrimEaves'
+>;
 
 export interface FootprintEdge extends Curve {
   /** In degrees; null for a gable. */
@@ -26,6 +29,14 @@ export function getFootprintEdges({ boundary, slopes, overhangs }: Footprint): F
       overhang: overhangs[loopIndex][index],
     })),
   );
+}
+
+/** Returns the distinct overhangs of the sloped edges. */
+export function listEaveOverhangs(footprint: Footprint): number[] {
+  const eaves = getFootprintEdges(footprint)
+    .flat()
+    .filter(edge => edge.slope !== null);
+  return Array.from(new Set(eaves.map(eave => eave.overhang)));
 }
 
 /** Returns 1 if the sketched area is on the left of the loop, and -1 if it is on the right. */

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { roofFormSchema } from '#features/model/domain';
 import type { FootprintRoof, ParameterDescriptor } from '#features/model/domain';
 import { createLengthFieldParameter } from '../../parameters';
+import { listEaveOverhangs } from './footprintEdges';
 import { getFormSlopes } from './getFormSlopes';
 
 const MIXED_CHOICE = { value: 'mixed', labelKey: 'roofs:mixed' };
@@ -57,6 +58,17 @@ export const FOOTPRINT_PARAMETERS: readonly ParameterDescriptor<FootprintRoof>[]
         overhangs.map(overhang => (overhang === draft.overhang ? newOverhang : overhang)),
       );
       draft.overhang = newOverhang;
+    },
+  },
+  {
+    key: 'hasLevelEaves',
+    labelKey: 'roofs:parameters.hasLevelEaves',
+    group: 'dimensions',
+    kind: 'boolean',
+    isAvailable: roof => listEaveOverhangs(roof).length > 1,
+    getValue: roof => !roof.shouldTrimEaves,
+    setValue: (draft, hasLevelEaves) => {
+      draft.shouldTrimEaves = !hasLevelEaves;
     },
   },
 ];

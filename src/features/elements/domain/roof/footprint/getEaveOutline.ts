@@ -13,7 +13,13 @@ import {
 import type { Curve, Point2, Region } from '#shared/domain/geometry';
 import { getSketchRegions } from '../../sketch/sketchGeometry';
 import { FACE_TOLERANCE_MM, mergeRegions } from '../RoofFace';
-import { getOrientedEdges, type Footprint, type FootprintEdge } from './footprintEdges';
+import {
+  getFootprintEdges,
+  getOrientedEdges,
+  listEaveOverhangs,
+  type Footprint,
+  type FootprintEdge,
+} from './footprintEdges';
 
 /** A straight edge that has the roof on its left. */
 export interface EaveEdge extends FootprintEdge {
@@ -42,6 +48,18 @@ export function getEaveOutline(footprint: Footprint): EaveOutline {
     regions,
     loops: regions.flat().map(ring => getLoopCurves(ring).flatMap(edge => matchEaves(edge, eaves))),
   };
+}
+
+/** Returns the outline that the faces slope down to, if some eaves are cut back from it. */
+export function findUntrimmedOutline(footprint: Footprint): EaveOutline | undefined {
+  const eaveOverhangs = footprint.shouldTrimEaves ? listEaveOverhangs(footprint) : [];
+  if (eaveOverhangs.length < 2) {
+    return undefined;
+  }
+  const overhangs = getFootprintEdges(footprint).map(edges =>
+    edges.map(edge => (edge.slope === null ? edge.overhang : Math.max(...eaveOverhangs))),
+  );
+  return getEaveOutline({ ...footprint, overhangs });
 }
 
 function splitIntoChords({ slope, overhang, ...curve }: FootprintEdge): EaveEdge[] {

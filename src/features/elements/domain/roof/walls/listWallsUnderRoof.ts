@@ -17,15 +17,19 @@ import { getWallBand } from '../../wall/attachment/getWallBand';
 import { listFacesAbove } from '../../wall/attachment/topFaces';
 import { getRoofFaces } from '../getRoofFaces';
 import { getFaceBounds } from '../RoofFace';
+import { isPartition, SAMPLE_RATIOS } from './isPartition';
 
 /** A wall that ends farther below the eaves does not carry the roof. */
 const MAXIMUM_GAP_MM = 1500;
 
-/** Fractions of a wall's length. They avoid its ends, which lie inside other walls. */
-const SAMPLE_RATIOS = [0.15, 0.5, 0.85];
-
-/** Returns the walls within the roof's outline that have no wall, floor or roof between them and it. */
-export function listWallsUnderRoof(model: ModelReader, roof: Roof): Wall[] {
+/**
+ * Returns the walls within the roof's outline that have no wall, floor or roof between them and it.
+ * A partition is included only if it would pass through the roof.
+ */
+export function listWallsUnderRoof(
+  model: ModelReader,
+  roof: Roof,
+): { wall: Wall; isPartition: boolean }[] {
   const faces = getRoofFaces(roof, model);
   const regions =
     roof.shape === 'footprint' ? getSketchRegions(roof.boundary) : faces.map(face => face.region);
@@ -33,7 +37,20 @@ export function listWallsUnderRoof(model: ModelReader, roof: Roof): Wall[] {
   const bounds = getFaceBounds(faces);
   return model
     .searchElements({ ...bounds, minZ: bounds.minZ - MAXIMUM_GAP_MM }, ['wall'])
-    .filter(wall => isWithinOutline(model, wall, outline) && isDirectlyBelow(model, wall, roof));
+    .filter(wall => isWithinOutline(model, wall, outline) && isDirectlyBelow(model, wall, roof))
+    .map(wall => ({ wall, isPartition: isPartition(model, wall, outline) }))
+    .filter(entry => !entry.isPartition || isPiercingRoof(model, entry.wall, roof));
+}
+
+function isPiercingRoof(model: ModelReader, wall: Wall, roof: Roof): boolean {
+  const layout = getWallLayout(wall, model);
+  const faces = listFacesAbove(
+    roof,
+    model,
+    getWallBand(layout, 0, layout.length),
+    layout.baseElevation,
+  );
+  return getFaceBounds(faces).minZ < layout.topElevation - JOIN_TOLERANCE_MM;
 }
 
 function isWithinOutline(model: ModelReader, wall: Wall, outline: readonly Region[]): boolean {

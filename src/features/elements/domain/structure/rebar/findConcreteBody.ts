@@ -26,11 +26,13 @@ import {
   offsetCurve,
   projectOntoCurve,
   tessellateCurve,
+  subtractRegions,
   weldRegions,
 } from '#shared/domain/geometry';
 import type { Curve, Frame3, Region } from '#shared/domain/geometry';
 import { isSliver } from '../../enclosure/isSliver';
 import { getSlabExtent, getSlabRegions } from '../../slab/slabGeometry';
+import { listRecessRegions } from '../../hosted/listRecessRegions';
 import { getWallSolids } from '../../wall/geometry/getWallSolids';
 import { getWallLayout } from '../../wall/getWallLayout';
 import { getBeamShape, type BeamSpan } from '../beam/getBeamShape';
@@ -181,8 +183,10 @@ function findWallBody(model: ModelReader, wall: Wall): ConcreteBody | undefined 
       return solid.faces.map(face => face.loops.map(loop => loop.map(index => points[index])));
     })
     .filter(([ring]) => getSignedArea(ring) > 0 && !isSliver(ring));
+  const regions = weldRegions(faceRegions);
+  const recessRegions = listRecessRegions(model, wall, layer, curve);
   return {
-    regions: weldRegions(faceRegions),
+    regions: recessRegions.length > 0 ? subtractRegions(regions, recessRegions) : regions,
     thickness,
     materialId,
     shapes: PLATE_SHAPES,

@@ -22,20 +22,25 @@ export function createTopCutter(faces: readonly RoofFace[]): (solids: readonly S
   const dividingEdge = isConvexTop(faces) ? undefined : findDividingEdge(faces);
   if (!dividingEdge) {
     const planes = faces.map(face => face.plane);
-    return solids => (planes.length > 0 ? clipSolidsBetween(solids, [], planes) : []);
+    return solids => clipSolidsBetween(solids, [], planes);
   }
-  const sides = [dividingEdge, reverseCurve(dividingEdge)].map(getLeftDistance).map(distance => {
-    const { gradient, originZ } = distance;
-    const sideFaces = faces.flatMap(face =>
-      clipRegionsToPositiveZ([face.region], distance)
-        .filter(region => !isSliver(region[0]))
-        .map(region => ({ ...face, region })),
-    );
-    return {
-      plane: { normal: { x: -gradient.x, y: -gradient.y, z: 0 }, distance: originZ },
-      cutTops: createTopCutter(sideFaces),
-    };
-  });
+  const sides = [dividingEdge, reverseCurve(dividingEdge)]
+    .map(getLeftDistance)
+    .flatMap(distance => {
+      const { gradient, originZ } = distance;
+      const sideFaces = faces.flatMap(face =>
+        clipRegionsToPositiveZ([face.region], distance)
+          .filter(region => !isSliver(region[0]))
+          .map(region => ({ ...face, region })),
+      );
+      if (sideFaces.length === 0) {
+        return [];
+      }
+      return {
+        plane: { normal: { x: -gradient.x, y: -gradient.y, z: 0 }, distance: originZ },
+        cutTops: createTopCutter(sideFaces),
+      };
+    });
   return solids =>
     sides.flatMap(({ plane, cutTops }) =>
       cutTops(solids.flatMap(solid => clipSolid(solid, plane) ?? [])),

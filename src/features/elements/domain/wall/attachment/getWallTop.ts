@@ -9,7 +9,7 @@ import type { Region } from '#shared/domain/geometry';
 import { isSliver } from '../../enclosure/isSliver';
 import type { WallLayout } from '../getWallLayout';
 import { getWallBand } from './getWallBand';
-import { listAttachedFaces, type TopFace } from './topFaces';
+import { listShapingFaces, type TopFace } from './topFaces';
 
 /**
  * Returns faces that cover `area`. A roof that ends within the wall's thickness decides the whole
@@ -21,7 +21,7 @@ export function getWallTop(
   records: RecordReader,
   area: Region,
 ): TopFace[] {
-  const faces = listAttachedFaces(wall, records, area, layout.baseElevation);
+  const faces = listShapingFaces(wall, records, area, layout.baseElevation);
   const plane = createHorizontalPlane(layout.unattachedTopElevation);
   const extensions = listUncoveredRegions(area, faces).flatMap(region =>
     faces.filter(face => face.isRoof).flatMap(face => extendAcrossWall(face, layout, region)),
@@ -33,7 +33,7 @@ export function getWallTop(
   ];
 }
 
-function listUncoveredRegions(area: Region, faces: readonly TopFace[]): Region[] {
+export function listUncoveredRegions(area: Region, faces: readonly TopFace[]): Region[] {
   const coveredRegions = faces.map(face => face.region);
   return faces.length === 0
     ? [area]

@@ -1,5 +1,6 @@
 import {
   getPhaseStatus,
+  isElementInScope,
   isOptionInScope,
   type Element,
   type RecordReader,
@@ -12,8 +13,10 @@ import {
   hasBoundsOverlap3,
   intersectRegions,
   JOIN_TOLERANCE_MM,
+  subtractRegions,
 } from '#shared/domain/geometry';
 import type { Region } from '#shared/domain/geometry';
+import { isSliver } from '../../enclosure/isSliver';
 import { getRepresentedCategory } from '../../mesh/getRepresentedCategory';
 import { getRoofFaces } from '../../roof/getRoofFaces';
 import { getFaceBounds, type RoofFace } from '../../roof/RoofFace';
@@ -54,6 +57,30 @@ export function listAttachedFaces(
   );
 }
 
+/** Like `listAttachedFaces`, but a demolished roof or floor counts only where no other replaces it. */
+export function listShapingFaces(
+  wall: Wall,
+  records: RecordReader,
+  area: Region,
+  baseElevation: number,
+): TopFace[] {
+  const [standingFaces, otherFaces] = [true, false].map(isStanding =>
+    listAttachedElements(wall, records)
+      .filter(element => isElementInScope(records, element) === isStanding)
+      .flatMap(element => listFacesAbove(element, records, area, baseElevation)),
+  );
+  if (standingFaces.length === 0) {
+    return otherFaces;
+  }
+  const coveredRegions = standingFaces.map(face => face.region);
+  const remainingFaces = otherFaces.flatMap(face =>
+    subtractRegions([face.region], coveredRegions)
+      .filter(region => !isSliver(region[0]))
+      .map(region => ({ ...face, region })),
+  );
+  return standingFaces.concat(remainingFaces);
+}
+
 /** Returns the whole undersides that `listAttachedFaces` clips. */
 export function listAttachedUndersides(wall: Wall, records: RecordReader): RoofFace[] {
   return listAttachedElements(wall, records).flatMap(element => getUnderside(element, records));
@@ -77,7 +104,7 @@ function hasShapedWall(element: Element, wall: Wall, records: RecordReader): boo
   );
 }
 
-function getUnderside(element: Element, records: RecordReader): RoofFace[] {
+export function getUnderside(element: Element, records: RecordReader): RoofFace[] {
   if (element.category === 'floor') {
     const plane = createHorizontalPlane(getSlabExtent(element, records).minZ);
     return getSketchRegions(element.boundary).map(region => ({ region, plane }));

@@ -12,7 +12,7 @@ import {
 import type { Frame3 } from '#shared/domain/geometry';
 import { getBaseLineHandles } from '../../baseLine';
 import { getExtentHandles } from '../../verticalExtent';
-import { getWallLayout, isTopAttached, type WallLayout } from '../getWallLayout';
+import { getWallLayout, isTopRaised, type WallLayout } from '../getWallLayout';
 
 /** From the exterior face. It separates the flip handle from the bulge handle for a finger. */
 const FLIP_HANDLE_DISTANCE_MM = 750;
@@ -27,7 +27,7 @@ export function getWallHandles(
 ): Handle<Wall>[] {
   const layout = getWallLayout(wall, records);
   const heightHandles = getExtentHandles<Wall>(getCurveMidpoint(layout.curve), layout).filter(
-    handle => handle.key !== 'top' || !isTopAttached(wall),
+    handle => handle.key !== 'top' || !isTopRaised(wall),
   );
   return isPlanFrame(viewFrame)
     ? [...getBaseLineHandles(wall, layout.baseElevation), getFlipHandle(wall, layout)]

@@ -8,6 +8,7 @@ import {
 } from '#shared/domain/geometry';
 import { getBaseLineCurve, setBaseLineCurve } from '../../baseLine';
 import { getEndIndex, type Arm } from '../joins';
+import { preserveProfilePosition } from '../profile/profileEdits';
 import { MINIMUM_WALL_SIZE_MM } from '../validateWall';
 import { preserveOpeningPositions } from './wallOpenings';
 
@@ -29,6 +30,7 @@ export function stretchWallEnd(transaction: Transaction, end: Arm, point: Point2
       setBaseLineCurve(draft, sliceCurve(curve, distances[0], distances[1])),
     );
     preserveOpeningPositions(transaction, wall);
+    preserveProfilePosition(transaction, wall);
   }
   return true;
 }

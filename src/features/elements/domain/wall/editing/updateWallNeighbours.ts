@@ -20,6 +20,7 @@ import {
   type Arm,
   type WallShape,
 } from '../joins';
+import { preserveProfilePosition } from '../profile/profileEdits';
 import { validateWall } from '../validateWall';
 import { rejoinEnd } from './rejoinEnd';
 import { stretchWallEnd } from './stretchWallEnd';
@@ -42,6 +43,7 @@ export function updateWallNeighbours(
     return;
   }
   preserveOpeningPositions(transaction, previousWall, editedIds);
+  preserveProfilePosition(transaction, previousWall);
 
   const area = expandBounds2(before.bounds, JOIN_TOLERANCE_MM);
   const nearWalls = model

@@ -7,7 +7,7 @@ import {
   TOP_OFFSET_PARAMETER,
 } from '../../verticalExtent';
 import { getIdsAboveWall } from '../attachment/wallAttachment';
-import { isTopAttached } from '../getWallLayout';
+import { isTopAttached, isTopRaised } from '../getWallLayout';
 
 const ATTACHED_CHOICE = { value: 'attached', labelKey: 'roofs:attached' };
 
@@ -25,6 +25,7 @@ export const VERTICAL_PARAMETERS: readonly ParameterDescriptor<Wall>[] = [
       isTopAttached(wall) ? ATTACHED_CHOICE.value : TOP_CONSTRAINT_PARAMETER.getValue(wall, model),
     setValue: (draft, value, model) => {
       delete draft.attachedTopIds;
+      delete draft.isHeightLimited;
       if (value === ATTACHED_CHOICE.value) {
         draft.attachedTopIds = getIdsAboveWall(model, draft);
       } else {
@@ -33,8 +34,32 @@ export const VERTICAL_PARAMETERS: readonly ParameterDescriptor<Wall>[] = [
     },
   },
   {
-    ...TOP_OFFSET_PARAMETER,
-    isAvailable: wall => wall.topConstraint.kind === 'level' && !isTopAttached(wall),
+    key: 'isHeightLimited',
+    labelKey: 'roofs:parameters.isHeightLimited',
+    group: 'constraints',
+    kind: 'boolean',
+    isAvailable: isTopAttached,
+    getValue: wall => wall.isHeightLimited ?? false,
+    setValue: (draft, isLimited) => {
+      draft.isHeightLimited = isLimited;
+    },
   },
-  { ...EXTENT_HEIGHT_PARAMETER, isAvailable: wall => !isTopAttached(wall) },
+  {
+    key: 'hasProfile',
+    labelKey: 'walls:parameters.hasProfile',
+    group: 'constraints',
+    kind: 'boolean',
+    isAvailable: wall => wall.profile !== undefined,
+    getValue: wall => wall.profile !== undefined,
+    setValue: (draft, hasProfile) => {
+      if (!hasProfile) {
+        delete draft.profile;
+      }
+    },
+  },
+  {
+    ...TOP_OFFSET_PARAMETER,
+    isAvailable: wall => wall.topConstraint.kind === 'level' && !isTopRaised(wall),
+  },
+  { ...EXTENT_HEIGHT_PARAMETER, isAvailable: wall => !isTopRaised(wall) },
 ];

@@ -1,5 +1,5 @@
 import { getElement } from '#features/model/domain';
-import type { Id, Transaction, Wall } from '#features/model/domain';
+import type { HostedElement, Id, Transaction, Wall } from '#features/model/domain';
 import {
   getCurveLength,
   getCurvePoint,
@@ -10,6 +10,8 @@ import {
 } from '#shared/domain/geometry';
 import { getBaseLineCurve } from '../../baseLine';
 import { listHostedElements } from '../../hosted/listHostedElements';
+import { findRecess } from '../../hosted/recess';
+import { shiftProfile } from '../profile/profileEdits';
 import { createWallError } from '../wallErrors';
 
 /** Keeps the openings of a wall where they were before its base line changed. */
@@ -40,17 +42,41 @@ function convertDistanceAlong(distanceAlong: number, previousCurve: Curve, curve
     : distanceAlong + getCurveLength(curve) - getCurveLength(previousCurve);
 }
 
+/** Throws a `RuleError` unless `opening` is a recess. */
+function splitOpening(
+  opening: HostedElement,
+  splitDistance: number,
+  secondWallId: Id,
+  transaction: Transaction,
+): void {
+  if (!findRecess(opening)) {
+    throw createWallError(
+      'splitAtOpening',
+      `split at ${splitDistance} crosses opening "${opening.id}"`,
+    );
+  }
+  const secondWidth = opening.offsetAlong + opening.width / 2 - splitDistance;
+  transaction.updateRecord('elements', opening, draft => {
+    draft.width -= secondWidth;
+    draft.offsetAlong -= secondWidth / 2;
+  });
+  transaction.putRecord('elements', {
+    ...opening,
+    id: transaction.createId(),
+    ifc: undefined,
+    hostWallId: secondWallId,
+    offsetAlong: secondWidth / 2,
+    width: secondWidth,
+  });
+}
+
 /** Moves the openings beyond the split to the second part, and joins the two parts. */
 export function completeWallSplit(first: Wall, second: Wall, transaction: Transaction): void {
   const splitDistance = getCurveLength(getBaseLineCurve(first));
   for (const opening of listHostedElements(transaction.model, first.id)) {
     if (Math.abs(opening.offsetAlong - splitDistance) < opening.width / 2 - POINT_TOLERANCE_MM) {
-      throw createWallError(
-        'splitAtOpening',
-        `split at ${splitDistance} crosses opening "${opening.id}"`,
-      );
-    }
-    if (opening.offsetAlong > splitDistance) {
+      splitOpening(opening, splitDistance, second.id, transaction);
+    } else if (opening.offsetAlong > splitDistance) {
       transaction.updateRecord('elements', opening, draft => {
         draft.hostWallId = second.id;
         draft.offsetAlong -= splitDistance;
@@ -62,5 +88,6 @@ export function completeWallSplit(first: Wall, second: Wall, transaction: Transa
   });
   transaction.updateRecord('elements', second, draft => {
     draft.joinTypes[0] = 'automatic';
+    shiftProfile(draft, -splitDistance);
   });
 }

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import type { Derivation, Id, ModelReader } from '#features/model/domain';
 import {
+  clipSolidsBetween,
   hasBoundsOverlap2,
   isSamePoint2,
   mergeBounds2,
@@ -14,6 +15,7 @@ import { getWallTop } from '../attachment/getWallTop';
 import { buildCellSolids, groupNearCells, subtractCell, type Cell } from '../cells';
 import { isTopAttached } from '../getWallLayout';
 import { getWallShape, type WallShape } from '../joins';
+import { listProfileBasePlanes, listProfileTopFaces } from '../profile/profileFaces';
 import { getJoinedLayers } from './getJoinedLayers';
 import { listEmbeddedCells } from './listEmbeddedCells';
 import { listOpeningCells } from './listOpeningCells';
@@ -102,13 +104,21 @@ export function buildPartSolids(
 }
 
 export function findTopCutter(model: ModelReader, { wall }: WallShape): TopCutter | undefined {
-  return isTopAttached(wall) ? model.derive(createWallCutter, wall.id) : undefined;
+  return isTopAttached(wall) || wall.profile ? model.derive(createWallCutter, wall.id) : undefined;
 }
 
 /** The planes at the ends of the base line continue into the joins. */
 function createWallCutter(model: ModelReader, wallId: Id): TopCutter {
   const { wall, layout } = getWallShape(model, wallId);
-  return createTopCutter(getWallTop(wall, layout, model, getWallBand(layout, 0, layout.length)));
+  const { length, thickness } = layout;
+  const cutAtAttachments = createTopCutter(
+    isTopAttached(wall) ? getWallTop(wall, layout, model, getWallBand(layout, 0, length)) : [],
+  );
+  const cutAtProfile = createTopCutter(
+    listProfileTopFaces(wall, layout, -thickness, length + thickness),
+  );
+  const basePlanes = listProfileBasePlanes(wall, layout);
+  return solids => clipSolidsBetween(cutAtProfile(cutAtAttachments(solids)), basePlanes, []);
 }
 
 /** Cached. The solids of the wall's layers, joined and with every opening cut. */

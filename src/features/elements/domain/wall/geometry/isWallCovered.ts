@@ -10,11 +10,12 @@ import { getWallSolids } from './getWallSolids';
 export function isWallCovered(model: ModelReader, wallId: Id): boolean {
   const shape = getWallShape(model, wallId);
   const { minZ, maxZ } = shape.bounds;
-  // The top of an attached wall can slope, so only the solids show whether it covers another.
+  // Only the solids show whether a wall with a sloped top covers another.
   const coveringRegions = listJoinableWalls(model, shape, shape.bounds)
     .filter(
       ({ wall, bounds }) =>
         !isTopAttached(wall) &&
+        !wall.profile &&
         bounds.minZ < minZ + JOIN_TOLERANCE_MM &&
         bounds.maxZ > maxZ - JOIN_TOLERANCE_MM,
     )

@@ -28,7 +28,9 @@ export function buildEmbeddedVoid(
   const spans = [{ minZ: baseElevation, maxZ: topElevation }];
   if (element.category === 'column') {
     const { profile, outline } = getColumnLayout(element, model);
-    return profile.isSolid ? [createCell(outline, spans)] : [];
+    return profile.isSolid && !shape.wall.shouldIgnoreOtherVoids
+      ? [createCell(outline, spans)]
+      : [];
   }
   const interval = findEmbeddedInterval(element, shape.layout);
   return interval ? buildWallVoid(shape, interval, spans) : [];

@@ -3,15 +3,24 @@ import {
   type HostedElement,
   type Id,
   type ModelReader,
+  type Recess,
 } from '#features/model/domain';
 import { roundLength, type Bounds2 } from '#shared/domain/geometry';
+import { findRecess, getCutStrip } from '../../hosted/recess';
 import { createCell, orientHalfPlane, splitRing, type Cell, type Span } from '../cells';
 import { getSearchBounds, getWallShape, type WallShape } from '../joins';
 
-/** Returns the voids of the openings within `area`, in this wall and in walls that it joins. */
+/**
+ * Returns the voids of the openings within `area`, in this wall and in walls that it joins.
+ * A recess cuts only its host.
+ */
 export function listOpeningCells(model: ModelReader, shape: WallShape, area: Bounds2): Cell[] {
+  const { id, shouldIgnoreOtherVoids } = shape.wall;
   return model
     .searchElements(getSearchBounds(shape, area), ['door', 'window', 'opening'])
+    .filter(
+      opening => opening.hostWallId === id || !(shouldIgnoreOtherVoids || findRecess(opening)),
+    )
     .flatMap(opening => model.derive(buildVoid, opening.id));
 }
 
@@ -27,18 +36,21 @@ function buildVoid(model: ModelReader, openingId: Id): Cell[] {
     host,
     [opening.offsetAlong - opening.width / 2, opening.offsetAlong + opening.width / 2],
     spans,
+    findRecess(opening),
   );
 }
 
-/** Returns the whole thickness of a wall between two distances along it. */
+/** Returns the thickness of a wall, or the depth of `recess`, between two distances along it. */
 export function buildWallVoid(
   { path, layout }: WallShape,
   [startDistance, endDistance]: readonly [number, number],
   spans: readonly Span[],
+  recess?: Recess,
 ): Cell[] {
+  const strip = getCutStrip(layout, recess);
   const afterStart = path.getCrossLine(startDistance);
   const beforeEnd = orientHalfPlane(path.getCrossLine(endDistance), -1);
-  return path.listFacets(layout, path.listStations(startDistance, endDistance)).flatMap(facet => {
+  return path.listFacets(strip, path.listStations(startDistance, endDistance)).flatMap(facet => {
     const clippedFacet = splitRing(facet, afterStart).inside;
     const ring = clippedFacet && splitRing(clippedFacet, beforeEnd).inside;
     return ring ? createCell(ring, spans) : [];

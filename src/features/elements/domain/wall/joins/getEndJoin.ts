@@ -1,12 +1,12 @@
 import type { Derivation, Id, ModelReader } from '#features/model/domain';
 import { hasSpanOverlap, listElevations, type Span } from '../cells';
-import { createEndArm, type Arm } from './arm';
+import { createEndArm, getEndIndex, isJoinable, type Arm } from './arm';
 import { compareLengths } from './compareWalls';
 import { cutBranch } from './cutBranch';
 import { cutCorner } from './cutCorner';
 import { findCorner } from './findCorner';
 import { findJunction, type Junction } from './findJunction';
-import type { LayerCut } from './layerCut';
+import { createSkewedCut, type LayerCut } from './layerCut';
 import { rankEnds } from './rankEnds';
 import { getWallShape, type WallShape } from './wallShape';
 
@@ -19,8 +19,12 @@ export interface JoinBand {
 }
 
 function buildEndJoin(model: ModelReader, end: Arm): JoinBand[] {
-  const { ends, hostArms, passingWalls } = findJunction(model, end);
   const { minZ, maxZ } = end.shape.bounds;
+  const skew = end.shape.wall.endSkews?.[getEndIndex(end)];
+  if (skew && !isJoinable(end)) {
+    return [{ span: { minZ, maxZ }, cuts: [createSkewedCut(end, skew)] }];
+  }
+  const { ends, hostArms, passingWalls } = findJunction(model, end);
   const shapes = ends.concat(hostArms, end).map(arm => arm.shape);
   const elevations = listElevations(shapes.concat(passingWalls).map(shape => shape.bounds)).filter(
     elevation => elevation >= minZ && elevation <= maxZ,

@@ -1,4 +1,4 @@
-import { getLeftNormal, type Point2, type Vector2 } from '#shared/domain/geometry';
+import { getDirection2, getLeftNormal, type Point2, type Vector2 } from '#shared/domain/geometry';
 import { orientHalfPlane, type HalfPlane } from '../cells';
 import { getDepth, getFacingSide, type Arm } from './arm';
 
@@ -47,6 +47,16 @@ export function createSquareCut(
     minDepth: depth - thickness,
     maxDepth: depth + thickness,
   };
+}
+
+/** `skew` is the wall's entry of `endSkews` for `end`. */
+export function createSkewedCut(end: Arm, skew: number): LayerCut {
+  const { layout, path } = end.shape;
+  const leftShift = (-end.sign * skew * layout.thickness) / 2;
+  const left = path.getPoint(end.distanceAlong + leftShift, layout.leftOffset);
+  const right = path.getPoint(end.distanceAlong - leftShift, layout.rightOffset);
+  const line = { origin: right, direction: getDirection2(right, left) };
+  return createCut(end, undefined, [left, right], [orientHalfPlane(line, end.sign)]);
 }
 
 /** Returns one cut for each facet of the other wall that the layer meets. */
