@@ -63,6 +63,8 @@ export interface Editor {
     command: Command<Value>,
     readPreview: (preview: TransactionPreview<Value>) => Result,
   ): TransactionResult<Result>;
+  /** Increases with each undoable edit, undo and redo. */
+  getHistoryVersion(): number;
   undo(): void;
   redo(): void;
   setSelection(ids: readonly Id[]): void;

@@ -1,16 +1,16 @@
-import type { Command, Document } from '#features/model/domain';
+import type { Command } from '#features/model/domain';
 import type { Editor } from './Editor';
 
 export type ContinuousEdit = (command: Command) => void;
 
-/** Returns a function whose commands form one undo step, as long as no other edit comes between. */
+/** Returns a function whose commands form one undo step, unless another undoable edit comes between. */
 export function createContinuousEdit(editor: Editor): ContinuousEdit {
-  let editedDocument: Document | undefined;
+  let editedVersion: number | undefined;
   return command => {
-    const { document } = editor.store.getState();
-    editor.runTransaction(command, { shouldExtendLastStep: document === editedDocument });
-    if (editor.store.getState().document !== document) {
-      editedDocument = editor.store.getState().document;
+    const version = editor.getHistoryVersion();
+    editor.runTransaction(command, { shouldExtendLastStep: version === editedVersion });
+    if (editor.getHistoryVersion() !== version) {
+      editedVersion = editor.getHistoryVersion();
     }
   };
 }

@@ -20,6 +20,7 @@ export function createEditor(
   { shouldSliceLargeEdits = false }: EditorOptions = {},
 ): Editor {
   const history = new History();
+  let historyVersion = 0;
   const largeEdits = new LargeEditQueue(model);
   const store = createStore<EditorState>(() => ({
     document: model.getDocument(),
@@ -85,6 +86,9 @@ export function createEditor(
     } else {
       history.addStep(recordChanges);
     }
+    if (isUndoable) {
+      historyVersion++;
+    }
     commitEdit();
     return recordChanges;
   }
@@ -112,6 +116,7 @@ export function createEditor(
       commitResult: hasChanges => {
         if (hasChanges) {
           recordReplay();
+          historyVersion++;
           commitEdit();
         } else {
           model.rollBackEdit();
@@ -152,6 +157,7 @@ export function createEditor(
         model.rollBackEdit();
       }
     },
+    getHistoryVersion: () => historyVersion,
     undo: () =>
       startReplay(
         () => history.listUndoChanges(),

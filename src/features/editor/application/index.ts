@@ -5,3 +5,4 @@ export * from './findDeletionRefusal';
 export * from './transaction/TransactionResult';
 export * from './createContinuousEdit';
 export * from './createScopedEditor';
+export type { ExistingElementEdit } from './findExistingElementEdit';

@@ -18,7 +18,7 @@ import type {
   RecordReader,
 } from '#features/model/domain';
 import { createTranslation } from '#shared/domain/geometry';
-import { completeJob, mapJobs } from '#shared/domain/job';
+import { mapJobs } from '#shared/domain/job';
 import { createSequentialName } from '#shared/domain/naming';
 import { validateUniqueName } from '../domain';
 
@@ -116,29 +116,34 @@ export function moveToOption(ids: readonly Id[], designOptionId: Id | null): Com
  * coincide with its copy, so it moves to the option, and each other option gets a copy.
  */
 export function copyToOption(ids: readonly Id[], optionId: Id): Command {
-  return transaction => {
+  return createBulkCommand(function* (transaction) {
     const { model } = transaction;
     const elements = ids.flatMap(id => model.findRecord('elements', id) ?? []);
     const mainIds = elements.flatMap(({ id, designOptionId }) => (designOptionId ? [] : id));
     const otherIds = elements.flatMap(({ id, designOptionId }) =>
       designOptionId && designOptionId !== optionId ? id : [],
     );
-    insertCopies(otherIds, optionId)(transaction);
-    listSetOptions(model, model.getRecord('designOptions', optionId).set)
-      .filter(option => option.id !== optionId)
-      .forEach(otherOption => insertCopies(mainIds, otherOption.id)(transaction));
-    moveToOption(mainIds, optionId)(transaction);
-  };
+    const otherOptions = listSetOptions(
+      model,
+      model.getRecord('designOptions', optionId).set,
+    ).filter(option => option.id !== optionId);
+    const commands = [
+      insertCopies(otherIds, optionId),
+      ...otherOptions.map(option => insertCopies(mainIds, option.id)),
+      moveToOption(mainIds, optionId),
+    ];
+    yield* mapJobs(commands, command => runCommandInSteps(command, transaction));
+  });
 }
 
 function insertCopies(ids: readonly Id[], designOptionId: Id): Command {
-  return transaction => {
+  return createBulkCommand(function* (transaction) {
     const entries = copyToClipboard(transaction, ids).entries.flatMap((entry): RecordEntry[] =>
       entry.table === 'elements' ? [{ ...entry, record: { ...entry.record, designOptionId } }] : [],
     );
     const identity = { plan: createTranslation({ x: 0, y: 0 }), offsetZ: 0 };
-    completeJob(insertTransformedCopies(transaction, entries, () => identity));
-  };
+    yield* insertTransformedCopies(transaction, entries, () => identity);
+  });
 }
 
 /** Starts to edit an option in every view. Undefined returns to the main model. */

@@ -1,4 +1,5 @@
 import { transformRecords } from '#features/editor/application';
+import { runCommandInSteps } from '#features/model/domain';
 import { buildScheduleTable, createDefaultSchedule } from '#features/schedules/domain';
 import { createTranslation, INFINITE_BOUNDS } from '#shared/domain/geometry';
 import { completeJob } from '#shared/domain/job';
@@ -91,6 +92,25 @@ describe('design options', () => {
       const elements = option.editor.model.searchElements(INFINITE_BOUNDS);
       expect(elements.map(element => element.designOptionId)).toEqual([option.id, option.id]);
     }
+  });
+
+  it('pauses a copy of 501 walls before it writes the first', () => {
+    const { editor, rival } = createOptions();
+    const wall = editor.model.getRecord('elements', addWall(editor, [0, 0], [5000, 0]));
+    const wallIds = Array.from({ length: 501 }, (_, index) => `wall-${index}-copy`);
+    commitCommand(editor, ({ putRecord }) =>
+      wallIds.forEach((id, index) => {
+        const baseLine = wall.baseLine.map(({ x }) => ({ x, y: 1000 * (index + 1) }));
+        putRecord('elements', { ...wall, id, baseLine });
+      }),
+    );
+
+    const elementCount = commitCommand(editor, transaction => {
+      runCommandInSteps(copyToOption(wallIds, rival.id), transaction).next();
+      return transaction.model.countRecords('elements');
+    });
+
+    expect(elementCount).toBe(502);
   });
 
   it('keeps only the primary elements, in the main model, when the primary is accepted', () => {

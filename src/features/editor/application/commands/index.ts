@@ -18,3 +18,5 @@ export * from './setPinned';
 export * from './transformRecords';
 export * from './copy/replaceReferencedIds';
 export * from './copy/convertClipboardToScope';
+export * from './replaceExistingElements';
+export * from './revertChange';

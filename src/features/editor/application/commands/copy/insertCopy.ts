@@ -1,6 +1,6 @@
 import { produce } from 'immer';
 import { findDefinition } from '#features/model/domain';
-import type { Id, ModelRecord, RecordEntry, Transaction } from '#features/model/domain';
+import type { Id, IfcData, ModelRecord, RecordEntry, Transaction } from '#features/model/domain';
 
 /** Writes the record of `entry` as a new, unpinned record with its own mark or name. */
 export function insertCopy(transaction: Transaction, entry: RecordEntry, id: Id): ModelRecord {
@@ -11,10 +11,19 @@ export function insertCopy(transaction: Transaction, entry: RecordEntry, id: Id)
       draft.pinned = false;
     }
     if ('ifc' in draft && draft.ifc) {
-      draft.ifc.guid = null;
+      clearSourceIdentity(draft.ifc);
     }
     definition?.initializeCopy?.(draft, transaction);
   });
   transaction.putRecord(entry.table, copy);
   return copy;
+}
+
+function clearSourceIdentity(draft: IfcData): void {
+  draft.guid = null;
+  delete draft.tag;
+  delete draft.parentGuid;
+  delete draft.assemblies;
+  delete draft.openings;
+  delete draft.openingGuid;
 }
