@@ -1,4 +1,3 @@
-import { copyToLevels, listHostedIds } from '#features/editor/application';
 import { attachWallsToRoof } from '#features/elements/application';
 import {
   createBulkCommand,
@@ -9,6 +8,7 @@ import {
 } from '#features/model/domain';
 import { JOIN_TOLERANCE_MM } from '#shared/domain/geometry';
 import { findRoofLevel, listLevelElements } from '../domain';
+import { copyStorey } from './copyStorey';
 import { calculateStackedElevation, createLevel, type LevelInput } from './createLevel';
 import { insertStorey } from './insertStorey';
 
@@ -49,18 +49,5 @@ export function copyLevel(input: LevelCopyInput): Command<Id> {
       .filter(element => element.category === 'roof')
       .forEach(roof => attachWallsToRoof(roof.id)(transaction));
     return storeyLevelId;
-  });
-}
-
-/** Footings and their reinforcement stay in the ground. */
-function copyStorey(levelId: Id, targetLevelId: Id): Command<Id[]> {
-  return createBulkCommand(transaction => {
-    const elements = listLevelElements(transaction.model, levelId);
-    const footingIds = elements
-      .filter(({ category }) => category === 'footing')
-      .map(({ id }) => id);
-    const excludedIds = new Set(footingIds.concat(listHostedIds(transaction, footingIds)));
-    const elementIds = elements.map(({ id }) => id);
-    return runCommandInSteps(copyToLevels(elementIds, [targetLevelId], excludedIds), transaction);
   });
 }

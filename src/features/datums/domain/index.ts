@@ -8,3 +8,4 @@ export * from './levelDefinition';
 export * from './levelOrder';
 export * from './referencePlaneDefinition';
 export * from './createLevelName';
+export * from './groundElements';

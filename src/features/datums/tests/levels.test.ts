@@ -17,7 +17,7 @@ function createEditorWithStorey() {
   const [wallId] = addWallRectangle(editor, [0, 0], [6000, 4000]);
   commitCommand(
     editor,
-    insertHostedElement({ category: 'door', hostWallId: wallId, offsetAlong: 2000 }),
+    insertHostedElement({ category: 'window', hostWallId: wallId, offsetAlong: 2000 }),
   );
   commitCommand(
     editor,
@@ -85,7 +85,7 @@ describe('new levels', () => {
   });
 
   it.each([
-    [true, ['door', 'room', 'wall', 'wall', 'wall', 'wall']],
+    [true, ['room', 'wall', 'wall', 'wall', 'wall', 'window']],
     [false, []],
   ])('copies a level with shouldCopyElements %s', (shouldCopyElements, expectedCategories) => {
     const { editor } = createEditorWithStorey();
@@ -158,7 +158,7 @@ describe('deleting levels', () => {
     const { error } = editor.runTransaction(deleteRecords(['level-1']));
 
     expect(translateError(error, translate, { units: 'mm', ...NUMBER_SEPARATORS.en })).toBe(
-      'It cannot be deleted while it is used by: Walls (4), Door (1), Room (1)',
+      'It cannot be deleted while it is used by: Walls (4), Window (1), Room (1)',
     );
   });
 
