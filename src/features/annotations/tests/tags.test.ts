@@ -17,7 +17,7 @@ import { moveRecords } from '#test/builders/commands';
 import { commitCommand, createTestEditor } from '#test/builders/createTestEditor';
 import { createTestTextContext } from '#test/builders/createTestTextContext';
 import { addDoor, addRoom, addWindow } from '#test/builders/elements';
-import { addWall, addWallLoop } from '#test/builders/walls';
+import { addWall, addWallLoop, addWallRectangle } from '#test/builders/walls';
 import { tagElements } from '../application';
 import { buildAnnotationGraphics, createAnnotationDraft } from '../domain';
 
@@ -65,6 +65,39 @@ it("replaces the room's own label", () => {
   expect(
     groups.flatMap(group => group.primitives).filter(({ text }) => text === 'Study'),
   ).toHaveLength(1);
+});
+
+describe('the tag of a small room', () => {
+  /** The clear size is `width` x `depth`, from (10000, 0). */
+  function addSmallRoomTag(width, depth) {
+    addWallRectangle(editor, [9900, -100], [10_100 + width, 100 + depth]);
+    return addTag(
+      addRoom(editor, [10_000 + width / 2, depth / 2], { name: 'Larder', number: '7' }),
+    );
+  }
+
+  const listTexts = id => listAnnotationRuns(editor, id).map(run => run.text);
+
+  it.each([
+    [900, 1400, ['Larder', '7', '1.26 m²']],
+    [600, 600, ['7']],
+  ])('has what fits in %d x %d', (width, depth, expectedTexts) => {
+    expect(listTexts(addSmallRoomTag(width, depth))).toEqual(expectedTexts);
+  });
+
+  it('starts each line inside the room', () => {
+    const runs = listAnnotationRuns(editor, addSmallRoomTag(900, 1400));
+
+    expect(Math.min(...runs.map(run => run.position.x))).toBeGreaterThan(10_000);
+  });
+
+  it('is complete again outside the room', () => {
+    const tagId = addSmallRoomTag(600, 600);
+
+    commitCommand(editor, moveRecords([tagId], [3000, 0]));
+
+    expect(listTexts(tagId)).toEqual(['Larder', '0.36 m²', '7']);
+  });
 });
 
 it('labels a room that a section cuts', () => {

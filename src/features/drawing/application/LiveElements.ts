@@ -11,7 +11,10 @@ import type { Bounds2 } from '#shared/domain/geometry';
 import { scaleProgress, type Job } from '#shared/domain/job';
 import { listCandidateIds } from '../domain/elements/listCandidateIds';
 import { buildViewElement, type ViewElement } from '../domain/elements/ViewElement';
+import type { DrawnElements } from '../domain/picking/DrawnElements';
 import type { ElementSource } from '../domain/picking/ElementSource';
+import { divideView, shouldDivideView } from '../domain/regions/divideView';
+import { RegionalDrawing } from '../domain/regions/RegionalDrawing';
 import { listEdgeEntries } from '../domain/snapping/listEdgeEntries';
 import { ReferenceGrid } from '../domain/snapping/ReferenceGrid';
 import type { SnapEntry } from '../domain/snapping/SnapEntry';
@@ -22,13 +25,18 @@ import type { ViewSetup } from '../domain/ViewSetup';
 import type { VisibleFace } from '../domain/visibility/VisibleFace';
 
 const ELEMENT_PROGRESS = 0.5;
+const MAXIMUM_PICKED_COUNT = 1000;
 
 /** Keeps the elements of one view setup, and their drawing, in step with the model. */
 export class LiveElements implements ElementSource {
   private readonly drawing: TiledDrawing;
+  /** Replaces `drawing` in a view with too many elements to keep. */
+  private regionalDrawing?: RegionalDrawing;
   private readonly referenceGrid = new ReferenceGrid(this);
   /** The elements that have changed since `drawing` received them. */
   private readonly staleIds = new Set<Id>();
+  /** The elements that picks and outlines have built beside `regionalDrawing`. */
+  private readonly pickedIds = new Set<Id>();
   private readonly unsubscribe: () => void;
   private hasListedElements = false;
 
@@ -41,6 +49,10 @@ export class LiveElements implements ElementSource {
   }
 
   getViewElement(id: Id): ViewElement {
+    if (this.regionalDrawing && this.pickedIds.add(id).size > MAXIMUM_PICKED_COUNT) {
+      this.pickedIds.clear();
+      this.model.evict(this.deriveElement);
+    }
     return this.model.derive(this.deriveElement, id);
   }
 
@@ -49,17 +61,23 @@ export class LiveElements implements ElementSource {
     return isCurrent ? this.drawing.findDrawnFaces(bounds) : undefined;
   }
 
+  findDrawnElements(bounds: Bounds2): DrawnElements[] | undefined {
+    return this.regionalDrawing?.listDrawnElements(bounds);
+  }
+
   listSnapEntries(bounds: Bounds2): SnapEntry[][] {
     return isPlanView(this.setup.view)
       ? this.referenceGrid.listEntries(bounds)
       : listEdgeEntries(this, bounds);
   }
 
-  *drawGroups(stage: DrawingStage): Job<DisplayGroup[]> {
-    if (!this.hasListedElements) {
-      const ids = yield* scaleProgress(listCandidateIds(this.model, this.setup), 0, 0);
-      ids.forEach(id => this.staleIds.add(id));
-      this.hasListedElements = true;
+  *drawGroups(stage: DrawingStage, sun: SunSettings): Job<DisplayGroup[]> {
+    if (!this.hasListedElements && !this.regionalDrawing) {
+      yield* scaleProgress(this.collectElements(), 0, 0);
+    }
+    if (this.regionalDrawing) {
+      // The cut alone would take nearly as long, because it also needs the solids.
+      return stage === 'complete' ? yield* this.regionalDrawing.drawGroups(sun) : [];
     }
     while (this.staleIds.size > 0) {
       const ids = Array.from(this.staleIds);
@@ -84,7 +102,26 @@ export class LiveElements implements ElementSource {
   private readonly deriveElement: Derivation<ViewElement> = (model, id) =>
     buildViewElement(model, this.setup, id);
 
+  private *collectElements(): Job<void> {
+    const { model, setup } = this;
+    const ids = yield* listCandidateIds(model, setup);
+    if (shouldDivideView(setup, ids.length)) {
+      this.regionalDrawing = new RegionalDrawing(
+        model,
+        setup,
+        yield* divideView(model, setup, ids),
+      );
+    } else {
+      ids.forEach(id => this.staleIds.add(id));
+      this.hasListedElements = true;
+    }
+  }
+
   private markStaleElements(change: ModelChange): void {
+    if (this.regionalDrawing) {
+      this.regionalDrawing.markStaleRegions(change);
+      return;
+    }
     change.getInvalidatedKeys(this.deriveElement).forEach(id => this.staleIds.add(id));
     // Elements that were outside the view have no cached value whose loss would report them.
     for (const { table, id } of change.recordChanges) {

@@ -78,7 +78,7 @@ export class LiveView {
   *drawStage(stage: DrawingStage): Job<DisplayList> {
     const view = this.getView();
     const layers = this.getLayers();
-    const layerJob = mapJobs(layers, layer => layer.drawGroups(stage));
+    const layerJob = mapJobs(layers, layer => layer.drawGroups(stage, view.sun));
     const groups = (yield* scaleProgress(layerJob, 0, LAYER_PROGRESS)).flat();
     const bounds = calculateGroupBounds(groups);
     if (!isPlanView(view) && !isEqual(bounds, this.contentBounds)) {

@@ -2,17 +2,19 @@ import { createDatumGraphicsJob } from '#features/datums/domain';
 import type { Id, ModelReader, View } from '#features/model/domain';
 import { createDisplayList } from '#shared/domain/display-list';
 import type { DisplayGroup, DisplayList, TextContext } from '#shared/domain/display-list';
-import { scaleProgress, type Job } from '#shared/domain/job';
+import { mapJobs, scaleProgress, type Job } from '#shared/domain/job';
 import { createDatumGroups } from './createDatumGroups';
 import { createViewDisplayList } from './createViewDisplayList';
 import { drawAnnotations } from './drawAnnotations';
 import { listCandidateIds } from './elements/listCandidateIds';
 import { buildViewElement, type ViewElement } from './elements/ViewElement';
 import { setGraphicLayers, type LayerResolver } from './layers';
+import { divideView, shouldDivideView } from './regions/divideView';
+import { RegionalDrawing } from './regions/RegionalDrawing';
 import { getTileOptions } from './tiles/getTileOptions';
 import { TiledDrawing } from './tiles/TiledDrawing';
 import { UnderlayDrawing } from './UnderlayDrawing';
-import { listViewSetups, type ViewSetup } from './ViewSetup';
+import { isSunlit, listViewSetups, type ViewSetup } from './ViewSetup';
 
 const INDEXING_PROGRESS = 0.3;
 const SUNLIGHT_START_PROGRESS = 0.5;
@@ -21,6 +23,12 @@ interface DrawingOptions {
   /** True omits the working aids, such as the crop box. */
   readonly isPrinted?: boolean;
   readonly getLayer?: LayerResolver;
+}
+
+interface ElementDrawing {
+  readonly groups: DisplayGroup[];
+  /** They can include the ground, which does not count as content. */
+  readonly sunlightGroups: DisplayGroup[];
 }
 
 /** Draws a view from scratch. It does not have to be a record of the document. */
@@ -33,19 +41,10 @@ export function* drawView(
   // Dimming is an aid for editing a design option, which no output shows.
   const view = { ...record, editedOptionId: undefined };
   const setups = listViewSetups(model, view, text).map(setup => ({ ...setup, getLayer }));
-  const drawings = setups.map(setup => new TiledDrawing(setup, getTileOptions(view, 'export')));
-  const progress = view.style === 'realistic' ? SUNLIGHT_START_PROGRESS : 1;
-  const progressPerSetup = progress / setups.length;
-  const groups: DisplayGroup[] = [];
-  for (const [index, setup] of setups.entries()) {
-    const job = drawElements(model, setup, drawings[index]);
-    groups.push(
-      ...(yield* scaleProgress(job, index * progressPerSetup, (index + 1) * progressPerSetup)),
-    );
-  }
+  const drawings = yield* mapJobs(setups, setup => drawElements(model, setup));
+  const groups = drawings.flatMap(drawing => drawing.groups);
   const contentBounds = createDisplayList(groups, view.scale).bounds;
-  const sunlightJob = drawings[0].drawSunlight(contentBounds, view.sun, model.getProject());
-  groups.push(...(yield* scaleProgress(sunlightJob, progress, 1)));
+  groups.push(...drawings[0].sunlightGroups);
   groups.push(...(yield* new UnderlayDrawing(getLayer !== undefined).drawGroups(model, view)));
   groups.push(...(yield* drawAnnotations(model, view, text, getLayer)));
   yield;
@@ -58,17 +57,31 @@ export function* drawView(
   return createViewDisplayList(groups, view);
 }
 
-function* drawElements(
-  model: ModelReader,
-  setup: ViewSetup,
-  drawing: TiledDrawing,
-): Job<DisplayGroup[]> {
-  const ids = yield* listCandidateIds(model, setup);
+function* drawElements(model: ModelReader, setup: ViewSetup): Job<ElementDrawing> {
+  const { view } = setup;
+  const ids = yield* scaleProgress(listCandidateIds(model, setup), 0, 0);
+  if (shouldDivideView(setup, ids.length)) {
+    const areas = yield* scaleProgress(divideView(model, setup, ids), 0, 0);
+    const groups = yield* new RegionalDrawing(model, setup, areas).drawGroups(view.sun);
+    return { groups, sunlightGroups: [] };
+  }
+
+  const drawing = new TiledDrawing(setup, getTileOptions(view, 'export'));
+  const sunlightProgress = isSunlit(setup) ? SUNLIGHT_START_PROGRESS : 1;
+  const indexingProgress = INDEXING_PROGRESS * sunlightProgress;
+  const reader = model.isCacheFull() ? model.createTemporaryReader() : model;
   const buildElement = (id: Id): Job<ViewElement> =>
-    model.readInSteps(() => buildViewElement(model, setup, id));
+    reader.readInSteps(() => buildViewElement(reader, setup, id));
   for (let index = 0; index < ids.length; index++) {
     drawing.setElement(ids[index], yield* buildElement(ids[index]));
-    yield (INDEXING_PROGRESS * (index + 1)) / ids.length;
+    yield (indexingProgress * (index + 1)) / ids.length;
   }
-  return yield* scaleProgress(drawing.drawGroups('complete'), INDEXING_PROGRESS, 1);
+  const groups = yield* scaleProgress(
+    drawing.drawGroups('complete'),
+    indexingProgress,
+    sunlightProgress,
+  );
+  const { bounds } = createDisplayList(groups, view.scale);
+  const sunlightJob = drawing.drawSunlight(bounds, view.sun, model.getProject());
+  return { groups, sunlightGroups: yield* scaleProgress(sunlightJob, sunlightProgress, 1) };
 }

@@ -25,3 +25,5 @@ export * from './overlays/layOutLevelLabels';
 export * from './overlays/levelOutlines';
 export * from './overlays/sectionBoxHandles';
 export * from './mesh/meshInvalidation';
+export { triangulateFace } from './mesh/triangulateSolids';
+export { projectOntoFace } from './mesh/projectOntoFace';

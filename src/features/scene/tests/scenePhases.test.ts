@@ -1,6 +1,7 @@
 import { createFilter, createPhase, updateFilter, updateView } from '#features/views/application';
 import { commitCommand } from '#test/builders/createTestEditor';
 import { addDoor } from '#test/builders/elements';
+import { demolishElement } from '#test/builders/renovations';
 import { addWall } from '#test/builders/walls';
 import { calculateVolumeM3, createTestScene, VIEW_ID } from './createTestScene';
 
@@ -21,6 +22,18 @@ describe('the 3D view of a renovation', () => {
     expect(calculateVolumeM3(renderer.listShownVertices('existing'))).toBeCloseTo(
       3 - 0.9 * 2.1 * 0.2,
     );
+  });
+
+  it('keeps the faces of a demolished wall behind those of a wall in its place', () => {
+    const { editor, renderer, updateScene } = createTestScene();
+    const wallId = addWall(editor, [0, 0], [5000, 0]);
+    const phaseId = commitCommand(editor, createPhase('Later'));
+    commitCommand(editor, updateView(VIEW_ID, { phaseId, phaseFilter: 'all' }));
+
+    demolishElement(editor, wallId, phaseId);
+    updateScene();
+
+    expect(calculateVolumeM3(renderer.listShownVertices('demolished'))).toBeLessThan(2.99);
   });
 
   it('follows an edit of a filter', () => {

@@ -69,6 +69,14 @@ describe('flowSchedules', () => {
 
     expect(parts.map(part => part.pageIndex)).toEqual([0, 1, 2]);
   });
+
+  it('has every row of a schedule that reaches into a full-height title block', () => {
+    const format = { ...FORMAT, layout: 'strip' };
+
+    const [parts] = flowSchedules([{ ...SCHEDULE, width: 500, rowCount: 70 }], format, []);
+
+    expect(countRows(parts)).toEqual([41, 29]);
+  });
 });
 
 describe('a sheet with a long schedule', () => {

@@ -1,4 +1,9 @@
-import { getElementDefinition, getWallLayout, listHostedElements } from '#features/elements/domain';
+import {
+  getElementDefinition,
+  findRecess,
+  getWallLayout,
+  listHostedElements,
+} from '#features/elements/domain';
 import type { CurtainWall, Id, ModelReader, Wall } from '#features/model/domain';
 import { getViewFrame } from '#features/views/domain';
 import {
@@ -68,6 +73,7 @@ export function listFacadeChains(
   const overall = [corners[0], corners[corners.length - 1]];
   const jambs = wallIds
     .flatMap(id => listHostedElements(model, id))
+    .filter(element => !findRecess(element))
     .flatMap(({ id }) => listLines(id))
     .filter(
       line => line.kind === 'jamb' && isSquare(line) && isExposed(getExtent(line), wallExtents),

@@ -1,13 +1,10 @@
-import { getWallLayout, listRoomLabelLines } from '#features/elements/domain';
-import { getElement, type AnnotationOf, type Room } from '#features/model/domain';
+import { getWallLayout, LABEL_LINE_PITCH } from '#features/elements/domain';
+import { getElement, type AnnotationOf } from '#features/model/domain';
 import { isPlanView } from '#features/views/domain';
 import { findMinimumBy } from '#shared/domain/collections';
 import {
   addScaled2,
-  calculateBounds2,
   clamp,
-  expandBounds2,
-  getBoundsCorners,
   getCurvePoint,
   getLeftNormal,
   getLoopCurves,
@@ -21,15 +18,10 @@ import {
 } from '#shared/domain/geometry';
 import type { DrawingContext } from '../AnnotationContext';
 import type { AnnotationFigure } from '../AnnotationDefinition';
-import {
-  createLabel,
-  createMask,
-  getReadingDirection,
-  measureLabel,
-  type Label,
-} from '../graphics/createLabel';
+import { createLabel, getReadingDirection, type Label } from '../graphics/createLabel';
 import { drawLeader } from '../graphics/strokes';
-import { createFramedLabel, getFrameExtent, MARK_SHAPES } from './createFramedLabel';
+import { createFramedLabel, MARK_SHAPES } from './createFramedLabel';
+import { createRoomLabels } from './createRoomLabels';
 import {
   findTagAnchor,
   findTaggedElement,
@@ -37,10 +29,6 @@ import {
   type TagAnchor,
   type TaggedElement,
 } from './tagAnchor';
-
-/** In em. */
-const LINE_PITCH = 1.44;
-const NUMBER_GAP = 0.15;
 
 export function drawTag(
   tag: AnnotationOf<'tag'>,
@@ -84,7 +72,7 @@ function createLabels(
       ? [
           createLabel(
             {
-              ...placeLine(-LINE_PITCH),
+              ...placeLine(-LABEL_LINE_PITCH),
               text: lengths.map(length => text.formatLength(length)).join(' × '),
             },
             context,
@@ -112,29 +100,6 @@ function createLabels(
         ...createSizeLabels(element.width, element.height),
       ];
   }
-}
-
-/** The name is above the framed number and the area. */
-function createRoomLabels(room: Room, centre: Point2, context: DrawingContext): Label[] {
-  const emSize = context.style.textSize * context.scale;
-  const lines = listRoomLabelLines(room, context.model, context.text, context.view.style);
-  const getPosition = (lineIndex: number, offsetX = 0): Point2 => ({
-    x: centre.x + offsetX,
-    y: centre.y + (0.5 - lineIndex) * LINE_PITCH * emSize,
-  });
-  const gap = NUMBER_GAP * emSize;
-  const hasNumber = room.number !== '';
-  const areaOffset = hasNumber ? getFrameExtent(room.number, 'rectangle', context).x + gap / 2 : 0;
-  const labels = lines.map((line, index) =>
-    createLabel({ ...line, position: getPosition(index, index === 1 ? areaOffset : 0) }, context),
-  );
-  const position = getPosition(1, -(measureLabel(lines[1].text, context).width + gap) / 2);
-  if (!hasNumber) {
-    return labels;
-  }
-  const number = createFramedLabel({ text: room.number, position }, 'rectangle', context);
-  const rowBounds = expandBounds2(calculateBounds2([...number.ring, ...labels[1].ring]), gap);
-  return [createMask(getBoundsCorners(rowBounds), context.style), ...labels, number];
 }
 
 /** In plan, a leader ends on the face of the wall that is nearer to the tag. */

@@ -1,3 +1,4 @@
+import type { Id, ModelReader } from '#features/model/domain';
 import { expandBounds2, extrudeBounds, type Bounds2, type Bounds3 } from '#shared/domain/geometry';
 import { unprojectBounds } from '../projection/viewBounds';
 import type { ViewSetup } from '../ViewSetup';
@@ -14,4 +15,11 @@ export function getSearchBounds({ view, projection }: ViewSetup, bounds: Bounds2
     modelBounds.minZ,
     modelBounds.maxZ + overheadHeight,
   );
+}
+
+/** Returns model bounds that contain the solids of an element, without building them. */
+export function getElementReach(model: ModelReader, id: Id): Bounds3 {
+  const element = model.findRecord('elements', id);
+  const bounds = model.measureElements(element ? [element] : []);
+  return extrudeBounds(expandBounds2(bounds, SEARCH_MARGIN_MM), bounds.minZ, bounds.maxZ);
 }

@@ -12,6 +12,10 @@ import type { ProjectedElement } from '../projection/projectElement';
 import type { ViewSetup } from '../ViewSetup';
 import { findVisibleFaces } from '../visibility/findVisibleFaces';
 import type { VisibleFace } from '../visibility/VisibleFace';
+import type { DrawnElements } from './DrawnElements';
+
+/** A point that was snapped to an edge finds the faces on both of its sides. */
+const PROBE_RADIUS_MM = 0.5;
 
 /** The elements of a view as they are now, whether or not they have been drawn. */
 export interface ElementSource {
@@ -20,6 +24,8 @@ export interface ElementSource {
   getViewElement(id: Id): ViewElement;
   /** Returns the visible faces of the tiles at `bounds`, if their drawing is up to date. */
   findDrawnFaces(bounds: Bounds2): (readonly VisibleFace[])[] | undefined;
+  /** Undefined unless the view is too large to build all the elements in `bounds` at once. */
+  findDrawnElements(bounds: Bounds2): DrawnElements[] | undefined;
 }
 
 export interface NearbyElement extends ViewElement {
@@ -50,6 +56,10 @@ export function probeVisibleFaces(source: ElementSource, bounds: Bounds2): Visib
   return area
     ? completeJob(findVisibleFaces(listBodies(findNearbyElements(source, area)), area))
     : [];
+}
+
+export function probeFacesAtPoint(source: ElementSource, point: Point2): VisibleFace[] {
+  return probeVisibleFaces(source, getBoundsAround(point, PROBE_RADIUS_MM));
 }
 
 export function listBodies(elements: readonly ViewElement[]): ProjectedElement[] {

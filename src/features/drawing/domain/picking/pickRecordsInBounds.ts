@@ -1,6 +1,7 @@
 import type { Id } from '#features/model/domain';
 import type { ViewGraphic } from '#features/views/domain';
 import {
+  getBoundsCentre2,
   hasBoundsOverlap2,
   isBoundsInside2,
   isPointInBounds2,
@@ -8,7 +9,13 @@ import {
 } from '#shared/domain/geometry';
 import type { ViewElement } from '../elements/ViewElement';
 import { getVisibleRegions, type VisibleFace } from '../visibility/VisibleFace';
-import { findNearbyElements, probeVisibleFaces, type ElementSource } from './ElementSource';
+import { hasBorderInBounds, type DrawnElements } from './DrawnElements';
+import {
+  findNearbyElements,
+  probeFacesAtPoint,
+  probeVisibleFaces,
+  type ElementSource,
+} from './ElementSource';
 import { getSymbolOutline } from './getRecordOutline';
 import { isOutlineSelected, type SelectionMode } from './outlineQueries';
 
@@ -19,9 +26,12 @@ export function pickRecordsInBounds(
   bounds: Bounds2,
   mode: SelectionMode,
 ): Id[] {
-  const elementIds = listCrossedElementIds(source, bounds).filter(
-    id => mode === 'crossing' || isElementInBounds(source.getViewElement(id), bounds),
-  );
+  const drawnElements = source.findDrawnElements(bounds);
+  const elementIds = drawnElements
+    ? pickDrawnElements(source, drawnElements, bounds, mode)
+    : listCrossedElementIds(source, bounds).filter(
+        id => mode === 'crossing' || isElementInBounds(source.getViewElement(id), bounds),
+      );
   const graphicIds = graphics
     .filter(
       ({ recordId, outline }) =>
@@ -29,6 +39,28 @@ export function pickRecordsInBounds(
     )
     .map(graphic => graphic.recordId);
   return Array.from(new Set([...elementIds.sort(), ...graphicIds]));
+}
+
+function pickDrawnElements(
+  source: ElementSource,
+  drawnElements: readonly DrawnElements[],
+  bounds: Bounds2,
+  mode: SelectionMode,
+): Id[] {
+  const ids = drawnElements
+    .flatMap(({ bodies, symbols }) => [
+      ...bodies.filter(body =>
+        mode === 'window' ? isBoundsInside2(body.bounds, bounds) : hasBorderInBounds(body, bounds),
+      ),
+      ...symbols.filter(symbol => isOutlineSelected(getSymbolOutline(symbol), bounds, mode)),
+    ])
+    .map(({ id }) => id);
+  if (mode === 'crossing' && ids.length === 0) {
+    // A rectangle without a border lies within one face, or within none.
+    const faces = probeFacesAtPoint(source, getBoundsCentre2(bounds));
+    return faces.map(({ face }) => face.owner.elementId);
+  }
+  return ids.filter(id => source.model.findRecord('elements', id));
 }
 
 function listCrossedElementIds(source: ElementSource, bounds: Bounds2): Id[] {

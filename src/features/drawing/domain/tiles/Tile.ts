@@ -1,8 +1,13 @@
 import type { Id } from '#features/model/domain';
-import { expandBounds2, hasBoundsOverlap2, type Bounds2 } from '#shared/domain/geometry';
+import {
+  expandBounds2,
+  hasBoundsOverlap2,
+  intersectBounds2,
+  type Bounds2,
+} from '#shared/domain/geometry';
 
 /** The fills of adjacent tiles overlap. If they only touched, antialiasing would leave a seam. */
-const TILE_MARGIN_MM = 100;
+export const TILE_MARGIN_MM = 100;
 
 export interface TileItem {
   readonly id: Id;
@@ -35,6 +40,14 @@ interface Halves<Item, Drawing> {
 /** Sorted by id, so that a drawing does not depend on the order of edits. */
 export function listTileItems<Item extends TileItem>(tile: Tile<Item>): Item[] {
   return Array.from(tile.items).sort((a, b) => (a.id < b.id ? -1 : 1));
+}
+
+/** Returns the part of `tile` in `area`. It has no items if there is none. */
+export function cropTile<Item>(tile: Tile<Item>, area: Bounds2): Tile<Item> {
+  const bounds = intersectBounds2(tile.bounds, area);
+  return bounds
+    ? { bounds, outerBounds: expandBounds2(bounds, TILE_MARGIN_MM), items: tile.items }
+    : { ...tile, items: new Set() };
 }
 
 export function createNode<Item, Drawing>(

@@ -1,7 +1,12 @@
 import type { Id, Project, SunSettings } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
 import { createDisplayGroup, PAINT_ORDER, type DisplayGroup } from '#shared/domain/display-list';
-import { hasBoundsOverlap2, isPointInBounds2, type Bounds2 } from '#shared/domain/geometry';
+import {
+  hasBoundsOverlap2,
+  INFINITE_BOUNDS,
+  isPointInBounds2,
+  type Bounds2,
+} from '#shared/domain/geometry';
 import { scaleProgress, type Job } from '#shared/domain/job';
 import type { ElementSymbol } from '../elements/ElementSymbol';
 import { keepEqualParts } from '../elements/keepEqualParts';
@@ -13,7 +18,7 @@ import { isSunlit, type ViewSetup } from '../ViewSetup';
 import type { VisibleFace } from '../visibility/VisibleFace';
 import { drawTile, type DrawingStage, type TileDrawing } from './drawTile';
 import { listChangedBounds } from './listChangedBounds';
-import { listTileItems, type Tile } from './Tile';
+import { cropTile, listTileItems, type Tile } from './Tile';
 import { TileTree, type TileOptions } from './TileTree';
 
 /** Symbols are cheap to regroup, so their tiles are large and few. */
@@ -30,6 +35,8 @@ export class TiledDrawing {
   constructor(
     private readonly setup: ViewSetup,
     tileOptions: TileOptions,
+    /** The part of the view to draw. */
+    private readonly area: Bounds2 = INFINITE_BOUNDS,
   ) {
     this.bodyTiles = new TileTree(tileOptions);
     this.sunlight = new SunlightLayer(setup);
@@ -58,7 +65,11 @@ export class TiledDrawing {
       const progress = drawings.length / tiles.length;
       const drawing =
         tile.drawing ??
-        (yield* scaleProgress(drawTile(tile, this.setup, stage), progress, progress));
+        (yield* scaleProgress(
+          drawTile(cropTile(tile, this.area), this.setup, stage),
+          progress,
+          progress,
+        ));
       drawings.push(drawing);
       if (stage === 'complete' && !tile.drawing) {
         tile.drawing = drawing;
@@ -67,7 +78,7 @@ export class TiledDrawing {
     }
     const symbolGroups = this.symbolTiles
       .listTiles()
-      .flatMap(tile => (tile.drawing ??= this.drawSymbols(tile)));
+      .flatMap(tile => (tile.drawing ??= this.drawSymbols(cropTile(tile, this.area))));
     return drawings.flatMap(drawing => drawing.groups).concat(symbolGroups);
   }
 

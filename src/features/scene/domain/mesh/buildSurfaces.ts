@@ -8,7 +8,13 @@ import {
 } from '#features/elements/domain';
 import type { Id, Material, Texture } from '#features/model/domain';
 import { groupBy } from '#shared/domain/collections';
-import { reverseFace, subtract3, translateSolid, WORLD_FRAME } from '#shared/domain/geometry';
+import {
+  reverseFace,
+  scale3,
+  subtract3,
+  translateSolid,
+  WORLD_FRAME,
+} from '#shared/domain/geometry';
 import type { Point2, Point3 } from '#shared/domain/geometry';
 import type { Job } from '#shared/domain/job';
 import { convertToScenePoint } from '../sceneCoordinates';
@@ -31,6 +37,9 @@ const OVERRIDE_NODE_NAMES: Partial<Record<GraphicOverride['style'], string>> = {
   temporary: NODE_NAMES.temporary,
   dimmed: NODE_NAMES.translucent,
 };
+
+/** New work in the place of a demolished element would flicker against coplanar faces. */
+const DEMOLISHED_INSET_MM = 2;
 
 /** The solids of an element that have one material or override, and their triangles. */
 export interface Surface {
@@ -141,8 +150,14 @@ function buildPlainPart(
   { instance, isCut }: SurfaceOptions,
 ): MeshPart {
   const buildPart = (localOrigin: Point3): MeshPart => {
-    const triangles = triangulateSolids(parts.map(part => addBackFaces(part).solid));
-    return createMeshPart(nodeName, triangles, localOrigin);
+    const { points, normals } = triangulateSolids(parts.map(part => addBackFaces(part).solid));
+    const shownPoints =
+      nodeName === NODE_NAMES.demolished
+        ? points.map((point, index) =>
+            subtract3(point, scale3(normals[index], DEMOLISHED_INSET_MM)),
+          )
+        : points;
+    return createMeshPart(nodeName, { points: shownPoints, normals }, localOrigin);
   };
   if (!instance) {
     return buildPart(origin);

@@ -80,8 +80,10 @@ function fitRows(
   // A schedule that is wider than the area still fits at its left side, so that the flow ends.
   const maxLeft = Math.max(area.maxX - width, area.minX + 2 * COLUMN_GAP);
   const isInArea = area.minX <= origin.x && origin.x <= maxLeft && origin.y <= area.maxY;
+  // A title block beside the area would leave no row of such a schedule on any page.
+  const right = Math.min(origin.x + width, area.maxX);
   const tops = obstacles
-    .filter(({ minX, maxX, minY }) => minX < origin.x + width && origin.x < maxX && minY < origin.y)
+    .filter(({ minX, maxX, minY }) => minX < right && origin.x < maxX && minY < origin.y)
     .map(({ maxY }) => maxY);
   const height = isInArea ? origin.y - Math.max(area.minY, ...tops) - BOTTOM_GAP : 0;
   const remainingCount = rowCount - startIndex;
