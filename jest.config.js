@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   'clipper2-ts',
   'earcut',
   'flatqueue',
+  'iconv-lite',
   'immer',
   'nanoid',
   'quickselect',

@@ -10,6 +10,7 @@ function bundleAcad(entryPath, format) {
   const { outputFiles } = esbuild.buildSync({
     entryPoints: [entryPath],
     bundle: true,
+    external: ['iconv-lite'],
     keepNames: true,
     write: false,
     format,

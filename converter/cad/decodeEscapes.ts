@@ -1,4 +1,6 @@
-/** By the first digit of a `\M+` escape. TextDecoder lacks 4, which is Johab. */
+import { decode } from 'iconv-lite/web';
+
+/** By the first digit of a `\M+` escape. iconv-lite lacks 4, which is Johab. */
 const MULTIBYTE_ENCODINGS: Record<string, string> = {
   1: 'shift_jis',
   2: 'big5',
@@ -13,7 +15,7 @@ export function decodeEscapes(text: string): string {
     (match, codeUnit?: string, encodingDigit?: string, ...hexBytes: string[]) => {
       if (encodingDigit) {
         const bytes = Uint8Array.from(hexBytes.slice(0, 2), hex => parseInt(hex, 16));
-        return new TextDecoder(MULTIBYTE_ENCODINGS[encodingDigit]).decode(bytes);
+        return decode(bytes, MULTIBYTE_ENCODINGS[encodingDigit]);
       }
       return codeUnit ? String.fromCharCode(parseInt(codeUnit, 16)) : match;
     },

@@ -9,7 +9,7 @@ const SECOND_HEADER_ADDRESS_OFFSET = 0x34;
 const MINIMUM_LENGTH = 0x480;
 const MAXIMUM_PADDING_LENGTH = 0x400;
 
-/** Refuses a file that is shorter than its header states, since acad-ts can loop on one forever. */
+/** Refuses a file that is shorter than its header states, which would otherwise count as damaged. */
 export function checkDwgLength(bytes: Uint8Array, version: string): void {
   if (bytes.length < MINIMUM_LENGTH || !hasDataUpTo(bytes, readStatedLength(bytes, version))) {
     throw createCadFileError(

@@ -11,6 +11,7 @@ import { convertColour, convertEntity } from './convertEntity';
 /** acad-ts reports each object twice but no total, so the file's size stands in for that. */
 const BYTES_PER_PROGRESS_EVENT = 100;
 
+const DAMAGE_MESSAGE_PATTERN = /^(Checksum mismatch|Invalid section sentinel)/;
 const NON_GRAPHICAL_TYPE_PATTERN = /^VP_ENT_HDR|^XRECORD|^DICTIONARY|^ACSH_|^ACDB|STYLE$/;
 
 export function readDwg(
@@ -20,7 +21,7 @@ export function readDwg(
 ): CadSource {
   checkVersion('dwg', version);
   checkDwgLength(bytes, version);
-  const { document, unreadTypes } = readDocument(bytes, onProgress);
+  const { document, messages } = readDocument(bytes, onProgress);
   const blocks = Array.from(document.blockRecords ?? [], convertBlock);
   return {
     format: 'dwg',
@@ -34,22 +35,23 @@ export function readDwg(
     blocks,
     modelSpace: blocks.find(({ name }) => /^\*Model_Space$/i.test(name))?.entities ?? [],
     layouts: blocks.filter(({ name }) => /^\*Paper_Space/i.test(name)).map(block => block.entities),
-    unreadTypes,
+    unreadTypes: messages
+      .flatMap(message => findUnreadType(message) ?? [])
+      .filter(type => !NON_GRAPHICAL_TYPE_PATTERN.test(type)),
+    isDamaged: messages.some(message => DAMAGE_MESSAGE_PATTERN.test(message)),
   };
 }
 
 function readDocument(
   bytes: Uint8Array,
   onProgress: (progress: number) => void,
-): { document: CadDocument; unreadTypes: string[] } {
-  const unreadTypes: string[] = [];
+): { document: CadDocument; messages: string[] } {
+  const messages: string[] = [];
   const reader = new DwgReader(
     new Uint8Array(bytes).buffer,
     (_sender, { message, notificationType }) => {
-      const type =
-        notificationType === NotificationType.Error ? findUnreadType(message) : undefined;
-      if (type && !NON_GRAPHICAL_TYPE_PATTERN.test(type)) {
-        unreadTypes.push(type);
+      if (notificationType === NotificationType.Error || DAMAGE_MESSAGE_PATTERN.test(message)) {
+        messages.push(message);
       }
     },
   );
@@ -61,7 +63,7 @@ function readDocument(
   reader.configuration.keepUnknownEntities = true;
   reader.configuration.ignoreProxyGraphics = false;
   reader.configuration.readSummaryInfo = false;
-  return { document: reader.read(), unreadTypes };
+  return { document: reader.read(), messages };
 }
 
 /** The message is the only trace of an object that acad-ts fails to read. */

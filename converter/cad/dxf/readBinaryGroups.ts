@@ -1,3 +1,5 @@
+import { decode } from 'iconv-lite/web';
+
 export type GroupVisitor = (code: number, value: string) => void;
 
 const SIGNATURE = 'AutoCAD Binary DXF\r\n\u001A\u0000';
@@ -45,7 +47,7 @@ export function isBinaryDxf(bytes: Uint8Array): boolean {
 /** Visits each group that has no binary data, with the value that a text DXF would have. */
 export function readBinaryGroups(
   bytes: Uint8Array,
-  decoder: TextDecoder,
+  encoding: string,
   visitGroup: GroupVisitor,
 ): void {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
@@ -65,7 +67,7 @@ export function readBinaryGroups(
       return;
     }
     if (type === 'string') {
-      const text = decoder.decode(bytes.subarray(offset, endOffset - 1));
+      const text = decode(bytes.subarray(offset, endOffset - 1), encoding);
       visitGroup(code, text.replace(/\r\n?|\n/g, '^J'));
       if (code === 0 && text === 'EOF') {
         return;

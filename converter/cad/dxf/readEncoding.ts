@@ -5,14 +5,14 @@ const HEADER_LENGTH_BYTES = 64 * 1024;
 const FIRST_UTF8_VERSION = 'AC1021';
 const DEFAULT_ENCODING = 'windows-1252';
 
-/** By $DWGCODEPAGE without its ANSI_ or DOS. The pages 1250 to 1258 need no entry. */
+/** The numbers that follow ANSI_ or DOS in $DWGCODEPAGE. */
+const CODE_PAGE_NUMBERS = [
+  437, 850, 852, 855, 857, 860, 861, 863, 864, 865, 866, 869, 874, 932, 936, 949, 950, 1250, 1251,
+  1252, 1253, 1254, 1255, 1256, 1257, 1258,
+];
+
+/** By the other values of $DWGCODEPAGE. */
 const ENCODINGS: Record<string, string | undefined> = {
-  866: 'ibm866',
-  874: 'windows-874',
-  932: 'shift_jis',
-  936: 'gbk',
-  949: 'euc-kr',
-  950: 'big5',
   BIG5: 'big5',
   GB2312: 'gbk',
   KSC5601: 'euc-kr',
@@ -25,7 +25,7 @@ const ENCODINGS: Record<string, string | undefined> = {
   UTF8: 'utf-8',
 };
 
-/** Returns the TextDecoder label that the header states. Refuses an unsupported version. */
+/** Returns the encoding that the header states. Refuses an unsupported version. */
 export function readEncoding(bytes: Uint8Array): string {
   const variables = new Map<string, string>();
   let variableName: string | undefined;
@@ -41,7 +41,7 @@ export function readEncoding(bytes: Uint8Array): string {
     return 'utf-8';
   }
   const codePage = variables.get('$DWGCODEPAGE')?.replace(/^(ANSI_?|DOS)/, '') ?? '';
-  return /^125[0-8]$/.test(codePage)
-    ? `windows-${codePage}`
+  return CODE_PAGE_NUMBERS.includes(Number(codePage))
+    ? `cp${codePage}`
     : (ENCODINGS[codePage] ?? DEFAULT_ENCODING);
 }

@@ -1,3 +1,4 @@
+import { decode } from 'iconv-lite/web';
 import { createCadFileError } from '#features/underlays/domain/cad';
 import { isBinaryDxf, readBinaryGroups, type GroupVisitor } from './readBinaryGroups';
 
@@ -6,13 +7,12 @@ const COMMENT_CODE = 999;
 
 /** Visits each group of a text or binary DXF but its comments, until EOF or the end of `bytes`. */
 export function readGroups(bytes: Uint8Array, encoding: string, visitGroup: GroupVisitor): void {
-  const decoder = new TextDecoder(encoding);
   if (isBinaryDxf(bytes)) {
-    readBinaryGroups(bytes, decoder, visitGroup);
+    readBinaryGroups(bytes, encoding, visitGroup);
   } else {
     const hasMark = BYTE_ORDER_MARK.every((byte, index) => bytes[index] === byte);
     readTextGroups(
-      decoder.decode(bytes.subarray(hasMark ? BYTE_ORDER_MARK.length : 0)),
+      decode(bytes.subarray(hasMark ? BYTE_ORDER_MARK.length : 0), encoding),
       visitGroup,
     );
   }

@@ -2,11 +2,14 @@ import { groupBy } from '#shared/domain/collections';
 import type { Translate } from '#shared/domain/display-list';
 import type { CadReport } from '../domain';
 
+const FLAG_FIELDS = ['isDamaged', 'isPaperSpace'] as const;
 const COUNT_FIELDS = ['denseHatchCount', 'outlierCount', 'paperSpaceEntityCount'] as const;
 
 /** Returns the report as sentences in the user's words. It is empty if nothing was lost. */
 export function describeCadReport(report: CadReport, translate: Translate): string[] {
-  const lines = report.isPaperSpace ? [translate('cadFiles:report.isPaperSpace')] : [];
+  const lines = FLAG_FIELDS.filter(name => report[name]).map(field =>
+    translate(`cadFiles:report.${field}`),
+  );
   groupBy(report.skipped, row => row.reason).forEach((rows, reason) => {
     const entities = rows.map(({ entityType, count }) => `${entityType} (${count})`).join(', ');
     lines.push(translate(`cadFiles:report.skipped.${reason}`, { entities }));

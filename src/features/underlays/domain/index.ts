@@ -5,6 +5,7 @@ export * from './graphics/drawBatches';
 export * from './graphics/drawCadPreview';
 export * from './graphics/drawPhoto';
 export * from './tracing/findDrawnName';
+export * from './tracing/findDrawnNib';
 export * from './tracing/findDrawnOpening';
 export * from './tracing/findOutdoorSide';
 export * from './tracing/measureWallLayers';

@@ -89,4 +89,6 @@ export interface CadReport {
   readonly paperSpaceEntityCount: number;
   /** True if model space has nothing to draw, so that a layout was imported. */
   readonly isPaperSpace: boolean;
+  /** True if objects were lost to damage in the file. */
+  readonly isDamaged?: boolean;
 }

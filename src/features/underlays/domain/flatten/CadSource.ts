@@ -16,6 +16,8 @@ export interface CadSource {
   readonly layouts: readonly (readonly SourceEntity[])[];
   /** The DXF name of each object that could not be read at all. */
   readonly unreadTypes?: readonly string[];
+  /** True if a checksum or sentinel does not match, so that objects of unknown types are missing. */
+  readonly isDamaged?: boolean;
 }
 
 export interface SourceLayer {

@@ -38,6 +38,9 @@ export function flattenDrawing(source: CadSource): CadDrawing {
   source.unreadTypes?.forEach(type => flattener.countSkipped(type, 'invalid'));
   addSpace(source.modelSpace);
   const isPaperSpace = primitives.length === 0;
+  if (isPaperSpace && source.isDamaged) {
+    throw createCadFileError('damaged', 'a checksum does not match, and model space is empty');
+  }
   const layout = isPaperSpace ? (findMaximumBy(source.layouts, ({ length }) => length) ?? []) : [];
   addSpace(layout);
   if (primitives.length === 0) {
@@ -65,6 +68,7 @@ export function flattenDrawing(source: CadSource): CadDrawing {
       outlierCount,
       paperSpaceEntityCount: sumBy(source.layouts, ({ length }) => length) - layout.length,
       isPaperSpace,
+      isDamaged: source.isDamaged,
     },
   };
 }

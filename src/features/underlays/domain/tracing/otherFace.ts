@@ -14,7 +14,7 @@ import { extendAlongLayer, MAXIMUM_BRIDGED_GAP_MM, projectEndsAndMidpoint } from
 
 /** A wall type that is this close to the drawn thickness is used as it is. */
 export const THICKNESS_TOLERANCE_MM = 5;
-const THICKNESS_MM = { minimum: 45, maximum: 800 };
+export const THICKNESS_MM = { minimum: 45, maximum: 800 };
 /** The faces of a surveyed wall may converge by this ratio of their length. */
 const MAXIMUM_TAPER = 0.02;
 /** Parallel lines that are closer than this bound the leaves and the cavity of one wall. */

@@ -16,7 +16,7 @@ import { searchUnderlayLines, type UnderlayLine } from './searchUnderlayLines';
 
 /** A survey interrupts a face where a partition meets it. No door is this narrow. */
 export const MAXIMUM_BRIDGED_GAP_MM = 450;
-const COLLINEAR_TOLERANCE_MM = 3;
+export const COLLINEAR_TOLERANCE_MM = 3;
 const MAXIMUM_JOINED_LINE_COUNT = 50;
 /** Shorter lines are jambs, ticks and the chords of splines. */
 const MINIMUM_LINE_LENGTH_MM = 100;
@@ -28,12 +28,16 @@ const OPENING_PROBE_MM = 150;
  * a face coincides with dimensions and footings, so long lines and layers named for walls come first.
  */
 export function chooseWallLine(lines: readonly UnderlayLine[]): UnderlayLine | undefined {
-  const longLines = lines.filter(({ curve }) => getCurveLength(curve) > MAXIMUM_BRIDGED_GAP_MM);
+  const longLines = lines.filter(isLongLine);
   return (
     longLines.find(isOnWallLayer) ??
     longLines[0] ??
     lines.find(({ curve }) => getCurveLength(curve) >= MINIMUM_LINE_LENGTH_MM)
   );
+}
+
+export function isLongLine({ curve }: UnderlayLine): boolean {
+  return getCurveLength(curve) > MAXIMUM_BRIDGED_GAP_MM;
 }
 
 /**
