@@ -1,4 +1,4 @@
-export * from './components/CanvasAnchor';
+export * from './components/CanvasAnchors';
 export * from './components/DisplayListPicture';
 export * from './components/DrawingCanvas';
 export * from './hooks/useLayoutSize';

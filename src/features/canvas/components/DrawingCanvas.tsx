@@ -47,7 +47,7 @@ interface DrawingCanvasProps extends PropsWithChildren {
   onSecondaryClick?: (click: { point: Point2; mmPerPoint: number; windowPosition: Point2 }) => void;
 }
 
-/** Fills its parent. `children` are `CanvasAnchor` elements. */
+/** Fills its parent. `children` are `CanvasAnchors` elements. */
 export function DrawingCanvas(props: DrawingCanvasProps): React.JSX.Element {
   const { viewKey, savedViewports, displayList } = props;
   const { t } = useTranslation('canvas');

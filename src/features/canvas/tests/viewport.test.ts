@@ -10,6 +10,7 @@ import {
   MINIMUM_MM_PER_POINT,
   navigateViewport,
   NO_INSETS,
+  placeBoxes,
 } from '#features/canvas/domain';
 import { EMPTY_BOUNDS, getDistance2 } from '#shared/domain/geometry';
 
@@ -53,6 +54,21 @@ describe('floating controls', () => {
     const centre = clampToCanvas({ x: -500, y: 5000 }, { width: 80, height: 44 }, SIZE, NO_INSETS);
 
     expect(centre).toEqual({ x: 4 + 40, y: 832 - 4 - 22 });
+  });
+
+  it('moves a box below the one that it would cover', () => {
+    const boxes = [300, 380].map(x => ({ centre: { x, y: 200 }, size: { width: 90, height: 44 } }));
+
+    expect(placeBoxes(boxes, SIZE, NO_INSETS)[1].centre).toEqual({ x: 380, y: 244 });
+  });
+
+  it('lines up the boxes that are beyond the same edge', () => {
+    const boxes = [900, 950, 1000].map(y => ({
+      centre: { x: 300, y },
+      size: { width: 60, height: 44 },
+    }));
+
+    expect(placeBoxes(boxes, SIZE, NO_INSETS).map(box => box.centre.x)).toEqual([300, 364, 236]);
   });
 
   it('never puts the magnifier under the finger', () => {

@@ -1,4 +1,4 @@
-import type { Clipboard, Editor } from '#features/editor/application';
+import type { Clipboard, Editor, ExistingElementEdit } from '#features/editor/application';
 import type {
   AnnotationKind,
   AnnotationOf,
@@ -23,6 +23,8 @@ export type WorkspaceRequest =
   | { readonly type: 'setViewStyle'; readonly style: View['style'] }
   /** The workspace asks, then runs `deleteRecords(ids)`. `hostedCount` is 0 for a view's marker. */
   | { readonly type: 'confirmDelete'; readonly ids: readonly Id[]; readonly hostedCount: number }
+  /** The workspace asks, then keeps the edit, undoes it or runs `replaceExistingElements`. */
+  | { readonly type: 'confirmExistingEdit'; readonly edit: ExistingElementEdit }
   /** The workspace asks for the levels, then runs `copyToLevels`. */
   | { readonly type: 'copyToLevels'; readonly ids: readonly Id[] }
   /** The workspace asks for the words, then creates the text. */

@@ -15,7 +15,6 @@ export * from './snapping/lengthSteps';
 export * from './snapping/Snap';
 export * from './toolErrors';
 export * from './toolIds';
-export * from './values/separateLabels';
 export * from './values/ValueEntry';
 export * from './values/ValueLabel';
 export * from './walls/createWallLineShape';

@@ -1,10 +1,16 @@
 import { deleteRecords, moveHandle, setParameter } from '#features/editor/application';
 import { getElementGeometry } from '#features/elements/domain';
-import { createReflection, createTranslation, WORLD_FRAME } from '#shared/domain/geometry';
+import {
+  createReflection,
+  createTranslation,
+  getTotalArea,
+  WORLD_FRAME,
+} from '#shared/domain/geometry';
 import { moveRecords, transformInPlan } from '#test/builders/commands';
 import { createTestDriver, openSouthElevation } from '#test/builders/createTestDriver';
 import { commitCommand } from '#test/builders/createTestEditor';
 import { createRectangleLoop } from '#test/builders/elements';
+import { listRoofFaces } from '#test/builders/roofs';
 import { addWall, addWallRectangle, getVolumeM3 } from '#test/builders/walls';
 
 const INSIDE = [5000, 3000];
@@ -88,6 +94,20 @@ describe('the roof tool', () => {
     );
   });
 
+  it('trims only the tapped part of an eave that is drawn as several edges', () => {
+    const driver = createTestDriver({ mmPerPoint: 10 });
+    driver.session.activateTool('roof');
+    driver.session.setMode('line');
+    driver.tapPoints([0, 0], [4000, 0], [8000, 0], [12_000, 0], [12_000, 8000], [0, 8000], [0, 0]);
+    driver.session.setMode('overhang');
+
+    driver.tapPoints([5000, 0]);
+
+    const faces = listRoofFaces(driver.editor.model, finishRoof(driver).id);
+    expect(faces).toHaveLength(4);
+    expect(getTotalArea(faces.map(face => face.region)) / 1e6).toBeCloseTo(12.8 * 8.8 - 4 * 0.4);
+  });
+
   it('takes a typed slope for one edge', () => {
     const driver = createHouseDriver();
     tapWithTool(driver, 'roof', INSIDE);
@@ -120,6 +140,22 @@ describe('the roof edges tool', () => {
     commitCommand(driver.editor, setParameter(roofIds, 'roofSlope', 50));
 
     expect(finishRoof(driver).slopes[0]).toContain(50);
+  });
+
+  it('keeps the ridge in place when one eave loses its overhang', () => {
+    const driver = createRoofedDriver();
+    const { maxZ } = getBounds(driver, 'roof');
+    driver.editor.setSelection([driver.listElements('roof')[0].id]);
+    driver.session.activateTool('roofEdges');
+    driver.session.setMode('overhang');
+
+    driver.tapPoints([3000, 0]);
+    finishRoof(driver);
+
+    expect(getBounds(driver, 'roof')).toMatchObject({
+      minY: expect.closeTo(0),
+      maxZ: expect.closeTo(maxZ),
+    });
   });
 
   it('turns a tapped gable of the selected roof into a slope', () => {

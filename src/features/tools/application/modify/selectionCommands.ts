@@ -3,6 +3,7 @@ import { findDefinition } from '#features/model/domain';
 import { calculateModelBounds, isPlanView } from '#features/views/domain';
 import { expandBounds2 } from '#shared/domain/geometry';
 import { findCreationToolId, findOutlineCentre } from '../../domain';
+import { addOverheadIds } from '../select/addOverheadIds';
 import { listEditableIds, listSelectedEntries } from '../select/selectionQueries';
 import type { ToolHost } from '../ToolHost';
 import { listPreviewOutlines } from './previewEdit';
@@ -26,11 +27,11 @@ export function createSimilar(host: ToolHost): void {
   }
 }
 
-/** Selects the elements that the view shows. Datums and markers are left out. */
+/** Selects the elements that a box around the whole view would take, without datums and markers. */
 export function selectAll(host: ToolHost): void {
   const { editor, view } = host;
   const bounds = expandBounds2(calculateModelBounds(editor.model, view.getFrame()), SITE_MARGIN_MM);
-  const ids = view.pickRecordsInBounds(bounds, 'crossing');
+  const ids = addOverheadIds(host, view.pickRecordsInBounds(bounds, 'crossing'), bounds);
   host.activateTool('select');
   editor.setSelection(ids.filter(id => editor.model.findRecord('elements', id)));
 }

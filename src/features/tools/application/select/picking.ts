@@ -6,6 +6,7 @@ import { drawSelectionBox, getToleranceMm } from '../../domain';
 import type { Stage, Transition } from '../machines/stage/Stage';
 import type { ToolPointer } from '../Tool';
 import type { ToolHost } from '../ToolHost';
+import { addOverheadIds } from './addOverheadIds';
 
 /** Returns the records where the contact began, the most likely target first. */
 export function pickAtContact({ view }: ToolHost, pointer: ToolPointer): Id[] {
@@ -52,7 +53,11 @@ export function createBoxTransition(
     commit: () => {
       // A tap on a head opens its view, so a drag from it selects the marker.
       const markerId = findMarkerHeadId(host, downPoint);
-      return selectIds(markerId ? [markerId] : host.view.pickRecordsInBounds(bounds, mode));
+      return selectIds(
+        markerId
+          ? [markerId]
+          : addOverheadIds(host, host.view.pickRecordsInBounds(bounds, mode), bounds),
+      );
     },
   };
 }

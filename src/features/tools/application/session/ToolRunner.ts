@@ -1,26 +1,16 @@
 import type { PointerInput } from '#features/canvas/domain';
 import { createScopedEditor, type Editor } from '#features/editor/application';
-import type {
-  Annotation,
-  Category,
-  Command,
-  Element,
-  ElementOf,
-  Id,
-  ParameterValue,
-} from '#features/model/domain';
+import type { Command, Id, ParameterValue, View } from '#features/model/domain';
 import type { ViewContext } from '#features/views/domain';
 import { RuleError } from '#shared/domain/errors';
 import type { ActionId, ToolId, ToolModeId } from '../../domain';
-import { getWorkLevelId } from '../getWorkLevelId';
 import type { ToolEntry, ToolEvent, ToolMode, ToolPresentation, ToolStarter } from '../Tool';
 import type { ClipboardContent, Commit, ToolEnvironment, ToolHost } from '../ToolHost';
 import { listToolEntries, SELECT_ENTRY } from '../toolTable';
-import { AnnotationDrafts } from './AnnotationDrafts';
+import { ActiveDraft } from './ActiveDraft';
 import { runCommit } from './commits';
 import { ContactTracker } from './ContactTracker';
 import { ModeSelection } from './ModeSelection';
-import { ToolDrafts } from './ToolDrafts';
 import type { ToolSessionOptions } from './ToolSession';
 import { UnfinishedSketches, type StartedTool, type ToolTarget } from './UnfinishedSketches';
 
@@ -29,8 +19,7 @@ export class ToolRunner {
   environment: ToolEnvironment;
   view?: ViewContext;
   activeEntry: ToolEntry = SELECT_ENTRY;
-  draft: Element | null = null;
-  annotationDraft: Annotation | null = null;
+  readonly draft: ActiveDraft;
   clipboard?: ClipboardContent;
   private viewId?: Id;
   private readonly modeSelection = new ModeSelection();
@@ -38,8 +27,6 @@ export class ToolRunner {
   private isCommitting = false;
   /** Works in the phase and design options of the open view. */
   private readonly scopedEditor: Editor;
-  private readonly drafts: ToolDrafts;
-  private readonly annotationDrafts: AnnotationDrafts;
   private readonly contacts = new ContactTracker();
   private readonly sketches = new UnfinishedSketches();
 
@@ -47,10 +34,10 @@ export class ToolRunner {
     this.environment = options.environment;
     this.scopedEditor = createScopedEditor(
       options.editor,
-      () => (this.viewId && options.editor.model.findRecord('views', this.viewId)) || {},
+      () => this.findView() ?? {},
+      edit => options.onRequest({ type: 'confirmExistingEdit', edit }),
     );
-    this.drafts = new ToolDrafts(options.editor.model);
-    this.annotationDrafts = new AnnotationDrafts(options.editor.model);
+    this.draft = new ActiveDraft(options.editor.model);
   }
 
   listModes(): readonly ToolMode[] {
@@ -73,10 +60,7 @@ export class ToolRunner {
 
   /** False also after the view was deleted, until the workspace opens another. */
   hasView(): boolean {
-    return (
-      this.viewId !== undefined &&
-      this.options.editor.model.findRecord('views', this.viewId) !== undefined
-    );
+    return this.findView() !== undefined;
   }
 
   /** Includes the sketches that were left for another tool or view, unless they cannot be resumed. */
@@ -92,7 +76,7 @@ export class ToolRunner {
   setView(view: ViewContext): void {
     const { id, kind } = view.getView();
     if (id !== this.viewId) {
-      this.drafts.removeLevelEdits();
+      this.draft.elementDrafts.removeLevelEdits();
       this.deselectOpenView();
     }
     this.view = view;
@@ -114,11 +98,8 @@ export class ToolRunner {
       }
       return;
     }
-    const template = templateId ? editor.model.locateRecord(templateId) : undefined;
-    if (template?.table === 'elements') {
-      this.drafts.copyOptions(template.record);
-    } else if (template?.table === 'annotations') {
-      this.annotationDrafts.copyOptions(template.record);
+    if (templateId) {
+      this.draft.copyOptions(templateId);
     }
     this.activateEntry(entry);
   }
@@ -142,17 +123,12 @@ export class ToolRunner {
   }
 
   setDraftType(typeId: Id): void {
-    const { category } = this.options.editor.model.getRecord('elementTypes', typeId);
-    this.drafts.addEdit(category, { kind: 'type', typeId });
+    this.draft.setType(typeId);
     this.updateDraft();
   }
 
   setDraftParameter(key: string, value: ParameterValue): void {
-    if (this.draft) {
-      this.drafts.addEdit(this.draft.category, { kind: 'parameter', key, value });
-    } else if (this.annotationDraft) {
-      this.annotationDrafts.setValue(this.annotationDraft.kind, key, value);
-    }
+    this.draft.setParameter(key, value);
     this.updateDraft();
   }
 
@@ -184,6 +160,10 @@ export class ToolRunner {
       // The edit changed which modes are available.
       this.startTool(this.activeEntry);
     }
+  }
+
+  private findView(): View | undefined {
+    return this.viewId ? this.options.editor.model.findRecord('views', this.viewId) : undefined;
   }
 
   /** Selected by its crop box, the view would become a target of Delete in the next one. */
@@ -229,33 +209,19 @@ export class ToolRunner {
   }
 
   private updateDraft(): void {
-    const { model } = this.scopedEditor;
-    const { tool } = this.activeEntry;
     try {
-      const { getLevelId = getWorkLevelId } = tool;
-      const levelId = this.view && getLevelId(this.view.getView(), model);
-      const defaultDraft =
-        levelId && tool.createDraft?.(model, levelId, this.environment.text.translate);
-      this.draft = defaultDraft ? this.drafts.applyEdits(defaultDraft) : null;
-      this.annotationDraft =
-        this.viewId && tool.annotationKind
-          ? this.annotationDrafts.createDraft(tool.annotationKind, this.viewId)
-          : null;
+      this.draft.rebuildDraft(
+        this.activeEntry.tool,
+        this.findView(),
+        this.environment.text.translate,
+      );
     } catch (error) {
-      // A draft is refused when the project has no type of its category.
       if (!(error instanceof RuleError)) {
         throw error;
       }
       this.options.onRefusal(error);
       this.startTool(SELECT_ENTRY);
     }
-  }
-
-  private getDraft<C extends Category>(category: C): ElementOf<C> {
-    if (this.draft?.category !== category) {
-      throw new TypeError(`tool "${this.activeEntry.id}" has no draft of category "${category}"`);
-    }
-    return this.draft as ElementOf<C>;
   }
 
   private commitCommand<Value>(
@@ -286,8 +252,8 @@ export class ToolRunner {
       },
       getEnvironment: () => this.environment,
       getModeId: () => this.getMode()?.id ?? null,
-      getDraft: category => this.getDraft(category),
-      getAnnotationDraft: kind => this.annotationDrafts.createDraft(kind, view.getView().id),
+      getDraft: category => this.draft.getElement(category),
+      getAnnotationDraft: kind => this.draft.annotationDrafts.createDraft(kind, view.getView().id),
       commitCommand: (...args) => this.commitCommand(...args),
       getClipboard: () => this.clipboard,
       setClipboard: content => {

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import type { EditorState } from '#features/editor/application';
 import type { Primitive } from '#shared/domain/display-list';
-import { drawDimension, separateLabels, type ValueEntry } from '../../domain';
+import { drawDimension, type ToolValue, type ValueEntry, type ValueLabel } from '../../domain';
 import type { ToolRunner } from './ToolRunner';
 import type { ToolState } from './ToolSession';
 
@@ -37,14 +37,26 @@ export function buildToolState(
     canRedo: presentation.canRedo || editorState.canRedo,
     canPaste: runner.clipboard !== undefined,
     hasUnfinishedSketch: runner.hasUnfinishedSketch(),
-    draft: runner.draft,
-    annotationDraft: runner.annotationDraft,
+    draft: runner.draft.element,
+    annotationDraft: runner.draft.annotation,
     highlight: selectionHighlight,
     overlay: dimensionLines.concat(overlay),
-    values: reuseIfEqual(separateLabels(values, mmPerPoint), previous?.values),
+    values: reuseIfEqual(values.map(getValueLabel), previous?.values),
     entry,
     previewCommand: presentation.previewCommand,
   };
+}
+
+/** Omits the functions of a value, which would make equal labels differ. */
+function getValueLabel({
+  key,
+  kind,
+  labelKey,
+  value,
+  position,
+  isRepeatedInBar,
+}: ToolValue): ValueLabel {
+  return { key, kind, labelKey, value, position, isRepeatedInBar };
 }
 
 function reuseIfEqual<Item>(

@@ -1,7 +1,7 @@
-import type { Editor, TransactionResult } from '#features/editor/application';
+import { revertChange, type Editor, type TransactionResult } from '#features/editor/application';
 import { createBulkCommand, processEditItems, runCommandInSteps } from '#features/model/domain';
-import type { Command, RecordChange, RecordReader, Transaction } from '#features/model/domain';
-import { scaleProgress, type Job } from '#shared/domain/job';
+import type { Command, RecordChange, RecordReader } from '#features/model/domain';
+import { scaleProgress } from '#shared/domain/job';
 import type { Commit } from '../ToolHost';
 
 /** Commits `command`. With `replacedCommit`, it takes that commit's place in the last undo step. */
@@ -13,7 +13,10 @@ export function runCommit<Value>(
 ): TransactionResult<Commit<Value>> {
   const replacedChanges = replacedCommit?.result?.recordChanges ?? [];
   const replacement = createBulkCommand(function* (transaction) {
-    yield* scaleProgress(revertChanges(transaction, replacedChanges), 0, 0.2);
+    const reversion = processEditItems(replacedChanges, change =>
+      revertChange(transaction, change),
+    );
+    yield* scaleProgress(reversion, 0, 0.2);
     return yield* scaleProgress(runCommandInSteps(command, transaction), 0.2, 1);
   });
   const commit: Commit<Value> = {};
@@ -33,16 +36,6 @@ export function isCommitCurrent(records: RecordReader, { result }: Commit): bool
     result !== undefined &&
     result.recordChanges.every(({ table, id, after }) => records.findRecord(table, id) === after)
   );
-}
-
-function revertChanges(transaction: Transaction, changes: readonly RecordChange[]): Job<void> {
-  return processEditItems(changes, ({ table, id, before }) => {
-    if (before) {
-      transaction.putRecord(table, before);
-    } else {
-      transaction.deleteRecord(id);
-    }
-  });
 }
 
 function mergeChanges(

@@ -1,8 +1,9 @@
 import { addScaled2, getDirection2, getLeftNormal, type Point2 } from '#shared/domain/geometry';
-import { LABEL_HEIGHT, LABEL_WIDTH } from '../values/separateLabels';
 import type { TemporaryDimension } from './TemporaryDimension';
 
 /** In screen points. */
+const LABEL_WIDTH = 68;
+const LABEL_HEIGHT = 44;
 const HANDLE_MARGIN = 8;
 const SHIFTS = [12, 24, 36, 48, 60, 72, 96];
 

@@ -53,6 +53,7 @@ export function fillDrawnOpening(host: ToolHost, element: HostedElement): Comman
       const isReplaced =
         table === 'elements' &&
         record.category === 'opening' &&
+        !record.recess &&
         Math.abs(record.offsetAlong - element.offsetAlong) < record.width / 2;
       if (isReplaced) {
         transaction.deleteRecord(record.id);

@@ -78,7 +78,14 @@ function startEditing(host: ToolHost, element: SketchedElement): RunningTool {
     const tool = createRoofSketch(
       host,
       () => element,
-      ({ id, boundary, slopes, overhangs }) => updateSketch({ id, boundary, slopes, overhangs }),
+      ({ id, boundary, slopes, overhangs, shouldTrimEaves }) =>
+        updateSketch({
+          id,
+          boundary,
+          slopes,
+          overhangs,
+          ...(shouldTrimEaves && { shouldTrimEaves }),
+        }),
     );
     return startSketchTool(host, { ...tool, initialEdges, onCommit });
   }
@@ -94,7 +101,7 @@ function startEditing(host: ToolHost, element: SketchedElement): RunningTool {
 /** Keeps the properties that were edited during the sketch. Does nothing if the element is gone. */
 function updateSketch(
   fields: Pick<FootprintRoof, 'id' | 'boundary'> &
-    Partial<Pick<FootprintRoof, 'slopes' | 'overhangs'>>,
+    Partial<Pick<FootprintRoof, 'slopes' | 'overhangs' | 'shouldTrimEaves'>>,
 ): Command {
   return ({ model, putRecord }) => {
     validateSketch(fields.boundary);

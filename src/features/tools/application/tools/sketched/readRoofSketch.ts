@@ -1,4 +1,4 @@
-import { getFormSlopes, getOrientedEdges } from '#features/elements/domain';
+import { getFormSlopes, getOrientedEdges, listEaveOverhangs } from '#features/elements/domain';
 import type { FootprintRoof } from '#features/model/domain';
 import { getCurveMidpoint, getLoopCurves, type Curve } from '#shared/domain/geometry';
 import { connectCurves, findClosestEdge, type SketchEdge, type SketchEdges } from '../../../domain';
@@ -35,5 +35,7 @@ export function readRoofSketch(edges: SketchEdges, template: FootprintRoof): Roo
   const roofEdges = getOrientedEdges(roof)
     .flat()
     .map(({ slope, overhang, ...curve }) => ({ edge: getEdge(curve), curve, slope, overhang }));
-  return { roof, roofEdges };
+  // With level eaves, the first shortened overhang would lift the other faces and move the ridge.
+  const isFirstTrim = listEaveOverhangs(template).length < 2 && listEaveOverhangs(roof).length > 1;
+  return { roof: isFirstTrim ? { ...roof, shouldTrimEaves: true } : roof, roofEdges };
 }

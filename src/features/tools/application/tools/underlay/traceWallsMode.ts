@@ -4,6 +4,7 @@ import { createTracedWall } from '#features/underlays/application';
 import {
   chooseWallLine,
   extendAlongLayer,
+  findDrawnNib,
   findOtherFace,
   listCollinearDistances,
   listShownUnderlays,
@@ -52,11 +53,13 @@ function findTraceTransition(
   pointer: ToolPointer,
   readDrawnWall: DrawnWallReader,
 ): Transition | undefined {
-  const line = chooseWallLine(listLinesAt(host, pointer, pointer.downPoint));
+  const { model } = host.editor;
+  const lines = listLinesAt(host, pointer, pointer.downPoint);
+  const nib = findDrawnNib(model, lines, pointer.downPoint);
+  const line = nib?.face ?? chooseWallLine(lines);
   if (!line) {
     return undefined;
   }
-  const { model } = host.editor;
   const draggedLine = { ...line, curve: extendToPointer(host, line, pointer) };
   const face = { ...line, curve: extendAlongLayer(model, draggedLine) };
   const draft = host.getDraft('wall');
@@ -64,7 +67,8 @@ function findTraceTransition(
   const draggedOffset = findDraggedOffset(face.curve, pointer);
   const otherFace =
     draggedOffset === undefined &&
-    findOtherFace(model, face, pointer.downPoint, getWallLayout(draft, model).thickness);
+    (nib?.otherFace ??
+      findOtherFace(model, face, pointer.downPoint, getWallLayout(draft, model).thickness));
 
   if (!otherFace) {
     const wall = locateWall(draft, face.curve, draggedOffset, pointer);
