@@ -1,4 +1,4 @@
-import { strFromU8, unzipSync, type UnzipFileInfo } from 'fflate';
+import { unzipSync, type UnzipFileInfo } from 'fflate';
 import { createIfcFileError } from '#features/ifc/application';
 import { createFileError, MAXIMUM_FILE_SIZE_BYTES } from '#shared/application/ports';
 
@@ -6,6 +6,7 @@ const ZIP_SIGNATURE = 'PK';
 /** The length of the start and of the end in which the STEP markers are searched. */
 const SEARCH_BYTE_COUNT = 65_536;
 const SUPPORTED_SCHEMA_PATTERN = /^IFC(2X3|4)/;
+const SCHEMA_SUFFIX_PATTERN = /(FILE_SCHEMA\s*\([^']*'IFC\d(?:X\d)?)([_ ][^']*')/i;
 
 /** Returns the STEP content of an .ifc or .ifczip file, or refuses the file with the cause. */
 export function extractIfcSource(bytes: Uint8Array): Uint8Array {
@@ -20,7 +21,19 @@ export function extractIfcSource(bytes: Uint8Array): Uint8Array {
   if (!/END-ISO-10303-21\s*;/.test(decodeLatin1(source.subarray(-SEARCH_BYTE_COUNT)))) {
     throw createIfcFileError('truncated', 'END-ISO-10303-21 is missing');
   }
-  return source;
+  return removeSchemaSuffix(source);
+}
+
+/** web-ifc refuses most names of addenda and corrigenda, such as IFC4_ADD2 and IFC4X3_TC1. */
+function removeSchemaSuffix(source: Uint8Array): Uint8Array {
+  const match = SCHEMA_SUFFIX_PATTERN.exec(decodeLatin1(source.subarray(0, SEARCH_BYTE_COUNT)));
+  if (!match) {
+    return source;
+  }
+  const [, prefix, suffix] = match;
+  const copy = new Uint8Array(source);
+  copy.set(new TextEncoder().encode("'".padEnd(suffix.length)), match.index + prefix.length);
+  return copy;
 }
 
 function validateHeader(header: string): void {
@@ -79,5 +92,5 @@ function validateSize(byteCount: number): void {
 }
 
 function decodeLatin1(bytes: Uint8Array): string {
-  return strFromU8(bytes, true);
+  return new TextDecoder('latin1').decode(bytes);
 }

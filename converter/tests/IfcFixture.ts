@@ -3,6 +3,7 @@ type Coordinates = readonly number[];
 interface ProductFields {
   readonly items: readonly string[];
   readonly name?: string;
+  readonly placement?: string;
   /** The attributes that follow `Representation`. */
   readonly attributes?: string;
   readonly otherRepresentations?: readonly string[];
@@ -77,6 +78,18 @@ export class IfcFixture {
     );
   }
 
+  /** Keeps the part of `item` on one side of a plane that rises by 1 in 5 from z = 2000 at x = 0. */
+  clipAtSlope(item: string, keptSide: 'above' | 'below'): string {
+    const origin = this.addEntity('IFCCARTESIANPOINT((0.,0.,2000.))');
+    const normal = this.addEntity('IFCDIRECTION((-1.,0.,5.))');
+    const xAxis = this.addEntity('IFCDIRECTION((0.,1.,0.))');
+    const axes = this.addEntity(`IFCAXIS2PLACEMENT3D(${origin},${normal},${xAxis})`);
+    const plane = this.addEntity(`IFCPLANE(${axes})`);
+    const flag = keptSide === 'above' ? '.T.' : '.F.';
+    const halfSpace = this.addEntity(`IFCHALFSPACESOLID(${plane},${flag})`);
+    return this.addEntity(`IFCBOOLEANCLIPPINGRESULT(.DIFFERENCE.,${item},${halfSpace})`);
+  }
+
   addRepresentation(identifier: string, items: readonly string[]): string {
     return this.addEntity(
       `IFCSHAPEREPRESENTATION(${this.context},'${identifier}','SweptSolid',(${items}))`,
@@ -85,17 +98,20 @@ export class IfcFixture {
 
   addProduct(
     className: string,
-    { items, name = 'Product', attributes = '$,$', otherRepresentations = [] }: ProductFields,
+    {
+      items,
+      name = 'Product',
+      placement = this.placement,
+      attributes = '$,$',
+      otherRepresentations = [],
+    }: ProductFields,
   ): string {
     const representations = [this.addRepresentation('Body', items), ...otherRepresentations];
     const shape =
       items.length > 0
         ? this.addEntity(`IFCPRODUCTDEFINITIONSHAPE($,$,(${representations}))`)
         : '$';
-    const product = this.addRooted(
-      className,
-      `'${name}',$,$,${this.placement},${shape},${attributes}`,
-    );
+    const product = this.addRooted(className, `'${name}',$,$,${placement},${shape},${attributes}`);
     this.addRooted('IFCRELCONTAINEDINSPATIALSTRUCTURE', `$,$,(${product}),${this.storey}`);
     return product;
   }
@@ -151,11 +167,11 @@ export class IfcFixture {
     return (length / this.unitFactor).toFixed(9);
   }
 
-  private addPoint(point: Coordinates): string {
+  addPoint(point: Coordinates): string {
     return this.addEntity(`IFCCARTESIANPOINT((${point.map(length => this.formatLength(length))}))`);
   }
 
-  private addAxes(origin: Coordinates): string {
+  addAxes(origin: Coordinates): string {
     return this.addEntity(`IFCAXIS2PLACEMENT3D(${this.addPoint(origin)},$,$)`);
   }
 }

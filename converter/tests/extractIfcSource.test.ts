@@ -18,7 +18,7 @@ function createOversizedArchive() {
   return archive;
 }
 
-test.each(['IFC2X3', 'IFC4', 'IFC4X3_ADD2'])('accepts the schema %s', schema => {
+test.each(['IFC2X3', 'IFC4', 'IFC4X3'])('accepts the schema %s', schema => {
   expect(extractIfcSource(createStepFile(schema))).toEqual(createStepFile(schema));
 });
 

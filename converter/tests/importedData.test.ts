@@ -66,6 +66,60 @@ describe('the export of an imported model', () => {
 
     expect(line).toContain(fixture.getGlobalId(type));
   });
+
+  it('keeps the GlobalIds of two equal types', () => {
+    const fixture = new IfcFixture();
+    const typeGuids = [0, 3000].map(y => {
+      const type = fixture.addRooted('IFCWALLTYPE', "'Brick',$,$,$,$,$,$,.STANDARD.");
+      const items = [fixture.addBox([0, y, 0], [5000, y + 200, 3000])];
+      const wall = fixture.addProduct('IFCWALL', { items });
+      fixture.addRooted('IFCRELDEFINESBYTYPE', `$,$,(${wall}),${type}`);
+      return fixture.getGlobalId(type);
+    });
+
+    const { products } = readSource(exportText(importFixture(fixture)));
+
+    expect(products.flatMap(product => product.typeGlobalId ?? []).sort()).toEqual(typeGuids);
+  });
+
+  it('gives a generic flow terminal the class of its type', () => {
+    const fixture = new IfcFixture();
+    const type = fixture.addRooted('IFCSANITARYTERMINALTYPE', "'Basin',$,$,$,$,$,$,.SINK.");
+    const items = [fixture.addBox([0, 0, 700], [600, 400, 900])];
+    const terminal = fixture.addProduct('IFCFLOWTERMINAL', { items, attributes: '$' });
+    fixture.addRooted('IFCRELDEFINESBYTYPE', `$,$,(${terminal}),${type}`);
+
+    expect(readSource(exportText(importFixture(fixture))).products).toContainEqual(
+      expect.objectContaining({
+        ifcClass: 'IfcSanitaryTerminal',
+        typeGlobalId: fixture.getGlobalId(type),
+      }),
+    );
+  });
+
+  it('keeps the name of a material that the template also has', () => {
+    const fixture = new IfcFixture();
+    const material = fixture.addEntity("IFCMATERIAL('Concrete',$,$)");
+    fixture.addRooted('IFCRELASSOCIATESMATERIAL', `$,$,(${fixture.addWall()}),${material}`);
+
+    expect(exportText(importFixture(fixture))).toContain("IFCMATERIAL('Concrete',");
+  });
+
+  it('keeps the layer set of a mesh', () => {
+    const fixture = new IfcFixture();
+    const items = [fixture.addBox([0, 0, 3000], [5000, 4000, 3200])];
+    const roof = fixture.addProduct('IFCROOF', { items });
+    const material = fixture.addEntity("IFCMATERIAL('Cork',$,$)");
+    const layer = fixture.addEntity(`IFCMATERIALLAYER(${material},200.,$,$,$,$,$)`);
+    const layerSet = fixture.addEntity(`IFCMATERIALLAYERSET((${layer}),$,$)`);
+    fixture.addRooted('IFCRELASSOCIATESMATERIAL', `$,$,(${roof}),${layerSet}`);
+
+    const { products } = readSource(exportText(importFixture(fixture)));
+
+    expect(products.flatMap(product => product.layers)).toMatchObject([
+      { materialName: 'Cork', thickness: 200 },
+    ]);
+  });
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { fromByteArray } from 'base64-js';
 import {
   CHUNK_LENGTH,
   createPageConverter,
@@ -13,7 +14,7 @@ const REQUEST = { operation: 'test', parameters: {} };
 /** Connects the app's side of the protocol to the worker's. */
 function connectConverter(runRequest) {
   const pages = [];
-  const converter = createPageConverter(listener => {
+  const converter = createPageConverter(fromByteArray, listener => {
     const handleMessage = createRequestHandler(runRequest, message =>
       listener.onMessage(JSON.stringify(message)),
     );
@@ -49,6 +50,28 @@ test('parameters and results that span several chunks arrive unchanged', async (
   const parameters = { text: '墙"\n'.repeat(CHUNK_LENGTH / 2) };
   const { converter } = connectConverter(request => request.parameters);
   expect(await converter.runConversion({ ...REQUEST, parameters })).toEqual(parameters);
+});
+
+test('parameters with arrays and absent fields arrive as their JSON', async () => {
+  const parameters = { absent: undefined, empty: [], 'a"b': [[1, 2], undefined, { name: '墙' }] };
+  const { converter } = connectConverter(request => JSON.stringify(request.parameters));
+  expect(await converter.runConversion({ ...REQUEST, parameters })).toBe(
+    JSON.stringify(parameters),
+  );
+});
+
+test('the first chunk is sent before the last item of a long array is serialised', async () => {
+  const lastItem = { toJSON: jest.fn(() => 0) };
+  const parameters = { items: ['a'.repeat(CHUNK_LENGTH), lastItem] };
+  const postMessage = jest.fn();
+  jest.useFakeTimers();
+  createPageConverter(fromByteArray, listener => {
+    Promise.resolve().then(listener.onLoad);
+    return { postMessage, close: jest.fn() };
+  }).runConversion({ ...REQUEST, parameters });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(postMessage).toHaveBeenCalledTimes(1);
+  expect(lastItem.toJSON).not.toHaveBeenCalled();
 });
 
 test('a chunk never ends inside a surrogate pair', () => {
@@ -124,7 +147,7 @@ describe('a preloaded page', () => {
   it('runs a conversion that is requested before it has loaded', async () => {
     const page = { postMessage: jest.fn(), close: jest.fn() };
     const openPage = jest.fn(_listener => page);
-    const converter = createPageConverter(openPage);
+    const converter = createPageConverter(fromByteArray, openPage);
     jest.useFakeTimers();
     converter.preloadWorker();
     converter.runConversion({ ...REQUEST, parameters });

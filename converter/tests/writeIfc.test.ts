@@ -68,6 +68,13 @@ describe('the IFC file', () => {
     },
   );
 
+  it('extends an opening by 10 mm through a skin that rounding has left under it', () => {
+    const { editor, wallId } = createEditorWithWall();
+    addDoor(editor, wallId, 2500, { height: 2100, sillHeight: 0.001 });
+
+    expect(listLines(exportText(editor), 'IFCEXTRUDEDAREASOLID').join()).toContain(',2110.)');
+  });
+
   it('has one connection for each corner', () => {
     const editor = createTestEditor();
     addWallRectangle(editor, [0, 0], [4000, 3000]);

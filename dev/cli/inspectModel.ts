@@ -49,7 +49,7 @@ export function inspectModel(model: ModelReader, importReport: readonly string[]
 
 function countByCategory(model: ModelReader, elements: readonly Element[]): Record<string, number> {
   const groups = groupBy(
-    elements.flatMap(element => listCountedCategories(element, model)),
+    elements.flatMap(element => listCountedCategories(element, model)).sort(),
     category => category,
   );
   return Object.fromEntries(Array.from(groups, ([category, group]) => [category, group.length]));

@@ -1,5 +1,5 @@
 import { parse } from 'node:path';
-import { describeImportReport, readIfcProject } from '#features/ifc/application';
+import { describeImportReport, readIfcProject, type ReportLine } from '#features/ifc/application';
 import { loadProjectFile, type Model, type IfcImportReport } from '#features/model/domain';
 import { isIfcFileName } from '#features/projects/application';
 import { RECORD_DEFINITIONS } from '#features/projects/domain';
@@ -46,11 +46,17 @@ function listReportLines(report: IfcImportReport): string[] {
   const { text, format } = createEnglishText('mm');
   const { notes, sections } = describeImportReport(report, text.translate, format);
   const groupLines = sections.flatMap(({ title, groups }) =>
-    groups.map(({ classCounts, reason = '' }) => `${title}: ${classCounts}. ${reason}`.trim()),
+    groups.map(({ lines, reason = '' }) =>
+      `${title}: ${lines.map(formatReportLine).join(', ')}. ${reason}`.trim(),
+    ),
   );
   return [...notes, ...groupLines];
 }
 
 function loadProjectText(text: string): Model {
   return completeJob(loadProjectFile(text, RECORD_DEFINITIONS)).model;
+}
+
+function formatReportLine({ label, classNames, count }: ReportLine): string {
+  return classNames ? `${label} (${count}: ${classNames})` : `${label} (${count})`;
 }

@@ -26,10 +26,9 @@ const DEFAULT_VALUE_TYPES = ['IFCLABEL', 'IFCBOOLEAN', 'IFCREAL'];
 /** Removes the binary rounding error of a conversion. */
 const SIGNIFICANT_DIGIT_COUNT = 12;
 
-/** Reads each property set once, however many products share it. */
+/** Reads each property set once, however many products share or repeat it. */
 export class PropertyReader {
   private readonly setsById = new Map<number, PropertySet>();
-  private readonly setsByContent = new Map<string, PropertySet>();
   private readonly propertiesById = new Map<number, Property[]>();
 
   constructor(
@@ -44,27 +43,20 @@ export class PropertyReader {
     );
   }
 
-  /** Calls `read` only for the `ids` that `resultsById` lacks. */
+  /** Calls `read` only if `resultsById` has neither the entity nor an equal one. */
   private readEntities<Result>(
-    ids: readonly number[],
+    entityIds: readonly number[],
     resultsById: Map<number, Result>,
     read: (entity: StepEntity) => Result,
   ): Result[] {
+    const ids = entityIds.map(id => this.file.propertyLines.firstEqualIds.get(id) ?? id);
     const unreadIds = ids.filter(id => !resultsById.has(id));
     this.file.visitEntities(unreadIds, entity => resultsById.set(entity.id, read(entity)));
     return ids.map(id => resultsById.get(id)).filter(result => result !== undefined);
   }
 
-  /** Exporters repeat a set for each product, with the same property entities. */
   private readSet(definition: StepEntity): PropertySet {
-    const name = definition.getText('Name');
-    const key = `${listMemberIds(definition).join()} ${name}`;
-    let set = this.setsByContent.get(key);
-    if (!set) {
-      set = { name, properties: this.readMembers(definition) };
-      this.setsByContent.set(key, set);
-    }
-    return set;
+    return { name: definition.getText('Name'), properties: this.readMembers(definition) };
   }
 
   private readMembers(group: StepEntity): Property[] {

@@ -1,4 +1,6 @@
-import type { IfcAPI } from 'web-ifc';
+import type { IfcAPI, IfcLineObject } from 'web-ifc';
+import { parseLines } from './parseLines';
+import type { PropertyLines } from './scanPropertyLines';
 
 /** The token type of a reference to another entity. */
 const REFERENCE_TYPE = 5;
@@ -27,6 +29,7 @@ export class StepFile {
   constructor(
     readonly api: IfcAPI,
     readonly modelId: number,
+    readonly propertyLines: PropertyLines,
   ) {}
 
   /** A dangling `id` gives an entity without attributes. */
@@ -43,10 +46,10 @@ export class StepFile {
     return (this.classNames[typeCode] ??= this.api.GetNameFromTypeCode(typeCode));
   }
 
-  /** Includes the subtypes of `typeCode`. */
+  /** Includes the subtypes of `typeCode`. A line that the file repeats is listed once. */
   listIds(typeCode: number): number[] {
     const ids = this.api.GetLineIDsWithType(this.modelId, typeCode, true);
-    return Array.from({ length: ids.size() }, (_, index) => ids.get(index));
+    return Array.from(new Set(Array.from({ length: ids.size() }, (_, index) => ids.get(index))));
   }
 
   listEntities(typeCode: number): StepEntity[] {
@@ -56,34 +59,38 @@ export class StepFile {
   /** For entities that are read once: parses them in batches and keeps none. Omits dangling `ids`. */
   visitEntities(ids: readonly number[], visit: (entity: StepEntity) => void): void {
     for (let start = 0; start < ids.length; start += LINES_PER_BATCH) {
-      const lines = this.api.GetLines(this.modelId, ids.slice(start, start + LINES_PER_BATCH));
+      const lines = parseLines(this.api, this.modelId, ids.slice(start, start + LINES_PER_BATCH));
       lines.forEach(line => visit(new StepEntity(this, line.expressID, line)));
     }
+  }
+
+  /** Adds or replaces `line`, and adds the new lines in its attributes, in web-ifc's copy. */
+  writeLine(line: IfcLineObject): void {
+    this.api.WriteLine(this.modelId, line);
+    this.entities.delete(line.expressID);
   }
 }
 
 /** Typed access to the attributes of an entity, which are parsed on first use. */
 export class StepEntity {
-  private className?: string;
-
   constructor(
     readonly file: StepFile,
     readonly id: number,
-    private attributes?: Record<string, Attribute>,
+    private attributes?: Record<string, Attribute> & { type: number },
   ) {}
 
   getClassName(): string {
     const { api, modelId } = this.file;
-    return (this.className ??= this.file.getClassName(api.GetLineType(modelId, this.id)));
+    return this.file.getClassName(this.attributes?.type ?? api.GetLineType(modelId, this.id));
   }
 
   /** Nested lists are flattened, and an unset attribute is empty. */
   listValues(name: string): StepValue[] {
-    return this.collectTokens(name, findTokenValue);
+    return flattenAttribute(this.getAttribute(name), findTokenValue);
   }
 
   findValueType(name: string): string | undefined {
-    return this.collectTokens(name, token => token)[0]?.name;
+    return findInAttribute(this.getAttribute(name), findTokenType);
   }
 
   listNumbers(name: string): number[] {
@@ -91,15 +98,16 @@ export class StepEntity {
   }
 
   findNumber(name: string): number | undefined {
-    return this.listNumbers(name)[0];
+    const value = findInAttribute(this.getAttribute(name), findTokenValue);
+    return value === undefined ? undefined : Number(value);
   }
 
   getText(name: string): string {
-    return String(this.listValues(name)[0] ?? '');
+    return String(findInAttribute(this.getAttribute(name), findTokenValue) ?? '');
   }
 
   listIds(name: string): number[] {
-    return this.collectTokens(name, findReferencedId);
+    return flattenAttribute(this.getAttribute(name), findReferencedId);
   }
 
   listEntities(name: string): StepEntity[] {
@@ -107,12 +115,19 @@ export class StepEntity {
   }
 
   findEntity(name: string): StepEntity | undefined {
-    return this.listEntities(name)[0];
+    const id = findInAttribute(this.getAttribute(name), findReferencedId);
+    return id === undefined ? undefined : this.file.getEntity(id);
   }
 
-  private collectTokens<Item>(name: string, selectItem: TokenSelector<Item>): Item[] {
-    this.attributes ??= this.file.api.GetLine(this.file.modelId, this.id);
-    return flattenAttribute(this.attributes?.[name], selectItem);
+  /** Changes web-ifc's copy. Read the new values from a new `getEntity` result. */
+  writeAttributes(attributes: Record<string, IfcLineObject | null>): void {
+    const { api, modelId } = this.file;
+    this.file.writeLine(Object.assign(api.GetLine(modelId, this.id), attributes));
+  }
+
+  private getAttribute(name: string): Attribute {
+    this.attributes ??= parseLines(this.file.api, this.file.modelId, [this.id])[0];
+    return this.attributes?.[name];
   }
 }
 
@@ -120,8 +135,26 @@ function findTokenValue(token: Token): StepValue | undefined {
   return token.type === REFERENCE_TYPE ? undefined : (token.value ?? undefined);
 }
 
+function findTokenType(token: Token): string | undefined {
+  return token.name;
+}
+
 function findReferencedId(token: Token): number | undefined {
   return token.type === REFERENCE_TYPE && token.value ? Number(token.value) : undefined;
+}
+
+/** Returns the first item of `flattenAttribute`. Most attributes are single tokens, and need no list. */
+function findInAttribute<Item>(
+  attribute: Attribute,
+  selectItem: TokenSelector<Item>,
+): Item | undefined {
+  if (attribute === null || attribute === undefined) {
+    return undefined;
+  }
+  if (Array.isArray(attribute)) {
+    return flattenAttribute(attribute, selectItem)[0];
+  }
+  return selectItem(typeof attribute === 'object' ? attribute : { value: attribute });
 }
 
 function flattenAttribute<Item>(
@@ -130,11 +163,11 @@ function flattenAttribute<Item>(
   items: Item[] = [],
 ): Item[] {
   if (Array.isArray(attribute)) {
-    for (const member of attribute) {
-      flattenAttribute(member, selectItem, items);
+    for (let index = 0; index < attribute.length; index++) {
+      flattenAttribute(attribute[index], selectItem, items);
     }
-  } else if (attribute !== null && attribute !== undefined) {
-    const item = selectItem(typeof attribute === 'object' ? attribute : { value: attribute });
+  } else {
+    const item = findInAttribute(attribute, selectItem);
     if (item !== undefined) {
       items.push(item);
     }

@@ -1,12 +1,13 @@
 import { IFCBUILDINGSTOREY } from 'web-ifc';
 import type { SourcePart, SourceProduct } from '#features/ifc/domain';
 import { roundLength } from '#shared/domain/geometry';
+import { countBodyItems } from './countBodyItems';
 import { FileUnits } from './FileUnits';
 import { PropertyReader } from './PropertyReader';
 import { readCurve } from './readCurve';
 import { readMaterialColours, readMaterialFields } from './readMaterials';
 import { readPlacement, type CoordinateSystem } from './readPlacement';
-import { readRelations, type RelationRole } from './readRelations';
+import type { RelationLookup, RelationRole } from './readRelations';
 import { getIdentifier, isBodyRepresentation, listRepresentations } from './representations';
 import type { StepEntity, StepFile } from './StepFile';
 
@@ -14,8 +15,11 @@ type ProductReader = (product: StepEntity, parts: readonly SourcePart[]) => Sour
 
 const OWNER_ROLES = ['container', 'parent', 'filledOpening', 'voidedElement'] as const;
 
-export function createProductReader(file: StepFile, system: CoordinateSystem): ProductReader {
-  const listRelatingIds = readRelations(file);
+export function createProductReader(
+  file: StepFile,
+  system: CoordinateSystem,
+  listRelatingIds: RelationLookup,
+): ProductReader {
   const propertyReader = new PropertyReader(file, new FileUnits(file));
   const materialColours = readMaterialColours(file);
   const storeys = new Set(file.listEntities(IFCBUILDINGSTOREY));
@@ -63,8 +67,11 @@ export function createProductReader(file: StepFile, system: CoordinateSystem): P
       globalId: product.getText('GlobalId'),
       name: product.getText('Name'),
       longName: product.getText('LongName'),
+      description: product.getText('Description'),
+      objectType: product.getText('ObjectType'),
       tag: product.getText('Tag'),
       typeName: type?.getText('Name') || product.getText('ObjectType'),
+      typeClass: type?.getClassName(),
       typeGlobalId: type?.getText('GlobalId'),
       storeyId: findStorey(product)?.id,
       parentId: findRelating(product, 'parent')?.id,
@@ -80,12 +87,13 @@ export function createProductReader(file: StepFile, system: CoordinateSystem): P
       ),
       hasBody: parts.length > 0 || listRepresentations(product).some(isBodyRepresentation),
       parts,
+      isIncomplete: parts.length > 0 && parts.length < countBodyItems(product),
     };
   };
 }
 
 function findAxisCurve(product: StepEntity): StepEntity | undefined {
   return listRepresentations(product)
-    .find(representation => getIdentifier(representation) === 'Axis')
+    .find(representation => getIdentifier(representation) === 'axis')
     ?.findEntity('Items');
 }

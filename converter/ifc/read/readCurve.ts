@@ -46,7 +46,7 @@ function listDefiningPoints(curve: StepEntity): Point2[] {
   }
 }
 
-function readPoint(point: StepEntity | undefined): Point2 {
+export function readPoint(point: StepEntity | undefined): Point2 {
   const [x = 0, y = 0] = point?.listNumbers('Coordinates') ?? [];
   return { x, y };
 }

@@ -1,10 +1,11 @@
 import { IFCRELDEFINESBYTYPE, IFCTYPEPRODUCT, type IfcAPI } from 'web-ifc';
 import type { ImportedComponent } from '#features/elements/domain';
-import { UNSTYLED_COLOUR, type SourceProduct } from '#features/ifc/domain';
+import { listSourceSets, UNSTYLED_COLOUR, type SourceProduct } from '#features/ifc/domain';
 import { WORLD_FRAME } from '#shared/domain/geometry';
 import { createProductReader } from './createProductReader';
 import { FileUnits } from './FileUnits';
 import { PartReader } from './PartReader';
+import { readRelations } from './readRelations';
 import { readStepFile } from './readStepFile';
 import { isBodyRepresentation } from './representations';
 import { readIfcModel } from './readIfcModel';
@@ -16,11 +17,22 @@ const NON_COMPONENT_CLASSES = ['IfcOpeningElement', 'IfcSpace', 'IfcSite'];
 export function readIfcComponents(api: IfcAPI, bytes: Uint8Array): ImportedComponent[] {
   const types = readTypes(api, bytes).filter(isComponent);
   const products = types.length > 0 ? types : readIfcModel(api, bytes).products.filter(isComponent);
-  return removeDuplicates(products).map(({ name, typeName, ifcClass, parts }) => ({
+  return removeDuplicates(products).map(product => describeComponent(product, types.length > 0));
+}
+
+function describeComponent(product: SourceProduct, isType: boolean): ImportedComponent {
+  const { name, typeName, ifcClass, parts } = product;
+  return {
     name: name || typeName || ifcClass,
     className: ifcClass.replace(/(Type|Style)$/, ''),
+    attributes: {
+      typeGuid: isType ? product.globalId : product.typeGlobalId,
+      description: product.description || undefined,
+      predefinedType: product.predefinedType || undefined,
+    },
+    propertySets: listSourceSets(product),
     parts: parts.map(part => ({ ...part, colour: part.colour ?? UNSTYLED_COLOUR })),
-  }));
+  };
 }
 
 function isComponent({ parts, ifcClass }: SourceProduct): boolean {
@@ -40,21 +52,12 @@ function removeDuplicates(products: readonly SourceProduct[]): SourceProduct[] {
 
 /** Equal for the copies of a type that Revit writes for each mirrored or edited occurrence. */
 function getProductKey({ name, ifcClass, parts }: SourceProduct): string {
-  const partKeys = parts.map(({ colour, triangles: { indices, positions } }) => {
-    const sizes = [0, 1, 2].map(axis => Math.round(measureAxis(positions, axis)));
-    return [colour, indices.length, ...sizes].join();
+  const partKeys = parts.map(({ colour, mesh }) => {
+    const { minX, minY, minZ, maxX, maxY, maxZ } = mesh.solid.bounds;
+    const sizes = [maxX - minX, maxY - minY, maxZ - minZ].map(Math.round);
+    return [colour, mesh.solid.vertices.length, ...sizes].join();
   });
   return [name, ifcClass, ...partKeys.sort()].join(';');
-}
-
-function measureAxis(positions: ArrayLike<number>, axis: number): number {
-  let minimum = Infinity;
-  let maximum = -Infinity;
-  for (let index = axis; index < positions.length; index += 3) {
-    minimum = Math.min(minimum, positions[index]);
-    maximum = Math.max(maximum, positions[index]);
-  }
-  return maximum - minimum;
 }
 
 /** Revit names a type "800 mm", and only its occurrences "Cabinet:800 mm:157200". */
@@ -77,7 +80,11 @@ function readTypes(api: IfcAPI, bytes: Uint8Array): SourceProduct[] {
     const unitFactor = new FileUnits(file).lengthFactor;
     const partReader = new PartReader(file, unitFactor);
     const qualifiedNames = readQualifiedNames(file);
-    const readProduct = createProductReader(file, { unitFactor, origin: WORLD_FRAME.origin });
+    const readProduct = createProductReader(
+      file,
+      { unitFactor, origin: WORLD_FRAME.origin },
+      readRelations(file),
+    );
     return file.listEntities(IFCTYPEPRODUCT).map(type => {
       const bodyMaps = type
         .listEntities('RepresentationMaps')

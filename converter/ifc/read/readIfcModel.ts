@@ -4,23 +4,25 @@ import {
   IFCGRID,
   IFCPRODUCT,
   IFCPROJECT,
-  IFCRELVOIDSELEMENT,
   IFCSITE,
   type IfcAPI,
 } from 'web-ifc';
 import { translatePart } from '#features/ifc/domain';
 import type { SourceGridAxis, SourceModel, SourcePart, SourceStorey } from '#features/ifc/domain';
 import { getLength3, roundToStep, scale3, type Point3 } from '#shared/domain/geometry';
+import { listPlacedProducts } from './corrections/listPlacedProducts';
+import { orientOpeningFaces } from './corrections/orientOpeningFaces';
 import { createProductReader } from './createProductReader';
 import { FileUnits } from './FileUnits';
-import { orientOpeningFaces } from './orientOpeningFaces';
-import { PartReader } from './PartReader';
+import { omitDistantShapes } from './omitDistantShapes';
 import { readCurve } from './readCurve';
 import { readPlacement, type CoordinateSystem } from './readPlacement';
+import { readProductParts } from './readProductParts';
+import { readRelations } from './readRelations';
 import { readSite } from './readSite';
 import { readStepFile } from './readStepFile';
 import { discardAlternativeRepresentations } from './representations';
-import type { StepEntity, StepFile } from './StepFile';
+import type { StepEntity } from './StepFile';
 
 /** Beyond 1 km, the single-precision coordinates of the renderers become visibly coarse. */
 const MAXIMUM_ORIGIN_DISTANCE_MM = 1e6;
@@ -40,10 +42,13 @@ export function readIfcModel(
     products.forEach(discardAlternativeRepresentations);
     orientOpeningFaces(file);
     const unitFactor = new FileUnits(file).lengthFactor;
-    const partsById = new PartReader(file, unitFactor).readParts(
-      omitUnmeasuredOpenings(products, file),
+    const listRelatingIds = readRelations(file);
+    const partsById = readProductParts(listPlacedProducts(file, products), {
+      file,
+      unitFactor,
+      listRelatingIds,
       onProgress,
-    );
+    });
     const origin = selectOrigin(Array.from(partsById.values()).flat());
     const offset = scale3(origin, -1);
     const listParts = ({ id }: StepEntity): SourcePart[] => {
@@ -51,8 +56,8 @@ export function readIfcModel(
       return getLength3(offset) > 0 ? parts.map(part => translatePart(part, offset)) : parts;
     };
     const system = { unitFactor, origin };
-    const readProduct = createProductReader(file, system);
-    return {
+    const readProduct = createProductReader(file, system, listRelatingIds);
+    return omitDistantShapes({
       ...readSite(file),
       origin,
       storeys: readStoreys(storeys, system),
@@ -61,22 +66,8 @@ export function readIfcModel(
         .map(container => readProduct(container, [])),
       gridAxes: grids.flatMap(grid => readGridAxes(grid, system)),
       products: products.map(product => readProduct(product, listParts(product))),
-    };
+    });
   });
-}
-
-/** An opening is already cut from its host. Only that of a wall needs a mesh, to be measured. */
-function omitUnmeasuredOpenings(products: readonly StepEntity[], file: StepFile): StepEntity[] {
-  const openings = new Set(
-    file
-      .listEntities(IFCRELVOIDSELEMENT)
-      .filter(
-        relation =>
-          !relation.findEntity('RelatingBuildingElement')?.getClassName().startsWith('IfcWall'),
-      )
-      .map(relation => relation.findEntity('RelatedOpeningElement')),
-  );
-  return products.filter(product => !openings.has(product));
 }
 
 /** Uses the median, because a georeferenced file often has a marker at its own origin. */

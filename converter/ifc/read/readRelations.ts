@@ -7,7 +7,7 @@ import {
   IFCRELFILLSELEMENT,
   IFCRELVOIDSELEMENT,
 } from 'web-ifc';
-import type { StepEntity, StepFile } from './StepFile';
+import { StepEntity, type StepFile } from './StepFile';
 
 /** The class of each relationship, its related attribute and its relating attribute. */
 const RELATIONSHIPS = {
@@ -32,14 +32,21 @@ export function readRelations(file: StepFile): RelationLookup {
   const idsByRole: Record<string, Map<number | undefined, number[]>> = {};
   for (const [role, [typeCode, relatedName, relatingName]] of Object.entries(RELATIONSHIPS)) {
     const idsByRelatedId = new Map<number | undefined, number[]>();
-    file.visitEntities(file.listIds(typeCode), relationship => {
-      const relatingIds = relationship.listIds(relatingName);
-      for (const relatedId of relationship.listIds(relatedName)) {
-        const ids = idsByRelatedId.get(relatedId) ?? [];
-        ids.push(...relatingIds);
-        idsByRelatedId.set(relatedId, ids);
+    const addRelation = (relatedId: number, relatingIds: readonly number[]): void => {
+      const ids = idsByRelatedId.get(relatedId) ?? [];
+      ids.push(...relatingIds);
+      idsByRelatedId.set(relatedId, ids);
+    };
+    for (const id of file.listIds(typeCode)) {
+      const assignment = file.propertyLines.assignments.get(id);
+      if (assignment) {
+        addRelation(assignment.objectId, [assignment.setId]);
+      } else {
+        const relationship = new StepEntity(file, id);
+        const relatingIds = relationship.listIds(relatingName);
+        relationship.listIds(relatedName).forEach(relatedId => addRelation(relatedId, relatingIds));
       }
-    });
+    }
     idsByRole[role] = idsByRelatedId;
   }
   return (entity, role) => idsByRole[role].get(entity?.id) ?? [];

@@ -1,4 +1,6 @@
-import type { IfcAPI } from 'web-ifc';
+import { IFCPROJECT, IFCROOT, type IfcAPI } from 'web-ifc';
+import { correctGeometry } from './corrections/correctGeometry';
+import { scanPropertyLines } from './scanPropertyLines';
 import { StepFile } from './StepFile';
 
 /** Steps of 15°, which drawings treat as one smooth surface. */
@@ -15,7 +17,13 @@ export function readStepFile<Result>(
     throw new Error(`OpenModel returned ${modelId} for ${bytes.length} bytes`);
   }
   try {
-    return read(new StepFile(api, modelId));
+    const file = new StepFile(api, modelId, scanPropertyLines(bytes));
+    // web-ifc skips the entities that it does not know, such as those in lower case.
+    if (file.listIds(IFCPROJECT).length === 0 && file.listIds(IFCROOT).length === 0) {
+      throw new Error('the file has no IfcProject, nor any other IfcRoot entity');
+    }
+    correctGeometry(file, bytes);
+    return read(file);
   } finally {
     api.CloseModel(modelId);
   }

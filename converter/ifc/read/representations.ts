@@ -1,19 +1,23 @@
 import { Handle } from 'web-ifc';
 import type { StepEntity } from './StepFile';
 
-/** web-ifc makes no faces for these. */
-const FACELESS_IDENTIFIERS = ['Axis', 'FootPrint', 'Box'];
+const CURVE_IDENTIFIERS = ['axis', 'footprint'];
 
+/** In lower case, because exporters differ. */
 export function getIdentifier(representation: StepEntity): string {
-  return representation.getText('RepresentationIdentifier');
+  return representation.getText('RepresentationIdentifier').toLowerCase();
 }
 
 export function isBodyRepresentation(representation: StepEntity): boolean {
-  return ['Body', 'Facetation'].includes(getIdentifier(representation));
+  return ['body', 'facetation'].includes(getIdentifier(representation));
 }
 
+/** web-ifc makes no faces for curves and bounding boxes, but does for a solid under 'Box'. */
 function hasFaces(representation: StepEntity): boolean {
-  return !FACELESS_IDENTIFIERS.includes(getIdentifier(representation));
+  const identifier = getIdentifier(representation);
+  return identifier === 'box'
+    ? representation.listEntities('Items').some(item => item.getClassName() !== 'IfcBoundingBox')
+    : !CURVE_IDENTIFIERS.includes(identifier);
 }
 
 export function listRepresentations(product: StepEntity): StepEntity[] {
@@ -26,11 +30,10 @@ export function listRepresentations(product: StepEntity): StepEntity[] {
  */
 export function discardAlternativeRepresentations(product: StepEntity): void {
   const shape = product.findEntity('Representation');
-  // Alternatives need two representations with faces, so the last one is mostly not parsed.
-  if (!shape || !listRepresentations(product).slice(0, -1).some(hasFaces)) {
+  const representations = listRepresentations(product).filter(hasFaces);
+  if (!shape || representations.length < 2) {
     return;
   }
-  const representations = listRepresentations(product).filter(hasFaces);
   const modelBodies = representations
     .filter(isBodyRepresentation)
     .filter(body => body.findEntity('ContextOfItems')?.getText('ContextType') !== 'Plan');

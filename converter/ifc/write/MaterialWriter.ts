@@ -1,6 +1,7 @@
 import type { ExportedItem, ExportedProduct, ExportedType } from '#features/ifc/domain';
 import type { Id, LayerFunction, Material } from '#features/model/domain';
 import { parseHexColour } from '#shared/domain/display-list';
+import { removeCopyNumber } from '#shared/domain/naming';
 import type { EntityWriter, Reference } from './EntityWriter';
 import { createEnum, createLabel, createReal } from './stepValues';
 
@@ -10,6 +11,11 @@ const LAYER_CATEGORIES: Record<LayerFunction, string> = {
   membrane: 'Membrane',
   finish: 'Finish',
 };
+
+/** An imported material loses the number that made its name unique, unless the user has renamed it. */
+function getExportedName({ name, ifcName }: Material): string {
+  return removeCopyNumber(name) === ifcName ? ifcName : name;
+}
 
 /** Writes each material, style and layer set once, on first use. */
 export class MaterialWriter {
@@ -46,14 +52,17 @@ export class MaterialWriter {
     }));
   }
 
-  /** Returns the layers of `type`, or else the materials of `body`. IFC allows a space neither. */
+  /** Returns the product's layers, or else the materials of `body`. IFC allows a space neither. */
   findProductMaterial(
-    { ifcClass, layerUsage }: ExportedProduct,
+    { ifcClass, layerUsage, sourceLayers }: ExportedProduct,
     type: ExportedType | undefined,
     body: readonly ExportedItem[],
   ): Reference | undefined {
     if (ifcClass === 'IfcSpace') {
       return undefined;
+    }
+    if (sourceLayers) {
+      return this.writeSourceLayerSet(sourceLayers);
     }
     const layerSet = type && this.findLayerSet(type);
     if (!layerSet || !layerUsage) {
@@ -72,6 +81,21 @@ export class MaterialWriter {
       const attributes = { RelatedObjects: [object], RelatingMaterial: material };
       this.writer.writeRoot('IfcRelAssociatesMaterial', { key: `${key}/material` }, attributes);
     }
+  }
+
+  private writeSourceLayerSet(layers: NonNullable<ExportedProduct['sourceLayers']>): Reference {
+    const { writer } = this;
+    const key = JSON.stringify(layers);
+    return (this.layerSets[key] ??= writer.writeEntity('IfcMaterialLayerSet', {
+      MaterialLayers: layers.map(({ materialName, thickness }) =>
+        writer.writeEntity('IfcMaterialLayer', {
+          Material: materialName
+            ? writer.writeShared('IfcMaterial', { Name: createLabel(materialName) })
+            : undefined,
+          LayerThickness: createReal(Math.abs(thickness)),
+        }),
+      ),
+    }));
   }
 
   private findBodyMaterial(body: readonly ExportedItem[]): Reference | undefined {
@@ -96,7 +120,7 @@ export class MaterialWriter {
   private writeMaterial(material: Material): Reference {
     const { writer } = this;
     const reference = writer.writeEntity('IfcMaterial', {
-      Name: createLabel(material.name),
+      Name: createLabel(getExportedName(material)),
       Category: createLabel(material.class),
     });
     const representation = writer.writeEntity('IfcStyledRepresentation', {

@@ -43,7 +43,7 @@ export function resolveClasses({
     productAttributes: {
       PredefinedType,
       OperationType,
-      ObjectType: isSupported ? undefined : createLabel(ifcClass),
+      ...(!isSupported && { ObjectType: createLabel(ifcClass) }),
     },
     // Each is mandatory in the type classes that have it.
     typeAttributes: {

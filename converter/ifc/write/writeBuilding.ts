@@ -1,3 +1,4 @@
+import { IFC4 } from 'web-ifc';
 import type { ExportedProduct, ExportedType, IfcExportData } from '#features/ifc/domain';
 import { groupBy } from '#shared/domain/collections';
 import { subtract3 } from '#shared/domain/geometry';
@@ -65,11 +66,13 @@ function writeStoreyContent(
   const { writer, references, productsByStorey, onProductWritten } = context;
   const spaces: Reference[] = [];
   const elements = grid ? [grid] : [];
-  for (const product of productsByStorey.get(storey.key) ?? []) {
+  const products = productsByStorey.get(storey.key) ?? [];
+  const productKeys = new Set<string | undefined>(products.map(({ key }) => key));
+  for (const product of products) {
     references[product.key] = writeProduct(context, product, storey);
     onProductWritten();
-    // An opening is in the spatial structure only through the element that it voids.
-    if (!product.voidedKey) {
+    // An opening is in the storey through the element that it voids, and a part through its whole.
+    if (!product.voidedKey && !productKeys.has(product.parentKey)) {
       (product.ifcClass === 'IfcSpace' ? spaces : elements).push(references[product.key]);
     }
   }
@@ -85,11 +88,17 @@ function writeStoreyContent(
 
 function createAttributes({ attributes = {} }: ExportedProduct): Attributes {
   return Object.fromEntries(
-    Object.entries(attributes).map(([name, value]) => [
-      name,
-      typeof value === 'number' ? createReal(value) : createLabel(value || undefined),
-    ]),
+    Object.entries(attributes)
+      .filter(([, value]) => value !== '')
+      .map(([name, value]) => [name, createAttributeValue(name, value)]),
   );
+}
+
+function createAttributeValue(name: string, value: string | number): object | undefined {
+  if (typeof value === 'number') {
+    return createReal(value);
+  }
+  return name === 'Description' ? new IFC4.IfcText(value) : createLabel(value);
 }
 
 function writeProduct(
@@ -102,8 +111,8 @@ function writeProduct(
   const type = typesByKey.get(product.typeKey);
   const origin = subtract3(product.placement.origin, { x: 0, y: 0, z: storey.elevation });
   const reference = writer.writeRoot(productClass, product, {
-    ...productAttributes,
     ...createAttributes(product),
+    ...productAttributes,
     ObjectPlacement: writePlacement(writer, { ...product.placement, origin }, storey.placement),
     Representation: shapes.writeProductShape(product, body),
   });

@@ -1,14 +1,22 @@
 import type { IfcExportData } from '#features/ifc/domain';
+import { groupBy } from '#shared/domain/collections';
 import type { EntityWriter, Reference } from './EntityWriter';
 import { createEnum } from './stepValues';
+import { writeAggregation } from './writeSpatialStructure';
 
-/** Writes voids, fillings and wall connections. `references` has each product by its key. */
+/** Writes aggregations, voids, fillings and wall connections. `references` has each product by its key. */
 export function writeRelations(
   writer: EntityWriter,
   { products, connections }: IfcExportData,
   references: Readonly<Record<string, Reference>>,
 ): void {
-  for (const { key, voidedKey, fillingKey } of products) {
+  for (const [parentKey, parts] of groupBy(products, product => product.parentKey)) {
+    if (parentKey) {
+      const partReferences = parts.map(({ key }) => references[key]);
+      writeAggregation(writer, parentKey, references[parentKey], partReferences);
+    }
+  }
+  for (const { key, voidedKey, fillingKeys = [] } of products) {
     if (voidedKey) {
       writer.writeRoot(
         'IfcRelVoidsElement',
@@ -16,10 +24,10 @@ export function writeRelations(
         { RelatingBuildingElement: references[voidedKey], RelatedOpeningElement: references[key] },
       );
     }
-    if (fillingKey) {
+    for (const fillingKey of fillingKeys) {
       writer.writeRoot(
         'IfcRelFillsElement',
-        { key: `${key}/fills` },
+        { key: `${fillingKey}/opening/fills` },
         { RelatingOpeningElement: references[key], RelatedBuildingElement: references[fillingKey] },
       );
     }

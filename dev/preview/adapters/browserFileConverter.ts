@@ -1,7 +1,8 @@
+import { fromByteArray } from 'base64-js';
 import { createPageConverter } from '#shared/application/conversion';
 
 /** Loads the device's converter page in an iframe, and gives it the bridge of a WebView. */
-export const browserFileConverter = createPageConverter(listener => {
+export const browserFileConverter = createPageConverter(fromByteArray, listener => {
   const iframe = document.createElement('iframe');
   iframe.style.display = 'none';
   iframe.src = '/bundled/converter/index.html';

@@ -1,1 +1,2 @@
+export * from './components/DistantReferenceCard';
 export * from './components/ImportReport';

@@ -1,3 +1,4 @@
+import { getElementDefinition } from '#features/elements/domain';
 import { groupBy, sumBy } from '#shared/domain/collections';
 import type { Translate } from '#shared/domain/display-list';
 import { formatLengthWithSymbol, type UnitFormat } from '#shared/domain/units';
@@ -7,12 +8,20 @@ type ReportRow = IfcImportReport['rows'][number];
 
 const OUTCOMES = ['editable', 'mesh', 'unread'] as const;
 
+export interface ReportLine {
+  /** The category, or the IFC class of what has none. */
+  readonly label: string;
+  /** Empty if `label` is the class. */
+  readonly classNames: string;
+  readonly count: number;
+}
+
 export interface ReportSection {
   readonly outcome: ReportRow['outcome'];
   readonly title: string;
   readonly count: number;
   /** One for each reason. */
-  readonly groups: readonly { readonly reason?: string; readonly classCounts: string }[];
+  readonly groups: readonly { readonly reason?: string; readonly lines: readonly ReportLine[] }[];
 }
 
 interface ReportDescription {
@@ -56,7 +65,27 @@ function describeOutcome(
     count: sumBy(rows, row => row.count),
     groups: Array.from(rowsByReason, ([reason, group]) => ({
       reason: reason ? translate(`ifcFiles:report.reasons.${reason}`) : undefined,
-      classCounts: group.map(({ ifcClass, count }) => `${ifcClass} (${count})`).join(', '),
+      lines: describeRows(group, translate),
     })),
   };
+}
+
+/** An unknown class is a component only if it has become one. */
+function findCategory({ category, outcome, reason }: ReportRow): ReportRow['category'] {
+  const hasElement = outcome !== 'unread' && reason !== 'assembly';
+  return category !== 'component' || hasElement ? category : undefined;
+}
+
+function describeRows(rows: readonly ReportRow[], translate: Translate): ReportLine[] {
+  const groups = groupBy(rows, row => findCategory(row) ?? row.ifcClass);
+  return Array.from(groups.values(), group => {
+    const count = sumBy(group, row => row.count);
+    const category = findCategory(group[0]);
+    const classNames = group
+      .map(row => (group.length > 1 ? `${row.ifcClass} (${row.count})` : row.ifcClass))
+      .join(', ');
+    return category
+      ? { label: translate(getElementDefinition(category).labelKey, { count }), classNames, count }
+      : { label: classNames, classNames: '', count };
+  }).sort((a, b) => b.count - a.count);
 }

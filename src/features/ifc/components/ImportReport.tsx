@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-exclamation-point'
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Badge, Card, Icon, SectionLabel, useUnitFormat } from '#shared/ui';
-import { describeImportReport, type ReportSection } from '../application';
+import { describeImportReport, type ReportLine, type ReportSection } from '../application';
 import type { IfcImportReport } from '#features/model/domain';
 
 const OUTCOME_STYLES = {
@@ -34,26 +34,40 @@ export function ImportReport({ report }: { report: IfcImportReport }): React.JSX
 function OutcomeCard({ outcome, title, count, groups }: ReportSection): React.JSX.Element {
   const { icon, tone, badgeVariant } = OUTCOME_STYLES[outcome];
   return (
-    <Card className="flex-row gap-3 p-4">
-      <Icon icon={icon} tone={tone} />
-      <View className="flex-1 gap-2">
-        <View className="flex-row gap-3">
-          <AppText variant="strong" className="flex-1">
-            {title}
-          </AppText>
-          <Badge label={String(count)} variant={badgeVariant} />
-        </View>
-        {groups.map(({ reason, classCounts }) => (
-          <View key={reason ?? outcome} className="gap-0.5">
-            <AppText>{classCounts}</AppText>
-            {reason !== undefined && (
-              <AppText variant="caption" tone="mutedForeground">
-                {reason}
-              </AppText>
-            )}
-          </View>
-        ))}
+    <Card className="gap-3 p-4">
+      <View className="flex-row items-center gap-3">
+        <Icon icon={icon} tone={tone} />
+        <AppText variant="strong" className="flex-1">
+          {title}
+        </AppText>
+        <Badge label={String(count)} variant={badgeVariant} />
       </View>
+      {groups.map(({ reason, lines }) => (
+        <View key={reason ?? outcome} className="gap-1.5 border-t border-border pt-3">
+          {reason !== undefined && (
+            <AppText variant="captionStrong" tone="mutedForeground">
+              {reason}
+            </AppText>
+          )}
+          {lines.map(line => (
+            <CountRow key={line.label + line.classNames} {...line} />
+          ))}
+        </View>
+      ))}
     </Card>
+  );
+}
+
+function CountRow({ label, classNames, count }: ReportLine): React.JSX.Element {
+  return (
+    <View accessible className="flex-row gap-3">
+      <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+        <AppText className="max-w-full">{label}</AppText>
+        <AppText variant="caption" tone="mutedForeground" className="max-w-full">
+          {classNames}
+        </AppText>
+      </View>
+      <AppText variant="label">{count}</AppText>
+    </View>
   );
 }

@@ -1,11 +1,14 @@
 export type * from './export/IfcExportData';
 export * from './export/buildIfcExportData';
+export { findSourceEntity } from './export/classifyElement';
 export * from './export/countExportedElements';
 export type { IfcExportScope } from './export/exportScope';
 export * from './findMeasureName';
+export * from './import/cutOpenings';
 export * from './import/importIfcModel';
 export * from './import/importIfcReference';
 export { UNSTYLED_COLOUR } from './import/ImportLibrary';
+export { listSourceSets } from './import/productProperties';
 export type * from './import/SourceModel';
 export * from './import/translatePart';
 export * from './mergePropertySets';

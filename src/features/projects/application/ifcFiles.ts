@@ -9,6 +9,7 @@ import {
   parseProjectFile,
   serializeProjectFile,
   type Document,
+  type Id,
   type IfcImportReport,
 } from '#features/model/domain';
 import type { FileConverter, FileEntry } from '#shared/application/ports';
@@ -26,6 +27,12 @@ const CONVERSION_PROGRESS = 0.7;
 export interface IfcProjectDraft {
   readonly name: string;
   readonly document: Document;
+  readonly report: IfcImportReport;
+}
+
+export interface AddedReference {
+  readonly importId: Id;
+  readonly fileName: string;
   readonly report: IfcImportReport;
 }
 
@@ -68,7 +75,7 @@ export async function addIfcReference(
   editor: Editor,
   fileConverter: FileConverter,
   { fileStore, jobRunner, createId }: ProjectTaskContext,
-): Promise<IfcImportReport> {
+): Promise<AddedReference> {
   const project = editor.store.getState().document;
   const bytes = await fileStore.readBytes(file.path);
   // The worker needs neither of the two largest tables.
@@ -89,7 +96,8 @@ export async function addIfcReference(
   );
   try {
     await jobRunner.run(scaleProgress(addReference(editor, entries), CONVERSION_PROGRESS, 1));
-    return report;
+    // The import record is the first entry, because the others depend on it.
+    return { importId: entries[0].record.id, fileName: file.name, report };
   } catch (error) {
     removePartialReference(editor, entries);
     throw error;

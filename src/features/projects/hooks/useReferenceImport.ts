@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Editor } from '#features/editor/application';
-import type { IfcImportReport } from '#features/model/domain';
 import { useServices } from '#shared/services';
 import { useErrorToast } from '#shared/ui';
-import { addIfcReference } from '../application';
+import { addIfcReference, type AddedReference } from '../application';
 import { useProjectTask, type TaskProgress } from './useProjectTask';
 
 interface ReferenceImport {
-  readonly addedReference: { fileName: string; report: IfcImportReport } | undefined;
+  readonly addedReference: AddedReference | undefined;
   readonly taskProgress: TaskProgress | undefined;
   importPickedFile(): void;
 }
@@ -18,19 +17,17 @@ export function useReferenceImport(editor: Editor): ReferenceImport {
   const { documentPicker, fileConverter } = useServices();
   const { taskProgress, runTask } = useProjectTask();
   const showError = useErrorToast();
-  const [addedReference, setAddedReference] = useState<ReferenceImport['addedReference']>();
+  const [addedReference, setAddedReference] = useState<AddedReference>();
 
   async function importPickedFile(): Promise<void> {
     const file = await documentPicker.pickFile().catch(showError);
     if (!file) {
       return;
     }
-    const report = await runTask(t('references.importing', { name: file.name }), context =>
+    const reference = await runTask(t('references.importing', { name: file.name }), context =>
       addIfcReference(file, editor, fileConverter, context),
     );
-    if (report) {
-      setAddedReference({ fileName: file.name, report });
-    }
+    setAddedReference(reference);
   }
 
   return { addedReference, taskProgress, importPickedFile };

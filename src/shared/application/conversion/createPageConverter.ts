@@ -1,4 +1,3 @@
-import { fromByteArray } from 'base64-js';
 import { createTaskQueue } from '../jobs';
 import {
   createConversionError,
@@ -14,6 +13,7 @@ import {
   type ResponseMessage,
 } from './converterMessages';
 import type { OpenConverterPage } from './ConverterPage';
+import { generateJsonSegments } from './generateJsonSegments';
 import { PreloadedPage } from './PreloadedPage';
 
 /** The longest time without a message from the page. */
@@ -21,11 +21,17 @@ export const IDLE_TIMEOUT_SECONDS = 180;
 
 const BYTES_PER_CHUNK = (CHUNK_LENGTH * 3) / 4;
 
+/** A device passes a native one, because JavaScript takes 140 ms per MB on Hermes. */
+type Base64Encoder = (bytes: Uint8Array) => string;
+
 /**
  * Runs conversions one at a time, each in a new page. Closing the page stops a worker that hangs,
  * and releases the WebAssembly memory, which never shrinks.
  */
-export function createPageConverter(openPage: OpenConverterPage): FileConverter {
+export function createPageConverter(
+  encodeBase64: Base64Encoder,
+  openPage: OpenConverterPage,
+): FileConverter {
   const enqueueTask = createTaskQueue();
   let preloadedPage: PreloadedPage | undefined;
 
@@ -51,17 +57,18 @@ export function createPageConverter(openPage: OpenConverterPage): FileConverter 
       return closePreloadedPage;
     },
     runConversion: (request, options = {}) =>
-      enqueueTask(() => runInPage(acquirePage, request, options)),
+      enqueueTask(() =>
+        runInPage(acquirePage, generateRequestMessages(request, encodeBase64), options),
+      ),
   };
 }
 
 function runInPage(
   openPage: OpenConverterPage,
-  request: ConversionRequest,
+  requestMessages: Iterator<RequestMessage>,
   { signal, onProgress }: ConversionOptions,
 ): Promise<unknown> {
   return new Promise((resolve, reject) => {
-    const requestMessages = generateRequestMessages(request);
     const resultChunks: string[] = [];
     const page = openPage({
       onLoad: sendNextMessage,
@@ -113,7 +120,7 @@ function runInPage(
     }
 
     function cancelConversion(): void {
-      failConversion(createConversionError('cancelled', `${request.operation} was aborted`));
+      failConversion(createConversionError('cancelled', 'signal was aborted'));
     }
 
     function failConversion(error: Error): void {
@@ -129,17 +136,18 @@ function runInPage(
   });
 }
 
-function* generateRequestMessages({
-  operation,
-  parameters,
-  bytes = new Uint8Array(),
-}: ConversionRequest): Generator<RequestMessage, void> {
+function* generateRequestMessages(
+  { operation, parameters, bytes = new Uint8Array() }: ConversionRequest,
+  encodeBase64: Base64Encoder,
+): Generator<RequestMessage, void> {
   for (let start = 0; start < bytes.length; start += BYTES_PER_CHUNK) {
-    const base64 = fromByteArray(bytes.subarray(start, start + BYTES_PER_CHUNK));
+    const base64 = encodeBase64(bytes.subarray(start, start + BYTES_PER_CHUNK));
     yield { type: 'bytesChunk', base64 };
   }
-  for (const text of splitIntoChunks(JSON.stringify(parameters))) {
-    yield { type: 'parametersChunk', text };
+  for (const segment of generateJsonSegments(parameters)) {
+    for (const text of splitIntoChunks(segment)) {
+      yield { type: 'parametersChunk', text };
+    }
   }
   yield { type: 'start', operation };
 }

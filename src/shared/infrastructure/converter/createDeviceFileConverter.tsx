@@ -1,6 +1,7 @@
 import { MainBundlePath } from '@dr.pogodin/react-native-fs';
 import { createRef, type RefObject } from 'react';
 import { Platform, View } from 'react-native';
+import { fromByteArray } from 'react-native-quick-base64';
 import { WebView } from 'react-native-webview';
 import { createStore, useStore } from 'zustand';
 import { createPageConverter, type ConverterPageListener } from '#shared/application/conversion';
@@ -25,7 +26,7 @@ export function createDeviceFileConverter(): HostedFileConverter {
   const store = createStore<{ page?: OpenPage }>(() => ({}));
   let pageCount = 0;
 
-  const converter = createPageConverter(listener => {
+  const converter = createPageConverter(fromByteArray, listener => {
     pageCount += 1;
     const page = { key: pageCount, webViewRef: createRef<WebView>(), listener };
     store.setState({ page });

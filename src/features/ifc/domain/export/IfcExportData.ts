@@ -1,5 +1,5 @@
 import type { PropertySet } from '#features/elements/domain';
-import type { Grid, Id, Layer, Material, Project } from '#features/model/domain';
+import type { Grid, Id, IfcData, Layer, Material, Project } from '#features/model/domain';
 import type { Curve, Frame3, Point3, Region, Vector3 } from '#shared/domain/geometry';
 
 export interface ExportedIdentity {
@@ -58,12 +58,15 @@ export interface ExportedProduct extends ExportedIdentity, ExportedClass {
     readonly sense: 'POSITIVE' | 'NEGATIVE';
     readonly offset: number;
   };
+  readonly sourceLayers?: IfcData['layers'];
   /** By IFC attribute name. A number is a length. */
   readonly attributes?: Readonly<Record<string, string | number>>;
   readonly propertySets: readonly PropertySet[];
+  /** The product that aggregates this one. */
+  readonly parentKey?: string;
   /** Present for an opening. */
   readonly voidedKey?: string;
-  readonly fillingKey?: string;
+  readonly fillingKeys?: readonly string[];
 }
 
 export interface ExportedConnection {

@@ -1,21 +1,26 @@
-import { getElementGeometry, type PropertySet } from '#features/elements/domain';
+import { getElementGeometry } from '#features/elements/domain';
 import { selectElementScope } from '#features/model/domain';
 import type {
   CurtainWall,
   Element,
-  ElementType,
   Id,
+  IfcData,
+  IfcEntity,
   ModelReader,
   Wall,
 } from '#features/model/domain';
 import { ignoreRuleError, RuleError } from '#shared/domain/errors';
 import { runInBatches, type Job } from '#shared/domain/job';
+import { addQuantities, omitBaseQuantities } from './baseQuantities';
 import { classifyElement } from './classifyElement';
-import { convertPrisms, type ProductShape, type Quantity } from './convertBody';
+import { convertPrisms, type ProductShape } from './convertBody';
 import { describeCurtainWall } from './describeCurtainWall';
+import { describeImportedEntity, listRemainingOpenings } from './describeImportedEntity';
 import { describeShape } from './describeShape';
+import { describeType } from './describeType';
 import { describeWall } from './describeWall';
 import { getConnectionKey, listConnections } from './exportedConnections';
+import { findRoomLabels, getAttributes } from './getAttributes';
 import type {
   ExportedClass,
   ExportedConnection,
@@ -25,54 +30,12 @@ import type {
   IfcExportData,
 } from './IfcExportData';
 import { listPropertySets } from './listPropertySets';
+import { getAssemblyKey, SourceRelations } from './SourceRelations';
 
 export type ExportedContent = Pick<
   IfcExportData,
   'types' | 'bodies' | 'products' | 'connections' | 'omittedIds'
 >;
-
-/** Property sets have lengths in mm, areas in m² and volumes in m³. */
-const QUANTITY_DIVISORS = { Length: 1, Area: 1e6, Volume: 1e9 };
-
-/** Measured quantities replace imported ones, which an edit may have made wrong. */
-function addQuantities(
-  sets: PropertySet[],
-  ifcClass: string,
-  quantities: readonly Quantity[],
-): PropertySet[] {
-  if (quantities.length === 0) {
-    return sets;
-  }
-  return sets
-    .filter(({ name }) => !name.endsWith('BaseQuantities'))
-    .concat({
-      name: `Qto_${ifcClass.replace(/^Ifc/, '')}BaseQuantities`,
-      properties: quantities.map(
-        ({ name, kind, value }) =>
-          [name, value / QUANTITY_DIVISORS[kind], `IfcQuantity${kind}`] as const,
-      ),
-    });
-}
-
-function getAttributes(element: Element): ExportedProduct['attributes'] {
-  const Tag = 'mark' in element ? element.mark : String(element.params.mark ?? '');
-  switch (element.category) {
-    case 'room':
-      return { LongName: element.name };
-    case 'door':
-    case 'window':
-    case 'roofWindow':
-      return { Tag, OverallWidth: element.width, OverallHeight: element.height };
-    case 'mesh': {
-      const [OverallWidth, OverallHeight] = [element.params.width, element.params.height].map(
-        Number,
-      );
-      return OverallWidth > 0 && OverallHeight > 0 ? { Tag, OverallWidth, OverallHeight } : { Tag };
-    }
-    default:
-      return { Tag };
-  }
-}
 
 /** Converts elements one at a time, and stores each distinct type and body once. */
 export class ProductCollector {
@@ -82,6 +45,8 @@ export class ProductCollector {
   private readonly types = new Map<string, ExportedType>();
   private readonly omittedIds = new Set<Id>();
   private readonly bodyIndices = new Map<string, number>();
+  private readonly assemblyKeys = new Set<string>();
+  private readonly relations = new SourceRelations();
 
   constructor(private readonly statusPhaseId: Id) {}
 
@@ -89,6 +54,10 @@ export class ProductCollector {
   addElement(model: ModelReader, element: Element): void {
     try {
       const products = this.createProducts(selectElementScope(model, element), element);
+      if (element.ifc) {
+        products.push(...this.createAssemblies(model, element.ifc, products[0]));
+        this.relations.addElement(model, element, element.ifc);
+      }
       this.productsByElement.set(element.id, products);
     } catch (error) {
       const isDefect =
@@ -109,13 +78,13 @@ export class ProductCollector {
     const connections = new Map<string, ExportedConnection>();
     yield* runInBatches(elements, ({ id }) => {
       for (const product of this.productsByElement.get(id) ?? []) {
-        const { bodyIndex, fillingKey } = product;
+        const { bodyIndex, fillingKeys } = product;
         newBodyIndices[bodyIndex] ??= bodies.push(this.bodies[bodyIndex]) - 1;
         products.push({
           ...product,
           bodyIndex: newBodyIndices[bodyIndex],
           // The opening of an omitted door or window stays, without a filling.
-          fillingKey: fillingKey && this.omittedIds.has(fillingKey) ? undefined : fillingKey,
+          fillingKeys: fillingKeys?.filter(key => !this.omittedIds.has(key)),
         });
       }
       for (const connection of this.connectionsByWall.get(id) ?? []) {
@@ -128,7 +97,7 @@ export class ProductCollector {
     return {
       types: Array.from(typeKeys).flatMap(key => this.types.get(key) ?? []),
       bodies,
-      products,
+      products: this.relations.linkProducts(products),
       connections: Array.from(connections.values()),
       omittedIds: elements.map(({ id }) => id).filter(id => this.omittedIds.has(id)),
     };
@@ -141,8 +110,13 @@ export class ProductCollector {
         return this.createWallProducts(model, element);
       case 'curtainWall':
         return this.createCurtainWallProducts(model, element);
-      default:
-        return [this.createProduct(model, element, describeShape(model, element))];
+      default: {
+        const product = this.createProduct(model, element, describeShape(model, element));
+        return [
+          product,
+          ...this.createImportedOpenings(model, listRemainingOpenings(element), product),
+        ];
+      }
     }
   }
 
@@ -150,17 +124,57 @@ export class ProductCollector {
     const { shape, openings } = describeWall(model, wall);
     return [
       this.createProduct(model, wall, shape),
-      ...openings.map(({ prisms, ...opening }) => ({
-        ...opening,
-        name: 'Opening',
-        ifcClass: 'IfcOpeningElement',
-        predefinedType: 'OPENING',
-        storeyKey: wall.levelId,
-        voidedKey: wall.id,
-        bodyIndex: this.addBody(convertPrisms(prisms, opening.placement)),
-        propertySets: [],
-      })),
+      ...openings.map(({ prisms, ...opening }) => {
+        const source = wall.ifc?.openings?.find(({ guid }) => guid === opening.globalId);
+        const imported = source && describeImportedEntity(model, source);
+        return {
+          ...opening,
+          name: imported?.name ?? 'Opening',
+          ifcClass: 'IfcOpeningElement',
+          storeyKey: wall.levelId,
+          voidedKey: wall.id,
+          bodyIndex: this.addBody(convertPrisms(prisms, opening.placement)),
+          attributes: imported?.attributes,
+          propertySets: omitBaseQuantities(imported?.propertySets ?? []),
+        };
+      }),
     ];
+  }
+
+  /** They have no body, because that of `host` already has the holes. */
+  private createImportedOpenings(
+    model: ModelReader,
+    openings: readonly IfcEntity[] | undefined,
+    host: ExportedProduct,
+  ): ExportedProduct[] {
+    return (openings ?? []).map((opening, index) => ({
+      ...describeImportedEntity(model, opening),
+      key: `${host.key}/opening/${index}`,
+      storeyKey: host.storeyKey,
+      voidedKey: host.key,
+      placement: host.placement,
+      bodyIndex: this.addBody([]),
+    }));
+  }
+
+  /** An assembly is created with the first of its parts, and gets its level and placement. */
+  private createAssemblies(
+    model: ModelReader,
+    { assemblies = [] }: IfcData,
+    { storeyKey, placement }: ExportedProduct,
+  ): ExportedProduct[] {
+    return assemblies.flatMap(assembly => {
+      const key = getAssemblyKey(assembly);
+      if (this.assemblyKeys.has(key)) {
+        return [];
+      }
+      this.assemblyKeys.add(key);
+      const fields = describeImportedEntity(model, assembly);
+      const typeKey = this.addType(describeType(model, undefined, assembly, fields));
+      const bodyIndex = this.addBody([]);
+      const product = { ...fields, key, storeyKey, typeKey, placement, bodyIndex };
+      return [product, ...this.createImportedOpenings(model, assembly.openings, product)];
+    });
   }
 
   /** A door has the level and phases of its wall, and the type and texts of its panel. */
@@ -202,36 +216,21 @@ export class ProductCollector {
       ...classification,
       key: element.id,
       globalId: element.ifc?.guid ?? undefined,
-      name: element.category === 'room' ? element.number : name,
+      name: findRoomLabels(element)?.number ?? name,
       storeyKey: element.levelId,
-      typeKey: this.addType(model, element, type, classification),
+      typeKey: this.addType(describeType(model, type, element.ifc, classification)),
+      sourceLayers: element.ifc?.layers,
       bodyIndex: this.addBody(body),
       attributes: getAttributes(element),
       propertySets: addQuantities(propertySets, classification.ifcClass, quantities),
     };
   }
 
-  /** One type of the model can serve several of IFC, such as left-hand and right-hand doors. */
-  private addType(
-    model: ModelReader,
-    element: Element,
-    type: ElementType | undefined,
-    classification: ExportedClass,
-  ): string | undefined {
-    const name = type?.name ?? element.ifc?.typeName;
-    if (!name) {
-      return undefined;
+  private addType(type: ExportedType | undefined): string | undefined {
+    if (type) {
+      this.types.set(type.key, type);
     }
-    const { ifcClass, predefinedType, operationType } = classification;
-    const globalId = type
-      ? model.getProject().ifcSource?.typeGuids[type.id]
-      : element.ifc?.typeGuid;
-    const key = [type?.id ?? globalId ?? name, ifcClass, predefinedType]
-      .concat(operationType ?? [])
-      .join('/');
-    const layers = type?.kind === 'layered' ? type.layers : undefined;
-    this.types.set(key, { ...classification, key, globalId, name, layers });
-    return key;
+    return type?.key;
   }
 
   private addBody(body: readonly ExportedItem[]): number {

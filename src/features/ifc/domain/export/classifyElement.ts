@@ -6,6 +6,7 @@ import {
 import type {
   ComponentFamily,
   Element,
+  IfcEntity,
   MeshElement,
   RecordReader,
   RepresentedCategory,
@@ -79,6 +80,11 @@ export function findFamily(
   return type?.kind === 'family' ? records.getRecord('families', type.familyId) : undefined;
 }
 
+/** A placed component has the source of its family. */
+export function findSourceEntity(records: RecordReader, element: Element): IfcEntity | undefined {
+  return element.ifc ?? findFamily(records, element)?.ifc;
+}
+
 /** A left-hand door has its hinge at the origin of its placement. */
 export function getSwingOperation(leafCount: number, isRightHand: boolean): string {
   if (leafCount > 1) {
@@ -122,9 +128,16 @@ export function classifyElement(records: RecordReader, element: Element): Export
   const { ifcClass, predefinedType } = selectClass(records, element);
   return {
     ifcClass,
-    predefinedType: element.ifc?.predefinedType ?? predefinedType,
+    predefinedType: findSourceEntity(records, element)?.predefinedType ?? predefinedType,
     operationType: ifcClass === 'IfcDoor' ? findOperationType(records, element) : undefined,
   };
+}
+
+/** The deprecated `…Case` subclasses restrict the geometry in ways that an edit can violate. */
+export function getExportedClassName(importedClass: string): string {
+  return importedClass === 'IfcOpeningStandardCase'
+    ? 'IfcOpeningElement'
+    : importedClass.replace(/(Standard|Elemented)Case$/, '');
 }
 
 function selectClass(records: RecordReader, element: Element): ExportedClass {
@@ -132,13 +145,15 @@ function selectClass(records: RecordReader, element: Element): ExportedClass {
   const family = element.category === 'component' ? findFamily(records, element) : undefined;
   const [ifcClass, predefinedType] =
     COMPONENT_CLASSES[family?.builderName ?? ''] ?? CATEGORY_CLASSES[category];
-  // The deprecated `…Case` subclasses restrict the geometry in ways that an edit can violate.
-  const importedClass = (element.ifc?.className ?? family?.ifcClassName)?.replace(
-    /(Standard|Elemented)Case$/,
-    '',
+  const importedClass = getExportedClassName(
+    element.ifc?.specificClassName ?? element.ifc?.className ?? family?.ifcClassName ?? '',
   );
   if (!importedClass || importedClass === ifcClass) {
     return { ifcClass, predefinedType };
+  }
+  // The file has one site, so the shape of an imported one becomes an element in it.
+  if (importedClass === 'IfcSite') {
+    return { ifcClass: 'IfcGeographicElement', predefinedType: 'TERRAIN' };
   }
   const isRoofSlab = importedClass === 'IfcSlab' && category === 'roof';
   return { ifcClass: importedClass, predefinedType: isRoofSlab ? 'ROOF' : undefined };

@@ -4,6 +4,7 @@ import { convertToLocalPoint, roundLength, WORLD_FRAME } from '#shared/domain/ge
 import type { Frame3 } from '#shared/domain/geometry';
 import { findExtrusion, roundPoint } from './findExtrusion';
 import type { ExportedItem, ExportedProduct } from './IfcExportData';
+import { listSimplePolygons } from './listSimplePolygons';
 
 export interface Quantity {
   readonly name: string;
@@ -45,7 +46,7 @@ export function convertPrisms(
 
 /** A representation has items of one kind: extrusions if every solid is one, otherwise face sets. */
 export function convertSolids(
-  solids: readonly ElementSolid[],
+  solids: readonly (Pick<ElementSolid, 'solid'> & Partial<ElementSolid>)[],
   placement: Frame3,
   preferredAxis = WORLD_FRAME.zAxis,
 ): ExportedItem[] {
@@ -70,7 +71,7 @@ export function convertSolids(
   return localSolids.map(({ vertices, faces, materialId, isOpen }) => ({
     kind: 'faceSet',
     points: vertices.map(({ x, y, z }) => [x, y, z]),
-    faces: faces.map(face => face.loops),
+    faces: faces.flatMap(face => listSimplePolygons(face, vertices)),
     isClosed: !isOpen,
     materialId,
   }));

@@ -1,31 +1,18 @@
 import {
   buildInstanceSolid,
-  findRoomEnclosure,
   getElementGeometry,
-  getSketchRegions,
   getSlabExtent,
   getSlabRegions,
   listWorldInstances,
   sumSolidVolumes,
 } from '#features/elements/domain';
 import type { ElementGeometry, Slab } from '#features/elements/domain';
-import { findLevelAbove, getLayeredType } from '#features/model/domain';
-import type { Door, Element, ModelReader, Room, Wall } from '#features/model/domain';
-import {
-  calculateBounds2,
-  extrudeBounds,
-  getDistance2,
-  getTotalArea,
-  isPointInRegions,
-  WORLD_FRAME,
-} from '#shared/domain/geometry';
+import { getLayeredType } from '#features/model/domain';
+import type { Door, Element, ModelReader, Wall } from '#features/model/domain';
+import { getDistance2, getTotalArea, WORLD_FRAME } from '#shared/domain/geometry';
 import { convertPrisms, convertSolids, type ProductShape, type Quantity } from './convertBody';
+import { describeRoom } from './describeRoom';
 import { createPlacement, getPlacement } from './getPlacement';
-
-/** For a room with neither a slab nor a level above it. */
-const DEFAULT_ROOM_HEIGHT_MM = 3000;
-/** A slab whose underside is lower is a platform in the room, not its ceiling. */
-const MINIMUM_ROOM_HEIGHT_MM = 1500;
 
 function describeSlab(model: ModelReader, slab: Slab): ProductShape {
   const extent = getSlabExtent(slab, model);
@@ -49,41 +36,6 @@ function describeSlab(model: ModelReader, slab: Slab): ProductShape {
     body: convertPrisms(prisms, placement, visibleLayer.materialId),
     layerUsage: { direction: 'AXIS3', sense: 'NEGATIVE', offset: 0 },
     quantities,
-  };
-}
-
-/** Returns the underside of the lowest slab over the room's point, or else the next level. */
-function getRoomTop(model: ModelReader, room: Room, baseElevation: number): number {
-  const limit =
-    findLevelAbove(model, room.levelId)?.elevation ?? baseElevation + DEFAULT_ROOM_HEIGHT_MM;
-  const undersides = model
-    .searchElements(extrudeBounds(calculateBounds2([room.point]), baseElevation, limit), [
-      'floor',
-      'ceiling',
-    ])
-    .filter(slab => isPointInRegions(room.point, getSketchRegions(slab.boundary)))
-    .map(slab => getSlabExtent(slab, model).minZ)
-    .filter(elevation => elevation >= baseElevation + MINIMUM_ROOM_HEIGHT_MM);
-  return Math.min(limit, ...undersides);
-}
-
-function describeRoom(model: ModelReader, room: Room): ProductShape {
-  const placement = getPlacement(model, room);
-  const enclosure = findRoomEnclosure(model, room.id);
-  if (!enclosure) {
-    return { placement, body: [], quantities: [] };
-  }
-  const minZ = placement.origin.z;
-  const maxZ = getRoomTop(model, room, minZ);
-  return {
-    placement,
-    body: convertPrisms([{ region: enclosure.region, minZ, maxZ }], placement),
-    quantities: [
-      { name: 'Height', kind: 'Length', value: maxZ - minZ },
-      { name: 'NetPerimeter', kind: 'Length', value: enclosure.perimeter },
-      { name: 'NetFloorArea', kind: 'Area', value: enclosure.area },
-      { name: 'NetVolume', kind: 'Volume', value: enclosure.area * (maxZ - minZ) },
-    ],
   };
 }
 

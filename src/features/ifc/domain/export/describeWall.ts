@@ -11,11 +11,13 @@ import {
 import { isElementInScope, type ModelReader, type Wall } from '#features/model/domain';
 import { sumBy } from '#shared/domain/collections';
 import {
+  clamp,
   getDirection2,
   getDistance2,
   getRegionArea,
   getTotalArea,
   intersectRegions,
+  POINT_TOLERANCE_MM,
   roundLength,
 } from '#shared/domain/geometry';
 import type { Frame3 } from '#shared/domain/geometry';
@@ -23,7 +25,8 @@ import { convertPrisms, convertSolids, type ProductShape } from './convertBody';
 import { createPlacement, getPlacement } from './getPlacement';
 import type { ExportedProduct } from './IfcExportData';
 
-export interface WallOpening extends Pick<ExportedProduct, 'key' | 'globalId' | 'fillingKey'> {
+export interface WallOpening extends Pick<ExportedProduct, 'key' | 'globalId' | 'fillingKeys'> {
+  readonly predefinedType: 'OPENING' | 'RECESS';
   readonly placement: Frame3;
   readonly prisms: readonly Prism[];
 }
@@ -32,32 +35,51 @@ export interface WallOpening extends Pick<ExportedProduct, 'key' | 'globalId' | 
 const OPENING_PROJECTION_MM = 10;
 const RELATIVE_VOLUME_TOLERANCE = 2e-4;
 
+/** Rounding can leave a skin of 0.001 mm under a door, at which IfcOpenShell's subtraction fails. */
+function getSkinProjection(skinThickness: number): number {
+  return skinThickness > 0 && skinThickness < POINT_TOLERANCE_MM ? OPENING_PROJECTION_MM : 0;
+}
+
 function listHostedOpenings(model: ModelReader, wall: Wall): WallOpening[] {
   return listHostedElements(model, wall.id).flatMap(record => {
     if (!isElementInScope(model, record)) {
       return [];
     }
     const opening = getOpeningPlacement(record, model);
+    const { host, sillElevation, headElevation } = opening;
+    const minZ = sillElevation - getSkinProjection(sillElevation - host.baseElevation);
+    const maxZ = headElevation + getSkinProjection(host.topElevation - headElevation);
     const region = [getOpeningRing(opening, OPENING_PROJECTION_MM)];
     const identity =
       record.category === 'opening'
         ? { key: record.id, globalId: record.ifc?.guid ?? undefined }
         : {
             key: `${record.id}/opening`,
-            fillingKey: record.id,
+            fillingKeys: [record.id],
             globalId: record.ifc?.guid ? record.ifc.openingGuid : undefined,
           };
     return {
       ...identity,
+      predefinedType: opening.recess ? 'RECESS' : 'OPENING',
       placement: getPlacement(model, record),
-      prisms: [{ region, minZ: opening.sillElevation, maxZ: opening.headElevation }],
+      prisms: [{ region, minZ, maxZ }],
     };
   });
 }
 
-function getOverlapVolume(a: Prism, b: Prism): number {
-  const height = Math.min(a.maxZ, b.maxZ) - Math.max(a.minZ, b.minZ);
-  return height > 0 ? height * getTotalArea(intersectRegions([a.region], [b.region])) : 0;
+/** Returns the volume that `voids`, which may overlap each other, remove from `prism`. */
+function getRemovedVolume(prism: Prism, voids: readonly Prism[]): number {
+  const limits = voids
+    .flatMap(({ minZ, maxZ }) => [minZ, maxZ])
+    .map(z => clamp(z, prism.minZ, prism.maxZ));
+  const elevations = Array.from(new Set(limits)).sort((a, b) => a - b);
+  const bands = elevations.slice(1).map((maxZ, index) => ({ minZ: elevations[index], maxZ }));
+  return sumBy(bands, ({ minZ, maxZ }) => {
+    const regions = voids
+      .filter(other => other.minZ < maxZ && other.maxZ > minZ)
+      .map(({ region }) => region);
+    return (maxZ - minZ) * getTotalArea(intersectRegions([prism.region], regions));
+  });
 }
 
 /**
@@ -79,6 +101,7 @@ export function describeWall(
   const openings = listHostedOpenings(model, wall).concat(
     voids.map(({ curtainWallId, prisms }) => ({
       key: `${wall.id}/${curtainWallId}`,
+      predefinedType: 'OPENING',
       placement,
       prisms,
     })),
@@ -90,10 +113,8 @@ export function describeWall(
     prisms,
     ({ region, minZ, maxZ }) => getRegionArea(region) * (maxZ - minZ),
   );
-  const openingVolume = sumBy(
-    openings.flatMap(opening => opening.prisms),
-    opening => sumBy(prisms, prism => getOverlapVolume(prism, opening)),
-  );
+  const openingPrisms = openings.flatMap(opening => opening.prisms);
+  const openingVolume = sumBy(prisms, prism => getRemovedVolume(prism, openingPrisms));
   const netVolume = sumSolidVolumes(solids);
   const grossVolume = netVolume + openingVolume;
   const isSwept = Math.abs(sweptVolume - grossVolume) <= netVolume * RELATIVE_VOLUME_TOLERANCE;

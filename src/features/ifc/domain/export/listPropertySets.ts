@@ -2,8 +2,10 @@ import { readPropertySets, type PropertySet } from '#features/elements/domain';
 import { getFamilyType, getPhaseStatus } from '#features/model/domain';
 import type { Element, Id, ModelReader, PhaseStatus } from '#features/model/domain';
 import { mergePropertySets } from '../mergePropertySets';
+import { omitBaseQuantities } from './baseQuantities';
 import { findFamily } from './classifyElement';
 import { deriveCommonProperties } from './deriveCommonProperties';
+import { getElementMark } from './getAttributes';
 
 type Property = PropertySet['properties'][number];
 
@@ -69,6 +71,14 @@ function listCategorySets(model: ModelReader, element: Element): PropertySet[] {
   return [];
 }
 
+function listImportedSets(model: ModelReader, element: Element): PropertySet[] {
+  if (element.ifc) {
+    return readPropertySets(model, element.ifc);
+  }
+  const source = findFamily(model, element)?.ifc;
+  return source ? omitBaseQuantities(readPropertySets(model, source)) : [];
+}
+
 /** Returns the imported sets, updated with the model's values. `Status` is that in `phaseId`. */
 export function listPropertySets(
   model: ModelReader,
@@ -95,15 +105,18 @@ export function listPropertySets(
     ['PhaseCreated', model.getRecord('phases', element.phaseCreatedId).name],
     ...listTextProperties(element, { Comments: 'comments' }),
   ];
+  if (element.ifc?.tag) {
+    const mark = getElementMark(element);
+    ownProperties.push(['HasSourceTag', true], ...(mark ? [['Mark', mark] as const] : []));
+  }
   if (element.phaseDemolishedId) {
     ownProperties.push([
       'PhaseDemolished',
       model.getRecord('phases', element.phaseDemolishedId).name,
     ]);
   }
-  const importedSets = element.ifc ? readPropertySets(model, element.ifc) : [];
   return mergePropertySets([
-    ...importedSets.filter(set => set.name !== OWN_SET_NAME),
+    ...listImportedSets(model, element).filter(set => set.name !== OWN_SET_NAME),
     { name: getCommonSetName(ifcClass), properties: commonProperties },
     { name: OWN_SET_NAME, properties: ownProperties },
     ...listCategorySets(model, element),

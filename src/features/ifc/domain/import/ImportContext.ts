@@ -1,5 +1,5 @@
 import { ChunkWriter, createElementBase, createMeshElement } from '#features/elements/domain';
-import type { PlacedMesh, PropertySet } from '#features/elements/domain';
+import type { PlacedMesh } from '#features/elements/domain';
 import { listLevels, listPhases } from '#features/model/domain';
 import type {
   ElementBase,
@@ -12,12 +12,13 @@ import type {
   RecordReader,
 } from '#features/model/domain';
 import { findMinimumBy } from '#shared/domain/collections';
+import { createIfcData, describeLayerSet } from './createIfcData';
 import { getLifetime } from './getLifetime';
 import { ImportLibrary } from './ImportLibrary';
 import { listDoorSwings } from './listDoorSwings';
 import { FillingFamilies } from './native/FillingFamilies';
 import { ProductIndex } from './ProductIndex';
-import { getMark, PARAMETER_SET_PREFIX, readTextParameters } from './productProperties';
+import { getMark, readTextParameters } from './productProperties';
 import type { SourceModel, SourceProduct } from './SourceModel';
 
 interface ImportTarget {
@@ -62,37 +63,23 @@ export class ImportContext {
   }
 
   createBase(product: SourceProduct, ifcFields?: Partial<IfcData>): ElementBase {
-    const { globalId, ifcClass, name, typeName, predefinedType, operationType } = product;
-    const propertySets = this.chunks.addPropertySets(
-      this.listPropertySets(product).filter(set => !set.name.startsWith(PARAMETER_SET_PREFIX)),
-    );
     return {
-      ifc: {
-        guid: globalId,
-        className: ifcClass,
-        name,
-        typeName,
-        propertySets,
-        ...(predefinedType && { predefinedType }),
-        ...(operationType && { operationType }),
-        ...ifcFields,
-      },
+      ifc: { ...createIfcData(product, this.index, this.chunks), ...ifcFields },
       ...createElementBase(this.records, this.createId(), this.getLevel(product).id),
       ...getLifetime(product, this.index, this.phases),
       params: readTextParameters(product),
     };
   }
 
-  /** Stores the product's parts, and returns those that have a face. */
-  addMeshes(product: SourceProduct): PlacedMesh[] {
-    return product.parts.flatMap(({ triangles, matrix, colour, opacity }) => {
-      const mesh = this.chunks.addMesh(triangles);
-      // The product's material describes only one of several differently styled parts.
-      const name = product.parts.every(part => part.colour === colour) ? product.materialName : '';
-      return mesh
-        ? { mesh, matrix, materialId: this.library.addMaterial({ name, colour, opacity }) }
-        : [];
-    });
+  /** Stores the product's parts. */
+  addMeshes({ parts, materialName }: SourceProduct): PlacedMesh[] {
+    // The product's material describes only one of several differently styled parts.
+    const name = parts.every(({ colour }) => colour === parts[0].colour) ? materialName : '';
+    return parts.map(({ mesh, matrix, colour, opacity }) => ({
+      mesh: this.chunks.addMesh(mesh),
+      matrix,
+      materialId: this.library.addMaterial({ name, colour, opacity }),
+    }));
   }
 
   /** Undefined if the product has no face. */
@@ -106,7 +93,7 @@ export class ImportContext {
       representedCategory === 'room'
         ? getRoomLabels(product)
         : { ...product.overallSize, mark: getMark(product) };
-    const base = this.createBase(product, { typeGuid: product.typeGlobalId });
+    const base = this.createBase(product, describeLayerSet(product));
     const element = createMeshElement({
       base: { ...base, params: { ...base.params, ...params } },
       levelElevation: this.getLevel(product).elevation,
@@ -127,16 +114,6 @@ export class ImportContext {
       ...this.library.families.map(record => ({ table: 'families' as const, record })),
       ...this.library.types.map(record => ({ table: 'elementTypes' as const, record })),
     ].filter(({ table, record }) => !this.records.findRecord(table, record.id));
-  }
-
-  /** An assembly has no element, so its children keep its property sets. */
-  private listPropertySets(product: SourceProduct): PropertySet[] {
-    const parent = this.index.findParent(product);
-    const isInherited = parent && this.index.isAssembly(parent) && !isSpatialContainer(parent);
-    const parentSets = isInherited ? parent.propertySets : [];
-    return product.propertySets.concat(
-      parentSets.filter(set => product.propertySets.every(({ name }) => name !== set.name)),
-    );
   }
 }
 

@@ -57,9 +57,11 @@ export class ImportLibrary {
         return equalMaterial.id;
       }
       const id = this.createId();
+      const uniqueName = createUniqueName(name || `IFC ${colour}`, this.materials);
       this.materials.push({
         id,
-        name: createUniqueName(name || `IFC ${colour}`, this.materials),
+        name: uniqueName,
+        ...(name && name !== uniqueName && { ifcName: name }),
         class: 'IFC',
         description: '',
         cutPattern: CUT_PATTERN_KEYWORDS.find(([keyword]) => keyword.test(name))?.[1] ?? 'none',

@@ -39,6 +39,8 @@ const GENERIC_PART_CLASS = /^Ifc(Member|Plate|Slab)/;
 /** The products of a file, with their categories and the inverses of their relations. */
 export class ProductIndex {
   readonly products: readonly SourceProduct[];
+  /** The parts that are missing from `products`, because their parent has taken their shapes. */
+  readonly mergedParts: readonly SourceProduct[];
   private readonly productsById: Map<number | undefined, SourceProduct>;
   private readonly productsByHostId: Map<number | undefined, SourceProduct[]>;
   private readonly parentIds: Set<number | undefined>;
@@ -47,6 +49,7 @@ export class ProductIndex {
   constructor(products: readonly SourceProduct[]) {
     this.products = mergeParts(products);
     this.productsById = new Map(this.products.map(product => [product.id, product]));
+    this.mergedParts = products.filter(({ id }) => !this.productsById.has(id));
     this.productsByHostId = groupBy(this.products, product => product.hostId);
     this.parentIds = new Set(this.products.map(product => product.parentId));
   }

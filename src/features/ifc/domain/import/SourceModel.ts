@@ -1,12 +1,12 @@
 import type { PropertySet } from '#features/elements/domain';
 import type { Project } from '#features/model/domain';
 import type { HexColour } from '#shared/domain/display-list';
-import type { AffineMatrix, Curve, Frame3, Point3, TriangleMesh } from '#shared/domain/geometry';
+import type { AffineMatrix, Curve, Frame3, MeshSolid, Point3 } from '#shared/domain/geometry';
 
 export interface SourcePart {
-  /** The occurrences of a mapped shape share this object. */
-  readonly triangles: TriangleMesh;
-  /** From `triangles` to the model. Its axes can be scaled or mirrored. */
+  /** Has at least one face. The occurrences of a mapped shape share this object. */
+  readonly mesh: MeshSolid;
+  /** From `mesh` to the model. Its axes can be scaled or mirrored. */
   readonly matrix: AffineMatrix;
   /** Undefined if the file gives the part no style. */
   readonly colour?: HexColour;
@@ -29,8 +29,11 @@ export interface SourceProduct {
   readonly globalId: string;
   readonly name: string;
   readonly longName: string;
+  readonly description: string;
+  readonly objectType: string;
   readonly tag: string;
   readonly typeName: string;
+  readonly typeClass?: string;
   readonly typeGlobalId?: string;
   readonly storeyId?: number;
   /** The product that aggregates this one. */
@@ -50,6 +53,10 @@ export interface SourceProduct {
   /** A product with a body and no `parts` could not be meshed. */
   readonly hasBody: boolean;
   readonly parts: readonly SourcePart[];
+  /** True if only some items of the body could be meshed. */
+  readonly isIncomplete?: boolean;
+  /** True if `parts` is empty because the product is too far from the building. */
+  readonly isDistant?: boolean;
 }
 
 export interface SourceStorey {
@@ -61,6 +68,7 @@ export interface SourceStorey {
 export interface SourceGridAxis {
   readonly name: string;
   readonly curve?: Curve;
+  readonly isDistant?: boolean;
 }
 
 /** The content of an IFC file, in millimetres with z up. */

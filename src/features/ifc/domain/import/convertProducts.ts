@@ -68,7 +68,9 @@ export function convertProducts(
     index.listProducts('floor', 'ceiling').flatMap(slab => proposeSlab(slab, context) ?? []),
   );
   verifyCandidates(
-    index.listProducts('column', 'beam').flatMap(member => proposeMember(member, context) ?? []),
+    index
+      .listProducts('column', 'beam')
+      .flatMap(member => proposeMember(member, context, model) ?? []),
   );
   verifyCandidates(proposeWalls(index.listProducts('wall'), context, model));
   verifyCandidates(proposeRooms(index.listProducts('room'), context, model));
@@ -86,6 +88,7 @@ export function convertProducts(
       .filter(product => !isSpatialContainer(product))
       .map(product => ({
         ifcClass: product.ifcClass,
+        category: index.getCategory(product),
         ...getOutcome(product, index, { proposed, editable, meshed }),
       })),
   };
@@ -98,7 +101,7 @@ function getOutcome(product: SourceProduct, index: ProductIndex, sets: ProductSe
     return { outcome: 'editable', reason: null };
   }
   if (category === 'opening') {
-    return { outcome: 'mesh', reason: 'hostNotEditable' };
+    return { outcome: 'mesh', reason: 'partOfShape' };
   }
   if (!sets.meshed.has(product)) {
     return getShapelessOutcome(product, index);
@@ -119,5 +122,5 @@ function getOutcome(product: SourceProduct, index: ProductIndex, sets: ProductSe
 export function getShapelessOutcome(product: SourceProduct, index: ProductIndex): Outcome {
   return index.isAssembly(product)
     ? { outcome: 'mesh', reason: 'assembly' }
-    : { outcome: 'unread', reason: 'noGeometry' };
+    : { outcome: 'unread', reason: product.isDistant ? 'tooDistant' : 'noGeometry' };
 }

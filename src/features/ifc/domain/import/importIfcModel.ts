@@ -23,7 +23,7 @@ import { frameView } from '#features/views/domain';
 import { EMPTY_BOUNDS, getLength3, mergeBounds3 } from '#shared/domain/geometry';
 import { completeJob } from '#shared/domain/job';
 import { convertProducts } from './convertProducts';
-import { createImportReport } from './createImportReport';
+import { createImportReport, listMergedPartOutcomes } from './createImportReport';
 import { ImportContext } from './ImportContext';
 import {
   createGrids,
@@ -62,6 +62,7 @@ export function importIfcModel(
   const sharedEntries = selectUsedEntries(context.listSharedEntries(), elementEntries);
   const report = createImportReport(source, levelsByStoreyId.size, [
     ...outcomes,
+    ...listMergedPartOutcomes(context.index),
     ...source.gridAxes.map(getGridOutcome),
   ]);
   const typeIds = new Set(elements.map(element => element.typeId));

@@ -8,7 +8,11 @@ import type {
 } from '#features/model/domain';
 import { getLength3, subtract3, WORLD_FRAME } from '#shared/domain/geometry';
 import { getShapelessOutcome } from './convertProducts';
-import { createImportReport, type ImportOutcome } from './createImportReport';
+import {
+  createImportReport,
+  listMergedPartOutcomes,
+  type ImportOutcome,
+} from './createImportReport';
 import { createStepCounter } from './createStepCounter';
 import { ImportContext, isSpatialContainer } from './ImportContext';
 import { getGroundLevel } from './replaceDatums';
@@ -39,20 +43,21 @@ export function importIfcReference(
   const { index } = context;
 
   const elementEntries: RecordEntry[] = [];
-  const outcomes: ImportOutcome[] = [];
+  const outcomes: ImportOutcome[] = listMergedPartOutcomes(index);
   const countStep = createStepCounter(index.products.length, options.onProgress);
   for (const product of index.products) {
     countStep();
-    if (isSpatialContainer(product) || index.getCategory(product) === 'opening') {
+    const category = index.getCategory(product);
+    if (isSpatialContainer(product) || category === 'opening') {
       continue;
     }
     const { ifcClass } = product;
     const mesh = context.createMesh(product);
     if (mesh) {
       elementEntries.push({ table: 'elements', record: mesh });
-      outcomes.push({ ifcClass, outcome: 'mesh', reason: null });
+      outcomes.push({ ifcClass, category, outcome: 'mesh', reason: null });
     } else {
-      outcomes.push({ ifcClass, ...getShapelessOutcome(product, index) });
+      outcomes.push({ ifcClass, category, ...getShapelessOutcome(product, index) });
     }
   }
   const report = createImportReport(alignedSource, source.storeys.length, outcomes);

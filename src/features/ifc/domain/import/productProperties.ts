@@ -2,7 +2,7 @@ import type { ParameterValue } from '#features/model/domain';
 import type { SourceProduct } from './SourceModel';
 
 /** Our export stores element parameters in such sets. They are read, and not kept as properties. */
-export const PARAMETER_SET_PREFIX = 'Lintel_';
+const PARAMETER_SET_PREFIX = 'Lintel_';
 
 /** The key in `params` for each property name. */
 const TEXT_PARAMETER_KEYS = new Map([
@@ -12,6 +12,10 @@ const TEXT_PARAMETER_KEYS = new Map([
   ['WallCovering', 'wallFinish'],
   ['CeilingCovering', 'ceilingFinish'],
 ]);
+
+export function listSourceSets({ propertySets }: SourceProduct): SourceProduct['propertySets'] {
+  return propertySets.filter(set => !set.name.startsWith(PARAMETER_SET_PREFIX));
+}
 
 /** Returns the texts that the properties panel and schedules show and edit. */
 export function readTextParameters({ propertySets }: SourceProduct): Record<string, string> {
@@ -53,9 +57,17 @@ export function findPropertyValue(
   return undefined;
 }
 
-/** Our export has the mark in `Tag`, where other applications put an internal id. */
+/** Our export has the mark in `Tag`, unless that holds the internal id of another application. */
 export function getMark(product: SourceProduct): string {
-  return findStoredParameters(product, 'Element')
-    ? product.tag
-    : String(findPropertyValue(product, 'Mark') ?? '');
+  const stored = findStoredParameters(product, 'Element');
+  if (!stored) {
+    return String(findPropertyValue(product, 'Mark') ?? '');
+  }
+  return stored.HasSourceTag ? String(stored.Mark ?? '') : product.tag;
+}
+
+/** False if `Tag` is a mark that our export wrote. */
+export function hasSourceTag(product: SourceProduct): boolean {
+  const stored = findStoredParameters(product, 'Element');
+  return !stored || stored.HasSourceTag === true;
 }

@@ -81,7 +81,11 @@ function isOverheadPlan(plan: PlanView): boolean {
 export function getGridOutcome(axis: SourceGridAxis): ImportOutcome {
   return isStraightAxis(axis)
     ? { ifcClass: 'IfcGridAxis', outcome: 'editable', reason: null }
-    : { ifcClass: 'IfcGridAxis', outcome: 'unread', reason: 'unsupportedShape' };
+    : {
+        ifcClass: 'IfcGridAxis',
+        outcome: 'unread',
+        reason: axis.isDistant ? 'tooDistant' : 'unsupportedShape',
+      };
 }
 
 function isStraightAxis(axis: SourceGridAxis): axis is Required<SourceGridAxis> {

@@ -1,5 +1,16 @@
-import { getGeometryOrEmpty, type ElementGeometry } from '#features/elements/domain';
-import type { Element, Id, ModelReader } from '#features/model/domain';
+import memoizeOne from 'memoize-one';
+import {
+  findUnmergedWallSolids,
+  getGeometryOrEmpty,
+  type ElementGeometry,
+} from '#features/elements/domain';
+import {
+  selectElementScope,
+  type Element,
+  type Id,
+  type ModelReader,
+} from '#features/model/domain';
+import type { Solid } from '#shared/domain/geometry';
 import type { SourceProduct } from '../SourceModel';
 import { isSameShape } from './isSameShape';
 import type { SourceShape } from './sourceShape';
@@ -8,32 +19,35 @@ import type { SourceShape } from './sourceShape';
 export interface Candidate {
   /** The main product, then the doors and windows that become native with it. */
   readonly products: readonly SourceProduct[];
-  /** Alternative sets of elements, the preferred one first. */
-  readonly variants: readonly (readonly Element[])[];
+  /** Alternative sets of elements, the preferred one first. Each is read after the previous fails. */
+  readonly variants: Iterable<readonly Element[]>;
   /** Tests the variant that is in `model` against the source. */
   readonly isMatch: (model: ModelReader) => boolean;
 }
 
-/** Repeats the previous result while `input` is the same object. */
-export function memoizeLast<Input, Result>(
-  calculate: (input: Input) => Result,
-): (input: Input) => Result {
-  let last: { input: Input; result: Result } | undefined;
-  return input => {
-    if (!last || last.input !== input) {
-      last = { input, result: calculate(input) };
-    }
-    return last.result;
-  };
-}
-
 /** A candidate is tested in every round, mostly with the cached geometry of the round before. */
 export function createShapeTest(elementId: Id, shape: SourceShape): Candidate['isMatch'] {
-  const hasSourceShape = memoizeLast(({ solids }: ElementGeometry) =>
+  const hasSourceShape = memoizeOne(({ solids }: ElementGeometry) =>
     isSameShape(
       solids.map(({ solid }) => solid),
       shape.solids,
     ),
   );
   return model => hasSourceShape(getGeometryOrEmpty(model, elementId));
+}
+
+/** Saves merging the cells of a wall, since `isSameShape` ignores the faces between solids. */
+export function createWallShapeTest(wallId: Id, shape: SourceShape): Candidate['isMatch'] {
+  const testGeometry = createShapeTest(wallId, shape);
+  const hasSourceShape = memoizeOne((solids: Solid[]) => isSameShape(solids, shape.solids));
+  return model => {
+    const wallModel = selectElementScope(model, model.getRecord('elements', wallId));
+    try {
+      const solids = findUnmergedWallSolids(wallModel, wallId);
+      return solids ? hasSourceShape(solids) : testGeometry(model);
+    } catch {
+      // As with `getGeometryOrEmpty`, a wall that cannot be built matches nothing.
+      return false;
+    }
+  };
 }

@@ -1,12 +1,17 @@
-import { findViolation, normalizeRecordForFile } from '#features/model/domain';
+import { findViolation, normalizeRecord } from '#features/model/domain';
 import type { Element, Model, RecordEntry } from '#features/model/domain';
 import { ignoreRuleError } from '#shared/domain/errors';
 import type { Candidate } from './Candidate';
 
+interface Trial {
+  /** The variant that is in the model. */
+  readonly elements: readonly Element[];
+  readonly laterVariants: Iterator<readonly Element[]>;
+}
+
 /** Keeps in a model the first variant of each candidate that is valid and matches its source. */
 export class CandidateVerifier {
-  /** The first remaining variant is the one in the model. */
-  private readonly remainingVariants = new Map<Candidate, Candidate['variants']>();
+  private readonly trials = new Map<Candidate, Trial>();
   private insertedElements = new Set<Element>();
 
   /** `onFirstTest` is called once for each candidate. */
@@ -29,7 +34,7 @@ export class CandidateVerifier {
 
   /** Elements shape their neighbours, so all candidates are tested until none fails. */
   addCandidates(candidates: readonly Candidate[]): void {
-    candidates.forEach(candidate => this.setVariants(candidate, candidate.variants));
+    candidates.forEach(candidate => this.selectNextVariant(candidate));
     this.updateModel();
     let failures = candidates.filter(candidate => {
       this.onFirstTest();
@@ -43,7 +48,7 @@ export class CandidateVerifier {
 
   /** Returns the candidates that have not been rejected. */
   listCandidates(): Candidate[] {
-    return Array.from(this.remainingVariants.keys());
+    return Array.from(this.trials.keys());
   }
 
   /** Ends when each of `failures` is accepted or has no variant left. */
@@ -52,9 +57,9 @@ export class CandidateVerifier {
       return;
     }
     // A last variant may fail only because of a neighbour that still has another.
-    const retries = failures.filter(candidate => this.getVariants(candidate).length > 1);
-    for (const candidate of retries.length > 0 ? retries : failures) {
-      this.setVariants(candidate, this.getVariants(candidate).slice(1));
+    const retries = failures.filter(candidate => this.selectNextVariant(candidate));
+    if (retries.length === 0) {
+      failures.forEach(candidate => this.trials.delete(candidate));
     }
     this.updateModel();
     this.resolveFailures(this.selectFailures(failures));
@@ -62,26 +67,26 @@ export class CandidateVerifier {
 
   private selectFailures(candidates: readonly Candidate[]): Candidate[] {
     return candidates.filter(
-      candidate => this.remainingVariants.has(candidate) && !this.isAccepted(candidate),
+      candidate => this.trials.has(candidate) && !this.isAccepted(candidate),
     );
   }
 
-  private getVariants(candidate: Candidate): Candidate['variants'] {
-    return this.remainingVariants.get(candidate) ?? [];
-  }
-
-  private setVariants(candidate: Candidate, variants: Candidate['variants']): void {
-    if (variants.length > 0) {
-      this.remainingVariants.set(candidate, variants);
-    } else {
-      this.remainingVariants.delete(candidate);
+  /** Returns false, and keeps the current variant, if there is no other. */
+  private selectNextVariant(candidate: Candidate): boolean {
+    const laterVariants =
+      this.trials.get(candidate)?.laterVariants ?? candidate.variants[Symbol.iterator]();
+    const next = laterVariants.next();
+    if (!next.done) {
+      this.trials.set(candidate, { elements: next.value, laterVariants });
     }
+    return !next.done;
   }
 
   private isAccepted(candidate: Candidate): boolean {
     const { model } = this;
-    const [elements] = this.getVariants(candidate);
+    const elements = this.trials.get(candidate)?.elements;
     return (
+      elements !== undefined &&
       elements.every(({ id }) => model.findRecord('elements', id)) &&
       elements.every(({ id }) => !findViolation(model, model.definitions, id)) &&
       candidate.isMatch(model)
@@ -91,9 +96,7 @@ export class CandidateVerifier {
   /** Variants and candidates can share an element. A host precedes the elements that it hosts. */
   private updateModel(): void {
     const { model } = this;
-    const elements = new Set(
-      Array.from(this.remainingVariants.values()).flatMap(([first]) => first),
-    );
+    const elements = new Set(Array.from(this.trials.values()).flatMap(trial => trial.elements));
     const ids = new Set(Array.from(elements, ({ id }) => id));
     model.beginEdit();
     for (const { id } of Array.from(this.insertedElements).reverse()) {
@@ -105,7 +108,7 @@ export class CandidateVerifier {
     for (const element of elements) {
       if (!this.insertedElements.has(element)) {
         const { id } = element;
-        const after = ignoreRuleError(() => normalizeRecordForFile('elements', element));
+        const after = ignoreRuleError(() => normalizeRecord('elements', element));
         model.applyChange({
           table: 'elements',
           id,

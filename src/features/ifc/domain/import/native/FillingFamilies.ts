@@ -7,10 +7,11 @@ import {
 import type { ImportedFillingFamily, PlacedMesh } from '#features/elements/domain';
 import type { Id } from '#features/model/domain';
 import { findMaximumBy } from '#shared/domain/collections';
-import { applyMatrixToSolid, WORLD_FRAME, type Solid } from '#shared/domain/geometry';
+import { WORLD_FRAME } from '#shared/domain/geometry';
 import { createUniqueName } from '#shared/domain/naming';
 import type { ImportLibrary } from '../ImportLibrary';
 import { isSameShape } from './isSameShape';
+import { buildPartSolid } from './sourceShape';
 
 /** A door or window of the file, in the coordinates of its opening. */
 interface SourceFilling {
@@ -124,16 +125,12 @@ function hasSameInstances(a: SourceFilling, b: SourceFilling): boolean {
 function hasShapeOf({ source, family }: FamilyEntry, { meshes, size }: SourceFilling): boolean {
   const parts = source.meshes.map(mesh => ({
     materialId: mesh.materialId,
-    solid: resizeImportedPart(family, buildSolid(mesh), size),
+    solid: resizeImportedPart(family, buildPartSolid(mesh), size),
   }));
   return meshes.every(mesh => {
-    const solid = buildSolid(mesh);
+    const solid = buildPartSolid(mesh);
     return parts.some(
       part => part.materialId === mesh.materialId && isSameShape([part.solid], [solid]),
     );
   });
-}
-
-function buildSolid({ mesh, matrix }: PlacedMesh): Solid {
-  return applyMatrixToSolid(matrix, mesh.solid);
 }

@@ -24,6 +24,9 @@ const COPLANAR_MINIMUM_COSINE = 0.9999;
 /** Boolean operations leave slivers of this size. */
 const NEGLIGIBLE_AREA_MM2 = 100;
 
+/** The z of the normals of faces that slope by 0.6° to 89°. */
+export const SLOPED_NORMAL_Z = { minimum: 0.02, maximum: 0.99995 };
+
 const BOUNDS_KEYS = ['minX', 'minY', 'minZ', 'maxX', 'maxY', 'maxZ'] as const;
 
 interface FaceMeasure {
@@ -39,7 +42,7 @@ interface FaceMeasure {
  * If `rebuilt` has curved surfaces, those are compared by bounds and volume.
  */
 export function isSameShape(rebuilt: readonly Solid[], source: readonly Solid[]): boolean {
-  const isCurved = rebuilt.some(solid => solid.faces.some(face => face.isCurved));
+  const isCurved = hasCurvedFace(rebuilt);
   const tolerance = isCurved ? CURVED_SHAPE_TOLERANCE_MM : SHAPE_TOLERANCE_MM;
   if (!hasSameBounds(rebuilt, source, tolerance)) {
     return false;
@@ -49,6 +52,20 @@ export function isSameShape(rebuilt: readonly Solid[], source: readonly Solid[])
   }
   const measures = measureFaces(rebuilt, 1, isCurved).concat(measureFaces(source, -1, isCurved));
   return groupByPlane(measures, tolerance).every(group => isBalanced(group, tolerance));
+}
+
+export function hasCurvedFace(solids: readonly Solid[]): boolean {
+  return solids.some(solid => solid.faces.some(face => face.isCurved));
+}
+
+/** False for a sliver that `isSameShape` ignores. */
+export function isSlopedFace(face: Face, vertices: readonly Point3[]): boolean {
+  const normalZ = Math.abs(face.normal.z);
+  return (
+    normalZ > SLOPED_NORMAL_Z.minimum &&
+    normalZ < SLOPED_NORMAL_Z.maximum &&
+    measureFace(face, vertices, 1).area > NEGLIGIBLE_AREA_MM2
+  );
 }
 
 function hasSameBounds(a: readonly Solid[], b: readonly Solid[], tolerance: number): boolean {

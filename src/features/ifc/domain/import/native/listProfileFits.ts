@@ -3,13 +3,16 @@ import type { Point2 } from '#shared/domain/geometry';
 import { roundMeasuredSize } from './addLayeredType';
 import { SHAPE_TOLERANCE_MM } from './isSameShape';
 
-interface ProfileFit {
+/** Of the diameter. A hexagon has 0.87, and a rectangle, such as a beam with round holes, at most 0.71. */
+const MINIMUM_ROUND_WIDTH_RATIO = 0.8;
+
+export interface ProfileFit {
   readonly builderName: string;
   readonly params: Record<string, number>;
 }
 
 /** Returns the profiles whose vertices are as far from their centre as those of `section`. */
-export function listProfileFits(section: readonly Point2[]): ProfileFit[] {
+export function listProfileFits(section: readonly Point2[], isCurved: boolean): ProfileFit[] {
   const centre = getBoundsCentre2(calculateBounds2(section));
   const offsets = section.map(point => subtract2(point, centre));
   const widths = listDistinctSizes(offsets.map(({ x }) => x));
@@ -30,8 +33,11 @@ export function listProfileFits(section: readonly Point2[]): ProfileFit[] {
           },
         ];
   }
-  const diameters = listDistinctSizes(offsets.map(getLength2));
+  const diameters = isCurved ? listDistinctSizes(offsets.map(getLength2)) : [];
   const [diameter, innerDiameter] = diameters;
+  if (Math.min(width, depth) < MINIMUM_ROUND_WIDTH_RATIO * diameter) {
+    return [];
+  }
   if (diameters.length === 2) {
     const wallThickness = roundMeasuredSize((diameter - innerDiameter) / 2);
     return [{ builderName: 'hollowRound', params: { diameter, wallThickness } }];
@@ -41,8 +47,7 @@ export function listProfileFits(section: readonly Point2[]): ProfileFit[] {
 
 /** Returns twice each distinct, nonzero distance from the centre, in descending order. */
 function listDistinctSizes(offsets: readonly number[]): number[] {
-  return offsets
-    .map(offset => 2 * Math.abs(offset))
+  return Array.from(new Set(offsets.map(offset => 2 * Math.abs(offset))))
     .filter(size => size > SHAPE_TOLERANCE_MM)
     .sort((a, b) => b - a)
     .filter((size, index, sizes) => index === 0 || sizes[index - 1] - size > SHAPE_TOLERANCE_MM)

@@ -1,58 +1,97 @@
+import { createElementBase } from '#features/elements/domain';
 import { getLevelElevation, type HostedElement, type Wall } from '#features/model/domain';
-import { getCurvePoint, intersectBounds2 } from '#shared/domain/geometry';
-import type { Point2 } from '#shared/domain/geometry';
+import type { Bounds2 } from '#shared/domain/geometry';
 import type { ImportContext } from '../ImportContext';
 import type { SourceProduct } from '../SourceModel';
 import { fitFilling } from './fitFilling';
-import { SHAPE_TOLERANCE_MM } from './isSameShape';
 import { measureElevation, type MeasuredWall } from './measureWall';
 import { listPartVertices } from './sourceShape';
+import { WallElevation } from './WallElevation';
+import { hasConflict, measureDeclaredVoid, type WallVoid } from './wallVoids';
 
-interface WallOpening {
+interface WallOpening extends WallVoid {
   /** Its `offsetAlong` is on the wall's measured centre line. */
   readonly element: HostedElement;
-  readonly centre: Point2;
   /** The door or window that `element` replaces. */
   readonly filling?: SourceProduct;
 }
 
-/** An opening with several doors or windows becomes a plain one, and they stay meshes inside it. */
+type Host = Pick<Wall, 'id' | 'levelId' | 'phaseCreatedId' | 'phaseDemolishedId'>;
+
+/**
+ * A recess, or an opening with several doors or windows, is a plain one, and they stay meshes inside
+ * it. One that overlaps an earlier one is omitted, and `inferVoids` covers the rest of it.
+ */
 export function listWallOpenings(
   wall: MeasuredWall,
-  { id: hostWallId, levelId }: Pick<Wall, 'id' | 'levelId'>,
+  host: Host,
   context: ImportContext,
 ): WallOpening[] {
   const { product, shape, centreLine } = wall;
+  const { index } = context;
   const wallOutline = measureElevation(centreLine, shape.vertices);
-  return context.index.listHosted(product).flatMap((opening): WallOpening | [] => {
+  let elevation: WallElevation | undefined;
+  const getElevation = (): WallElevation => (elevation ??= new WallElevation(wall));
+  const openings: WallOpening[] = [];
+  for (const opening of index.listHosted(product)) {
     const vertices = opening.parts.flatMap(listPartVertices);
-    const outline = intersectBounds2(wallOutline, measureElevation(centreLine, vertices));
-    if (
-      !outline ||
-      Math.min(outline.maxX - outline.minX, outline.maxY - outline.minY) < SHAPE_TOLERANCE_MM
-    ) {
-      return [];
+    const wallVoid = measureDeclaredVoid(vertices, wall, wallOutline, getElevation);
+    if (!wallVoid || openings.some(other => hasConflict(other, wallVoid))) {
+      continue;
     }
-    const offsetAlong = (outline.minX + outline.maxX) / 2;
-    const centre = getCurvePoint(centreLine, offsetAlong);
-    const placement = {
-      hostWallId,
-      levelId,
-      offsetAlong,
-      sillHeight: outline.minY - getLevelElevation(context.records, levelId),
-      width: outline.maxX - outline.minX,
-      height: outline.maxY - outline.minY,
-    };
-    const [filling, ...otherFillings] = context.index.listHosted(opening);
+    const { outline, recess } = wallVoid;
+    const placement = getPlacement(outline, host, context);
+    const [filling, ...otherFillings] = recess ? [] : index.listHosted(opening);
     const fields =
       filling && otherFillings.length === 0 && fitFilling(filling, wall, outline, context);
-    if (!fields) {
-      return {
-        centre,
-        element: { ...context.createBase(opening), ...placement, category: 'opening' },
-      };
-    }
-    const base = context.createBase(filling, { openingGuid: opening.globalId });
-    return { centre, filling, element: { ...base, ...placement, ...fields } };
-  });
+    openings.push(
+      fields
+        ? { outline, filling, element: { ...context.createBase(filling), ...placement, ...fields } }
+        : {
+            ...wallVoid,
+            element: {
+              ...context.createBase(opening),
+              ...placement,
+              ...(recess && { recess }),
+              category: 'opening',
+            },
+          },
+    );
+  }
+  return openings;
+}
+
+/** Returns a plain opening for a void that has no opening element in the file. */
+export function createInferredOpening(
+  { outline, recess }: WallVoid,
+  host: Host,
+  context: ImportContext,
+): HostedElement {
+  const { levelId, phaseCreatedId, phaseDemolishedId } = host;
+  return {
+    ...createElementBase(context.records, context.createId(), levelId),
+    ...getPlacement(outline, host, context),
+    ...(recess && { recess }),
+    category: 'opening',
+    phaseCreatedId,
+    phaseDemolishedId,
+  };
+}
+
+function getPlacement(
+  { minX, maxX, minY, maxY }: Bounds2,
+  { id: hostWallId, levelId }: Host,
+  { records }: ImportContext,
+): Pick<
+  HostedElement,
+  'hostWallId' | 'levelId' | 'offsetAlong' | 'sillHeight' | 'width' | 'height'
+> {
+  return {
+    hostWallId,
+    levelId,
+    offsetAlong: (minX + maxX) / 2,
+    sillHeight: minY - getLevelElevation(records, levelId),
+    width: maxX - minX,
+    height: maxY - minY,
+  };
 }

@@ -14,11 +14,14 @@ import type { MeasuredWall } from './measureWall';
 
 type JoinType = Wall['joinTypes'][number];
 
-export interface WallPath extends Pick<Wall, 'locationLine' | 'joinTypes' | 'shouldKeepOverlaps'> {
+export interface WallPath extends Pick<
+  Wall,
+  'locationLine' | 'joinTypes' | 'endSkews' | 'shouldKeepOverlaps' | 'shouldIgnoreOtherVoids'
+> {
   readonly curve: Curve;
 }
 
-/** Returns the ways to lay out a wall: as exported, joined, with free ends, notched and overlapping. */
+/** Returns the ways to lay out a wall: as exported, joined, with free ends, notched, overlapping and skewed. */
 export function listWallPaths(wall: MeasuredWall, walls: BoundsIndex<MeasuredWall>): WallPath[] {
   const { centreLine: curve, isEndSquare } = wall;
   const { bounds } = wall.shape;
@@ -43,9 +46,52 @@ export function listWallPaths(wall: MeasuredWall, walls: BoundsIndex<MeasuredWal
       joinTypes: [start, end],
     });
   }
-  measuredPaths.push(overlappingPath);
+  measuredPaths.push(
+    overlappingPath,
+    { ...overlappingPath, shouldIgnoreOtherVoids: true },
+    ...listSkewedPaths(wall, joined),
+  );
   const storedPath = findStoredPath(wall);
   return storedPath ? [storedPath, ...measuredPaths] : measuredPaths;
+}
+
+/**
+ * Inferred voids include what neighbours cut, so after the preferred one of `paths` this returns
+ * only those that ignore neighbours. The last is the box around the body, for stepped ends.
+ */
+export function listInferredShapePaths(wall: MeasuredWall, paths: readonly WallPath[]): WallPath[] {
+  return [
+    paths[0],
+    ...paths.filter(path => path.shouldIgnoreOtherVoids),
+    {
+      curve: wall.fullCentreLine,
+      locationLine: 'center',
+      joinTypes: ['none', 'none'],
+      shouldKeepOverlaps: true,
+      shouldIgnoreOtherVoids: true,
+    },
+  ];
+}
+
+/** A skewed end needs no neighbour, which may be a mesh or have another height. */
+function listSkewedPaths(wall: MeasuredWall, [start, end]: readonly JoinType[]): WallPath[] {
+  const { centreLine: curve, thickness, isEndSquare, leftExtensions } = wall;
+  if (!isEndSquare.includes(false)) {
+    return [];
+  }
+  const joinTypePairs: Wall['joinTypes'][] = [
+    [start, 'none'],
+    ['none', end],
+    ['none', 'none'],
+  ];
+  return joinTypePairs.map(joinTypes => ({
+    curve,
+    locationLine: 'center',
+    joinTypes,
+    endSkews: [leftExtensions[0] / thickness, leftExtensions[1] / thickness],
+    shouldKeepOverlaps: true,
+    shouldIgnoreOtherVoids: true,
+  }));
 }
 
 function inferJoinType(point: Point2, neighbours: readonly MeasuredWall[]): JoinType {

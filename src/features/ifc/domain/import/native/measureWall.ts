@@ -5,7 +5,6 @@ import {
   calculateBounds3,
   findArc,
   isSamePoint2,
-  mergeBounds2,
   offsetCurve,
   projectOntoCurve,
   sliceCurve,
@@ -27,10 +26,12 @@ export interface MeasuredWall {
   readonly thickness: number;
   /** For the start and the end: true if both faces of the wall end at the same distance. */
   readonly isEndSquare: readonly [boolean, boolean];
+  /** For the start and the end: how far the left face extends beyond the right one. */
+  readonly leftExtensions: readonly [number, number];
 }
 
 /** The resulting x runs along `curve`, y to its left and z up. */
-function convertToWallPoints(curve: Curve, points: readonly Point3[]): Point3[] {
+export function convertToWallPoints(curve: Curve, points: readonly Point3[]): Point3[] {
   return points.map(point => {
     const { distanceAlong, leftOffset } = projectOntoCurve(curve, point);
     return { x: distanceAlong, y: leftOffset, z: point.z };
@@ -48,7 +49,7 @@ export function measureWall(product: SourceProduct): MeasuredWall | undefined {
   const shape = buildSourceShape(product);
   const axis = selectAxis(product, shape);
   const points = convertToWallPoints(axis, shape.vertices);
-  const { minY, maxY } = calculateBounds3(points);
+  const { minX, maxX, minY, maxY } = calculateBounds3(points);
 
   // The chords of an arc lie inside it, so only its outer face is measured exactly.
   const arc = findArc(axis);
@@ -62,14 +63,14 @@ export function measureWall(product: SourceProduct): MeasuredWall | undefined {
   if (!(Math.min(thickness, endDistance - startDistance) > SHAPE_TOLERANCE_MM)) {
     return undefined;
   }
-  const extent = mergeBounds2(left, right);
   return {
     product,
     shape,
     centreLine: offsetCurve(sliceCurve(axis, startDistance, endDistance), centreOffset),
-    fullCentreLine: offsetCurve(sliceCurve(axis, extent.minX, extent.maxX), centreOffset),
+    fullCentreLine: offsetCurve(sliceCurve(axis, minX, maxX), centreOffset),
     centreOffset,
     thickness,
+    leftExtensions: [right.minX - left.minX, left.maxX - right.maxX],
     isEndSquare: [
       Math.abs(left.minX - right.minX) < SHAPE_TOLERANCE_MM,
       Math.abs(left.maxX - right.maxX) < SHAPE_TOLERANCE_MM,

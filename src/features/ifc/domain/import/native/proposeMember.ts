@@ -1,5 +1,5 @@
 import { createFamilyType } from '#features/elements/domain';
-import type { Beam, Column, ElementBase, Id } from '#features/model/domain';
+import type { Beam, Column, ElementBase, Id, ModelReader } from '#features/model/domain';
 import {
   add2,
   calculateBounds2,
@@ -15,28 +15,34 @@ import type { Point2, Vector2 } from '#shared/domain/geometry';
 import type { ImportContext } from '../ImportContext';
 import type { SourceProduct } from '../SourceModel';
 import { createShapeTest, type Candidate } from './Candidate';
-import { SHAPE_TOLERANCE_MM } from './isSameShape';
-import { listProfileFits } from './listProfileFits';
+import { hasCurvedFace, SHAPE_TOLERANCE_MM } from './isSameShape';
+import { listProfileFits, type ProfileFit } from './listProfileFits';
 import { buildSourceShape, getMainDirection, type SourceShape } from './sourceShape';
 
 interface Member {
   readonly base: ElementBase;
   readonly shape: SourceShape;
   readonly levelElevation: number;
+  /** Only a floor can notch a member, or take volume from it. */
+  readonly isNearFloor: boolean;
   /** Returns a type for each profile that can have the vertices `section`. */
   readonly addTypes: (section: readonly Point2[]) => Id[];
 }
 
-/** Proposes a vertical column or a horizontal beam. */
+/** Proposes a vertical column or a horizontal beam. `model` has the floors. */
 export function proposeMember(
   product: SourceProduct,
   context: ImportContext,
+  model: ModelReader,
 ): Candidate | undefined {
+  const shape = buildSourceShape(product);
   const member: Member = {
     base: context.createBase(product),
-    shape: buildSourceShape(product),
+    shape,
     levelElevation: context.getLevel(product).elevation,
-    addTypes: section => addProfileTypes(product, section, context),
+    isNearFloor: model.searchElements(shape.bounds, ['floor']).length > 0,
+    addTypes: section =>
+      addProfileTypes(product, listProfileFits(section, hasCurvedFace(shape.solids)), context),
   };
   const direction = getMainDirection(member.shape);
   const elements =
@@ -48,7 +54,9 @@ export function proposeMember(
   }
   return {
     products: [product],
-    variants: elements.flatMap(element => [[element], [{ shouldKeepOverlaps: true, ...element }]]),
+    variants: elements.flatMap(element =>
+      member.isNearFloor ? [[element], [{ shouldKeepOverlaps: true, ...element }]] : [[element]],
+    ),
     isMatch: createShapeTest(member.base.id, member.shape),
   };
 }
@@ -72,7 +80,8 @@ function listColumns({ base, shape, levelElevation, addTypes }: Member, xAxis: V
   }));
 }
 
-function listBeams({ base, shape, levelElevation, addTypes }: Member, direction: Vector2): Beam[] {
+function listBeams(member: Member, direction: Vector2): Beam[] {
+  const { base, shape, levelElevation, isNearFloor, addTypes } = member;
   const planPoints = shape.vertices.map(point => convertToAxes(direction, point));
   const { minX, maxX, minY, maxY } = calculateBounds2(planPoints);
   const [start, end] = [minX, maxX].map(x =>
@@ -81,7 +90,9 @@ function listBeams({ base, shape, levelElevation, addTypes }: Member, direction:
   const section = shape.vertices.map(({ z }, index) => ({ x: planPoints[index].y, y: z }));
   // A rectangular beam that the edge of a floor notches consists of several solids.
   const sections =
-    shape.solids.length > 1 ? [section, getBoundsCorners(calculateBounds2(section))] : [section];
+    isNearFloor && shape.solids.length > 1
+      ? [section, getBoundsCorners(calculateBounds2(section))]
+      : [section];
   return Array.from(new Set(sections.flatMap(addTypes))).map(typeId => ({
     category: 'beam',
     ...base,
@@ -104,14 +115,14 @@ function convertFromAxes(xAxis: Vector2, { x, y }: Point2): Point2 {
 
 function addProfileTypes(
   product: SourceProduct,
-  section: readonly Point2[],
+  fits: readonly ProfileFit[],
   { index, library, records }: ImportContext,
 ): Id[] {
   const families = records
     .listRecords('families')
     .filter(({ category }) => category === index.getCategory(product));
   const [{ colour, opacity }] = product.parts;
-  return listProfileFits(section).flatMap(({ builderName, params }) => {
+  return fits.flatMap(({ builderName, params }) => {
     const family = families.find(candidate => candidate.builderName === builderName);
     if (!family) {
       return [];

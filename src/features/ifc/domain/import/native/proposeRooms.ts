@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import {
   createElementBase,
   findDuplicateRoom,
@@ -19,16 +20,15 @@ import {
   getLoopCurves,
   getTotalArea,
   interpolate2,
-  isPointInBounds2,
   isPointInRegion,
   isSamePoint2,
   intersectRegions,
-  hasBoundsOverlap2,
 } from '#shared/domain/geometry';
-import type { Curve, Region, Ring } from '#shared/domain/geometry';
+import type { Curve, Point2, Region, Ring } from '#shared/domain/geometry';
 import { getRoomLabels, type ImportContext } from '../ImportContext';
 import type { SourceProduct } from '../SourceModel';
-import { memoizeLast, type Candidate } from './Candidate';
+import type { Candidate } from './Candidate';
+import { SHAPE_TOLERANCE_MM } from './isSameShape';
 import { mergeIntoArcs } from './mergeIntoArcs';
 import { buildSourceShape, getFootprint } from './sourceShape';
 
@@ -66,18 +66,21 @@ export function proposeRooms(
   }
 
   return products.flatMap(product => {
-    const [region, ...otherRegions] = getFootprint(buildSourceShape(product));
+    const shape = buildSourceShape(product);
+    const [region, ...otherRegions] = getFootprint(shape);
     const point = region && findInteriorPoint(region);
     if (!point || otherRegions.length > 0) {
       return [];
     }
     const level = context.getLevel(product);
-
+    const { minZ, maxZ } = shape.bounds;
+    const sourceExtent = { baseOffset: minZ - level.elevation, height: maxZ - minZ };
     const room: Room = {
       ...context.createBase(product),
       category: 'room',
       point,
       ...getRoomLabels(product),
+      ...(sourceExtent.height > SHAPE_TOLERANCE_MM && { sourceExtent }),
     };
     const edges = listOpenEdges(region, level, model);
     const curves = mergeIntoArcs(edges);
@@ -95,7 +98,7 @@ export function proposeRooms(
 }
 
 function createOutlineTest(room: Room, region: Region): Candidate['isMatch'] {
-  const isSameOutline = memoizeLast((enclosure: Enclosure) => {
+  const isSameOutline = memoizeOne((enclosure: Enclosure) => {
     if (isSamePolygon(region, enclosure.region)) {
       return true;
     }
@@ -131,23 +134,21 @@ function listOpenEdges(region: Region, level: Level, model: ModelReader): Curve[
       element.category === 'wall'
         ? getWallFootprint(model, element.id)
         : [[getColumnLayout(element, model).outline]],
-    )
-    .map(footprint => ({ footprint, bounds: calculateBounds2(footprint[0]) }));
+    );
+  const findFootprint = (point: Point2): Region | undefined =>
+    footprints.find(footprint => isPointInRegion(point, footprint));
   const isOnWalls = (edge: Curve): boolean => {
-    const reach = expandBounds2(calculateBounds2([edge.start, edge.end]), WALL_PROBE_DEPTH_MM);
-    const nearFootprints = footprints.filter(({ bounds }) => hasBoundsOverlap2(bounds, reach));
     const length = getCurveLength(edge);
     const count = Math.ceil(length / WALL_PROBE_SPACING_MM);
     const start = getCurvePoint(edge, 0, -WALL_PROBE_DEPTH_MM);
     const end = getCurvePoint(edge, length, -WALL_PROBE_DEPTH_MM);
+    let footprint: Region | undefined;
     for (let index = 0; index < count; index++) {
       const point = interpolate2(start, end, (index + 0.5) / count);
-      if (
-        !nearFootprints.some(
-          ({ footprint, bounds }) =>
-            isPointInBounds2(point, bounds) && isPointInRegion(point, footprint),
-        )
-      ) {
+      if (!footprint || !isPointInRegion(point, footprint)) {
+        footprint = findFootprint(point);
+      }
+      if (!footprint) {
         return false;
       }
     }

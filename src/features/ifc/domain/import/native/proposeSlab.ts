@@ -23,7 +23,7 @@ export function proposeSlab(product: SourceProduct, context: ImportContext): Can
     isReversed: product.isLayerSenseNegative === isUpsideDown,
   });
   const heightOffset = (category === 'floor' ? maxZ : minZ) - context.getLevel(product).elevation;
-  const base = context.createBase(product);
+  const base = context.createBase(product, { boundaryVertexCount: boundary.flat().length });
   return {
     products: [product],
     variants: [[{ ...base, category, typeId, boundary, heightOffset }]],

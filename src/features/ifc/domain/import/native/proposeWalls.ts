@@ -1,9 +1,14 @@
-import { getElementGeometry, getRepresentedCategory } from '#features/elements/domain';
-import type { Element, Id, ModelReader, Wall } from '#features/model/domain';
+import memoizeOne from 'memoize-one';
+import type {
+  Element,
+  HostedElement,
+  ModelReader,
+  Wall,
+  WallProfile,
+} from '#features/model/domain';
 import {
   BoundsIndex,
-  expandBounds2,
-  extrudeBounds,
+  getCurvePoint,
   POINT_TOLERANCE_MM,
   projectOntoCurve,
   type Curve,
@@ -12,15 +17,13 @@ import type { ImportContext } from '../ImportContext';
 import { findStoredParameters } from '../productProperties';
 import type { SourceProduct } from '../SourceModel';
 import { addLayeredType } from './addLayeredType';
-import { createShapeTest, memoizeLast, type Candidate } from './Candidate';
-import { SHAPE_TOLERANCE_MM } from './isSameShape';
-import { listWallOpenings } from './listWallOpenings';
-import { listWallPaths, type WallPath } from './listWallPaths';
+import { createWallShapeTest, type Candidate } from './Candidate';
+import { hasSlopedFace, listAttachments, UNATTACHED, type WallTop } from './listAttachments';
+import { createInferredOpening, listWallOpenings } from './listWallOpenings';
+import { listInferredShapePaths, listWallPaths, type WallPath } from './listWallPaths';
+import { measureProfile, placeProfile } from './measureProfile';
 import { measureWall, type MeasuredWall } from './measureWall';
-import type { SourceShape } from './sourceShape';
-
-/** The z of the normals of faces that slope by 0.6° to 89°. */
-const SLOPED_NORMAL_Z = { minimum: 0.02, maximum: 0.99995 };
+import { inferVoids, type WallVoid } from './wallVoids';
 
 /** `model` has the roofs and floors that the walls may be attached to. */
 export function proposeWalls(
@@ -61,58 +64,80 @@ function proposeWall(
   } satisfies Partial<Wall>;
   const openings = listWallOpenings(measuredWall, fields, context);
 
+  function placeOpening(element: HostedElement, curve: Curve): HostedElement {
+    const centre = getCurvePoint(measuredWall.centreLine, element.offsetAlong);
+    return { ...element, offsetAlong: projectOntoCurve(curve, centre).distanceAlong };
+  }
+
   // Most paths have the same curve, and their variants share the openings.
-  const placeOpenings = memoizeLast((curve: Curve) =>
-    openings.map(({ element, centre }) => ({
-      ...element,
-      offsetAlong: projectOntoCurve(curve, centre).distanceAlong,
-    })),
+  const placeOpenings = memoizeOne((curve: Curve) =>
+    openings.map(({ element }) => placeOpening(element, curve)),
   );
 
-  function createVariant({ curve, ...path }: WallPath, attachedTopIds: Id[]): Element[] {
+  function createVariant({ curve, ...path }: WallPath, top: WallTop): Element[] {
     const { start, end, bulge } = curve;
     return [
-      { baseLine: [start, end], attachedTopIds, ...fields, ...path, ...(bulge ? { bulge } : {}) },
+      { baseLine: [start, end], ...top, ...fields, ...path, ...(bulge ? { bulge } : {}) },
       ...placeOpenings(curve),
     ];
   }
 
-  const attachments = listAttachments(shape, model);
+  const getDetails = memoizeOne(() => inferDetails(measuredWall, openings));
+
+  function* generateVariants(): Generator<Element[]> {
+    const attachments = listAttachments(shape, model);
+    for (const path of paths) {
+      for (const attachment of attachments) {
+        // A floor can cause a void, but a roof cannot.
+        const isUncut =
+          path.shouldIgnoreOtherVoids && (attachment === UNATTACHED || getDetails()?.profile);
+        if (!isUncut || !getDetails()?.voids.length) {
+          yield createVariant(path, attachment);
+        }
+      }
+    }
+    // A roof, a floor or a neighbour may give the wall its shape, so those variants come first.
+    yield* generateInferredVariants(attachments);
+  }
+
+  /** These have the profile and the voids that the body shows. */
+  function* generateInferredVariants(attachments: readonly WallTop[]): Generator<Element[]> {
+    const details = getDetails();
+    if (!details) {
+      return;
+    }
+    const { profile, voids } = details;
+    if (!profile && voids.length === 0 && !openings.some(({ recess }) => recess)) {
+      return;
+    }
+    const inferredOpenings = voids.map(wallVoid =>
+      createInferredOpening(wallVoid, fields, context),
+    );
+    const untriedAttachments = voids.length > 0 ? attachments : [];
+    for (const path of listInferredShapePaths(measuredWall, paths)) {
+      const tops = profile
+        ? [...untriedAttachments, { profile: placeProfile(profile, measuredWall, path.curve) }]
+        : [UNATTACHED];
+      const placedOpenings = inferredOpenings.map(element => placeOpening(element, path.curve));
+      yield* tops.map(top => [...createVariant(path, top), ...placedOpenings]);
+    }
+  }
+
   return {
     products: [product, ...openings.flatMap(({ filling }) => filling ?? [])],
-    variants: paths.flatMap(path => attachments.map(ids => createVariant(path, ids))),
-    isMatch: createShapeTest(fields.id, shape),
+    variants: generateVariants(),
+    isMatch: createWallShapeTest(fields.id, shape),
   };
 }
 
-/** Returns the alternative values of `attachedTopIds`. */
-function listAttachments({ solids, bounds }: SourceShape, model: ModelReader): Id[][] {
-  const interior = extrudeBounds(
-    expandBounds2(bounds, -SHAPE_TOLERANCE_MM),
-    bounds.minZ + SHAPE_TOLERANCE_MM,
-    bounds.maxZ - SHAPE_TOLERANCE_MM,
-  );
-  const hasSlopedTop = solids.some(({ faces }) =>
-    faces.some(
-      ({ normal }) => normal.z > SLOPED_NORMAL_Z.minimum && normal.z < SLOPED_NORMAL_Z.maximum,
-    ),
-  );
-  if (hasSlopedTop) {
-    const roofs = model
-      .searchElements(interior)
-      .filter(element => getRepresentedCategory(element) === 'roof');
-    return [roofs.map(({ id }) => id)];
+/** Undefined for a sloped wall whose profile cannot be measured. */
+function inferDetails(
+  wall: MeasuredWall,
+  declaredVoids: readonly WallVoid[],
+): { profile?: WallProfile; voids: WallVoid[] } | undefined {
+  if (!hasSlopedFace(wall.shape)) {
+    return { voids: inferVoids(wall, declaredVoids) };
   }
-  const floors = model.searchElements({ ...interior, minZ: (bounds.minZ + bounds.maxZ) / 2 }, [
-    'floor',
-  ]);
-  const steppingIds = floors
-    .map(({ id }) => id)
-    .filter(id => {
-      const { minZ } = getElementGeometry(model, id).bounds;
-      return solids.some(({ vertices }) =>
-        vertices.some(({ z }) => Math.abs(z - minZ) < SHAPE_TOLERANCE_MM),
-      );
-    });
-  return steppingIds.length > 0 ? [steppingIds, []] : [[]];
+  const profile = measureProfile(wall);
+  return profile && { profile, voids: inferVoids(wall, declaredVoids, profile) };
 }

@@ -1,4 +1,4 @@
-import { getMeshSolid, mergeRegions } from '#features/elements/domain';
+import { mergeRegions } from '#features/elements/domain';
 import {
   applyMatrixToPoints,
   applyMatrixToSolid,
@@ -12,6 +12,8 @@ import {
 import type { Bounds3, Point3, Region, Solid, Vector2 } from '#shared/domain/geometry';
 import type { SourcePart, SourceProduct } from '../SourceModel';
 
+export const BOX_VERTEX_COUNT = 8;
+
 const HORIZONTAL_MINIMUM_NORMAL_Z = 0.9999;
 
 /** The geometry that a file gives a product, in model coordinates. */
@@ -22,20 +24,18 @@ export interface SourceShape {
 }
 
 export function buildSourceShape({ parts }: SourceProduct): SourceShape {
-  const solids = parts.map(({ triangles, matrix }) =>
-    applyMatrixToSolid(matrix, getMeshSolid(triangles).solid),
-  );
+  const solids = parts.map(buildPartSolid);
   const vertices =
     solids.length === 1 ? solids[0].vertices : solids.flatMap(solid => solid.vertices);
   return { solids, vertices, bounds: calculateBounds3(vertices) };
 }
 
-export function listPartVertices({ triangles: { positions }, matrix }: SourcePart): Point3[] {
-  const vertices: Point3[] = [];
-  for (let offset = 0; offset < positions.length; offset += 3) {
-    vertices.push({ x: positions[offset], y: positions[offset + 1], z: positions[offset + 2] });
-  }
-  return applyMatrixToPoints(matrix, vertices);
+export function buildPartSolid({ mesh, matrix }: Pick<SourcePart, 'mesh' | 'matrix'>): Solid {
+  return applyMatrixToSolid(matrix, mesh.solid);
+}
+
+export function listPartVertices({ mesh, matrix }: SourcePart): Point3[] {
+  return applyMatrixToPoints(matrix, mesh.solid.vertices);
 }
 
 /** Returns the union in plan of the horizontal faces that point down. */

@@ -1,7 +1,7 @@
 import { IFCOPENINGELEMENT, IFCPOLYGONALFACESET } from 'web-ifc';
 import { orientLoops } from '#shared/domain/geometry';
-import { listRepresentations } from './representations';
-import type { StepEntity, StepFile } from './StepFile';
+import { listRepresentations } from '../representations';
+import type { StepEntity, StepFile } from '../StepFile';
 
 /** web-ifc does not cut an opening whose faces point inwards, so they are corrected in its copy. */
 export function orientOpeningFaces(file: StepFile): void {
