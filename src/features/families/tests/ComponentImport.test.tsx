@@ -7,7 +7,7 @@ import {
   createSequentialId,
   createTestEditor,
 } from '#test/builders/createTestEditor';
-import { IDENTITY_MATRIX, WEDGE_TRIANGLES } from '#test/builders/meshes';
+import { IDENTITY_MATRIX, WEDGE_MESH } from '#test/builders/meshes';
 import { createFakeServices } from '#test/fakes/createFakeServices';
 import { pressByRole } from '#test/ui/pressByRole';
 import { renderWithProviders } from '#test/ui/renderWithProviders';
@@ -15,12 +15,14 @@ import { addImportedFamilies } from '../application';
 import { ComponentImportButton } from '../components/import/ComponentImportButton';
 import { TypePicture } from '../components/pictures/TypePicture';
 
-const PARTS = [
-  { triangles: WEDGE_TRIANGLES, matrix: IDENTITY_MATRIX, colour: '#AA5500', opacity: 1 },
-];
+const PARTS = [{ mesh: WEDGE_MESH, matrix: IDENTITY_MATRIX, colour: '#AA5500', opacity: 1 }];
 
-async function readTwoFamilies() {
-  const families = ['Bench', 'Plinth'].map(name =>
+function readTwoFamilies() {
+  return readFamilies(['Bench', 'Plinth']);
+}
+
+async function readFamilies(names) {
+  const families = names.map(name =>
     convertComponent({ name, className: 'IfcFurniture', parts: PARTS }, createSequentialId),
   );
   return { families, omittedCount: 0 };
@@ -57,6 +59,19 @@ describe('importing IFC components', () => {
     await pressByRole('button', 'Add to project (1)');
 
     expect(listTypeNames()).toEqual(['Plinth']);
+  });
+
+  it('selects only the types of a library that match the search', async () => {
+    const benchNames = Array.from({ length: 12 }, (_, index) => `Bench ${index}`);
+    const listTypeNames = await chooseFile(() =>
+      readFamilies([...benchNames, 'Oak desk', 'Steel desk']),
+    );
+
+    await fireEventAsync.changeText(await screen.findByLabelText('Search'), 'DESK');
+    await pressByRole('button', 'Select all');
+    await pressByRole('button', 'Add to project (2)');
+
+    expect(listTypeNames()).toEqual(['Oak desk', 'Steel desk']);
   });
 
   it('gives an imported type a thumbnail of its outline', async () => {

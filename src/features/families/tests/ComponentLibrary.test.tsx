@@ -1,10 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
+import { DeviceEventEmitter } from 'react-native';
 import { listElementTypes } from '#features/model/domain';
 import { createLibraryEditor } from '#test/builders/components';
 import { createTestEditor } from '#test/builders/createTestEditor';
 import { pressByRole } from '#test/ui/pressByRole';
 import { renderWithProviders } from '#test/ui/renderWithProviders';
+import { setWindow } from '#test/ui/setWindow';
 import { ComponentLibrary } from '..';
 
 function ClosableLibrary(props) {
@@ -21,6 +23,21 @@ async function searchLibrary(query) {
   fireEvent.changeText(await screen.findByLabelText('Search'), query);
   return { onPlace, listTypes: () => listElementTypes(editor.model, 'component') };
 }
+
+describe('ComponentLibrary on a phone in landscape', () => {
+  it('shows only the search and its results above the keyboard', async () => {
+    setWindow({ width: 844, height: 390 });
+    await searchLibrary('desk');
+
+    act(() =>
+      DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates: { width: 844, height: 210 } }),
+    );
+
+    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+    expect(screen.queryByLabelText('Category')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Desk' })).toBeOnTheScreen();
+  });
+});
 
 describe('ComponentLibrary', () => {
   it('adds nothing to the project while the user browses', async () => {

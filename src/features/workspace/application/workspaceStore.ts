@@ -1,10 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ExistingElementEdit } from '#features/editor/application';
 import type { AnnotationOf, Id, RecordReader } from '#features/model/domain';
 import type { NavigationMode } from '#features/scene/application';
 import type { ToolGroup } from '#features/tools/domain';
 import { isDrawingView } from '#features/views/domain';
 import type { Point2 } from '#shared/domain/geometry';
-import { listSortedViews } from '../domain';
+import { listSortedViews, selectStartingPlan } from '../domain';
 
 export const LAYOUT_MODES = ['drawing', 'split', 'scene'] as const;
 export type LayoutMode = (typeof LAYOUT_MODES)[number];
@@ -12,6 +13,7 @@ export type LayoutMode = (typeof LAYOUT_MODES)[number];
 export type WorkspaceDialog =
   | { readonly type: 'datums' | 'export' | 'properties' | 'selectionFilter' | 'shortcuts' }
   | { readonly type: 'confirmDelete'; readonly ids: readonly Id[]; readonly hostedCount: number }
+  | { readonly type: 'confirmExistingEdit'; readonly edit: ExistingElementEdit }
   | { readonly type: 'copyToLevels'; readonly ids: readonly Id[] }
   | { readonly type: 'importIfc' | 'importUnderlay' | 'materials' | 'projectSettings' }
   | { readonly type: 'designOptions' | 'phases' | 'viewSettings' }
@@ -113,10 +115,12 @@ export function replaceMissingViews(store: WorkspaceStore, records: RecordReader
   }
 }
 
-/** Every project has at least one plan, which sorts first. */
 function selectDefaultViews(
   records: RecordReader,
 ): Pick<WorkspaceState, 'drawingViewId' | 'sceneViewId'> {
   const views = listSortedViews(records);
-  return { drawingViewId: views[0].id, sceneViewId: views.find(view => !isDrawingView(view))?.id };
+  return {
+    drawingViewId: selectStartingPlan(records).id,
+    sceneViewId: views.find(view => !isDrawingView(view))?.id,
+  };
 }

@@ -3,4 +3,5 @@ export * from './listParameterRows';
 export * from './listViewGroups';
 export * from './groupRecordsByKind';
 export * from './getPlanContentBounds';
+export * from './selectStartingPlan';
 export * from './readWarnings';

@@ -59,6 +59,7 @@ export function handleWorkspaceRequest(request: WorkspaceRequest, context: Reque
       void context.session.save();
       break;
     case 'confirmDelete':
+    case 'confirmExistingEdit':
     case 'copyToLevels':
     case 'enterText':
       store.setState({ dialog: request });

@@ -110,10 +110,14 @@ function findDraftSubject({
 
 export function useRecordProperties(ids: readonly Id[]): PropertiesViewModel {
   const { t } = useTranslation('workspace');
-  const { editor } = useWorkspace();
+  const { editor, store } = useWorkspace();
   const document = useStore(editor.store, state => state.document);
   const scope = editor.model.getRecord('views', useWorkspaceState(getActiveViewId));
-  const scopedEditor = createScopedEditor(editor, () => scope);
+  const scopedEditor = createScopedEditor(
+    editor,
+    () => scope,
+    edit => store.setState({ dialog: { type: 'confirmExistingEdit', edit } }),
+  );
   const { commitField, runCommand } = useCommandRunner(scopedEditor);
   const subject = useMemo(() => {
     const records = new RecordReader(document);

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { LargeEditProgress } from '#features/editor';
 import { ProjectSessionGuard, useProjectSession } from '#features/projects';
@@ -10,13 +11,14 @@ import { WorkspaceContext } from '../hooks/WorkspaceContext';
 
 /** The guard is outside the error boundary, so autosave continues after a render error. */
 export function WorkspaceScreen(): React.JSX.Element {
+  const { t } = useTranslation('workspace');
   const navigation = useNavigation();
   const { editor } = useProjectSession();
   const units = useStore(editor.store, () => editor.model.getProject().units);
   const [hasUnfinishedSketch, setHasUnfinishedSketch] = useState(false);
   return (
     <LengthUnitContext value={units}>
-      <ErrorBoundary onBack={navigation.goBack}>
+      <ErrorBoundary description={t('renderFailure')} onBack={navigation.goBack}>
         <WorkspaceRoot onSketchChange={setHasUnfinishedSketch} />
       </ErrorBoundary>
       <ProjectSessionGuard hasUnfinishedSketch={hasUnfinishedSketch} />

@@ -6,6 +6,8 @@ import { Button } from '../controls';
 import { EmptyState } from './EmptyState';
 
 interface ErrorBoundaryProps extends PropsWithChildren {
+  /** Says what has become of the user's work. */
+  description?: string;
   /** Adds a way out of a screen that fails at every attempt. */
   onBack?: () => void;
 }
@@ -24,6 +26,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   override render(): ReactNode {
     return this.state.hasError ? (
       <ErrorFallback
+        description={this.props.description}
         onBack={this.props.onBack}
         onRetry={() => this.setState({ hasError: false })}
       />
@@ -34,18 +37,19 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 }
 
 interface ErrorFallbackProps {
+  description: string | undefined;
   onBack: (() => void) | undefined;
   onRetry: () => void;
 }
 
-function ErrorFallback({ onBack, onRetry }: ErrorFallbackProps): React.JSX.Element {
+function ErrorFallback({ description, onBack, onRetry }: ErrorFallbackProps): React.JSX.Element {
   const { t } = useTranslation();
   return (
     <View className="flex-1 bg-background">
       <EmptyState
         icon={TriangleAlert}
         title={t('errorBoundary.title')}
-        description={t('errorBoundary.description')}
+        description={description ?? t('errorBoundary.description')}
         actions={
           <>
             {onBack && <Button label={t('actions.back')} onPress={onBack} />}

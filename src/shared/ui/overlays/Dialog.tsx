@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../content';
 import { IconButton } from '../controls';
-import { FloatingCard, useSafeAreaPadding } from '../layout';
+import { FloatingCard, useIsTypingInShortWindow, useSafeAreaPadding } from '../layout';
 import { useFontScale, useIsPhoneWidth, useIsShortWindow } from '../theme';
 import { DialogBody, type DialogRows } from './DialogBody';
 import { Overlay } from './Overlay';
@@ -44,6 +44,8 @@ export function Dialog({
   const maxWidth =
     MAXIMUM_WIDTHS[isFullSize ? 'fullSize' : 'fitted'][isWide ? 'wide' : 'normal'] * useFontScale();
   const marginClass = useIsShortWindow() ? 'my-2' : 'mb-6 mt-4';
+  // Above the keyboard of a phone in landscape, the title would leave no height for search results.
+  const isTitleHidden = useIsTypingInShortWindow() && isFullSize;
   const fullHeightClass = isSheet ? 'flex-1' : 'max-h-[820px] flex-1';
   return (
     <Overlay isDimmed onClose={onClose}>
@@ -56,18 +58,24 @@ export function Dialog({
           className={`w-full ${isFullSize ? fullHeightClass : 'shrink'} ${isSheet ? 'rounded-b-none' : ''}`}
           style={isSheet ? { paddingBottom } : { maxWidth }}
         >
-          <View className={`flex-row items-center py-2 pr-2 ${onBack ? 'pl-2' : 'pl-5'}`}>
-            {onBack && <IconButton label={t('actions.back')} icon={ChevronLeft} onPress={onBack} />}
-            <AppText role="heading" variant="heading" className="flex-1 py-2">
-              {title}
-            </AppText>
-            <IconButton
-              label={t('actions.close')}
-              icon={X}
-              tone="mutedForeground"
-              onPress={onClose}
-            />
-          </View>
+          {isTitleHidden ? (
+            <View className="h-2" />
+          ) : (
+            <View className={`flex-row items-center py-2 pr-2 ${onBack ? 'pl-2' : 'pl-5'}`}>
+              {onBack && (
+                <IconButton label={t('actions.back')} icon={ChevronLeft} onPress={onBack} />
+              )}
+              <AppText role="heading" variant="heading" className="flex-1 py-2">
+                {title}
+              </AppText>
+              <IconButton
+                label={t('actions.close')}
+                icon={X}
+                tone="mutedForeground"
+                onPress={onClose}
+              />
+            </View>
+          )}
           {isFullSize ? (
             children
           ) : (

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import type { ImportedFamily } from '#features/elements/domain';
 import { createTaskQueue } from '#shared/application/jobs';
-import { AppText, Button, useIsPhoneWidth } from '#shared/ui';
+import { normalizeSearchText } from '#shared/domain/naming';
+import { AppText, Button, TextField, useIsPhoneWidth } from '#shared/ui';
 import type { ComponentPreview } from '../../hooks/useComponentImport';
 import { CandidateCard } from './CandidateCard';
 
@@ -23,24 +24,46 @@ export function ComponentChoices({
 }: ComponentChoicesProps): React.JSX.Element {
   const { t } = useTranslation('meshes');
   const { editor, candidates, omittedCount } = preview;
-  const [selection, setSelection] = useState(
-    candidates.length > MAXIMUM_PRESELECTED_COUNT ? [] : candidates,
-  );
+  const isLibrary = candidates.length > MAXIMUM_PRESELECTED_COUNT;
+  const [selection, setSelection] = useState(isLibrary ? [] : candidates);
+  const [query, setQuery] = useState('');
   const [taskQueue] = useState(createTaskQueue);
   const columnCount = Math.min(useIsPhoneWidth() ? 2 : 4, candidates.length);
-  const isAllSelected = selection.length === candidates.length;
+  const searchText = normalizeSearchText(query.trim());
+  const matches = candidates.filter(({ type }) =>
+    normalizeSearchText(type.name).includes(searchText),
+  );
+  const unselectedMatches = matches.filter(candidate => !selection.includes(candidate));
+  const isAllSelected = unselectedMatches.length === 0;
   return (
     <>
-      <View className="gap-1 px-5 pb-2">
+      <View className="gap-2 px-5 pb-2">
         <AppText tone="mutedForeground">{t('import.choose', { name: fileName })}</AppText>
         {omittedCount > 0 && (
           <AppText tone="error">{t('import.omitted', { size: omittedCount })}</AppText>
+        )}
+        {isLibrary && (
+          <TextField
+            label={t('common:actions.search')}
+            placeholder={t('common:actions.search')}
+            autoCapitalize="none"
+            clearButtonMode="while-editing"
+            returnKeyType="search"
+            value={query}
+            onChangeText={setQuery}
+          />
         )}
       </View>
       <FlatList
         key={columnCount}
         numColumns={columnCount}
-        data={candidates}
+        data={matches}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <AppText tone="mutedForeground" className="py-8 text-center">
+            {t('import.noMatch')}
+          </AppText>
+        }
         extraData={selection}
         initialNumToRender={4}
         windowSize={3}
@@ -64,10 +87,10 @@ export function ComponentChoices({
         )}
       />
       <View className="flex-row flex-wrap justify-end gap-2 border-t border-border px-5 py-3">
-        {candidates.length > 1 && (
+        {matches.length > 1 && (
           <Button
             label={t(isAllSelected ? 'import.selectNone' : 'import.selectAll')}
-            onPress={() => setSelection(isAllSelected ? [] : candidates)}
+            onPress={() => setSelection(isAllSelected ? [] : [...selection, ...unselectedMatches])}
           />
         )}
         <Button

@@ -5,7 +5,7 @@ import type { Editor } from '#features/editor/application';
 import type { ComponentFamily } from '#features/model/domain';
 import type { FileEntry } from '#shared/application/ports';
 import { useServices } from '#shared/services';
-import { Button, useErrorToast } from '#shared/ui';
+import { Button, useErrorToast, useIsTypingInShortWindow } from '#shared/ui';
 import { ComponentImportDialog } from './ComponentImportDialog';
 
 interface ComponentImportButtonProps {
@@ -18,15 +18,19 @@ export function ComponentImportButton(props: ComponentImportButtonProps): React.
   const { documentPicker } = useServices();
   const showError = useErrorToast();
   const [file, setFile] = useState<FileEntry>();
+  // The library's search results need its height. Its dialog stays, since that has a field too.
+  const isHidden = useIsTypingInShortWindow();
   return (
     <>
-      <Button
-        label={t('import.title')}
-        icon={Import}
-        onPress={() => {
-          documentPicker.pickFile().then(setFile, showError);
-        }}
-      />
+      {!isHidden && (
+        <Button
+          label={t('import.title')}
+          icon={Import}
+          onPress={() => {
+            documentPicker.pickFile().then(setFile, showError);
+          }}
+        />
+      )}
       {file && <ComponentImportDialog {...props} file={file} onClose={() => setFile(undefined)} />}
     </>
   );

@@ -9,6 +9,8 @@ interface LibraryCardProps {
   editor: Editor;
   entry: LibraryEntry;
   taskQueue: TaskQueue;
+  /** A row with a small picture, for the little height that a keyboard leaves. */
+  isCompact: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -17,6 +19,7 @@ export function LibraryCard({
   editor,
   entry,
   taskQueue,
+  isCompact,
   isSelected,
   onPress,
 }: LibraryCardProps): React.JSX.Element {
@@ -26,15 +29,19 @@ export function LibraryCard({
       aria-label={entry.family.name}
       aria-selected={isSelected}
       onPress={onPress}
-      className="grow gap-2 rounded-card bg-background p-2.5 active:opacity-60"
+      className={`grow gap-2 rounded-card bg-background active:opacity-60 ${isCompact ? 'flex-row items-center px-2 py-1' : 'p-2.5'}`}
     >
       <TypeAxonometric
         editor={editor}
         type={entry.types[0]}
         taskQueue={taskQueue}
-        className="h-[88px]"
+        className={isCompact ? 'h-9 w-9' : 'h-[88px]'}
       />
-      <AppText variant="captionStrong" numberOfLines={2} className="text-center">
+      <AppText
+        variant="captionStrong"
+        numberOfLines={2}
+        className={isCompact ? 'flex-1' : 'text-center'}
+      >
         {entry.family.name}
       </AppText>
       <View

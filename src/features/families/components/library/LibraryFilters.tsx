@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { TextField } from '#shared/ui';
+import { TextField, useIsTypingInShortWindow } from '#shared/ui';
 import { LIBRARY_GROUPS } from '../../domain';
 import type { ComponentLibraryModel, GroupFilter } from '../../hooks/useComponentLibrary';
 import { ChoiceChips } from './ChoiceChips';
@@ -14,6 +14,7 @@ export function LibraryFilters({
   children,
 }: PropsWithChildren<{ library: ComponentLibraryModel }>): React.JSX.Element {
   const { t } = useTranslation('components');
+  const isSearchOnly = useIsTypingInShortWindow();
   return (
     <View className="gap-1.5 pb-2.5">
       <View className="flex-row flex-wrap gap-2 px-5">
@@ -30,19 +31,21 @@ export function LibraryFilters({
         </View>
         {children}
       </View>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="px-5"
-      >
-        <ChoiceChips
-          label={t('library.category')}
-          choices={GROUP_FILTERS.map(value => ({ value, label: t(`groups.${value}`) }))}
-          value={library.group}
-          onChange={library.setGroup}
-        />
-      </ScrollView>
+      {!isSearchOnly && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="px-5"
+        >
+          <ChoiceChips
+            label={t('library.category')}
+            choices={GROUP_FILTERS.map(value => ({ value, label: t(`groups.${value}`) }))}
+            value={library.group}
+            onChange={library.setGroup}
+          />
+        </ScrollView>
+      )}
     </View>
   );
 }

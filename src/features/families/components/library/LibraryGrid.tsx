@@ -5,7 +5,14 @@ import { ScrollView, View } from 'react-native';
 import { useLayoutSize } from '#features/canvas';
 import { createTaskQueue } from '#shared/application/jobs';
 import { groupBy } from '#shared/domain/collections';
-import { Button, EmptyState, SectionLabel, useFontScale } from '#shared/ui';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  SectionLabel,
+  useFontScale,
+  useIsTypingInShortWindow,
+} from '#shared/ui';
 import type { ComponentLibraryModel } from '../../hooks/useComponentLibrary';
 import { LibraryCard } from './LibraryCard';
 
@@ -24,7 +31,9 @@ export function LibraryGrid({
 }: LibraryGridProps): React.JSX.Element {
   const { t } = useTranslation('components');
   const [{ width }, handleLayout] = useLayoutSize();
+  const isEmpty = library.entries.length === 0;
   const [taskQueue] = useState(createTaskQueue);
+  const isCompact = useIsTypingInShortWindow();
   const columnCount = Math.max(1, Math.floor(width / (MINIMUM_CARD_WIDTH * useFontScale())));
   // Rounded down, so that a rounding error in the layout cannot wrap the last card of a row.
   const cardWidth = `${Math.floor(1000 / columnCount) / 10}%` as const;
@@ -36,7 +45,10 @@ export function LibraryGrid({
         keyboardDismissMode="on-drag"
         contentContainerClassName="grow gap-4 px-5 pb-5"
       >
-        {library.entries.length === 0 && (
+        {isEmpty && isCompact && (
+          <AppText tone="mutedForeground">{t('library.emptyTitle')}</AppText>
+        )}
+        {isEmpty && !isCompact && (
           <EmptyState
             icon={SearchX}
             title={t('library.emptyTitle')}
@@ -47,10 +59,10 @@ export function LibraryGrid({
           />
         )}
         {Array.from(
-          groupBy(library.entries, entry => entry.group),
+          groupBy(library.entries, entry => (isCompact ? 'all' : entry.group)),
           ([group, entries]) => (
             <View key={group} className="gap-1">
-              <SectionLabel>{t(`groups.${group}`)}</SectionLabel>
+              {!isCompact && <SectionLabel>{t(`groups.${group}`)}</SectionLabel>}
               <View className="-mx-1 flex-row flex-wrap">
                 {entries.map(entry => (
                   <View key={entry.key} className="p-1" style={{ width: cardWidth }}>
@@ -58,6 +70,7 @@ export function LibraryGrid({
                       editor={library.getEditor(entry)}
                       entry={entry}
                       taskQueue={taskQueue}
+                      isCompact={isCompact}
                       isSelected={entry.key === selectedKey}
                       onPress={() => onSelect(entry.key)}
                     />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCommandRunner } from '#features/editor';
 import { deleteRecords } from '#features/editor/application';
-import { isUnderlay, type Id, type TableName } from '#features/model/domain';
+import { isUnderlay, type Id, type RecordEntry, type TableName } from '#features/model/domain';
 import { ConfirmDialog } from '#shared/ui';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
 
@@ -11,6 +11,13 @@ const MESSAGE_KEYS: Partial<Record<TableName, string>> = {
   schedules: 'schedules:deletion',
   sheets: 'sheets:deletion',
 };
+
+function findRecordName(entry: RecordEntry): string | undefined {
+  if (entry.table === 'imports') {
+    return entry.record.fileName;
+  }
+  return 'name' in entry.record ? entry.record.name : undefined;
+}
 
 interface DeleteDialogProps {
   ids: readonly Id[];
@@ -23,17 +30,14 @@ export function DeleteDialog({ ids, hostedCount, onClose }: DeleteDialogProps): 
   const { editor } = useWorkspace();
   const { runCommand } = useCommandRunner(editor);
   const entry = ids.length === 1 ? editor.model.locateRecord(ids[0]) : undefined;
+  const name = entry && findRecordName(entry);
   const messageKey =
     entry?.table === 'imports' && isUnderlay(entry.record)
       ? 'underlays:deletion'
       : ((entry && MESSAGE_KEYS[entry.table]) ?? 'deletion.view');
   return (
     <ConfirmDialog
-      title={
-        entry && 'name' in entry.record
-          ? t('deletion.namedTitle', { name: entry.record.name })
-          : t('deletion.title')
-      }
+      title={name ? t('deletion.namedTitle', { name }) : t('deletion.title')}
       message={hostedCount > 0 ? t('deletion.hosted', { count: hostedCount }) : t(messageKey)}
       confirmLabel={t('common:actions.delete')}
       onConfirm={() => runCommand(deleteRecords(ids))}

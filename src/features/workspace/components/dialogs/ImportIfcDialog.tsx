@@ -1,6 +1,6 @@
 import FileBox from 'lucide-react-native/icons/file-box';
 import { useTranslation } from 'react-i18next';
-import { ImportReport } from '#features/ifc';
+import { DistantReferenceCard, ImportReport } from '#features/ifc';
 import { TaskProgressDialog, useReferenceImport } from '#features/projects';
 import { AppText, Button, Dialog, EmptyState } from '#shared/ui';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
@@ -22,6 +22,7 @@ export function ImportIfcDialog({ onClose }: { onClose: () => void }): React.JSX
       {addedReference ? (
         <>
           <AppText>{t('references.added', { name: addedReference.fileName })}</AppText>
+          <DistantReferenceCard editor={editor} importId={addedReference.importId} />
           <ImportReport report={addedReference.report} />
         </>
       ) : (

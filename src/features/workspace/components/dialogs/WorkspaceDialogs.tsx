@@ -13,6 +13,7 @@ import { PageCreationDialog } from '../pages/PageCreationDialog';
 import { PropertiesDialog } from '../properties/PropertiesDialog';
 import { CopyToLevelsDialog } from './CopyToLevelsDialog';
 import { DeleteDialog } from './DeleteDialog';
+import { ExistingEditDialog } from './ExistingEditDialog';
 import { HelpDialog } from './HelpDialog';
 import { ImportIfcDialog } from './ImportIfcDialog';
 import { ImportUnderlayDialog } from './ImportUnderlayDialog';
@@ -38,6 +39,8 @@ export function WorkspaceDialogs(): React.JSX.Element | null {
       return (
         <DeleteDialog ids={dialog.ids} hostedCount={dialog.hostedCount} onClose={closeDialog} />
       );
+    case 'confirmExistingEdit':
+      return <ExistingEditDialog edit={dialog.edit} onClose={closeDialog} />;
     case 'copyToLevels':
       return <CopyToLevelsDialog ids={dialog.ids} onClose={closeDialog} />;
     case 'createPage':

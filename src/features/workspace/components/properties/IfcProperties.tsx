@@ -4,21 +4,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { decodePropertySet, readPropertySets, type PropertySet } from '#features/elements/domain';
-import { ImportReport } from '#features/ifc';
+import { DistantReferenceCard, ImportReport } from '#features/ifc';
 import { formatPropertyValue } from '#features/ifc/application';
-import type { IfcContainer, IfcData, RecordEntry } from '#features/model/domain';
+import { findSourceEntity } from '#features/ifc/domain';
+import type { Element, IfcContainer, IfcData, RecordEntry } from '#features/model/domain';
 import { AppText, Icon, SectionLabel, useUnitFormat } from '#shared/ui';
 import { useWorkspace } from '../../hooks/WorkspaceContext';
 
 /** What the source file says of an imported element, level, reference or project. */
 export function IfcProperties({ entry }: { entry: RecordEntry }): React.ReactNode {
-  const { model } = useWorkspace().editor;
+  const { editor } = useWorkspace();
+  const { model } = editor;
   const { containers = [], report } = model.getProject().ifcSource ?? {};
   switch (entry.table) {
-    case 'elements': {
-      const { ifc } = entry.record;
-      return ifc && <SourceSection source={ifc} sets={readPropertySets(model, ifc)} />;
-    }
+    case 'elements':
+      return <ElementSources element={entry.record} />;
     case 'levels':
       return (
         <ContainerList
@@ -26,7 +26,14 @@ export function IfcProperties({ entry }: { entry: RecordEntry }): React.ReactNod
         />
       );
     case 'imports':
-      return entry.record.ifcReport && <ImportReport report={entry.record.ifcReport} />;
+      return (
+        entry.record.ifcReport && (
+          <>
+            <DistantReferenceCard editor={editor} importId={entry.record.id} />
+            <ImportReport report={entry.record.ifcReport} />
+          </>
+        )
+      );
     case 'project':
       return (
         <>
@@ -37,6 +44,37 @@ export function IfcProperties({ entry }: { entry: RecordEntry }): React.ReactNod
     default:
       return null;
   }
+}
+
+/** The element's own source, and then the assemblies that it is part of. */
+function ElementSources({ element }: { element: Element }): React.ReactNode {
+  const { t } = useTranslation('meshes');
+  const { model } = useWorkspace().editor;
+  const source = findSourceEntity(model, element);
+  if (!source) {
+    return null;
+  }
+  const { layers, assemblies = [] } = element.ifc ?? {};
+  const sets = readPropertySets(model, source);
+  if (layers) {
+    sets.unshift({
+      name: t('properties.layers'),
+      properties: layers.map(layer => [layer.materialName, layer.thickness, 'IfcLengthMeasure']),
+    });
+  }
+  return (
+    <>
+      <SourceSection source={source} sets={sets} />
+      {assemblies.map((assembly, index) => (
+        <SourceSection
+          key={index}
+          isAssembly
+          source={assembly}
+          sets={readPropertySets(model, assembly)}
+        />
+      ))}
+    </>
+  );
 }
 
 function ContainerList({ containers }: { containers: readonly IfcContainer[] }): React.ReactNode {
@@ -50,23 +88,26 @@ function ContainerList({ containers }: { containers: readonly IfcContainer[] }):
 }
 
 interface SourceSectionProps {
-  source: Pick<IfcData, 'name' | 'typeName' | 'className' | 'guid'>;
+  source: Pick<IfcData, 'name' | 'typeName' | 'description' | 'className' | 'guid' | 'tag'>;
   sets: readonly PropertySet[];
+  isAssembly?: boolean;
 }
 
-function SourceSection({ source, sets }: SourceSectionProps): React.JSX.Element {
+function SourceSection({ source, sets, isAssembly }: SourceSectionProps): React.JSX.Element {
   const { t } = useTranslation('meshes');
-  const { name, typeName, className, guid } = source;
+  const { name, typeName, description, className, guid, tag } = source;
   return (
     <View>
       <View className="pb-1">
-        <SectionLabel>{t('properties.title')}</SectionLabel>
+        <SectionLabel>{t(isAssembly ? 'properties.assembly' : 'properties.title')}</SectionLabel>
       </View>
       {Object.entries({
         'elements:parameters.name': name,
         'elements:parameters.type': typeName,
+        'properties.description': description,
         'properties.className': className,
         'properties.guid': guid,
+        'properties.tag': tag,
       }).map(([key, value]) =>
         value ? <PropertyRow key={key} label={t(key)} value={value} /> : null,
       )}

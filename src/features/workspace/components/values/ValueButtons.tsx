@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { CanvasAnchor } from '#features/canvas';
+import { CanvasAnchors } from '#features/canvas';
 import { formatValue, type ValueLabel } from '#features/tools/domain';
 import { AppText, useUnitFormat } from '#shared/ui';
 import { useToolState, useWorkspace } from '../../hooks/WorkspaceContext';
 
 /** The values that sit on the drawing. A child of `DrawingCanvas`. */
-export function CanvasValues(): React.ReactNode {
-  return useToolState(state => state.values).map(
-    label =>
-      label.position && (
-        <CanvasAnchor key={label.key} point={label.position}>
-          <ValueButton label={label} />
-        </CanvasAnchor>
-      ),
+export function CanvasValues(): React.JSX.Element {
+  const anchors = useToolState(state => state.values).flatMap(label =>
+    label.position
+      ? { key: label.key, point: label.position, content: <ValueButton label={label} /> }
+      : [],
   );
+  return <CanvasAnchors anchors={anchors} />;
 }
 
 /** The values under the tool's bar, such as an array's count. */
