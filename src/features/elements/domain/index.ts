@@ -37,6 +37,7 @@ export * from './hosted/createHostedDraft';
 export { getOpeningPlacement, getOpeningRing } from './hosted/getOpeningPlacement';
 export * from './hosted/listHostedElements';
 export { findRecess } from './hosted/recess';
+export { createReveal, listRevealRecesses } from './hosted/reveals';
 export type { LineElement } from './line/createLineDefinition';
 export * from './listCountedCategories';
 export * from './mesh';

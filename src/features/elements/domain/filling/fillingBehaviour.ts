@@ -3,6 +3,7 @@ import { mergeBounds3 } from '#shared/domain/geometry';
 import type { ElementDefinition } from '../ElementDefinition';
 import { followHost, HOSTED_BEHAVIOUR } from '../hosted/hostedBehaviour';
 import { HOSTED_PARAMETERS } from '../hosted/hostedParameters';
+import { listRevealRecesses } from '../hosted/reveals';
 import { validateHostedElement } from '../hosted/validateHostedElement';
 import { takeCopyNumber } from '../numbering/takeCopyNumber';
 import {
@@ -48,7 +49,9 @@ export const FILLING_BEHAVIOUR: Omit<ElementDefinition<Filling>, 'labelKey' | 'g
     validateHostedElement(filling, model);
   },
   getBounds: (filling, records) => {
-    const bounds = HOSTED_BEHAVIOUR.getBounds(filling, records);
+    const bounds = [filling, ...listRevealRecesses(filling, records)]
+      .map(element => HOSTED_BEHAVIOUR.getBounds(element, records))
+      .reduce(mergeBounds3);
     const importedBounds = findImportedBounds(filling, records);
     return importedBounds ? mergeBounds3(bounds, importedBounds) : bounds;
   },
@@ -58,6 +61,7 @@ export const FILLING_BEHAVIOUR: Omit<ElementDefinition<Filling>, 'labelKey' | 'g
   },
   initializeCopy: (draft, transaction) => {
     draft.mark = takeCopyNumber(transaction, draft.category);
+    draft.reveals?.forEach(reveal => delete reveal.guid);
   },
   applyType: (draft, model) => {
     const { width, height, sillHeight } = readFillingType(model, draft.typeId);

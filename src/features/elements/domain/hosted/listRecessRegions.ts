@@ -5,6 +5,7 @@ import type { WallLayerLayout } from '../wall/getWallLayout';
 import { getOpeningPlacement } from './getOpeningPlacement';
 import { listHostedElements } from './listHostedElements';
 import { findRecess, getCutStrip } from './recess';
+import { listRevealRecesses } from './reveals';
 
 /** Returns the recesses that cut into `layer`. x runs along `curve`, and y is the elevation. */
 export function listRecessRegions(
@@ -14,7 +15,8 @@ export function listRecessRegions(
   curve: Curve,
 ): Region[] {
   return listHostedElements(model, wall.id)
-    .filter(element => findRecess(element) && isElementInScope(model, element))
+    .filter(element => isElementInScope(model, element))
+    .flatMap(element => (findRecess(element) ? element : listRevealRecesses(element, model)))
     .map(element => getOpeningPlacement(element, model))
     .filter(({ host, recess }) => {
       const { leftOffset, rightOffset } = getCutStrip(host, recess);

@@ -5,6 +5,7 @@ import {
   getWallLayout,
   getWallPrisms,
   listHostedElements,
+  listRevealRecesses,
   sumSolidVolumes,
   type Prism,
 } from '#features/elements/domain';
@@ -41,10 +42,10 @@ function getSkinProjection(skinThickness: number): number {
 }
 
 function listHostedOpenings(model: ModelReader, wall: Wall): WallOpening[] {
-  return listHostedElements(model, wall.id).flatMap(record => {
-    if (!isElementInScope(model, record)) {
-      return [];
-    }
+  const records = listHostedElements(model, wall.id)
+    .filter(record => isElementInScope(model, record))
+    .flatMap(record => [record, ...listRevealRecesses(record, model)]);
+  return records.map(record => {
     const opening = getOpeningPlacement(record, model);
     const { host, sillElevation, headElevation } = opening;
     const minZ = sillElevation - getSkinProjection(sillElevation - host.baseElevation);

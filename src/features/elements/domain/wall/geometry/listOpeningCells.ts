@@ -7,12 +7,13 @@ import {
 } from '#features/model/domain';
 import { roundLength, type Bounds2 } from '#shared/domain/geometry';
 import { findRecess, getCutStrip } from '../../hosted/recess';
+import { listRevealRecesses } from '../../hosted/reveals';
 import { createCell, orientHalfPlane, splitRing, type Cell, type Span } from '../cells';
 import { getSearchBounds, getWallShape, type WallShape } from '../joins';
 
 /**
  * Returns the voids of the openings within `area`, in this wall and in walls that it joins.
- * A recess cuts only its host.
+ * A recess or reveal cuts only its host.
  */
 export function listOpeningCells(model: ModelReader, shape: WallShape, area: Bounds2): Cell[] {
   const { id, shouldIgnoreOtherVoids } = shape.wall;
@@ -21,12 +22,20 @@ export function listOpeningCells(model: ModelReader, shape: WallShape, area: Bou
     .filter(
       opening => opening.hostWallId === id || !(shouldIgnoreOtherVoids || findRecess(opening)),
     )
-    .flatMap(opening => model.derive(buildVoid, opening.id));
+    .flatMap(opening => {
+      const recesses = opening.hostWallId === id ? listRevealRecesses(opening, model) : [];
+      return model
+        .derive(buildOpeningVoid, opening.id)
+        .concat(recesses.flatMap(recess => buildVoid(model, recess)));
+    });
+}
+
+function buildOpeningVoid(model: ModelReader, openingId: Id): Cell[] {
+  return buildVoid(model, model.getRecord('elements', openingId) as HostedElement);
 }
 
 /** The jambs of an opening in an arc wall are radial. */
-function buildVoid(model: ModelReader, openingId: Id): Cell[] {
-  const opening = model.getRecord('elements', openingId) as HostedElement;
+function buildVoid(model: ModelReader, opening: HostedElement): Cell[] {
   const host = getWallShape(model, opening.hostWallId);
   const sillElevation = getLevelElevation(model, host.wall.levelId) + opening.sillHeight;
   const spans = [

@@ -17,6 +17,7 @@ import type { ImportContext } from '../ImportContext';
 import { findStoredParameters } from '../productProperties';
 import type { SourceProduct } from '../SourceModel';
 import { addLayeredType } from './addLayeredType';
+import { attachReveals } from './attachReveals';
 import { createWallShapeTest, type Candidate } from './Candidate';
 import { hasSlopedFace, listAttachments, UNATTACHED, type WallTop } from './listAttachments';
 import { createInferredOpening, listWallOpenings } from './listWallOpenings';
@@ -63,6 +64,7 @@ function proposeWall(
     isRoomBounding: findStoredParameters(product, 'Wall')?.isRoomBounding !== false,
   } satisfies Partial<Wall>;
   const openings = listWallOpenings(measuredWall, fields, context);
+  const declaredElements = openings.map(({ element }) => element);
 
   function placeOpening(element: HostedElement, curve: Curve): HostedElement {
     const centre = getCurvePoint(measuredWall.centreLine, element.offsetAlong);
@@ -70,15 +72,19 @@ function proposeWall(
   }
 
   // Most paths have the same curve, and their variants share the openings.
-  const placeOpenings = memoizeOne((curve: Curve) =>
-    openings.map(({ element }) => placeOpening(element, curve)),
+  const placeOpenings = memoizeOne((elements: readonly HostedElement[], curve: Curve) =>
+    attachReveals(elements, thickness).map(element => placeOpening(element, curve)),
   );
 
-  function createVariant({ curve, ...path }: WallPath, top: WallTop): Element[] {
+  function createVariant(
+    { curve, ...path }: WallPath,
+    top: WallTop,
+    hostedElements: readonly HostedElement[],
+  ): Element[] {
     const { start, end, bulge } = curve;
     return [
       { baseLine: [start, end], ...top, ...fields, ...path, ...(bulge ? { bulge } : {}) },
-      ...placeOpenings(curve),
+      ...placeOpenings(hostedElements, curve),
     ];
   }
 
@@ -92,7 +98,7 @@ function proposeWall(
         const isUncut =
           path.shouldIgnoreOtherVoids && (attachment === UNATTACHED || getDetails()?.profile);
         if (!isUncut || !getDetails()?.voids.length) {
-          yield createVariant(path, attachment);
+          yield createVariant(path, attachment, declaredElements);
         }
       }
     }
@@ -110,16 +116,15 @@ function proposeWall(
     if (!profile && voids.length === 0 && !openings.some(({ recess }) => recess)) {
       return;
     }
-    const inferredOpenings = voids.map(wallVoid =>
-      createInferredOpening(wallVoid, fields, context),
+    const hostedElements = declaredElements.concat(
+      voids.map(wallVoid => createInferredOpening(wallVoid, fields, context)),
     );
     const untriedAttachments = voids.length > 0 ? attachments : [];
     for (const path of listInferredShapePaths(measuredWall, paths)) {
       const tops = profile
         ? [...untriedAttachments, { profile: placeProfile(profile, measuredWall, path.curve) }]
         : [UNATTACHED];
-      const placedOpenings = inferredOpenings.map(element => placeOpening(element, path.curve));
-      yield* tops.map(top => [...createVariant(path, top), ...placedOpenings]);
+      yield* tops.map(top => createVariant(path, top, hostedElements));
     }
   }
 

@@ -13,6 +13,25 @@ const hostedFields = {
   height: lengthSchema,
 };
 
+/** `offset` is measured from the rough opening's edge at `anchor`, towards the latch or upwards. */
+const revealEdgeSchema = z.object({ anchor: z.enum(['start', 'end']), offset: lengthSchema });
+export type RevealEdge = z.infer<typeof revealEdgeSchema>;
+
+/** A recess that belongs to a door or window, and so moves, flips and is resized with it. */
+const revealSchema = z.object({
+  /** True in the face that the leaf opens to. */
+  isInFacingSide: z.boolean(),
+  /** The depth divided by the host's thickness, so that the reveal fits any host. */
+  depthRatio: z.number().gt(0).lt(1),
+  /** The opening starts at its hinge jamb. */
+  horizontalEdges: z.tuple([revealEdgeSchema, revealEdgeSchema]),
+  /** The opening starts at its sill. */
+  verticalEdges: z.tuple([revealEdgeSchema, revealEdgeSchema]),
+  /** The GlobalId of the opening element that it was imported from. */
+  guid: z.string().optional(),
+});
+export type Reveal = z.infer<typeof revealSchema>;
+
 const fillingSchema = typedElementSchema.extend({
   ...hostedFields,
   /** The hinge is at the jamb nearer the start of the host's base line unless flipped. */
@@ -20,6 +39,7 @@ const fillingSchema = typedElementSchema.extend({
   /** The leaf opens to the left of the host's base line unless flipped. */
   isFacingFlipped: z.boolean(),
   mark: z.string(),
+  reveals: z.array(revealSchema).optional(),
 });
 
 export const doorSchema = fillingSchema.extend({ category: z.literal('door') });
