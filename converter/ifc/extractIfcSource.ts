@@ -3,6 +3,7 @@ import { createIfcFileError } from '#features/ifc/application';
 import { createFileError, MAXIMUM_FILE_SIZE_BYTES } from '#shared/application/ports';
 
 const ZIP_SIGNATURE = 'PK';
+const UTF16_SIGNATURE = Array.from('ISO-10303-21').join('\0');
 /** The length of the start and of the end in which the STEP markers are searched. */
 const SEARCH_BYTE_COUNT = 65_536;
 const SUPPORTED_SCHEMA_PATTERN = /^IFC(2X3|4)/;
@@ -37,6 +38,9 @@ function removeSchemaSuffix(source: Uint8Array): Uint8Array {
 }
 
 function validateHeader(header: string): void {
+  if (header.includes(UTF16_SIGNATURE)) {
+    throw createIfcFileError('utf16', 'ISO-10303-21 is encoded as UTF-16');
+  }
   if (!/ISO-10303-21\s*;/.test(header)) {
     throw createIfcFileError('notIfc', 'ISO-10303-21 is missing');
   }

@@ -34,6 +34,7 @@ test('finds the model among the entries of an archive', () => {
 test.each([
   ['an empty file', 'empty', new Uint8Array()],
   ['plain text', 'notIfc', strToU8('Dear client')],
+  ['a file saved as UTF-16', 'utf16', Buffer.from('\uFEFFISO-10303-21;HEADER;', 'utf16le')],
   ['a STEP file of a machine part', 'notIfc', createStepFile('AUTOMOTIVE_DESIGN')],
   ['a file that ends in its header', 'truncated', createStepFile().subarray(0, 20)],
   ['a file that ends in its data', 'truncated', createStepFile().subarray(0, -20)],

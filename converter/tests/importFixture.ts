@@ -9,7 +9,7 @@ import { createMetricEditor } from '../../dev/samples/createMetricEditor';
 import { readIfcModel } from '../ifc/read/readIfcModel';
 import { writeIfc } from '../ifc/writeIfc';
 import { loadIfcApi } from '../loadIfcApi';
-import type { IfcFixture } from './IfcFixture';
+import { IfcFixture } from './IfcFixture';
 
 const template = createMetricEditor('Import').model.getDocument();
 let api: IfcAPI;
@@ -18,14 +18,11 @@ beforeAll(async () => {
   api = await loadIfcApi();
 });
 
-export function readSource(file: IfcFixture | string) {
-  return readIfcModel(
-    api,
-    typeof file === 'string' ? new TextEncoder().encode(file) : file.getBytes(),
-  );
+export function readSource(file: IfcFixture | string | Buffer) {
+  return readIfcModel(api, file instanceof IfcFixture ? file.getBytes() : Buffer.from(file));
 }
 
-export function importFixture(file: IfcFixture | string) {
+export function importFixture(file: IfcFixture | string | Buffer) {
   const options = { template, definitions: RECORD_DEFINITIONS, createId: createSequentialId };
   const { document, report } = importIfcModel(readSource(file), options);
   const editor = createTestEditor(document);

@@ -1,6 +1,6 @@
 import { extractIfcSource } from '../ifc/extractIfcSource';
 import { IfcFixture } from './IfcFixture';
-import { readSource } from './importFixture';
+import { importFixture, readSource } from './importFixture';
 
 function readWithSchema(file: IfcFixture, schema: string) {
   const text = new TextDecoder().decode(file.getBytes()).replace("'IFC4'", `'${schema}'`);
@@ -32,10 +32,41 @@ describe('reading a file that departs from its schema', () => {
     expect(properties).toEqual([['Built', '2020-01-31', 'IFCDATE']]);
   });
 
+  it.each([
+    ['IfcSlabStandardCase', 'IFC4X3'],
+    ['IfcGeographicElement', 'IFC2X3'],
+    ['IfcKerb', 'IFC4'],
+  ])('reads an %s in %s, which has no such class', (ifcClass, schema) => {
+    const file = new IfcFixture();
+    file.addProduct(ifcClass.toUpperCase(), { items: [file.addBox([0, 0, 0], [900, 900, 200])] });
+
+    expect(readWithSchema(file, schema).products).toMatchObject([{ ifcClass, parts: [{}] }]);
+  });
+
+  it('imports a product whose class is in no schema as a component', () => {
+    const file = new IfcFixture();
+    file.addProduct('IFCPLANT', { items: [file.addBox([0, 0, 0], [1000, 1000, 2000])] });
+
+    const { report, getCubicMetres } = importFixture(file);
+
+    expect(report.rows).toMatchObject([{ category: 'component', outcome: 'mesh', count: 1 }]);
+    expect(getCubicMetres('mesh')).toBeCloseTo(2);
+  });
+
+  it('reports a product that a storey contains and the file does not define', () => {
+    const file = new IfcFixture();
+    file.addWall();
+    const text = new TextDecoder().decode(file.getBytes()).replace(/^.*=IFCWALL\(.*\n/m, '');
+
+    expect(importFixture(text).report.rows).toMatchObject([
+      { ifcClass: 'IfcProduct', outcome: 'unread', count: 1 },
+    ]);
+  });
+
   it('throws if no entity has a known class', () => {
     const file = new IfcFixture();
     file.addWall();
-    const text = new TextDecoder().decode(file.getBytes()).replaceAll('=IFC', '=Ifc');
+    const text = new TextDecoder().decode(file.getBytes()).replaceAll('=IFC', '=ABC');
 
     expect(() => readSource(text)).toThrow('no IfcProject');
   });

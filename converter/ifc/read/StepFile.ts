@@ -30,6 +30,7 @@ export class StepFile {
     readonly api: IfcAPI,
     readonly modelId: number,
     readonly propertyLines: PropertyLines,
+    readonly hasUnreadableText: boolean,
   ) {}
 
   /** A dangling `id` gives an entity without attributes. */

@@ -53,7 +53,7 @@ export function createProductReader(
     const getTypedText = (name: string): string =>
       [product.getText(name), type?.getText(name)].find(text => text && text !== 'NOTDEFINED') ??
       '';
-    const ifcClass = product.getClassName();
+    const ifcClass = getProductClass(product);
     const placement = readPlacement(product, system);
     const [width, height] = ['OverallWidth', 'OverallHeight'].map(name =>
       roundLength((product.findNumber(name) ?? 0) * system.unitFactor),
@@ -90,6 +90,12 @@ export function createProductReader(
       isIncomplete: parts.length > 0 && parts.length < countBodyItems(product),
     };
   };
+}
+
+/** web-ifc has no class name for a product that the file refers to and does not define. */
+function getProductClass(product: StepEntity): string {
+  const className = product.getClassName();
+  return className.startsWith('Ifc') ? className : 'IfcProduct';
 }
 
 function findAxisCurve(product: StepEntity): StepEntity | undefined {

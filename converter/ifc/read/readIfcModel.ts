@@ -1,12 +1,4 @@
-import {
-  IFCBUILDING,
-  IFCBUILDINGSTOREY,
-  IFCGRID,
-  IFCPRODUCT,
-  IFCPROJECT,
-  IFCSITE,
-  type IfcAPI,
-} from 'web-ifc';
+import { IFCBUILDING, IFCBUILDINGSTOREY, IFCGRID, IFCPROJECT, IFCSITE, type IfcAPI } from 'web-ifc';
 import { translatePart } from '#features/ifc/domain';
 import type { SourceGridAxis, SourceModel, SourcePart, SourceStorey } from '#features/ifc/domain';
 import { getLength3, roundToStep, scale3, type Point3 } from '#shared/domain/geometry';
@@ -14,6 +6,7 @@ import { listPlacedProducts } from './corrections/listPlacedProducts';
 import { orientOpeningFaces } from './corrections/orientOpeningFaces';
 import { createProductReader } from './createProductReader';
 import { FileUnits } from './FileUnits';
+import { listProducts } from './listProducts';
 import { omitDistantShapes } from './omitDistantShapes';
 import { readCurve } from './readCurve';
 import { readPlacement, type CoordinateSystem } from './readPlacement';
@@ -37,7 +30,7 @@ export function readIfcModel(
     const storeys = file.listEntities(IFCBUILDINGSTOREY);
     const grids = file.listEntities(IFCGRID);
     const datums = new Set([...storeys, ...grids]);
-    const products = file.listEntities(IFCPRODUCT).filter(product => !datums.has(product));
+    const products = listProducts(file).filter(product => !datums.has(product));
 
     products.forEach(discardAlternativeRepresentations);
     orientOpeningFaces(file);
@@ -60,6 +53,7 @@ export function readIfcModel(
     return omitDistantShapes({
       ...readSite(file),
       origin,
+      hasUnreadableText: file.hasUnreadableText,
       storeys: readStoreys(storeys, system),
       containers: [IFCPROJECT, IFCSITE, IFCBUILDING, IFCBUILDINGSTOREY]
         .flatMap(typeCode => file.listEntities(typeCode))

@@ -1,8 +1,8 @@
 import { decodeChunks } from './decodeChunks';
 
-/** A whole entity on a line of its own. Invalid UTF-8 decodes to U+FFFD, so it cannot be compared. */
+/** A whole entity on a line of its own. */
 const LINE_PATTERN =
-  /\n#(\d+) ?= ?(IFC(?:PROPERTY|QUANTITY|ELEMENTQUANTITY|RELDEFINESBYPROPERTIES)\w*)\(([^\n\uFFFD]*)\);(?=\r?\n)/g;
+  /\n#(\d+) ?= ?(IFC(?:PROPERTY|QUANTITY|ELEMENTQUANTITY|RELDEFINESBYPROPERTIES)\w*)\(([^\n]*)\);(?=\r?\n)/g;
 
 /** The last attributes of a relationship with one related object. */
 const ASSIGNMENT_PATTERN = /,\(#(\d+)\),#(\d+)$/;

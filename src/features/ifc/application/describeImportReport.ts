@@ -31,7 +31,7 @@ interface ReportDescription {
 
 /** Returns the report in the user's words, without empty sections. */
 export function describeImportReport(
-  { rows, levelCount, originShift }: IfcImportReport,
+  { rows, levelCount, originShift, hasUnreadableText }: IfcImportReport,
   translate: Translate,
   format: UnitFormat,
 ): ReportDescription {
@@ -47,6 +47,9 @@ export function describeImportReport(
       formatLengthWithSymbol(length, format),
     );
     notes.push(translate('ifcFiles:report.originShift', { x, y, z }));
+  }
+  if (hasUnreadableText) {
+    notes.push(translate('ifcFiles:report.unreadableText'));
   }
   const sections = OUTCOMES.map(outcome => describeOutcome(outcome, rows, translate));
   return { notes, sections: sections.filter(({ count }) => count > 0) };

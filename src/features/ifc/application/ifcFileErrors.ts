@@ -1,5 +1,5 @@
 import { createRuleErrorFactory } from '#shared/domain/errors';
 
 export const createIfcFileError = createRuleErrorFactory<
-  'damaged' | 'empty' | 'noModelInArchive' | 'notIfc' | 'truncated' | 'unsupportedSchema'
+  'damaged' | 'empty' | 'noModelInArchive' | 'notIfc' | 'truncated' | 'unsupportedSchema' | 'utf16'
 >('ifcFiles');

@@ -32,4 +32,13 @@ describe('describeImportReport', () => {
   it('names the class in a saved report that has no categories', () => {
     expect(describeRows({ ifcClass: 'IfcWall', count: 2 })).toMatchObject([{ label: 'IfcWall' }]);
   });
+
+  it('names the encoding as the cause of unreadable text', () => {
+    const { text, format } = createEnglishText('mm');
+    const report = { levelCount: 0, originShift: null, rows: [], hasUnreadableText: true };
+
+    const { notes } = describeImportReport(report, text.translate, format);
+
+    expect(notes).toContainEqual(expect.stringContaining('encoding'));
+  });
 });

@@ -80,6 +80,8 @@ export interface SourceModel {
   readonly products: readonly SourceProduct[];
   /** The point of the file that has become the model's origin. */
   readonly origin: Point3;
+  /** True if bytes that are not UTF-8 have become U+FFFD. */
+  readonly hasUnreadableText?: boolean;
   readonly northAngle: number;
   readonly location?: Project['location'];
 }

@@ -8,7 +8,7 @@ import type { SourceModel } from './SourceModel';
 export type ImportOutcome = Omit<IfcImportReport['rows'][number], 'count'>;
 
 export function createImportReport(
-  { origin, products }: SourceModel,
+  { origin, products, hasUnreadableText }: SourceModel,
   levelCount: number,
   outcomes: readonly ImportOutcome[],
 ): IfcImportReport {
@@ -27,6 +27,7 @@ export function createImportReport(
   return {
     levelCount,
     originShift: getLength3(origin) > 0 ? origin : null,
+    ...(hasUnreadableText && { hasUnreadableText }),
     rows: rows.sort((a, b) => b.count - a.count),
   };
 }

@@ -68,6 +68,8 @@ export const ifcImportReportSchema = z.object({
   levelCount: z.int(),
   /** The point of the file that has become the model's origin, if they differ. */
   originShift: z.object({ x: z.number(), y: z.number(), z: z.number() }).nullable(),
+  /** True if the file has text that is neither UTF-8 nor escaped. */
+  hasUnreadableText: z.boolean().optional(),
   rows: z.array(
     z.object({
       ifcClass: z.string(),
