@@ -55,15 +55,17 @@ function countByCategory(model: ModelReader, elements: readonly Element[]): Reco
   return Object.fromEntries(Array.from(groups, ([category, group]) => [category, group.length]));
 }
 
+/** Heights are those of the IFC file, in which the building's ±0 can be raised. */
 function calculateBounds(model: ModelReader, elements: readonly Element[]): object | null {
   const bounds = elements
     .map(({ id }) => getElementGeometry(model, id).bounds)
     .reduce(mergeBounds3, EMPTY_BOUNDS);
+  const datumElevation = model.getProject().originOffset?.z ?? 0;
   return isEmptyBounds(bounds)
     ? null
     : {
-        min: [bounds.minX, bounds.minY, bounds.minZ].map(roundLength),
-        max: [bounds.maxX, bounds.maxY, bounds.maxZ].map(roundLength),
+        min: [bounds.minX, bounds.minY, bounds.minZ + datumElevation].map(roundLength),
+        max: [bounds.maxX, bounds.maxY, bounds.maxZ + datumElevation].map(roundLength),
       };
 }
 

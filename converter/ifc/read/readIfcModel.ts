@@ -1,6 +1,6 @@
 import { IFCBUILDING, IFCBUILDINGSTOREY, IFCGRID, IFCPROJECT, IFCSITE, type IfcAPI } from 'web-ifc';
 import { translatePart } from '#features/ifc/domain';
-import type { SourceGridAxis, SourceModel, SourcePart, SourceStorey } from '#features/ifc/domain';
+import type { SourceGridAxis, SourceModel, SourcePart } from '#features/ifc/domain';
 import { getLength3, roundToStep, scale3, type Point3 } from '#shared/domain/geometry';
 import { listPlacedProducts } from './corrections/listPlacedProducts';
 import { orientOpeningFaces } from './corrections/orientOpeningFaces';
@@ -14,6 +14,7 @@ import { readProductParts } from './readProductParts';
 import { readRelations } from './readRelations';
 import { readSite } from './readSite';
 import { readStepFile } from './readStepFile';
+import { readDatumElevation, readStoreys } from './readStoreys';
 import { discardAlternativeRepresentations } from './representations';
 import type { StepEntity } from './StepFile';
 
@@ -42,7 +43,10 @@ export function readIfcModel(
       listRelatingIds,
       onProgress,
     });
-    const origin = selectOrigin(Array.from(partsById.values()).flat());
+    const origin = selectOrigin(
+      Array.from(partsById.values()).flat(),
+      readDatumElevation(file, unitFactor),
+    );
     const offset = scale3(origin, -1);
     const listParts = ({ id }: StepEntity): SourcePart[] => {
       const parts = partsById.get(id) ?? [];
@@ -65,28 +69,17 @@ export function readIfcModel(
 }
 
 /** Uses the median, because a georeferenced file often has a marker at its own origin. */
-function selectOrigin(parts: readonly SourcePart[]): Point3 {
+function selectOrigin(parts: readonly SourcePart[], datumElevation: number): Point3 {
   const selectCoordinate = (matrixIndex: number): number => {
     const coordinates = parts.map(part => part.matrix[matrixIndex]).sort((a, b) => a - b);
     const median = coordinates[Math.floor(coordinates.length / 2)] ?? 0;
     return Math.abs(median) > MAXIMUM_ORIGIN_DISTANCE_MM ? roundToStep(median, ORIGIN_STEP_MM) : 0;
   };
-  return { x: selectCoordinate(9), y: selectCoordinate(10), z: selectCoordinate(11) };
-}
-
-/** Geometry follows the placement of a storey. `Elevation` applies where placements say nothing. */
-function readStoreys(storeys: readonly StepEntity[], system: CoordinateSystem): SourceStorey[] {
-  const elevations = storeys.map(storey => readPlacement(storey, system).origin.z);
-  const isPlacementShared = storeys.length > 1 && new Set(elevations).size === 1;
-  return storeys.map((storey, index) => {
-    const isPlaced = !isPlacementShared && storey.findEntity('ObjectPlacement') !== undefined;
-    const offset = isPlaced ? 0 : (storey.findNumber('Elevation') ?? 0) * system.unitFactor;
-    return {
-      id: storey.id,
-      name: storey.getText('Name') || storey.getText('LongName'),
-      elevation: elevations[index] + offset,
-    };
-  });
+  return {
+    x: selectCoordinate(9),
+    y: selectCoordinate(10),
+    z: datumElevation || selectCoordinate(11),
+  };
 }
 
 /** A grid with lines in one direction has one unnamed axis for the other, which IFC requires. */

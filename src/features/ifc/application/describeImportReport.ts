@@ -46,7 +46,10 @@ export function describeImportReport(
     const [x, y, z] = [originShift.x, originShift.y, originShift.z].map(length =>
       formatLengthWithSymbol(length, format),
     );
-    notes.push(translate('ifcFiles:report.originShift', { x, y, z }));
+    const isVertical = originShift.x === 0 && originShift.y === 0;
+    notes.push(
+      translate(`ifcFiles:report.${isVertical ? 'heightShift' : 'originShift'}`, { x, y, z }),
+    );
   }
   if (hasUnreadableText) {
     notes.push(translate('ifcFiles:report.unreadableText'));
