@@ -46,6 +46,35 @@ describe('a parametric profile', () => {
     expect(area).toBeCloseTo(300 * 10 + 2 * 90 * (16 - 5 * Math.tan(0.08)), 0);
   });
 
+  it('has the 33.4 cm² of the catalogue for an IPN 200, whose flanges slope by 14%', () => {
+    const profile = `IFCISHAPEPROFILEDEF(.AREA.,$,$,90.,200.,7.5,11.3,7.5,4.5,${Math.atan(0.14)})`;
+
+    expect(measureProfile(profile).area / 100).toBeCloseTo(33.4, 0);
+  });
+
+  it('has the web thickness at half the depth of a T with a sloping web', () => {
+    const { area } = measureProfile(
+      'IFCTSHAPEPROFILEDEF(.AREA.,$,$,300.,200.,20.,16.,$,$,$,0.05,$)',
+    );
+
+    // The centre of the 284 mm below the flange is 8 mm below half the depth.
+    expect(area).toBeCloseTo(200 * 16 + 284 * (20 - 2 * 8 * Math.tan(0.05)), 0);
+  });
+
+  it('has the area that IfcOpenShell gives an L with sloping legs', () => {
+    const slope = (4 * Math.PI) / 180;
+
+    const { area } = measureProfile(`IFCLSHAPEPROFILEDEF(.AREA.,$,$,200.,100.,20.,$,$,${slope})`);
+
+    expect(area).toBeCloseTo(5407.7, 0);
+  });
+
+  it('is centred on its bounds if it is a trapezium with an overhang', () => {
+    const { min, max } = measureProfile('IFCTRAPEZIUMPROFILEDEF(.AREA.,$,$,400.,600.,300.,100.)');
+
+    expect([min[0], max[0]]).toEqual([-350, 350]);
+  });
+
   it('reduces a radius that does not fit', () => {
     const { area } = measureProfile('IFCROUNDEDRECTANGLEPROFILEDEF(.AREA.,$,$,100.,500.,80.)');
 

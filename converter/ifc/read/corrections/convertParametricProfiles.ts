@@ -28,11 +28,17 @@ export const PROFILE_REFERRER_TYPE_CODES = [
   IFCCOMPOSITEPROFILEDEF,
 ];
 
-const ALWAYS_CONVERTED_CLASSES = ['IfcZShapeProfileDef', 'IfcAsymmetricIShapeProfileDef'];
+const ALWAYS_CONVERTED_CLASSES = [
+  'IfcZShapeProfileDef',
+  'IfcAsymmetricIShapeProfileDef',
+  'IfcTrapeziumProfileDef',
+];
+const SLOPE_NAMES = ['FlangeSlope', 'WebSlope', 'LegSlope'];
 
 /**
- * web-ifc ignores or chamfers the radii of most sections and ignores their flange slopes. It also
- * halves the flanges of a Z, and lacks the asymmetric I. These profiles become polylines.
+ * web-ifc ignores or chamfers the radii of most sections and ignores their slopes. It also halves the
+ * flanges of a Z, centres a trapezium on its bottom line, and lacks the asymmetric I. These
+ * profiles become polylines.
  */
 export function convertParametricProfiles(file: StepFile): void {
   const units = new FileUnits(file);
@@ -61,7 +67,7 @@ function findCorrectedOutline(profile: StepEntity, units: FileUnits): Point2[] |
   const className = profile.getClassName();
   const dimensions = readDimensions(profile, units);
   const corners = PROFILE_OUTLINES[className](dimensions);
-  const isPlain = !dimensions.getSlope('FlangeSlope') && corners.every(corner => !corner.radius);
+  const isPlain = !SLOPE_NAMES.some(dimensions.getSlope) && corners.every(corner => !corner.radius);
   if (isPlain && !ALWAYS_CONVERTED_CLASSES.includes(className)) {
     return undefined;
   }
@@ -84,7 +90,10 @@ function readDimensions(profile: StepEntity, units: FileUnits): ProfileDimension
   };
 }
 
-function createArbitraryProfile(outline: readonly Point2[]): IFC4.IfcArbitraryClosedProfileDef {
+/** `outline` is in the length unit of the file. */
+export function createArbitraryProfile(
+  outline: readonly Point2[],
+): IFC4.IfcArbitraryClosedProfileDef {
   const points = outline.map(({ x, y }) => createPoint([x, y]));
   const curve = new IFC4.IfcPolyline([...points, ...points.slice(0, 1)]);
   return new IFC4.IfcArbitraryClosedProfileDef(IFC4.IfcProfileTypeEnum.AREA, null, curve);

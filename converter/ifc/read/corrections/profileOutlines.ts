@@ -10,7 +10,9 @@ export interface ProfileDimensions {
 
 /** The part of a top flange to the right of its web. */
 interface Flange {
+  /** At y = 0. */
   readonly webX: number;
+  readonly webSlope: number;
   readonly tipX: number;
   readonly topY: number;
   readonly thickness: number;
@@ -37,8 +39,12 @@ export const PROFILE_OUTLINES: Record<string, (dimensions: ProfileDimensions) =>
   },
   IfcTShapeProfileDef: dimensions => {
     const flange = readFlange(dimensions);
-    const radius = dimensions.getLength('WebEdgeRadius');
-    return addLeftHalf([{ x: flange.webX, y: -flange.topY, radius }, ...listFlangeCorners(flange)]);
+    const webTip = {
+      x: flange.webX - flange.topY * flange.webSlope,
+      y: -flange.topY,
+      radius: dimensions.getLength('WebEdgeRadius'),
+    };
+    return addLeftHalf([webTip, ...listFlangeCorners(flange)]);
   },
   IfcUShapeProfileDef: dimensions => {
     const flange = readFlange(dimensions);
@@ -55,16 +61,20 @@ export const PROFILE_OUTLINES: Record<string, (dimensions: ProfileDimensions) =>
     ];
     return [...bottom, ...bottom.map(({ x, y, radius }: Corner) => ({ x: -x, y: -y, radius }))];
   },
-  IfcLShapeProfileDef: ({ getLength }) => {
+  IfcLShapeProfileDef: ({ getLength, getSlope }) => {
     const x = (getLength('Width') || getLength('Depth')) / 2;
     const y = getLength('Depth') / 2;
-    const thickness = getLength('Thickness');
+    const slope = getSlope('LegSlope');
+    // Sloping legs have `Thickness` where their inner faces cross the axes.
+    const innerX = getLength('Thickness') - x;
+    const innerY = getLength('Thickness') - y;
+    const filletX = (innerX - slope * innerY) / (1 - slope ** 2);
     return [
       { x: -x, y: -y },
       { x, y: -y },
-      { x, y: thickness - y, radius: getLength('EdgeRadius') },
-      { x: thickness - x, y: thickness - y, radius: getLength('FilletRadius') },
-      { x: thickness - x, y, radius: getLength('EdgeRadius') },
+      { x, y: innerY - slope * x, radius: getLength('EdgeRadius') },
+      { x: filletX, y: innerY - slope * filletX, radius: getLength('FilletRadius') },
+      { x: innerX - slope * y, y, radius: getLength('EdgeRadius') },
       { x: -x, y },
     ];
   },
@@ -88,6 +98,19 @@ export const PROFILE_OUTLINES: Record<string, (dimensions: ProfileDimensions) =>
     const corner = { x: getLength('XDim') / 2, y: getLength('YDim') / 2, radius };
     return addLeftHalf(addBottomHalf([corner]));
   },
+  IfcTrapeziumProfileDef: ({ getLength }) => {
+    const bottomEndX = getLength('BottomXDim');
+    const topStartX = getLength('TopXOffset');
+    const topEndX = topStartX + getLength('TopXDim');
+    const centreX = (Math.min(0, topStartX) + Math.max(bottomEndX, topEndX)) / 2;
+    const y = getLength('YDim') / 2;
+    return [
+      { x: -centreX, y: -y },
+      { x: bottomEndX - centreX, y: -y },
+      { x: topEndX - centreX, y },
+      { x: topStartX - centreX, y },
+    ];
+  },
 };
 
 /** For a central web. The classes and schemas have different names for the same dimension. */
@@ -95,6 +118,7 @@ function readFlange({ getLength, getSlope }: ProfileDimensions, prefix = ''): Fl
   const width = getLength(`${prefix}FlangeWidth`) || getLength('OverallWidth');
   return {
     webX: getLength('WebThickness') / 2,
+    webSlope: getSlope('WebSlope'),
     tipX: width / 2,
     topY: (getLength('OverallDepth') || getLength('Depth')) / 2,
     thickness:
@@ -110,10 +134,11 @@ function readFlange({ getLength, getSlope }: ProfileDimensions, prefix = ''): Fl
 
 /** From the web along the underside, and up the tip. */
 function listFlangeCorners(flange: Flange): Corner[] {
-  const { webX, tipX, topY, thickness, referenceX, slope } = flange;
+  const { webX, webSlope, tipX, topY, thickness, referenceX, slope } = flange;
   const getUndersideY = (x: number): number => topY - thickness + (x - referenceX) * slope;
+  const filletX = (webX + webSlope * getUndersideY(0)) / (1 - webSlope * slope);
   return [
-    { x: webX, y: getUndersideY(webX), radius: flange.filletRadius },
+    { x: filletX, y: getUndersideY(filletX), radius: flange.filletRadius },
     { x: tipX, y: getUndersideY(tipX), radius: flange.edgeRadius },
     { x: tipX, y: topY },
   ];
