@@ -12,6 +12,7 @@ import {
   subtract2,
 } from '#shared/domain/geometry';
 import type { Curve, Frame3, Point2 } from '#shared/domain/geometry';
+import { listCoordinatePoints } from './corrections/vectorEntities';
 import type { StepEntity } from './StepFile';
 
 /** Returns a curve in plan. Undefined unless `entity` is one line segment or one circular arc. */
@@ -38,7 +39,7 @@ function listDefiningPoints(curve: StepEntity): Point2[] {
       return points.length === 2 ? points : [];
     }
     case 'IfcIndexedPolyCurve':
-      return listIndexedPoints(curve);
+      return listCoordinatePoints(curve.findEntity('Points'));
     case 'IfcTrimmedCurve':
       return listTrimmedPoints(curve);
     default:
@@ -49,16 +50,6 @@ function listDefiningPoints(curve: StepEntity): Point2[] {
 export function readPoint(point: StepEntity | undefined): Point2 {
   const [x = 0, y = 0] = point?.listNumbers('Coordinates') ?? [];
   return { x, y };
-}
-
-function listIndexedPoints(curve: StepEntity): Point2[] {
-  const pointList = curve.findEntity('Points');
-  const coordinates = pointList?.listNumbers('CoordList') ?? [];
-  const stride = pointList?.getClassName() === 'IfcCartesianPointList3D' ? 3 : 2;
-  return Array.from({ length: coordinates.length / stride }, (_, index) => ({
-    x: coordinates[index * stride],
-    y: coordinates[index * stride + 1],
-  }));
 }
 
 function listTrimmedPoints(curve: StepEntity): Point2[] {

@@ -1,19 +1,9 @@
 import { IfcFixture } from '../IfcFixture';
-import { measureProduct } from './measureProduct';
-
-const DEPTH = 1000;
+import { measureProfile } from './measureProduct';
 
 /** The area between a right angle and its arc, which has 6 chords of 15°. */
 function getFilletArea(radius: number): number {
   return radius ** 2 * (1 - 3 * Math.sin(Math.PI / 12));
-}
-
-function measureProfile(text: string, file = new IfcFixture()) {
-  const direction = file.addEntity('IFCDIRECTION((0.,0.,1.))');
-  const solid = `IFCEXTRUDEDAREASOLID(${file.addEntity(text)},$,${direction},${DEPTH}.)`;
-  file.addProduct('IFCMEMBER', { items: [file.addEntity(solid)] });
-  const { volume, min, max } = measureProduct(file);
-  return { area: volume / (max[2] - min[2]), min: min.slice(0, 2), max: max.slice(0, 2) };
 }
 
 function addPosition(file: IfcFixture, location: string, direction: string): string {
@@ -97,4 +87,17 @@ test('a mirrored profile negates the x of its parent', () => {
   const profile = `IFCMIRROREDPROFILEDEF(.AREA.,$,${parent},*,$)`;
 
   expect(measureProfile(profile, file)).toMatchObject({ min: [-1100, 350], max: [-900, 650] });
+});
+
+test('a centre line profile is a band with mitred corners', () => {
+  const file = new IfcFixture({ unitFactor: 10 });
+  const centreLine = file.addPolyline([
+    [0, 0],
+    [500, 0],
+    [500, 300],
+  ]);
+
+  const section = measureProfile(`IFCCENTERLINEPROFILEDEF(.AREA.,$,${centreLine},2.)`, file);
+
+  expect(section).toEqual({ area: expect.closeTo(800 * 20, 0), min: [0, -10], max: [510, 300] });
 });

@@ -2,6 +2,7 @@ import { IFCOPENINGELEMENT, IFCPOLYGONALFACESET } from 'web-ifc';
 import { orientLoops } from '#shared/domain/geometry';
 import { listRepresentations } from '../representations';
 import type { StepEntity, StepFile } from '../StepFile';
+import { listCoordinatePoints } from './vectorEntities';
 
 /** web-ifc does not cut an opening whose faces point inwards, so they are corrected in its copy. */
 export function orientOpeningFaces(file: StepFile): void {
@@ -18,11 +19,7 @@ export function orientOpeningFaces(file: StepFile): void {
 
 function orientFaceSet(faceSet: StepEntity): void {
   const { api, modelId } = faceSet.file;
-  const coordinates = faceSet.findEntity('Coordinates')?.listNumbers('CoordList') ?? [];
-  const vertices = Array.from({ length: coordinates.length / 3 }, (_, index) => {
-    const [x, y, z] = coordinates.slice(3 * index, 3 * index + 3);
-    return { x, y, z };
-  });
+  const vertices = listCoordinatePoints(faceSet.findEntity('Coordinates'));
   const pointIndices = faceSet.listNumbers('PnIndex');
   const faces = faceSet.listEntities('Faces');
   const loops = faces.map(face =>

@@ -93,8 +93,8 @@ function splitLongestSpan({ degree, knots, points }: Spline): Spline {
   };
 }
 
-function writeSpline({ file: { api, modelId }, id }: StepEntity, { knots, points }: Spline): void {
-  const line = api.GetLine(modelId, id);
+function writeSpline({ file, id }: StepEntity, { knots, points }: Spline): void {
+  const line = file.api.GetLine(file.modelId, id);
   const distinctKnots = Array.from(new Set(knots));
   line.Knots = distinctKnots.map(knot => new IFC4.IfcParameterValue(knot));
   line.KnotMultiplicities = distinctKnots.map(
@@ -102,9 +102,9 @@ function writeSpline({ file: { api, modelId }, id }: StepEntity, { knots, points
   );
   line.ControlPointsList = points.map(([weight, ...values]) => {
     const point = createPoint(values.map(value => value / weight));
-    api.WriteLine(modelId, point);
+    file.writeLine(point);
     return new Handle(point.expressID);
   });
   line.WeightsData &&= points.map(([weight]) => new IFC4.IfcReal(weight));
-  api.WriteLine(modelId, line);
+  file.writeLine(line);
 }
