@@ -1,8 +1,8 @@
 import { IFCBUILDINGSTOREY } from 'web-ifc';
 import type { SourcePart, SourceProduct } from '#features/ifc/domain';
 import { roundLength } from '#shared/domain/geometry';
-import { countBodyItems } from './countBodyItems';
 import { FileUnits } from './FileUnits';
+import { isShapeIncomplete } from './isShapeIncomplete';
 import { PropertyReader } from './PropertyReader';
 import { readCurve } from './readCurve';
 import { readMaterialColours, readMaterialFields } from './readMaterials';
@@ -87,7 +87,7 @@ export function createProductReader(
       ),
       hasBody: parts.length > 0 || listRepresentations(product).some(isBodyRepresentation),
       parts,
-      isIncomplete: parts.length > 0 && parts.length < countBodyItems(product),
+      isIncomplete: isShapeIncomplete(product, parts),
     };
   };
 }

@@ -53,7 +53,7 @@ export interface SourceProduct {
   /** A product with a body and no `parts` could not be meshed. */
   readonly hasBody: boolean;
   readonly parts: readonly SourcePart[];
-  /** True if only some items of the body could be meshed. */
+  /** True if an item of the body could not be meshed, or has wrong faces. */
   readonly isIncomplete?: boolean;
   /** True if `parts` is empty because the product is too far from the building. */
   readonly isDistant?: boolean;
