@@ -24,7 +24,7 @@ describe('reading text that departs from ISO 10303-21', () => {
   });
 
   it('reads classes in lower case, and keeps the case of strings', () => {
-    const text = createNamedWall('Party wall').replace(/=IFC\w+/g, name => name.toLowerCase());
+    const text = createNamedWall('Party wall').replace(/IFC\w+\(/g, name => name.toLowerCase());
 
     expect(readSource(text).products).toMatchObject([{ name: 'Party wall', parts: [{}] }]);
   });

@@ -48,10 +48,11 @@ export function getOpeningRing(
   { host, centreLine, recess }: OpeningPlacement,
   projection = 0,
 ): Ring {
-  const offset = host.thickness / 2 + projection;
+  const offset = host.thickness / 2;
   const { leftOffset, rightOffset } = getCutStrip(
     { leftOffset: offset, rightOffset: -offset },
-    recess && { ...recess, depth: recess.depth + projection },
+    recess,
+    projection,
   );
   return tessellateCurve(offsetCurve(centreLine, rightOffset)).concat(
     tessellateCurve(offsetCurve(centreLine, leftOffset)).reverse(),

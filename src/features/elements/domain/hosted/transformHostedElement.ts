@@ -20,6 +20,7 @@ import {
 } from '#shared/domain/geometry';
 import { getWallLayout } from '../wall/getWallLayout';
 import { getOpeningPlacement } from './getOpeningPlacement';
+import { mirrorShape } from './openingShape';
 import { OPPOSITE_SIDES } from './recess';
 
 export function transformHostedElement(
@@ -74,6 +75,8 @@ function transformWithoutHost(
   const isReversed = dot2(tangent, subtract2(centreLine.end, centreLine.start)) < 0;
   if (draft.category !== 'opening') {
     draft.isHandFlipped = draft.isHandFlipped !== isReversed;
+  } else if (isReversed && Array.isArray(draft.shape)) {
+    draft.shape = mirrorShape(draft.shape);
   }
   if (isReversed !== isReflection(plan)) {
     flipSide(draft);

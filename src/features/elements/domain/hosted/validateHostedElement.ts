@@ -1,6 +1,6 @@
-import { canElementsCoexist, getElement, getLevelElevation } from '#features/model/domain';
-import type { HostedElement, Id, ModelReader, Recess } from '#features/model/domain';
-import { findArc, FULL_TURN, POINT_TOLERANCE_MM } from '#shared/domain/geometry';
+import { canElementsCoexist, getElement } from '#features/model/domain';
+import type { HostedElement, Id, ModelReader, Recess, Wall } from '#features/model/domain';
+import { findArc, FULL_TURN, POINT_TOLERANCE_MM, type Bounds2 } from '#shared/domain/geometry';
 import { createElementError } from '../elementErrors';
 import { getFaceBounds } from '../roof/RoofFace';
 import { validateMinimumSize } from '../sizeRules';
@@ -11,16 +11,23 @@ import { listProfileBasePlanes, listProfileTopFaces } from '../wall/profile/prof
 import { createWallError } from '../wall/wallErrors';
 import { getHostLayout } from './getOpeningPlacement';
 import { listHostedElements } from './listHostedElements';
+import { findOpeningShape, getElevationBounds, getElevationRing } from './openingShape';
 import { findRecess } from './recess';
 
 const MINIMUM_RECESS_SIZE_MM = 1;
 const MINIMUM_OPENING_SIZE_MM = 10;
 const MINIMUM_FILLING_SIZE_MM = 200;
 
+/** The top of the wall is measured this far to each side of a corner of a shaped opening. */
+const CORNER_MARGIN_MM = 0.5;
+
 /** A flat door or window cannot fill a larger part of an arc wall. */
 const MAXIMUM_FILLING_SWEEP_ANGLE = FULL_TURN / 4;
 
 export function validateHostedElement(element: HostedElement, model: ModelReader): void {
+  if (findOpeningShape(element, model) && getHostLayout(element, model).curve.bulge) {
+    throw createWallError('shapedOpeningInArc', `host "${element.hostWallId}" is an arc`);
+  }
   const recess = findRecess(element);
   if (recess) {
     validateRecess(element, recess, model);
@@ -54,18 +61,23 @@ function validateRecess(element: HostedElement, { depth }: Recess, model: ModelR
 function validateFit(element: HostedElement, model: ModelReader): void {
   const { offsetAlong, width, height, sillHeight } = element;
   const host = getHostLayout(element, model);
-  const sillElevation = getLevelElevation(model, element.levelId) + sillHeight;
+  const { minY: sillElevation, maxY: headElevation } = getElevationBounds(element, model);
   const arc = element.category === 'opening' ? undefined : findArc(host.curve);
   // A recess may run out through a sloped top, and through a corner beyond the base line's end.
   const isRecess = findRecess(element) !== undefined;
   const endMargin = isRecess ? host.thickness : 0;
-  const topElevation = isRecess ? host.topElevation : getLowestTop(element, host, model);
+  const wall = getElement(model, 'wall', element.hostWallId);
+  const slopeClearances = listFitBounds(element, model).flatMap(bounds => [
+    isRecess ? Infinity : getAttachmentClearance(wall, host, bounds, model),
+    // A plain opening may cross the profile.
+    element.category === 'opening' ? Infinity : getProfileClearance(wall, host, bounds),
+  ]);
   const clearance = Math.min(
     endMargin + offsetAlong - width / 2,
     endMargin + host.length - offsetAlong - width / 2,
     sillElevation - host.baseElevation,
-    topElevation - sillElevation - height,
-    getProfileClearance(element, host, sillElevation, model),
+    host.topElevation - headElevation,
+    ...slopeClearances,
     arc ? arc.radius * MAXIMUM_FILLING_SWEEP_ANGLE - width : Infinity,
   );
   if (clearance < -POINT_TOLERANCE_MM) {
@@ -77,36 +89,43 @@ function validateFit(element: HostedElement, model: ModelReader): void {
   }
 }
 
-/** Returns the vertical distance of a door or window from the profile. A plain opening may cross it. */
-function getProfileClearance(
-  element: HostedElement,
-  host: WallLayout,
-  sillElevation: number,
-  model: ModelReader,
-): number {
-  const { hostWallId, offsetAlong, width, height } = element;
-  const wall = getElement(model, 'wall', hostWallId);
-  if (!wall.profile || element.category === 'opening') {
+/** Returns the parts of the elevation that must be inside the wall: a gable may cut the corners around a shape. */
+function listFitBounds(element: HostedElement, model: ModelReader): Bounds2[] {
+  if (!findOpeningShape(element, model)) {
+    return [getElevationBounds(element, model)];
+  }
+  return getElevationRing(element, model).map(({ x, y }) => ({
+    minX: x - CORNER_MARGIN_MM,
+    maxX: x + CORNER_MARGIN_MM,
+    minY: y,
+    maxY: y,
+  }));
+}
+
+/** Returns the vertical distance of `bounds`, in elevation, from the top and the base of the profile. */
+function getProfileClearance(wall: Wall, host: WallLayout, bounds: Bounds2): number {
+  if (!wall.profile) {
     return Infinity;
   }
-  const [start, end] = [offsetAlong - width / 2, offsetAlong + width / 2];
-  const region = getWallBand(host, start, end);
+  const { minX, maxX, minY, maxY } = bounds;
+  const region = getWallBand(host, minX, maxX);
   const baseFaces = listProfileBasePlanes(wall, host).map(plane => ({ region, plane }));
   return Math.min(
-    sillElevation - getFaceBounds(baseFaces).maxZ,
-    getFaceBounds(listProfileTopFaces(wall, host, start, end)).minZ - sillElevation - height,
+    minY - getFaceBounds(baseFaces).maxZ,
+    getFaceBounds(listProfileTopFaces(wall, host, minX, maxX)).minZ - maxY,
   );
 }
 
-/** Returns the lowest elevation of the wall's top over the opening. */
-function getLowestTop(element: HostedElement, host: WallLayout, model: ModelReader): number {
-  const { hostWallId, offsetAlong, width } = element;
-  const wall = getElement(model, 'wall', hostWallId);
-  if (!isTopAttached(wall)) {
-    return host.topElevation;
-  }
-  const band = getWallBand(host, offsetAlong - width / 2, offsetAlong + width / 2);
-  return Math.min(host.topElevation, getFaceBounds(getWallTop(wall, host, model, band)).minZ);
+/** Returns the vertical distance of `bounds`, in elevation, from the roofs or floors above. */
+function getAttachmentClearance(
+  wall: Wall,
+  host: WallLayout,
+  { minX, maxX, maxY }: Bounds2,
+  model: ModelReader,
+): number {
+  return isTopAttached(wall)
+    ? getFaceBounds(getWallTop(wall, host, model, getWallBand(host, minX, maxX))).minZ - maxY
+    : Infinity;
 }
 
 /** Returns the first two openings of the wall that overlap. Openings may touch. */

@@ -11,6 +11,7 @@ import { HOSTED_PARAMETERS } from '../hosted/hostedParameters';
 import { listHostedElements } from '../hosted/listHostedElements';
 import { COMMENTS_PARAMETER } from '../parameters';
 import { RECESS_PARAMETERS } from './recessParameters';
+import { SHAPE_PARAMETER } from './shapeParameter';
 
 /** Tells whether the plan cuts a door or window within the width of `opening`. */
 function hasCutFilling(opening: Opening, { model, cutElevation }: PlanSymbolContext): boolean {
@@ -49,7 +50,7 @@ function buildOpeningSymbol(opening: Opening, context: PlanSymbolContext): Primi
 export const openingDefinition: ElementDefinition<Opening> = {
   ...HOSTED_BEHAVIOUR,
   labelKey: 'elements:categories.opening',
-  parameters: [...HOSTED_PARAMETERS, ...RECESS_PARAMETERS, COMMENTS_PARAMETER],
+  parameters: [...HOSTED_PARAMETERS, SHAPE_PARAMETER, ...RECESS_PARAMETERS, COMMENTS_PARAMETER],
   getHandles: getHostedHandles,
   buildPlanSymbol: buildOpeningSymbol,
 };

@@ -1,5 +1,7 @@
 export { subtractPrisms, type Prism } from './cells';
 export * from './createWallDraft';
+export * from './geometry/extrudeAcrossWall';
+export { getSpandrelSolids } from './geometry/getWallSolids';
 export * from './geometry/findUnmergedWallSolids';
 export * from './geometry/getWallFootprint';
 export * from './getWallLayout';

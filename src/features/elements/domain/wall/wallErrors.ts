@@ -3,6 +3,7 @@ import { createRuleErrorFactory } from '#shared/domain/errors';
 export const createWallError = createRuleErrorFactory<
   | 'arcRadiusTooSmall'
   | 'recessDepthOutOfRange'
+  | 'shapedOpeningInArc'
   | 'splitAtOpening'
   | 'wallAlreadyPlaced'
   | 'wallHidden'

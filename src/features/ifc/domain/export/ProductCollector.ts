@@ -13,7 +13,7 @@ import { ignoreRuleError, RuleError } from '#shared/domain/errors';
 import { runInBatches, type Job } from '#shared/domain/job';
 import { addQuantities, omitBaseQuantities } from './baseQuantities';
 import { classifyElement } from './classifyElement';
-import { convertPrisms, type ProductShape } from './convertBody';
+import type { ProductShape } from './convertBody';
 import { describeCurtainWall } from './describeCurtainWall';
 import { describeImportedEntity, listRemainingOpenings } from './describeImportedEntity';
 import { describeShape } from './describeShape';
@@ -124,7 +124,7 @@ export class ProductCollector {
     const { shape, openings } = describeWall(model, wall);
     return [
       this.createProduct(model, wall, shape),
-      ...openings.map(({ prisms, ...opening }) => {
+      ...openings.map(({ body, ...opening }) => {
         const source = wall.ifc?.openings?.find(({ guid }) => guid === opening.globalId);
         const imported = source && describeImportedEntity(model, source);
         return {
@@ -133,7 +133,7 @@ export class ProductCollector {
           ifcClass: 'IfcOpeningElement',
           storeyKey: wall.levelId,
           voidedKey: wall.id,
-          bodyIndex: this.addBody(convertPrisms(prisms, opening.placement)),
+          bodyIndex: this.addBody(body),
           attributes: imported?.attributes,
           propertySets: omitBaseQuantities(imported?.propertySets ?? []),
         };

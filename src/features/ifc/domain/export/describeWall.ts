@@ -1,7 +1,6 @@
 import {
   getElementGeometry,
-  getOpeningPlacement,
-  getOpeningRing,
+  getSpandrelSolids,
   getWallLayout,
   getWallPrisms,
   listHostedElements,
@@ -18,55 +17,13 @@ import {
   getRegionArea,
   getTotalArea,
   intersectRegions,
-  POINT_TOLERANCE_MM,
   roundLength,
 } from '#shared/domain/geometry';
-import type { Frame3 } from '#shared/domain/geometry';
 import { convertPrisms, convertSolids, type ProductShape } from './convertBody';
-import { createPlacement, getPlacement } from './getPlacement';
-import type { ExportedProduct } from './IfcExportData';
+import { describeOpening, getBoundingPrism, type WallOpening } from './describeOpening';
+import { createPlacement } from './getPlacement';
 
-export interface WallOpening extends Pick<ExportedProduct, 'key' | 'globalId' | 'fillingKeys'> {
-  readonly predefinedType: 'OPENING' | 'RECESS';
-  readonly placement: Frame3;
-  readonly prisms: readonly Prism[];
-}
-
-/** An opening extends beyond both faces, so that a reader's subtraction leaves no skin. */
-const OPENING_PROJECTION_MM = 10;
 const RELATIVE_VOLUME_TOLERANCE = 2e-4;
-
-/** Rounding can leave a skin of 0.001 mm under a door, at which IfcOpenShell's subtraction fails. */
-function getSkinProjection(skinThickness: number): number {
-  return skinThickness > 0 && skinThickness < POINT_TOLERANCE_MM ? OPENING_PROJECTION_MM : 0;
-}
-
-function listHostedOpenings(model: ModelReader, wall: Wall): WallOpening[] {
-  const records = listHostedElements(model, wall.id)
-    .filter(record => isElementInScope(model, record))
-    .flatMap(record => [record, ...listRevealRecesses(record, model)]);
-  return records.map(record => {
-    const opening = getOpeningPlacement(record, model);
-    const { host, sillElevation, headElevation } = opening;
-    const minZ = sillElevation - getSkinProjection(sillElevation - host.baseElevation);
-    const maxZ = headElevation + getSkinProjection(host.topElevation - headElevation);
-    const region = [getOpeningRing(opening, OPENING_PROJECTION_MM)];
-    const identity =
-      record.category === 'opening'
-        ? { key: record.id, globalId: record.ifc?.guid ?? undefined }
-        : {
-            key: `${record.id}/opening`,
-            fillingKeys: [record.id],
-            globalId: record.ifc?.guid ? record.ifc.openingGuid : undefined,
-          };
-    return {
-      ...identity,
-      predefinedType: opening.recess ? 'RECESS' : 'OPENING',
-      placement: getPlacement(model, record),
-      prisms: [{ region, minZ, maxZ }],
-    };
-  });
-}
 
 /** Returns the volume that `voids`, which may overlap each other, remove from `prism`. */
 function getRemovedVolume(prism: Prism, voids: readonly Prism[]): number {
@@ -99,14 +56,19 @@ export function describeWall(
     getDirection2(...wall.baseLine),
   );
   const { body, voids } = getWallPrisms(model, wall.id);
-  const openings = listHostedOpenings(model, wall).concat(
-    voids.map(({ curtainWallId, prisms }) => ({
-      key: `${wall.id}/${curtainWallId}`,
-      predefinedType: 'OPENING',
-      placement,
-      prisms,
-    })),
-  );
+  const hostedRecords = listHostedElements(model, wall.id)
+    .filter(record => isElementInScope(model, record))
+    .flatMap(record => [record, ...listRevealRecesses(record, model)]);
+  const openings = hostedRecords
+    .map(record => describeOpening(model, record))
+    .concat(
+      voids.map(({ curtainWallId, prisms }) => ({
+        key: `${wall.id}/${curtainWallId}`,
+        predefinedType: 'OPENING',
+        placement,
+        body: convertPrisms(prisms, placement),
+      })),
+    );
   const prisms = body
     .filter(prism => prism.minZ < bounds.maxZ)
     .map(prism => ({ ...prism, maxZ: Math.min(prism.maxZ, bounds.maxZ) }));
@@ -114,8 +76,12 @@ export function describeWall(
     prisms,
     ({ region, minZ, maxZ }) => getRegionArea(region) * (maxZ - minZ),
   );
-  const openingPrisms = openings.flatMap(opening => opening.prisms);
-  const openingVolume = sumBy(prisms, prism => getRemovedVolume(prism, openingPrisms));
+  const openingPrisms = hostedRecords
+    .map(record => getBoundingPrism(model, record))
+    .concat(voids.flatMap(curtainWallVoid => curtainWallVoid.prisms));
+  const openingVolume =
+    sumBy(prisms, prism => getRemovedVolume(prism, openingPrisms)) -
+    sumSolidVolumes(getSpandrelSolids(model, wall.id));
   const netVolume = sumSolidVolumes(solids);
   const grossVolume = netVolume + openingVolume;
   const isSwept = Math.abs(sweptVolume - grossVolume) <= netVolume * RELATIVE_VOLUME_TOLERANCE;

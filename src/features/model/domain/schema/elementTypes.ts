@@ -8,6 +8,7 @@ import {
   lengthSchema,
   parametersSchema,
   parameterValueSchema,
+  unitShapeSchema,
 } from './values';
 
 /** In descending join priority. */
@@ -70,7 +71,14 @@ export const componentFamilySchema = z.object({
    */
   instances: z.array(meshInstanceSchema.extend({ slot: z.string().optional() })).optional(),
   /** Of an imported door or window: the wall that `instances` fit, and their bounds. */
-  hostFit: z.object({ wallThickness: lengthSchema, bounds: bounds3Schema }).optional(),
+  hostFit: z
+    .object({
+      wallThickness: lengthSchema,
+      bounds: bounds3Schema,
+      /** Of the rough opening, with x from the hinge jamb. Absent for a rectangle. */
+      shape: unitShapeSchema.optional(),
+    })
+    .optional(),
   /** The class that the components of an imported family are exported as, such as `IfcFurniture`. */
   ifcClassName: z.string().optional(),
   /** The product or type that a component family was imported from. */

@@ -29,6 +29,10 @@ export const dateTimeSchema = z.iso.datetime();
 
 export const point2Schema = z.object({ x: lengthSchema, y: lengthSchema });
 export const point3Schema = point2Schema.extend({ z: lengthSchema });
+/** A counterclockwise ring that touches each side of the unit square. */
+export const unitShapeSchema = z
+  .array(z.object({ x: z.number().min(0).max(1), y: z.number().min(0).max(1) }))
+  .min(3);
 export const lineSchema = z.tuple([point2Schema, point2Schema]);
 
 /** See `Curve`. */

@@ -10,6 +10,7 @@ import {
 } from '#shared/domain/geometry';
 import { getBaseLineCurve } from '../../baseLine';
 import { listHostedElements } from '../../hosted/listHostedElements';
+import { findOpeningShape } from '../../hosted/openingShape';
 import { findRecess } from '../../hosted/recess';
 import { shiftProfile } from '../profile/profileEdits';
 import { createWallError } from '../wallErrors';
@@ -42,14 +43,14 @@ function convertDistanceAlong(distanceAlong: number, previousCurve: Curve, curve
     : distanceAlong + getCurveLength(curve) - getCurveLength(previousCurve);
 }
 
-/** Throws a `RuleError` unless `opening` is a recess. */
+/** Throws a `RuleError` unless `opening` is a rectangular recess. */
 function splitOpening(
   opening: HostedElement,
   splitDistance: number,
   secondWallId: Id,
   transaction: Transaction,
 ): void {
-  if (!findRecess(opening)) {
+  if (!findRecess(opening) || findOpeningShape(opening, transaction.model)) {
     throw createWallError(
       'splitAtOpening',
       `split at ${splitDistance} crosses opening "${opening.id}"`,

@@ -3,7 +3,7 @@ import type { Id, ModelReader, Wall } from '#features/model/domain';
 import type { Alteration } from '../../ElementDefinition';
 import { subtractCell, type Cell } from '../cells';
 import { getWallShape } from '../joins';
-import { buildPartSolids, findTopCutter, listPartInputs } from './getWallSolids';
+import { buildPartSolids, findTopCutter, getSpandrelSolids, listPartInputs } from './getWallSolids';
 import { listEmbeddedCells } from './listEmbeddedCells';
 import { listOpeningCells } from './listOpeningCells';
 
@@ -16,12 +16,13 @@ function subtractCells(cells: readonly Cell[], voids: readonly Cell[]): readonly
 function buildAlteration(model: ModelReader, key: string): Alteration | undefined {
   const [wallId, phaseId] = key.split(KEY_SEPARATOR);
   const shape = getWallShape(model, wallId);
-  const [oldVoids, newVoids] = (['start', undefined] as const)
-    .map(stage => model.selectScope({ ...model.scope, phaseId, stage }))
-    .map(reader => [
-      ...listOpeningCells(reader, shape, shape.bounds),
-      ...listEmbeddedCells(reader, shape, shape.bounds),
-    ]);
+  const [oldModel, newModel] = (['start', undefined] as const).map(stage =>
+    model.selectScope({ ...model.scope, phaseId, stage }),
+  );
+  const [oldVoids, newVoids] = [oldModel, newModel].map(reader => [
+    ...listOpeningCells(reader, shape, shape.bounds),
+    ...listEmbeddedCells(reader, shape, shape.bounds),
+  ]);
   if (isEqual(oldVoids, newVoids)) {
     return undefined;
   }
@@ -35,7 +36,9 @@ function buildAlteration(model: ModelReader, key: string): Alteration | undefine
       buildPartSolids(shape, { layerIndex, cells: selectCells(cells), voids }, cutTops),
     );
   return {
-    retained: buildSolids(cells => subtractCells(cells, oldVoids), newVoids),
+    retained: buildSolids(cells => subtractCells(cells, oldVoids), newVoids).concat(
+      getSpandrelSolids(newModel, wallId),
+    ),
     added: buildSolids(cells => subtractCells(cells, subtractCells(cells, oldVoids)), newVoids),
     removed: buildSolids(cells => subtractCells(cells, subtractCells(cells, newVoids)), oldVoids),
   };

@@ -19,6 +19,7 @@ import { listProfileBasePlanes, listProfileTopFaces } from '../profile/profileFa
 import { getJoinedLayers } from './getJoinedLayers';
 import { listEmbeddedCells } from './listEmbeddedCells';
 import { listOpeningCells } from './listOpeningCells';
+import { listSpandrels } from './listSpandrels';
 import { removeOverlaps } from './removeOverlaps';
 
 type TopCutter = (solids: readonly Solid[]) => Solid[];
@@ -82,9 +83,32 @@ function isSameInput(a: PartInput, b: PartInput): boolean {
 }
 
 export function buildPartSolids(
-  { layout, path }: WallShape,
+  shape: WallShape,
   { layerIndex, cells, voids }: PartInput,
   cutTops: TopCutter | undefined,
+): ElementSolid[] {
+  const solids = buildCellSolids(voids.reduce(subtractCell, cells), (start, end) =>
+    shape.path.isCurvedEdge(start, end),
+  );
+  return createLayerSolids(shape, layerIndex, cutTops?.(solids) ?? solids);
+}
+
+function buildSpandrelSolids(model: ModelReader, wallId: Id): ElementSolid[] {
+  const shape = getWallShape(model, wallId);
+  return listSpandrels(model, wallId).flatMap(({ layerIndex, solid }) =>
+    createLayerSolids(shape, layerIndex, findTopCutter(model, shape)?.([solid]) ?? [solid]),
+  );
+}
+
+/** Cached. The wall between its shaped openings and their bounding rectangles. */
+export function getSpandrelSolids(model: ModelReader, wallId: Id): ElementSolid[] {
+  return model.derive(buildSpandrelSolids, wallId);
+}
+
+function createLayerSolids(
+  { layout, path }: WallShape,
+  layerIndex: number,
+  solids: readonly Solid[],
 ): ElementSolid[] {
   const { materialId, thickness, leftOffset, function: layerFunction } = layout.layers[layerIndex];
   const centreOffset = leftOffset - thickness / 2;
@@ -93,10 +117,7 @@ export function buildPartSolids(
     end: path.getPoint(layout.length, centreOffset),
     bulge: layout.curve.bulge,
   };
-  const solids = buildCellSolids(voids.reduce(subtractCell, cells), (start, end) =>
-    path.isCurvedEdge(start, end),
-  );
-  return (cutTops?.(solids) ?? solids).map(solid => ({
+  return solids.map(solid => ({
     solid,
     materialId,
     layer: { thickness, function: layerFunction, centreLine },
@@ -123,8 +144,9 @@ function createWallCutter(model: ModelReader, wallId: Id): TopCutter {
 
 /** Cached. The solids of the wall's layers, joined and with every opening cut. */
 export function getWallSolids(model: ModelReader, wallId: Id): ElementSolid[] {
-  return getWallShape(model, wallId).layout.layers.flatMap((_layer, index) => {
+  const layerSolids = getWallShape(model, wallId).layout.layers.flatMap((_layer, index) => {
     layerDerivations[index] ??= createLayerDerivation(index);
     return model.derive(layerDerivations[index], wallId).parts.flatMap(part => part.solids);
   });
+  return layerSolids.concat(getSpandrelSolids(model, wallId));
 }

@@ -26,20 +26,33 @@ export interface Candidate {
 }
 
 /** A candidate is tested in every round, mostly with the cached geometry of the round before. */
-export function createShapeTest(elementId: Id, shape: SourceShape): Candidate['isMatch'] {
+export function createShapeTest(
+  elementId: Id,
+  shape: SourceShape,
+  isCurved?: boolean,
+): Candidate['isMatch'] {
   const hasSourceShape = memoizeOne(({ solids }: ElementGeometry) =>
     isSameShape(
       solids.map(({ solid }) => solid),
       shape.solids,
+      isCurved,
     ),
   );
   return model => hasSourceShape(getGeometryOrEmpty(model, elementId));
 }
 
 /** Saves merging the cells of a wall, since `isSameShape` ignores the faces between solids. */
-export function createWallShapeTest(wallId: Id, shape: SourceShape): Candidate['isMatch'] {
-  const testGeometry = createShapeTest(wallId, shape);
-  const hasSourceShape = memoizeOne((solids: Solid[]) => isSameShape(solids, shape.solids));
+export function createWallShapeTest(
+  wallId: Id,
+  shape: SourceShape,
+  hasShapedOpening: boolean,
+): Candidate['isMatch'] {
+  // A shaped opening has the facets of its source, so they are compared one by one.
+  const isCurved = hasShapedOpening ? false : undefined;
+  const testGeometry = createShapeTest(wallId, shape, isCurved);
+  const hasSourceShape = memoizeOne((solids: Solid[]) =>
+    isSameShape(solids, shape.solids, isCurved),
+  );
   return model => {
     const wallModel = selectElementScope(model, model.getRecord('elements', wallId));
     try {

@@ -7,7 +7,7 @@ import {
 import type { ImportedFillingFamily, PlacedMesh } from '#features/elements/domain';
 import type { Id } from '#features/model/domain';
 import { findMaximumBy } from '#shared/domain/collections';
-import { WORLD_FRAME } from '#shared/domain/geometry';
+import { WORLD_FRAME, type Ring } from '#shared/domain/geometry';
 import { createUniqueName } from '#shared/domain/naming';
 import type { ImportLibrary } from '../ImportLibrary';
 import { isSameShape } from './isSameShape';
@@ -22,6 +22,8 @@ interface SourceFilling {
   readonly size: Record<'width' | 'height' | 'wallThickness', number>;
   readonly sillHeight: number;
   readonly meshes: readonly PlacedMesh[];
+  /** Of the opening, in the unit square. Absent for a rectangle. */
+  readonly shape?: Ring;
 }
 
 interface FamilyEntry {
@@ -40,9 +42,17 @@ export class FillingFamilies {
   ) {}
 
   addType(filling: SourceFilling): Id {
-    const { category, name, builderName, size, meshes } = filling;
+    const { category, name, builderName, size, meshes, shape } = filling;
     const materialIds = meshes.map(mesh => mesh.materialId).sort();
-    const key = JSON.stringify([category, name, builderName, size.width, size.height, materialIds]);
+    const key = JSON.stringify([
+      category,
+      name,
+      builderName,
+      size.width,
+      size.height,
+      materialIds,
+      shape?.length,
+    ]);
     const entries = (this.entriesByKey[key] ??= []);
     let entry =
       entries.find(({ source }) => hasSameInstances(source, filling)) ??
@@ -55,7 +65,7 @@ export class FillingFamilies {
   }
 
   private addFamily(source: SourceFilling): FamilyEntry {
-    const { category, name, builderName, size, sillHeight, meshes } = source;
+    const { category, name, builderName, size, sillHeight, meshes, shape } = source;
     const lengths = {
       width: size.width,
       height: size.height,
@@ -80,7 +90,11 @@ export class FillingFamilies {
           slot => materialIdsBySlot[slot] === mesh.materialId,
         ),
       })),
-      hostFit: { wallThickness: size.wallThickness, bounds: calculatePlacedBounds(meshes) },
+      hostFit: {
+        wallThickness: size.wallThickness,
+        bounds: calculatePlacedBounds(meshes),
+        ...(shape && { shape: [...shape] }),
+      },
     };
     this.library.families.push(family);
     const type = createFamilyType({ id: 'draft', name, family, materialIdsBySlot });

@@ -11,10 +11,10 @@ export function attachReveals(
   elements: readonly HostedElement[],
   wallThickness: number,
 ): HostedElement[] {
-  const detachedRecesses = new Set(elements.filter(isRecess));
+  const detachedRecesses = new Set(elements.filter(isRectangularRecess));
   const otherElements = elements.flatMap((element): HostedElement | [] => {
     if (element.category === 'opening') {
-      return element.recess ? [] : element;
+      return isRectangularRecess(element) ? [] : element;
     }
     const recesses = Array.from(detachedRecesses).filter(recess => isRevealOf(recess, element));
     recesses.forEach(recess => detachedRecesses.delete(recess));
@@ -24,8 +24,8 @@ export function attachReveals(
   return [...otherElements, ...detachedRecesses];
 }
 
-function isRecess(element: HostedElement): element is RecessOpening {
-  return element.category === 'opening' && element.recess !== undefined;
+function isRectangularRecess(element: HostedElement): element is RecessOpening {
+  return element.category === 'opening' && element.recess !== undefined && !element.shape;
 }
 
 /** A reveal touches its opening and ends near it, but may reach down as a radiator niche does. */

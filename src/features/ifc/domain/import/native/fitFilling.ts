@@ -1,3 +1,4 @@
+import { mirrorShape } from '#features/elements/domain';
 import type { Door, Id } from '#features/model/domain';
 import {
   addZ,
@@ -21,6 +22,7 @@ import type { SourceProduct } from '../SourceModel';
 import { roundMeasuredSize } from './addLayeredType';
 import { addParametricFillingType } from './addParametricFillingType';
 import type { MeasuredWall } from './measureWall';
+import type { WallVoid } from './wallVoids';
 
 type Flips = Pick<Door, 'isHandFlipped' | 'isFacingFlipped'>;
 
@@ -33,11 +35,11 @@ interface FillingFields extends Flips {
 /** The plan symbol of a door, by its count of hinged leaves. */
 const SYMBOL_BUILDER_NAMES = [null, 'singleDoor', 'doubleDoor'];
 
-/** Returns the fields of a hosted element with the shape of `product`. `opening` is in elevation. */
+/** Returns the fields of a hosted element with the shape of `product`. */
 export function fitFilling(
   product: SourceProduct,
   { centreLine, thickness, shape }: MeasuredWall,
-  opening: Bounds2,
+  { outline: opening, shape: openingShape }: WallVoid,
   context: ImportContext,
 ): FillingFields | undefined {
   const category = context.index.getCategory(product);
@@ -45,7 +47,8 @@ export function fitFilling(
     return undefined;
   }
   const fields = { category, mark: getMark(product), ...getFlips(product, centreLine, opening) };
-  const parametricTypeId = addParametricFillingType(product, centreLine, opening, context);
+  const parametricTypeId =
+    !openingShape && addParametricFillingType(product, centreLine, opening, context);
   if (parametricTypeId) {
     return { ...fields, typeId: parametricTypeId };
   }
@@ -67,6 +70,7 @@ export function fitFilling(
     size: { width, height, wallThickness: roundMeasuredSize(thickness) },
     sillHeight: roundMeasuredSize(opening.minY - shape.bounds.minZ),
     meshes,
+    shape: openingShape && fields.isHandFlipped ? mirrorShape(openingShape) : openingShape,
   });
   return { ...fields, typeId };
 }

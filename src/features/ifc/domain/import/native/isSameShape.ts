@@ -39,10 +39,13 @@ interface FaceMeasure {
 /**
  * Compares the outer surfaces of two shapes, however they are divided into solids and faces: in
  * each plane, their faces must have the same area and centroid. Faces between two solids cancel.
- * If `rebuilt` has curved surfaces, those are compared by bounds and volume.
+ * If `isCurved`, curved surfaces are compared by bounds and volume.
  */
-export function isSameShape(rebuilt: readonly Solid[], source: readonly Solid[]): boolean {
-  const isCurved = hasCurvedFace(rebuilt);
+export function isSameShape(
+  rebuilt: readonly Solid[],
+  source: readonly Solid[],
+  isCurved = hasCurvedFace(rebuilt),
+): boolean {
   const tolerance = isCurved ? CURVED_SHAPE_TOLERANCE_MM : SHAPE_TOLERANCE_MM;
   if (!hasSameBounds(rebuilt, source, tolerance)) {
     return false;

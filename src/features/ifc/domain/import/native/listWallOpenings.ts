@@ -5,7 +5,6 @@ import type { ImportContext } from '../ImportContext';
 import type { SourceProduct } from '../SourceModel';
 import { fitFilling } from './fitFilling';
 import { measureElevation, type MeasuredWall } from './measureWall';
-import { listPartVertices } from './sourceShape';
 import { WallElevation } from './WallElevation';
 import { hasConflict, measureDeclaredVoid, type WallVoid } from './wallVoids';
 
@@ -34,8 +33,7 @@ export function listWallOpenings(
   const getElevation = (): WallElevation => (elevation ??= new WallElevation(wall));
   const openings: WallOpening[] = [];
   for (const opening of index.listHosted(product)) {
-    const vertices = opening.parts.flatMap(listPartVertices);
-    const wallVoid = measureDeclaredVoid(vertices, wall, wallOutline, getElevation);
+    const wallVoid = measureDeclaredVoid(opening, wall, wallOutline, getElevation);
     if (!wallVoid || openings.some(other => hasConflict(other, wallVoid))) {
       continue;
     }
@@ -43,16 +41,21 @@ export function listWallOpenings(
     const placement = getPlacement(outline, host, context);
     const [filling, ...otherFillings] = recess ? [] : index.listHosted(opening);
     const fields =
-      filling && otherFillings.length === 0 && fitFilling(filling, wall, outline, context);
+      filling && otherFillings.length === 0 && fitFilling(filling, wall, wallVoid, context);
     openings.push(
       fields
-        ? { outline, filling, element: { ...context.createBase(filling), ...placement, ...fields } }
+        ? {
+            ...wallVoid,
+            filling,
+            element: { ...context.createBase(filling), ...placement, ...fields },
+          }
         : {
             ...wallVoid,
             element: {
               ...context.createBase(opening),
               ...placement,
               ...(recess && { recess }),
+              ...(wallVoid.shape && { shape: [...wallVoid.shape] }),
               category: 'opening',
             },
           },

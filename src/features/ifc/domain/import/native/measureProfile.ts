@@ -22,7 +22,7 @@ interface PlanarFace extends WallFace {
 
 /**
  * Returns the top and base of the body, with x along the measured centre line and z as the
- * elevation. Undefined if no profile gives all its slopes, as with a round opening.
+ * elevation. Undefined if no profile gives all its slopes, as with a round hole that no opening element describes.
  */
 export function measureProfile(wall: MeasuredWall): WallProfile | undefined {
   const faces = listWallFaces(wall)

@@ -23,6 +23,7 @@ import { hasSlopedFace, listAttachments, UNATTACHED, type WallTop } from './list
 import { createInferredOpening, listWallOpenings } from './listWallOpenings';
 import { listInferredShapePaths, listWallPaths, type WallPath } from './listWallPaths';
 import { measureProfile, placeProfile } from './measureProfile';
+import { omitSlopesWithin } from './measureVoidShape';
 import { measureWall, type MeasuredWall } from './measureWall';
 import { inferVoids, type WallVoid } from './wallVoids';
 
@@ -88,10 +89,15 @@ function proposeWall(
     ];
   }
 
-  const getDetails = memoizeOne(() => inferDetails(measuredWall, openings));
+  const shapedOutlines = openings.flatMap(opening => (opening.shape ? opening.outline : []));
+  const hasShapedOpening = shapedOutlines.length > 0;
+  const plainWall = hasShapedOpening
+    ? omitSlopesWithin(measuredWall, shapedOutlines)
+    : measuredWall;
+  const getDetails = memoizeOne(() => inferDetails(plainWall, openings));
 
   function* generateVariants(): Generator<Element[]> {
-    const attachments = listAttachments(shape, model);
+    const attachments = listAttachments(plainWall.shape, model);
     for (const path of paths) {
       for (const attachment of attachments) {
         // A floor can cause a void, but a roof cannot.
@@ -131,7 +137,7 @@ function proposeWall(
   return {
     products: [product, ...openings.flatMap(({ filling }) => filling ?? [])],
     variants: generateVariants(),
-    isMatch: createWallShapeTest(fields.id, shape),
+    isMatch: createWallShapeTest(fields.id, shape, hasShapedOpening),
   };
 }
 

@@ -1,5 +1,6 @@
 import type { Recess, WallProfile } from '#features/model/domain';
 import {
+  calculateBounds2,
   calculateBounds3,
   clamp,
   getBoundsArea,
@@ -8,33 +9,39 @@ import {
   intersectBounds2,
   isPointInBounds2,
 } from '#shared/domain/geometry';
-import type { Bounds2, Point2, Point3 } from '#shared/domain/geometry';
+import type { Bounds2, Point2, Ring } from '#shared/domain/geometry';
+import type { SourceProduct } from '../SourceModel';
 import { coverWithRectangles } from './coverWithRectangles';
 import { SHAPE_TOLERANCE_MM } from './isSameShape';
 import { isInsideProfile } from './measureProfile';
+import { convertToUnitShape, measureSlantedRing } from './measureVoidShape';
 import { convertToWallPoints, type MeasuredWall } from './measureWall';
-import { BOX_VERTEX_COUNT } from './sourceShape';
+import { BOX_VERTEX_COUNT, buildSourceShape } from './sourceShape';
 import { WallElevation } from './WallElevation';
 
 const MAXIMUM_FACE_SETBACK_MM = 100;
 
-/** A box that is missing from a wall. */
+/** A prism that is missing from a wall. */
 export interface WallVoid {
   /** In elevation, along the wall's measured centre line. */
   readonly outline: Bounds2;
   readonly recess?: Recess;
+  /** In the unit square of `outline`. Absent for a rectangle. */
+  readonly shape?: Ring;
 }
 
 /**
- * Returns the void of the opening element that has `vertices`. Of an opening with reveals, that is
+ * Returns the void of an opening element. Of an opening with reveals, that is
  * only the part that passes through the wall.
  */
 export function measureDeclaredVoid(
-  vertices: readonly Point3[],
-  { centreLine, thickness }: MeasuredWall,
+  opening: SourceProduct,
+  wall: MeasuredWall,
   wallOutline: Bounds2,
   getElevation: () => WallElevation,
 ): WallVoid | undefined {
+  const { centreLine, thickness } = wall;
+  const { solids, vertices } = buildSourceShape(opening);
   const { minX, maxX, minY, maxY, minZ, maxZ } = calculateBounds3(
     convertToWallPoints(centreLine, vertices),
   );
@@ -45,6 +52,15 @@ export function measureDeclaredVoid(
   const [isLeftCut, isRightCut] = [maxY, -minY].map(
     offset => offset > thickness / 2 - SHAPE_TOLERANCE_MM,
   );
+  const recess: Recess = isLeftCut
+    ? { side: 'left', depth: thickness / 2 - minY }
+    : { side: 'right', depth: thickness / 2 + maxY };
+  const isRecess = isLeftCut !== isRightCut && recess.depth > SHAPE_TOLERANCE_MM;
+  const ring = measureSlantedRing(solids, wall, wallOutline);
+  if (ring && (isRecess || (isLeftCut && isRightCut))) {
+    const shape = convertToUnitShape(ring);
+    return { outline: calculateBounds2(ring), shape, ...(isRecess && { recess }) };
+  }
   // The vertices of a straight box do not show how deep it cuts an arc.
   if (centreLine.bulge || (isLeftCut && isRightCut && vertices.length === BOX_VERTEX_COUNT)) {
     return { outline };
@@ -56,10 +72,7 @@ export function measureDeclaredVoid(
   if (isLeftCut === isRightCut) {
     return { outline: hole ?? outline };
   }
-  const recess: Recess = isLeftCut
-    ? { side: 'left', depth: thickness / 2 - minY }
-    : { side: 'right', depth: thickness / 2 + maxY };
-  return recess.depth > SHAPE_TOLERANCE_MM ? { outline, recess } : undefined;
+  return isRecess ? { outline, recess } : undefined;
 }
 
 /** Returns what is missing from the body, apart from `declaredVoids` and what `profile` cuts off. */

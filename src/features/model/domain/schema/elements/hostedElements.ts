@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, lengthSchema } from '../values';
+import { idSchema, lengthSchema, unitShapeSchema } from '../values';
 import { elementBaseSchema, typedElementSchema } from './elementBase';
 
 const hostedFields = {
@@ -55,11 +55,17 @@ const recessSchema = z.object({
 });
 export type Recess = z.infer<typeof recessSchema>;
 
+/** The points of an imported shape are stretched to the opening, with x along the host's base line. */
+const openingShapeSchema = z.union([z.enum(['round', 'arched']), unitShapeSchema]);
+export type OpeningShape = z.infer<typeof openingShapeSchema>;
+
 export const openingSchema = elementBaseSchema.extend({
   category: z.literal('opening'),
   ...hostedFields,
   /** Absent for an opening through the whole thickness. */
   recess: recessSchema.optional(),
+  /** Absent for a rectangle. */
+  shape: openingShapeSchema.optional(),
 });
 export type Opening = z.infer<typeof openingSchema>;
 
