@@ -20,7 +20,7 @@ import { validateChordLength } from '../sizeRules';
 
 export type LineElement = RoomSeparator | PropertyLine;
 
-const MINIMUM_LENGTH_MM = 10;
+export const MINIMUM_LINE_LENGTH_MM = 10;
 
 /** Lets a search that starts just above a level, to exclude the walls below it, find its lines. */
 const BOUNDS_HEIGHT_MM = 10;
@@ -38,7 +38,7 @@ export function createLineDefinition<Target extends LineElement>(
       ANGLE_PARAMETER,
       COMMENTS_PARAMETER,
     ],
-    validate: line => validateChordLength(line.baseLine, MINIMUM_LENGTH_MM),
+    validate: line => validateChordLength(line.baseLine, MINIMUM_LINE_LENGTH_MM),
     getCurve: getBaseLineCurve,
     setCurve: setBaseLineCurve,
     transform: (draft, { plan }) =>

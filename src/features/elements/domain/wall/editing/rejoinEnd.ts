@@ -15,11 +15,11 @@ import {
   getDepth,
   getEndIndex,
   isInsideWall,
-  isJoinable,
   isNearlyParallel,
   type Arm,
 } from '../joins';
-import { stretchWallEnd } from './stretchWallEnd';
+import { moveFlushEnd } from './moveFlushEnd';
+import { isStretchable, stretchWallEnd } from './stretchWallEnd';
 import type { WallEdit } from './WallEdit';
 import { preserveOpeningPositions } from './wallOpenings';
 
@@ -30,13 +30,13 @@ const MAXIMUM_STRETCH_RATIO = 5;
 export function rejoinEnd(edit: WallEdit, endIndex: number): void {
   const previousPoint = edit.before.wall.baseLine[endIndex];
   const end = createEndArm(edit.after, endIndex);
-  if (!isJoinable(end) || isSamePoint2(end.point, previousPoint)) {
+  if (!isStretchable(end) || isSamePoint2(end.point, previousPoint)) {
     return;
   }
   const joinedEnds = edit.neighbours
     .map(shape => createNearestEndArm(shape, previousPoint))
     .filter(
-      other => isJoinable(other) && isSamePoint2(other.point, previousPoint, JOIN_TOLERANCE_MM),
+      other => isStretchable(other) && isSamePoint2(other.point, previousPoint, JOIN_TOLERANCE_MM),
     );
   const previousEnd = createEndArm(edit.before, endIndex);
   if (joinedEnds.length === 1 && isNearlyParallel(joinedEnds[0], previousEnd)) {
@@ -88,7 +88,11 @@ function slideAlongHost(edit: WallEdit, end: Arm, previousPoint: Point2): void {
   for (const host of edit.neighbours.filter(shape => isInsideWall(shape, previousPoint))) {
     const guide = offsetCurve(host.layout.curve, host.path.projectPoint(previousPoint).leftOffset);
     const point = findNearestIntersection(guide, edit.after.layout.curve, end.point);
-    if (point && isInsideWall(host, point) && canStretchTo(edit, end, point)) {
+    if (
+      point &&
+      canStretchTo(edit, end, point) &&
+      (moveFlushEnd(edit, host, previousPoint) || isInsideWall(host, point))
+    ) {
       stretchWallEnd(edit.transaction, end, point);
       return;
     }

@@ -7,10 +7,16 @@ import {
   type Point2,
 } from '#shared/domain/geometry';
 import { getBaseLineCurve, setBaseLineCurve } from '../../baseLine';
-import { getEndIndex, type Arm } from '../joins';
+import { getEndIndex, isJoinable, type Arm } from '../joins';
 import { preserveProfilePosition } from '../profile/profileEdits';
 import { MINIMUM_WALL_SIZE_MM } from '../validateWall';
+import { moveEndRecesses } from './moveEndRecesses';
 import { preserveOpeningPositions } from './wallOpenings';
+
+/** An import turns a join off only to keep the source's shape, so such an end still follows. */
+export function isStretchable(end: Arm): boolean {
+  return isJoinable(end) || end.shape.wall.ifc !== undefined;
+}
 
 /**
  * Moves a wall's end along its own line or circle to `point`, and leaves its openings in place.
@@ -31,6 +37,7 @@ export function stretchWallEnd(transaction: Transaction, end: Arm, point: Point2
     );
     preserveOpeningPositions(transaction, wall);
     preserveProfilePosition(transaction, wall);
+    moveEndRecesses(transaction, wall, endIndex);
   }
   return true;
 }

@@ -1,12 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import { getElement, type Id, type Transaction, type Wall } from '#features/model/domain';
 import {
-  clamp,
   expandBounds2,
   findNearestIntersection,
   isSamePoint2,
   JOIN_TOLERANCE_MM,
-  offsetCurve,
 } from '#shared/domain/geometry';
 import { canFollowEdit } from '../../phasing/canFollowEdit';
 import { hasSpanOverlap } from '../cells';
@@ -16,14 +14,15 @@ import {
   getSearchBounds,
   getWallShape,
   isInsideWall,
-  isJoinable,
   type Arm,
   type WallShape,
 } from '../joins';
 import { preserveProfilePosition } from '../profile/profileEdits';
 import { validateWall } from '../validateWall';
+import { findBranchEnd } from './findBranchEnd';
 import { rejoinEnd } from './rejoinEnd';
-import { stretchWallEnd } from './stretchWallEnd';
+import { stretchSeparators } from './stretchSeparators';
+import { isStretchable, stretchWallEnd } from './stretchWallEnd';
 import type { WallEdit } from './WallEdit';
 import { preserveOpeningPositions } from './wallOpenings';
 
@@ -60,6 +59,7 @@ export function updateWallNeighbours(
     .forEach(end => stretchBranch(edit, end));
   rejoinEnd(edit, 0);
   rejoinEnd(edit, 1);
+  stretchSeparators(edit, editedIds);
   if (wall.locationLine !== previousWall.locationLine) {
     nearWalls
       .filter(shape => editedIds.has(shape.wall.id))
@@ -83,22 +83,15 @@ function closeCorners({ transaction, before, after }: WallEdit, other: WallShape
 
 function isBranchOf({ before }: WallEdit, end: Arm): boolean {
   return (
-    isJoinable(end) &&
+    isStretchable(end) &&
     isInsideWall(before, end.point) &&
     !before.wall.baseLine.some(point => isSamePoint2(point, end.point, JOIN_TOLERANCE_MM))
   );
 }
 
-/** A branch keeps its offset from the base line, as far as that is still inside the wall. */
-function stretchBranch({ transaction, before, after }: WallEdit, end: Arm): void {
-  const { curve, leftOffset, rightOffset } = after.layout;
-  const offset = clamp(before.path.projectPoint(end.point).leftOffset, rightOffset, leftOffset);
-  const point = findNearestIntersection(
-    end.shape.layout.curve,
-    offsetCurve(curve, offset),
-    end.point,
-  );
-  if (point && isInsideWall(after, point) && !isSamePoint2(point, end.point, JOIN_TOLERANCE_MM)) {
-    stretchWallEnd(transaction, end, point);
+function stretchBranch(edit: WallEdit, end: Arm): void {
+  const point = findBranchEnd(edit, end.shape.layout.curve, end.point);
+  if (point) {
+    stretchWallEnd(edit.transaction, end, point);
   }
 }
