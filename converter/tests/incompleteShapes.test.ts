@@ -65,3 +65,13 @@ test('a dome whose face lies on a spherical surface is reported', () => {
     expect.objectContaining({ reason: 'incompleteShape' }),
   );
 });
+
+test('an opening whose body gives no mesh is reported, because its wall stays uncut', () => {
+  const file = new IfcFixture();
+  const emptyBrep = file.addEntity(`IFCFACETEDBREP(${file.addEntity('IFCCLOSEDSHELL(())')})`);
+  file.addOpening(file.addWall(), emptyBrep);
+
+  expect(importFixture(file).report.rows).toContainEqual(
+    expect.objectContaining({ ifcClass: 'IfcOpeningElement', outcome: 'unread' }),
+  );
+});

@@ -43,6 +43,15 @@ test('a 2D operator with only Axis1 rotates a profile', () => {
   expect(measureProduct(file).max).toEqual([300 + 80, 400 + 60, 300]);
 });
 
+test('a 2D operator rotates and moves a mapped solid', () => {
+  const file = new IfcFixture();
+  const axis = file.addEntity('IFCDIRECTION((0.,1.))');
+  const origin = file.addPoint([1000, 2000]);
+  addMappedBox(file, `IFCCARTESIANTRANSFORMATIONOPERATOR2D(${axis},$,${origin},$)`);
+
+  expect(measureProduct(file)).toMatchObject({ min: [900, 2000, 0], max: [1000, 2500, 300] });
+});
+
 test('an unset RefDirection is +y where Axis is +x', () => {
   const file = new IfcFixture();
   const axis = file.addEntity('IFCDIRECTION((1.,0.,0.))');

@@ -7,6 +7,7 @@ import { convertGridPlacements } from './convertGridPlacements';
 import { convertMirroredProfiles } from './convertMirroredProfiles';
 import { convertMisreadCurves } from './convertMisreadCurves';
 import { convertParametricProfiles } from './convertParametricProfiles';
+import { convertPlanarOperators } from './convertPlanarOperators';
 import { convertPolygonalSweptDisks } from './convertPolygonalSweptDisks';
 import { refineSplineCurves } from './refineSplineCurves';
 import { reverseCurveSegments } from './reverseCurveSegments';
@@ -32,6 +33,8 @@ export function correctGeometry(file: StepFile, bytes: Uint8Array): void {
   // After `convertMisreadCurves`, whose polylines can be reversed segments.
   reverseCurveSegments(file);
   setDefaultOperatorAxes(file);
+  // After `setDefaultOperatorAxes`, which completes the axes that this copies.
+  convertPlanarOperators(file);
   setDefaultRefDirections(file, bytes);
   setDefaultScales(file);
 }

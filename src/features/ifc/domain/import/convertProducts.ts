@@ -97,6 +97,9 @@ export function convertProducts(
 function getOutcome(product: SourceProduct, index: ProductIndex, sets: ProductSets): Outcome {
   const category = index.getCategory(product);
   const host = index.findHost(product);
+  if (category === 'opening' && hasUnreadBody(product)) {
+    return getShapelessOutcome(product, index);
+  }
   if (sets.editable.has(category === 'opening' ? host : product)) {
     return { outcome: 'editable', reason: null };
   }
@@ -117,6 +120,10 @@ function getOutcome(product: SourceProduct, index: ProductIndex, sets: ProductSe
     outcome: 'mesh',
     reason: sets.proposed.has(product) ? 'shapeDiffers' : 'unsupportedShape',
   };
+}
+
+export function hasUnreadBody({ hasBody, parts }: SourceProduct): boolean {
+  return hasBody && parts.length === 0;
 }
 
 export function getShapelessOutcome(product: SourceProduct, index: ProductIndex): Outcome {

@@ -7,7 +7,7 @@ import type {
   RecordReader,
 } from '#features/model/domain';
 import { getLength3, subtract3, WORLD_FRAME } from '#shared/domain/geometry';
-import { getShapelessOutcome } from './convertProducts';
+import { getShapelessOutcome, hasUnreadBody } from './convertProducts';
 import {
   createImportReport,
   listMergedPartOutcomes,
@@ -48,7 +48,7 @@ export function importIfcReference(
   for (const product of index.products) {
     countStep();
     const category = index.getCategory(product);
-    if (isSpatialContainer(product) || category === 'opening') {
+    if (isSpatialContainer(product) || (category === 'opening' && !hasUnreadBody(product))) {
       continue;
     }
     const { ifcClass } = product;
