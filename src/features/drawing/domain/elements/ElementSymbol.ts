@@ -1,5 +1,5 @@
 import type { ElementGeometry } from '#features/elements/domain';
-import type { Id } from '#features/model/domain';
+import type { Element, Id } from '#features/model/domain';
 import {
   createDisplayGroup,
   createFailureMarker,
@@ -57,18 +57,24 @@ export function createSymbol(
   };
 }
 
-/** Returns the dashed outline of geometry that starts between a plan's cut and its top. */
+/**
+ * Returns the dashed outline of geometry that starts between a plan's cut and its top, or of an
+ * imported stair that rises through the cut.
+ */
 export function drawOverheadOutline(
-  elementId: Id,
+  element: Element,
   geometry: ElementGeometry,
   { view, projection }: ViewSetup,
 ): Primitive[] {
-  const clearance = geometry.bounds.minZ - projection.frame.origin.z + DRAWING_TOLERANCE_MM;
+  const cutElevation = projection.frame.origin.z;
+  const clearance = geometry.bounds.minZ - cutElevation + DRAWING_TOLERANCE_MM;
+  const isImportedStair = element.category === 'mesh' && element.representedCategory === 'stair';
+  const isAboveCut = isImportedStair ? geometry.bounds.maxZ > cutElevation : clearance >= 0;
   const isOverhead =
-    view.kind === 'plan' && clearance >= 0 && clearance < view.viewRange.top - view.viewRange.cut;
+    view.kind === 'plan' && isAboveCut && clearance < view.viewRange.top - view.viewRange.cut;
   const body =
     isOverhead &&
-    projectElement({ ...projection, nearDistance: -Infinity }, { elementId, geometry });
+    projectElement({ ...projection, nearDistance: -Infinity }, { elementId: element.id, geometry });
   if (!body) {
     return [];
   }

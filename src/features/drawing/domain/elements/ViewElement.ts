@@ -118,8 +118,7 @@ function buildPlanElement(
     ? createElementGeometry(overrideSolids(planSolids, override))
     : getPlanGeometry(getStyledGeometry(appearance, element));
   const primitives =
-    definition.buildPlanSymbol?.(element, context) ??
-    drawOverheadOutline(element.id, geometry, setup);
+    definition.buildPlanSymbol?.(element, context) ?? drawOverheadOutline(element, geometry, setup);
   const regions = primitives.length > 0 ? definition.getPlanRegions?.(element, model) : undefined;
   const symbol = createSymbol(element.id, primitives, regions ?? [], setup);
   if (symbol && definition.isSymbolReplacedByTag && isTagged(model, element.id, view.id)) {

@@ -1,6 +1,7 @@
 import type { ElementSolid } from '#features/elements/domain';
 import { layerFunctionSchema } from '#features/model/domain';
 import { isRemoval } from '#features/views/domain';
+import { getBoundsArea } from '#shared/domain/geometry';
 import { DRAWING_TOLERANCE_MM } from '../drawingTolerance';
 import { isCutFace, isSlabLayer, isWallLayer } from '../projection/ViewFace';
 import type { FaceOwner, ViewFace } from '../projection/ViewFace';
@@ -8,7 +9,7 @@ import type { FaceOwner, ViewFace } from '../projection/ViewFace';
 /**
  * Tells whether `face` is shown where it overlaps the coplanar `otherFace`: a cut before a surface,
  * then what remains before what is demolished, then by layer priority, then slabs
- * before other solids before walls.
+ * before other solids before walls, then the smaller face.
  */
 export function hasPrecedence(face: ViewFace, otherFace: ViewFace): boolean {
   if (isCutFace(face) !== isCutFace(otherFace)) {
@@ -24,7 +25,8 @@ export function hasPrecedence(face: ViewFace, otherFace: ViewFace): boolean {
   }
   const rankDifference =
     getOverlapRank(owner, otherOwner) - getOverlapRank(otherOwner, owner) ||
-    getKindRank(owner.part) - getKindRank(otherOwner.part);
+    getKindRank(owner.part) - getKindRank(otherOwner.part) ||
+    getSizeRank(face) - getSizeRank(otherFace);
   return rankDifference === 0 ? owner.elementId < otherOwner.elementId : rankDifference < 0;
 }
 
@@ -53,4 +55,9 @@ function getKindRank(part: ElementSolid): number {
     return 0;
   }
   return isWallLayer(part) ? 2 : 1;
+}
+
+/** A rafter that lies within an imported roof is shown. Layers are ranked by their function alone. */
+function getSizeRank({ owner, bounds }: ViewFace): number {
+  return owner.part.layer ? 0 : Math.round(getBoundsArea(bounds));
 }
