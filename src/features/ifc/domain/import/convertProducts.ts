@@ -8,6 +8,7 @@ import { proposeMember } from './native/proposeMember';
 import { proposeRooms } from './native/proposeRooms';
 import { proposeSlab } from './native/proposeSlab';
 import { proposeWalls } from './native/proposeWalls';
+import { placeRoomLabels } from './placeRoomLabels';
 import type { ProductIndex } from './ProductIndex';
 import type { SourceProduct } from './SourceModel';
 
@@ -83,7 +84,7 @@ export function convertProducts(
     ),
   );
   return {
-    elements: [...model.listRecords('elements'), ...meshes],
+    elements: [...placeRoomLabels(model, meshes), ...meshes],
     outcomes: index.products
       .filter(product => !isSpatialContainer(product))
       .map(product => ({
