@@ -1,5 +1,9 @@
-import { copyRecords, createLinearArray, deleteRecords } from '#features/editor/application';
-import { setParameter } from '#features/editor/application';
+import {
+  copyRecords,
+  createLinearArray,
+  deleteRecords,
+  setParameter,
+} from '#features/editor/application';
 import { getElementGeometry, listRevealRecesses } from '#features/elements/domain';
 import { parseProjectFile } from '#features/model/domain';
 import { createReflection, createTranslation } from '#shared/domain/geometry';

@@ -1,5 +1,13 @@
-import type { Door, HostedElement, Opening, Recess, Window } from '#features/model/domain';
-import type { RecordReader, Reveal, RevealEdge } from '#features/model/domain';
+import type {
+  Door,
+  HostedElement,
+  Opening,
+  Recess,
+  Window,
+  RecordReader,
+  Reveal,
+  RevealEdge,
+} from '#features/model/domain';
 import { POINT_TOLERANCE_MM } from '#shared/domain/geometry';
 import { getHostLayout } from './getOpeningPlacement';
 

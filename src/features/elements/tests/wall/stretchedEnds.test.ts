@@ -53,10 +53,12 @@ describe('moving a wall', () => {
     expect(getBaseLineEnds(editor, southId)[0]).toEqual([-100, 0]);
   });
 
-  it('takes along the notch at the end of an imported partition', () => {
+  it.each([
+    ['recess', { side: 'left', depth: 40 }],
+    ['notch', undefined],
+  ])('takes along the %s at the end of an imported partition', (_name, recess) => {
     const { editor, southId } = createRectangle();
     const partitionId = addWall(editor, [2000, 100], [2000, 2900], { ifc: IFC_DATA });
-    const recess = { side: 'left', depth: 40 };
     const notchId = addOpening(editor, partitionId, 25, { width: 50, recess });
 
     commitCommand(editor, moveRecords([southId], [0, 500]));

@@ -10,7 +10,7 @@ import { getBaseLineCurve, setBaseLineCurve } from '../../baseLine';
 import { getEndIndex, isJoinable, type Arm } from '../joins';
 import { preserveProfilePosition } from '../profile/profileEdits';
 import { MINIMUM_WALL_SIZE_MM } from '../validateWall';
-import { moveEndRecesses } from './moveEndRecesses';
+import { moveEndNotches } from './moveEndNotches';
 import { preserveOpeningPositions } from './wallOpenings';
 
 /** An import turns a join off only to keep the source's shape, so such an end still follows. */
@@ -37,7 +37,7 @@ export function stretchWallEnd(transaction: Transaction, end: Arm, point: Point2
     );
     preserveOpeningPositions(transaction, wall);
     preserveProfilePosition(transaction, wall);
-    moveEndRecesses(transaction, wall, endIndex);
+    moveEndNotches(transaction, wall, endIndex);
   }
   return true;
 }

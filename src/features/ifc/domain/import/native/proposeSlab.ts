@@ -26,7 +26,7 @@ export function proposeSlab(product: SourceProduct, context: ImportContext): Can
   const base = context.createBase(product, { boundaryVertexCount: boundary.flat().length });
   return {
     products: [product],
-    variants: [[{ ...base, category, typeId, boundary, heightOffset }]],
+    variants: [[{ ...base, category, typeId, boundary, heightOffset, shouldFollowWalls: true }]],
     isMatch: createShapeTest(base.id, shape),
   };
 }

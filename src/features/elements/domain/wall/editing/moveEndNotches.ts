@@ -1,8 +1,7 @@
 import { getElement, type Transaction, type Wall } from '#features/model/domain';
-import { getCurveLength } from '#shared/domain/geometry';
+import { getCurveLength, JOIN_TOLERANCE_MM } from '#shared/domain/geometry';
 import { getBaseLineCurve } from '../../baseLine';
 import { listHostedElements } from '../../hosted/listHostedElements';
-import { findRecess } from '../../hosted/recess';
 
 const MAXIMUM_END_DISTANCE_MM = 300;
 
@@ -10,7 +9,7 @@ const MAXIMUM_END_DISTANCE_MM = 300;
  * The notches and rebates of an imported wall shape its ends, so their edges near the stretched end
  * move with it. Call this after `preserveOpeningPositions`.
  */
-export function moveEndRecesses(transaction: Transaction, before: Wall, endIndex: 0 | 1): void {
+export function moveEndNotches(transaction: Transaction, before: Wall, endIndex: 0 | 1): void {
   if (!before.ifc) {
     return;
   }
@@ -21,13 +20,16 @@ export function moveEndRecesses(transaction: Transaction, before: Wall, endIndex
   const maximumDistance = Math.min(MAXIMUM_END_DISTANCE_MM, previousLength / 2);
   const moveEdge = (edge: number): number =>
     Math.abs(edge - previousEnd) < maximumDistance ? edge + end - previousEnd : edge;
-  for (const recess of listHostedElements(model, before.id).filter(findRecess)) {
-    const [minX, maxX] = [-0.5, 0.5].map(side =>
-      moveEdge(recess.offsetAlong + side * recess.width),
-    );
-    transaction.updateRecord('elements', recess, draft => {
-      draft.offsetAlong = (minX + maxX) / 2;
-      draft.width = maxX - minX;
-    });
+  for (const element of listHostedElements(model, before.id)) {
+    const edges = [-0.5, 0.5].map(side => element.offsetAlong + side * element.width);
+    const isOpenAtEnd =
+      edges[0] < previousEnd + JOIN_TOLERANCE_MM && edges[1] > previousEnd - JOIN_TOLERANCE_MM;
+    if (element.category === 'opening' && (element.recess || isOpenAtEnd)) {
+      const [minX, maxX] = edges.map(moveEdge);
+      transaction.updateRecord('elements', element, draft => {
+        draft.offsetAlong = (minX + maxX) / 2;
+        draft.width = maxX - minX;
+      });
+    }
   }
 }
