@@ -31,10 +31,13 @@ describe.each([
   });
 });
 
-test('a wall whose opening has a sloped head stays a mesh', () => {
+test('a wall whose opening has a sloped head keeps a level top', () => {
   const file = new IfcFixture();
   const box = file.addBox([1000, -50, 1000], [2000, 250, 2900]);
   file.addOpening(file.addWall(), file.clipAtSlope(box, 'below'));
 
-  expect(importFixture(file).getCubicMetres('mesh')).toBeCloseTo(3 - 1.3 * 0.2, 4);
+  const { listElements, getCubicMetres } = importFixture(file);
+
+  expect(listElements('wall')[0].profile).toBeUndefined();
+  expect(getCubicMetres('wall')).toBeCloseTo(3 - 1.3 * 0.2, 4);
 });

@@ -5,7 +5,10 @@ import { formatHexColour, type HexColour } from '#shared/domain/display-list';
 import { clamp } from '#shared/domain/geometry';
 import type { StepEntity, StepFile } from './StepFile';
 
-type MaterialFields = Pick<SourceProduct, 'materialName' | 'layers' | 'isLayerSenseNegative'>;
+type MaterialFields = Pick<
+  SourceProduct,
+  'materialName' | 'layers' | 'isLayerSenseNegative' | 'layerOffset'
+>;
 
 /** The attributes that lead from a material association towards its first IfcMaterial. */
 const MATERIAL_PATH = [
@@ -71,5 +74,6 @@ export function readMaterialFields(
       '',
     layers,
     isLayerSenseNegative: association?.getText('DirectionSense') !== 'POSITIVE',
+    layerOffset: (association?.findNumber('OffsetFromReferenceLine') ?? 0) * unitFactor,
   };
 }

@@ -34,7 +34,7 @@ export {
 } from './filling/readFillingType';
 export * from './getEmbeddingHostId';
 export * from './hosted/createHostedDraft';
-export { getOpeningPlacement, getOpeningRing } from './hosted/getOpeningPlacement';
+export { getOpeningPlacement } from './hosted/getOpeningPlacement';
 export * from './hosted/listHostedElements';
 export { findOpeningShape, getElevationRing, mirrorShape } from './hosted/openingShape';
 export { findRecess, getCutStrip } from './hosted/recess';

@@ -4,6 +4,7 @@ export * from './geometry/extrudeAcrossWall';
 export { getSpandrelSolids } from './geometry/getWallSolids';
 export * from './geometry/findUnmergedWallSolids';
 export * from './geometry/getWallFootprint';
+export { getVoidRegion } from './geometry/listOpeningCells';
 export * from './getWallLayout';
 export { MINIMUM_WALL_SIZE_MM, validateWall } from './validateWall';
 export { getUnderside } from './attachment/topFaces';

@@ -5,7 +5,7 @@ import {
   getCutStrip,
   getElevationRing,
   getOpeningPlacement,
-  getOpeningRing,
+  getVoidRegion,
   type Prism,
 } from '#features/elements/domain';
 import type { HostedElement, ModelReader } from '#features/model/domain';
@@ -50,10 +50,9 @@ function isSkin(thickness: number): boolean {
 
 /** This is the void itself, unless the opening is shaped. */
 export function getBoundingPrism(model: ModelReader, record: HostedElement): Prism {
-  const opening = getOpeningPlacement(record, model);
-  const { host, sillElevation, headElevation } = opening;
+  const { host, sillElevation, headElevation } = getOpeningPlacement(record, model);
   return {
-    region: [getOpeningRing(opening, OPENING_PROJECTION_MM)],
+    region: getVoidRegion(model, record, OPENING_PROJECTION_MM),
     minZ: sillElevation - (isSkin(sillElevation - host.baseElevation) ? OPENING_PROJECTION_MM : 0),
     maxZ: headElevation + (isSkin(host.topElevation - headElevation) ? OPENING_PROJECTION_MM : 0),
   };

@@ -49,6 +49,8 @@ export interface SourceProduct {
   readonly layers: readonly SourceLayer[];
   /** True if the layers run to the right of a wall's axis, or down a slab's z axis. */
   readonly isLayerSenseNegative: boolean;
+  /** From a wall's axis to its first layer, measured to the left. */
+  readonly layerOffset: number;
   readonly propertySets: readonly PropertySet[];
   /** A product with a body and no `parts` could not be meshed. */
   readonly hasBody: boolean;

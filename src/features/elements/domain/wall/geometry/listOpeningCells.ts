@@ -3,13 +3,13 @@ import {
   type HostedElement,
   type Id,
   type ModelReader,
-  type Recess,
 } from '#features/model/domain';
-import { roundLength, type Bounds2 } from '#shared/domain/geometry';
+import { roundLength, type Bounds2, type Region } from '#shared/domain/geometry';
 import { findRecess, getCutStrip } from '../../hosted/recess';
 import { listRevealRecesses } from '../../hosted/reveals';
-import { createCell, orientHalfPlane, splitRing, type Cell, type Span } from '../cells';
+import { createCell, orientHalfPlane, splitRing, uniteCells, type Cell, type Span } from '../cells';
 import { getSearchBounds, getWallShape, type WallShape } from '../joins';
+import type { Strip } from '../joins/FacetedCurve';
 
 /**
  * Returns the voids of the openings within `area`, in this wall and in walls that it joins.
@@ -35,7 +35,7 @@ function buildOpeningVoid(model: ModelReader, openingId: Id): Cell[] {
 }
 
 /** The jambs of an opening in an arc wall are radial. */
-function buildVoid(model: ModelReader, opening: HostedElement): Cell[] {
+function buildVoid(model: ModelReader, opening: HostedElement, projection = 0): Cell[] {
   const host = getWallShape(model, opening.hostWallId);
   const sillElevation = getLevelElevation(model, host.wall.levelId) + opening.sillHeight;
   const spans = [
@@ -45,18 +45,26 @@ function buildVoid(model: ModelReader, opening: HostedElement): Cell[] {
     host,
     [opening.offsetAlong - opening.width / 2, opening.offsetAlong + opening.width / 2],
     spans,
-    findRecess(opening),
+    getCutStrip(host.layout, findRecess(opening), projection),
   );
 }
 
-/** Returns the thickness of a wall, or the depth of `recess`, between two distances along it. */
+/** Returns the void in plan, along the facets of an arc, and extended by `projection` beyond each cut face. */
+export function getVoidRegion(
+  model: ModelReader,
+  opening: HostedElement,
+  projection: number,
+): Region {
+  return uniteCells(buildVoid(model, opening, projection))[0];
+}
+
+/** Returns the thickness of a wall, or `strip` of it, between two distances along it. */
 export function buildWallVoid(
   { path, layout }: WallShape,
   [startDistance, endDistance]: readonly [number, number],
   spans: readonly Span[],
-  recess?: Recess,
+  strip: Strip = layout,
 ): Cell[] {
-  const strip = getCutStrip(layout, recess);
   const afterStart = path.getCrossLine(startDistance);
   const beforeEnd = orientHalfPlane(path.getCrossLine(endDistance), -1);
   return path.listFacets(strip, path.listStations(startDistance, endDistance)).flatMap(facet => {

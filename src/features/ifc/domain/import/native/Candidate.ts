@@ -12,7 +12,7 @@ import {
 } from '#features/model/domain';
 import type { Solid } from '#shared/domain/geometry';
 import type { SourceProduct } from '../SourceModel';
-import { isSameShape } from './isSameShape';
+import { isSameShape, type ShapeComparison } from './isSameShape';
 import type { SourceShape } from './sourceShape';
 
 /** A proposal to replace products with native elements. */
@@ -29,13 +29,12 @@ export interface Candidate {
 export function createShapeTest(
   elementId: Id,
   shape: SourceShape,
-  isCurved?: boolean,
+  isSame: ShapeComparison = isSameShape,
 ): Candidate['isMatch'] {
   const hasSourceShape = memoizeOne(({ solids }: ElementGeometry) =>
-    isSameShape(
+    isSame(
       solids.map(({ solid }) => solid),
       shape.solids,
-      isCurved,
     ),
   );
   return model => hasSourceShape(getGeometryOrEmpty(model, elementId));
@@ -45,14 +44,10 @@ export function createShapeTest(
 export function createWallShapeTest(
   wallId: Id,
   shape: SourceShape,
-  hasShapedOpening: boolean,
+  isSame: ShapeComparison,
 ): Candidate['isMatch'] {
-  // A shaped opening has the facets of its source, so they are compared one by one.
-  const isCurved = hasShapedOpening ? false : undefined;
-  const testGeometry = createShapeTest(wallId, shape, isCurved);
-  const hasSourceShape = memoizeOne((solids: Solid[]) =>
-    isSameShape(solids, shape.solids, isCurved),
-  );
+  const testGeometry = createShapeTest(wallId, shape, isSame);
+  const hasSourceShape = memoizeOne((solids: Solid[]) => isSame(solids, shape.solids));
   return model => {
     const wallModel = selectElementScope(model, model.getRecord('elements', wallId));
     try {

@@ -1,6 +1,7 @@
 import { sumBy } from '#shared/domain/collections';
 import {
   add3,
+  ARC_TOLERANCE_MM,
   cross3,
   dot3,
   EMPTY_BOUNDS,
@@ -15,8 +16,9 @@ import type { Face, Point3, Solid, Vector3 } from '#shared/domain/geometry';
 export const SHAPE_TOLERANCE_MM = 1;
 
 /** Two tessellations of one arc differ by this much. */
-const CURVED_SHAPE_TOLERANCE_MM = 10;
+export const CURVED_SHAPE_TOLERANCE_MM = 10;
 const CURVED_VOLUME_TOLERANCE_RATIO = 0.02;
+const STORED_VOLUME_TOLERANCE_RATIO = 5e-4;
 
 /** The cosine of 0.8°. */
 const COPLANAR_MINIMUM_COSINE = 0.9999;
@@ -29,6 +31,8 @@ export const SLOPED_NORMAL_Z = { minimum: 0.02, maximum: 0.99995 };
 
 const BOUNDS_KEYS = ['minX', 'minY', 'minZ', 'maxX', 'maxY', 'maxZ'] as const;
 
+export type ShapeComparison = (rebuilt: readonly Solid[], source: readonly Solid[]) => boolean;
+
 interface FaceMeasure {
   readonly normal: Vector3;
   readonly centroid: Point3;
@@ -39,18 +43,42 @@ interface FaceMeasure {
 /**
  * Compares the outer surfaces of two shapes, however they are divided into solids and faces: in
  * each plane, their faces must have the same area and centroid. Faces between two solids cancel.
- * If `isCurved`, curved surfaces are compared by bounds and volume.
+ * If `rebuilt` has curved surfaces, it suffices that those agree in bounds and volume.
  */
-export function isSameShape(
+export function isSameShape(rebuilt: readonly Solid[], source: readonly Solid[]): boolean {
+  // A mesh can have a flat crease that counts as curved in only one of the shapes.
+  return (
+    (hasCurvedFace(rebuilt) && compareShapes(rebuilt, source, true)) ||
+    hasSameFacets(rebuilt, source)
+  );
+}
+
+/** As `isSameShape`, but compares the facets of curved surfaces like any other face. */
+export function hasSameFacets(rebuilt: readonly Solid[], source: readonly Solid[]): boolean {
+  return compareShapes(rebuilt, source, false);
+}
+
+/**
+ * For an element that is rebuilt from the parameters in our own export. Those are exact, while
+ * the mesh of an acute or curved join is not, so this tests only that nobody has changed the body.
+ */
+export function hasSameExtent(rebuilt: readonly Solid[], source: readonly Solid[]): boolean {
+  return (
+    hasSameBounds(rebuilt, source, ARC_TOLERANCE_MM + SHAPE_TOLERANCE_MM) &&
+    hasSimilarVolume(rebuilt, source, STORED_VOLUME_TOLERANCE_RATIO)
+  );
+}
+
+function compareShapes(
   rebuilt: readonly Solid[],
   source: readonly Solid[],
-  isCurved = hasCurvedFace(rebuilt),
+  isCurved: boolean,
 ): boolean {
   const tolerance = isCurved ? CURVED_SHAPE_TOLERANCE_MM : SHAPE_TOLERANCE_MM;
   if (!hasSameBounds(rebuilt, source, tolerance)) {
     return false;
   }
-  if (isCurved && !hasSimilarVolume(rebuilt, source)) {
+  if (isCurved && !hasSimilarVolume(rebuilt, source, CURVED_VOLUME_TOLERANCE_RATIO)) {
     return false;
   }
   const measures = measureFaces(rebuilt, 1, isCurved).concat(measureFaces(source, -1, isCurved));
@@ -78,9 +106,9 @@ function hasSameBounds(a: readonly Solid[], b: readonly Solid[], tolerance: numb
   return BOUNDS_KEYS.every(key => Math.abs(boundsA[key] - boundsB[key]) <= tolerance);
 }
 
-function hasSimilarVolume(a: readonly Solid[], b: readonly Solid[]): boolean {
+function hasSimilarVolume(a: readonly Solid[], b: readonly Solid[], tolerance: number): boolean {
   const ratio = sumBy(a, getSolidVolume) / sumBy(b, getSolidVolume);
-  return Math.abs(ratio - 1) <= CURVED_VOLUME_TOLERANCE_RATIO;
+  return Math.abs(ratio - 1) <= tolerance;
 }
 
 function measureFaces(

@@ -10,6 +10,7 @@ import {
   sliceCurve,
 } from '#shared/domain/geometry';
 import type { Bounds2, Curve, Point3 } from '#shared/domain/geometry';
+import { findStoredParameters } from '../productProperties';
 import type { SourceProduct } from '../SourceModel';
 import { SHAPE_TOLERANCE_MM } from './isSameShape';
 import { buildSourceShape, getMainDirection, type SourceShape } from './sourceShape';
@@ -30,6 +31,8 @@ export interface MeasuredWall {
   readonly leftExtensions: readonly [number, number];
 }
 
+type WallFaces = Pick<MeasuredWall, 'thickness' | 'centreOffset'>;
+
 /** The resulting x runs along `curve`, y to its left and z up. */
 export function convertToWallPoints(curve: Curve, points: readonly Point3[]): Point3[] {
   return points.map(point => {
@@ -49,13 +52,14 @@ export function measureWall(product: SourceProduct): MeasuredWall | undefined {
   const shape = buildSourceShape(product);
   const axis = selectAxis(product, shape);
   const points = convertToWallPoints(axis, shape.vertices);
-  const { minX, maxX, minY, maxY } = calculateBounds3(points);
-
-  // The chords of an arc lie inside it, so only its outer face is measured exactly.
-  const arc = findArc(axis);
-  const thickness = (arc && sumBy(product.layers, layer => layer.thickness)) || maxY - minY;
-  const centreOffset = arc && arc.sweepAngle < 0 ? maxY - thickness / 2 : minY + thickness / 2;
-  const faceDepth = arc ? thickness / 4 : SHAPE_TOLERANCE_MM;
+  const bounds = calculateBounds2(points);
+  const { minX, maxX } = bounds;
+  const storedFaces = findStoredFaces(product);
+  const { thickness, centreOffset } = storedFaces ?? measureFaces(product, axis, bounds);
+  const { minY, maxY } = storedFaces
+    ? { minY: centreOffset - thickness / 2, maxY: centreOffset + thickness / 2 }
+    : bounds;
+  const faceDepth = axis.bulge ? thickness / 4 : SHAPE_TOLERANCE_MM;
   const left = calculateBounds2(points.filter(({ y }) => y > maxY - faceDepth));
   const right = calculateBounds2(points.filter(({ y }) => y < minY + faceDepth));
   const startDistance = (left.minX + right.minX) / 2;
@@ -76,6 +80,27 @@ export function measureWall(product: SourceProduct): MeasuredWall | undefined {
       Math.abs(left.maxX - right.maxX) < SHAPE_TOLERANCE_MM,
     ],
   };
+}
+
+/** Our export states the faces exactly, while its body can reach past them in an acute join. */
+function findStoredFaces(product: SourceProduct): WallFaces | undefined {
+  const { axis, layers, layerOffset, isLayerSenseNegative } = product;
+  if (!axis || layers.length === 0 || !findStoredParameters(product, 'Wall')) {
+    return undefined;
+  }
+  const thickness = sumBy(layers, layer => layer.thickness);
+  return {
+    thickness,
+    centreOffset: layerOffset + (isLayerSenseNegative ? -thickness : thickness) / 2,
+  };
+}
+
+/** The chords of an arc lie inside it, so only its outer face is measured exactly. */
+function measureFaces({ layers }: SourceProduct, axis: Curve, { minY, maxY }: Bounds2): WallFaces {
+  const arc = findArc(axis);
+  const thickness = (arc && sumBy(layers, layer => layer.thickness)) || maxY - minY;
+  const centreOffset = arc && arc.sweepAngle < 0 ? maxY - thickness / 2 : minY + thickness / 2;
+  return { thickness, centreOffset };
 }
 
 function selectAxis({ axis, placement }: SourceProduct, shape: SourceShape): Curve {

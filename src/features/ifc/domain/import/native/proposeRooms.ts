@@ -7,7 +7,7 @@ import {
   getWallFootprint,
   type Enclosure,
 } from '#features/elements/domain';
-import type { Level, ModelReader, Room, RoomSeparator } from '#features/model/domain';
+import type { Level, ModelReader, Room, RoomSeparator, Wall } from '#features/model/domain';
 import { getMaximumBy } from '#shared/domain/collections';
 import {
   calculateBounds2,
@@ -23,12 +23,13 @@ import {
   isPointInRegion,
   isSamePoint2,
   intersectRegions,
+  offsetRegions,
 } from '#shared/domain/geometry';
 import type { Curve, Point2, Region, Ring } from '#shared/domain/geometry';
 import { getRoomLabels, type ImportContext } from '../ImportContext';
 import type { SourceProduct } from '../SourceModel';
 import type { Candidate } from './Candidate';
-import { SHAPE_TOLERANCE_MM } from './isSameShape';
+import { CURVED_SHAPE_TOLERANCE_MM, SHAPE_TOLERANCE_MM } from './isSameShape';
 import { mergeIntoArcs } from './mergeIntoArcs';
 import { buildSourceShape, getFootprint } from './sourceShape';
 
@@ -124,6 +125,12 @@ function isSamePolygon(a: Region, b: Region): boolean {
   );
 }
 
+/** A space and an arc wall follow one curve with different chords. */
+function getProbedFootprint(model: ModelReader, wall: Wall): readonly Region[] {
+  const footprint = getWallFootprint(model, wall.id);
+  return wall.bulge ? offsetRegions(footprint, CURVED_SHAPE_TOLERANCE_MM) : footprint;
+}
+
 function listOpenEdges(region: Region, level: Level, model: ModelReader): Curve[] {
   const z = level.elevation + WALL_PROBE_HEIGHT_MM;
   const area = expandBounds2(calculateBounds2(region[0]), WALL_PROBE_SPACING_MM);
@@ -132,7 +139,7 @@ function listOpenEdges(region: Region, level: Level, model: ModelReader): Curve[
     .filter(element => element.isRoomBounding)
     .flatMap(element =>
       element.category === 'wall'
-        ? getWallFootprint(model, element.id)
+        ? getProbedFootprint(model, element)
         : [[getColumnLayout(element, model).outline]],
     );
   const findFootprint = (point: Point2): Region | undefined =>

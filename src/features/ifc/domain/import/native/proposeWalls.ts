@@ -8,6 +8,7 @@ import type {
 } from '#features/model/domain';
 import {
   BoundsIndex,
+  findArc,
   getCurvePoint,
   POINT_TOLERANCE_MM,
   projectOntoCurve,
@@ -19,6 +20,7 @@ import type { SourceProduct } from '../SourceModel';
 import { addLayeredType } from './addLayeredType';
 import { attachReveals } from './attachReveals';
 import { createWallShapeTest, type Candidate } from './Candidate';
+import { hasSameExtent, hasSameFacets, isSameShape, type ShapeComparison } from './isSameShape';
 import { hasSlopedFace, listAttachments, UNATTACHED, type WallTop } from './listAttachments';
 import { createInferredOpening, listWallOpenings } from './listWallOpenings';
 import { listInferredShapePaths, listWallPaths, type WallPath } from './listWallPaths';
@@ -69,7 +71,15 @@ function proposeWall(
 
   function placeOpening(element: HostedElement, curve: Curve): HostedElement {
     const centre = getCurvePoint(measuredWall.centreLine, element.offsetAlong);
-    return { ...element, offsetAlong: projectOntoCurve(curve, centre).distanceAlong };
+    // The jambs in an arc are radial, and a width is measured along the base line.
+    const [radius, centreRadius] = [curve, measuredWall.centreLine].map(
+      line => findArc(line)?.radius ?? 1,
+    );
+    return {
+      ...element,
+      offsetAlong: projectOntoCurve(curve, centre).distanceAlong,
+      width: (element.width * radius) / centreRadius,
+    };
   }
 
   // Most paths have the same curve, and their variants share the openings.
@@ -137,8 +147,16 @@ function proposeWall(
   return {
     products: [product, ...openings.flatMap(({ filling }) => filling ?? [])],
     variants: generateVariants(),
-    isMatch: createWallShapeTest(fields.id, shape, hasShapedOpening),
+    isMatch: createWallShapeTest(fields.id, shape, selectComparison(product, hasShapedOpening)),
   };
+}
+
+function selectComparison(product: SourceProduct, hasShapedOpening: boolean): ShapeComparison {
+  // A shaped opening has the facets of its source, so they need no tolerance.
+  const isSame = hasShapedOpening ? hasSameFacets : isSameShape;
+  return findStoredParameters(product, 'Wall')
+    ? (rebuilt, source) => hasSameExtent(rebuilt, source) || isSame(rebuilt, source)
+    : isSame;
 }
 
 /** Undefined for a sloped wall whose profile cannot be measured. */

@@ -61,6 +61,9 @@ export function measureDeclaredVoid(
     const shape = convertToUnitShape(ring);
     return { outline: calculateBounds2(ring), shape, ...(isRecess && { recess }) };
   }
+  if (centreLine.bulge && isRecess && opening.predefinedType === 'RECESS') {
+    return { outline, recess };
+  }
   // The vertices of a straight box do not show how deep it cuts an arc.
   if (centreLine.bulge || (isLeftCut && isRightCut && vertices.length === BOX_VERTEX_COUNT)) {
     return { outline };
