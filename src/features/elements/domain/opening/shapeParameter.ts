@@ -11,6 +11,7 @@ export const SHAPE_PARAMETER: ParameterDescriptor<Opening> = {
   labelKey: 'walls:openingShape.label',
   group: 'dimensions',
   kind: 'choice',
+  isToolOption: true,
   listChoices: opening =>
     Array.from(new Set([...DRAWN_SHAPE_NAMES, getShapeName(opening)]), value => ({
       value,
