@@ -3,6 +3,7 @@ import { insertHostedElement } from '#features/elements/application';
 import { sumBy } from '#shared/domain/collections';
 import { getLength3, subtract3 } from '#shared/domain/geometry';
 import { commitCommand } from '#test/builders/createTestEditor';
+import { addOpening } from '#test/builders/elements';
 import { addWall, addWallChain } from '#test/builders/walls';
 import { createTestScene, listShownEdges, setRecordFields, VIEW_ID } from './createTestScene';
 
@@ -50,6 +51,25 @@ describe('scene edges', () => {
     addWall(scene.editor, [2000, 0], [2000, 4000]);
 
     expect(measureTopEdges(scene)).toBeCloseTo(2 * (5000 + 4100), 0);
+  });
+
+  it('draws nothing at the corners of the rectangle around a round opening', () => {
+    const { editor, renderer, updateScene } = createTestScene();
+    const wallId = addWall(editor, [0, 0], [5000, 0]);
+    addOpening(editor, wallId, 2000, {
+      shape: 'round',
+      width: 1000,
+      height: 1000,
+      sillHeight: 500,
+    });
+
+    updateScene();
+
+    const innerPoints = listShownEdges(renderer)
+      .flat()
+      .filter(({ z }) => z > 0 && z < HEIGHT);
+    const radii = innerPoints.map(({ x, z }) => Math.hypot(x - 2000, z - 1000));
+    expect(Math.max(...radii)).toBeCloseTo(500, 0);
   });
 
   it('draws no line between stacked walls of one material', () => {

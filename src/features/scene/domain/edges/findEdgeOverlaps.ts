@@ -1,4 +1,10 @@
-import { calculateBounds3, expandBounds3, type Bounds3 } from '#shared/domain/geometry';
+import {
+  calculateBounds3,
+  COPLANAR_MINIMUM_COSINE,
+  dot3,
+  expandBounds3,
+} from '#shared/domain/geometry';
+import type { Bounds3, Face } from '#shared/domain/geometry';
 import { createCandidateSearch } from './createCandidateSearch';
 import { isContinuousSurface, type SolidEdge } from './listSharpEdges';
 
@@ -17,7 +23,7 @@ export interface EdgeOverlap {
   readonly from: number;
   readonly to: number;
   readonly otherEdge: SolidEdge;
-  /** True if a face of `edge` continues into the other solid. */
+  /** True if a face of `edge` continues into the other solid, or if that solid covers both faces. */
   readonly hasContinuousFace: boolean;
 }
 
@@ -82,10 +88,17 @@ function collectOverlaps(
 }
 
 function hasContinuousFace(edge: SolidEdge, other: SolidEdge, isSameDirection: boolean): boolean {
+  const leftNeighbour = isSameDirection ? other.rightFace : other.leftFace;
+  const rightNeighbour = isSameDirection ? other.leftFace : other.rightFace;
   return (
-    isContinuousSurface(edge.leftFace, isSameDirection ? other.rightFace : other.leftFace) ||
-    isContinuousSurface(edge.rightFace, isSameDirection ? other.leftFace : other.rightFace)
+    isContinuousSurface(edge.leftFace, leftNeighbour) ||
+    isContinuousSurface(edge.rightFace, rightNeighbour) ||
+    (isOpposite(edge.leftFace, leftNeighbour) && isOpposite(edge.rightFace, rightNeighbour))
   );
+}
+
+function isOpposite(a: Face, b: Face): boolean {
+  return dot3(a.normal, b.normal) < -COPLANAR_MINIMUM_COSINE;
 }
 
 export function selectEdgesInBounds(edges: readonly SolidEdge[], bounds: Bounds3): SolidEdge[] {
