@@ -59,6 +59,14 @@ describe('reopening our own export', () => {
     expect(reopenExport(editor).listElements('wall')).toHaveLength(5);
   });
 
+  it('keeps the slightly skewed end of an imported wall, which the export does not store', () => {
+    const { editor } = createEditorWithWall({ joinTypes: ['none', 'none'], endSkews: [0, 0.025] });
+
+    const [{ endSkews }] = reopenExport(editor).listElements('wall');
+
+    expect(endSkews[1]).toBeCloseTo(0.025, 3);
+  });
+
   it('keeps the shape of a wall whose body another application has changed', () => {
     const { editor } = createEditorWithWall({ height: 3000, topConstraint: { kind: 'height' } });
     // The layer set now states 150, while the body is still 200 thick.

@@ -1,6 +1,6 @@
 import { readPropertySets, type PropertySet } from '#features/elements/domain';
 import { getFamilyType, getPhaseStatus } from '#features/model/domain';
-import type { Element, Id, ModelReader, PhaseStatus } from '#features/model/domain';
+import type { Element, Id, ModelReader, PhaseStatus, Wall } from '#features/model/domain';
 import { mergePropertySets } from '../mergePropertySets';
 import { omitBaseQuantities } from './baseQuantities';
 import { findFamily } from './classifyElement';
@@ -55,6 +55,7 @@ function listCategorySets(model: ModelReader, element: Element): PropertySet[] {
       ['startJoin', element.joinTypes[0]],
       ['endJoin', element.joinTypes[1]],
       ['isRoomBounding', element.isRoomBounding],
+      ['isShapeInferred', isShapeInferred(element)],
     ];
     return [{ name: 'Lintel_Wall', properties }];
   }
@@ -69,6 +70,13 @@ function listCategorySets(model: ModelReader, element: Element): PropertySet[] {
     return [{ name: 'Lintel_Filling', properties }];
   }
   return [];
+}
+
+/** An import infers these fields from a mesh. The export does not store them. */
+function isShapeInferred(wall: Wall): boolean {
+  return Boolean(
+    wall.profile || wall.endSkews || wall.shouldKeepOverlaps || wall.shouldIgnoreOtherVoids,
+  );
 }
 
 function listImportedSets(model: ModelReader, element: Element): PropertySet[] {

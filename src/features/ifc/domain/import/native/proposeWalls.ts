@@ -154,7 +154,7 @@ function proposeWall(
 function selectComparison(product: SourceProduct, hasShapedOpening: boolean): ShapeComparison {
   // A shaped opening has the facets of its source, so they need no tolerance.
   const isSame = hasShapedOpening ? hasSameFacets : isSameShape;
-  return findStoredParameters(product, 'Wall')
+  return findStoredParameters(product, 'Wall')?.isShapeInferred === false
     ? (rebuilt, source) => hasSameExtent(rebuilt, source) || isSame(rebuilt, source)
     : isSame;
 }
