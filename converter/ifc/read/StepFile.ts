@@ -121,7 +121,7 @@ export class StepEntity {
   }
 
   /** Changes web-ifc's copy. Read the new values from a new `getEntity` result. */
-  writeAttributes(attributes: Record<string, IfcLineObject | null>): void {
+  writeAttributes(attributes: Record<string, IfcLineObject | Token | null>): void {
     const { api, modelId } = this.file;
     this.file.writeLine(Object.assign(api.GetLine(modelId, this.id), attributes));
   }
