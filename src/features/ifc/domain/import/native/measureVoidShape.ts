@@ -8,9 +8,11 @@ import {
   expandBounds2,
   roundToStep,
 } from '#shared/domain/geometry';
-import type { Bounds2, Point2, Ring, Solid } from '#shared/domain/geometry';
+import type { Bounds2, Point2, Ring } from '#shared/domain/geometry';
 import { isSlopedFace, SHAPE_TOLERANCE_MM } from './isSameShape';
+import { hasSlopedFace } from './listAttachments';
 import { convertToWallPoints, type MeasuredWall } from './measureWall';
+import type { SourceShape } from './sourceShape';
 
 /** Within 0.01 mm for an opening of 10 m. */
 const UNIT_STEP = 1e-6;
@@ -20,17 +22,14 @@ const UNIT_STEP = 1e-6;
  * unless it is one ring with a slanted edge, as that of a round, arched or gable window is.
  */
 export function measureSlantedRing(
-  solids: readonly Solid[],
+  opening: SourceShape,
   { centreLine }: MeasuredWall,
   wallOutline: Bounds2,
 ): Ring | undefined {
-  const hasSlope = solids.some(({ faces, vertices }) =>
-    faces.some(face => isSlopedFace(face, vertices)),
-  );
-  if (centreLine.bulge || !hasSlope) {
+  if (centreLine.bulge || !hasSlopedFace(opening)) {
     return undefined;
   }
-  const faceRegions = solids.flatMap(({ faces, vertices }) => {
+  const faceRegions = opening.solids.flatMap(({ faces, vertices }) => {
     const points = convertToWallPoints(centreLine, vertices).map(({ x, z }) => ({ x, y: z }));
     return faces.map(({ loops }) => {
       const [outerRing, ...holes] = loops.map(loop => loop.map(index => points[index]));

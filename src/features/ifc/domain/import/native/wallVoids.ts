@@ -31,8 +31,8 @@ export interface WallVoid {
 }
 
 /**
- * Returns the void of an opening element. Of an opening with reveals, that is
- * only the part that passes through the wall.
+ * Returns the void of an opening element. Of an opening with reveals, that is only the part that
+ * passes through the wall.
  */
 export function measureDeclaredVoid(
   opening: SourceProduct,
@@ -41,7 +41,8 @@ export function measureDeclaredVoid(
   getElevation: () => WallElevation,
 ): WallVoid | undefined {
   const { centreLine, thickness } = wall;
-  const { solids, vertices } = buildSourceShape(opening);
+  const openingShape = buildSourceShape(opening);
+  const { vertices } = openingShape;
   const { minX, maxX, minY, maxY, minZ, maxZ } = calculateBounds3(
     convertToWallPoints(centreLine, vertices),
   );
@@ -56,7 +57,7 @@ export function measureDeclaredVoid(
     ? { side: 'left', depth: thickness / 2 - minY }
     : { side: 'right', depth: thickness / 2 + maxY };
   const isRecess = isLeftCut !== isRightCut && recess.depth > SHAPE_TOLERANCE_MM;
-  const ring = measureSlantedRing(solids, wall, wallOutline);
+  const ring = measureSlantedRing(openingShape, wall, wallOutline);
   if (ring && (isRecess || (isLeftCut && isRightCut))) {
     const shape = convertToUnitShape(ring);
     return { outline: calculateBounds2(ring), shape, ...(isRecess && { recess }) };
