@@ -13,8 +13,11 @@ const SWEPT_SURFACE_CLASSES = ['IfcSurfaceOfRevolution', 'IfcSurfaceOfLinearExtr
 
 /** Tests whether `parts` lack an item of the body of `product`, or have a wrong face. */
 export function isShapeIncomplete(product: StepEntity, parts: readonly SourcePart[]): boolean {
+  if (parts.length === 0) {
+    return false;
+  }
   const bodies = listRepresentations(product).filter(isBodyRepresentation).map(listMeshedItems);
-  if (parts.length === 0 || bodies.length === 0) {
+  if (bodies.length === 0) {
     return false;
   }
   const misreadClasses = parts.some(({ mesh }) => mesh.isOpen)

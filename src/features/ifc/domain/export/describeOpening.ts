@@ -23,7 +23,12 @@ export interface WallOpening extends Pick<ExportedProduct, 'key' | 'globalId' | 
 /** An opening extends beyond both faces, so that a reader's subtraction leaves no skin. */
 const OPENING_PROJECTION_MM = 10;
 
-export function describeOpening(model: ModelReader, record: HostedElement): WallOpening {
+/** `boundingPrism` comes from `getBoundingPrism`. */
+export function describeOpening(
+  model: ModelReader,
+  record: HostedElement,
+  boundingPrism: Prism,
+): WallOpening {
   const identity =
     record.category === 'opening'
       ? { key: record.id, globalId: record.ifc?.guid ?? undefined }
@@ -39,7 +44,7 @@ export function describeOpening(model: ModelReader, record: HostedElement): Wall
     placement,
     body: findOpeningShape(record, model)
       ? convertSolids([{ solid: buildShapedVoid(model, record) }], placement)
-      : convertPrisms([getBoundingPrism(model, record)], placement),
+      : convertPrisms([boundingPrism], placement),
   };
 }
 

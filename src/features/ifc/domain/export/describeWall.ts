@@ -59,8 +59,9 @@ export function describeWall(
   const hostedRecords = listHostedElements(model, wall.id)
     .filter(record => isElementInScope(model, record))
     .flatMap(record => [record, ...listRevealRecesses(record, model)]);
+  const hostedPrisms = hostedRecords.map(record => getBoundingPrism(model, record));
   const openings = hostedRecords
-    .map(record => describeOpening(model, record))
+    .map((record, index) => describeOpening(model, record, hostedPrisms[index]))
     .concat(
       voids.map(({ curtainWallId, prisms }) => ({
         key: `${wall.id}/${curtainWallId}`,
@@ -76,9 +77,9 @@ export function describeWall(
     prisms,
     ({ region, minZ, maxZ }) => getRegionArea(region) * (maxZ - minZ),
   );
-  const openingPrisms = hostedRecords
-    .map(record => getBoundingPrism(model, record))
-    .concat(voids.flatMap(curtainWallVoid => curtainWallVoid.prisms));
+  const openingPrisms = hostedPrisms.concat(
+    voids.flatMap(curtainWallVoid => curtainWallVoid.prisms),
+  );
   const openingVolume =
     sumBy(prisms, prism => getRemovedVolume(prism, openingPrisms)) -
     sumSolidVolumes(getSpandrelSolids(model, wall.id));

@@ -1,3 +1,4 @@
+import memoizeOne from 'memoize-one';
 import { findRoomEnclosure, getElementDefinition } from '#features/elements/domain';
 import { getLevelElevation } from '#features/model/domain';
 import type { Element, ModelReader, Room } from '#features/model/domain';
@@ -23,11 +24,14 @@ const LABEL_HEIGHT_MM = 800;
 const OBSTACLE_RANGE_MM = { min: 100, max: 1200 };
 
 const STEP_MM = 200;
-const STEPS = Array.from({ length: 21 }, (_value, index) => (index - 10) * STEP_MM);
-/** From the shortest to the longest. */
-const LABEL_OFFSETS = STEPS.flatMap(x => STEPS.map(y => ({ x, y }))).sort(
-  (a, b) => getLength2(a) - getLength2(b),
-);
+
+/** From the shortest to the longest. Only the worker needs them, so the app does not sort them at its start. */
+const listLabelOffsets = memoizeOne((): Point2[] => {
+  const steps = Array.from({ length: 21 }, (_value, index) => (index - 10) * STEP_MM);
+  return steps
+    .flatMap(x => steps.map(y => ({ x, y })))
+    .sort((a, b) => getLength2(a) - getLength2(b));
+});
 
 /** Returns the elements of `model`, with the labels of its rooms moved off furniture and stairs. */
 export function placeRoomLabels(model: ModelReader, meshes: readonly Element[]): Element[] {
@@ -73,9 +77,9 @@ function findClearPoint(
     );
   return isClear(room.point)
     ? room.point
-    : LABEL_OFFSETS.map(offset => add2(room.point, offset)).find(
-        point => isClear(point) && isInRoom(point),
-      );
+    : listLabelOffsets()
+        .map(offset => add2(room.point, offset))
+        .find(point => isClear(point) && isInRoom(point));
 }
 
 function getLabelBounds({ x, y }: Point2, width: number): Bounds2 {
