@@ -1,5 +1,6 @@
 import { IFC4, IFCCARTESIANTRANSFORMATIONOPERATOR2D, IFCMAPPEDITEM } from 'web-ifc';
 import { WORLD_FRAME } from '#shared/domain/geometry';
+import { readPoint } from '../readCurve';
 import type { StepEntity, StepFile } from '../StepFile';
 import { replaceEntities } from './replaceEntities';
 import { createDirection, createPoint, findDirection } from './vectorEntities';
@@ -21,7 +22,7 @@ function createSpatialOperator(
     findDirection(operator, 'Axis2') ?? WORLD_FRAME.yAxis,
     WORLD_FRAME.zAxis,
   ].map(({ x, y, z }) => createDirection([x, y, z]));
-  const [x = 0, y = 0] = operator.findEntity('LocalOrigin')?.listNumbers('Coordinates') ?? [];
+  const { x, y } = readPoint(operator.findEntity('LocalOrigin'));
   const scale = operator.findNumber('Scale') ?? 1;
   return new IFC4.IfcCartesianTransformationOperator3DnonUniform(
     xAxis,

@@ -1,4 +1,4 @@
-import type { Id, RoomSeparator } from '#features/model/domain';
+import { getLevelElevation, type Id, type RoomSeparator } from '#features/model/domain';
 import {
   expandBounds2,
   extrudeBounds,
@@ -18,7 +18,7 @@ import type { WallEdit } from './WallEdit';
 export function stretchSeparators(edit: WallEdit, editedIds: ReadonlySet<Id>): void {
   const { model } = edit.transaction;
   const { wall, bounds } = edit.before;
-  const { elevation } = model.getRecord('levels', wall.levelId);
+  const elevation = getLevelElevation(model, wall.levelId);
   const area = expandBounds2(bounds, JOIN_TOLERANCE_MM);
   const minZ = Math.min(elevation, bounds.minZ);
   model

@@ -1,7 +1,7 @@
 import { createFillingType } from '#features/elements/domain';
 import type { Id } from '#features/model/domain';
 import { findMaximumBy, findMinimumBy } from '#shared/domain/collections';
-import type { Bounds2, Curve } from '#shared/domain/geometry';
+import { getBoundsArea, type Bounds2, type Curve } from '#shared/domain/geometry';
 import type { ImportContext } from '../ImportContext';
 import { findStoredParameters } from '../productProperties';
 import type { SourcePart, SourceProduct } from '../SourceModel';
@@ -46,9 +46,9 @@ export function addParametricFillingType(
   const addMaterial = (part?: SourcePart): Id =>
     library.addMaterial({ name: '', colour: part?.colour, opacity: part?.opacity });
   const getPartArea = (part: SourcePart): number =>
-    getOutlineArea(measureElevation(centreLine, listPartVertices(part)));
+    getBoundsArea(measureElevation(centreLine, listPartVertices(part)));
   const opaqueParts = product.parts.filter(part => part.opacity === 1);
-  const innerParts = opaqueParts.filter(part => getPartArea(part) <= getOutlineArea(opening) + 1);
+  const innerParts = opaqueParts.filter(part => getPartArea(part) <= getBoundsArea(opening) + 1);
   const frame = findMaximumBy(opaqueParts, getPartArea);
   const type = createFillingType({
     id: 'draft',
@@ -63,8 +63,4 @@ export function addParametricFillingType(
     },
   });
   return library.addType(type, product.typeGlobalId);
-}
-
-function getOutlineArea({ minX, minY, maxX, maxY }: Bounds2): number {
-  return (maxX - minX) * (maxY - minY);
 }
