@@ -70,6 +70,8 @@ describe('the memory budget of the scene', () => {
   });
 
   it('builds only the elements in the section box of a larger model', () => {
+    // A step that exceeds its time budget starts again, which would count as a second call.
+    jest.spyOn(Date, 'now').mockReturnValue(0);
     const scene = createLimitedScene(4);
     const buildSolids = jest.spyOn(getElementDefinition('wall'), 'buildSolids');
     scene.updateScene();
